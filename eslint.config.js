@@ -1,0 +1,144 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+
+// Imports run downwards: a folder may use those listed after it.
+const MOBILE_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'context',
+  'runtime',
+  'recording',
+  'sensors',
+  'outbox',
+  'services',
+  'store',
+  'device',
+  'helpers',
+  'i18n',
+  'theme',
+  'config',
+];
+const SERVER_LAYERS = [
+  'scripts',
+  'routes',
+  'middleware',
+  'pages',
+  'realtime',
+  'jobs',
+  'services',
+  'db',
+  'i18n',
+  'helpers',
+  'config',
+];
+
+const noDevImports = {
+  regex: '(^|/)dev/',
+  message: 'An entry point hands stand-ins in.',
+};
+
+function layerRules(source, layers) {
+  const restrict = (folder, ...patterns) => ({
+    files: [`${folder}/**`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  });
+  return [
+    restrict(source, noDevImports),
+    ...layers.slice(1).map((layer, index) =>
+      restrict(`${source}/${layer}`, noDevImports, {
+        regex: `^(\\.\\./)+(${layers.slice(0, index + 1).join('|')})/`,
+        allowTypeImports: true,
+        message: 'Imports run downwards: see docs/architecture.md.',
+      })
+    ),
+  ];
+}
+
+const notOnPhones = { message: 'Hermes does not have this.' };
+
+export default defineConfig(
+  globalIgnores(['**/build/', 'data/', 'packages/mobile/{ios,android}/']),
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,mts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: ['packages/mobile/**/*.js', 'packages/mobile/**/__tests__/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['packages/mobile/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['packages/{mobile,shared}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Buffer',
+          'TextDecoder',
+          'URL',
+          'crypto',
+          'document',
+          'structuredClone',
+          'window',
+        ].map(name => ({ name, ...notOnPhones })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced'].map(property => ({
+          property,
+          ...notOnPhones,
+        })),
+        ...['RelativeTimeFormat', 'ListFormat', 'Segmenter'].map(property => ({
+          object: 'Intl',
+          property,
+          ...notOnPhones,
+        })),
+        { object: 'AbortSignal', property: 'timeout', ...notOnPhones },
+      ],
+    },
+  },
+  layerRules('packages/mobile/src', MOBILE_LAYERS),
+  layerRules('packages/server/src', SERVER_LAYERS)
+);
