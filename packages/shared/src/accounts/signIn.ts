@@ -1,0 +1,41 @@
+// Requests and answers of signing in.
+
+import { z } from 'zod';
+import { timeZoneField } from '../common/fields';
+import { LANGUAGES, type User } from './users';
+
+const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'email')
+  .pipe(z.email('email'));
+
+const codeField = z
+  .string()
+  .transform(code => code.replace(/\s/g, ''))
+  .pipe(z.string().regex(/^\d{6}$/, 'code'));
+
+export const codeRequest = z.object({
+  email: emailField,
+  language: z.enum(LANGUAGES).optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequest>;
+
+/** The language and time zone are used only if the account is new. */
+export const verifyRequest = codeRequest.extend({
+  code: codeField,
+  timeZone: timeZoneField.optional(),
+});
+export type VerifyRequest = z.infer<typeof verifyRequest>;
+
+export const refreshRequest = z.object({ refreshToken: z.string().max(1000) });
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface SignedIn extends Tokens {
+  user: User;
+}

@@ -1,0 +1,6 @@
+export * from './errors';
+export * from './fields';
+export * from './frames';
+export * from './limits';
+export * from './lists';
+export * from './time';

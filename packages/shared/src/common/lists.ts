@@ -1,0 +1,17 @@
+// The shape of every list that the API gives.
+
+import { z } from 'zod';
+
+export const PAGE_SIZE = 30;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const pageQuery = z.object({ cursor: z.string().max(400).optional() });
+
+/** A list that is short enough never to need a second page. */
+export function wholeList<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,24 @@
+// The one rule for climb, on routes and tracks alike.
+
+const THRESHOLD_M = 5;
+
+/**
+ * A rise counts whole, from its low point to its high point, once it reaches
+ * 5 m, and ends once the height has fallen 5 m. Smaller wobbles are noise.
+ */
+export function totalClimb(heights: number[]): number {
+  let total = 0;
+  let low = heights[0] ?? 0;
+  let high = low;
+  for (const height of heights) {
+    const isRise = high - low >= THRESHOLD_M;
+    const riseEnded = isRise && high - height >= THRESHOLD_M;
+    if (riseEnded) total += high - low;
+    if (riseEnded || height < low) {
+      low = height;
+      high = height;
+    }
+    high = Math.max(high, height);
+  }
+  return Math.round(high - low >= THRESHOLD_M ? total + high - low : total);
+}

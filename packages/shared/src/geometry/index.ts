@@ -1,0 +1,3 @@
+export * from './climb';
+export * from './distance';
+export * from './lines';

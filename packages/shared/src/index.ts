@@ -1,0 +1,14 @@
+// The rules and contracts that the app and the server share. All of it is pure.
+
+export * from './accounts';
+export * from './chat';
+export * from './clubs';
+export * from './common';
+export * from './geometry';
+export * from './live';
+export * from './media';
+export * from './notifications';
+export * from './rides';
+export * from './routes';
+export * from './safety';
+export * from './tracks';

@@ -1,0 +1,8 @@
+// What can go wrong with a ride.
+
+export const RIDE_ERRORS = {
+  ride_full: 409,
+  ride_over: 409,
+  ride_started: 409,
+  track_too_long: 422,
+} as const;

@@ -1,0 +1,45 @@
+// The socket's frames during a ride.
+
+import { z } from 'zod';
+import { idField } from '../common/fields';
+import { sample } from '../tracks/contracts';
+import type { LiveState, RegroupPoint, RiderPhase } from './contracts';
+
+/** From the phone. With no sample it is a heartbeat. */
+export const locationReport = z.object({
+  type: z.literal('location'),
+  rideId: idField,
+  sample: sample.optional(),
+  /** The rider has stood still for three minutes. */
+  stopped: z.boolean().optional(),
+});
+export type LocationReport = z.infer<typeof locationReport>;
+
+/** `paused` keeps the marker; `notSharing` and `finished` remove it. */
+export type RiderStatus =
+  'riding' | 'stopped' | 'paused' | 'sos' | 'notSharing' | 'finished';
+
+/** One rider, as one viewer may see them. */
+export interface LiveRider {
+  userId: string;
+  status: RiderStatus;
+  /** Since the server last heard from the rider. */
+  ageMs: number;
+  /** The time of the fix, or of the last contact when there is no position. */
+  t: number;
+  lat?: number;
+  lng?: number;
+  speedKmh?: number;
+  powerW?: number;
+}
+
+export type RideFrame =
+  | { type: 'location'; rideId: string; riders: LiveRider[] }
+  | {
+      type: 'liveState';
+      rideId: string;
+      userId: string;
+      liveState: LiveState;
+      phase: RiderPhase;
+    }
+  | { type: 'regroup'; rideId: string; points: RegroupPoint[] };

@@ -1,0 +1,119 @@
+// Routes: planning them, saving them and listing them.
+
+import { z } from 'zod';
+import type { Rider } from '../accounts/users';
+import { idField, latField, lngField, nameField } from '../common/fields';
+import { LIMITS } from '../common/limits';
+import { pageQuery } from '../common/lists';
+
+export const waypoint = z.object({
+  lat: latField,
+  lng: lngField,
+  poiId: idField.optional(),
+});
+export type Waypoint = z.infer<typeof waypoint>;
+
+export const planRequest = z.object({
+  waypoints: z.array(waypoint).min(2).max(LIMITS.waypoints),
+});
+export type PlanRequest = z.infer<typeof planRequest>;
+
+export const MANOEUVRES = [
+  'start',
+  'straight',
+  'slightLeft',
+  'left',
+  'sharpLeft',
+  'keepLeft',
+  'slightRight',
+  'right',
+  'sharpRight',
+  'keepRight',
+  'uTurn',
+  'roundabout',
+  'ferry',
+  'arrive',
+] as const;
+export type Manoeuvre = (typeof MANOEUVRES)[number];
+
+export interface RouteStep {
+  /** In English. The app words a step itself, from the fields below. */
+  instruction: string;
+  /** From this step to the next. */
+  distanceM: number;
+  manoeuvre: Manoeuvre;
+  roadName: string | null;
+  /** Which exit of a roundabout. */
+  exit?: number;
+  /** Where on the line the step happens. */
+  alongM: number;
+}
+
+export interface RouteNote {
+  kind: 'ferry' | 'steps' | 'unpaved';
+  alongM: number;
+  distanceM: number;
+}
+
+export interface RouteFigures {
+  distanceM: number;
+  gainM: number;
+  estSeconds: number;
+}
+
+export interface RoutePlan extends RouteFigures {
+  polyline: string;
+  /** One height for each point of the polyline. */
+  elevations: number[];
+  steps: RouteStep[];
+  notes: RouteNote[];
+}
+
+export const ROUTE_VISIBILITIES = ['public', 'private'] as const;
+export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
+
+/** Give `waypoints`, or the `polyline` and `elevations` of an imported line. */
+export const newRoute = z.object({
+  id: idField,
+  name: nameField,
+  visibility: z.enum(ROUTE_VISIBILITIES),
+  waypoints: planRequest.shape.waypoints.optional(),
+  polyline: z.string().optional(),
+  elevations: z.array(z.number()).optional(),
+});
+export type NewRoute = z.infer<typeof newRoute>;
+
+export const routeChanges = newRoute.omit({ id: true }).partial();
+export type RouteChanges = z.infer<typeof routeChanges>;
+
+export const routeListQuery = pageQuery.extend({
+  scope: z.enum(['mine', 'community']).default('mine'),
+  sort: z.enum(['newest', 'distance', 'popularity']).default('newest'),
+  minDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
+  maxDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
+  minGainM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
+  maxGainM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
+});
+export type RouteListQuery = z.infer<typeof routeListQuery>;
+
+/** What a list shows of a route. */
+export interface RouteOutline extends RouteFigures {
+  id: string;
+  name: string;
+  /** The line cut down to a few dozen points, encoded. */
+  thumbnail: string;
+}
+
+export interface RouteSummary extends RouteOutline {
+  ownerId: string | null;
+  /** Null once the owner's account is gone and only a ride keeps the route. */
+  owner: Rider | null;
+  visibility: RouteVisibility;
+  riderCount: number;
+  createdAt: string;
+}
+
+export interface Route extends RouteSummary, RoutePlan {
+  /** Empty for an imported line. */
+  waypoints: Waypoint[];
+}

@@ -1,0 +1,3 @@
+export * from './sharing';
+export * from './sos';
+export * from './zones';

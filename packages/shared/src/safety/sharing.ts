@@ -1,0 +1,43 @@
+// The one gate: what a viewer may see of a rider's live data.
+
+import type { ShareDefault } from '../accounts/users';
+
+export interface Scope {
+  location: boolean;
+  speed: boolean;
+  power: boolean;
+}
+
+/** How one viewer stands to one rider on one ride. */
+export interface Standing {
+  isSelf: boolean;
+  viewerIsGoing: boolean;
+  blockedEitherWay: boolean;
+  shareDefault: ShareDefault;
+  riderInSos: boolean;
+  sharesGroup: boolean;
+  isFollower: boolean;
+  /** What the rider last granted this viewer. It outlives an unfollow. */
+  grantedScope: Scope | null;
+}
+
+const EVERYTHING: Scope = { location: true, speed: true, power: true };
+const NOT_SHARING: Scope = { location: false, speed: false, power: false };
+
+/** Null means nothing at all; an empty scope still shows "Not sharing". */
+export function visibleScope(standing: Standing): Scope | null {
+  if (standing.isSelf) return EVERYTHING;
+  if (!standing.viewerIsGoing || standing.blockedEitherWay) return null;
+
+  const shareDefault = standing.riderInSos ? 'everyone' : standing.shareDefault;
+  if (shareDefault === 'none') return NOT_SHARING;
+  if (standing.isFollower) return standing.grantedScope ?? NOT_SHARING;
+
+  const isIncluded =
+    shareDefault === 'everyone' ||
+    (shareDefault === 'group' && standing.sharesGroup);
+  if (!isIncluded) return NOT_SHARING;
+
+  // Unfollowing must not win back what the rider denied.
+  return { ...(standing.grantedScope ?? EVERYTHING), power: false };
+}
