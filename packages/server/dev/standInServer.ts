@@ -1,0 +1,63 @@
+// The real server with its stand-ins handed in: caught mail, recorded pushes,
+// a fake store and a clock that can skip ahead.
+
+import { readSettings } from '../src/config/settings';
+import type { Parts } from '../src/context';
+import type { Clock } from '../src/helpers/clock';
+import { createLog } from '../src/helpers/log';
+import { createSmtpMailer } from '../src/services/mail/mailer';
+import { createSocketPush } from '../src/services/notifications/socketPush';
+import { startServer, type RunningServer } from '../src/startServer';
+import { recordPushes, type RecordedPush } from './fakePush';
+import { createFakeStore } from './fakeStore';
+import { startMailCatcher, type MailCatcher } from './mailCatcher';
+
+export interface StandInServer extends RunningServer {
+  url: string;
+  mail: MailCatcher;
+  pushes: RecordedPush[];
+  skipTime(ms: number): void;
+}
+
+export async function startStandInServer(
+  environment: Record<string, string | undefined>,
+  parts: Partial<Parts> = {}
+): Promise<StandInServer> {
+  const mail = await startMailCatcher();
+  const settings = readSettings({
+    HOST: '127.0.0.1',
+    LOG_LEVEL: 'error',
+    PUBLIC_URL: 'http://localhost',
+    MAIL_FROM: 'Softpedal <hello@softpedal.example>',
+    TOKEN_SECRET: 'a secret for development and nothing else',
+    ...environment,
+    SMTP_URL: mail.url,
+  });
+  const pushes: RecordedPush[] = [];
+  let skippedMs = 0;
+  const clock: Clock = { now: () => new Date(Date.now() + skippedMs) };
+
+  const server = await startServer({
+    settings,
+    clock,
+    log: createLog(settings.LOG_LEVEL),
+    mailer: createSmtpMailer(settings),
+    purchases: createFakeStore(clock),
+    createPush: core => recordPushes(createSocketPush(core), pushes),
+    ...parts,
+  });
+
+  return {
+    ...server,
+    url: `http://127.0.0.1:${server.port}`,
+    mail,
+    pushes,
+    skipTime(ms) {
+      skippedMs += ms;
+    },
+    async stop() {
+      await server.stop();
+      await mail.stop();
+    },
+  };
+}

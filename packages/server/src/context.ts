@@ -1,0 +1,33 @@
+// What an entry point hands in, and what every service is handed in turn.
+
+import type { Settings } from './config/settings';
+import type { Bus } from './db/bus';
+import type { Database } from './db/database';
+import type { RateLimiter } from './db/rateLimiter';
+import type { Clock } from './helpers/clock';
+import type { Log } from './helpers/log';
+import type { Mailer } from './services/mail/mailer';
+import type { Maps } from './services/maps/maps';
+import type { PushGateway } from './services/notifications/pushGateway';
+import type { PurchaseVerifier } from './services/plans/purchaseVerifier';
+
+export interface Parts {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
+  mailer: Mailer;
+  purchases: PurchaseVerifier;
+  createPush(core: Core): PushGateway;
+}
+
+/** The context as it stands before the parts that are built on it. */
+export interface Core extends Omit<Parts, 'createPush'> {
+  db: Database;
+  bus: Bus;
+  rateLimiter: RateLimiter;
+}
+
+export interface Context extends Core {
+  maps: Maps;
+  push: PushGateway;
+}

@@ -1,0 +1,34 @@
+// Brings the database up to date. A released migration is never edited: add one.
+
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './database';
+import * as accounts from './migrations/001-accounts';
+import * as maps from './migrations/002-maps';
+import * as groups from './migrations/003-groups';
+import * as rides from './migrations/004-rides';
+import * as safety from './migrations/005-safety';
+import * as media from './migrations/006-media';
+import * as chat from './migrations/007-chat';
+import * as feed from './migrations/008-feed';
+import * as notifications from './migrations/009-notifications';
+
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-maps': maps,
+  '003-groups': groups,
+  '004-rides': rides,
+  '005-safety': safety,
+  '006-media': media,
+  '007-chat': chat,
+  '008-feed': feed,
+  '009-notifications': notifications,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

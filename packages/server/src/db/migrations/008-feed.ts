@@ -1,0 +1,23 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table posts (
+      id uuid primary key,
+      group_id uuid not null references groups on delete cascade,
+      author_id uuid not null references users on delete cascade,
+      ride_id uuid references rides on delete cascade,
+      created_at timestamptz(3) not null default now()
+    );
+    create index on posts (group_id, created_at, id);
+    create index on posts (ride_id, author_id);
+
+    create table post_media (
+      post_id uuid not null references posts on delete cascade,
+      media_id uuid not null references media on delete cascade,
+      position integer not null default 0,
+      primary key (post_id, media_id)
+    );
+    create index on post_media (media_id);
+  `.execute(db);
+}

@@ -1,0 +1,51 @@
+// Rate limits, counted in PostgreSQL so that they hold across instances.
+
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../helpers/errors';
+import { keyedHash } from '../helpers/secrets';
+
+export interface RateLimit {
+  name: string;
+  tries: number;
+  perSeconds: number;
+}
+
+export interface RateLimiter {
+  /** Counts one try, and throws a 429 with the retry time past the limit. */
+  spend(limit: RateLimit, who: string): Promise<void>;
+  reset(limit: RateLimit, who: string): Promise<void>;
+}
+
+export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
+  const counter = (limit: RateLimit): RateLimiterPostgres =>
+    new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit.name,
+      points: limit.tries,
+      duration: limit.perSeconds,
+    });
+
+  return {
+    async spend(limit, who) {
+      try {
+        await counter(limit).consume(keyedHash(secret, who));
+      } catch (refusal) {
+        if (!(refusal instanceof RateLimiterRes)) throw refusal;
+        const retryAfterSeconds = Math.ceil(refusal.msBeforeNext / 1000) || 1;
+        throw new ApiError(
+          'rate_limited',
+          `Too many tries. Try again in ${retryAfterSeconds} seconds.`,
+          { retryAfterSeconds }
+        );
+      }
+    },
+    async reset(limit, who) {
+      await counter(limit).delete(keyedHash(secret, who));
+    },
+  };
+}

@@ -1,0 +1,21 @@
+// The types of the tables, as the migrations leave them.
+
+import type { AccountTables } from './accounts';
+import type { ChatTables } from './chat';
+import type { ClubTables } from './clubs';
+import type { MapTables } from './maps';
+import type { MediaTables } from './media';
+import type { NotificationTables } from './notifications';
+import type { RideTables } from './rides';
+import type { SafetyTables } from './safety';
+
+export interface Tables
+  extends
+    AccountTables,
+    ChatTables,
+    ClubTables,
+    MapTables,
+    MediaTables,
+    NotificationTables,
+    RideTables,
+    SafetyTables {}

@@ -1,0 +1,3 @@
+export interface NotificationTables {
+  pushTokens: { sessionId: string; value: string };
+}

@@ -1,0 +1,22 @@
+// The two kinds of error that are meant to be read by a person.
+
+import type { ErrorCode, ErrorDetails } from '@softpedal/shared';
+
+/** A refusal that the caller is told about. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details?: ErrorDetails
+  ) {
+    super(message);
+  }
+}
+
+/** Also for a record that the caller may not see, so that ids reveal nothing. */
+export function notFound(record: string): ApiError {
+  return new ApiError('not_found', `There is no such ${record}.`);
+}
+
+/** Something that the operator must fix. It is printed with no stack trace. */
+export class OperatorError extends Error {}

@@ -1,0 +1,3 @@
+import type { Job } from './startJobs';
+
+export const accountJobs: Job[] = [];

@@ -1,0 +1,57 @@
+// Turns whatever a route throws into the API's one error shape.
+
+import { ERROR_STATUS, type ErrorBody } from '@softpedal/shared';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import { ZodError } from 'zod';
+import type { Context } from '../context';
+import { isConnectionFailure, isMissingReference } from '../db/failures';
+import { ApiError, notFound } from '../helpers/errors';
+
+function describeInput({ issues: [issue] }: ZodError): ApiError {
+  const field = issue?.path.join('.') || 'body';
+  return new ApiError('invalid_input', `${field}: ${issue?.message}`, {
+    field,
+  });
+}
+
+/** Express and its body parsers mark the caller's mistakes with a status. */
+function describeUnreadable(error: unknown): ApiError | null {
+  const status = error instanceof Error && 'status' in error && error.status;
+  if (typeof status !== 'number' || status >= 500) return null;
+  if (status === 404) return notFound('file');
+  return status === 413
+    ? new ApiError('too_large', 'The request body is too large.')
+    : new ApiError('invalid_input', 'The request could not be read.');
+}
+
+function describe(error: unknown): ApiError | null {
+  if (error instanceof ApiError) return error;
+  if (error instanceof ZodError) return describeInput(error);
+  if (isMissingReference(error)) return notFound('record');
+  if (isConnectionFailure(error)) {
+    return new ApiError('unavailable', 'The database is away. Try again.');
+  }
+  return describeUnreadable(error);
+}
+
+export const answerNotFound: RequestHandler = () => {
+  throw notFound('address');
+};
+
+export function answerError({ log }: Context): ErrorRequestHandler {
+  return (error, _request, response, _next) => {
+    const known = describe(error);
+    if (!known) log.error({ err: error }, 'A request failed');
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const { code, message, details } =
+      known ?? new ApiError('server_error', 'Something went wrong. Try again.');
+    if (details?.retryAfterSeconds) {
+      response.set('Retry-After', String(details.retryAfterSeconds));
+    }
+    const body: ErrorBody = { error: { code, message, details } };
+    response.status(ERROR_STATUS[code]).type('json').json(body);
+  };
+}

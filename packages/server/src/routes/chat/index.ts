@@ -1,0 +1,3 @@
+import type { Area } from '..';
+
+export const chatArea: Area = { open: [], signedIn: [] };

@@ -1,0 +1,33 @@
+// Every area of the API.
+
+import type { Router } from 'express';
+import type { Context } from '../context';
+import { accountArea } from './accounts';
+import { chatArea } from './chat';
+import { clubArea } from './clubs';
+import { healthRoutes } from './health';
+import { mapArea } from './maps';
+import { mediaArea } from './media';
+import { notificationArea } from './notifications';
+import { rideArea } from './rides';
+import { safetyArea } from './safety';
+
+type Routes = (context: Context) => Router;
+
+export interface Area {
+  /** Routes that answer without sign-in. */
+  open: Routes[];
+  signedIn: Routes[];
+}
+
+export const AREAS: Area[] = [
+  { open: [healthRoutes], signedIn: [] },
+  accountArea,
+  chatArea,
+  clubArea,
+  mapArea,
+  mediaArea,
+  notificationArea,
+  rideArea,
+  safetyArea,
+];

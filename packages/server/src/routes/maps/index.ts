@@ -1,0 +1,3 @@
+import type { Area } from '..';
+
+export const mapArea: Area = { open: [], signedIn: [] };

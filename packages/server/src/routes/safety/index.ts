@@ -1,0 +1,3 @@
+import type { Area } from '..';
+
+export const safetyArea: Area = { open: [], signedIn: [] };

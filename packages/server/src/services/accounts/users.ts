@@ -1,0 +1,82 @@
+// A rider's own account record.
+
+import type { User, UserChanges, VerifyRequest } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { notFound } from '../../helpers/errors';
+import { announceChange } from '../announce';
+import { usageOf } from '../plans/quota';
+import { photoUrl } from './riders';
+
+export function findOrCreateUser(
+  context: Context,
+  account: Omit<VerifyRequest, 'code'>
+): Promise<string> {
+  return inTransaction(context, async ({ db }) => {
+    const { id } = await db
+      .insertInto('users')
+      .values(account)
+      // Changes nothing, but makes an existing row come back too.
+      .onConflict(conflict =>
+        conflict.column('email').doUpdateSet({ email: account.email })
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await db
+      .insertInto('settings')
+      .values({ userId: id })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    return id;
+  });
+}
+
+export async function getUser(context: Context, userId: string): Promise<User> {
+  const user = await context.db
+    .selectFrom('users')
+    .select([
+      'id',
+      'email',
+      'displayName',
+      photoUrl.as('photoUrl'),
+      'units',
+      'language',
+      'timeZone',
+      'tier',
+      'weeklyGoalKm',
+      'createdAt',
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('rider'));
+  return {
+    ...user,
+    createdAt: user.createdAt.toISOString(),
+    storageUsedBytes: await usageOf(context, userId, 'storageBytes'),
+  };
+}
+
+export async function updateUser(
+  context: Context,
+  userId: string,
+  changes: UserChanges
+): Promise<User> {
+  const { db } = context;
+  if (changes.photoId) {
+    await db
+      .selectFrom('media')
+      .select('id')
+      .where('id', '=', changes.photoId)
+      .where('ownerId', '=', userId)
+      .where('kind', '=', 'photo')
+      .executeTakeFirstOrThrow(() => notFound('photo'));
+  }
+  if (Object.keys(changes).length > 0) {
+    await db
+      .updateTable('users')
+      .set(changes)
+      .where('id', '=', userId)
+      .execute();
+    await announceChange(context, [userId], 'account');
+  }
+  return getUser(context, userId);
+}

@@ -1,0 +1,31 @@
+// Tells open sockets, on every instance, what has just been committed.
+
+import type { ServerFrame, Topic } from '@softpedal/shared';
+import type { Core } from '../context';
+
+type WithBus = Pick<Core, 'bus'>;
+
+export function sendFrame(
+  { bus }: WithBus,
+  userIds: string[],
+  frame: ServerFrame
+): Promise<void> {
+  return bus.publish({ kind: 'frame', userIds, frame });
+}
+
+/** Has these riders' apps fetch the topics again. */
+export function announceChange(
+  context: WithBus,
+  userIds: string[],
+  ...topics: Topic[]
+): Promise<void> {
+  return sendFrame(context, userIds, { type: 'changed', topics });
+}
+
+/** Call after anything that changes who may see these riders, or whom they see. */
+export function announcePrivacyChange(
+  { bus }: WithBus,
+  ...userIds: string[]
+): Promise<void> {
+  return bus.publish({ kind: 'privacyChanged', userIds });
+}

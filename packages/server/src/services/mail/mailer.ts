@@ -1,0 +1,48 @@
+// Sends plain-text mail through the operator's SMTP server.
+
+import { SECOND_MS } from '@softpedal/shared';
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../../config/settings';
+import type { Core } from '../../context';
+import { ApiError } from '../../helpers/errors';
+
+export interface Mail {
+  to: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  priority?: 'high' | 'normal';
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+  const transport = createTransport({
+    url: SMTP_URL,
+    connectionTimeout: 8 * SECOND_MS,
+    greetingTimeout: 8 * SECOND_MS,
+    socketTimeout: 12 * SECOND_MS,
+  });
+  return {
+    async send(mail) {
+      await transport.sendMail({ from: MAIL_FROM, ...mail });
+    },
+  };
+}
+
+export async function sendMail(
+  { mailer, log }: Core,
+  mail: Mail
+): Promise<void> {
+  try {
+    await mailer.send(mail);
+  } catch (err) {
+    log.error({ err }, 'Mail could not be sent');
+    throw new ApiError(
+      'mail_unavailable',
+      'The e-mail could not be sent. Try again shortly.'
+    );
+  }
+}

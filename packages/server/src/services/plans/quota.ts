@@ -1,0 +1,62 @@
+// What a rider has used of their tier, and whether more fits.
+
+import { TIER_LIMITS } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { ApiError, notFound } from '../../helpers/errors';
+
+export type Allowance = keyof typeof TIER_LIMITS.free;
+
+export async function usageOf(
+  { db }: Context,
+  userId: string,
+  allowance: Allowance
+): Promise<number> {
+  const count = db.fn.countAll<number>().as('used');
+  const queries = {
+    rides: db
+      .selectFrom('rides')
+      .select(count)
+      .where('organizerId', '=', userId)
+      .where('state', '!=', 'cancelled')
+      .where('saved', '=', true),
+    routes: db
+      .selectFrom('routes')
+      .select(count)
+      .where('ownerId', '=', userId)
+      .where('deletedAt', 'is', null),
+    storageBytes: db
+      .selectFrom('media')
+      .select(sql<number>`coalesce(sum(size_bytes), 0)`.as('used'))
+      .where('ownerId', '=', userId),
+  };
+  const { used } = await queries[allowance].executeTakeFirstOrThrow();
+  return used;
+}
+
+/**
+ * Call in the transaction that saves. It locks the rider's row until that
+ * ends, so that racing saves are counted one after the other.
+ */
+export async function hasRoomFor(
+  context: Context,
+  userId: string,
+  allowance: Allowance,
+  amount = 1
+): Promise<boolean> {
+  const { tier } = await context.db
+    .selectFrom('users')
+    .select('tier')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('rider'));
+  const used = await usageOf(context, userId, allowance);
+  return used + amount <= TIER_LIMITS[tier][allowance];
+}
+
+/** The 402 that opens the Paywall. */
+export function tierLimit(allowance: Allowance): ApiError {
+  return new ApiError('tier_limit', 'Your plan has no room for more.', {
+    allowance,
+  });
+}

@@ -1,0 +1,17 @@
+// Blocks, as a condition that any query can use.
+
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** `other` is a rider's id, or a column such as `sql.ref('posts.authorId')`. */
+export function blockedEitherWay(
+  userId: string,
+  other: string | Expression<unknown>
+): RawBuilder<boolean> {
+  return sql<boolean>`coalesce(${other} in (
+    select followee_id from follows
+    where follower_id = ${userId} and status = 'blocked'
+    union all
+    select follower_id from follows
+    where followee_id = ${userId} and status = 'blocked'
+  ), false)`;
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,dev}/**/__tests__/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 180_000,
+    // Each file runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+  },
+});
