@@ -1,0 +1,35 @@
+// Bluetooth Low Energy, as far as sensors need it. UUIDs are full and lower case.
+
+import type { Stop } from '@softpedal/shared';
+
+export type BluetoothState = 'ready' | 'off' | 'refused';
+
+export interface Advert {
+  deviceId: string;
+  name: string | null;
+  services: string[];
+}
+
+export interface Characteristic {
+  service: string;
+  uuid: string;
+}
+
+export interface Peripheral {
+  services: string[];
+  read(characteristic: Characteristic): Promise<Uint8Array>;
+  /** Lasts until the connection ends. */
+  subscribe(
+    characteristic: Characteristic,
+    onPacket: (packet: Uint8Array) => void
+  ): void;
+  disconnect(): Promise<void>;
+}
+
+export interface Bluetooth {
+  /** Asks for permission the first time. */
+  prepare(): Promise<BluetoothState>;
+  scan(services: string[], onAdvert: (advert: Advert) => void): Stop;
+  /** Rejects after a timeout. `onLost` is not called after `disconnect`. */
+  connect(deviceId: string, onLost: () => void): Promise<Peripheral>;
+}

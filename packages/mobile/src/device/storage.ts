@@ -1,0 +1,17 @@
+// Small values that survive a restart: plain ones, and the sign-in tokens.
+
+import type { Tokens } from '@softpedal/shared';
+
+/** The shape that redux-persist asks for. */
+export interface Storage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Keychain {
+  /** Null when signed out or freshly installed. Rejects if it cannot be read. */
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
