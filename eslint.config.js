@@ -35,8 +35,8 @@ const SERVER_LAYERS = [
   'services',
   'db',
   'i18n',
-  'helpers',
   'config',
+  'helpers',
 ];
 
 const noDevImports = {
