@@ -1,0 +1,60 @@
+// Who is in a channel. It is read from the group or the ride each time, so
+// leaving or removal ends access at once.
+
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Core } from '../../context';
+import type { Tables } from '../../db/tables';
+import { notFound } from '../../helpers/errors';
+
+export type ChannelRow = Selectable<Tables['channels']>;
+
+const isOnRide = sql`attendees.rsvp in ('going', 'invited')`;
+
+/** A subquery, for listing: it starts from the rider's own rows. */
+export function channelIdsOf(userId: string): RawBuilder<string> {
+  return sql<string>`(
+    select theirs.id from memberships
+    join channels theirs using (group_id)
+    where memberships.user_id = ${userId}
+    union all
+    select theirs.id from attendees
+    join channels theirs using (ride_id)
+    where attendees.user_id = ${userId} and ${isOnRide}
+    union all
+    select theirs.id from channels theirs
+    where theirs.first_user_id = ${userId} or theirs.second_user_id = ${userId}
+  )`;
+}
+
+/** A subquery for a query that has the `channels` table. */
+export const channelMembers = sql<{ userId: string; joinedAt: Date }>`(
+  select user_id, joined_at from memberships
+  where memberships.group_id = channels.group_id
+  union all
+  select user_id, timestamptz 'epoch' from attendees
+  where attendees.ride_id = channels.ride_id and ${isOnRide}
+  union all
+  select channels.first_user_id, timestamptz 'epoch' where channels.kind = 'direct'
+  union all
+  select channels.second_user_id, timestamptz 'epoch' where channels.kind = 'direct'
+)`;
+
+/** A condition for a query that has the `channels` table. */
+export function channelVisibleTo(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from ${channelMembers} member where member.user_id = ${userId}
+  )`;
+}
+
+export async function requireChannel(
+  { db }: Core,
+  userId: string,
+  channelId: string
+): Promise<ChannelRow> {
+  return db
+    .selectFrom('channels')
+    .selectAll()
+    .where('id', '=', channelId)
+    .where(channelVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('channel'));
+}
