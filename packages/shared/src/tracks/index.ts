@@ -1,1 +1,11 @@
 export * from './contracts';
+export {
+  filterFix,
+  kmhBetween,
+  NEW_FIX_FILTER,
+  type FixFilter,
+  type TimedPoint,
+} from './fixes';
+export { cleanSamples, trackLines, visibleSamples } from './samples';
+export * from './stillness';
+export * from './totals';

@@ -1,0 +1,75 @@
+// Counts distance and moving time over clean samples. It measures in legs that
+// are longer than a fix wanders, so that standing still adds nothing.
+
+import { metresBetween } from '../geometry/distance';
+import type { Sample } from './contracts';
+import { kmhBetween } from './fixes';
+import { isUnbroken } from './samples';
+import { isLingering, SLOWEST_MOVING_KMH, spotAfter, type Spot } from './spot';
+
+const SHORTEST_LEG_M = 15;
+
+export interface Odometer {
+  startedAt: number;
+  distanceM: number;
+  movingMs: number;
+  last: Sample;
+  spot: Spot;
+  /** Where the leg that is not counted yet began. */
+  legStart: Sample;
+  legMovingMs: number;
+  /** The pace of the last leg that was ridden without a stop. */
+  msPerMetre: number;
+}
+
+function startAt(sample: Sample): Odometer {
+  return {
+    startedAt: sample.t,
+    distanceM: 0,
+    movingMs: 0,
+    last: sample,
+    spot: spotAfter(null, sample),
+    legStart: sample,
+    legMovingMs: 0,
+    msPerMetre: 0,
+  };
+}
+
+/** Counts the leg up to the last sample, unless it is only noise. */
+export function closeLeg(odometer: Odometer): Odometer {
+  const { legStart, last, legMovingMs, msPerMetre } = odometer;
+  const legM = metresBetween(legStart, last);
+  const wasRidden =
+    legM > 0 && kmhBetween(legStart, last) >= SLOWEST_MOVING_KMH;
+  if (!wasRidden && legM < SHORTEST_LEG_M) return odometer;
+  // A leg with a stop in it is timed at the pace from before the stop.
+  const legMs = wasRidden ? legMovingMs : legM * msPerMetre;
+  return {
+    ...odometer,
+    distanceM: odometer.distanceM + legM,
+    movingMs: odometer.movingMs + legMs,
+    legStart: last,
+    legMovingMs: 0,
+    msPerMetre: legMs / legM,
+  };
+}
+
+export function advanceOdometer(
+  odometer: Odometer | null,
+  sample: Sample
+): Odometer {
+  if (!odometer) return startAt(sample);
+  const { last, legStart } = odometer;
+  if (!isUnbroken(last, sample)) {
+    const { startedAt, distanceM, movingMs } = closeLeg(odometer);
+    return { ...startAt(sample), startedAt, distanceM, movingMs };
+  }
+  const spot = spotAfter(odometer.spot, sample);
+  const hasMoved = kmhBetween(last, sample) >= SLOWEST_MOVING_KMH;
+  const legMovingMs = odometer.legMovingMs + (hasMoved ? sample.t - last.t : 0);
+  const advanced = { ...odometer, last: sample, spot, legMovingMs };
+  const endsLeg =
+    !isLingering(spot, sample.t) &&
+    metresBetween(legStart, sample) >= SHORTEST_LEG_M;
+  return endsLeg ? closeLeg(advanced) : advanced;
+}

@@ -1,0 +1,75 @@
+// From samples as they arrived to the track that its owner, or others, see.
+
+import { isInsideZone, type Circle } from '../safety/zones';
+import type { Sample } from './contracts';
+import {
+  filterFix,
+  isReachable,
+  NEW_FIX_FILTER,
+  unconfirmedFixes,
+  type FixFilter,
+} from './fixes';
+
+/** Ties are broken by content, so that the order of arrival never matters. */
+function byTime(a: Sample, b: Sample): number {
+  return (
+    a.t - b.t ||
+    Number(b.hidden) - Number(a.hidden) ||
+    (a.accuracyM ?? 0) - (b.accuracyM ?? 0) ||
+    a.lat - b.lat ||
+    a.lng - b.lng
+  );
+}
+
+/** The samples in order of time, without repeats and bad fixes. */
+export function cleanSamples(samples: Sample[], now: number): Sample[] {
+  const distinct = [...samples]
+    .sort(byTime)
+    .filter((sample, index, sorted) => sample.t !== sorted[index - 1]?.t);
+  const good: Sample[] = [];
+  let filter: FixFilter<Sample> = NEW_FIX_FILTER;
+  for (const sample of distinct) {
+    const step = filterFix<Sample>(filter, sample, now);
+    good.push(...step.confirmed);
+    filter = step.filter;
+  }
+  return good.concat(unconfirmedFixes(filter));
+}
+
+/**
+ * What others get of a clean track. Each hidden stretch starts a new segment,
+ * so that no line and no total crosses it.
+ */
+export function visibleSamples(samples: Sample[], zones: Circle[]): Sample[] {
+  const visible: Sample[] = [];
+  let gaps = 0;
+  let isAfterGap = false;
+  for (const sample of samples) {
+    if (sample.hidden || isInsideZone(sample, zones)) {
+      isAfterGap = visible.length > 0;
+      continue;
+    }
+    if (isAfterGap) gaps += 1;
+    isAfterGap = false;
+    const segment = (sample.segment ?? 0) + gaps;
+    visible.push(gaps === 0 ? sample : { ...sample, segment });
+  }
+  return visible;
+}
+
+/** False across a pause, a hidden stretch or a jump that nobody could ride. */
+export function isUnbroken(from: Sample, to: Sample): boolean {
+  return (from.segment ?? 0) === (to.segment ?? 0) && isReachable(from, to);
+}
+
+/** A clean track as the separate lines to draw. A line may be a single point. */
+export function trackLines<Point extends Sample>(samples: Point[]): Point[][] {
+  const lines: Point[][] = [];
+  for (const sample of samples) {
+    const line = lines.at(-1) ?? [];
+    const previous = line.at(-1);
+    if (previous && isUnbroken(previous, sample)) line.push(sample);
+    else lines.push([sample]);
+  }
+  return lines;
+}

@@ -1,0 +1,99 @@
+// Watches a recording for stops, and says when each reminder is due.
+
+import { MINUTE_MS } from '../common/time';
+import { metresBetween, type LatLng } from '../geometry/distance';
+import {
+  filterFix,
+  kmhBetween,
+  NEW_FIX_FILTER,
+  type FixFilter,
+  type TimedPoint,
+} from './fixes';
+import {
+  restingSince,
+  SLOWEST_MOVING_KMH,
+  SPOT_RADIUS_M,
+  spotAfter,
+  type Spot,
+} from './spot';
+
+export const STOPPED_AFTER_MS = 3 * MINUTE_MS;
+export const FINISH_REMINDER_AFTER_MS = 15 * MINUTE_MS;
+const RIDDEN_OFF_M = 2 * SPOT_RADIUS_M;
+
+export type StopReminder = 'pause' | 'finish';
+
+/** Plain data of a fixed size, so it can be stored across a relaunch. */
+export interface StillnessWatch {
+  startedAt: number;
+  filter: FixFilter;
+  spot: Spot | null;
+  /** Outlasts its spot, so that a stroll around the café is the same stop. */
+  stop: { since: number; place: LatLng } | null;
+  reminded: StopReminder | null;
+}
+
+/** Start a new watch at Start and at each Resume. */
+export function startStillnessWatch(now: number): StillnessWatch {
+  return {
+    startedAt: now,
+    filter: NEW_FIX_FILTER,
+    spot: null,
+    stop: null,
+    reminded: null,
+  };
+}
+
+function stopAt(
+  { spot, stop, startedAt }: StillnessWatch,
+  now: number
+): StillnessWatch['stop'] {
+  if (!spot) return null;
+  const since = Math.max(startedAt, restingSince(spot));
+  if (now - since < STOPPED_AFTER_MS) return stop;
+  return { since: stop?.since ?? since, place: spot.centre };
+}
+
+/** Takes fixes as they come, bad ones included. */
+export function watchFix(
+  watch: StillnessWatch,
+  fix: TimedPoint,
+  now: number
+): StillnessWatch {
+  const { filter, movesMarker } = filterFix(watch.filter, fix, now);
+  if (!movesMarker) return { ...watch, filter };
+  const moved = { ...watch, filter, spot: spotAfter(watch.spot, fix) };
+  const stop = stopAt(watch, fix.t);
+  const staysStopped =
+    stop &&
+    watch.spot &&
+    (metresBetween(stop.place, fix) <= RIDDEN_OFF_M ||
+      kmhBetween(watch.spot.entry, fix) < SLOWEST_MOVING_KMH);
+  return staysStopped
+    ? { ...moved, stop }
+    : { ...moved, stop: null, reminded: null };
+}
+
+/** When movement ceased, once that is three minutes ago; else null. */
+export function stoppedSince(
+  watch: StillnessWatch,
+  now: number
+): number | null {
+  if (watch.spot) return stopAt(watch, now)?.since ?? null;
+  return now - watch.startedAt >= STOPPED_AFTER_MS ? watch.startedAt : null;
+}
+
+/** Call it on a timer: fixes may not come. Each reminder is given once a stop. */
+export function takeReminder(
+  watch: StillnessWatch,
+  now: number
+): { watch: StillnessWatch; reminder: StopReminder | null } {
+  const since = stoppedSince(watch, now);
+  if (since === null) return { watch, reminder: null };
+  const due = now - since >= FINISH_REMINDER_AFTER_MS ? 'finish' : 'pause';
+  if (due === watch.reminded) return { watch, reminder: null };
+  return {
+    watch: { ...watch, stop: stopAt(watch, now), reminded: due },
+    reminder: due,
+  };
+}
