@@ -1,3 +1,8 @@
 import type { Area } from '..';
+import { groupRoutes } from './groups';
+import { memberRoutes } from './members';
 
-export const clubArea: Area = { open: [], signedIn: [] };
+export const clubArea: Area = {
+  open: [],
+  signedIn: [groupRoutes, memberRoutes],
+};

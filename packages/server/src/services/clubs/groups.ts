@@ -1,0 +1,109 @@
+// Founding, editing and deleting a group.
+
+import type { Group, GroupChanges, NewGroup } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { ApiError } from '../../helpers/errors';
+import { announceChange } from '../announce';
+import { lockGroup, requireAdmin } from './access';
+import {
+  announceMembership,
+  announceToGroup,
+  memberIdsOf,
+} from './announceToGroup';
+import { issueInvite } from './invites';
+import { getGroup } from './readGroups';
+
+export async function createGroup(
+  context: Context,
+  userId: string,
+  { paceBands = [], timeZone, ...group }: NewGroup
+): Promise<Group> {
+  const groupId = group.id;
+  await inTransaction(context, async context => {
+    const { db, clock } = context;
+    const created = await db
+      .insertInto('groups')
+      .values({
+        ...group,
+        ownerId: userId,
+        paceBands: JSON.stringify(paceBands),
+        timeZone:
+          timeZone ??
+          db.selectFrom('users').select('timeZone').where('id', '=', userId),
+        createdAt: clock.now(),
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!created) {
+      const { ownerId } = await lockGroup(context, groupId);
+      if (ownerId === userId) return;
+      throw new ApiError('id_taken', 'Another group has that id.');
+    }
+
+    await db
+      .insertInto('memberships')
+      .values({ groupId, userId, role: 'admin', joinedAt: clock.now() })
+      .execute();
+    await db
+      .insertInto('channels')
+      .values({ kind: 'group', name: 'general', groupId })
+      .execute();
+    await issueInvite(context, groupId);
+  });
+  await announceChange(context, [userId], 'groups', 'threads');
+  return getGroup(context, userId, groupId);
+}
+
+export async function updateGroup(
+  context: Context,
+  userId: string,
+  groupId: string,
+  { paceBands, ...changes }: GroupChanges
+): Promise<Group> {
+  await requireAdmin(context, userId, groupId);
+  await context.db
+    .updateTable('groups')
+    .set({
+      ...changes,
+      paceBands: paceBands ? JSON.stringify(paceBands) : sql`pace_bands`,
+    })
+    .where('id', '=', groupId)
+    .execute();
+  await announceToGroup(context, groupId, 'groups', 'rides', 'threads');
+  return getGroup(context, userId, groupId);
+}
+
+/** Its rides live on, private to the riders who are on them. */
+export async function dissolveGroup(
+  { db }: Context,
+  groupId: string
+): Promise<void> {
+  await db
+    .updateTable('rides')
+    .set({ visibility: 'private' })
+    .where('groupId', '=', groupId)
+    .where('visibility', '=', 'group')
+    .execute();
+  await db.deleteFrom('groups').where('id', '=', groupId).execute();
+}
+
+export async function deleteGroup(
+  context: Context,
+  userId: string,
+  groupId: string
+): Promise<void> {
+  const formerMemberIds = await inTransaction(context, async context => {
+    const { ownerId } = await lockGroup(context, groupId);
+    await requireAdmin(context, userId, groupId);
+    if (ownerId !== userId) {
+      throw new ApiError('forbidden', 'Only its owner can delete a group.');
+    }
+    const memberIds = await memberIdsOf(context, groupId);
+    await dissolveGroup(context, groupId);
+    return memberIds;
+  });
+  await announceMembership(context, groupId, formerMemberIds);
+}

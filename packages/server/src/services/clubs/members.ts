@@ -1,0 +1,83 @@
+// A group's members and their roles.
+
+import {
+  GROUP_ROLES,
+  idField,
+  storableText,
+  type Member,
+  type MemberChanges,
+  type MemberListQuery,
+  type Page,
+} from '@softpedal/shared';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { notFound } from '../../helpers/errors';
+import { photoUrl } from '../accounts/riders';
+import { lockMember, requireMember } from './access';
+import { announceToGroup } from './announceToGroup';
+import { hasEveryWord } from './search';
+import { setRole, stepDown } from './succession';
+
+// Admins sort first. Only the start of a name counts, to keep cursors short.
+const SORTED_CHARACTERS = 30;
+const sortKey = sql`role, left(display_name, ${sql.lit(SORTED_CHARACTERS)}), user_id`;
+const cursorShape = z.tuple([z.enum(GROUP_ROLES), storableText, idField]);
+
+async function findMembers(
+  { db }: Context,
+  groupId: string,
+  conditions: Expression<SqlBool>[]
+): Promise<Member[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['groupId', 'userId', 'role', 'joinedAt', 'displayName'])
+    .select(photoUrl.as('photoUrl'))
+    .where('groupId', '=', groupId)
+    .where(query => query.and(conditions))
+    .orderBy(sortKey)
+    .limit(PAGE_LIMIT)
+    .execute();
+  return rows.map(row => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+}
+
+export async function listMembers(
+  context: Context,
+  userId: string,
+  groupId: string,
+  { q, cursor }: MemberListQuery
+): Promise<Page<Member>> {
+  await requireMember(context, userId, groupId);
+  const after = readCursor(cursor, cursorShape);
+  const conditions = q ? [hasEveryWord(sql.ref('displayName'), q)] : [];
+  if (after) conditions.push(sql`(${sortKey}) > (${sql.join(after)})`);
+
+  return toPage(await findMembers(context, groupId, conditions), member => [
+    member.role,
+    [...member.displayName].slice(0, SORTED_CHARACTERS).join(''),
+    member.userId,
+  ]);
+}
+
+export async function updateMember(
+  context: Context,
+  userId: string,
+  groupId: string,
+  memberId: string,
+  { role }: MemberChanges
+): Promise<Member> {
+  await inTransaction(context, async context => {
+    await lockMember(context, userId, groupId, memberId);
+    if (role === 'member') await stepDown(context, memberId, groupId);
+    await setRole(context, memberId, groupId, role);
+  });
+  await announceToGroup(context, groupId, 'groups');
+  const [member] = await findMembers(context, groupId, [
+    sql`user_id = ${memberId}`,
+  ]);
+  if (!member) throw notFound('member');
+  return member;
+}

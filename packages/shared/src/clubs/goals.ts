@@ -1,0 +1,25 @@
+// A group's weekly goal.
+
+import { z } from 'zod';
+import type { Rider } from '../accounts/users';
+import { dateTimeField } from '../common/fields';
+
+/** `at` is any moment of the week that is wanted; without it, this week. */
+export const groupGoalQuery = z.object({ at: dateTimeField.optional() });
+export type GroupGoalQuery = z.infer<typeof groupGoalQuery>;
+
+export interface Contribution {
+  rider: Rider;
+  /** Whole, and from outside the rider's zones only. */
+  km: number;
+}
+
+export interface GroupGoal {
+  groupId: string;
+  weekStartsAt: string;
+  weekEndsAt: string;
+  goalKm: number;
+  totalKm: number;
+  /** Those who rode, furthest first. */
+  contributions: Contribution[];
+}
