@@ -1,4 +1,10 @@
-// An SOS, as the ride hears of it.
+// An SOS, as the ride, the rider and an emergency contact each see it.
+
+import { SECOND_MS } from '../common/time';
+import type { LatLng } from '../geometry/distance';
+
+/** How often an open link asks for the rider's position. */
+export const SOS_REFRESH_MS = 5 * SECOND_MS;
 
 /** Carries no position: that travels in `location` frames, through the gate. */
 export interface SosFrame {
@@ -8,3 +14,40 @@ export interface SosFrame {
   /** False when the rider says that they are OK. */
   active: boolean;
 }
+
+/** One contact's link. */
+export interface SosLink {
+  contactId: string;
+  name: string;
+  phone: string;
+  url: string;
+  /** Null until a person has opened it. A messenger's preview does not count. */
+  openedAt: string | null;
+}
+
+/** The rider's own SOS on one ride. */
+export interface Sos {
+  active: boolean;
+  /** When it last reached the server. Null if it never has. */
+  alertedAt: string | null;
+  /** How many other riders were alerted. */
+  alertedCount: number;
+  links: SosLink[];
+}
+
+export interface SosPosition extends LatLng {
+  /** How old the fix is. */
+  ageMs: number;
+  /** The nearest address or road, where the server's map has one. */
+  address: string | null;
+}
+
+/** Why a link shows no position. `hidden` is inside a security zone. */
+export type NoPositionReason = 'noFix' | 'hidden' | 'finished' | 'cleared';
+
+export type SosWhereabouts =
+  | { status: 'located'; position: SosPosition }
+  | { status: NoPositionReason; position: null };
+
+/** All that a link shows. */
+export type SosView = { riderName: string; alertedAt: string } & SosWhereabouts;

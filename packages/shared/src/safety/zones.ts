@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { idField, latField, lngField, nameField } from '../common/fields';
-import { metresBetween, type LatLng } from '../geometry/distance';
+import { metresBetween, moveBy, type LatLng } from '../geometry/distance';
 
 export const ZONE_RADIUS_M = { min: 100, usual: 200, max: 1000 } as const;
 
@@ -29,4 +29,24 @@ export interface Circle extends LatLng {
 
 export function isInsideZone(point: LatLng, zones: Circle[]): boolean {
   return zones.some(zone => metresBetween(point, zone) <= zone.radiusM);
+}
+
+/**
+ * Where to centre a new zone: anywhere within half its radius of the pressed
+ * point, because a circle centred on a door gives the door away. `draws` are
+ * two random numbers from 0 to 1. Keep them while the radius is adjusted, and
+ * the circle grows without jumping about.
+ */
+export function shiftZoneCentre(
+  pressed: LatLng,
+  radiusM: number,
+  draws: readonly [number, number]
+): LatLng {
+  const angle = 2 * Math.PI * draws[0];
+  // The root spreads centres evenly, where they would crowd around the door.
+  const shiftM = (Math.sqrt(draws[1]) * radiusM) / 2;
+  return moveBy(pressed, {
+    eastM: shiftM * Math.sin(angle),
+    northM: shiftM * Math.cos(angle),
+  });
 }

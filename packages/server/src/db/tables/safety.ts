@@ -9,6 +9,8 @@ export interface SafetyTables {
     /** `blocked`: the followee blocked the follower. `ended` keeps the scope. */
     status: 'requested' | 'accepted' | 'blocked' | 'ended';
     scope: OptionalJson<Scope | null>;
+    /** A blocked rider has asked, and sees a request that is never answered. */
+    seemsRequested: Generated<boolean>;
   };
   zones: {
     id: string;
@@ -18,5 +20,33 @@ export interface SafetyTables {
     lng: number;
     radiusM: number;
     createdAt: Generated<Date>;
+  };
+  contacts: {
+    id: string;
+    userId: string;
+    name: string;
+    phone: string;
+    notifyOnSos: boolean;
+    createdAt: Generated<Date>;
+  };
+  /** One for each rider and ride. `attendees.sosActive` says if it is on. */
+  sosAlerts: {
+    id: Generated<string>;
+    rideId: string;
+    userId: string;
+    /** When each button was last pressed. */
+    raisedAt: Date | null;
+    clearedAt: Date | null;
+    /** When the SOS last reached the server, and the riders it alerted. */
+    alertedAt: Date | null;
+    alertedIds: Generated<string[]>;
+    /** False until everyone has been told of the last change. */
+    announced: Generated<boolean>;
+  };
+  sosLinks: {
+    token: string;
+    alertId: string;
+    contactId: string;
+    openedAt: Date | null;
   };
 }

@@ -1,3 +1,10 @@
 import type { Area } from '..';
+import { contactRoutes } from './contacts';
+import { followRoutes } from './follows';
+import { riderRoutes } from './riders';
+import { zoneRoutes } from './zones';
 
-export const safetyArea: Area = { open: [], signedIn: [] };
+export const safetyArea: Area = {
+  open: [],
+  signedIn: [riderRoutes, followRoutes, zoneRoutes, contactRoutes],
+};

@@ -2,10 +2,12 @@
 
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-/** `other` is a rider's id, or a column such as `sql.ref('posts.authorId')`. */
+/** A rider's id, or a column such as `sql.ref('posts.authorId')`. */
+type RiderId = string | Expression<unknown>;
+
 export function blockedEitherWay(
-  userId: string,
-  other: string | Expression<unknown>
+  userId: RiderId,
+  other: RiderId
 ): RawBuilder<boolean> {
   return sql<boolean>`coalesce(${other} in (
     select followee_id from follows

@@ -1,0 +1,26 @@
+// The signed-in rider's security zones.
+
+import { idParams, newZone, wholeList } from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { addZone, listZones, removeZone } from '../../services/safety/zones';
+
+export function zoneRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/zones', async ({ userId }, response) => {
+    response.json(wholeList(await listZones(context, userId)));
+  });
+
+  router.post('/zones', async ({ userId, body }, response) => {
+    const zone = await addZone(context, userId, newZone.parse(body));
+    response.status(201).json(zone);
+  });
+
+  router.delete('/zones/:id', async ({ userId, params }, response) => {
+    await removeZone(context, userId, idParams.parse(params).id);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

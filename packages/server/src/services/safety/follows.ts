@@ -1,0 +1,193 @@
+// Following and blocking. A row is never deleted and only its followee sets its
+// scope, so nothing that a follower does wins back what was denied.
+
+import type { Follow, FollowStatus, Scope } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import type { RateLimit } from '../../db/rateLimiter';
+import { ApiError, notFound } from '../../helpers/errors';
+import { announceChange, announcePrivacyChange } from '../announce';
+import { notify } from '../notifications/notify';
+import { lockRiders } from './lockRiders';
+import { getProfile } from './profiles';
+
+export type Pair = Pick<Follow, 'followerId' | 'followeeId'>;
+
+const REQUESTS: RateLimit = { name: 'follow', tries: 300, perSeconds: 3600 };
+
+async function announceFollows(
+  context: Context,
+  ...userIds: string[]
+): Promise<void> {
+  await announcePrivacyChange(context, ...userIds);
+  await announceChange(context, userIds, 'follows', 'posts', 'tracks');
+}
+
+/** Whether the followee has a new request to answer. */
+function storeRequest(context: Context, pair: Pair): Promise<boolean> {
+  return inTransaction(context, async context => {
+    await lockRiders(context, pair.followerId, pair.followeeId);
+    const them = await getProfile(context, pair.followerId, pair.followeeId);
+    if (them.blocked) {
+      throw new ApiError('unblock_first', 'You have blocked this rider.');
+    }
+    if (them.myFollow) return false;
+
+    const isBlocked = sql<boolean>`follows.status = 'blocked'`;
+    const { status } = await context.db
+      .insertInto('follows')
+      .values({ ...pair, status: 'requested' })
+      .onConflict(conflict =>
+        conflict.columns(['followerId', 'followeeId']).doUpdateSet({
+          status: sql`case when ${isBlocked} then 'blocked' else 'requested' end`,
+          seemsRequested: isBlocked,
+        })
+      )
+      .returning('status')
+      .executeTakeFirstOrThrow();
+    return status === 'requested';
+  });
+}
+
+/** A blocked rider gets the same answer as anyone else. */
+export async function requestFollow(
+  context: Context,
+  followerId: string,
+  followeeId: string
+): Promise<Follow> {
+  if (followerId === followeeId) {
+    throw new ApiError('invalid_input', 'followeeId: that is you');
+  }
+  await context.rateLimiter.spend(REQUESTS, followerId);
+  const pair = { followerId, followeeId };
+  const isNew = await storeRequest(context, pair);
+  const follower = await getProfile(context, followeeId, followerId);
+
+  await announceChange(context, [followerId], 'follows');
+  if (isNew) {
+    await announceChange(context, [followeeId], 'follows');
+    await notify(context, [followeeId], {
+      kind: 'followRequest',
+      riderName: follower.displayName,
+    });
+  }
+  return follower.theirFollow === 'accepted'
+    ? { ...pair, status: 'accepted', scope: follower.scope }
+    : { ...pair, status: 'requested', scope: null };
+}
+
+async function grantScope(
+  context: Context,
+  pair: Pair,
+  scope: Scope,
+  from: FollowStatus[]
+): Promise<Follow> {
+  await context.db
+    .updateTable('follows')
+    .set({ status: 'accepted', scope: JSON.stringify(scope) })
+    .where(where => where.and(pair))
+    .where('status', 'in', from)
+    .returning('status')
+    .executeTakeFirstOrThrow(() => notFound('follower'));
+  await announceFollows(context, pair.followerId, pair.followeeId);
+  return { ...pair, status: 'accepted', scope };
+}
+
+export function acceptFollower(
+  context: Context,
+  pair: Pair,
+  scope: Scope
+): Promise<Follow> {
+  return grantScope(context, pair, scope, ['requested', 'accepted']);
+}
+
+export function changeScope(
+  context: Context,
+  pair: Pair,
+  scope: Scope
+): Promise<Follow> {
+  return grantScope(context, pair, scope, ['accepted']);
+}
+
+/** The follower's side of ending it, which leaves a block of them standing. */
+async function withdraw({ db }: Context, pair: Pair): Promise<void> {
+  await db
+    .updateTable('follows')
+    .set({
+      status: sql`case when status = 'blocked' then status else 'ended' end`,
+      seemsRequested: false,
+    })
+    .where(where => where.and(pair))
+    .execute();
+}
+
+/** Also takes back a request. */
+export async function unfollow(context: Context, pair: Pair): Promise<void> {
+  await withdraw(context, pair);
+  await announceFollows(context, pair.followerId, pair.followeeId);
+}
+
+/** Also declines a request. */
+export async function removeFollower(
+  context: Context,
+  pair: Pair
+): Promise<void> {
+  await context.db
+    .updateTable('follows')
+    .set({ status: 'ended' })
+    .where(where => where.and(pair))
+    .where('status', '!=', 'blocked')
+    .execute();
+  await announceFollows(context, pair.followerId, pair.followeeId);
+}
+
+async function announceBlock(
+  context: Context,
+  userId: string,
+  otherId: string
+): Promise<void> {
+  await announceFollows(context, userId, otherId);
+  await announceChange(context, [userId], 'rides', 'routes', 'threads');
+}
+
+/** Ends the follows both ways. A request of theirs goes on seeming to wait. */
+export async function block(
+  context: Context,
+  userId: string,
+  otherId: string
+): Promise<void> {
+  if (userId === otherId) {
+    throw new ApiError('invalid_input', 'userId: that is you');
+  }
+  await inTransaction(context, async context => {
+    await lockRiders(context, userId, otherId);
+    await context.db
+      .insertInto('follows')
+      .values({ followerId: otherId, followeeId: userId, status: 'blocked' })
+      .onConflict(conflict =>
+        conflict.columns(['followerId', 'followeeId']).doUpdateSet({
+          status: 'blocked',
+          seemsRequested: sql`follows.seems_requested or follows.status = 'requested'`,
+        })
+      )
+      .execute();
+    await withdraw(context, { followerId: userId, followeeId: otherId });
+  });
+  await announceBlock(context, userId, otherId);
+}
+
+export async function unblock(
+  context: Context,
+  userId: string,
+  otherId: string
+): Promise<void> {
+  await context.db
+    .updateTable('follows')
+    .set({ status: 'ended', seemsRequested: false })
+    .where('followerId', '=', otherId)
+    .where('followeeId', '=', userId)
+    .where('status', '=', 'blocked')
+    .execute();
+  await announceBlock(context, userId, otherId);
+}

@@ -1,0 +1,121 @@
+// Other riders as one viewer sees them: singly, found by name, and in the
+// viewer's own lists.
+
+import {
+  idField,
+  storableText,
+  wholeList,
+  type FollowStatus,
+  type Page,
+  type RiderListQuery,
+  type RiderProfile,
+} from '@softpedal/shared';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { notFound } from '../../helpers/errors';
+import { photoUrl } from '../accounts/riders';
+
+type Condition = RawBuilder<unknown>;
+
+function followerIds(
+  userId: string,
+  status: FollowStatus | 'blocked'
+): RawBuilder<string> {
+  return sql`select follower_id from follows
+    where followee_id = ${userId} and status = ${status}`;
+}
+
+/** Friends are accepted follows in either direction. */
+export function friendIds(userId: string): RawBuilder<string> {
+  return sql`${followerIds(userId, 'accepted')}
+    union select followee_id from follows
+    where follower_id = ${userId} and status = 'accepted'`;
+}
+
+const LISTS = {
+  followers: userId => followerIds(userId, 'accepted'),
+  requests: userId => followerIds(userId, 'requested'),
+  blocked: userId => followerIds(userId, 'blocked'),
+  friends: friendIds,
+  following: userId => sql`select followee_id from follows
+    where follower_id = ${userId}
+      and (status in ('requested', 'accepted') or seems_requested)`,
+} satisfies Record<string, (userId: string) => RawBuilder<unknown>>;
+
+export type RiderList = keyof typeof LISTS;
+
+/** By name, with names that begin as typed first. */
+async function pageOfProfiles(
+  { db }: Context,
+  viewerId: string,
+  included: Condition,
+  { q, cursor }: RiderListQuery
+): Promise<Page<RiderProfile>> {
+  const sortKey = sql`
+    (not starts_with(search_name, plain_name(${q})))::int || search_name`;
+  const conditions = [
+    included,
+    ...(q.match(/\S+/g) ?? []).map(
+      word => sql`search_name like '%' || plain_name(${word}) || '%'`
+    ),
+  ];
+  const after = readCursor(cursor, z.tuple([storableText, idField]));
+  if (after) conditions.push(sql`(${sortKey}, id) > (${sql.join(after)})`);
+
+  const { rows } = await sql<RiderProfile & { sortKey: string }>`
+    select id, display_name, ${photoUrl} as photo_url, ${sortKey} as sort_key,
+      case when mine.seems_requested then 'requested'
+        when mine.status in ('requested', 'accepted') then mine.status
+      end as my_follow,
+      case when theirs.status in ('requested', 'accepted') then theirs.status
+      end as their_follow,
+      theirs.scope,
+      theirs.status is not distinct from 'blocked' as blocked
+    from users
+    left join follows mine
+      on mine.follower_id = ${viewerId} and mine.followee_id = users.id
+    left join follows theirs
+      on theirs.follower_id = users.id and theirs.followee_id = ${viewerId}
+    where ${sql.join(conditions, sql` and `)}
+    order by sort_key, id
+    limit ${PAGE_LIMIT}
+  `.execute(db);
+
+  const { items, nextCursor } = toPage(rows, row => [row.sortKey, row.id]);
+  return { items: items.map(({ sortKey, ...rider }) => rider), nextCursor };
+}
+
+export async function getProfile(
+  context: Context,
+  viewerId: string,
+  riderId: string
+): Promise<RiderProfile> {
+  const isThem = sql`id = ${riderId}`;
+  const { items } = await pageOfProfiles(context, viewerId, isThem, { q: '' });
+  if (!items[0]) throw notFound('rider');
+  return items[0];
+}
+
+/** With nothing typed it finds nobody: there is no directory of all riders. */
+export async function searchRiders(
+  context: Context,
+  viewerId: string,
+  query: RiderListQuery
+): Promise<Page<RiderProfile>> {
+  if (!query.q) return wholeList([]);
+  const isFindable = sql`
+    id <> ${viewerId} and theirs.status is distinct from 'blocked'`;
+  return pageOfProfiles(context, viewerId, isFindable, query);
+}
+
+export function listRiders(
+  context: Context,
+  viewerId: string,
+  list: RiderList,
+  query: RiderListQuery
+): Promise<Page<RiderProfile>> {
+  const isListed = sql`id in (${LISTS[list](viewerId)})`;
+  return pageOfProfiles(context, viewerId, isListed, query);
+}

@@ -1,0 +1,50 @@
+// Finding riders, following them and blocking them.
+
+import { z } from 'zod';
+import type { Rider } from '../accounts/users';
+import { idField, textField } from '../common/fields';
+import { LIMITS } from '../common/limits';
+import { pageQuery } from '../common/lists';
+import type { Scope } from './sharing';
+
+export type FollowStatus = 'requested' | 'accepted';
+
+export interface Follow {
+  followerId: string;
+  followeeId: string;
+  status: FollowStatus;
+  /** Null until the request is accepted. */
+  scope: Scope | null;
+}
+
+/** Another rider, and how the two of us stand. */
+export interface RiderProfile extends Rider {
+  /** Whether I follow them. */
+  myFollow: FollowStatus | null;
+  /** Whether they follow me. */
+  theirFollow: FollowStatus | null;
+  /** What I last granted them. What it denies outlives their follow. */
+  scope: Scope | null;
+  /** Whether I have blocked them. Their block of me never shows. */
+  blocked: boolean;
+}
+
+/** Every list of riders can be narrowed by name. */
+export const riderListQuery = pageQuery.extend({
+  q: textField(LIMITS.nameCharacters).default(''),
+});
+export type RiderListQuery = z.infer<typeof riderListQuery>;
+
+export const riderParams = z.object({ userId: idField });
+
+export const followRequest = z.object({ followeeId: idField });
+export type FollowRequest = z.infer<typeof followRequest>;
+
+export const scopeRequest = z.object({
+  scope: z.object({
+    location: z.boolean(),
+    speed: z.boolean(),
+    power: z.boolean(),
+  }),
+});
+export type ScopeRequest = z.infer<typeof scopeRequest>;
