@@ -7,6 +7,14 @@ import type { Context } from '../context';
 import { isConnectionFailure, isMissingReference } from '../db/failures';
 import { ApiError, notFound } from '../helpers/errors';
 
+const DISK_CALLS = ['mkdir', 'open', 'write', 'fsync', 'close'];
+
+/** DATA_DIR is full, read-only or gone. */
+export function isDiskFailure(error: unknown): boolean {
+  const call = error instanceof Error && 'syscall' in error && error.syscall;
+  return DISK_CALLS.includes(String(call));
+}
+
 function describeInput({ issues: [issue] }: ZodError): ApiError {
   const field = issue?.path.join('.') || 'body';
   return new ApiError('invalid_input', `${field}: ${issue?.message}`, {
@@ -19,6 +27,8 @@ function describeUnreadable(error: unknown): ApiError | null {
   const status = error instanceof Error && 'status' in error && error.status;
   if (typeof status !== 'number' || status >= 500) return null;
   if (status === 404) return notFound('file');
+  if (status === 416)
+    return new ApiError('bad_range', 'That range lies outside the file.');
   return status === 413
     ? new ApiError('too_large', 'The request body is too large.')
     : new ApiError('invalid_input', 'The request could not be read.');
@@ -31,6 +41,8 @@ function describe(error: unknown): ApiError | null {
   if (isConnectionFailure(error)) {
     return new ApiError('unavailable', 'The database is away. Try again.');
   }
+  if (isDiskFailure(error))
+    return new ApiError('unavailable', 'The disk cannot be used. Try again.');
   return describeUnreadable(error);
 }
 
@@ -41,7 +53,8 @@ export const answerNotFound: RequestHandler = () => {
 export function answerError({ log }: Context): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const known = describe(error);
-    if (!known) log.error({ err: error }, 'A request failed');
+    if (!known || isDiskFailure(error))
+      log.error({ err: error }, 'A request failed');
     if (response.headersSent) {
       response.destroy();
       return;

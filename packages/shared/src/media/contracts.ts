@@ -1,6 +1,14 @@
 // Photos and voice notes.
 
-export type MediaKind = 'photo' | 'voice';
+import { z } from 'zod';
+import { idField } from '../common/fields';
+import { pageQuery } from '../common/lists';
+
+export const MEDIA_KINDS = ['photo', 'voice'] as const;
+export const MEDIA_SIZES = ['full', 'thumbnail'] as const;
+
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+export type MediaSize = (typeof MEDIA_SIZES)[number];
 export type UploadState = 'queued' | 'uploading' | 'done' | 'failed';
 
 export interface Media {
@@ -9,12 +17,41 @@ export interface Media {
   groupId: string | null;
   rideId: string | null;
   kind: MediaKind;
+  /** As stored, which is what counts towards the quota. */
   sizeBytes: number;
+  storagePath: string;
   durationMs: number | null;
   uploadState: UploadState;
   createdAt: string;
 }
 
+/**
+ * The form fields beside `file`. A ride or group is only a label: it shows the
+ * upload to nobody, and is never a reason to refuse it. `rideId` is kept even
+ * if that ride is gone or has yet to arrive. `groupId` is dropped unless the
+ * owner is a member.
+ */
+export const mediaUpload = z.object({
+  id: idField,
+  ownerId: idField,
+  kind: z.enum(MEDIA_KINDS),
+  rideId: idField.optional(),
+  groupId: idField.optional(),
+});
+export type MediaUpload = z.infer<typeof mediaUpload>;
+
+export const mediaListQuery = pageQuery.extend({ rideId: idField.optional() });
+export type MediaListQuery = z.infer<typeof mediaListQuery>;
+
+export const mediaFileQuery = z.object({
+  size: z.enum(MEDIA_SIZES).default('full'),
+});
+
 export function mediaPath(mediaId: string): string {
   return `/media/${mediaId}`;
+}
+
+/** The small version of a `mediaPath` or of a rider's `photoUrl`. */
+export function thumbnailPath(photoPath: string): string {
+  return `${photoPath}?size=thumbnail`;
 }

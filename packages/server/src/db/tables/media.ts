@@ -9,7 +9,10 @@ export interface MediaTables {
     rideId: string | null;
     kind: MediaKind;
     sizeBytes: number;
+    storagePath: Generated<string>;
     durationMs: number | null;
     createdAt: Generated<Date>;
   };
+  /** Files that have no record yet, or no longer have one. */
+  looseFiles: { storagePath: string; since: Generated<Date> };
 }

@@ -1,3 +1,4 @@
 import type { Area } from '..';
+import { mediaRoutes } from './media';
 
-export const mediaArea: Area = { open: [], signedIn: [] };
+export const mediaArea: Area = { open: [], signedIn: [mediaRoutes] };

@@ -1,0 +1,75 @@
+// Photos and voice notes for tests, made in code and uploaded as a phone does.
+
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import type { Media, MediaUpload } from '@softpedal/shared';
+import sharp, { type Sharp } from 'sharp';
+import type { Test } from 'supertest';
+import type { StandInServer } from '../standInServer';
+import type { TestRider } from './riders';
+
+const SAMPLES_PER_SECOND = 8000;
+const WAV_HEADER_BYTES = 44;
+
+export function picture(width = 64, height = 48): Sharp {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
+}
+
+/** Silence, as 8-bit mono PCM. */
+export function wavBytes(seconds: number): Buffer {
+  const samples = Math.round(seconds * SAMPLES_PER_SECOND);
+  const wav = Buffer.alloc(WAV_HEADER_BYTES + samples, 128);
+  wav.write('RIFF', 0);
+  wav.writeUInt32LE(wav.length - 8, 4);
+  wav.write('WAVEfmt ', 8);
+  wav.writeUInt32LE(16, 16); // Length of the format chunk
+  wav.writeUInt16LE(1, 20); // PCM
+  wav.writeUInt16LE(1, 22); // Channels
+  wav.writeUInt32LE(SAMPLES_PER_SECOND, 24);
+  wav.writeUInt32LE(SAMPLES_PER_SECOND, 28); // Bytes a second
+  wav.writeUInt16LE(1, 32); // Bytes a sample
+  wav.writeUInt16LE(8, 34); // Bits a sample
+  wav.write('data', 36);
+  wav.writeUInt32LE(samples, 40);
+  return wav;
+}
+
+export function upload(
+  rider: TestRider,
+  bytes: Buffer,
+  fields: Partial<MediaUpload> = {}
+): Test {
+  return rider.api
+    .post('/media')
+    .field({ id: randomUUID(), ownerId: rider.id, kind: 'photo', ...fields })
+    .attach('file', bytes, 'upload.jpg');
+}
+
+export async function newPhoto(
+  rider: TestRider,
+  fields: Partial<MediaUpload> = {}
+): Promise<Media> {
+  const bytes = await picture().jpeg().toBuffer();
+  return (await upload(rider, bytes, fields).expect(201)).body;
+}
+
+export async function newVoiceNote(
+  rider: TestRider,
+  fields: Partial<MediaUpload> = {}
+): Promise<Media> {
+  const sent = upload(rider, wavBytes(2), { kind: 'voice', ...fields });
+  return (await sent.expect(201)).body;
+}
+
+/** Every file that the server has on its disk. */
+export async function storedFiles(server: StandInServer): Promise<string[]> {
+  const entries = await readdir(server.context.settings.DATA_DIR, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name))
+    .sort();
+}

@@ -1,0 +1,70 @@
+// Uploading, listing, downloading and deleting photos and voice notes.
+
+import { rm } from 'node:fs/promises';
+import {
+  idParams,
+  mediaFileQuery,
+  mediaListQuery,
+  mediaUpload,
+  type Media,
+} from '@softpedal/shared';
+import { Router, type Request } from 'express';
+import type { Context } from '../../context';
+import { ApiError } from '../../helpers/errors';
+import { receiveFile } from '../../middleware/receiveFile';
+import { findStoragePath } from '../../services/media/access';
+import { mediaFolder } from '../../services/media/files';
+import { listMedia } from '../../services/media/library';
+import { deleteOwnMedia } from '../../services/media/removal';
+import { saveUpload } from '../../services/media/uploads';
+
+// The phone may keep what it was allowed to fetch. A proxy may not.
+const CACHE_CONTROL = 'private, max-age=86400';
+
+async function saveForm(
+  context: Context,
+  { userId, body, file }: Request
+): Promise<Media> {
+  if (!file)
+    throw new ApiError('invalid_input', 'file: required', { field: 'file' });
+  try {
+    return await saveUpload(
+      context,
+      userId,
+      mediaUpload.parse(body),
+      file.path
+    );
+  } finally {
+    await rm(file.path, { force: true });
+  }
+}
+
+export function mediaRoutes(context: Context): Router {
+  const router = Router();
+
+  router.post('/media', receiveFile(context), async (request, response) => {
+    response.status(201).json(await saveForm(context, request));
+  });
+
+  router.get('/media', async ({ userId, query }, response) => {
+    response.json(
+      await listMedia(context, userId, mediaListQuery.parse(query))
+    );
+  });
+
+  router.get('/media/:id', async ({ userId, params, query }, response) => {
+    const { id } = idParams.parse(params);
+    const { size } = mediaFileQuery.parse(query);
+    response.sendFile(await findStoragePath(context, userId, id), {
+      root: mediaFolder(context, size),
+      headers: { 'Cache-Control': CACHE_CONTROL },
+    });
+  });
+
+  router.delete('/media/:id', async ({ userId, params }, response) => {
+    await deleteOwnMedia(context, userId, idParams.parse(params).id);
+    response.status(204).end();
+  });
+
+  return router;
+}

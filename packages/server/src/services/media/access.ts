@@ -1,0 +1,46 @@
+// Who may download a photo or a voice note.
+
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../context';
+import { notFound } from '../../helpers/errors';
+import { channelVisibleTo } from '../chat/access';
+import { blockedEitherWay } from '../safety/blocks';
+
+function mediaVisibleTo(userId: string): RawBuilder<boolean> {
+  const isProfilePhoto = sql`exists (
+    select from users where users.photo_id = media.id
+  )`;
+  const isInTheirFeed = sql`exists (
+    select from post_media
+    join posts on posts.id = post_media.post_id
+    join memberships on memberships.group_id = posts.group_id
+    where post_media.media_id = media.id and memberships.user_id = ${userId}
+  )`;
+  const isInTheirChat = sql`exists (
+    select from messages
+    join channels on channels.id = messages.channel_id
+    where messages.media_id = media.id and ${channelVisibleTo(userId)}
+  )`;
+
+  return sql<boolean>`(
+    media.owner_id = ${userId}
+    or (
+      not ${blockedEitherWay(userId, sql.ref('media.ownerId'))}
+      and (${isProfilePhoto} or ${isInTheirFeed} or ${isInTheirChat})
+    )
+  )`;
+}
+
+export async function findStoragePath(
+  { db }: Context,
+  userId: string,
+  mediaId: string
+): Promise<string> {
+  const { storagePath } = await db
+    .selectFrom('media')
+    .select('storagePath')
+    .where('id', '=', mediaId)
+    .where(mediaVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('photo or voice note'));
+  return storagePath;
+}

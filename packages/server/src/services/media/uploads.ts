@@ -1,0 +1,101 @@
+// Stores an upload: its files first, then the record, which is also the charge.
+
+import type { Media, MediaUpload } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { ApiError } from '../../helpers/errors';
+import { announceChange } from '../announce';
+import { hasRoomFor, tierLimit } from '../plans/quota';
+import { removeLooseFiles, writeLooseFiles } from './files';
+import { toMedia } from './library';
+import { preparePhoto } from './photos';
+import { prepareVoiceNote } from './voiceNotes';
+
+const PREPARE = { photo: preparePhoto, voice: prepareVoiceNote };
+
+interface WrittenUpload extends MediaUpload {
+  storagePath: string;
+  sizeBytes: number;
+  durationMs?: number;
+}
+
+function idTaken(): ApiError {
+  return new ApiError('id_taken', 'Another upload has this id.');
+}
+
+async function findEarlierUpload(
+  { db }: Context,
+  { id, ownerId }: MediaUpload
+): Promise<Media | undefined> {
+  const earlier = await db
+    .selectFrom('media')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (earlier && earlier.ownerId !== ownerId) throw idTaken();
+  return earlier && toMedia(earlier);
+}
+
+async function insertRecord(
+  context: Context,
+  upload: WrittenUpload
+): Promise<Media> {
+  const { db, clock } = context;
+  const { ownerId, groupId, sizeBytes, storagePath } = upload;
+  const fits = await hasRoomFor(context, ownerId, 'storageBytes', sizeBytes);
+  // Asked again under the quota's lock: a repeat may have overtaken this one.
+  const earlier = await findEarlierUpload(context, upload);
+  if (earlier) return earlier;
+  if (!fits) throw tierLimit('storageBytes');
+
+  const groupIfMember =
+    groupId &&
+    db
+      .selectFrom('memberships')
+      .select('groupId')
+      .where('groupId', '=', groupId)
+      .where('userId', '=', ownerId);
+  const row = await db
+    .insertInto('media')
+    .values({ ...upload, groupId: groupIfMember, createdAt: clock.now() })
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => idTaken());
+  await db
+    .deleteFrom('looseFiles')
+    .where('storagePath', '=', storagePath)
+    .execute();
+  return toMedia(row);
+}
+
+export async function saveUpload(
+  context: Context,
+  userId: string,
+  upload: MediaUpload,
+  file: string
+): Promise<Media> {
+  if (upload.ownerId !== userId)
+    throw new ApiError('forbidden', 'ownerId must be your own id.');
+  const earlier = await findEarlierUpload(context, upload);
+  if (earlier) return earlier;
+
+  const prepared = await PREPARE[upload.kind](file);
+  const written: WrittenUpload = {
+    ...upload,
+    storagePath: await writeLooseFiles(context, prepared),
+    sizeBytes: prepared.full.length,
+    durationMs: prepared.durationMs,
+  };
+  const media = await inTransaction(context, transaction =>
+    insertRecord(transaction, written)
+  ).catch(async (error: unknown) => {
+    // After any other failure the commit may have happened: the sweep decides.
+    if (error instanceof ApiError) await removeLooseFiles(context, [written]);
+    throw error;
+  });
+
+  const wasOvertaken = media.storagePath !== written.storagePath;
+  if (wasOvertaken) await removeLooseFiles(context, [written]);
+  await announceChange(context, [userId], 'media', 'account');
+  return media;
+}
