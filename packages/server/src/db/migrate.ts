@@ -11,6 +11,7 @@ import * as media from './migrations/006-media';
 import * as chat from './migrations/007-chat';
 import * as feed from './migrations/008-feed';
 import * as notifications from './migrations/009-notifications';
+import * as places from './migrations/010-places';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-chat': chat,
   '008-feed': feed,
   '009-notifications': notifications,
+  '010-places': places,
 };
 
 export async function migrate(db: Database): Promise<void> {

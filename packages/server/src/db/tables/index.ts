@@ -6,6 +6,7 @@ import type { ClubTables } from './clubs';
 import type { MapTables } from './maps';
 import type { MediaTables } from './media';
 import type { NotificationTables } from './notifications';
+import type { PlaceTables } from './places';
 import type { RideTables } from './rides';
 import type { SafetyTables } from './safety';
 
@@ -17,5 +18,6 @@ export interface Tables
     MapTables,
     MediaTables,
     NotificationTables,
+    PlaceTables,
     RideTables,
     SafetyTables {}

@@ -1,0 +1,43 @@
+import type { PlaceKind, PoiCategory, RoadClass } from '@softpedal/shared';
+
+export interface PlaceTables {
+  pois: {
+    id: string;
+    sourceId: string;
+    name: string;
+    category: PoiCategory;
+    lat: number;
+    lng: number;
+    address: string;
+    phone: string | null;
+    /** In OpenStreetMap's `opening_hours` notation. */
+    hours: string | null;
+    /** Says which days are public holidays. */
+    country: string | null;
+    /** False for a stop that the last import lacked, kept for who saved it. */
+    onMap: boolean;
+  };
+  savedPois: { userId: string; poiId: string };
+  streets: {
+    name: string | null;
+    town: string | null;
+    roadClass: RoadClass;
+    polyline: string;
+    /** A PostgreSQL box: `(west,south),(east,north)`. */
+    bounds: string;
+  };
+  places: {
+    kind: PlaceKind;
+    label: string;
+    lat: number;
+    lng: number;
+    /** A numbered house is found only by a search that has its number. */
+    houseNumber: string | null;
+    /** What the place itself is called. */
+    nameWords: string;
+    /** Those words and its whereabouts: street, towns, postcode and region. */
+    words: string;
+  };
+  /** Every word of `places`, to correct typos against. */
+  placeWords: { word: string };
+}

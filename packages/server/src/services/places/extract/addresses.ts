@@ -1,0 +1,29 @@
+// Reads a feature's address from its tags.
+
+import type { Part } from '../words';
+import type { Tags } from './readFeatures';
+import type { Whereabouts } from './towns';
+
+export interface Address {
+  /** "5 Albert Road", or as much of it as is known. */
+  line: string;
+  town: Part;
+  /** Every settlement by which someone might look for it. */
+  settlements: Part[];
+}
+
+export function addressOf(tags: Tags, nearest: Whereabouts): Address {
+  const street = tags['addr:street'] ?? tags['addr:place'];
+  const towns = [tags['addr:village'], tags['addr:town'], tags['addr:city']];
+  return {
+    line: [tags['addr:housenumber'], street].filter(Boolean).join(' '),
+    town: towns.find(Boolean) ?? nearest.town,
+    settlements: [
+      ...towns,
+      tags['addr:suburb'],
+      tags['addr:hamlet'],
+      nearest.town,
+      ...nearest.nearby,
+    ],
+  };
+}
