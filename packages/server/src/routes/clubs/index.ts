@@ -1,8 +1,9 @@
 import type { Area } from '..';
 import { groupRoutes } from './groups';
+import { inviteRoutes, openInviteRoutes } from './invites';
 import { memberRoutes } from './members';
 
 export const clubArea: Area = {
-  open: [],
-  signedIn: [groupRoutes, memberRoutes],
+  open: [openInviteRoutes],
+  signedIn: [groupRoutes, inviteRoutes, memberRoutes],
 };

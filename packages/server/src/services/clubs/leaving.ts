@@ -3,10 +3,23 @@
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { lockGroup, lockMember, requireMember } from './access';
-import { announceMembership } from './announceToGroup';
+import { announceMembership, memberIdsOf } from './announceToGroup';
 import { announceRides, takeOffRides } from './groupRides';
 import { dissolveGroup } from './groups';
 import { setRole, stepDown, successorOf } from './succession';
+
+async function endMembership(
+  context: Context,
+  userId: string,
+  groupId: string
+): Promise<void> {
+  await stepDown(context, userId, groupId);
+  await context.db
+    .deleteFrom('memberships')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .execute();
+}
 
 /** Gives the rides that the rider was taken off. */
 async function depart(
@@ -16,13 +29,8 @@ async function depart(
   { wasRemoved }: { wasRemoved: boolean }
 ): Promise<string[]> {
   const { db } = context;
-  await stepDown(context, userId, groupId);
   const rideIds = await takeOffRides(context, userId, groupId);
-  await db
-    .deleteFrom('memberships')
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .execute();
+  await endMembership(context, userId, groupId);
 
   // Barring the code for them alone leaves the club's posters working.
   const barredCode = wasRemoved
@@ -59,30 +67,38 @@ export async function removeMember(
   await announceMembership(context, groupId, [memberId]);
 }
 
-/** For deleting an account: hands each group on, or deletes an empty one. */
-export async function leaveAllGroups(
+async function handOn(
+  context: Context,
+  userId: string,
+  groupId: string
+): Promise<void> {
+  await lockGroup(context, groupId);
+  const successor = await successorOf(context, userId, groupId);
+  if (!successor) return dissolveGroup(context, groupId);
+  await setRole(context, successor.userId, groupId, 'admin');
+  await endMembership(context, userId, groupId);
+}
+
+/**
+ * For deleting an account: hands each group on, or deletes an empty one. Gives
+ * the members left behind, for the caller to tell once it has committed.
+ */
+export function leaveAllGroups(
   context: Context,
   userId: string
-): Promise<void> {
-  const memberships = await context.db
-    .selectFrom('memberships')
-    .select('groupId')
-    .where('userId', '=', userId)
-    .orderBy('groupId')
-    .execute();
-
-  for (const { groupId } of memberships) {
-    const rideIds = await inTransaction(context, async context => {
-      await lockGroup(context, groupId);
-      const successor = await successorOf(context, userId, groupId);
-      if (!successor) {
-        await dissolveGroup(context, groupId);
-        return [];
-      }
-      await setRole(context, successor.userId, groupId, 'admin');
-      return depart(context, userId, groupId, { wasRemoved: false });
-    });
-    await announceRides(context, rideIds);
-    await announceMembership(context, groupId, [userId]);
-  }
+): Promise<string[]> {
+  return inTransaction(context, async context => {
+    const memberships = await context.db
+      .selectFrom('memberships')
+      .select('groupId')
+      .where('userId', '=', userId)
+      .orderBy('groupId')
+      .execute();
+    const leftBehind: string[][] = [];
+    for (const { groupId } of memberships) {
+      await handOn(context, userId, groupId);
+      leftBehind.push(await memberIdsOf(context, groupId));
+    }
+    return [...new Set(leftBehind.flat())];
+  });
 }
