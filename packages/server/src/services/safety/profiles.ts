@@ -46,6 +46,13 @@ const LISTS = {
 
 export type RiderList = keyof typeof LISTS;
 
+/** `like` can use the index; `strpos` keeps a typed % or _ a plain character. */
+function nameHolds(word: string): Condition {
+  const plain = sql`nullif(plain_name(${word}), '')`;
+  return sql`search_name like '%' || ${plain} || '%' escape ''
+    and strpos(search_name, ${plain}) > 0`;
+}
+
 /** By name, with names that begin as typed first. */
 async function pageOfProfiles(
   { db }: Context,
@@ -55,12 +62,7 @@ async function pageOfProfiles(
 ): Promise<Page<RiderProfile>> {
   const sortKey = sql`
     (not starts_with(search_name, plain_name(${q})))::int || search_name`;
-  const conditions = [
-    included,
-    ...(q.match(/\S+/g) ?? []).map(
-      word => sql`search_name like '%' || plain_name(${word}) || '%'`
-    ),
-  ];
+  const conditions = [included, ...(q.match(/\S+/g) ?? []).map(nameHolds)];
   const after = readCursor(cursor, z.tuple([storableText, idField]));
   if (after) conditions.push(sql`(${sortKey}, id) > (${sql.join(after)})`);
 

@@ -1,0 +1,34 @@
+// The signed-in rider's own SOS.
+
+import { idParams, pressRequest } from '@softpedal/shared';
+import { Router, type Request } from 'express';
+import type { Context } from '../../context';
+import { clearSos, raiseSos } from '../../services/safety/sos';
+import { getSos, type RiderOnRide } from '../../services/safety/sosAlerts';
+
+function riderOnRide({ userId, params }: Request): RiderOnRide {
+  return { userId, rideId: idParams.parse(params).id };
+}
+
+/** A date that cannot be read is no reason to refuse a call for help. */
+const sosRequest = pressRequest.catch({});
+
+export function sosRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/rides/:id/sos', async (request, response) => {
+    response.json(await getSos(context, riderOnRide(request)));
+  });
+
+  router.post('/rides/:id/sos', async (request, response) => {
+    const { at } = sosRequest.parse(request.body);
+    response.json(await raiseSos(context, riderOnRide(request), at));
+  });
+
+  router.post('/rides/:id/sos/clear', async (request, response) => {
+    const { at } = pressRequest.parse(request.body);
+    response.json(await clearSos(context, riderOnRide(request), at));
+  });
+
+  return router;
+}

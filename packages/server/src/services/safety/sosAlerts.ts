@@ -1,0 +1,88 @@
+// The stored state of one rider's SOS on one ride.
+
+import type { Sos } from '@softpedal/shared';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context';
+import type { Tables } from '../../db/tables';
+import { notFound } from '../../helpers/errors';
+import { linksOf } from './sosLinks';
+
+export interface RiderOnRide {
+  rideId: string;
+  userId: string;
+}
+
+export interface Alert extends RiderOnRide {
+  id: string;
+  active: boolean;
+  raisedAt: Date | null;
+  clearedAt: Date | null;
+}
+
+/** Anyone who was ever on the ride has one, whatever has happened since. */
+export async function lockAlert(
+  { db }: Context,
+  rider: RiderOnRide
+): Promise<Alert> {
+  const { active } = await db
+    .selectFrom('attendees')
+    .select('sosActive as active')
+    .where(where => where.and(rider))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('ride'));
+  const alert = await db
+    .insertInto('sosAlerts')
+    .values(rider)
+    // Changes nothing, but makes an existing row come back too.
+    .onConflict(conflict =>
+      conflict.columns(['rideId', 'userId']).doUpdateSet(rider)
+    )
+    .returning(['id', 'raisedAt', 'clearedAt'])
+    .executeTakeFirstOrThrow();
+  return { ...rider, ...alert, active };
+}
+
+export async function updateAlert(
+  { db }: Context,
+  id: string,
+  changes: Updateable<Tables['sosAlerts']>
+): Promise<void> {
+  await db.updateTable('sosAlerts').set(changes).where('id', '=', id).execute();
+}
+
+export async function setActive(
+  context: Context,
+  alert: Alert,
+  sosActive: boolean
+): Promise<void> {
+  await context.db
+    .updateTable('attendees')
+    .set({ sosActive })
+    .where('rideId', '=', alert.rideId)
+    .where('userId', '=', alert.userId)
+    .execute();
+  await updateAlert(context, alert.id, { announced: false });
+}
+
+export async function getSos(
+  context: Context,
+  { rideId, userId }: RiderOnRide
+): Promise<Sos> {
+  const { id, sosActive, alertedAt, alertedIds } = await context.db
+    .selectFrom('attendees')
+    .leftJoin('sosAlerts', join =>
+      join
+        .on('sosAlerts.rideId', '=', rideId)
+        .on('sosAlerts.userId', '=', userId)
+    )
+    .select(['sosAlerts.id', 'sosActive', 'alertedAt', 'alertedIds'])
+    .where('attendees.rideId', '=', rideId)
+    .where('attendees.userId', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('ride'));
+  return {
+    active: sosActive,
+    alertedAt: alertedAt?.toISOString() ?? null,
+    alertedCount: alertedIds?.length ?? 0,
+    links: id ? await linksOf(context, id) : [],
+  };
+}

@@ -1,0 +1,65 @@
+// The links that emergency contacts get. A contact keeps one for the whole
+// ride, so that an old link never says "OK" during a second SOS.
+
+import { randomBytes } from 'node:crypto';
+import type { SosLink } from '@softpedal/shared';
+import type { Context } from '../../context';
+
+/** In hex, because messengers leave a trailing - or _ out of a link. */
+function newToken(): string {
+  return randomBytes(16).toString('hex');
+}
+
+/** Gives a link to each contact who is to be alerted and has none yet. */
+export async function prepareLinks(
+  { db }: Context,
+  alertId: string,
+  userId: string
+): Promise<void> {
+  const contacts = await db
+    .selectFrom('contacts')
+    .select('id as contactId')
+    .where('userId', '=', userId)
+    .where('notifyOnSos', '=', true)
+    // A contact deleted at this moment must not make the SOS fail.
+    .forKeyShare()
+    .execute();
+  if (contacts.length === 0) return;
+  await db
+    .insertInto('sosLinks')
+    .values(
+      contacts.map(contact => ({ ...contact, alertId, token: newToken() }))
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Having seen an earlier SOS is not having seen this one. */
+export async function resetLinks(
+  { db }: Context,
+  alertId: string
+): Promise<void> {
+  await db
+    .updateTable('sosLinks')
+    .set({ openedAt: null })
+    .where('alertId', '=', alertId)
+    .execute();
+}
+
+export async function linksOf(
+  { db, settings }: Context,
+  alertId: string
+): Promise<SosLink[]> {
+  const links = await db
+    .selectFrom('sosLinks')
+    .innerJoin('contacts', 'contacts.id', 'contactId')
+    .select(['contactId', 'name', 'phone', 'token', 'openedAt'])
+    .where('alertId', '=', alertId)
+    .orderBy('contacts.createdAt')
+    .execute();
+  return links.map(({ token, openedAt, ...contact }) => ({
+    ...contact,
+    url: `${settings.PUBLIC_URL}/sos/${token}`,
+    openedAt: openedAt?.toISOString() ?? null,
+  }));
+}
