@@ -1,2 +1,5 @@
-export * from './contracts';
+export * from './channels';
+export * from './characters';
 export * from './frames';
+export * from './history';
+export * from './messages';

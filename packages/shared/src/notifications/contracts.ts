@@ -1,5 +1,9 @@
 // What riders are notified of.
 
+import { z } from 'zod';
+import type { Message } from '../chat/messages';
+import { textField } from '../common/fields';
+
 interface AboutRide {
   rideId: string;
   rideTitle: string;
@@ -14,7 +18,13 @@ export type Notice =
       riderName: string;
     } & AboutRide)
   | { kind: 'followRequest'; riderName: string }
-  | { kind: 'message'; channelId: string; riderName: string; preview: string };
+  | {
+      kind: 'message';
+      message: Pick<Message, 'id' | 'channelId' | 'type' | 'body'>;
+      riderName: string;
+      /** Null in a direct conversation. */
+      channelTitle: string | null;
+    };
 
 export interface PushPayload {
   /** The phone shows each id once. */
@@ -24,9 +34,25 @@ export interface PushPayload {
   body: string;
   /** The link that a tap opens. */
   link: string;
+  /** What it is about, so the phone can skip one for the screen in view. */
+  channelId?: string;
+  rideId?: string;
+  /** When it stops being worth showing, if that is sooner than usual. */
+  expiresAt?: string;
 }
 
 export interface NotificationFrame {
   type: 'notification';
   payload: PushPayload;
 }
+
+/** The most that a phone is handed, and acknowledges, at a time. */
+export const NOTIFICATION_BATCH = 200;
+
+export const takenNotifications = z.object({
+  ids: z.array(textField(200)).max(NOTIFICATION_BATCH),
+});
+
+export const pushTokenRequest = z.object({
+  token: textField(4096).min(1, 'required'),
+});

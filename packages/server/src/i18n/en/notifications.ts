@@ -1,1 +1,23 @@
-export const notifications = {};
+export const notifications = {
+  rideReminder: 'Starts at {{startsAt, datetime}}.',
+  rideChanged: 'The time, place or route has changed.',
+  rideCancelled: 'This ride has been cancelled.',
+  rideInvitation: '{{riderName}} invited you to this ride.',
+  crewStarting: '{{riderName}} has started riding.',
+  followRequest: 'Wants to follow you. You choose what they see.',
+  sos: {
+    title: 'SOS from {{riderName}}',
+    body: 'They need help on {{rideTitle}}. Open the live map.',
+  },
+  sosCleared: {
+    title: '{{riderName}} is OK',
+    body: 'They have cleared their SOS on {{rideTitle}}.',
+  },
+  attachment: {
+    photo: 'Photo',
+    voice: 'Voice message',
+    location: 'Location',
+    rideInvite: 'Ride invite',
+  },
+  unnamedRider: 'A rider',
+};

@@ -1,3 +1,7 @@
 import type { Area } from '..';
+import { notificationRoutes } from './notifications';
 
-export const notificationArea: Area = { open: [], signedIn: [] };
+export const notificationArea: Area = {
+  open: [],
+  signedIn: [notificationRoutes],
+};

@@ -1,10 +1,35 @@
-// Push with no vendor: notifications travel on the rider's own socket.
+// Push with no vendor: a notification travels on the rider's own socket, and is
+// kept until their phone says that it has taken it.
 
+import type { PushPayload } from '@softpedal/shared';
+import DataLoader from 'dataloader';
 import type { Core } from '../../context';
 import { sendFrame } from '../announce';
 import type { PushGateway } from './pushGateway';
+import { keepWaiting } from './waiting';
+
+interface Send {
+  userId: string;
+  payload: PushPayload;
+}
+
+async function deliver(core: Core, sends: readonly Send[]): Promise<void[]> {
+  for (const payload of new Set(sends.map(send => send.payload))) {
+    const userIds = sends
+      .filter(send => send.payload === payload)
+      .map(send => send.userId);
+    const riderIds = await keepWaiting(core, userIds, payload);
+    await sendFrame(core, riderIds, { type: 'notification', payload });
+  }
+  return sends.map(() => undefined);
+}
 
 export function createSocketPush(core: Core): PushGateway {
+  // Gathers the sends of one tick, so that a club of 500 costs one insert.
+  const batch = new DataLoader<Send, void>(sends => deliver(core, sends), {
+    cache: false,
+  });
+
   return {
     async register(token) {
       await core.db
@@ -13,7 +38,6 @@ export function createSocketPush(core: Core): PushGateway {
         .onConflict(conflict => conflict.column('sessionId').doUpdateSet(token))
         .execute();
     },
-    send: (userId, payload) =>
-      sendFrame(core, [userId], { type: 'notification', payload }),
+    send: (userId, payload) => batch.load({ userId, payload }),
   };
 }

@@ -1,0 +1,100 @@
+// Notifications that no phone of the rider's has taken yet.
+
+import {
+  DAY_MS,
+  HOUR_MS,
+  NOTIFICATION_BATCH,
+  type PushPayload,
+} from '@softpedal/shared';
+import { sql, type RawBuilder } from 'kysely';
+import type { Core } from '../../context';
+import { fromNow } from '../../helpers/clock';
+import { channelVisibleTo } from '../chat/access';
+import { rideVisibleTo } from '../rides/access';
+import { blockedEitherWay } from '../safety/blocks';
+
+const USUAL_LIFE_MS = 7 * DAY_MS;
+const SHORTER_LIFE_MS: Partial<Record<PushPayload['kind'], number>> = {
+  crewStarting: 3 * HOUR_MS,
+  sos: DAY_MS,
+  sosCleared: DAY_MS,
+};
+
+/** Returns those it now waits for. A contact has no phone that could ask. */
+export async function keepWaiting(
+  { db, clock }: Core,
+  userIds: string[],
+  payload: PushPayload
+): Promise<string[]> {
+  const lifeMs = SHORTER_LIFE_MS[payload.kind] ?? USUAL_LIFE_MS;
+  const expiresAt = payload.expiresAt ?? fromNow(clock, lifeMs);
+  const messageId = payload.kind === 'message' ? payload.id : null;
+
+  const { rows } = await sql<{ userId: string }>`
+    insert into waiting_notifications
+      (user_id, id, payload, message_id, ride_id, expires_at)
+    select users.id, ${payload.id}, ${JSON.stringify(payload)}, ${messageId},
+      ${payload.rideId ?? null}, ${expiresAt}
+    from users where users.id = any(${userIds})
+    on conflict do nothing
+    returning user_id
+  `.execute(db);
+  return rows.map(row => row.userId);
+}
+
+function isUnreadMessageOf(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from messages
+    join channels on channels.id = messages.channel_id
+    left join channel_marks mark
+      on mark.channel_id = channels.id and mark.user_id = ${userId}
+    where messages.id = waiting.message_id
+      and not messages.deleted
+      and messages.seq > coalesce(mark.read_seq, 0)
+      and ${channelVisibleTo(userId)}
+      and not ${blockedEitherWay(userId, sql.ref('messages.senderId'))}
+  )`;
+}
+
+/** Oldest first. Access is checked now, since it may have ended meanwhile. */
+export async function listWaiting(
+  { db, clock }: Core,
+  userId: string
+): Promise<PushPayload[]> {
+  const newest = await db
+    .selectFrom('waitingNotifications as waiting')
+    .leftJoin('rides', 'rides.id', 'waiting.rideId')
+    .select('waiting.payload')
+    .where('waiting.userId', '=', userId)
+    .where('waiting.expiresAt', '>', clock.now())
+    .where(eb => eb('rides.id', 'is', null).or(rideVisibleTo(userId)))
+    .where(eb =>
+      eb('waiting.messageId', 'is', null).or(isUnreadMessageOf(userId))
+    )
+    .orderBy('waiting.position', 'desc')
+    .limit(NOTIFICATION_BATCH)
+    .execute();
+  return newest.map(row => row.payload).reverse();
+}
+
+export async function acknowledgeNotifications(
+  { db }: Core,
+  userId: string,
+  ids: string[]
+): Promise<void> {
+  await db
+    .deleteFrom('waitingNotifications')
+    .where('userId', '=', userId)
+    .where(eb => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .execute();
+}
+
+export async function dropExpiredNotifications({
+  db,
+  clock,
+}: Core): Promise<void> {
+  await db
+    .deleteFrom('waitingNotifications')
+    .where('expiresAt', '<=', clock.now())
+    .execute();
+}
