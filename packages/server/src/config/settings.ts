@@ -28,6 +28,15 @@ const storageSchema = z.object({
     .default('info'),
 });
 
+const fingerprints = z
+  .string()
+  .transform(list => list.replace(/[\s:]/g, '').split(','))
+  .refine(
+    list => list.every(hex => /^[\da-f]{64}$/i.test(hex)),
+    "the SHA-256 fingerprints of the app's signing certificates, with commas between them"
+  )
+  .transform(list => list.map(hex => Buffer.from(hex, 'hex')));
+
 const serverSchema = storageSchema.extend({
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
@@ -45,8 +54,11 @@ const serverSchema = storageSchema.extend({
   TOKEN_SECRET: z.string('a random secret of 32 characters or more').min(32),
   SUPPORT_EMAIL: z.email('an e-mail address').optional(),
   TRUSTED_PROXIES: z.string().default('loopback'),
-  APPLE_TEAM_ID: z.string().optional(),
-  ANDROID_CERT_SHA256: z.string().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'the ten letters and digits of your Apple team')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.default([]),
 });
 
 export type StorageSettings = z.infer<typeof storageSchema>;

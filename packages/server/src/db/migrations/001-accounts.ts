@@ -40,6 +40,47 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on sessions (user_id);
 
+    create table passkeys (
+      id uuid primary key default gen_random_uuid(),
+      user_id uuid not null references users on delete cascade,
+      name text not null default '',
+      credential_id text not null unique,
+      public_key bytea not null,
+      counter bigint not null,
+      created_at timestamptz not null,
+      last_used_at timestamptz
+    );
+    create index on passkeys (user_id);
+
+    create table passkey_challenges (
+      challenge text primary key,
+      user_id uuid references users on delete cascade,
+      expires_at timestamptz not null
+    );
+    create index on passkey_challenges (user_id);
+
+    create table subscriptions (
+      user_id uuid not null references users on delete cascade,
+      source text not null,
+      purchase_id text unique,
+      receipt text,
+      status text not null,
+      renews_at timestamptz(3) not null,
+      lapsed boolean not null,
+      primary key (user_id, source)
+    );
+    create index on subscriptions (renews_at) where not lapsed;
+
+    create table sensors (
+      id uuid primary key,
+      user_id uuid not null references users on delete cascade,
+      kind text not null,
+      device_id text not null,
+      name text not null default '',
+      last_seen timestamptz not null,
+      unique (user_id, kind, device_id)
+    );
+
     create table rate_limits (
       key varchar(255) primary key,
       points integer not null default 0,

@@ -2,7 +2,10 @@ import type {
   Alerts,
   AppStyle,
   Language,
+  SensorKind,
   ShareDefault,
+  SubscriptionSource,
+  SubscriptionStatus,
   Tier,
   Units,
 } from '@softpedal/shared';
@@ -36,6 +39,40 @@ export interface AccountTables {
     userId: string;
     generation: Generated<number>;
     expiresAt: Date;
+  };
+  passkeys: {
+    id: Generated<string>;
+    userId: string;
+    name: Generated<string>;
+    credentialId: string;
+    publicKey: Buffer;
+    counter: number;
+    createdAt: Date;
+    lastUsedAt: Date | null;
+  };
+  passkeyChallenges: {
+    challenge: string;
+    /** Who is adding a passkey. Null for a sign-in. */
+    userId: string | null;
+    expiresAt: Date;
+  };
+  /** A rider is Plus while one of their rows has not lapsed. */
+  subscriptions: {
+    userId: string;
+    source: SubscriptionSource;
+    purchaseId: string | null;
+    receipt: string | null;
+    status: SubscriptionStatus;
+    renewsAt: Date;
+    lapsed: boolean;
+  };
+  sensors: {
+    id: string;
+    userId: string;
+    kind: SensorKind;
+    deviceId: string;
+    name: Generated<string>;
+    lastSeen: Date;
   };
   rateLimits: { key: string; points: number; expire: number | null };
 }

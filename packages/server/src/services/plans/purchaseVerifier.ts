@@ -1,9 +1,11 @@
 // Where an app store plugs in. A tier changes only on what this vouches for.
 
+import type { SubscriptionStatus } from '@softpedal/shared';
+
 export interface VerifiedPurchase {
   /** The store's own id, the same across renewals. */
   purchaseId: string;
-  status: 'active' | 'past_due' | 'cancelled';
+  status: SubscriptionStatus;
   renewsAt: Date;
 }
 

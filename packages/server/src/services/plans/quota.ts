@@ -1,6 +1,6 @@
 // What a rider has used of their tier, and whether more fits.
 
-import { TIER_LIMITS } from '@softpedal/shared';
+import { TIER_LIMITS, type Tier } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
@@ -35,21 +35,29 @@ export async function usageOf(
 }
 
 /**
- * Call in the transaction that saves. It locks the rider's row until that
- * ends, so that racing saves are counted one after the other.
+ * Locks the rider's row until the transaction ends, so that racing saves are
+ * counted one after the other.
  */
+export function lockAccount(
+  { db }: Pick<Context, 'db'>,
+  userId: string
+): Promise<{ tier: Tier }> {
+  return db
+    .selectFrom('users')
+    .select('tier')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('rider'));
+}
+
+/** Call in the transaction that saves: it locks the account. */
 export async function hasRoomFor(
   context: Context,
   userId: string,
   allowance: Allowance,
   amount = 1
 ): Promise<boolean> {
-  const { tier } = await context.db
-    .selectFrom('users')
-    .select('tier')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('rider'));
+  const { tier } = await lockAccount(context, userId);
   const used = await usageOf(context, userId, allowance);
   return used + amount <= TIER_LIMITS[tier][allowance];
 }
