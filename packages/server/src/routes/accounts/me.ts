@@ -1,8 +1,9 @@
-// The signed-in rider's own account and settings.
+// The signed-in rider's own account, settings and progress.
 
 import { settingsChanges, userChanges } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { getProgress } from '../../services/accounts/progress';
 import { getSettings, updateSettings } from '../../services/accounts/settings';
 import { getUser, updateUser } from '../../services/accounts/users';
 
@@ -24,6 +25,10 @@ export function meRoutes(context: Context): Router {
   router.patch('/me/settings', async ({ userId, body }, response) => {
     const changes = settingsChanges.parse(body);
     response.json(await updateSettings(context, userId, changes));
+  });
+
+  router.get('/me/progress', async ({ userId }, response) => {
+    response.json(await getProgress(context, userId));
   });
 
   return router;

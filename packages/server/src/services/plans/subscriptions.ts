@@ -90,7 +90,7 @@ export async function getSubscription(
   };
 }
 
-/** Replaces an earlier gift, so a date in the past takes one back. */
+/** The operator's gift. It replaces an earlier one. */
 export function grantPlus(
   ledger: Ledger,
   userId: string,
@@ -104,6 +104,11 @@ export function grantPlus(
     renewsAt: until,
     lapsed,
   });
+}
+
+/** Takes the operator's gift back. What the rider has paid for runs on. */
+export function withdrawPlus(ledger: Ledger, userId: string): Promise<void> {
+  return grantPlus(ledger, userId, ledger.clock.now());
 }
 
 async function askStore(

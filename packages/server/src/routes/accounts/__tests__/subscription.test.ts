@@ -8,6 +8,7 @@ import { fromNow } from '../../../helpers/clock';
 import {
   grantPlus,
   renewDueSubscriptions,
+  withdrawPlus,
 } from '../../../services/plans/subscriptions';
 
 const server = await startTestServer();
@@ -117,6 +118,12 @@ test("the operator's gift lasts until its date", async () => {
   await grantPlus(context, rider.id, inDays(5));
   expect(await tier()).toBe('plus');
   await passDays(5);
+  expect(await tier()).toBe('free');
+});
+
+test('the operator can take a gift back', async () => {
+  await grantPlus(context, rider.id, inDays(5));
+  await withdrawPlus(context, rider.id);
   expect(await tier()).toBe('free');
 });
 
