@@ -11,6 +11,8 @@ import {
 } from '../common/fields';
 import type { LatLng } from '../geometry/distance';
 
+export * from './stopOnLine';
+
 export const POI_CATEGORIES = [
   'cafe',
   'restaurant',
@@ -29,6 +31,10 @@ export const pointQuery = z.object({
   lat: queryNumber.pipe(latField),
   lng: queryNumber.pipe(lngField),
 });
+
+export function optionalPoint({ lat, lng }: Partial<LatLng>): LatLng | null {
+  return lat === undefined || lng === undefined ? null : { lat, lng };
+}
 
 /**
  * A ride gives the start, zone and speed, and each can also be given by itself.

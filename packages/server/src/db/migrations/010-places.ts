@@ -12,7 +12,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       address text not null,
       phone text,
       hours text,
-      country text,
       on_map boolean not null
     );
     create index on pois using gist (point(lng, lat));

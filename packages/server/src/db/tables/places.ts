@@ -12,8 +12,6 @@ export interface PlaceTables {
     phone: string | null;
     /** In OpenStreetMap's `opening_hours` notation. */
     hours: string | null;
-    /** Says which days are public holidays. */
-    country: string | null;
     /** False for a stop that the last import lacked, kept for who saved it. */
     onMap: boolean;
   };
@@ -35,7 +33,7 @@ export interface PlaceTables {
     houseNumber: string | null;
     /** What the place itself is called. */
     nameWords: string;
-    /** Those words and its whereabouts: street, towns, postcode and region. */
+    /** Its name and label with weight A, then nearby towns, postcode and region. */
     words: string;
   };
   /** Every word of `places`, to correct typos against. */

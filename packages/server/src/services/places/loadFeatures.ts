@@ -38,7 +38,6 @@ function upsertStops(db: Database, rows: Tables['pois'][]): Promise<unknown> {
         address: ref('excluded.address'),
         phone: ref('excluded.phone'),
         hours: ref('excluded.hours'),
-        country: ref('excluded.country'),
         onMap: true,
       }))
     )

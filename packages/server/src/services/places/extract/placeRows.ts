@@ -51,19 +51,20 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
   const kind =
     placeKindOf(tags) ?? (houseName || tags.building ? 'address' : null);
   if (kind && name) {
-    const isTown = kind === 'town' || kind === 'village';
+    const standsAlone =
+      kind === 'town' || kind === 'village' || name === survey.name;
     const names = [name, houseName, tags.alt_name, tags['name:en']];
     for (const alias of new Set(names.flatMap(all => all?.split(';') ?? []))) {
       entries.push({
         kind,
         name: alias,
-        label: isTown ? name : joinLabel(name, line, town),
+        label: standsAlone ? name : joinLabel(name, line, town),
         point,
         whereabouts: [sortOf(tags), ...whereabouts],
       });
     }
   }
-  if (houseNumber) {
+  if (houseNumber && line !== houseNumber) {
     entries.push({
       kind: 'address',
       name: line,
@@ -87,13 +88,14 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
 }
 
 function toRow(entry: Entry, { name: region }: Survey): PlaceRow {
+  const shown = toWords(entry.name, entry.label).map(word => `${word}:1A`);
   return {
     kind: entry.kind,
     label: entry.label,
     ...entry.point,
     houseNumber: toWords(entry.houseNumber)[0] ?? null,
     nameWords: toWords(entry.name).join(' '),
-    words: toWords(entry.name, ...entry.whereabouts, region).join(' '),
+    words: [...shown, ...toWords(...entry.whereabouts, region)].join(' '),
   };
 }
 

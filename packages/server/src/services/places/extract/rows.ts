@@ -1,7 +1,6 @@
 // Turns features into rows of the stops and streets tables.
 
 import { encodeLine } from '@softpedal/shared';
-import { iso1A2Code } from '@rapideditor/country-coder';
 import { v5 as uuidFromName } from 'uuid';
 import type { Tables } from '../../../db/tables';
 import { boundsOf, centreOf, toBox } from '../bounds';
@@ -30,7 +29,6 @@ export function toStopRow(
     address: joinLabel(line, town),
     phone: phoneOf(tags),
     hours: tags.opening_hours ?? null,
-    country: iso1A2Code([centre.lng, centre.lat])?.toLowerCase() ?? null,
     onMap: true,
   };
 }

@@ -1,0 +1,30 @@
+// Address search, and the name of a point on the map.
+
+import {
+  optionalPoint,
+  placeQuery,
+  pointQuery,
+  wholeList,
+  type PointLabel,
+} from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { labelAt } from '../../services/places/label';
+import { searchPlaces } from '../../services/places/search';
+
+export function placeRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/places', async ({ query }, response) => {
+    const { q, ...near } = placeQuery.parse(query);
+    const places = await searchPlaces(context, q, optionalPoint(near));
+    response.json(wholeList(places));
+  });
+
+  router.get('/places/label', async ({ query }, response) => {
+    const label = await labelAt(context, pointQuery.parse(query));
+    response.json({ label } satisfies PointLabel);
+  });
+
+  return router;
+}

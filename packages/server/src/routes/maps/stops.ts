@@ -1,0 +1,44 @@
+// Cafés and other stops: lists of them, their hours, and saving them.
+
+import {
+  idParams,
+  stopDetailQuery,
+  stopListQuery,
+  stopsAlongRequest,
+  wholeList,
+} from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { listStops, listStopsAlongLine } from '../../services/stops/lists';
+import { getStop, saveStop, unsaveStop } from '../../services/stops/stops';
+
+export function stopRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/pois', async ({ userId, query }, response) => {
+    const stops = await listStops(context, userId, stopListQuery.parse(query));
+    response.json(wholeList(stops));
+  });
+
+  router.post('/pois/along', async ({ userId, body }, response) => {
+    const line = stopsAlongRequest.parse(body);
+    response.json(wholeList(await listStopsAlongLine(context, userId, line)));
+  });
+
+  router.get('/pois/:id', async ({ userId, params, query }, response) => {
+    const { id } = idParams.parse(params);
+    const visit = stopDetailQuery.parse(query);
+    response.json(await getStop(context, userId, id, visit));
+  });
+
+  router.put('/pois/:id/saved', async ({ userId, params }, response) => {
+    response.json(await saveStop(context, userId, idParams.parse(params).id));
+  });
+
+  router.delete('/pois/:id/saved', async ({ userId, params }, response) => {
+    await unsaveStop(context, userId, idParams.parse(params).id);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

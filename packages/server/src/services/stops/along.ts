@@ -1,0 +1,104 @@
+// The stops beside a line, in riding order, each as the riders will find it.
+
+import {
+  distancesAlong,
+  estimateSeconds,
+  nearestSpot,
+  SECOND_MS,
+  totalClimb,
+  type LatLng,
+  type LineSpot,
+  type Poi,
+} from '@softpedal/shared';
+import Flatbush from 'flatbush';
+import { sql } from 'kysely';
+import { boundsAround, boundsOf, toBox } from '../places/bounds';
+import type { Outing } from './outing';
+import { withRecommendations } from './recommend';
+import { toPoi, type StopSelection } from './stops';
+
+const REACH_M = 500;
+const STRETCH_M = 2000;
+
+export interface Line {
+  points: LatLng[];
+  elevations: number[];
+}
+
+/** One box around a whole loop would take in all the country inside it. */
+function boxesAlong(points: LatLng[], distances: number[]): string[] {
+  const boxes: string[] = [];
+  let start = 0;
+  distances.forEach((alongM, index) => {
+    const isStretchFull = alongM - (distances[start] ?? 0) >= STRETCH_M;
+    if (isStretchFull || index === points.length - 1) {
+      boxes.push(toBox(boundsAround(points.slice(start, index + 1), REACH_M)));
+      start = index;
+    }
+  });
+  return boxes;
+}
+
+/** Finds the line's nearest spot without trying every segment. */
+function indexLine(points: LatLng[]): (point: LatLng) => LineSpot {
+  const segments = new Flatbush(points.length);
+  points.forEach((_, index) => {
+    const { west, south, east, north } = boundsOf(
+      points.slice(index, index + 2)
+    );
+    segments.add(west, south, east, north);
+  });
+  segments.finish();
+
+  return point => {
+    const nearestBox = segments.neighbors(point.lng, point.lat, 1);
+    const atMostM = nearestSpot(points, point, nearestBox).offLineM;
+    const reachM = Math.min(atMostM, REACH_M) + 1;
+    const { west, south, east, north } = boundsAround([point], reachM);
+    const candidates = segments.search(west, south, east, north);
+    return nearestSpot(
+      points,
+      point,
+      candidates.sort((a, b) => a - b)
+    );
+  };
+}
+
+/** Reads a running total part of the way between two points. */
+function totalAt(totals: number[], position: number): number {
+  const from = totals[Math.floor(position)] ?? 0;
+  const to = totals[Math.ceil(position)] ?? from;
+  return Math.round(from + (to - from) * (position % 1));
+}
+
+export async function findStopsAlong(
+  selection: StopSelection,
+  { points, elevations }: Line,
+  { startsAt, timeZone, speedKmh }: Outing
+): Promise<Poi[]> {
+  const distances = distancesAlong(points);
+  const rows = await selection
+    .where(
+      sql<boolean>`id in (
+        select id from pois, unnest(${boxesAlong(points, distances)}::text[]) area
+        where point(lng, lat) <@ area::box
+      )`
+    )
+    .orderBy('id')
+    .execute();
+
+  const spotOf = indexLine(points);
+  const stops = rows
+    .map(row => ({ row, ...spotOf(row) }))
+    .filter(({ offLineM }) => offLineM <= REACH_M)
+    .sort((a, b) => a.position - b.position)
+    .map(({ row, position, offLineM }) => {
+      const alongM = totalAt(distances, position);
+      const gainM = totalClimb(elevations.slice(0, Math.round(position) + 1));
+      const seconds = estimateSeconds({ distanceM: alongM, gainM }, speedKmh);
+      const arrival = new Date(startsAt.getTime() + seconds * SECOND_MS);
+      const offRouteM = Math.round(offLineM);
+      return { ...toPoi(row, arrival, timeZone), alongM, offRouteM };
+    });
+  return withRecommendations(stops, distances.at(-1));
+}

@@ -1,0 +1,79 @@
+// When the riders set off, how fast they go and whose clocks they read.
+
+import { averageKmh, type LatLng, type StopOptions } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { notFound } from '../../helpers/errors';
+import { rideVisibleTo } from '../rides/access';
+
+export interface Outing {
+  startsAt: Date;
+  timeZone: string;
+  speedKmh: number;
+  routeId: string | null;
+  meetingPoint: LatLng | null;
+}
+
+export async function timeZoneOf(
+  { db }: Context,
+  userId: string
+): Promise<string> {
+  const user = await db
+    .selectFrom('users')
+    .select('timeZone')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('rider'));
+  return user.timeZone;
+}
+
+async function settingOffNow(
+  context: Context,
+  userId: string
+): Promise<Outing> {
+  return {
+    startsAt: context.clock.now(),
+    timeZone: await timeZoneOf(context, userId),
+    speedKmh: averageKmh(),
+    routeId: null,
+    meetingPoint: null,
+  };
+}
+
+async function outingOfRide(
+  { db }: Context,
+  userId: string,
+  rideId: string
+): Promise<Outing> {
+  const ride = await db
+    .selectFrom('rides')
+    .selectAll()
+    .where('id', '=', rideId)
+    .where(rideVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('ride'));
+  // A solo ride starts at its rider's door, which distances would give away.
+  const isStartSecret = ride.solo && ride.organizerId !== userId;
+  return {
+    startsAt: ride.startsAt,
+    timeZone: ride.timeZone,
+    speedKmh: averageKmh(ride.paceBand),
+    routeId: ride.routeId,
+    meetingPoint: isStartSecret
+      ? null
+      : { lat: ride.meetLat, lng: ride.meetLng },
+  };
+}
+
+export async function planOuting(
+  context: Context,
+  userId: string,
+  { rideId, startsAt, timeZone, speedKmh }: StopOptions
+): Promise<Outing> {
+  const outing = rideId
+    ? await outingOfRide(context, userId, rideId)
+    : await settingOffNow(context, userId);
+  return {
+    ...outing,
+    startsAt: startsAt ? new Date(startsAt) : outing.startsAt,
+    timeZone: timeZone ?? outing.timeZone,
+    speedKmh: speedKmh ?? outing.speedKmh,
+  };
+}

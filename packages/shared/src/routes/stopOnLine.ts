@@ -1,0 +1,80 @@
+// Where a stop lies on a route's line, and so between which of its waypoints.
+
+import { offsetBetween, type LatLng } from '../geometry/distance';
+
+export interface LineSpot {
+  /** The index of the segment's first point, plus the share of the way on. */
+  position: number;
+  offLineM: number;
+}
+
+const NOWHERE: LineSpot = { position: 0, offLineM: Infinity };
+
+// So that rounding never prefers the way home on a road that is ridden twice.
+const TIE_M = 0.1;
+
+function spotOnSegment(line: LatLng[], index: number, point: LatLng): LineSpot {
+  const start = line[index];
+  if (!start) return NOWHERE;
+  const from = offsetBetween(point, start);
+  const to = offsetBetween(point, line[index + 1] ?? start);
+  const east = to.eastM - from.eastM;
+  const north = to.northM - from.northM;
+  const reach =
+    -(from.eastM * east + from.northM * north) / (east ** 2 + north ** 2 || 1);
+  const share = Math.min(1, Math.max(0, reach));
+  return {
+    position: index + share,
+    offLineM: Math.hypot(
+      from.eastM + east * share,
+      from.northM + north * share
+    ),
+  };
+}
+
+/** The first of the nearest spots. `segments` narrows the search, in order. */
+export function nearestSpot(
+  line: LatLng[],
+  point: LatLng,
+  segments: number[] = line.map((_, index) => index)
+): LineSpot {
+  return segments
+    .map(index => spotOnSegment(line, index, point))
+    .reduce(
+      (best, spot) => (spot.offLineM < best.offLineM - TIE_M ? spot : best),
+      NOWHERE
+    );
+}
+
+/**
+ * The index at which "Add as waypoint" inserts a point: into the leg whose part
+ * of the line passes nearest. Before there is a leg, at the end.
+ */
+export function waypointIndexFor(
+  line: LatLng[],
+  waypoints: LatLng[],
+  point: LatLng
+): number {
+  if (waypoints.length < 2) return waypoints.length;
+  const path = line.length < 2 ? waypoints : line;
+  const { position } = nearestSpot(path, point);
+
+  // A line may pass a waypoint more than once, so they are placed together, in
+  // order and as near the line as can be. For each segment this holds the best
+  // placing that ends by there, and how many waypoints it puts before the point.
+  let placings = path.map(() => ({ errorM: 0, before: 1 }));
+  for (const waypoint of waypoints.slice(1, -1)) {
+    let best = { errorM: Infinity, before: 1 };
+    placings = placings.map(({ errorM, before }, index) => {
+      const spot = spotOnSegment(path, index, waypoint);
+      if (errorM + spot.offLineM < best.errorM - TIE_M) {
+        best = {
+          errorM: errorM + spot.offLineM,
+          before: spot.position <= position ? before + 1 : before,
+        };
+      }
+      return best;
+    });
+  }
+  return placings[path.length - 1]?.before ?? 1;
+}
