@@ -5,6 +5,21 @@ import type { Rider } from '../accounts/users';
 import { idField, latField, lngField, nameField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { pageQuery } from '../common/lists';
+import type { LatLng } from '../geometry/distance';
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** The area that the server has roads, stops and terrain for. */
+export interface Region {
+  name: string;
+  bounds: Bounds;
+  centre: LatLng;
+}
 
 export const waypoint = z.object({
   lat: latField,
@@ -72,14 +87,23 @@ export interface RoutePlan extends RouteFigures {
 export const ROUTE_VISIBILITIES = ['public', 'private'] as const;
 export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
+export const heightField = z.number().min(-500).max(9000);
+
 /** Give `waypoints`, or the `polyline` and `elevations` of an imported line. */
 export const newRoute = z.object({
   id: idField,
   name: nameField,
   visibility: z.enum(ROUTE_VISIBILITIES),
-  waypoints: planRequest.shape.waypoints.optional(),
-  polyline: z.string().optional(),
-  elevations: z.array(z.number()).optional(),
+  waypoints: z
+    .array(waypoint)
+    .max(LIMITS.waypoints)
+    .refine(waypoints => waypoints.length !== 1, 'required')
+    .optional(),
+  polyline: z
+    .string()
+    .regex(/^[?-~]+$/)
+    .optional(),
+  elevations: z.array(heightField).optional(),
 });
 export type NewRoute = z.infer<typeof newRoute>;
 

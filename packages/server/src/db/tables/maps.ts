@@ -1,4 +1,5 @@
 import type {
+  Bounds,
   RouteNote,
   RouteStep,
   RouteVisibility,
@@ -8,6 +9,8 @@ import type { Generated } from 'kysely';
 import type { Json } from './columns';
 
 export interface MapTables {
+  /** At most one row. Its id names the region's folder. */
+  region: { id: string; name: string; bounds: Json<Bounds> };
   routes: {
     id: string;
     ownerId: string | null;

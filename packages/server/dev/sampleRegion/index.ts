@@ -1,0 +1,38 @@
+// The Isle of Merrow: an invented island, about 20 by 12 km, in open sea west
+// of Cornwall. It lets the first run work with nothing downloaded.
+
+import { moveBy, type LatLng, type Region } from '@softpedal/shared';
+import type { RegionStore } from '../../src/services/maps/region';
+import { newDrawing, type Drawing } from './drawing';
+import { drawLand, islandHeight } from './land';
+import { importDrawnMap } from './mapFiles';
+import { drawRoads, VILLAGES } from './roads';
+import { drawStops } from './stops';
+import { drawTown, TOWN_GATES } from './town';
+import { drawVillages } from './villages';
+
+const ORIGIN = { lat: 49.55, lng: -7.5 };
+const PLACES = { 'Port Merrow': TOWN_GATES.southGate, ...VILLAGES };
+
+/** A point on the road in the town or in one of the villages. */
+export function samplePlace(name: keyof typeof PLACES): LatLng {
+  const [eastM, northM] = PLACES[name];
+  return moveBy(ORIGIN, { eastM, northM });
+}
+
+export function drawSampleIsland(): Drawing {
+  const map = newDrawing(ORIGIN);
+  drawLand(map);
+  drawTown(map);
+  drawVillages(map, drawRoads(map));
+  drawStops(map);
+  return map;
+}
+
+export function importSampleRegion(store: RegionStore): Promise<Region> {
+  return importDrawnMap(store, {
+    name: 'isle-of-merrow',
+    drawing: drawSampleIsland(),
+    terrain: islandHeight,
+  });
+}

@@ -1,0 +1,106 @@
+// A line with what is known along it, and how that becomes a finished plan.
+
+import {
+  decodeLine,
+  distancesAlong,
+  encodeLine,
+  estimateSeconds,
+  indexAlong,
+  LIMITS,
+  totalClimb,
+  type LatLng,
+  type RoutePlan,
+} from '@softpedal/shared';
+import { ApiError } from '../../../helpers/errors';
+import { cuesOf, toSteps, type Cue } from './cues';
+import { asStored } from './points';
+import {
+  mergeStretches,
+  stretchesOf,
+  toNotes,
+  type Stretch,
+} from './stretches';
+import type { TripLeg, Valhalla } from './valhalla';
+
+/** A point this near the end of a tunnel or bridge is that end. */
+const PORTAL_M = 3;
+
+export type Heights = (number | null)[];
+
+export interface Course {
+  points: LatLng[];
+  cues: Cue[];
+  stretches: Stretch[];
+}
+
+export function lengthOf(points: LatLng[]): number {
+  return distancesAlong(points).at(-1) ?? 0;
+}
+
+export function refuseIfTooLong(distanceM: number): void {
+  if (distanceM <= LIMITS.routeM) return;
+  throw new ApiError(
+    'route_too_long',
+    `A route can be at most ${LIMITS.routeM / 1000} km long.`
+  );
+}
+
+export async function courseOf(
+  valhalla: Valhalla,
+  leg: TripLeg
+): Promise<Course> {
+  const points = decodeLine(leg.shape, 6).map(asStored);
+  return {
+    points,
+    cues: cuesOf(leg.maneuvers, distancesAlong(points)),
+    stretches: await stretchesOf(valhalla, leg),
+  };
+}
+
+/** The terrain says nothing of a road that runs under or over it. */
+function onlyOnGround(
+  heights: Heights,
+  distances: number[],
+  stretches: Stretch[]
+): Heights {
+  const known = [...heights];
+  for (const { kind, fromM, toM } of stretches) {
+    if (kind !== 'level') continue;
+    const first = indexAlong(distances, fromM + PORTAL_M) + 1;
+    known.fill(null, first, indexAlong(distances, toM - PORTAL_M) + 1);
+  }
+  return known;
+}
+
+/** An unknown height lies on the straight between its known neighbours. */
+function fillGaps(heights: Heights, distances: number[]): number[] {
+  const known = heights.filter(height => height !== null);
+  const knownAt = distances.filter((_, index) => heights[index] !== null);
+  return distances.map(alongM => {
+    const before = indexAlong(knownAt, alongM);
+    const [from = 0, to = from] = known.slice(before, before + 2);
+    const [fromM = 0, toM = Infinity] = knownAt.slice(before, before + 2);
+    const share = alongM > fromM ? (alongM - fromM) / (toM - fromM) : 0;
+    return Math.round((from + (to - from) * share) * 10) / 10;
+  });
+}
+
+export function toPlan(course: Course, heights: Heights): RoutePlan {
+  const distances = distancesAlong(course.points);
+  const stretches = mergeStretches(course.stretches);
+  const elevations = fillGaps(
+    onlyOnGround(heights, distances, stretches),
+    distances
+  );
+  const distanceM = Math.round(distances.at(-1) ?? 0);
+  const gainM = totalClimb(elevations);
+  return {
+    polyline: encodeLine(course.points),
+    elevations,
+    distanceM,
+    gainM,
+    estSeconds: estimateSeconds({ distanceM, gainM }),
+    steps: toSteps(course.cues, distanceM),
+    notes: toNotes(stretches),
+  };
+}

@@ -1,0 +1,45 @@
+// Makes a plan of a line that a rider brings. Its shape stays as it is.
+
+import { decodeLine, type LatLng, type RoutePlan } from '@softpedal/shared';
+import { ApiError } from '../../../helpers/errors';
+import { lengthOf, refuseIfTooLong, toPlan, type Heights } from './course';
+import { matchLine } from './matchLine';
+import type { Valhalla } from './valhalla';
+
+export interface GivenLine {
+  polyline: string;
+  /** Used only where we have no terrain. */
+  elevations?: Heights;
+}
+
+export function isOnEarth({ lat, lng }: LatLng): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
+
+function invalid(field: keyof GivenLine, problem: string): ApiError {
+  return new ApiError('invalid_input', `${field}: ${problem}`, { field });
+}
+
+export async function describeLine(
+  valhalla: Valhalla | null,
+  { polyline, elevations }: GivenLine
+): Promise<RoutePlan> {
+  const points = decodeLine(polyline);
+  const lengthM = lengthOf(points);
+  if (lengthM === 0 || !points.every(isOnEarth)) {
+    throw invalid('polyline', 'not a line of two or more places');
+  }
+  if (elevations && elevations.length !== points.length) {
+    throw invalid('elevations', 'give one height for each point of the line');
+  }
+  refuseIfTooLong(lengthM);
+
+  const course = valhalla
+    ? await matchLine(valhalla, points)
+    : { points, cues: [], stretches: [] };
+  const terrain = await valhalla?.heightsAt(points);
+  return toPlan(
+    course,
+    points.map((_, index) => terrain?.[index] ?? elevations?.[index] ?? null)
+  );
+}

@@ -1,0 +1,34 @@
+// Rounds a line's points, and spaces them closer or wider.
+
+import { metresBetween, pointBetween, type LatLng } from '@softpedal/shared';
+
+/** As a polyline holds it, so that our distances are the phone's too. */
+export function asStored({ lat, lng }: LatLng): LatLng {
+  return { lat: Math.round(lat * 1e5) / 1e5, lng: Math.round(lng * 1e5) / 1e5 };
+}
+
+/** Adds points until none is over `gapM` from the next, and drops repeats. */
+export function densify(points: LatLng[], gapM: number): LatLng[] {
+  return points.flatMap((from, index) => {
+    const to = points[index + 1];
+    if (!to) return [from];
+    const count = Math.ceil(metresBetween(from, to) / gapM);
+    return Array.from({ length: count }, (_, step) =>
+      asStored(pointBetween(from, to, step / count))
+    );
+  });
+}
+
+/** Keeps both ends, and between them points at least `gapM` apart. */
+export function thin<Point extends LatLng>(
+  points: Point[],
+  gapM: number
+): Point[] {
+  let kept: Point | undefined;
+  return points.filter((point, index) => {
+    const isLast = index === points.length - 1;
+    if (kept && !isLast && metresBetween(kept, point) < gapM) return false;
+    kept = point;
+    return true;
+  });
+}

@@ -1,0 +1,175 @@
+// The questions that we put to Valhalla, with the parts of its answers we read.
+
+import { encodeLine, type LatLng } from '@softpedal/shared';
+import { Actor } from '@valhallajs/valhallajs';
+import { isInside, type StoredRegion } from '../region';
+import { valhallaConfig, WELL_CONNECTED } from '../valhallaConfig';
+
+export const SNAP_WITHIN_M = 500;
+
+const ROAD_BIKE = {
+  costing: 'bicycle',
+  costing_options: {
+    bicycle: {
+      bicycle_type: 'Road',
+      use_roads: 0.4,
+      use_hills: 0.5,
+      avoid_bad_surfaces: 0.5,
+    },
+  },
+  directions_type: 'maneuvers',
+};
+
+/** Valhalla's codes for no road nearby, no way through and no match. */
+const NOTHING_FOUND = new Set<unknown>([170, 171, 441, 442, 443, 444]);
+
+export interface Maneuver {
+  type: number;
+  begin_shape_index: number;
+  street_names?: string[];
+  begin_street_names?: string[];
+  roundabout_exit_count?: number;
+}
+
+export interface TripLeg {
+  /** A polyline of precision 6, as are all of Valhalla's. */
+  shape: string;
+  maneuvers: Maneuver[];
+}
+
+export interface Edge {
+  begin_shape_index: number;
+  end_shape_index: number;
+  use: string;
+  unpaved?: boolean;
+  tunnel?: boolean;
+  bridge?: boolean;
+}
+
+const EDGE_FIELDS: (keyof Edge)[] = [
+  'begin_shape_index',
+  'end_shape_index',
+  'use',
+  'unpaved',
+  'tunnel',
+  'bridge',
+];
+
+interface Candidate {
+  correlated_lat: number;
+  correlated_lon: number;
+  distance: number;
+  inbound_reach: number;
+  outbound_reach: number;
+}
+
+interface Trip {
+  trip: { legs: TripLeg[] };
+  /** Of a match: what follows each break in it. */
+  alternates?: Trip[];
+}
+
+export interface Valhalla {
+  region: StoredRegion;
+  /** The nearest point of a rideable road. */
+  snap(point: LatLng): Promise<LatLng | null>;
+  route(from: LatLng, to: LatLng): Promise<TripLeg | null>;
+  /** The parts of a line that follow roads, in order. */
+  match(points: LatLng[]): Promise<TripLeg[]>;
+  edgesOf(leg: TripLeg): Promise<{ shape: string; edges: Edge[] } | null>;
+  heightsAt(points: LatLng[]): Promise<(number | null)[]>;
+}
+
+async function orNull<Found>(answer: Promise<object>): Promise<Found | null> {
+  try {
+    return (await answer) as Found;
+  } catch (error) {
+    const code = error instanceof Error && 'code' in error && error.code;
+    if (NOTHING_FOUND.has(code)) return null;
+    throw error;
+  }
+}
+
+function onLand({ lat, lng }: LatLng): object {
+  return {
+    lat,
+    lon: lng,
+    search_cutoff: SNAP_WITHIN_M,
+    search_filter: { exclude_ferry: true },
+  };
+}
+
+function reachOf({ inbound_reach, outbound_reach }: Candidate): number {
+  return Math.min(inbound_reach, outbound_reach, WELL_CONNECTED);
+}
+
+export function openValhalla(region: StoredRegion): Valhalla {
+  const actor = new Actor(valhallaConfig(region.folder));
+  const isOnMap = isInside(region);
+
+  return {
+    region,
+
+    async snap(point) {
+      const location = {
+        ...onLand(point),
+        minimum_reachability: WELL_CONNECTED,
+      };
+      const found = await orNull<{ edges: Candidate[] | null }[]>(
+        actor.locate({ ...ROAD_BIKE, locations: [location], verbose: true })
+      );
+      const [best] = (found?.[0]?.edges ?? [])
+        .filter(({ distance }) => distance <= SNAP_WITHIN_M)
+        .sort((a, b) => reachOf(b) - reachOf(a) || a.distance - b.distance);
+      return best
+        ? { lat: best.correlated_lat, lng: best.correlated_lon }
+        : null;
+    },
+
+    async route(from, to) {
+      const found = await orNull<Trip>(
+        actor.route({ ...ROAD_BIKE, locations: [from, to].map(onLand) })
+      );
+      return found?.trip.legs[0] ?? null;
+    },
+
+    async match(points) {
+      const found = await orNull<Trip>(
+        actor.traceRoute({
+          ...ROAD_BIKE,
+          shape: points.map(({ lat, lng }) => ({ lat, lon: lng })),
+          shape_match: 'map_snap',
+        })
+      );
+      if (!found) return [];
+      return [found, ...(found.alternates ?? [])].flatMap(
+        ({ trip }) => trip.legs
+      );
+    },
+
+    edgesOf: ({ shape }) =>
+      orNull(
+        actor.traceAttributes({
+          ...ROAD_BIKE,
+          encoded_polyline: shape,
+          shape_match: 'walk_or_snap',
+          filters: {
+            action: 'include',
+            attributes: ['shape', ...EDGE_FIELDS.map(field => `edge.${field}`)],
+          },
+        })
+      ),
+
+    async heightsAt(points) {
+      const { height } = await actor.height({
+        encoded_polyline: encodeLine(points),
+        shape_format: 'polyline5',
+        height_precision: 1,
+      });
+      // Beyond the roads, a tile that was cut to the region holds made-up zeros.
+      return points.map((point, index) =>
+        isOnMap(point) ? height[index] : null
+      );
+    },
+  };
+}

@@ -1,0 +1,59 @@
+// Writes a line as a GPX 1.1 file, the form that bike computers read.
+
+import type { LatLng } from '@softpedal/shared';
+import escapeMarkup from 'escape-html';
+
+// XML cannot hold these, even escaped.
+const NOT_IN_XML = /[\p{Cc}\uFFFE\uFFFF]/gu;
+
+export interface GpxContent {
+  name: string;
+  /** `t` is in epoch milliseconds. No line is drawn between segments. */
+  segments: (LatLng & { ele?: number; t?: number })[][];
+  stops?: (LatLng & { name: string; symbol: string })[];
+}
+
+export interface GpxFile {
+  fileName: string;
+  gpx: string;
+}
+
+function element(tag: string, value: string | number | undefined): string {
+  if (value === undefined) return '';
+  const text = escapeMarkup(String(value).replace(NOT_IN_XML, ' '));
+  return `<${tag}>${text}</${tag}>`;
+}
+
+function point(tag: string, { lat, lng }: LatLng, content: string): string {
+  return `<${tag} lat="${lat.toFixed(6)}" lon="${lng.toFixed(6)}">${content}</${tag}>`;
+}
+
+export function toGpxFile({ name, segments, stops = [] }: GpxContent): GpxFile {
+  const waypoints = stops.map(stop =>
+    point('wpt', stop, element('name', stop.name) + element('sym', stop.symbol))
+  );
+  const track = segments.flatMap(segment => [
+    '<trkseg>',
+    ...segment.map(({ ele, t, ...position }) => {
+      const time = t === undefined ? t : new Date(t).toISOString();
+      return point(
+        'trkpt',
+        position,
+        element('ele', ele) + element('time', time)
+      );
+    }),
+    '</trkseg>',
+  ]);
+  const gpx = [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Softpedal" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<metadata>${element('name', name)}</metadata>`,
+    ...waypoints,
+    `<trk>${element('name', name)}${element('type', 'cycling')}`,
+    ...track,
+    '</trk>',
+    '</gpx>\n',
+  ].join('\n');
+  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['softpedal'];
+  return { fileName: `${words.join('-')}.gpx`, gpx };
+}

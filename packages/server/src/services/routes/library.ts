@@ -1,0 +1,107 @@
+// Reads saved routes: one, a rider's own, or the community's.
+
+import {
+  dateTimeField,
+  estimateSeconds,
+  idField,
+  type Page,
+  type Rider,
+  type Route,
+  type RouteListQuery,
+  type RouteSummary,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { notFound } from '../../helpers/errors';
+import { riderIn } from '../accounts/riders';
+import { routeIsPublicTo, routeVisibleTo } from './access';
+
+const SUMMARY = [
+  'id',
+  'name',
+  'ownerId',
+  'visibility',
+  'thumbnail',
+  'distanceM',
+  'gainM',
+  'riderCount',
+  'createdAt',
+  riderIn('routes.ownerId').$castTo<Rider | null>().as('owner'),
+] as const;
+
+const SORTS = {
+  newest: { column: 'createdAt', direction: 'desc', key: dateTimeField },
+  distance: { column: 'distanceM', direction: 'asc', key: z.int32() },
+  popularity: { column: 'riderCount', direction: 'desc', key: z.int32() },
+} as const;
+
+const FILTERS = [
+  ['distanceM', '>=', 'minDistanceM'],
+  ['distanceM', '<=', 'maxDistanceM'],
+  ['gainM', '>=', 'minGainM'],
+  ['gainM', '<=', 'maxGainM'],
+] as const;
+
+type SummaryRow = Omit<RouteSummary, 'estSeconds' | 'createdAt'> & {
+  createdAt: Date;
+};
+
+function toSummary(row: SummaryRow): RouteSummary {
+  return {
+    ...row,
+    estSeconds: estimateSeconds(row),
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getRoute(
+  { db }: Context,
+  userId: string,
+  routeId: string
+): Promise<Route> {
+  const row = await db
+    .selectFrom('routes')
+    .select(SUMMARY)
+    .select(['waypoints', 'polyline', 'elevations', 'steps', 'notes'])
+    .where('id', '=', routeId)
+    .where(routeVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('route'));
+  return { ...row, ...toSummary(row) };
+}
+
+export async function listRoutes(
+  { db }: Context,
+  userId: string,
+  asked: RouteListQuery
+): Promise<Page<RouteSummary>> {
+  const { column, direction, key } = SORTS[asked.sort];
+  let query = db
+    .selectFrom('routes')
+    .select(SUMMARY)
+    .where('deletedAt', 'is', null)
+    .orderBy(column, direction)
+    .orderBy('id', direction)
+    .limit(PAGE_LIMIT);
+
+  query =
+    asked.scope === 'mine'
+      ? query.where('ownerId', '=', userId)
+      : query.where(routeIsPublicTo(userId));
+  for (const [figure, comparison, filter] of FILTERS) {
+    const bound = asked[filter];
+    if (bound !== undefined) query = query.where(figure, comparison, bound);
+  }
+  const after = readCursor(asked.cursor, z.tuple([key, idField]));
+  if (after) {
+    query = query.where(
+      sql`(${sql.ref(column)}, id)`,
+      direction === 'asc' ? '>' : '<',
+      sql`(${sql.join(after)})`
+    );
+  }
+
+  const rows = await query.execute();
+  return toPage(rows.map(toSummary), route => [route[column], route.id]);
+}

@@ -1,0 +1,54 @@
+// Saves a new route, within the rider's allowance.
+
+import type { NewRoute, Route } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { ApiError } from '../../helpers/errors';
+import { announceChange } from '../announce';
+import { hasRoomFor, tierLimit } from '../plans/quota';
+import { getRoute } from './library';
+import { lineColumns } from './lineColumns';
+
+export async function saveRoute(
+  context: Context,
+  userId: string,
+  request: NewRoute
+): Promise<Route> {
+  const { id, name, visibility } = request;
+  const line = await lineColumns(context, request);
+  if (!line) {
+    throw new ApiError('invalid_input', 'waypoints: give these or a polyline', {
+      field: 'waypoints',
+    });
+  }
+
+  await inTransaction(context, async transaction => {
+    const { db, clock } = transaction;
+    const hasRoom = await hasRoomFor(transaction, userId, 'routes');
+    const inserted = await db
+      .insertInto('routes')
+      .values({
+        id,
+        ownerId: userId,
+        name,
+        visibility,
+        createdAt: clock.now(),
+        ...line,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (inserted && !hasRoom) throw tierLimit('routes');
+    await db
+      .selectFrom('routes')
+      .select('id')
+      .where('id', '=', id)
+      .where('ownerId', '=', userId)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirstOrThrow(
+        () => new ApiError('id_taken', 'Another route has this id.')
+      );
+  });
+  await announceChange(context, [userId], 'routes');
+  return getRoute(context, userId, id);
+}
