@@ -1,0 +1,90 @@
+// The live state of a ride on one phone. Frames, my own fixes and the passing
+// of time go in; each update answers a new state and leaves the old one alone.
+
+import type { LiveRider, RiderStatus } from '../rides/frames';
+import type { TimedPoint } from '../tracks/fixes';
+import { NO_PROGRESS, progressAfter, type Progress } from './guidance';
+import type { PreparedRoute } from './preparedRoute';
+import {
+  newlyDropped,
+  NO_STANDINGS,
+  standingsAfter,
+  type Standings,
+} from './standings';
+import { locateRiders, trackRider, type TrackedRider } from './trackedRider';
+
+export interface LiveGroup {
+  myId: string;
+  route: PreparedRoute | null;
+  isOnline: boolean;
+  riders: ReadonlyMap<string, TrackedRider>;
+  standings: Standings;
+  progress: Progress;
+  /** The others who came off the back in the last update: notify once for each. */
+  justDropped: string[];
+}
+
+export interface OwnReport {
+  status: RiderStatus;
+  /** My latest fix. Giving the same one again is harmless. */
+  fix: (TimedPoint & { speedKmh?: number; powerW?: number }) | null;
+}
+
+export interface LiveNews {
+  /** From a `location` frame. Its row for me is ignored. */
+  riders?: LiveRider[];
+  mine?: OwnReport;
+  isOnline?: boolean;
+}
+
+export function startLiveGroup(
+  myId: string,
+  route: PreparedRoute | null
+): LiveGroup {
+  return {
+    myId,
+    route,
+    isOnline: true,
+    riders: new Map(),
+    standings: NO_STANDINGS,
+    progress: NO_PROGRESS,
+    justDropped: [],
+  };
+}
+
+export function updateLiveGroup(
+  group: LiveGroup,
+  news: LiveNews,
+  now: number
+): LiveGroup {
+  const { myId, route } = group;
+  const riders = new Map(group.riders);
+  for (const report of news.riders ?? []) {
+    const { userId } = report;
+    if (userId !== myId)
+      riders.set(userId, trackRider(riders.get(userId), report, route, now));
+  }
+
+  let { progress } = group;
+  if (news.mine) {
+    const { status, fix } = news.mine;
+    const known = riders.get(myId);
+    const report = { t: now, ...fix, userId: myId, status, ageMs: 0 };
+    const me = trackRider(known, report, route, now, fix?.accuracyM);
+    riders.set(myId, me);
+    if (me.match && me.match !== known?.match)
+      progress = progressAfter(progress, me.match);
+  }
+
+  const isOnline = news.isOnline ?? group.isOnline;
+  const standings = standingsAfter(
+    group.standings,
+    locateRiders(riders.values(), now),
+    { hasRoute: route !== null, isOnline },
+    now
+  );
+  const justDropped = newlyDropped(group.standings, standings).filter(
+    userId => userId !== myId
+  );
+  return { myId, route, isOnline, riders, standings, progress, justDropped };
+}

@@ -1,0 +1,82 @@
+// The map's markers: riders within 30 m of one another share one.
+
+import {
+  moveBy,
+  offsetBetween,
+  type LatLng,
+  type Offset,
+} from '../geometry/distance';
+import type { RiderView } from './riderViews';
+
+const CLUSTER_M = 30;
+/** In drawing order, so that trouble lies on top. */
+const KINDS = ['signalLost', 'riders', 'help', 'sos'] as const;
+
+export type RiderMarkerKind = (typeof KINDS)[number];
+
+export interface RiderMarker extends LatLng {
+  kind: RiderMarkerKind;
+  /** Sorted, so the first makes a steady key. `sos` and `help` always have one. */
+  userIds: string[];
+}
+
+interface Dot extends Offset {
+  userId: string;
+}
+
+export function markerKindOf(rider: RiderView): RiderMarkerKind {
+  if (rider.status === 'sos') return 'sos';
+  if (rider.mayNeedHelp) return 'help';
+  return rider.isSignalLost ? 'signalLost' : 'riders';
+}
+
+function areClose(a: Dot, b: Dot): boolean {
+  const eastM = a.eastM - b.eastM;
+  const northM = a.northM - b.northM;
+  return eastM * eastM + northM * northM <= CLUSTER_M * CLUSTER_M;
+}
+
+/** A line of riders, each close to the next, is one cluster. */
+function clustersOf(dots: Dot[]): Dot[][] {
+  const clusters: Dot[][] = [];
+  const free = new Set(dots);
+  for (const first of free) {
+    const cluster = [first];
+    free.delete(first);
+    for (const member of cluster) {
+      for (const dot of free) {
+        if (!areClose(member, dot)) continue;
+        cluster.push(dot);
+        free.delete(dot);
+      }
+    }
+    clusters.push(cluster);
+  }
+  return clusters;
+}
+
+function centreOf(dots: Dot[]): Offset {
+  return {
+    eastM: dots.reduce((sum, dot) => sum + dot.eastM, 0) / dots.length,
+    northM: dots.reduce((sum, dot) => sum + dot.northM, 0) / dots.length,
+  };
+}
+
+export function riderMarkers(riders: RiderView[]): RiderMarker[] {
+  const origin = riders.find(({ point }) => point)?.point;
+  if (!origin) return [];
+  return KINDS.flatMap(kind => {
+    const dots = riders
+      .filter(rider => markerKindOf(rider) === kind)
+      .flatMap(({ userId, point }) =>
+        point ? { ...offsetBetween(origin, point), userId } : []
+      );
+    const standsAlone = kind === 'sos' || kind === 'help';
+    const clusters = standsAlone ? dots.map(dot => [dot]) : clustersOf(dots);
+    return clusters.map(cluster => ({
+      ...moveBy(origin, centreOf(cluster)),
+      kind,
+      userIds: cluster.map(({ userId }) => userId).sort(),
+    }));
+  });
+}

@@ -1,0 +1,60 @@
+// The order of a group that follows a route: metres along it.
+
+import { metresBetween } from '../geometry/distance';
+import { likelyPlaceNear, type RouteMatch } from './matching';
+import { forwardMedian } from './median';
+import type { LocatedRider } from './trackedRider';
+
+/** Stops lie up to this far from the route, so any nearer is no detour. */
+const DETOUR_M = 500;
+
+interface JoinedRider extends LocatedRider {
+  match: RouteMatch;
+}
+
+function hasJoined(rider: LocatedRider): rider is JoinedRider {
+  return rider.match !== null;
+}
+
+function metresSinceLeaving({ match, point }: JoinedRider): number {
+  return match.offM === null ? metresBetween(match.fix, point) : 0;
+}
+
+/** When most of the group is on a detour, the route says nothing of its order. */
+export function hasLeftRoute(riders: LocatedRider[]): boolean {
+  const joined = riders.filter(hasJoined);
+  const away = joined.filter(rider => metresSinceLeaving(rider) > DETOUR_M);
+  return away.length > joined.length / 2;
+}
+
+/**
+ * The place of each rider who has joined the route. One who could be on either
+ * of two passes is put on that nearer the group, unless they were seen to drop.
+ */
+export function placesOnRoute(
+  riders: LocatedRider[],
+  wasDropped: (userId: string) => boolean
+): Map<string, number> {
+  const joined = riders.filter(hasJoined);
+  const onRoute = joined.filter(({ match }) => match.offM !== null);
+  const middleM = forwardMedian(onRoute.map(({ match }) => match.alongM));
+  const middle = onRoute.find(({ match }) => match.alongM === middleM);
+
+  function placeOf(rider: JoinedRider): number {
+    const { userId, match, point, sinceFixM } = rider;
+    if (!middle) return match.alongM;
+    if (match.offM !== null) {
+      const alongM = wasDropped(userId)
+        ? match.alongM
+        : likelyPlaceNear(match, middle.match.alongM);
+      return alongM + sinceFixM;
+    }
+    // Late in a detour, the others say more than the place where it began.
+    const toGroupM = metresBetween(point, middle.point);
+    return toGroupM < metresSinceLeaving(rider)
+      ? Math.max(match.alongM, middle.match.alongM - toGroupM)
+      : match.alongM;
+  }
+
+  return new Map(joined.map(rider => [rider.userId, placeOf(rider)]));
+}
