@@ -6,6 +6,7 @@ import type { Database } from './db/database';
 import type { RateLimiter } from './db/rateLimiter';
 import type { Clock } from './helpers/clock';
 import type { Log } from './helpers/log';
+import type { LiveWriter } from './services/live/liveWriter';
 import type { Mailer } from './services/mail/mailer';
 import type { Maps } from './services/maps/maps';
 import type { PushGateway } from './services/notifications/pushGateway';
@@ -30,4 +31,5 @@ export interface Core extends Omit<Parts, 'createPush'> {
 export interface Context extends Core {
   maps: Maps;
   push: PushGateway;
+  liveWriter: LiveWriter;
 }

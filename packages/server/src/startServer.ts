@@ -3,6 +3,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { SECOND_MS } from '@softpedal/shared';
 import { createApp } from './app';
 import type { Context, Core, Parts } from './context';
 import { openBus } from './db/bus';
@@ -11,7 +12,11 @@ import { createRateLimiter } from './db/rateLimiter';
 import { OperatorError } from './helpers/errors';
 import { startJobs } from './jobs/startJobs';
 import { attachSockets } from './realtime/sockets';
+import { startLiveWriter } from './services/live/liveWriter';
 import { openMaps } from './services/maps/maps';
+
+const DRAIN_MS = 10 * SECOND_MS;
+const SWEEP_MS = 100;
 
 export interface RunningServer {
   context: Context;
@@ -25,13 +30,14 @@ export async function startServer({
 }: Parts): Promise<RunningServer> {
   const { settings, log } = parts;
   const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
-  const bus = await openBus(settings.DATABASE_URL, log);
+  const bus = await openBus(settings.DATABASE_URL, pool, log);
   const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
   const core: Core = { ...parts, db, bus, rateLimiter };
   const context: Context = {
     ...core,
     maps: await openMaps(core),
     push: createPush(core),
+    liveWriter: startLiveWriter(core),
   };
 
   const jobs = await startJobs(context, pool);
@@ -45,8 +51,14 @@ export async function startServer({
 
   async function stop(): Promise<void> {
     const drained = once(http.close(), 'close');
+    const cutOff = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+    // A kept-alive connection goes idle only once its last answer is out.
+    const sweep = setInterval(() => http.closeIdleConnections(), SWEEP_MS);
     await sockets.close();
+    await context.liveWriter.close();
     await drained;
+    clearTimeout(cutOff);
+    clearInterval(sweep);
     await jobs.stop();
     await context.maps.close();
     await bus.close();

@@ -1,43 +1,50 @@
-// Carries events between server instances over LISTEN and NOTIFY.
+// Carries events of any size between server instances, in order, over LISTEN
+// and NOTIFY.
 
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Log } from '../helpers/log';
 import type { BusEvent } from './busEvents';
-
-const CHANNEL = 'softpedal';
+import { openBusListener } from './busListener';
+import { createBusSender } from './busSender';
 
 export interface Bus {
   /** This instance has heard the event by the time this returns. */
   publish(event: BusEvent): Promise<void>;
-  subscribe(listener: (event: BusEvent) => void): void;
+  /** For an event that this instance has acted on already. */
+  tellOthers(event: BusEvent): Promise<void>;
+  subscribe(subscriber: (event: BusEvent) => void): void;
+  /** False from a `busLost` event until the connection is back. */
+  isListening(): boolean;
   close(): Promise<void>;
 }
 
-export async function openBus(url: string, log: Log): Promise<Bus> {
+export async function openBus(
+  url: string,
+  pool: pg.Pool,
+  log: Log
+): Promise<Bus> {
   const instanceId = randomUUID();
-  const listeners: ((event: BusEvent) => void)[] = [];
+  const subscribers: ((event: BusEvent) => void)[] = [];
   const hear = (event: BusEvent): void =>
-    listeners.forEach(listener => listener(event));
+    subscribers.forEach(subscriber => subscriber(event));
 
-  const client = new pg.Client(url);
-  client.on('error', err => log.warn({ err }, 'The bus lost its connection'));
-  client.on('notification', ({ payload = '' }) => {
-    const [sender, event]: [string, BusEvent] = JSON.parse(payload);
-    if (sender !== instanceId) hear(event);
-  });
-  await client.connect();
-  await client.query(`listen ${CHANNEL}`);
+  const listener = await openBusListener(url, instanceId, hear, log);
+  // It sends through the pool, so an instance that is deaf can still be heard.
+  const sender = createBusSender(pool, instanceId, log);
 
   return {
-    async publish(event) {
+    publish(event) {
+      const sent = sender.send(event);
       hear(event);
-      await client.query('select pg_notify($1, $2)', [
-        CHANNEL,
-        JSON.stringify([instanceId, event]),
-      ]);
+      return sent;
     },
-    subscribe: listener => void listeners.push(listener),
-    close: () => client.end(),
+    tellOthers: sender.send,
+    subscribe: subscriber => void subscribers.push(subscriber),
+    isListening: listener.isListening,
+    async close() {
+      await sender.close();
+      await listener.close();
+    },
   };
 }

@@ -1,6 +1,15 @@
 // What one server instance tells all of them, itself included.
 
-import type { ServerFrame } from '@softpedal/shared';
+import type { Sample, ServerFrame } from '@softpedal/shared';
+
+/** Word from a rider on a ride. With no sample it is a heartbeat. */
+export interface RiderReport {
+  rideId: string;
+  userId: string;
+  heardAt: number;
+  sample?: Sample;
+  stopped?: boolean;
+}
 
 export type BusEvent =
   | { kind: 'frame'; userIds: string[]; frame: ServerFrame }
@@ -8,4 +17,7 @@ export type BusEvent =
   | { kind: 'privacyChanged'; userIds: string[] }
   /** Its attendees, or the phase or SOS of one of them, changed. */
   | { kind: 'rideChanged'; rideId: string }
-  | { kind: 'sessionsEnded'; sessionIds: string[] };
+  | { kind: 'sessionsEnded'; sessionIds: string[] }
+  | { kind: 'reports'; reports: RiderReport[] }
+  /** From the bus to its own instance, which may be missing events from now. */
+  | { kind: 'busLost' };

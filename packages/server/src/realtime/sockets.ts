@@ -1,13 +1,34 @@
 // The one WebSocket endpoint. Its handshake carries the access token.
 
-import type { Server } from 'node:http';
-import { LIMITS } from '@softpedal/shared';
-import { WebSocketServer, type WebSocket } from 'ws';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { LIMITS, SECOND_MS } from '@softpedal/shared';
+import { WebSocketServer } from 'ws';
 import type { Context } from '../context';
+import type { BusEvent } from '../db/busEvents';
+import { ApiError } from '../helpers/errors';
 import { checkAccessToken } from '../services/accounts/sessions';
+import type { Session } from '../services/accounts/tokens';
+import { listWaiting } from '../services/notifications/waiting';
+import { Connection } from './connection';
+import { Connections } from './connections';
+import { startRooms } from './rooms';
+
+const ALIVE_CHECK_MS = 15 * SECOND_MS;
+const CLOSE = { goingAway: 1001, signedOut: 1008, tryAgain: 1013 } as const;
 
 export interface Sockets {
   close(): Promise<void>;
+}
+
+function refuse(stream: Duplex, status: number): void {
+  const answer = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`;
+  stream.end(answer, () => stream.destroy());
+}
+
+function tokenOf({ headers }: IncomingMessage): string {
+  const protocols = headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
+  return protocols.find(protocol => protocol !== 'bearer') ?? '';
 }
 
 export function attachSockets(context: Context, http: Server): Sockets {
@@ -15,33 +36,92 @@ export function attachSockets(context: Context, http: Server): Sockets {
     noServer: true,
     path: '/ws',
     maxPayload: LIMITS.frameBytes,
+    handleProtocols: () => 'bearer',
   });
-  const users = new WeakMap<WebSocket, string>();
+  const connections = new Connections();
+  const rooms = startRooms(context, connections);
+  let signOuts = 0;
+
+  /** A session that ends during the check is not among the connections yet. */
+  async function checkSession(token: string): Promise<Session> {
+    const signOutsBefore = signOuts;
+    const session = await checkAccessToken(context, token);
+    return signOuts === signOutsBefore ? session : checkSession(token);
+  }
+
+  async function welcome(connection: Connection): Promise<void> {
+    const { socket } = connection;
+    connections.add(connection);
+    socket.on('close', () => connections.remove(connection));
+    // `ws` has already begun to close it, with the code that says why.
+    socket.on('error', err => context.log.debug({ err }, 'A socket failed'));
+    socket.on('message', data => {
+      const frame = connection.read(data);
+      if (frame?.type === 'location') rooms.report(connection, frame);
+      else if (frame) connection.send({ type: 'pong' });
+    });
+    try {
+      await rooms.join(connection);
+      for (const payload of await listWaiting(context, connection.userId)) {
+        connection.send({ type: 'notification', payload });
+      }
+    } catch (err) {
+      context.log.warn({ err }, 'A socket could not be brought up to date');
+      socket.close(CLOSE.tryAgain);
+    }
+  }
+
+  function closeAll(code: number): void {
+    for (const { socket } of connections.all()) socket.close(code);
+  }
+
+  function hear(event: BusEvent): void {
+    rooms.hear(event);
+    if (event.kind === 'frame') {
+      const json = JSON.stringify(event.frame);
+      for (const userId of new Set(event.userIds)) {
+        connections.of(userId).forEach(connection => connection.sendText(json));
+      }
+    } else if (event.kind === 'sessionsEnded') {
+      signOuts += 1;
+      for (const { socket, sessionId } of connections.all()) {
+        if (event.sessionIds.includes(sessionId)) socket.close(CLOSE.signedOut);
+      }
+    } else if (event.kind === 'busLost') {
+      closeAll(CLOSE.tryAgain);
+    }
+  }
+  context.bus.subscribe(hear);
 
   http.on('upgrade', async (request, stream, head) => {
     stream.on('error', () => stream.destroy());
-    const token = request.headers['sec-websocket-protocol']?.split(/, */)[1];
     try {
-      const { userId } = await checkAccessToken(context, token ?? '');
-      server.handleUpgrade(request, stream, head, socket => {
-        users.set(socket, userId);
-        socket.on('error', () => socket.terminate());
-        socket.on('message', () => socket.send('{"type":"pong"}'));
-      });
-    } catch {
-      stream.end('HTTP/1.1 401 Unauthorized\r\n\r\n');
+      const { userId, sessionId } = await checkSession(tokenOf(request));
+      if (!context.bus.isListening()) return refuse(stream, 503);
+      server.handleUpgrade(request, stream, head, socket =>
+        welcome(new Connection(socket, userId, sessionId))
+      );
+    } catch (error) {
+      refuse(stream, error instanceof ApiError ? 401 : 503);
     }
   });
 
-  context.bus.subscribe(event => {
-    if (event.kind !== 'frame') return;
-    for (const socket of server.clients) {
-      if (event.userIds.includes(users.get(socket) ?? ''))
-        socket.send(JSON.stringify(event.frame));
-    }
-  });
+  const aliveChecks = setInterval(
+    () => connections.all().forEach(connection => connection.checkAlive()),
+    ALIVE_CHECK_MS
+  );
 
   return {
-    close: async () => server.clients.forEach(socket => socket.terminate()),
+    async close() {
+      clearInterval(aliveChecks);
+      closeAll(CLOSE.goingAway);
+      const cutOff = setTimeout(
+        () => server.clients.forEach(socket => socket.terminate()),
+        SECOND_MS
+      );
+      await new Promise(resolve => server.close(resolve));
+      clearTimeout(cutOff);
+      await rooms.close();
+    },
   };
 }

@@ -94,7 +94,7 @@ export interface Attendee extends Omit<Rider, 'id'> {
 
 export interface RideSummary {
   id: string;
-  /** Null once the organizer has deleted their account. */
+  /** Null once the organizer has deleted the ride or their account. */
   organizerId: string | null;
   groupId: string | null;
   groupName: string | null;
@@ -122,4 +122,15 @@ export interface RideSummary {
 export interface Ride extends RideSummary {
   attendees: Attendee[];
   regroupPoints: RegroupPoint[];
+}
+
+export type HomeStatus = 'notStarted' | 'out' | 'silent' | 'finished';
+
+/** One line of the organizer's "Everyone home". It holds no position. */
+export interface HomeCheck extends Omit<Rider, 'id'> {
+  userId: string;
+  status: HomeStatus;
+  sos: boolean;
+  /** When they finished, or else when they were last heard from. */
+  at: string | null;
 }

@@ -1,7 +1,9 @@
 // What can go wrong with a ride.
 
 export const RIDE_ERRORS = {
+  regroup_limit: 409,
   ride_full: 409,
+  ride_in_sos: 409,
   ride_over: 409,
   ride_started: 409,
   track_too_long: 422,

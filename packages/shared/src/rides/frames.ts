@@ -15,6 +15,13 @@ export const locationReport = z.object({
 });
 export type LocationReport = z.infer<typeof locationReport>;
 
+/** All that a phone may send. A ping is answered with a pong. */
+export const phoneFrame = z.discriminatedUnion('type', [
+  locationReport,
+  z.object({ type: z.literal('ping') }),
+]);
+export type PhoneFrame = z.infer<typeof phoneFrame>;
+
 /** `paused` keeps the marker; `notSharing` and `finished` remove it. */
 export type RiderStatus =
   'riding' | 'stopped' | 'paused' | 'sos' | 'notSharing' | 'finished';

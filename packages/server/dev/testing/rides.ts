@@ -1,0 +1,87 @@
+// Rides for tests, made through the API.
+
+import { randomUUID } from 'node:crypto';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SAMPLE_INTERVAL_MS,
+  type NewRide,
+  type Ride,
+  type RidePress,
+  type Sample,
+} from '@softpedal/shared';
+import type { TestRider } from './riders';
+
+type RideId = Pick<Ride, 'id'>;
+
+/** A public ride an hour from now. */
+export function ridePlan(fields: Partial<NewRide> = {}): NewRide {
+  return {
+    id: randomUUID(),
+    title: 'Sunday loop',
+    startsAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    visibility: 'public',
+    meetLat: 50.1,
+    meetLng: 8.1,
+    meetLabel: 'Market square',
+    ...fields,
+  };
+}
+
+export async function newRide(
+  organizer: TestRider,
+  fields: Partial<NewRide> = {}
+): Promise<Ride> {
+  const plan = ridePlan(fields);
+  return (await organizer.api.post('/rides').send(plan).expect(201)).body;
+}
+
+export async function joinRide(rider: TestRider, ride: RideId): Promise<void> {
+  await rider.api
+    .put(`/rides/${ride.id}/rsvp`)
+    .send({ rsvp: 'going' })
+    .expect(200);
+}
+
+export async function press(
+  rider: TestRider,
+  ride: RideId,
+  button: RidePress | 'cancel',
+  at?: Date
+): Promise<Ride> {
+  const path = `/rides/${ride.id}/${button}`;
+  return (await rider.api.post(path).send({ at }).expect(200)).body;
+}
+
+/** A public ride that all of these riders have started. */
+export async function rideUnderway(
+  organizer: TestRider,
+  ...others: TestRider[]
+): Promise<Ride> {
+  const ride = await newRide(organizer);
+  for (const rider of others) await press(rider, ride, 'start');
+  return press(organizer, ride, 'start');
+}
+
+/** Samples 5 s apart, north from 50, 8 at 24 km/h. Thirteen make 400 m. */
+export function lineSamples(
+  count = 13,
+  from = Date.now() - MINUTE_MS - count * SAMPLE_INTERVAL_MS
+): Sample[] {
+  return Array.from({ length: count }, (_, index) => ({
+    t: from + index * SAMPLE_INTERVAL_MS,
+    lat: (500_000 + 3 * index) / 10_000,
+    lng: 8,
+    speedKmh: 24,
+    hidden: false,
+  }));
+}
+
+export async function uploadSamples(
+  rider: TestRider,
+  ride: RideId,
+  samples: Partial<Sample>[]
+): Promise<void> {
+  const path = `/rides/${ride.id}/samples`;
+  await rider.api.post(path).send({ samples }).expect(200);
+}

@@ -1,0 +1,74 @@
+// One phone's socket: what it may send, and how far it may fall behind.
+
+import {
+  phoneFrame,
+  SECOND_MS,
+  type PhoneFrame,
+  type ServerFrame,
+} from '@softpedal/shared';
+import type { RawData, WebSocket } from 'ws';
+
+/** A viewer with this much unread has stopped reading. */
+const MOST_UNREAD_BYTES = 1_000_000;
+const MOST_QUIET_CHECKS = 3;
+const FRAMES_READ_PER_SECOND = 100;
+const FRAMES_BORNE_PER_SECOND = 1000;
+
+export class Connection {
+  private quietChecks = 0;
+  private countedSince = 0;
+  private frameCount = 0;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly userId: string,
+    readonly sessionId: string
+  ) {
+    socket.on('pong', () => (this.quietChecks = 0));
+  }
+
+  isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
+  send(frame: ServerFrame): void {
+    this.sendText(JSON.stringify(frame));
+  }
+
+  sendText(json: string): void {
+    if (!this.isOpen()) return;
+    const { socket } = this;
+    if (socket.bufferedAmount > MOST_UNREAD_BYTES) socket.terminate();
+    else socket.send(json);
+  }
+
+  /** Null for a frame that is malformed, or part of a flood. */
+  read(data: RawData): PhoneFrame | null {
+    if (!this.isOpen()) return null;
+    this.quietChecks = 0;
+    if (this.isFlooding()) return null;
+    try {
+      return phoneFrame.parse(JSON.parse(String(data)));
+    } catch {
+      return null;
+    }
+  }
+
+  /** A quiet phone is pinged, and dropped if it stays quiet. */
+  checkAlive(): void {
+    this.quietChecks += 1;
+    if (this.quietChecks > MOST_QUIET_CHECKS) this.socket.terminate();
+    else if (this.quietChecks > 1) this.socket.ping();
+  }
+
+  private isFlooding(): boolean {
+    const now = performance.now();
+    if (now - this.countedSince > SECOND_MS) {
+      this.countedSince = now;
+      this.frameCount = 0;
+    }
+    this.frameCount += 1;
+    if (this.frameCount > FRAMES_BORNE_PER_SECOND) this.socket.terminate();
+    return this.frameCount > FRAMES_READ_PER_SECOND;
+  }
+}

@@ -1,0 +1,156 @@
+// One ride on this instance. Each tick sends every viewer one frame. From the
+// moment its roster may be stale until it is loaded again, it sends nothing.
+
+import {
+  isClosedPhase,
+  isInsideZone,
+  isRecordingPhase,
+  MINUTE_MS,
+} from '@softpedal/shared';
+import type { Context } from '../context';
+import type { RiderReport } from '../db/busEvents';
+import { loadMarkers, newMarker, type Marker } from '../services/live/markers';
+import { loadRoster, type Roster } from '../services/live/roster';
+import type { Connection } from './connection';
+import type { Connections } from './connections';
+import { RoomRider } from './roomRider';
+import { Viewer } from './viewer';
+
+const MOST_HELD_REPORTS = 1000;
+
+export class Room {
+  /** The latest load. Reports that it held are stored once it is done. */
+  loading = Promise.resolve();
+  private readonly riders = new Map<string, RoomRider>();
+  private readonly viewers = new Map<Connection, Viewer>();
+  private readonly heard = new Set<RoomRider>();
+  private isStale = true;
+  /** While a load runs: what has changed since it began. */
+  private missed: { ride: boolean; userIds: string[] } | null = null;
+  /** Reports that came while the roster was stale. */
+  private readonly held: { report: RiderReport; isOwn: boolean }[] = [];
+  private lastReportAt = 0;
+
+  constructor(
+    private readonly context: Context,
+    private readonly rideId: string,
+    private readonly connections: Connections,
+    private readonly relay: (report: RiderReport) => void
+  ) {}
+
+  /** Nobody here watches, or there is nothing to watch. */
+  isIdle(): boolean {
+    if (this.isStale) return false;
+    if (this.viewers.size === 0) return true;
+    if (this.now() - this.lastReportAt < MINUTE_MS) return false;
+    return ![...this.riders.values()].some(({ facts }) =>
+      isRecordingPhase(facts.phase)
+    );
+  }
+
+  rideChanged(): void {
+    this.isStale = true;
+    if (this.missed) this.missed.ride = true;
+    else this.loading = this.load();
+  }
+
+  privacyChanged(userIds: string[]): void {
+    if (this.missed) this.missed.userIds.push(...userIds);
+    else if (userIds.some(id => this.riders.has(id))) this.rideChanged();
+  }
+
+  admit(connection: Connection): void {
+    const self = this.riders.get(connection.userId);
+    if (!self || this.viewers.has(connection)) return;
+    const viewer = new Viewer(this.rideId, connection);
+    viewer.rescope(self.facts, this.riders.values(), this.now());
+    this.viewers.set(connection, viewer);
+  }
+
+  /** `isOwn`: it came on our socket, so we store it and pass it on. */
+  hear(report: RiderReport, isOwn: boolean): void {
+    if (this.isStale) {
+      if (this.held.length === MOST_HELD_REPORTS) this.held.shift();
+      this.held.push({ report, isOwn });
+      return;
+    }
+    const rider = this.riders.get(report.userId);
+    if (!rider) return;
+    const { phase, sosActive, zones } = rider.facts;
+    if (phase === 'finished' || (isClosedPhase(phase) && !sosActive)) return;
+    if (report.sample) {
+      report.sample.hidden ||= isInsideZone(report.sample, zones);
+    }
+    rider.hear(report);
+    this.heard.add(rider);
+    this.lastReportAt = report.heardAt;
+    if (!isOwn) return;
+    rider.store(this.context.liveWriter, report);
+    this.relay(report);
+  }
+
+  tick(): void {
+    if (this.isStale) {
+      if (!this.missed) this.loading = this.load();
+      return;
+    }
+    const now = this.now();
+    for (const [connection, viewer] of this.viewers) {
+      if (connection.isOpen()) viewer.sendTick(this.heard, now);
+      else this.viewers.delete(connection);
+    }
+    this.heard.clear();
+    for (const rider of this.riders.values()) rider.forgetTexts();
+  }
+
+  private now(): number {
+    return this.context.clock.now().getTime();
+  }
+
+  /** If it fails, the room stays silent and the next tick tries again. */
+  private async load(): Promise<void> {
+    const { context, rideId } = this;
+    try {
+      while (this.isStale) {
+        const missed: Room['missed'] = { ride: false, userIds: [] };
+        this.missed = missed;
+        const roster = await loadRoster(context, rideId);
+        const newIds = [...roster.keys()].filter(id => !this.riders.has(id));
+        const markers = await loadMarkers(context, rideId, newIds);
+        if (missed.ride || missed.userIds.some(id => roster.has(id))) continue;
+        this.apply(roster, markers);
+      }
+    } catch (err) {
+      context.log.warn({ err }, 'A ride could not be loaded');
+    }
+    this.missed = null;
+  }
+
+  private apply(roster: Roster, markers: Map<string, Marker>): void {
+    const { riders } = this;
+    for (const id of riders.keys()) if (!roster.has(id)) riders.delete(id);
+    for (const [id, facts] of roster) {
+      const rider = riders.get(id);
+      if (!rider) {
+        riders.set(id, new RoomRider(facts, markers.get(id) ?? newMarker()));
+      } else if (rider.update(facts)) {
+        this.heard.add(rider);
+      }
+    }
+    for (const [connection, viewer] of this.viewers) {
+      const self = roster.get(connection.userId);
+      viewer.rescope(self, riders.values(), this.now());
+      if (!self) this.viewers.delete(connection);
+    }
+    for (const id of roster.keys()) {
+      this.connections.of(id).forEach(connection => this.admit(connection));
+    }
+
+    this.isStale = false;
+    for (const { report, isOwn } of this.held.splice(0)) {
+      this.hear(report, isOwn);
+    }
+    // An SOS or a vanishing marker does not wait for the tick.
+    this.tick();
+  }
+}

@@ -1,0 +1,106 @@
+// One rider in a room: their marker, and how it reads within each scope.
+
+import {
+  HOUR_MS,
+  isInsideZone,
+  LIMITS,
+  type LiveRider,
+  type Sample,
+  type Scope,
+} from '@softpedal/shared';
+import type { RiderReport } from '../db/busEvents';
+import type { LiveWriter } from '../services/live/liveWriter';
+import {
+  CONTACT_LAG_MS,
+  offerFix,
+  type Marker,
+} from '../services/live/markers';
+import type { RosterRider } from '../services/live/roster';
+import { viewRider } from '../services/live/views';
+
+export interface RiderText {
+  status: LiveRider['status'];
+  json: string;
+}
+
+/** The same number for scopes that allow the same. */
+export function scopeKey({ location, speed, power }: Scope): number {
+  return Number(location) + 2 * Number(speed) + 4 * Number(power);
+}
+
+export class RoomRider {
+  private texts: (RiderText | null)[] = [];
+  private stored = { heardAt: 0, stopped: false };
+
+  constructor(
+    public facts: RosterRider,
+    private readonly marker: Marker
+  ) {}
+
+  hear({
+    heardAt,
+    sample,
+    stopped,
+  }: Omit<RiderReport, 'rideId' | 'userId'>): void {
+    const { marker } = this;
+    if (heardAt >= (marker.heardAt ?? 0)) {
+      marker.heardAt = heardAt;
+      marker.stopped = stopped ?? marker.stopped;
+    }
+    if (sample) offerFix(marker, sample, heardAt);
+  }
+
+  /** Takes newly loaded facts, and says whether they change how the rider looks. */
+  update(facts: RosterRider): boolean {
+    const before = this.facts;
+    this.facts = facts;
+    if (facts.phase !== before.phase && facts.heardAt) {
+      this.hear({ heardAt: facts.heardAt.getTime() });
+      this.marker.stopped = false;
+    }
+    const { fix } = this.marker;
+    const entersZone = fix && !fix.hidden && isInsideZone(fix, facts.zones);
+    if (entersZone) this.marker.fix = { ...fix, hidden: true };
+    return (
+      entersZone ||
+      facts.phase !== before.phase ||
+      facts.sosActive !== before.sosActive
+    );
+  }
+
+  /** For a report that came on this instance's own socket. */
+  store(writer: LiveWriter, report: RiderReport): void {
+    const { rideId, userId, heardAt, sample } = report;
+    if (sample && isTimely(sample, heardAt)) {
+      const recorded = this.facts.phase !== 'paused';
+      writer.addSample({ rideId, userId, sample, recorded });
+    }
+    const { stopped } = this.marker;
+    const isImplied =
+      sample &&
+      stopped === this.stored.stopped &&
+      heardAt - this.stored.heardAt < CONTACT_LAG_MS;
+    if (isImplied) return;
+    this.stored = { heardAt, stopped };
+    writer.addContact({ rideId, userId, heardAt, stopped });
+  }
+
+  /** Worked out once for each scope in a tick, however many viewers have it. */
+  textFor(scope: Scope, now: number): RiderText | null {
+    return (this.texts[scopeKey(scope)] ??= this.write(scope, now));
+  }
+
+  forgetTexts(): void {
+    if (this.texts.length > 0) this.texts = [];
+  }
+
+  private write(scope: Scope, now: number): RiderText | null {
+    const view = viewRider(this.facts, this.marker, scope, now);
+    return view && { status: view.status, json: JSON.stringify(view) };
+  }
+}
+
+/** A fix from a wrong clock would make its track seem too long. */
+function isTimely({ t }: Sample, now: number): boolean {
+  return t <= now + HOUR_MS && t > now - (LIMITS.trackHours / 2) * HOUR_MS;
+}

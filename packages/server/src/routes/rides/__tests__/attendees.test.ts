@@ -1,0 +1,102 @@
+import { LIMITS } from '@softpedal/shared';
+import { sql } from 'kysely';
+import { beforeEach, expect, test } from 'vitest';
+import { newGroup } from '../../../../dev/testing/groups';
+import { newRider } from '../../../../dev/testing/riders';
+import { joinRide, newRide, rideUnderway } from '../../../../dev/testing/rides';
+import { block, follow } from '../../../../dev/testing/safety';
+import { startTestServer } from '../../../../dev/testing/testServer';
+
+const server = await startTestServer();
+
+let organizer, guest;
+beforeEach(async () => {
+  organizer = await newRider(server, 'Ada');
+  guest = await newRider(server, 'Ben');
+});
+
+const invite = (ride, invitees) =>
+  organizer.api.post(`/rides/${ride.id}/invitations`).send(invitees);
+
+test('a private ride is closed to those not invited', async () => {
+  const ride = await newRide(organizer, { visibility: 'private' });
+  await guest.api.get(`/rides/${ride.id}`).expect(404);
+  await guest.api
+    .put(`/rides/${ride.id}/rsvp`)
+    .send({ rsvp: 'going' })
+    .expect(404);
+  await guest.api.post(`/rides/${ride.id}/start`).expect(404);
+});
+
+test('an invited friend finds the ride under Invited', async () => {
+  const ride = await newRide(organizer, { visibility: 'private' });
+  await follow(guest, organizer);
+  await invite(ride, { userIds: [guest.id] }).expect(200);
+  const { body } = await guest.api.get('/rides?scope=invited');
+  expect(body.items).toMatchObject([{ id: ride.id, myRsvp: 'invited' }]);
+});
+
+test('inviting a group twice notifies each member once', async () => {
+  const group = await newGroup(organizer, [guest]);
+  const ride = await newRide(organizer);
+  await invite(ride, { groupIds: [group.id] }).expect(200);
+  await invite(ride, { groupIds: [group.id] }).expect(200);
+  const pushes = server.pushes.filter(push => push.userId === guest.id);
+  expect(pushes).toMatchObject([{ payload: { kind: 'rideInvitation' } }]);
+});
+
+test("strangers and other people's groups cannot be invited", async () => {
+  const ride = await newRide(organizer);
+  await invite(ride, { userIds: [guest.id] }).expect(404);
+  await invite(ride, { groupIds: [(await newGroup(guest)).id] }).expect(404);
+});
+
+test('the organizer cannot decline', async () => {
+  const ride = await newRide(organizer);
+  await organizer.api
+    .put(`/rides/${ride.id}/rsvp`)
+    .send({ rsvp: 'declined' })
+    .expect(403);
+});
+
+test('a removed rider cannot join again, even a public ride', async () => {
+  const ride = await newRide(organizer);
+  await joinRide(guest, ride);
+  await organizer.api
+    .delete(`/rides/${ride.id}/attendees/${guest.id}`)
+    .expect(204);
+  await guest.api.post(`/rides/${ride.id}/start`).expect(404);
+});
+
+test('a full ride refuses one more', async () => {
+  const ride = await newRide(organizer);
+  await sql`
+    with crowd as (
+      insert into users (email)
+      select gen_random_uuid() from generate_series(2, ${LIMITS.attendees})
+      returning id
+    )
+    insert into attendees (ride_id, user_id, rsvp)
+    select ${ride.id}, id, 'going' from crowd
+  `.execute(server.context.db);
+  const { body } = await guest.api
+    .put(`/rides/${ride.id}/rsvp`)
+    .send({ rsvp: 'going' });
+  expect(body.error.code).toBe('ride_full');
+});
+
+test('a blocked rider is left out of the attendees', async () => {
+  const third = await newRider(server, 'Cal');
+  const ride = await rideUnderway(organizer, guest, third);
+  await block(third, guest);
+  const { body } = await guest.api.get(`/rides/${ride.id}`);
+  expect(body.attendees.map(each => each.displayName)).toEqual(['Ada', 'Ben']);
+});
+
+test('someone who is not going learns nothing of who is out', async () => {
+  const ride = await rideUnderway(organizer);
+  const { body } = await guest.api.get(`/rides/${ride.id}`);
+  expect(body.attendees).toMatchObject([
+    { liveState: 'idle', phase: 'waiting' },
+  ]);
+});

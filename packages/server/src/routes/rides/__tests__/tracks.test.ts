@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@softpedal/shared';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { newGroup } from '../../../../dev/testing/groups';
+import { newRider } from '../../../../dev/testing/riders';
+import {
+  lineSamples,
+  newRide,
+  press,
+  rideUnderway,
+  uploadSamples,
+} from '../../../../dev/testing/rides';
+import { addZone, follow } from '../../../../dev/testing/safety';
+import { connect } from '../../../../dev/testing/sockets';
+import { startTestServer } from '../../../../dev/testing/testServer';
+import { rehideTracks } from '../../../services/tracks/rehide';
+
+const server = await startTestServer();
+
+let organizer, rider, ride, line;
+beforeEach(async () => {
+  organizer = await newRider(server);
+  rider = await newRider(server);
+  ride = await rideUnderway(organizer, rider);
+  line = lineSamples();
+});
+
+const upload = samples => uploadSamples(rider, ride, samples);
+const askForTrack = (viewer, suffix = '') =>
+  viewer.api.get(`/rides/${ride.id}/tracks/${rider.id}${suffix}`);
+const trackSeenBy = async viewer =>
+  (await askForTrack(viewer).expect(200)).body;
+const storedTotals = () =>
+  server.context.db
+    .selectFrom('tracks')
+    .selectAll()
+    .where('rideId', '=', ride.id)
+    .where('userId', '=', rider.id)
+    .executeTakeFirst();
+
+async function shareWithOrganizer() {
+  await press(rider, ride, 'finish');
+  const group = await newGroup(organizer, [rider]);
+  await rider.api
+    .post(`/groups/${group.id}/posts`)
+    .send({ id: randomUUID(), rideId: ride.id })
+    .expect(201);
+}
+
+test('the order of arrival and repeats change nothing', async () => {
+  for (const batch of [
+    line.slice(0, 4),
+    line.slice(9),
+    line.slice(4, 9),
+    line,
+  ]) {
+    await upload(batch);
+  }
+  expect(await trackSeenBy(rider)).toMatchObject({
+    samples: line,
+    distanceM: 400,
+    movingSeconds: 60,
+  });
+});
+
+test('a sample that came by socket and by HTTP is stored once', async () => {
+  const socket = await connect(server, rider);
+  for (const sample of line)
+    socket.send({ type: 'location', rideId: ride.id, sample });
+  await socket.waitForRider(rider, view => view.t === line[12].t);
+  await upload(line.slice(0, 6));
+  expect((await trackSeenBy(rider)).samples).toEqual(line);
+});
+
+test('the totals follow samples that arrive after Finish', async () => {
+  await upload(line.slice(0, 7));
+  await press(rider, ride, 'finish');
+  await upload(line.slice(7));
+  expect(await storedTotals()).toMatchObject({
+    distanceM: 400,
+    startedAt: new Date(line[0].t),
+  });
+});
+
+test("a removed rider's track is still taken", async () => {
+  await organizer.api.delete(`/rides/${ride.id}/attendees/${rider.id}`);
+  await upload(line);
+  await rider.api.post(`/rides/${ride.id}/finish`).expect(204);
+  expect((await storedTotals()).distanceM).toBe(400);
+});
+
+test('a track is taken for a ride that was cancelled while its rider was offline', async () => {
+  ride = await press(organizer, await newRide(organizer), 'cancel');
+  await rider.api.post(`/rides/${ride.id}/start`).expect(409);
+  await upload(line);
+  expect((await storedTotals()).distanceM).toBe(400);
+});
+
+test("deleting a ride leaves another rider's track", async () => {
+  await upload(line);
+  await press(rider, ride, 'finish');
+  await organizer.api.delete(`/rides/${ride.id}`).expect(204);
+  expect((await trackSeenBy(rider)).distanceM).toBe(400);
+});
+
+test('a track longer than 48 hours is refused', async () => {
+  await upload(lineSamples(3, Date.now() - 49 * HOUR_MS));
+  const { body } = await rider.api
+    .post(`/rides/${ride.id}/samples`)
+    .send({ samples: line });
+  expect(body.error.code).toBe('track_too_long');
+});
+
+test('fixes with absurd dates cost the track nothing', async () => {
+  await upload([{ ...line[0], t: 0 }, ...line, { ...line[12], t: 8e15 }]);
+  expect((await trackSeenBy(rider)).samples).toEqual(line);
+});
+
+test('climb comes from the terrain where we have it', async () => {
+  const terrain = vi
+    .spyOn(server.context.maps, 'heightsAt')
+    .mockImplementation(async points => points.map((_, index) => 2 * index));
+  onTestFinished(() => terrain.mockRestore());
+  await upload(line.map(sample => ({ ...sample, ele: 100 })));
+  expect((await trackSeenBy(rider)).gainM).toBe(24);
+});
+
+test('a track that is not shared is closed even to the organizer', async () => {
+  await upload(line);
+  await askForTrack(organizer).expect(404);
+  await askForTrack(organizer, '/gpx').expect(404);
+});
+
+test('others get the totals of the visible samples only', async () => {
+  const long = lineSamples(31);
+  await addZone(rider, long[0], 190);
+  await upload(long);
+  await shareWithOrganizer();
+  expect((await trackSeenBy(rider)).distanceM).toBe(1001);
+  expect(await trackSeenBy(organizer)).toMatchObject({
+    samples: long.slice(6),
+    distanceM: 801,
+  });
+});
+
+test('a shared track holds speed and power only within scope', async () => {
+  await follow(organizer, rider, { speed: false, power: false });
+  await upload(line.map(sample => ({ ...sample, powerW: 200 })));
+  await shareWithOrganizer();
+  const [first] = (await trackSeenBy(organizer)).samples;
+  expect(Object.keys(first).sort()).toEqual(['hidden', 'lat', 'lng', 't']);
+});
+
+test('a new zone covers an old track, also once it is removed', async () => {
+  await upload(line);
+  await shareWithOrganizer();
+  const zone = await addZone(rider, line[0], 190);
+  await rehideTracks(server.context, rider.id);
+  await rider.api.delete(`/zones/${zone.id}`).expect(204);
+  expect((await trackSeenBy(organizer)).samples).toEqual(line.slice(6));
+  expect((await storedTotals()).visibleDistanceM).toBe(200);
+});
+
+test('the GPX export leaves a gap where samples are hidden', async () => {
+  await upload(
+    line.map((sample, index) => ({ ...sample, hidden: index === 6 }))
+  );
+  const { text } = await askForTrack(rider, '/gpx').buffer().expect(200);
+  expect(
+    text
+      .split('<trkseg>')
+      .slice(1)
+      .map(part => part.match(/<trkpt/g).length)
+  ).toEqual([6, 6]);
+});
+
+test("a ride's title stays text in the GPX export", async () => {
+  await organizer.api
+    .patch(`/rides/${ride.id}`)
+    .send({ title: '</name> & "café"\u0007' });
+  const { text } = await askForTrack(rider, '/gpx').buffer().expect(200);
+  expect(text).toContain('<name>&lt;/name&gt; &amp; &quot;café&quot; </name>');
+});

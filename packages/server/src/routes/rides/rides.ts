@@ -1,0 +1,52 @@
+// Planning rides and finding them.
+
+import {
+  idParams,
+  newRide,
+  rideChanges,
+  rideListQuery,
+} from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { getRide } from '../../services/rides/detail';
+import { cancelRide, deleteRide } from '../../services/rides/ending';
+import { listRides } from '../../services/rides/lists';
+import { createRide, saveRide, updateRide } from '../../services/rides/rides';
+
+export function rideRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/rides', async ({ userId, query }, response) => {
+    response.json(await listRides(context, userId, rideListQuery.parse(query)));
+  });
+
+  router.post('/rides', async ({ userId, body }, response) => {
+    const ride = await createRide(context, userId, newRide.parse(body));
+    response.status(201).json(ride);
+  });
+
+  router.get('/rides/:id', async ({ userId, params }, response) => {
+    response.json(await getRide(context, userId, idParams.parse(params).id));
+  });
+
+  router.patch('/rides/:id', async ({ userId, params, body }, response) => {
+    const { id } = idParams.parse(params);
+    const changes = rideChanges.parse(body);
+    response.json(await updateRide(context, userId, id, changes));
+  });
+
+  router.delete('/rides/:id', async ({ userId, params }, response) => {
+    await deleteRide(context, userId, idParams.parse(params).id);
+    response.status(204).end();
+  });
+
+  router.post('/rides/:id/cancel', async ({ userId, params }, response) => {
+    response.json(await cancelRide(context, userId, idParams.parse(params).id));
+  });
+
+  router.post('/rides/:id/save', async ({ userId, params }, response) => {
+    response.json(await saveRide(context, userId, idParams.parse(params).id));
+  });
+
+  return router;
+}

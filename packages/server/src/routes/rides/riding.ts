@@ -1,0 +1,64 @@
+// What a rider does on the road.
+
+import {
+  idField,
+  idParams,
+  newRegroupPoint,
+  pressRequest,
+  RIDE_PRESSES,
+  type RideFrame,
+} from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { liveSnapshot } from '../../services/live/snapshot';
+import { findVisibleRide } from '../../services/rides/access';
+import { findRide } from '../../services/rides/detail';
+import { pressButton } from '../../services/rides/presses';
+import {
+  dropRegroupPoint,
+  removeRegroupPoint,
+} from '../../services/rides/regroupPoints';
+
+const pointParams = idParams.extend({ pointId: idField });
+
+export function ridingRoutes(context: Context): Router {
+  const router = Router();
+
+  for (const press of RIDE_PRESSES) {
+    router.post(`/rides/:id/${press}`, async (request, response) => {
+      const { id } = idParams.parse(request.params);
+      const { at } = pressRequest.parse(request.body);
+      await pressButton(context, request.userId, id, press, at);
+      // A removed rider can still finish, but no longer sees the ride.
+      const ride = await findRide(context, request.userId, id);
+      if (ride) response.json(ride);
+      else response.status(204).end();
+    });
+  }
+
+  router.get('/rides/:id/live', async ({ userId, params }, response) => {
+    const { id } = idParams.parse(params);
+    await findVisibleRide(context, userId, id);
+    const riders = await liveSnapshot(context, userId, id);
+    const frame: RideFrame = { type: 'location', rideId: id, riders };
+    response.json(frame);
+  });
+
+  router.post('/rides/:id/regroup-points', async (request, response) => {
+    const { id } = idParams.parse(request.params);
+    const wanted = newRegroupPoint.parse(request.body);
+    const point = await dropRegroupPoint(context, request.userId, id, wanted);
+    response.status(201).json(point);
+  });
+
+  router.delete(
+    '/rides/:id/regroup-points/:pointId',
+    async ({ userId, params }, response) => {
+      const { id, pointId } = pointParams.parse(params);
+      await removeRegroupPoint(context, userId, id, pointId);
+      response.status(204).end();
+    }
+  );
+
+  return router;
+}

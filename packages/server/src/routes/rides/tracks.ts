@@ -1,0 +1,32 @@
+// Uploading a recording, and reading it back.
+
+import { idParams, sampleBatch } from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { sendGpx } from '../../helpers/gpx';
+import { trackAsGpx, trackFor } from '../../services/tracks/tracks';
+import { uploadSamples } from '../../services/tracks/uploads';
+import { riderParams } from './attendees';
+
+export function trackRoutes(context: Context): Router {
+  const router = Router();
+
+  router.post('/rides/:id/samples', async (request, response) => {
+    const { id } = idParams.parse(request.params);
+    const { samples } = sampleBatch.parse(request.body);
+    response.json(await uploadSamples(context, request.userId, id, samples));
+  });
+
+  router.get('/rides/:id/tracks/:riderId', async (request, response) => {
+    const { id, riderId } = riderParams.parse(request.params);
+    response.json(await trackFor(context, request.userId, id, riderId));
+  });
+
+  router.get('/rides/:id/tracks/:riderId/gpx', async (request, response) => {
+    const { id, riderId } = riderParams.parse(request.params);
+    const file = await trackAsGpx(context, request.userId, id, riderId);
+    sendGpx(response, file.name, file.text);
+  });
+
+  return router;
+}

@@ -1,0 +1,82 @@
+// Stores what arrives on the sockets, everyone's together once a second. None
+// of it was acknowledged, and the phones upload their tracks again over HTTP.
+
+import { SECOND_MS } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Core } from '../../context';
+import { isConnectionFailure, isMissingReference } from '../../db/failures';
+import { inBatches } from '../../helpers/batches';
+import {
+  storeSamples,
+  type SampleEntry,
+  type TrackKey,
+} from '../tracks/samples';
+
+/** While the database is away, no more than this is held. */
+const MOST_WAITING = 50_000;
+
+export interface Contact extends TrackKey {
+  heardAt: number;
+  stopped: boolean;
+}
+
+export interface LiveWriter {
+  addSample(entry: SampleEntry): void;
+  addContact(contact: Contact): void;
+  /** Stores what waits, for a reader that must not miss it. */
+  flush(): Promise<void>;
+  close(): Promise<void>;
+}
+
+async function storeContacts({ db }: Core, contacts: Contact[]): Promise<void> {
+  if (contacts.length === 0) return;
+  // Skipping locked rows rules out a deadlock. The next contact makes up for it.
+  await sql`
+    update attendees
+    set heard_at = greatest(heard_at, to_timestamp(given."heardAt" / 1000.0)),
+      stopped = given.stopped and phase = 'out'
+    from json_to_recordset(${JSON.stringify(contacts)})
+      as given ("rideId" uuid, "userId" uuid, "heardAt" bigint, stopped boolean),
+    lateral (
+      select ride_id, user_id from attendees
+      where ride_id = given."rideId" and user_id = given."userId"
+      for no key update skip locked
+    ) free
+    where attendees.ride_id = free.ride_id and attendees.user_id = free.user_id
+  `.execute(db);
+}
+
+export function startLiveWriter(core: Core): LiveWriter {
+  let samples: SampleEntry[] = [];
+  const contacts = new Map<string, Contact>();
+
+  const flush = inBatches(async () => {
+    const dueSamples = samples.splice(0);
+    const dueContacts = [...contacts.values()];
+    contacts.clear();
+    try {
+      await storeSamples(core, dueSamples);
+      await storeContacts(core, dueContacts);
+    } catch (err) {
+      core.log.warn({ err }, 'Live samples could not be stored');
+      if (isConnectionFailure(err) || isMissingReference(err)) {
+        samples = dueSamples.concat(samples).slice(-MOST_WAITING);
+      }
+    }
+  });
+  const timer = setInterval(flush, SECOND_MS);
+
+  return {
+    addSample(entry) {
+      if (samples.length < MOST_WAITING) samples.push(entry);
+    },
+    addContact(contact) {
+      contacts.set(contact.rideId + contact.userId, contact);
+    },
+    flush,
+    close() {
+      clearInterval(timer);
+      return flush();
+    },
+  };
+}

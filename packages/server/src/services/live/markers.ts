@@ -1,0 +1,74 @@
+// Where a rider last was, and when they were last heard from.
+
+import {
+  filterFix,
+  NEW_FIX_FILTER,
+  SECOND_MS,
+  type FixFilter,
+  type Sample,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { pickedSamples } from '../tracks/samples';
+
+/** Enough of the newest fixes to tell the good from the bad. */
+export const FIXES_FOR_MARKER = 24;
+/** While samples flow their times show contact, so `heardAt` may lag by this. */
+export const CONTACT_LAG_MS = 60 * SECOND_MS;
+
+export interface Marker {
+  filter: FixFilter<Sample>;
+  /** The newest good fix, which may be a hidden one. */
+  fix: Sample | null;
+  heardAt: number | null;
+  stopped: boolean;
+}
+
+export function newMarker(): Marker {
+  return { filter: NEW_FIX_FILTER, fix: null, heardAt: null, stopped: false };
+}
+
+export function offerFix(marker: Marker, sample: Sample, now: number): void {
+  const { filter, movesMarker } = filterFix(marker.filter, sample, now);
+  marker.filter = filter;
+  const hidesFix = sample.hidden && sample.t === marker.fix?.t;
+  if (movesMarker || hidesFix) marker.fix = sample;
+}
+
+export async function loadMarkers(
+  context: Context,
+  rideId: string,
+  userIds: string[]
+): Promise<Map<string, Marker>> {
+  const markers = new Map<string, Marker>();
+  if (userIds.length === 0) return markers;
+  await context.liveWriter.flush();
+  const riders = await context.db
+    .selectFrom('attendees')
+    .select(['userId', 'heardAt', 'stopped'])
+    .select(
+      sql<Sample[]>`(
+        select ${pickedSamples} from (
+          select * from samples
+          where ride_id = attendees.ride_id and user_id = attendees.user_id
+          order by t desc limit ${FIXES_FOR_MARKER}
+        ) picked
+      )`.as('newest')
+    )
+    .where('rideId', '=', rideId)
+    .where('userId', 'in', userIds)
+    .execute();
+
+  const now = context.clock.now().getTime();
+  for (const { userId, heardAt, stopped, newest } of riders) {
+    const marker = { ...newMarker(), stopped };
+    for (const sample of newest) offerFix(marker, sample, now);
+    if (heardAt) {
+      const latestPossible = Math.min(now, heardAt.getTime() + CONTACT_LAG_MS);
+      const sampledAt = Math.min(newest.at(-1)?.t ?? 0, latestPossible);
+      marker.heardAt = Math.max(heardAt.getTime(), sampledAt);
+    }
+    markers.set(userId, marker);
+  }
+  return markers;
+}

@@ -1,0 +1,97 @@
+// Everything that decides who may see whom on one ride.
+
+import {
+  UNDERWAY_STATES,
+  visibleScope,
+  type Circle,
+  type RiderPhase,
+  type Scope,
+  type ShareDefault,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Tables } from '../../db/tables';
+
+interface FollowRow {
+  status: Tables['follows']['status'];
+  scope: Scope | null;
+}
+
+export interface RosterRider {
+  userId: string;
+  phase: RiderPhase;
+  sosActive: boolean;
+  heardAt: Date | null;
+  shareDefault: ShareDefault;
+  zones: Circle[];
+  groupIds: string[];
+  /** By the id of the other rider, who follows, once followed or is blocked. */
+  followers: Record<string, FollowRow>;
+}
+
+/** The riders who are going, by id. */
+export type Roster = Map<string, RosterRider>;
+
+/** One statement, so that it is all true of the same instant. */
+export async function loadRoster(
+  { db }: Context,
+  rideId: string
+): Promise<Roster> {
+  const { rows } = await sql<RosterRider>`
+    select user_id, phase, sos_active, heard_at, share_default,
+      array(
+        select json_build_object('lat', lat, 'lng', lng, 'radiusM', radius_m)
+        from zones where zones.user_id = going.user_id order by id
+      ) as zones,
+      array(
+        select group_id from memberships
+        where memberships.user_id = going.user_id
+      ) as group_ids,
+      (
+        select coalesce(json_object_agg(
+          follower_id, json_build_object('status', status, 'scope', scope)
+        ), '{}')
+        from follows
+        where followee_id = going.user_id and follower_id = any(array(
+          select user_id from attendees where ride_id = ${rideId}
+        ))
+      ) as followers
+    from attendees going join settings using (user_id)
+    where ride_id = ${rideId} and rsvp = 'going'
+  `.execute(db);
+  return new Map(rows.map(rider => [rider.userId, rider]));
+}
+
+export function scopeBetween(
+  viewer: RosterRider,
+  rider: RosterRider
+): Scope | null {
+  const follow = rider.followers[viewer.userId];
+  return visibleScope({
+    isSelf: viewer.userId === rider.userId,
+    viewerIsGoing: true,
+    blockedEitherWay:
+      follow?.status === 'blocked' ||
+      viewer.followers[rider.userId]?.status === 'blocked',
+    shareDefault: rider.shareDefault,
+    riderInSos: rider.sosActive,
+    sharesGroup: rider.groupIds.some(id => viewer.groupIds.includes(id)),
+    isFollower: follow?.status === 'accepted',
+    grantedScope: follow?.scope ?? null,
+  });
+}
+
+export async function underwayRideIds(
+  { db }: Context,
+  userId: string
+): Promise<string[]> {
+  const rides = await db
+    .selectFrom('attendees')
+    .innerJoin('rides', 'rides.id', 'attendees.rideId')
+    .select('rides.id')
+    .where('userId', '=', userId)
+    .where('rsvp', '=', 'going')
+    .where('state', 'in', UNDERWAY_STATES)
+    .execute();
+  return rides.map(ride => ride.id);
+}

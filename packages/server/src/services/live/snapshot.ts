@@ -1,0 +1,43 @@
+// The live map as it stands, read from the database, so on any instance.
+
+import type { LatLng, LiveRider } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { listZones } from '../safety/zones';
+import { loadMarkers } from './markers';
+import { loadRoster, scopeBetween } from './roster';
+import { showableFix, viewRider } from './views';
+
+/** Empty for a viewer who is not going. */
+export async function liveSnapshot(
+  context: Context,
+  viewerId: string,
+  rideId: string
+): Promise<LiveRider[]> {
+  const roster = await loadRoster(context, rideId);
+  const viewer = roster.get(viewerId);
+  if (!viewer) return [];
+  const markers = await loadMarkers(context, rideId, [...roster.keys()]);
+  const now = context.clock.now().getTime();
+  return [...roster.values()].flatMap(rider => {
+    const scope = scopeBetween(viewer, rider);
+    const marker = markers.get(rider.userId);
+    return (scope && marker && viewRider(rider, marker, scope, now)) ?? [];
+  });
+}
+
+export type LatestFix =
+  ({ hidden: false; t: number } & LatLng) | { hidden: true; t: number };
+
+/** The rider's newest good fix, whatever their sharing. Null with none yet. */
+export async function latestFix(
+  context: Context,
+  rideId: string,
+  userId: string
+): Promise<LatestFix | null> {
+  const markers = await loadMarkers(context, rideId, [userId]);
+  const fix = markers.get(userId)?.fix;
+  if (!fix) return null;
+  const shown = showableFix(fix, await listZones(context, userId));
+  if (!shown) return { hidden: true, t: fix.t };
+  return { hidden: false, t: shown.t, lat: shown.lat, lng: shown.lng };
+}

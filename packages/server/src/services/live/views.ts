@@ -1,0 +1,75 @@
+// One rider as one scope shows them. Every live position that leaves the
+// server is checked against the rider's zones here.
+
+import {
+  isClosedPhase,
+  isInsideZone,
+  type Circle,
+  type LiveRider,
+  type RiderStatus,
+  type Sample,
+  type Scope,
+} from '@softpedal/shared';
+import type { Marker } from './markers';
+import type { RosterRider } from './roster';
+
+function roundTo(value: number, places: number): number {
+  const scale = 10 ** places;
+  return Math.round(value * scale) / scale;
+}
+
+/** The fix to about a metre, or null if that must stay hidden. */
+export function showableFix(
+  fix: Sample | null,
+  zones: Circle[]
+): Sample | null {
+  if (!fix || fix.hidden || isInsideZone(fix, zones)) return null;
+  const shown = { ...fix, lat: roundTo(fix.lat, 5), lng: roundTo(fix.lng, 5) };
+  return isInsideZone(shown, zones) ? null : shown;
+}
+
+function statusOf(
+  { sosActive, phase }: RosterRider,
+  { stopped }: Marker,
+  isSharing: boolean
+): RiderStatus {
+  if (isClosedPhase(phase) && !sosActive) return 'finished';
+  if (sosActive) return 'sos';
+  if (!isSharing) return 'notSharing';
+  if (phase === 'paused') return 'paused';
+  return stopped ? 'stopped' : 'riding';
+}
+
+/**
+ * Null for a rider who has not been heard from. A zone, not sharing and no
+ * fix yet all give the same answer, so that a viewer cannot tell them apart.
+ */
+export function viewRider(
+  rider: RosterRider,
+  marker: Marker,
+  scope: Scope,
+  now: number
+): LiveRider | null {
+  if (marker.heardAt === null) return null;
+  const isOnRoad =
+    !isClosedPhase(rider.phase) ||
+    (rider.phase === 'goneSilent' && rider.sosActive);
+  const fix = isOnRoad ? showableFix(marker.fix, rider.zones) : null;
+  const view: LiveRider = {
+    userId: rider.userId,
+    status: statusOf(rider, marker, fix !== null && scope.location),
+    ageMs: Math.max(0, now - marker.heardAt),
+    t: marker.heardAt,
+  };
+  if (!fix) return view;
+  if (scope.location) {
+    view.t = fix.t;
+    view.lat = fix.lat;
+    view.lng = fix.lng;
+  }
+  if (scope.speed) view.speedKmh = roundTo(Math.max(0, fix.speedKmh), 1);
+  if (scope.power && fix.powerW !== undefined) {
+    view.powerW = Math.round(fix.powerW);
+  }
+  return view;
+}

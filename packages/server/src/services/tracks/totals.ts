@@ -1,0 +1,85 @@
+// Works out a track's totals, and keeps them for goals and the feed.
+
+import {
+  cleanSamples,
+  encodeLine,
+  simplifyLine,
+  trackLines,
+  trackTotals,
+  visibleSamples,
+  type Sample,
+  type TrackTotals,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { announceChange } from '../announce';
+import { listZones } from '../safety/zones';
+import { loadSamples, type TrackKey } from './samples';
+
+/** A thumbnail keeps the bends that are larger than this share of the track. */
+const THUMBNAIL_DETAIL = 1 / 1000;
+const LARGEST_INTEGER = 2 ** 31 - 1;
+
+/** If the routing process is down, the phone's heights serve. */
+export async function totalsOf(
+  { maps, log }: Context,
+  clean: Sample[]
+): Promise<TrackTotals> {
+  if (clean.length === 0) return trackTotals(clean);
+  const heights = await maps
+    .heightsAt(clean.map(({ lat, lng }) => ({ lat, lng })))
+    .catch(err => {
+      log.warn({ err }, 'Terrain heights were not to be had');
+      return [];
+    });
+  return trackTotals(clean, heights);
+}
+
+function thumbnailOf(samples: Sample[], distanceM: number): string[] {
+  return trackLines(samples)
+    .filter(line => line.length > 1)
+    .map(line => encodeLine(simplifyLine(line, distanceM * THUMBNAIL_DETAIL)));
+}
+
+/** Writes the Track from the samples that are stored now. */
+export async function settleTrack(
+  context: Context,
+  { rideId, userId }: TrackKey
+): Promise<void> {
+  const { db, clock } = context;
+  const { revision, startedAt } = await db
+    .insertInto('tracks')
+    .values({ rideId, userId, startedAt: clock.now() })
+    .onConflict(conflict =>
+      conflict
+        .columns(['rideId', 'userId'])
+        .doUpdateSet({ revision: sql`tracks.revision + 1` })
+    )
+    .returning(['revision', 'startedAt'])
+    .executeTakeFirstOrThrow();
+
+  const stored = await loadSamples(context, { rideId, userId });
+  const clean = cleanSamples(stored, clock.now().getTime());
+  const visible = visibleSamples(clean, await listZones(context, userId));
+  const own = await totalsOf(context, clean);
+  const shown =
+    visible.length === clean.length ? own : await totalsOf(context, visible);
+
+  await db
+    .updateTable('tracks')
+    .set({
+      startedAt: clean[0] ? new Date(clean[0].t) : startedAt,
+      ...own,
+      visibleDistanceM: shown.distanceM,
+      visibleMovingSeconds: shown.movingSeconds,
+      // Heights are the phone's word, and nonsense must not overflow a column.
+      gainM: Math.min(own.gainM, LARGEST_INTEGER),
+      visibleGainM: Math.min(shown.gainM, LARGEST_INTEGER),
+      visibleLines: JSON.stringify(thumbnailOf(visible, shown.distanceM)),
+    })
+    .where('rideId', '=', rideId)
+    .where('userId', '=', userId)
+    .where('revision', '=', revision)
+    .execute();
+  await announceChange(context, [userId], 'tracks');
+}
