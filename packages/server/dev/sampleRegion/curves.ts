@@ -59,3 +59,17 @@ export function ring(centre: Spot, radiusM: number, corners: number): Spot[] {
     spotFrom(centre, Math.PI / 2 - (2 * Math.PI * corner) / corners, radiusM)
   );
 }
+
+/** A closed, anticlockwise outline with bays and bulges. */
+export function blob(centre: Spot, radiusM: number): Spot[] {
+  const phase = centre[0] + 2 * centre[1];
+  return Array.from({ length: 61 }, (_, corner) => {
+    const angle = (2 * Math.PI * corner) / 60;
+    const bulge =
+      0.28 * Math.sin(2 * angle) +
+      Math.cos(angle) *
+        (0.25 * Math.sin(phase + 3 * angle) +
+          0.09 * Math.sin(phase + 8 * angle));
+    return spotFrom(centre, angle, radiusM * (1 + bulge));
+  });
+}

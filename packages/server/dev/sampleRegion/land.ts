@@ -1,6 +1,6 @@
 // The sample island's coast, woods, lake and hills.
 
-import { ring, winding } from './curves';
+import { blob, winding } from './curves';
 import type { Drawing, Spot } from './drawing';
 
 export const ISLET: Spot = [-500, 6900];
@@ -9,8 +9,9 @@ export const ISLET: Spot = [-500, 6900];
 const COAST: Spot[] = [
   [0, 5050], [-1000, 5400], [-2800, 5500], [-5200, 4300], [-7600, 3200],
   [-9300, 1300], [-10100, -900], [-8400, -2700], [-6300, -4400],
-  [-3800, -4600], [-1600, -5400], [900, -6000], [3200, -5200], [5600, -4700],
-  [8000, -3400], [9500, -1300], [10000, 900], [8700, 2900], [6800, 4500],
+  [-4300, -3950], [-2300, -5500], [300, -5050], [1100, -5100], [2600, -5900],
+  [3900, -4450], [5900, -4500],
+  [8000, -3400], [9900, -1100], [9050, 600], [9500, 2700], [6800, 4500],
   [4500, 5300], [2200, 5900], [900, 5300], [0, 5050],
 ];
 
@@ -44,16 +45,10 @@ export function drawLand(map: Drawing): void {
   map.node([-900, -500], { place: 'island', name: 'Isle of Merrow' });
   map.node([-640, 7000], { place: 'hamlet', name: 'Little Merrow' });
   map.way(winding(COAST, 0.07), { natural: 'coastline' });
-  // A coastline runs with the land on its left.
-  map.way(winding(ring(ISLET, 420, 7).reverse(), 0.1), {
-    natural: 'coastline',
-  });
-  map.way(winding(ring([-2900, -900], 260, 7), 0.1), {
-    natural: 'water',
-    name: 'High Mere',
-  });
+  map.way(blob(ISLET, 420), { natural: 'coastline' });
+  map.way(blob([-2900, -900], 260), { natural: 'water', name: 'High Mere' });
   for (const { name, centre, radiusM } of WOODS) {
-    map.way(winding(ring(centre, radiusM, 6), 0.14), { natural: 'wood', name });
+    map.way(blob(centre, radiusM), { natural: 'wood', name });
   }
   for (const { name, top } of HILLS) map.node(top, { natural: 'peak', name });
 }
