@@ -45,21 +45,21 @@ const noDevImports = {
 };
 
 function layerRules(source, layers) {
-  const restrict = (folder, ...patterns) => ({
-    files: [`${folder}/**`],
+  const restrict = (files, ...patterns) => ({
+    files: [`${source}/${files}`],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   });
-  return [
-    restrict(source, noDevImports),
-    ...layers.slice(1).map((layer, index) =>
-      restrict(`${source}/${layer}`, noDevImports, {
-        regex: `^(\\.\\./)+(${layers.slice(0, index + 1).join('|')})/`,
+  // From a file at this depth, that many `../` lead back to the source folder.
+  const restrictAtDepth = depth =>
+    layers.slice(1).map((layer, index) =>
+      restrict(layer + '/*'.repeat(depth), noDevImports, {
+        regex: `^(\\.\\./){${depth}}(${layers.slice(0, index + 1).join('|')})(/|$)`,
         allowTypeImports: true,
         message: 'Imports run downwards: see docs/architecture.md.',
       })
-    ),
-  ];
+    );
+  return [restrict('**', noDevImports), ...[1, 2, 3].flatMap(restrictAtDepth)];
 }
 
 const notOnPhones = { message: 'Hermes does not have this.' };
@@ -74,7 +74,13 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      // RTK Query and React Navigation ask for these three forms.
       '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
