@@ -57,21 +57,21 @@ export function waypointIndexFor(
 ): number {
   if (waypoints.length < 2) return waypoints.length;
   const path = line.length < 2 ? waypoints : line;
-  const { position } = nearestSpot(path, point);
+  const stop = nearestSpot(path, point);
 
   // A line may pass a waypoint more than once, so they are placed together, in
   // order and as near the line as can be. For each segment this holds the best
   // placing that ends by there, and how many waypoints it puts before the point.
-  let placings = path.map(() => ({ errorM: 0, before: 1 }));
+  const start = { errorM: 0, position: 0, before: 1 };
+  let placings = path.map(() => start);
   for (const waypoint of waypoints.slice(1, -1)) {
-    let best = { errorM: Infinity, before: 1 };
-    placings = placings.map(({ errorM, before }, index) => {
-      const spot = spotOnSegment(path, index, waypoint);
-      if (errorM + spot.offLineM < best.errorM - TIE_M) {
-        best = {
-          errorM: errorM + spot.offLineM,
-          before: spot.position <= position ? before + 1 : before,
-        };
+    let best = { ...start, errorM: Infinity };
+    placings = placings.map((soFar, index) => {
+      const { position, offLineM } = spotOnSegment(path, index, waypoint);
+      const errorM = soFar.errorM + offLineM;
+      if (position >= soFar.position && errorM < best.errorM - TIE_M) {
+        const before = soFar.before + (position <= stop.position ? 1 : 0);
+        best = { errorM, position, before };
       }
       return best;
     });

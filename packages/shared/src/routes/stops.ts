@@ -10,6 +10,7 @@ import {
   timeZoneField,
 } from '../common/fields';
 import type { LatLng } from '../geometry/distance';
+import { newRoute } from './contracts';
 
 export * from './stopOnLine';
 
@@ -64,8 +65,8 @@ export type StopListQuery = z.infer<typeof stopListQuery>;
 
 /** A line from the builder. Without heights, arrivals count no climb. */
 export const stopsAlongRequest = stopOptions.extend({
-  polyline: z.string(),
-  elevations: z.array(z.number().min(-1000).max(10_000)).optional(),
+  polyline: newRoute.shape.polyline.unwrap(),
+  elevations: newRoute.shape.elevations,
 });
 export type StopsAlongRequest = z.infer<typeof stopsAlongRequest>;
 

@@ -1,9 +1,11 @@
 import type { Area } from '..';
 import { gpxRoutes } from './gpx';
+import { placeRoutes } from './places';
 import { regionRoutes } from './region';
 import { routeRoutes } from './routes';
+import { stopRoutes } from './stops';
 
 export const mapArea: Area = {
   open: [],
-  signedIn: [regionRoutes, routeRoutes, gpxRoutes],
+  signedIn: [regionRoutes, routeRoutes, gpxRoutes, placeRoutes, stopRoutes],
 };

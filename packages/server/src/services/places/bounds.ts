@@ -1,13 +1,6 @@
 // Rectangles of latitude and longitude.
 
-import { METRES_PER_DEGREE, type LatLng } from '@softpedal/shared';
-
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+import { METRES_PER_DEGREE, type Bounds, type LatLng } from '@softpedal/shared';
 
 export function boundsOf(points: LatLng[]): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };

@@ -1,9 +1,9 @@
 // Replaces the stops, streets and searchable places with those of an extract.
 
+import type { Bounds } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { Bounds } from './bounds';
 import { PlaceRows } from './extract/placeRows';
 import { readFeatures } from './extract/readFeatures';
 import { toStopRow, toStreetRow } from './extract/rows';

@@ -104,7 +104,7 @@ function hasEveryTerm(terms: Term[]): Condition {
 function isNamedInFull(terms: Term[]): Condition {
   return sql`${hasAny('words', terms.flatMap(readingsOf))}
     and length(name_words) between 1 and ${countIn('nameWords', terms)}
-    and ${countIn('words', terms)} >= ${Math.ceil(terms.length / 2)}`;
+    and ${countIn('words', terms)} >= ${Math.ceil(terms.length / 3)}`;
 }
 
 function findCheapest(

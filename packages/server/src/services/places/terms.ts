@@ -64,7 +64,8 @@ function beginningsOf(word: string, before = ''): string[] {
 }
 
 function mayHaveTypo(word: string): boolean {
-  return word.length >= ONE_TYPO_FROM_LETTERS && !/\d/.test(word);
+  const isCommon = SAME_WORDS.some(group => group.includes(word));
+  return word.length >= ONE_TYPO_FROM_LETTERS && !isCommon && !/\d/.test(word);
 }
 
 function isTypoOf(typed: string, word: string): boolean {

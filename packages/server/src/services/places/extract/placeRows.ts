@@ -8,7 +8,7 @@ import { joinLabel, toWords, type Part } from '../words';
 import { addressOf } from './addresses';
 import type { Feature } from './readFeatures';
 import type { Survey } from './survey';
-import { placeKindOf, roadClassOf, sortOf } from './tags';
+import { namesOf, placeKindOf, roadClassOf, sortOf } from './tags';
 
 type PlaceRow = Tables['places'];
 
@@ -35,44 +35,37 @@ function streetEntries({ tags, points }: Feature, survey: Survey): Entry[] {
 
 function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
   const {
+    name,
     'addr:housename': houseName,
     'addr:housenumber': houseNumber,
     'addr:postcode': postcode,
   } = tags;
-  const name = tags.name ?? houseName;
-  if (!name && !houseNumber && !postcode) return [];
+  if (!name && !houseName && !houseNumber && !postcode) return [];
 
   const point = centreOf(boundsOf(points));
   const { line, town, settlements } = addressOf(tags, survey.findTown(point));
   const unspacedPostcode = toWords(postcode).join('');
-  const whereabouts = [line, postcode, unspacedPostcode, ...settlements];
+  const area = [postcode, unspacedPostcode, ...settlements];
+  const site = { point, whereabouts: [sortOf(tags), houseName, ...area] };
   const entries: Entry[] = [];
 
-  const kind =
-    placeKindOf(tags) ?? (houseName || tags.building ? 'address' : null);
+  const kind = placeKindOf(tags);
   if (kind && name) {
-    const standsAlone =
+    const isArea =
       kind === 'town' || kind === 'village' || name === survey.name;
-    const names = [name, houseName, tags.alt_name, tags['name:en']];
-    for (const alias of new Set(names.flatMap(all => all?.split(';') ?? []))) {
-      entries.push({
-        kind,
-        name: alias,
-        label: standsAlone ? name : joinLabel(name, line, town),
-        point,
-        whereabouts: [sortOf(tags), ...whereabouts],
-      });
-    }
+    const label = isArea ? name : joinLabel(name, line, town);
+    entries.push(
+      ...namesOf(tags).map(alias => ({ ...site, kind, name: alias, label }))
+    );
   }
-  if (houseNumber && line !== houseNumber) {
-    entries.push({
-      kind: 'address',
-      name: line,
-      label: joinLabel(line, town),
-      point,
-      whereabouts,
-      houseNumber,
-    });
+  if (houseName && houseName !== name) {
+    const label = joinLabel(houseName, line, town);
+    entries.push({ ...site, kind: 'address', name: houseName, label });
+  }
+  // A number with no street is no address.
+  if (houseNumber && houseNumber !== line) {
+    const label = joinLabel(line, town);
+    entries.push({ ...site, kind: 'address', name: line, label, houseNumber });
   }
   if (postcode) {
     entries.push({
@@ -80,7 +73,7 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
       name: unspacedPostcode,
       label: joinLabel(postcode.toUpperCase(), town),
       point,
-      whereabouts: [postcode, ...settlements],
+      whereabouts: area,
       mergeKey: unspacedPostcode,
     });
   }
@@ -88,14 +81,17 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
 }
 
 function toRow(entry: Entry, { name: region }: Survey): PlaceRow {
-  const shown = toWords(entry.name, entry.label).map(word => `${word}:1A`);
+  const words = [
+    ...toWords(entry.name, entry.label).map(word => `${word}:1A`),
+    ...toWords(...entry.whereabouts, region).map(word => `${word}:1B`),
+  ];
   return {
     kind: entry.kind,
     label: entry.label,
     ...entry.point,
     houseNumber: toWords(entry.houseNumber)[0] ?? null,
     nameWords: toWords(entry.name).join(' '),
-    words: [...shown, ...toWords(...entry.whereabouts, region)].join(' '),
+    words: words.join(' '),
   };
 }
 

@@ -2,8 +2,9 @@
 // extent, its name and its towns.
 
 import path from 'node:path';
+import type { Bounds } from '@softpedal/shared';
 import { OperatorError } from '../../../helpers/errors';
-import { boundsOf, centreOf, cornersOf, type Bounds } from '../bounds';
+import { boundsOf, centreOf, cornersOf } from '../bounds';
 import { readFeatures, type Feature } from './readFeatures';
 import { roadClassOf } from './tags';
 import { createTownFinder, largestTown, type TownFinder } from './towns';

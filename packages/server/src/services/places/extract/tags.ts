@@ -40,6 +40,8 @@ const PLACE_RULES: Rule<PlaceKind>[] = [
   ['natural', /^(?!coastline$)/, 'landmark'],
   ['mountain_pass', /^yes$/, 'landmark'],
   ['shop', /./, 'landmark'],
+  ['building', /./, 'address'],
+  ['addr:housename', /./, 'address'],
 ];
 
 // What people add to a name when they search: "Sandown station".
@@ -82,6 +84,12 @@ export function sortOf(tags: Tags): string | undefined {
     meaningOf(SORT_RULES, tags) ??
     [amenity, historic, tourism, leisure, natural, shop].find(Boolean)
   );
+}
+
+export function namesOf(tags: Tags): string[] {
+  const others = tags.alt_name?.split(';') ?? [];
+  const names = new Set([tags.name, tags['name:en'], ...others]);
+  return [...names].filter(name => name !== undefined);
 }
 
 export function phoneOf(tags: Tags): string | null {
