@@ -1,8 +1,16 @@
-// Groups for tests, made through the API.
+// Groups and their posts for tests, made through the API.
 
 import { randomUUID } from 'node:crypto';
-import type { Group, NewGroup } from '@softpedal/shared';
+import type {
+  Group,
+  NewGroup,
+  NewPost,
+  Post,
+  Ride,
+  Sample,
+} from '@softpedal/shared';
 import type { TestRider } from './riders';
+import { lineSamples, press, rideUnderway, uploadSamples } from './rides';
 
 export async function joinGroup(rider: TestRider, group: Group): Promise<void> {
   await rider.api
@@ -57,4 +65,26 @@ export async function removeMember(
   await admin.api
     .delete(`/groups/${group.id}/members/${member.id}`)
     .expect(204);
+}
+
+export async function newPost(
+  author: TestRider,
+  group: Group,
+  fields: Partial<NewPost> = { caption: 'What a morning' }
+): Promise<Post> {
+  const { body } = await author.api
+    .post(`/groups/${group.id}/posts`)
+    .send({ id: randomUUID(), ...fields })
+    .expect(201);
+  return body;
+}
+
+/** A ride that the rider has finished, with a track to share or to count. */
+export async function riddenRide(
+  rider: TestRider,
+  samples: Sample[] = lineSamples()
+): Promise<Ride> {
+  const ride = await rideUnderway(rider);
+  await uploadSamples(rider, ride, samples);
+  return press(rider, ride, 'finish');
 }

@@ -35,7 +35,7 @@ export interface SharedTrack {
 
 export interface SharedRide {
   title: string;
-  /** Null for a viewer whom the author has denied their location. */
+  /** Null until it is finished, and for a viewer who was denied location. */
   track: SharedTrack | null;
 }
 

@@ -1,11 +1,14 @@
 // A group's weekly goal.
 
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Rider } from '../accounts/users';
 import { dateTimeField } from '../common/fields';
+import { pageQuery, type Page } from '../common/lists';
 
 /** `at` is any moment of the week that is wanted; without it, this week. */
-export const groupGoalQuery = z.object({ at: dateTimeField.optional() });
+export const groupGoalQuery = pageQuery.extend({
+  at: dateTimeField.optional(),
+});
 export type GroupGoalQuery = z.infer<typeof groupGoalQuery>;
 
 export interface Contribution {
@@ -20,6 +23,7 @@ export interface GroupGoal {
   weekEndsAt: string;
   goalKm: number;
   totalKm: number;
+  myKm: number;
   /** Those who rode, furthest first. */
-  contributions: Contribution[];
+  contributions: Page<Contribution>;
 }

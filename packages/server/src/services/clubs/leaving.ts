@@ -29,8 +29,8 @@ async function depart(
   { wasRemoved }: { wasRemoved: boolean }
 ): Promise<string[]> {
   const { db } = context;
-  const rideIds = await takeOffRides(context, userId, groupId);
   await endMembership(context, userId, groupId);
+  const rideIds = await takeOffRides(context, userId, groupId);
 
   // Barring the code for them alone leaves the club's posters working.
   const barredCode = wasRemoved

@@ -9,6 +9,6 @@ export function hasEveryWord(
 ): RawBuilder<boolean> {
   return sql<boolean>`not exists (
     select from unnest(${typed.split(/\s+/)}::text[]) word
-    where strpos(lower(unaccent(${text})), lower(unaccent(word))) = 0
+    where strpos(plain_name(${text}), plain_name(word)) = 0
   )`;
 }

@@ -1,0 +1,79 @@
+// Takes a rider's report of something that they can see.
+
+import type { NewReport, Report, ReportKind } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { RateLimit } from '../../db/rateLimiter';
+import { ApiError, notFound } from '../../helpers/errors';
+import { channelVisibleTo } from '../chat/access';
+import { postMediaIds } from '../clubs/feed';
+
+const REPORTING: RateLimit = { name: 'report', tries: 30, perSeconds: 3600 };
+
+interface Evidence {
+  authorId: string;
+  quotedText: string;
+  mediaIds: string[];
+}
+
+/** Blocks are ignored here: riders often block first and report afterwards. */
+function findEvidence(
+  { db }: Context,
+  userId: string,
+  kind: ReportKind,
+  targetId: string
+): Promise<Evidence> {
+  const queries = {
+    message: db
+      .selectFrom('messages')
+      .innerJoin('channels', 'channels.id', 'messages.channelId')
+      .innerJoin('users', 'users.id', 'messages.senderId')
+      .select(['users.id as authorId', 'body as quotedText'])
+      .select(sql<string[]>`array_remove(array[media_id], null)`.as('mediaIds'))
+      .where('messages.id', '=', targetId)
+      .where('deleted', '=', false)
+      .where(channelVisibleTo(userId)),
+    post: db
+      .selectFrom('posts')
+      .innerJoin('memberships', 'memberships.groupId', 'posts.groupId')
+      .select([
+        'authorId',
+        'caption as quotedText',
+        postMediaIds.as('mediaIds'),
+      ])
+      .where('posts.id', '=', targetId)
+      .where('memberships.userId', '=', userId),
+    rider: db
+      .selectFrom('users')
+      .select(['id as authorId', 'displayName as quotedText'])
+      .select(sql<string[]>`array_remove(array[photo_id], null)`.as('mediaIds'))
+      .where('id', '=', targetId),
+  };
+  return queries[kind].executeTakeFirstOrThrow(() => notFound(kind));
+}
+
+/** Reporting the same thing again gives the first report. */
+export async function createReport(
+  context: Context,
+  reporterId: string,
+  report: NewReport
+): Promise<Report> {
+  const { db, clock, rateLimiter } = context;
+  const { kind, targetId } = report;
+  await rateLimiter.spend(REPORTING, reporterId);
+  const evidence = await findEvidence(context, reporterId, kind, targetId);
+  await db
+    .insertInto('reports')
+    .values({ ...report, ...evidence, reporterId, createdAt: clock.now() })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+
+  const stored = await db
+    .selectFrom('reports')
+    .select(['id', 'kind', 'targetId', 'reason', 'note', 'createdAt'])
+    .where(same => same.and({ reporterId, kind, targetId }))
+    .executeTakeFirstOrThrow(
+      () => new ApiError('id_taken', 'Another report has that id.')
+    );
+  return { ...stored, createdAt: stored.createdAt.toISOString() };
+}
