@@ -1,16 +1,12 @@
 // One ride on this instance. Each tick sends every viewer one frame. From the
 // moment its roster may be stale until it is loaded again, it sends nothing.
 
-import {
-  isClosedPhase,
-  isInsideZone,
-  isRecordingPhase,
-  MINUTE_MS,
-} from '@softpedal/shared';
+import { isInsideZone, isRecordingPhase, MINUTE_MS } from '@softpedal/shared';
 import type { Context } from '../context';
 import type { RiderReport } from '../db/busEvents';
 import { loadMarkers, newMarker, type Marker } from '../services/live/markers';
 import { loadRoster, type Roster } from '../services/live/roster';
+import { isOnRoad } from '../services/live/views';
 import type { Connection } from './connection';
 import type { Connections } from './connections';
 import { RoomRider } from './roomRider';
@@ -25,6 +21,7 @@ export class Room {
   private readonly viewers = new Map<Connection, Viewer>();
   private readonly heard = new Set<RoomRider>();
   private isStale = true;
+  private isAbandoned = false;
   /** While a load runs: what has changed since it began. */
   private missed: { ride: boolean; userIds: string[] } | null = null;
   /** Reports that came while the roster was stale. */
@@ -59,6 +56,11 @@ export class Room {
     else if (userIds.some(id => this.riders.has(id))) this.rideChanged();
   }
 
+  /** It will hear of no more changes, so a load under way must send nothing. */
+  abandon(): void {
+    this.isAbandoned = true;
+  }
+
   admit(connection: Connection): void {
     const self = this.riders.get(connection.userId);
     if (!self || this.viewers.has(connection)) return;
@@ -75,11 +77,9 @@ export class Room {
       return;
     }
     const rider = this.riders.get(report.userId);
-    if (!rider) return;
-    const { phase, sosActive, zones } = rider.facts;
-    if (phase === 'finished' || (isClosedPhase(phase) && !sosActive)) return;
+    if (!rider || !isOnRoad(rider.facts)) return;
     if (report.sample) {
-      report.sample.hidden ||= isInsideZone(report.sample, zones);
+      report.sample.hidden ||= isInsideZone(report.sample, rider.facts.zones);
     }
     rider.hear(report);
     this.heard.add(rider);
@@ -117,6 +117,7 @@ export class Room {
         const roster = await loadRoster(context, rideId);
         const newIds = [...roster.keys()].filter(id => !this.riders.has(id));
         const markers = await loadMarkers(context, rideId, newIds);
+        if (this.isAbandoned) return;
         if (missed.ride || missed.userIds.some(id => roster.has(id))) continue;
         this.apply(roster, markers);
       }

@@ -2,6 +2,7 @@
 
 import {
   HOUR_MS,
+  isClosedPhase,
   isInsideZone,
   LIMITS,
   type LiveRider,
@@ -12,6 +13,7 @@ import type { RiderReport } from '../db/busEvents';
 import type { LiveWriter } from '../services/live/liveWriter';
 import {
   CONTACT_LAG_MS,
+  newMarker,
   offerFix,
   type Marker,
 } from '../services/live/markers';
@@ -34,7 +36,7 @@ export class RoomRider {
 
   constructor(
     public facts: RosterRider,
-    private readonly marker: Marker
+    private marker: Marker
   ) {}
 
   hear({
@@ -54,6 +56,9 @@ export class RoomRider {
   update(facts: RosterRider): boolean {
     const before = this.facts;
     this.facts = facts;
+    if (isClosedPhase(before.phase) && !isClosedPhase(facts.phase)) {
+      this.marker = newMarker();
+    }
     if (facts.phase !== before.phase && facts.heardAt) {
       this.hear({ heardAt: facts.heardAt.getTime() });
       this.marker.stopped = false;

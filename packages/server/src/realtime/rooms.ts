@@ -84,7 +84,10 @@ export function startRooms(context: Context, connections: Connections): Rooms {
       roomFor(rideId).hear({ rideId, userId, heardAt, sample, stopped }, true);
     },
     hear(event) {
-      if (event.kind === 'busLost') rooms.clear();
+      if (event.kind === 'busLost') {
+        rooms.forEach(({ room }) => room.abandon());
+        rooms.clear();
+      }
       // A room opened while the bus is down would miss what makes it stale.
       if (isClosed || !context.bus.isListening()) return;
       if (event.kind === 'reports') {

@@ -185,3 +185,12 @@ test('a report from someone who is not going reaches nobody', async () => {
   expect(watching.viewsOf(stranger)).toEqual([]);
   expect(socket.viewsOf(rider)).toEqual([]);
 });
+
+test('a second Start does not show where the first recording ended', async () => {
+  await rideTo(line[0]);
+  await press(rider, ride, 'finish');
+  await seenAs('finished');
+  await press(rider, ride, 'start');
+  await seenAs('notSharing');
+  expect(await snapshotOfRider()).not.toHaveProperty('lat');
+});

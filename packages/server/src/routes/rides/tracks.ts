@@ -3,7 +3,6 @@
 import { idParams, sampleBatch } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { sendGpx } from '../../helpers/gpx';
 import { trackAsGpx, trackFor } from '../../services/tracks/tracks';
 import { uploadSamples } from '../../services/tracks/uploads';
 import { riderParams } from './attendees';
@@ -25,7 +24,7 @@ export function trackRoutes(context: Context): Router {
   router.get('/rides/:id/tracks/:riderId/gpx', async (request, response) => {
     const { id, riderId } = riderParams.parse(request.params);
     const file = await trackAsGpx(context, request.userId, id, riderId);
-    sendGpx(response, file.name, file.text);
+    response.attachment(file.fileName).send(file.gpx);
   });
 
   return router;

@@ -35,6 +35,7 @@ export function offerFix(marker: Marker, sample: Sample, now: number): void {
   if (movesMarker || hidesFix) marker.fix = sample;
 }
 
+/** Where a rider was before an earlier Finish is no marker of theirs now. */
 export async function loadMarkers(
   context: Context,
   rideId: string,
@@ -51,6 +52,7 @@ export async function loadMarkers(
         select ${pickedSamples} from (
           select * from samples
           where ride_id = attendees.ride_id and user_id = attendees.user_id
+            and t >= coalesce(extract(epoch from restarted_at) * 1000, 0)::bigint
           order by t desc limit ${FIXES_FOR_MARKER}
         ) picked
       )`.as('newest')

@@ -28,13 +28,18 @@ export function showableFix(
   return isInsideZone(shown, zones) ? null : shown;
 }
 
+/** Positions end at Finish. Silence ends them too, but not during an SOS. */
+export function isOnRoad({ phase, sosActive }: RosterRider): boolean {
+  return phase === 'goneSilent' ? sosActive : phase !== 'finished';
+}
+
 function statusOf(
   { sosActive, phase }: RosterRider,
   { stopped }: Marker,
   isSharing: boolean
 ): RiderStatus {
-  if (isClosedPhase(phase) && !sosActive) return 'finished';
   if (sosActive) return 'sos';
+  if (isClosedPhase(phase)) return 'finished';
   if (!isSharing) return 'notSharing';
   if (phase === 'paused') return 'paused';
   return stopped ? 'stopped' : 'riding';
@@ -51,10 +56,7 @@ export function viewRider(
   now: number
 ): LiveRider | null {
   if (marker.heardAt === null) return null;
-  const isOnRoad =
-    !isClosedPhase(rider.phase) ||
-    (rider.phase === 'goneSilent' && rider.sosActive);
-  const fix = isOnRoad ? showableFix(marker.fix, rider.zones) : null;
+  const fix = isOnRoad(rider) ? showableFix(marker.fix, rider.zones) : null;
   const view: LiveRider = {
     userId: rider.userId,
     status: statusOf(rider, marker, fix !== null && scope.location),

@@ -3,7 +3,7 @@
 import type { PaceBand, RideChanges } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
-import { routeVisibleTo } from '../../services/routes/access';
+import { routeVisibleTo } from '../routes/access';
 import type { RideRow } from './access';
 
 function invalid(field: string, problem: string): ApiError {

@@ -20,19 +20,11 @@ import { loadSamples, type TrackKey } from './samples';
 const THUMBNAIL_DETAIL = 1 / 1000;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
-/** If the routing process is down, the phone's heights serve. */
 export async function totalsOf(
-  { maps, log }: Context,
+  { maps }: Context,
   clean: Sample[]
 ): Promise<TrackTotals> {
-  if (clean.length === 0) return trackTotals(clean);
-  const heights = await maps
-    .heightsAt(clean.map(({ lat, lng }) => ({ lat, lng })))
-    .catch(err => {
-      log.warn({ err }, 'Terrain heights were not to be had');
-      return [];
-    });
-  return trackTotals(clean, heights);
+  return trackTotals(clean, await maps.heightsAt(clean));
 }
 
 function thumbnailOf(samples: Sample[], distanceM: number): string[] {

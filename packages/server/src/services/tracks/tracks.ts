@@ -12,8 +12,8 @@ import {
 } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
-import { writeGpx } from '../../helpers/gpx';
 import { findAttendee } from '../rides/attendees';
+import { toGpxFile, type GpxFile } from '../routes/gpxFile';
 import { blockedEitherWay } from '../safety/blocks';
 import { listZones } from '../safety/zones';
 import { loadSamples, type TrackKey } from './samples';
@@ -97,7 +97,7 @@ export async function trackAsGpx(
   viewerId: string,
   rideId: string,
   userId: string
-): Promise<{ name: string; text: string }> {
+): Promise<GpxFile> {
   const key = { rideId, userId };
   const { samples, scope } = await samplesFor(context, viewerId, key);
   const { title: name } = await context.db
@@ -108,5 +108,5 @@ export async function trackAsGpx(
   const shown = visibleSamples(samples, await listZones(context, userId)).map(
     sample => (scope.power ? sample : { ...sample, powerW: undefined })
   );
-  return { name, text: writeGpx({ name, lines: trackLines(shown) }) };
+  return toGpxFile({ name, segments: trackLines(shown) });
 }

@@ -33,6 +33,7 @@ async function refuseIfTooLong(
   { rideId, userId, restartedAt }: AttendeeRow,
   samples: Sample[]
 ): Promise<void> {
+  const believableFrom = (samples[0]?.t ?? 0) - STRAY_MS;
   const { first, last } = await db
     .selectFrom('samples')
     .select(({ fn }) => [
@@ -42,7 +43,7 @@ async function refuseIfTooLong(
     .where('rideId', '=', rideId)
     .where('userId', '=', userId)
     .where('recorded', '=', true)
-    .where('t', '>=', restartedAt?.getTime() ?? 0)
+    .where('t', '>=', Math.max(believableFrom, restartedAt?.getTime() ?? 0))
     .executeTakeFirstOrThrow();
   const times = [first, last, ...samples.map(({ t }) => t)].filter(
     t => t !== null

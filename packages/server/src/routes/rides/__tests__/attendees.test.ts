@@ -42,7 +42,7 @@ test('inviting a group twice notifies each member once', async () => {
   await invite(ride, { groupIds: [group.id] }).expect(200);
   await invite(ride, { groupIds: [group.id] }).expect(200);
   const pushes = server.pushes.filter(push => push.userId === guest.id);
-  expect(pushes).toMatchObject([{ payload: { kind: 'rideInvitation' } }]);
+  expect(pushes).toMatchObject([{ kind: 'rideInvitation' }]);
 });
 
 test("strangers and other people's groups cannot be invited", async () => {

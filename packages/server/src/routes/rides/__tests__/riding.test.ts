@@ -118,8 +118,7 @@ test('the crew hears once that a ride is starting', async () => {
   await joinRide(cal, ride);
   await Promise.all([press(ada, ride, 'start'), press(ben, ride, 'start')]);
   const pushes = server.pushes.filter(
-    ({ userId, payload }) =>
-      userId === cal.id && payload.kind === 'crewStarting'
+    ({ userId, kind }) => userId === cal.id && kind === 'crewStarting'
   );
   expect(pushes).toHaveLength(1);
 });
