@@ -38,8 +38,22 @@ export async function follow(
     .expect(200);
 }
 
+export async function unfollow(
+  follower: TestRider,
+  followee: TestRider
+): Promise<void> {
+  await follower.api.delete(`/follows/${followee.id}`).expect(204);
+}
+
 export async function block(rider: TestRider, other: TestRider): Promise<void> {
   await rider.api.put(`/blocks/${other.id}`).expect(204);
+}
+
+export async function unblock(
+  rider: TestRider,
+  other: TestRider
+): Promise<void> {
+  await rider.api.delete(`/blocks/${other.id}`).expect(204);
 }
 
 export async function shareWith(

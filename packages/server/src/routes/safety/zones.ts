@@ -3,7 +3,8 @@
 import { idParams, newZone, wholeList } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { addZone, listZones, removeZone } from '../../services/safety/zones';
+import { addZone, removeZone } from '../../services/safety/changeZones';
+import { listZones } from '../../services/safety/zones';
 
 export function zoneRoutes(context: Context): Router {
   const router = Router();

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { visitor } from '../../dev/testing/riders';
+import { connect } from '../../dev/testing/sockets';
+import { startTestServer } from '../../dev/testing/testServer';
+import { createApp } from '../app';
+import { AREAS } from '../routes';
+
+const server = await startTestServer();
+
+const PUBLIC_ROUTES = [
+  'get /.well-known/apple-app-site-association',
+  'get /.well-known/assetlinks.json',
+  'get /delete-account',
+  'get /health',
+  'get /invites/:code',
+  'get /join/:code',
+  'get /r/:id',
+  'get /sos/:token',
+  'get /sos/:token/live',
+  'post /auth/code',
+  'post /auth/passkey/assert',
+  'post /auth/refresh',
+  'post /auth/sign-out',
+  'post /auth/verify',
+];
+
+function routesOf(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (!route) return handle.stack ? routesOf(handle) : [];
+    return Object.keys(route.methods).flatMap(method =>
+      [route.path].flat().map(path => `${method} ${path}`)
+    );
+  });
+}
+
+function declared(kind) {
+  return AREAS.flatMap(area => area[kind]).flatMap(routes =>
+    routesOf(routes(server.context))
+  );
+}
+
+test('only the public routes are declared open', () => {
+  expect(declared('open').sort()).toEqual(PUBLIC_ROUTES);
+});
+
+test('the app serves no route that an area does not declare', () => {
+  expect(routesOf(createApp(server.context).router)).toEqual([
+    ...declared('open'),
+    ...declared('signedIn'),
+  ]);
+});
+
+test.each(declared('signedIn'))('%s needs sign-in', async route => {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/:\w+/g, randomUUID());
+  const { body } = await visitor(server)[method](path).expect(401);
+  expect(body.error.code).toBe('unauthorized');
+});
+
+test('the socket needs sign-in', async () => {
+  await expect(connect(server, { accessToken: 'none' })).rejects.toThrow('401');
+});

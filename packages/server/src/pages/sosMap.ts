@@ -1,0 +1,131 @@
+// A small map of the roads around a position, as SVG in units of one metre.
+
+import {
+  offsetBetween,
+  simplifyLine,
+  type LatLng,
+  type RoadClass,
+} from '@softpedal/shared';
+import { html, type Html } from '../helpers/html';
+import type { Road } from '../services/places/roads';
+
+/** From the marker to the map's sides, and to its top and bottom. */
+export const MAP_REACH_M = { x: 400, y: 300 } as const;
+
+const LETTER_WIDTH_M = 14;
+const LINE_HEIGHT_M = 30;
+const MARKER_RADIUS_M = 44;
+
+const ROAD_WIDTHS_M: Record<RoadClass, number> = {
+  major: 14,
+  minor: 10,
+  street: 7,
+  service: 3,
+  cycleway: 4,
+  path: 2,
+};
+
+interface Spot {
+  x: number;
+  y: number;
+}
+
+/** A rectangle by its centre, and half its width and height. */
+interface Box extends Spot {
+  reach: Spot;
+}
+
+interface Label extends Box {
+  name: string;
+  degrees: number;
+  straightM: number;
+}
+
+function spotOf(centre: LatLng, point: LatLng): Spot {
+  const { eastM, northM } = offsetBetween(centre, point);
+  return { x: Math.round(eastM), y: Math.round(-northM) };
+}
+
+function labelBetween(name: string, from: Spot, to: Spot): Label {
+  const angle = Math.atan((to.y - from.y) / (to.x - from.x));
+  const [cos, sin] = [Math.cos(angle), Math.abs(Math.sin(angle))];
+  const lengthM = name.length * LETTER_WIDTH_M;
+  return {
+    name,
+    x: (from.x + to.x) / 2,
+    y: (from.y + to.y) / 2,
+    reach: {
+      x: (lengthM * cos + LINE_HEIGHT_M * sin) / 2,
+      y: (lengthM * sin + LINE_HEIGHT_M * cos) / 2,
+    },
+    degrees: Math.round((angle * 180) / Math.PI),
+    straightM: Math.hypot(to.x - from.x, to.y - from.y),
+  };
+}
+
+/** A place for the road's name on each of its straight stretches. */
+function possibleLabels(centre: LatLng, { name, points }: Road): Label[] {
+  if (!name) return [];
+  const bends = simplifyLine(points, 15).map(point => spotOf(centre, point));
+  return bends
+    .map((bend, index) => labelBetween(name, bends[index - 1] ?? bend, bend))
+    .filter(label => label.straightM > (name.length * LETTER_WIDTH_M) / 2);
+}
+
+function isOnMap({ x, y, reach }: Box): boolean {
+  return (
+    Math.abs(x) + reach.x < MAP_REACH_M.x &&
+    Math.abs(y) + reach.y < MAP_REACH_M.y
+  );
+}
+
+function overlap(one: Box, other: Box): boolean {
+  return (
+    Math.abs(one.x - other.x) < one.reach.x + other.reach.x &&
+    Math.abs(one.y - other.y) < one.reach.y + other.reach.y
+  );
+}
+
+/** Each name once, the longest stretches first, clear of each other. */
+function chooseLabels(centre: LatLng, roads: Road[]): Label[] {
+  const candidates = roads
+    .flatMap(road => possibleLabels(centre, road))
+    .filter(isOnMap)
+    .sort((one, other) => other.straightM - one.straightM);
+  const reach = { x: MARKER_RADIUS_M / 2, y: MARKER_RADIUS_M / 2 };
+  const chosen: Label[] = [];
+  for (const label of candidates) {
+    const clashes =
+      overlap(label, { x: 0, y: 0, reach }) ||
+      chosen.some(other => other.name === label.name || overlap(label, other));
+    if (!clashes) chosen.push(label);
+  }
+  return chosen;
+}
+
+export function sosMap(
+  centre: LatLng,
+  roads: Road[],
+  description: string
+): Html {
+  const { x, y } = MAP_REACH_M;
+  const lines = roads.map(({ points, roadClass }) => {
+    const spots = simplifyLine(points, 2).map(point => spotOf(centre, point));
+    const path = spots.map(spot => `${spot.x},${spot.y}`).join(' ');
+    const width = ROAD_WIDTHS_M[roadClass];
+    return html`<path d="M${path}" stroke-width="${width}" />`;
+  });
+  const names = chooseLabels(centre, roads).map(label => {
+    const place = `translate(${label.x} ${label.y}) rotate(${label.degrees})`;
+    return html`<text transform="${place}">${label.name}</text>`;
+  });
+  return html`<svg
+    viewBox="${-x} ${-y} ${2 * x} ${2 * y}"
+    role="img"
+    aria-label="${description}"
+  >
+    ${lines} ${names}
+    <circle class="halo" r="${MARKER_RADIUS_M}" />
+    <circle class="marker" r="${MARKER_RADIUS_M / 2}" />
+  </svg>`;
+}
