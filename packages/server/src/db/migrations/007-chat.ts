@@ -48,6 +48,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (channel_id, seq)
     );
     create index on messages (channel_id, revision);
+    create index on messages (channel_id, sent_at, seq);
     create index on messages (sender_id);
     create index on messages (media_id) where media_id is not null;
     create index on messages (ride_id) where ride_id is not null;

@@ -35,5 +35,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (ride_id, user_id, starts_at)
     );
     create index on sent_reminders (user_id);
+    create index rides_to_remind_of on rides (starts_at)
+      where state not in ('cancelled', 'finished');
   `.execute(db);
 }

@@ -58,3 +58,32 @@ export async function requireChannel(
     .where(channelVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('channel'));
 }
+
+export async function channelMemberIds(
+  { db }: Core,
+  channelId: string
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    select member.user_id from channels
+    cross join lateral ${channelMembers} member
+    where channels.id = ${channelId}
+  `.execute(db);
+  return rows.map(row => row.userId);
+}
+
+/** A change to a message locks its channel first, as a new message does. */
+export function lockChannelOf(
+  { db }: Pick<Core, 'db'>,
+  messageId: string
+): Promise<ChannelRow> {
+  const holder = db
+    .selectFrom('messages')
+    .select('channelId')
+    .where('id', '=', messageId);
+  return db
+    .selectFrom('channels')
+    .selectAll()
+    .where('id', '=', holder)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('message'));
+}

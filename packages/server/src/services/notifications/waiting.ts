@@ -10,8 +10,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Core } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { channelVisibleTo } from '../chat/access';
+import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
-import { blockedEitherWay } from '../safety/blocks';
 
 const USUAL_LIFE_MS = 7 * DAY_MS;
 const SHORTER_LIFE_MS: Partial<Record<PushPayload['kind'], number>> = {
@@ -52,9 +52,15 @@ function isUnreadMessageOf(userId: string): RawBuilder<boolean> {
       and not messages.deleted
       and messages.seq > coalesce(mark.read_seq, 0)
       and ${channelVisibleTo(userId)}
-      and not ${blockedEitherWay(userId, sql.ref('messages.senderId'))}
+      and ${notHiddenFrom(userId)}
   )`;
 }
+
+// A reminder expires at the start that it names, so a moved ride shows there.
+const isNoStaleReminder = sql<boolean>`(
+  waiting.payload->>'kind' <> 'rideReminder'
+  or (rides.starts_at = waiting.expires_at and rides.state <> 'cancelled')
+)`;
 
 /** Oldest first. Access is checked now, since it may have ended meanwhile. */
 export async function listWaiting(
@@ -71,6 +77,7 @@ export async function listWaiting(
     .where(eb =>
       eb('waiting.messageId', 'is', null).or(isUnreadMessageOf(userId))
     )
+    .where(isNoStaleReminder)
     .orderBy('waiting.position', 'desc')
     .limit(NOTIFICATION_BATCH)
     .execute();

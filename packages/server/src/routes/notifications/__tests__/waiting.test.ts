@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@softpedal/shared';
+import { expect, test } from 'vitest';
+import { newChatClub, readUpTo, say } from '../../../../dev/testing/chat';
+import { removeMember } from '../../../../dev/testing/groups';
+import { newRider, signIn } from '../../../../dev/testing/riders';
+import { joinRide, newRide, press } from '../../../../dev/testing/rides';
+import { block } from '../../../../dev/testing/safety';
+import { connect } from '../../../../dev/testing/sockets';
+import { startTestServer } from '../../../../dev/testing/testServer';
+import { dropExpiredNotifications } from '../../../services/notifications/waiting';
+
+const server = await startTestServer();
+
+const waitingFor = async rider =>
+  (await rider.api.get('/notifications').expect(200)).body.items;
+const take = (rider, { id }) =>
+  rider.api
+    .post('/notifications/taken')
+    .send({ ids: [id] })
+    .expect(204);
+const untilWaiting = rider =>
+  expect.poll(() => waitingFor(rider), { timeout: 15_000 }).toHaveLength(1);
+
+/** Ana has written while Ben's app was closed. */
+async function missedMessage() {
+  const club = await newChatClub(server);
+  const message = await say(club.ana, club.channel);
+  await untilWaiting(club.ben);
+  return { ...club, message };
+}
+
+test('a notification goes out on an open socket', async () => {
+  const { ana, ben, channel } = await newChatClub(server);
+  const socket = await connect(server, ben);
+  await say(ana, channel, 'Cake?');
+  expect((await socket.waitFor('notification')).payload.body).toBe(
+    'Ana: Cake?'
+  );
+});
+
+test('a notification waits until the phone takes it', async () => {
+  const { ben } = await missedMessage();
+  const [notification] = await waitingFor(ben);
+  await take(ben, notification);
+  expect(await waitingFor(ben)).toEqual([]);
+});
+
+test("nobody can take another rider's notification", async () => {
+  const { ben, cat, message } = await missedMessage();
+  await take(cat, message);
+  expect(await waitingFor(ben)).toMatchObject([{ id: message.id }]);
+});
+
+test.each([
+  [
+    'is removed from the group',
+    ({ ana, ben, group }) => removeMember(ana, group, ben),
+  ],
+  ['blocks the sender', ({ ana, ben }) => block(ben, ana)],
+  ['has read the message', ({ ben, message }) => readUpTo(ben, message)],
+])('nothing waits for a rider who %s', async (_, change) => {
+  const club = await missedMessage();
+  await change(club);
+  expect(await waitingFor(club.ben)).toEqual([]);
+});
+
+test('a deleted message takes its preview with it', async () => {
+  const { ana, ben, message } = await missedMessage();
+  await ana.api.delete(`/messages/${message.id}`);
+  expect(await waitingFor(ben)).toEqual([]);
+});
+
+test("news of a club's ride does not wait for a removed member", async () => {
+  const { ana, ben, group } = await newChatClub(server);
+  const ride = await newRide(ana, { visibility: 'group', groupId: group.id });
+  await joinRide(ben, ride);
+  await press(ana, ride, 'cancel');
+  await untilWaiting(ben);
+  await removeMember(ana, group, ben);
+  expect(await waitingFor(ben)).toEqual([]);
+});
+
+test('the gateway takes a send to a contact, who has no account', async () => {
+  const payload = {
+    id: randomUUID(),
+    kind: 'sos',
+    title: 'SOS',
+    body: '',
+    link: '',
+  };
+  await expect(
+    server.context.push.send(randomUUID(), payload)
+  ).resolves.toBeUndefined();
+});
+
+test("a phone's new push token replaces its old one", async () => {
+  const { api } = await newRider(server);
+  await api.put('/me/push-token').send({ token: 'old' }).expect(204);
+  await api.put('/me/push-token').send({ token: 'new' }).expect(204);
+  const tokens = server.context.db.selectFrom('pushTokens').select('value');
+  expect(await tokens.execute()).toEqual([{ value: 'new' }]);
+});
+
+test('a notification is not handed over after a week', async () => {
+  const { ben } = await missedMessage();
+  server.skipTime(7 * DAY_MS);
+  expect(await waitingFor(await signIn(server, ben.email))).toEqual([]);
+});
+
+test('expired notifications are cleared away', async () => {
+  await missedMessage();
+  server.skipTime(7 * DAY_MS);
+  await dropExpiredNotifications(server.context);
+  const kept = server.context.db.selectFrom('waitingNotifications').selectAll();
+  expect(await kept.execute()).toEqual([]);
+});

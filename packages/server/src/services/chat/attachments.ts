@@ -1,0 +1,57 @@
+// Checks what a new message carries, and opens a ride to those it invites.
+
+import type { MediaKind, NewMessage } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { notFound } from '../../helpers/errors';
+import { findVisibleRide, isOver, rideOver } from '../rides/access';
+import { addInvitees } from '../rides/invitations';
+import { channelMemberIds, type ChannelRow } from './access';
+
+async function requireOwnMedia(
+  { db }: Context,
+  userId: string,
+  mediaId: string,
+  kind: MediaKind
+): Promise<void> {
+  await db
+    .selectFrom('media')
+    .select('id')
+    .where('id', '=', mediaId)
+    .where('ownerId', '=', userId)
+    .where('kind', '=', kind)
+    .executeTakeFirstOrThrow(() => notFound(`${kind} upload`));
+}
+
+/** A ride that the channel can see already needs no places held on it. */
+async function openRideTo(
+  context: Context,
+  userId: string,
+  channel: ChannelRow,
+  rideId: string
+): Promise<void> {
+  const ride = await findVisibleRide(context, userId, rideId);
+  if (isOver(ride)) throw rideOver();
+
+  const isOwnClubRide =
+    ride.visibility === 'group' &&
+    channel.kind === 'group' &&
+    ride.groupId === channel.groupId;
+  if (ride.visibility === 'public' || isOwnClubRide) return;
+
+  const memberIds = await channelMemberIds(context, channel.id);
+  const namedIds = channel.kind === 'direct' ? memberIds : [];
+  await addInvitees(context, userId, rideId, namedIds, memberIds);
+}
+
+export async function prepareAttachment(
+  context: Context,
+  userId: string,
+  channel: ChannelRow,
+  message: NewMessage
+): Promise<void> {
+  if (message.type === 'photo' || message.type === 'voice') {
+    await requireOwnMedia(context, userId, message.mediaId, message.type);
+  } else if (message.type === 'rideInvite') {
+    await openRideTo(context, userId, channel, message.rideId);
+  }
+}

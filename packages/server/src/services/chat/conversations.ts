@@ -1,0 +1,64 @@
+// Opens the conversation with another rider, or that of a ride. Each is made
+// the first time that it is asked for.
+
+import type { Channel } from '@softpedal/shared';
+import type { Context } from '../../context';
+import { ApiError } from '../../helpers/errors';
+import { findVisibleRide } from '../rides/access';
+import { blockedEitherWay } from '../safety/blocks';
+import { getChannel } from './threads';
+
+function cannotMessage(): ApiError {
+  return new ApiError('cannot_message', 'You cannot message this rider.');
+}
+
+export async function refuseIfBlocked(
+  { db }: Context,
+  userId: string,
+  otherId: string
+): Promise<void> {
+  const { blocked } = await db
+    .selectNoFrom(blockedEitherWay(userId, otherId).as('blocked'))
+    .executeTakeFirstOrThrow();
+  if (blocked) throw cannotMessage();
+}
+
+export async function openDirectChannel(
+  context: Context,
+  userId: string,
+  otherId: string
+): Promise<Channel> {
+  if (otherId === userId) throw cannotMessage();
+  await refuseIfBlocked(context, userId, otherId);
+
+  const [firstUserId, secondUserId] = [userId, otherId].sort();
+  const { id } = await context.db
+    .insertInto('channels')
+    .values({ kind: 'direct', firstUserId, secondUserId })
+    .onConflict(conflict =>
+      conflict
+        .columns(['firstUserId', 'secondUserId'])
+        .doUpdateSet({ kind: 'direct' })
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return getChannel(context, userId, id);
+}
+
+/** It is for those who are going or invited, not all who can see the ride. */
+export async function openRideChannel(
+  context: Context,
+  userId: string,
+  rideId: string
+): Promise<Channel> {
+  await findVisibleRide(context, userId, rideId);
+  const { id } = await context.db
+    .insertInto('channels')
+    .values({ kind: 'ride', rideId })
+    .onConflict(conflict =>
+      conflict.column('rideId').doUpdateSet({ kind: 'ride' })
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return getChannel(context, userId, id);
+}

@@ -1,0 +1,75 @@
+// Deleting a message. It keeps its place in the channel, empty, so that every
+// phone learns of it and a late repeat cannot bring it back.
+
+import { sql } from 'kysely';
+import type { Context, Core } from '../../context';
+import { inTransaction } from '../../db/database';
+import { ApiError, notFound } from '../../helpers/errors';
+import { roleIn } from '../clubs/access';
+import type { MediaStore } from '../media/files';
+import { removeMedia } from '../media/removal';
+import { channelVisibleTo, lockChannelOf } from './access';
+import { broadcastMessage } from './broadcast';
+
+/** Frees the sender's space, unless the file is shown somewhere else too. */
+async function removeAttachment(
+  store: MediaStore,
+  mediaId: string
+): Promise<void> {
+  const { rows: unused } = await sql<{ id: string }>`
+    select id from media
+    where id = ${mediaId} and ride_id is null
+      and not exists (select from messages where media_id = media.id)
+      and not exists (select from post_media where media_id = media.id)
+      and not exists (select from users where photo_id = media.id)
+  `.execute(store.db);
+  await removeMedia(
+    store,
+    unused.map(media => media.id)
+  );
+}
+
+/** Whoever sent it: the operator's way to act on a report. */
+export async function removeMessage(
+  context: MediaStore & Pick<Core, 'bus'>,
+  messageId: string
+): Promise<void> {
+  const { mediaId } = await inTransaction(context, async ({ db }) => {
+    await lockChannelOf({ db }, messageId);
+    const attached = await db
+      .selectFrom('messages')
+      .select('mediaId')
+      .where('id', '=', messageId)
+      .executeTakeFirstOrThrow();
+    await db
+      .updateTable('messages')
+      .set({ deleted: true })
+      .where('id', '=', messageId)
+      .execute();
+    return attached;
+  });
+  await broadcastMessage(context, messageId, 'message');
+  if (mediaId) await removeAttachment(context, mediaId);
+}
+
+/** For its sender, an admin of the group or the organizer of the ride. */
+export async function deleteMessage(
+  context: Context,
+  userId: string,
+  messageId: string
+): Promise<void> {
+  const { senderId, groupId, organizerId } = await context.db
+    .selectFrom('messages')
+    .innerJoin('channels', 'channels.id', 'messages.channelId')
+    .leftJoin('rides', 'rides.id', 'channels.rideId')
+    .select(['messages.senderId', 'channels.groupId', 'rides.organizerId'])
+    .where('messages.id', '=', messageId)
+    .where(channelVisibleTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('message'));
+
+  const role = groupId && (await roleIn(context, userId, groupId));
+  if (userId !== senderId && userId !== organizerId && role !== 'admin') {
+    throw new ApiError('forbidden', 'You can delete only your own messages.');
+  }
+  await removeMessage(context, messageId);
+}

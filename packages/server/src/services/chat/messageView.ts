@@ -1,0 +1,99 @@
+// A message as one rider may see it. History and frames are both built here.
+
+import type { Message, RideCard } from '@softpedal/shared';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { riderIn } from '../accounts/riders';
+import { rideVisibleTo } from '../rides/access';
+import { blockedEitherWay } from '../safety/blocks';
+
+/** A rider's id, or a column that holds one. */
+type Viewer = string | Expression<unknown>;
+
+export type MessageRow = Omit<Message, 'rideId' | 'sentAt'> & { sentAt: Date };
+
+/** Differs whenever the blocks between this rider and others differ. */
+export function blocksDigest(viewer: Viewer): RawBuilder<string> {
+  return sql<string>`(
+    select coalesce(md5(string_agg(
+      concat(follower_id, followee_id), '' order by follower_id, followee_id
+    )), 'none')
+    from follows
+    where status = 'blocked' and (follower_id = ${viewer} or followee_id = ${viewer})
+  )`;
+}
+
+/** A condition for a query that has the `messages` table. */
+export function notHiddenFrom(viewer: Viewer): RawBuilder<boolean> {
+  return sql<boolean>`not ${blockedEitherWay(viewer, sql.ref('messages.senderId'))}`;
+}
+
+export function rideCardFor(viewer: Viewer): RawBuilder<RideCard | null> {
+  return sql<RideCard | null>`case when messages.ride_id is not null then (
+    select jsonb_build_object(
+      'id', rides.id, 'title', rides.title, 'startsAt', rides.starts_at,
+      'timeZone', rides.time_zone, 'state', rides.state, 'myRsvp', mine.rsvp,
+      'distanceM', routes.distance_m, 'thumbnail', routes.thumbnail
+    )
+    from rides
+    left join routes on routes.id = rides.route_id
+    left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${viewer}
+    where rides.id = messages.ride_id and ${rideVisibleTo(viewer)}
+  ) end`;
+}
+
+function reactionsFor(viewer: Viewer): RawBuilder<Message['reactions']> {
+  return sql`(
+    select coalesce(jsonb_object_agg(reactions.user_id, reactions.emoji), '{}')
+    from reactions
+    where reactions.message_id = messages.id and not messages.deleted
+      and not ${blockedEitherWay(viewer, sql.ref('reactions.userId'))}
+  )`;
+}
+
+function deliveredToFor(viewer: Viewer): RawBuilder<string[]> {
+  return sql`array(
+    select mark.user_id from channel_marks mark
+    where messages.sender_id = ${viewer} and mark.user_id <> ${viewer}
+      and mark.channel_id = messages.channel_id
+      and mark.delivered_seq >= messages.seq
+      and not ${blockedEitherWay(viewer, sql.ref('mark.userId'))}
+  )`;
+}
+
+/** The caller checks that the viewer is in the channel. */
+export function selectMessages(
+  db: Database,
+  viewer: Viewer
+): SelectQueryBuilder<Tables, 'messages', MessageRow> {
+  return db
+    .selectFrom('messages')
+    .selectAll('messages')
+    .select(eb => [
+      riderIn('messages.senderId').as('sender'),
+      rideCardFor(viewer).as('ride'),
+      reactionsFor(viewer).as('reactions'),
+      deliveredToFor(viewer).as('deliveredTo'),
+      eb
+        .selectFrom('media')
+        .select('durationMs')
+        .whereRef('media.id', '=', 'messages.mediaId')
+        .as('durationMs'),
+    ])
+    .where(notHiddenFrom(viewer));
+}
+
+export function toMessage({ ride, sentAt, ...row }: MessageRow): Message {
+  return {
+    ...row,
+    rideId: ride?.id ?? null,
+    ride: ride && { ...ride, startsAt: new Date(ride.startsAt).toISOString() },
+    sentAt: sentAt.toISOString(),
+  };
+}

@@ -1,0 +1,124 @@
+// Delivery and read receipts. A rider has one mark a channel, not one a message,
+// and the channel hears only when a message has reached everyone.
+
+import type { DeliveryReceipts } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { announceChange, sendFrame } from '../announce';
+import {
+  channelMemberIds,
+  channelMembers,
+  channelVisibleTo,
+  requireChannel,
+  type ChannelRow,
+} from './access';
+import { notHiddenFrom } from './messageView';
+
+// Nobody waits for a member who joined later, or who may not see the message.
+const firstUndeliveredSeq = sql<number | null>`(
+  select messages.seq from messages
+  cross join lateral (
+    select from ${channelMembers} member
+    where member.user_id <> messages.sender_id
+      and member.joined_at <= messages.sent_at
+      and member.user_id not in (
+        select user_id from channel_marks mark
+        where mark.channel_id = channels.id and mark.delivered_seq >= messages.seq
+      )
+      and ${notHiddenFrom(sql.ref('member.userId'))}
+    limit 1
+  ) awaited
+  where messages.channel_id = channels.id
+    and messages.seq > channels.delivered_seq and not messages.deleted
+  order by messages.seq limit 1
+)`;
+
+/** Moves the second tick as far as it can go, never back, and returns where. */
+export async function settleDelivery(
+  context: Context,
+  channel: ChannelRow
+): Promise<number> {
+  if (channel.deliveredSeq === channel.lastSeq) return channel.deliveredSeq;
+  const {
+    rows: [moved],
+  } = await sql<{ deliveredSeq: number }>`
+    with reached as materialized (
+      select coalesce(${firstUndeliveredSeq} - 1, last_seq) as seq
+      from channels where id = ${channel.id}
+    )
+    update channels set delivered_seq = reached.seq from reached
+    where id = ${channel.id} and delivered_seq < reached.seq
+    returning delivered_seq
+  `.execute(context.db);
+  if (!moved) return channel.deliveredSeq;
+
+  await sendFrame(context, await channelMemberIds(context, channel.id), {
+    type: 'delivered',
+    channelId: channel.id,
+    deliveredSeq: moved.deliveredSeq,
+  });
+  return moved.deliveredSeq;
+}
+
+async function raiseMark(
+  context: Context,
+  userId: string,
+  channel: ChannelRow,
+  reached: { deliveredSeq: number; readSeq: number }
+): Promise<void> {
+  await context.db
+    .insertInto('channelMarks')
+    .values({
+      channelId: channel.id,
+      userId,
+      deliveredSeq: Math.min(reached.deliveredSeq, channel.lastSeq),
+      readSeq: Math.min(reached.readSeq, channel.lastSeq),
+    })
+    .onConflict(conflict =>
+      conflict.columns(['channelId', 'userId']).doUpdateSet({
+        deliveredSeq: sql`greatest(channel_marks.delivered_seq, excluded.delivered_seq)`,
+        readSeq: sql`greatest(channel_marks.read_seq, excluded.read_seq)`,
+      })
+    )
+    .execute();
+  await settleDelivery(context, channel);
+}
+
+/** A channel that the rider has since left is skipped, so the rest still count. */
+export async function markDelivered(
+  context: Context,
+  userId: string,
+  { receipts }: DeliveryReceipts
+): Promise<void> {
+  const channelIds = receipts.map(receipt => receipt.channelId);
+  const channels = await context.db
+    .selectFrom('channels')
+    .selectAll()
+    .where(sql<boolean>`id = any(${channelIds})`)
+    .where(channelVisibleTo(userId))
+    .execute();
+
+  for (const channel of channels) {
+    const seqs = receipts
+      .filter(receipt => receipt.channelId === channel.id)
+      .map(receipt => receipt.seq);
+    await raiseMark(context, userId, channel, {
+      deliveredSeq: Math.max(...seqs),
+      readSeq: 0,
+    });
+  }
+}
+
+export async function markRead(
+  context: Context,
+  userId: string,
+  channelId: string,
+  seq: number
+): Promise<void> {
+  const channel = await requireChannel(context, userId, channelId);
+  await raiseMark(context, userId, channel, {
+    deliveredSeq: seq,
+    readSeq: seq,
+  });
+  await announceChange(context, [userId], 'threads');
+}
