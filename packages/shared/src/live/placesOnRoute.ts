@@ -20,6 +20,16 @@ function metresSinceLeaving({ match, point }: JoinedRider): number {
   return match.offM === null ? metresBetween(match.fix, point) : 0;
 }
 
+/** Erring backwards never makes anybody else seem dropped. */
+function earliestPlace({ match }: JoinedRider): number {
+  return likelyPlaceNear(match, 0);
+}
+
+function middleOf(riders: JoinedRider[]): JoinedRider | undefined {
+  const places = riders.map(earliestPlace);
+  return riders[places.indexOf(forwardMedian(places) ?? 0)];
+}
+
 /** When most of the group is on a detour, the route says nothing of its order. */
 export function hasLeftRoute(riders: LocatedRider[]): boolean {
   const joined = riders.filter(hasJoined);
@@ -37,24 +47,22 @@ export function placesOnRoute(
 ): Map<string, number> {
   const joined = riders.filter(hasJoined);
   const onRoute = joined.filter(({ match }) => match.offM !== null);
-  const middleM = forwardMedian(onRoute.map(({ match }) => match.alongM));
-  const middle = onRoute.find(({ match }) => match.alongM === middleM);
+  const middle = middleOf(onRoute) ?? middleOf(joined);
+  if (!middle) return new Map();
+  const middleM = earliestPlace(middle);
 
-  function placeOf(rider: JoinedRider): number {
+  const placeOf = (rider: JoinedRider): number => {
     const { userId, match, point, sinceFixM } = rider;
-    if (!middle) return match.alongM;
-    if (match.offM !== null) {
-      const alongM = wasDropped(userId)
-        ? match.alongM
-        : likelyPlaceNear(match, middle.match.alongM);
-      return alongM + sinceFixM;
-    }
+    const alongM = wasDropped(userId)
+      ? match.alongM
+      : likelyPlaceNear(match, middleM);
+    if (match.offM !== null) return alongM + sinceFixM;
     // Late in a detour, the others say more than the place where it began.
     const toGroupM = metresBetween(point, middle.point);
     return toGroupM < metresSinceLeaving(rider)
-      ? Math.max(match.alongM, middle.match.alongM - toGroupM)
-      : match.alongM;
-  }
+      ? Math.max(alongM, middleM - toGroupM)
+      : alongM;
+  };
 
   return new Map(joined.map(rider => [rider.userId, placeOf(rider)]));
 }

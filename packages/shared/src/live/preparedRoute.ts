@@ -9,6 +9,7 @@ import {
   type Offset,
 } from '../geometry/distance';
 import { decodeLine, distancesAlong } from '../geometry/lines';
+import { projectOnto } from '../geometry/projection';
 import type { RoutePlan, RouteStep } from '../routes/contracts';
 
 const ON_ROUTE_M = 50;
@@ -118,21 +119,16 @@ export function passesNear(route: PreparedRoute, point: LatLng): Pass[] {
   const passes: Pass[] = [];
   let wasClosingIn = true;
   pieces.forEach((piece, place) => {
-    const { eastM, northM } = offsetBetween(piece.start, point);
-    const reach =
-      (eastM * piece.eastM + northM * piece.northM) /
-      (piece.lengthM * piece.lengthM);
-    const endsRun = pieces[place + 1]?.index !== piece.index + 1;
-    const isClosest = (reach > 0 || wasClosingIn) && (reach < 1 || endsRun);
-    wasClosingIn = reach >= 1 || endsRun;
-    if (!isClosest) return;
-
-    const share = Math.min(1, Math.max(0, reach));
-    const offM = Math.hypot(
-      eastM - share * piece.eastM,
-      northM - share * piece.northM
+    const { share, offM } = projectOnto(
+      piece,
+      offsetBetween(piece.start, point)
     );
-    if (offM > ON_ROUTE_M) return;
+    const endsRun = pieces[place + 1]?.index !== piece.index + 1;
+    // A pass is where the line stops closing in on the point.
+    const isClosest = (share > 0 || wasClosingIn) && (share < 1 || endsRun);
+    wasClosingIn = share === 1 || endsRun;
+    if (!isClosest || offM > ON_ROUTE_M) return;
+
     const pass = { alongM: piece.alongM + share * piece.lengthM, offM };
     const previous = passes.at(-1);
     if (!previous || pass.alongM - previous.alongM > SAME_PASS_M)

@@ -7,7 +7,9 @@ import { kmhBetween } from './fixes';
 import { isUnbroken } from './samples';
 import { isLingering, SLOWEST_MOVING_KMH, spotAfter, type Spot } from './spot';
 
-const SHORTEST_LEG_M = 15;
+const SHORTEST_LEG_M = 12;
+/** Slow riding heads somewhere; noise gains far less than it wanders. */
+const STEADY_SHARE = 0.8;
 
 export interface Odometer {
   startedAt: number;
@@ -18,6 +20,8 @@ export interface Odometer {
   /** Where the leg that is not counted yet began. */
   legStart: Sample;
   legMovingMs: number;
+  /** The leg measured through every fix, noise and all. */
+  legPathM: number;
   /** The pace of the last leg that was ridden without a stop. */
   msPerMetre: number;
 }
@@ -31,6 +35,7 @@ function startAt(sample: Sample): Odometer {
     spot: spotAfter(null, sample),
     legStart: sample,
     legMovingMs: 0,
+    legPathM: 0,
     msPerMetre: 0,
   };
 }
@@ -50,6 +55,7 @@ export function closeLeg(odometer: Odometer): Odometer {
     movingMs: odometer.movingMs + legMs,
     legStart: last,
     legMovingMs: 0,
+    legPathM: 0,
     msPerMetre: legMs / legM,
   };
 }
@@ -67,9 +73,11 @@ export function advanceOdometer(
   const spot = spotAfter(odometer.spot, sample);
   const hasMoved = kmhBetween(last, sample) >= SLOWEST_MOVING_KMH;
   const legMovingMs = odometer.legMovingMs + (hasMoved ? sample.t - last.t : 0);
-  const advanced = { ...odometer, last: sample, spot, legMovingMs };
-  const endsLeg =
-    !isLingering(spot, sample.t) &&
-    metresBetween(legStart, sample) >= SHORTEST_LEG_M;
-  return endsLeg ? closeLeg(advanced) : advanced;
+  const legPathM = odometer.legPathM + metresBetween(last, sample);
+  const advanced = { ...odometer, last: sample, spot, legMovingMs, legPathM };
+
+  const legM = metresBetween(legStart, sample);
+  const isSteady = last.t > legStart.t && legM >= STEADY_SHARE * legPathM;
+  const isUnderWay = isSteady || !isLingering(spot, sample.t);
+  return isUnderWay && legM >= SHORTEST_LEG_M ? closeLeg(advanced) : advanced;
 }

@@ -3,7 +3,7 @@
 
 import { moveBy } from '../../geometry';
 import { gpsNoise, range, START } from '../../tracks/__tests__/line';
-import { startLiveGroup, updateLiveGroup, viewLiveGroup } from '..';
+import { startLiveGroup, updateLiveGroup } from '..';
 import type { Road } from './roads';
 
 const CRUISING = 7.5;
@@ -72,8 +72,8 @@ export function replayClubRide(
       now
     );
     notified.push(...group.justDropped);
-    for (const { userId, mayNeedHelp } of viewLiveGroup(group, now).riders) {
-      if (mayNeedHelp) flagged.add(userId);
+    for (const [userId, { flaggedAt }] of group.standings.byRider) {
+      if (flaggedAt !== null) flagged.add(userId);
     }
   }
   return { punctured: String(punctured), flagged: [...flagged], notified };

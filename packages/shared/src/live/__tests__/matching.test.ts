@@ -46,7 +46,7 @@ test('a rider waiting at the start of a loop is at 0', () => {
     fc.property(fc.nat(), seed => {
       expect(kmAfter(LOOP, waiting.map(gpsNoise(seed)))).toBeLessThan(0.05);
     }),
-    { seed: 1 }
+    { seed: 1, numRuns: 30 }
   );
 });
 

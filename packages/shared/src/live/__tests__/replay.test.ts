@@ -19,6 +19,11 @@ describe(
         OUT_AND_BACK,
         { seed: 20, opensAtSecond: 2200 },
       ],
+      [
+        'when opened at the café of an out-and-back',
+        OUT_AND_BACK,
+        { seed: 3, opensAtSecond: 1300 },
+      ],
     ])('%s', (_, road, options) => {
       const { punctured, flagged, notified } = replayClubRide(road, options);
       expect({ flagged, notified }).toEqual({

@@ -8,6 +8,7 @@ import {
   trackTotals,
   type Sample,
 } from '..';
+import { moveBy } from '../../geometry';
 import {
   gpsNoise,
   JITTER_FOR_20_MINUTES,
@@ -78,6 +79,18 @@ test('pushing the bike at 4 km/h counts in full', () => {
     distanceM: 400,
     movingSeconds: 360,
   });
+});
+
+test('hairpins climbed at walking pace are not cut short', () => {
+  const bends = range(0, 100).map(index => {
+    const angle = index / 5;
+    const offset = {
+      eastM: 35 * Math.cos(angle),
+      northM: 35 * Math.sin(angle),
+    };
+    return p(index, moveBy(p(0), offset));
+  });
+  expect(trackTotals(bends).distanceM).toBeGreaterThan(0.99 * 700);
 });
 
 test('nothing is counted across a pause', () => {
