@@ -9,15 +9,21 @@ interface AboutRide {
   rideTitle: string;
 }
 
+interface FromRider {
+  riderName: string;
+  /** With it, a block or the deletion of their account withdraws the notice. */
+  riderId?: string;
+}
+
 /** Something that happened, before it is put into a rider's language. */
 export type Notice =
   | ({ kind: 'rideReminder'; startsAt: string; timeZone: string } & AboutRide)
   | ({ kind: 'rideChanged' | 'rideCancelled' } & AboutRide)
   | ({
       kind: 'rideInvitation' | 'crewStarting' | 'sos' | 'sosCleared';
-      riderName: string;
-    } & AboutRide)
-  | { kind: 'followRequest'; riderName: string }
+    } & AboutRide &
+      FromRider)
+  | ({ kind: 'followRequest' } & FromRider)
   | {
       kind: 'message';
       message: Pick<Message, 'id' | 'channelId' | 'type' | 'body'>;
@@ -37,6 +43,7 @@ export interface PushPayload {
   /** What it is about, so the phone can skip one for the screen in view. */
   channelId?: string;
   rideId?: string;
+  riderId?: string;
   /** When it stops being worth showing, if that is sooner than usual. */
   expiresAt?: string;
 }

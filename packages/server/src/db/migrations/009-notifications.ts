@@ -14,10 +14,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       payload jsonb not null,
       message_id uuid references messages on delete cascade,
       ride_id uuid,
+      rider_id uuid references users on delete cascade,
       expires_at timestamptz not null,
       primary key (user_id, id)
     );
     create index on waiting_notifications (message_id);
+    create index on waiting_notifications (rider_id) where rider_id is not null;
     create index on waiting_notifications (expires_at);
 
     create function withdraw_previews() returns trigger language plpgsql as $$

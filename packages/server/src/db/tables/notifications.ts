@@ -12,6 +12,8 @@ export interface NotificationTables {
     messageId: string | null;
     /** No foreign key: word of a cancellation outlives the ride. */
     rideId: string | null;
+    /** The rider whom it names. */
+    riderId: string | null;
     expiresAt: Date;
   };
   sentReminders: { rideId: string; userId: string; startsAt: Date };

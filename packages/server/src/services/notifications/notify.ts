@@ -65,9 +65,15 @@ function sendToEach(
   notice: Notice
 ): Promise<void>[] {
   const languages = new Set(recipients.map(({ language }) => language));
+  const riderId = 'riderId' in notice ? notice.riderId : undefined;
   return [...languages].flatMap(language => {
     const wording = wordNotice(notice, translator(language));
-    const payload = { id: randomUUID(), kind: notice.kind, ...wording };
+    const payload = {
+      id: randomUUID(),
+      kind: notice.kind,
+      riderId,
+      ...wording,
+    };
     return recipients
       .filter(recipient => recipient.language === language)
       .map(recipient => push.send(recipient.id, payload));

@@ -12,6 +12,7 @@ import { fromNow } from '../../helpers/clock';
 import { channelVisibleTo } from '../chat/access';
 import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
+import { blockedEitherWay } from '../safety/blocks';
 
 const USUAL_LIFE_MS = 7 * DAY_MS;
 const SHORTER_LIFE_MS: Partial<Record<PushPayload['kind'], number>> = {
@@ -32,9 +33,9 @@ export async function keepWaiting(
 
   const { rows } = await sql<{ userId: string }>`
     insert into waiting_notifications
-      (user_id, id, payload, message_id, ride_id, expires_at)
+      (user_id, id, payload, message_id, ride_id, rider_id, expires_at)
     select users.id, ${payload.id}, ${JSON.stringify(payload)}, ${messageId},
-      ${payload.rideId ?? null}, ${expiresAt}
+      ${payload.rideId ?? null}, ${payload.riderId ?? null}, ${expiresAt}
     from users where users.id = any(${userIds})
     on conflict do nothing
     returning user_id
@@ -56,6 +57,14 @@ function isUnreadMessageOf(userId: string): RawBuilder<boolean> {
   )`;
 }
 
+/** Nobody can see a deleted ride, yet its riders must learn that it is off. */
+function mayHearOfRide(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    rides.id is null or ${rideVisibleTo(userId)}
+    or (rides.deleted_at is not null and waiting.payload->>'kind' = 'rideCancelled')
+  )`;
+}
+
 // A reminder expires at the start that it names, so a moved ride shows there.
 const isNoStaleReminder = sql<boolean>`(
   waiting.payload->>'kind' <> 'rideReminder'
@@ -73,11 +82,12 @@ export async function listWaiting(
     .select('waiting.payload')
     .where('waiting.userId', '=', userId)
     .where('waiting.expiresAt', '>', clock.now())
-    .where(eb => eb('rides.id', 'is', null).or(rideVisibleTo(userId)))
+    .where(mayHearOfRide(userId))
     .where(eb =>
       eb('waiting.messageId', 'is', null).or(isUnreadMessageOf(userId))
     )
     .where(isNoStaleReminder)
+    .where(blockedEitherWay(userId, sql.ref('waiting.riderId')), '=', false)
     .orderBy('waiting.position', 'desc')
     .limit(NOTIFICATION_BATCH)
     .execute();

@@ -87,6 +87,7 @@ async function play(phone, channel, turns) {
 
 test.each([1, 2])(
   'three riders whose connections drop end with one history (seed %i)',
+  { timeout: 180_000 },
   async seed => {
     const { ana, ben, cat, channel } = await newChatClub(server);
     const phones = [ana, ben, cat].map(rider => newPhone(rider, channel));

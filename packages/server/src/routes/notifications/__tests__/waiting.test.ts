@@ -8,6 +8,7 @@ import { joinRide, newRide, press } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { notify } from '../../../services/notifications/notify';
 import { dropExpiredNotifications } from '../../../services/notifications/waiting';
 
 const server = await startTestServer();
@@ -78,6 +79,36 @@ test("news of a club's ride does not wait for a removed member", async () => {
   await press(ana, ride, 'cancel');
   await untilWaiting(ben);
   await removeMember(ana, group, ben);
+  expect(await waitingFor(ben)).toEqual([]);
+});
+
+test('what waits is sent when a socket opens', async () => {
+  const { ben, message } = await missedMessage();
+  const socket = await connect(server, ben);
+  expect((await socket.waitFor('notification')).payload.id).toBe(message.id);
+});
+
+test('word that a ride is off outlives the ride', async () => {
+  const { ana, ben } = await newChatClub(server);
+  const ride = await newRide(ana);
+  await joinRide(ben, ride);
+  await ana.api.delete(`/rides/${ride.id}`).expect(204);
+  await untilWaiting(ben);
+  expect(await waitingFor(ben)).toMatchObject([{ kind: 'rideCancelled' }]);
+});
+
+test('a deleted account takes the notifications that name it', async () => {
+  const { ben, cat } = await newChatClub(server);
+  await notify(server.context, [ben.id], {
+    kind: 'followRequest',
+    riderId: cat.id,
+    riderName: 'Cat',
+  });
+  await untilWaiting(ben);
+  await server.context.db
+    .deleteFrom('users')
+    .where('id', '=', cat.id)
+    .execute();
   expect(await waitingFor(ben)).toEqual([]);
 });
 
