@@ -3,14 +3,15 @@
 const THRESHOLD_M = 5;
 
 /**
- * A rise counts whole, from its low point to its high point, once it reaches
- * 5 m, and ends once the height has fallen 5 m. Smaller wobbles are noise.
+ * For each height, the climb so far. A rise counts whole, from its low point to
+ * its high point, once it reaches 5 m, and ends once the height has fallen 5 m.
+ * Smaller wobbles are noise.
  */
-export function totalClimb(heights: number[]): number {
+export function climbsAlong(heights: number[]): number[] {
   let total = 0;
   let low = heights[0] ?? 0;
   let high = low;
-  for (const height of heights) {
+  return heights.map(height => {
     const isRise = high - low >= THRESHOLD_M;
     const riseEnded = isRise && high - height >= THRESHOLD_M;
     if (riseEnded) total += high - low;
@@ -19,6 +20,10 @@ export function totalClimb(heights: number[]): number {
       high = height;
     }
     high = Math.max(high, height);
-  }
-  return Math.round(high - low >= THRESHOLD_M ? total + high - low : total);
+    return Math.round(high - low >= THRESHOLD_M ? total + high - low : total);
+  });
+}
+
+export function totalClimb(heights: number[]): number {
+  return climbsAlong(heights)[heights.length - 1] ?? 0;
 }

@@ -22,7 +22,7 @@ const SAME_WORDS = [
   ['ct', 'court'],
   ['ctr', 'centre', 'center'],
   ['dr', 'drive'],
-  ['gdns', 'gardens'],
+  ['gdns', 'gardens', 'garden'],
   ['hbf', 'hauptbahnhof'],
   ['hwy', 'highway'],
   ['ln', 'lane'],

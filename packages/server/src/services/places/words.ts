@@ -2,6 +2,9 @@
 
 import anyAscii from 'any-ascii';
 
+// PostgreSQL refuses a word of thousands of letters.
+const WORD = /[a-z0-9]{1,60}/g;
+
 export type Part = string | null | undefined;
 
 export function joinLabel(...parts: Part[]): string {
@@ -15,5 +18,5 @@ export function toWords(...parts: Part[]): string[] {
     .replace(/['`]/g, '')
     .replaceAll('&', ' and ')
     .replace(/\b(\d+)([a-z])\b/g, '$1 $2');
-  return plain.match(/[a-z0-9]+/g) ?? [];
+  return plain.match(WORD) ?? [];
 }

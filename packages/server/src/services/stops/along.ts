@@ -1,11 +1,11 @@
 // The stops beside a line, in riding order, each as the riders will find it.
 
 import {
+  climbsAlong,
   distancesAlong,
   estimateSeconds,
   nearestSpot,
   SECOND_MS,
-  totalClimb,
   type LatLng,
   type LineSpot,
   type Poi,
@@ -87,6 +87,7 @@ export async function findStopsAlong(
     .orderBy('id')
     .execute();
 
+  const climbs = climbsAlong(elevations);
   const spotOf = indexLine(points);
   const stops = rows
     .map(row => ({ row, ...spotOf(row) }))
@@ -94,7 +95,7 @@ export async function findStopsAlong(
     .sort((a, b) => a.position - b.position)
     .map(({ row, position, offLineM }) => {
       const alongM = totalAt(distances, position);
-      const gainM = totalClimb(elevations.slice(0, Math.round(position) + 1));
+      const gainM = totalAt(climbs, position);
       const seconds = estimateSeconds({ distanceM: alongM, gainM }, speedKmh);
       const arrival = new Date(startsAt.getTime() + seconds * SECOND_MS);
       const offRouteM = Math.round(offLineM);

@@ -15,7 +15,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
 import { liesAround, metresFrom } from '../places/spatial';
-import { routeVisibleTo } from '../../services/routes/access';
+import { routeVisibleTo } from '../routes/access';
 import { findStopsAlong, type Line } from './along';
 import { planOuting, type Outing } from './outing';
 import { withRecommendations } from './recommend';

@@ -44,7 +44,7 @@ export function toStreetRow(
   const name = tags.name ?? (roadClass === 'major' ? tags.ref : null) ?? null;
   return {
     name,
-    town: (name && findTown(centreOf(bounds)).town) ?? null,
+    town: name ? (findTown(centreOf(bounds)).town ?? null) : null,
     roadClass,
     polyline: encodeLine(points),
     bounds: toBox(bounds),
