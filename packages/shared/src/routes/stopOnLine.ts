@@ -1,6 +1,7 @@
 // Where a stop lies on a route's line, and so between which of its waypoints.
 
 import { offsetBetween, type LatLng } from '../geometry/distance';
+import { projectOnto } from '../geometry/projection';
 
 export interface LineSpot {
   /** The index of the segment's first point, plus the share of the way on. */
@@ -11,25 +12,16 @@ export interface LineSpot {
 const NOWHERE: LineSpot = { position: 0, offLineM: Infinity };
 
 // So that rounding never prefers the way home on a road that is ridden twice.
-const TIE_M = 0.1;
+const TIE_M = 0.5;
 
 function spotOnSegment(line: LatLng[], index: number, point: LatLng): LineSpot {
   const start = line[index];
   if (!start) return NOWHERE;
-  const from = offsetBetween(point, start);
-  const to = offsetBetween(point, line[index + 1] ?? start);
-  const east = to.eastM - from.eastM;
-  const north = to.northM - from.northM;
-  const reach =
-    -(from.eastM * east + from.northM * north) / (east ** 2 + north ** 2 || 1);
-  const share = Math.min(1, Math.max(0, reach));
-  return {
-    position: index + share,
-    offLineM: Math.hypot(
-      from.eastM + east * share,
-      from.northM + north * share
-    ),
-  };
+  const { share, offM } = projectOnto(
+    offsetBetween(start, line[index + 1] ?? start),
+    offsetBetween(start, point)
+  );
+  return { position: index + share, offLineM: offM };
 }
 
 /** The first of the nearest spots. `segments` narrows the search, in order. */
