@@ -46,6 +46,6 @@ export async function notifyFromRider(
   await notify(
     context,
     userIds.filter(userId => userId !== riderId),
-    { kind, rideId: ride.id, rideTitle: ride.title, ...rider }
+    { kind, rideId: ride.id, rideTitle: ride.title, riderId, ...rider }
   );
 }

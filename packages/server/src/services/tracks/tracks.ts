@@ -5,13 +5,13 @@ import {
   cleanSamples,
   trackLines,
   visibleSamples,
-  visibleScope,
   type Sample,
   type Scope,
   type Track,
 } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
+import { scopeOnPostedTrack } from '../clubs/postedTrack';
 import { findAttendee } from '../rides/attendees';
 import { toGpxFile, type GpxFile } from '../routes/gpxFile';
 import { blockedEitherWay } from '../safety/blocks';
@@ -41,14 +41,9 @@ async function scopeOnTrack(
     .where('memberships.userId', '=', viewerId)
     .limit(1)
     .executeTakeFirst();
-  // Posting a track is a choice to show it, whatever the default for live data.
-  return visibleScope({
+  return scopeOnPostedTrack({
     isSelf: viewerId === userId,
-    viewerIsGoing: share !== undefined,
-    blockedEitherWay: share?.isBlocked ?? false,
-    shareDefault: 'group',
-    sharesGroup: true,
-    riderInSos: false,
+    seesPost: share !== undefined && !share.isBlocked,
     isFollower: share?.status === 'accepted',
     grantedScope: share?.scope ?? null,
   });
