@@ -2,6 +2,9 @@
 
 export const spacing = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 
+/** The margin at each side of a screen. */
+export const gutter = 20;
+
 export const radius = { s: 8, m: 12, l: 16, xl: 22, round: 999 } as const;
 
 /** The smallest touch targets: for a thumb, and for a gloved one. */
@@ -47,6 +50,7 @@ const lightColors = {
   ground: '#FCFCFC',
   tile: '#F2F2F7',
   card: '#FFFFFF',
+  raised: '#FFFFFF',
   text: '#000000',
   quiet: '#6C6C70',
   hairline: '#E5E5E5',
@@ -73,6 +77,7 @@ const darkColors: Colors = {
   ground: '#1C1C1E',
   tile: '#2C2C2E',
   card: '#3A3A3C',
+  raised: '#545456',
   text: '#FFFFFF',
   quiet: '#AEAEB2',
   hairline: '#38383A',
@@ -102,6 +107,10 @@ export const avatarFills = [
 
 export const floatingShadow = {
   boxShadow: '0 2px 8px rgba(0, 0, 0, 0.16)',
+} as const;
+
+export const raisedShadow = {
+  boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)',
 } as const;
 
 export interface Theme {

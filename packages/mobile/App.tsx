@@ -1,0 +1,36 @@
+// Stacks the providers around the screens. An entry point hands in the runtime.
+
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { RuntimeContext } from './src/context/RuntimeContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import Navigation from './src/navigation/Navigation';
+import type { Runtime } from './src/runtime/startRuntime';
+
+interface AppProps {
+  runtime: Runtime;
+}
+
+export default function App({ runtime }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <RuntimeContext value={runtime}>
+        <Provider store={runtime.store}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <ThemeProvider>
+              <SafeAreaProvider>
+                <PortalProvider shouldAddRootHost={false}>
+                  <Navigation />
+                </PortalProvider>
+              </SafeAreaProvider>
+            </ThemeProvider>
+          </I18nextProvider>
+        </Provider>
+      </RuntimeContext>
+    </GestureHandlerRootView>
+  );
+}

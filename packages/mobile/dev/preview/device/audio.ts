@@ -1,0 +1,58 @@
+// A microphone that records a soft hum, and the browser's audio player.
+
+import type { Stop } from '@softpedal/shared';
+import type { Clock } from '../../../src/device/clock';
+import type { Audio } from '../../../src/device/media';
+import type { World } from '../../standIns/world';
+import { temporaryFile } from './pickers';
+
+const SAMPLES_PER_SECOND = 8000;
+
+/** An 8-bit mono WAV file. */
+function hum(durationMs: number): Blob {
+  const length = Math.round((SAMPLES_PER_SECOND * durationMs) / 1000);
+  const samples = Uint8Array.from(
+    { length },
+    (_, index) => 128 + 8 * Math.sin(index / 6)
+  );
+  return new Blob(
+    [
+      'RIFF',
+      Uint32Array.of(36 + length),
+      'WAVEfmt ',
+      Uint32Array.of(16),
+      Uint16Array.of(1, 1),
+      Uint32Array.of(SAMPLES_PER_SECOND, SAMPLES_PER_SECOND),
+      Uint16Array.of(1, 8),
+      'data',
+      Uint32Array.of(length),
+      samples,
+    ],
+    { type: 'audio/wav' }
+  );
+}
+
+export function createAudio(world: World, clock: Clock): Audio {
+  let endPlaying: Stop | undefined;
+  return {
+    async record() {
+      if (!world.get().grantsPermissions) return 'refused';
+      const startedAt = clock.now();
+      return {
+        finish: async () => temporaryFile(hum(clock.now() - startedAt)),
+        discard: async () => undefined,
+      };
+    },
+    async play(uri, { onProgress, onEnd }) {
+      endPlaying?.();
+      const player = new window.Audio(uri);
+      player.addEventListener('timeupdate', () =>
+        onProgress(player.currentTime * 1000)
+      );
+      player.addEventListener('pause', onEnd);
+      endPlaying = () => player.pause();
+      await player.play();
+      return endPlaying;
+    },
+  };
+}

@@ -1,0 +1,67 @@
+// The stand-ins that need neither a browser nor a test runner.
+
+import type { Device } from '../../src/device';
+import type { Clock } from '../../src/device/clock';
+import { createFakeBilling } from './billing';
+import { createBluetooth } from './bluetooth';
+import { createLocation } from './location';
+import { createNotifications } from './notifications';
+import { fakePush } from './push';
+import type { Handover, World } from './world';
+
+type CommonStandIns = Pick<
+  Device,
+  | 'billing'
+  | 'bluetooth'
+  | 'clock'
+  | 'display'
+  | 'links'
+  | 'location'
+  | 'notifications'
+  | 'push'
+  | 'rideService'
+  | 'sharing'
+>;
+
+export function createStandIns(world: World, clock: Clock): CommonStandIns {
+  async function handOver(to: Handover['to'], text = ''): Promise<void> {
+    world.set({ handovers: [...world.get().handovers, { to, text }] });
+  }
+
+  return {
+    clock,
+    billing: createFakeBilling(() => world.get().store),
+    bluetooth: createBluetooth(world, clock),
+    location: createLocation(world, clock),
+    notifications: createNotifications(world, clock),
+    push: fakePush,
+    display: {
+      watchVisible: onChange => world.watch('screenOn', onChange),
+      keepAwake() {
+        world.set({ keptAwake: true });
+        return () => world.set({ keptAwake: false });
+      },
+      vibrate: () => world.set({ vibrations: world.get().vibrations + 1 }),
+    },
+    links: {
+      launchLink: async () => null,
+      onLink: world.onLink,
+      openWebPage: url => handOver('web', url),
+      openAppSettings: () => handOver('settings'),
+      openMaps: ({ lat, lng }, label) =>
+        handOver('maps', `${label} ${lat},${lng}`),
+      call: phone => handOver('call', phone),
+      composeText: (phones, body) =>
+        handOver('text', `${phones.join(', ')}: ${body}`),
+    },
+    rideService: {
+      start: async () => world.set({ rideServiceRuns: true }),
+      stop: async () => world.set({ rideServiceRuns: false }),
+    },
+    sharing: {
+      copy: text => handOver('clipboard', text),
+      shareText: text => handOver('share', text),
+      shareFile: name => handOver('share', name),
+    },
+  };
+}

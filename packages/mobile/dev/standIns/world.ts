@@ -1,0 +1,118 @@
+// The made-up world around a stand-in phone: what the stand-ins read, and what
+// they have done. Tests and the preview's panel change it and look at it.
+
+import type { LatLng, Stop } from '@softpedal/shared';
+import type { BluetoothState } from '../../src/device/bluetooth';
+import type { LocationPermission } from '../../src/device/location';
+import type { LocalNotification } from '../../src/device/notifications';
+import type { StoreMood } from './billing';
+
+export interface Journey {
+  polyline: string;
+  alongM: number;
+  speedKmh: number;
+}
+
+/** Something that the app handed to another app. */
+export interface Handover {
+  to: 'web' | 'settings' | 'maps' | 'call' | 'text' | 'clipboard' | 'share';
+  text: string;
+}
+
+export interface WorldState {
+  airplaneMode: boolean;
+  screenOn: boolean;
+  skippedMs: number;
+  position: LatLng | null;
+  /** While there is one, the position moves along it. */
+  journey: Journey | null;
+  locationPermission: LocationPermission;
+  /** The most that the rider grants when asked. */
+  locationAnswer: Exclude<LocationPermission, 'undecided'>;
+  /** Covers the camera, the microphone and notifications. */
+  grantsPermissions: boolean;
+  bluetooth: BluetoothState;
+  radar: 'clear' | 'vehicle' | 'silent' | 'outOfRange';
+  powerMeter: 'pedalling' | 'silent' | 'outOfRange';
+  store: StoreMood;
+  /** The address of the picture that the QR scanner is pointed at. */
+  cameraSees: string | null;
+  rideServiceRuns: boolean;
+  keptAwake: boolean;
+  vibrations: number;
+  shown: LocalNotification[];
+  scheduled: (LocalNotification & { atMs: number })[];
+  handovers: Handover[];
+}
+
+export interface World {
+  get(): WorldState;
+  set(changes: Partial<WorldState>): void;
+  subscribe(onChange: () => void): Stop;
+  /** Reports one value at once, and then each change of it. */
+  watch<Key extends keyof WorldState>(
+    key: Key,
+    onValue: (value: WorldState[Key]) => void
+  ): Stop;
+  /** As if the rider had tapped this link in another app. */
+  openLink(link: string): void;
+  onLink(open: (link: string) => void): Stop;
+}
+
+const ORDINARY_DAY: WorldState = {
+  airplaneMode: false,
+  screenOn: true,
+  skippedMs: 0,
+  position: null,
+  journey: null,
+  locationPermission: 'undecided',
+  locationAnswer: 'always',
+  grantsPermissions: true,
+  bluetooth: 'ready',
+  radar: 'clear',
+  powerMeter: 'pedalling',
+  store: 'active',
+  cameraSees: null,
+  rideServiceRuns: false,
+  keptAwake: false,
+  vibrations: 0,
+  shown: [],
+  scheduled: [],
+  handovers: [],
+};
+
+export function join<Listener>(
+  listeners: Set<Listener>,
+  listener: Listener
+): Stop {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
+export function createWorld(start: Partial<WorldState> = {}): World {
+  let state = { ...ORDINARY_DAY, ...start };
+  const subscribers = new Set<() => void>();
+  const linkListeners = new Set<(link: string) => void>();
+
+  return {
+    get: () => state,
+    set(changes) {
+      state = { ...state, ...changes };
+      subscribers.forEach(onChange => onChange());
+    },
+    subscribe: onChange => join(subscribers, onChange),
+    watch(key, onValue) {
+      let last = state[key];
+      onValue(last);
+      return join(subscribers, () => {
+        if (state[key] === last) return;
+        last = state[key];
+        onValue(last);
+      });
+    },
+    openLink: link => linkListeners.forEach(open => open(link)),
+    onLink: open => join(linkListeners, open),
+  };
+}

@@ -1,0 +1,27 @@
+// Dates in tests read the same on every machine.
+process.env.TZ = 'UTC';
+
+const SHIPPED_AS_SOURCE = [
+  '[^/]*react-native[^/]*',
+  '@[^/]+/[^/]*react-native[^/]*',
+  '@gorhom',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-freeze',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: './dev/testing/resolver.js',
+  setupFilesAfterEnv: ['./dev/testing/setup.js'],
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,
+  ],
+};

@@ -1,0 +1,3 @@
+export default function PasskeySignIn(): null {
+  return null;
+}

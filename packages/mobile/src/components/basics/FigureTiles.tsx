@@ -1,0 +1,54 @@
+// A row of grey tiles, each with one figure over its label.
+
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import AppText from './AppText';
+
+interface FigureTilesProps {
+  figures: { label: string; value: string }[];
+}
+
+const NARROW_PHONE_WIDTH = 360;
+
+export default function FigureTiles({
+  figures,
+}: FigureTilesProps): ReactElement {
+  const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, { backgroundColor: colors.tile }]}
+        >
+          <AppText
+            variant={isNarrow ? 'strong' : 'heading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {value}
+          </AppText>
+          <AppText variant="tiny" color="quiet" centered>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.s },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.m,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.m,
+  },
+});

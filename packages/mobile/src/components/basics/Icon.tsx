@@ -1,0 +1,29 @@
+// A Lucide icon in a theme colour. Import each icon singly, from
+// `lucide-react-native/icons/NAME`: the index pulls in thousands of files.
+
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { ColorName } from '../../theme/tokens';
+
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  color?: ColorName;
+}
+
+export default function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={colors[color]} />
+    </View>
+  );
+}

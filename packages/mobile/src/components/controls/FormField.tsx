@@ -1,0 +1,92 @@
+// A labelled text field of a react-hook-form form, with its error beneath it.
+
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import BareInput from './BareInput';
+
+interface FormFieldProps<
+  Values extends FieldValues,
+  Parsed,
+> extends TextInputProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+export default function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+  ...inputProps
+}: FormFieldProps<Values, Parsed>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control, name });
+  const note = error
+    ? t(`validation.${error.message}`, {
+        defaultValue: t('validation.invalid'),
+      })
+    : hint;
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      <BareInput
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            backgroundColor: colors.tile,
+            borderColor: error ? colors.danger : colors.tile,
+          },
+        ]}
+        {...inputProps}
+      />
+      {note !== undefined && (
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="small"
+          color={error ? 'danger' : 'quiet'}
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.l,
+    borderRadius: radius.m,
+    borderWidth: 1,
+  },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: spacing.m,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,29 @@
+// The props that give every bottom sheet the same look and keyboard manners.
+
+import type { BottomSheetProps } from '@gorhom/bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { floatingShadow, radius, spacing } from '../../theme/tokens';
+
+export function useSheetLook(): Partial<BottomSheetProps> {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return {
+    // Left on, iOS reads the sheet as one element and hides what is inside.
+    accessible: false,
+    accessibilityRole: 'none',
+    accessibilityLabel: null,
+    topInset: top + spacing.s,
+    keyboardBlurBehavior: 'restore',
+    backgroundStyle: [
+      floatingShadow,
+      {
+        backgroundColor: colors.ground,
+        borderRadius: 0,
+        borderTopLeftRadius: radius.xl,
+        borderTopRightRadius: radius.xl,
+      },
+    ],
+    handleIndicatorStyle: { width: 56, backgroundColor: colors.handle },
+  };
+}

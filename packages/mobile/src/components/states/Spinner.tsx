@@ -1,0 +1,23 @@
+// Shown while something loads.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../theme/tokens';
+
+export default function Spinner(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors.quiet}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: spacing.xl },
+});

@@ -1,0 +1,17 @@
+// Short forms of a rider's or a group's name.
+
+function words(name: string): string[] {
+  return name.split(/\s+/).filter(Boolean);
+}
+
+export function firstName(name: string): string {
+  return words(name)[0] ?? '';
+}
+
+export function initials(name: string): string {
+  return words(name)
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

@@ -1,0 +1,60 @@
+export const common = {
+  add: 'Add',
+  back: 'Back',
+  backToTop: 'Back to top',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  map: 'Map',
+  mapCredit: 'Routes and places © OpenStreetMap contributors',
+  more: 'More',
+  myLocation: 'My location',
+  offline: 'Offline — saving locally',
+  openSettings: 'Open Settings',
+  remove: 'Remove',
+  retry: 'Retry',
+  save: 'Save',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  tabs: {
+    home: 'Home',
+    rides: 'Rides',
+    routes: 'Routes',
+    coffee: 'Coffee',
+    groups: 'Groups',
+    chat: 'Chat',
+  },
+};
+
+export const units = {
+  km: 'km',
+  mi: 'mi',
+  m: 'm',
+  ft: 'ft',
+  kmPerHour: 'km/h',
+  miPerHour: 'mph',
+  megabytes: 'MB',
+  gigabytes: 'GB',
+  minutes: '{{minutes}}\u00a0min',
+  hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}',
+};
+
+/** Keyed by the messages of the shared schemas. */
+export const validation = {
+  badCharacter: 'This holds a character that cannot be saved.',
+  code: 'Enter the six digits from the e-mail.',
+  email: 'Enter an e-mail address, such as name@example.org.',
+  invalid: 'Check this and try again.',
+  number: 'Enter a number, such as 120 or 62.5.',
+  phone: 'Enter a phone number with 7 to 15 digits.',
+  required: 'Fill this in.',
+  tooHigh: 'That number is too high.',
+  tooLong: 'That is too long.',
+};

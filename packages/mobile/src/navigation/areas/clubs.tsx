@@ -1,0 +1,6 @@
+export type ClubParams = {
+  Group: { groupId: string };
+  JoinGroup: { inviteCode: string };
+};
+
+export const clubScreens = <></>;

@@ -1,0 +1,5 @@
+export type DashboardParams = {
+  Dashboard: { rideId: string };
+};
+
+export const dashboardScreens = <></>;

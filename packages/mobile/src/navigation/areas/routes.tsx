@@ -1,0 +1,6 @@
+export type RouteParams = {
+  Route: { routeId: string };
+  Stop: { poiId: string; routeId?: string; rideId?: string };
+};
+
+export const routeScreens = <></>;

@@ -1,0 +1,37 @@
+// Opens links and tapped notifications. One that needs an account waits until
+// the rider has signed in.
+
+import {
+  CommonActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDevice } from '../context/RuntimeContext';
+import { destinationOf, type Destination } from './links';
+import type { StackParams } from './types';
+
+export function useLinks(
+  navigation: NavigationContainerRef<StackParams> | null,
+  hasAccount: boolean
+): void {
+  const { links, network, notifications } = useDevice();
+  const [waiting, setWaiting] = useState<Destination | null>(null);
+
+  useEffect(() => {
+    function open(link: string | null): void {
+      const destination = link && destinationOf(link, network.serverUrl);
+      if (destination) setWaiting(destination);
+    }
+    links.launchLink().then(open);
+    notifications.launchLink().then(open);
+    const stops = [links.onLink(open), notifications.onTap(open)];
+    return () => stops.forEach(stop => stop());
+  }, [links, network, notifications]);
+
+  useEffect(() => {
+    if (!navigation || !waiting) return;
+    if (!hasAccount && waiting.name !== 'SosView') return;
+    navigation.dispatch(CommonActions.navigate(waiting.name, waiting.params));
+    setWaiting(null);
+  }, [hasAccount, navigation, waiting]);
+}

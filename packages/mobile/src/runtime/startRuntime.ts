@@ -1,0 +1,50 @@
+// Starts everything that runs with no screen mounted. An entry point calls
+// this once, so a ride goes on when Android throws the screens away.
+
+import type { Device } from '../device';
+import { startOutbox, type Outbox } from '../outbox/startOutbox';
+import { startRecorder, type Recorder } from '../recording/startRecorder';
+import { startSensors, type Sensors } from '../sensors/startSensors';
+import { startSocket, type LiveSocket } from '../services/socket';
+import { createCore, type Core } from './createCore';
+import { syncAccount } from './syncAccount';
+import { syncChat } from './syncChat';
+import { syncLiveRide } from './syncLiveRide';
+import { syncNotifications } from './syncNotifications';
+import { syncQueries } from './syncQueries';
+import { syncRides } from './syncRides';
+import { syncSafety } from './syncSafety';
+
+/** The core with its two ways to the server. */
+export interface Online extends Core {
+  outbox: Outbox;
+  socket: LiveSocket;
+}
+
+export interface Runtime extends Online {
+  recorder: Recorder;
+  sensors: Sensors;
+}
+
+export function startRuntime(device: Device): Runtime {
+  const core = createCore(device);
+  const online = {
+    ...core,
+    outbox: startOutbox(core),
+    socket: startSocket(core),
+  };
+  const runtime = {
+    ...online,
+    recorder: startRecorder(online),
+    sensors: startSensors(online),
+  };
+
+  syncQueries(runtime);
+  syncAccount(runtime);
+  syncSafety(runtime);
+  syncRides(runtime);
+  syncLiveRide(runtime);
+  syncChat(runtime);
+  syncNotifications(runtime);
+  return runtime;
+}

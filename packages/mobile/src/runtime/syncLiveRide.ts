@@ -1,0 +1,3 @@
+import type { Runtime } from './startRuntime';
+
+export function syncLiveRide(_runtime: Runtime): void {}

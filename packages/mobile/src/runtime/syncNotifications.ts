@@ -1,0 +1,3 @@
+import type { Runtime } from './startRuntime';
+
+export function syncNotifications(_runtime: Runtime): void {}

@@ -1,0 +1,43 @@
+// Keeps cached answers fresh: when the server says that something changed, and
+// after a reconnect, when such news may have been missed.
+
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { TOPICS } from '@softpedal/shared';
+import { api } from '../services/api';
+import { selectIsSignedIn } from '../store/account';
+import { frameReceived } from '../store/actions';
+import { connected } from '../store/connection';
+import type { RootState } from '../store/reducer';
+import type { Core } from './createCore';
+
+interface Subscription {
+  unsubscribe(): void;
+}
+
+export function syncQueries({ listen, store }: Core): void {
+  listen({
+    actionCreator: connected,
+    effect() {
+      store.dispatch(api.util.invalidateTags([...TOPICS]));
+    },
+  });
+  listen({
+    actionCreator: frameReceived,
+    effect({ payload: frame }) {
+      if (frame.type === 'changed')
+        store.dispatch(api.util.invalidateTags(frame.topics));
+    },
+  });
+}
+
+/** Holds a query open with no screen, for as long as the rider is signed in. */
+export function keepFetched(
+  { store, watch }: Core,
+  query: ThunkAction<Subscription, RootState, unknown, UnknownAction>
+): void {
+  let subscription: Subscription | null = null;
+  watch(selectIsSignedIn, isSignedIn => {
+    subscription?.unsubscribe();
+    subscription = isSignedIn ? store.dispatch(query) : null;
+  });
+}

@@ -1,0 +1,3 @@
+import type { Runtime } from './startRuntime';
+
+export function syncRides(_runtime: Runtime): void {}

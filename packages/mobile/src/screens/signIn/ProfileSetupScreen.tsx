@@ -1,0 +1,60 @@
+// Shown once, after the first sign-in: a name, a photo and the units.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { UNITS, userChanges } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+import ProfilePhoto from '../../components/account/ProfilePhoto';
+import AppText from '../../components/basics/AppText';
+import SectionHeader from '../../components/basics/SectionHeader';
+import Button from '../../components/controls/Button';
+import FormField from '../../components/controls/FormField';
+import Segmented from '../../components/controls/Segmented';
+import Screen from '../../components/layout/Screen';
+import { useRuntime } from '../../context/RuntimeContext';
+import { changeProfile } from '../../outbox/accountChanges';
+
+const profileForm = userChanges
+  .pick({ displayName: true, units: true })
+  .required();
+
+export default function ProfileSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { device, outbox } = useRuntime();
+  const phoneUnits = device.locale.usesMetric() ? 'km' : 'mi';
+  const { control, handleSubmit, setValue, watch } = useForm<
+    z.infer<typeof profileForm>
+  >({
+    resolver: zodResolver(profileForm),
+    defaultValues: { displayName: '', units: phoneUnits },
+  });
+  const submit = handleSubmit(profile => changeProfile(outbox, profile));
+
+  return (
+    <Screen
+      title={t('signIn.profileTitle')}
+      footer={<Button label={t('signIn.continue')} onPress={submit} />}
+    >
+      <AppText color="quiet">{t('signIn.profileIntro')}</AppText>
+      <ProfilePhoto displayName={watch('displayName')} />
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('signIn.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <View>
+        <SectionHeader title={t('signIn.units')} />
+        <Segmented
+          options={UNITS.map(value => ({ value, label: t(`signIn.${value}`) }))}
+          value={watch('units')}
+          onChange={units => setValue('units', units)}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import { press, showApp, type } from '../../../../dev/testing/showApp';
+import { MAYA, startPhone, TOKENS } from '../../../../dev/testing/testPhone';
+
+async function askForCode(world = {}) {
+  const phone = await startPhone({ world });
+  phone.server.on('POST /auth/code', {});
+  await showApp(phone);
+  await type('E-mail', ' Maya@Example.org ');
+  await press('Send code');
+  return phone;
+}
+
+async function enterCode(phone, answer) {
+  phone.server.on('POST /auth/verify', answer);
+  await type('Code', '123 456');
+  await press('Sign in');
+}
+
+test('a returning rider lands on the tabs', async () => {
+  await enterCode(await askForCode(), { ...TOKENS, user: MAYA });
+  expect(await screen.findByLabelText('Coffee')).toBeOnTheScreen();
+});
+
+test('the tokens go into the keychain', async () => {
+  const phone = await askForCode();
+  await enterCode(phone, { ...TOKENS, user: MAYA });
+  expect(phone.disk.tokens).toEqual(TOKENS);
+});
+
+test('a new rider sets up a profile first', async () => {
+  const phone = await askForCode();
+  const user = { ...MAYA, displayName: '' };
+  phone.server.on('GET /me', user);
+  await enterCode(phone, { ...TOKENS, user });
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('a wrong code says so', async () => {
+  await enterCode(await askForCode(), new Refusal('wrong_code'));
+  expect(
+    await screen.findByText('That code is wrong or has expired.')
+  ).toBeOnTheScreen();
+});
+
+test('too many tries say how long to wait', async () => {
+  await enterCode(
+    await askForCode(),
+    new Refusal('rate_limited', { retryAfterSeconds: 840 })
+  );
+  expect(await screen.findByText(/Try again in 14 min/)).toBeOnTheScreen();
+});
+
+test("with no signal it says Can't connect, and Retry goes on", async () => {
+  const phone = await askForCode({ airplaneMode: true });
+  await screen.findByText("Can't connect");
+  phone.world.set({ airplaneMode: false });
+  await press('Retry');
+  expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+});

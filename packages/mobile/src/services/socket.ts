@@ -1,0 +1,87 @@
+// Keeps one socket open while the rider is signed in. Its frames reach the
+// store as `frameReceived`.
+
+import { SECOND_MS, type LocationReport, type Stop } from '@softpedal/shared';
+import type { Socket } from '../device/network';
+import { backoffMs } from '../helpers/backoff';
+import type { Core } from '../runtime/createCore';
+import { selectIsSignedIn } from '../store/account';
+import { frameReceived } from '../store/actions';
+import { connected, disconnected } from '../store/connection';
+
+// A phone's dead socket can look open for hours, so silence is tested.
+const PING_AFTER_MS = 10 * SECOND_MS;
+const DEAD_AFTER_MS = 25 * SECOND_MS;
+const CHECK_EVERY_MS = 5 * SECOND_MS;
+
+export interface LiveSocket {
+  /** Fire and forget: with no connection the frame is dropped. */
+  send(frame: LocationReport | { type: 'ping' }): void;
+}
+
+export function startSocket({ device, http, store, watch }: Core): LiveSocket {
+  const { clock, network } = device;
+  let socket: Socket | null = null;
+  let isOpen = false;
+  let heardAt = 0;
+  let failures = 0;
+  let cancelRetry: Stop | undefined;
+
+  const send: LiveSocket['send'] = frame => {
+    if (isOpen) socket?.send(JSON.stringify(frame));
+  };
+  const isWanted = (): boolean => !socket && selectIsSignedIn(store.getState());
+
+  function close(): void {
+    cancelRetry?.();
+    socket?.close();
+    socket = null;
+    isOpen = false;
+  }
+
+  function retryLater(): void {
+    close();
+    if (!isWanted()) return;
+    store.dispatch(disconnected());
+    cancelRetry = clock.after(backoffMs(failures++), connect);
+  }
+
+  /** A refused handshake looks like an outage, so HTTP checks the token first. */
+  async function checkedToken(): Promise<string | undefined> {
+    await http.request({ url: '/me/settings' });
+    return (await http.tokens())?.accessToken;
+  }
+
+  async function connect(): Promise<void> {
+    if (!isWanted()) return;
+    const token = await checkedToken().catch(() => undefined);
+    if (!isWanted()) return;
+    if (!token) return retryLater();
+
+    heardAt = clock.now();
+    const url = `${network.serverUrl.replace(/^http/, 'ws')}/ws`;
+    socket = network.openSocket(url, ['bearer', token], {
+      onOpen() {
+        isOpen = true;
+        store.dispatch(connected());
+      },
+      onMessage(text) {
+        failures = 0;
+        heardAt = clock.now();
+        store.dispatch(frameReceived(JSON.parse(text)));
+      },
+      onClose: retryLater,
+    });
+  }
+
+  clock.every(CHECK_EVERY_MS, () => {
+    const silentMs = clock.now() - heardAt;
+    if (socket && silentMs >= DEAD_AFTER_MS) retryLater();
+    else if (silentMs >= PING_AFTER_MS) send({ type: 'ping' });
+  });
+  watch(selectIsSignedIn, isSignedIn => (isSignedIn ? connect() : close()));
+  network.watch(isConnected => (isConnected ? connect() : retryLater()));
+  device.display.watchVisible(isVisible => isVisible && connect());
+
+  return { send };
+}

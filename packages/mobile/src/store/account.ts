@@ -1,0 +1,102 @@
+// Who is signed in on this phone, with the last copy of their account.
+
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {
+  DEFAULT_ALERTS,
+  mediaPath,
+  settingsChanges,
+  userChanges,
+  type Settings,
+  type User,
+} from '@softpedal/shared';
+import { entryDelivered, selectWaitingEntries } from './outbox';
+import type { RootState } from './reducer';
+
+type Preferences = Pick<Settings, 'style' | 'shareDefault' | 'alerts'>;
+
+export interface AccountState {
+  isSignedIn: boolean;
+  /** Stays when a sign-in runs out, to tell whose outbox this is. */
+  user: User | null;
+  settings: Preferences;
+}
+
+const initialState: AccountState = {
+  isSignedIn: false,
+  user: null,
+  settings: {
+    style: 'system',
+    shareDefault: 'everyone',
+    alerts: DEFAULT_ALERTS,
+  },
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    signedIn(state, { payload }: PayloadAction<User>) {
+      state.isSignedIn = true;
+      state.user = payload;
+    },
+    signInExpired(state) {
+      state.isSignedIn = false;
+    },
+    userFetched(state, { payload }: PayloadAction<User>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+    settingsFetched(state, { payload }: PayloadAction<Settings>) {
+      if (state.user?.id === payload.userId) state.settings = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(entryDelivered, (state, { payload: { entry, answer } }) => {
+      if (entry.kind === 'profile') state.user = answer as User;
+      if (entry.kind === 'settings') state.settings = answer as Settings;
+    }),
+});
+
+export const { signedIn, signInExpired, userFetched, settingsFetched } =
+  accountSlice.actions;
+
+export function selectIsSignedIn(state: RootState): boolean {
+  return state.account.isSignedIn;
+}
+
+/** The account with the changes that still wait to upload laid over it. */
+export const selectUser = createSelector(
+  [(state: RootState) => state.account.user, selectWaitingEntries],
+  (stored, entries): User | null => {
+    if (!stored) return null;
+    let user = stored;
+    for (const { kind, body } of entries) {
+      if (kind !== 'profile') continue;
+      const { photoId, ...changes } = userChanges.parse(body);
+      user = { ...user, ...changes };
+      if (photoId !== undefined) user.photoUrl = photoId && mediaPath(photoId);
+    }
+    return user;
+  }
+);
+
+/** The settings with the changes that still wait to upload laid over them. */
+export const selectSettings = createSelector(
+  [(state: RootState) => state.account.settings, selectWaitingEntries],
+  (stored, entries): Preferences => {
+    let settings = stored;
+    for (const { kind, body } of entries) {
+      if (kind !== 'settings') continue;
+      const changes = settingsChanges.parse(body);
+      settings = {
+        ...settings,
+        ...changes,
+        alerts: { ...settings.alerts, ...changes.alerts },
+      };
+    }
+    return settings;
+  }
+);

@@ -1,0 +1,126 @@
+// The outbox's entries: small records of calls that must reach the server.
+
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { Topic, UploadState } from '@softpedal/shared';
+import type { Failure } from '../helpers/failure';
+import type { RootState } from './reducer';
+
+/** The queue that each kind of entry waits in. Each queue keeps its order. */
+export const QUEUE_OF = {
+  ride: 'rideEvents',
+  start: 'rideEvents',
+  pause: 'rideEvents',
+  resume: 'rideEvents',
+  samples: 'rideEvents',
+  finish: 'rideEvents',
+  regroup: 'rideEvents',
+  sos: 'sos',
+  sosCleared: 'sos',
+  message: 'messages',
+  reaction: 'messages',
+  photo: 'media',
+  voice: 'media',
+  post: 'media',
+  profile: 'profile',
+  settings: 'settings',
+  zone: 'settings',
+  contact: 'settings',
+  sensor: 'settings',
+} as const;
+
+export type EntryKind = keyof typeof QUEUE_OF;
+export type QueueName = (typeof QUEUE_OF)[EntryKind];
+
+export interface NewEntry {
+  id: string;
+  kind: EntryKind;
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  body?: object;
+  /** Sends `body` and this file together as a multipart form. */
+  file?: { name: string; mimeType: string };
+  rideId?: string;
+  /** Entries of other queues that must arrive first. */
+  waitsFor?: string[];
+  /** What to fetch again once it has arrived. */
+  refreshes?: Topic[];
+  /** While it is unsent, the phone sends no positions. */
+  changesPrivacy?: boolean;
+}
+
+export interface OutboxEntry extends NewEntry {
+  state: UploadState;
+  queuedAt: number;
+  failure?: Failure;
+}
+
+export interface OutboxState {
+  entries: OutboxEntry[];
+}
+
+// Riders look for these to say "done". The rest simply leave.
+const SHOWN_WHEN_DONE: EntryKind[] = ['finish', 'photo', 'voice'];
+const DONE_ENTRIES_KEPT = 10;
+
+const initialState: OutboxState = { entries: [] };
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    entryAdded(state, { payload }: PayloadAction<OutboxEntry>) {
+      if (!state.entries.some(({ id }) => id === payload.id))
+        state.entries.push(payload);
+    },
+    entryMoved(
+      state,
+      { payload }: PayloadAction<Pick<OutboxEntry, 'id' | 'state' | 'failure'>>
+    ) {
+      const entry = state.entries.find(({ id }) => id === payload.id);
+      if (!entry) return;
+      entry.state = payload.state;
+      entry.failure = payload.failure;
+    },
+    entryDelivered(
+      state,
+      { payload }: PayloadAction<{ entry: OutboxEntry; answer: unknown }>
+    ) {
+      const delivered = state.entries.find(({ id }) => id === payload.entry.id);
+      if (delivered) delivered.state = 'done';
+      const stillShown = state.entries
+        .filter(
+          entry =>
+            entry.state === 'done' && SHOWN_WHEN_DONE.includes(entry.kind)
+        )
+        .slice(-DONE_ENTRIES_KEPT);
+      state.entries = state.entries.filter(
+        entry => entry.state !== 'done' || stillShown.includes(entry)
+      );
+    },
+    entryDiscarded(state, { payload }: PayloadAction<string>) {
+      state.entries = state.entries.filter(({ id }) => id !== payload);
+    },
+  },
+});
+
+export const { entryAdded, entryMoved, entryDelivered, entryDiscarded } =
+  outboxSlice.actions;
+
+export function selectEntries(state: RootState): OutboxEntry[] {
+  return state.outbox.entries;
+}
+
+/** Everything that the server does not have yet, refused entries included. */
+export const selectUnsentEntries = createSelector([selectEntries], entries =>
+  entries.filter(({ state }) => state !== 'done')
+);
+
+/** What will arrive without the rider doing anything. */
+export const selectWaitingEntries = createSelector(
+  [selectUnsentEntries],
+  entries => entries.filter(({ state }) => state !== 'failed')
+);
