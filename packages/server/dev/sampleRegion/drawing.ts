@@ -27,6 +27,11 @@ export interface Drawing {
   building(centre: Spot, tags: Tags): void;
 }
 
+/** North and then east, so that a metre is a metre all over the map. */
+export function positionOf(origin: LatLng, [eastM, northM]: Spot): LatLng {
+  return moveBy(moveBy(origin, { eastM: 0, northM }), { eastM, northM: 0 });
+}
+
 export function newDrawing(origin: LatLng): Drawing {
   const nodes: DrawnNode[] = [];
   const ways: DrawnWay[] = [];
@@ -36,7 +41,7 @@ export function newDrawing(origin: LatLng): Drawing {
     const key = `${Math.round(eastM * 10)},${Math.round(northM * 10)}`;
     let found = nodeBySpot.get(key);
     if (!found) {
-      const position = moveBy(origin, { eastM, northM });
+      const position = positionOf(origin, [eastM, northM]);
       found = { id: nodes.length + 1, ...position, tags: {} };
       nodeBySpot.set(key, found);
       nodes.push(found);

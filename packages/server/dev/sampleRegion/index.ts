@@ -1,9 +1,9 @@
 // The Isle of Merrow: an invented island, about 20 by 12 km, in open sea west
 // of Cornwall. It lets the first run work with nothing downloaded.
 
-import { moveBy, type LatLng, type Region } from '@softpedal/shared';
+import type { LatLng, Region } from '@softpedal/shared';
 import type { RegionStore } from '../../src/services/maps/region';
-import { newDrawing, type Drawing } from './drawing';
+import { newDrawing, positionOf, type Drawing } from './drawing';
 import { drawLand, islandHeight } from './land';
 import { importDrawnMap } from './mapFiles';
 import { drawRoads, VILLAGES } from './roads';
@@ -16,8 +16,7 @@ const PLACES = { 'Port Merrow': TOWN_GATES.southGate, ...VILLAGES };
 
 /** A point on the road in the town or in one of the villages. */
 export function samplePlace(name: keyof typeof PLACES): LatLng {
-  const [eastM, northM] = PLACES[name];
-  return moveBy(ORIGIN, { eastM, northM });
+  return positionOf(ORIGIN, PLACES[name]);
 }
 
 export function drawSampleIsland(): Drawing {

@@ -33,11 +33,14 @@ export function encodeHgt(
 ): Buffer {
   const tile = Buffer.alloc(side * side * 2);
   for (let row = 0; row < side; row++) {
+    const lat = Math.floor(origin.lat) + 1 - row / (side - 1);
+    const middle = { lat, lng: origin.lng };
+    const west = { lat, lng: Math.floor(origin.lng) };
+    const { northM } = offsetBetween(origin, middle);
+    const westM = offsetBetween(middle, west).eastM;
+    const widthM = offsetBetween(west, { lat, lng: west.lng + 1 }).eastM;
     for (let column = 0; column < side; column++) {
-      const { eastM, northM } = offsetBetween(origin, {
-        lat: Math.floor(origin.lat) + 1 - row / (side - 1),
-        lng: Math.floor(origin.lng) + column / (side - 1),
-      });
+      const eastM = westM + (widthM * column) / (side - 1);
       const height = Math.round(terrain([eastM, northM]) ?? VOID);
       tile.writeInt16BE(height, (row * side + column) * 2);
     }

@@ -1,7 +1,7 @@
 // Tiny maps for tests, drawn in metres and passed through the real import.
 
-import { moveBy, type LatLng, type Region } from '@softpedal/shared';
-import { newDrawing, type Drawing } from '../sampleRegion/drawing';
+import type { LatLng, Region } from '@softpedal/shared';
+import { newDrawing, positionOf, type Drawing } from '../sampleRegion/drawing';
 import {
   importDrawnMap,
   type DrawnMap,
@@ -13,7 +13,7 @@ const ORIGIN = { lat: 50.5, lng: 8.5 };
 
 /** Where a spot of a tiny map lies on the globe. */
 export function at(eastM: number, northM: number): LatLng {
-  return moveBy(ORIGIN, { eastM, northM });
+  return positionOf(ORIGIN, [eastM, northM]);
 }
 
 export function tinyMap(

@@ -1,7 +1,13 @@
 // Saved routes for tests. A route made from a line needs no map.
 
 import { randomUUID } from 'node:crypto';
-import { encodeLine, type NewRoute, type Route } from '@softpedal/shared';
+import {
+  encodeLine,
+  type LatLng,
+  type NewRoute,
+  type Route,
+} from '@softpedal/shared';
+import type { Test } from 'supertest';
 import type { TestRider } from './riders';
 
 /** Unless `fields` say otherwise, 11 km due north from (50, 8). */
@@ -27,4 +33,31 @@ export async function savedRoute(
     .send(routeRequest(fields))
     .expect(201);
   return body;
+}
+
+export function importGpx(rider: TestRider, file: string | Buffer): Test {
+  return rider.api
+    .post('/routes/import')
+    .type('application/gpx+xml')
+    .send(file);
+}
+
+export function exportGpx(rider: TestRider, routeId: string): Test {
+  return rider.api.get(`/routes/${routeId}/gpx`).responseType('blob');
+}
+
+export function gpxOf(...parts: string[]): string {
+  return `<?xml version="1.0"?>\n<gpx version="1.1">\n${parts.join('\n')}\n</gpx>\n`;
+}
+
+export function gpxTrack(...segments: (LatLng & { ele?: number })[][]): string {
+  const markup = segments.flatMap(points => [
+    '<trkseg>',
+    ...points.map(
+      ({ lat, lng, ele = '' }) =>
+        `<trkpt lat="${lat}" lon="${lng}"><ele>${ele}</ele></trkpt>`
+    ),
+    '</trkseg>',
+  ]);
+  return `<trk><name>Café run</name>${markup.join('\n')}</trk>`;
 }

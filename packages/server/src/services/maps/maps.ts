@@ -44,6 +44,10 @@ export async function openMaps(core: Core): Promise<Maps> {
       .catch(() => none);
   }
 
+  // The first rider to plan should not wait for the engine to load.
+  const regionAtStart = await currentRegion(core);
+  if (regionAtStart) engineFor(regionAtStart);
+
   return {
     heightsAt,
     plan: async waypoints => (await inUse()).ask('plan', waypoints),

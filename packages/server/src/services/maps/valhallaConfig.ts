@@ -63,7 +63,7 @@ const SERVICE_LIMITS = {
 
 const MATCHING = {
   mode: 'bicycle',
-  customizable: [],
+  customizable: ['breakage_distance'],
   grid: { size: 500, cache_size: 64 },
   default: {
     sigma_z: 4.07,
@@ -73,7 +73,7 @@ const MATCHING = {
     max_route_time_factor: 5,
     search_radius: 30,
     max_search_radius: 100,
-    breakage_distance: 2000,
+    breakage_distance: LIMITS.routeM,
     interpolation_distance: 10,
     turn_penalty_factor: 140,
     geometry: false,

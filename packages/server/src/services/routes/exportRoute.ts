@@ -1,8 +1,9 @@
 // A saved route as a GPX file, with the stops that it was planned through.
 
-import { decodeLine, type PoiCategory, type Route } from '@softpedal/shared';
+import { decodeLine, type PoiCategory } from '@softpedal/shared';
 import type { Context } from '../../context';
-import { toGpxFile, type GpxContent, type GpxFile } from './gpxFile';
+import { stopsByIds } from '../stops/stops';
+import { toGpxFile, type GpxFile } from './gpxFile';
 import { getRoute } from './library';
 
 /** Garmin's names for its icons, which other makers follow. */
@@ -14,25 +15,6 @@ const SYMBOLS: Record<PoiCategory, string> = {
   rest: 'Picnic Area',
 };
 
-async function stopsOf(
-  { db }: Context,
-  route: Route
-): Promise<GpxContent['stops']> {
-  const ids = route.waypoints.flatMap(({ poiId }) => poiId ?? []);
-  if (ids.length === 0) return [];
-  const stops = await db
-    .selectFrom('pois')
-    .select(['id', 'name', 'category', 'lat', 'lng'])
-    .where('id', 'in', ids)
-    .execute();
-  return stops
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ name, category, lat, lng }) => {
-      const symbol = SYMBOLS[category];
-      return { name: name || symbol, symbol, lat, lng };
-    });
-}
-
 export async function exportRoute(
   context: Context,
   userId: string,
@@ -43,9 +25,14 @@ export async function exportRoute(
     ...point,
     ele: route.elevations[index],
   }));
+  const stopIds = route.waypoints.flatMap(({ poiId }) => poiId ?? []);
+  const stops = await stopsByIds(context, stopIds);
   return toGpxFile({
     name: route.name,
     segments: [line],
-    stops: await stopsOf(context, route),
+    stops: stops.map(({ name, category, lat, lng }) => {
+      const symbol = SYMBOLS[category];
+      return { name: name || symbol, symbol, lat, lng };
+    }),
   });
 }

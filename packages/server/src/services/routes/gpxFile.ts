@@ -6,10 +6,17 @@ import escapeMarkup from 'escape-html';
 // XML cannot hold these, even escaped.
 const NOT_IN_XML = /[\p{Cc}\uFFFE\uFFFF]/gu;
 
+interface GpxTrackPoint extends LatLng {
+  ele?: number;
+  /** Epoch milliseconds. */
+  t?: number;
+  powerW?: number;
+}
+
 export interface GpxContent {
   name: string;
-  /** `t` is in epoch milliseconds. No line is drawn between segments. */
-  segments: (LatLng & { ele?: number; t?: number })[][];
+  /** No line is drawn between segments. */
+  segments: GpxTrackPoint[][];
   stops?: (LatLng & { name: string; symbol: string })[];
 }
 
@@ -18,14 +25,25 @@ export interface GpxFile {
   gpx: string;
 }
 
-function element(tag: string, value: string | number | undefined): string {
+function element(tag: string, value: string | undefined): string {
   if (value === undefined) return '';
-  const text = escapeMarkup(String(value).replace(NOT_IN_XML, ' '));
+  const text = escapeMarkup(value.replace(NOT_IN_XML, ' '));
   return `<${tag}>${text}</${tag}>`;
 }
 
 function point(tag: string, { lat, lng }: LatLng, content: string): string {
   return `<${tag} lat="${lat.toFixed(6)}" lon="${lng.toFixed(6)}">${content}</${tag}>`;
+}
+
+function trackPoint({ ele, t, powerW, ...position }: GpxTrackPoint): string {
+  const time = t === undefined ? t : new Date(t).toISOString();
+  const power = element('power', powerW?.toFixed(0));
+  const extensions = power && `<extensions>${power}</extensions>`;
+  return point(
+    'trkpt',
+    position,
+    element('ele', ele?.toFixed(1)) + element('time', time) + extensions
+  );
 }
 
 export function toGpxFile({ name, segments, stops = [] }: GpxContent): GpxFile {
@@ -34,14 +52,7 @@ export function toGpxFile({ name, segments, stops = [] }: GpxContent): GpxFile {
   );
   const track = segments.flatMap(segment => [
     '<trkseg>',
-    ...segment.map(({ ele, t, ...position }) => {
-      const time = t === undefined ? t : new Date(t).toISOString();
-      return point(
-        'trkpt',
-        position,
-        element('ele', ele) + element('time', time)
-      );
-    }),
+    ...segment.map(trackPoint),
     '</trkseg>',
   ]);
   const gpx = [

@@ -12,6 +12,7 @@ import {
   type RoutePlan,
 } from '@softpedal/shared';
 import { ApiError } from '../../../helpers/errors';
+import type { TripLeg } from './answers';
 import { cuesOf, toSteps, type Cue } from './cues';
 import { asStored } from './points';
 import {
@@ -20,7 +21,7 @@ import {
   toNotes,
   type Stretch,
 } from './stretches';
-import type { TripLeg, Valhalla } from './valhalla';
+import type { Valhalla } from './valhalla';
 
 /** A point this near the end of a tunnel or bridge is that end. */
 const PORTAL_M = 3;

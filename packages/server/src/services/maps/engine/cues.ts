@@ -1,7 +1,7 @@
 // Turn cues: read from Valhalla's manoeuvres, and finished as a route's steps.
 
 import type { Manoeuvre, RouteStep } from '@softpedal/shared';
-import type { Maneuver } from './valhalla';
+import type { Maneuver } from './answers';
 
 export type Cue = Omit<RouteStep, 'instruction' | 'distanceM'>;
 

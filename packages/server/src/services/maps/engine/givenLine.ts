@@ -20,10 +20,7 @@ function invalid(field: keyof GivenLine, problem: string): ApiError {
   return new ApiError('invalid_input', `${field}: ${problem}`, { field });
 }
 
-export async function describeLine(
-  valhalla: Valhalla | null,
-  { polyline, elevations }: GivenLine
-): Promise<RoutePlan> {
+export function readGivenLine({ polyline, elevations }: GivenLine): LatLng[] {
   const points = decodeLine(polyline);
   const lengthM = lengthOf(points);
   if (lengthM === 0 || !points.every(isOnEarth)) {
@@ -33,13 +30,22 @@ export async function describeLine(
     throw invalid('elevations', 'give one height for each point of the line');
   }
   refuseIfTooLong(lengthM);
+  return points;
+}
 
+export async function describeLine(
+  valhalla: Valhalla | null,
+  line: GivenLine
+): Promise<RoutePlan> {
+  const points = readGivenLine(line);
   const course = valhalla
     ? await matchLine(valhalla, points)
     : { points, cues: [], stretches: [] };
   const terrain = await valhalla?.heightsAt(points);
   return toPlan(
     course,
-    points.map((_, index) => terrain?.[index] ?? elevations?.[index] ?? null)
+    points.map(
+      (_, index) => terrain?.[index] ?? line.elevations?.[index] ?? null
+    )
   );
 }

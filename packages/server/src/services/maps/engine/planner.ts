@@ -69,7 +69,6 @@ export function createPlanner(
   }
 
   return async waypoints => {
-    refuseIfTooLong(lengthOf(waypoints));
     const hops: { from: LatLng; to: LatLng; index: number }[] = [];
     let from: LatLng | undefined;
     for (const [index, waypoint] of waypoints.entries()) {
@@ -78,6 +77,7 @@ export function createPlanner(
       if (from) hops.push({ from, to, index });
       from = to;
     }
+    refuseIfTooLong(lengthOf(waypoints));
 
     const found = await Promise.all(
       hops.map(hop => legBetween(hop.from, hop.to))

@@ -1,8 +1,9 @@
 // The stretches of a route that riders are told of, or that leave the ground.
 
 import { decodeLine, distancesAlong, type RouteNote } from '@softpedal/shared';
+import type { Edge, TripLeg } from './answers';
 import { asStored } from './points';
-import type { Edge, TripLeg, Valhalla } from './valhalla';
+import type { Valhalla } from './valhalla';
 
 const TOUCHING_M = 10;
 

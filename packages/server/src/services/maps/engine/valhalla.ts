@@ -1,9 +1,16 @@
-// The questions that we put to Valhalla, with the parts of its answers we read.
+// The questions that we put to Valhalla.
 
 import { encodeLine, type LatLng } from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';
 import { isInside, type StoredRegion } from '../region';
 import { valhallaConfig, WELL_CONNECTED } from '../valhallaConfig';
+import {
+  EDGE_FIELDS,
+  type Candidate,
+  type Edge,
+  type Trip,
+  type TripLeg,
+} from './answers';
 
 export const SNAP_WITHIN_M = 500;
 
@@ -20,54 +27,16 @@ const ROAD_BIKE = {
   directions_type: 'maneuvers',
 };
 
-/** Valhalla's codes for no road nearby, no way through and no match. */
-const NOTHING_FOUND = new Set<unknown>([170, 171, 441, 442, 443, 444]);
+const SIDE_WAYS = new Set([
+  'service_road',
+  'driveway',
+  'parking_aisle',
+  'alley',
+]);
+const SIDE_WAY_M = 40;
 
-export interface Maneuver {
-  type: number;
-  begin_shape_index: number;
-  street_names?: string[];
-  begin_street_names?: string[];
-  roundabout_exit_count?: number;
-}
-
-export interface TripLeg {
-  /** A polyline of precision 6, as are all of Valhalla's. */
-  shape: string;
-  maneuvers: Maneuver[];
-}
-
-export interface Edge {
-  begin_shape_index: number;
-  end_shape_index: number;
-  use: string;
-  unpaved?: boolean;
-  tunnel?: boolean;
-  bridge?: boolean;
-}
-
-const EDGE_FIELDS: (keyof Edge)[] = [
-  'begin_shape_index',
-  'end_shape_index',
-  'use',
-  'unpaved',
-  'tunnel',
-  'bridge',
-];
-
-interface Candidate {
-  correlated_lat: number;
-  correlated_lon: number;
-  distance: number;
-  inbound_reach: number;
-  outbound_reach: number;
-}
-
-interface Trip {
-  trip: { legs: TripLeg[] };
-  /** Of a match: what follows each break in it. */
-  alternates?: Trip[];
-}
+/** Between points further apart, no road is guessed. */
+const MATCH_GAP_M = 2000;
 
 export interface Valhalla {
   region: StoredRegion;
@@ -80,12 +49,14 @@ export interface Valhalla {
   heightsAt(points: LatLng[]): Promise<(number | null)[]>;
 }
 
+/** Valhalla answers 400 for no road nearby, no way through and no match. */
 async function orNull<Found>(answer: Promise<object>): Promise<Found | null> {
   try {
     return (await answer) as Found;
   } catch (error) {
-    const code = error instanceof Error && 'code' in error && error.code;
-    if (NOTHING_FOUND.has(code)) return null;
+    const status =
+      error instanceof Error && 'httpCode' in error && error.httpCode;
+    if (status === 400) return null;
     throw error;
   }
 }
@@ -103,6 +74,11 @@ function reachOf({ inbound_reach, outbound_reach }: Candidate): number {
   return Math.min(inbound_reach, outbound_reach, WELL_CONNECTED);
 }
 
+/** A tap between a street and somebody's drive means the street. */
+function remotenessOf({ distance, edge }: Candidate): number {
+  return distance + (SIDE_WAYS.has(edge.classification.use) ? SIDE_WAY_M : 0);
+}
+
 export function openValhalla(region: StoredRegion): Valhalla {
   const actor = new Actor(valhallaConfig(region.folder));
   const isOnMap = isInside(region);
@@ -113,6 +89,7 @@ export function openValhalla(region: StoredRegion): Valhalla {
     async snap(point) {
       const location = {
         ...onLand(point),
+        radius: 2 * SIDE_WAY_M,
         minimum_reachability: WELL_CONNECTED,
       };
       const found = await orNull<{ edges: Candidate[] | null }[]>(
@@ -120,7 +97,9 @@ export function openValhalla(region: StoredRegion): Valhalla {
       );
       const [best] = (found?.[0]?.edges ?? [])
         .filter(({ distance }) => distance <= SNAP_WITHIN_M)
-        .sort((a, b) => reachOf(b) - reachOf(a) || a.distance - b.distance);
+        .sort(
+          (a, b) => reachOf(b) - reachOf(a) || remotenessOf(a) - remotenessOf(b)
+        );
       return best
         ? { lat: best.correlated_lat, lng: best.correlated_lon }
         : null;
@@ -139,6 +118,7 @@ export function openValhalla(region: StoredRegion): Valhalla {
           ...ROAD_BIKE,
           shape: points.map(({ lat, lng }) => ({ lat, lon: lng })),
           shape_match: 'map_snap',
+          trace_options: { breakage_distance: MATCH_GAP_M },
         })
       );
       if (!found) return [];

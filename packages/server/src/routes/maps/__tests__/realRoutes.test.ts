@@ -1,0 +1,114 @@
+// Routes on the Isle of Wight, and GPX files as other apps write them.
+
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { decodeLine } from '@softpedal/shared';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { newRider } from '../../../../dev/testing/riders';
+import {
+  exportGpx,
+  importGpx,
+  savedRoute,
+} from '../../../../dev/testing/routes';
+import { startTestServer } from '../../../../dev/testing/testServer';
+import { importRegion } from '../../../services/maps/import/importRegion';
+
+const { REAL_DATA_DIR } = process.env;
+const SLOW_MS = 600_000;
+
+const server = await startTestServer();
+const rider = await newRider(server);
+
+const errorOf = (value, expected) => Math.abs(value / expected - 1);
+
+async function importFile(name) {
+  const file = await readFile(path.join(REAL_DATA_DIR, 'gpx', `${name}.gpx`));
+  return (await importGpx(rider, file)).body;
+}
+
+describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
+  beforeAll(
+    () =>
+      importRegion(
+        server.context,
+        path.join(REAL_DATA_DIR, 'map'),
+        () => undefined
+      ),
+    SLOW_MS
+  );
+
+  test('Newport to Ventnor by Godshill is about 17 km with 250 m of climb', async () => {
+    const { distanceM, gainM } = await server.context.maps.plan([
+      { lat: 50.7003, lng: -1.2925 },
+      { lat: 50.634, lng: -1.254 },
+      { lat: 50.595, lng: -1.206 },
+    ]);
+    expect(errorOf(distanceM, 17_000)).toBeLessThan(0.1);
+    expect(errorOf(gainM, 250)).toBeLessThan(0.1);
+  });
+
+  test(
+    '99% of 200 seeded pairs of road points route',
+    async () => {
+      const roads = await server.context.db
+        .selectFrom('streets')
+        .select('polyline')
+        .execute();
+      const points = roads
+        .map(road => road.polyline)
+        .sort()
+        .map(line => decodeLine(line)[0]);
+      const point = fc
+        .noBias(fc.nat(points.length - 1))
+        .map(index => points[index]);
+      const refused = [];
+      for (const waypoints of fc.sample(fc.tuple(point, point), {
+        seed: 1,
+        numRuns: 200,
+      })) {
+        const { body } = await rider.api
+          .post('/routes/plan')
+          .send({ waypoints });
+        if (body.error) refused.push({ waypoints, ...body.error });
+      }
+      expect(refused.length, JSON.stringify(refused)).toBeLessThanOrEqual(2);
+    },
+    SLOW_MS
+  );
+
+  test.each([
+    ['round-the-island', 105_387],
+    ['garmin-connect-123km-stops', 123_107],
+    ['opentracks-stop', 14_167],
+    ['gpsvisualizer-bom', 33_636],
+    ['ridewithgps-48km-waypoints', 48_251],
+    ['osmand-planned-trk-and-rte-no-ele', 11_971],
+    ['gpx10-rte-only-no-ele', 6683],
+    ['brouter-bikerouter', 3655],
+  ])('%s imports within a hundredth of %d m', async (name, lengthM) => {
+    expect(errorOf((await importFile(name)).distanceM, lengthM)).toBeLessThan(
+      0.01
+    );
+  });
+
+  test('a file with two separate routes says so', async () => {
+    expect((await importFile('gaia-two-rte-only')).error).toMatchObject({
+      code: 'gpx_separate_routes',
+      details: { count: 2 },
+    });
+  });
+
+  test('the island’s loop gains cues, its ferry and its climb', async () => {
+    const { steps, notes, gainM } = await importFile('round-the-island');
+    expect(steps.map(step => step.roadName)).toContain('Military Road');
+    expect(notes.filter(note => note.kind === 'ferry')).toHaveLength(1);
+    expect(errorOf(gainM, 1435)).toBeLessThan(0.1);
+  });
+
+  test('the island’s loop is the same after an export and an import', async () => {
+    const plan = await importFile('round-the-island');
+    const file = await exportGpx(rider, (await savedRoute(rider, plan)).id);
+    expect((await importGpx(rider, file.body)).body).toEqual(plan);
+  });
+});

@@ -1,0 +1,140 @@
+import { mkdtemp, readdir, rm, truncate, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import {
+  encodeHgt,
+  writeMapFiles,
+} from '../../../../dev/sampleRegion/mapFiles';
+import { startStandInServer } from '../../../../dev/standInServer';
+import { at, importTinyMap, tinyMap } from '../../../../dev/testing/maps';
+import { startTestServer } from '../../../../dev/testing/testServer';
+import { importRegion } from '../import/importRegion';
+import { FINE_SIDE } from '../import/terrain';
+import { currentRegion } from '../region';
+
+const server = await startTestServer();
+const { DATABASE_URL, DATA_DIR } = server.context.settings;
+const EXTRACT = 'tiny-vale.osm.pbf';
+const TILE = 'N50E008.hgt';
+const ENDS = [at(0, 0), at(1000, 0)];
+
+const roadVia =
+  (...spots) =>
+  map =>
+    map.way([[0, 0], ...spots, [1000, 0]], { highway: 'residential' });
+
+async function importAltered(
+  alter,
+  draw = roadVia(),
+  report = () => undefined
+) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'softpedal-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeMapFiles(folder, tinyMap(draw));
+  await alter(name => path.join(folder, name));
+  return importRegion(server.context, folder, report);
+}
+
+describe('with a region in use', () => {
+  beforeAll(() => importTinyMap(server, roadVia()));
+
+  const stateOfRegion = async () => ({
+    region: await currentRegion(server.context),
+    files: await readdir(DATA_DIR, { recursive: true }),
+    streets: await server.context.db
+      .selectFrom('streets')
+      .selectAll()
+      .execute(),
+  });
+
+  test.each([
+    ['a missing tile', file => rm(file(TILE)), TILE],
+    ['a tile cut short', file => truncate(file(TILE), 1000), TILE],
+    ['an extract cut short', file => truncate(file(EXTRACT), 100), EXTRACT],
+    ['an empty extract', file => truncate(file(EXTRACT)), EXTRACT],
+    [
+      'a web page saved as an extract',
+      file => writeFile(file(EXTRACT), '<html>Not found</html>'),
+      EXTRACT,
+    ],
+    ['a missing extract', file => rm(file(EXTRACT)), '.osm.pbf'],
+    [
+      'a second extract',
+      file => writeFile(file('old.osm.pbf'), ''),
+      'old.osm.pbf',
+    ],
+  ])('%s is named and changes nothing', async (_, alter, name) => {
+    const before = await stateOfRegion();
+    await expect(importAltered(alter)).rejects.toThrow(name);
+    expect(await stateOfRegion()).toEqual(before);
+  });
+
+  test('a failure in the last stage changes nothing', async () => {
+    const before = await stateOfRegion();
+    const failLate = progress => {
+      if (progress.startsWith('Loaded')) throw new Error('The disk is full');
+    };
+    await expect(
+      importAltered(() => undefined, roadVia([500, 500]), failLate)
+    ).rejects.toThrow('The disk is full');
+    expect(await stateOfRegion()).toEqual(before);
+  });
+
+  test('another running instance picks up a new region', async () => {
+    const other = await startStandInServer({
+      DATABASE_URL,
+      DATA_DIR,
+      PORT: '0',
+    });
+    onTestFinished(other.stop);
+    expect((await other.context.maps.plan(ENDS)).distanceM).toBeCloseTo(
+      1000,
+      -1
+    );
+    await importTinyMap(server, roadVia([0, 200], [1000, 200]));
+    expect((await other.context.maps.plan(ENDS)).distanceM).toBeCloseTo(
+      1400,
+      -1
+    );
+  });
+
+  test('the files of the replaced region are removed', async () => {
+    await importTinyMap(server, roadVia());
+    expect(await readdir(path.join(DATA_DIR, 'regions'))).toHaveLength(1);
+  });
+});
+
+test('a gzipped tile of the fine grid, with a void, gives heights', async () => {
+  const terrain = ([east]) => (east > 300 && east < 600 ? null : 321);
+  await importAltered(async file => {
+    await rm(file(TILE));
+    await writeFile(
+      file('n50e008.hgt.gz'),
+      gzipSync(encodeHgt(at(0, 0), terrain, FINE_SIDE))
+    );
+  });
+  const { elevations } = await server.context.maps.plan(ENDS);
+  expect(new Set(elevations)).toEqual(new Set([321]));
+});
+
+test('no tile is demanded for the far end of a ferry', async () => {
+  const { bounds } = await importTinyMap(server, map => {
+    roadVia()(map);
+    map.way(
+      [
+        [1000, 0],
+        [150_000, 0],
+      ],
+      { route: 'ferry' }
+    );
+  });
+  expect(bounds.east).toBeCloseTo(ENDS[1].lng, 4);
+});
+
+test('a region whose files are gone counts as none', async () => {
+  await importTinyMap(server, roadVia());
+  await rm(path.join(DATA_DIR, 'regions'), { recursive: true });
+  expect(await currentRegion(server.context)).toBeNull();
+});
