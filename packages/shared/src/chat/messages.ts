@@ -69,6 +69,9 @@ export interface RideCard extends Pick<
   thumbnail: string | null;
 }
 
+/** Naming all of a big club on every message would outweigh the messages. */
+export const MAX_DELIVERED_TO = 50;
+
 export interface Message {
   id: string;
   channelId: string;
@@ -91,7 +94,10 @@ export interface Message {
   /** The ride as it was when this copy was made. */
   ride: RideCard | null;
   reactions: Record<string, string>;
-  /** On the viewer's own messages: who had it when this copy was made. */
+  /**
+   * On the viewer's own messages: up to `MAX_DELIVERED_TO` of those who had it
+   * when this copy was made. For the ticks, use `tickCount`.
+   */
   deliveredTo: string[];
   /** A deleted message keeps its place, and nothing of its content. */
   deleted: boolean;

@@ -1,6 +1,10 @@
 // A message as one rider may see it. History and frames are both built here.
 
-import type { Message, RideCard } from '@softpedal/shared';
+import {
+  MAX_DELIVERED_TO,
+  type Message,
+  type RideCard,
+} from '@softpedal/shared';
 import {
   sql,
   type Expression,
@@ -64,6 +68,7 @@ function deliveredToFor(viewer: Viewer): RawBuilder<string[]> {
       and mark.channel_id = messages.channel_id
       and mark.delivered_seq >= messages.seq
       and not ${blockedEitherWay(viewer, sql.ref('mark.userId'))}
+    limit ${MAX_DELIVERED_TO}
   )`;
 }
 
