@@ -1,29 +1,54 @@
-// Shows what a socket was not sent, with no fixed wait: a rider hears of their
-// own fix in the same tick as everyone who is allowed to.
+// Gathers what one rider can get of another, for tests of what they cannot.
 
-import { once } from 'node:events';
-import type { LiveRider, Sample } from '@softpedal/shared';
+import type {
+  Group,
+  Post,
+  Sample,
+  SharedTrack,
+  Track,
+} from '@softpedal/shared';
+import type { RiderOnRide } from '../../src/services/safety/sosAlerts';
+import type { TestRider } from './riders';
 import type { TestSocket } from './sockets';
 
-/** Sends a fix, and waits for the tick that carries it. */
+/**
+ * Sends a fix and waits to hear of it. Everyone who may see it is sent it in
+ * the same tick, so what they have not been sent by then, they never will be.
+ */
 export async function broadcastFix(
   socket: TestSocket,
-  { rideId, userId }: { rideId: string; userId: string },
+  { rideId, userId }: RiderOnRide,
   sample: Partial<Sample>
 ): Promise<void> {
   const sentAt = Date.now();
   socket.send({ type: 'location', rideId, sample });
   // A hidden fix comes back with the time of contact instead of its own.
-  const isThatFix = (rider: LiveRider): boolean =>
-    rider.userId === userId && (rider.t === sample.t || rider.t >= sentAt);
-  await socket.waitFor('location', ({ riders }) => riders.some(isThatFix));
+  await socket.waitForRider(
+    { id: userId },
+    ({ t }) => t === sample.t || t >= sentAt
+  );
 }
 
-/** Every rider in the frames that the server has sent so far, oldest first. */
-export async function ridersHeard(viewer: TestSocket): Promise<LiveRider[]> {
-  viewer.socket.ping();
-  await once(viewer.socket, 'pong');
-  return viewer.frames.flatMap(frame =>
-    frame.type === 'location' ? frame.riders : []
-  );
+/** A track by each way that it leaves the server, or null where refused. */
+export async function readSharedTrack(
+  { api }: TestRider,
+  { rideId, userId }: RiderOnRide,
+  group: Group
+): Promise<{
+  track: Track | null;
+  gpx: string | null;
+  inFeed: SharedTrack | null;
+}> {
+  const path = `/rides/${rideId}/tracks/${userId}`;
+  const [track, gpx, feed] = await Promise.all([
+    api.get(path),
+    api.get(`${path}/gpx`).buffer(),
+    api.get(`/groups/${group.id}/posts`),
+  ]);
+  const posts: Post[] = feed.body.items ?? [];
+  return {
+    track: track.notFound ? null : track.body,
+    gpx: gpx.notFound ? null : gpx.text,
+    inFeed: posts.find(post => post.authorId === userId)?.ride?.track ?? null,
+  };
 }

@@ -14,7 +14,7 @@ import {
 } from '../../dev/testing/safety';
 import { connect } from '../../dev/testing/sockets';
 import { startTestServer } from '../../dev/testing/testServer';
-import { broadcastFix, ridersHeard } from '../../dev/testing/watching';
+import { broadcastFix } from '../../dev/testing/watching';
 
 const server = await startTestServer();
 
@@ -44,7 +44,10 @@ async function watch({ rider, viewer, ride }) {
     const { userId, t, ageMs, ...seen } = latest;
     return seen;
   }
-  const onSocket = async () => latestOf(await ridersHeard(viewerSocket));
+  async function onSocket() {
+    await viewerSocket.roundTrip();
+    return latestOf(viewerSocket.viewsOf(rider));
+  }
 
   async function look() {
     const who = { rideId: ride.id, userId: rider.id };

@@ -12,6 +12,7 @@ async function refresh() {
     const signal = AbortSignal.timeout?.(${4 * SOS_REFRESH_MS});
     const answer = await fetch('?refresh', { signal });
     if ([404, 410].includes(answer.status)) return location.reload();
+    if (!answer.ok) throw new Error(answer.statusText);
     const fresh = new DOMParser().parseFromString(await answer.text(), 'text/html');
     for (const part of document.querySelectorAll('main > [id]')) {
       const next = fresh.getElementById(part.id);

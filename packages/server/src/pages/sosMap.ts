@@ -46,6 +46,11 @@ function spotOf(centre: LatLng, point: LatLng): Spot {
   return { x: Math.round(eastM), y: Math.round(-northM) };
 }
 
+function pathOf(centre: LatLng, { points }: Road): string {
+  const spots = simplifyLine(points, 2).map(point => spotOf(centre, point));
+  return `M${spots.map(({ x, y }) => `${x},${y}`).join(' ')}`;
+}
+
 function labelBetween(name: string, from: Spot, to: Spot): Label {
   const angle = Math.atan((to.y - from.y) / (to.x - from.x));
   const [cos, sin] = [Math.cos(angle), Math.abs(Math.sin(angle))];
@@ -109,11 +114,11 @@ export function sosMap(
   description: string
 ): Html {
   const { x, y } = MAP_REACH_M;
-  const lines = roads.map(({ points, roadClass }) => {
-    const spots = simplifyLine(points, 2).map(point => spotOf(centre, point));
-    const path = spots.map(spot => `${spot.x},${spot.y}`).join(' ');
-    const width = ROAD_WIDTHS_M[roadClass];
-    return html`<path d="M${path}" stroke-width="${width}" />`;
+  const lines = Object.entries(ROAD_WIDTHS_M).map(([roadClass, width]) => {
+    const paths = roads
+      .filter(road => road.roadClass === roadClass)
+      .map(road => pathOf(centre, road));
+    return html`<path d="${paths}" stroke-width="${width}" />`;
   });
   const names = chooseLabels(centre, roads).map(label => {
     const place = `translate(${label.x} ${label.y}) rotate(${label.degrees})`;
