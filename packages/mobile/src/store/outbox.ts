@@ -124,3 +124,10 @@ export const selectWaitingEntries = createSelector(
   [selectUnsentEntries],
   entries => entries.filter(({ state }) => state !== 'failed')
 );
+
+/** Then no position leaves the phone until the rider retries or discards it. */
+export function selectPrivacyChangeFailed(state: RootState): boolean {
+  return selectEntries(state).some(
+    entry => entry.changesPrivacy && entry.state === 'failed'
+  );
+}

@@ -1,11 +1,49 @@
-import { createSlice } from '@reduxjs/toolkit';
+// The rider's own live figures during a recording.
 
-export type ReadingsState = object;
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TotalsSoFar } from '@softpedal/shared';
+import type { Fix, LocationPermission } from '../device/location';
+import { recordingFinished } from './recording';
+import type { RootState } from './reducer';
 
-const initialState: ReadingsState = {};
+export interface ReadingsState {
+  /** The latest good fix, also while paused or inside a zone. */
+  fix: Fix | null;
+  /** Falls to zero when fixes stop coming. */
+  speedKmh: number;
+  totals: TotalsSoFar;
+  /** The rider has stood still for three minutes. */
+  stopped: boolean;
+  /** Short of `always`, the ride is tracked only while the screen is on. */
+  permission: LocationPermission;
+}
+
+const initialState: ReadingsState = {
+  fix: null,
+  speedKmh: 0,
+  totals: { distanceM: 0, movingSeconds: 0, elapsedSeconds: 0 },
+  stopped: false,
+  permission: 'always',
+};
 
 export const readingsSlice = createSlice({
   name: 'readings',
   initialState,
-  reducers: {},
+  reducers: {
+    readingsChanged(state, { payload }: PayloadAction<Partial<ReadingsState>>) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(recordingFinished, () => initialState),
 });
+
+export const { readingsChanged } = readingsSlice.actions;
+
+export function selectReadings(state: RootState): ReadingsState {
+  return state.readings;
+}
+
+export function selectFix(state: RootState): Fix | null {
+  return state.readings.fix;
+}

@@ -1,0 +1,100 @@
+// Starts a ride, or says why it cannot. Give it the full width.
+
+import { useNavigation } from '@react-navigation/native';
+import type { RideSummary } from '@softpedal/shared';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../context/RuntimeContext';
+import { useStartFlow } from '../../hooks/recording/useStartFlow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectRecording } from '../../store/recording';
+import { spacing } from '../../theme/tokens';
+import Button from '../controls/Button';
+import Notice from '../states/Notice';
+import Audience from './Audience';
+import StartQuestionSheet from './StartQuestionSheet';
+
+interface StartButtonProps {
+  /** Without one it starts a solo ride, and is absent during any other. */
+  ride?: RideSummary;
+  /** Shares the button's row, under the line that says who will see the rider. */
+  beside?: ReactNode;
+}
+
+export default function StartButton({
+  ride,
+  beside,
+}: StartButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const navigation = useNavigation();
+  const recording = useAppSelector(selectRecording);
+  const flow = useStartFlow(ride);
+  if (recording && !ride) return null;
+
+  const isThisRide = recording?.rideId === ride?.id;
+  const backToRide = recording && {
+    label: t('recording.backToRide'),
+    onPress: () =>
+      navigation.navigate(
+        'Dashboard',
+        { rideId: recording.rideId },
+        { pop: true }
+      ),
+  };
+
+  return (
+    <View style={styles.frame}>
+      {backToRide && !isThisRide && (
+        <Notice
+          message={t('recording.oneAtATime', { title: recording.title })}
+          action={backToRide}
+        />
+      )}
+      {!recording && flow.isRefused && (
+        <Notice
+          tone="warning"
+          glyph={MapPinOff}
+          message={t('recording.locationRefused')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: links.openAppSettings,
+          }}
+        />
+      )}
+      {!recording && !flow.isRefused && ride && <Audience />}
+      <View style={styles.row}>
+        {beside}
+        {backToRide && isThisRide ? (
+          <Button glyph={Navigation} style={styles.button} {...backToRide} />
+        ) : (
+          <Button
+            glyph={Play}
+            label={t(ride ? 'recording.start' : 'recording.startSolo')}
+            busy={flow.isBusy}
+            disabled={flow.isRefused || recording !== null}
+            onPress={flow.proceed}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {flow.question && (
+        <StartQuestionSheet
+          question={flow.question}
+          onProceed={flow.proceed}
+          onClose={flow.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.s },
+  row: { flexDirection: 'row', gap: spacing.m },
+  button: { flex: 2 },
+});

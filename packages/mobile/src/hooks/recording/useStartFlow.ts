@@ -1,0 +1,98 @@
+// The way from Start to the dashboard: one tap, unless there is something to ask.
+
+import { useNavigation } from '@react-navigation/native';
+import type { RideSummary } from '@softpedal/shared';
+import { useEffect, useState } from 'react';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { LocationPermission } from '../../device/location';
+import { mayGiveHomeAway } from '../../recording/zoneOffer';
+import { permissionsAsked } from '../../store/recording';
+import { selectZones } from '../../store/safety';
+import { useAttempt } from '../useAttempt';
+
+/** In the order they are asked. */
+export type StartQuestion = 'permissions' | 'screenOn' | 'zone';
+
+interface StartFlow {
+  isRefused: boolean;
+  isBusy: boolean;
+  question: StartQuestion | null;
+  /** Begins, or goes on past the question being asked. */
+  proceed(): void;
+  dismiss(): void;
+}
+
+type Step = () => Promise<StartQuestion | null>;
+
+export function useStartFlow(ride?: RideSummary): StartFlow {
+  const { device, recorder, store } = useRuntime();
+  const { display, location, notifications } = device;
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const [permission, setPermission] = useState<LocationPermission>();
+  const [question, setQuestion] = useState<StartQuestion | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
+
+  // The rider may come back from Settings with another answer.
+  useEffect(
+    () =>
+      display.watchVisible(
+        isVisible => isVisible && location.permission().then(setPermission)
+      ),
+    [display, location]
+  );
+
+  const start: Step = async () => {
+    navigation.navigate('Dashboard', { rideId: await recorder.start(ride) });
+    return null;
+  };
+
+  const checkPlace: Step = async () => {
+    if (ride?.visibility !== 'public') return start();
+    const position = await location.current();
+    const zones = selectZones(store.getState()) ?? [];
+    return mayGiveHomeAway(ride, position, zones) ? 'zone' : start();
+  };
+
+  const checkAnswer: Step = async () => {
+    const answer = await location.permission();
+    setPermission(answer);
+    if (answer === 'always') return checkPlace();
+    return answer === 'whileInUse' ? 'screenOn' : null;
+  };
+
+  const prompt: Step = async () => {
+    let answer = await location.requestWhileInUse();
+    if (answer === 'whileInUse') answer = await location.requestAlways();
+    if (answer === 'whileInUse' || answer === 'always') {
+      await notifications.requestPermission();
+      store.dispatch(permissionsAsked());
+    }
+    return checkAnswer();
+  };
+
+  const explain: Step = async () => {
+    const answer = await location.permission();
+    if (answer === 'undecided') return 'permissions';
+    if (answer === 'refused' || store.getState().recording.hasAskedPermissions)
+      return checkAnswer();
+    const hasAll = answer === 'always' && (await notifications.isAllowed());
+    return hasAll ? checkPlace() : 'permissions';
+  };
+
+  const stepAfter = { permissions: prompt, screenOn: checkPlace, zone: start };
+
+  return {
+    isRefused: permission === 'refused',
+    isBusy,
+    question,
+    dismiss: () => setQuestion(null),
+    async proceed() {
+      const step = question ? stepAfter[question] : explain;
+      setQuestion(null);
+      setIsBusy(true);
+      await attempt(step().then(setQuestion));
+      setIsBusy(false);
+    },
+  };
+}

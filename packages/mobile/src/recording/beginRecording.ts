@@ -1,0 +1,56 @@
+// What Start puts on record. None of it needs a signal or a fix.
+
+import type { RideSummary } from '@softpedal/shared';
+import { v4 as uuid } from 'uuid';
+import { queuePress, queueSoloRide } from '../outbox/rideEvents';
+import type { Online } from '../runtime/startRuntime';
+import { recordingStarted } from '../store/recording';
+
+export type RideToRecord = Pick<RideSummary, 'id' | 'title' | 'solo'>;
+
+function partOfDay(
+  hour: number
+): 'morning' | 'afternoon' | 'evening' | 'night' {
+  if (hour < 4 || hour >= 22) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+async function createSoloRide(
+  { device, i18n, outbox }: Online,
+  now: Date
+): Promise<RideToRecord> {
+  const id = uuid();
+  const title = i18n.t(`recording.soloTitle.${partOfDay(now.getHours())}`);
+  await queueSoloRide(outbox, {
+    id,
+    title,
+    startsAt: now.toISOString(),
+    timeZone: device.locale.timeZone(),
+  });
+  return { id, title, solo: true };
+}
+
+/** Gives the ride's id. */
+export async function beginRecording(
+  online: Online,
+  planned?: RideToRecord
+): Promise<string> {
+  const { device, outbox, store } = online;
+  const startedAt = device.clock.now();
+  const { id, title, solo } =
+    planned ?? (await createSoloRide(online, new Date(startedAt)));
+  const pressId = await queuePress(outbox, id, 'start', startedAt);
+  store.dispatch(
+    recordingStarted({
+      rideId: id,
+      title,
+      solo,
+      startedAt,
+      startEntryIds: [id, pressId],
+      lacksPlace: !planned,
+    })
+  );
+  await online.flush();
+  return id;
+}
