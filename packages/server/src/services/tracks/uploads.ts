@@ -34,16 +34,19 @@ async function refuseIfTooLong(
   samples: Sample[]
 ): Promise<void> {
   const believableFrom = (samples[0]?.t ?? 0) - STRAY_MS;
-  const { first, last } = await db
+  const stored = db
     .selectFrom('samples')
-    .select(({ fn }) => [
-      fn.min<number | null>('t').as('first'),
-      fn.max<number | null>('t').as('last'),
-    ])
+    .select('t')
     .where('rideId', '=', rideId)
     .where('userId', '=', userId)
     .where('recorded', '=', true)
     .where('t', '>=', Math.max(believableFrom, restartedAt?.getTime() ?? 0))
+    .limit(1);
+  const { first, last } = await db
+    .selectNoFrom([
+      stored.orderBy('t', 'asc').as('first'),
+      stored.orderBy('t', 'desc').as('last'),
+    ])
     .executeTakeFirstOrThrow();
   const times = [first, last, ...samples.map(({ t }) => t)].filter(
     t => t !== null
