@@ -37,6 +37,22 @@ const fingerprints = z
   )
   .transform(list => list.map(hex => Buffer.from(hex, 'hex')));
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxies = z
+  .string()
+  .transform(list => list.trim().split(/\s*,\s*/))
+  .refine(
+    list => list.every(entry => proxy.safeParse(entry).success),
+    'the addresses or subnets of your proxies, with commas between them'
+  );
+
 const serverSchema = storageSchema.extend({
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
@@ -53,7 +69,7 @@ const serverSchema = storageSchema.extend({
   MAIL_FROM: z.string('the address that mail is sent from').includes('@'),
   TOKEN_SECRET: z.string('a random secret of 32 characters or more').min(32),
   SUPPORT_EMAIL: z.email('an e-mail address').optional(),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxies.default(['loopback']),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z\d]{10}$/, 'the ten letters and digits of your Apple team')

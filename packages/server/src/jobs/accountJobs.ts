@@ -1,6 +1,7 @@
-// Renews or lapses subscriptions, and clears away expired sign-in state.
+// Renews or lapses subscriptions, and clears away what nobody needs any more.
 
 import { removeExpired } from '../services/accounts/expiry';
+import { purgeOwnerlessRoutes } from '../services/accounts/leaveRides';
 import { renewDueSubscriptions } from '../services/plans/subscriptions';
 import type { Job } from './startJobs';
 
@@ -10,5 +11,10 @@ export const accountJobs: Job[] = [
     name: 'renewDueSubscriptions',
     schedule: '7 * * * *',
     run: renewDueSubscriptions,
+  },
+  {
+    name: 'purgeOwnerlessRoutes',
+    schedule: '43 4 * * *',
+    run: purgeOwnerlessRoutes,
   },
 ];

@@ -6,10 +6,18 @@ export const accountPage = {
   removed:
     'Your profile, e-mail address, passkeys, settings, tracks, solo rides, private routes, security zones, emergency contacts, messages, posts, photos and voice notes.',
   keptTitle: 'What stays',
-  kept: 'Routes that you published, and rides that others joined along with their routes, stay for those riders without your name. A Plus subscription runs until you cancel it in your app store.',
+  kept: 'Routes that you published, and rides that others joined along with their routes, stay for those riders without your name. A ride that you announced and nobody joined is cancelled, and erased after 90 days. A Plus subscription runs until you cancel it in your app store.',
   noAppTitle: 'No longer have the app?',
-  noApp:
-    'Write to us from the address that you sign in with, and we will delete the account for you.',
-  write: 'Ask by e-mail',
-  mailSubject: 'Delete my Softpedal account',
+  email: 'The e-mail address that you sign in with',
+  sendCode: 'Send me a code',
+  code: 'The six-digit code that we sent to {{email}}',
+  confirm: 'Delete my account for good',
+  deleted: 'There is no longer an account for {{email}}.',
+  problem: {
+    email: 'That is not an e-mail address.',
+    code: 'That code is wrong or has expired.',
+    tooManyTries: 'Too many tries. Try again in a quarter of an hour.',
+    mail: 'The e-mail could not be sent. Try again shortly.',
+  },
+  help: 'For help, write to',
 };

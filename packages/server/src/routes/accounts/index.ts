@@ -1,15 +1,23 @@
 import type { Area } from '..';
+import { associationRoutes } from './associations';
+import { dataRoutes } from './data';
+import { deletionPageRoutes } from './deletionPage';
 import { meRoutes } from './me';
 import { passkeyRoutes, passkeySignInRoutes } from './passkeys';
-import { platformRoutes } from './platforms';
 import { sensorRoutes } from './sensors';
 import { signInRoutes } from './signIn';
 import { subscriptionRoutes } from './subscription';
 import { supportRoutes } from './support';
 
 export const accountArea: Area = {
-  open: [passkeySignInRoutes, platformRoutes, signInRoutes],
+  open: [
+    associationRoutes,
+    deletionPageRoutes,
+    passkeySignInRoutes,
+    signInRoutes,
+  ],
   signedIn: [
+    dataRoutes,
     meRoutes,
     passkeyRoutes,
     sensorRoutes,

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@softpedal/shared';
 import { expect, test } from 'vitest';
-import { newRider, visitor } from '../../../../dev/testing/riders';
+import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { fromNow } from '../../../helpers/clock';
 import { supportAddress } from '../../../services/accounts/support';
@@ -53,9 +53,4 @@ test('the eleventh message in an hour gets 429', async () => {
   const rider = await newRider(server);
   await Promise.all(Array.from({ length: 10 }, () => mailFrom(rider)));
   await rider.api.post('/support').send({ message }).expect(429);
-});
-
-test('the page on deleting an account gives anyone the address to write to', async () => {
-  const { text } = await visitor(server).get('/delete-account').expect(200);
-  expect(text).toContain('mailto:hello@softpedal.example?');
 });

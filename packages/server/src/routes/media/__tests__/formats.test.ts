@@ -1,7 +1,9 @@
 import { LIMITS } from '@softpedal/shared';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { picture, upload, wavBytes } from '../../../../dev/testing/media';
+import { aacBytes } from '../../../../dev/testing/mpeg4';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -93,6 +95,32 @@ test('a voice note stopped at two minutes is taken, with its length', async () =
   expect(body.durationMs).toBe(120_400);
 });
 
-test('a voice note of 121 seconds is refused', async () => {
-  expect(await refusalOf(wavBytes(121), 'voice')).toBe('voice_too_long');
+test.each([
+  ['WAV', wavBytes],
+  ['AAC', aacBytes],
+])('121 seconds of %s are refused', async (_name, record) => {
+  expect(await refusalOf(record(121), 'voice')).toBe('voice_too_long');
+});
+
+test.each([
+  ['iOS', 'M4A '],
+  ['Android', 'mp42'],
+])('AAC from %s is taken and served as sound', async (_phone, brand) => {
+  const { body } = await upload(rider, aacBytes(30, brand), { kind: 'voice' });
+  await rider.api.get(`/media/${body.id}`).expect('Content-Type', 'audio/mp4');
+});
+
+test.each([
+  ['JPEG', 'photo', jpeg],
+  ['WAV', 'voice', wavBytes(0.001)],
+  ['AAC', 'voice', aacBytes(1)],
+])('a damaged %s is either taken or refused', (_name, kind, whole) => {
+  const damage = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)));
+  const isAnswered = fc.asyncProperty(damage, async changes => {
+    const bytes = Buffer.from(whole);
+    for (const [index, value] of changes) bytes[index] = value;
+    const { status } = await upload(rider, bytes, { kind });
+    expect([201, 413, 415]).toContain(status);
+  });
+  return fc.assert(isAnswered, { seed: 1, numRuns: 25 });
 });

@@ -1,0 +1,98 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { createScratchDatabase } from '../../dev/databases';
+import { startMailCatcher } from '../../dev/mailCatcher';
+import { newEmail, visitor } from '../../dev/testing/riders';
+
+const ENTRY = path.join(import.meta.dirname, '../server.ts');
+const database = await createScratchDatabase();
+const dataDir = await mkdtemp(path.join(tmpdir(), 'softpedal-'));
+let mail = await startMailCatcher();
+
+afterAll(async () => {
+  await mail.stop();
+  await database.drop();
+  await rm(dataDir, { recursive: true });
+});
+
+function runRelease(changes = {}) {
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', ENTRY], {
+    env: {
+      ...process.env,
+      DATABASE_URL: database.url,
+      DATA_DIR: dataDir,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      PUBLIC_URL: 'https://rides.example.org',
+      SMTP_URL: mail.url,
+      MAIL_FROM: 'hello@example.org',
+      TOKEN_SECRET: 'x'.repeat(32),
+      ...changes,
+    },
+  });
+}
+
+test('a missing setting gets one sentence', async () => {
+  await expect(runRelease({ TOKEN_SECRET: '' })).rejects.toMatchObject({
+    code: 1,
+    stderr: 'Set TOKEN_SECRET to a random secret of 32 characters or more.\n',
+  });
+});
+
+test('an unreachable database gets one sentence, without its password', async () => {
+  // The host is a folder of ours, in which no server has its socket.
+  const DATABASE_URL = `postgres://club:hunter2@localhost/rides?host=${dataDir}`;
+  const { stderr } = await runRelease({ DATABASE_URL }).catch(error => error);
+  expect(stderr).toMatch(
+    /^Cannot use the PostgreSQL database at localhost\/rides .*\n$/
+  );
+  expect(stderr).not.toContain('hunter2');
+});
+
+describe('once it listens', () => {
+  let running, server;
+
+  beforeAll(async () => {
+    let output = '';
+    running = runRelease();
+    running.child.stdout.on('data', text => (output += text));
+    const listening = vi.waitUntil(() => output.match(/"port":(\d+)/), 150_000);
+    const [, port] = await Promise.race([listening, running]);
+    server = { url: `http://127.0.0.1:${port}` };
+  });
+
+  afterAll(async () => {
+    running.child.kill('SIGTERM');
+    await running;
+  });
+
+  const askForCode = email =>
+    visitor(server).post('/auth/code').send({ email });
+
+  test('nothing that a phone sends makes it Plus', async () => {
+    const email = newEmail();
+    const claim = { tier: 'plus', status: 'active', receipt: 'fake-receipt:1' };
+    await askForCode(email);
+    const { body } = await visitor(server)
+      .post('/auth/verify')
+      .send({ email, code: mail.codeFor(email), ...claim });
+    const api = visitor(server).auth(body.accessToken, { type: 'bearer' });
+    await api.patch('/me').send(claim);
+    await api.patch('/me/settings').send(claim);
+    await api.post('/me/subscription').send(claim).expect(422);
+    expect((await api.get('/me')).body.tier).toBe('free');
+  });
+
+  test('SMTP going down gives a clear error until it is back', async () => {
+    await mail.stop();
+    const { body } = await askForCode(newEmail());
+    mail = await startMailCatcher(Number(new URL(mail.url).port));
+    expect(body.error.code).toBe('mail_unavailable');
+    await askForCode(newEmail()).expect(200);
+  });
+});

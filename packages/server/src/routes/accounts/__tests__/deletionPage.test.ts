@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { newRider, visitor } from '../../../../dev/testing/riders';
+import { startTestServer } from '../../../../dev/testing/testServer';
+
+const server = await startTestServer();
+
+const submit = form =>
+  visitor(server).post('/delete-account').type('form').send(form).expect(200);
+
+test('the page gives anyone the address to write to', async () => {
+  const { text } = await visitor(server).get('/delete-account').expect(200);
+  expect(text).toContain('mailto:hello@softpedal.example');
+});
+
+test('the mailed code deletes the account', async () => {
+  const { api, email } = await newRider(server);
+  await submit({ email });
+  await submit({ email, code: server.mail.codeFor(email) });
+  await api.get('/me').expect(401);
+});
+
+test('a wrong code says so and deletes nothing', async () => {
+  const { api, email } = await newRider(server);
+  const { text } = await submit({ email, code: '000000' });
+  expect(text).toContain('That code is wrong');
+  await api.get('/me').expect(200);
+});
+
+test('what was typed comes back as text', async () => {
+  const { text } = await submit({ email: '"><b>maya' });
+  expect(text).toContain('value="&quot;&gt;&lt;b&gt;maya"');
+});

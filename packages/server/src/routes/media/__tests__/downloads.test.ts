@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { leaveGroup, newGroup } from '../../../../dev/testing/groups';
+import {
+  newPhoto,
+  newVoiceNote,
+  wavBytes,
+} from '../../../../dev/testing/media';
+import { newRider, visitor } from '../../../../dev/testing/riders';
+import { block } from '../../../../dev/testing/safety';
+import { startTestServer } from '../../../../dev/testing/testServer';
+
+const server = await startTestServer();
+const stranger = await newRider(server);
+let owner, clubmate, group, photo;
+
+beforeEach(async () => {
+  owner = await newRider(server);
+  clubmate = await newRider(server);
+  group = await newGroup(owner, [clubmate]);
+  photo = await newPhoto(owner, { groupId: group.id });
+});
+
+const download = ({ api }) => api.get(`/media/${photo.id}`);
+const useAsProfilePhoto = () =>
+  owner.api.patch('/me').send({ photoId: photo.id }).expect(200);
+
+function postInFeed() {
+  return owner.api
+    .post(`/groups/${group.id}/posts`)
+    .send({ id: randomUUID(), mediaIds: [photo.id] })
+    .expect(201);
+}
+
+async function sendInChat() {
+  const { body } = await owner.api.get(`/groups/${group.id}/channels`);
+  await owner.api
+    .post(`/channels/${body.items[0].id}/messages`)
+    .send({ id: randomUUID(), type: 'photo', body: '', mediaId: photo.id })
+    .expect(201);
+}
+
+test("a photo is its owner's alone until it is shared", async () => {
+  await download(owner).expect(200).expect('Content-Type', 'image/jpeg');
+  await download(clubmate).expect(404);
+});
+
+test('a thumbnail is as private as its photo', async () => {
+  await download(clubmate).query({ size: 'thumbnail' }).expect(404);
+});
+
+test('no shared cache may keep a download', async () => {
+  await download(owner).expect('Cache-Control', /^private/);
+});
+
+test('a stranger can neither list nor delete it', async () => {
+  expect((await stranger.api.get('/media')).body.items).toEqual([]);
+  await stranger.api.delete(`/media/${photo.id}`).expect(404);
+});
+
+test('a profile photo is open to riders, and to nobody else', async () => {
+  await useAsProfilePhoto();
+  await download(stranger).expect(200);
+  await download({ api: visitor(server) }).expect(401);
+});
+
+test('a block hides the profile photo', async () => {
+  await useAsProfilePhoto();
+  await block(owner, clubmate);
+  await download(clubmate).expect(404);
+});
+
+describe.each([
+  ['feed', postInFeed],
+  ['chat', sendInChat],
+])("a photo in a group's %s", (_place, share) => {
+  beforeEach(async () => {
+    await share();
+  });
+
+  test('is open to its members alone', async () => {
+    await download(clubmate).expect(200);
+    await download(stranger).expect(404);
+  });
+
+  test('closes to a member who leaves', async () => {
+    await leaveGroup(clubmate, group);
+    await download(clubmate).expect(404);
+  });
+
+  test('is hidden by a block', async () => {
+    await block(clubmate, owner);
+    await download(clubmate).expect(404);
+  });
+});
+
+test('a player can fetch part of a voice note', async () => {
+  const { id } = await newVoiceNote(owner);
+  const { body } = await owner.api
+    .get(`/media/${id}`)
+    .set('Range', 'bytes=8-15')
+    .expect(206);
+  expect(body).toEqual(wavBytes(2).subarray(8, 16));
+});
+
+test('a range past the end gets 416', async () => {
+  await download(owner).set('Range', 'bytes=999999-').expect(416);
+});

@@ -1,0 +1,86 @@
+// Deletes an account. Most of it goes by the cascades from `users`; this file
+// sees to what other riders share, and to what no foreign key reaches.
+
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { announceChange, announcePrivacyChange } from '../announce';
+import { leaveAllGroups } from '../clubs/leaving';
+import { removeLooseFiles } from '../media/files';
+import { lockAccount } from '../plans/quota';
+import { announceRide } from '../rides/news';
+import { deleteUnjoinedRides, giveUpRoutes, leaveRides } from './leaveRides';
+
+interface Erased {
+  sessionIds: string[];
+  rideIds: string[];
+  acquaintanceIds: string[];
+  files: { storagePath: string }[];
+}
+
+/** Gives the riders at their other ends. */
+async function endFollows({ db }: Context, userId: string): Promise<string[]> {
+  const follows = await db
+    .deleteFrom('follows')
+    .where(eb => eb.or({ followerId: userId, followeeId: userId }))
+    .returning(['followerId', 'followeeId'])
+    .execute();
+  return follows.map(({ followerId, followeeId }) =>
+    followerId === userId ? followeeId : followerId
+  );
+}
+
+async function eraseRecords(context: Context, userId: string): Promise<Erased> {
+  const { db } = context;
+  await lockAccount(context, userId);
+  const clubmateIds = await leaveAllGroups(context, userId);
+  const friendIds = await endFollows(context, userId);
+  const rideIds = await leaveRides(context, userId);
+  await giveUpRoutes(context, userId);
+
+  const files = await db
+    .deleteFrom('media')
+    .where('ownerId', '=', userId)
+    .returning('storagePath')
+    .execute();
+  const sessions = await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute();
+  await sql`
+    with gone as (delete from users where id = ${userId} returning email)
+    delete from sign_in_codes where email in (select email from gone)
+  `.execute(db);
+
+  return {
+    sessionIds: sessions.map(session => session.id),
+    rideIds,
+    acquaintanceIds: [...new Set([...clubmateIds, ...friendIds])],
+    files,
+  };
+}
+
+export async function deleteAccount(
+  context: Context,
+  userId: string
+): Promise<void> {
+  await deleteUnjoinedRides(context, userId);
+  const { sessionIds, rideIds, acquaintanceIds, files } = await inTransaction(
+    context,
+    transaction => eraseRecords(transaction, userId)
+  );
+
+  await context.bus.publish({ kind: 'sessionsEnded', sessionIds });
+  await announcePrivacyChange(context, userId);
+  for (const rideId of rideIds) await announceRide(context, rideId);
+  await announceChange(
+    context,
+    acquaintanceIds,
+    'follows',
+    'groups',
+    'posts',
+    'threads'
+  );
+  await removeLooseFiles(context, files);
+}

@@ -1,0 +1,119 @@
+// A copy of everything that is a rider's own, as a zip file.
+
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import type { Context } from '../../context';
+import type { RateLimit } from '../../db/rateLimiter';
+import { streamZip, type ZipEntry } from '../../helpers/zip';
+import { mediaFolder } from '../media/files';
+import { getSubscription } from '../plans/subscriptions';
+import { exportRoute } from '../routes/exportRoute';
+import { loadSamples } from '../tracks/samples';
+import { trackAsGpx } from '../tracks/tracks';
+import { ownRecords } from './ownRecords';
+import { listPasskeys } from './passkeys';
+import { listSensors } from './sensors';
+import { getSettings } from './settings';
+import { getUser } from './users';
+
+const EXPORTS: RateLimit = { name: 'export', tries: 10, perSeconds: 3600 };
+
+function jsonFile(name: string, load: () => Promise<object>): ZipEntry {
+  return {
+    name: `${name}.json`,
+    read: async () => JSON.stringify(await load(), null, 2),
+  };
+}
+
+function recordFiles(context: Context, userId: string): ZipEntry[] {
+  return [
+    jsonFile('account', () => getUser(context, userId)),
+    jsonFile('settings', () => getSettings(context, userId)),
+    jsonFile('subscription', () => getSubscription(context, userId)),
+    jsonFile('passkeys', () => listPasskeys(context, userId)),
+    jsonFile('sensors', () => listSensors(context, userId)),
+    ...Object.entries(ownRecords(context.db, userId)).map(([name, query]) =>
+      jsonFile(name, () => query.execute())
+    ),
+  ];
+}
+
+async function routeFiles(
+  context: Context,
+  userId: string
+): Promise<ZipEntry[]> {
+  const routes = await context.db
+    .selectFrom('routes')
+    .select(['id', 'name', 'visibility', 'waypoints', 'createdAt'])
+    .where('ownerId', '=', userId)
+    .where('deletedAt', 'is', null)
+    .execute();
+  return [
+    jsonFile('routes', async () => routes),
+    ...routes.map(({ id }) => ({
+      name: `routes/${id}.gpx`,
+      read: async () => (await exportRoute(context, userId, id)).gpx,
+    })),
+  ];
+}
+
+/** The JSON has every sample. The GPX, which gets passed on, has no hidden ones. */
+async function trackFiles(
+  context: Context,
+  userId: string
+): Promise<ZipEntry[]> {
+  const ridden = await context.db
+    .selectFrom('attendees')
+    .select('rideId')
+    .where('userId', '=', userId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('samples')
+          .whereRef('samples.rideId', '=', 'attendees.rideId')
+          .where('samples.userId', '=', userId)
+      )
+    )
+    .execute();
+  return ridden.flatMap(({ rideId }) => [
+    jsonFile(`tracks/${rideId}`, () =>
+      loadSamples(context, { rideId, userId })
+    ),
+    {
+      name: `tracks/${rideId}.gpx`,
+      read: async () => (await trackAsGpx(context, userId, rideId, userId)).gpx,
+    },
+  ]);
+}
+
+async function mediaFiles(
+  context: Context,
+  userId: string
+): Promise<ZipEntry[]> {
+  const folder = mediaFolder(context, 'full');
+  const media = await context.db
+    .selectFrom('media')
+    .selectAll()
+    .where('ownerId', '=', userId)
+    .execute();
+  return [
+    jsonFile('media', async () => media),
+    ...media.map(({ id, storagePath }) => ({
+      name: `media/${id}${path.extname(storagePath)}`,
+      read: () => readFile(path.join(folder, storagePath)),
+    })),
+  ];
+}
+
+export async function exportAccount(
+  context: Context,
+  userId: string
+): Promise<Readable> {
+  await context.rateLimiter.spend(EXPORTS, userId);
+  return streamZip([
+    ...recordFiles(context, userId),
+    ...(await routeFiles(context, userId)),
+    ...(await trackFiles(context, userId)),
+    ...(await mediaFiles(context, userId)),
+  ]);
+}
