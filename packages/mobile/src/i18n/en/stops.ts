@@ -1,1 +1,38 @@
-export const stops = {};
+export const stops = {
+  kinds: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Drinking water',
+    bikeShop: 'Bike shop',
+    rest: 'Rest stop',
+  },
+  filters: {
+    all: 'All',
+    cafe: 'Cafés',
+    restaurant: 'Food',
+    water: 'Water',
+    bikeShop: 'Bike shops',
+    rest: 'Rest stops',
+    saved: 'Saved',
+  },
+  onRoute: 'on the route',
+  offRoute: '{{distance}} off route',
+  arrive: 'Arrive {{time}}',
+  states: { open: 'Open', closed: 'Closed', unknown: 'Hours unknown' },
+  untilTime: { open: 'Open until {{time}}', closed: 'Opens {{time}}' },
+  untilDay: {
+    open: 'Open until {{day}} {{time}}',
+    closed: 'Opens {{day}} {{time}}',
+  },
+  closedAt: 'Closed at {{time}}',
+  closingSoon: 'Closing soon',
+  best: 'Best stop',
+  good: 'Good stop',
+  reasons: {
+    openOnArrival: 'Open on arrival',
+    shortDetour: 'Short detour',
+    savedByRiders_one: 'Saved by {{count}} rider',
+    savedByRiders_other: 'Saved by {{count}} riders',
+    nearMiddle: 'Near halfway',
+  },
+};

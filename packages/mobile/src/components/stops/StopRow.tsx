@@ -1,0 +1,83 @@
+// One stop in a list: where it is and, if asked, how the riders will find it.
+
+import type { Poi } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import {
+  hoursText,
+  markText,
+  reasonsText,
+  STOP_LOOKS,
+  stopFlag,
+  stopName,
+} from '../../helpers/stops';
+import { useFormat } from '../../hooks/useFormat';
+import AppText from '../basics/AppText';
+import Badge from '../basics/Badge';
+import Row, { type RowProps } from '../lists/Row';
+
+interface StopRowProps extends Pick<RowProps, 'onPress' | 'control'> {
+  stop: Poi;
+  /** False while nobody knows when the route will be ridden. */
+  showsHours?: boolean;
+}
+
+const ON_ROUTE_M = 25;
+const WIDTH_FOR_BADGE = 360;
+
+export default function StopRow({
+  stop,
+  showsHours = true,
+  ...row
+}: StopRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const { alongM, offRouteM = 0, distanceM, opening } = stop;
+
+  const place =
+    alongM === undefined
+      ? [distanceM !== undefined && format.distance(distanceM), stop.address]
+      : [
+          markText(t, format, alongM),
+          offRouteM < ON_ROUTE_M
+            ? t('stops.onRoute')
+            : t('stops.offRoute', { distance: format.distance(offRouteM) }),
+        ];
+  const visit = [
+    alongM !== undefined &&
+      opening.state !== 'closed' &&
+      t('stops.arrive', { time: format.time(opening.at, opening.timeZone) }),
+    hoursText(t, format, opening),
+  ];
+  const facts = (showsHours ? [place, visit] : [place])
+    .map(parts => parts.filter(Boolean).join(' · '))
+    .filter(Boolean)
+    .join('\n');
+
+  const flag = showsHours ? stopFlag(t, format, stop) : null;
+  const hasBadge = width / fontScale >= WIDTH_FOR_BADGE;
+  const remark = [!hasBadge && flag?.label, reasonsText(t, stop)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Row
+      {...row}
+      title={stopName(t, stop)}
+      glyph={STOP_LOOKS[stop.category].glyph}
+      trailing={flag && hasBadge && <Badge {...flag} />}
+      detail={
+        <>
+          {facts}
+          {flag && remark !== '' && (
+            <AppText variant="small" color={flag.tone}>
+              {`\n${remark}`}
+            </AppText>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+// Routes: the library, planning a line, and reading one from a GPX file.
+
+import {
+  MINUTE_MS,
+  type NewRoute,
+  type Page,
+  type Route,
+  type RouteChanges,
+  type RouteListQuery,
+  type RoutePlan,
+  type RouteSummary,
+  type Waypoint,
+} from '@softpedal/shared';
+import { api, BY_CURSOR, type Cursor } from './api';
+
+export type RouteSearch = Partial<Omit<RouteListQuery, 'cursor'>>;
+
+/** The longest routes and the largest files take more than an ordinary call. */
+const SLOW = { timeout: 3 * MINUTE_MS };
+
+export const routesApi = api.injectEndpoints({
+  endpoints: build => ({
+    listRoutes: build.infiniteQuery<Page<RouteSummary>, RouteSearch, Cursor>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/routes',
+        params: { ...queryArg, cursor: pageParam },
+        offlineCopy: pageParam
+          ? undefined
+          : ['routes', ...Object.entries(queryArg).flat()].join('-'),
+      }),
+      providesTags: ['routes'],
+    }),
+    getRoute: build.query<Route, string>({
+      query: id => ({ url: `/routes/${id}`, offlineCopy: `route-${id}` }),
+      providesTags: ['routes'],
+    }),
+    // Answers are kept by their waypoints, so a slow one never hides a newer one.
+    planRoute: build.query<RoutePlan, Waypoint[]>({
+      query: waypoints => ({
+        ...SLOW,
+        method: 'POST',
+        url: '/routes/plan',
+        data: { waypoints },
+      }),
+      // The tag makes a failed plan try again when the signal returns.
+      providesTags: (_plan, error) => (error ? ['routes'] : []),
+    }),
+    importGpx: build.mutation<RoutePlan, Uint8Array>({
+      query: bytes => ({
+        ...SLOW,
+        method: 'POST',
+        url: '/routes/import',
+        headers: { 'Content-Type': 'application/gpx+xml' },
+        // Given a view, axios would send the whole buffer behind it.
+        data: new Uint8Array(bytes).buffer,
+      }),
+    }),
+    createRoute: build.mutation<Route, NewRoute>({
+      query: data => ({ ...SLOW, method: 'POST', url: '/routes', data }),
+      invalidatesTags: ['routes'],
+    }),
+    changeRoute: build.mutation<Route, RouteChanges & { id: string }>({
+      query: ({ id, ...data }) => ({
+        ...SLOW,
+        method: 'PATCH',
+        url: `/routes/${id}`,
+        data,
+      }),
+      invalidatesTags: ['routes', 'rides'],
+    }),
+    deleteRoute: build.mutation<void, string>({
+      query: id => ({ method: 'DELETE', url: `/routes/${id}` }),
+      invalidatesTags: ['routes'],
+    }),
+  }),
+});
+
+export const {
+  useChangeRouteMutation,
+  useCreateRouteMutation,
+  useDeleteRouteMutation,
+  useGetRouteQuery,
+  useImportGpxMutation,
+  useLazyGetRouteQuery,
+  useListRoutesInfiniteQuery,
+  usePlanRouteQuery,
+} = routesApi;

@@ -1,0 +1,51 @@
+// Cafés and other stops: lists of them, their hours, and saving them.
+
+import type {
+  Page,
+  Poi,
+  PoiDetail,
+  StopDetailQuery,
+  StopListQuery,
+  StopsAlongRequest,
+} from '@softpedal/shared';
+import { api } from './api';
+
+const itemsOf = (page: Page<Poi>): Poi[] => page.items;
+
+const stopsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listStops: build.query<Poi[], StopListQuery>({
+      query: params => ({
+        url: '/pois',
+        params,
+        // Any other list says what is open now, which a copy would get wrong.
+        offlineCopy: params.rideId && `stops-${params.rideId}`,
+      }),
+      transformResponse: itemsOf,
+      providesTags: ['stops', 'routes', 'rides'],
+    }),
+    listStopsAlong: build.query<Poi[], StopsAlongRequest>({
+      query: data => ({ method: 'POST', url: '/pois/along', data }),
+      transformResponse: itemsOf,
+      providesTags: ['stops'],
+    }),
+    getStop: build.query<PoiDetail, StopDetailQuery & { id: string }>({
+      query: ({ id, ...params }) => ({ url: `/pois/${id}`, params }),
+      providesTags: ['stops'],
+    }),
+    setStopSaved: build.mutation<unknown, { id: string; saved: boolean }>({
+      query: ({ id, saved }) => ({
+        method: saved ? 'PUT' : 'DELETE',
+        url: `/pois/${id}/saved`,
+      }),
+      invalidatesTags: ['stops'],
+    }),
+  }),
+});
+
+export const {
+  useGetStopQuery,
+  useListStopsAlongQuery,
+  useListStopsQuery,
+  useSetStopSavedMutation,
+} = stopsApi;
