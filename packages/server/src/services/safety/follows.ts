@@ -69,6 +69,7 @@ export async function requestFollow(
     await announceChange(context, [followeeId], 'follows');
     await notify(context, [followeeId], {
       kind: 'followRequest',
+      riderId: followerId,
       riderName: follower.displayName,
     });
   }

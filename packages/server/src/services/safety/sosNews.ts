@@ -122,7 +122,13 @@ export async function tellEveryone(
   // A failed push must not keep the links from the rider's own text message.
   const pushes = Promise.allSettled([
     pushToContacts(context, news),
-    notify(context, riderIds, { kind, rideId, rideTitle, riderName }),
+    notify(context, riderIds, {
+      kind,
+      rideId,
+      rideTitle,
+      riderId: rider.userId,
+      riderName,
+    }),
   ]);
   const [outcomes] = await Promise.all([
     pushes,
