@@ -1,6 +1,6 @@
 // A real SMTP server on loopback that keeps what it is sent.
 
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
@@ -18,11 +18,13 @@ export interface MailCatcher {
   inbox: CaughtMail[];
   /** The code in the newest mail to this address. */
   codeFor(email: string): string | undefined;
+  onMail(listener: (mail: CaughtMail) => void): void;
   stop(): Promise<void>;
 }
 
 export async function startMailCatcher(port = 0): Promise<MailCatcher> {
   const inbox: CaughtMail[] = [];
+  const arrivals = new EventEmitter();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -36,6 +38,7 @@ export async function startMailCatcher(port = 0): Promise<MailCatcher> {
           mail.headers.map(({ key, value }) => [key, value])
         ),
       });
+      arrivals.emit('mail', inbox.at(-1));
       done();
     },
   });
@@ -47,6 +50,7 @@ export async function startMailCatcher(port = 0): Promise<MailCatcher> {
     inbox,
     codeFor: email =>
       inbox.findLast(mail => mail.to === email)?.text.match(/\d{6}/)?.[0],
+    onMail: listener => arrivals.on('mail', listener),
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };
 }

@@ -1,15 +1,29 @@
 // Calls to the dev server's tools, which the release server does not have.
 
-import type { RoadClass } from '@softpedal/shared';
+import type { Ride, RoadClass } from '@softpedal/shared';
 import axios from 'axios';
 
-export interface Street {
+export interface Shape {
+  kind: RoadClass | 'wood' | 'water' | 'coast';
   polyline: string;
-  roadClass: RoadClass;
 }
 
-const tools = axios.create({ baseURL: '/dev-tools' });
-
-export async function fetchStreets(): Promise<Street[]> {
-  return (await tools.get('/streets')).data;
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
 }
+
+export interface Demo {
+  riders: { name: string; email: string }[];
+  ride: Ride | null;
+}
+
+export const devTools = axios.create({ baseURL: '/dev-tools' });
+
+export const fetchShapes = async (): Promise<Shape[]> =>
+  (await devTools.get('/map')).data;
+export const fetchMail = async (): Promise<Mail[]> =>
+  (await devTools.get('/mail')).data;
+export const fetchDemo = async (): Promise<Demo> =>
+  (await devTools.get('/demo')).data;

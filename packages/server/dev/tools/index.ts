@@ -5,13 +5,17 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { Router } from 'express';
 import type { StandInServer } from '../standInServer';
+import { readMapPicture, type Shape } from './mapPicture';
 
 export interface DevTools {
   url: string;
   stop(): void;
 }
 
-export async function startDevTools(server: StandInServer): Promise<DevTools> {
+export async function startDevTools(
+  server: StandInServer,
+  ...moreTools: Router[]
+): Promise<DevTools> {
   const tools = Router();
 
   tools.get('/mail', (_request, response) => {
@@ -22,17 +26,14 @@ export async function startDevTools(server: StandInServer): Promise<DevTools> {
     response.json(server.pushes);
   });
 
-  tools.get('/streets', async (_request, response) => {
-    response.json(
-      await server.context.db
-        .selectFrom('streets')
-        .select(['polyline', 'roadClass'])
-        .execute()
-    );
+  let picture: Promise<Shape[]> | undefined;
+  tools.get('/map', async (_request, response) => {
+    picture ??= readMapPicture(server.context);
+    response.json(await picture);
   });
 
   const http = express()
-    .use('/dev-tools', express.json(), tools)
+    .use('/dev-tools', express.json({ limit: '10mb' }), tools, ...moreTools)
     .listen(0, '127.0.0.1');
   await once(http, 'listening');
   return {

@@ -14,7 +14,7 @@ import type {
   MapPadding,
   MapViewProps,
 } from '../../../src/device/map';
-import { BaseMap, GROUND } from './baseMap';
+import { BaseMap, LAND } from './baseMap';
 import { Circle, Line, Marker, useLayer } from './mapLayers';
 
 const FIT_MARGIN = 28;
@@ -119,7 +119,7 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
         position: 'absolute',
         inset: 0,
         zIndex: 0,
-        background: GROUND[scheme],
+        background: LAND[scheme],
         pointerEvents: interactive ? 'auto' : 'none',
       }}
     >

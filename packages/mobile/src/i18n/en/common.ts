@@ -49,12 +49,17 @@ export const units = {
 /** Keyed by the messages of the shared schemas. */
 export const validation = {
   badCharacter: 'This holds a character that cannot be saved.',
+  bandBackwards: 'The top speed must be above the bottom speed.',
+  bandNameTaken: 'Another band has this name.',
+  bandsOverlap: 'This band overlaps another.',
+  emptyPost: 'Add a photo or a few words.',
   code: 'Enter the six digits from the e-mail.',
   email: 'Enter an e-mail address, such as name@example.org.',
   invalid: 'Check this and try again.',
   number: 'Enter a number, such as 120 or 62.5.',
   phone: 'Enter a phone number with 7 to 15 digits.',
   required: 'Fill this in.',
-  tooHigh: 'That number is too high.',
+  tooLarge: 'That number is too high.',
   tooLong: 'That is too long.',
+  tooSmall: 'That number is too low.',
 };

@@ -39,6 +39,7 @@ export const errors = {
   bad_range: 'The file could not be loaded. Try again.',
 
   regroup_limit: 'Remove a regroup point before you drop another.',
+  ride_in_sos: 'A rider on this ride has an SOS that is not cleared yet.',
   ride_full: 'This ride is full.',
   ride_over: 'This ride is over.',
   ride_started: 'This ride has already started.',

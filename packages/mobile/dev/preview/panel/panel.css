@@ -1,0 +1,66 @@
+body {
+  margin: 0;
+  background: #d9dadf;
+  color: #111;
+  font:
+    13px/1.4 system-ui,
+    sans-serif;
+}
+#preview {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  justify-content: center;
+  gap: 24px;
+  padding: 16px;
+}
+iframe {
+  flex: none;
+  border: 8px solid #111;
+  border-radius: 44px;
+  background: #fcfcfc;
+}
+aside {
+  display: grid;
+  gap: 10px;
+  width: 380px;
+}
+section {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+  padding: 12px;
+  border-radius: 12px;
+  background: #fff;
+}
+h2 {
+  width: 100%;
+  margin: 0;
+  color: #6c6c70;
+  font-size: 11px;
+  text-transform: uppercase;
+}
+p {
+  width: 100%;
+  margin: 0;
+}
+label {
+  margin-right: 6px;
+}
+button,
+select {
+  padding: 5px 9px;
+  border: 0;
+  border-radius: 8px;
+  background: #f2f2f7;
+  font: inherit;
+  cursor: pointer;
+}
+button.wide {
+  width: 100%;
+  text-align: left;
+}
+[role='alert'] {
+  color: #d70015;
+}
