@@ -77,21 +77,23 @@ function onlyOnGround(
 function fillGaps(heights: Heights, distances: number[]): number[] {
   const known = heights.filter(height => height !== null);
   const knownAt = distances.filter((_, index) => heights[index] !== null);
-  return distances.map(alongM => {
+  return distances.map((alongM, index) => {
+    const height = heights[index];
+    if (typeof height === 'number') return height;
     const before = indexAlong(knownAt, alongM);
     const [from = 0, to = from] = known.slice(before, before + 2);
     const [fromM = 0, toM = Infinity] = knownAt.slice(before, before + 2);
     const share = alongM > fromM ? (alongM - fromM) / (toM - fromM) : 0;
-    return Math.round((from + (to - from) * share) * 10) / 10;
+    return from + (to - from) * share;
   });
 }
 
 export function toPlan(course: Course, heights: Heights): RoutePlan {
   const distances = distancesAlong(course.points);
   const stretches = mergeStretches(course.stretches);
-  const elevations = fillGaps(
-    onlyOnGround(heights, distances, stretches),
-    distances
+  const onGround = onlyOnGround(heights, distances, stretches);
+  const elevations = fillGaps(onGround, distances).map(
+    height => Math.round(height * 10) / 10
   );
   const distanceM = Math.round(distances.at(-1) ?? 0);
   const gainM = totalClimb(elevations);

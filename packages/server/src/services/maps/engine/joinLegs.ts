@@ -54,6 +54,8 @@ function turnBetween(arriving: Leg, leaving: Leg, alongM: number): Cue[] {
 }
 
 export function joinLegs(legs: Leg[]): Leg {
+  const points: LatLng[] = [];
+  const heights: Heights = [];
   const cues: Course['cues'] = [];
   const stretches: Course['stretches'] = [];
   let startM = 0;
@@ -66,14 +68,12 @@ export function joinLegs(legs: Leg[]): Leg {
     for (const { kind, fromM, toM } of leg.stretches) {
       stretches.push({ kind, fromM: startM + fromM, toM: startM + toM });
     }
+    // A leg starts on the point where the one before it ended.
+    points.pop();
+    heights.pop();
+    for (const point of leg.points) points.push(point);
+    for (const height of leg.heights) heights.push(height);
     startM += leg.lengthM;
   });
-  // Each leg but the first starts on the point where the one before it ended.
-  return {
-    points: legs.flatMap((leg, index) => leg.points.slice(index ? 1 : 0)),
-    heights: legs.flatMap((leg, index) => leg.heights.slice(index ? 1 : 0)),
-    cues,
-    stretches,
-    lengthM: startM,
-  };
+  return { points, heights, cues, stretches, lengthM: startM };
 }

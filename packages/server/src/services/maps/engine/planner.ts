@@ -7,6 +7,7 @@ import { ApiError } from '../../../helpers/errors';
 import { courseOf, lengthOf, refuseIfTooLong, toPlan } from './course';
 import { joinLegs, type Leg } from './joinLegs';
 import { densify } from './points';
+import { snapToRoad } from './snap';
 import { SNAP_WITHIN_M, type Valhalla } from './valhalla';
 
 /** A straight road has few points, and could pass over a hill between two. */
@@ -41,7 +42,8 @@ export function createPlanner(
     waypointIndex: number
   ): Promise<LatLng> {
     const key = keyOf(waypoint);
-    const onRoad = knownSnaps.get(key) ?? (await valhalla.snap(waypoint));
+    const onRoad =
+      knownSnaps.get(key) ?? (await snapToRoad(valhalla, waypoint));
     if (!onRoad) {
       const area = valhalla.region.name;
       throw new ApiError(

@@ -27,21 +27,13 @@ const ROAD_BIKE = {
   directions_type: 'maneuvers',
 };
 
-const SIDE_WAYS = new Set([
-  'service_road',
-  'driveway',
-  'parking_aisle',
-  'alley',
-]);
-const SIDE_WAY_M = 40;
-
 /** Between points further apart, no road is guessed. */
 const MATCH_GAP_M = 2000;
 
 export interface Valhalla {
   region: StoredRegion;
-  /** The nearest point of a rideable road. */
-  snap(point: LatLng): Promise<LatLng | null>;
+  /** The nearest road, the nearest well-connected one, and all in the radius. */
+  roadsNear(point: LatLng, radiusM: number): Promise<Candidate[]>;
   route(from: LatLng, to: LatLng): Promise<TripLeg | null>;
   /** The parts of a line that follow roads, in order. */
   match(points: LatLng[]): Promise<TripLeg[]>;
@@ -70,15 +62,6 @@ function onLand({ lat, lng }: LatLng): object {
   };
 }
 
-function reachOf({ inbound_reach, outbound_reach }: Candidate): number {
-  return Math.min(inbound_reach, outbound_reach, WELL_CONNECTED);
-}
-
-/** A tap between a street and somebody's drive means the street. */
-function remotenessOf({ distance, edge }: Candidate): number {
-  return distance + (SIDE_WAYS.has(edge.classification.use) ? SIDE_WAY_M : 0);
-}
-
 export function openValhalla(region: StoredRegion): Valhalla {
   const actor = new Actor(valhallaConfig(region.folder));
   const isOnMap = isInside(region);
@@ -86,23 +69,16 @@ export function openValhalla(region: StoredRegion): Valhalla {
   return {
     region,
 
-    async snap(point) {
+    async roadsNear(point, radius) {
       const location = {
         ...onLand(point),
-        radius: 2 * SIDE_WAY_M,
+        radius,
         minimum_reachability: WELL_CONNECTED,
       };
       const found = await orNull<{ edges: Candidate[] | null }[]>(
         actor.locate({ ...ROAD_BIKE, locations: [location], verbose: true })
       );
-      const [best] = (found?.[0]?.edges ?? [])
-        .filter(({ distance }) => distance <= SNAP_WITHIN_M)
-        .sort(
-          (a, b) => reachOf(b) - reachOf(a) || remotenessOf(a) - remotenessOf(b)
-        );
-      return best
-        ? { lat: best.correlated_lat, lng: best.correlated_lon }
-        : null;
+      return found?.[0]?.edges ?? [];
     },
 
     async route(from, to) {
