@@ -43,6 +43,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on places (house_number);
     create index on places using gin (words) with (fastupdate = off);
+    create index on places using gin (name_words) with (fastupdate = off)
+      where house_number is null;
     create index on places using gist (point(lng, lat));
 
     create table place_words (word text primary key);

@@ -102,7 +102,7 @@ function hasEveryTerm(terms: Term[]): Condition {
 
 /** For a search with words to spare, such as a house that is not on the map. */
 function isNamedInFull(terms: Term[]): Condition {
-  return sql`${hasAny('words', terms.flatMap(readingsOf))}
+  return sql`${hasAny('nameWords', terms.flatMap(readingsOf))}
     and length(name_words) between 1 and ${countIn('nameWords', terms)}
     and ${countIn('words', terms)} >= ${Math.ceil(terms.length / 3)}`;
 }

@@ -2,8 +2,6 @@
 
 import {
   decodeLine,
-  distancesAlong,
-  LIMITS,
   metresBetween,
   optionalPoint,
   type LatLng,
@@ -14,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
+import { readGivenLine } from '../maps/engine/givenLine';
 import { liesAround, metresFrom } from '../places/spatial';
 import { routeVisibleTo } from '../routes/access';
 import { findStopsAlong, type Line } from './along';
@@ -95,29 +94,15 @@ export async function listStops(
   return withRecommendations(await nearestFirst(nearby, point, outing));
 }
 
-function readLine({ polyline, elevations }: StopsAlongRequest): Line {
-  const points = decodeLine(polyline);
-  if (
-    points.length < 2 ||
-    points.some(p => Math.abs(p.lat) > 90 || Math.abs(p.lng) > 180)
-  ) {
-    throw new ApiError('invalid_input', 'polyline: not a line on the globe');
-  }
-  if (elevations && elevations.length !== points.length) {
-    throw new ApiError('invalid_input', 'elevations: give one for each point');
-  }
-  if ((distancesAlong(points).at(-1) ?? 0) > LIMITS.routeM) {
-    throw new ApiError('route_too_long', 'The line is too long for a route.');
-  }
-  return { points, elevations: elevations ?? [] };
-}
-
 export async function listStopsAlongLine(
   context: Context,
   userId: string,
   request: StopsAlongRequest
 ): Promise<Poi[]> {
-  const line = readLine(request);
+  const line = {
+    points: readGivenLine(request),
+    elevations: request.elevations ?? [],
+  };
   const outing = await planOuting(context, userId, request);
   return findStopsAlong(selectListed(context, userId, request), line, outing);
 }

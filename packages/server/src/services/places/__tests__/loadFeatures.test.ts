@@ -103,6 +103,23 @@ test('a region with no outline is named after its largest town', async () => {
   expect((await loadTinyFeatures(context, drawVale)).name).toBe('Ashcombe');
 });
 
+test('two towns of one name each keep their High Street', async () => {
+  await loadTinyFeatures(context, map => {
+    for (const east of [0, 20_000]) {
+      map.node([east, 50], { place: 'town', name: 'Newport' });
+      map.way(
+        [
+          [east, 0],
+          [east + 300, 0],
+        ],
+        { highway: 'residential', name: 'High Street' }
+      );
+    }
+  });
+  const { body } = await rider.api.get('/places?q=high+street').expect(200);
+  expect(body.items).toHaveLength(2);
+});
+
 test('stops keep their ids from one import to the next', async () => {
   const ids = async () => (await stopsFor(rider)).map(stop => stop.id);
   const before = await ids();

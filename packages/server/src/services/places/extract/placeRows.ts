@@ -27,10 +27,11 @@ function streetEntries({ tags, points }: Feature, survey: Survey): Entry[] {
   const { name, ref } = tags;
   const point = points[Math.floor(points.length / 2)];
   if (!name || !point) return [];
-  const { town, nearby } = survey.findTown(point);
+  const { town, townId, nearby } = survey.findTown(point);
   const label = joinLabel(name, town);
   const whereabouts = [ref, town, ...nearby];
-  return [{ kind: 'street', name, label, point, whereabouts, mergeKey: label }];
+  const mergeKey = `${townId} ${name}`;
+  return [{ kind: 'street', name, label, point, whereabouts, mergeKey }];
 }
 
 function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {

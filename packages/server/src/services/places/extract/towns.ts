@@ -18,17 +18,22 @@ const NEARBY_RADII = 3;
 
 export interface Whereabouts {
   town: string | undefined;
+  /** Tells two towns of one name apart. */
+  townId: number | undefined;
   /** Every settlement that someone might say the point is in. */
   nearby: string[];
 }
 
 export type TownFinder = (point: LatLng) => Whereabouts;
 
-type NearestFinder = (point: LatLng) => { name: string; distanceM: number }[];
+type NearestFinder = (
+  point: LatLng
+) => { id: number; name: string; distanceM: number }[];
 
 function indexSettlements(features: Feature[], origin: LatLng): NearestFinder {
   if (features.length === 0) return () => [];
-  const settlements = features.map(({ tags, points }) => ({
+  const settlements = features.map(({ id, tags, points }) => ({
+    id,
     name: tags.name ?? '',
     ...offsetBetween(origin, centreOf(boundsOf(points))),
   }));
@@ -42,6 +47,7 @@ function indexSettlements(features: Feature[], origin: LatLng): NearestFinder {
       .neighbors(eastM, northM, 1)
       .flatMap(position => settlements[position] ?? [])
       .map(found => ({
+        id: found.id,
         name: found.name,
         distanceM: Math.hypot(found.eastM - eastM, found.northM - northM),
       }));
@@ -60,15 +66,18 @@ export function createTownFinder(areas: Feature[], origin: LatLng): TownFinder {
   return point => {
     const found = sorts
       .flatMap(({ nearest, radiusM, isTown }) =>
-        nearest(point).map(({ name, distanceM }) => ({
+        nearest(point).map(({ id, name, distanceM }) => ({
+          id,
           name,
           isTown,
           radii: distanceM / radiusM,
         }))
       )
       .sort((a, b) => a.radii - b.radii);
+    const town = found.find(({ isTown }) => isTown) ?? found[0];
     return {
-      town: (found.find(({ isTown }) => isTown) ?? found[0])?.name,
+      town: town?.name,
+      townId: town?.id,
       nearby: found
         .filter(({ radii }) => radii <= NEARBY_RADII)
         .map(({ name }) => name),
