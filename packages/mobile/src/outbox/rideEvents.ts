@@ -3,6 +3,7 @@
 
 import type { NewRide, RideChanges, RidePress } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import { QUEUE_OF, type OutboxEntry } from '../store/outbox';
 import type { Outbox } from './startOutbox';
 
 /** Its meeting point is sent later, once there is a fix. */
@@ -62,4 +63,25 @@ export async function queuePress(
     refreshes: press === 'finish' ? ['rides', 'tracks'] : ['rides'],
   });
   return id;
+}
+
+export function queueSamples(
+  outbox: Outbox,
+  rideId: string,
+  samplesFile: string
+): Promise<void> {
+  return outbox.add({
+    kind: 'samples',
+    rideId,
+    method: 'POST',
+    url: `/rides/${rideId}/samples`,
+    samplesFile,
+    waitsFor: [rideId],
+    refreshes: ['tracks'],
+  });
+}
+
+/** Whether the entry is part of a ride's recording, as riders see it. */
+export function isTrackEntry({ kind }: OutboxEntry): boolean {
+  return QUEUE_OF[kind] === 'rideEvents' && kind !== 'regroup';
 }

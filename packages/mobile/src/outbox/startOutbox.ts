@@ -5,14 +5,11 @@
 import { SECOND_MS, type Stop } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { backoffMs } from '../helpers/backoff';
-import { isPassing, toFailure } from '../helpers/failure';
 import type { Core } from '../runtime/createCore';
-import { api } from '../services/api';
 import { selectIsSignedIn } from '../store/account';
 import { connected } from '../store/connection';
 import {
   entryAdded,
-  entryDelivered,
   entryDiscarded,
   entryMoved,
   QUEUE_OF,
@@ -21,15 +18,18 @@ import {
   type OutboxEntry,
   type QueueName,
 } from '../store/outbox';
-import { deliver } from './deliver';
-import { nextEntry } from './nextEntry';
+import { isUrgent, nextEntry } from './nextEntry';
+import { selectHoldsPositions } from './positionHold';
+import { settle } from './settle';
 
-const SOS_RETRY_MS = 3 * SECOND_MS;
+const URGENT_RETRY_MS = 3 * SECOND_MS;
 
 export interface Outbox {
   /** The entry is in the store at once, and on disk when this resolves. */
   add(entry: Omit<NewEntry, 'id'> & { id?: string }): Promise<void>;
+  /** Tries now, whether the entry was refused or is waiting for its next try. */
   retry(id: string): void;
+  /** Its photo or voice note leaves the phone with it. */
   discard(id: string): void;
 }
 
@@ -48,45 +48,27 @@ export function startOutbox(core: Core): Outbox {
     failures: 0,
   }));
   const unsent = (): OutboxEntry[] => selectUnsentEntries(store.getState());
-
-  /** False when the entry has to be tried again later. */
-  async function settle(entry: OutboxEntry): Promise<boolean> {
-    const { id } = entry;
-    store.dispatch(entryMoved({ id, state: 'uploading' }));
-    try {
-      const answer = await deliver(core, entry);
-      // The rider may have signed out meanwhile.
-      if (!unsent().some(other => other.id === id)) return true;
-      store.dispatch(entryDelivered({ entry, answer }));
-      if (entry.refreshes)
-        store.dispatch(api.util.invalidateTags(entry.refreshes));
-      return true;
-    } catch (error) {
-      const failure = toFailure(error);
-      const tryAgain = isPassing(failure) || entry.kind === 'sos';
-      store.dispatch(
-        entryMoved(
-          tryAgain ? { id, state: 'queued' } : { id, state: 'failed', failure }
-        )
-      );
-      return !tryAgain;
-    }
-  }
+  const find = (id: string): OutboxEntry | undefined =>
+    unsent().find(entry => entry.id === id);
 
   async function drain(queue: Queue): Promise<void> {
-    const entry = nextEntry(unsent(), queue.name);
-    if (!entry || queue.isBusy || !selectIsSignedIn(store.getState())) return;
+    const state = store.getState();
+    if (queue.isBusy || !selectIsSignedIn(state)) return;
+    const entry = nextEntry(unsent(), queue.name, selectHoldsPositions(state));
+    if (!entry) return;
 
     queue.cancelRetry?.();
     queue.isBusy = true;
-    const isSettled = await settle(entry);
-    queue.isBusy = false;
+    const outcome = await settle(core, entry).finally(
+      () => (queue.isBusy = false)
+    );
 
-    if (isSettled) {
+    if (outcome === 'settled') {
       queue.failures = 0;
       drainAll();
+      await core.flush();
     } else {
-      const longestMs = queue.name === 'sos' ? SOS_RETRY_MS : undefined;
+      const longestMs = isUrgent(unsent(), entry) ? URGENT_RETRY_MS : undefined;
       queue.cancelRetry = device.clock.after(
         backoffMs(queue.failures++, longestMs),
         () => drain(queue)
@@ -98,29 +80,39 @@ export function startOutbox(core: Core): Outbox {
     queues.forEach(drain);
   }
 
+  function retry(id: string): void {
+    if (find(id)?.state === 'failed')
+      store.dispatch(entryMoved({ id, state: 'queued' }));
+    drainAll();
+  }
+
+  function retryWhatLackedRoom(): void {
+    for (const { id, failure } of unsent()) {
+      if (failure?.code === 'tier_limit') retry(id);
+    }
+  }
+
   core.watch(selectIsSignedIn, drainAll);
+  core.watch(selectHoldsPositions, drainAll);
+  core.watch(
+    state => state.account.user?.tier,
+    tier => tier === 'plus' && retryWhatLackedRoom()
+  );
   core.listen({ actionCreator: connected, effect: drainAll });
   device.network.watch(isConnected => isConnected && drainAll());
 
   return {
+    retry,
     async add({ id = uuid(), ...entry }) {
-      store.dispatch(
-        entryAdded({
-          ...entry,
-          id,
-          state: 'queued',
-          queuedAt: device.clock.now(),
-        })
-      );
+      const queuedAt = device.clock.now();
+      store.dispatch(entryAdded({ ...entry, id, state: 'queued', queuedAt }));
       drainAll();
       await core.flush();
     },
-    retry(id) {
-      store.dispatch(entryMoved({ id, state: 'queued' }));
-      drainAll();
-    },
     discard(id) {
+      const file = find(id)?.file;
       store.dispatch(entryDiscarded(id));
+      if (file) device.files.remove(file.name);
       drainAll();
     },
   };

@@ -25,6 +25,7 @@ export function startSocket({ device, http, store, watch }: Core): LiveSocket {
   let isOpen = false;
   let heardAt = 0;
   let failures = 0;
+  let attempts = 0;
   let cancelRetry: Stop | undefined;
 
   const send: LiveSocket['send'] = frame => {
@@ -54,8 +55,10 @@ export function startSocket({ device, http, store, watch }: Core): LiveSocket {
 
   async function connect(): Promise<void> {
     if (!isWanted()) return;
+    const attempt = ++attempts;
     const token = await checkedToken().catch(() => undefined);
-    if (!isWanted()) return;
+    // A returning signal starts a new attempt while an older one still hangs.
+    if (!isWanted() || attempt !== attempts) return;
     if (!token) return retryLater();
 
     heardAt = clock.now();

@@ -43,8 +43,10 @@ export interface NewEntry {
   body?: object;
   /** Sends `body` and this file together as a multipart form. */
   file?: { name: string; mimeType: string };
+  /** Sends the samples in this file as the body. */
+  samplesFile?: string;
   rideId?: string;
-  /** Entries of other queues that must arrive first. */
+  /** Entries, of any queue, that must arrive first. */
   waitsFor?: string[];
   /** What to fetch again once it has arrived. */
   refreshes?: Topic[];
@@ -55,6 +57,7 @@ export interface NewEntry {
 export interface OutboxEntry extends NewEntry {
   state: UploadState;
   queuedAt: number;
+  /** Why the last try did not work. Only `state` says whether that is final. */
   failure?: Failure;
 }
 
@@ -83,7 +86,9 @@ export const outboxSlice = createSlice({
       const entry = state.entries.find(({ id }) => id === payload.id);
       if (!entry) return;
       entry.state = payload.state;
-      entry.failure = payload.failure;
+      // The same failure again is no change, so the outbox is not rewritten.
+      if (entry.failure?.code !== payload.failure?.code)
+        entry.failure = payload.failure;
     },
     entryDelivered(
       state,

@@ -3,9 +3,11 @@
 import { z } from 'zod';
 import { latField, lngField } from '../common/fields';
 import { LIMITS } from '../common/limits';
-import { SECOND_MS } from '../common/time';
+import { HOUR_MS, SECOND_MS } from '../common/time';
 
 export const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
+/** A recording that is not heard from for this long is closed. */
+export const GONE_SILENT_AFTER_MS = 12 * HOUR_MS;
 
 export const sample = z.object({
   /** Epoch milliseconds. */
