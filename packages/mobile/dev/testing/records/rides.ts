@@ -1,0 +1,77 @@
+// Sample rides for the app's tests.
+
+import {
+  encodeLine,
+  type Attendee,
+  type Ride,
+  type Rider,
+  type RouteOutline,
+} from '@softpedal/shared';
+import { MAYA } from '../testPhone';
+
+export const RIDE_ID = '00000000-0000-4000-8000-00000000a001';
+
+export const TOM: Rider = {
+  id: '00000000-0000-4000-8000-000000000002',
+  displayName: 'Tom Baker',
+  photoUrl: null,
+};
+
+export const LOOP_OUTLINE: RouteOutline = {
+  id: '00000000-0000-4000-8000-00000000a101',
+  name: 'Mill loop',
+  thumbnail: encodeLine([
+    { lat: 50.02, lng: 8 },
+    { lat: 50.1, lng: 8 },
+    { lat: 50.06, lng: 8.09 },
+    { lat: 50.02, lng: 8 },
+  ]),
+  distanceM: 25_100,
+  gainM: 276,
+  estSeconds: 6174,
+};
+
+export function sampleAttendee(
+  { id, displayName, photoUrl }: Rider,
+  changes: Partial<Attendee> = {}
+): Attendee {
+  return {
+    rideId: RIDE_ID,
+    userId: id,
+    displayName,
+    photoUrl,
+    rsvp: 'going',
+    liveState: 'idle',
+    phase: 'waiting',
+    ...changes,
+  };
+}
+
+/** A private ride with no route, two days away. Maya organizes and Tom goes. */
+export function sampleRide(changes: Partial<Ride> = {}): Ride {
+  return {
+    id: RIDE_ID,
+    organizerId: MAYA.id,
+    groupId: null,
+    groupName: null,
+    routeId: null,
+    route: null,
+    title: 'Saturday café loop',
+    startsAt: '2027-01-09T09:00:00.000Z',
+    timeZone: 'UTC',
+    meetLat: 50,
+    meetLng: 8,
+    meetLabel: 'Market Square',
+    visibility: 'private',
+    paceBand: null,
+    pace: null,
+    state: 'planned',
+    solo: false,
+    saved: true,
+    goingCount: 2,
+    myRsvp: 'going',
+    attendees: [sampleAttendee(MAYA), sampleAttendee(TOM)],
+    regroupPoints: [],
+    ...changes,
+  };
+}

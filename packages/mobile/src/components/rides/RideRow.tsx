@@ -1,0 +1,91 @@
+// One ride in a list: its shape, its time, and where the rider stands with it.
+
+import { useNavigation } from '@react-navigation/native';
+import type { RideSummary } from '@softpedal/shared';
+import Bike from 'lucide-react-native/icons/bike';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { isOver, standingOf, type RideStanding } from '../../helpers/rides';
+import { useRideTime } from '../../hooks/rides/useRideTime';
+import { useFormat } from '../../hooks/useFormat';
+import { radius } from '../../theme/tokens';
+import type { Tone } from '../../theme/tones';
+import Badge from '../basics/Badge';
+import Icon from '../basics/Icon';
+import LineThumbnail from '../basics/LineThumbnail';
+import Row from '../lists/Row';
+
+interface RideRowProps {
+  ride: RideSummary;
+  /** Without one, a press opens the ride. */
+  onPress?(): void;
+}
+
+const PICTURE_SIZE = 52;
+
+const TONES: Record<RideStanding, Tone> = {
+  cancelled: 'danger',
+  notSaved: 'warning',
+  underWay: 'warning',
+  going: 'good',
+  invited: 'accent',
+  declined: 'quiet',
+};
+
+export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const when = useRideTime(ride);
+  const standing = standingOf(ride);
+  const { route, goingCount: count } = ride;
+
+  const facts = [
+    route ? format.distance(route.distanceM) : ride.meetLabel,
+    !ride.solo && t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
+  ];
+
+  function open(): void {
+    const isRidden = ride.solo && ride.state === 'finished';
+    navigation.navigate(isRidden ? 'RideSummary' : 'Ride', { rideId: ride.id });
+  }
+
+  return (
+    <Row
+      title={ride.title}
+      detail={`${when}\n${facts.filter(Boolean).join(' · ')}`.trim()}
+      leading={
+        route ? (
+          <LineThumbnail lines={route.thumbnail} size={PICTURE_SIZE} />
+        ) : (
+          <View style={[styles.picture, { backgroundColor: colors.tile }]}>
+            <Icon glyph={ride.solo ? Bike : MapPin} />
+          </View>
+        )
+      }
+      trailing={
+        standing && (
+          <Badge
+            label={t(`rides.standings.${standing}`)}
+            tone={TONES[standing]}
+          />
+        )
+      }
+      onPress={onPress ?? open}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    borderRadius: radius.m,
+  },
+});

@@ -1,0 +1,111 @@
+// Rides: their lists, planning one, and who is on it. Start, Pause and Finish
+// go through the outbox instead.
+
+import type {
+  HomeCheck,
+  InvitationRequest,
+  NewRide,
+  Page,
+  Ride,
+  RideChanges,
+  RideListQuery,
+  RideSummary,
+  RsvpRequest,
+} from '@softpedal/shared';
+import { api, BY_CURSOR, type Cursor } from './api';
+
+export type RideSearch = Omit<RideListQuery, 'cursor'>;
+
+type OnRide<Request> = Request & { id: string };
+
+export const GOING: RideSearch = { scope: 'mine', when: 'upcoming' };
+export const INVITED: RideSearch = { scope: 'invited', when: 'upcoming' };
+
+/** Leaves the position out, so that the last nearby list is the one kept. */
+function copyName({ scope, when, groupId }: RideSearch): string {
+  return `rides-${groupId ?? scope}-${when}`;
+}
+
+export const ridesApi = api.injectEndpoints({
+  endpoints: build => ({
+    listRides: build.infiniteQuery<Page<RideSummary>, RideSearch, Cursor>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/rides',
+        params: { ...queryArg, cursor: pageParam },
+        offlineCopy: pageParam ? undefined : copyName(queryArg),
+      }),
+      providesTags: ['rides'],
+    }),
+    getRide: build.query<Ride, string>({
+      query: id => ({ url: `/rides/${id}`, offlineCopy: `ride-${id}` }),
+      providesTags: ['rides'],
+    }),
+    listHomeChecks: build.query<Page<HomeCheck>, string>({
+      query: id => ({ url: `/rides/${id}/home` }),
+      providesTags: ['rides', 'sos'],
+    }),
+    createRide: build.mutation<Ride, NewRide>({
+      query: data => ({ method: 'POST', url: '/rides', data }),
+      invalidatesTags: ['rides'],
+    }),
+    changeRide: build.mutation<Ride, OnRide<RideChanges>>({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/rides/${id}`,
+        data,
+      }),
+      invalidatesTags: ['rides'],
+    }),
+    /** Keeps a solo ride that was ridden past the free limit. */
+    saveRide: build.mutation<Ride, string>({
+      query: id => ({ method: 'POST', url: `/rides/${id}/save` }),
+      invalidatesTags: ['rides', 'tracks'],
+    }),
+    cancelRide: build.mutation<Ride, string>({
+      query: id => ({ method: 'POST', url: `/rides/${id}/cancel` }),
+      invalidatesTags: ['rides'],
+    }),
+    deleteRide: build.mutation<void, string>({
+      query: id => ({ method: 'DELETE', url: `/rides/${id}` }),
+      invalidatesTags: ['rides', 'tracks'],
+    }),
+    answerRide: build.mutation<Ride, OnRide<RsvpRequest>>({
+      query: ({ id, ...data }) => ({
+        method: 'PUT',
+        url: `/rides/${id}/rsvp`,
+        data,
+      }),
+      invalidatesTags: ['rides'],
+    }),
+    inviteToRide: build.mutation<Ride, OnRide<InvitationRequest>>({
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/rides/${id}/invitations`,
+        data,
+      }),
+      invalidatesTags: ['rides'],
+    }),
+    removeAttendee: build.mutation<void, OnRide<{ userId: string }>>({
+      query: ({ id, userId }) => ({
+        method: 'DELETE',
+        url: `/rides/${id}/attendees/${userId}`,
+      }),
+      invalidatesTags: ['rides'],
+    }),
+  }),
+});
+
+export const {
+  useAnswerRideMutation,
+  useCancelRideMutation,
+  useChangeRideMutation,
+  useCreateRideMutation,
+  useDeleteRideMutation,
+  useGetRideQuery,
+  useInviteToRideMutation,
+  useListHomeChecksQuery,
+  useListRidesInfiniteQuery,
+  useRemoveAttendeeMutation,
+  useSaveRideMutation,
+} = ridesApi;
