@@ -46,7 +46,7 @@ export const userChanges = z
     units: z.enum(UNITS),
     language: z.enum(LANGUAGES),
     timeZone: timeZoneField,
-    weeklyGoalKm: z.number().min(0).max(5000, 'tooHigh'),
+    weeklyGoalKm: z.number().min(0).max(5000, 'tooLarge'),
   })
   .partial();
 export type UserChanges = z.infer<typeof userChanges>;

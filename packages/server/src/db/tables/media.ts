@@ -1,16 +1,9 @@
-import type { MediaKind } from '@softpedal/shared';
+import type { Media } from '@softpedal/shared';
 import type { Generated } from 'kysely';
 
 export interface MediaTables {
-  media: {
-    id: string;
-    ownerId: string;
-    groupId: string | null;
-    rideId: string | null;
-    kind: MediaKind;
-    sizeBytes: number;
+  media: Omit<Media, 'storagePath' | 'uploadState' | 'createdAt'> & {
     storagePath: Generated<string>;
-    durationMs: number | null;
     createdAt: Generated<Date>;
   };
   /** Files that have no record yet, or no longer have one. */

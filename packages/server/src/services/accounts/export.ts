@@ -72,6 +72,7 @@ async function trackFiles(
         selectFrom('samples')
           .whereRef('samples.rideId', '=', 'attendees.rideId')
           .where('samples.userId', '=', userId)
+          .where('samples.recorded', '=', true)
       )
     )
     .execute();

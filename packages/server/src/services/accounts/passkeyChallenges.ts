@@ -1,6 +1,7 @@
 // WebAuthn challenges, each good for one answer. `userId` is the rider who is
 // adding a passkey, or null for a sign-in.
 
+import type { RegistrationResponseJSON } from '@simplewebauthn/server';
 import { MINUTE_MS } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
@@ -43,5 +44,17 @@ export function expectationsFor(
         .executeTakeFirst();
       return numDeletedRows > 0;
     },
+  };
+}
+
+/** Fills in the fields that never vary, which some phones leave out. */
+export function completed<Answer extends { id: string }>(
+  answer: Answer
+): Answer & Omit<RegistrationResponseJSON, 'response'> {
+  return {
+    ...answer,
+    rawId: answer.id,
+    type: 'public-key',
+    clientExtensionResults: {},
   };
 }

@@ -11,6 +11,7 @@ import type { RateLimit } from '../../db/rateLimiter';
 import { ApiError } from '../../helpers/errors';
 import {
   CHALLENGE_LIFETIME_MS,
+  completed,
   expectationsFor,
   rememberChallenge,
 } from './passkeyChallenges';
@@ -43,24 +44,22 @@ export async function offerPasskeySignIn(
 
 export async function signInWithPasskey(
   context: Context,
-  { id, response }: AssertedCredential
+  answer: AssertedCredential
 ): Promise<SignedIn> {
   const { userId, publicKey, counter } = await context.db
     .selectFrom('passkeys')
     .select(['userId', 'publicKey', 'counter'])
-    .where('credentialId', '=', id)
+    .where('credentialId', '=', answer.id)
     .executeTakeFirstOrThrow(() => wrongPasskey());
 
   const result = await verifyAuthenticationResponse({
     ...expectationsFor(context, null),
-    credential: { id, publicKey: new Uint8Array(publicKey), counter },
-    response: {
-      id,
-      rawId: id,
-      type: 'public-key',
-      response,
-      clientExtensionResults: {},
+    credential: {
+      id: answer.id,
+      publicKey: new Uint8Array(publicKey),
+      counter,
     },
+    response: completed(answer),
   }).catch(() => null);
   if (!result?.verified) throw wrongPasskey();
 
@@ -70,7 +69,7 @@ export async function signInWithPasskey(
       counter: result.authenticationInfo.newCounter,
       lastUsedAt: context.clock.now(),
     })
-    .where('credentialId', '=', id)
+    .where('credentialId', '=', answer.id)
     .execute();
   return startSession(context, userId);
 }

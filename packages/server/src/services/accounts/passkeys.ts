@@ -20,6 +20,7 @@ import { ApiError, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import {
   CHALLENGE_LIFETIME_MS,
+  completed,
   expectationsFor,
   rememberChallenge,
 } from './passkeyChallenges';
@@ -92,24 +93,18 @@ export async function offerNewPasskey(
 async function verifyNewCredential(
   context: Context,
   userId: string,
-  { id, response }: NewCredential
+  answer: NewCredential
 ): Promise<WebAuthnCredential | null> {
   const attestation = decodeAttestationObject(
-    Buffer.from(response.attestationObject, 'base64url')
+    Buffer.from(answer.response.attestationObject, 'base64url')
   );
   if (!ATTESTATION_FORMATS.includes(attestation.get('fmt'))) return null;
 
   const { registrationInfo: verified } = await verifyRegistrationResponse({
     ...expectationsFor(context, userId),
-    response: {
-      id,
-      rawId: id,
-      type: 'public-key',
-      response,
-      clientExtensionResults: {},
-    },
+    response: completed(answer),
   });
-  return verified?.credential.id === id ? verified.credential : null;
+  return verified?.credential.id === answer.id ? verified.credential : null;
 }
 
 function notAdded(): ApiError {
