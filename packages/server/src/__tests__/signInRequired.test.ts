@@ -23,6 +23,7 @@ const PUBLIC_ROUTES = [
   'post /auth/refresh',
   'post /auth/sign-out',
   'post /auth/verify',
+  'post /delete-account',
 ];
 
 function routesOf(router) {

@@ -67,7 +67,10 @@ async function pageOfProfiles(
   if (after) conditions.push(sql`(${sortKey}, id) > (${sql.join(after)})`);
 
   const { rows } = await sql<RiderProfile & { sortKey: string }>`
-    select id, display_name, ${photoUrl} as photo_url, ${sortKey} as sort_key,
+    select id, display_name, ${sortKey} as sort_key,
+      case when 'blocked' in (mine.status, theirs.status) then null
+        else ${photoUrl}
+      end as photo_url,
       case when mine.seems_requested then 'requested'
         when mine.status in ('requested', 'accepted') then mine.status
       end as my_follow,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { newPhoto } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   askToFollow,
@@ -128,6 +129,14 @@ describe('a block', () => {
       ...(await profile(tom, twin)),
       id: maya.id,
     });
+  });
+
+  test('shows no photo, where a refused one would give it away', async () => {
+    const photo = await newPhoto(maya);
+    await maya.api.patch('/me').send({ photoId: photo.id }).expect(200);
+    expect((await profile(tom, maya)).photoUrl).toBe(`/media/${photo.id}`);
+    await block(maya, tom);
+    expect((await profile(tom, maya)).photoUrl).toBeNull();
   });
 
   test('leaves an earlier request seeming to wait', async () => {
