@@ -15,7 +15,7 @@ import { createSkippingClock, type SkippingClock } from '../standIns/clock';
 import { withAirplaneMode } from '../standIns/network';
 import { createWorld, type World, type WorldState } from '../standIns/world';
 import { createFakeServer, type FakeServer } from './fakeServer';
-import { createMemoryFiles } from './memoryFiles';
+import { createDisk, mountDisk, type Disk } from './memoryDisk';
 import * as views from './views';
 
 export const NOW = Date.parse('2027-01-07T09:00:00Z');
@@ -37,13 +37,6 @@ export const MAYA: User = {
   weeklyGoalKm: 120,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
-
-/** What outlives the app's process. */
-interface Disk {
-  values: Map<string, string>;
-  files: Map<string, string>;
-  tokens: Tokens | null;
-}
 
 export interface PhoneOptions {
   server?: FakeServer;
@@ -90,22 +83,12 @@ function createDevice(
   return {
     ...createStandIns(world, clock),
     ...views,
-    files: createMemoryFiles(disk.files),
+    ...mountDisk(disk),
     network: withAirplaneMode(world, {
       serverUrl: SERVER_URL,
       httpAdapter: server.httpAdapter,
       openSocket: server.sockets.open,
     }),
-    storage: {
-      getItem: async key => disk.values.get(key) ?? null,
-      setItem: async (key, value) => void disk.values.set(key, value),
-      removeItem: async key => void disk.values.delete(key),
-    },
-    keychain: {
-      read: async () => disk.tokens,
-      write: async tokens => void (disk.tokens = tokens),
-      clear: async () => void (disk.tokens = null),
-    },
     locale: {
       languageTags: () => ['en-GB'],
       timeZone: () => 'UTC',
@@ -136,10 +119,7 @@ function createDevice(
 export async function startPhone(
   options: PhoneOptions = {}
 ): Promise<TestPhone> {
-  const {
-    server = serverFor(),
-    disk = { values: new Map(), files: new Map(), tokens: null },
-  } = options;
+  const { server = serverFor(), disk = createDisk() } = options;
   const world = createWorld({
     position: { lat: 50, lng: 8 },
     locationPermission: 'always',
@@ -160,11 +140,7 @@ export async function startPhone(
   function relaunch(): Promise<TestPhone> {
     const survivors = {
       world: { ...world.get(), rideServiceRuns: false, keptAwake: false },
-      disk: {
-        values: new Map(disk.values),
-        files: new Map(disk.files),
-        tokens: disk.tokens,
-      },
+      disk: createDisk(disk),
     };
     // Cuts the killed app off, so that it can send nothing more.
     world.set({ airplaneMode: true });

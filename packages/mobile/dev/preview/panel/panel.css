@@ -46,6 +46,7 @@ p {
   margin: 0;
 }
 label {
+  white-space: nowrap;
   margin-right: 6px;
 }
 button,
