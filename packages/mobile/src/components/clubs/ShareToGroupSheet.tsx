@@ -1,0 +1,133 @@
+// A sheet that posts my track of a ride, with its photos, to a group's feed.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_POST_PHOTOS, newPost, type Group } from '@softpedal/shared';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useToast } from '../../hooks/useToast';
+import { queuePost } from '../../outbox/posts';
+import { MY_GROUPS, useListGroupsInfiniteQuery } from '../../services/groups';
+import Avatar from '../basics/Avatar';
+import Button from '../controls/Button';
+import FormField from '../controls/FormField';
+import Sheet from '../layout/Sheet';
+import ChoiceRow from '../lists/ChoiceRow';
+import SwitchRow from '../lists/SwitchRow';
+import EmptyState from '../states/EmptyState';
+import Loaded from '../states/Loaded';
+import Notice from '../states/Notice';
+
+interface ShareToGroupSheetProps {
+  rideId: string;
+  /** My own photos of the ride, uploaded or not. */
+  mediaIds: string[];
+  onClose(): void;
+}
+
+const captionForm = z.object({ caption: newPost.shape.caption });
+
+function ShareForm({
+  rideId,
+  mediaIds,
+  onClose,
+}: ShareToGroupSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const toast = useToast();
+  const query = useListGroupsInfiniteQuery(MY_GROUPS);
+  const [picked, setPicked] = useState<Group>();
+  const [withPhotos, setWithPhotos] = useState(true);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(captionForm),
+    defaultValues: { caption: '' },
+  });
+  const groups = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const chosen = groups.length === 1 ? groups[0] : picked;
+  const photoIds = mediaIds.slice(0, MAX_POST_PHOTOS);
+
+  const share = handleSubmit(async ({ caption }) => {
+    if (!chosen) return;
+    await queuePost(runtime, chosen.id, {
+      rideId,
+      caption,
+      mediaIds: withPhotos ? photoIds : [],
+    });
+    toast(t('clubs.share.onItsWay', { name: chosen.name }));
+    onClose();
+  });
+
+  if (groups.length === 0) {
+    return (
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            glyph={Users}
+            title={t('clubs.list.empty.mine')}
+            message={t('clubs.share.joinFirst')}
+          />
+        )}
+      </Loaded>
+    );
+  }
+  return (
+    <>
+      <View role="radiogroup">
+        {groups.map(group => (
+          <ChoiceRow
+            key={group.id}
+            title={group.name}
+            detail={t(`clubs.summary.${group.visibility}`, {
+              count: group.memberCount,
+            })}
+            leading={<Avatar id={group.id} displayName={group.name} />}
+            chosen={group.id === chosen?.id}
+            onPress={() => setPicked(group)}
+          />
+        ))}
+      </View>
+      {query.hasNextPage && (
+        <Button
+          look="text"
+          label={t('clubs.share.moreGroups')}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      <FormField
+        control={control}
+        name="caption"
+        label={t('clubs.post.caption')}
+      />
+      {photoIds.length > 0 && (
+        <SwitchRow
+          title={t('clubs.share.withPhotos', { count: photoIds.length })}
+          value={withPhotos}
+          onChange={setWithPhotos}
+        />
+      )}
+      <Notice glyph={ShieldCheck} message={t('clubs.share.privacy')} />
+      <Button
+        label={t('clubs.share.confirm')}
+        disabled={!chosen}
+        busy={formState.isSubmitting}
+        onPress={share}
+      />
+    </>
+  );
+}
+
+export default function ShareToGroupSheet(
+  props: ShareToGroupSheetProps
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('clubs.share.title')} onClose={props.onClose}>
+      <ShareForm {...props} />
+    </Sheet>
+  );
+}
