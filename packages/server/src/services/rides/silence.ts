@@ -2,7 +2,7 @@
 // closing recordings that nobody will finish.
 
 import {
-  HOUR_MS,
+  GONE_SILENT_AFTER_MS,
   isRecordingPhase,
   MINUTE_MS,
   RECORDING_PHASES,
@@ -18,7 +18,6 @@ import { completePhase, writePhase } from './presses';
 
 /** Longer than a valley with no signal, and soon enough to go and look. */
 const WORRY_AFTER_MS = 15 * MINUTE_MS;
-const CLOSE_AFTER_MS = 12 * HOUR_MS;
 
 function isSilentSince({ phase, heardAt }: AttendeeRow, since: Date): boolean {
   return isRecordingPhase(phase) && heardAt !== null && heardAt < since;
@@ -55,7 +54,7 @@ export async function whoIsHome(
 }
 
 export async function closeSilentRecordings(context: Context): Promise<void> {
-  const closeBefore = fromNow(context.clock, -CLOSE_AFTER_MS);
+  const closeBefore = fromNow(context.clock, -GONE_SILENT_AFTER_MS);
   const silent = await context.db
     .selectFrom('attendees')
     .select(['rideId', 'userId'])
