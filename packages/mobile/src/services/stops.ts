@@ -12,7 +12,7 @@ import { api } from './api';
 
 const itemsOf = (page: Page<Poi>): Poi[] => page.items;
 
-const stopsApi = api.injectEndpoints({
+export const stopsApi = api.injectEndpoints({
   endpoints: build => ({
     listStops: build.query<Poi[], StopListQuery>({
       query: params => ({
