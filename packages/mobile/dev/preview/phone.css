@@ -35,6 +35,10 @@ textarea {
   outline: none;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 /* A notch and a home bar, on the element that the safe-area library measures. */
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;

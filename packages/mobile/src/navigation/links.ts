@@ -7,6 +7,11 @@ export type Destination = {
   [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
 }[keyof StackParams];
 
+const RIDE_PARTS = new Map<string | undefined, 'Dashboard' | 'RideSummary'>([
+  ['live', 'Dashboard'],
+  ['summary', 'RideSummary'],
+]);
+
 export function destinationOf(
   link: string,
   serverUrl: string
@@ -22,10 +27,7 @@ export function destinationOf(
   if (!id) return null;
   switch (kind) {
     case 'rides':
-      return {
-        name: part === 'live' ? 'Dashboard' : 'Ride',
-        params: { rideId: id },
-      };
+      return { name: RIDE_PARTS.get(part) ?? 'Ride', params: { rideId: id } };
     case 'chat':
       return { name: 'Conversation', params: { channelId: id } };
     case 'join':

@@ -8,6 +8,7 @@ import { accountSlice, type AccountState } from './account';
 import { accountForgotten } from './actions';
 import { chatSlice, type ChatState } from './chat';
 import { connectionSlice, type ConnectionState } from './connection';
+import { conversationsSlice, type ConversationsState } from './conversations';
 import { liveSlice, type LiveRideState } from './live';
 import { notificationsSlice, type NotificationsState } from './notifications';
 import { outboxSlice, type OutboxState } from './outbox';
@@ -27,6 +28,7 @@ export interface RootState {
   account: AccountState;
   chat: ChatState;
   connection: ConnectionState;
+  conversations: ConversationsState;
   live: LiveRideState;
   notifications: NotificationsState;
   outbox: OutboxState;
@@ -73,6 +75,7 @@ export function createReducer(
     account: kept(accountSlice),
     chat: kept(chatSlice),
     connection: inMemory(connectionSlice),
+    conversations: inMemory(conversationsSlice),
     live: inMemory(liveSlice),
     notifications: kept(notificationsSlice),
     outbox: kept(outboxSlice),

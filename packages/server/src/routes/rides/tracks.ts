@@ -13,7 +13,11 @@ export function trackRoutes(context: Context): Router {
   router.post('/rides/:id/samples', async (request, response) => {
     const { id } = idParams.parse(request.params);
     const { samples } = sampleBatch.parse(request.body);
-    response.json(await uploadSamples(context, request.userId, id, samples));
+    const { userId } = request;
+    await uploadSamples(context, userId, id, samples);
+    // A phone in mid-ride has its track already, and pays for every byte.
+    if (request.get('Prefer') === 'return=minimal') response.status(204).end();
+    else response.json(await trackFor(context, userId, id, userId));
   });
 
   router.get('/rides/:id/tracks/:riderId', async (request, response) => {

@@ -65,7 +65,7 @@ export async function uploadSamples(
   userId: string,
   rideId: string,
   given: Sample[]
-): Promise<{ accepted: number }> {
+): Promise<void> {
   const own = await findAttendee(context, rideId, userId);
   if (!own) throw notFound('ride');
   const heardAt = context.clock.now();
@@ -74,7 +74,7 @@ export async function uploadSamples(
     ...sample,
     hidden: sample.hidden || isInsideZone(sample, zones),
   }));
-  if (samples.length === 0) return { accepted: 0 };
+  if (samples.length === 0) return;
 
   await refuseIfTooLong(context, own, samples);
   await storeSamples(
@@ -97,5 +97,4 @@ export async function uploadSamples(
       .map(sample => ({ rideId, userId, sample, heardAt: heardAt.getTime() })),
   });
   if (!isRecordingPhase(phase)) await settleTrack(context, own);
-  return { accepted: samples.length };
 }
