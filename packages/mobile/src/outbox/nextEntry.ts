@@ -13,9 +13,7 @@ export function isUrgent(unsent: OutboxEntry[], entry: OutboxEntry): boolean {
 /** What an SOS waits for goes ahead of whatever an earlier ride left behind. */
 function inOrder(unsent: OutboxEntry[], queue: QueueName): OutboxEntry[] {
   const alarms = unsent.filter(({ kind }) => kind === 'sos');
-  const waiting = unsent.filter(
-    ({ kind, state }) => QUEUE_OF[kind] === queue && state !== 'failed'
-  );
+  const waiting = unsent.filter(({ kind }) => QUEUE_OF[kind] === queue);
   return [
     ...waiting.filter(entry => holdsUpSos(alarms, entry)),
     ...waiting.filter(entry => !holdsUpSos(alarms, entry)),
@@ -31,14 +29,13 @@ export function nextEntry(
   queue: QueueName,
   holdsPositions: boolean
 ): OutboxEntry | null {
-  for (const entry of inOrder(unsent, queue)) {
-    if (entry.kind === 'samples' && holdsPositions) continue;
-    const awaited = unsent.filter(({ id }) => entry.waitsFor?.includes(id));
-    if (awaited.some(({ state }) => state === 'failed')) {
-      if (entry.kind === 'sos') return entry;
-      continue;
-    }
-    return awaited.length === 0 ? entry : null;
-  }
-  return null;
+  const awaitedBy = ({ waitsFor = [] }: OutboxEntry): OutboxEntry[] =>
+    unsent.filter(({ id }) => waitsFor.includes(id));
+  const isStuck = (entry: OutboxEntry): boolean =>
+    entry.state === 'failed' ||
+    (entry.kind === 'samples' && holdsPositions) ||
+    (entry.kind !== 'sos' && awaitedBy(entry).some(isStuck));
+
+  const next = inOrder(unsent, queue).find(entry => !isStuck(entry));
+  return next && awaitedBy(next).every(isStuck) ? next : null;
 }

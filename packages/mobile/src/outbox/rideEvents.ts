@@ -3,7 +3,6 @@
 
 import type { NewRide, RideChanges, RidePress } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
-import { QUEUE_OF, type OutboxEntry } from '../store/outbox';
 import type { Outbox } from './startOutbox';
 
 /** Its meeting point is sent later, once there is a fix. */
@@ -79,9 +78,4 @@ export function queueSamples(
     waitsFor: [rideId],
     refreshes: ['tracks'],
   });
-}
-
-/** Whether the entry is part of a ride's recording, as riders see it. */
-export function isTrackEntry({ kind }: OutboxEntry): boolean {
-  return QUEUE_OF[kind] === 'rideEvents' && kind !== 'regroup';
 }

@@ -13,6 +13,7 @@ import {
   entryDiscarded,
   entryMoved,
   QUEUE_OF,
+  selectEntries,
   selectUnsentEntries,
   type NewEntry,
   type OutboxEntry,
@@ -49,7 +50,7 @@ export function startOutbox(core: Core): Outbox {
   }));
   const unsent = (): OutboxEntry[] => selectUnsentEntries(store.getState());
   const find = (id: string): OutboxEntry | undefined =>
-    unsent().find(entry => entry.id === id);
+    selectEntries(store.getState()).find(entry => entry.id === id);
 
   async function drain(queue: Queue): Promise<void> {
     const state = store.getState();

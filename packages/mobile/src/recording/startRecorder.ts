@@ -1,7 +1,18 @@
-// Start, Pause, Resume and Finish, with no screen needed.
+// Start, Pause, Resume and Finish, with no screen needed. A killed app takes its
+// ride up again at the next launch.
 
+import {
+  GONE_SILENT_AFTER_MS,
+  HOUR_MS,
+  LIMITS,
+  MINUTE_MS,
+  type RidePress,
+  type Sample,
+} from '@softpedal/shared';
 import { queuePress } from '../outbox/rideEvents';
+import { readBatches } from '../outbox/sampleFiles';
 import type { Online } from '../runtime/startRuntime';
+import { accountForgotten } from '../store/actions';
 import {
   recordingFinished,
   recordingPaused,
@@ -10,7 +21,13 @@ import {
   type Recording,
 } from '../store/recording';
 import { beginRecording, type RideToRecord } from './beginRecording';
+import { closingNotice } from './reminders';
+import { forgetOldTracks } from './storedTracks';
 import { takeTurns } from './takeTurns';
+import { startTracking, type Tracking } from './tracking';
+
+/** Just short of the longest track that the server takes. */
+const LONGEST_MS = LIMITS.trackHours * HOUR_MS - 5 * MINUTE_MS;
 
 /** Each resolves once the press is on disk. A second press is harmless. */
 export interface Recorder {
@@ -23,43 +40,93 @@ export interface Recorder {
 
 export function startRecorder(online: Online): Recorder {
   const { device, outbox, store } = online;
+  const { clock, files } = device;
   const inTurn = takeTurns();
+  let tracking: Tracking | null = null;
+
   const current = (): Recording | null => selectRecording(store.getState());
+  const press = ({ rideId }: Recording, button: RidePress): Promise<string> =>
+    queuePress(outbox, rideId, button, clock.now());
+
+  function withRecording(
+    job: (recording: Recording) => Promise<void>
+  ): Promise<void> {
+    return inTurn(async () => {
+      const recording = current();
+      if (recording) await job(recording);
+    });
+  }
+
+  async function pause(recording: Recording): Promise<void> {
+    if (recording.phase === 'paused') return;
+    tracking?.pause();
+    store.dispatch(recordingPaused());
+    await press(recording, 'pause');
+  }
+
+  async function resume(recording: Recording): Promise<void> {
+    if (recording.phase === 'out') return;
+    store.dispatch(recordingResumed());
+    tracking?.resume();
+    await press(recording, 'resume');
+  }
+
+  async function finish(recording: Recording): Promise<void> {
+    tracking?.end();
+    await tracking?.handOver();
+    tracking = null;
+    await press(recording, 'finish');
+    store.dispatch(recordingFinished());
+    await online.flush();
+    await forgetOldTracks(online);
+  }
+
+  async function close(recording: Recording): Promise<void> {
+    await finish(recording);
+    await device.notifications.show(
+      closingNotice(online.i18n, recording.rideId)
+    );
+  }
+
+  /** Opening the app the next day must not put the rider back on the map. */
+  function hasGoneSilent(recording: Recording, batches: Sample[][]): boolean {
+    const lastAt = Math.max(recording.startedAt, batches.flat().at(-1)?.t ?? 0);
+    return (
+      recording.phase === 'out' && clock.now() - lastAt > GONE_SILENT_AFTER_MS
+    );
+  }
+
+  /** Sees that the recording is being tracked, unless it is over. */
+  async function tend(recording: Recording): Promise<void> {
+    if (!tracking) {
+      const batches = await readBatches(files, recording);
+      tracking = startTracking(online, recording, batches);
+      if (hasGoneSilent(recording, batches)) return close(recording);
+    }
+    if (clock.now() - recording.startedAt >= LONGEST_MS) await close(recording);
+  }
+
+  inTurn(() => online.ready);
+  withRecording(tend);
+  clock.every(MINUTE_MS, () => withRecording(tend));
+  online.listen({
+    actionCreator: accountForgotten,
+    effect() {
+      tracking?.end();
+      tracking = null;
+    },
+  });
 
   return {
-    start: ride =>
-      inTurn(async () => current()?.rideId ?? beginRecording(online, ride)),
-    pause: () =>
-      inTurn(async () => {
-        const recording = current();
-        if (recording?.phase !== 'out') return;
-        store.dispatch(recordingPaused());
-        await queuePress(outbox, recording.rideId, 'pause', device.clock.now());
-      }),
-    resume: () =>
-      inTurn(async () => {
-        const recording = current();
-        if (recording?.phase !== 'paused') return;
-        store.dispatch(recordingResumed());
-        await queuePress(
-          outbox,
-          recording.rideId,
-          'resume',
-          device.clock.now()
-        );
-      }),
-    finish: () =>
-      inTurn(async () => {
-        const recording = current();
-        if (!recording) return;
-        await queuePress(
-          outbox,
-          recording.rideId,
-          'finish',
-          device.clock.now()
-        );
-        store.dispatch(recordingFinished());
-        await online.flush();
-      }),
+    async start(ride) {
+      const rideId = await inTurn(
+        async () => current()?.rideId ?? beginRecording(online, ride)
+      );
+      await withRecording(tend);
+      return rideId;
+    },
+    pause: () => withRecording(pause),
+    resume: () => withRecording(resume),
+    finish: () => withRecording(finish),
   };
 }

@@ -136,3 +136,12 @@ export function selectPrivacyChangeFailed(state: RootState): boolean {
     entry => entry.changesPrivacy && entry.state === 'failed'
   );
 }
+
+export function selectHasUnsentSamples(
+  state: RootState,
+  rideId: string
+): boolean {
+  return selectUnsentEntries(state).some(
+    entry => entry.kind === 'samples' && entry.rideId === rideId
+  );
+}

@@ -19,7 +19,6 @@ export interface Recording extends StoredTrack {
   phase: 'out' | 'paused';
   /** The outbox entries that create and start the ride. An SOS waits for them. */
   startEntryIds: string[];
-  segmentStartedAt: number;
   /** A solo ride begins before its first fix, which then becomes its place. */
   lacksPlace: boolean;
   pausePlace: LatLng | null;
@@ -72,7 +71,6 @@ export const recordingSlice = createSlice({
         ...payload,
         ...UNPAUSED,
         segment: earlier ? earlier.segment + 1 : 0,
-        segmentStartedAt: payload.startedAt,
         openBatch: earlier?.openBatch ?? 0,
       };
     },
@@ -86,12 +84,11 @@ export const recordingSlice = createSlice({
       if (current) current.askedToResume = true;
     },
     recordingResumed({ current }) {
-      if (current) Object.assign(current, UNPAUSED);
+      if (current)
+        Object.assign(current, UNPAUSED, { segment: current.segment + 1 });
     },
-    segmentStarted({ current }, { payload: now }: PayloadAction<number>) {
-      if (!current) return;
-      current.segment += 1;
-      current.segmentStartedAt = now;
+    segmentStarted({ current }) {
+      if (current) current.segment += 1;
     },
     soloRidePlaced({ current }) {
       if (current) current.lacksPlace = false;

@@ -1,7 +1,26 @@
+// The screens for what has been recorded.
+
+import RideSummaryScreen from '../../screens/recording/RideSummaryScreen';
+import UploadsScreen from '../../screens/recording/UploadsScreen';
+import { Stack } from '../stack';
+
 export type RecordingParams = {
-  /** With `userId`, another rider's shared track. */
-  RideSummary: { rideId: string; userId?: string };
+  /**
+   * With `userId`, another rider's shared track. The ride itself may be closed
+   * to the viewer, so its title and the rider's name come from the post.
+   */
+  RideSummary: {
+    rideId: string;
+    userId?: string;
+    title?: string;
+    riderName?: string;
+  };
   Uploads: undefined;
 };
 
-export const recordingScreens = <></>;
+export const recordingScreens = (
+  <>
+    <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+    <Stack.Screen name="Uploads" component={UploadsScreen} />
+  </>
+);

@@ -1,0 +1,78 @@
+// The less usual things to do with a ride of one's own.
+
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@softpedal/shared';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMe } from '../../hooks/useMe';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectTrackUpload } from '../../outbox/uploads';
+import { forgetTrack } from '../../recording/storedTracks';
+import { useDeleteRideMutation } from '../../services/rides';
+import { selectFinishedTrack } from '../../store/recording';
+import MenuSheet from '../layout/MenuSheet';
+
+interface SummaryMenuProps {
+  rideId: string;
+  title: string;
+  /** Absent until the server has it, and once it is closed to the rider. */
+  ride?: Ride;
+  onDeleted(): void;
+  onClose(): void;
+}
+
+export default function SummaryMenu({
+  rideId,
+  title,
+  ride,
+  onDeleted,
+  onClose,
+}: SummaryMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const userId = useMe().id;
+  const stored = useAppSelector(state => selectFinishedTrack(state, rideId));
+  const upload = useAppSelector(state => selectTrackUpload(state, rideId));
+  const [deleteRide] = useDeleteRideMutation();
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('recording.summary.deleteTitle'),
+      message: t('recording.summary.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isSure || !(await attempt(deleteRide(rideId).unwrap()))) return;
+    onDeleted();
+    if (stored) await forgetTrack(runtime, stored);
+  }
+
+  return (
+    <MenuSheet
+      title={title}
+      onClose={onClose}
+      items={[
+        ride?.solo === false && {
+          label: t('recording.summary.details'),
+          glyph: Info,
+          onPress: () => navigation.navigate('Ride', { rideId }, { pop: true }),
+        },
+        ride?.solo === true &&
+          ride.organizerId === userId &&
+          !upload && {
+            label: t('recording.summary.delete'),
+            glyph: Trash,
+            destructive: true,
+            onPress: remove,
+          },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+// When a track was ridden, and its distance, climb and times.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { TrackContent } from '../../recording/storedTracks';
+import { spacing } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import FigureTiles from '../basics/FigureTiles';
+import Notice from '../states/Notice';
+
+interface TrackFiguresProps {
+  track: TrackContent;
+  riderName?: string;
+}
+
+export default function TrackFigures({
+  track,
+  riderName,
+}: TrackFiguresProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [first] = track.samples;
+  if (!first) return <Notice message={t('recording.summary.noTrack')} />;
+
+  return (
+    <View style={styles.frame}>
+      <AppText variant="small" color="quiet">
+        {[riderName, format.longDay(first.t), format.time(first.t)]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <FigureTiles
+        figures={[
+          {
+            label: t('recording.summary.distance'),
+            value: format.distance(track.distanceM),
+          },
+          {
+            label: t('recording.summary.climb'),
+            value: format.height(track.gainM),
+          },
+        ]}
+      />
+      <FigureTiles
+        figures={[
+          {
+            label: t('recording.summary.moving'),
+            value: format.stopwatch(track.movingSeconds),
+          },
+          {
+            label: t('recording.summary.elapsed'),
+            value: format.stopwatch(track.elapsedSeconds),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { gap: spacing.s } });

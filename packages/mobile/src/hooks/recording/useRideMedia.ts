@@ -1,0 +1,54 @@
+// The rider's photos and voice notes of one ride: those on the server, and
+// those on their way.
+
+import type { MediaKind } from '@softpedal/shared';
+import { useEffect } from 'react';
+import { selectUploads, type Upload } from '../../outbox/uploads';
+import { useListMediaInfiniteQuery } from '../../services/media';
+import { selectEntries } from '../../store/outbox';
+import { useAppSelector } from '../useStore';
+
+export interface RideMedium {
+  id: string;
+  kind: MediaKind;
+  durationMs: number | null;
+  /** Absent once it has arrived. */
+  upload?: Upload;
+}
+
+export interface RideMedia {
+  /** Oldest first. */
+  items: RideMedium[];
+  error: unknown;
+  isLoading: boolean;
+  refetch(): void;
+}
+
+export function hasFailed({ upload }: RideMedium): boolean {
+  return upload?.entry.state === 'failed';
+}
+
+export function useRideMedia(rideId: string): RideMedia {
+  const entries = useAppSelector(selectEntries);
+  const uploads = useAppSelector(selectUploads);
+  const query = useListMediaInfiniteQuery({ rideId });
+  const { currentData, error, fetchNextPage, hasNextPage, isFetching } = query;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !error) fetchNextPage();
+  }, [error, fetchNextPage, hasNextPage, isFetching]);
+
+  const listed = currentData?.pages.flatMap(page => page.items).reverse() ?? [];
+  // An upload that has arrived fills in for the list only until that is fresh.
+  const isListFresh = !isFetching && !error;
+  const local = entries.flatMap(({ id, kind, state, ...entry }) => {
+    if (entry.rideId !== rideId || (kind !== 'photo' && kind !== 'voice'))
+      return [];
+    if (state === 'done' && isListFresh) return [];
+    if (listed.some(item => item.id === id)) return [];
+    const upload = uploads.find(({ key }) => key === id);
+    return [{ id, kind, durationMs: null, upload }];
+  });
+
+  return { ...query, error, items: [...listed, ...local] };
+}

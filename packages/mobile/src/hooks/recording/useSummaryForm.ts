@@ -1,0 +1,59 @@
+// The summary's Save. The track was stored at Finish, so what is left is a solo
+// ride's name, and its place in the plan if it was ridden past the limit.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { newRide } from '@softpedal/shared';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { queueRideChanges } from '../../outbox/rideEvents';
+import { useSaveRideMutation } from '../../services/rides';
+import { trackRenamed } from '../../store/recording';
+import { useAttempt } from '../useAttempt';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { useToast } from '../useToast';
+
+const summaryForm = newRide.pick({ title: true });
+
+interface SummaryForm {
+  control: Control<{ title: string }>;
+  isSaving: boolean;
+  save(): void;
+  leave(): void;
+}
+
+export function useSummaryForm(
+  rideId: string,
+  knownTitle: string,
+  isPastLimit: boolean
+): SummaryForm {
+  const { t } = useTranslation();
+  const { outbox, store } = useRuntime();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [saveRide] = useSaveRideMutation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(summaryForm),
+    values: { title: knownTitle },
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  function leave(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const save = handleSubmit(async ({ title }) => {
+    if (title !== knownTitle) {
+      store.dispatch(trackRenamed({ rideId, title }));
+      await queueRideChanges(outbox, rideId, { title });
+    }
+    if (isPastLimit && !(await attempt(saveRide(rideId).unwrap()))) return;
+    toast(t('recording.summary.saved'));
+    leave();
+  });
+
+  return { control, isSaving: formState.isSubmitting, save, leave };
+}

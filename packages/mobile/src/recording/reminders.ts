@@ -1,0 +1,39 @@
+// The recorder's notifications.
+
+import { NOTIFICATION_LINKS, type StopReminder } from '@softpedal/shared';
+import type { i18n } from 'i18next';
+import type { LocalNotification } from '../device/notifications';
+
+type Reminder = StopReminder | 'resume';
+
+export function reminderId(reminder: Reminder): string {
+  return `reminder-${reminder}`;
+}
+
+export function reminderFor(
+  wording: i18n,
+  rideId: string,
+  reminder: Reminder
+): LocalNotification {
+  return {
+    id: reminderId(reminder),
+    channel: 'recording',
+    title: wording.t(`recording.reminders.${reminder}.title`),
+    body: wording.t(`recording.reminders.${reminder}.body`),
+    link: NOTIFICATION_LINKS.liveRide(rideId),
+  };
+}
+
+/** For a ride that the recorder had to finish itself. */
+export function closingNotice(
+  wording: i18n,
+  rideId: string
+): LocalNotification {
+  return {
+    id: 'ride-closed',
+    channel: 'recording',
+    title: wording.t('recording.closed.title'),
+    body: wording.t('recording.closed.body'),
+    link: `${NOTIFICATION_LINKS.ride(rideId)}/summary`,
+  };
+}

@@ -1,0 +1,97 @@
+// Writes a recording's samples to disk, keeps its totals, and hands each batch
+// to the outbox.
+
+import {
+  addToTotals,
+  LIMITS,
+  MINUTE_MS,
+  NEW_RUNNING_TOTALS,
+  totalsSoFar,
+  type Sample,
+} from '@softpedal/shared';
+import { queueSamples } from '../outbox/rideEvents';
+import { appendSample, batchFile } from '../outbox/sampleFiles';
+import type { Online } from '../runtime/startRuntime';
+import { selectHasUnsentSamples } from '../store/outbox';
+import { readingsChanged } from '../store/readings';
+import { batchClosed } from '../store/recording';
+import { toastShown } from '../store/toast';
+import { takeTurns } from './takeTurns';
+
+const UPLOAD_EVERY_MS = 3 * MINUTE_MS;
+
+export interface SampleLog {
+  append(sample: Sample): void;
+  /** Brings the next upload forward. */
+  uploadSoon(): void;
+  uploadIfDue(): void;
+  /** Resolves once the outbox has every sample. */
+  handOver(): Promise<void>;
+}
+
+/** `batches` is what the recording's files hold so far, the open one last. */
+export function openSampleLog(
+  { device: { clock, files }, flush, i18n, outbox, store }: Online,
+  rideId: string,
+  batches: Sample[][]
+): SampleLog {
+  const inTurn = takeTurns();
+  const unwritten: Sample[] = [];
+  let batch = { number: batches.length - 1, size: batches.at(-1)?.length ?? 0 };
+  let running = NEW_RUNNING_TOTALS;
+  let uploadAt = batch.size > 0 ? 0 : clock.now() + UPLOAD_EVERY_MS;
+
+  function count(samples: Sample[]): void {
+    for (const sample of samples)
+      running = addToTotals(running, sample, clock.now());
+    store.dispatch(readingsChanged({ totals: totalsSoFar(running) }));
+  }
+
+  // The entry is saved first. A kill in between sends a batch twice, not never.
+  async function closeBatch(): Promise<void> {
+    if (batch.size === 0) return;
+    await queueSamples(outbox, rideId, batchFile(rideId, batch.number));
+    batch = { number: batch.number + 1, size: 0 };
+    store.dispatch(batchClosed());
+    await flush();
+  }
+
+  /** What a full disk refuses stays in memory until there is room. */
+  async function write(): Promise<void> {
+    while (unwritten[0]) {
+      if (batch.size >= LIMITS.samplesPerCall) await closeBatch();
+      await appendSample(files, batchFile(rideId, batch.number), unwritten[0]);
+      unwritten.shift();
+      batch.size += 1;
+    }
+  }
+
+  function warnOfFullDisk(): void {
+    store.dispatch(toastShown(i18n.t('recording.storageFull')));
+  }
+
+  function uploadIfDue(): void {
+    if (clock.now() < uploadAt) return;
+    // With no signal the open batch fills up, and the outbox stays small.
+    if (selectHasUnsentSamples(store.getState(), rideId)) return;
+    uploadAt = clock.now() + UPLOAD_EVERY_MS;
+    inTurn(closeBatch);
+  }
+
+  count(batches.flat());
+
+  return {
+    uploadIfDue,
+    append(sample) {
+      count([sample]);
+      unwritten.push(sample);
+      inTurn(write).catch(warnOfFullDisk);
+    },
+    uploadSoon() {
+      uploadAt = 0;
+      uploadIfDue();
+    },
+    handOver: () =>
+      inTurn(() => write().catch(warnOfFullDisk).then(closeBatch)),
+  };
+}

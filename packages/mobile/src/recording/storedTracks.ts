@@ -1,0 +1,38 @@
+// The recordings that this phone still holds.
+
+import { cleanSamples, trackTotals, type Track } from '@softpedal/shared';
+import { batchFiles, readBatches } from '../outbox/sampleFiles';
+import type { Core } from '../runtime/createCore';
+import { selectUnsentEntries } from '../store/outbox';
+import { trackForgotten, type StoredTrack } from '../store/recording';
+
+const TRACKS_KEPT = 10;
+
+export type TrackContent = Omit<Track, 'rideId' | 'userId'>;
+
+export async function readTrack(
+  { device: { clock, files } }: Core,
+  track: StoredTrack
+): Promise<TrackContent> {
+  const batches = await readBatches(files, track);
+  const samples = cleanSamples(batches.flat(), clock.now());
+  return { samples, ...trackTotals(samples) };
+}
+
+export async function forgetTrack(
+  { device: { files }, store }: Core,
+  track: StoredTrack
+): Promise<void> {
+  await Promise.all(batchFiles(track).map(name => files.remove(name)));
+  store.dispatch(trackForgotten(track.rideId));
+}
+
+/** Keeps the newest few, and any that the server lacks a part of. */
+export async function forgetOldTracks(core: Core): Promise<void> {
+  const state = core.store.getState();
+  const unsent = selectUnsentEntries(state);
+  for (const track of state.recording.finished.slice(0, -TRACKS_KEPT)) {
+    if (!unsent.some(({ rideId }) => rideId === track.rideId))
+      await forgetTrack(core, track);
+  }
+}

@@ -1,0 +1,63 @@
+// Everything that runs for as long as one ride is being recorded. After a
+// relaunch it takes the ride up again from its files.
+
+import { MINUTE_MS, type Sample } from '@softpedal/shared';
+import type { Online } from '../runtime/startRuntime';
+import { connected } from '../store/connection';
+import { segmentStarted, type Recording } from '../store/recording';
+import { watchAllowance } from './allowance';
+import { reminderId } from './reminders';
+import { openSampleLog } from './sampleLog';
+import { startTicker, type Ticker } from './ticker';
+
+/** After a longer time dead, the way from the last sample may have been driven. */
+const LONGEST_BRIDGED_MS = 15 * MINUTE_MS;
+
+export interface Tracking extends Ticker {
+  /** Resolves once the outbox has every sample. */
+  handOver(): Promise<void>;
+}
+
+export function startTracking(
+  online: Online,
+  { rideId, title, segment }: Recording,
+  batches: Sample[][]
+): Tracking {
+  const { device, listen, store } = online;
+  const log = openSampleLog(online, rideId, batches);
+  let history = batches.flat().filter(sample => sample.segment === segment);
+  let ticker: Ticker | null = null;
+
+  const last = history.at(-1);
+  if (last && device.clock.now() - last.t > LONGEST_BRIDGED_MS)
+    store.dispatch(segmentStarted());
+
+  const stopUploading = listen({
+    actionCreator: connected,
+    effect: log.uploadSoon,
+  });
+  const stopWatching = watchAllowance(online, title, mayTrack => {
+    ticker?.end();
+    ticker = mayTrack ? startTicker(online, rideId, log, history) : null;
+    history = [];
+    if (mayTrack) return;
+    store.dispatch(segmentStarted());
+    // The system may freeze the app from here on.
+    online.flush();
+  });
+
+  return {
+    handOver: log.handOver,
+    pause: () => ticker?.pause(),
+    resume() {
+      ticker?.resume();
+      device.notifications.cancel(reminderId('resume'));
+    },
+    end() {
+      stopUploading();
+      stopWatching();
+      ticker?.end();
+      device.notifications.cancel(reminderId('resume'));
+    },
+  };
+}

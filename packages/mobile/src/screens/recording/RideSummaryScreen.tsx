@@ -1,0 +1,54 @@
+// A ride as it was ridden: the rider's own, or another's that they shared.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/basics/AppText';
+import LoadedScreen from '../../components/layout/LoadedScreen';
+import MapLayout from '../../components/map/MapLayout';
+import OwnSummary from '../../components/recording/OwnSummary';
+import TrackFigures from '../../components/recording/TrackFigures';
+import TrackMap from '../../components/recording/TrackMap';
+import { useTrack } from '../../hooks/recording/useTrack';
+import { useMe } from '../../hooks/useMe';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetRideQuery } from '../../services/rides';
+import { selectFinishedTrack } from '../../store/recording';
+
+export default function RideSummaryScreen({
+  route,
+}: ScreenProps<'RideSummary'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { rideId, userId = me.id, title, riderName } = route.params;
+  const isMine = userId === me.id;
+  const stored = useAppSelector(state =>
+    isMine ? selectFinishedTrack(state, rideId) : undefined
+  );
+  const ride = useGetRideQuery(rideId, { skip: !isMine }).currentData;
+
+  return (
+    <LoadedScreen query={useTrack({ rideId, userId }, stored)}>
+      {track =>
+        isMine ? (
+          <OwnSummary
+            rideId={rideId}
+            track={track}
+            ride={ride}
+            stored={stored}
+          />
+        ) : (
+          <MapLayout
+            sheetShare={0.45}
+            map={<TrackMap samples={track.samples} />}
+          >
+            <AppText role="heading" variant="heading">
+              {title ?? t('recording.summary.sharedRide')}
+            </AppText>
+            <TrackFigures track={track} riderName={riderName} />
+          </MapLayout>
+        )
+      }
+    </LoadedScreen>
+  );
+}
