@@ -1,11 +1,79 @@
-import { createSlice } from '@reduxjs/toolkit';
+// The little of chat that is kept as state: half-typed messages, how far the
+// rider has read, and which histories the phone has a file of.
 
-export type ChatState = object;
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { historyDropped, historyRestored } from './conversations';
 
-const initialState: ChatState = {};
+export interface Receipt {
+  channelId: string;
+  seq: number;
+}
+
+interface Draft {
+  channelId: string;
+  text: string;
+}
+
+export interface ChatState {
+  drafts: Draft[];
+  /** Reading that the server has not heard of yet. */
+  unsentReads: Receipt[];
+  copiedChannelIds: string[];
+}
+
+const initialState: ChatState = {
+  drafts: [],
+  unsentReads: [],
+  copiedChannelIds: [],
+};
 
 export const chatSlice = createSlice({
   name: 'chat',
   initialState,
-  reducers: {},
+  reducers: {
+    draftTyped(state, { payload }: PayloadAction<Draft>) {
+      state.drafts = state.drafts.filter(
+        ({ channelId }) => channelId !== payload.channelId
+      );
+      if (payload.text) state.drafts.push(payload);
+    },
+    messagesRead(state, { payload }: PayloadAction<Receipt>) {
+      state.unsentReads = state.unsentReads
+        .filter(({ channelId }) => channelId !== payload.channelId)
+        .concat(payload);
+    },
+    readReported(state, { payload }: PayloadAction<Receipt>) {
+      state.unsentReads = state.unsentReads.filter(
+        read => read.channelId !== payload.channelId || read.seq > payload.seq
+      );
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(historyRestored, ({ copiedChannelIds }, { payload }) => {
+        if (!copiedChannelIds.includes(payload.channelId))
+          copiedChannelIds.push(payload.channelId);
+      })
+      .addCase(historyDropped, (state, { payload: channelId }) => {
+        state.copiedChannelIds = state.copiedChannelIds.filter(
+          id => id !== channelId
+        );
+      }),
+  selectors: {
+    selectDraft: ({ drafts }, channelId: string) =>
+      drafts.find(draft => draft.channelId === channelId)?.text ?? '',
+    selectUnsentReads: state => state.unsentReads,
+    selectUnsentReadSeq: ({ unsentReads }, channelId: string) =>
+      unsentReads.find(read => read.channelId === channelId)?.seq ?? 0,
+    selectCopiedChannelIds: state => state.copiedChannelIds,
+  },
 });
+
+export const { draftTyped, messagesRead, readReported } = chatSlice.actions;
+
+export const {
+  selectCopiedChannelIds,
+  selectDraft,
+  selectUnsentReads,
+  selectUnsentReadSeq,
+} = chatSlice.selectors;

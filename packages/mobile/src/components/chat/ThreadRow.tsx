@@ -1,0 +1,119 @@
+// One conversation in the list: its last message, and how much of it is unread.
+
+import { useNavigation } from '@react-navigation/native';
+import { MAX_UNREAD_COUNT, type Thread } from '@softpedal/shared';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../context/RuntimeContext';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  oneLine,
+  previewText,
+  startOfDay,
+  threadTitle,
+  whenText,
+} from '../../helpers/chat';
+import { useFormat } from '../../hooks/useFormat';
+import { useMe } from '../../hooks/useMe';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectDraft, selectUnsentReadSeq } from '../../store/chat';
+import { radius, spacing } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import Icon from '../basics/Icon';
+import Touchable from '../controls/Touchable';
+import ThreadAvatar from './ThreadAvatar';
+
+interface ThreadRowProps {
+  thread: Thread;
+}
+
+export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const me = useMe();
+  const navigation = useNavigation();
+  const today = startOfDay(useDevice().clock.now());
+  const { id, groupName, lastMessage, muted } = thread;
+  const draft = useAppSelector(state => selectDraft(state, id)).trim();
+  const readSeq = useAppSelector(state => selectUnsentReadSeq(state, id));
+
+  const count = readSeq >= (lastMessage?.seq ?? 0) ? 0 : thread.unreadCount;
+  const when = lastMessage && whenText(t, format, lastMessage.sentAt, today);
+  const preview = draft
+    ? t('chat.threads.draft', { text: oneLine(draft) })
+    : previewText(t, thread, me.id);
+  const spoken = [
+    threadTitle(thread),
+    groupName,
+    count > 0 && t('chat.threads.unread', { count }),
+    muted && t('chat.threads.muted'),
+    preview,
+    when,
+  ];
+  const countFill = muted ? colors.quietFill : colors.accentFill;
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Conversation', { channelId: id })}
+      style={[styles.row, { borderColor: colors.hairline }]}
+    >
+      <ThreadAvatar thread={thread} size={48} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText variant="strong" numberOfLines={1} style={styles.fill}>
+            {threadTitle(thread)}
+            {groupName !== null && (
+              <AppText variant="small" color="quiet">
+                {` · ${groupName}`}
+              </AppText>
+            )}
+          </AppText>
+          <AppText variant="small" color="quiet">
+            {when}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={count > 0 ? 'label' : 'small'}
+            color={count > 0 ? 'text' : 'quiet'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </AppText>
+          {muted && <Icon glyph={BellOff} color="quiet" size={16} />}
+          {count > 0 && (
+            <View style={[styles.count, { backgroundColor: countFill }]}>
+              <AppText variant="label" color="onFill" centered>
+                {count < MAX_UNREAD_COUNT ? count : `${MAX_UNREAD_COUNT - 1}+`}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingVertical: spacing.m,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  fill: { flex: 1 },
+  count: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+  },
+});
