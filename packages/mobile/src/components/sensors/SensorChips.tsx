@@ -1,0 +1,62 @@
+// The radar and the power meter on the ride dashboard. With no sensor paired it
+// draws nothing.
+
+import CarFront from 'lucide-react-native/icons/car-front';
+import Radar from 'lucide-react-native/icons/radar';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReadingText } from '../../hooks/sensors/useReadingText';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  selectPowerW,
+  selectVehicleDistancesM,
+} from '../../store/sensorReadings';
+import { selectHasSensor } from '../../store/sensors';
+import { spacing } from '../../theme/tokens';
+import SensorChip, { type SensorChipProps } from './SensorChip';
+
+function radarSign(
+  distancesM: number[] | null
+): Pick<SensorChipProps, 'glyph' | 'look'> {
+  if (!distancesM) return { glyph: TriangleAlert, look: 'warm' };
+  if (distancesM.length > 0) return { glyph: CarFront, look: 'alarm' };
+  return { glyph: Radar, look: 'good' };
+}
+
+export default function SensorChips(): ReactElement | null {
+  const { t } = useTranslation();
+  const text = useReadingText();
+  const hasRadar = useAppSelector(state => selectHasSensor(state, 'radar'));
+  const hasMeter = useAppSelector(state => selectHasSensor(state, 'power'));
+  const distancesM = useAppSelector(selectVehicleDistancesM);
+  const powerW = useAppSelector(selectPowerW);
+  if (!hasRadar && !hasMeter) return null;
+
+  return (
+    <View style={styles.row}>
+      {hasRadar && (
+        <SensorChip {...radarSign(distancesM)} label={text.radar(distancesM)} />
+      )}
+      {hasMeter && (
+        <SensorChip
+          glyph={Zap}
+          look={powerW === null ? 'silent' : 'warm'}
+          label={text.power(powerW)}
+          spokenLabel={powerW === null ? t('sensors.noPower') : undefined}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
+});
