@@ -1,3 +1,113 @@
-import type { Runtime } from './startRuntime';
+// Keeps the phone's copy of the rider's zones, contacts and SOS in step with
+// the server.
 
-export function syncSafety(_runtime: Runtime): void {}
+import { SECOND_MS, type Sos } from '@softpedal/shared';
+import { LINK_PREFIX } from '../config/links';
+import { isPassing, toFailure } from '../helpers/failure';
+import { api } from '../services/api';
+import { contactsApi } from '../services/contacts';
+import { sosApi } from '../services/sos';
+import { zonesApi } from '../services/zones';
+import { accountForgotten } from '../store/actions';
+import { selectIsOffline } from '../store/connection';
+import { entryDelivered, selectUnsentEntries } from '../store/outbox';
+import type { RootState } from '../store/reducer';
+import { safetyFetched, selectMySos, type SafetyState } from '../store/safety';
+import type { Core } from './createCore';
+import { TEXT_WAIT_MS } from './sendSos';
+import type { Online } from './startRuntime';
+import { keepFetched } from './syncQueries';
+
+const SOURCES = {
+  zones: zonesApi.endpoints.listZones,
+  contacts: contactsApi.endpoints.listContacts,
+  sos: sosApi.endpoints.listOpenSos,
+};
+const ASK_AGAIN_MS = 10 * SECOND_MS;
+const ARRIVAL_NOTIFICATION = 'sos-arrived';
+
+function keepCopied(core: Core, topic: keyof SafetyState): void {
+  const { device, listen, store } = core;
+  const source = SOURCES[topic];
+  // An answer that set out before a change arrived would undo that change.
+  let isOvertaken = false;
+
+  function askAgain(): void {
+    if (!selectIsOffline(store.getState()))
+      store.dispatch(api.util.invalidateTags([topic]));
+  }
+
+  keepFetched(core, source.initiate());
+  listen({
+    predicate: action => source.matchPending(action),
+    effect() {
+      isOvertaken = false;
+    },
+  });
+  listen({
+    predicate: action =>
+      accountForgotten.match(action) ||
+      (entryDelivered.match(action) &&
+        Boolean(action.payload.entry.refreshes?.includes(topic))),
+    effect() {
+      isOvertaken = true;
+    },
+  });
+  listen({
+    predicate: action => source.matchFulfilled(action) && !isOvertaken,
+    effect() {
+      const { data } = source.select()(store.getState());
+      if (data) store.dispatch(safetyFetched({ [topic]: data.items }));
+    },
+  });
+  listen({
+    predicate: action =>
+      source.matchRejected(action) && isPassing(toFailure(action.payload)),
+    effect() {
+      device.clock.after(ASK_AGAIN_MS, askAgain);
+    },
+  });
+}
+
+/** By then the phone may be in a pocket, and the text went without its links. */
+function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
+  listen({
+    actionCreator: entryDelivered,
+    async effect({ payload: { entry, answer } }) {
+      const wasHeldUp =
+        entry.failure || device.clock.now() - entry.queuedAt >= TEXT_WAIT_MS;
+      if (entry.kind !== 'sos' || !wasHeldUp) return;
+      const { alertedCount: count, links } = answer as Sos;
+      await device.notifications.show({
+        id: ARRIVAL_NOTIFICATION,
+        channel: 'sos',
+        title: i18n.t('safety.sos.sent'),
+        body:
+          links.length > 0
+            ? i18n.t('safety.sos.linksReady')
+            : i18n.t('safety.sos.ridersAlerted', { count }),
+        link: `${LINK_PREFIX}rides/${entry.rideId}/live`,
+      });
+    },
+  });
+  watch(
+    state => selectMySos(state) === null,
+    isOver => isOver && device.notifications.cancel(ARRIVAL_NOTIFICATION)
+  );
+}
+
+/** A ride that the server does not have holds no SOS to clear. */
+function selectNeedlessAllClear(state: RootState): string | undefined {
+  return selectUnsentEntries(state).find(
+    ({ kind, failure }) =>
+      kind === 'sosCleared' && failure?.code === 'not_found'
+  )?.id;
+}
+
+export function syncSafety(online: Online): void {
+  keepCopied(online, 'zones');
+  keepCopied(online, 'contacts');
+  keepCopied(online, 'sos');
+  tellOfLateArrival(online);
+  online.watch(selectNeedlessAllClear, id => id && online.outbox.discard(id));
+}

@@ -35,6 +35,11 @@ export interface Sos {
   links: SosLink[];
 }
 
+/** One that the rider has not cleared yet. */
+export interface OpenSos extends Sos {
+  rideId: string;
+}
+
 export interface SosPosition extends LatLng {
   /** How old the fix is. */
   ageMs: number;

@@ -2,7 +2,13 @@
 
 import { z } from 'zod';
 import { idField, latField, lngField, nameField } from '../common/fields';
-import { metresBetween, moveBy, type LatLng } from '../geometry/distance';
+import {
+  metresBetween,
+  moveBy,
+  offsetBetween,
+  type LatLng,
+} from '../geometry/distance';
+import { projectOnto } from '../geometry/projection';
 
 export const ZONE_RADIUS_M = { min: 100, usual: 200, max: 1000 } as const;
 
@@ -29,6 +35,17 @@ export interface Circle extends LatLng {
 
 export function isInsideZone(point: LatLng, zones: Circle[]): boolean {
   return zones.some(zone => metresBetween(point, zone) <= zone.radiusM);
+}
+
+/** A long straight can cross a zone with neither of its ends inside. */
+export function touchesZone(line: LatLng[], zones: Circle[]): boolean {
+  return line.some((point, index) => {
+    const stretch = offsetBetween(point, line[index + 1] ?? point);
+    return zones.some(
+      zone =>
+        projectOnto(stretch, offsetBetween(point, zone)).offM <= zone.radiusM
+    );
+  });
 }
 
 /**

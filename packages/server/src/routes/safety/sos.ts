@@ -1,10 +1,14 @@
 // The signed-in rider's own SOS.
 
-import { idParams, pressRequest } from '@softpedal/shared';
+import { idParams, pressRequest, wholeList } from '@softpedal/shared';
 import { Router, type Request } from 'express';
 import type { Context } from '../../context';
 import { clearSos, raiseSos } from '../../services/safety/sos';
-import { getSos, type RiderOnRide } from '../../services/safety/sosAlerts';
+import {
+  getSos,
+  listOpenSos,
+  type RiderOnRide,
+} from '../../services/safety/sosAlerts';
 
 function riderOnRide({ userId, params }: Request): RiderOnRide {
   return { userId, rideId: idParams.parse(params).id };
@@ -15,6 +19,10 @@ const sosRequest = pressRequest.catch({});
 
 export function sosRoutes(context: Context): Router {
   const router = Router();
+
+  router.get('/me/sos', async ({ userId }, response) => {
+    response.json(wholeList(await listOpenSos(context, userId)));
+  });
 
   router.get('/rides/:id/sos', async (request, response) => {
     response.json(await getSos(context, riderOnRide(request)));

@@ -1,6 +1,6 @@
 // The stored state of one rider's SOS on one ride.
 
-import type { Sos } from '@softpedal/shared';
+import type { OpenSos, Sos } from '@softpedal/shared';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
@@ -40,6 +40,24 @@ export async function lockAlert(
     .returning(['id', 'raisedAt', 'clearedAt'])
     .executeTakeFirstOrThrow();
   return { ...rider, ...alert, active };
+}
+
+export function openAlerts(
+  { db }: Context,
+  userId: string
+): Promise<Pick<Alert, 'id' | 'rideId'>[]> {
+  return db
+    .selectFrom('sosAlerts')
+    .innerJoin('attendees', join =>
+      join
+        .onRef('attendees.rideId', '=', 'sosAlerts.rideId')
+        .on('attendees.userId', '=', userId)
+    )
+    .select(['sosAlerts.id', 'sosAlerts.rideId'])
+    .where('sosAlerts.userId', '=', userId)
+    .where('sosActive', '=', true)
+    .orderBy('alertedAt')
+    .execute();
 }
 
 export async function updateAlert(
@@ -85,4 +103,18 @@ export async function getSos(
     alertedCount: alertedIds?.length ?? 0,
     links: id ? await linksOf(context, id) : [],
   };
+}
+
+/** Oldest first. It lets a reinstalled app show an SOS, and clear it. */
+export async function listOpenSos(
+  context: Context,
+  userId: string
+): Promise<OpenSos[]> {
+  const alerts = await openAlerts(context, userId);
+  return Promise.all(
+    alerts.map(async ({ rideId }) => ({
+      ...(await getSos(context, { rideId, userId })),
+      rideId,
+    }))
+  );
 }

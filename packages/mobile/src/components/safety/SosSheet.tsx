@@ -1,0 +1,89 @@
+// The rider's own SOS in full: who it has reached, and every other way to get help.
+
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSosActions } from '../../hooks/safety/useSosActions';
+import { useAppSelector } from '../../hooks/useStore';
+import { contactsToAlert } from '../../runtime/sendSos';
+import { selectContacts, type MySos } from '../../store/safety';
+import { target } from '../../theme/tokens';
+import Button from '../controls/Button';
+import Sheet from '../layout/Sheet';
+import Notice from '../states/Notice';
+import EmergencyCallRow from './EmergencyCallRow';
+import SosContactRow from './SosContactRow';
+import SosPositionNotice from './SosPositionNotice';
+import { sosHeadline } from './sosStatus';
+
+interface SosSheetProps {
+  sos: MySos;
+  onClose(): void;
+}
+
+export default function SosSheet({
+  sos: { rideId, receipt, refusal },
+  onClose,
+}: SosSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { clear, text } = useSosActions();
+  const contacts = useAppSelector(selectContacts);
+  const toAlert = contactsToAlert(contacts);
+
+  return (
+    <Sheet title={sosHeadline(t, receipt)} onClose={onClose}>
+      {receipt ? (
+        <Notice
+          tone={receipt.alertedCount > 0 ? 'good' : 'warning'}
+          glyph={Users}
+          message={t('safety.sos.ridersAlerted', {
+            count: receipt.alertedCount,
+          })}
+        />
+      ) : (
+        <Notice
+          tone="danger"
+          glyph={TriangleAlert}
+          message={t(refusal ? 'safety.sos.refused' : 'safety.sos.waiting')}
+        />
+      )}
+      <SosPositionNotice rideId={rideId} />
+      {contacts?.length === 0 && (
+        <Notice
+          tone="warning"
+          glyph={TriangleAlert}
+          message={t('safety.sos.noContacts')}
+        />
+      )}
+      <View>
+        <EmergencyCallRow />
+        {contacts?.map(contact => (
+          <SosContactRow
+            key={contact.id}
+            contact={contact}
+            link={receipt?.links.find(link => link.contactId === contact.id)}
+          />
+        ))}
+      </View>
+      {toAlert.length > 0 && (
+        <Button
+          glyph={MessageSquare}
+          label={t(receipt ? 'safety.sos.textLink' : 'safety.sos.textPosition')}
+          onPress={() => text(toAlert)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        look="secondary"
+        label={t('safety.sos.clear')}
+        onPress={clear}
+        style={styles.button}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minHeight: target.glove } });

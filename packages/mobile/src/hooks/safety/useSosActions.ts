@@ -1,0 +1,42 @@
+// What a rider can do about an SOS. Each says so if the phone cannot do it.
+
+import { dialledNumber, type NewContact } from '@softpedal/shared';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { queueAllClear } from '../../outbox/sosPresses';
+import { sendSos, textContacts } from '../../runtime/sendSos';
+import { useConfirm } from '../useConfirm';
+import { useToast } from '../useToast';
+
+interface SosActions {
+  send(rideId: string): void;
+  text(contacts: NewContact[]): void;
+  call(phone: string): void;
+  clear(): void;
+}
+
+export function useSosActions(): SosActions {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const sayTextFailed = (): void => toast(t('safety.sos.textFailed'));
+
+  return {
+    send: rideId => sendSos(runtime, rideId).catch(sayTextFailed),
+    text: contacts => textContacts(runtime, contacts).catch(sayTextFailed),
+    call: phone =>
+      runtime.device.links
+        .call(dialledNumber(phone))
+        .catch(() => toast(t('safety.sos.callFailed', { phone }))),
+    async clear() {
+      const isOk = await confirm({
+        title: t('safety.sos.clearTitle'),
+        message: t('safety.sos.clearMessage'),
+        confirmLabel: t('safety.sos.clearConfirm'),
+        destructive: false,
+      });
+      if (isOk) await queueAllClear(runtime);
+    },
+  };
+}

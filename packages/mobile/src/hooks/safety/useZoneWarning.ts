@@ -1,0 +1,37 @@
+// Asks before a place or a line inside one of the rider's zones is shown to others.
+
+import { touchesZone, type LatLng } from '@softpedal/shared';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { selectZones } from '../../store/safety';
+import { useConfirm } from '../useConfirm';
+
+/** Takes one point or a line, and says whether to go on. */
+export function useZoneWarning(): (points: LatLng[]) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { store } = useRuntime();
+  const confirm = useConfirm();
+  return useCallback(
+    async points => {
+      const zones = selectZones(store.getState());
+      const confirmLabel = t('safety.warning.confirm');
+      if (!zones)
+        return confirm({
+          title: t('safety.warning.uncheckedTitle'),
+          message: t('safety.warning.unchecked'),
+          confirmLabel,
+        });
+
+      const touched = zones.find(zone => touchesZone(points, [zone]));
+      if (!touched) return true;
+      const shape = points.length === 1 ? 'point' : 'line';
+      return confirm({
+        title: t('safety.warning.title'),
+        message: t(`safety.warning.${shape}`, { name: touched.name }),
+        confirmLabel,
+      });
+    },
+    [confirm, store, t]
+  );
+}

@@ -1,0 +1,49 @@
+// "SOS" and "I'm OK" as outbox entries.
+
+import type { Online } from '../runtime/startRuntime';
+import { QUEUE_OF, selectUnsentEntries, type NewEntry } from '../store/outbox';
+import { selectRecording } from '../store/recording';
+import { selectEverySos } from '../store/safety';
+
+/**
+ * The rider's latest word replaces an unsent one on the same ride. So nothing
+ * holds up a new SOS, and one that was taken back alarms nobody hours later.
+ */
+async function queueWord(
+  { device, outbox, store }: Online,
+  word: Pick<NewEntry, 'kind' | 'rideId' | 'url' | 'waitsFor'>
+): Promise<void> {
+  const outdated = selectUnsentEntries(store.getState()).filter(
+    ({ kind, rideId }) => QUEUE_OF[kind] === 'sos' && rideId === word.rideId
+  );
+  outdated.forEach(({ id }) => outbox.discard(id));
+  await outbox.add({
+    ...word,
+    method: 'POST',
+    body: { at: new Date(device.clock.now()).toISOString() },
+    refreshes: ['sos', 'rides'],
+  });
+}
+
+export function queueSos(online: Online, rideId: string): Promise<void> {
+  const recording = selectRecording(online.store.getState());
+  return queueWord(online, {
+    kind: 'sos',
+    rideId,
+    url: `/rides/${rideId}/sos`,
+    waitsFor: recording?.rideId === rideId ? recording.startEntryIds : [rideId],
+  });
+}
+
+/** A rider who is OK is so on every ride. */
+export async function queueAllClear(online: Online): Promise<void> {
+  await Promise.all(
+    selectEverySos(online.store.getState()).map(({ rideId }) =>
+      queueWord(online, {
+        kind: 'sosCleared',
+        rideId,
+        url: `/rides/${rideId}/sos/clear`,
+      })
+    )
+  );
+}

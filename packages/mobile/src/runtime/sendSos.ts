@@ -1,0 +1,77 @@
+// Sends an SOS, and opens the rider's own text message to their contacts.
+
+import { dialledNumber, SECOND_MS, type NewContact } from '@softpedal/shared';
+import type { Fix } from '../device/location';
+import { sosText } from '../helpers/sosText';
+import { queueSos } from '../outbox/sosPresses';
+import { selectUser } from '../store/account';
+import { selectIsOffline } from '../store/connection';
+import { selectFix } from '../store/readings';
+import { selectContacts, selectMySos } from '../store/safety';
+import type { Core } from './createCore';
+import type { Online } from './startRuntime';
+
+/** How long the text message waits for its links, or for a first fix. */
+export const TEXT_WAIT_MS = 5 * SECOND_MS;
+
+async function latestFix({ device, store }: Core): Promise<Fix | null> {
+  return (
+    selectFix(store.getState()) ??
+    new Promise(resolve => {
+      device.location.current().then(resolve);
+      device.clock.after(TEXT_WAIT_MS, () => resolve(null));
+    })
+  );
+}
+
+/** Ends early once the SOS has arrived or been cleared, or with no signal. */
+function waitForLinks({ device, store }: Core): Promise<void> {
+  return new Promise(resolve => {
+    const stops = [
+      store.subscribe(check),
+      device.clock.after(TEXT_WAIT_MS, end),
+    ];
+    function end(): void {
+      stops.forEach(stop => stop());
+      resolve();
+    }
+    function check(): void {
+      const state = store.getState();
+      if (selectMySos(state)?.receipt !== null || selectIsOffline(state)) end();
+    }
+    check();
+  });
+}
+
+export function contactsToAlert(contacts: NewContact[] | null): NewContact[] {
+  return contacts?.filter(contact => contact.notifyOnSos) ?? [];
+}
+
+/** It holds the position even inside a zone: the rider reads it before sending. */
+export async function textContacts(
+  core: Core,
+  contacts: NewContact[]
+): Promise<void> {
+  const fix = await latestFix(core);
+  const state = core.store.getState();
+  const links = selectMySos(state)?.receipt?.links ?? [];
+  await core.device.links.composeText(
+    contacts.map(({ phone }) => dialledNumber(phone)),
+    sosText(core.i18n.t, {
+      riderName: selectUser(state)?.displayName ?? '',
+      position: fix && { ...fix, time: core.selectFormat(state).time(fix.t) },
+      links: links.filter(link =>
+        contacts.some(({ id }) => id === link.contactId)
+      ),
+    })
+  );
+}
+
+export async function sendSos(online: Online, rideId: string): Promise<void> {
+  // A full disk must not stop the text message.
+  await Promise.allSettled([queueSos(online, rideId), waitForLinks(online)]);
+  const state = online.store.getState();
+  const contacts = contactsToAlert(selectContacts(state));
+  if (selectMySos(state) && contacts.length > 0)
+    await textContacts(online, contacts);
+}
