@@ -70,7 +70,7 @@ export const safety = {
     location: 'Location',
     speed: 'Speed',
     power: 'Power',
-    hiddenInSos: 'They will not see where you are, even during an SOS.',
+    locationHint: 'When off, it is hidden from them even during an SOS.',
     sharingOff:
       'You share with nobody at the moment, so this applies only during an SOS, or once you change that in Settings.',
     summary: {
@@ -200,8 +200,7 @@ export const safety = {
     isOk: '{{name}} is OK',
     alertedAt: 'SOS received {{day}} at {{time}}',
     near: 'Near {{address}}',
-    seconds: '{{seconds}}\u00a0s',
-    fixAge: 'Position from {{age}} ago',
+    fixAge: 'Position from {{seconds}}\u00a0s ago',
     oldFixAge: 'Last known position, from {{age}} ago',
     noPosition: {
       noFix:

@@ -1,0 +1,67 @@
+// The follow requests that wait for an answer. With none, it draws nothing.
+
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useListRidersInfiniteQuery } from '../../services/follows';
+import { radius, spacing } from '../../theme/tokens';
+import AppText from '../basics/AppText';
+import Avatar from '../basics/Avatar';
+import SectionHeader from '../basics/SectionHeader';
+import Button from '../controls/Button';
+import Touchable from '../controls/Touchable';
+import RequestButtons from './RequestButtons';
+
+export default function FollowRequests(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const query = useListRidersInfiniteQuery({ list: 'requests' });
+  const riders = query.data?.pages.flatMap(page => page.items) ?? [];
+  if (riders.length === 0) return null;
+
+  return (
+    <View style={styles.list}>
+      <SectionHeader title={t('safety.profile.requests')} />
+      {riders.map(rider => (
+        <View
+          key={rider.id}
+          style={[styles.card, { borderColor: colors.hairline }]}
+        >
+          <Touchable
+            onPress={() => navigation.navigate('Rider', { userId: rider.id })}
+            style={styles.rider}
+          >
+            <Avatar {...rider} />
+            <AppText variant="strong" numberOfLines={2} style={styles.name}>
+              {rider.displayName}
+            </AppText>
+          </Touchable>
+          <RequestButtons rider={rider} />
+        </View>
+      ))}
+      {query.hasNextPage && (
+        <Button
+          look="text"
+          label={t('safety.profile.moreRequests')}
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.s },
+  card: {
+    gap: spacing.m,
+    padding: spacing.m,
+    borderWidth: 1,
+    borderRadius: radius.l,
+  },
+  rider: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  name: { flex: 1 },
+});

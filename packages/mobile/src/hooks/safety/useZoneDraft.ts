@@ -1,0 +1,93 @@
+// A zone being made. The place it hides stays in this hook's memory: only the
+// shifted circle is ever stored or sent.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import {
+  LIMITS,
+  newZone,
+  shiftZoneCentre,
+  ZONE_RADIUS_M,
+  type Circle,
+  type LatLng,
+} from '@softpedal/shared';
+import { useMemo, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import { useRuntime } from '../../context/RuntimeContext';
+import { addZone } from '../../outbox/safetyChanges';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { useToast } from '../useToast';
+
+const zoneForm = newZone.pick({ name: true });
+
+interface Placement {
+  id: string;
+  place: LatLng;
+  draws: [number, number];
+}
+
+export interface ZoneDraft {
+  place: LatLng;
+  circle: Circle;
+  control: Control<{ name: string }>;
+  resize(radiusM: number): void;
+  save(): void;
+  cancel(): void;
+}
+
+interface Drafting {
+  draft: ZoneDraft | null;
+  /** Begins a zone, or moves the one begun. */
+  placeAt(place: LatLng): void;
+}
+
+/** With `isErrand`, saving goes back to the screen that asked for a zone. */
+export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
+  const { t } = useTranslation();
+  const { outbox } = useRuntime();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [placement, setPlacement] = useState<Placement | null>(null);
+  const [radiusM, resize] = useState<number>(ZONE_RADIUS_M.usual);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(zoneForm),
+  });
+  const allowLeaving = useLeaveGuard(placement !== null);
+
+  const circle = useMemo(
+    () =>
+      placement && {
+        ...shiftZoneCentre(placement.place, radiusM, placement.draws),
+        radiusM,
+      },
+    [placement, radiusM]
+  );
+
+  function placeAt(place: LatLng): void {
+    if (placement) return setPlacement({ ...placement, place });
+    if (zoneCount >= LIMITS.zones) return toast(t('errors.zone_limit'));
+    reset({ name: zoneCount === 0 ? t('safety.zones.firstName') : '' });
+    resize(ZONE_RADIUS_M.usual);
+    setPlacement({ id: uuid(), place, draws: [Math.random(), Math.random()] });
+  }
+
+  function cancel(): void {
+    Keyboard.dismiss();
+    setPlacement(null);
+  }
+
+  if (!placement || !circle) return { draft: null, placeAt };
+  const { id, place } = placement;
+  const save = handleSubmit(async ({ name }) => {
+    cancel();
+    await addZone(outbox, { id, name, ...circle });
+    toast(t('safety.zones.saved', { name }));
+    if (!isErrand || !navigation.isFocused()) return;
+    allowLeaving();
+    navigation.goBack();
+  });
+  return { placeAt, draft: { place, circle, control, resize, save, cancel } };
+}

@@ -1,0 +1,106 @@
+// Another rider's profile.
+
+import type { RiderProfile } from '@softpedal/shared';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ReportContentSheet from '../../components/clubs/ReportContentSheet';
+import RoundButton from '../../components/controls/RoundButton';
+import LoadedScreen from '../../components/layout/LoadedScreen';
+import MenuSheet from '../../components/layout/MenuSheet';
+import Screen from '../../components/layout/Screen';
+import RiderHeading from '../../components/safety/RiderHeading';
+import RiderStanding from '../../components/safety/RiderStanding';
+import Notice from '../../components/states/Notice';
+import { useRiderActions } from '../../hooks/safety/useRiderActions';
+import { useMe } from '../../hooks/useMe';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetRiderQuery } from '../../services/follows';
+import ProfileScreen from './ProfileScreen';
+
+const CAPTIONS = {
+  requested: 'safety.rider.wantsToFollow',
+  accepted: 'safety.rider.followsYou',
+} as const;
+
+function OtherRider({ rider }: { rider: RiderProfile }): ReactElement {
+  const { t } = useTranslation();
+  const actions = useRiderActions(rider);
+  const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Screen
+      actions={
+        <RoundButton
+          glyph={Ellipsis}
+          label={t('common.more')}
+          onPress={() => setSheet('menu')}
+        />
+      }
+    >
+      <RiderHeading
+        rider={rider}
+        caption={rider.theirFollow && t(CAPTIONS[rider.theirFollow])}
+      />
+      {rider.blocked ? (
+        <Notice
+          glyph={Ban}
+          message={t('safety.rider.blocked')}
+          action={{
+            label: t('safety.rider.unblock'),
+            onPress: actions.unblock,
+          }}
+        />
+      ) : (
+        <RiderStanding rider={rider} actions={actions} />
+      )}
+      {sheet === 'menu' && (
+        <MenuSheet
+          title={rider.displayName}
+          onClose={closeSheet}
+          items={[
+            rider.theirFollow === 'accepted' && {
+              glyph: UserMinus,
+              label: t('safety.rider.remove'),
+              onPress: actions.remove,
+            },
+            {
+              glyph: Flag,
+              label: t('safety.rider.report'),
+              onPress: () => setSheet('report'),
+            },
+            !rider.blocked && {
+              glyph: Ban,
+              label: t('safety.rider.block'),
+              destructive: true,
+              onPress: actions.block,
+            },
+          ]}
+        />
+      )}
+      {sheet === 'report' && (
+        <ReportContentSheet
+          target={{ kind: 'rider', targetId: rider.id }}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function RiderScreen({
+  route: { params },
+}: ScreenProps<'Rider'>): ReactElement {
+  const isMe = useMe().id === params.userId;
+  const query = useGetRiderQuery(params.userId, { skip: isMe });
+  if (isMe) return <ProfileScreen />;
+  return (
+    <LoadedScreen query={query}>
+      {rider => <OtherRider key={rider.id} rider={rider} />}
+    </LoadedScreen>
+  );
+}
