@@ -66,7 +66,7 @@ export default function ProfileScreen(): ReactElement {
           label: t(`safety.profile.${value}.tab`),
         }))}
         value={list}
-        onChange={setList}
+        onChange={chosen => setList(chosen)}
       />
     </View>
   );
