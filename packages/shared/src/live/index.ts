@@ -3,6 +3,8 @@ export * from './liveGroup';
 export * from './liveView';
 export type { RiderMarker, RiderMarkerKind } from './markers';
 export { prepareRoute, type PreparedRoute } from './preparedRoute';
+export * from './riderCards';
 export type { RiderView } from './riderViews';
 export type { RollCall } from './rollCall';
 export type { Bunch, GroupStrip } from './strip';
+export * from './stripSummary';

@@ -4,6 +4,7 @@
 import type { LiveRider, RiderStatus } from '../rides/frames';
 import type { TimedPoint } from '../tracks/fixes';
 import { NO_PROGRESS, progressAfter, type Progress } from './guidance';
+import { matchToRoute } from './matching';
 import type { PreparedRoute } from './preparedRoute';
 import {
   newlyDropped,
@@ -22,6 +23,8 @@ export interface LiveGroup {
   progress: Progress;
   /** The others who came off the back in the last update: notify once for each. */
   justDropped: string[];
+  /** I strayed from the route in the last update: warn once. */
+  justLeftRoute: boolean;
 }
 
 export interface OwnReport {
@@ -49,7 +52,22 @@ export function startLiveGroup(
     standings: NO_STANDINGS,
     progress: NO_PROGRESS,
     justDropped: [],
+    justLeftRoute: false,
   };
+}
+
+/** For a route that loads late, or changes mid-ride. Nobody is forgotten. */
+export function moveGroupToRoute(
+  { myId, isOnline, riders }: LiveGroup,
+  route: PreparedRoute | null
+): LiveGroup {
+  const matched = new Map<string, TrackedRider>();
+  for (const [userId, rider] of riders) {
+    const { motion } = rider;
+    const match = route && motion && matchToRoute(route, null, motion.fix);
+    matched.set(userId, { ...rider, match });
+  }
+  return { ...startLiveGroup(myId, route), isOnline, riders: matched };
 }
 
 export function updateLiveGroup(
@@ -86,5 +104,18 @@ export function updateLiveGroup(
   const justDropped = newlyDropped(group.standings, standings).filter(
     userId => userId !== myId
   );
-  return { myId, route, isOnline, riders, standings, progress, justDropped };
+  const justLeftRoute =
+    progress.isOffRoute &&
+    !group.progress.isOffRoute &&
+    !riders.get(myId)?.match?.hasArrived;
+  return {
+    myId,
+    route,
+    isOnline,
+    riders,
+    standings,
+    progress,
+    justDropped,
+    justLeftRoute,
+  };
 }

@@ -1,0 +1,124 @@
+// Puts the dashboard's parts together. Each part reads the live view for
+// itself, so this one is not redrawn as the ride goes on.
+
+import type { LatLng } from '@softpedal/shared';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useKeepMedia } from '../../hooks/dashboard/useKeepMedia';
+import type { MapFocus } from '../../hooks/dashboard/useLiveCamera';
+import { useMe } from '../../hooks/useMe';
+import { target } from '../../theme/tokens';
+import VoiceRecorder from '../media/VoiceRecorder';
+import Banners from './banners/Banners';
+import ActionRow from './controls/ActionRow';
+import FocusButton from './controls/FocusButton';
+import JoinButton from './controls/JoinButton';
+import MoreButton from './controls/MoreButton';
+import PhotoButton from './controls/PhotoButton';
+import DashboardLayout from './DashboardLayout';
+import GroupPanel from './group/GroupPanel';
+import LiveMap from './map/LiveMap';
+import DropRegroupSheet from './regroup/DropRegroupSheet';
+import RollCallSheet from './regroup/RollCallSheet';
+
+interface DashboardProps {
+  rideId: string;
+  isRiding: boolean;
+  onFinish(): void;
+}
+
+export default function Dashboard({
+  rideId,
+  isRiding,
+  onFinish,
+}: DashboardProps): ReactElement {
+  const me = useMe();
+  const keepMedia = useKeepMedia(rideId);
+  const [focus, setFocus] = useState<MapFocus>(
+    isRiding ? { userId: me.id } : 'everything'
+  );
+  const [dropping, setDropping] = useState<{ spot?: LatLng } | null>(null);
+  const [openPointId, setOpenPointId] = useState<string | null>(null);
+  const [isSpeaking, setIsSpeaking] = useState(false);
+  const showRider = useCallback((userId: string) => setFocus({ userId }), []);
+
+  return (
+    <>
+      <DashboardLayout
+        focus={focus}
+        map={
+          <LiveMap
+            rideId={rideId}
+            isRiding={isRiding}
+            focus={focus}
+            onPan={() => setFocus('free')}
+            onLongPress={spot => setDropping({ spot })}
+            onOpenPoint={setOpenPointId}
+          />
+        }
+        banners={
+          <Banners
+            rideId={rideId}
+            isRiding={isRiding}
+            onShowRider={showRider}
+          />
+        }
+        menu={
+          <MoreButton
+            rideId={rideId}
+            isRiding={isRiding}
+            onVoiceNote={() => setIsSpeaking(true)}
+          />
+        }
+        buttons={
+          <>
+            {isRiding && <PhotoButton rideId={rideId} />}
+            <FocusButton rideId={rideId} focus={focus} onFocus={setFocus} />
+          </>
+        }
+        panel={frame => (
+          <GroupPanel
+            {...frame}
+            rideId={rideId}
+            isRiding={isRiding}
+            onShowRider={showRider}
+            onOpenPoint={setOpenPointId}
+          />
+        )}
+        footer={
+          <>
+            {isSpeaking && (
+              <VoiceRecorder
+                size={target.glove}
+                onRecorded={file => keepMedia('voice', file)}
+                onClose={() => setIsSpeaking(false)}
+              />
+            )}
+            {isRiding ? (
+              <ActionRow
+                rideId={rideId}
+                onFinish={onFinish}
+                onDropRegroup={() => setDropping({})}
+              />
+            ) : (
+              <JoinButton rideId={rideId} />
+            )}
+          </>
+        }
+      />
+      {dropping && (
+        <DropRegroupSheet
+          rideId={rideId}
+          pressedSpot={dropping.spot}
+          onClose={() => setDropping(null)}
+        />
+      )}
+      {openPointId !== null && (
+        <RollCallSheet
+          rideId={rideId}
+          pointId={openPointId}
+          onClose={() => setOpenPointId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+// Tells of an upload that the server refused. A full plan gets a banner that
+// leads to the Paywall, which must never open by itself over a ride.
+
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../hooks/useStore';
+import {
+  selectPrivacyChangeFailed,
+  selectUnsentEntries,
+} from '../../../store/outbox';
+import UnsentNotice from '../../recording/UnsentNotice';
+import Notice from '../../states/Notice';
+
+interface RefusedUploadNoticeProps {
+  rideId: string;
+}
+
+export default function RefusedUploadNotice({
+  rideId,
+}: RefusedUploadNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const privacyChangeFailed = useAppSelector(selectPrivacyChangeFailed);
+  const refused = useAppSelector(selectUnsentEntries).filter(
+    entry => entry.rideId === rideId && entry.state === 'failed'
+  );
+  if (refused.length === 0 && !privacyChangeFailed) return null;
+
+  const limit = refused.find(({ failure }) => failure?.code === 'tier_limit');
+  if (!limit || privacyChangeFailed) return <UnsentNotice />;
+  const allowance = String(limit.failure?.details?.allowance);
+  return (
+    <Notice
+      tone="warning"
+      glyph={CircleAlert}
+      message={t('dashboard.notices.storageFull')}
+      action={{
+        label: t('recording.uploads.seePlans'),
+        onPress: () => navigation.navigate('Paywall', { allowance }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+// What is coming: the next few turns, and how far is left.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CUE_GLYPHS, cueText } from '../../../helpers/cues';
+import { useFormat } from '../../../hooks/useFormat';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectRide } from '../../../services/liveRides';
+import { selectGuidance } from '../../../store/live';
+import AppText from '../../basics/AppText';
+import Sheet from '../../layout/Sheet';
+import Row from '../../lists/Row';
+
+const MOST_TURNS = 5;
+
+interface TurnsSheetProps {
+  rideId: string;
+  onClose(): void;
+}
+
+function ComingTurns({
+  rideId,
+}: Pick<TurnsSheetProps, 'rideId'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const guidance = useAppSelector(state => selectGuidance(state, rideId));
+  const routeId = useAppSelector(state => selectRide(state, rideId)?.routeId);
+
+  if (!guidance) {
+    const reason = routeId ? 'notDownloaded' : 'noRoute';
+    return <AppText>{t(`dashboard.turns.${reason}`)}</AppText>;
+  }
+  if (guidance.kind !== 'onRoute') {
+    return <AppText>{t(`dashboard.turns.${guidance.kind}.message`)}</AppText>;
+  }
+  const { cues, remainingM } = guidance;
+  return (
+    <View>
+      <AppText color="quiet">
+        {t('dashboard.turns.toGo', { distance: format.distance(remainingM) })}
+      </AppText>
+      {cues.length === 0 && <AppText>{t('dashboard.turns.noSteps')}</AppText>}
+      {cues.slice(0, MOST_TURNS).map(({ step, inM }, index) => (
+        <Row
+          key={index}
+          glyph={CUE_GLYPHS[step.manoeuvre]}
+          title={cueText(t, step)}
+          trailing={<AppText variant="heading">{format.distance(inM)}</AppText>}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default function TurnsSheet({
+  rideId,
+  onClose,
+}: TurnsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('dashboard.turns.title')} onClose={onClose}>
+      <ComingTurns rideId={rideId} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+// My figures, the strip and the roll call, over a card for each other rider.
+
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useRiders } from '../../../hooks/dashboard/useRiders';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectRide } from '../../../services/liveRides';
+import { selectRiderCards } from '../../../store/live';
+import { spacing } from '../../../theme/tokens';
+import AppText from '../../basics/AppText';
+import type { PanelFrame } from '../DashboardLayout';
+import RollCallRow from '../regroup/RollCallRow';
+import GroupStripView from './GroupStripView';
+import OwnFigures from './OwnFigures';
+import RiderCardRow from './RiderCardRow';
+
+interface GroupPanelProps extends PanelFrame {
+  rideId: string;
+  isRiding: boolean;
+  onShowRider(userId: string): void;
+  onOpenPoint(pointId: string): void;
+}
+
+/** Someone who was removed or blocked is last heard of as not sharing. */
+const selectListedIds = createSelector(
+  [selectRiderCards, selectRide],
+  (cards, ride): string[] => {
+    const going = ride?.attendees.filter(({ rsvp }) => rsvp === 'going');
+    const goingIds = new Set(going?.map(({ userId }) => userId));
+    return [...cards.values()]
+      .filter(card => card.status !== 'notSharing' || goingIds.has(card.userId))
+      .map(({ userId }) => userId);
+  }
+);
+
+export default function GroupPanel({
+  rideId,
+  isRiding,
+  isInSheet,
+  onHeight,
+  onShowRider,
+  onOpenPoint,
+}: GroupPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const riderOf = useRiders(rideId);
+  const ride = useAppSelector(state => selectRide(state, rideId));
+  const userIds = useAppSelector(
+    state => selectListedIds(state, rideId),
+    shallowEqual
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => (
+      <RiderCardRow {...riderOf(item)} rideId={rideId} onShow={onShowRider} />
+    ),
+    [onShowRider, rideId, riderOf]
+  );
+  const isGoing = isRiding || ride?.myRsvp === 'going';
+  const List = isInSheet ? BottomSheetFlatList<string> : FlatList<string>;
+
+  return (
+    <List
+      data={userIds}
+      keyExtractor={(userId: string) => userId}
+      renderItem={renderItem}
+      // Each mounted card may be redrawn every second, so few are kept off screen.
+      windowSize={3}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={(_width: number, height: number) => onHeight(height)}
+      ListHeaderComponent={
+        <>
+          <View style={styles.overview}>
+            {isRiding ? (
+              <OwnFigures />
+            ) : (
+              <AppText role="heading" variant="heading" numberOfLines={2}>
+                {ride?.title}
+              </AppText>
+            )}
+            <GroupStripView rideId={rideId} />
+          </View>
+          <RollCallRow rideId={rideId} onOpen={onOpenPoint} />
+        </>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {userIds.length === 0 && ride?.solo === false && (
+            <AppText variant="small" color="quiet" centered>
+              {t(isGoing ? 'dashboard.nobodyElse' : 'dashboard.notGoing')}
+            </AppText>
+          )}
+          {Boolean(ride?.routeId) && (
+            <AppText variant="tiny" color="quiet" centered>
+              {t('common.mapCredit')}
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.l },
+  overview: { gap: spacing.s },
+  footer: { gap: spacing.s, paddingTop: spacing.s },
+});

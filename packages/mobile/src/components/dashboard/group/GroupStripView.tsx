@@ -1,0 +1,88 @@
+// The whole group on one line, the front at the right, with its sentence.
+
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
+import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
+import { useMe } from '../../../hooks/useMe';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectLiveView } from '../../../store/live';
+import { radius, spacing } from '../../../theme/tokens';
+import AppText from '../../basics/AppText';
+import PinDisc, { type PinDiscProps } from '../../map/PinDisc';
+import { MARKER_FILLS } from '../map/markerLooks';
+
+const MY_BUNCH_SIZE = 36;
+const BUNCH_SIZE = 28;
+
+interface GroupStripViewProps {
+  rideId: string;
+}
+
+function Bead({ at, ...disc }: PinDiscProps & { at: number }): ReactElement {
+  return (
+    <View style={[styles.bead, { left: `${at * 100}%` }]}>
+      <PinDisc {...disc} />
+    </View>
+  );
+}
+
+export default function GroupStripView({
+  rideId,
+}: GroupStripViewProps): ReactElement | null {
+  const { colors } = useTheme();
+  const me = useMe();
+  const wording = useLiveWording();
+  const { strip } = useAppSelector(state => selectLiveView(state, rideId));
+  const { bunches, regroup } = strip;
+  if (bunches.flatMap(({ userIds }) => userIds).length < 2) return null;
+
+  return (
+    <View style={styles.strip}>
+      <View aria-hidden style={styles.beads}>
+        <View style={[styles.road, { backgroundColor: colors.handle }]} />
+        {regroup && (
+          <Bead
+            at={regroup.at}
+            fill="goodFill"
+            glyph={Flag}
+            size={BUNCH_SIZE}
+          />
+        )}
+        {bunches.map(({ at, kind, userIds }, index) => (
+          <Bead
+            key={index}
+            at={at}
+            fill={MARKER_FILLS[kind]}
+            text={String(userIds.length)}
+            size={userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE}
+          />
+        ))}
+      </View>
+      <AppText variant="label">{wording.strip(strip)}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: spacing.xs },
+  beads: {
+    height: MY_BUNCH_SIZE,
+    justifyContent: 'center',
+    marginHorizontal: MY_BUNCH_SIZE / 2,
+  },
+  road: {
+    height: 4,
+    marginHorizontal: -MY_BUNCH_SIZE / 2,
+    borderRadius: radius.round,
+  },
+  bead: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MY_BUNCH_SIZE,
+    height: MY_BUNCH_SIZE,
+    marginLeft: -MY_BUNCH_SIZE / 2,
+  },
+});

@@ -1,0 +1,67 @@
+// The dashboard's sentences about the group, in the rider's language and units.
+
+import {
+  summarizeStrip,
+  type GroupStrip,
+  type RegroupPoint,
+  type RiderCard,
+  type RollCall,
+} from '@softpedal/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+
+export const SEPARATOR = ' · ';
+
+interface LiveWording {
+  /** "9 together · 2 at 1 min · 1 may need help" */
+  strip(strip: GroupStrip): string;
+  /** "450 m behind" */
+  whereabouts(card: RiderCard): string | null;
+  pointName(point: RegroupPoint): string;
+  /** "10 of 12 here, last due in 4 min" */
+  rollCall(call: RollCall): string;
+  /** "4 min", and never "0 min" for someone who is not there yet. */
+  wait(seconds: number): string;
+}
+
+export function useLiveWording(): LiveWording {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function gap(exactSeconds: number): string {
+    const seconds = Math.ceil(exactSeconds / 10) * 10;
+    return seconds < 60
+      ? t('dashboard.strip.seconds', { seconds })
+      : format.duration(exactSeconds);
+  }
+
+  const wait = (seconds: number): string =>
+    format.duration(Math.max(seconds, 60));
+
+  return {
+    wait,
+    strip: strip =>
+      summarizeStrip(strip)
+        .map(({ kind, count, gapSeconds }) =>
+          t(`dashboard.strip.${kind}`, { count, time: gap(gapSeconds) })
+        )
+        .join(SEPARATOR),
+    whereabouts: ({ whereabouts, distanceM }) =>
+      whereabouts &&
+      t(`dashboard.whereabouts.${whereabouts}`, {
+        distance: format.distance(distanceM),
+      }),
+    pointName: ({ note }) =>
+      note
+        ? t('dashboard.regroup.pointWithNote', { note })
+        : t('dashboard.regroup.point'),
+    rollCall: ({ here, total, lastDueSeconds }) =>
+      lastDueSeconds === null
+        ? t('dashboard.regroup.count', { here: here.length, total })
+        : t('dashboard.regroup.countWithDue', {
+            here: here.length,
+            total,
+            time: wait(lastDueSeconds),
+          }),
+  };
+}

@@ -1,0 +1,42 @@
+// Where a regroup point can go with one press: here, or further along the route.
+
+import { distancesAlong, pointAlong, type LatLng } from '@softpedal/shared';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { METRES_PER_UNIT } from '../../helpers/units';
+import { selectPreparedRoute } from '../../services/liveRides';
+import { selectGuidance } from '../../store/live';
+import { selectFix } from '../../store/readings';
+import { useFormat } from '../useFormat';
+import { useAppSelector } from '../useStore';
+
+/** In kilometres or miles, whichever the rider counts in. */
+const STEPS_AHEAD = [1, 3];
+
+export interface RegroupSpot {
+  label: string;
+  position: LatLng;
+}
+
+export function useRegroupSpots(rideId: string): RegroupSpot[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fix = useAppSelector(selectFix);
+  const guidance = useAppSelector(state => selectGuidance(state, rideId));
+  const route = useAppSelector(state => selectPreparedRoute(state, rideId));
+  const distances = useMemo(() => distancesAlong(route?.points ?? []), [route]);
+
+  const here = fix
+    ? [{ label: t('dashboard.regroup.here'), position: fix }]
+    : [];
+  if (!route || guidance?.kind !== 'onRoute') return here;
+  const ahead = STEPS_AHEAD.map(step => step * METRES_PER_UNIT[format.units])
+    .filter(aheadM => aheadM <= guidance.remainingM)
+    .map(aheadM => ({
+      label: t('dashboard.regroup.ahead', {
+        distance: format.wholeDistance(aheadM),
+      }),
+      position: pointAlong(route.points, distances, guidance.alongM + aheadM),
+    }));
+  return [...here, ...ahead];
+}

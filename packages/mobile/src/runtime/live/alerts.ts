@@ -1,0 +1,50 @@
+// What a rider must learn with the phone in a pocket.
+
+import { NOTIFICATION_LINKS, type LiveGroup } from '@softpedal/shared';
+import { selectRide } from '../../services/liveRides';
+import { selectSettings } from '../../store/account';
+import { selectRecording } from '../../store/recording';
+import type { Core } from '../createCore';
+
+function tellOfDrop(
+  { device, i18n, selectFormat, store }: Core,
+  rideId: string,
+  { standings }: LiveGroup,
+  userId: string
+): void {
+  const state = store.getState();
+  const standing = standings.byRider.get(userId);
+  if (!standing || !selectSettings(state).alerts.offTheBack) return;
+  const rider = selectRide(state, rideId)?.attendees.find(
+    attendee => attendee.userId === userId
+  );
+  device.notifications.show({
+    id: `off-the-back-${userId}`,
+    channel: 'ride',
+    title: i18n.t('dashboard.dropped.title', {
+      name: rider?.displayName ?? i18n.t('dashboard.unknownRider'),
+    }),
+    body: i18n.t('dashboard.dropped.body', {
+      distance: selectFormat(state).distance(
+        standings.medianM - standing.placeM
+      ),
+    }),
+    link: NOTIFICATION_LINKS.liveRide(rideId),
+  });
+}
+
+/** Call it after each update of the group. Someone who only watches gets none. */
+export function raiseAlerts(
+  core: Core,
+  rideId: string,
+  group: LiveGroup
+): void {
+  const recording = selectRecording(core.store.getState());
+  if (recording?.rideId !== rideId) return;
+  for (const userId of group.justDropped) {
+    tellOfDrop(core, rideId, group, userId);
+  }
+  if (group.justLeftRoute && recording.phase === 'out') {
+    core.device.display.vibrate();
+  }
+}

@@ -1,0 +1,40 @@
+// Writes regroup points into the cached ride as soon as the server has them.
+
+import type { RegroupPoint } from '@softpedal/shared';
+import { pointsAfter } from '../../outbox/regroupPoints';
+import { ridesApi } from '../../services/rides';
+import { frameReceived } from '../../store/actions';
+import { entryDelivered } from '../../store/outbox';
+import type { Core } from '../createCore';
+
+export function syncRegroupPoints({ listen, store }: Core): void {
+  function changePoints(
+    rideId: string,
+    change: (points: RegroupPoint[]) => RegroupPoint[]
+  ): void {
+    store.dispatch(
+      ridesApi.util.updateQueryData('getRide', rideId, ride => {
+        ride.regroupPoints = change(ride.regroupPoints);
+      })
+    );
+  }
+
+  listen({
+    actionCreator: frameReceived,
+    effect({ payload: frame }) {
+      if (frame.type === 'regroup')
+        changePoints(frame.rideId, () => frame.points);
+    },
+  });
+  listen({
+    actionCreator: entryDelivered,
+    effect({ payload: { entry } }) {
+      const { kind, rideId } = entry;
+      const creatorId = store.getState().account.user?.id;
+      if (kind !== 'regroup' || !rideId || !creatorId) return;
+      changePoints(rideId, points =>
+        pointsAfter(points, entry, { rideId, creatorId })
+      );
+    },
+  });
+}

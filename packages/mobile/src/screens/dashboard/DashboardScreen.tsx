@@ -1,0 +1,66 @@
+// A ride as it happens, for someone who rides it or only watches.
+
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Dashboard from '../../components/dashboard/Dashboard';
+import LoadedScreen from '../../components/layout/LoadedScreen';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetRideQuery } from '../../services/rides';
+import { dashboardHidden, dashboardShown } from '../../store/live';
+import { selectRecording } from '../../store/recording';
+
+export default function DashboardScreen({
+  navigation,
+  route,
+}: ScreenProps<'Dashboard'>): ReactElement {
+  const { rideId } = route.params;
+  const { t } = useTranslation();
+  const { recorder } = useRuntime();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const ride = useGetRideQuery(rideId);
+  const isRecording = useAppSelector(
+    state => selectRecording(state)?.rideId === rideId
+  );
+  const [isFinishing, setIsFinishing] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(dashboardShown(rideId));
+      return () => void dispatch(dashboardHidden(rideId));
+    }, [dispatch, rideId])
+  );
+
+  async function finish(): Promise<void> {
+    const isSure = await confirm({
+      title: t('dashboard.finish.title'),
+      message: t('dashboard.finish.message'),
+      confirmLabel: t('dashboard.actions.finish'),
+      destructive: false,
+    });
+    if (!isSure) return;
+    setIsFinishing(true);
+    if (await attempt(recorder.finish()))
+      navigation.replace('RideSummary', { rideId });
+    else setIsFinishing(false);
+  }
+
+  // A recording needs nothing from the server, which may not know the ride yet.
+  const isRiding = isRecording || isFinishing;
+  const dashboard = (
+    <Dashboard
+      key={rideId}
+      rideId={rideId}
+      isRiding={isRiding}
+      onFinish={finish}
+    />
+  );
+  if (isRiding) return dashboard;
+  return <LoadedScreen query={ride}>{() => dashboard}</LoadedScreen>;
+}

@@ -1,0 +1,48 @@
+// The parts of the strip's sentence. A scattered field still fits on two lines.
+
+import type { Bunch, GroupStrip } from './strip';
+
+const MOST_NAMED_EACH_SIDE = 2;
+const TROUBLES = ['signalLost', 'help', 'sos'] as const;
+
+export interface StripPart {
+  kind:
+    | 'together'
+    | 'ahead'
+    | 'behind'
+    | 'scatteredAhead'
+    | 'scatteredBehind'
+    | (typeof TROUBLES)[number];
+  count: number;
+  /** From the main bunch to the furthest of them. */
+  gapSeconds: number;
+}
+
+function partOf(kind: StripPart['kind'], bunches: Bunch[]): StripPart {
+  return {
+    kind,
+    count: bunches.reduce((sum, { userIds }) => sum + userIds.length, 0),
+    gapSeconds: Math.max(0, ...bunches.map(one => Math.abs(one.gapSeconds))),
+  };
+}
+
+function sideParts(side: 'ahead' | 'behind', bunches: Bunch[]): StripPart[] {
+  if (bunches.length <= MOST_NAMED_EACH_SIDE)
+    return bunches.map(bunch => partOf(side, [bunch]));
+  const kind = side === 'ahead' ? 'scatteredAhead' : 'scatteredBehind';
+  return [partOf(kind, bunches)];
+}
+
+export function summarizeStrip({ bunches }: GroupStrip): StripPart[] {
+  const ofKind = (wanted: Bunch['kind']): Bunch[] =>
+    bunches.filter(({ kind }) => kind === wanted);
+  const main = ofKind('riders').filter(({ isMain }) => isMain);
+  const ahead = ofKind('riders').filter(({ gapM }) => gapM > 0);
+  const behind = ofKind('riders').filter(({ gapM }) => gapM < 0);
+  return [
+    partOf('together', main),
+    ...sideParts('ahead', ahead),
+    ...sideParts('behind', behind),
+    ...TROUBLES.map(kind => partOf(kind, ofKind(kind))),
+  ].filter(({ count }) => count > 0);
+}
