@@ -30,7 +30,15 @@ export async function deliver(
 ): Promise<unknown> {
   if (samplesFile) {
     const data = { samples: await readBatch(files, samplesFile) };
-    return http.request({ method, url, data, timeout: SAMPLES_TIMEOUT_MS });
+    // Or the server answers each batch with the whole track.
+    const headers = { Prefer: 'return=minimal' };
+    return http.request({
+      method,
+      url,
+      data,
+      headers,
+      timeout: SAMPLES_TIMEOUT_MS,
+    });
   }
   if (file) {
     const data = await formOf(files, file, body);

@@ -76,6 +76,5 @@ export function queueSamples(
     url: `/rides/${rideId}/samples`,
     samplesFile,
     waitsFor: [rideId],
-    refreshes: ['tracks'],
   });
 }

@@ -6,7 +6,8 @@ import { selectHoldsPositions } from '../outbox/positionHold';
 import type { Online } from '../runtime/startRuntime';
 import { selectReadings } from '../store/readings';
 import { segmentStarted, selectRecording } from '../store/recording';
-import { selectZones } from '../store/safety';
+import { selectMySos, selectZones } from '../store/safety';
+import { selectPowerW } from '../store/sensorReadings';
 import type { GoodFix } from './goodFixes';
 import type { SampleLog } from './sampleLog';
 
@@ -31,6 +32,7 @@ export function createReporter(
       lng: rounded(fix.lng, 7),
       speedKmh: rounded(fix.speedKmh, 1),
       hidden,
+      powerW: selectPowerW(state) ?? undefined,
       ele: fix.ele && rounded(fix.ele, 1),
       accuracyM: Math.round(fix.accuracyM),
       segment: selectRecording(state)?.segment,
@@ -56,7 +58,7 @@ export function createReporter(
   return fix => {
     const state = store.getState();
     const isPaused = selectRecording(state)?.phase === 'paused';
-    const isWanted = !isPaused;
+    const isWanted = !isPaused || selectMySos(state)?.rideId === rideId;
     const sample = fix && isWanted ? take(fix, isPaused) : undefined;
     const isWithheld = sample?.hidden || selectHoldsPositions(state);
     socket.send({

@@ -20,6 +20,7 @@ import {
   selectRecording,
   type Recording,
 } from '../store/recording';
+import { selectMySos } from '../store/safety';
 import { beginRecording, type RideToRecord } from './beginRecording';
 import { closingNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
@@ -92,7 +93,9 @@ export function startRecorder(online: Online): Recorder {
   function hasGoneSilent(recording: Recording, batches: Sample[][]): boolean {
     const lastAt = Math.max(recording.startedAt, batches.flat().at(-1)?.t ?? 0);
     return (
-      recording.phase === 'out' && clock.now() - lastAt > GONE_SILENT_AFTER_MS
+      recording.phase === 'out' &&
+      clock.now() - lastAt > GONE_SILENT_AFTER_MS &&
+      selectMySos(store.getState())?.rideId !== recording.rideId
     );
   }
 

@@ -27,6 +27,15 @@ export interface Ticker {
   end(): void;
 }
 
+/**
+ * Numbers the five seconds that `now` falls in. The phones of one ride send
+ * together, which the server passes on as one frame, and other rides apart.
+ */
+function slotOf(now: number, rideId: string): number {
+  const offsetMs = parseInt(rideId.slice(0, 4), 16);
+  return Math.floor((now + offsetMs) / SAMPLE_INTERVAL_MS);
+}
+
 export function startTicker(
   online: Online,
   rideId: string,
@@ -40,7 +49,7 @@ export function startTicker(
   let stops = isPaused ? null : watchForStops(online, rideId, history);
   let newFix: GoodFix | null = null;
   let fixCameAt: number | null = null;
-  let beatAt = clock.now();
+  let lastSlot: number | null = slotOf(clock.now(), rideId);
 
   function beat(): void {
     if (report(newFix)) newFix = null;
@@ -54,10 +63,10 @@ export function startTicker(
     stops?.check();
     log.uploadIfDue();
 
-    // Whole intervals, so that late ticks do not stretch the five seconds.
-    const intervals = Math.floor((now - beatAt) / SAMPLE_INTERVAL_MS);
-    beatAt += intervals * SAMPLE_INTERVAL_MS;
-    if (intervals !== 0) beat();
+    const slot = slotOf(now, rideId);
+    if (slot === lastSlot) return;
+    lastSlot = slot;
+    beat();
   }
 
   function onFix(fix: GoodFix): void {
@@ -72,7 +81,7 @@ export function startTicker(
     else askToResumeIfMoved(online, recording, fix);
 
     // A line begins with its very first fix.
-    if (fixCameAt === null) beatAt = clock.now() - SAMPLE_INTERVAL_MS;
+    if (fixCameAt === null) lastSlot = null;
     fixCameAt = clock.now();
     newFix = fix;
     tick();

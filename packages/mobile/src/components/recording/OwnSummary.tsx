@@ -21,6 +21,7 @@ import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import RoundButton from '../controls/RoundButton';
 import MapLayout from '../map/MapLayout';
+import SosPanel from '../safety/SosPanel';
 import Notice from '../states/Notice';
 import RideMediaSection from './RideMediaSection';
 import SummaryMenu from './SummaryMenu';
@@ -86,6 +87,7 @@ export default function OwnSummary({
           </View>
         }
       >
+        <SosPanel />
         {isPastLimit && (
           <View style={styles.row}>
             <Badge tone="warning" label={t('recording.summary.notSaved')} />
