@@ -27,6 +27,8 @@ export type LiveState = 'idle' | 'riding' | 'stopped' | 'sos';
 export type RiderPhase =
   'waiting' | 'out' | 'paused' | 'finished' | 'goneSilent';
 
+export const MEET_LABEL_CHARACTERS = 200;
+
 export const newRide = z.object({
   id: idField,
   title: nameField,
@@ -35,7 +37,7 @@ export const newRide = z.object({
   visibility: z.enum(RIDE_VISIBILITIES),
   meetLat: latField,
   meetLng: lngField,
-  meetLabel: textField(200),
+  meetLabel: textField(MEET_LABEL_CHARACTERS),
   routeId: idField.nullish(),
   groupId: idField.nullish(),
   /** The name of one of the group's bands. */
@@ -62,8 +64,13 @@ export const pressRequest = z
   .object({ at: dateTimeField.optional() })
   .default({});
 
+export const NEARBY_RIDES_M = 50_000;
+
+/** `forMe` is mine, those I am invited to, and my groups' unanswered ones. */
 export const rideListQuery = pageQuery.extend({
-  scope: z.enum(['mine', 'invited', 'nearby', 'group']).default('mine'),
+  scope: z
+    .enum(['mine', 'invited', 'nearby', 'group', 'forMe'])
+    .default('mine'),
   when: z.enum(['upcoming', 'past']).default('upcoming'),
   lat: z.coerce.number().pipe(latField).optional(),
   lng: z.coerce.number().pipe(lngField).optional(),
@@ -117,6 +124,8 @@ export interface RideSummary {
   saved: boolean;
   goingCount: number;
   myRsvp: Rsvp | null;
+  /** The length of the caller's own track, or null when they have none. */
+  myDistanceM: number | null;
 }
 
 export interface Ride extends RideSummary {

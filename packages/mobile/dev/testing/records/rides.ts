@@ -1,12 +1,6 @@
 // Sample rides for the app's tests.
 
-import {
-  encodeLine,
-  type Attendee,
-  type Ride,
-  type Rider,
-  type RouteOutline,
-} from '@softpedal/shared';
+import type { Attendee, Ride, Rider } from '@softpedal/shared';
 import { MAYA } from '../testPhone';
 
 export const RIDE_ID = '00000000-0000-4000-8000-00000000a001';
@@ -15,20 +9,6 @@ export const TOM: Rider = {
   id: '00000000-0000-4000-8000-000000000002',
   displayName: 'Tom Baker',
   photoUrl: null,
-};
-
-export const LOOP_OUTLINE: RouteOutline = {
-  id: '00000000-0000-4000-8000-00000000a101',
-  name: 'Mill loop',
-  thumbnail: encodeLine([
-    { lat: 50.02, lng: 8 },
-    { lat: 50.1, lng: 8 },
-    { lat: 50.06, lng: 8.09 },
-    { lat: 50.02, lng: 8 },
-  ]),
-  distanceM: 25_100,
-  gainM: 276,
-  estSeconds: 6174,
 };
 
 export function sampleAttendee(
@@ -70,6 +50,7 @@ export function sampleRide(changes: Partial<Ride> = {}): Ride {
     saved: true,
     goingCount: 2,
     myRsvp: 'going',
+    myDistanceM: null,
     attendees: [sampleAttendee(MAYA), sampleAttendee(TOM)],
     regroupPoints: [],
     ...changes,

@@ -6,6 +6,7 @@ import {
   idField,
   LIMITS,
   METRES_PER_DEGREE,
+  NEARBY_RIDES_M,
   UNDERWAY_STATES,
   type LatLng,
   type Page,
@@ -21,7 +22,7 @@ import { fromNow } from '../../helpers/clock';
 import { ApiError } from '../../helpers/errors';
 import { loadSummaries, type RideQuery } from './summaries';
 
-const NEARBY_DEGREES = 50_000 / METRES_PER_DEGREE;
+const NEARBY_DEGREES = NEARBY_RIDES_M / METRES_PER_DEGREE;
 /** A ride that nobody has started stays listed this long, for latecomers. */
 const GRACE_MS = 6 * HOUR_MS;
 
@@ -41,6 +42,16 @@ function answered(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
   )`;
 }
 
+function meantFor(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`rides.id in (
+    select ride_id from attendees where user_id = ${userId}
+    union select id from rides join memberships using (group_id)
+      where user_id = ${userId}
+    except select ride_id from attendees
+      where user_id = ${userId} and rsvp = 'declined'
+  )`;
+}
+
 function ridesInScope(
   { db }: Context,
   userId: string,
@@ -48,6 +59,9 @@ function ridesInScope(
 ): RideQuery {
   const rides = db.selectFrom('rides');
   if (scope === 'mine') return rides.where(answered(userId, 'going'));
+  if (scope === 'forMe') {
+    return rides.where('solo', '=', false).where(meantFor(userId));
+  }
 
   const onOffer = rides.where('state', '!=', 'cancelled');
   if (scope === 'invited') return onOffer.where(answered(userId, 'invited'));

@@ -18,6 +18,7 @@ interface SummaryRow extends RideRow {
   route: Omit<RouteOutline, 'estSeconds'> | null;
   goingCount: number;
   myRsvp: Rsvp | null;
+  myDistanceM: number | null;
 }
 
 function toSummary(row: SummaryRow, userId: string): RideSummary {
@@ -48,6 +49,7 @@ function toSummary(row: SummaryRow, userId: string): RideSummary {
     saved: row.saved,
     goingCount: row.goingCount,
     myRsvp: row.myRsvp,
+    myDistanceM: row.myDistanceM,
   };
 }
 
@@ -77,6 +79,10 @@ export async function loadSummaries(
         select rsvp from attendees
         where ride_id = rides.id and user_id = ${userId}
       )`.as('myRsvp'),
+      sql<number | null>`(
+        select distance_m from tracks
+        where ride_id = rides.id and user_id = ${userId}
+      )`.as('myDistanceM'),
     ])
     .where(rideVisibleTo(userId))
     .execute();
