@@ -5,7 +5,8 @@ import { api } from './api';
 
 const progressApi = api.injectEndpoints({
   endpoints: build => ({
-    getProgress: build.query<Progress, void>({
+    /** Takes today's date in any form, so that a new day asks again. */
+    getProgress: build.query<Progress, string>({
       query: () => ({ url: '/me/progress', offlineCopy: 'progress' }),
       providesTags: ['account', 'tracks'],
     }),

@@ -76,6 +76,15 @@ export const ridesApi = api.injectEndpoints({
         url: `/rides/${id}/rsvp`,
         data,
       }),
+      // The switch moves at once, and moves back if the server refuses.
+      onQueryStarted({ id, rsvp }, { dispatch, queryFulfilled }) {
+        const { undo } = dispatch(
+          ridesApi.util.updateQueryData('getRide', id, ride => {
+            ride.myRsvp = rsvp;
+          })
+        );
+        queryFulfilled.catch(undo);
+      },
       invalidatesTags: ['rides'],
     }),
     inviteToRide: build.mutation<Ride, OnRide<InvitationRequest>>({

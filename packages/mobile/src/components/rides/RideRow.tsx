@@ -43,15 +43,17 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
   const when = useRideTime(ride);
   const standing = standingOf(ride);
   const { route, goingCount: count } = ride;
+  const riddenM = isOver(ride) ? ride.myDistanceM : null;
+  const distanceM = riddenM ?? route?.distanceM;
 
   const facts = [
-    route ? format.distance(route.distanceM) : ride.meetLabel,
+    distanceM === undefined ? ride.meetLabel : format.distance(distanceM),
     !ride.solo && t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
   ];
 
   function open(): void {
-    const isRidden = ride.solo && ride.state === 'finished';
-    navigation.navigate(isRidden ? 'RideSummary' : 'Ride', { rideId: ride.id });
+    const screen = riddenM === null ? 'Ride' : 'RideSummary';
+    navigation.navigate(screen, { rideId: ride.id });
   }
 
   return (

@@ -1,8 +1,55 @@
-import type { ReactElement } from 'react';
+// The Rides tab: mine, those I am invited to, and public ones nearby.
+
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import RoundButton from '../../components/controls/RoundButton';
+import Segmented from '../../components/controls/Segmented';
 import Screen from '../../components/layout/Screen';
+import MyRides from '../../components/rides/MyRides';
+import NearbyRides from '../../components/rides/NearbyRides';
+import { RIDE_TABS, type RideTab } from '../../components/rides/NoRides';
+import RideList from '../../components/rides/RideList';
+import { INVITED } from '../../services/rides';
+import { gutter, spacing } from '../../theme/tokens';
 
 export default function RidesScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.rides')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<RideTab>('mine');
+
+  return (
+    <Screen
+      title={t('common.tabs.rides')}
+      scrolls={false}
+      actions={
+        <RoundButton
+          look="primary"
+          glyph={Plus}
+          label={t('rides.editor.new')}
+          onPress={() => navigation.navigate('RideEditor', {})}
+        />
+      }
+    >
+      <View style={styles.tabs}>
+        <Segmented<RideTab>
+          options={RIDE_TABS.map(value => ({
+            value,
+            label: t(`rides.tabs.${value}`),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'mine' && <MyRides />}
+      {tab === 'invited' && <RideList search={INVITED} empty="invited" />}
+      {tab === 'nearby' && <NearbyRides />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: gutter, paddingVertical: spacing.xs },
+});

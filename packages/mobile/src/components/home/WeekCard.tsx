@@ -1,0 +1,60 @@
+// This week's distance against the rider's goal, day by day.
+
+import type { Progress } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { METRES_PER_UNIT } from '../../helpers/units';
+import { useToday } from '../../hooks/home/useToday';
+import { useFormat } from '../../hooks/useFormat';
+import { useMe } from '../../hooks/useMe';
+import HeadlineCard from '../basics/HeadlineCard';
+import ProgressBar from '../basics/ProgressBar';
+import DayBars from './DayBars';
+
+interface WeekCardProps {
+  /** Without it the card shows a dash. */
+  progress: Progress | undefined;
+}
+
+export default function WeekCard({ progress }: WeekCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone, weeklyGoalKm } = useMe();
+  const date = useToday(timeZone);
+  const goalM = weeklyGoalKm * METRES_PER_UNIT.km;
+  const distanceM = progress?.thisWeek.distanceM ?? 0;
+  const today = progress?.days.find(
+    day => format.longDay(day.date, 'UTC') === date
+  );
+
+  function label(): string {
+    // With no signal, the copy on the phone can be of an earlier week.
+    if (progress && !today) {
+      const monday = format.dayAndMonth(progress.thisWeek.startsOn, 'UTC');
+      return t('home.weekOf', { monday });
+    }
+    const isReached = goalM > 0 && distanceM >= goalM;
+    return t(isReached ? 'home.goalReached' : 'home.thisWeek');
+  }
+
+  return (
+    <HeadlineCard
+      label={label()}
+      figure={progress ? format.distanceFigure(distanceM, 0) : '–'}
+      caption={
+        goalM > 0
+          ? t('home.ofGoal', { goal: format.wholeDistance(goalM) })
+          : format.distanceUnit
+      }
+    >
+      {goalM > 0 && (
+        <ProgressBar
+          look="onCard"
+          label={t('home.goal.title')}
+          share={distanceM / goalM}
+        />
+      )}
+      <DayBars days={progress?.days ?? []} today={today} />
+    </HeadlineCard>
+  );
+}

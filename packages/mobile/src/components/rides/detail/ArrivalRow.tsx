@@ -1,0 +1,53 @@
+// A stop on a ride: when the group gets there, and whether it is open then.
+
+import type { Poi } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  markText,
+  STOP_LOOKS,
+  stopFlag,
+  stopName,
+} from '../../../helpers/stops';
+import { useFormat } from '../../../hooks/useFormat';
+import Badge from '../../basics/Badge';
+import Row from '../../lists/Row';
+
+interface ArrivalRowProps {
+  stop: Poi;
+  isPlanned: boolean;
+  onPress(): void;
+}
+
+export default function ArrivalRow({
+  stop,
+  isPlanned,
+  onPress,
+}: ArrivalRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { at, state, timeZone } = stop.opening;
+  const flag = stopFlag(t, format, stop);
+
+  return (
+    <Row
+      glyph={STOP_LOOKS[stop.category].glyph}
+      title={stopName(t, stop)}
+      detail={t(isPlanned ? 'rides.plannedStop' : 'rides.suggestedStop', {
+        mark: markText(t, format, stop.alongM ?? 0),
+        time: format.time(at, timeZone),
+      })}
+      trailing={
+        flag && flag.tone !== 'good' ? (
+          <Badge {...flag} />
+        ) : (
+          <Badge
+            label={t(`stops.states.${state}`)}
+            tone={state === 'open' ? 'good' : 'quiet'}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

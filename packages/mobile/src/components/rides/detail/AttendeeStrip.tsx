@@ -1,0 +1,83 @@
+// The faces and the count of who is on a ride, with a way to invite more.
+
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
+import { isOver, mayInvite } from '../../../helpers/rides';
+import { useMe } from '../../../hooks/useMe';
+import { radius, spacing, target } from '../../../theme/tokens';
+import AppText from '../../basics/AppText';
+import Avatar from '../../basics/Avatar';
+import Button from '../../controls/Button';
+import Touchable from '../../controls/Touchable';
+
+interface AttendeeStripProps {
+  ride: Ride;
+}
+
+const MOST_FACES = 4;
+const OVERLAP = 8;
+
+export default function AttendeeStrip({
+  ride,
+}: AttendeeStripProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const me = useMe();
+  const going = ride.attendees.filter(({ rsvp }) => rsvp === 'going');
+  const invited = ride.attendees.filter(({ rsvp }) => rsvp === 'invited');
+  const counts = isOver(ride)
+    ? [t('rides.riders', { count: ride.goingCount })]
+    : [
+        t('rides.going', { count: ride.goingCount }),
+        invited.length > 0 && t('rides.invited', { count: invited.length }),
+      ];
+  const label = counts.filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={label}
+        onPress={() => navigation.navigate('Attendees', { rideId: ride.id })}
+        style={[styles.row, styles.fill]}
+      >
+        <View style={styles.faces}>
+          {going.slice(0, MOST_FACES).map(rider => (
+            <View
+              key={rider.userId}
+              style={[styles.face, { borderColor: colors.ground }]}
+            >
+              <Avatar {...rider} id={rider.userId} size={32} />
+            </View>
+          ))}
+        </View>
+        <AppText variant="small" color="quiet" style={styles.fill}>
+          {label}
+        </AppText>
+      </Touchable>
+      {mayInvite(ride, me.id) && (
+        <Button
+          look="text"
+          label={t('rides.invite.title')}
+          onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.s,
+    minHeight: target.thumb,
+  },
+  fill: { flex: 1 },
+  faces: { flexDirection: 'row', paddingRight: OVERLAP },
+  face: { marginRight: -OVERLAP, borderWidth: 2, borderRadius: radius.round },
+});

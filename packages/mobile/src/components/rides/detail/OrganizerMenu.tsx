@@ -1,0 +1,96 @@
+// The floating button with what only the organizer can do: edit, cancel, delete.
+
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@softpedal/shared';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../context/RuntimeContext';
+import { isUnderWay } from '../../../helpers/rides';
+import { useAttempt } from '../../../hooks/useAttempt';
+import {
+  useCancelRideMutation,
+  useDeleteRideMutation,
+} from '../../../services/rides';
+import RoundButton from '../../controls/RoundButton';
+import MenuSheet from '../../layout/MenuSheet';
+
+interface OrganizerMenuProps {
+  ride: Ride;
+  /** The server does not know yet when the ride was started with no signal. */
+  isRecording: boolean;
+}
+
+export default function OrganizerMenu({
+  ride,
+  isRecording,
+}: OrganizerMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const [isOpen, setIsOpen] = useState(false);
+  const [cancelRide] = useCancelRideMutation();
+  const [deleteRide] = useDeleteRideMutation();
+  const isAtRest = !isRecording && !isUnderWay(ride);
+
+  function ask(ending: 'cancel' | 'delete'): Promise<boolean> {
+    return dialogs.confirm({
+      title: t(`rides.${ending}.title`),
+      message: t(`rides.${ending}.message`),
+      confirmLabel: t(`rides.${ending}.action`),
+      cancelLabel: t('rides.keep'),
+      destructive: true,
+    });
+  }
+
+  async function cancel(): Promise<void> {
+    if (await ask('cancel')) await attempt(cancelRide(ride.id).unwrap());
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await ask('delete'))) return;
+    if (await attempt(deleteRide(ride.id).unwrap()))
+      navigation.navigate('Tabs', undefined, { pop: true });
+  }
+
+  return (
+    <>
+      <RoundButton
+        look="floating"
+        glyph={Ellipsis}
+        label={t('common.more')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title={ride.title}
+          onClose={() => setIsOpen(false)}
+          items={[
+            {
+              glyph: Pencil,
+              label: t('rides.editor.edit'),
+              onPress: () =>
+                navigation.navigate('RideEditor', { rideId: ride.id }),
+            },
+            isAtRest &&
+              ride.state === 'planned' && {
+                glyph: CalendarX,
+                label: t('rides.cancel.action'),
+                onPress: cancel,
+              },
+            isAtRest && {
+              glyph: Trash,
+              label: t('rides.delete.action'),
+              destructive: true,
+              onPress: remove,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+// A ride's route, meeting point and stops on the map.
+
+import { decodeLine, type Poi, type Ride } from '@softpedal/shared';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { meetingPointOf } from '../../../helpers/rides';
+import MapCanvas from '../../map/MapCanvas';
+import { stopPins } from '../../stops/stopPins';
+import { MEETING_ZOOM, meetingPin } from '../meetingPin';
+
+interface RideMapProps {
+  ride: Ride;
+  /** Until it is here, the route's rough shape stands in. */
+  polyline: string | undefined;
+  stops: Poi[];
+  onStopPress(stop: Poi): void;
+}
+
+export default function RideMap({
+  ride,
+  polyline,
+  stops,
+  onStopPress,
+}: RideMapProps): ReactElement {
+  const { t } = useTranslation();
+  const shape = ride.route?.thumbnail ?? '';
+  const points = useMemo(
+    () => decodeLine(polyline ?? shape),
+    [polyline, shape]
+  );
+  const meeting = meetingPointOf(ride);
+  const { lat, lng } = meeting ?? {};
+  const camera = useMemo(() => {
+    if (lat === undefined || lng === undefined) return null;
+    return shape
+      ? { fit: [{ lat, lng }, ...decodeLine(shape)] }
+      : { center: { lat, lng }, zoom: MEETING_ZOOM };
+  }, [lat, lng, shape]);
+
+  return (
+    <MapCanvas
+      camera={camera}
+      lines={shape ? [{ id: 'route', points }] : []}
+      pins={[
+        ...stopPins(t, stops, onStopPress),
+        ...(meeting ? [meetingPin(t, meeting)] : []),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+// A planned ride in full: its map under a sheet with the plan and the people.
+
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Poi, Ride } from '@softpedal/shared';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  isOver,
+  isUnderWay,
+  meetingPointOf,
+  stopsOfRide,
+} from '../../../helpers/rides';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMe } from '../../../hooks/useMe';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useGetRouteQuery } from '../../../services/routes';
+import { useListStopsQuery } from '../../../services/stops';
+import { selectRecording } from '../../../store/recording';
+import MapLayout from '../../map/MapLayout';
+import RouteFigures from '../../routes/RouteFigures';
+import Notice from '../../states/Notice';
+import RsvpSwitch from '../RsvpSwitch';
+import ArrivalRow from './ArrivalRow';
+import AttendeeStrip from './AttendeeStrip';
+import EveryoneHome from './EveryoneHome';
+import MeetingRow from './MeetingRow';
+import OrganizerMenu from './OrganizerMenu';
+import RideActions from './RideActions';
+import RideHeading from './RideHeading';
+import RideLinks from './RideLinks';
+import RideMap from './RideMap';
+
+interface RidePageProps {
+  ride: Ride;
+}
+
+export default function RidePage({ ride }: RidePageProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id: rideId, routeId, myDistanceM } = ride;
+  const isOrganizer = useMe().id === ride.organizerId;
+  const isRecording = useAppSelector(selectRecording)?.rideId === rideId;
+  const route = useGetRouteQuery(routeId ?? skipToken).currentData;
+  const along = useListStopsQuery(routeId ? { rideId } : skipToken).currentData;
+  const { stops, arePlanned } = stopsOfRide(
+    route && along && !isOver(ride) ? along : [],
+    route?.waypoints ?? []
+  );
+  const meeting = meetingPointOf(ride);
+  const hasBegun = isUnderWay(ride) || ride.state === 'finished';
+  const watchLive = {
+    label: t('rides.watchLive'),
+    onPress: () => navigation.navigate('Dashboard', { rideId }),
+  };
+
+  function openStop({ id: poiId }: Poi): void {
+    navigation.navigate('Stop', { poiId, rideId, routeId: route?.id });
+  }
+
+  return (
+    <MapLayout
+      sheetShare={ride.route ? 0.66 : 0.52}
+      map={
+        <RideMap
+          ride={ride}
+          polyline={route?.polyline}
+          stops={stops}
+          onStopPress={openStop}
+        />
+      }
+      header={
+        isOrganizer && <OrganizerMenu ride={ride} isRecording={isRecording} />
+      }
+      footer={<RideActions ride={ride} isRecording={isRecording} />}
+    >
+      <RideHeading ride={ride} />
+      {isUnderWay(ride) && !isRecording && (
+        <Notice
+          tone="accent"
+          glyph={Radio}
+          message={t('rides.isUnderWay')}
+          action={ride.myRsvp === 'going' ? watchLive : undefined}
+        />
+      )}
+      {myDistanceM !== null && !isRecording && (
+        <Notice
+          tone="good"
+          glyph={ChartLine}
+          message={t('rides.youRode', {
+            distance: format.distance(myDistanceM),
+          })}
+          action={{
+            label: t('rides.mySummary'),
+            onPress: () =>
+              navigation.navigate('RideSummary', { rideId }, { pop: true }),
+          }}
+        />
+      )}
+      {isOrganizer && hasBegun && <EveryoneHome rideId={rideId} />}
+      <View>
+        {ride.route && <RouteFigures route={ride.route} />}
+        {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}
+        {stops.map(stop => (
+          <ArrivalRow
+            key={stop.id}
+            stop={stop}
+            isPlanned={arePlanned}
+            onPress={() => openStop(stop)}
+          />
+        ))}
+      </View>
+      <AttendeeStrip ride={ride} />
+      {!isOrganizer && !isOver(ride) && !isRecording && (
+        <RsvpSwitch ride={ride} />
+      )}
+      <RideLinks ride={ride} />
+    </MapLayout>
+  );
+}

@@ -1,0 +1,31 @@
+// The route chosen in the ride editor, with its start as a place to meet.
+
+import { skipToken } from '@reduxjs/toolkit/query';
+import { decodeLine, type LatLng, type Route } from '@softpedal/shared';
+import { useMemo } from 'react';
+import type { Query } from '../../components/states/Loaded';
+import type { Meeting } from '../../helpers/rideForm';
+import { useGetPointLabelQuery } from '../../services/places';
+import { useGetRouteQuery } from '../../services/routes';
+
+interface ChosenRoute {
+  query: Query<Route>;
+  points: LatLng[];
+  start: Meeting | null;
+  /** False until the line is here to be checked against the rider's zones. */
+  isReady: boolean;
+}
+
+export function useChosenRoute(routeId?: string | null): ChosenRoute {
+  const query = useGetRouteQuery(routeId ?? skipToken);
+  const polyline = query.currentData?.polyline ?? '';
+  const points = useMemo(() => decodeLine(polyline), [polyline]);
+  const [first] = points;
+  const naming = useGetPointLabelQuery(first ?? skipToken);
+  return {
+    query,
+    points,
+    start: first ? { ...first, label: naming.currentData?.label ?? '' } : null,
+    isReady: !routeId || (first !== undefined && !naming.isFetching),
+  };
+}

@@ -1,0 +1,17 @@
+// Words a pace band in the rider's units.
+
+import type { PaceBand } from '@softpedal/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+
+/** "Steady 22–26 km/h" */
+export function usePaceLabel(): (band: PaceBand) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ name, minKmh, maxKmh }) =>
+    t('rides.pace', {
+      name,
+      from: format.speedFigure(minKmh, 0),
+      to: format.speed(maxKmh, 0),
+    });
+}

@@ -1,0 +1,115 @@
+// Chooses where a ride meets, on the map or by search, for the ride editor.
+
+import { skipToken } from '@reduxjs/toolkit/query';
+import { MEET_LABEL_CHARACTERS, type LatLng } from '@softpedal/shared';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import FormField from '../../components/controls/FormField';
+import RoundButton from '../../components/controls/RoundButton';
+import MapCanvas from '../../components/map/MapCanvas';
+import MapLayout from '../../components/map/MapLayout';
+import { MEETING_ZOOM, meetingPin } from '../../components/rides/meetingPin';
+import PlaceSearch from '../../components/routes/PlaceSearch';
+import type { MapCamera } from '../../device/map';
+import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
+import { useHomeCamera } from '../../hooks/useHomeCamera';
+import { useMyPosition } from '../../hooks/useMyPosition';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetPointLabelQuery } from '../../services/places';
+
+/** One with no label is named by the server. */
+type Spot = LatLng & { label?: string };
+
+const SHEET_HEIGHT = 240;
+
+const closeOn = (center: LatLng): MapCamera => ({ center, zoom: MEETING_ZOOM });
+
+export default function MeetingPointScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'MeetingPoint'>): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { position, locate } = useMyPosition();
+  const homeCamera = useHomeCamera();
+  const { points } = useChosenRoute(params.routeId);
+  const [spot, setSpot] = useState<Spot | null>(params.meeting);
+  const [camera, setCamera] = useState(spot && closeOn(spot));
+  const naming = useGetPointLabelQuery(
+    spot && spot.label === undefined ? spot : skipToken
+  );
+  const { control, handleSubmit } = useForm({
+    values: { label: spot?.label ?? naming.currentData?.label ?? '' },
+    // A name that the rider typed outlasts a nudge of the pin.
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  function goTo(next: Spot | null): void {
+    if (!next) return;
+    setSpot(next);
+    setCamera(closeOn(next));
+  }
+
+  const confirm = handleSubmit(({ label }) => {
+    if (!spot) return;
+    const meeting = { lat: spot.lat, lng: spot.lng, label: label.trim() };
+    navigation.popTo('RideEditor', { meeting }, { merge: true });
+  });
+
+  return (
+    <MapLayout
+      sheetShare={SHEET_HEIGHT / height}
+      map={
+        <MapCanvas
+          camera={camera ?? homeCamera}
+          lines={points.length > 0 ? [{ id: 'route', points }] : []}
+          pins={spot ? [{ ...meetingPin(t, spot), onDragEnd: setSpot }] : []}
+          onPress={point => {
+            Keyboard.dismiss();
+            setSpot(point);
+          }}
+        />
+      }
+      header={<PlaceSearch near={position} onPick={goTo} />}
+      buttons={
+        <RoundButton
+          look="floating"
+          glyph={LocateFixed}
+          label={t('common.myLocation')}
+          onPress={async () => goTo(await locate())}
+        />
+      }
+      footer={
+        <Button
+          label={t('rides.meeting.confirm')}
+          disabled={!spot}
+          busy={naming.isFetching}
+          onPress={confirm}
+        />
+      }
+    >
+      {spot ? (
+        <FormField
+          control={control}
+          name="label"
+          label={t('rides.meeting.title')}
+          placeholder={t('rides.meeting.nameExample')}
+          maxLength={MEET_LABEL_CHARACTERS}
+          enterKeyHint="done"
+        />
+      ) : (
+        <>
+          <AppText role="heading" variant="heading">
+            {t('rides.meeting.title')}
+          </AppText>
+          <AppText color="quiet">{t('rides.meeting.tapOrSearch')}</AppText>
+        </>
+      )}
+    </MapLayout>
+  );
+}

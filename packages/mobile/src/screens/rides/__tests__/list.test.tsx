@@ -1,0 +1,65 @@
+import { wholeList } from '@softpedal/shared';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import { sampleRide } from '../../../../dev/testing/records/rides';
+import { press, showApp } from '../../../../dev/testing/showApp';
+import {
+  serverFor,
+  startSignedInPhone,
+} from '../../../../dev/testing/testPhone';
+
+async function openRides(answer, world = {}) {
+  const server = serverFor();
+  server.on('GET /rides', answer);
+  await showApp(await startSignedInPhone({ server, world }));
+  const tab = await screen.findByLabelText('Rides');
+  await act(async () => fireEvent.press(tab));
+  return server;
+}
+
+const only =
+  (scope, when, ride) =>
+  ({ params }) =>
+    wholeList(params.scope === scope && params.when === when ? [ride] : []);
+
+test('a past ride shows how far I rode', async () => {
+  const ride = sampleRide({ state: 'finished', myDistanceM: 42_300 });
+  await openRides(only('mine', 'past', ride));
+  expect(await screen.findByText(/42\.3\skm · 2 riders/)).toBeOnTheScreen();
+});
+
+test('a solo ride past the free limit is marked', async () => {
+  const ride = sampleRide({ state: 'finished', solo: true, saved: false });
+  await openRides(only('mine', 'past', ride));
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+});
+
+test('a list that failed to load is not taken for an empty one', async () => {
+  const server = await openRides(new Refusal('server_error'));
+  await screen.findByText('The server had a problem. Try again.');
+  expect(screen.queryByText('No rides yet')).toBeNull();
+  server.on('GET /rides', only('mine', 'upcoming', sampleRide()));
+  await press('Retry');
+  expect(await screen.findByText('Saturday café loop')).toBeOnTheScreen();
+});
+
+test('public rides are listed once the location is granted', async () => {
+  await openRides(only('nearby', 'upcoming', sampleRide()), {
+    locationPermission: 'undecided',
+  });
+  await press('Public nearby', 'radio');
+  await press('Use my location');
+  expect(await screen.findByText('Saturday café loop')).toBeOnTheScreen();
+});
+
+test('the search for public rides sends only a rough position', async () => {
+  const server = await openRides(wholeList([]), {
+    position: { lat: 50.12345, lng: 8.6789 },
+  });
+  await press('Public nearby', 'radio');
+  await screen.findByText(/within 50\skm of you/);
+  expect(server.callsTo('GET /rides').at(-1).params).toMatchObject({
+    lat: 50.12,
+    lng: 8.68,
+  });
+});

@@ -1,0 +1,133 @@
+import { wholeList } from '@softpedal/shared';
+import { screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import {
+  RIDE_ID,
+  sampleRide,
+  TOM,
+} from '../../../../dev/testing/records/rides';
+import {
+  MILL,
+  sampleRoute,
+  sampleStop,
+  SQUARE,
+  STOP_ID,
+} from '../../../../dev/testing/records/routes';
+import { press, showApp } from '../../../../dev/testing/showApp';
+import { MAYA, startSignedInPhone } from '../../../../dev/testing/testPhone';
+
+const PATH = `/rides/${RIDE_ID}`;
+const INVITED = { organizerId: TOM.id, myRsvp: 'invited' };
+
+async function openRide(changes = {}, answers = {}) {
+  const phone = await startSignedInPhone();
+  phone.server.on(`GET ${PATH}`, sampleRide(changes));
+  for (const [route, answer] of Object.entries(answers))
+    phone.server.on(route, answer);
+  await showApp(phone, `softpedal://rides/${RIDE_ID}`);
+  await screen.findByText('Saturday café loop');
+  return phone;
+}
+
+function openRideWithCafe(opening) {
+  const route = sampleRoute({
+    waypoints: [SQUARE, { ...MILL, poiId: STOP_ID }],
+  });
+  const stop = sampleStop({ opening: { ...sampleStop().opening, ...opening } });
+  return openRide(
+    { route, routeId: route.id },
+    { [`GET /routes/${route.id}`]: route, 'GET /pois': wholeList([stop]) }
+  );
+}
+
+test('the café stop says when the group arrives', async () => {
+  await openRideWithCafe({ state: 'open' });
+  expect(
+    await screen.findByText(/^km\s5\.6 · arrive about 09:35$/)
+  ).toBeOnTheScreen();
+});
+
+test('a café that is closed on arrival is flagged', async () => {
+  await openRideWithCafe({ state: 'closed' });
+  expect(await screen.findByText('Closed at 09:35')).toBeOnTheScreen();
+});
+
+test('a ride abroad shows its time by the clock there', async () => {
+  await openRide({ timeZone: 'Pacific/Chatham' });
+  expect(screen.getByText(/22:45 local time/)).toBeOnTheScreen();
+});
+
+test("the meeting point opens the phone's maps", async () => {
+  const { world } = await openRide();
+  await press(/Market Square/);
+  expect(world.get().handovers).toMatchObject([{ to: 'maps' }]);
+});
+
+test('an answer shows before the server has taken it', async () => {
+  await openRide(INVITED, {
+    [`PUT ${PATH}/rsvp`]: () => new Promise(() => null),
+  });
+  await press('Going', 'radio');
+  expect(screen.getByRole('radio', { name: 'Going' })).toBeChecked();
+});
+
+test('a refused answer is taken back, with the reason', async () => {
+  await openRide(INVITED, { [`PUT ${PATH}/rsvp`]: new Refusal('ride_full') });
+  await press('Going', 'radio');
+  await screen.findByText('This ride is full.');
+  expect(screen.getByRole('radio', { name: 'Going' })).not.toBeChecked();
+});
+
+test('a ride that the organizer cancels can no longer be started', async () => {
+  const cancelled = sampleRide({ state: 'cancelled' });
+  const { server } = await openRide();
+  server.on(`POST ${PATH}/cancel`, () => {
+    server.on(`GET ${PATH}`, cancelled);
+    return cancelled;
+  });
+  await press('More');
+  await press('Cancel ride');
+  await screen.findByText('This ride was cancelled.');
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+test('deleting a ride returns to the tabs', async () => {
+  await openRide({}, { [`DELETE ${PATH}`]: {} });
+  await press('More');
+  await press('Delete ride');
+  expect(await screen.findByText('Hi, Maya')).toBeOnTheScreen();
+});
+
+test('the organizer can remove a rider', async () => {
+  const removal = `DELETE ${PATH}/attendees/${TOM.id}`;
+  const { server } = await openRide({}, { [removal]: {} });
+  await press('2 going');
+  await press('Remove Tom Baker');
+  expect(server.callsTo(removal)).toHaveLength(1);
+});
+
+test('a rider who is going can watch while the others ride', async () => {
+  await openRide({ organizerId: TOM.id, state: 'active' });
+  expect(screen.getByRole('button', { name: 'Watch live' })).toBeOnTheScreen();
+});
+
+test('Everyone home names the rider who has gone silent', async () => {
+  const check = (rider, status) => ({
+    ...rider,
+    userId: rider.id,
+    status,
+    sos: false,
+    at: null,
+  });
+  await openRide(
+    { state: 'active' },
+    {
+      [`GET ${PATH}/home`]: wholeList([
+        check(MAYA, 'finished'),
+        check(TOM, 'silent'),
+      ]),
+    }
+  );
+  await screen.findByText('1 gone silent · 1 finished');
+  expect(screen.getByText('Tom Baker')).toBeOnTheScreen();
+});
