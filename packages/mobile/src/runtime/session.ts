@@ -1,10 +1,15 @@
 // Entering and leaving an account on this phone.
 
-import type { SignedIn } from '@softpedal/shared';
+import { SECOND_MS, type SignedIn } from '@softpedal/shared';
 import { api } from '../services/api';
+import { meApi } from '../services/me';
 import { signedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
+import { selectIsOffline } from '../store/connection';
+import { selectWaitingEntries } from '../store/outbox';
 import type { Core } from './createCore';
+
+const UPLOAD_WAIT_MS = 10 * SECOND_MS;
 
 /** Leaves nothing of the account on the phone. */
 export async function forgetAccount({
@@ -34,11 +39,39 @@ export async function enterAccount(
   await core.flush();
 }
 
-export async function leaveAccount(core: Core): Promise<void> {
-  const data = { refreshToken: (await core.http.tokens())?.refreshToken };
-  await forgetAccount(core);
-  // With no signal the session runs out by itself, and its tokens are gone.
-  core.http
-    .request({ method: 'POST', url: '/auth/sign-out', data })
+/** With no signal the session runs out by itself, and its tokens are gone. */
+export function endSession({ http }: Core, refreshToken?: string): void {
+  http
+    .request({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } })
     .catch(() => null);
+}
+
+export async function leaveAccount(core: Core): Promise<void> {
+  const tokens = await core.http.tokens();
+  await forgetAccount(core);
+  endSession(core, tokens?.refreshToken);
+}
+
+export async function deleteAccount(core: Core): Promise<void> {
+  await core.store.dispatch(meApi.endpoints.deleteMe.initiate()).unwrap();
+  await forgetAccount(core);
+}
+
+/** Gives what waits in the outbox a few seconds to arrive, if there is signal. */
+export function letUploadsArrive({ device, store }: Core): Promise<void> {
+  return new Promise(resolve => {
+    function end(): void {
+      stopTimer();
+      stopWatching();
+      resolve();
+    }
+    function check(): void {
+      const state = store.getState();
+      if (selectIsOffline(state) || selectWaitingEntries(state).length === 0)
+        end();
+    }
+    const stopTimer = device.clock.after(UPLOAD_WAIT_MS, end);
+    const stopWatching = store.subscribe(check);
+    check();
+  });
 }

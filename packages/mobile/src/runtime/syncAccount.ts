@@ -1,17 +1,43 @@
 // Keeps the phone's copy of the account in step with the server, and the app
 // in the rider's language.
 
+import { timeZoneField } from '@softpedal/shared';
 import { bestLanguage } from '../i18n';
+import { changeProfile } from '../outbox/accountChanges';
 import { meApi } from '../services/me';
-import { selectUser, settingsFetched, userFetched } from '../store/account';
-import type { Core } from './createCore';
+import {
+  selectIsSignedIn,
+  selectUser,
+  settingsFetched,
+  userFetched,
+} from '../store/account';
+import { removeExport } from './exportData';
+import { syncPurchases } from './purchases';
+import type { Online } from './startRuntime';
 import { keepFetched } from './syncQueries';
 
-export function syncAccount(core: Core): void {
-  const { device, i18n, listen, store, watch } = core;
+/**
+ * Only when the app is opened, and not when the account changes: two phones in
+ * two zones would otherwise overrule each other for ever.
+ */
+function followPhoneTimeZone({ device, outbox, store, watch }: Online): void {
+  function follow(): void {
+    const state = store.getState();
+    const timeZone = timeZoneField.safeParse(device.locale.timeZone()).data;
+    if (!timeZone || !selectIsSignedIn(state)) return;
+    if (timeZone !== selectUser(state)?.timeZone)
+      changeProfile(outbox, { timeZone });
+  }
+
+  watch(selectIsSignedIn, follow);
+  device.display.watchVisible(isVisible => isVisible && follow());
+}
+
+export function syncAccount(online: Online): void {
+  const { device, i18n, listen, store, watch } = online;
   const { getMe, getSettings } = meApi.endpoints;
 
-  keepFetched(core, getMe.initiate());
+  keepFetched(online, getMe.initiate());
   listen({
     matcher: getMe.matchFulfilled,
     effect({ payload }) {
@@ -19,7 +45,7 @@ export function syncAccount(core: Core): void {
     },
   });
 
-  keepFetched(core, getSettings.initiate());
+  keepFetched(online, getSettings.initiate());
   listen({
     matcher: getSettings.matchFulfilled,
     effect({ payload }) {
@@ -34,4 +60,8 @@ export function syncAccount(core: Core): void {
         language ?? bestLanguage(device.locale.languageTags())
       )
   );
+
+  followPhoneTimeZone(online);
+  syncPurchases(online);
+  removeExport(online);
 }

@@ -11,6 +11,7 @@ import {
   settingsChanges,
   userChanges,
   type Settings,
+  type Subscription,
   type User,
 } from '@softpedal/shared';
 import { entryDelivered, selectWaitingEntries } from './outbox';
@@ -23,6 +24,10 @@ export interface AccountState {
   /** Stays when a sign-in runs out, to tell whose outbox this is. */
   user: User | null;
   settings: Preferences;
+  /** True at a launch if the app was killed during the store's checkout. */
+  isCheckingOut: boolean;
+  /** Paid for, and not yet verified by the server. */
+  unsentReceipt: string | null;
 }
 
 const initialState: AccountState = {
@@ -33,6 +38,8 @@ const initialState: AccountState = {
     shareDefault: 'everyone',
     alerts: DEFAULT_ALERTS,
   },
+  isCheckingOut: false,
+  unsentReceipt: null,
 };
 
 export const accountSlice = createSlice({
@@ -52,6 +59,20 @@ export const accountSlice = createSlice({
     settingsFetched(state, { payload }: PayloadAction<Settings>) {
       if (state.user?.id === payload.userId) state.settings = payload;
     },
+    checkoutOpened(state) {
+      state.isCheckingOut = true;
+    },
+    checkoutClosed(state, { payload: receipt }: PayloadAction<string | null>) {
+      state.isCheckingOut = false;
+      if (receipt) state.unsentReceipt = receipt;
+    },
+    receiptAccepted(state, { payload }: PayloadAction<Subscription>) {
+      state.unsentReceipt = null;
+      if (state.user?.id === payload.userId) state.user.tier = payload.tier;
+    },
+    receiptRefused(state) {
+      state.unsentReceipt = null;
+    },
   },
   extraReducers: builder =>
     builder.addCase(entryDelivered, (state, { payload: { entry, answer } }) => {
@@ -60,11 +81,23 @@ export const accountSlice = createSlice({
     }),
 });
 
-export const { signedIn, signInExpired, userFetched, settingsFetched } =
-  accountSlice.actions;
+export const {
+  signedIn,
+  signInExpired,
+  userFetched,
+  settingsFetched,
+  checkoutOpened,
+  checkoutClosed,
+  receiptAccepted,
+  receiptRefused,
+} = accountSlice.actions;
 
 export function selectIsSignedIn(state: RootState): boolean {
   return state.account.isSignedIn;
+}
+
+export function selectUnsentReceipt(state: RootState): string | null {
+  return state.account.unsentReceipt;
 }
 
 /** The account with the changes that still wait to upload laid over it. */

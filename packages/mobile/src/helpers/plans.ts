@@ -1,0 +1,14 @@
+// What a plan limits, and how the rider's own subscription stands.
+
+import type { Subscription } from '@softpedal/shared';
+
+export const ALLOWANCES = ['rides', 'routes', 'storageBytes'] as const;
+export type Allowance = (typeof ALLOWANCES)[number];
+
+type Standing = 'free' | 'lapsed' | 'renews' | 'ends' | 'pastDue';
+
+export function standingOf({ tier, source, status }: Subscription): Standing {
+  if (tier === 'free') return status ? 'lapsed' : 'free';
+  if (status === 'past_due') return 'pastDue';
+  return source === 'store' && status === 'active' ? 'renews' : 'ends';
+}

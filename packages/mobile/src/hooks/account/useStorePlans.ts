@@ -1,0 +1,19 @@
+// What the app store sells.
+
+import { useCallback, useEffect, useState } from 'react';
+import { useDevice } from '../../context/RuntimeContext';
+import type { StorePlan } from '../../device/billing';
+
+type Plans = StorePlan[] | 'loading' | 'unreachable';
+
+export function useStorePlans(): { plans: Plans; reload(): void } {
+  const { billing } = useDevice();
+  const [plans, setPlans] = useState<Plans>('loading');
+  const reload = useCallback(() => {
+    setPlans('loading');
+    billing.getPlans().then(setPlans, () => setPlans('unreachable'));
+  }, [billing]);
+
+  useEffect(reload, [reload]);
+  return { plans, reload };
+}

@@ -1,0 +1,48 @@
+// Compares the two plans, sells Plus, and returns to the screen it came from.
+
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Checkout from '../../components/account/Checkout';
+import LimitNotice from '../../components/account/LimitNotice';
+import PlanComparison from '../../components/account/PlanComparison';
+import AppText from '../../components/basics/AppText';
+import Screen from '../../components/layout/Screen';
+import Notice from '../../components/states/Notice';
+import { ALLOWANCES } from '../../helpers/plans';
+import { useMe } from '../../hooks/useMe';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function PaywallScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const { tier } = useMe();
+  const toast = useToast();
+  const met = ALLOWANCES.find(allowance => allowance === params?.allowance);
+
+  function leaveWithPlus(): void {
+    toast(t('account.purchase.active'));
+    // The rider may have gone back while the receipt was on its way.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen title={t('account.paywall.title')}>
+      {met && <LimitNotice allowance={met} />}
+      <AppText variant="title">{t('account.paywall.intro')}</AppText>
+      <PlanComparison />
+      {tier === 'free' ? (
+        <Checkout onActive={leaveWithPlus} />
+      ) : (
+        <Notice
+          tone="good"
+          glyph={BadgeCheck}
+          message={t('account.paywall.alreadyPlus')}
+        />
+      )}
+    </Screen>
+  );
+}
