@@ -1,3 +1,9 @@
+// How many conversations hold something unread, muted ones aside.
+
+import { useGetUnreadSummaryQuery } from '../services/chat';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useGetUnreadSummaryQuery(undefined, {
+    selectFromResult: ({ data }) => ({ count: data?.threadCount ?? 0 }),
+  }).count;
 }

@@ -64,6 +64,7 @@ export function useVoiceRecording(
         if (!isVisible && hasBegun) stopByItself();
       }),
       clock.every(TICK_MS, () => {
+        if (clip.current) return;
         const soFarMs = clock.now() - running.startedAt;
         setElapsedMs(soFarMs);
         if (soFarMs >= LONGEST_MS) stopByItself();

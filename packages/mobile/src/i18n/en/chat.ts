@@ -16,7 +16,6 @@ export const chat = {
   },
   people: {
     search: 'Search riders by name',
-    friends: 'Friends',
     noFriends: 'Search for a rider to message',
     nobody: 'No rider has that name',
   },

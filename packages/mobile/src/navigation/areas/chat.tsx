@@ -1,6 +1,24 @@
+// Chat's screens.
+
+import ConversationScreen from '../../screens/chat/ConversationScreen';
+import NewMessageScreen from '../../screens/chat/NewMessageScreen';
+import SendInviteScreen from '../../screens/chat/SendInviteScreen';
+import SendLocationScreen from '../../screens/chat/SendLocationScreen';
+import type { ConversationTarget } from '../../services/chat';
+import { Stack } from '../stack';
+
 export type ChatParams = {
-  /** A channel, a ride's conversation, or a direct one with a rider. */
-  Conversation: { channelId: string } | { rideId: string } | { userId: string };
+  Conversation: ConversationTarget;
+  NewMessage: undefined;
+  SendInvite: { channelId: string };
+  SendLocation: { channelId: string };
 };
 
-export const chatScreens = <></>;
+export const chatScreens = (
+  <>
+    <Stack.Screen name="Conversation" component={ConversationScreen} />
+    <Stack.Screen name="NewMessage" component={NewMessageScreen} />
+    <Stack.Screen name="SendInvite" component={SendInviteScreen} />
+    <Stack.Screen name="SendLocation" component={SendLocationScreen} />
+  </>
+);

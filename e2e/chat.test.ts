@@ -1,0 +1,150 @@
+import { DAY_MS, SECOND_MS } from '@softpedal/shared';
+import { expect, test } from 'vitest';
+import {
+  channelsOf,
+  messagesIn,
+  say,
+} from '../packages/server/dev/testing/chat';
+import { newGroup } from '../packages/server/dev/testing/groups';
+import { newRide } from '../packages/server/dev/testing/rides';
+import { newAccount } from './support/accounts';
+import { openPhone } from './support/phone';
+
+async function newClub(adminName = 'Ana Kovac') {
+  const ana = await newAccount(adminName);
+  const tom = await newAccount('Tom Baker');
+  const group = await newGroup(ana, [tom]);
+  const [channel] = await channelsOf(ana, group);
+  return { ana, tom, group, channel };
+}
+
+async function openChannel(account, channel, options = {}) {
+  const phone = await openPhone(account, options);
+  await phone.openLink(`softpedal://chat/${channel.id}`);
+  await phone.sees('Harbour Wheelers · 2 members');
+  return phone;
+}
+
+async function send(phone, text) {
+  await phone.type('Message', text);
+  await phone.press('Send');
+}
+
+async function attach(phone, kind) {
+  await phone.press('Attach');
+  await phone.press(kind);
+}
+
+const button = (phone, name) => phone.page.getByRole('button', { name });
+
+test('two riders exchange every kind of message, with reactions and ticks, live', async () => {
+  const { ana, tom, channel } = await newClub();
+  const startsAt = new Date(Date.now() + 2 * DAY_MS).toISOString();
+  const ride = await newRide(ana, { visibility: 'private', startsAt });
+  const { bounds } = (await ana.api.get('/region')).body;
+  const position = {
+    lat: (bounds.south + bounds.north) / 2,
+    lng: (bounds.west + bounds.east) / 2,
+  };
+  const anas = await openChannel(ana, channel, {
+    world: { position, locationPermission: 'always' },
+  });
+
+  await send(anas, 'Dry on Saturday. Usual loop?');
+  await anas.marker('Sent').waitFor();
+  const toms = await openPhone(tom);
+  await anas.marker('Delivered').waitFor();
+  await toms.openTab('Chat');
+  await button(toms, '1 unread message').waitFor();
+  await toms.screenshot('threads');
+  await button(toms, '1 unread message').click();
+
+  await toms.press('Dry on Saturday. Usual loop?');
+  await toms.screenshot('message-options');
+  await toms.press('React with 👍');
+  await anas.sees('👍 1');
+
+  await attach(anas, 'Ride invite');
+  await anas.screenshot('send-invite');
+  await button(anas, ride.title).click();
+  await toms.press("I'm going");
+  await toms.sees('You are going');
+  await send(toms, 'In, if we stop for cake');
+  await anas.sees('In, if we stop for cake');
+
+  await toms.press('Record a voice message');
+  await toms.sees('Recording');
+  await toms.skipTime(14 * SECOND_MS);
+  await toms.screenshot('recording-voice');
+  await toms.press('Send voice message');
+  await anas.press('Play voice message');
+  await button(anas, 'Stop playing').waitFor();
+
+  await attach(anas, 'Location');
+  await anas.screenshot('send-location');
+  await anas.press('Send location');
+  await button(toms, 'in Maps').click();
+  expect((await toms.world()).handovers).toMatchObject([{ to: 'maps' }]);
+  await anas.screenshot('conversation');
+
+  await attach(anas, 'Take a photo');
+  await anas.type('Caption', 'The view from last week');
+  await anas.screenshot('send-photo');
+  await anas.press('Send photo');
+  await toms.sees('The view from last week');
+  await button(toms, 'Photo').locator('img').waitFor({ state: 'attached' });
+  await toms.screenshot('conversation-received');
+});
+
+test('messages written with no signal outlive a relaunch and arrive once, in order', async () => {
+  const { ana, tom, channel } = await newClub();
+  await say(tom, channel, 'Where are you?');
+  const anas = await openChannel(ana, channel);
+  const toms = await openChannel(tom, channel);
+  await anas.sees('Where are you?');
+
+  await anas.setWorld({ airplaneMode: true });
+  await send(anas, 'Puncture');
+  await send(anas, 'Ride on');
+  await anas.marker('Waiting to send').waitFor();
+  await anas.relaunch();
+  await anas.openTab('Chat');
+  await button(anas, 'Harbour Wheelers').click();
+  await anas.sees('Where are you?');
+  await anas.marker('Waiting to send').waitFor();
+  await anas.screenshot('conversation-offline');
+  await anas.setWorld({ airplaneMode: false });
+
+  await toms.sees('Ride on');
+  expect(await toms.text('Puncture').count()).toBe(1);
+  expect((await messagesIn(tom, channel)).map(({ body }) => body)).toEqual([
+    'Ride on',
+    'Puncture',
+    'Where are you?',
+  ]);
+});
+
+test('a name and a message full of HTML show as text', async () => {
+  const name = '<b>Ana</b>';
+  const html = '<img src=x onerror="alert(1)"> &amp; <script>alert(2)</script>';
+  const { ana, tom, channel } = await newClub(name);
+  const toms = await openChannel(tom, channel);
+
+  await say(ana, channel, html);
+
+  await toms.sees(name);
+  await toms.sees(html);
+  expect(await toms.page.locator('img[src="x"]').count()).toBe(0);
+});
+
+test('a conversation closes on the phone of a member who is removed', async () => {
+  const { ana, tom, group, channel } = await newClub();
+  await say(ana, channel, 'The gate code is 4711');
+  const toms = await openChannel(tom, channel);
+  await toms.sees('The gate code is 4711');
+
+  await ana.api.delete(`/groups/${group.id}/members/${tom.id}`).expect(204);
+
+  await toms.sees('This is no longer available.');
+  expect(await toms.page.getByText('gate code').count()).toBe(0);
+});

@@ -1,0 +1,80 @@
+// The bar under a conversation. What is typed is kept until it is sent.
+
+import { messageText } from '@softpedal/shared';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Mic from 'lucide-react-native/icons/mic';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSendMessage } from '../../hooks/chat/useSendMessage';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { draftTyped, selectDraft } from '../../store/chat';
+import { spacing } from '../../theme/tokens';
+import RoundButton from '../controls/RoundButton';
+import VoiceRecorder from '../media/VoiceRecorder';
+import AttachButton from './AttachButton';
+import MessageField from './MessageField';
+
+interface ComposerProps {
+  channelId: string;
+}
+
+export default function Composer({ channelId }: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const send = useSendMessage(channelId);
+  const draft = useAppSelector(state => selectDraft(state, channelId));
+  const [isRecording, setIsRecording] = useState(false);
+  useLeaveGuard(isRecording);
+
+  function setDraft(text: string): void {
+    dispatch(draftTyped({ channelId, text }));
+  }
+  function sendDraft(): void {
+    send({ type: 'text', body: draft });
+    setDraft('');
+  }
+
+  if (isRecording) {
+    return (
+      <View style={styles.bar}>
+        <VoiceRecorder
+          action="send"
+          onRecorded={file => send({ type: 'voice', file })}
+          onClose={() => setIsRecording(false)}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.bar, styles.row]}>
+      <AttachButton channelId={channelId} />
+      <MessageField
+        label={t('chat.composer.label')}
+        text={draft}
+        onChange={setDraft}
+      />
+      {draft.trim() ? (
+        <RoundButton
+          look="primary"
+          glyph={ArrowUp}
+          label={t('chat.composer.send')}
+          disabled={!messageText.safeParse(draft).success}
+          onPress={sendDraft}
+        />
+      ) : (
+        <RoundButton
+          glyph={Mic}
+          label={t('chat.voice.record')}
+          onPress={() => setIsRecording(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.m, paddingVertical: spacing.s },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.s },
+});

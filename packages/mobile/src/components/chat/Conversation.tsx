@@ -1,0 +1,67 @@
+// The body of a conversation: its messages over the composer.
+
+import type { Thread } from '@softpedal/shared';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useConversation } from '../../hooks/chat/useConversation';
+import { usePaywallWhenFull } from '../../hooks/chat/usePaywallWhenFull';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOffline } from '../../store/connection';
+import { spacing } from '../../theme/tokens';
+import EmptyState from '../states/EmptyState';
+import FailureNotice from '../states/FailureNotice';
+import Loaded from '../states/Loaded';
+import Composer from './Composer';
+import MessageList from './MessageList';
+
+interface ConversationProps {
+  thread: Thread;
+}
+
+export default function Conversation({
+  thread,
+}: ConversationProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOffline = useAppSelector(selectIsOffline);
+  const query = useConversation(thread);
+  usePaywallWhenFull();
+
+  const rows = query.currentData ?? [];
+  const isStale = rows.length > 0 && Boolean(query.error) && !isOffline;
+
+  return (
+    <View style={[styles.frame, { borderColor: colors.hairline }]}>
+      {isStale && (
+        <View style={styles.notice}>
+          <FailureNotice error={query.error} onRetry={query.refetch} />
+        </View>
+      )}
+      {rows.length > 0 ? (
+        <MessageList thread={thread} rows={rows} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.empty}>
+          <Loaded query={query}>
+            {() => (
+              <EmptyState
+                glyph={MessageCircle}
+                title={t('chat.conversation.emptyTitle')}
+                message={t('chat.conversation.emptyMessage')}
+              />
+            )}
+          </Loaded>
+        </ScrollView>
+      )}
+      <Composer channelId={thread.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
+  notice: { padding: spacing.m },
+  empty: { flexGrow: 1 },
+});

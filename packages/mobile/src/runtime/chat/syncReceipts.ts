@@ -1,0 +1,73 @@
+// Tells the server which messages have reached this phone, and which were read.
+
+import { isAnyOf } from '@reduxjs/toolkit';
+import { MAX_RECEIPTS } from '@softpedal/shared';
+import { isPassing, toFailure } from '../../helpers/failure';
+import { inBatches } from '../../helpers/inBatches';
+import { takeTurns } from '../../recording/takeTurns';
+import { chatApi, selectThreads } from '../../services/chat';
+import { frameReceived } from '../../store/actions';
+import {
+  messagesRead,
+  readReported,
+  selectUnsentReads,
+  type Receipt,
+} from '../../store/chat';
+import { connected } from '../../store/connection';
+import type { Core } from '../createCore';
+
+function reportDeliveries({ http, listen, store }: Core): void {
+  const report = inBatches<Receipt>(MAX_RECEIPTS, receipts =>
+    http.request({
+      method: 'POST',
+      url: '/channels/delivered',
+      data: { receipts },
+    })
+  );
+
+  listen({
+    actionCreator: frameReceived,
+    effect({ payload: frame }) {
+      if (frame.type !== 'message') return;
+      const { channelId, senderId, seq } = frame.message;
+      if (senderId !== store.getState().account.user?.id)
+        report({ channelId, seq });
+    },
+  });
+  // This covers what came while the socket was down, and receipts that were lost.
+  listen({
+    matcher: chatApi.endpoints.listThreads.matchFulfilled,
+    effect() {
+      const owed = selectThreads(store.getState())
+        .filter(({ lastSeq, receivedSeq }) => lastSeq > receivedSeq)
+        .map(({ id, lastSeq }) => ({ channelId: id, seq: lastSeq }));
+      report(...owed);
+    },
+  });
+}
+
+function reportReading({ http, listen, store }: Core): void {
+  const inTurn = takeTurns();
+
+  async function sendUnsent(): Promise<void> {
+    for (const read of selectUnsentReads(store.getState())) {
+      const url = `/channels/${read.channelId}/read`;
+      try {
+        await http.request({ method: 'PUT', url, data: { seq: read.seq } });
+      } catch (error) {
+        if (isPassing(toFailure(error))) return;
+      }
+      store.dispatch(readReported(read));
+    }
+  }
+
+  listen({
+    matcher: isAnyOf(messagesRead, connected),
+    effect: () => inTurn(sendUnsent),
+  });
+}
+
+export function syncReceipts(core: Core): void {
+  reportDeliveries(core);
+  reportReading(core);
+}

@@ -1,0 +1,37 @@
+// Asks whether the app may notify, at a moment when the rider can see why.
+
+import { isAnyOf } from '@reduxjs/toolkit';
+import { ridesApi } from '../../services/rides';
+import {
+  notificationPermissionAsked,
+  selectNotifications,
+} from '../../store/notifications';
+import { entryAdded } from '../../store/outbox';
+import type { Core } from '../createCore';
+
+export async function askToNotify({ device, store }: Core): Promise<boolean> {
+  const isAllowed = await device.notifications.requestPermission();
+  store.dispatch(notificationPermissionAsked());
+  return isAllowed;
+}
+
+/** Once, after a first message or ride. Each is a press, so the app is on screen. */
+export function askWhenNewsIsExpected(core: Core): void {
+  const { answerRide, createRide } = ridesApi.endpoints;
+
+  async function askOnce(): Promise<void> {
+    if (!selectNotifications(core.store.getState()).hasAskedPermission)
+      await askToNotify(core);
+  }
+
+  core.listen({
+    matcher: isAnyOf(answerRide.matchFulfilled, createRide.matchFulfilled),
+    effect: askOnce,
+  });
+  core.listen({
+    actionCreator: entryAdded,
+    async effect({ payload }) {
+      if (payload.kind === 'message') await askOnce();
+    },
+  });
+}

@@ -1,0 +1,88 @@
+// Shows each of the server's notifications once, and takes that of a message
+// away when it has been seen or deleted.
+
+import {
+  NOTIFICATION_BATCH,
+  type Message,
+  type PushPayload,
+} from '@softpedal/shared';
+import type { NotificationChannel } from '../../device/notifications';
+import { inBatches } from '../../helpers/inBatches';
+import { frameReceived } from '../../store/actions';
+import {
+  conversationOpened,
+  historyDropped,
+  selectViewedChannelId,
+} from '../../store/conversations';
+import {
+  notificationTaken,
+  selectNotifications,
+} from '../../store/notifications';
+import type { Core } from '../createCore';
+
+const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
+  sos: 'sos',
+  sosCleared: 'sos',
+  rideReminder: 'ride',
+  rideChanged: 'ride',
+  rideCancelled: 'ride',
+  rideInvitation: 'ride',
+  crewStarting: 'ride',
+  followRequest: 'club',
+  message: 'club',
+};
+
+/**
+ * A conversation has one notification, which its latest message replaces:
+ * Android takes about 50 from an app, and would then turn an SOS away.
+ */
+const slotOf = (channelId: string): string => `chat:${channelId}`;
+
+export function showArrivals({ device, http, listen, store }: Core): void {
+  const { notifications } = device;
+  const shownMessageIds = new Map<string, string>();
+  const acknowledge = inBatches<string>(NOTIFICATION_BATCH, ids =>
+    http.request({ method: 'POST', url: '/notifications/taken', data: { ids } })
+  );
+
+  async function showOnce(payload: PushPayload): Promise<void> {
+    const { id, kind, title, body, link, channelId } = payload;
+    const { takenIds, reminderIds } = selectNotifications(store.getState());
+    if (takenIds.includes(id) || reminderIds.includes(id)) return;
+    store.dispatch(notificationTaken(id));
+    if (channelId === selectViewedChannelId(store.getState())) return;
+    if (channelId) shownMessageIds.set(channelId, id);
+    await notifications.show({
+      id: channelId ? slotOf(channelId) : id,
+      channel: CHANNEL_OF[kind],
+      title,
+      body,
+      link,
+    });
+  }
+
+  async function withdraw({ id, channelId }: Message): Promise<void> {
+    // After a relaunch it is not known which message shows, so it may be this.
+    if ((shownMessageIds.get(channelId) ?? id) === id)
+      await notifications.cancel(slotOf(channelId));
+  }
+
+  listen({
+    actionCreator: frameReceived,
+    async effect({ payload: frame }) {
+      if (frame.type === 'message' && frame.message.deleted)
+        await withdraw(frame.message);
+      if (frame.type !== 'notification') return;
+      await showOnce(frame.payload);
+      await acknowledge(frame.payload.id);
+    },
+  });
+  listen({
+    actionCreator: conversationOpened,
+    effect: ({ payload: channelId }) => notifications.cancel(slotOf(channelId)),
+  });
+  listen({
+    actionCreator: historyDropped,
+    effect: ({ payload: channelId }) => notifications.cancel(slotOf(channelId)),
+  });
+}

@@ -1,0 +1,90 @@
+// Sends a place to a conversation: where the rider is, or anywhere on the map.
+
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { LatLng } from '@softpedal/shared';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/basics/AppText';
+import { placePin, STREET_ZOOM } from '../../components/chat/placePin';
+import Button from '../../components/controls/Button';
+import RoundButton from '../../components/controls/RoundButton';
+import MapCanvas from '../../components/map/MapCanvas';
+import MapLayout from '../../components/map/MapLayout';
+import PlaceSearch from '../../components/routes/PlaceSearch';
+import type { MapCamera } from '../../device/map';
+import { useSendMessage } from '../../hooks/chat/useSendMessage';
+import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
+import { useHomeCamera } from '../../hooks/useHomeCamera';
+import { useMyPosition } from '../../hooks/useMyPosition';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetPointLabelQuery } from '../../services/places';
+
+type Spot = LatLng & { label?: string };
+
+export default function SendLocationScreen({
+  navigation,
+  route,
+}: ScreenProps<'SendLocation'>): ReactElement {
+  const { t } = useTranslation();
+  const send = useSendMessage(route.params.channelId);
+  const mayShow = useZoneWarning();
+  const { position, locate } = useMyPosition();
+  const homeCamera = useHomeCamera();
+  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [chosen, setChosen] = useState<Spot | null>(null);
+
+  const spot = chosen ?? position;
+  const nearby = useGetPointLabelQuery(
+    spot && !chosen?.label ? spot : skipToken
+  );
+  const body = chosen?.label ?? nearby.currentData?.label ?? '';
+  const name = body || t('chat.place.unnamed');
+
+  function goTo(found: Spot | null): void {
+    if (!found) return;
+    setChosen(found);
+    setCamera({ center: found, zoom: STREET_ZOOM });
+  }
+
+  async function share(): Promise<void> {
+    if (!spot || !(await mayShow([spot]))) return;
+    send({ type: 'location', lat: spot.lat, lng: spot.lng, body });
+    navigation.goBack();
+  }
+
+  return (
+    <MapLayout
+      sheetShare={0.33}
+      map={
+        <MapCanvas
+          camera={camera ?? homeCamera}
+          pins={spot ? [placePin(spot, name)] : []}
+          onPress={setChosen}
+        />
+      }
+      header={<PlaceSearch near={position} onPick={goTo} />}
+      buttons={
+        <RoundButton
+          look="floating"
+          glyph={LocateFixed}
+          label={t('common.myLocation')}
+          onPress={() => locate().then(goTo)}
+        />
+      }
+      footer={
+        <Button label={t('chat.place.send')} disabled={!spot} onPress={share} />
+      }
+    >
+      <View>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
+          {spot ? name : t('chat.place.choose')}
+        </AppText>
+        <AppText variant="small" color="quiet">
+          {t(spot ? 'chat.place.hint' : 'chat.place.chooseHint')}
+        </AppText>
+      </View>
+    </MapLayout>
+  );
+}

@@ -1,0 +1,194 @@
+import { LIMITS, MINUTE_MS, SECOND_MS, wholeList } from '@softpedal/shared';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import {
+  CHANNEL_ID,
+  CHANNEL_PATH,
+  chatServer,
+  sampleMessage,
+} from '../../../../dev/testing/records/chat';
+import { sampleGroup } from '../../../../dev/testing/records/groups';
+import { press, showApp, type } from '../../../../dev/testing/showApp';
+import { startSignedInPhone } from '../../../../dev/testing/testPhone';
+
+const LINK = `softpedal://chat/${CHANNEL_ID}`;
+const SEND = `POST ${CHANNEL_PATH}/messages`;
+const QUESTION = sampleMessage(1, { body: 'Usual loop?' });
+
+async function openConversation(server = chatServer([QUESTION])) {
+  const phone = await startSignedInPhone({ server });
+  await showApp(phone, LINK);
+  await screen.findByLabelText('Message');
+  return phone;
+}
+
+async function send(text: string) {
+  await type('Message', text);
+  await press('Send');
+}
+
+test('a refused message says why, and goes when it is retried', async () => {
+  const server = chatServer([QUESTION]);
+  server.on(SEND, new Refusal('cannot_message'));
+  await openConversation(server);
+  await send('In!');
+  await screen.findByText('Not sent. You cannot message this rider.');
+
+  server.on(SEND, ({ body }) => sampleMessage(2, body as object));
+  await press('Retry');
+
+  expect(screen.queryByText(/Not sent/)).toBeNull();
+  expect(screen.getByText('In!')).toBeVisible();
+});
+
+test('history and a half-typed message outlive a relaunch with no signal', async () => {
+  const phone = await openConversation();
+  await type('Message', 'Only if we st');
+  await act(async () => phone.world.set({ airplaneMode: true }));
+  await phone.runtime.flush();
+  screen.unmount();
+
+  await showApp(await phone.relaunch(), LINK);
+
+  expect(await screen.findByText('Usual loop?')).toBeVisible();
+  expect(screen.getByDisplayValue('Only if we st')).toBeVisible();
+});
+
+test('the limit counts an emoji as one character', async () => {
+  await openConversation();
+  const longest = '🚴‍♀️'.repeat(LIMITS.messageCharacters);
+
+  await type('Message', longest);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+
+  await type('Message', `${longest}!`);
+  expect(screen.getByText('Too long: 2,001 of 2,000 characters')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a recording stops by itself short of two minutes, ready to send', async () => {
+  const { clock } = await openConversation();
+  await press('Record a voice message');
+
+  await act(() => clock.skip(3 * MINUTE_MS));
+
+  expect(screen.getByText('1:58')).toBeVisible();
+  expect(screen.getByLabelText('Send voice message')).toBeEnabled();
+});
+
+test('a cancelled recording sends nothing', async () => {
+  const { clock, runtime } = await openConversation();
+  await press('Record a voice message');
+  await act(() => clock.skip(5 * SECOND_MS));
+
+  await press('Cancel recording');
+
+  expect(screen.getByLabelText('Message')).toBeVisible();
+  expect(runtime.store.getState().outbox.entries).toEqual([]);
+});
+
+test('reaching the top fetches the page before', async () => {
+  const server = chatServer([sampleMessage(2)]);
+  server.on(`GET ${CHANNEL_PATH}/changes`, {
+    items: [sampleMessage(2)],
+    nextCursor: 'before-2',
+    checkpoint: { revision: 2, blocks: '' },
+    deliveredSeq: 0,
+    startsOver: true,
+  });
+  server.on(`GET ${CHANNEL_PATH}/messages`, wholeList([QUESTION]));
+  await openConversation(server);
+  const newest = await screen.findByText('Message 2');
+
+  await act(async () => fireEvent(newest, 'endReached'));
+
+  expect(await screen.findByText('Usual loop?')).toBeVisible();
+});
+
+test.each([
+  ['admin', 1],
+  ['member', 0],
+] as const)(
+  "Delete on another's message, for a group's %s: %i",
+  async (myRole, count) => {
+    const server = chatServer([QUESTION]);
+    server.on(/^GET \/groups\/[\w-]+$/, sampleGroup({ myRole }));
+    await openConversation(server);
+
+    await press('Usual loop?');
+
+    await screen.findByText('Report');
+    expect(screen.queryAllByText('Delete')).toHaveLength(count);
+  }
+);
+
+test('a web address opens without the full stop after it', async () => {
+  const body = 'Route: https://example.org/loop?day=6.';
+  const { world } = await openConversation(
+    chatServer([sampleMessage(1, { body })])
+  );
+
+  await press(/example.org/, 'link');
+
+  expect(world.get().handovers).toEqual([
+    { to: 'web', text: 'https://example.org/loop?day=6' },
+  ]);
+});
+
+test('what was read with no signal is reported when it returns', async () => {
+  const phone = await startSignedInPhone({ server: chatServer([QUESTION]) });
+  phone.world.set({ airplaneMode: true });
+  await showApp(phone, LINK);
+  await screen.findByText('Usual loop?');
+
+  await act(async () => phone.world.set({ airplaneMode: false }));
+  await act(() => phone.clock.skip(SECOND_MS));
+
+  expect(phone.server.callsTo(`PUT ${CHANNEL_PATH}/read`)).toMatchObject([
+    { body: { seq: 1 } },
+  ]);
+});
+
+test('a location inside my zone is not sent when I think better of it', async () => {
+  const server = chatServer([QUESTION]);
+  const home = { id: CHANNEL_ID, name: 'Home', lat: 50, lng: 8, radiusM: 500 };
+  server.on('GET /zones', wholeList([home]));
+  const { runtime } = await openConversation(server);
+  const confirm = jest.mocked(runtime.device.dialogs.confirm);
+  confirm.mockResolvedValue(false);
+
+  await press('Attach');
+  await press('Location');
+  await press('Send location');
+
+  expect(confirm.mock.lastCall?.[0].message).toContain('Home');
+  expect(server.callsTo(SEND)).toEqual([]);
+});
+
+test('a photo that finds the plan full opens the Paywall', async () => {
+  const server = chatServer([QUESTION]);
+  server.on(
+    'POST /media',
+    new Refusal('tier_limit', { allowance: 'storageBytes' })
+  );
+  await openConversation(server);
+
+  await press('Attach');
+  await press('Take a photo');
+  await press('Send photo');
+
+  expect(await screen.findAllByText(/Softpedal Plus/)).not.toHaveLength(0);
+});
+
+test('a message that is deleted while it waits is never sent', async () => {
+  const { clock, server, world } = await openConversation();
+  await act(async () => world.set({ airplaneMode: true }));
+  await send('Wrong chat');
+
+  await press('Wrong chat');
+  await press('Delete');
+  await act(async () => world.set({ airplaneMode: false }));
+  await act(() => clock.skip(SECOND_MS));
+
+  expect(server.callsTo(SEND)).toEqual([]);
+});
