@@ -1,7 +1,84 @@
+// Keeps the paired sensors connected while a ride is being recorded, with no
+// screen needed, and while the rider is looking at them.
+
+import { HOUR_MS, type Stop } from '@softpedal/shared';
 import type { Online } from '../runtime/startRuntime';
+import { selectUnsentEntries } from '../store/outbox';
+import { selectRecording } from '../store/recording';
+import type { RootState } from '../store/reducer';
+import { sensorConnected } from '../store/sensorReadings';
+import { selectPairedSensors } from '../store/sensors';
+import { keepConnected } from './keepConnected';
+import { rememberSensor } from './pairing';
 
-export type Sensors = object;
+const NOTE_LAST_SEEN_AFTER_MS = 12 * HOUR_MS;
 
-export function startSensors(_online: Online): Sensors {
-  return {};
+export interface Sensors {
+  /** Connects with no ride running, for as long as the app is on screen. */
+  hold(): Stop;
+}
+
+/** Another phone has forgotten the sensor first, which is just as good. */
+function selectNeedlessRemoval(state: RootState): string | undefined {
+  return selectUnsentEntries(state).find(
+    ({ kind, failure }) => kind === 'sensor' && failure?.code === 'not_found'
+  )?.id;
+}
+
+function keepAccountInformed(online: Online): void {
+  const { device, listen, outbox, store, watch } = online;
+  listen({
+    actionCreator: sensorConnected,
+    async effect({ payload: sensorId }) {
+      const sensor = selectPairedSensors(store.getState()).find(
+        ({ id, lastSeen }) =>
+          id === sensorId &&
+          device.clock.now() - Date.parse(lastSeen) > NOTE_LAST_SEEN_AFTER_MS
+      );
+      if (sensor) await rememberSensor(online, sensor);
+    },
+  });
+  watch(selectNeedlessRemoval, id => id && outbox.discard(id));
+}
+
+export function startSensors(online: Online): Sensors {
+  const { device, store, watch } = online;
+  const connections = new Map<string, Stop>();
+  let holds = 0;
+  let isVisible = false;
+
+  function connectWhatIsWanted(): void {
+    const state = store.getState();
+    const areNeeded = selectRecording(state) || (holds > 0 && isVisible);
+    const wanted = areNeeded ? selectPairedSensors(state) : [];
+    for (const [id, stop] of connections) {
+      if (wanted.some(sensor => sensor.id === id)) continue;
+      connections.delete(id);
+      stop();
+    }
+    for (const sensor of wanted) {
+      if (!connections.has(sensor.id))
+        connections.set(sensor.id, keepConnected(online, sensor));
+    }
+  }
+
+  function changeHolds(step: 1 | -1): void {
+    holds += step;
+    connectWhatIsWanted();
+  }
+
+  watch(selectPairedSensors, connectWhatIsWanted);
+  watch(state => selectRecording(state) !== null, connectWhatIsWanted);
+  device.display.watchVisible(visible => {
+    isVisible = visible;
+    connectWhatIsWanted();
+  });
+  keepAccountInformed(online);
+
+  return {
+    hold() {
+      changeHolds(1);
+      return () => changeHolds(-1);
+    },
+  };
 }

@@ -102,6 +102,10 @@ export const account = {
     add: 'Add a passkey',
     added: 'Passkey added',
     unsupported: 'This phone cannot make passkeys.',
+    notMade:
+      'The phone made no passkey. It may have one for this account already.',
+    notFound:
+      'This phone has no passkey for Softpedal. Sign in by e-mail instead.',
     signIn: 'Sign in with a passkey',
     remove: {
       label: 'Remove {{name}}',

@@ -37,7 +37,6 @@ export const sensors = {
     refused: 'Softpedal is not allowed to use Bluetooth.',
     unnamed: 'Unnamed sensor',
     pairing: 'Pairing…',
-    paired: '{{name}} is paired.',
     unreachable:
       'It did not answer. Bring it closer, and close other apps that use it.',
     unsupported: 'This is neither a rear radar nor a power meter.',

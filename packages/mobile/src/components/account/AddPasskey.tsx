@@ -1,0 +1,49 @@
+// The button that makes a passkey on this phone and adds it to the account.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useDevice } from '../../context/RuntimeContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useToast } from '../../hooks/useToast';
+import {
+  useAddPasskeyMutation,
+  useOfferPasskeyMutation,
+} from '../../services/passkeys';
+import Button from '../controls/Button';
+import Notice from '../states/Notice';
+
+const PHONE_NAME = Platform.select({ ios: 'iPhone', android: 'Android' });
+
+export default function AddPasskey(): ReactElement {
+  const { t } = useTranslation();
+  const { passkeys } = useDevice();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [offerPasskey] = useOfferPasskeyMutation();
+  const [addPasskey] = useAddPasskeyMutation();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function register(): Promise<void> {
+    const options = await offerPasskey().unwrap();
+    const credential = await passkeys.create(options).catch(() => {
+      toast(t('account.passkeys.notMade'));
+      return null;
+    });
+    if (!credential) return;
+    await addPasskey({ credential, name: PHONE_NAME }).unwrap();
+    toast(t('account.passkeys.added'));
+  }
+
+  async function add(): Promise<void> {
+    setIsBusy(true);
+    await attempt(register());
+    setIsBusy(false);
+  }
+
+  if (!passkeys.isSupported())
+    return <Notice message={t('account.passkeys.unsupported')} />;
+  return (
+    <Button label={t('account.passkeys.add')} busy={isBusy} onPress={add} />
+  );
+}

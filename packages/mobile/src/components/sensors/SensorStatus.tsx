@@ -1,0 +1,50 @@
+// What a paired sensor is doing, as the text of its row: the connection, the
+// battery and the latest reading.
+
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReadingText } from '../../hooks/sensors/useReadingText';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSensorReading } from '../../store/sensorReadings';
+import type { PairedSensor } from '../../store/sensors';
+import AppText from '../basics/AppText';
+
+const LOW_BATTERY_PERCENT = 20;
+
+interface SensorStatusProps {
+  sensor: PairedSensor;
+}
+
+export default function SensorStatus({
+  sensor: { id, kind },
+}: SensorStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const text = useReadingText();
+  const reading = useAppSelector(state => selectSensorReading(state, id));
+  if (!reading) return t('sensors.notConnected');
+
+  const { batteryPercent: percent, cadenceRpm: rpm } = reading;
+  const isLow = percent !== null && percent <= LOW_BATTERY_PERCENT;
+  return (
+    <>
+      <AppText variant="small" color="good">
+        {t('sensors.connected')}
+      </AppText>
+      {percent !== null && (
+        <>
+          {' · '}
+          <AppText variant="small" color={isLow ? 'warning' : 'quiet'}>
+            {t(isLow ? 'sensors.batteryLow' : 'sensors.battery', { percent })}
+          </AppText>
+        </>
+      )}
+      {'\n'}
+      <AppText variant="label">
+        {kind === 'radar'
+          ? text.radar(reading.vehicleDistancesM)
+          : text.power(reading.powerW)}
+        {rpm !== null && ` · ${t('sensors.cadence', { rpm })}`}
+      </AppText>
+    </>
+  );
+}

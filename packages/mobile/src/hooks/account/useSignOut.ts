@@ -1,0 +1,57 @@
+// Signs out, after saying what that would end or lose.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { leaveAccount, letUploadsArrive } from '../../runtime/session';
+import { selectUnsentReceipt } from '../../store/account';
+import { selectUnsentEntries } from '../../store/outbox';
+import { selectRecording } from '../../store/recording';
+import type { RootState } from '../../store/reducer';
+import { useAttempt } from '../useAttempt';
+import { useConfirm } from '../useConfirm';
+
+type Stake = 'riding' | 'unsent' | 'receipt' | 'plain';
+
+function atStake(state: RootState): Stake {
+  if (selectRecording(state)) return 'riding';
+  if (selectUnsentEntries(state).length > 0) return 'unsent';
+  return selectUnsentReceipt(state) ? 'receipt' : 'plain';
+}
+
+export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const [isBusy, setIsBusy] = useState(false);
+
+  function accepts(stake: Stake): Promise<boolean> {
+    return confirm({
+      title: t(`account.signOut.${stake}.title`),
+      message: t(`account.signOut.${stake}.message`),
+      confirmLabel: t(`account.signOut.${stake}.confirm`),
+    });
+  }
+
+  async function askAndLeave(): Promise<void> {
+    const stake = atStake(runtime.store.getState());
+    if (!(await accepts(stake))) return;
+    if (stake === 'riding') {
+      await runtime.recorder.finish();
+      await letUploadsArrive(runtime);
+      const left = atStake(runtime.store.getState());
+      if (left !== 'plain' && !(await accepts(left))) return;
+    }
+    await leaveAccount(runtime);
+  }
+
+  return {
+    isBusy,
+    async signOut() {
+      setIsBusy(true);
+      await attempt(askAndLeave());
+      setIsBusy(false);
+    },
+  };
+}

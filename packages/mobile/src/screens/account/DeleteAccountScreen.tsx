@@ -1,0 +1,73 @@
+// Says what deleting the account removes and what stays, then deletes it.
+
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ExportRow from '../../components/account/ExportRow';
+import AppText from '../../components/basics/AppText';
+import SectionHeader from '../../components/basics/SectionHeader';
+import Button from '../../components/controls/Button';
+import Screen from '../../components/layout/Screen';
+import Notice from '../../components/states/Notice';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMe } from '../../hooks/useMe';
+import { useToast } from '../../hooks/useToast';
+import { deleteAccount } from '../../runtime/session';
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { email, tier } = useMe();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function askAndDelete(): Promise<void> {
+    const isSure = await confirm({
+      title: t('account.deletion.question', { email }),
+      message: t('account.deletion.warning'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isSure) return;
+    setIsBusy(true);
+    if (await attempt(deleteAccount(runtime)))
+      toast(t('account.deletion.done'));
+    setIsBusy(false);
+  }
+
+  return (
+    <Screen
+      title={t('account.deletion.title')}
+      footer={
+        <Button
+          look="danger"
+          label={t('account.deletion.action')}
+          busy={isBusy}
+          onPress={askAndDelete}
+        />
+      }
+    >
+      <Notice
+        tone="warning"
+        glyph={TriangleAlert}
+        message={t('account.deletion.warning')}
+      />
+      {tier === 'plus' && (
+        <Notice message={t('account.deletion.subscription')} />
+      )}
+      <View>
+        <SectionHeader title={t('account.deletion.removedTitle')} />
+        <AppText>{t('account.deletion.removed')}</AppText>
+      </View>
+      <View>
+        <SectionHeader title={t('account.deletion.keptTitle')} />
+        <AppText>{t('account.deletion.kept')}</AppText>
+      </View>
+      <ExportRow />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+// A message to whoever runs the server, who answers by e-mail.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { supportRequest } from '@softpedal/shared';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import FormField from '../../components/controls/FormField';
+import Screen from '../../components/layout/Screen';
+import FailureNotice from '../../components/states/FailureNotice';
+import Notice from '../../components/states/Notice';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useMe } from '../../hooks/useMe';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/types';
+import { useWriteToSupportMutation } from '../../services/support';
+
+export default function SupportScreen({
+  navigation,
+}: ScreenProps<'Support'>): ReactElement {
+  const { t } = useTranslation();
+  const { email, tier } = useMe();
+  const toast = useToast();
+  const [writeToSupport, { error, isLoading }] = useWriteToSupportMutation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(supportRequest),
+    defaultValues: { subject: '', message: '' },
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  const send = handleSubmit(async request => {
+    if ((await writeToSupport(request)).error) return;
+    toast(t('account.support.sent'));
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('account.support.title')}
+      footer={
+        <>
+          <FailureNotice error={error} />
+          <Button
+            label={t('account.support.send')}
+            busy={isLoading}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <AppText color="quiet">{t('account.support.intro', { email })}</AppText>
+      {tier === 'plus' && (
+        <Notice
+          tone="accent"
+          glyph={BadgeCheck}
+          message={t('account.support.priorityNotice')}
+        />
+      )}
+      <FormField
+        control={control}
+        name="subject"
+        label={t('account.support.subject')}
+      />
+      <FormField
+        multiline
+        control={control}
+        name="message"
+        label={t('account.support.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+// Follows a connected sensor's battery.
+
+import { MINUTE_MS, type Stop } from '@softpedal/shared';
+import type { Peripheral } from '../device/bluetooth';
+import type { Clock } from '../device/clock';
+import { BATTERY_LEVEL } from './characteristics';
+
+const READ_EVERY_MS = 5 * MINUTE_MS;
+
+export function decodeBattery([percent]: Uint8Array): number | null {
+  return percent !== undefined && percent <= 100 ? percent : null;
+}
+
+/** It asks, because many sensors never announce a change. */
+export function watchBattery(
+  peripheral: Peripheral,
+  clock: Clock,
+  onLevel: (percent: number | null) => void
+): Stop {
+  function read(): void {
+    if (peripheral.services.includes(BATTERY_LEVEL.service))
+      peripheral
+        .read(BATTERY_LEVEL)
+        .then(decodeBattery, () => null)
+        .then(onLevel);
+  }
+
+  read();
+  return clock.every(READ_EVERY_MS, read);
+}

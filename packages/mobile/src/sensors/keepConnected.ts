@@ -1,0 +1,53 @@
+// Connects to one paired sensor, and again whenever it is lost.
+
+import { SECOND_MS, type Stop } from '@softpedal/shared';
+import type { Peripheral } from '../device/bluetooth';
+import { backoffMs } from '../helpers/backoff';
+import type { Core } from '../runtime/createCore';
+import type { PairedSensor } from '../store/sensors';
+import { readSensor } from './readSensor';
+
+/** Short, since a rider who switches the radar on is about to need it. */
+const LONGEST_WAIT_MS = 10 * SECOND_MS;
+
+/** A sensor that has already gone cannot be told, and need not be. */
+export function hangUp(peripheral: Peripheral): Promise<void> {
+  return peripheral.disconnect().catch(() => undefined);
+}
+
+export function keepConnected(core: Core, sensor: PairedSensor): Stop {
+  const { bluetooth, clock } = core.device;
+  let isWanted = true;
+  let failures = 0;
+  /** Ends the connection, or the wait for the next try. */
+  let endPhase: Stop | null = null;
+
+  function tryLater(): void {
+    if (!isWanted) return;
+    endPhase?.();
+    endPhase = clock.after(backoffMs(failures++, LONGEST_WAIT_MS), connect);
+  }
+
+  function take(peripheral: Peripheral): void {
+    if (!isWanted) {
+      hangUp(peripheral);
+      return;
+    }
+    failures = 0;
+    const stopReading = readSensor(core, sensor, peripheral, tryLater);
+    endPhase = () => {
+      stopReading();
+      hangUp(peripheral);
+    };
+  }
+
+  function connect(): void {
+    bluetooth.connect(sensor.deviceId, tryLater).then(take, tryLater);
+  }
+
+  connect();
+  return () => {
+    isWanted = false;
+    endPhase?.();
+  };
+}

@@ -1,0 +1,89 @@
+// Finding, pairing and forgetting sensors, on this phone and on the account.
+
+import { SENSOR_KINDS, type SensorKind, type Stop } from '@softpedal/shared';
+import { v4 as uuid } from 'uuid';
+import type { Advert, Bluetooth } from '../device/bluetooth';
+import type { Online } from '../runtime/startRuntime';
+import { selectUnpairedSensors } from '../services/sensors';
+import {
+  sensorForgotten,
+  sensorSaved,
+  type PairedSensor,
+} from '../store/sensors';
+import { GARMIN_SERVICE, MEASUREMENTS } from './characteristics';
+import { hangUp } from './keepConnected';
+
+export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported';
+
+export function kindOf(services: string[]): SensorKind | undefined {
+  return SENSOR_KINDS.find(kind =>
+    services.includes(MEASUREMENTS[kind].service)
+  );
+}
+
+export function scanForSensors(
+  bluetooth: Bluetooth,
+  onAdvert: (advert: Advert) => void
+): Stop {
+  const services = SENSOR_KINDS.map(kind => MEASUREMENTS[kind].service);
+  return bluetooth.scan([...services, GARMIN_SERVICE], onAdvert);
+}
+
+export function rememberSensor(
+  { device, outbox, store }: Online,
+  { id, ...sensor }: Omit<PairedSensor, 'lastSeen'>
+): Promise<void> {
+  const lastSeen = new Date(device.clock.now()).toISOString();
+  const body = { ...sensor, lastSeen };
+  store.dispatch(sensorSaved({ id, ...body }));
+  return outbox.add({
+    kind: 'sensor',
+    method: 'PUT',
+    url: `/sensors/${id}`,
+    body,
+    refreshes: ['sensors'],
+  });
+}
+
+export function forgetSensor(
+  { outbox, store }: Online,
+  id: string
+): Promise<void> {
+  store.dispatch(sensorForgotten(id));
+  return outbox.add({
+    kind: 'sensor',
+    method: 'DELETE',
+    url: `/sensors/${id}`,
+    refreshes: ['sensors'],
+  });
+}
+
+/** An advert does not prove what a device is, so it is asked for its services. */
+export async function pairSensor(
+  online: Online,
+  advert: Advert
+): Promise<PairingOutcome> {
+  const { deviceId } = advert;
+  const peripheral = await online.device.bluetooth
+    .connect(deviceId, () => undefined)
+    .catch(() => null);
+  if (!peripheral) return 'unreachable';
+  await hangUp(peripheral);
+  const kind = kindOf(peripheral.services);
+  if (!kind) return 'unsupported';
+
+  // Some sensors pad their name with zero bytes.
+  const name = advert.name?.replaceAll('\0', '').trim() ?? '';
+  const onAccount = selectUnpairedSensors(online.store.getState()).find(
+    known =>
+      known.kind === kind &&
+      (known.deviceId === deviceId || known.name === name)
+  );
+  await rememberSensor(online, {
+    id: onAccount?.id ?? uuid(),
+    kind,
+    deviceId,
+    name,
+  });
+  return 'paired';
+}
