@@ -9,6 +9,6 @@
   </head>
   <body>
     <div id="app"></div>
-    <script type="module" src="./phone.tsx"></script>
+    <script type="module" src="./phone.ts"></script>
   </body>
 </html>

@@ -3,10 +3,9 @@
 export const logo = {
   road: 'M68 26H43a12 12 0 0 0 0 24h14a12 12 0 0 1 0 24H32',
   roadWidth: 6,
-  riderRim: 3,
   riders: [
-    { cx: 68, cy: 26, r: 8.5 },
-    { cx: 50, cy: 50, r: 8.5 },
-    { cx: 32, cy: 74, r: 8.5 },
+    { cx: 68, cy: 26, r: 7.5 },
+    { cx: 50, cy: 50, r: 7.5 },
+    { cx: 32, cy: 74, r: 7.5 },
   ],
 } as const;

@@ -18,13 +18,7 @@ export default function Logo(): ReactElement {
         strokeLinecap="round"
       />
       {logo.riders.map(rider => (
-        <Circle
-          key={rider.cx}
-          {...rider}
-          fill={colors.onFill}
-          stroke={colors.accentFill}
-          strokeWidth={logo.riderRim}
-        />
+        <Circle key={rider.cx} {...rider} fill={colors.onFill} />
       ))}
     </Svg>
   );

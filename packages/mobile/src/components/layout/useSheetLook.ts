@@ -14,6 +14,9 @@ export function useSheetLook(): Partial<BottomSheetProps> {
     accessibilityRole: 'none',
     accessibilityLabel: null,
     topInset: top + spacing.s,
+    // Leaves sideways drags to sliders, charts and swipe rows.
+    activeOffsetY: [-8, 8],
+    failOffsetX: [-12, 12],
     keyboardBlurBehavior: 'restore',
     backgroundStyle: [
       floatingShadow,

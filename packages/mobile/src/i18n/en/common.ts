@@ -56,6 +56,7 @@ export const validation = {
   code: 'Enter the six digits from the e-mail.',
   email: 'Enter an e-mail address, such as name@example.org.',
   invalid: 'Check this and try again.',
+  inviteCode: 'Enter the ten letters and digits of an invite, or its link.',
   number: 'Enter a number, such as 120 or 62.5.',
   phone: 'Enter a phone number with 7 to 15 digits.',
   required: 'Fill this in.',

@@ -29,7 +29,8 @@ export const errors = {
   removed_from_group:
     'You were removed from this group. Ask an admin for a new invite.',
   group_owner: "Only the group's owner can do that.",
-  invite_unknown: 'This invite does not work any more. Ask for a new one.',
+  invite_unknown:
+    'This invite is mistyped or was reset. Check it, or ask for a new one.',
   invite_expired: 'This invite has expired. Ask for a new one.',
   last_admin: 'Make someone else an admin first.',
 

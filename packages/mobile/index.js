@@ -1,0 +1,7 @@
+// The release entry: hands the real phone to the app.
+
+import './src/device/phone/polyfills';
+import { registerApp } from './registerApp';
+import { createPhone } from './src/device/phone';
+
+registerApp(createPhone(`https://${process.env.SERVER_HOST}`));

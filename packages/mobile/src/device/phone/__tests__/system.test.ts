@@ -1,0 +1,52 @@
+import { runOn } from './nativeMocks';
+import { Alert, AppState, Linking } from 'react-native';
+import { Passkey } from 'react-native-passkey';
+import { links } from '../links';
+import { passkeys } from '../passkeys';
+import { dialogs, display } from '../system';
+
+test.each([
+  ['ios', 'sms:/open?addresses=+447700900123&body=Help%20%26%20hurry'],
+  ['android', 'sms:+447700900123?body=Help%20%26%20hurry'],
+])('on %s a text message opens filled in', async (platform, url) => {
+  runOn(platform);
+  await links.composeText(['+44 7700 900-123'], 'Help & hurry');
+  expect(Linking.openURL).toHaveBeenCalledWith(url);
+});
+
+test.each([
+  ['ios', 'maps://?ll=50,8&q=Quay%20north'],
+  ['android', 'geo:50,8?q=50,8(Quay%20north)'],
+])('on %s a place opens in the maps app', async (platform, url) => {
+  runOn(platform);
+  await links.openMaps({ lat: 50, lng: 8 }, 'Quay (north)');
+  expect(Linking.openURL).toHaveBeenCalledWith(url);
+});
+
+test('the app counts as visible under a system prompt', () => {
+  const reports = [];
+  display.watchVisible(isVisible => reports.push(isVisible));
+  const [, onState] = AppState.addEventListener.mock.lastCall;
+  ['inactive', 'active', 'inactive', 'background'].forEach(onState);
+  expect(reports).toEqual([true, false]);
+});
+
+test('dismissing a question answers no', async () => {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, _buttons, { onDismiss }) =>
+      onDismiss()
+    );
+  expect(
+    await dialogs.confirm({
+      title: 'Finish?',
+      confirmLabel: 'Finish',
+      cancelLabel: 'Cancel',
+    })
+  ).toBe(false);
+});
+
+test('dismissing the passkey prompt is no error', async () => {
+  Passkey.get.mockRejectedValue({ error: 'UserCancelled' });
+  expect(await passkeys.assert({})).toBeNull();
+});

@@ -1,0 +1,50 @@
+// The real phone: each capability on its native library.
+
+import type { Device } from '..';
+import { audio } from './audio';
+import { bluetooth } from './bluetooth';
+import { clock } from './clock';
+import DateTimeInput from './DateTimeInput';
+import { documents } from './documents';
+import { files } from './files';
+import { links } from './links';
+import { createLocation } from './location';
+import GoogleMap from './map/GoogleMap';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { passkeys } from './passkeys';
+import { photos } from './photos';
+import { createRideService } from './rideService';
+import QrScanner from './scanner/QrScanner';
+import { sharing } from './sharing';
+import { keychain, storage } from './storage';
+import { dialogs, display, locale } from './system';
+import { noPushVendor, noStore } from './vendors';
+
+export function createPhone(serverUrl: string): Device {
+  return {
+    audio,
+    bluetooth,
+    clock,
+    dialogs,
+    display,
+    documents,
+    files,
+    keychain,
+    links,
+    locale,
+    passkeys,
+    photos,
+    sharing,
+    storage,
+    billing: noStore,
+    push: noPushVendor,
+    location: createLocation(),
+    network: createNetwork(serverUrl),
+    notifications: createNotifications(),
+    rideService: createRideService(),
+    DateTimeInput,
+    MapView: GoogleMap,
+    QrScanner,
+  };
+}

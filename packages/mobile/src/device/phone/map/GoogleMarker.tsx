@@ -1,0 +1,53 @@
+// One marker. The map keeps redrawing a custom view into a bitmap while it
+// tracks changes, so it tracks them only just after the look has changed.
+
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+import type { MapMarker } from '../../map';
+import { fromCoordinate, toCoordinate } from './coordinates';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+const DRAWN_WITHIN_MS = 500;
+
+interface GoogleMarkerProps extends MapMarker {
+  order: number;
+}
+
+export default function GoogleMarker({
+  position,
+  view,
+  viewKey,
+  size,
+  order,
+  accessibilityLabel,
+  onPress,
+  onDragEnd,
+}: GoogleMarkerProps): ReactElement {
+  const [drawnKey, setDrawnKey] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnKey(viewKey), DRAWN_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, [viewKey]);
+
+  return (
+    <Marker
+      coordinate={toCoordinate(position)}
+      anchor={CENTRE}
+      zIndex={order}
+      tracksViewChanges={drawnKey !== viewKey}
+      accessibilityLabel={accessibilityLabel}
+      draggable={Boolean(onDragEnd)}
+      stopPropagation
+      onPress={() => onPress?.()}
+      onDragEnd={({ nativeEvent }) =>
+        onDragEnd?.(fromCoordinate(nativeEvent.coordinate))
+      }
+    >
+      {/* Flattened away, the view would lose its size and be clipped. */}
+      <View collapsable={false} style={{ width: size, height: size }}>
+        {view}
+      </View>
+    </Marker>
+  );
+}

@@ -1,0 +1,59 @@
+// Android's foreground service, which keeps fixes and timers running with the
+// screen off. On iOS the location watch itself does that.
+
+import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
+import { check, PERMISSIONS, RESULTS } from 'react-native-permissions';
+import { LINK_PREFIX } from '../../config/links';
+import type { RideService } from '../location';
+import { toNotifee } from './notifications';
+import { isAndroid } from './permissions';
+
+const {
+  FOREGROUND_SERVICE_TYPE_LOCATION,
+  FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
+} = AndroidForegroundServiceType;
+const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT } = PERMISSIONS.ANDROID;
+
+/** Naming a type whose permission is missing crashes the app. */
+async function permittedTypes(): Promise<AndroidForegroundServiceType[]> {
+  const types = [];
+  if ((await check(ACCESS_FINE_LOCATION)) === RESULTS.GRANTED)
+    types.push(FOREGROUND_SERVICE_TYPE_LOCATION);
+  if ((await check(BLUETOOTH_CONNECT)) === RESULTS.GRANTED)
+    types.push(FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE);
+  return types;
+}
+
+export function createRideService(): RideService {
+  let endTask: (() => void) | undefined;
+  // JavaScript's timers run in the background only while this promise is pending.
+  notifee.registerForegroundService(
+    () => new Promise(resolve => (endTask = resolve))
+  );
+
+  return {
+    async start(notice) {
+      const foregroundServiceTypes = isAndroid() ? await permittedTypes() : [];
+      if (foregroundServiceTypes.length === 0) return;
+      const shown = toNotifee({
+        ...notice,
+        id: 'recording',
+        channel: 'recording',
+        link: LINK_PREFIX,
+      });
+      await notifee.displayNotification({
+        ...shown,
+        android: {
+          ...shown.android,
+          asForegroundService: true,
+          foregroundServiceTypes,
+          ongoing: true,
+        },
+      });
+    },
+    async stop() {
+      endTask?.();
+      await notifee.stopForegroundService();
+    },
+  };
+}
