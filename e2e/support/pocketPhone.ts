@@ -18,8 +18,14 @@ import { enterAccount } from '../../packages/mobile/src/runtime/session';
 import { startRuntime } from '../../packages/mobile/src/runtime/startRuntime';
 import { server } from './accounts';
 
-// Node 20 has no WebSocket of its own.
-vi.stubGlobal('WebSocket', WebSocket);
+/** Node 20 has no WebSocket, and `ws` throws errors that a phone's only reports. */
+class PhoneWebSocket extends WebSocket {
+  constructor(url, protocols) {
+    super(url, protocols);
+    this.on('error', () => undefined);
+  }
+}
+vi.stubGlobal('WebSocket', PhoneWebSocket);
 
 async function launch(worldState, disk) {
   const world = createWorld(worldState);

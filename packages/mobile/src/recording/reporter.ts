@@ -4,6 +4,8 @@
 import { isInsideZone, type Sample } from '@softpedal/shared';
 import { selectHoldsPositions } from '../outbox/positionHold';
 import type { Online } from '../runtime/startRuntime';
+import { selectIsOffline } from '../store/connection';
+import { selectHasUnsentSamples } from '../store/outbox';
 import { selectReadings } from '../store/readings';
 import { segmentStarted, selectRecording } from '../store/recording';
 import { selectMySos, selectZones } from '../store/safety';
@@ -40,26 +42,38 @@ export function createReporter(
   }
 
   /**
-   * A hidden sample never goes on the socket, so the first one in a zone is
-   * uploaded at once: that takes the marker off the map. While paused it gets a
-   * segment of its own, and so counts for nothing.
+   * Two kinds of sample are uploaded at once, since the socket cannot carry
+   * them: the first one in a zone, which takes the marker off the map, and
+   * those of an SOS on a signal too weak for the socket.
    */
-  function take(fix: GoodFix, isPaused: boolean): Sample {
+  function isUrgent(hidden: boolean, isInSos: boolean): boolean {
+    const state = store.getState();
+    if (hidden) return !wasHidden;
+    return (
+      isInSos &&
+      selectIsOffline(state) &&
+      !selectHasUnsentSamples(state, rideId)
+    );
+  }
+
+  function take(fix: GoodFix, isPaused: boolean, isInSos: boolean): Sample {
     const hidden = isInsideZone(fix, selectZones(store.getState()) ?? []);
-    const entersZone = hidden && !wasHidden;
+    const mustUpload = isUrgent(hidden, isInSos);
     wasHidden = hidden;
-    if (entersZone && isPaused) store.dispatch(segmentStarted());
+    // In a segment of its own, a sample from a pause counts for nothing.
+    if (mustUpload && isPaused) store.dispatch(segmentStarted());
     const sample = toSample(fix, hidden);
-    if (entersZone || !isPaused) log.append(sample);
-    if (entersZone) log.uploadSoon();
+    if (mustUpload || !isPaused) log.append(sample);
+    if (mustUpload) log.uploadSoon();
     return sample;
   }
 
   return fix => {
     const state = store.getState();
     const isPaused = selectRecording(state)?.phase === 'paused';
-    const isWanted = !isPaused || selectMySos(state)?.rideId === rideId;
-    const sample = fix && isWanted ? take(fix, isPaused) : undefined;
+    const isInSos = selectMySos(state)?.rideId === rideId;
+    const isWanted = !isPaused || isInSos;
+    const sample = fix && isWanted ? take(fix, isPaused, isInSos) : undefined;
     const isWithheld = sample?.hidden || selectHoldsPositions(state);
     socket.send({
       type: 'location',

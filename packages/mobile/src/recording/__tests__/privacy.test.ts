@@ -2,6 +2,7 @@ import {
   isInsideZone,
   MINUTE_MS,
   SECOND_MS,
+  trackTotals,
   wholeList,
 } from '@softpedal/shared';
 import { Refusal } from '../../../dev/testing/fakeServer';
@@ -111,6 +112,17 @@ describe('an SOS during a pause', () => {
     await rideFor(phone, MINUTE_MS);
     expect(sentPositions(phone)).toHaveLength(13);
     expect(await finishedTrack(phone)).toEqual([]);
+  });
+
+  test('uploads them while the socket is down, and they count for nothing', async () => {
+    const phone = await startClubRun();
+    await pauseInSos(phone);
+    phone.server.on('GET /me/settings', new Refusal('unavailable'));
+    phone.server.sockets.dropAll();
+    await rideFor(phone, MINUTE_MS);
+    const uploaded = uploadedBatches(phone).flat();
+    expect(uploaded.at(-1).t).toBe(phone.clock.now());
+    expect(trackTotals(uploaded).distanceM).toBe(0);
   });
 
   test('inside a zone tells the server only that the rider is hidden', async () => {
