@@ -2,6 +2,7 @@
 
 import {
   MINUTE_MS,
+  POI_CATEGORIES,
   type Opening,
   type Poi,
   type PoiCategory,
@@ -27,11 +28,21 @@ export const STOP_LOOKS: Record<
   rest: { glyph: Trees, fill: 'goodFill' },
 };
 
+export const STOP_FILTERS = ['all', ...POI_CATEGORIES, 'saved'] as const;
+export type StopFilter = (typeof STOP_FILTERS)[number];
+
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 
 export interface StopFlag {
   label: string;
   tone: 'good' | 'warning' | 'danger';
+}
+
+export function filterStops(stops: Poi[], filter: StopFilter): Poi[] {
+  if (filter === 'all') return stops;
+  return stops.filter(({ category, savedBy }) =>
+    filter === 'saved' ? savedBy : category === filter
+  );
 }
 
 export function stopName(t: TFunction, { name, category }: Poi): string {

@@ -1,11 +1,110 @@
-import { createSlice } from '@reduxjs/toolkit';
+// The route in the builder. It is kept on the phone, so that neither the Paywall
+// nor a restart loses it.
 
-export type RouteDraftState = object;
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  Route,
+  RoutePlan,
+  RouteVisibility,
+  Waypoint,
+} from '@softpedal/shared';
+import type { RootState } from './reducer';
 
-const initialState: RouteDraftState = {};
+export interface RouteDescription {
+  name: string;
+  visibility: RouteVisibility;
+}
+
+export interface RouteDraftState extends RouteDescription {
+  /** The id that it is saved under. */
+  id: string;
+  /** The saved route that it began as. A copy has an `id` of its own. */
+  sourceId: string | null;
+  waypoints: Waypoint[];
+  /** A GPX file's line, which is the route while there are no waypoints. */
+  imported: RoutePlan | null;
+  /** What Undo goes back to, latest last. */
+  past: Waypoint[][];
+  isChanged: boolean;
+}
+
+export type DraftStart = Partial<RouteDraftState> & { id: string };
+
+const UNDO_STEPS = 50;
+
+const initialState: RouteDraftState = {
+  id: '',
+  sourceId: null,
+  name: '',
+  visibility: 'private',
+  waypoints: [],
+  imported: null,
+  past: [],
+  isChanged: false,
+};
 
 export const routeDraftSlice = createSlice({
   name: 'routeDraft',
   initialState,
-  reducers: {},
+  reducers: {
+    draftStarted: (_draft, { payload }: PayloadAction<DraftStart>) => ({
+      ...initialState,
+      ...payload,
+    }),
+    waypointsChanged(draft, { payload }: PayloadAction<Waypoint[]>) {
+      draft.past = [...draft.past, draft.waypoints].slice(-UNDO_STEPS);
+      draft.waypoints = payload;
+      draft.isChanged = true;
+    },
+    changeUndone(draft) {
+      draft.waypoints = draft.past.pop() ?? draft.waypoints;
+    },
+    draftDescribed(draft, { payload }: PayloadAction<RouteDescription>) {
+      Object.assign(draft, payload);
+    },
+    /** Saved or discarded. It stays on screen while the builder slides away. */
+    draftClosed(draft) {
+      draft.isChanged = false;
+    },
+  },
 });
+
+export const {
+  changeUndone,
+  draftClosed,
+  draftDescribed,
+  draftStarted,
+  waypointsChanged,
+} = routeDraftSlice.actions;
+
+/** With the route's own id this edits it, and with another it copies it. */
+export function draftFrom(route: Route, id: string): DraftStart {
+  const isCopy = id !== route.id;
+  return {
+    id,
+    sourceId: route.id,
+    name: route.name,
+    visibility: isCopy ? 'private' : route.visibility,
+    waypoints: route.waypoints,
+    imported: route.waypoints.length === 0 ? route : null,
+    isChanged: isCopy,
+  };
+}
+
+export function selectDraft(state: RootState): RouteDraftState {
+  return state.routeDraft;
+}
+
+export function selectImportedLine({
+  routeDraft,
+}: RootState): RoutePlan | null {
+  return routeDraft.waypoints.length === 0 ? routeDraft.imported : null;
+}
+
+/** Null when there is no work to lose. */
+export function selectUnsavedDraft({
+  routeDraft,
+}: RootState): RouteDraftState | null {
+  const { isChanged, waypoints, imported } = routeDraft;
+  return isChanged && (waypoints.length > 0 || imported) ? routeDraft : null;
+}

@@ -58,7 +58,9 @@ export default function PlaceSearch({
           <View key={index} style={styles.result}>
             <Row
               title={name}
-              detail={whereabouts.join(', ')}
+              detail={
+                whereabouts.join(', ') || t(`routes.search.kinds.${place.kind}`)
+              }
               aria-label={place.label}
               onPress={() => pick(place)}
             />
@@ -84,7 +86,7 @@ export default function PlaceSearch({
         onChangeText={setText}
       />
       {text !== '' && q !== '' && (
-        <View style={[styles.card, { backgroundColor: colors.card }]}>
+        <View style={[styles.card, { backgroundColor: colors.ground }]}>
           <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
             {results()}
           </ScrollView>

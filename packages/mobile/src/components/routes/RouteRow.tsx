@@ -18,7 +18,7 @@ export default function RouteRow({
 }: RouteRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const byline = useRouteByline(route);
+  const bylineOf = useRouteByline();
   const figures = t('routes.figures', {
     distance: format.distance(route.distanceM),
     climb: format.height(route.gainM),
@@ -28,7 +28,7 @@ export default function RouteRow({
     <Row
       {...row}
       title={route.name}
-      detail={`${figures}\n${byline}`}
+      detail={`${figures}\n${bylineOf(route)}`}
       leading={<LineThumbnail lines={route.thumbnail} size={64} />}
     />
   );

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { STOP_LOOKS, stopName } from '../../helpers/stops';
 import type { Pin } from '../map/MapCanvas';
 
-const STRETCHES = 24;
+const STRETCHES = 12;
 
 /** A long route passes hundreds of stops, so each stretch of it shows one. */
 function thinOut(stops: Poi[]): Poi[] {

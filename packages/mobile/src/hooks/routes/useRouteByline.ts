@@ -4,16 +4,16 @@ import type { RouteSummary } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../useMe';
 
-export function useRouteByline(route: RouteSummary): string {
+export function useRouteByline(): (route: RouteSummary) => string {
   const { t } = useTranslation();
-  const { owner, ownerId, visibility, riderCount } = route;
-  const isMine = ownerId === useMe().id;
-  return [
-    isMine
-      ? t(`routes.visibility.${visibility}`)
-      : owner && t('routes.by', { name: owner.displayName }),
-    riderCount > 0 && t('routes.riders', { count: riderCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const me = useMe();
+  return ({ owner, ownerId, visibility, riderCount }) =>
+    [
+      ownerId === me.id
+        ? t(`routes.visibility.${visibility}`)
+        : owner && t('routes.by', { name: owner.displayName }),
+      riderCount > 0 && t('routes.riders', { count: riderCount }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
 }

@@ -11,6 +11,8 @@ export const routes = {
   showMore: 'Show more',
   build: 'Build a route',
   importGpx: 'Import a GPX file',
+  importing: 'Reading the file…',
+  ends: { start: 'Start', finish: 'Finish' },
   scopes: { mine: 'Mine', community: 'Community' },
   sorts: { newest: 'Newest', popularity: 'Most ridden', distance: 'Shortest' },
   visibility: { private: 'Private', public: 'Public' },
@@ -33,11 +35,22 @@ export const routes = {
     over: 'Over {{from}}',
     distance: 'Distance: {{range}}',
     climb: 'Climb: {{range}}',
-    clear: 'Clear filters',
+    clear: 'Clear',
   },
   search: {
     label: 'Search a place',
     nothing: 'Nothing found. Try a street, a town or a postcode.',
+    kinds: {
+      town: 'Town',
+      village: 'Village',
+      district: 'District',
+      postcode: 'Postcode',
+      street: 'Street',
+      station: 'Station',
+      stop: 'Stop',
+      landmark: 'Landmark',
+      address: 'Address',
+    },
   },
   draft: {
     unnamed: 'You have an unsaved route.',
@@ -51,8 +64,10 @@ export const routes = {
     startMessage:
       'Or search for a place. The route follows roads and paths that suit a road bike.',
     nextTitle: 'Now tap where to go',
-    nextMessage: 'Each tap adds a waypoint.',
-    hint: 'Hold a waypoint to drag it, or tap it to remove it. Hold the map to insert one on the way.',
+    nextMessage:
+      'Hold a waypoint to drag it, or tap it to remove it. Hold the map to insert one on the way.',
+    addStop: 'Add {{name}}',
+    removeStop: 'Remove {{name}}',
     waypoint: 'Waypoint {{number}}',
     badWaypoint: 'Waypoint {{number}}, cannot be reached',
     removeWaypoint: 'Remove waypoint',
@@ -64,7 +79,6 @@ export const routes = {
     openLoop: 'Open the loop',
     showAll: 'Show the whole route',
     discard: 'Discard and leave',
-    imported: 'This route keeps the line of its GPX file.',
     reshape: 'Reshape',
     reshapeTitle: 'Reshape this route?',
     reshapeMessage:
@@ -79,7 +93,7 @@ export const routes = {
   },
   page: {
     planRide: 'Plan a ride',
-    openingTimes: 'Opening times',
+    openingTimes: 'See what is open when you arrive',
     edit: 'Edit route',
     copy: 'Make my own copy',
     export: 'Export GPX',

@@ -1,6 +1,37 @@
+// The screens for routes and stops.
+
+import BuilderScreen from '../../screens/routes/BuilderScreen';
+import RouteScreen from '../../screens/routes/RouteScreen';
+import StopScreen from '../../screens/stops/StopScreen';
+import { Stack } from '../stack';
+
 export type RouteParams = {
   Route: { routeId: string };
-  Stop: { poiId: string; routeId?: string; rideId?: string };
+  /** It shows the draft in the store: open it with `useOpenBuilder`. */
+  RouteBuilder: undefined;
+  Stop: {
+    poiId: string;
+    routeId?: string;
+    rideId?: string;
+    fromBuilder?: true;
+  };
 };
 
-export const routeScreens = <></>;
+// Otherwise iOS takes a drag along the elevation chart for a swipe back.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
+export const routeScreens = (
+  <>
+    <Stack.Screen
+      name="Route"
+      component={RouteScreen}
+      options={EDGE_SWIPE_ONLY}
+    />
+    <Stack.Screen
+      name="RouteBuilder"
+      component={BuilderScreen}
+      options={EDGE_SWIPE_ONLY}
+    />
+    <Stack.Screen name="Stop" component={StopScreen} />
+  </>
+);

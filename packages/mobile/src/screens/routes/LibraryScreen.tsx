@@ -1,8 +1,139 @@
-import type { ReactElement } from 'react';
+// The Routes tab: my routes and the community's, and the ways to make another.
+
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import RouteGlyph from 'lucide-react-native/icons/route';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import Chips from '../../components/controls/Chips';
+import RoundButton from '../../components/controls/RoundButton';
 import Screen from '../../components/layout/Screen';
+import PagedList from '../../components/lists/PagedList';
+import DraftNotice from '../../components/routes/DraftNotice';
+import FilterSheet from '../../components/routes/FilterSheet';
+import RouteRow from '../../components/routes/RouteRow';
+import ScopeSwitch, {
+  type RouteScope,
+} from '../../components/routes/ScopeSwitch';
+import EmptyState from '../../components/states/EmptyState';
+import Notice from '../../components/states/Notice';
+import {
+  filterQuery,
+  filtersText,
+  NO_FILTERS,
+} from '../../helpers/routeFilters';
+import { useGpxImport } from '../../hooks/routes/useGpxImport';
+import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
+import { useFormat } from '../../hooks/useFormat';
+import { useListRoutesInfiniteQuery } from '../../services/routes';
+import { spacing } from '../../theme/tokens';
+
+const SORTS = ['newest', 'popularity', 'distance'] as const;
 
 export default function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.routes')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const format = useFormat();
+  const openBuilder = useOpenBuilder();
+  const { importGpx, isImporting } = useGpxImport();
+  const [scope, setScope] = useState<RouteScope>('mine');
+  const [sort, setSort] = useState<(typeof SORTS)[number]>('newest');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const query = useListRoutesInfiniteQuery({
+    scope,
+    sort,
+    ...filterQuery(filters, format.units),
+  });
+
+  const filtered = filtersText(t, format, filters);
+  const build = {
+    label: t('routes.build'),
+    onPress: () => openBuilder({ id: uuid() }),
+  };
+  const clear = {
+    label: t('routes.filters.clear'),
+    onPress: () => setFilters(NO_FILTERS),
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <ScopeSwitch value={scope} onChange={setScope} />
+      <Chips<typeof sort>
+        options={SORTS.map(value => ({
+          value,
+          label: t(`routes.sorts.${value}`),
+        }))}
+        value={sort}
+        onChange={setSort}
+      />
+      {filtered !== '' && (
+        <Notice glyph={SlidersHorizontal} message={filtered} action={clear} />
+      )}
+      {isImporting && <Notice glyph={FileUp} message={t('routes.importing')} />}
+      <DraftNotice />
+    </View>
+  );
+  const empty = filtered ? (
+    <EmptyState glyph={RouteGlyph} title={t('routes.empty.filtered')} />
+  ) : (
+    <EmptyState
+      glyph={RouteGlyph}
+      title={t(`routes.empty.${scope}.title`)}
+      message={t(`routes.empty.${scope}.message`)}
+      action={build}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('common.tabs.routes')}
+      scrolls={false}
+      actions={
+        <View style={styles.actions}>
+          <RoundButton
+            glyph={SlidersHorizontal}
+            label={t('routes.filters.title')}
+            onPress={() => setIsFiltering(true)}
+          />
+          <RoundButton
+            glyph={FileUp}
+            label={t('routes.importGpx')}
+            disabled={isImporting}
+            onPress={importGpx}
+          />
+          <RoundButton look="primary" glyph={Plus} {...build} />
+        </View>
+      }
+    >
+      <PagedList
+        query={query}
+        keyOf={route => route.id}
+        header={header}
+        empty={empty}
+        renderItem={route => (
+          <RouteRow
+            route={route}
+            onPress={() => navigation.navigate('Route', { routeId: route.id })}
+          />
+        )}
+      />
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          onChange={setFilters}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.s },
+  actions: { flexDirection: 'row', gap: spacing.s },
+});

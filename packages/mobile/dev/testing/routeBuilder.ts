@@ -1,0 +1,53 @@
+// A phone whose server plans straight lines, and the gestures of the builder.
+
+import {
+  wholeList,
+  type LatLng,
+  type PlanRequest,
+  type Waypoint,
+} from '@softpedal/shared';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectDraft } from '../../src/store/routeDraft';
+import type { Call } from './fakeServer';
+import {
+  planThrough,
+  ROUTE_ID,
+  sampleRoute,
+  sampleStop,
+  STOP_ID,
+} from './records/routes';
+import { startSignedInPhone, type TestPhone } from './testPhone';
+
+export function straightPlan({ body }: Call): unknown {
+  return planThrough((body as PlanRequest).waypoints);
+}
+
+/** Its rider has the sample route, which passes the sample stop. */
+export async function startPlanningPhone(
+  options?: Parameters<typeof startSignedInPhone>[0]
+): Promise<TestPhone> {
+  const phone = await startSignedInPhone(options);
+  const { server } = phone;
+  server.on('POST /routes/plan', straightPlan);
+  server.on('GET /routes', wholeList([sampleRoute()]));
+  server.on(new RegExp(`^POST /routes$| /routes/${ROUTE_ID}$`), sampleRoute());
+  server.on(/^(GET \/pois|POST \/pois\/along)$/, wholeList([sampleStop()]));
+  server.on(`GET /pois/${STOP_ID}`, sampleStop());
+  return phone;
+}
+
+export async function openTab(name: string): Promise<void> {
+  const tab = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(tab));
+}
+
+export async function tapMap(...points: LatLng[]): Promise<void> {
+  for (const point of points) {
+    const map = await screen.findByLabelText('Map');
+    await act(async () => map.props.onPress(point));
+  }
+}
+
+export function waypointsOn({ runtime }: TestPhone): Waypoint[] {
+  return selectDraft(runtime.store.getState()).waypoints;
+}

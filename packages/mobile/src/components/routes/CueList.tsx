@@ -1,0 +1,45 @@
+// A route's turns in order. Pressing one shows where it is on the map.
+
+import type { RouteStep } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePointAt } from '../../context/RouteCursorContext';
+import { CUE_GLYPHS, cueText } from '../../helpers/cues';
+import { markText } from '../../helpers/stops';
+import { useFormat } from '../../hooks/useFormat';
+import Row from '../lists/Row';
+import Notice from '../states/Notice';
+import GrowingList from './GrowingList';
+
+interface CueListProps {
+  steps: RouteStep[];
+}
+
+export default function CueList({ steps }: CueListProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pointAt = usePointAt();
+
+  function whereText({ alongM, distanceM }: RouteStep): string {
+    const mark = markText(t, format, alongM);
+    const distance = format.distance(distanceM);
+    return distanceM > 0
+      ? t('routes.lists.thenRide', { mark, distance })
+      : mark;
+  }
+
+  if (steps.length === 0) return <Notice message={t('routes.lists.noTurns')} />;
+  return (
+    <GrowingList items={steps}>
+      {(step, index) => (
+        <Row
+          key={index}
+          glyph={CUE_GLYPHS[step.manoeuvre]}
+          title={cueText(t, step)}
+          detail={whereText(step)}
+          onPress={() => pointAt(step.alongM)}
+        />
+      )}
+    </GrowingList>
+  );
+}

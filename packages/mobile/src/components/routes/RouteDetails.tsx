@@ -1,0 +1,43 @@
+// What the builder and a route's page both tell about a line.
+
+import type { LatLng, RoutePlan } from '@softpedal/shared';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Segmented from '../controls/Segmented';
+import CueList from './CueList';
+import Elevation from './elevation/Elevation';
+import RouteFigures from './RouteFigures';
+import RouteNotes from './RouteNotes';
+
+interface RouteDetailsProps {
+  plan: RoutePlan;
+  line: LatLng[];
+  stops: ReactNode;
+}
+
+const LISTS = ['stops', 'turns'] as const;
+
+export default function RouteDetails({
+  plan,
+  line,
+  stops,
+}: RouteDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const [list, setList] = useState<(typeof LISTS)[number]>('stops');
+  return (
+    <>
+      <RouteFigures route={plan} />
+      <Elevation line={line} heights={plan.elevations} />
+      <RouteNotes notes={plan.notes} />
+      <Segmented<typeof list>
+        options={LISTS.map(value => ({
+          value,
+          label: t(`routes.lists.${value}`),
+        }))}
+        value={list}
+        onChange={setList}
+      />
+      {list === 'stops' ? stops : <CueList steps={plan.steps} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+// What can be done with a saved route, behind one floating button.
+
+import { useNavigation } from '@react-navigation/native';
+import type { Route } from '@softpedal/shared';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMe } from '../../hooks/useMe';
+import { useShareGpx } from '../../hooks/useShareGpx';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useDeleteRouteMutation } from '../../services/routes';
+import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
+import RoundButton from '../controls/RoundButton';
+import MenuSheet from '../layout/MenuSheet';
+
+interface RouteMenuProps {
+  route: Route;
+}
+
+export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const openBuilder = useOpenBuilder();
+  const shareGpx = useShareGpx();
+  const [deleteRoute] = useDeleteRouteMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isInBuilder = useAppSelector(selectDraft).id === route.id;
+  const isMine = useMe().id === route.ownerId;
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('routes.page.deleteTitle', { name: route.name }),
+      message: t('routes.page.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isSure || !(await attempt(deleteRoute(route.id).unwrap()))) return;
+    if (isInBuilder) dispatch(draftClosed());
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <RoundButton
+        look="floating"
+        glyph={Ellipsis}
+        label={t('common.more')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title={route.name}
+          onClose={() => setIsOpen(false)}
+          items={[
+            isMine && {
+              label: t('routes.page.edit'),
+              glyph: Pencil,
+              onPress: () => openBuilder(draftFrom(route, route.id)),
+            },
+            {
+              label: t('routes.page.copy'),
+              glyph: Copy,
+              onPress: () => openBuilder(draftFrom(route, uuid())),
+            },
+            {
+              label: t('routes.page.export'),
+              glyph: Share,
+              onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
+            },
+            isMine && {
+              label: t('routes.page.delete'),
+              glyph: Trash,
+              destructive: true,
+              onPress: remove,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+// The builder's floating buttons: the loop, and a menu of the rest.
+
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RepeatOff from 'lucide-react-native/icons/repeat-off';
+import Scan from 'lucide-react-native/icons/scan';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  closeLoop,
+  isLoop,
+  openLoop,
+  reverseWaypoints,
+} from '../../../helpers/waypoints';
+import { useDiscardDraft } from '../../../hooks/routes/useOpenBuilder';
+import { useEditWaypoints } from '../../../hooks/routes/useEditWaypoints';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectDraft } from '../../../store/routeDraft';
+import RoundButton from '../../controls/RoundButton';
+import MenuSheet from '../../layout/MenuSheet';
+
+interface BuilderToolsProps {
+  onShowAll(): void;
+}
+
+export default function BuilderTools({
+  onShowAll,
+}: BuilderToolsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edit = useEditWaypoints();
+  const discardDraft = useDiscardDraft();
+  const { waypoints, imported } = useAppSelector(selectDraft);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasLegs = waypoints.length > 1;
+  const isClosed = isLoop(waypoints);
+
+  return (
+    <>
+      {hasLegs && (
+        <RoundButton
+          look="floating"
+          glyph={isClosed ? RepeatOff : Repeat}
+          label={t(`routes.builder.${isClosed ? 'openLoop' : 'closeLoop'}`)}
+          onPress={() => edit(isClosed ? openLoop : closeLoop)}
+        />
+      )}
+      {(waypoints.length > 0 || imported) && (
+        <RoundButton
+          look="floating"
+          glyph={Ellipsis}
+          label={t('routes.builder.options')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('routes.builder.options')}
+          onClose={() => setIsMenuOpen(false)}
+          items={[
+            {
+              label: t('routes.builder.reverse'),
+              glyph: ArrowLeftRight,
+              onPress: () => edit(reverseWaypoints),
+            },
+            {
+              label: t('routes.builder.showAll'),
+              glyph: Scan,
+              onPress: onShowAll,
+            },
+            {
+              label: t('routes.builder.discard'),
+              glyph: Trash,
+              destructive: true,
+              onPress: async () =>
+                (await discardDraft()) && navigation.goBack(),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+// The body of both elevation drawings, coloured by gradient. A steeper stretch
+// is also darker, so that it shows without colour.
+
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import { useTheme } from '../../../context/ThemeContext';
+import { EFFORTS } from '../../../helpers/elevation';
+import { wallPaths, type Post } from '../../../helpers/elevationShapes';
+
+export const EFFORT_LOOKS = {
+  easy: { color: 'accent', opacity: 0.18 },
+  hard: { color: 'warning', opacity: 0.42 },
+  steep: { color: 'danger', opacity: 0.8 },
+} as const;
+
+interface WallsProps {
+  posts: Post[];
+}
+
+export default memo(function Walls({ posts }: WallsProps): ReactElement[] {
+  const { colors } = useTheme();
+  return EFFORTS.map(effort => {
+    const { wall, crest } = wallPaths(posts, effort);
+    const { color, opacity } = EFFORT_LOOKS[effort];
+    return (
+      <G key={effort}>
+        <Path d={wall} fill={colors[color]} fillOpacity={opacity} />
+        <Path
+          d={crest}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+      </G>
+    );
+  });
+});

@@ -1,0 +1,72 @@
+// "Add as waypoint": puts a stop into a route's nearest leg, and opens the builder
+// to show the result. Someone else's route is copied first.
+
+import { useNavigation } from '@react-navigation/native';
+import { decodeLine, type LatLng, type Poi } from '@softpedal/shared';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useRuntime } from '../../context/RuntimeContext';
+import { insertStop } from '../../helpers/waypoints';
+import { routesApi, useLazyGetRouteQuery } from '../../services/routes';
+import {
+  draftFrom,
+  selectDraft,
+  selectUnsavedDraft,
+} from '../../store/routeDraft';
+import { useEditWaypoints } from '../routes/useEditWaypoints';
+import { useStartDraft } from '../routes/useOpenBuilder';
+import { useAttempt } from '../useAttempt';
+import { useMe } from '../useMe';
+
+export type StopTarget = 'draft' | 'new' | { routeId: string };
+
+interface AddStop {
+  isAdding: boolean;
+  addTo(target: StopTarget): Promise<void>;
+}
+
+export function useAddStop(stop: Poi): AddStop {
+  const navigation = useNavigation();
+  const { store } = useRuntime();
+  const me = useMe();
+  const attempt = useAttempt();
+  const edit = useEditWaypoints();
+  const startDraft = useStartDraft();
+  const [getRoute] = useLazyGetRouteQuery();
+  const [planRoute] = routesApi.useLazyPlanRouteQuery();
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function bringToBuilder(target: StopTarget): Promise<boolean> {
+    if (target === 'draft') return true;
+    if (target === 'new') return startDraft({ id: uuid() });
+    const { routeId } = target;
+    if (selectUnsavedDraft(store.getState())?.sourceId === routeId) return true;
+    const route = await getRoute(routeId).unwrap();
+    return startDraft(
+      draftFrom(route, route.ownerId === me.id ? routeId : uuid())
+    );
+  }
+
+  async function lineOfDraft(): Promise<LatLng[]> {
+    const { waypoints, imported } = selectDraft(store.getState());
+    const plan =
+      waypoints.length > 1 ? (await planRoute(waypoints, true)).data : imported;
+    return decodeLine(plan?.polyline ?? '');
+  }
+
+  async function add(target: StopTarget): Promise<void> {
+    if (!(await bringToBuilder(target))) return;
+    const line = await lineOfDraft();
+    if (await edit(before => insertStop(before, line, stop)))
+      navigation.navigate('RouteBuilder', undefined, { pop: true });
+  }
+
+  return {
+    isAdding,
+    async addTo(target) {
+      setIsAdding(true);
+      await attempt(add(target));
+      setIsAdding(false);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+// The route that the Coffee tab follows, and the ride that says when. Until the
+// rider chooses, that is their next ride, or else their newest route.
+
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { RideSummary } from '@softpedal/shared';
+import {
+  GOING,
+  useGetRideQuery,
+  useListRidesInfiniteQuery,
+} from '../../services/rides';
+import { useListRoutesInfiniteQuery } from '../../services/routes';
+
+export interface OutingChoice {
+  routeId?: string;
+  /** Null is "leaving now". Left out, it is my next ride on the route. */
+  rideId?: string | null;
+}
+
+export interface Outing {
+  routeId?: string;
+  rideId?: string;
+  ride?: RideSummary;
+  /** My upcoming rides that have a route. */
+  rides: RideSummary[];
+  isLoading: boolean;
+}
+
+export function useOuting(choice: OutingChoice): Outing {
+  const myRides = useListRidesInfiniteQuery(GOING);
+  const myRoutes = useListRoutesInfiniteQuery({
+    scope: 'mine',
+    sort: 'newest',
+  });
+  const rides =
+    myRides.data?.pages[0]?.items.filter(ride => ride.routeId) ?? [];
+  const newestRoute = myRoutes.data?.pages[0]?.items[0];
+
+  const nextRide = rides.find(
+    ({ routeId }) => !choice.routeId || routeId === choice.routeId
+  );
+  const rideId =
+    choice.rideId === null ? undefined : (choice.rideId ?? nextRide?.id);
+  const listed = rides.find(({ id }) => id === rideId);
+  const unlisted = useGetRideQuery(rideId && !listed ? rideId : skipToken);
+  const ride = listed ?? unlisted.currentData;
+
+  return {
+    routeId: ride?.routeId ?? choice.routeId ?? newestRoute?.id,
+    rideId,
+    ride,
+    rides,
+    isLoading: myRides.isLoading || myRoutes.isLoading,
+  };
+}

@@ -1,0 +1,97 @@
+// A saved route: its line, hills, stops and turns, and the way to ride it.
+
+import type { Poi } from '@softpedal/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
+import LoadedScreen from '../../components/layout/LoadedScreen';
+import MapLayout from '../../components/map/MapLayout';
+import DraftNotice from '../../components/routes/DraftNotice';
+import RouteDetails from '../../components/routes/RouteDetails';
+import RouteMap from '../../components/routes/RouteMap';
+import RouteMenu from '../../components/routes/RouteMenu';
+import { stopPins } from '../../components/stops/stopPins';
+import StopsAlong from '../../components/stops/StopsAlong';
+import { RouteCursorProvider } from '../../context/RouteCursorContext';
+import { filterStops, type StopFilter } from '../../helpers/stops';
+import { useLine } from '../../hooks/routes/useLine';
+import { useRouteByline } from '../../hooks/routes/useRouteByline';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetRouteQuery } from '../../services/routes';
+import { useListStopsQuery } from '../../services/stops';
+
+export default function RouteScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Route'>): ReactElement {
+  const { routeId } = params;
+  const { t } = useTranslation();
+  const bylineOf = useRouteByline();
+  const query = useGetRouteQuery(routeId);
+  const stops = useListStopsQuery({ routeId });
+  const [filter, setFilter] = useState<StopFilter>('cafe');
+  const line = useLine(query.currentData?.polyline);
+  const camera = useMemo(() => ({ fit: line }), [line]);
+  const pins = stopPins(t, filterStops(stops.data ?? [], filter), openStop);
+
+  function openStop({ id }: Poi): void {
+    navigation.navigate('Stop', { poiId: id, routeId });
+  }
+
+  function openCoffee(): void {
+    navigation.popTo('Tabs', { screen: 'Coffee', params: { routeId } });
+  }
+
+  return (
+    <RouteCursorProvider>
+      <LoadedScreen query={query}>
+        {route => (
+          <MapLayout
+            sheetShare={0.52}
+            map={<RouteMap camera={camera} line={line} pins={pins} />}
+            header={<RouteMenu route={route} />}
+            footer={
+              <Button
+                label={t('routes.page.planRide')}
+                onPress={() => navigation.navigate('RideEditor', { routeId })}
+              />
+            }
+          >
+            <View>
+              <AppText role="heading" variant="heading">
+                {route.name}
+              </AppText>
+              <AppText variant="small" color="quiet">
+                {bylineOf(route)}
+              </AppText>
+            </View>
+            <DraftNotice routeId={routeId} />
+            <RouteDetails
+              plan={route}
+              line={line}
+              stops={
+                <>
+                  <StopsAlong
+                    query={stops}
+                    filter={filter}
+                    onFilter={setFilter}
+                    onOpen={openStop}
+                  />
+                  <Button
+                    look="secondary"
+                    glyph={Clock}
+                    label={t('routes.page.openingTimes')}
+                    onPress={openCoffee}
+                  />
+                </>
+              }
+            />
+          </MapLayout>
+        )}
+      </LoadedScreen>
+    </RouteCursorProvider>
+  );
+}
