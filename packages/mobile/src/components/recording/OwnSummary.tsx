@@ -27,6 +27,7 @@ import RideMediaSection from './RideMediaSection';
 import SummaryMenu from './SummaryMenu';
 import TrackFigures from './TrackFigures';
 import TrackMap from './TrackMap';
+import UploadBadge from './UploadBadge';
 import UploadRow from './UploadRow';
 
 interface OwnSummaryProps {
@@ -109,11 +110,25 @@ export default function OwnSummary({
             {title}
           </AppText>
         )}
-        <TrackFigures track={track} />
+        <TrackFigures
+          track={track}
+          trailing={
+            stored && (
+              <>
+                <AppText variant="small" color="quiet">
+                  {t('recording.uploads.kinds.track')}
+                </AppText>
+                <UploadBadge upload={upload} />
+              </>
+            )
+          }
+        />
         {track.samples.some(({ hidden }) => hidden) && (
           <Notice glyph={Shield} message={t('recording.summary.hiddenPart')} />
         )}
-        {stored && <UploadRow kind="track" upload={upload} />}
+        {upload?.entry.state === 'failed' && (
+          <UploadRow kind="track" upload={upload} />
+        )}
         <RideMediaSection rideId={rideId} media={media} />
       </MapLayout>
       {sheet === 'menu' && (

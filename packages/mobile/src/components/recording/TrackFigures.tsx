@@ -1,6 +1,6 @@
 // When a track was ridden, and its distance, climb and times.
 
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -13,11 +13,14 @@ import Notice from '../states/Notice';
 interface TrackFiguresProps {
   track: TrackContent;
   riderName?: string;
+  /** At the end of the date's line. */
+  trailing?: ReactNode;
 }
 
 export default function TrackFigures({
   track,
   riderName,
+  trailing,
 }: TrackFiguresProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -26,11 +29,14 @@ export default function TrackFigures({
 
   return (
     <View style={styles.frame}>
-      <AppText variant="small" color="quiet">
-        {[riderName, format.longDay(first.t), format.time(first.t)]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
+      <View style={styles.line}>
+        <AppText variant="small" color="quiet" style={styles.when}>
+          {[riderName, format.day(first.t), format.time(first.t)]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        {trailing}
+      </View>
       <FigureTiles
         figures={[
           {
@@ -59,4 +65,8 @@ export default function TrackFigures({
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: spacing.s } });
+const styles = StyleSheet.create({
+  frame: { gap: spacing.s },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  when: { flex: 1 },
+});

@@ -6,17 +6,19 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectUnsentEntries } from '../../store/outbox';
+import { selectUploads } from '../../outbox/uploads';
 import Notice from '../states/Notice';
 
 export default function UnsentNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unsent = useAppSelector(selectUnsentEntries);
+  const unsent = useAppSelector(selectUploads);
   // Most entries are gone in a moment, and would only make the screen jump.
-  if (!unsent.some(({ failure, file }) => failure || file)) return null;
+  if (!unsent.some(({ entry }) => entry.failure || entry.file)) return null;
 
-  const failedCount = unsent.filter(({ state }) => state === 'failed').length;
+  const failedCount = unsent.filter(
+    ({ entry }) => entry.state === 'failed'
+  ).length;
   const action = {
     label: t('recording.uploads.view'),
     onPress: () => navigation.navigate('Uploads'),
