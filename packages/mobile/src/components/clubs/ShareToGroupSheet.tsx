@@ -1,18 +1,17 @@
 // A sheet that posts my track of a ride, with its photos, to a group's feed.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_POST_PHOTOS, newPost, type Group } from '@softpedal/shared';
+import { MAX_POST_PHOTOS, type Group } from '@softpedal/shared';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useMyGroups } from '../../hooks/rides/useMyGroups';
 import { useToast } from '../../hooks/useToast';
-import { queuePost } from '../../outbox/posts';
-import { MY_GROUPS, useListGroupsInfiniteQuery } from '../../services/groups';
+import { captionForm, queuePost } from '../../outbox/posts';
 import Avatar from '../basics/Avatar';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
@@ -30,8 +29,6 @@ interface ShareToGroupSheetProps {
   onClose(): void;
 }
 
-const captionForm = z.object({ caption: newPost.shape.caption });
-
 function ShareForm({
   rideId,
   mediaIds,
@@ -40,14 +37,14 @@ function ShareForm({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const toast = useToast();
-  const query = useListGroupsInfiniteQuery(MY_GROUPS);
+  const query = useMyGroups();
   const [picked, setPicked] = useState<Group>();
   const [withPhotos, setWithPhotos] = useState(true);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(captionForm),
     defaultValues: { caption: '' },
   });
-  const groups = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const groups = query.currentData ?? [];
   const chosen = groups.length === 1 ? groups[0] : picked;
   const photoIds = mediaIds.slice(0, MAX_POST_PHOTOS);
 
@@ -91,13 +88,6 @@ function ShareForm({
           />
         ))}
       </View>
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={t('clubs.share.moreGroups')}
-          onPress={query.fetchNextPage}
-        />
-      )}
       <FormField
         control={control}
         name="caption"

@@ -1,0 +1,90 @@
+// Who is in a group, with search, and for admins a menu on each rider.
+
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS, type Member } from '@softpedal/shared';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSettled } from '../../../hooks/useSettled';
+import { useListMembersInfiniteQuery } from '../../../services/groups';
+import { spacing } from '../../../theme/tokens';
+import Avatar from '../../basics/Avatar';
+import Badge from '../../basics/Badge';
+import RoundButton from '../../controls/RoundButton';
+import SearchField from '../../controls/SearchField';
+import PagedList from '../../lists/PagedList';
+import Row from '../../lists/Row';
+import EmptyState from '../../states/EmptyState';
+import MemberMenu from '../admin/MemberMenu';
+import type { TabProps } from './TabStrip';
+
+export default function MembersTab({ group }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [typed, setTyped] = useState('');
+  const [managed, setManaged] = useState<Member | null>(null);
+  const q = useSettled(typed.trim());
+
+  function rowOf(member: Member): ReactElement {
+    const { userId, displayName: name, role, joinedAt } = member;
+    const isOwner = userId === group.ownerId;
+    const rank = isOwner ? 'owner' : 'admin';
+    return (
+      <Row
+        title={name}
+        detail={t('clubs.members.joined', { date: format.date(joinedAt) })}
+        leading={<Avatar id={userId} {...member} />}
+        trailing={
+          role === 'admin' && <Badge label={t(`clubs.members.${rank}`)} />
+        }
+        onPress={() => navigation.navigate('Rider', { userId })}
+        control={
+          group.myRole === 'admin' &&
+          !isOwner && (
+            <RoundButton
+              look="bare"
+              glyph={Ellipsis}
+              label={t('clubs.members.manage', { name })}
+              onPress={() => {
+                Keyboard.dismiss();
+                setManaged(member);
+              }}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        query={useListMembersInfiniteQuery({ groupId: group.id, q })}
+        keyOf={member => member.userId}
+        renderItem={rowOf}
+        header={
+          <View style={styles.search}>
+            <SearchField
+              label={t('clubs.members.search')}
+              maxLength={LIMITS.nameCharacters}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </View>
+        }
+        empty={<EmptyState glyph={Users} title={t('clubs.members.noMatch')} />}
+      />
+      {managed && (
+        <MemberMenu member={managed} onClose={() => setManaged(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginTop: spacing.l, marginBottom: spacing.xs },
+});

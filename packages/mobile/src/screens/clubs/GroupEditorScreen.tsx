@@ -1,0 +1,107 @@
+// Founds a group, or changes its name, description and visibility.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { GROUP_VISIBILITIES, newGroup, type Group } from '@softpedal/shared';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import AdminOnly from '../../components/clubs/admin/AdminOnly';
+import Button from '../../components/controls/Button';
+import FormField from '../../components/controls/FormField';
+import Screen from '../../components/layout/Screen';
+import ChoiceRow from '../../components/lists/ChoiceRow';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useChangeGroupMutation,
+  useCreateGroupMutation,
+} from '../../services/groups';
+
+interface GroupFormProps {
+  group?: Group;
+  onSaved(groupId: string): void;
+}
+
+const GLYPHS = { public: Globe, private: Lock };
+
+function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const [createGroup] = useCreateGroupMutation();
+  const [changeGroup] = useChangeGroupMutation();
+  const [id] = useState(() => group?.id ?? uuid());
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(newGroup),
+    defaultValues: {
+      id,
+      name: group?.name ?? '',
+      description: group?.description ?? '',
+      visibility: group?.visibility ?? 'private',
+    },
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  const save = handleSubmit(async values => {
+    const saving = group ? changeGroup(values) : createGroup(values);
+    if (!(await attempt(saving.unwrap()))) return;
+    allowLeaving();
+    onSaved(id);
+  });
+
+  return (
+    <Screen
+      title={t(group ? 'clubs.editor.editTitle' : 'clubs.editor.newTitle')}
+      footer={
+        <Button
+          label={t(group ? 'common.save' : 'clubs.editor.create')}
+          busy={formState.isSubmitting}
+          onPress={save}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label={t('clubs.editor.name')}
+        autoCapitalize="words"
+      />
+      <FormField
+        multiline
+        control={control}
+        name="description"
+        label={t('clubs.editor.description')}
+        placeholder={t('clubs.editor.descriptionHint')}
+      />
+      <View role="radiogroup">
+        {GROUP_VISIBILITIES.map(value => (
+          <ChoiceRow
+            key={value}
+            glyph={GLYPHS[value]}
+            title={t(`clubs.editor.${value}.title`)}
+            detail={t(`clubs.editor.${value}.detail`)}
+            chosen={value === watch('visibility')}
+            onPress={() => setValue('visibility', value, { shouldDirty: true })}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+export default function GroupEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'GroupEditor'>): ReactElement {
+  return params.groupId ? (
+    <AdminOnly groupId={params.groupId}>
+      {group => <GroupForm group={group} onSaved={() => navigation.goBack()} />}
+    </AdminOnly>
+  ) : (
+    <GroupForm onSaved={groupId => navigation.replace('Group', { groupId })} />
+  );
+}

@@ -1,0 +1,102 @@
+// Reads an invite from the camera, or from a code or link that is typed or pasted.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { inviteCodeIn } from '@softpedal/shared';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import Viewfinder from '../../components/clubs/Viewfinder';
+import Button from '../../components/controls/Button';
+import FormField from '../../components/controls/FormField';
+import Screen from '../../components/layout/Screen';
+import EmptyState from '../../components/states/EmptyState';
+import FailureNotice from '../../components/states/FailureNotice';
+import Notice from '../../components/states/Notice';
+import { useDevice } from '../../context/RuntimeContext';
+import type { ScreenProps } from '../../navigation/types';
+import { usePreviewInviteQuery } from '../../services/groups';
+
+const typedInvite = z.object({
+  text: z.string().refine(inviteCodeIn, 'inviteCode'),
+});
+
+export default function ScanInviteScreen({
+  navigation,
+}: ScreenProps<'ScanInvite'>): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const isFocused = useIsFocused();
+  const [obstacle, setObstacle] = useState<'refused' | 'noCamera'>();
+  // The camera reports one code many times a second. As state, it counts once.
+  const [read, setRead] = useState('');
+  const code = inviteCodeIn(read);
+  const lookUp = usePreviewInviteQuery(code ?? skipToken);
+  const inviteCode = lookUp.currentData?.inviteCode;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(typedInvite),
+    defaultValues: { text: '' },
+  });
+  const submit = handleSubmit(({ text }) => setRead(text));
+
+  useEffect(() => {
+    if (inviteCode) navigation.replace('JoinGroup', { inviteCode });
+  }, [inviteCode, navigation]);
+
+  return (
+    <Screen
+      title={t('clubs.scan.title')}
+      scrolls={obstacle !== undefined}
+      footer={
+        <>
+          {read !== '' && !code && (
+            <Notice tone="warning" message={t('clubs.scan.notAnInvite')} />
+          )}
+          <FailureNotice error={lookUp.error} onRetry={lookUp.refetch} />
+          <FormField
+            control={control}
+            name="text"
+            label={t('clubs.scan.field')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={() => submit()}
+          />
+          <Button
+            label={t('clubs.scan.find')}
+            busy={lookUp.isFetching}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {!obstacle && isFocused && (
+        <Viewfinder onScan={setRead} onUnavailable={setObstacle} />
+      )}
+      {obstacle && (
+        <EmptyState
+          glyph={CameraOff}
+          title={t(`clubs.scan.${obstacle}.title`)}
+          message={t(`clubs.scan.${obstacle}.message`)}
+        />
+      )}
+      {obstacle === 'refused' && (
+        <>
+          <Button
+            look="secondary"
+            label={t('common.openSettings')}
+            onPress={links.openAppSettings}
+          />
+          <Button
+            look="text"
+            label={t('clubs.scan.again')}
+            onPress={() => setObstacle(undefined)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
