@@ -1,9 +1,9 @@
-// Sends an SOS, and opens the rider's own text message to their contacts.
+// Sends an SOS or ends it, and opens the rider's own text message to their contacts.
 
 import { dialledNumber, SECOND_MS, type NewContact } from '@softpedal/shared';
 import type { Fix } from '../device/location';
 import { sosText } from '../helpers/sosText';
-import { queueSos } from '../outbox/sosPresses';
+import { queueAllClear, queueSos } from '../outbox/sosPresses';
 import { selectUser } from '../store/account';
 import { selectIsOffline } from '../store/connection';
 import { selectFix } from '../store/readings';
@@ -43,6 +43,10 @@ function waitForLinks({ device, store }: Core): Promise<void> {
   });
 }
 
+function numbersOf(contacts: NewContact[]): string[] {
+  return contacts.map(({ phone }) => dialledNumber(phone));
+}
+
 export function contactsToAlert(contacts: NewContact[] | null): NewContact[] {
   return contacts?.filter(contact => contact.notifyOnSos) ?? [];
 }
@@ -56,7 +60,7 @@ export async function textContacts(
   const state = core.store.getState();
   const links = selectMySos(state)?.receipt?.links ?? [];
   await core.device.links.composeText(
-    contacts.map(({ phone }) => dialledNumber(phone)),
+    numbersOf(contacts),
     sosText(core.i18n.t, {
       riderName: selectUser(state)?.displayName ?? '',
       position: fix && { ...fix, time: core.selectFormat(state).time(fix.t) },
@@ -74,4 +78,18 @@ export async function sendSos(online: Online, rideId: string): Promise<void> {
   const contacts = contactsToAlert(selectContacts(state));
   if (selectMySos(state) && contacts.length > 0)
     await textContacts(online, contacts);
+}
+
+/** A contact who was texted coordinates alone has no link to learn it from. */
+export async function sendAllClear(online: Online): Promise<void> {
+  await queueAllClear(online);
+  const state = online.store.getState();
+  const contacts = contactsToAlert(selectContacts(state));
+  if (contacts.length === 0) return;
+  await online.device.links.composeText(
+    numbersOf(contacts),
+    online.i18n.t('safety.text.allClear', {
+      name: selectUser(state)?.displayName,
+    })
+  );
 }

@@ -1,7 +1,8 @@
 // Keeps the phone's copy of the rider's zones, contacts and SOS in step with
 // the server.
 
-import { SECOND_MS, type Sos } from '@softpedal/shared';
+import { isAsyncThunkAction, type Action } from '@reduxjs/toolkit';
+import { SECOND_MS, type Sos, type Stop } from '@softpedal/shared';
 import { LINK_PREFIX } from '../config/links';
 import { isPassing, toFailure } from '../helpers/failure';
 import { api } from '../services/api';
@@ -26,45 +27,43 @@ const SOURCES = {
 const ASK_AGAIN_MS = 10 * SECOND_MS;
 const ARRIVAL_NOTIFICATION = 'sos-arrived';
 
+function requestIdOf(action: Action): string | null {
+  return isAsyncThunkAction(action) ? action.meta.requestId : null;
+}
+
 function keepCopied(core: Core, topic: keyof SafetyState): void {
   const { device, listen, store } = core;
   const source = SOURCES[topic];
-  // An answer that set out before a change arrived would undo that change.
-  let isOvertaken = false;
+  let cancelRetry: Stop | undefined;
 
   function askAgain(): void {
     if (!selectIsOffline(store.getState()))
       store.dispatch(api.util.invalidateTags([topic]));
   }
 
+  // An answer that set out before a change arrived would undo that change.
+  const overtakes = (action: Action): boolean =>
+    accountForgotten.match(action) ||
+    (entryDelivered.match(action) &&
+      Boolean(action.payload.entry.refreshes?.includes(topic)));
+
   keepFetched(core, source.initiate());
   listen({
     predicate: action => source.matchPending(action),
-    effect() {
-      isOvertaken = false;
-    },
-  });
-  listen({
-    predicate: action =>
-      accountForgotten.match(action) ||
-      (entryDelivered.match(action) &&
-        Boolean(action.payload.entry.refreshes?.includes(topic))),
-    effect() {
-      isOvertaken = true;
-    },
-  });
-  listen({
-    predicate: action => source.matchFulfilled(action) && !isOvertaken,
-    effect() {
-      const { data } = source.select()(store.getState());
-      if (data) store.dispatch(safetyFetched({ [topic]: data.items }));
-    },
-  });
-  listen({
-    predicate: action =>
-      source.matchRejected(action) && isPassing(toFailure(action.payload)),
-    effect() {
-      device.clock.after(ASK_AGAIN_MS, askAgain);
+    async effect(asked, { take }) {
+      const [outcome] = await take(
+        action =>
+          overtakes(action) || requestIdOf(action) === requestIdOf(asked)
+      );
+      if (source.matchFulfilled(outcome))
+        store.dispatch(safetyFetched({ [topic]: outcome.payload.items }));
+      if (
+        source.matchRejected(outcome) &&
+        isPassing(toFailure(outcome.payload))
+      ) {
+        cancelRetry?.();
+        cancelRetry = device.clock.after(ASK_AGAIN_MS, askAgain);
+      }
     },
   });
 }

@@ -3,8 +3,7 @@
 import { dialledNumber, type NewContact } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { queueAllClear } from '../../outbox/sosPresses';
-import { sendSos, textContacts } from '../../runtime/sendSos';
+import { sendAllClear, sendSos, textContacts } from '../../runtime/sendSos';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
 
@@ -36,7 +35,7 @@ export function useSosActions(): SosActions {
         confirmLabel: t('safety.sos.clearConfirm'),
         destructive: false,
       });
-      if (isOk) await queueAllClear(runtime);
+      if (isOk) await sendAllClear(runtime).catch(sayTextFailed);
     },
   };
 }

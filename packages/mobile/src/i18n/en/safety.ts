@@ -151,7 +151,7 @@ export const safety = {
       'Your SOS goes out as soon as there is a connection. A call or a text message may get through now.',
     refused:
       'The server did not take your SOS, so nobody has been alerted. Call or text for help.',
-    ridersAlerted_zero: 'There is no other rider on this ride to alert.',
+    ridersAlerted_zero: 'No other rider was alerted.',
     ridersAlerted_one: '{{count}} rider was alerted.',
     ridersAlerted_other: '{{count}} riders were alerted.',
     linksOpened_one: '{{count}} contact opened your link.',
@@ -192,6 +192,7 @@ export const safety = {
     position: 'My position at {{time}}: {{coordinates}}',
     noPosition: 'My phone does not know where I am.',
     link: 'Follow me live: {{url}}',
+    allClear: '{{name}} here: I am OK, and no longer need help.',
     namedLink: '{{name}}, follow me live: {{url}}',
   },
   view: {

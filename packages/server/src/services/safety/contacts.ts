@@ -12,6 +12,7 @@ import { inTransaction } from '../../db/database';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { addToList, removeFromList, type ShortList } from './shortLists';
+import { tellNewContacts } from './sosNews';
 
 const CONTACTS: ShortList = {
   table: 'contacts',
@@ -52,7 +53,8 @@ export async function addContact(
   contact: NewContact
 ): Promise<EmergencyContact> {
   await addToList(context, CONTACTS, { ...contact, userId });
-  await announceChange(context, [userId], 'contacts');
+  await tellNewContacts(context, userId);
+  await announceChange(context, [userId], 'contacts', 'sos');
   return getContact(context, userId, contact.id);
 }
 
@@ -83,6 +85,7 @@ export async function changeContact(
     }
     return contact;
   });
+  await tellNewContacts(context, userId);
   await announceChange(context, [userId], 'contacts', 'sos');
   return after;
 }

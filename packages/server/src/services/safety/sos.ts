@@ -35,9 +35,9 @@ export async function raiseSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = believedDate(context, at);
-  await inTransaction(context, async context => {
+  const alertId = await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
-    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return;
+    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return null;
 
     const raisedAt = pressedAt ?? now;
     if (alert.active) {
@@ -53,8 +53,10 @@ export async function raiseSos(
       await setActive(context, alert, true);
       await resetLinks(context, alert.id);
     }
-    await prepareLinks(context, alert.id, rider.userId);
+    return alert.id;
   });
+  // After the commit, so that this and a contact being saved cannot miss each other.
+  if (alertId) await prepareLinks(context, alertId, rider.userId);
   await tellEveryone(context, rider);
   return getSos(context, rider);
 }

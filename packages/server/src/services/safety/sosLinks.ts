@@ -4,34 +4,40 @@
 import { randomBytes } from 'node:crypto';
 import type { SosLink } from '@softpedal/shared';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
 
 /** In hex, because messengers leave a trailing - or _ out of a link. */
 function newToken(): string {
   return randomBytes(16).toString('hex');
 }
 
-/** Gives a link to each contact who is to be alerted and has none yet. */
-export async function prepareLinks(
-  { db }: Context,
+/** Makes a link for each contact who is to be alerted and has none. Gives their ids. */
+export function prepareLinks(
+  context: Context,
   alertId: string,
   userId: string
-): Promise<void> {
-  const contacts = await db
-    .selectFrom('contacts')
-    .select('id as contactId')
-    .where('userId', '=', userId)
-    .where('notifyOnSos', '=', true)
-    // A contact deleted at this moment must not make the SOS fail.
-    .forKeyShare()
-    .execute();
-  if (contacts.length === 0) return;
-  await db
-    .insertInto('sosLinks')
-    .values(
-      contacts.map(contact => ({ ...contact, alertId, token: newToken() }))
-    )
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+): Promise<string[]> {
+  return inTransaction(context, async ({ db }) => {
+    const contacts = await db
+      .selectFrom('contacts')
+      .select('id as contactId')
+      .where('userId', '=', userId)
+      .where('notifyOnSos', '=', true)
+      .orderBy('id')
+      // A contact deleted at this moment must not make the SOS fail.
+      .forKeyShare()
+      .execute();
+    if (contacts.length === 0) return [];
+    const made = await db
+      .insertInto('sosLinks')
+      .values(
+        contacts.map(contact => ({ ...contact, alertId, token: newToken() }))
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .returning('contactId')
+      .execute();
+    return made.map(({ contactId }) => contactId);
+  });
 }
 
 /** Having seen an earlier SOS is not having seen this one. */

@@ -1,19 +1,20 @@
 // Tells the ride and the emergency contacts that an SOS began or ended.
 
 import { randomUUID } from 'node:crypto';
-import type { Language } from '@softpedal/shared';
+import type { Language, SosLink } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { translator } from '../../i18n';
 import { announceChange, sendFrame } from '../announce';
 import { notify } from '../notifications/notify';
 import { blockedEitherWay } from './blocks';
-import { updateAlert, type RiderOnRide } from './sosAlerts';
-import { linksOf } from './sosLinks';
+import { openAlerts, updateAlert, type RiderOnRide } from './sosAlerts';
+import { linksOf, prepareLinks } from './sosLinks';
 
 interface News extends RiderOnRide {
   alertId: string;
   active: boolean;
+  announced: boolean;
   wasRemoved: boolean;
   alertedIds: string[];
   riderName: string;
@@ -21,7 +22,7 @@ interface News extends RiderOnRide {
   language: Language;
 }
 
-function untoldNews(
+function newsOf(
   { db }: Context,
   { rideId, userId }: RiderOnRide
 ): Promise<News | undefined> {
@@ -41,13 +42,13 @@ function untoldNews(
       'sosActive as active',
       sql<boolean>`rsvp = 'removed'`.as('wasRemoved'),
       'alertedIds',
+      'announced',
       'displayName as riderName',
       'title as rideTitle',
       'language',
     ])
     .where('sosAlerts.rideId', '=', rideId)
     .where('sosAlerts.userId', '=', userId)
-    .where('announced', '=', false)
     .executeTakeFirst();
 }
 
@@ -86,11 +87,14 @@ async function tellOpenApps(
 }
 
 /** In the rider's language, which is the best guess at their contacts'. */
-async function pushToContacts(context: Context, news: News): Promise<void> {
+async function pushToContacts(
+  context: Context,
+  news: News,
+  links: SosLink[]
+): Promise<void> {
   const t = translator(news.language);
   const kind = news.active ? 'sos' : 'sosCleared';
   const name = news.riderName || t('sosPage.unnamed');
-  const links = await linksOf(context, news.alertId);
   await Promise.all(
     links.map(link =>
       context.push.send(link.contactId, {
@@ -112,8 +116,8 @@ export async function tellEveryone(
   context: Context,
   rider: RiderOnRide
 ): Promise<void> {
-  const news = await untoldNews(context, rider);
-  if (!news) return;
+  const news = await newsOf(context, rider);
+  if (!news || news.announced) return;
   const { alertId, active, rideId, rideTitle, riderName } = news;
   const riderIds = await ridersToTell(context, news);
   const kind = active ? 'sos' : 'sosCleared';
@@ -121,7 +125,9 @@ export async function tellEveryone(
   const frames = tellOpenApps(context, news, riderIds);
   // A failed push must not keep the links from the rider's own text message.
   const pushes = Promise.allSettled([
-    pushToContacts(context, news),
+    linksOf(context, alertId).then(links =>
+      pushToContacts(context, news, links)
+    ),
     notify(context, riderIds, {
       kind,
       rideId,
@@ -139,4 +145,22 @@ export async function tellEveryone(
   const failure = outcomes.find(outcome => outcome.status === 'rejected');
   if (failure) context.log.error({ err: failure.reason }, 'An SOS push failed');
   else await updateAlert(context, alertId, { announced: true });
+}
+
+/** A contact saved with no signal can reach the server just after the SOS. */
+export async function tellNewContacts(
+  context: Context,
+  userId: string
+): Promise<void> {
+  for (const { id, rideId } of await openAlerts(context, userId)) {
+    const newIds = await prepareLinks(context, id, userId);
+    const news = await newsOf(context, { rideId, userId });
+    if (!news) continue;
+    const links = await linksOf(context, id);
+    await pushToContacts(
+      context,
+      news,
+      links.filter(({ contactId }) => newIds.includes(contactId))
+    ).catch(err => context.log.error({ err }, 'An SOS push failed'));
+  }
 }

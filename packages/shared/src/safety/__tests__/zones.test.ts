@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { metresBetween, moveBy } from '../../geometry/distance';
-import { isInsideZone, shiftZoneCentre } from '../zones';
+import { isInsideZone, shiftZoneCentre, touchesZone } from '../zones';
 
 const DOOR = { lat: 50, lng: 8 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -11,6 +11,18 @@ test('a zone ends at its radius', () => {
   const north = northM => moveBy(DOOR, { eastM: 0, northM });
   expect(isInsideZone(north(199), zones)).toBe(true);
   expect(isInsideZone(north(201), zones)).toBe(false);
+});
+
+test('a straight line touches a zone that lies between its ends', () => {
+  const zones = [{ ...DOOR, radiusM: 200 }];
+  const passing = northM =>
+    [-900, 900].map(eastM => moveBy(DOOR, { eastM, northM }));
+  expect(touchesZone(passing(190), zones)).toBe(true);
+  expect(touchesZone(passing(210), zones)).toBe(false);
+});
+
+test('a lone point touches the zone that it is in', () => {
+  expect(touchesZone([DOOR], [{ ...DOOR, radiusM: 200 }])).toBe(true);
 });
 
 test('a centre is never shifted by more than half the radius', () => {

@@ -66,6 +66,33 @@ test('a contact who is switched off gets nothing', async () => {
   expect(toldTo(ali)).toEqual([]);
 });
 
+test('a contact added during an SOS is alerted, and nobody twice', async () => {
+  await raise();
+  const ali = await addContact(maya);
+  expect([ali, sam, tom].map(toldTo)).toEqual([['sos'], ['sos'], ['sos']]);
+});
+
+test('a contact switched on during an SOS is alerted', async () => {
+  const ali = await addContact(maya, { notifyOnSos: false });
+  await raise();
+  await maya.api.patch(`/contacts/${ali.id}`).send({ notifyOnSos: true });
+  expect(toldTo(ali)).toEqual(['sos']);
+});
+
+test('a contact saved at the same moment as an SOS is alerted', async () => {
+  const [ali] = await Promise.all([addContact(maya), raise()]);
+  expect(toldTo(ali)).toContain('sos');
+});
+
+test('an SOS is listed for its rider alone, until it is cleared', async () => {
+  const listFor = async ({ api }) => (await api.get('/me/sos')).body.items;
+  const sos = await raise();
+  expect(await listFor(maya)).toEqual([{ ...sos, rideId: ride.id }]);
+  expect(await listFor(tom)).toEqual([]);
+  await clear();
+  expect(await listFor(maya)).toEqual([]);
+});
+
 test('a repeat gives the same links and alerts nobody again', async () => {
   expect(await raise()).toEqual(await raise());
   expect([toldTo(sam), toldTo(tom)]).toEqual([['sos'], ['sos']]);
