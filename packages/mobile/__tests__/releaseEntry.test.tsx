@@ -7,6 +7,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// A phone has this, and Jest does not.
+globalThis.XMLHttpRequest = jest.fn();
+
 test('the release entry opens on the sign-in screen', async () => {
   jest.useFakeTimers();
   const register = jest.spyOn(AppRegistry, 'registerComponent');

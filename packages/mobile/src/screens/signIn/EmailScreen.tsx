@@ -15,13 +15,12 @@ import Screen from '../../components/layout/Screen';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useMaySignInAs } from '../../hooks/account/useMaySignInAs';
 import { useAppSelector } from '../../hooks/useStore';
 import { bestLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSendCodeMutation } from '../../services/signIn';
 import { selectUser } from '../../store/account';
-import { selectUnsentEntries } from '../../store/outbox';
 import { spacing } from '../../theme/tokens';
 
 export default function EmailScreen({
@@ -29,9 +28,8 @@ export default function EmailScreen({
 }: ScreenProps<'Email'>): ReactElement {
   const { t } = useTranslation();
   const { locale } = useDevice();
-  const confirm = useConfirm();
+  const maySignInAs = useMaySignInAs();
   const expiredUser = useAppSelector(selectUser);
-  const hasUnsent = useAppSelector(selectUnsentEntries).length > 0;
   const [sendCode, { error, isLoading }] = useSendCodeMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequest),
@@ -40,15 +38,6 @@ export default function EmailScreen({
       language: bestLanguage(locale.languageTags()),
     },
   });
-
-  async function maySignInAs(email: string): Promise<boolean> {
-    if (!expiredUser || !hasUnsent || email === expiredUser.email) return true;
-    return confirm({
-      title: t('signIn.otherAccount.title'),
-      message: t('signIn.otherAccount.message', { email: expiredUser.email }),
-      confirmLabel: t('signIn.otherAccount.confirm'),
-    });
-  }
 
   const submit = handleSubmit(async request => {
     if (!(await maySignInAs(request.email))) return;

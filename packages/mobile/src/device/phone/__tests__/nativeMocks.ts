@@ -48,7 +48,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   },
 }));
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
