@@ -47,8 +47,9 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
   const distanceM = riddenM ?? route?.distanceM;
 
   const facts = [
-    distanceM === undefined ? ride.meetLabel : format.distance(distanceM),
+    distanceM !== undefined && format.distance(distanceM),
     !ride.solo && t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
+    distanceM === undefined && ride.meetLabel,
   ];
 
   function open(): void {

@@ -2,6 +2,7 @@ export const home = {
   greeting: 'Hi, {{name}}',
   settings: 'Settings',
   profile: 'Profile',
+  requestsWait: 'Follow requests are waiting',
   thisWeek: 'This week',
   goalReached: 'This week · Goal reached',
   weekOf: 'Week of {{monday}}',

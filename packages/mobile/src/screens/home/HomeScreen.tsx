@@ -5,9 +5,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/basics/AppText';
-import Avatar from '../../components/basics/Avatar';
 import RoundButton from '../../components/controls/RoundButton';
 import Touchable from '../../components/controls/Touchable';
+import ProfileButton from '../../components/home/ProfileButton';
 import UpcomingRides from '../../components/home/UpcomingRides';
 import WeekCard from '../../components/home/WeekCard';
 import Screen from '../../components/layout/Screen';
@@ -50,12 +50,7 @@ export default function HomeScreen(): ReactElement {
             label={t('home.settings')}
             onPress={() => navigation.navigate('Settings')}
           />
-          <Touchable
-            aria-label={t('home.profile')}
-            onPress={() => navigation.navigate('Profile')}
-          >
-            <Avatar {...me} />
-          </Touchable>
+          <ProfileButton />
         </>
       }
     >

@@ -19,6 +19,8 @@ interface ArrivalRowProps {
   onPress(): void;
 }
 
+const TONES = { open: 'good', closed: 'danger', unknown: 'quiet' } as const;
+
 export default function ArrivalRow({
   stop,
   isPlanned,
@@ -38,13 +40,10 @@ export default function ArrivalRow({
         time: format.time(at, timeZone),
       })}
       trailing={
-        flag && flag.tone !== 'good' ? (
+        flag?.tone === 'warning' ? (
           <Badge {...flag} />
         ) : (
-          <Badge
-            label={t(`stops.states.${state}`)}
-            tone={state === 'open' ? 'good' : 'quiet'}
-          />
+          <Badge label={t(`stops.states.${state}`)} tone={TONES[state]} />
         )
       }
       onPress={onPress}

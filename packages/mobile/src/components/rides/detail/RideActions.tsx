@@ -1,4 +1,4 @@
-// The buttons under a ride: Chat and Start, for as long as each applies.
+// The controls under a ride: the RSVP, Chat and Start, for as long as each applies.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
@@ -7,9 +7,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
-import { mayChat, mayStart } from '../../../helpers/rides';
+import { isOver, mayChat, mayStart } from '../../../helpers/rides';
+import { useMe } from '../../../hooks/useMe';
 import Button from '../../controls/Button';
 import StartButton from '../../recording/StartButton';
+import RsvpSwitch from '../RsvpSwitch';
 
 interface RideActionsProps {
   ride: Ride;
@@ -23,6 +25,7 @@ export default function RideActions({
   const { t } = useTranslation();
   const { clock } = useDevice();
   const navigation = useNavigation();
+  const isOrganizer = useMe().id === ride.organizerId;
   const chat = mayChat(ride) && (
     <Button
       look="secondary"
@@ -33,9 +36,18 @@ export default function RideActions({
     />
   );
 
-  if (isRecording || mayStart(ride, clock.now()))
-    return <StartButton ride={ride} beside={chat} />;
-  return <View style={styles.row}>{chat}</View>;
+  return (
+    <>
+      {!isOrganizer && !isOver(ride) && !isRecording && (
+        <RsvpSwitch ride={ride} />
+      )}
+      {isRecording || mayStart(ride, clock.now()) ? (
+        <StartButton ride={ride} beside={chat} />
+      ) : (
+        <View style={styles.row}>{chat}</View>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

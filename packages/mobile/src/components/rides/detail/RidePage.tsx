@@ -23,7 +23,6 @@ import { selectRecording } from '../../../store/recording';
 import MapLayout from '../../map/MapLayout';
 import RouteFigures from '../../routes/RouteFigures';
 import Notice from '../../states/Notice';
-import RsvpSwitch from '../RsvpSwitch';
 import ArrivalRow from './ArrivalRow';
 import AttendeeStrip from './AttendeeStrip';
 import EveryoneHome from './EveryoneHome';
@@ -64,7 +63,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
 
   return (
     <MapLayout
-      sheetShare={ride.route ? 0.66 : 0.52}
+      sheetShare={ride.route || hasBegun ? 0.64 : 0.5}
       map={
         <RideMap
           ride={ride}
@@ -115,9 +114,6 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         ))}
       </View>
       <AttendeeStrip ride={ride} />
-      {!isOrganizer && !isOver(ride) && !isRecording && (
-        <RsvpSwitch ride={ride} />
-      )}
       <RideLinks ride={ride} />
     </MapLayout>
   );

@@ -38,10 +38,14 @@ async function chooseRoute() {
   await press(/Mill and hill/);
 }
 
+async function tapMap(point) {
+  const map = await screen.findByLabelText('Map');
+  await act(async () => fireEvent(map, 'press', point));
+}
+
 async function meetOnTheHill() {
   await press(/Set the meeting point/);
-  const map = await screen.findByLabelText('Map');
-  await act(async () => fireEvent(map, 'press', HILL));
+  await tapMap(HILL);
   await screen.findByDisplayValue('Hill Top');
   await press('Meet here');
 }
@@ -80,6 +84,17 @@ test("a new ride is private and carries the phone's time zone", async () => {
     visibility: 'private',
     timeZone: 'UTC',
   });
+});
+
+test('a name typed for the meeting point outlasts moving the pin', async () => {
+  await planRide();
+  await press(/Set the meeting point/);
+  await tapMap(HILL);
+  await screen.findByDisplayValue('Hill Top');
+  fireEvent.changeText(screen.getByDisplayValue('Hill Top'), 'By the oak');
+  await tapMap(SQUARE);
+  await press('Meet here');
+  expect(await screen.findByText('By the oak')).toBeOnTheScreen();
 });
 
 test('a ride is not saved without a meeting point', async () => {

@@ -1,9 +1,10 @@
 import { wholeList } from '@softpedal/shared';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleRide } from '../../../../dev/testing/records/rides';
 import { press, showApp } from '../../../../dev/testing/showApp';
 import {
+  MAYA,
   serverFor,
   startSignedInPhone,
 } from '../../../../dev/testing/testPhone';
@@ -26,6 +27,14 @@ test('a past ride shows how far I rode', async () => {
   const ride = sampleRide({ state: 'finished', myDistanceM: 42_300 });
   await openRides(only('mine', 'past', ride));
   expect(await screen.findByText(/42\.3\skm · 2 riders/)).toBeOnTheScreen();
+});
+
+test('a ride that I have ridden opens on my own track', async () => {
+  const ride = sampleRide({ state: 'finished', myDistanceM: 42_300 });
+  const server = await openRides(only('mine', 'past', ride));
+  await press(/Saturday café loop/);
+  const track = `GET /rides/${ride.id}/tracks/${MAYA.id}`;
+  await waitFor(() => expect(server.callsTo(track)).not.toEqual([]));
 });
 
 test('a solo ride past the free limit is marked', async () => {
