@@ -99,6 +99,7 @@ test('a route refused at the free limit is still there after a restart', async (
   );
   await tapMap(SQUARE, MILL, HILL);
   await saveAs('Eleventh');
+  await screen.findAllByText('Softpedal Plus');
   await phone.runtime.flush();
   screen.unmount();
 
@@ -128,6 +129,6 @@ test('a route through my zone is not made public unless I agree', async () => {
   await openBuilder({ server, device: { dialogs: { confirm } } });
   await tapMap(SQUARE, MILL);
   await saveAs('Past my door', /Public/);
-  expect(confirm).toHaveBeenCalled();
+  expect(confirm.mock.calls[0][0].message).toContain('Home');
   expect(server.callsTo('POST /routes')).toEqual([]);
 });
