@@ -21,6 +21,7 @@ import {
 } from '../store/outbox';
 import { isUrgent, nextEntry } from './nextEntry';
 import { selectHoldsPositions } from './positionHold';
+import { retryWhenRoomGrows } from './room';
 import { settle } from './settle';
 
 const URGENT_RETRY_MS = 3 * SECOND_MS;
@@ -87,20 +88,11 @@ export function startOutbox(core: Core): Outbox {
     drainAll();
   }
 
-  function retryWhatLackedRoom(): void {
-    for (const { id, failure } of unsent()) {
-      if (failure?.code === 'tier_limit') retry(id);
-    }
-  }
-
   core.watch(selectIsSignedIn, drainAll);
   core.watch(selectHoldsPositions, drainAll);
-  core.watch(
-    state => state.account.user?.tier,
-    tier => tier === 'plus' && retryWhatLackedRoom()
-  );
   core.listen({ actionCreator: connected, effect: drainAll });
   device.network.watch(isConnected => isConnected && drainAll());
+  retryWhenRoomGrows(core, retry);
 
   return {
     retry,

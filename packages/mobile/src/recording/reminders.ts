@@ -1,4 +1,5 @@
-// The recorder's notifications.
+// The recorder's notifications. They use the ride channel, which can be heard
+// from a pocket: the recording channel is silent.
 
 import { NOTIFICATION_LINKS, type StopReminder } from '@softpedal/shared';
 import type { i18n } from 'i18next';
@@ -17,7 +18,7 @@ export function reminderFor(
 ): LocalNotification {
   return {
     id: reminderId(reminder),
-    channel: 'recording',
+    channel: 'ride',
     title: wording.t(`recording.reminders.${reminder}.title`),
     body: wording.t(`recording.reminders.${reminder}.body`),
     link: NOTIFICATION_LINKS.liveRide(rideId),
@@ -31,7 +32,7 @@ export function closingNotice(
 ): LocalNotification {
   return {
     id: 'ride-closed',
-    channel: 'recording',
+    channel: 'ride',
     title: wording.t('recording.closed.title'),
     body: wording.t('recording.closed.body'),
     link: `${NOTIFICATION_LINKS.ride(rideId)}/summary`,

@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -10,10 +11,14 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
+import { useShareGpx } from '../../hooks/useShareGpx';
 import { useAppSelector } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
 import { selectTrackUpload } from '../../outbox/uploads';
 import { forgetTrack } from '../../recording/storedTracks';
 import { useDeleteRideMutation } from '../../services/rides';
+import { trackPath } from '../../services/tracks';
+import { selectHasUnsentSamples } from '../../store/outbox';
 import { selectFinishedTrack } from '../../store/recording';
 import MenuSheet from '../layout/MenuSheet';
 
@@ -38,10 +43,19 @@ export default function SummaryMenu({
   const navigation = useNavigation();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const shareGpx = useShareGpx();
+  const toast = useToast();
   const userId = useMe().id;
   const stored = useAppSelector(state => selectFinishedTrack(state, rideId));
   const upload = useAppSelector(state => selectTrackUpload(state, rideId));
   const [deleteRide] = useDeleteRideMutation();
+
+  function exportGpx(): void {
+    const path = `${trackPath({ rideId, userId })}/gpx`;
+    if (selectHasUnsentSamples(runtime.store.getState(), rideId))
+      toast(t('recording.summary.needsUpload'));
+    else shareGpx(path, title);
+  }
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -59,6 +73,11 @@ export default function SummaryMenu({
       title={title}
       onClose={onClose}
       items={[
+        {
+          label: t('recording.summary.exportGpx'),
+          glyph: Download,
+          onPress: exportGpx,
+        },
         ride?.solo === false && {
           label: t('recording.summary.details'),
           glyph: Info,
