@@ -24,9 +24,9 @@ function selectRoute(state: RootState, rideId: string): Route | undefined {
 
 export const selectPreparedRoute = createSelector(
   [
-    (state: RootState, rideId: string) => selectRoute(state, rideId)?.polyline,
     (state: RootState, rideId: string) => selectRoute(state, rideId)?.steps,
+    (state: RootState, rideId: string) => selectRoute(state, rideId)?.polyline,
   ],
-  (polyline, steps): PreparedRoute | null =>
+  (steps, polyline): PreparedRoute | null =>
     polyline && steps ? prepareRoute({ polyline, steps }) : null
 );

@@ -18,7 +18,7 @@ import type { MapFocus } from '../../hooks/dashboard/useLiveCamera';
 import { floatingShadow, spacing } from '../../theme/tokens';
 import { useSheetLook } from '../layout/useSheetLook';
 import { MapPaddingContext } from '../map/MapCanvas';
-import MapOverlay from './MapOverlay';
+import MapOverlay, { clearOfOverlay } from './MapOverlay';
 
 const HANDLE_HEIGHT = 24;
 /** The raised sheet leaves the turn banner in view. */
@@ -57,7 +57,7 @@ export default function DashboardLayout({
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const share = RESTING_SHARE[useIsShort() ? 'short' : 'tall'];
+  const isShort = useIsShort();
   const look = useSheetLook();
   const sheet = useRef<BottomSheet>(null);
   const [bannersHeight, setBannersHeight] = useState(0);
@@ -67,6 +67,7 @@ export default function DashboardLayout({
   useEffect(() => sheet.current?.collapse(), [focus]);
 
   const isSideways = width > height;
+  const share = RESTING_SHARE[isShort ? 'short' : 'tall'];
   const resting = Math.round(
     Math.min(panelHeight + HANDLE_HEIGHT, height * share)
   );
@@ -78,8 +79,8 @@ export default function DashboardLayout({
     [coveredBottom, coveredLeft, right, top]
   );
   const padding = useMemo(
-    () => ({ ...covered, top: covered.top + bannersHeight }),
-    [bannersHeight, covered]
+    () => clearOfOverlay(covered, { bannersHeight, height, isShort }),
+    [bannersHeight, covered, height, isShort]
   );
   const column = {
     width: isSideways ? coveredLeft : width,
@@ -122,9 +123,9 @@ export default function DashboardLayout({
         onLayout={({ nativeEvent }) =>
           setFooterHeight(nativeEvent.layout.height)
         }
-        style={[styles.bottom, column, { paddingBottom: bottom }]}
+        style={[styles.bottom, column, { borderColor: colors.hairline }]}
       >
-        <View style={styles.footer}>{footer}</View>
+        <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View>
       </View>
     </View>
   );
@@ -133,6 +134,11 @@ export default function DashboardLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   side: { ...floatingShadow, position: 'absolute', top: 0, bottom: 0, left: 0 },
-  bottom: { position: 'absolute', left: 0, bottom: 0 },
+  bottom: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   footer: { gap: spacing.s, padding: spacing.s },
 });

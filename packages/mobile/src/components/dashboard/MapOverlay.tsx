@@ -5,7 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MapPadding } from '../../device/map';
 import { useIsShort } from '../../hooks/dashboard/useIsShort';
-import { spacing } from '../../theme/tokens';
+import { spacing, target } from '../../theme/tokens';
+
+const LEAST_MAP_HEIGHT = 96;
 
 interface MapOverlayProps {
   edges: MapPadding;
@@ -13,6 +15,23 @@ interface MapOverlayProps {
   menu: ReactNode;
   buttons: ReactNode;
   onBannersHeight(height: number): void;
+}
+
+/** The map's padding. However many banners there are, the camera keeps some room. */
+export function clearOfOverlay(
+  edges: MapPadding,
+  screen: { bannersHeight: number; height: number; isShort: boolean }
+): MapPadding {
+  const sides = screen.isShort ? 0 : target.glove;
+  const spare = screen.height - edges.top - edges.bottom - LEAST_MAP_HEIGHT;
+  const banners = Math.min(screen.bannersHeight, spare);
+  const buttons = screen.isShort ? Math.min(target.glove, spare - banners) : 0;
+  return {
+    top: edges.top + banners,
+    bottom: edges.bottom + buttons,
+    left: edges.left + sides,
+    right: edges.right + sides,
+  };
 }
 
 export default function MapOverlay({

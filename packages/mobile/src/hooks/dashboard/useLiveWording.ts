@@ -38,8 +38,27 @@ export function useLiveWording(): LiveWording {
   const wait = (seconds: number): string =>
     format.duration(Math.max(seconds, 60));
 
+  function rollCall(call: RollCall): string {
+    const figures = { here: call.here.length, total: call.total };
+    const parts: string[] = [
+      call.lastDueSeconds === null
+        ? t('dashboard.regroup.count', figures)
+        : t('dashboard.regroup.countWithDue', {
+            ...figures,
+            time: wait(call.lastDueSeconds),
+          }),
+    ];
+    // Otherwise "last due" would promise that everyone is coming.
+    if (call.unknown.length > 0)
+      parts.push(
+        t('dashboard.regroup.unknown', { count: call.unknown.length })
+      );
+    return parts.join(SEPARATOR);
+  }
+
   return {
     wait,
+    rollCall,
     strip: strip =>
       summarizeStrip(strip)
         .map(({ kind, count, gapSeconds }) =>
@@ -55,13 +74,5 @@ export function useLiveWording(): LiveWording {
       note
         ? t('dashboard.regroup.pointWithNote', { note })
         : t('dashboard.regroup.point'),
-    rollCall: ({ here, total, lastDueSeconds }) =>
-      lastDueSeconds === null
-        ? t('dashboard.regroup.count', { here: here.length, total })
-        : t('dashboard.regroup.countWithDue', {
-            here: here.length,
-            total,
-            time: wait(lastDueSeconds),
-          }),
   };
 }

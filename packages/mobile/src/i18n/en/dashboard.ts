@@ -48,7 +48,8 @@ export const dashboard = {
     noFix: 'Waiting for GPS…',
     locationRefused: 'Location is off, so nothing is being recorded.',
     screenOnOnly: 'Tracked only while the screen is on.',
-    storageFull: 'Your storage is full. New media stay on this phone.',
+    storageFull:
+      'Your storage is full. Photos and voice notes stay on this phone.',
   },
   status: {
     riding: 'Riding',
@@ -89,7 +90,7 @@ export const dashboard = {
   },
   sos: {
     title: 'SOS from {{name}}',
-    hidden: 'Their position is not available.',
+    hidden: 'Their position is hidden or unknown.',
     onMap: 'Tap to see where.',
     lastHeard: 'Last heard {{time}} ago',
     directions: 'Directions to {{name}}',
@@ -124,6 +125,8 @@ export const dashboard = {
     hint: 'Press and hold the map to drop one anywhere.',
     count: '{{here}} of {{total}} here',
     countWithDue: '{{here}} of {{total}} here, last due in {{time}}',
+    unknown_one: '{{count}} unknown',
+    unknown_other: '{{count}} unknown',
     droppedBy: 'Dropped by {{name}}',
     dueIn: 'Due in {{time}}',
     roll: { here: 'Here', passed: 'Gone past', unknown: 'Unknown' },

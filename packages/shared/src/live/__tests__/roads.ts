@@ -5,6 +5,7 @@ import type { LiveRider } from '../../rides';
 import type { RouteStep } from '../../routes';
 import { range, START } from '../../tracks/__tests__/line';
 import {
+  moveGroupToRoute,
   prepareRoute,
   startLiveGroup,
   updateLiveGroup,
@@ -129,6 +130,10 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
     ride,
     view,
     dropped,
+    loadRoute() {
+      group = moveGroupToRoute(group, road.route);
+      update({});
+    },
     rider: (id: string) => view().riders.find(({ userId }) => userId === id)!,
     flagged: () =>
       view()

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { summarizeStrip } from '..';
 import { range } from '../../tracks/__tests__/line';
 import { dashboardOn, STRAIGHT } from './roads';
 
@@ -48,4 +49,14 @@ test('a regroup point that everyone has passed leaves the strip', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ ana: 1000 });
   expect(phone.view(500).strip.regroup).toBeNull();
+});
+
+test('many small bunches become one part of the sentence', () => {
+  const phone = dashboardOn(STRAIGHT);
+  const front = { ana: 5000, ben: 5000, cy: 5000, di: 5000 };
+  phone.hear({ ...front, ed: 4800, flo: 4600, gus: 4200 }, { speedKmh: 24 });
+  expect(summarizeStrip(phone.view().strip)).toEqual([
+    { kind: 'together', count: 4, gapSeconds: 0 },
+    { kind: 'scatteredBehind', count: 3, gapSeconds: 120 },
+  ]);
 });

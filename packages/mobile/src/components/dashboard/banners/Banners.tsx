@@ -5,6 +5,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsShort } from '../../../hooks/dashboard/useIsShort';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectGuidance } from '../../../store/live';
 import { spacing, target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import SosPanel from '../../safety/SosPanel';
@@ -28,17 +31,25 @@ export default function Banners({
 }: BannersProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShort = useIsShort();
+  const showsTurns = useAppSelector(
+    state => isRiding && selectGuidance(state, rideId) !== null
+  );
+  // Without it, the menu still leads home.
+  const hasRoomForBack = !isShort || !showsTurns;
   return (
     <>
       <View style={styles.header}>
-        <RoundButton
-          look="floating"
-          size={target.glove}
-          glyph={ChevronLeft}
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-        {isRiding && <TurnBanner rideId={rideId} />}
+        {hasRoomForBack && (
+          <RoundButton
+            look="floating"
+            size={target.glove}
+            glyph={ChevronLeft}
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
+        {showsTurns && <TurnBanner rideId={rideId} />}
       </View>
       <SosPanel />
       <SosAlerts rideId={rideId} onShowRider={onShowRider} />

@@ -39,11 +39,12 @@ function Facts({
   } else if (mayNeedHelp) {
     facts.push({ text: t('dashboard.status.mayNeedHelp'), color: 'warning' });
   }
+  const speedSaysIt = mayNeedHelp && status === 'riding' && speedKmh !== null;
   if (silentMinutes !== null) {
     const time = format.duration(silentMinutes * 60);
     facts.push({ text: t('dashboard.status.signalLost') });
     facts.push({ text: t('dashboard.status.lastHeard', { time }) });
-  } else if (status !== 'sos') {
+  } else if (status !== 'sos' && !speedSaysIt) {
     facts.push({ text: t(`dashboard.status.${status}`) });
   }
   // A resting rider's last sample may still hold the figures of when they rode.

@@ -12,6 +12,7 @@ import {
   type MapFocus,
 } from '../../../hooks/dashboard/useLiveCamera';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
+import { useTrail } from '../../../hooks/dashboard/useTrail';
 import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRegroupPoints } from '../../../outbox/regroupPoints';
@@ -40,6 +41,7 @@ export default function LiveMap({
   const wording = useLiveWording();
   const camera = useLiveCamera(rideId, focus);
   const riderPins = useRiderPins(rideId);
+  const trail = useTrail(rideId);
   const { position } = useMyPosition();
   const ride = useAppSelector(state => selectRide(state, rideId));
   const route = useAppSelector(state => selectPreparedRoute(state, rideId));
@@ -72,7 +74,13 @@ export default function LiveMap({
       accessibilityLabel: t('common.myLocation'),
     });
   }
-  const lines: Line[] = route ? [{ id: 'route', points: route.points }] : [];
+  const lines = trail.map((line, index): Line => ({
+    id: `trail-${index}`,
+    points: line,
+    color: 'quiet',
+    width: 3,
+  }));
+  if (route) lines.push({ id: 'route', points: route.points });
   const mayDropPoints = isRiding || ride?.myRsvp === 'going';
 
   return (

@@ -1,0 +1,75 @@
+import {
+  ANA,
+  LIVE_LINK,
+  onRoad,
+  phoneOnRide,
+  sendRiders,
+} from '../../../../dev/testing/records/liveRide';
+import { TOM } from '../../../../dev/testing/records/rides';
+import { MAYA } from '../../../../dev/testing/testPhone';
+import { selectSettings, settingsFetched } from '../../../store/account';
+
+async function phoneInPocket() {
+  const phone = await phoneOnRide();
+  await phone.clock.skip(3000);
+  phone.world.set({ screenOn: false });
+  return phone;
+}
+
+async function leaveTomBehind(phone) {
+  for (let alongM = 5000; alongM < 6600; alongM += 50) {
+    phone.world.set({ position: onRoad(alongM) });
+    sendRiders(phone, [TOM, 5000], [ANA, alongM]);
+    await phone.clock.skip(2500);
+    phone.world.set({ position: onRoad(alongM + 25) });
+    await phone.clock.skip(2500);
+  }
+}
+
+async function turnOff(phone) {
+  for (let eastM = 0; eastM < 200; eastM += 10) {
+    phone.world.set({ position: onRoad(5000, eastM) });
+    await phone.clock.skip(1000);
+  }
+}
+
+test('a rider who comes off the back raises one notification', async () => {
+  const phone = await phoneInPocket();
+  const show = jest.spyOn(phone.runtime.device.notifications, 'show');
+  await leaveTomBehind(phone);
+  expect(show.mock.calls).toMatchObject([
+    [{ title: 'Tom Baker may need help', link: LIVE_LINK }],
+  ]);
+});
+
+test('that notification can be switched off', async () => {
+  const phone = await phoneInPocket();
+  const { store } = phone.runtime;
+  const settings = selectSettings(store.getState());
+  const alerts = { ...settings.alerts, offTheBack: false };
+  store.dispatch(settingsFetched({ ...settings, userId: MAYA.id, alerts }));
+  await leaveTomBehind(phone);
+  expect(phone.world.get().shown).toEqual([]);
+});
+
+test('leaving the route vibrates once', async () => {
+  const phone = await phoneInPocket();
+  await turnOff(phone);
+  expect(phone.world.get().vibrations).toBe(1);
+});
+
+test('walking to the café while paused does not vibrate', async () => {
+  const phone = await phoneInPocket();
+  await phone.runtime.recorder.pause();
+  await turnOff(phone);
+  expect(phone.world.get().vibrations).toBe(0);
+});
+
+test('the stored route still warns after a relaunch with no signal', async () => {
+  const before = await phoneOnRide();
+  await before.clock.skip(3000);
+  before.world.set({ airplaneMode: true });
+  const phone = await before.relaunch();
+  await turnOff(phone);
+  expect(phone.world.get().vibrations).toBe(1);
+});

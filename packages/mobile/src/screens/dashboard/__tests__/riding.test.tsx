@@ -1,0 +1,115 @@
+import { act, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import {
+  LIVE_LINK,
+  onRoad,
+  phoneOnRide,
+} from '../../../../dev/testing/records/liveRide';
+import { RIDE_ID } from '../../../../dev/testing/records/rides';
+import { press, showApp } from '../../../../dev/testing/showApp';
+import { startSignedInPhone } from '../../../../dev/testing/testPhone';
+import { selectEntries } from '../../../store/outbox';
+import { selectRecording } from '../../../store/recording';
+
+async function showDashboard(world = {}) {
+  const phone = await phoneOnRide({}, world);
+  await phone.clock.skip(3000);
+  await showApp(phone, LIVE_LINK);
+  return phone;
+}
+
+async function rideEast({ clock, world }) {
+  await act(async () => {
+    for (let eastM = 10; eastM <= 100; eastM += 10) {
+      world.set({ position: onRoad(5000, eastM) });
+      await clock.skip(1000);
+    }
+  });
+}
+
+test('the banner shows the next turn, and Next turn those after it', async () => {
+  await showDashboard();
+  expect(screen.getByText('250 m')).toBeOnTheScreen();
+  expect(screen.getByText('Turn left onto Mill Lane')).toBeOnTheScreen();
+  await press('Next turn');
+  expect(screen.getByText('Turn right onto Quay Road')).toBeOnTheScreen();
+});
+
+test('off the route, a warning takes the place of the turn', async () => {
+  await rideEast(await showDashboard());
+  expect(screen.getByRole('alert')).toHaveTextContent('Off route');
+  expect(screen.queryByText('Turn left onto Mill Lane')).toBeNull();
+});
+
+test('the map draws the way I have come', async () => {
+  await rideEast(await showDashboard());
+  const [trail] = screen.getByLabelText('Map').props.lines;
+  expect(trail.points.at(-1)).toEqual(onRoad(5000, 90));
+});
+
+test('a solo ride that the server has not heard of has its dashboard', async () => {
+  const phone = await startSignedInPhone();
+  phone.world.set({ airplaneMode: true });
+  const rideId = await phone.runtime.recorder.start();
+  await showApp(phone, `softpedal://rides/${rideId}/live`);
+  await act(() => phone.clock.skip(3000));
+  expect(screen.getByLabelText('Maya Reed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+test('with no fix it says that it waits for GPS', async () => {
+  await showDashboard({ position: null });
+  expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
+});
+
+test('Pause turns into Resume, and says that nothing is recorded', async () => {
+  await showDashboard();
+  await press('Pause');
+  expect(screen.getByText(/Nothing is being recorded/)).toBeOnTheScreen();
+  await press('Resume');
+  expect(screen.queryByText(/Nothing is being recorded/)).toBeNull();
+});
+
+test('Finish does nothing unless it is confirmed', async () => {
+  const { runtime } = await showDashboard();
+  runtime.device.dialogs.confirm.mockResolvedValue(false);
+  await press('Finish');
+  expect(selectRecording(runtime.store.getState())).not.toBeNull();
+});
+
+test('Finish leads to the summary', async () => {
+  await showDashboard();
+  await press('Finish');
+  expect(await screen.findByText('Elapsed time')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while the dashboard shows', async () => {
+  const { world } = await showDashboard();
+  expect(world.get().keptAwake).toBe(true);
+  await press('Back');
+  expect(world.get().keptAwake).toBe(false);
+});
+
+test('a voice note is queued with the ride', async () => {
+  const { clock, runtime } = await showDashboard();
+  await press('More');
+  await press('Record a voice note');
+  await act(() => clock.skip(2000));
+  await press(/^Save/);
+  expect(selectEntries(runtime.store.getState())).toContainEqual(
+    expect.objectContaining({ kind: 'voice', rideId: RIDE_ID })
+  );
+});
+
+test('a photo that the plan has no room for gets a banner, not the Paywall', async () => {
+  const { server } = await showDashboard();
+  server.on(
+    'POST /media',
+    new Refusal('tier_limit', { allowance: 'storageBytes' })
+  );
+  await press('Take a photo');
+  await screen.findByText(/Your storage is full/);
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  await press('See plans');
+  expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+});
