@@ -6,7 +6,7 @@ import DeleteAccountScreen from '../../screens/account/DeleteAccountScreen';
 import EditProfileScreen from '../../screens/account/EditProfileScreen';
 import PasskeysScreen from '../../screens/account/PasskeysScreen';
 import PaywallScreen from '../../screens/account/PaywallScreen';
-import SettingsScreen from '../../screens/account/SettingsScreen';
+import SettingsMenuScreen from '../../screens/account/SettingsMenuScreen';
 import StorageScreen from '../../screens/account/StorageScreen';
 import SubscriptionScreen from '../../screens/account/SubscriptionScreen';
 import SupportScreen from '../../screens/account/SupportScreen';
@@ -30,7 +30,7 @@ export type AccountParams = {
 
 export const accountScreens = (
   <>
-    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Settings" component={SettingsMenuScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Sensors" component={SensorsScreen} />
     <Stack.Screen name="Alerts" component={AlertsScreen} />

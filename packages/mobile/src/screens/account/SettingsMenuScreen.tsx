@@ -24,7 +24,7 @@ import { useSignOut } from '../../hooks/account/useSignOut';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 
-export default function SettingsScreen({
+export default function SettingsMenuScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

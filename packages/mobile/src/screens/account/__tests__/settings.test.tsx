@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
+import { pairBothSensors } from '../../../../dev/testing/records/account';
+import {
+  CLUB_RUN,
+  startClubRun,
+} from '../../../../dev/testing/records/recording';
+import { press, showApp, type } from '../../../../dev/testing/showApp';
+import {
+  MAYA,
+  startSignedInPhone,
+  TOKENS,
+} from '../../../../dev/testing/testPhone';
+
+async function openSettings(phone, conditions = {}) {
+  phone ??= await startSignedInPhone();
+  phone.world.set(conditions);
+  await showApp(phone);
+  await press('Settings');
+  return phone;
+}
+
+const questionsOn = ({ runtime }) =>
+  runtime.device.dialogs.confirm.mock.calls.map(([{ title }]) => title);
+
+async function chooseMilesOffline() {
+  const phone = await openSettings(null, { airplaneMode: true });
+  await press(/^Units/);
+  await press('Miles', 'radio');
+  return phone;
+}
+
+test('a choice made with no signal shows at once', async () => {
+  await chooseMilesOffline();
+  expect(screen.getByRole('button', { name: /^Units/ })).toHaveTextContent(
+    /Miles/
+  );
+});
+
+test('a choice made with no signal reaches the account later', async () => {
+  const { server, world, clock } = await chooseMilesOffline();
+  server.on('PATCH /me', { ...MAYA, units: 'mi' });
+  await act(async () => world.set({ airplaneMode: false }));
+  await act(() => clock.skip(0));
+  expect(server.callsTo('PATCH /me')).toMatchObject([
+    { body: { units: 'mi' } },
+  ]);
+});
+
+test('a notification switch sends only its own change', async () => {
+  const { server } = await openSettings();
+  await press(/^Notifications/);
+  const control = await screen.findByRole('switch', { name: 'Messages' });
+  await act(async () => fireEvent(control, 'valueChange', false));
+  expect(server.callsTo('PATCH /me/settings')[0].body).toEqual({
+    alerts: { messages: false },
+  });
+});
+
+test("notifications that the system has off lead to the system's settings", async () => {
+  const { world } = await openSettings(null, { grantsPermissions: false });
+  await press(/Turned off on this phone/);
+  await press('Turn on');
+  expect(world.get().handovers).toMatchObject([{ to: 'settings' }]);
+});
+
+test('a new name shows in Settings', async () => {
+  await openSettings(null, { airplaneMode: true });
+  await press(/Edit profile/);
+  await type('Display name', ' Maya R. ');
+  await press('Save');
+  expect(await screen.findByText('Maya R.')).toBeOnTheScreen();
+});
+
+test('a message to support that fails keeps what was typed', async () => {
+  const { server } = await openSettings();
+  server.on('POST /support', new Refusal('mail_unavailable'));
+  await press('Support');
+  await type('Message', 'My radar will not pair.');
+  await press('Send');
+  await screen.findByText(/could not be sent/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'My radar will not pair.'
+  );
+});
+
+test('the export is downloaded and offered to other apps', async () => {
+  const { disk, world } = await openSettings();
+  await press(/^Export my data/);
+  const [shared] = world.get().handovers;
+  expect(disk.files.get(shared.text)).toMatch(/\/me\/export$/);
+});
+
+describe('signing out', () => {
+  test('leaves nothing of the account on the phone', async () => {
+    const phone = await startSignedInPhone();
+    await pairBothSensors(phone);
+    const { disk } = await openSettings(phone);
+    await press(/^Export my data/);
+    await press('Sign out');
+    await screen.findByText('Send code');
+    expect([disk.tokens, disk.files.size]).toEqual([null, 0]);
+    expect([...disk.values.values()].join()).not.toMatch(
+      RegExp(`maya|RTL515|${MAYA.id}`, 'i')
+    );
+  });
+
+  test('warns of what is unsent, and can be called off', async () => {
+    const phone = await chooseMilesOffline();
+    phone.runtime.device.dialogs.confirm.mockResolvedValue(false);
+    await press('Sign out');
+    expect(questionsOn(phone)).toEqual(['Some things are not uploaded yet']);
+    expect(phone.disk.tokens).toEqual(TOKENS);
+  });
+
+  test('mid-ride first finishes the ride on the server', async () => {
+    const { server } = await openSettings(await startClubRun());
+    await press('Sign out');
+    await screen.findByText('Send code');
+    expect(server.callsTo(`POST /rides/${CLUB_RUN.id}/finish`)).toHaveLength(1);
+  });
+
+  test('mid-ride with no signal asks again before the ride is lost', async () => {
+    const phone = await openSettings(await startClubRun(), {
+      airplaneMode: true,
+    });
+    await press('Sign out');
+    await screen.findByText('Send code');
+    expect(questionsOn(phone)).toEqual([
+      'You are recording a ride',
+      'Some things are not uploaded yet',
+    ]);
+  });
+});
+
+test('a deletion that does not reach the server leaves the rider signed in', async () => {
+  const { disk } = await openSettings(null, { airplaneMode: true });
+  await press('Delete my account');
+  await press('Delete my account for good');
+  await screen.findByText("Can't connect");
+  expect(disk.tokens).toEqual(TOKENS);
+});
