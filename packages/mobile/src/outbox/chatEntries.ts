@@ -17,6 +17,19 @@ export interface UnsentMessage {
   refusal: Failure | null;
 }
 
+/** Nothing is attached to it, and nothing has happened to it yet. */
+export const BARE_MESSAGE = {
+  mediaId: null,
+  durationMs: null,
+  lat: null,
+  lng: null,
+  rideId: null,
+  ride: null,
+  reactions: {},
+  deliveredTo: [],
+  deleted: false,
+} satisfies Partial<Message>;
+
 const messagesUrl = (channelId: string): string =>
   `/channels/${channelId}/messages`;
 const reactionUrl = (messageId: string): string =>
@@ -68,15 +81,7 @@ function asMessage(entry: OutboxEntry, channelId: string, me: Rider): Message {
     revision: 0,
     senderId: me.id,
     sender: me,
-    mediaId: null,
-    durationMs: null,
-    lat: null,
-    lng: null,
-    rideId: null,
-    ride: null,
-    reactions: {},
-    deliveredTo: [],
-    deleted: false,
+    ...BARE_MESSAGE,
     sentAt: new Date(entry.queuedAt).toISOString(),
     ...(entry.body as NewMessage),
   };

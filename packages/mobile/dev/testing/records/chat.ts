@@ -6,6 +6,7 @@ import {
   type Channel,
   type Message,
 } from '@softpedal/shared';
+import { BARE_MESSAGE } from '../../../src/outbox/chatEntries';
 import type { FakeServer } from '../fakeServer';
 import { MAYA, NOW, serverFor } from '../testPhone';
 import { sampleGroup } from './groups';
@@ -28,15 +29,7 @@ export function sampleMessage(
     sender: TOM,
     type: 'text',
     body: `Message ${seq}`,
-    mediaId: null,
-    durationMs: null,
-    lat: null,
-    lng: null,
-    rideId: null,
-    ride: null,
-    reactions: {},
-    deliveredTo: [],
-    deleted: false,
+    ...BARE_MESSAGE,
     sentAt: new Date(NOW).toISOString(),
     ...changes,
   };
