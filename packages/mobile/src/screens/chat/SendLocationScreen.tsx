@@ -2,14 +2,13 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng } from '@softpedal/shared';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import { placePin, STREET_ZOOM } from '../../components/chat/placePin';
 import Button from '../../components/controls/Button';
-import RoundButton from '../../components/controls/RoundButton';
+import LocateButton from '../../components/map/LocateButton';
 import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
 import PlaceSearch from '../../components/routes/PlaceSearch';
@@ -30,7 +29,7 @@ export default function SendLocationScreen({
   const { t } = useTranslation();
   const send = useSendMessage(route.params.channelId);
   const mayShow = useZoneWarning();
-  const { position, locate } = useMyPosition();
+  const { position } = useMyPosition();
   const homeCamera = useHomeCamera();
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [chosen, setChosen] = useState<Spot | null>(null);
@@ -42,8 +41,7 @@ export default function SendLocationScreen({
   const body = chosen?.label ?? nearby.currentData?.label ?? '';
   const name = body || t('chat.place.unnamed');
 
-  function goTo(found: Spot | null): void {
-    if (!found) return;
+  function goTo(found: Spot): void {
     setChosen(found);
     setCamera({ center: found, zoom: STREET_ZOOM });
   }
@@ -65,14 +63,7 @@ export default function SendLocationScreen({
         />
       }
       header={<PlaceSearch near={position} onPick={goTo} />}
-      buttons={
-        <RoundButton
-          look="floating"
-          glyph={LocateFixed}
-          label={t('common.myLocation')}
-          onPress={() => locate().then(goTo)}
-        />
-      }
+      buttons={<LocateButton onFound={goTo} />}
       footer={
         <Button label={t('chat.place.send')} disabled={!spot} onPress={share} />
       }
