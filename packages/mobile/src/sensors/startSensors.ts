@@ -9,6 +9,7 @@ import type { RootState } from '../store/reducer';
 import { sensorConnected } from '../store/sensorReadings';
 import { selectPairedSensors } from '../store/sensors';
 import { keepConnected } from './keepConnected';
+import { tellOfLostRadar } from './lostRadar';
 import { rememberSensor } from './pairing';
 
 const NOTE_LAST_SEEN_AFTER_MS = 12 * HOUR_MS;
@@ -74,6 +75,7 @@ export function startSensors(online: Online): Sensors {
     connectWhatIsWanted();
   });
   keepAccountInformed(online);
+  tellOfLostRadar(online);
 
   return {
     hold() {

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAllowanceText } from '../../hooks/account/useAllowanceText';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
@@ -28,6 +29,7 @@ export default function StoredMediaRow({
 }: StoredMediaRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const allowanceText = useAllowanceText();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const [deleteMedia, { isLoading }] = useDeleteMediaMutation();
@@ -56,7 +58,7 @@ export default function StoredMediaRow({
       <View style={styles.row}>
         <Row
           title={title}
-          detail={`${date} · ${format.bytes(sizeBytes)}`}
+          detail={`${date} · ${allowanceText('storageBytes', sizeBytes)}`}
           onPress={open}
           control={
             <RoundButton

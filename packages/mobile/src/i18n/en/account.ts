@@ -38,7 +38,7 @@ export const account = {
   sharing: {
     title: 'Live sharing',
     intro:
-      'Only riders on the same ride can ever see you, and never inside a security zone.',
+      'Unless you send an SOS, only riders on the same ride can see you. Nobody does inside a security zone.',
     everyone: {
       name: 'Everyone on the ride',
       meaning:
@@ -64,7 +64,8 @@ export const account = {
     offNotice:
       'Notifications are turned off on this phone, so none of these will show, and neither will an SOS.',
     turnOn: 'Turn on',
-    sosAlways: 'An SOS has no switch. You can mute a single chat in that chat.',
+    sosAlways:
+      'SOS alerts cannot be switched off. To silence one chat, mute it there.',
     rideReminders: {
       name: 'Ride reminders',
       meaning: 'Before a ride that you are going on',
@@ -128,7 +129,7 @@ export const account = {
     getPlus: 'Get Plus',
     manage: 'To change or cancel it, open the subscriptions in your app store.',
     standing: {
-      free: 'Live tracking, SOS and chat are always free.',
+      free: 'Live tracking, SOS and chat are free.',
       lapsed: 'Plus has ended. Everything that you saved is still here.',
       renews: 'Renews on {{date}}.',
       ends: 'Runs until {{date}}.',
@@ -187,7 +188,7 @@ export const account = {
   },
   support: {
     title: 'Support',
-    intro: 'Tell us what went wrong or what you miss. We answer to {{email}}.',
+    intro: 'Tell us what went wrong or what you miss. We reply to {{email}}.',
     priority: 'Priority',
     priorityNotice: 'With Plus, your message is marked as a priority.',
     subject: 'Subject (optional)',

@@ -4,6 +4,7 @@ export const sensors = {
   radar: {
     clear: 'Radar clear',
     lost: 'Radar lost',
+    lostWarning: 'You get no warning of vehicles until it is back.',
     vehicles_one: 'Vehicle at {{distance}}',
     vehicles_other: '{{count}} vehicles, nearest {{distance}}',
   },

@@ -60,6 +60,31 @@ test('a silent radar never reads clear, also across reconnecting', async () => {
   expect([...readings]).toEqual([null]);
 });
 
+describe('the "Radar lost" notification', () => {
+  const isShown = ({ world }) =>
+    world.get().shown.some(({ title }) => title === 'Radar lost');
+
+  test('shows when the radar stops mid-ride', async () => {
+    const phone = await rideWithSensors();
+    await live(phone, { radar: 'silent', screenOn: false }, 13_000);
+    expect(isShown(phone)).toBe(true);
+  });
+
+  test('goes when the radar is back', async () => {
+    const phone = await rideWithSensors();
+    await live(phone, { radar: 'silent' }, 13_000);
+    await live(phone, { radar: 'clear' }, 1000);
+    expect(isShown(phone)).toBe(false);
+  });
+
+  test('is not shown for a radar that is switched off during a pause', async () => {
+    const phone = await rideWithSensors();
+    await phone.runtime.recorder.pause();
+    await live(phone, { radar: 'outOfRange' }, 20_000);
+    expect(isShown(phone)).toBe(false);
+  });
+});
+
 test('a connection that stays silent is made anew', async () => {
   const phone = await rideWithSensors();
   const connect = jest.spyOn(phone.runtime.device.bluetooth, 'connect');

@@ -1,0 +1,48 @@
+// Tells a rider whose radar stops mid-ride. With the phone in a pocket, no
+// vibration would otherwise pass for a clear road.
+
+import { NOTIFICATION_LINKS, SECOND_MS, type Stop } from '@softpedal/shared';
+import type { Core } from '../runtime/createCore';
+import { selectRecording } from '../store/recording';
+import type { RootState } from '../store/reducer';
+import { selectVehicleDistancesM } from '../store/sensorReadings';
+import { selectHasSensor } from '../store/sensors';
+
+const NOTIFICATION_ID = 'radar-lost';
+/** Long enough for a dropped connection to mend itself. */
+const TELL_AFTER_MS = 10 * SECOND_MS;
+
+type RadarDuty = 'off' | 'watching' | 'silent';
+
+function selectRadarDuty(state: RootState): RadarDuty {
+  const isOut = selectRecording(state)?.phase === 'out';
+  if (!isOut || !selectHasSensor(state, 'radar')) return 'off';
+  return selectVehicleDistancesM(state) ? 'watching' : 'silent';
+}
+
+export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
+  const { clock, notifications } = device;
+  let lastDuty: RadarDuty = 'off';
+  let stopWaiting: Stop | null = null;
+
+  function tell(): void {
+    const recording = selectRecording(store.getState());
+    if (!recording) return;
+    notifications.show({
+      id: NOTIFICATION_ID,
+      channel: 'ride',
+      title: i18n.t('sensors.radar.lost'),
+      body: i18n.t('sensors.radar.lostWarning'),
+      link: NOTIFICATION_LINKS.liveRide(recording.rideId),
+    });
+  }
+
+  watch(selectRadarDuty, duty => {
+    if (stopWaiting) notifications.cancel(NOTIFICATION_ID);
+    stopWaiting?.();
+    // A radar that was left at home was never relied on.
+    const wasLost = lastDuty === 'watching' && duty === 'silent';
+    stopWaiting = wasLost ? clock.after(TELL_AFTER_MS, tell) : null;
+    lastDuty = duty;
+  });
+}
