@@ -1,6 +1,7 @@
-// The gestures that magnify something as large as the screen.
+// The gestures that magnify a picture that is fitted to the screen.
 
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import { Image, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -23,18 +24,35 @@ interface Zoom {
 const TAPPED_SCALE = 2.5;
 const MAX_SCALE = 5;
 
-/** Stops a shift before the picture's edge comes on screen. */
-function withinEdges(shift: number, side: number, scale: number): number {
-  'worklet';
-  const slack = (side * (scale - 1)) / 2;
-  return clamp(shift, -slack, slack);
-}
-
-export function useZoom({ isZoomed, onZoomChange }: ZoomState): Zoom {
+export function useZoom(
+  uri: string | null,
+  { isZoomed, onZoomChange }: ZoomState
+): Zoom {
   const { width, height } = useWindowDimensions();
+  const screen = { width, height };
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  const fitted = useSharedValue(screen);
+
+  useEffect(() => {
+    if (!uri) return;
+    Image.getSize(uri, (wide, high) => {
+      const fit = Math.min(width / wide, height / high);
+      fitted.value = { width: wide * fit, height: high * fit };
+    });
+  }, [fitted, height, uri, width]);
+
+  /** Stops a shift before the picture's edge comes on screen. */
+  function withinEdges(
+    shift: number,
+    side: 'width' | 'height',
+    atScale: number
+  ): number {
+    'worklet';
+    const slack = Math.max(fitted.value[side] * atScale - screen[side], 0) / 2;
+    return clamp(shift, -slack, slack);
+  }
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
@@ -43,8 +61,8 @@ export function useZoom({ isZoomed, onZoomChange }: ZoomState): Zoom {
       // What is between the fingers stays there.
       const shiftX = x.value + (x.value + width / 2 - focalX) * growth;
       const shiftY = y.value + (y.value + height / 2 - focalY) * growth;
-      x.value = withinEdges(shiftX, width, next);
-      y.value = withinEdges(shiftY, height, next);
+      x.value = withinEdges(shiftX, 'width', next);
+      y.value = withinEdges(shiftY, 'height', next);
       scale.value = next;
     })
     .onEnd(() => scheduleOnRN(onZoomChange, scale.value > 1));
@@ -52,17 +70,19 @@ export function useZoom({ isZoomed, onZoomChange }: ZoomState): Zoom {
   const drag = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
-      x.value = withinEdges(x.value + changeX, width, scale.value);
-      y.value = withinEdges(y.value + changeY, height, scale.value);
+      x.value = withinEdges(x.value + changeX, 'width', scale.value);
+      y.value = withinEdges(y.value + changeY, 'height', scale.value);
     });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(tap => {
       const next = isZoomed ? 1 : TAPPED_SCALE;
+      const shiftX = (width / 2 - tap.x) * (next - 1);
+      const shiftY = (height / 2 - tap.y) * (next - 1);
       scale.value = withTiming(next);
-      x.value = withTiming((width / 2 - tap.x) * (next - 1));
-      y.value = withTiming((height / 2 - tap.y) * (next - 1));
+      x.value = withTiming(withinEdges(shiftX, 'width', next));
+      y.value = withTiming(withinEdges(shiftY, 'height', next));
       scheduleOnRN(onZoomChange, next > 1);
     });
 

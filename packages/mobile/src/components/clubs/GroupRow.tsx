@@ -18,7 +18,6 @@ export default function GroupRow({ group }: GroupRowProps): ReactElement {
   const { id, name, visibility, memberCount: count, myRole } = group;
   return (
     <Row
-      chevron
       title={name}
       detail={t(`clubs.summary.${visibility}`, { count })}
       leading={<Avatar id={id} displayName={name} />}

@@ -26,10 +26,10 @@ export default function PhotoPage({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isOffline = useAppSelector(selectIsOffline);
-  const zoom = useZoom(zoomState);
   // The small one is already here, so it shows while the large one downloads.
   const thumbnail = useMediaUri(mediaPath(mediaId), 'thumbnail');
   const uri = useMediaUri(mediaPath(mediaId), 'photo') ?? thumbnail;
+  const zoom = useZoom(uri, zoomState);
 
   return (
     <GestureDetector gesture={zoom.gesture} touchAction="pan-x">

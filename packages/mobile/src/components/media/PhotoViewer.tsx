@@ -40,8 +40,9 @@ export default function PhotoViewer({
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
   const startIndex = Math.max(mediaIds.indexOf(startId), 0);
-  const [shownIndex, setShownIndex] = useState(startIndex);
+  const [page, setPage] = useState(startIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const shownIndex = Math.min(page, mediaIds.length - 1);
   const shownId = mediaIds[shownIndex];
   const labelAt = (index: number): string =>
     t('media.photoOf', { number: index + 1, total: mediaIds.length });
@@ -83,7 +84,7 @@ export default function PhotoViewer({
           scrollEnabled={!isZoomed}
           showsHorizontalScrollIndicator={false}
           onScroll={({ nativeEvent }) =>
-            setShownIndex(Math.round(nativeEvent.contentOffset.x / width))
+            setPage(Math.round(nativeEvent.contentOffset.x / width))
           }
         />
         <View style={[styles.bar, { top: top + spacing.s }]}>

@@ -103,7 +103,7 @@ export const clubs = {
     alreadyIn: 'You are already a member.',
     expires: 'This invite expires on {{day}}.',
     another: 'Use another invite',
-    benefits: "Members see the feed, the channels and all the group's rides.",
+    benefits: 'Join to see its feed, channels and all its rides.',
   },
   members: {
     search: 'Search members',
@@ -142,7 +142,7 @@ export const clubs = {
     maxKmh: 'Top speed',
     add: 'Add a band',
     remove: 'Remove {{name}}',
-    mendFirst: 'Correct the marked bands before you save.',
+    mendFirst: 'Check {{band}} before you save.',
   },
   rides: {
     plan: 'Plan a ride',

@@ -44,10 +44,15 @@ function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
       visibility: group?.visibility ?? 'private',
     },
   });
+  const { dirtyFields } = formState;
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async values => {
-    const saving = group ? changeGroup(values) : createGroup(values);
+    // Another admin may have made the group private since this form opened.
+    const visibility = dirtyFields.visibility ? values.visibility : undefined;
+    const saving = group
+      ? changeGroup({ ...values, visibility })
+      : createGroup(values);
     if (!(await attempt(saving.unwrap()))) return;
     allowLeaving();
     onSaved(id);

@@ -79,7 +79,6 @@ export default function GroupsScreen(): ReactElement {
         renderItem={group => <GroupRow group={group} />}
         header={
           <Row
-            chevron
             glyph={ScanLine}
             color="accent"
             title={t('clubs.scan.title')}

@@ -15,6 +15,7 @@ import Screen from '../../components/layout/Screen';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { paceScale } from '../../helpers/paceScale';
+import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,6 +31,7 @@ const bandsForm = z.object({ bands: paceBandsField });
 function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useFormat();
+  const paceLabel = usePaceLabel();
   const [changeGroup, { error, isLoading }] = useChangeGroupMutation();
   const [scale] = useState(() => paceScale(group.paceBands, units));
   const form = useForm({
@@ -38,6 +40,10 @@ function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
   });
   const { control, formState, getValues, handleSubmit, trigger } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'bands' });
+  // The band that a slider has just broken may be off the screen.
+  const faulty = getValues('bands').find(
+    (_, index) => formState.errors.bands?.[index]
+  );
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ bands }) => {
@@ -57,8 +63,11 @@ function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
       title={t('clubs.pace.title')}
       footer={
         <>
-          {formState.errors.bands && (
-            <Notice tone="warning" message={t('clubs.pace.mendFirst')} />
+          {faulty && (
+            <Notice
+              tone="warning"
+              message={t('clubs.pace.mendFirst', { band: paceLabel(faulty) })}
+            />
           )}
           <FailureNotice error={error} />
           <Button label={t('common.save')} busy={isLoading} onPress={save} />

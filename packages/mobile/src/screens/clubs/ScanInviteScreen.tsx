@@ -40,7 +40,9 @@ export default function ScanInviteScreen({
     resolver: zodResolver(typedInvite),
     defaultValues: { text: '' },
   });
-  const submit = handleSubmit(({ text }) => setRead(text));
+  const submit = handleSubmit(({ text }) =>
+    inviteCodeIn(text) === code ? lookUp.refetch() : setRead(text)
+  );
 
   useEffect(() => {
     if (inviteCode) navigation.replace('JoinGroup', { inviteCode });

@@ -21,10 +21,7 @@ export default function ChannelsTab({
       {({ items }) => (
         <ScrollView contentContainerStyle={styles.list}>
           {items.map(channel => (
-            <ThreadRow
-              key={channel.id}
-              thread={{ ...channel, groupName: null }}
-            />
+            <ThreadRow key={channel.id} thread={channel} />
           ))}
           {myRole === 'admin' && (
             <Button

@@ -28,6 +28,14 @@ async function slideFirst(label, notch) {
 const expectSent = (server, route, body) =>
   waitFor(() => expect(server.callsTo(route)).toMatchObject([{ body }]));
 
+test('a rename leaves the visibility alone', async () => {
+  const { server } = await openSetting('Edit details');
+  await type('Group name', 'Harbour Flyers');
+  await press('Save');
+  await expectSent(server, SAVING, { name: 'Harbour Flyers' });
+  expect(server.callsTo(SAVING)[0].body).not.toHaveProperty('visibility');
+});
+
 describe('pace bands', () => {
   test('overlapping bands are marked and not saved', async () => {
     const { server } = await openSetting('Pace bands');

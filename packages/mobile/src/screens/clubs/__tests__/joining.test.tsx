@@ -114,6 +114,20 @@ test('a phone with no camera is pointed to the code', async () => {
   expect(screen.getByText(/Enter the code/)).toBeOnTheScreen();
 });
 
+test('Discover finds a group by what is typed', async () => {
+  const phone = await startSignedInPhone();
+  phone.server.on('GET /groups', ({ params }) =>
+    wholeList(
+      params.scope === 'discover' && params.q === 'harbour' ? [JOINED] : []
+    )
+  );
+  await showApp(phone);
+  await press('Groups');
+  await press('Discover', 'radio');
+  await type('Search public groups', 'harbour ');
+  expect(await screen.findByText('Harbour Wheelers')).toBeOnTheScreen();
+});
+
 test('a visitor joins a public group from its page', async () => {
   const { server } = await showGroup({ myRole: null, visibility: 'public' });
   admitOn(server, `POST ${GROUP_PATH}/join`);
