@@ -1,12 +1,12 @@
 // The route chosen in the ride editor, with its start as a place to meet.
 
 import { skipToken } from '@reduxjs/toolkit/query';
-import { decodeLine, type LatLng, type Route } from '@softpedal/shared';
-import { useMemo } from 'react';
+import type { LatLng, Route } from '@softpedal/shared';
 import type { Query } from '../../components/states/Loaded';
 import type { Meeting } from '../../helpers/rideForm';
 import { useGetPointLabelQuery } from '../../services/places';
 import { useGetRouteQuery } from '../../services/routes';
+import { useLine } from '../routes/useLine';
 
 interface ChosenRoute {
   query: Query<Route>;
@@ -18,8 +18,7 @@ interface ChosenRoute {
 
 export function useChosenRoute(routeId?: string | null): ChosenRoute {
   const query = useGetRouteQuery(routeId ?? skipToken);
-  const polyline = query.currentData?.polyline ?? '';
-  const points = useMemo(() => decodeLine(polyline), [polyline]);
+  const points = useLine(query.currentData?.polyline);
   const [first] = points;
   const naming = useGetPointLabelQuery(first ?? skipToken);
   return {

@@ -2,7 +2,6 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import { MEET_LABEL_CHARACTERS, type LatLng } from '@softpedal/shared';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
-import RoundButton from '../../components/controls/RoundButton';
+import LocateButton from '../../components/map/LocateButton';
 import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
 import { MEETING_ZOOM, meetingPin } from '../../components/rides/meetingPin';
@@ -35,7 +34,7 @@ export default function MeetingPointScreen({
 }: ScreenProps<'MeetingPoint'>): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { position, locate } = useMyPosition();
+  const { position } = useMyPosition();
   const homeCamera = useHomeCamera();
   const { points } = useChosenRoute(params.routeId);
   const [spot, setSpot] = useState<Spot | null>(params.meeting);
@@ -49,8 +48,7 @@ export default function MeetingPointScreen({
     resetOptions: { keepDirtyValues: true },
   });
 
-  function goTo(next: Spot | null): void {
-    if (!next) return;
+  function goTo(next: Spot): void {
     setSpot(next);
     setCamera(closeOn(next));
   }
@@ -76,14 +74,7 @@ export default function MeetingPointScreen({
         />
       }
       header={<PlaceSearch near={position} onPick={goTo} />}
-      buttons={
-        <RoundButton
-          look="floating"
-          glyph={LocateFixed}
-          label={t('common.myLocation')}
-          onPress={async () => goTo(await locate())}
-        />
-      }
+      buttons={<LocateButton onFound={goTo} />}
       footer={
         <Button
           label={t('rides.meeting.confirm')}

@@ -28,7 +28,7 @@ export default function RideInviteScreen({
   async function send(id: string): Promise<void> {
     if (!(await attempt(inviteToRide({ ...invitees, id }).unwrap()))) return;
     toast(t('rides.invite.sent'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -42,14 +42,15 @@ function answered(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
   )`;
 }
 
+/** As an array, so that rides are read by key and the table is not scanned. */
 function meantFor(userId: string): RawBuilder<boolean> {
-  return sql<boolean>`rides.id in (
+  return sql<boolean>`rides.id = any(array(
     select ride_id from attendees where user_id = ${userId}
     union select id from rides join memberships using (group_id)
-      where user_id = ${userId}
+      where user_id = ${userId} and state not in ('finished', 'cancelled')
     except select ride_id from attendees
       where user_id = ${userId} and rsvp = 'declined'
-  )`;
+  ))`;
 }
 
 function ridesInScope(

@@ -3,10 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
 import { isUnderWay } from '../../../helpers/rides';
@@ -15,8 +14,7 @@ import {
   useCancelRideMutation,
   useDeleteRideMutation,
 } from '../../../services/rides';
-import RoundButton from '../../controls/RoundButton';
-import MenuSheet from '../../layout/MenuSheet';
+import MapMenu from '../../map/MapMenu';
 
 interface OrganizerMenuProps {
   ride: Ride;
@@ -32,7 +30,6 @@ export default function OrganizerMenu({
   const { dialogs } = useDevice();
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const [isOpen, setIsOpen] = useState(false);
   const [cancelRide] = useCancelRideMutation();
   const [deleteRide] = useDeleteRideMutation();
   const isAtRest = !isRecording && !isUnderWay(ride);
@@ -53,44 +50,33 @@ export default function OrganizerMenu({
 
   async function remove(): Promise<void> {
     if (!(await ask('delete'))) return;
-    if (await attempt(deleteRide(ride.id).unwrap()))
+    const isDeleted = await attempt(deleteRide(ride.id).unwrap());
+    if (isDeleted && navigation.isFocused())
       navigation.navigate('Tabs', undefined, { pop: true });
   }
 
   return (
-    <>
-      <RoundButton
-        look="floating"
-        glyph={Ellipsis}
-        label={t('common.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={ride.title}
-          onClose={() => setIsOpen(false)}
-          items={[
-            {
-              glyph: Pencil,
-              label: t('rides.editor.edit'),
-              onPress: () =>
-                navigation.navigate('RideEditor', { rideId: ride.id }),
-            },
-            isAtRest &&
-              ride.state === 'planned' && {
-                glyph: CalendarX,
-                label: t('rides.cancel.action'),
-                onPress: cancel,
-              },
-            isAtRest && {
-              glyph: Trash,
-              label: t('rides.delete.action'),
-              destructive: true,
-              onPress: remove,
-            },
-          ]}
-        />
-      )}
-    </>
+    <MapMenu
+      title={ride.title}
+      items={[
+        {
+          glyph: Pencil,
+          label: t('rides.editor.edit'),
+          onPress: () => navigation.navigate('RideEditor', { rideId: ride.id }),
+        },
+        isAtRest &&
+          ride.state === 'planned' && {
+            glyph: CalendarX,
+            label: t('rides.cancel.action'),
+            onPress: cancel,
+          },
+        isAtRest && {
+          glyph: Trash,
+          label: t('rides.delete.action'),
+          destructive: true,
+          onPress: remove,
+        },
+      ]}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { decodeLine, type Poi, type Ride } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meetingPointOf } from '../../../helpers/rides';
+import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';
 import { stopPins } from '../../stops/stopPins';
 import { MEETING_ZOOM, meetingPin } from '../meetingPin';
@@ -24,10 +25,7 @@ export default function RideMap({
 }: RideMapProps): ReactElement {
   const { t } = useTranslation();
   const shape = ride.route?.thumbnail ?? '';
-  const points = useMemo(
-    () => decodeLine(polyline ?? shape),
-    [polyline, shape]
-  );
+  const points = useLine(polyline ?? shape);
   const meeting = meetingPointOf(ride);
   const { lat, lng } = meeting ?? {};
   const camera = useMemo(() => {

@@ -85,6 +85,7 @@ export default function RideEditor({
     if (!isAtStart && !(await mayShow([meeting]))) return;
     if (!(await attempt(save(form, meeting, invitees)))) return;
     allowLeaving();
+    if (!navigation.isFocused()) return;
     if (ride) navigation.goBack();
     else navigation.replace('Ride', { rideId });
   }

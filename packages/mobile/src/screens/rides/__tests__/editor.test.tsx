@@ -1,5 +1,5 @@
 import { wholeList } from '@softpedal/shared';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
 import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
@@ -8,6 +8,7 @@ import {
   sampleRoute,
   SQUARE,
 } from '../../../../dev/testing/records/routes';
+import { tapMap } from '../../../../dev/testing/routeBuilder';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
 import {
   MAYA,
@@ -36,11 +37,6 @@ async function planRide(answers = {}) {
 async function chooseRoute() {
   await press(/Add a route/);
   await press(/Mill and hill/);
-}
-
-async function tapMap(point) {
-  const map = await screen.findByLabelText('Map');
-  await act(async () => fireEvent(map, 'press', point));
 }
 
 async function meetOnTheHill() {

@@ -1,7 +1,8 @@
 import { wholeList } from '@softpedal/shared';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleRide } from '../../../../dev/testing/records/rides';
+import { openTab } from '../../../../dev/testing/routeBuilder';
 import { press, showApp } from '../../../../dev/testing/showApp';
 import {
   MAYA,
@@ -13,8 +14,7 @@ async function openRides(answer, world = {}) {
   const server = serverFor();
   server.on('GET /rides', answer);
   await showApp(await startSignedInPhone({ server, world }));
-  const tab = await screen.findByLabelText('Rides');
-  await act(async () => fireEvent.press(tab));
+  await openTab('Rides');
   return server;
 }
 
