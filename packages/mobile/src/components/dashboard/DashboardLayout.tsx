@@ -22,7 +22,7 @@ import MapOverlay, { clearOfOverlay } from './MapOverlay';
 
 const HANDLE_HEIGHT = 24;
 /** The raised sheet leaves the turn banner in view. */
-const TURN_BANNER_ROOM = 100;
+const TURN_BANNER_ROOM = 114;
 const RESTING_SHARE = { tall: 0.39, short: 0.27 };
 const SIDE_PANEL = { share: 0.45, least: 320, most: 400 };
 

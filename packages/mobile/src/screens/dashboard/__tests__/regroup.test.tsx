@@ -106,3 +106,12 @@ test('other riders cannot remove it', async () => {
   expect(screen.getByText('Dropped by Tom Baker')).toBeOnTheScreen();
   expect(screen.queryByText('Remove regroup point')).toBeNull();
 });
+
+test('a roll call says how many riders are unaccounted for', async () => {
+  const phone = await showDashboard({ regroupPoints: [TOMS_POINT] });
+  await act(async () => {
+    sendRiders(phone, [TOM, 5010, { ageMs: 90_000 }]);
+    await phone.clock.skip(1000);
+  });
+  expect(screen.getByText('1 of 2 here · 1 unknown')).toBeOnTheScreen();
+});
