@@ -3,11 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Route } from '@softpedal/shared';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
@@ -18,8 +17,7 @@ import { useShareGpx } from '../../hooks/useShareGpx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
-import RoundButton from '../controls/RoundButton';
-import MenuSheet from '../layout/MenuSheet';
+import MenuButton from '../layout/MenuButton';
 
 interface RouteMenuProps {
   route: Route;
@@ -34,7 +32,6 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   const openBuilder = useOpenBuilder();
   const shareGpx = useShareGpx();
   const [deleteRoute] = useDeleteRouteMutation();
-  const [isOpen, setIsOpen] = useState(false);
   const isInBuilder = useAppSelector(selectDraft).id === route.id;
   const isMine = useMe().id === route.ownerId;
 
@@ -50,42 +47,32 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   }
 
   return (
-    <>
-      <RoundButton
-        look="floating"
-        glyph={Ellipsis}
-        label={t('common.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={route.name}
-          onClose={() => setIsOpen(false)}
-          items={[
-            isMine && {
-              label: t('routes.page.edit'),
-              glyph: Pencil,
-              onPress: () => openBuilder(draftFrom(route, route.id)),
-            },
-            {
-              label: t('routes.page.copy'),
-              glyph: Copy,
-              onPress: () => openBuilder(draftFrom(route, uuid())),
-            },
-            {
-              label: t('routes.page.export'),
-              glyph: Share,
-              onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
-            },
-            isMine && {
-              label: t('routes.page.delete'),
-              glyph: Trash,
-              destructive: true,
-              onPress: remove,
-            },
-          ]}
-        />
-      )}
-    </>
+    <MenuButton
+      look="floating"
+      title={route.name}
+      items={[
+        isMine && {
+          label: t('routes.page.edit'),
+          glyph: Pencil,
+          onPress: () => openBuilder(draftFrom(route, route.id)),
+        },
+        {
+          label: t('routes.page.copy'),
+          glyph: Copy,
+          onPress: () => openBuilder(draftFrom(route, uuid())),
+        },
+        {
+          label: t('routes.page.export'),
+          glyph: Share,
+          onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
+        },
+        isMine && {
+          label: t('routes.page.delete'),
+          glyph: Trash,
+          destructive: true,
+          onPress: remove,
+        },
+      ]}
+    />
   );
 }

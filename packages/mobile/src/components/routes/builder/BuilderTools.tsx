@@ -2,12 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RepeatOff from 'lucide-react-native/icons/repeat-off';
 import Scan from 'lucide-react-native/icons/scan';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   closeLoop,
@@ -20,7 +19,7 @@ import { useEditWaypoints } from '../../../hooks/routes/useEditWaypoints';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectDraft } from '../../../store/routeDraft';
 import RoundButton from '../../controls/RoundButton';
-import MenuSheet from '../../layout/MenuSheet';
+import MenuButton from '../../layout/MenuButton';
 
 interface BuilderToolsProps {
   onShowAll(): void;
@@ -34,7 +33,6 @@ export default function BuilderTools({
   const edit = useEditWaypoints();
   const discardDraft = useDiscardDraft();
   const { waypoints, imported } = useAppSelector(selectDraft);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasLegs = waypoints.length > 1;
   const isClosed = isLoop(waypoints);
 
@@ -49,17 +47,9 @@ export default function BuilderTools({
         />
       )}
       {(waypoints.length > 0 || imported) && (
-        <RoundButton
+        <MenuButton
           look="floating"
-          glyph={Ellipsis}
-          label={t('routes.builder.options')}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      )}
-      {isMenuOpen && (
-        <MenuSheet
           title={t('routes.builder.options')}
-          onClose={() => setIsMenuOpen(false)}
           items={[
             {
               label: t('routes.builder.reverse'),
