@@ -16,3 +16,10 @@ global.setTimeout = (...args) => {
   return timer;
 };
 afterAll(() => timers.forEach(clearTimeout));
+
+// Every sheet says this under Jest, where no view has a native handle.
+const warn = console.warn;
+console.warn = (message, ...rest) => {
+  if (!String(message).includes('scrollable node handle'))
+    warn(message, ...rest);
+};

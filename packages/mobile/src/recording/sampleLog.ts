@@ -16,7 +16,7 @@ import { selectHasUnsentSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';
 import { toastShown } from '../store/toast';
-import { takeTurns } from './takeTurns';
+import { takeTurns } from '../helpers/takeTurns';
 
 const UPLOAD_EVERY_MS = 3 * MINUTE_MS;
 

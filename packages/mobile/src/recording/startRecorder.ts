@@ -24,7 +24,7 @@ import { selectMySos } from '../store/safety';
 import { beginRecording, type RideToRecord } from './beginRecording';
 import { closingNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
-import { takeTurns } from './takeTurns';
+import { takeTurns } from '../helpers/takeTurns';
 import { startTracking, type Tracking } from './tracking';
 
 /** Just short of the longest track that the server takes. */

@@ -1,6 +1,7 @@
 // The app's files, in a folder of its own under Documents.
 
 import * as fs from '@dr.pogodin/react-native-fs';
+import { takeTurns } from '../../helpers/takeTurns';
 import type { Files } from '../files';
 
 const ROOT = `${fs.DocumentDirectoryPath}/softpedal`;
@@ -11,13 +12,7 @@ export const pathOf = (name: string): string => `${ROOT}/${name}`;
 const uriOf = (name: string): string => `file://${pathOf(name)}`;
 
 // The library runs calls side by side, and an append is not atomic.
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = lastTurn.then(work);
-  lastTurn = result.catch(() => null);
-  return result;
-}
+const inTurn = takeTurns();
 
 async function makeRoomFor(name: string): Promise<string> {
   const path = pathOf(name);

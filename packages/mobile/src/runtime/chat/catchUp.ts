@@ -3,7 +3,7 @@
 
 import type { CatchUp } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
-import { takeTurns, type InTurn } from '../../recording/takeTurns';
+import { takeTurns, type InTurn } from '../../helpers/takeTurns';
 import { selectIsSignedIn } from '../../store/account';
 import {
   catchUpFailed,

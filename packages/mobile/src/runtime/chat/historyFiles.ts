@@ -7,7 +7,7 @@ import {
   withMessages,
   type ChatHistory,
 } from '@softpedal/shared';
-import { takeTurns } from '../../recording/takeTurns';
+import { takeTurns } from '../../helpers/takeTurns';
 import { mediaFileName } from '../../services/mediaFiles';
 import { forgetCopy, keepCopy, readCopy } from '../../services/offlineCopies';
 import {

@@ -4,7 +4,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_RECEIPTS } from '@softpedal/shared';
 import { isPassing, toFailure } from '../../helpers/failure';
 import { inBatches } from '../../helpers/inBatches';
-import { takeTurns } from '../../recording/takeTurns';
+import { takeTurns } from '../../helpers/takeTurns';
 import { chatApi, selectThreads } from '../../services/chat';
 import { frameReceived } from '../../store/actions';
 import {

@@ -8,7 +8,7 @@ import {
   type RideSummary,
 } from '@softpedal/shared';
 import { isOver } from '../../helpers/rides';
-import { takeTurns } from '../../recording/takeTurns';
+import { takeTurns } from '../../helpers/takeTurns';
 import { GOING, ridesApi } from '../../services/rides';
 import { selectSettings } from '../../store/account';
 import {
