@@ -10,7 +10,8 @@ import { useSosActions } from '../../hooks/safety/useSosActions';
 import { useAppSelector } from '../../hooks/useStore';
 import { contactsToAlert } from '../../runtime/sendSos';
 import { selectContacts, type MySos } from '../../store/safety';
-import { target } from '../../theme/tokens';
+import { spacing, target } from '../../theme/tokens';
+import AppText from '../basics/AppText';
 import Button from '../controls/Button';
 import Sheet from '../layout/Sheet';
 import Notice from '../states/Notice';
@@ -76,14 +77,24 @@ export default function SosSheet({
           style={styles.button}
         />
       )}
-      <Button
-        look="secondary"
-        label={t('safety.sos.clear')}
-        onPress={clear}
-        style={styles.button}
-      />
+      {/* The words lie over the SOS button, so pressing it again ends nothing. */}
+      <View style={styles.ending}>
+        <Button
+          look="secondary"
+          label={t('safety.sos.clear')}
+          onPress={clear}
+          style={[styles.button, styles.half]}
+        />
+        <AppText variant="small" color="quiet" style={styles.half}>
+          {t('safety.sos.staysOn')}
+        </AppText>
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: target.glove } });
+const styles = StyleSheet.create({
+  button: { minHeight: target.glove },
+  ending: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  half: { flex: 1 },
+});

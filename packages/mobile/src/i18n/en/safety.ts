@@ -35,7 +35,6 @@ export const safety = {
   rider: {
     follow: 'Follow',
     followBack: 'Follow back',
-    followName: 'Follow {{name}}',
     unfollow: 'Unfollow',
     unfollowTitle: 'Unfollow {{name}}?',
     unfollowMessage: 'To follow them again, you will have to ask.',
@@ -182,6 +181,7 @@ export const safety = {
     notOpened: 'Link not opened yet',
     opened: 'Link opened at {{time}}',
     clear: "I'm OK",
+    staysOn: 'Your SOS stays on until you end it.',
     clearTitle: 'Are you OK?',
     clearMessage: 'Your SOS ends, for everyone who was alerted.',
     clearConfirm: 'End SOS',

@@ -1,82 +1,24 @@
 // What an emergency contact's link opens: one rider, read-only, with no account.
 
-import {
-  SOS_REFRESH_MS,
-  type SosPosition,
-  type SosView,
-} from '@softpedal/shared';
+import { SOS_REFRESH_MS, type SosView } from '@softpedal/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Siren from 'lucide-react-native/icons/siren';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import Button from '../../components/controls/Button';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import Screen from '../../components/layout/Screen';
-import MapCanvas from '../../components/map/MapCanvas';
-import MapLayout from '../../components/map/MapLayout';
 import EmergencyCallRow from '../../components/safety/EmergencyCallRow';
+import SosMap from '../../components/safety/SosMap';
 import SosPlace from '../../components/safety/SosPlace';
 import EmptyState from '../../components/states/EmptyState';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
 import { toFailure } from '../../helpers/failure';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { useViewSosQuery } from '../../services/sos';
-
-const STREET_ZOOM = 15;
-
-interface OnMapProps {
-  name: string;
-  position: SosPosition;
-  children: ReactNode;
-}
-
-function OnMap({ name, position, children }: OnMapProps): ReactElement {
-  const { t } = useTranslation();
-  const { links } = useDevice();
-  const attempt = useAttempt();
-  // To about 100 m, so that a wavering fix does not keep taking the map back.
-  const lat = Number(position.lat.toFixed(3));
-  const lng = Number(position.lng.toFixed(3));
-  const camera = useMemo(
-    () => ({ center: { lat, lng }, zoom: STREET_ZOOM }),
-    [lat, lng]
-  );
-  return (
-    <MapLayout
-      map={
-        <MapCanvas
-          camera={camera}
-          pins={[
-            {
-              id: 'rider',
-              position,
-              fill: 'dangerFill',
-              glyph: Siren,
-              size: 44,
-              accessibilityLabel: name,
-            },
-          ]}
-        />
-      }
-      footer={
-        <Button
-          glyph={Navigation}
-          label={t('safety.view.openInMaps')}
-          onPress={() => attempt(links.openMaps(position, name))}
-        />
-      }
-    >
-      {children}
-    </MapLayout>
-  );
-}
 
 interface LiveViewProps {
   view: SosView;
@@ -125,9 +67,9 @@ function LiveView({ view, isOutOfDate }: LiveViewProps): ReactElement {
   if (!view.position)
     return <Screen title={t('safety.sos.button')}>{details}</Screen>;
   return (
-    <OnMap name={name} position={view.position}>
+    <SosMap name={name} position={view.position}>
       {details}
-    </OnMap>
+    </SosMap>
   );
 }
 

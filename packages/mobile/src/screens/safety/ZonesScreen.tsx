@@ -4,7 +4,7 @@ import type { NewZone } from '@softpedal/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import Button from '../../components/controls/Button';
 import LoadedScreen from '../../components/layout/LoadedScreen';
@@ -21,6 +21,9 @@ import { useListZonesQuery } from '../../services/zones';
 import { selectZones } from '../../store/safety';
 import { spacing } from '../../theme/tokens';
 
+/** Room for a new zone's name and radius, on the smallest phone too. */
+const FORM_HEIGHT = 350;
+
 interface ZonesProps {
   zones: NewZone[];
   addHere: boolean;
@@ -29,6 +32,7 @@ interface ZonesProps {
 function Zones({ zones, addHere }: ZonesProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
+  const { height } = useWindowDimensions();
   const { locate } = useMyPosition();
   const { draft, placeAt } = useZoneDraft(zones.length, addHere);
   const [chosenId, setChosenId] = useState<string>();
@@ -73,6 +77,7 @@ function Zones({ zones, addHere }: ZonesProps): ReactElement {
 
   return (
     <MapLayout
+      sheetShare={Math.max(0.5, FORM_HEIGHT / height)}
       footer={footer}
       map={
         <ZoneMap
