@@ -14,7 +14,7 @@ import {
   useCancelRideMutation,
   useDeleteRideMutation,
 } from '../../../services/rides';
-import MapMenu from '../../map/MapMenu';
+import MenuButton from '../../layout/MenuButton';
 
 interface OrganizerMenuProps {
   ride: Ride;
@@ -56,7 +56,8 @@ export default function OrganizerMenu({
   }
 
   return (
-    <MapMenu
+    <MenuButton
+      look="floating"
       title={ride.title}
       items={[
         {
