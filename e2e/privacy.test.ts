@@ -62,12 +62,13 @@ test('inside a security zone others see no marker, and the sample is stored as h
   expect(await tomsPhone.marker(/Maya Reed/).count()).toBe(0);
 
   const [zone] = (await maya.api.get('/zones')).body.items;
-  const { samples } = (
-    await maya.api.get(`/rides/${ride.id}/tracks/${maya.id}`)
-  ).body;
-  const hidden = samples.map(sample => sample.hidden);
-  expect(hidden).toContain(true);
-  expect(hidden).toEqual(samples.map(sample => isInsideZone(sample, [zone])));
+  const storedSamples = async () =>
+    (await maya.api.get(`/rides/${ride.id}/tracks/${maya.id}`)).body.samples;
+  await expect
+    .poll(storedSamples)
+    .toContainEqual(expect.objectContaining({ hidden: true }));
+  for (const sample of await storedSamples())
+    expect(sample.hidden).toBe(isInsideZone(sample, [zone]));
 });
 
 test('a long press adds a fifth zone, and for a sixth says "Maximum five zones"', async () => {
