@@ -1,12 +1,6 @@
-// A phone whose server plans straight lines, and the gestures of the builder.
+// A phone whose server plans straight lines, for tests of the builder.
 
-import {
-  wholeList,
-  type LatLng,
-  type PlanRequest,
-  type Waypoint,
-} from '@softpedal/shared';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { wholeList, type PlanRequest, type Waypoint } from '@softpedal/shared';
 import { selectDraft } from '../../src/store/routeDraft';
 import type { Call } from './fakeServer';
 import {
@@ -34,18 +28,6 @@ export async function startPlanningPhone(
   server.on(/^(GET \/pois|POST \/pois\/along)$/, wholeList([sampleStop()]));
   server.on(`GET /pois/${STOP_ID}`, sampleStop());
   return phone;
-}
-
-export async function openTab(name: string): Promise<void> {
-  const tab = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(tab));
-}
-
-export async function tapMap(...points: LatLng[]): Promise<void> {
-  for (const point of points) {
-    const map = await screen.findByLabelText('Map');
-    await act(async () => map.props.onPress(point));
-  }
 }
 
 export function waypointsOn({ runtime }: TestPhone): Waypoint[] {

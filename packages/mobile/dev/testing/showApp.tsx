@@ -1,5 +1,6 @@
 // Mounts the whole app on a test phone, and the gestures that tests repeat.
 
+import type { LatLng } from '@softpedal/shared';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
@@ -35,4 +36,16 @@ export async function press(
 export async function type(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function openTab(name: string): Promise<void> {
+  const tab = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(tab));
+}
+
+export async function tapMap(...points: LatLng[]): Promise<void> {
+  for (const point of points) {
+    const map = await screen.findByLabelText('Map');
+    await act(async () => map.props.onPress(point));
+  }
 }

@@ -8,8 +8,7 @@ import {
   sampleRoute,
   SQUARE,
 } from '../../../../dev/testing/records/routes';
-import { tapMap } from '../../../../dev/testing/routeBuilder';
-import { press, showApp, type } from '../../../../dev/testing/showApp';
+import { press, showApp, tapMap, type } from '../../../../dev/testing/showApp';
 import {
   MAYA,
   serverFor,

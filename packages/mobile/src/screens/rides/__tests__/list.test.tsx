@@ -2,8 +2,7 @@ import { wholeList } from '@softpedal/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleRide } from '../../../../dev/testing/records/rides';
-import { openTab } from '../../../../dev/testing/routeBuilder';
-import { press, showApp } from '../../../../dev/testing/showApp';
+import { openTab, press, showApp } from '../../../../dev/testing/showApp';
 import {
   MAYA,
   serverFor,

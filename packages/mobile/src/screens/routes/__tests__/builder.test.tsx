@@ -9,13 +9,17 @@ import {
   STOP_ID,
 } from '../../../../dev/testing/records/routes';
 import {
-  openTab,
   startPlanningPhone,
   straightPlan,
-  tapMap,
   waypointsOn,
 } from '../../../../dev/testing/routeBuilder';
-import { press, showApp, type } from '../../../../dev/testing/showApp';
+import {
+  openTab,
+  press,
+  showApp,
+  tapMap,
+  type,
+} from '../../../../dev/testing/showApp';
 import { serverFor } from '../../../../dev/testing/testPhone';
 
 async function openBuilder(options = {}) {

@@ -8,12 +8,15 @@ import {
   sampleRoute,
 } from '../../../../dev/testing/records/routes';
 import {
-  openTab,
   startPlanningPhone,
-  tapMap,
   waypointsOn,
 } from '../../../../dev/testing/routeBuilder';
-import { press, showApp } from '../../../../dev/testing/showApp';
+import {
+  openTab,
+  press,
+  showApp,
+  tapMap,
+} from '../../../../dev/testing/showApp';
 import { MAYA } from '../../../../dev/testing/testPhone';
 
 async function openLibrary(options = {}) {

@@ -11,11 +11,10 @@ import {
   STOP_ID,
 } from '../../../../dev/testing/records/routes';
 import {
-  openTab,
   startPlanningPhone,
   waypointsOn,
 } from '../../../../dev/testing/routeBuilder';
-import { press, showApp } from '../../../../dev/testing/showApp';
+import { openTab, press, showApp } from '../../../../dev/testing/showApp';
 
 async function openCoffee(stopChanges = {}, options = {}) {
   const phone = await startPlanningPhone(options);
