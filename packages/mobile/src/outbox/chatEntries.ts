@@ -8,7 +8,7 @@ import {
   type Rider,
 } from '@softpedal/shared';
 import type { Failure } from '../helpers/failure';
-import type { OutboxEntry } from '../store/outbox';
+import type { NewEntry, OutboxEntry } from '../store/outbox';
 import type { Outbox } from './startOutbox';
 
 export interface UnsentMessage {
@@ -38,7 +38,8 @@ const reactionUrl = (messageId: string): string =>
 export function queueMessage(
   outbox: Outbox,
   channelId: string,
-  message: NewMessage
+  message: NewMessage,
+  preview?: NewEntry['preview']
 ): Promise<void> {
   return outbox.add({
     id: message.id,
@@ -46,6 +47,7 @@ export function queueMessage(
     method: 'POST',
     url: messagesUrl(channelId),
     body: message,
+    preview,
     waitsFor: 'mediaId' in message ? [message.mediaId] : undefined,
   });
 }
@@ -84,6 +86,7 @@ function asMessage(entry: OutboxEntry, channelId: string, me: Rider): Message {
     ...BARE_MESSAGE,
     sentAt: new Date(entry.queuedAt).toISOString(),
     ...(entry.body as NewMessage),
+    ...entry.preview,
   };
 }
 

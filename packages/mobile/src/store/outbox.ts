@@ -5,7 +5,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Topic, UploadState } from '@softpedal/shared';
+import type { Message, Topic, UploadState } from '@softpedal/shared';
 import type { Failure } from '../helpers/failure';
 import type { RootState } from './reducer';
 
@@ -52,6 +52,8 @@ export interface NewEntry {
   refreshes?: Topic[];
   /** While it is unsent, the phone sends no positions. */
   changesPrivacy?: boolean;
+  /** Shown while a message waits, and never sent. */
+  preview?: Partial<Pick<Message, 'durationMs' | 'ride'>>;
 }
 
 export interface OutboxEntry extends NewEntry {
