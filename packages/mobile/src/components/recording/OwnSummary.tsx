@@ -1,7 +1,6 @@
 // The summary of a ride that the rider rode themselves.
 
 import type { Ride } from '@softpedal/shared';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,6 @@ import Badge from '../basics/Badge';
 import ShareToGroupSheet from '../clubs/ShareToGroupSheet';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
-import RoundButton from '../controls/RoundButton';
 import MapLayout from '../map/MapLayout';
 import SosPanel from '../safety/SosPanel';
 import Notice from '../states/Notice';
@@ -48,7 +46,7 @@ export default function OwnSummary({
   const me = useMe();
   const media = useRideMedia(rideId);
   const upload = useAppSelector(state => selectTrackUpload(state, rideId));
-  const [sheet, setSheet] = useState<'menu' | 'share' | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
 
   // A new name may still be waiting to upload.
   const known = upload ? (stored ?? ride) : (ride ?? stored);
@@ -64,11 +62,11 @@ export default function OwnSummary({
         sheetShare={0.6}
         map={<TrackMap samples={track.samples} />}
         header={
-          <RoundButton
-            look="floating"
-            glyph={Ellipsis}
-            label={t('common.more')}
-            onPress={() => setSheet('menu')}
+          <SummaryMenu
+            rideId={rideId}
+            title={title}
+            ride={ride}
+            onDeleted={form.leave}
           />
         }
         footer={
@@ -76,7 +74,7 @@ export default function OwnSummary({
             <Button
               look="secondary"
               label={t('recording.summary.share')}
-              onPress={() => setSheet('share')}
+              onPress={() => setIsSharing(true)}
               style={styles.stretchy}
             />
             <Button
@@ -131,22 +129,13 @@ export default function OwnSummary({
         )}
         <RideMediaSection rideId={rideId} media={media} />
       </MapLayout>
-      {sheet === 'menu' && (
-        <SummaryMenu
-          rideId={rideId}
-          title={title}
-          ride={ride}
-          onDeleted={form.leave}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'share' && (
+      {isSharing && (
         <ShareToGroupSheet
           rideId={rideId}
           mediaIds={photos
             .filter(photo => !hasFailed(photo))
             .map(({ id }) => id)}
-          onClose={() => setSheet(null)}
+          onClose={() => setIsSharing(false)}
         />
       )}
     </>

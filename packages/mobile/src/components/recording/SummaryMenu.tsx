@@ -20,7 +20,7 @@ import { useDeleteRideMutation } from '../../services/rides';
 import { trackPath } from '../../services/tracks';
 import { selectHasUnsentSamples } from '../../store/outbox';
 import { selectFinishedTrack } from '../../store/recording';
-import MenuSheet from '../layout/MenuSheet';
+import MenuButton from '../layout/MenuButton';
 
 interface SummaryMenuProps {
   rideId: string;
@@ -28,7 +28,6 @@ interface SummaryMenuProps {
   /** Absent until the server has it, and once it is closed to the rider. */
   ride?: Ride;
   onDeleted(): void;
-  onClose(): void;
 }
 
 export default function SummaryMenu({
@@ -36,7 +35,6 @@ export default function SummaryMenu({
   title,
   ride,
   onDeleted,
-  onClose,
 }: SummaryMenuProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
@@ -69,9 +67,9 @@ export default function SummaryMenu({
   }
 
   return (
-    <MenuSheet
+    <MenuButton
+      look="floating"
       title={title}
-      onClose={onClose}
       items={[
         {
           label: t('recording.summary.exportGpx'),

@@ -3,6 +3,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../helpers/facts';
 import { useFormat } from '../../hooks/useFormat';
 import type { TrackContent } from '../../recording/storedTracks';
 import { spacing } from '../../theme/tokens';
@@ -31,9 +32,7 @@ export default function TrackFigures({
     <View style={styles.frame}>
       <View style={styles.line}>
         <AppText variant="small" color="quiet" style={styles.when}>
-          {[riderName, format.day(first.t), format.time(first.t)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinFacts([riderName, format.day(first.t), format.time(first.t)])}
         </AppText>
         {trailing}
       </View>

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { joinFacts } from '../../helpers/facts';
 import { isOver, standingOf, type RideStanding } from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
@@ -60,7 +61,7 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
   return (
     <Row
       title={ride.title}
-      detail={`${when}\n${facts.filter(Boolean).join(' · ')}`.trim()}
+      detail={`${when}\n${joinFacts(facts)}`.trim()}
       leading={
         route ? (
           <LineThumbnail lines={route.thumbnail} size={PICTURE_SIZE} />

@@ -8,9 +8,8 @@ import {
   type RollCall,
 } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../helpers/facts';
 import { useFormat } from '../useFormat';
-
-export const SEPARATOR = ' · ';
 
 interface LiveWording {
   /** "9 together · 2 at 1 min · 1 may need help" */
@@ -40,31 +39,28 @@ export function useLiveWording(): LiveWording {
 
   function rollCall(call: RollCall): string {
     const figures = { here: call.here.length, total: call.total };
-    const parts: string[] = [
+    return joinFacts([
       call.lastDueSeconds === null
         ? t('dashboard.regroup.count', figures)
         : t('dashboard.regroup.countWithDue', {
             ...figures,
             time: wait(call.lastDueSeconds),
           }),
-    ];
-    // Otherwise "last due" would promise that everyone is coming.
-    if (call.unknown.length > 0)
-      parts.push(
-        t('dashboard.regroup.unknown', { count: call.unknown.length })
-      );
-    return parts.join(SEPARATOR);
+      // Otherwise "last due" would promise that everyone is coming.
+      call.unknown.length > 0 &&
+        t('dashboard.regroup.unknown', { count: call.unknown.length }),
+    ]);
   }
 
   return {
     wait,
     rollCall,
     strip: strip =>
-      summarizeStrip(strip)
-        .map(({ kind, count, gapSeconds }) =>
+      joinFacts(
+        summarizeStrip(strip).map(({ kind, count, gapSeconds }) =>
           t(`dashboard.strip.${kind}`, { count, time: gap(gapSeconds) })
         )
-        .join(SEPARATOR),
+      ),
     whereabouts: ({ whereabouts, distanceM }) =>
       whereabouts &&
       t(`dashboard.whereabouts.${whereabouts}`, {

@@ -2,10 +2,10 @@
 // those on their way.
 
 import type { MediaKind } from '@softpedal/shared';
-import { useEffect } from 'react';
 import { selectUploads, type Upload } from '../../outbox/uploads';
 import { useListMediaInfiniteQuery } from '../../services/media';
 import { selectEntries } from '../../store/outbox';
+import { useAllPages } from '../useAllPages';
 import { useAppSelector } from '../useStore';
 
 export interface RideMedium {
@@ -32,13 +32,9 @@ export function useRideMedia(rideId: string): RideMedia {
   const entries = useAppSelector(selectEntries);
   const uploads = useAppSelector(selectUploads);
   const query = useListMediaInfiniteQuery({ rideId });
-  const { currentData, error, fetchNextPage, hasNextPage, isFetching } = query;
+  const { error, isFetching } = query;
+  const listed = useAllPages(query)?.reverse() ?? [];
 
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !error) fetchNextPage();
-  }, [error, fetchNextPage, hasNextPage, isFetching]);
-
-  const listed = currentData?.pages.flatMap(page => page.items).reverse() ?? [];
   // An upload that has arrived fills in for the list only until that is fresh.
   const isListFresh = !isFetching && !error;
   const local = entries.flatMap(({ id, kind, state, ...entry }) => {

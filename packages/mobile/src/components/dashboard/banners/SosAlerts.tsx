@@ -11,10 +11,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
-import {
-  SEPARATOR,
-  useLiveWording,
-} from '../../../hooks/dashboard/useLiveWording';
+import { joinFacts } from '../../../helpers/facts';
+import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMyPosition } from '../../../hooks/useMyPosition';
@@ -73,7 +71,7 @@ export default function SosAlerts({
             fill="dangerFill"
             glyph={Siren}
             title={t('dashboard.sos.title', { name })}
-            message={facts.join(SEPARATOR)}
+            message={joinFacts(facts)}
           />
         </Touchable>
         {point && (

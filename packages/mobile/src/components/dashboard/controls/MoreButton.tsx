@@ -2,19 +2,17 @@
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRide } from '../../../services/liveRides';
 import { selectRecording } from '../../../store/recording';
 import { target } from '../../../theme/tokens';
-import RoundButton from '../../controls/RoundButton';
-import MenuSheet from '../../layout/MenuSheet';
+import MenuButton from '../../layout/MenuButton';
 
 interface MoreButtonProps {
   rideId: string;
@@ -32,53 +30,41 @@ export default function MoreButton({
   const ride = useAppSelector(state =>
     isRiding ? selectRecording(state) : selectRide(state, rideId)
   );
-  const [isOpen, setIsOpen] = useState(false);
+  const hasCompany = ride?.solo === false;
 
   return (
-    <>
-      <RoundButton
-        look="floating"
-        size={target.glove}
-        glyph={Ellipsis}
-        label={t('common.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && ride && (
-        <MenuSheet
-          title={ride.title}
-          onClose={() => setIsOpen(false)}
-          items={[
-            isRiding && {
-              glyph: Mic,
-              label: t('dashboard.actions.voiceNote'),
-              onPress: onVoiceNote,
-            },
-            !ride.solo && {
-              glyph: MessageCircle,
-              label: t('dashboard.actions.chat'),
-              onPress: () => navigation.navigate('Conversation', { rideId }),
-            },
-            !ride.solo && {
-              glyph: Info,
-              label: t('dashboard.actions.details'),
-              onPress: () => navigation.navigate('Ride', { rideId }),
-            },
-            isRiding && {
-              glyph: Bluetooth,
-              label: t('dashboard.actions.sensors'),
-              onPress: () => navigation.navigate('Sensors'),
-            },
-            {
-              glyph: House,
-              label: t('common.tabs.home'),
-              onPress: () =>
-                navigation.dispatch(
-                  StackActions.popTo('Tabs', { screen: 'Home' })
-                ),
-            },
-          ]}
-        />
-      )}
-    </>
+    <MenuButton
+      look="floating"
+      size={target.glove}
+      title={ride?.title ?? t('common.more')}
+      items={[
+        isRiding && {
+          glyph: Mic,
+          label: t('dashboard.actions.voiceNote'),
+          onPress: onVoiceNote,
+        },
+        hasCompany && {
+          glyph: MessageCircle,
+          label: t('dashboard.actions.chat'),
+          onPress: () => navigation.navigate('Conversation', { rideId }),
+        },
+        hasCompany && {
+          glyph: Info,
+          label: t('dashboard.actions.details'),
+          onPress: () => navigation.navigate('Ride', { rideId }),
+        },
+        isRiding && {
+          glyph: Bluetooth,
+          label: t('dashboard.actions.sensors'),
+          onPress: () => navigation.navigate('Sensors'),
+        },
+        {
+          glyph: House,
+          label: t('common.tabs.home'),
+          onPress: () =>
+            navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' })),
+        },
+      ]}
+    />
   );
 }

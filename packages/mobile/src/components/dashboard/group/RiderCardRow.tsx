@@ -6,10 +6,8 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import {
-  SEPARATOR,
-  useLiveWording,
-} from '../../../hooks/dashboard/useLiveWording';
+import { FACT_SEPARATOR } from '../../../helpers/facts';
+import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRiderCards } from '../../../store/live';
@@ -58,7 +56,7 @@ function Facts({
 
   return facts.map(({ text, color }, index) => (
     <Fragment key={index}>
-      {index > 0 && SEPARATOR}
+      {index > 0 && FACT_SEPARATOR}
       <AppText variant={color ? 'label' : 'small'} color={color ?? 'quiet'}>
         {text}
       </AppText>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import { joinFacts } from '../../../helpers/facts';
 import { isOver, mayInvite } from '../../../helpers/rides';
 import { useMe } from '../../../hooks/useMe';
 import { radius, spacing, target } from '../../../theme/tokens';
@@ -36,7 +37,7 @@ export default function AttendeeStrip({
         t('rides.going', { count: ride.goingCount }),
         invited.length > 0 && t('rides.invited', { count: invited.length }),
       ];
-  const label = counts.filter(Boolean).join(' · ');
+  const label = joinFacts(counts);
 
   return (
     <View style={styles.row}>

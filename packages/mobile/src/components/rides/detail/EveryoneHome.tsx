@@ -8,6 +8,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
+import { joinFacts } from '../../../helpers/facts';
 import { useFormat } from '../../../hooks/useFormat';
 import { useListHomeChecksQuery } from '../../../services/rides';
 import Avatar from '../../basics/Avatar';
@@ -82,11 +83,11 @@ export default function EveryoneHome({
         <Notice
           glyph={House}
           tone={groups[0].tone}
-          message={groups
-            .map(({ name, riders }) =>
+          message={joinFacts(
+            groups.map(({ name, riders }) =>
               t(`rides.home.counts.${name}`, { count: riders.length })
             )
-            .join(' · ')}
+          )}
         />
       )}
       {groups
