@@ -32,7 +32,7 @@ const worklets: Plugin = {
         filename,
         configFile: false,
         babelrc: false,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [
           [
             'react-native-worklets/plugin',

@@ -23,8 +23,9 @@ export const CAFE_LOOP: Loop = {
   name: 'Café loop',
   corners: [
     { eastM: 0, northM: 3500 },
-    { eastM: 4500, northM: -500 },
+    { eastM: 7500, northM: 1500 },
     { eastM: 500, northM: -5000 },
+    { eastM: -1000, northM: 0 },
   ],
 };
 
@@ -60,13 +61,11 @@ export async function saveLoop(
     nearestCafe(moveBy(region.centre, corner))
   );
   const start = { ...first, poiId: undefined };
-  const saved = await api
-    .post('/routes')
-    .send({
-      id: demoId(region.name, name),
-      name,
-      visibility: 'public',
-      waypoints: [start, ...stops, start],
-    });
+  const saved = await api.post('/routes').send({
+    id: demoId(region.name, name),
+    name,
+    visibility: 'public',
+    waypoints: [start, ...stops, start],
+  });
   return saved.ok ? saved.body : null;
 }

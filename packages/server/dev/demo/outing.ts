@@ -35,11 +35,16 @@ function metresRidden(name: DemoName, frontM: number): number {
   return Math.min(riddenM, PUNCTURES_AFTER_M[name] ?? Infinity);
 }
 
-/** Gives the function that brings them home, which the route's end also does. */
+export interface Outing {
+  skipTime(ms: number): void;
+  /** The end of the route also does this. */
+  bringHome(): Promise<void>;
+}
+
 export async function sendClubOut(
   server: StandInServer,
   { ride, route, fromM, withoutUserId }: OutingPlan
-): Promise<() => Promise<void>> {
+): Promise<Outing> {
   const riders = await signInDemoRiders(server);
   const sockets = new Map<DemoName, WebSocket>();
   for (const name of DEMO_NAMES) {
@@ -54,6 +59,7 @@ export async function sendClubOut(
   const sampleAt = samplerFor(route);
   const stepM = metresPerSample(CLUB_KMH);
   let frontM = 0;
+  let skippedMs = 0;
 
   function report(): void {
     for (const [name, socket] of sockets) {
@@ -63,7 +69,7 @@ export async function sendClubOut(
       const frame: LocationReport = {
         type: 'location',
         rideId: ride.id,
-        sample: sampleAt(Date.now(), fromM + riddenM, speedKmh),
+        sample: sampleAt(Date.now() + skippedMs, fromM + riddenM, speedKmh),
       };
       socket.send(JSON.stringify(frame));
     }
@@ -84,5 +90,11 @@ export async function sendClubOut(
 
   const timer = setInterval(report, SAMPLE_INTERVAL_MS);
   report();
-  return bringHome;
+  return {
+    bringHome,
+    skipTime(ms) {
+      skippedMs += ms;
+      frontM += (stepM * ms) / SAMPLE_INTERVAL_MS;
+    },
+  };
 }

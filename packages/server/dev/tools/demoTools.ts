@@ -2,13 +2,13 @@
 
 import type { Ride } from '@softpedal/shared';
 import { Router } from 'express';
-import { sendClubOut } from '../demo/outing';
+import { sendClubOut, type Outing } from '../demo/outing';
 import { DEMO_NAMES, DEMO_RIDERS, demoEmail } from '../demo/riders';
 import type { StandInServer } from '../standInServer';
 
 export function demoTools(server: StandInServer, ride: Ride | null): Router {
   const tools = Router();
-  let bringHome: (() => Promise<void>) | null = null;
+  let outing: Outing | null = null;
 
   tools.get('/demo', (_request, response) => {
     const riders = DEMO_NAMES.map(name => ({
@@ -19,13 +19,18 @@ export function demoTools(server: StandInServer, ride: Ride | null): Router {
   });
 
   tools.put('/outing', async ({ body }, response) => {
-    await bringHome?.();
-    bringHome = await sendClubOut(server, body).catch(() => null);
-    response.sendStatus(bringHome ? 204 : 409);
+    await outing?.bringHome();
+    outing = await sendClubOut(server, body).catch(() => null);
+    response.sendStatus(outing ? 204 : 409);
+  });
+
+  tools.post('/outing/skip', ({ body }, response) => {
+    outing?.skipTime(body.ms);
+    response.sendStatus(204);
   });
 
   tools.delete('/outing', async (_request, response) => {
-    await bringHome?.();
+    await outing?.bringHome();
     response.sendStatus(204);
   });
 

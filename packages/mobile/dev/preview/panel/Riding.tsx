@@ -60,6 +60,14 @@ export default function Riding({
     });
   }
 
+  async function skipTime(ms: number): Promise<void> {
+    const skippedBefore = world.get().skippedMs;
+    await clock.skip(ms);
+    await devTools.post('/outing/skip', {
+      ms: world.get().skippedMs - skippedBefore,
+    });
+  }
+
   function attempt(work: Promise<unknown>, advice: string): void {
     setProblem('');
     work.catch(() => setProblem(advice));
@@ -75,7 +83,7 @@ export default function Riding({
       </button>
       <button onClick={standStill}>Stand still</button>
       {[3, 15].map(minutes => (
-        <button key={minutes} onClick={() => clock.skip(minutes * MINUTE_MS)}>
+        <button key={minutes} onClick={() => skipTime(minutes * MINUTE_MS)}>
           Skip {minutes} min
         </button>
       ))}
