@@ -2,13 +2,25 @@
 
 import { LANGUAGES, type Language } from '@softpedal/shared';
 import { createInstance, type i18n } from 'i18next';
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { nl } from './nl';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
+
+export const resources: Record<Language, { translation: object }> = {
+  en: { translation: en },
+  de: { translation: de },
+  fr: { translation: fr },
+  es: { translation: es },
+  nl: { translation: nl },
+};
 
 function languageOf(tag: string): Language | undefined {
   return LANGUAGES.find(language => language === tag.split('-')[0]);
@@ -29,7 +41,7 @@ export function createI18n(language: Language): i18n {
   instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources,
     initAsync: false,
     // React Native draws text as text.
     interpolation: { escapeValue: false },

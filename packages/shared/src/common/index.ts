@@ -4,3 +4,4 @@ export * from './frames';
 export * from './limits';
 export * from './lists';
 export * from './time';
+export * from './translation';

@@ -6,7 +6,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   map: 'Map',
   mapCredit: 'Routes and places © OpenStreetMap contributors',

@@ -1,7 +1,15 @@
 import { accountPage } from './accountPage';
 import { invitePage } from './invitePage';
 import { mail } from './mail';
+import { names } from './names';
 import { notifications } from './notifications';
 import { sosPage } from './sosPage';
 
-export const en = { accountPage, invitePage, mail, notifications, sosPage };
+export const en = {
+  accountPage,
+  invitePage,
+  mail,
+  names,
+  notifications,
+  sosPage,
+};

@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError } from '../../helpers/errors';
+import { translator } from '../../i18n';
+import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
 import { lockGroup, requireAdmin } from './access';
 import {
@@ -21,6 +23,8 @@ export async function createGroup(
   { paceBands = [], timeZone, ...group }: NewGroup
 ): Promise<Group> {
   const groupId = group.id;
+  const { language } = await getUser(context, userId);
+  const t = translator(language);
   await inTransaction(context, async context => {
     const { db, clock } = context;
     const created = await db
@@ -49,7 +53,7 @@ export async function createGroup(
       .execute();
     await db
       .insertInto('channels')
-      .values({ kind: 'group', name: 'general', groupId })
+      .values({ kind: 'group', name: t('names.firstChannel'), groupId })
       .execute();
     await issueInvite(context, groupId);
   });

@@ -2,6 +2,8 @@
 
 import { decodeLine, type PoiCategory } from '@softpedal/shared';
 import type { Context } from '../../context';
+import { translator } from '../../i18n';
+import { getUser } from '../accounts/users';
 import { stopsByIds } from '../stops/stops';
 import { toGpxFile, type GpxFile } from './gpxFile';
 import { getRoute } from './library';
@@ -27,12 +29,16 @@ export async function exportRoute(
   }));
   const stopIds = route.waypoints.flatMap(({ poiId }) => poiId ?? []);
   const stops = await stopsByIds(context, stopIds);
+  const { language } = await getUser(context, userId);
+  const t = translator(language);
   return toGpxFile({
     name: route.name,
     segments: [line],
-    stops: stops.map(({ name, category, lat, lng }) => {
-      const symbol = SYMBOLS[category];
-      return { name: name || symbol, symbol, lat, lng };
-    }),
+    stops: stops.map(({ name, category, lat, lng }) => ({
+      name: name || t(`names.stops.${category}`),
+      symbol: SYMBOLS[category],
+      lat,
+      lng,
+    })),
   });
 }

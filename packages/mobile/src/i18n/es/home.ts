@@ -1,0 +1,47 @@
+import type { Spanish } from '../languages';
+
+export const home: Spanish['home'] = {
+  greeting: 'Hola, {{name}}',
+  settings: 'Ajustes',
+  profile: 'Perfil',
+  requestsWait: 'Tienes solicitudes pendientes',
+  thisWeek: 'Esta semana',
+  goalReached: 'Esta semana · Objetivo cumplido',
+  weekOf: 'Semana del {{monday}}',
+  ofGoal: 'de {{goal}}',
+  dayDistance: '{{day}}: {{distance}}',
+  cardHint: 'Muestra las semanas anteriores y fija tu objetivo',
+  upcoming: 'Próximas salidas',
+  seeAll: 'Ver todas',
+  nothingPlanned: 'Nada previsto',
+  planRide: {
+    title: 'Planea tu próxima salida',
+    detail: 'Elige hora y lugar, e invita a tus amigos',
+  },
+  findGroup: {
+    title: 'Rueda en grupo',
+    detail: 'Las salidas de tus grupos aparecen aquí',
+  },
+  findRoute: {
+    title: 'Encuentra una ruta',
+    detail: 'Crea una, o mira por dónde ruedan los demás',
+  },
+  progress: 'Progreso',
+  rides: 'Salidas',
+  moving: 'Rodando',
+  climb: 'Desnivel',
+  goal: {
+    title: 'Objetivo semanal',
+    set: 'Fijar objetivo semanal',
+    km: 'Kilómetros por semana',
+    mi: 'Millas por semana',
+    hint: 'La semana empieza el lunes. Escribe 0 si no quieres objetivo.',
+  },
+  pastWeeks: 'Semanas anteriores',
+  noPastWeeks: 'Cada semana en la que ruedas se añade aquí el lunes siguiente.',
+  restWeek: 'Sin salidas',
+  weekTotals_one: '{{count}} salida · {{time}} · {{climb}}',
+  weekTotals_many: '{{count}} de salidas · {{time}} · {{climb}}',
+  weekTotals_other: '{{count}} salidas · {{time}} · {{climb}}',
+  shareOfBestWeek: 'Proporción de tu mejor semana',
+};

@@ -1,0 +1,87 @@
+import type { Spanish } from '../languages';
+
+export const stops: Spanish['stops'] = {
+  kinds: {
+    cafe: 'Cafetería',
+    restaurant: 'Restaurante',
+    water: 'Agua potable',
+    bikeShop: 'Tienda de bicis',
+    rest: 'Área de descanso',
+  },
+  filters: {
+    all: 'Todo',
+    cafe: 'Cafés',
+    restaurant: 'Comida',
+    water: 'Agua',
+    bikeShop: 'Talleres',
+    rest: 'Descanso',
+    saved: 'Guardadas',
+  },
+  onRoute: 'en la ruta',
+  offRoute: 'a {{distance}} de la ruta',
+  arrive: 'Llegada {{time}}',
+  states: { open: 'Abierto', closed: 'Cerrado', unknown: 'Sin horario' },
+  untilTime: { open: 'Cierra a las {{time}}', closed: 'Abre a las {{time}}' },
+  untilDay: {
+    open: 'Cierra {{day}} {{time}}',
+    closed: 'Abre {{day}} {{time}}',
+  },
+  closedAt: 'Cerrado a las {{time}}',
+  closingSoon: 'Cierra pronto',
+  best: 'Mejor parada',
+  good: 'Buena parada',
+  reasons: {
+    openOnArrival: 'Abierto al llegar',
+    shortDetour: 'Desvío corto',
+    savedByRiders_one: 'Guardada por {{count}} ciclista',
+    savedByRiders_many: 'Guardada por {{count}} de ciclistas',
+    savedByRiders_other: 'Guardada por {{count}} ciclistas',
+    nearMiddle: 'Hacia la mitad',
+  },
+  modes: { along: 'En una ruta', near: 'Cerca de mí' },
+  recommended: 'Recomendadas',
+  count_one: '{{count}} parada',
+  count_many: 'Las {{count}} de paradas',
+  count_other: 'Las {{count}} paradas',
+  locate: 'Usar mi ubicación',
+  leaving: {
+    title: '¿Cuándo sales?',
+    why: 'Con una salida planeada, las llegadas se calculan con su hora y su ritmo.',
+    now: 'Salgo ahora',
+    at: '{{day}}, {{time}}',
+  },
+  empty: {
+    along: 'No hay paradas así junto a esta ruta.',
+    near: 'No hay paradas así cerca de ti.',
+    saved: 'Guarda una parada desde su página y úsala en cualquier ruta.',
+    noRoute: 'Elige una ruta para ver sus paradas.',
+    noPosition:
+      'Softpedal necesita tu ubicación para buscar paradas cerca de ti.',
+  },
+  page: {
+    now: {
+      open: 'Abierto ahora',
+      closed: 'Cerrado ahora',
+      unknown: 'Horario desconocido',
+    },
+    onArrival: {
+      open: 'Abierto cuando llegas, el {{day}} a las {{time}}',
+      closed: 'Cerrado cuando llegas, el {{day}} a las {{time}}',
+      unknown:
+        'Llegas el {{day}} a las {{time}}, pero no se conoce su horario.',
+    },
+    hours: 'Horario',
+    span: '{{from}} – {{to}}',
+    unsureSpan: 'Quizá {{from}} – {{to}}',
+    allDay: 'Abierto todo el día',
+    saved: 'Guardada',
+    call: 'Llamar',
+    openMaps: 'Abrir en Mapas',
+  },
+  add: {
+    title: 'Añadir como punto de paso',
+    draft: 'A mi ruta sin guardar',
+    saved: 'A una ruta guardada',
+    new: 'Empezar aquí una ruta nueva',
+  },
+};

@@ -1,0 +1,47 @@
+import type { French } from '../languages';
+
+export const home: French['home'] = {
+  greeting: 'Bonjour {{name}}',
+  settings: 'Réglages',
+  profile: 'Profil',
+  requestsWait: 'Des demandes de suivi vous attendent',
+  thisWeek: 'Cette semaine',
+  goalReached: 'Cette semaine · Objectif atteint',
+  weekOf: 'Semaine du {{monday}}',
+  ofGoal: 'sur {{goal}}',
+  dayDistance: '{{day}}\u00a0: {{distance}}',
+  cardHint: 'Affiche les semaines passées et règle votre objectif',
+  upcoming: 'Sorties à venir',
+  seeAll: 'Tout voir',
+  nothingPlanned: 'Rien de prévu',
+  planRide: {
+    title: 'Planifiez votre prochaine sortie',
+    detail: 'Choisissez l’heure et le lieu, puis invitez des amis',
+  },
+  findGroup: {
+    title: 'Roulez en groupe',
+    detail: 'Les sorties de vos groupes apparaissent ici',
+  },
+  findRoute: {
+    title: 'Trouvez un parcours',
+    detail: 'Tracez-en un, ou voyez où roulent les autres',
+  },
+  progress: 'Progression',
+  rides: 'Sorties',
+  moving: 'En selle',
+  climb: 'Dénivelé',
+  goal: {
+    title: 'Objectif hebdo',
+    set: 'Fixer l’objectif hebdo',
+    km: 'Kilomètres par semaine',
+    mi: 'Miles par semaine',
+    hint: 'La semaine commence le lundi. Saisissez 0 pour ne pas avoir d’objectif.',
+  },
+  pastWeeks: 'Semaines passées',
+  noPastWeeks: 'Chaque semaine où vous roulez s’ajoute ici le lundi suivant.',
+  restWeek: 'Aucune sortie',
+  weekTotals_one: '{{count}} sortie · {{time}} · {{climb}}',
+  weekTotals_many: '{{count}} de sorties · {{time}} · {{climb}}',
+  weekTotals_other: '{{count}} sorties · {{time}} · {{climb}}',
+  shareOfBestWeek: 'Part de votre plus grosse semaine',
+};

@@ -1,0 +1,87 @@
+import type { French } from '../languages';
+
+export const stops: French['stops'] = {
+  kinds: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Eau potable',
+    bikeShop: 'Vélociste',
+    rest: 'Aire de repos',
+  },
+  filters: {
+    all: 'Tout',
+    cafe: 'Cafés',
+    restaurant: 'Repas',
+    water: 'Eau',
+    bikeShop: 'Vélocistes',
+    rest: 'Repos',
+    saved: 'Favoris',
+  },
+  onRoute: 'sur le parcours',
+  offRoute: 'à {{distance}} du parcours',
+  arrive: 'Arrivée {{time}}',
+  states: { open: 'Ouvert', closed: 'Fermé', unknown: 'Sans horaires' },
+  untilTime: { open: 'Ferme à {{time}}', closed: 'Ouvre à {{time}}' },
+  untilDay: {
+    open: 'Ferme {{day}} {{time}}',
+    closed: 'Ouvre {{day}} {{time}}',
+  },
+  closedAt: 'Fermé à {{time}}',
+  closingSoon: 'Ferme bientôt',
+  best: 'Halte idéale',
+  good: 'Bonne halte',
+  reasons: {
+    openOnArrival: 'Ouvert à l’arrivée',
+    shortDetour: 'Petit détour',
+    savedByRiders_one: 'Favori de {{count}} cycliste',
+    savedByRiders_many: 'Favori de {{count}} de cyclistes',
+    savedByRiders_other: 'Favori de {{count}} cyclistes',
+    nearMiddle: 'Vers la mi-parcours',
+  },
+  modes: { along: 'Sur un parcours', near: 'Près de moi' },
+  recommended: 'Conseillées',
+  count_one: '{{count}} halte',
+  count_many: 'Les {{count}} de haltes',
+  count_other: 'Les {{count}} haltes',
+  locate: 'Utiliser ma position',
+  leaving: {
+    title: 'Quand partez-vous\u00a0?',
+    why: 'Avec une sortie planifiée, les heures d’arrivée suivent son départ et son allure.',
+    now: 'Départ immédiat',
+    at: '{{day}}, {{time}}',
+  },
+  empty: {
+    along: 'Aucune halte de ce type sur ce parcours.',
+    near: 'Aucune halte de ce type près de vous.',
+    saved:
+      'Enregistrez une halte depuis sa page pour l’utiliser dans tous vos parcours.',
+    noRoute: 'Choisissez un parcours pour voir ses haltes.',
+    noPosition:
+      'Softpedal a besoin de votre position pour trouver des haltes près de vous.',
+  },
+  page: {
+    now: {
+      open: 'Ouvert actuellement',
+      closed: 'Fermé actuellement',
+      unknown: 'Horaires inconnus',
+    },
+    onArrival: {
+      open: 'Ouvert à votre arrivée, {{day}} à {{time}}',
+      closed: 'Fermé à votre arrivée, {{day}} à {{time}}',
+      unknown: 'Vous arrivez {{day}} à {{time}}. Les horaires sont inconnus.',
+    },
+    hours: 'Horaires',
+    span: '{{from}} – {{to}}',
+    unsureSpan: 'Peut-être {{from}} – {{to}}',
+    allDay: 'Ouvert 24\u00a0h/24',
+    saved: 'En favori',
+    call: 'Appeler',
+    openMaps: 'Voir sur une carte',
+  },
+  add: {
+    title: 'Ajouter à un parcours',
+    draft: 'À mon parcours non enregistré',
+    saved: 'À un parcours enregistré',
+    new: 'Commencer un parcours ici',
+  },
+};

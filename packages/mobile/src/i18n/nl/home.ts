@@ -1,0 +1,46 @@
+import type { Dutch } from '../languages';
+
+export const home: Dutch['home'] = {
+  greeting: 'Hoi {{name}}',
+  settings: 'Instellingen',
+  profile: 'Profiel',
+  requestsWait: 'Er wachten volgverzoeken',
+  thisWeek: 'Deze week',
+  goalReached: 'Deze week · Doel gehaald',
+  weekOf: 'Week van {{monday}}',
+  ofGoal: 'van {{goal}}',
+  dayDistance: '{{day}}: {{distance}}',
+  cardHint: 'Toont eerdere weken en stelt je doel in',
+  upcoming: 'Komende ritten',
+  seeAll: 'Alles',
+  nothingPlanned: 'Niets gepland',
+  planRide: {
+    title: 'Plan je volgende rit',
+    detail: 'Kies een tijd en plek, en nodig vrienden uit',
+  },
+  findGroup: {
+    title: 'Fiets met een groep',
+    detail: 'De ritten van je groepen komen hier te staan',
+  },
+  findRoute: {
+    title: 'Vind een route',
+    detail: 'Maak er een, of kijk waar anderen fietsen',
+  },
+  progress: 'Voortgang',
+  rides: 'Ritten',
+  moving: 'Rijtijd',
+  climb: 'Stijging',
+  goal: {
+    title: 'Weekdoel',
+    set: 'Weekdoel instellen',
+    km: 'Kilometers per week',
+    mi: 'Mijlen per week',
+    hint: 'De week begint op maandag. Vul 0 in als je geen doel wilt.',
+  },
+  pastWeeks: 'Eerdere weken',
+  noPastWeeks: 'Elke week waarin je fietst, komt hier de maandag erna bij.',
+  restWeek: 'Geen ritten',
+  weekTotals_one: '{{count}} rit · {{time}} · {{climb}}',
+  weekTotals_other: '{{count}} ritten · {{time}} · {{climb}}',
+  shareOfBestWeek: 'Deel van je langste week',
+};

@@ -1,0 +1,85 @@
+import type { Dutch } from '../languages';
+
+export const stops: Dutch['stops'] = {
+  kinds: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Drinkwater',
+    bikeShop: 'Fietsenmaker',
+    rest: 'Rustplek',
+  },
+  filters: {
+    all: 'Alles',
+    cafe: 'Cafés',
+    restaurant: 'Eten',
+    water: 'Water',
+    bikeShop: 'Fietsenmakers',
+    rest: 'Rustplekken',
+    saved: 'Opgeslagen',
+  },
+  onRoute: 'op de route',
+  offRoute: '{{distance}} van de route',
+  arrive: 'Aankomst {{time}}',
+  states: { open: 'Open', closed: 'Gesloten', unknown: 'Tijden onbekend' },
+  untilTime: { open: 'Open tot {{time}}', closed: 'Opent om {{time}}' },
+  untilDay: {
+    open: 'Open tot {{day}} {{time}}',
+    closed: 'Opent {{day}} {{time}}',
+  },
+  closedAt: 'Dicht om {{time}}',
+  closingSoon: 'Sluit bijna',
+  best: 'Beste stop',
+  good: 'Goede stop',
+  reasons: {
+    openOnArrival: 'Open bij aankomst',
+    shortDetour: 'Kleine omweg',
+    savedByRiders_one: 'Opgeslagen door {{count}} fietser',
+    savedByRiders_other: 'Opgeslagen door {{count}} fietsers',
+    nearMiddle: 'Ongeveer halverwege',
+  },
+  modes: { along: 'Langs een route', near: 'In de buurt' },
+  recommended: 'Aanbevolen',
+  count_one: '{{count}} stop',
+  count_other: 'Alle {{count}} stops',
+  locate: 'Mijn locatie gebruiken',
+  leaving: {
+    title: 'Wanneer vertrek je?',
+    why: 'Bij een geplande rit volgen de aankomsttijden de start en het tempo van die rit.',
+    now: 'Nu vertrekken',
+    at: '{{day}}, {{time}}',
+  },
+  empty: {
+    along: 'Zulke stops zijn er niet langs deze route.',
+    near: 'Zulke stops zijn er niet bij jou in de buurt.',
+    saved: 'Sla een stop op via zijn pagina en gebruik hem in elke route.',
+    noRoute: 'Kies een route om de stops onderweg te zien.',
+    noPosition:
+      'Softpedal heeft je locatie nodig om stops in de buurt te vinden.',
+  },
+  page: {
+    now: {
+      open: 'Nu open',
+      closed: 'Nu gesloten',
+      unknown: 'Openingstijden onbekend',
+    },
+    onArrival: {
+      open: 'Open als je aankomt, {{day}} om {{time}}',
+      closed: 'Gesloten als je aankomt, {{day}} om {{time}}',
+      unknown:
+        'Je komt {{day}} om {{time}} aan. De openingstijden zijn onbekend.',
+    },
+    hours: 'Openingstijden',
+    span: '{{from}} – {{to}}',
+    unsureSpan: 'Misschien {{from}} – {{to}}',
+    allDay: 'Hele dag open',
+    saved: 'Opgeslagen',
+    call: 'Bellen',
+    openMaps: 'Open in Kaarten',
+  },
+  add: {
+    title: 'Toevoegen als routepunt',
+    draft: 'Aan mijn niet-opgeslagen route',
+    saved: 'Aan een opgeslagen route',
+    new: 'Hier een nieuwe route beginnen',
+  },
+};

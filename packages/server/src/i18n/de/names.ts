@@ -1,0 +1,12 @@
+import type { German } from '../languages';
+
+export const names: German['names'] = {
+  firstChannel: 'allgemein',
+  stops: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Trinkwasser',
+    bikeShop: 'Radladen',
+    rest: 'Rastplatz',
+  },
+};

@@ -1,0 +1,25 @@
+import type { German } from '../languages';
+
+export const notifications: German['notifications'] = {
+  rideReminder: 'Start um {{startsAt, datetime}} Uhr.',
+  rideChanged: 'Zeit, Ort oder Route haben sich geändert.',
+  rideCancelled: 'Diese Fahrt wurde abgesagt.',
+  rideInvitation: '{{riderName}} hat dich zu dieser Fahrt eingeladen.',
+  crewStarting: '{{riderName}} ist losgefahren.',
+  followRequest: 'Möchte dir folgen. Du bestimmst, was die Person sieht.',
+  sos: {
+    title: 'SOS von {{riderName}}',
+    body: 'Braucht Hilfe auf der Fahrt „{{rideTitle}}“. Öffne die Live-Karte.',
+  },
+  sosCleared: {
+    title: '{{riderName}} ist wohlauf',
+    body: 'Hat auf der Fahrt „{{rideTitle}}“ Entwarnung gegeben.',
+  },
+  attachment: {
+    photo: 'Foto',
+    voice: 'Sprachnachricht',
+    location: 'Standort',
+    rideInvite: 'Einladung zur Fahrt',
+  },
+  unnamedRider: 'Jemand',
+};

@@ -1,0 +1,11 @@
+/** For what no rider has named. */
+export const names = {
+  firstChannel: 'general',
+  stops: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Drinking water',
+    bikeShop: 'Bike shop',
+    rest: 'Rest stop',
+  },
+};

@@ -1,0 +1,16 @@
+import type { Spanish } from '../languages';
+import { accountPage } from './accountPage';
+import { invitePage } from './invitePage';
+import { mail } from './mail';
+import { names } from './names';
+import { notifications } from './notifications';
+import { sosPage } from './sosPage';
+
+export const es: Spanish = {
+  accountPage,
+  invitePage,
+  mail,
+  names,
+  notifications,
+  sosPage,
+};

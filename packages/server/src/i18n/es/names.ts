@@ -1,0 +1,12 @@
+import type { Spanish } from '../languages';
+
+export const names: Spanish['names'] = {
+  firstChannel: 'general',
+  stops: {
+    cafe: 'Cafetería',
+    restaurant: 'Restaurante',
+    water: 'Agua potable',
+    bikeShop: 'Tienda de bicis',
+    rest: 'Área de descanso',
+  },
+};

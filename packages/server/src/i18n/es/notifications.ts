@@ -1,0 +1,25 @@
+import type { Spanish } from '../languages';
+
+export const notifications: Spanish['notifications'] = {
+  rideReminder: 'Hora de salida: {{startsAt, datetime}}.',
+  rideChanged: 'Ha cambiado la hora, el lugar o la ruta.',
+  rideCancelled: 'Esta salida se ha cancelado.',
+  rideInvitation: '{{riderName}} te ha invitado a esta salida.',
+  crewStarting: '{{riderName}} ha empezado a rodar.',
+  followRequest: 'Quiere seguirte. Tú eliges qué ve.',
+  sos: {
+    title: 'SOS de {{riderName}}',
+    body: 'Necesita ayuda en «{{rideTitle}}». Abre el mapa en directo.',
+  },
+  sosCleared: {
+    title: '{{riderName}} está bien',
+    body: 'Ha terminado su SOS en «{{rideTitle}}».',
+  },
+  attachment: {
+    photo: 'Foto',
+    voice: 'Mensaje de voz',
+    location: 'Ubicación',
+    rideInvite: 'Invitación a una salida',
+  },
+  unnamedRider: 'Alguien',
+};

@@ -1,0 +1,16 @@
+import type { French } from '../languages';
+import { accountPage } from './accountPage';
+import { invitePage } from './invitePage';
+import { mail } from './mail';
+import { names } from './names';
+import { notifications } from './notifications';
+import { sosPage } from './sosPage';
+
+export const fr: French = {
+  accountPage,
+  invitePage,
+  mail,
+  names,
+  notifications,
+  sosPage,
+};

@@ -1,0 +1,12 @@
+import type { French } from '../languages';
+
+export const names: French['names'] = {
+  firstChannel: 'général',
+  stops: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Eau potable',
+    bikeShop: 'Vélociste',
+    rest: 'Aire de repos',
+  },
+};

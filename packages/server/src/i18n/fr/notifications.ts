@@ -1,0 +1,26 @@
+import type { French } from '../languages';
+
+export const notifications: French['notifications'] = {
+  rideReminder: 'Départ à {{startsAt, datetime}}.',
+  rideChanged: 'L’heure, le lieu ou le parcours a changé.',
+  rideCancelled: 'Cette sortie a été annulée.',
+  rideInvitation: '{{riderName}} vous invite à cette sortie.',
+  crewStarting: '{{riderName}} a pris le départ.',
+  followRequest:
+    'Souhaite vous suivre. Vous choisissez ce que cette personne voit.',
+  sos: {
+    title: 'SOS de {{riderName}}',
+    body: 'A besoin d’aide sur la sortie «\u00a0{{rideTitle}}\u00a0». Ouvrez la carte en direct.',
+  },
+  sosCleared: {
+    title: '{{riderName}} va bien',
+    body: 'A mis fin à son SOS sur la sortie «\u00a0{{rideTitle}}\u00a0».',
+  },
+  attachment: {
+    photo: 'Photo',
+    voice: 'Message vocal',
+    location: 'Position',
+    rideInvite: 'Invitation à une sortie',
+  },
+  unnamedRider: 'Quelqu’un',
+};

@@ -1,0 +1,12 @@
+import type { Dutch } from '../languages';
+
+export const names: Dutch['names'] = {
+  firstChannel: 'algemeen',
+  stops: {
+    cafe: 'Café',
+    restaurant: 'Restaurant',
+    water: 'Drinkwater',
+    bikeShop: 'Fietsenmaker',
+    rest: 'Rustplek',
+  },
+};

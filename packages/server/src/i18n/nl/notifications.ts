@@ -1,0 +1,25 @@
+import type { Dutch } from '../languages';
+
+export const notifications: Dutch['notifications'] = {
+  rideReminder: 'Vertrek om {{startsAt, datetime}}.',
+  rideChanged: 'De tijd, plek of route is gewijzigd.',
+  rideCancelled: 'Deze rit is afgelast.',
+  rideInvitation: '{{riderName}} heeft je uitgenodigd voor deze rit.',
+  crewStarting: '{{riderName}} is vertrokken.',
+  followRequest: 'Wil je volgen. Jij bepaalt wat je deelt.',
+  sos: {
+    title: 'SOS van {{riderName}}',
+    body: 'Heeft hulp nodig op de rit ‘{{rideTitle}}’. Open de live kaart.',
+  },
+  sosCleared: {
+    title: '{{riderName}} is in orde',
+    body: 'Heeft het SOS op de rit ‘{{rideTitle}}’ beëindigd.',
+  },
+  attachment: {
+    photo: 'Foto',
+    voice: 'Spraakbericht',
+    location: 'Locatie',
+    rideInvite: 'Uitnodiging voor rit',
+  },
+  unnamedRider: 'Een fietser',
+};
