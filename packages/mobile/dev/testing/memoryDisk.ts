@@ -28,6 +28,7 @@ export function mountDisk(
       getItem: async key => disk.values.get(key) ?? null,
       setItem: async (key, value) => void disk.values.set(key, value),
       removeItem: async key => void disk.values.delete(key),
+      eraseAll: async () => disk.values.clear(),
     },
     keychain: {
       read: async () => disk.tokens,

@@ -11,6 +11,7 @@ export function createMemoryFiles(disk: Map<string, string>): Files {
     append: (name, text) => write(name, (disk.get(name) ?? '') + text),
     read: async name => disk.get(name) ?? null,
     sizeBytes: async name => disk.get(name)?.length ?? null,
+    writtenBefore: async () => [],
     keep: (temporaryUri, name) => write(name, temporaryUri),
     download: ({ url }, name) => write(name, url).then(() => 200),
     uri: async name => `file:///${name}`,

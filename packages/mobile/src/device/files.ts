@@ -14,6 +14,8 @@ export interface Files {
   read(name: string): Promise<string | null>;
   /** Null when there is no such file. */
   sizeBytes(name: string): Promise<number | null>;
+  /** The names of a folder's files that were last written before a time. */
+  writtenBefore(folder: string, atMs: number): Promise<string[]>;
   /** Moves a temporary file from the camera or microphone in. */
   keep(temporaryUri: string, name: string): Promise<void>;
   /** Gives the HTTP status. The file exists only after a whole 200 answer. */
@@ -24,5 +26,6 @@ export interface Files {
   attach(form: FormData, name: string, mimeType: string): Promise<void>;
   /** Harmless when there is no such file. */
   remove(name: string): Promise<void>;
+  /** Also whatever pickers and caches have left outside the app's own folder. */
   removeAll(): Promise<void>;
 }

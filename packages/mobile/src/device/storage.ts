@@ -2,11 +2,13 @@
 
 import type { Tokens } from '@softpedal/shared';
 
-/** The shape that redux-persist asks for. */
+/** The first three methods are what redux-persist asks for. */
 export interface Storage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** Also the earlier values that the disk still holds. */
+  eraseAll(): Promise<void>;
 }
 
 export interface Keychain {

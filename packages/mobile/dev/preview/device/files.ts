@@ -15,6 +15,7 @@ export const files: Files = {
   write: (name, text) => set(name, new Blob([text])),
   read: async name => (await get<Blob>(name))?.text() ?? null,
   sizeBytes: async name => (await get<Blob>(name))?.size ?? null,
+  writtenBefore: async () => [],
   async keep(temporaryUri, name) {
     const response = await fetch(temporaryUri);
     await set(name, await response.blob());

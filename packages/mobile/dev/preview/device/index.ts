@@ -1,6 +1,7 @@
 // A Device made of what a browser has.
 
 import axios from 'axios';
+import { KEY_PREFIX } from 'redux-persist';
 import type { Device } from '../../../src/device';
 import type { Clock } from '../../../src/device/clock';
 import { openWebSocket } from '../../../src/device/phone/webSocket';
@@ -48,6 +49,10 @@ export function createBrowserDevice(world: World, clock: Clock): Device {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async key => localStorage.removeItem(key),
+      eraseAll: async () =>
+        Object.keys(localStorage)
+          .filter(key => key.startsWith(KEY_PREFIX))
+          .forEach(key => localStorage.removeItem(key)),
     },
     keychain: {
       read: async () => JSON.parse(localStorage.getItem('keychain') ?? 'null'),

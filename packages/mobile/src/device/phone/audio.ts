@@ -1,5 +1,6 @@
 // Recording and playing voice notes. Each use gets a sound object of its own.
 
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import type { Stop } from '@softpedal/shared';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 import type { Audio } from '../media';
@@ -21,7 +22,9 @@ export const audio: Audio = {
     if (!(await mayUse('microphone'))) return 'refused';
     stopPlaying?.();
     const sound = createSound();
-    const uri = await sound.startRecorder(undefined, SPEECH);
+    // The library's own choice is a folder that is backed up and never cleared.
+    const path = `${CachesDirectoryPath}/voice-${Date.now()}.m4a`;
+    const uri = await sound.startRecorder(path, SPEECH);
     return {
       async finish() {
         await sound.stopRecorder();

@@ -2,7 +2,7 @@
 
 import * as fs from '@dr.pogodin/react-native-fs';
 import { takeTurns } from '../../helpers/takeTurns';
-import type { Files } from '../files';
+import type { Download, Files } from '../files';
 
 const ROOT = `${fs.DocumentDirectoryPath}/softpedal`;
 /** Android lets other apps read our files only from the cache. */
@@ -25,6 +25,28 @@ async function makeRoomFor(name: string): Promise<string> {
 
 export async function removePath(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
+}
+
+/** The system keeps files of its own there, which it will not let go. */
+async function emptyFolder(path: string): Promise<void> {
+  const items = await fs.readDir(path);
+  await Promise.allSettled(items.map(item => fs.unlink(item.path)));
+}
+
+function downloadTo(
+  toFile: string,
+  { url, headers }: Download
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    fs.downloadFile({
+      fromUrl: url,
+      headers,
+      toFile,
+      cacheable: false,
+      // When iOS could resume a cut download, the library's promise never settles.
+      resumable: () => reject(new Error('The download was cut off.')),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
 }
 
 function ifPresent<Result>(
@@ -52,18 +74,19 @@ export const files: Files = {
     inTurn(async () => fs.writeFile(await makeRoomFor(name), text)),
   read: name => ifPresent(name, path => fs.readFile(path)),
   sizeBytes: name => ifPresent(name, async path => (await fs.stat(path)).size),
+  async writtenBefore(folder, atMs) {
+    const items = (await ifPresent(folder, fs.readDir)) ?? [];
+    return items
+      .filter(({ mtime }) => mtime && mtime.getTime() < atMs)
+      .map(({ name }) => `${folder}/${name}`);
+  },
   keep: (temporaryUri, name) => moveIn(decodeURIComponent(temporaryUri), name),
-  async download({ url, headers }, name) {
+  async download(source, name) {
     // Android writes as it goes, and a cut connection would leave half a file.
     const toFile = await makeRoomFor(`${name}.part`);
-    const { statusCode } = await fs.downloadFile({
-      fromUrl: url,
-      headers,
-      toFile,
-      cacheable: false,
-    }).promise;
-    if (statusCode === 200) await moveIn(toFile, name);
-    return statusCode;
+    const status = await downloadTo(toFile, source);
+    if (status === 200) await moveIn(toFile, name);
+    return status;
   },
   uri: async name => uriOf(name),
   async attach(form, name, mimeType) {
@@ -73,6 +96,7 @@ export const files: Files = {
   removeAll: () =>
     inTurn(async () => {
       await removePath(ROOT);
-      await removePath(SHARED_COPIES);
+      await emptyFolder(fs.CachesDirectoryPath);
+      await emptyFolder(fs.TemporaryDirectoryPath);
     }),
 };

@@ -17,7 +17,7 @@ import { photos } from './photos';
 import { createRideService } from './rideService';
 import QrScanner from './scanner/QrScanner';
 import { sharing } from './sharing';
-import { keychain, storage } from './storage';
+import { createStorage, keychain } from './storage';
 import { dialogs, display, locale } from './system';
 import { noPushVendor, noStore } from './vendors';
 
@@ -36,13 +36,13 @@ export function createPhone(serverUrl: string): Device {
     passkeys,
     photos,
     sharing,
-    storage,
     billing: noStore,
     push: noPushVendor,
     location: createLocation(),
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     rideService: createRideService(),
+    storage: createStorage(),
     DateTimeInput,
     MapView: GoogleMap,
     QrScanner,

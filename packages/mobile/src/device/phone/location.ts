@@ -31,20 +31,24 @@ function toFix({ coords, timestamp }: GeolocationResponse): Fix {
   };
 }
 
-function askForOneFix(): Promise<Fix | null> {
-  return new Promise(resolve => {
-    Geolocation.getCurrentPosition(
-      position => resolve(toFix(position)),
-      () => resolve(null),
-      // Android's high accuracy is GPS alone, which is silent indoors.
-      {
-        enableHighAccuracy: !isAndroid(),
-        distanceFilter: 0,
-        timeout: WAIT_MS,
-        maximumAge: FRESH_FOR_MS,
-      }
-    );
+function askProvider(
+  enableHighAccuracy: boolean
+): Promise<GeolocationResponse> {
+  return new Promise((resolve, reject) => {
+    Geolocation.getCurrentPosition(resolve, reject, {
+      enableHighAccuracy,
+      distanceFilter: 0,
+      timeout: WAIT_MS,
+      maximumAge: FRESH_FOR_MS,
+    });
   });
+}
+
+/** Android uses either GPS, silent indoors, or the network, silent with no signal. */
+function askForOneFix(): Promise<Fix | null> {
+  const asked = [askProvider(true)];
+  if (isAndroid()) asked.push(askProvider(false));
+  return Promise.any(asked).then(toFix, () => null);
 }
 
 export function createLocation(): Location {

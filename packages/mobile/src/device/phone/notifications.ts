@@ -55,10 +55,14 @@ function allows({ authorizationStatus }: NotificationSettings): boolean {
 
 export function createNotifications(): Notifications {
   const tapListeners = new Set<(link: string) => void>();
+  // With scenes, iOS reports a launching tap only as an event, perhaps before any screen.
+  let unheardLink: string | null = null;
 
   async function hear({ type, detail }: Event): Promise<void> {
     const link = type === EventType.PRESS && linkIn(detail.notification);
-    if (link) tapListeners.forEach(open => open(link));
+    if (!link) return;
+    if (tapListeners.size === 0) unheardLink = link;
+    tapListeners.forEach(open => open(link));
   }
   notifee.onForegroundEvent(hear);
   notifee.onBackgroundEvent(hear);
@@ -94,6 +98,8 @@ export function createNotifications(): Notifications {
       linkIn((await notifee.getInitialNotification())?.notification),
     onTap(open) {
       tapListeners.add(open);
+      if (unheardLink) open(unheardLink);
+      unheardLink = null;
       return () => {
         tapListeners.delete(open);
       };

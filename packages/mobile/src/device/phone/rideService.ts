@@ -4,7 +4,8 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { check, PERMISSIONS, RESULTS } from 'react-native-permissions';
 import { LINK_PREFIX } from '../../config/links';
-import type { RideService } from '../location';
+import { takeTurns } from '../../helpers/takeTurns';
+import type { RideService, RideServiceNotice } from '../location';
 import { toNotifee } from './notifications';
 import { isAndroid } from './permissions';
 
@@ -24,6 +25,26 @@ async function permittedTypes(): Promise<AndroidForegroundServiceType[]> {
   return types;
 }
 
+async function startService(notice: RideServiceNotice): Promise<void> {
+  const foregroundServiceTypes = isAndroid() ? await permittedTypes() : [];
+  if (foregroundServiceTypes.length === 0) return;
+  const shown = toNotifee({
+    ...notice,
+    id: 'recording',
+    channel: 'recording',
+    link: LINK_PREFIX,
+  });
+  await notifee.displayNotification({
+    ...shown,
+    android: {
+      ...shown.android,
+      asForegroundService: true,
+      foregroundServiceTypes,
+      ongoing: true,
+    },
+  });
+}
+
 export function createRideService(): RideService {
   let endTask: (() => void) | undefined;
   // JavaScript's timers run in the background only while this promise is pending.
@@ -31,29 +52,15 @@ export function createRideService(): RideService {
     () => new Promise(resolve => (endTask = resolve))
   );
 
+  // A stop that overtook a start would leave the service running for good.
+  const inTurn = takeTurns();
+
   return {
-    async start(notice) {
-      const foregroundServiceTypes = isAndroid() ? await permittedTypes() : [];
-      if (foregroundServiceTypes.length === 0) return;
-      const shown = toNotifee({
-        ...notice,
-        id: 'recording',
-        channel: 'recording',
-        link: LINK_PREFIX,
-      });
-      await notifee.displayNotification({
-        ...shown,
-        android: {
-          ...shown.android,
-          asForegroundService: true,
-          foregroundServiceTypes,
-          ongoing: true,
-        },
-      });
-    },
-    async stop() {
-      endTask?.();
-      await notifee.stopForegroundService();
-    },
+    start: notice => inTurn(() => startService(notice)),
+    stop: () =>
+      inTurn(() => {
+        endTask?.();
+        return notifee.stopForegroundService();
+      }),
   };
 }

@@ -1,18 +1,36 @@
 // Small values in MMKV, and the tokens in the keychain.
 
+import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import * as SecureStore from 'react-native-keychain';
 import { createMMKV } from 'react-native-mmkv';
 import type { Keychain, Storage } from '../storage';
+import { isAndroid } from './permissions';
 
 export const mmkv = createMMKV();
 
-export const storage: Storage = {
-  getItem: async key => mmkv.getString(key) ?? null,
-  setItem: async (key, value) => mmkv.set(key, value),
-  async removeItem(key) {
-    mmkv.remove(key);
-  },
-};
+const LARGEST_PAGE_BYTES = 16_384;
+
+export function createStorage(): Storage {
+  // Zones show where a rider lives, so MMKV's folder stays out of iCloud.
+  if (!isAndroid())
+    mkdir(`${DocumentDirectoryPath}/mmkv`, {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+
+  return {
+    getItem: async key => mmkv.getString(key) ?? null,
+    setItem: async (key, value) => mmkv.set(key, value),
+    async removeItem(key) {
+      mmkv.remove(key);
+    },
+    async eraseAll() {
+      // Clearing cuts the file down to one page, and leaves that page's bytes.
+      mmkv.clearAll();
+      mmkv.set('blank', ' '.repeat(LARGEST_PAGE_BYTES));
+      mmkv.clearAll();
+    },
+  };
+}
 
 const service = 'app.softpedal.tokens';
 // The iOS keychain outlives an uninstall. This flag does not.

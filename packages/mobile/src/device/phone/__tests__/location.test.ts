@@ -102,3 +102,17 @@ test('during a watch the current position is its latest fix', async () => {
   expect(await location.current()).toMatchObject({ lat: 50, lng: 8 });
   expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['GPS', true],
+  ['the network', false],
+])('on Android %s alone gives the current position', async (_, isGps) => {
+  runOn('android');
+  grantLocation();
+  Geolocation.getCurrentPosition.mockImplementation((found, failed, options) =>
+    options.enableHighAccuracy === isGps
+      ? found({ timestamp: 1, coords: { latitude: 50, longitude: 8 } })
+      : failed()
+  );
+  expect(await createLocation().current()).toMatchObject({ lat: 50, lng: 8 });
+});

@@ -1,30 +1,39 @@
 import './nativeMocks';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import GoogleMap from '../map/GoogleMap';
 
 const HERE = { lat: 50, lng: 8 };
 const coordinate = { latitude: 50, longitude: 8 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function showMap(props) {
-  const native = { setCamera: jest.fn(), fitToCoordinates: jest.fn() };
-  render(
+  const native = {
+    setCamera: jest.fn(),
+    fitToCoordinates: jest.fn(),
+    redraw: jest.fn(),
+  };
+  const map = changes => (
     <GoogleMap
       interactive
       accessibilityLabel="Map"
       markers={[]}
       lines={[]}
       circles={[]}
+      padding={NO_PADDING}
       {...props}
-    />,
-    { createNodeMock: () => native }
+      {...changes}
+    />
   );
+  render(map(), { createNodeMock: () => native });
   const fire = (event, ...args) =>
     fireEvent(screen.getByLabelText('Map'), event, ...args);
   fire('mapReady');
   return {
     native,
     fire,
-    layOut: () => fire('layout', { nativeEvent: { layout: { width: 390 } } }),
+    layOut: () =>
+      fire('layout', { nativeEvent: { layout: { width: 390, height: 400 } } }),
+    change: changes => screen.rerender(map(changes)),
   };
 }
 
@@ -60,4 +69,56 @@ test('only a move by hand counts as panning', () => {
   fire('regionChangeComplete', coordinate, { isGesture: false });
   fire('regionChangeComplete', coordinate, { isGesture: true });
   expect(onPan.mock.calls).toEqual([[HERE]]);
+});
+
+test('a line is not fitted into a map that is wholly covered', () => {
+  const { native, layOut } = showMap({
+    camera: { fit: [HERE, { lat: 51, lng: 8 }] },
+    padding: { ...NO_PADDING, top: 100, bottom: 280 },
+  });
+  layOut();
+  expect(native.fitToCoordinates).not.toHaveBeenCalled();
+});
+
+describe('a map that has been moved to its camera', () => {
+  function showCentredMap() {
+    const shown = showMap({ camera: { center: HERE, zoom: 12 } });
+    shown.layOut();
+    shown.native.setCamera.mockClear();
+    return shown;
+  }
+
+  test('is not snatched from a finger by a new camera', () => {
+    const { change, fire, native } = showCentredMap();
+    fire('regionChangeStart', coordinate, { isGesture: true });
+    change({ camera: { center: HERE, zoom: 13 } });
+    expect(native.setCamera).not.toHaveBeenCalled();
+  });
+
+  test('is moved there again when Android rebuilds it', () => {
+    const { fire, native } = showCentredMap();
+    fire('mapReady');
+    expect(native.setCamera).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays where the rider left it when Android rebuilds it', () => {
+    const { fire, native } = showCentredMap();
+    fire('regionChangeStart', coordinate, { isGesture: true });
+    fire('regionChangeComplete', coordinate, { isGesture: true });
+    fire('mapReady');
+    expect(native.setCamera).not.toHaveBeenCalled();
+  });
+});
+
+test('a marker that changes its look without moving is drawn again', () => {
+  jest.useFakeTimers();
+  const looking = viewKey => ({
+    markers: [{ id: 'tom', position: HERE, viewKey }],
+  });
+  const { change, native } = showMap(looking('riding'));
+  act(() => jest.runOnlyPendingTimers());
+  change(looking('sos'));
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  expect(native.redraw).toHaveBeenCalledTimes(2);
 });

@@ -6,6 +6,14 @@ export const mockPermissions = new Map();
 export const mockDisk = new Map();
 export const mockValues = new Map();
 
+const mockFilesIn = folder =>
+  [...mockDisk.keys()]
+    .filter(path => path.startsWith(`${folder}/`))
+    .map(path => ({
+      path,
+      name: path.slice(folder.length + 1),
+      mtime: new Date(1000),
+    }));
 const mockStatus = async name => mockPermissions.get(name) ?? 'denied';
 const mockStatuses = async names =>
   Object.fromEntries(
@@ -26,14 +34,17 @@ jest.mock('react-native-mmkv', () => ({
     getBoolean: key => mockValues.get(key),
     set: (key, value) => mockValues.set(key, value),
     remove: key => mockValues.delete(key),
+    clearAll: () => mockValues.clear(),
   }),
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/cache',
+  TemporaryDirectoryPath: '/temporary',
   mkdir: jest.fn(),
   downloadFile: jest.fn(),
-  exists: async path => mockDisk.has(path),
+  exists: async path => mockDisk.has(path) || mockFilesIn(path).length > 0,
+  readDir: async path => mockFilesIn(path),
   readFile: async path => mockDisk.get(path),
   unlink: async path => mockDisk.delete(path),
   writeFile: async (path, text) => mockDisk.set(path, text),

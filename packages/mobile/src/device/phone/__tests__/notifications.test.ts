@@ -14,6 +14,10 @@ const reminder = {
   body: 'In an hour',
   link: 'softpedal://rides/1',
 };
+const TAP = {
+  type: EventType.PRESS,
+  detail: { notification: { data: { link: reminder.link } } },
+};
 const lastShown = () => notifee.displayNotification.mock.lastCall?.[0];
 
 async function serviceTypes() {
@@ -45,11 +49,28 @@ test('a tap in the background opens the link', async () => {
   const open = jest.fn();
   createNotifications().onTap(open);
   const [hear] = notifee.onBackgroundEvent.mock.lastCall;
-  await hear({
-    type: EventType.PRESS,
-    detail: { notification: { data: { link: reminder.link } } },
-  });
+  await hear(TAP);
   expect(open).toHaveBeenCalledWith(reminder.link);
+});
+
+test('a tap that comes before any screen opens its link once', async () => {
+  const notifications = createNotifications();
+  const [hear] = notifee.onForegroundEvent.mock.lastCall;
+  await hear(TAP);
+  const open = jest.fn();
+  notifications.onTap(open)();
+  notifications.onTap(open);
+  expect(open.mock.calls).toEqual([[reminder.link]]);
+});
+
+test('a stop straight after a start stops the ride service last', async () => {
+  runOn('android');
+  grantLocation();
+  const service = createRideService();
+  await Promise.all([service.start(reminder), service.stop()]);
+  expect(
+    notifee.stopForegroundService.mock.invocationCallOrder[0]
+  ).toBeGreaterThan(notifee.displayNotification.mock.invocationCallOrder[0]);
 });
 
 test('the ride service is a location service', async () => {

@@ -1,17 +1,17 @@
 import { mockDisk, mockValues } from './nativeMocks';
-import { downloadFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { getGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
 import { files } from '../files';
 import { sharing } from '../sharing';
-import { keychain } from '../storage';
+import { createStorage, keychain } from '../storage';
 
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
 function download(outcome) {
-  downloadFile.mockImplementation(({ toFile }) => {
-    mockDisk.set(toFile, 'bytes');
-    return { promise: outcome() };
+  downloadFile.mockImplementation(options => {
+    mockDisk.set(options.toFile, 'bytes');
+    return { promise: outcome(options) };
   });
   return files
     .download(
@@ -43,6 +43,33 @@ test('a whole download becomes the file', async () => {
 test('a download that is cut off leaves no half file', async () => {
   await download(() => Promise.reject(new Error('Cut off')));
   expect(await files.read('photo')).toBeNull();
+});
+
+test('a download that iOS offers to resume ends as a failure', async () => {
+  expect(
+    await download(({ resumable }) => new Promise(() => resumable()))
+  ).toBeNull();
+});
+
+test.each([
+  [1001, ['media/old.jpg']],
+  [1000, []],
+])('a file written at 1000 is listed before %i as %j', async (atMs, names) => {
+  await files.write('media/old.jpg', 'bytes');
+  expect(await files.writtenBefore('media', atMs)).toEqual(names);
+});
+
+test('removing everything takes what the pickers left too', async () => {
+  mockDisk.set('/temporary/photo.jpg', 'bytes').set('/cache/picked', '<gpx/>');
+  await files.removeAll();
+  expect([...mockDisk.keys()]).toEqual([]);
+});
+
+test('the kept state stays out of iCloud backups', () => {
+  createStorage();
+  expect(mkdir).toHaveBeenCalledWith('/documents/mmkv', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });
 
 test('a file is shared from the cache, under its own name', async () => {

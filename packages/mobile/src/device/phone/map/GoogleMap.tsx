@@ -1,36 +1,14 @@
 // The map view, on Google Maps.
 
-import { metresBetween } from '@softpedal/shared';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 import { mapStyles } from '../../../theme/mapStyles';
-import type { MapCamera, MapViewProps } from '../../map';
+import type { MapViewProps } from '../../map';
 import { fromCoordinate, toCoordinate } from './coordinates';
 import GoogleLine from './GoogleLine';
 import GoogleMarker from './GoogleMarker';
-
-const FIT_MARGIN = { top: 28, right: 28, bottom: 28, left: 28 };
-// Fitting points closer together than this would zoom in to the pavement.
-const SMALLEST_FIT_M = 200;
-const STREET_ZOOM = 16;
-
-function moveTo(map: MapView, camera: MapCamera): void {
-  if ('center' in camera) {
-    map.setCamera({ center: toCoordinate(camera.center), zoom: camera.zoom });
-    return;
-  }
-  const [first] = camera.fit;
-  if (!first) return;
-  if (camera.fit.every(point => metresBetween(first, point) < SMALLEST_FIT_M)) {
-    moveTo(map, { center: first, zoom: STREET_ZOOM });
-  } else {
-    map.fitToCoordinates(camera.fit.map(toCoordinate), {
-      edgePadding: FIT_MARGIN,
-      animated: false,
-    });
-  }
-}
+import { useCamera } from './useCamera';
 
 export default function GoogleMap({
   camera,
@@ -46,18 +24,11 @@ export default function GoogleMap({
   onPan,
 }: MapViewProps): ReactElement {
   const map = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
-  const [width, setWidth] = useState(0);
-
-  useEffect(() => {
-    // Android throws when asked to fit points into a map with no size yet.
-    if (map.current && camera && isReady && width > 0)
-      moveTo(map.current, camera);
-  }, [camera, isReady, width]);
+  const steering = useCamera(map, camera, padding);
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => steering.onSize(nativeEvent.layout)}
       style={[StyleSheet.absoluteFill, !interactive && styles.picture]}
     >
       <MapView
@@ -71,7 +42,7 @@ export default function GoogleMap({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={steering.onReady}
         onPress={({ nativeEvent }) =>
           nativeEvent.action !== 'marker-press' &&
           onPress?.(fromCoordinate(nativeEvent.coordinate))
@@ -83,9 +54,13 @@ export default function GoogleMap({
         onLongPress={({ nativeEvent }) =>
           onLongPress?.(fromCoordinate(nativeEvent.coordinate))
         }
-        onRegionChangeComplete={(region, { isGesture }) =>
-          isGesture && onPan?.(fromCoordinate(region))
+        onRegionChangeStart={(_region, { isGesture }) =>
+          isGesture && steering.onGrab()
         }
+        onRegionChangeComplete={(region, { isGesture }) => {
+          steering.onSettle();
+          if (isGesture) onPan?.(fromCoordinate(region));
+        }}
         style={StyleSheet.absoluteFill}
       >
         {circles.map(({ id, center, radiusM, ...colors }) => (

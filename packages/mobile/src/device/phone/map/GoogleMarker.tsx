@@ -1,9 +1,9 @@
 // One marker. The map keeps redrawing a custom view into a bitmap while it
 // tracks changes, so it tracks them only just after the look has changed.
 
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
 import type { MapMarker } from '../../map';
 import { fromCoordinate, toCoordinate } from './coordinates';
 
@@ -24,14 +24,20 @@ export default function GoogleMarker({
   onPress,
   onDragEnd,
 }: GoogleMarkerProps): ReactElement {
+  const marker = useRef<NativeMarker>(null);
   const [drawnKey, setDrawnKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(viewKey), DRAWN_WITHIN_MS);
+    const timer = setTimeout(() => {
+      setDrawnKey(viewKey);
+      // Android's tracking misses a change that leaves the marker's size alone.
+      marker.current?.redraw();
+    }, DRAWN_WITHIN_MS);
     return () => clearTimeout(timer);
   }, [viewKey]);
 
   return (
     <Marker
+      ref={marker}
       coordinate={toCoordinate(position)}
       anchor={CENTRE}
       zIndex={order}

@@ -1,0 +1,78 @@
+// Moves the map to its camera, unless the rider has taken it by hand.
+
+import { metresBetween } from '@softpedal/shared';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type MapView from 'react-native-maps';
+import type { MapCamera, MapPadding } from '../../map';
+import { toCoordinate } from './coordinates';
+
+const MARGIN = 28;
+// Fitting points closer together than this would zoom in to the pavement.
+const SMALLEST_FIT_M = 200;
+const STREET_ZOOM = 16;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+interface CameraEvents {
+  onSize(size: Size): void;
+  onReady(): void;
+  onGrab(): void;
+  onSettle(): void;
+}
+
+function moveTo(map: MapView, camera: MapCamera, hasRoom: boolean): void {
+  if ('center' in camera) {
+    map.setCamera({ center: toCoordinate(camera.center), zoom: camera.zoom });
+    return;
+  }
+  const [first] = camera.fit;
+  if (!first) return;
+  if (camera.fit.every(point => metresBetween(first, point) < SMALLEST_FIT_M)) {
+    map.setCamera({ center: toCoordinate(first), zoom: STREET_ZOOM });
+  } else if (hasRoom) {
+    map.fitToCoordinates(camera.fit.map(toCoordinate), {
+      edgePadding: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+      animated: false,
+    });
+  }
+}
+
+export function useCamera(
+  map: RefObject<MapView | null>,
+  camera: MapCamera | null,
+  { top, right, bottom, left }: MapPadding
+): CameraEvents {
+  const [{ width, height }, onSize] = useState<Size>({ width: 0, height: 0 });
+  // Android builds the map again each time that its screen is uncovered.
+  const [timesBuilt, setTimesBuilt] = useState(0);
+  const isHeld = useRef(false);
+  const overruled = useRef<MapCamera>(null);
+  // Android throws when asked to fit points into no space.
+  const hasRoom =
+    Math.min(width - left - right, height - top - bottom) > 2 * MARGIN + 1;
+
+  useEffect(() => {
+    if (camera !== overruled.current) overruled.current = null;
+    if (!map.current || !camera || timesBuilt === 0 || width === 0) return;
+    if (!isHeld.current && !overruled.current)
+      moveTo(map.current, camera, hasRoom);
+  }, [camera, hasRoom, map, timesBuilt, width]);
+
+  return {
+    onSize,
+    onReady() {
+      isHeld.current = false;
+      setTimesBuilt(times => times + 1);
+    },
+    onGrab() {
+      isHeld.current = true;
+    },
+    onSettle() {
+      if (isHeld.current) overruled.current = camera;
+      isHeld.current = false;
+    },
+  };
+}
