@@ -3,6 +3,7 @@
 
 import type { NewRide, RideChanges, RidePress } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import type { NewEntry } from '../store/outbox';
 import type { Outbox } from './startOutbox';
 
 /** Its meeting point is sent later, once there is a fix. */
@@ -67,14 +68,14 @@ export async function queuePress(
 export function queueSamples(
   outbox: Outbox,
   rideId: string,
-  samplesFile: string
+  samples: Pick<NewEntry, 'samplesFile' | 'body'>
 ): Promise<void> {
   return outbox.add({
     kind: 'samples',
     rideId,
     method: 'POST',
     url: `/rides/${rideId}/samples`,
-    samplesFile,
+    ...samples,
     waitsFor: [rideId],
   });
 }

@@ -4,6 +4,7 @@
 import { NOTIFICATION_LINKS, type StopReminder } from '@softpedal/shared';
 import type { i18n } from 'i18next';
 import type { LocalNotification } from '../device/notifications';
+import type { Recording } from '../store/recording';
 
 type Reminder = StopReminder | 'resume';
 
@@ -36,5 +37,19 @@ export function closingNotice(
     title: wording.t('recording.closed.title'),
     body: wording.t('recording.closed.body'),
     link: `${NOTIFICATION_LINKS.ride(rideId)}/summary`,
+  };
+}
+
+/** The ride is still recorded, but the group no longer sees the rider. */
+export function signInNotice(
+  wording: i18n,
+  { rideId, title }: Recording
+): LocalNotification {
+  return {
+    id: 'sign-in-expired',
+    channel: 'ride',
+    title,
+    body: wording.t('errors.unauthorized'),
+    link: NOTIFICATION_LINKS.liveRide(rideId),
   };
 }

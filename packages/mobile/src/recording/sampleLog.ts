@@ -9,6 +9,7 @@ import {
   totalsSoFar,
   type Sample,
 } from '@softpedal/shared';
+import { takeTurns } from '../helpers/takeTurns';
 import { queueSamples } from '../outbox/rideEvents';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
 import type { Online } from '../runtime/startRuntime';
@@ -16,7 +17,6 @@ import { selectHasUnsentSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';
 import { toastShown } from '../store/toast';
-import { takeTurns } from '../helpers/takeTurns';
 
 const UPLOAD_EVERY_MS = 3 * MINUTE_MS;
 
@@ -50,7 +50,9 @@ export function openSampleLog(
   // The entry is saved first. A kill in between sends a batch twice, not never.
   async function closeBatch(): Promise<void> {
     if (batch.size === 0) return;
-    await queueSamples(outbox, rideId, batchFile(rideId, batch.number));
+    await queueSamples(outbox, rideId, {
+      samplesFile: batchFile(rideId, batch.number),
+    });
     batch = { number: batch.number + 1, size: 0 };
     store.dispatch(batchClosed());
     await flush();
@@ -68,6 +70,16 @@ export function openSampleLog(
 
   function warnOfFullDisk(): void {
     store.dispatch(toastShown(i18n.t('recording.storageFull')));
+  }
+
+  /** What the disk still refuses goes to the server from memory. */
+  async function handOver(): Promise<void> {
+    await write().catch(warnOfFullDisk);
+    await closeBatch();
+    while (unwritten.length > 0) {
+      const samples = unwritten.splice(0, LIMITS.samplesPerCall);
+      await queueSamples(outbox, rideId, { body: { samples } });
+    }
   }
 
   function uploadIfDue(): void {
@@ -91,7 +103,6 @@ export function openSampleLog(
       uploadAt = 0;
       uploadIfDue();
     },
-    handOver: () =>
-      inTurn(() => write().catch(warnOfFullDisk).then(closeBatch)),
+    handOver: () => inTurn(handOver),
   };
 }

@@ -9,9 +9,11 @@ import {
   type RidePress,
   type Sample,
 } from '@softpedal/shared';
+import { takeTurns } from '../helpers/takeTurns';
 import { queuePress } from '../outbox/rideEvents';
 import { readBatches } from '../outbox/sampleFiles';
 import type { Online } from '../runtime/startRuntime';
+import { selectIsSignedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import {
   recordingFinished,
@@ -22,9 +24,8 @@ import {
 } from '../store/recording';
 import { selectMySos } from '../store/safety';
 import { beginRecording, type RideToRecord } from './beginRecording';
-import { closingNotice } from './reminders';
+import { closingNotice, signInNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
-import { takeTurns } from '../helpers/takeTurns';
 import { startTracking, type Tracking } from './tracking';
 
 /** Just short of the longest track that the server takes. */
@@ -103,6 +104,8 @@ export function startRecorder(online: Online): Recorder {
   async function tend(recording: Recording): Promise<void> {
     if (!tracking) {
       const batches = await readBatches(files, recording);
+      // The rider may have signed out meanwhile.
+      if (!current()) return;
       tracking = startTracking(online, recording, batches);
       if (hasGoneSilent(recording, batches)) return close(recording);
     }
@@ -118,6 +121,11 @@ export function startRecorder(online: Online): Recorder {
       tracking?.end();
       tracking = null;
     },
+  });
+  online.watch(selectIsSignedIn, isSignedIn => {
+    const recording = current();
+    if (recording && !isSignedIn)
+      device.notifications.show(signInNotice(online.i18n, recording));
   });
 
   return {

@@ -13,7 +13,8 @@ import { persistStore } from 'redux-persist';
 import type { Device } from '../device';
 import type { Format } from '../helpers/format';
 import { bestLanguage, createI18n } from '../i18n';
-import { api, type ApiParts } from '../services/api';
+import { api } from '../services/api';
+import type { ApiParts } from '../services/baseQuery';
 import { createHttp, type Http } from '../services/http';
 import { signInExpired } from '../store/account';
 import { createFormatSelector } from '../store/format';
@@ -43,7 +44,11 @@ export interface Core {
 export function createCore(device: Device): Core {
   const i18n = createI18n(bestLanguage(device.locale.languageTags()));
   const http = createHttp(device, () => store.dispatch(signInExpired()));
-  const extraArgument: ApiParts = { http, files: device.files };
+  const extraArgument: ApiParts = {
+    http,
+    clock: device.clock,
+    files: device.files,
+  };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
 
   const store = configureStore({

@@ -22,7 +22,7 @@ export async function forgetAccount({
   store.dispatch(api.util.resetApiState());
   await Promise.all([
     http.setTokens(null),
-    flush(),
+    flush().then(() => device.storage.eraseAll()),
     device.files.removeAll(),
     device.notifications.cancelAll(),
   ]);
@@ -47,7 +47,8 @@ export function endSession({ http }: Core, refreshToken?: string): void {
 }
 
 export async function leaveAccount(core: Core): Promise<void> {
-  const tokens = await core.http.tokens();
+  // Signing out is the rider's one way past a keychain that cannot be read.
+  const tokens = await core.http.tokens().catch(() => null);
   await forgetAccount(core);
   endSession(core, tokens?.refreshToken);
 }

@@ -7,6 +7,7 @@ import { startRecorder, type Recorder } from '../recording/startRecorder';
 import { startSensors, type Sensors } from '../sensors/startSensors';
 import { startSocket, type LiveSocket } from '../services/socket';
 import { createCore, type Core } from './createCore';
+import { pruneFiles } from './pruneFiles';
 import { syncAccount } from './syncAccount';
 import { syncChat } from './syncChat';
 import { syncLiveRide } from './syncLiveRide';
@@ -46,5 +47,6 @@ export function startRuntime(device: Device): Runtime {
   syncLiveRide(runtime);
   syncChat(runtime);
   syncNotifications(runtime);
+  pruneFiles(runtime);
   return runtime;
 }

@@ -1,11 +1,15 @@
 // Keeps cached answers fresh: when the server says that something changed, and
-// after a reconnect, when such news may have been missed.
+// whenever such news may have been missed.
 
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import {
+  isAnyOf,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { TOPICS } from '@softpedal/shared';
 import { api } from '../services/api';
 import { selectIsSignedIn } from '../store/account';
-import { frameReceived } from '../store/actions';
+import { copyOutdated, frameReceived } from '../store/actions';
 import { connected } from '../store/connection';
 import type { RootState } from '../store/reducer';
 import type { Core } from './createCore';
@@ -16,7 +20,7 @@ interface Subscription {
 
 export function syncQueries({ listen, store }: Core): void {
   listen({
-    actionCreator: connected,
+    matcher: isAnyOf(connected, copyOutdated),
     effect() {
       store.dispatch(api.util.invalidateTags([...TOPICS]));
     },

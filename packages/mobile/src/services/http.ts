@@ -2,12 +2,17 @@
 // out, and rejects only with a Failure.
 
 import { SECOND_MS, type ErrorBody, type Tokens } from '@softpedal/shared';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { Device } from '../device';
 import { toFailure, type Failure } from '../helpers/failure';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 const UNREACHABLE: Failure = { code: 'unreachable', status: null };
+const UNAVAILABLE: Failure = { code: 'unavailable', status: 503 };
 const UNAUTHORIZED: Failure = { code: 'unauthorized', status: 401 };
 
 export interface Http {
@@ -22,12 +27,16 @@ function describe(error: unknown): Failure {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return toFailure(error);
   if (!error.response?.status) return UNREACHABLE;
   const { status, data } = error.response;
-  // Without our error shape, it is a proxy that answered.
-  return {
-    status,
-    code: data?.error?.code ?? 'unavailable',
-    details: data?.error?.details,
-  };
+  if (data?.error?.code)
+    return { status, code: data.error.code, details: data.error.details };
+  // A proxy answered. Only its size limit is a verdict on the call itself.
+  return status === 413 ? { status, code: 'too_large' } : UNAVAILABLE;
+}
+
+/** A Wi-Fi portal or a maintenance page says 200 too, but not in JSON. */
+function requireJson(response: AxiosResponse): AxiosResponse {
+  if (response.data && typeof response.data === 'string') throw UNREACHABLE;
+  return response;
 }
 
 function authorization(tokens: Tokens | null): Record<string, string> {
@@ -43,12 +52,13 @@ export function createHttp(
     adapter: network.httpAdapter,
     timeout: TIMEOUT_MS,
   });
-  client.interceptors.response.use(null, error =>
+  client.interceptors.response.use(requireJson, error =>
     Promise.reject(describe(error))
   );
 
   let known: Tokens | null | undefined;
   let renewing: Promise<void> | null = null;
+  let signOuts = 0;
 
   async function tokens(): Promise<Tokens | null> {
     if (known !== undefined) return known;
@@ -56,12 +66,13 @@ export function createHttp(
     const stored = await keychain
       .read()
       .catch(() => Promise.reject(UNREACHABLE));
-    known ??= stored;
+    if (known === undefined) known = stored;
     return known;
   }
 
   async function setTokens(next: Tokens | null): Promise<void> {
     known = next;
+    if (!next) signOuts += 1;
     await (next ? keychain.write(next) : keychain.clear());
   }
 
@@ -72,7 +83,9 @@ export function createHttp(
         refreshToken: stale.refreshToken,
       });
       // The rider may have signed out while the answer was on its way.
-      if (known === stale) await setTokens(data);
+      if (known !== stale) return;
+      // On a full disk they still work from memory.
+      await setTokens(data).catch(() => null);
     } catch (error) {
       if (known === stale && toFailure(error).code === 'unauthorized')
         onSignInExpired();
@@ -83,9 +96,18 @@ export function createHttp(
   async function withToken<Answer>(
     call: (headers: Record<string, string>) => Promise<Answer>
   ): Promise<Answer> {
+    const signOutsBefore = signOuts;
+    /** A call must not go out as, or bring its answer to, the next account. */
+    async function callAs(bearer: Tokens | null): Promise<Answer> {
+      if (signOuts !== signOutsBefore) throw UNREACHABLE;
+      const answer = await call(authorization(bearer));
+      if (signOuts !== signOutsBefore) throw UNREACHABLE;
+      return answer;
+    }
+
     const used = await tokens();
     try {
-      return await call(authorization(used));
+      return await callAs(used);
     } catch (error) {
       if (toFailure(error).code !== 'unauthorized') throw error;
     }
@@ -93,7 +115,7 @@ export function createHttp(
       renewing ??= renew(used).finally(() => (renewing = null));
       await renewing;
     }
-    return call(authorization(await tokens()));
+    return callAs(await tokens());
   }
 
   return {
@@ -118,6 +140,10 @@ export function createHttp(
           status,
           code: status === 404 ? 'not_found' : 'unavailable',
         } satisfies Failure;
+      }).catch(async failure => {
+        // It may have arrived after a sign-out.
+        await files.remove(fileName);
+        throw failure;
       }),
   };
 }

@@ -2,7 +2,7 @@
 // they are taken, and other riders' once they have been downloaded.
 
 import type { MediaKind } from '@softpedal/shared';
-import type { ApiParts } from './api';
+import type { ApiParts } from './baseQuery';
 
 export type MediaVariant = MediaKind | 'thumbnail';
 
@@ -17,7 +17,7 @@ export function mediaFileName(path: string, variant: MediaVariant): string {
 }
 
 export async function mediaUri(
-  { http, files }: ApiParts,
+  { http, files }: Pick<ApiParts, 'files' | 'http'>,
   path: string,
   variant: MediaVariant
 ): Promise<string> {

@@ -3,7 +3,9 @@
 
 import type { Files } from '../device/files';
 
-const fileOf = (name: string): string => `copies/${name}.json`;
+export const COPIES_FOLDER = 'copies';
+
+const fileOf = (name: string): string => `${COPIES_FOLDER}/${name}.json`;
 
 export async function keepCopy(
   files: Files,

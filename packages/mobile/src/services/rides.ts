@@ -21,6 +21,8 @@ type OnRide<Request> = Request & { id: string };
 export const GOING: RideSearch = { scope: 'mine', when: 'upcoming' };
 export const INVITED: RideSearch = { scope: 'invited', when: 'upcoming' };
 
+export const rideCopyName = (id: string): string => `ride-${id}`;
+
 /** Leaves the position out, so that the last nearby list is the one kept. */
 function copyName({ scope, when, groupId }: RideSearch): string {
   return `rides-${groupId ?? scope}-${when}`;
@@ -38,7 +40,7 @@ export const ridesApi = api.injectEndpoints({
       providesTags: ['rides'],
     }),
     getRide: build.query<Ride, string>({
-      query: id => ({ url: `/rides/${id}`, offlineCopy: `ride-${id}` }),
+      query: id => ({ url: `/rides/${id}`, offlineCopy: rideCopyName(id) }),
       providesTags: ['rides'],
     }),
     listHomeChecks: build.query<Page<HomeCheck>, string>({

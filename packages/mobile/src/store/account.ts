@@ -8,11 +8,11 @@ import {
 import {
   DEFAULT_ALERTS,
   mediaPath,
-  settingsChanges,
-  userChanges,
   type Settings,
+  type SettingsChanges,
   type Subscription,
   type User,
+  type UserChanges,
 } from '@softpedal/shared';
 import { entryDelivered, selectWaitingEntries } from './outbox';
 import type { RootState } from './reducer';
@@ -108,7 +108,7 @@ export const selectUser = createSelector(
     let user = stored;
     for (const { kind, body } of entries) {
       if (kind !== 'profile') continue;
-      const { photoId, ...changes } = userChanges.parse(body);
+      const { photoId, ...changes } = body as UserChanges;
       user = { ...user, ...changes };
       if (photoId !== undefined) user.photoUrl = photoId && mediaPath(photoId);
     }
@@ -123,7 +123,7 @@ export const selectSettings = createSelector(
     let settings = stored;
     for (const { kind, body } of entries) {
       if (kind !== 'settings') continue;
-      const changes = settingsChanges.parse(body);
+      const changes = body as SettingsChanges;
       settings = {
         ...settings,
         ...changes,

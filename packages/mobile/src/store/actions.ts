@@ -5,5 +5,8 @@ import type { ServerFrame } from '@softpedal/shared';
 
 export const frameReceived = createAction<ServerFrame>('frameReceived');
 
+/** A slow answer has come, and differs from the copy that was shown for it. */
+export const copyOutdated = createAction('copyOutdated');
+
 /** Returns every slice to its first state. */
 export const accountForgotten = createAction('accountForgotten');

@@ -39,6 +39,11 @@ function noAnswer() {
   throw new AxiosError('Network Error');
 }
 
+function proxyNotFound() {
+  const response = { status: 404, data: '404 page not found' };
+  throw new AxiosError('Refused', undefined, undefined, null, response);
+}
+
 describe('order', () => {
   test('what was queued with no signal arrives in order when it returns', async () => {
     const phone = await startPhone();
@@ -83,6 +88,8 @@ describe('order', () => {
 describe('failures', () => {
   test.each([
     ['no answer', noAnswer],
+    ["a Wi-Fi portal's page", () => '<html>Accept our terms</html>'],
+    ["a proxy's own 404", proxyNotFound],
     ['429', new Refusal('rate_limited')],
     ['500', new Refusal('server_error')],
     ['503', new Refusal('unavailable')],

@@ -75,6 +75,15 @@ describe('riding', () => {
     expect(await finishedTrack(phone)).toHaveLength(13);
   });
 
+  test('a ride finished on a disk that is still full is uploaded whole', async () => {
+    const phone = await startClubRun();
+    jest
+      .spyOn(phone.runtime.device.files, 'append')
+      .mockRejectedValue(new Error('ENOSPC'));
+    await rideFor(phone, MINUTE_MS);
+    expect(await finishedTrack(phone)).toHaveLength(13);
+  });
+
   test('the ride service runs from Start, through Pause, until Finish', async () => {
     const { runtime, world } = await startClubRun();
     await runtime.recorder.pause();

@@ -1,13 +1,16 @@
-// Writes regroup points into the cached ride as soon as the server has them.
+// Writes regroup points into the cached ride, and its offline copy, as soon as
+// the server has them.
 
 import type { RegroupPoint } from '@softpedal/shared';
 import { pointsAfter } from '../../outbox/regroupPoints';
-import { ridesApi } from '../../services/rides';
+import { selectRide } from '../../services/liveRides';
+import { keepCopy } from '../../services/offlineCopies';
+import { rideCopyName, ridesApi } from '../../services/rides';
 import { frameReceived } from '../../store/actions';
 import { entryDelivered } from '../../store/outbox';
 import type { Core } from '../createCore';
 
-export function syncRegroupPoints({ listen, store }: Core): void {
+export function syncRegroupPoints({ device, listen, store }: Core): void {
   function changePoints(
     rideId: string,
     change: (points: RegroupPoint[]) => RegroupPoint[]
@@ -17,6 +20,8 @@ export function syncRegroupPoints({ listen, store }: Core): void {
         ride.regroupPoints = change(ride.regroupPoints);
       })
     );
+    const changed = selectRide(store.getState(), rideId);
+    if (changed) keepCopy(device.files, rideCopyName(rideId), changed);
   }
 
   listen({

@@ -45,3 +45,11 @@ test('a refused refresh ends the sign-in', async () => {
   await call();
   expect(isSignedIn()).toBe(false);
 });
+
+test('renewed tokens that cannot be saved still serve the call', async () => {
+  const { call, runtime } = await phoneWithStaleToken(RENEWED);
+  jest
+    .spyOn(runtime.device.keychain, 'write')
+    .mockRejectedValue(new Error('ENOSPC'));
+  expect(await call()).toEqual({ name: 'Here' });
+});

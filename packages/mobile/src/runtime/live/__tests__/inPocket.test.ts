@@ -5,8 +5,9 @@ import {
   phoneOnRide,
   sendRiders,
 } from '../../../../dev/testing/records/liveRide';
-import { TOM } from '../../../../dev/testing/records/rides';
+import { RIDE_ID, TOM } from '../../../../dev/testing/records/rides';
 import { MAYA } from '../../../../dev/testing/testPhone';
+import { selectRegroupPoints } from '../../../outbox/regroupPoints';
 import { selectSettings, settingsFetched } from '../../../store/account';
 
 async function phoneInPocket() {
@@ -72,4 +73,16 @@ test('the stored route still warns after a relaunch with no signal', async () =>
   const phone = await before.relaunch();
   await turnOff(phone);
   expect(phone.world.get().vibrations).toBe(1);
+});
+
+test('a regroup point outlasts a relaunch with no signal', async () => {
+  const before = await phoneInPocket();
+  const points = [{ id: 'top', ...onRoad(6000), note: 'At the top' }];
+  before.server.sockets.broadcast({ type: 'regroup', rideId: RIDE_ID, points });
+  await before.clock.skip(0);
+  before.world.set({ airplaneMode: true });
+  const { runtime } = await before.relaunch();
+  expect(selectRegroupPoints(runtime.store.getState(), RIDE_ID)).toEqual(
+    points
+  );
 });

@@ -1,0 +1,25 @@
+// Clears out old offline copies, photos and voice notes, which the server can
+// send again.
+
+import { DAY_MS } from '@softpedal/shared';
+import { COPIES_FOLDER } from '../services/offlineCopies';
+import { selectUnsentEntries } from '../store/outbox';
+import type { Core } from './createCore';
+
+const KEPT_FOR_MS = 60 * DAY_MS;
+
+export async function pruneFiles({
+  device: { clock, files },
+  ready,
+  store,
+}: Core): Promise<void> {
+  await ready;
+  for (const folder of [COPIES_FOLDER, 'media']) {
+    const old = await files.writtenBefore(folder, clock.now() - KEPT_FOR_MS);
+    const unsent = selectUnsentEntries(store.getState());
+    for (const name of old) {
+      if (!unsent.some(({ file }) => file?.name === name))
+        await files.remove(name);
+    }
+  }
+}
