@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import CrashGuard from './src/components/layout/CrashGuard';
 import { RuntimeContext } from './src/context/RuntimeContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import Navigation from './src/navigation/Navigation';
@@ -23,9 +24,11 @@ export default function App({ runtime }: AppProps): ReactElement {
           <I18nextProvider i18n={runtime.i18n}>
             <ThemeProvider>
               <SafeAreaProvider>
-                <PortalProvider shouldAddRootHost={false}>
-                  <Navigation />
-                </PortalProvider>
+                <CrashGuard>
+                  <PortalProvider shouldAddRootHost={false}>
+                    <Navigation />
+                  </PortalProvider>
+                </CrashGuard>
               </SafeAreaProvider>
             </ThemeProvider>
           </I18nextProvider>

@@ -5,9 +5,20 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { gutter, spacing } from '../../theme/tokens';
@@ -34,6 +45,11 @@ export default function Sheet({
   const look = useSheetLook();
   // Under another screen, such as the Paywall, it hides and keeps what was typed.
   const isFocused = useIsFocused();
+
+  // A keyboard left open by the screen's own field would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useFocusEffect(
     useCallback(() => {

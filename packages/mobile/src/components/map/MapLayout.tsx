@@ -45,12 +45,13 @@ export default function MapLayout({
   const bottom = useBottomInset();
   const look = useSheetLook();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(0);
 
   const covered = Math.round(useWindowDimensions().height * sheetShare);
   const headerBottom = top + target.thumb + spacing.l;
   const padding = useMemo(
-    () => ({ top: headerBottom, bottom: covered, left, right }),
-    [covered, headerBottom, left, right]
+    () => ({ top: headerBottom + noticeHeight, bottom: covered, left, right }),
+    [covered, headerBottom, left, noticeHeight, right]
   );
   const snapPoints = useMemo(
     () => [Math.max(covered - footerHeight, target.thumb), '100%'],
@@ -103,7 +104,13 @@ export default function MapLayout({
           <GoBack look="floating" />
           {header}
         </View>
-        <OfflineNotice />
+        <View
+          onLayout={({ nativeEvent }) =>
+            setNoticeHeight(nativeEvent.layout.height)
+          }
+        >
+          <OfflineNotice />
+        </View>
       </View>
     </View>
   );
