@@ -4,6 +4,7 @@ import { samplePlace } from '../packages/server/dev/sampleRegion';
 import { savedRoute } from '../packages/server/dev/testing/routes';
 import { newAccount } from './support/accounts';
 import { openPhone } from './support/phone';
+import { signInByEmail } from './support/signIn';
 
 async function routeNames({ api }) {
   return (await api.get('/routes')).body.items.map(({ name }) => name);
@@ -81,7 +82,7 @@ test('after a reinstall, signing in restores the settings and emergency contacts
   await oldPhone.sees('Everything is uploaded');
 
   const newPhone = await openPhone();
-  await newPhone.signIn(maya.email);
+  await signInByEmail(newPhone, maya.email);
   await newPhone.press('Settings');
 
   for (const restored of ['Miles', 'Dark', 'Followers only'])

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { newAccount, newEmail } from './support/accounts';
 import { openPhone } from './support/phone';
+import { signInByEmail } from './support/signIn';
 
 test('a new rider signs in by e-mail, sets up a profile and reaches the tabs', async () => {
   const phone = await openPhone();
   await phone.screenshot('sign-in');
-  await phone.signIn(newEmail());
+  await signInByEmail(phone, newEmail());
   await phone.type('Display name', 'Maya Reed');
   await phone.screenshot('profile-setup');
   await phone.press('Continue');

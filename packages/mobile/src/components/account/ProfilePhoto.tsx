@@ -1,16 +1,22 @@
-// The rider's own photo, with the button that changes it.
+// The rider's own photo. A press changes it.
 
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
 import { usePhoto } from '../../hooks/usePhoto';
 import { changeProfile } from '../../outbox/accountChanges';
 import { queueMedia } from '../../outbox/queueMedia';
+import { spacing } from '../../theme/tokens';
+import AppText from '../basics/AppText';
 import Avatar from '../basics/Avatar';
-import Button from '../controls/Button';
+import IconDisc from '../basics/IconDisc';
+import Touchable from '../controls/Touchable';
+
+const PHOTO_SIZE = 96;
 
 interface ProfilePhotoProps {
   /** As it is being typed, for the initials. */
@@ -34,15 +40,24 @@ export default function ProfilePhoto({
   }
 
   return (
-    <View style={styles.frame}>
-      <Avatar id={id} displayName={displayName} photoUrl={photoUrl} size={96} />
-      <Button
-        look="text"
-        label={t(photoUrl ? 'signIn.changePhoto' : 'signIn.addPhoto')}
-        onPress={() => attempt(choose())}
-      />
-    </View>
+    <Touchable onPress={() => attempt(choose())} style={styles.frame}>
+      {photoUrl || displayName.trim() ? (
+        <Avatar
+          id={id}
+          displayName={displayName}
+          photoUrl={photoUrl}
+          size={PHOTO_SIZE}
+        />
+      ) : (
+        <IconDisc glyph={Camera} color="quiet" size={PHOTO_SIZE} />
+      )}
+      <AppText variant="strong" color="accent" centered>
+        {t(photoUrl ? 'signIn.changePhoto' : 'signIn.addPhoto')}
+      </AppText>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', alignItems: 'center', gap: spacing.m },
+});

@@ -1,8 +1,8 @@
-// Takes the six digits from the e-mail and signs the rider in.
+// Takes the code from the e-mail, and signs the rider in at its sixth digit.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { timeZoneField, verifyRequest } from '@softpedal/shared';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/basics/AppText';
@@ -28,8 +28,8 @@ export default function CodeScreen({
   const attempt = useAttempt();
   const toast = useToast();
   const [sendCode, sending] = useSendCodeMutation();
-  const [verifyCode, { error }] = useVerifyCodeMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const [verifyCode, verifying] = useVerifyCodeMutation();
+  const { control, handleSubmit, formState, reset, watch } = useForm({
     resolver: zodResolver(verifyRequest),
     defaultValues: { ...params, code: '' },
   });
@@ -43,8 +43,17 @@ export default function CodeScreen({
     if (data) await attempt(enterAccount(runtime, data));
   });
 
+  const wholeCode = verifyRequest.shape.code.safeParse(watch('code')).data;
+  const submitUnasked = useEffectEvent(() => submit());
+  useEffect(() => {
+    if (wholeCode) submitUnasked();
+  }, [wholeCode]);
+
   async function sendAgain(): Promise<void> {
-    if (await attempt(sendCode(params).unwrap())) toast(t('signIn.sentAgain'));
+    if (!(await attempt(sendCode(params).unwrap()))) return;
+    reset();
+    verifying.reset();
+    toast(t('signIn.sentAgain'));
   }
 
   return (
@@ -61,7 +70,7 @@ export default function CodeScreen({
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <FailureNotice error={error} onRetry={submit} />
+      <FailureNotice error={verifying.error} onRetry={submit} />
       <Button
         label={t('signIn.signIn')}
         busy={formState.isSubmitting}

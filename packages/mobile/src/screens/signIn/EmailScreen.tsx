@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import PasskeySignIn from '../../components/account/PasskeySignIn';
 import AppText from '../../components/basics/AppText';
 import Logo from '../../components/basics/Logo';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
+import PasskeySignIn from '../../components/signIn/PasskeySignIn';
+import WelcomePicture from '../../components/signIn/WelcomePicture';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
@@ -54,6 +55,7 @@ export default function EmailScreen({
         </AppText>
         <AppText color="quiet">{t('signIn.tagline')}</AppText>
       </View>
+      <WelcomePicture />
       {expiredUser && <Notice message={t('signIn.expired')} />}
       <FormField
         control={control}
@@ -70,7 +72,7 @@ export default function EmailScreen({
       <FailureNotice error={error} onRetry={submit} />
       <Button label={t('signIn.sendCode')} busy={isLoading} onPress={submit} />
       <PasskeySignIn />
-      <AppText variant="small" color="quiet" centered style={styles.terms}>
+      <AppText variant="small" color="quiet" centered>
         {t('signIn.terms')}
       </AppText>
     </Screen>
@@ -78,6 +80,5 @@ export default function EmailScreen({
 }
 
 const styles = StyleSheet.create({
-  welcome: { gap: spacing.s, marginBottom: spacing.s },
-  terms: { marginTop: 'auto' },
+  welcome: { gap: spacing.s },
 });

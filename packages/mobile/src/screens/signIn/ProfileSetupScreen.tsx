@@ -5,15 +5,14 @@ import { UNITS, userChanges } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { z } from 'zod';
 import ProfilePhoto from '../../components/account/ProfilePhoto';
 import AppText from '../../components/basics/AppText';
-import SectionHeader from '../../components/basics/SectionHeader';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
 import Segmented from '../../components/controls/Segmented';
 import Screen from '../../components/layout/Screen';
+import FieldGroup from '../../components/rides/editor/FieldGroup';
 import { useRuntime } from '../../context/RuntimeContext';
 import { changeProfile } from '../../outbox/accountChanges';
 
@@ -47,14 +46,13 @@ export default function ProfileSetupScreen(): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <View>
-        <SectionHeader title={t('signIn.units')} />
+      <FieldGroup label={t('signIn.units')}>
         <Segmented
           options={UNITS.map(value => ({ value, label: t(`signIn.${value}`) }))}
           value={watch('units')}
           onChange={units => setValue('units', units)}
         />
-      </View>
+      </FieldGroup>
     </Screen>
   );
 }

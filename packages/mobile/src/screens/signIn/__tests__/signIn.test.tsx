@@ -15,7 +15,6 @@ async function askForCode(world = {}) {
 async function enterCode(phone, answer) {
   phone.server.on('POST /auth/verify', answer);
   await type('Code', '123 456');
-  await press('Sign in');
 }
 
 test('a returning rider lands on the tabs', async () => {
@@ -35,6 +34,25 @@ test('a new rider sets up a profile first', async () => {
   phone.server.on('GET /me', user);
   await enterCode(phone, { ...TOKENS, user });
   expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('a code is not sent before its sixth digit', async () => {
+  const { server } = await askForCode();
+  await type('Code', '123 45');
+  expect(server.callsTo('POST /auth/verify')).toEqual([]);
+});
+
+test('a space after a wrong code does not use up another try', async () => {
+  const phone = await askForCode();
+  await enterCode(phone, new Refusal('wrong_code'));
+  await type('Code', '123 456 ');
+  expect(phone.server.callsTo('POST /auth/verify')).toHaveLength(1);
+});
+
+test('asking for a new code empties the field', async () => {
+  await enterCode(await askForCode(), new Refusal('wrong_code'));
+  await press('Send a new code');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
 });
 
 test('a wrong code says so', async () => {
