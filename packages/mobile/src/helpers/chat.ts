@@ -2,6 +2,7 @@
 
 import { DAY_MS, shorten, type Thread } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
+import { joinFacts } from './facts';
 import type { Format } from './format';
 import { firstName } from './names';
 
@@ -10,6 +11,12 @@ const NEEDS_YEAR_DAYS = 180;
 
 export function threadTitle({ kind, name }: Thread): string {
   return kind === 'group' ? `# ${name}` : name;
+}
+
+/** `unsentReadSeq` is reading that the server has not heard of yet. */
+export function unreadIn(thread: Thread, unsentReadSeq: number): number {
+  const hasReadAll = unsentReadSeq >= (thread.lastMessage?.seq ?? 0);
+  return hasReadAll ? 0 : thread.unreadCount;
 }
 
 export function oneLine(text: string): string {
@@ -24,9 +31,10 @@ export function previewText(
   if (!lastMessage) return t('chat.threads.noMessages');
   const { body, deleted, sender, type } = lastMessage;
   if (deleted) return t('chat.gone.text');
-  const text = [type !== 'text' && t(`chat.kinds.${type}`), oneLine(body)]
-    .filter(Boolean)
-    .join(' · ');
+  const text = joinFacts([
+    type !== 'text' && t(`chat.kinds.${type}`),
+    oneLine(body),
+  ]);
   if (sender?.id === myId) return t('chat.threads.fromMe', { text });
   if (!sender || kind === 'direct') return text;
   const name = firstName(sender.displayName);

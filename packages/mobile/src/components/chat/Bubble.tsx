@@ -32,7 +32,13 @@ function attachmentOf({
   onViewPhoto,
 }: BubbleProps): ReactElement | null {
   if (ride)
-    return <InviteCard messageId={id} ride={ride} onLongPress={onOptions} />;
+    return (
+      <InviteCard
+        messageId={isUnsent(delivery) ? null : id}
+        ride={ride}
+        onLongPress={onOptions}
+      />
+    );
   if (lat !== null && lng !== null)
     return (
       <LocationCard lat={lat} lng={lng} name={body} onLongPress={onOptions} />
@@ -61,7 +67,7 @@ export default function Bubble(props: BubbleProps): ReactElement {
   const { body, deleted, ride, type } = message;
   const attachment = attachmentOf(props);
 
-  const isEmptied = type !== 'text' && !attachment && !isUnsent(delivery);
+  const isEmptied = type !== 'text' && !attachment;
   if (deleted || isEmptied) {
     return (
       <View style={[styles.gone, { borderColor: colors.hairline }]}>
@@ -85,7 +91,7 @@ export default function Bubble(props: BubbleProps): ReactElement {
         onLongPress={onOptions}
         style={[styles.words, ground]}
       >
-        <MessageText color={ink} text={body || t(`chat.kinds.${type}`)} />
+        <MessageText color={ink} text={body} />
       </Touchable>
     );
   }

@@ -41,7 +41,9 @@ export default function Composer({ channelId }: ComposerProps): ReactElement {
       <View style={styles.bar}>
         <VoiceRecorder
           action="send"
-          onRecorded={file => send({ type: 'voice', file })}
+          onRecorded={(file, durationMs) =>
+            send({ type: 'voice', file, preview: { durationMs } })
+          }
           onClose={() => setIsRecording(false)}
         />
       </View>

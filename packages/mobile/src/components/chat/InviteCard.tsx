@@ -1,17 +1,19 @@
 // A ride invite, which can be answered without leaving the conversation.
 
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { RideCard, RsvpRequest } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../helpers/facts';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useGetInviteMessageQuery } from '../../services/chat';
 import { useAnswerRideMutation } from '../../services/rides';
-import { spacing } from '../../theme/tokens';
+import { spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import IconDisc from '../basics/IconDisc';
 import LineThumbnail from '../basics/LineThumbnail';
@@ -19,7 +21,8 @@ import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
 
 interface InviteCardProps {
-  messageId: string;
+  /** Null while the server does not have the message. */
+  messageId: string | null;
   ride: RideCard;
   onLongPress(): void;
 }
@@ -47,11 +50,11 @@ export default function InviteCard({
   const navigation = useNavigation();
   const when = useRideTime(ride);
   const [answerRide, { isLoading }] = useAnswerRideMutation();
-  useGetInviteMessageQuery(messageId);
+  useGetInviteMessageQuery(messageId ?? skipToken);
 
   const { id, distanceM, thumbnail } = ride;
   const outcome = outcomeOf(ride);
-  const facts = [when, distanceM && format.distance(distanceM)];
+  const facts = [when, distanceM !== null && format.distance(distanceM)];
   const answer = (rsvp: RsvpRequest['rsvp']): Promise<boolean> =>
     attempt(answerRide({ id, rsvp }).unwrap());
 
@@ -72,7 +75,7 @@ export default function InviteCard({
             {ride.title}
           </AppText>
           <AppText variant="small" color="quiet">
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(facts)}
           </AppText>
           {outcome && (
             <AppText variant="label" color={INK_OF[outcome]}>
@@ -106,6 +109,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.m },
   ride: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   words: { flex: 1 },
-  accept: { minHeight: 44, marginTop: spacing.s },
+  accept: { minHeight: target.thumb, marginTop: spacing.s },
   decline: { marginBottom: -spacing.s },
 });

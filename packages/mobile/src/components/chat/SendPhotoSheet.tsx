@@ -5,7 +5,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import Sheet from '../layout/Sheet';
 import MessageField from './MessageField';
@@ -49,15 +50,21 @@ export default function SendPhotoSheet({
   onClose,
 }: SendPhotoSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const height = useWindowDimensions().height * PHOTO_SHARE;
   return (
     <Sheet title={t('chat.kinds.photo')} onClose={onClose}>
-      <Image source={{ uri }} resizeMode="contain" style={{ height }} />
+      <Image
+        source={{ uri }}
+        resizeMode="contain"
+        style={[styles.photo, { height, backgroundColor: colors.tile }]}
+      />
       <Caption onSend={onSend} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  photo: { borderRadius: radius.l },
   caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.s },
 });

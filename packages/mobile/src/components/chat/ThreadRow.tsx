@@ -6,23 +6,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
-import {
-  oneLine,
-  previewText,
-  startOfDay,
-  threadTitle,
-  whenText,
-} from '../../helpers/chat';
-import { useFormat } from '../../hooks/useFormat';
-import { useMe } from '../../hooks/useMe';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectDraft, selectUnsentReadSeq } from '../../store/chat';
+import { threadTitle } from '../../helpers/chat';
+import { useThreadGlance } from '../../hooks/chat/useThreadGlance';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
 import Touchable from '../controls/Touchable';
+import DeliveryMark from './DeliveryMark';
 import ThreadAvatar from './ThreadAvatar';
 
 interface ThreadRowProps {
@@ -32,24 +23,21 @@ interface ThreadRowProps {
 export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const format = useFormat();
-  const me = useMe();
   const navigation = useNavigation();
-  const today = startOfDay(useDevice().clock.now());
-  const { id, groupName, lastMessage, muted } = thread;
-  const draft = useAppSelector(state => selectDraft(state, id)).trim();
-  const readSeq = useAppSelector(state => selectUnsentReadSeq(state, id));
+  const { id, groupName, muted } = thread;
+  const {
+    delivery,
+    preview,
+    unreadCount: count,
+    when,
+  } = useThreadGlance(thread);
 
-  const count = readSeq >= (lastMessage?.seq ?? 0) ? 0 : thread.unreadCount;
-  const when = lastMessage && whenText(t, format, lastMessage.sentAt, today);
-  const preview = draft
-    ? t('chat.threads.draft', { text: oneLine(draft) })
-    : previewText(t, thread, me.id);
   const spoken = [
     threadTitle(thread),
     groupName,
     count > 0 && t('chat.threads.unread', { count }),
     muted && t('chat.threads.muted'),
+    delivery && t(`chat.delivery.${delivery}`),
     preview,
     when,
   ];
@@ -77,6 +65,7 @@ export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
           </AppText>
         </View>
         <View style={styles.line}>
+          {delivery && <DeliveryMark delivery={delivery} />}
           <AppText
             variant={count > 0 ? 'label' : 'small'}
             color={count > 0 ? 'text' : 'quiet'}

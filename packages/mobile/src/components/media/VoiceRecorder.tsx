@@ -27,7 +27,7 @@ interface VoiceRecorderProps {
   action?: 'send' | 'save';
   /** Of the two buttons. */
   size?: number;
-  onRecorded(file: TemporaryFile): void;
+  onRecorded(file: TemporaryFile, durationMs: number): void;
   /** Called last, whether the note was kept, cancelled or never began. */
   onClose(): void;
 }
@@ -60,7 +60,7 @@ export default function VoiceRecorder({
   async function finish(): Promise<void> {
     setIsFinishing(true);
     const file = await stop();
-    if (file) onRecorded(file);
+    if (file) onRecorded(file, elapsedMs);
     else toast(t('chat.voice.failed'));
     onClose();
   }

@@ -1,7 +1,10 @@
 // Whether the system lets the app notify, looked at again on each return to the app.
 
 import { useEffect, useState } from 'react';
-import { useDevice } from '../../context/RuntimeContext';
+import { useRuntime } from '../../context/RuntimeContext';
+import { askToNotify } from '../../runtime/notifications/permission';
+import { selectNotifications } from '../../store/notifications';
+import { useAppSelector } from '../useStore';
 
 interface NotificationPermission {
   isOff: boolean;
@@ -10,21 +13,26 @@ interface NotificationPermission {
 }
 
 export function useNotificationPermission(): NotificationPermission {
-  const { display, links, notifications } = useDevice();
+  const runtime = useRuntime();
+  const { display, links, notifications } = runtime.device;
   const [isAllowed, setIsAllowed] = useState(true);
+  // The answer may have been given on another screen.
+  const hasAsked = useAppSelector(
+    state => selectNotifications(state).hasAskedPermission
+  );
 
   useEffect(
     () =>
       display.watchVisible(isVisible => {
         if (isVisible) notifications.isAllowed().then(setIsAllowed);
       }),
-    [display, notifications]
+    [display, hasAsked, notifications]
   );
 
   return {
     isOff: !isAllowed,
     async turnOn() {
-      if (await notifications.requestPermission()) setIsAllowed(true);
+      if (await askToNotify(runtime)) setIsAllowed(true);
       else await links.openAppSettings();
     },
   };

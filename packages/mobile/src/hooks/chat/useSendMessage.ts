@@ -6,9 +6,10 @@ import { useRuntime } from '../../context/RuntimeContext';
 import type { TemporaryFile } from '../../device/media';
 import { queueMessage } from '../../outbox/chatEntries';
 import { queueMedia } from '../../outbox/queueMedia';
+import type { NewEntry } from '../../store/outbox';
 import { useAttempt } from '../useAttempt';
 
-type Content = { body?: string } & (
+type Content = { body?: string; preview?: NewEntry['preview'] } & (
   | { type: 'text' }
   | { type: MediaKind; file: TemporaryFile }
   | ({ type: 'location' } & LatLng)
@@ -27,7 +28,7 @@ export function useSendMessage(
         ? await queueMedia(runtime, content.file, { kind: content.type })
         : undefined;
     const message = newMessage.parse({ ...content, id: uuid(), mediaId });
-    await queueMessage(runtime.outbox, channelId, message);
+    await queueMessage(runtime.outbox, channelId, message, content.preview);
   }
 
   return content => attempt(queue(content));

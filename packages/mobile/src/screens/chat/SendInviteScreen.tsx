@@ -1,5 +1,6 @@
 // Picks one of the rider's coming rides, and sends it to a conversation.
 
+import type { RideCard, RideSummary } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,20 @@ import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { GOING, useListRidesInfiniteQuery } from '../../services/rides';
 
+function cardOf(ride: RideSummary): RideCard {
+  const { id, title, startsAt, timeZone, state, myRsvp, route } = ride;
+  return {
+    id,
+    title,
+    startsAt,
+    timeZone,
+    state,
+    myRsvp,
+    distanceM: route?.distanceM ?? null,
+    thumbnail: route?.thumbnail ?? null,
+  };
+}
+
 export default function SendInviteScreen({
   navigation,
   route,
@@ -19,8 +34,12 @@ export default function SendInviteScreen({
   const rides = useListRidesInfiniteQuery(GOING);
   const send = useSendMessage(route.params.channelId);
 
-  function invite(rideId: string): void {
-    send({ type: 'rideInvite', rideId });
+  function invite(ride: RideSummary): void {
+    send({
+      type: 'rideInvite',
+      rideId: ride.id,
+      preview: { ride: cardOf(ride) },
+    });
     navigation.goBack();
   }
 
@@ -30,7 +49,7 @@ export default function SendInviteScreen({
         query={rides}
         keyOf={ride => ride.id}
         renderItem={ride => (
-          <RideRow ride={ride} onPress={() => invite(ride.id)} />
+          <RideRow ride={ride} onPress={() => invite(ride)} />
         )}
         empty={
           <EmptyState

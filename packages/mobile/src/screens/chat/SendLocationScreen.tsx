@@ -4,7 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import { placePin, STREET_ZOOM } from '../../components/chat/placePin';
 import Button from '../../components/controls/Button';
@@ -22,11 +22,15 @@ import { useGetPointLabelQuery } from '../../services/places';
 
 type Spot = LatLng & { label?: string };
 
+/** Room for a name of two lines, the hint and the button. */
+const SHEET_HEIGHT = 250;
+
 export default function SendLocationScreen({
   navigation,
   route,
 }: ScreenProps<'SendLocation'>): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const send = useSendMessage(route.params.channelId);
   const mayShow = useZoneWarning();
   const { position } = useMyPosition();
@@ -54,7 +58,7 @@ export default function SendLocationScreen({
 
   return (
     <MapLayout
-      sheetShare={0.33}
+      sheetShare={SHEET_HEIGHT / height}
       map={
         <MapCanvas
           camera={camera ?? homeCamera}

@@ -1,5 +1,6 @@
 // The rider's radars and power meters with their live readings, and pairing more.
 
+import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,9 @@ export default function SensorsScreen(): ReactElement {
   return (
     <Screen
       title={t('sensors.title')}
-      footer={<Button label={t('sensors.add')} onPress={startScan} />}
+      footer={
+        <Button glyph={Plus} label={t('sensors.add')} onPress={startScan} />
+      }
     >
       {paired.length + unpaired.length === 0 && (
         <EmptyState

@@ -8,6 +8,7 @@ import {
   sampleMessage,
 } from '../../../../dev/testing/records/chat';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
+import { sampleRide } from '../../../../dev/testing/records/rides';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 
@@ -74,6 +75,32 @@ test('a recording stops by itself short of two minutes, ready to send', async ()
 
   expect(screen.getByText('1:58')).toBeVisible();
   expect(screen.getByLabelText('Send voice message')).toBeEnabled();
+});
+
+test('a voice message shows its length while it waits', async () => {
+  const { clock, world } = await openConversation();
+  await act(async () => world.set({ airplaneMode: true }));
+  await press('Record a voice message');
+  await act(() => clock.skip(14 * SECOND_MS));
+
+  await press('Send voice message');
+
+  await screen.findByLabelText('Play voice message');
+  expect(screen.getByText('0:14')).toBeVisible();
+});
+
+test('an invite shows its ride while it waits', async () => {
+  const server = chatServer([QUESTION]);
+  server.on('GET /rides', wholeList([sampleRide({ title: 'Hill reps' })]));
+  const { world } = await openConversation(server);
+  await act(async () => world.set({ airplaneMode: true }));
+
+  await press('Attach');
+  await press('Ride invite');
+  await press(/Hill reps/);
+
+  await screen.findByLabelText('Waiting to send');
+  expect(screen.getByText('Hill reps')).toBeVisible();
 });
 
 test('a cancelled recording sends nothing', async () => {
