@@ -3,28 +3,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_UNREAD_COUNT, type Thread } from '@softpedal/shared';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { threadTitle } from '../../helpers/chat';
+import { FACT_SEPARATOR } from '../../helpers/facts';
 import { useThreadGlance } from '../../hooks/chat/useThreadGlance';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
+import IconDisc from '../basics/IconDisc';
 import Touchable from '../controls/Touchable';
 import DeliveryMark from './DeliveryMark';
 import ThreadAvatar from './ThreadAvatar';
 
 interface ThreadRowProps {
   thread: Thread;
+  /** On the group's own page, where its name and face would only repeat. */
+  insideGroup?: boolean;
 }
 
-export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
+const FACE_SIZE = 48;
+
+export default function ThreadRow({
+  thread,
+  insideGroup,
+}: ThreadRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { id, groupName, muted } = thread;
+  const { id, muted } = thread;
+  const title = insideGroup ? thread.name : threadTitle(thread);
+  const groupName = insideGroup ? null : thread.groupName;
   const {
     delivery,
     preview,
@@ -33,7 +45,7 @@ export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
   } = useThreadGlance(thread);
 
   const spoken = [
-    threadTitle(thread),
+    title,
     groupName,
     count > 0 && t('chat.threads.unread', { count }),
     muted && t('chat.threads.muted'),
@@ -49,14 +61,18 @@ export default function ThreadRow({ thread }: ThreadRowProps): ReactElement {
       onPress={() => navigation.navigate('Conversation', { channelId: id })}
       style={[styles.row, { borderColor: colors.hairline }]}
     >
-      <ThreadAvatar thread={thread} size={48} />
+      {insideGroup ? (
+        <IconDisc glyph={Hash} size={FACE_SIZE} />
+      ) : (
+        <ThreadAvatar thread={thread} size={FACE_SIZE} />
+      )}
       <View style={styles.words}>
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={1} style={styles.fill}>
-            {threadTitle(thread)}
+            {title}
             {groupName !== null && (
               <AppText variant="small" color="quiet">
-                {` · ${groupName}`}
+                {FACT_SEPARATOR + groupName}
               </AppText>
             )}
           </AppText>

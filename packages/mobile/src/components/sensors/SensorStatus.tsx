@@ -3,6 +3,7 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FACT_SEPARATOR, joinFacts } from '../../helpers/facts';
 import { useReadingText } from '../../hooks/sensors/useReadingText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSensorReading } from '../../store/sensorReadings';
@@ -32,7 +33,7 @@ export default function SensorStatus({
       </AppText>
       {percent !== null && (
         <>
-          {' · '}
+          {FACT_SEPARATOR}
           <AppText variant="small" color={isLow ? 'warning' : 'quiet'}>
             {t(isLow ? 'sensors.batteryLow' : 'sensors.battery', { percent })}
           </AppText>
@@ -40,10 +41,12 @@ export default function SensorStatus({
       )}
       {'\n'}
       <AppText variant="label">
-        {kind === 'radar'
-          ? text.radar(reading.vehicleDistancesM)
-          : text.power(reading.powerW)}
-        {rpm !== null && ` · ${t('sensors.cadence', { rpm })}`}
+        {joinFacts([
+          kind === 'radar'
+            ? text.radar(reading.vehicleDistancesM)
+            : text.power(reading.powerW),
+          rpm !== null && t('sensors.cadence', { rpm }),
+        ])}
       </AppText>
     </>
   );

@@ -8,12 +8,14 @@ import { selectUnsentReceipt } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
 import { selectRecording } from '../../store/recording';
 import type { RootState } from '../../store/reducer';
+import { selectMySos } from '../../store/safety';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 
-type Stake = 'riding' | 'unsent' | 'receipt' | 'plain';
+type Stake = 'sos' | 'riding' | 'unsent' | 'receipt' | 'plain';
 
 function atStake(state: RootState): Stake {
+  if (selectMySos(state)) return 'sos';
   if (selectRecording(state)) return 'riding';
   if (selectUnsentEntries(state).length > 0) return 'unsent';
   return selectUnsentReceipt(state) ? 'receipt' : 'plain';
@@ -35,12 +37,12 @@ export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
   }
 
   async function askAndLeave(): Promise<void> {
-    const stake = atStake(runtime.store.getState());
-    if (!(await accepts(stake))) return;
-    if (stake === 'riding') {
+    const { getState } = runtime.store;
+    if (!(await accepts(atStake(getState())))) return;
+    if (selectRecording(getState())) {
       await runtime.recorder.finish();
       await letUploadsArrive(runtime);
-      const left = atStake(runtime.store.getState());
+      const left = atStake(getState());
       if (left !== 'plain' && !(await accepts(left))) return;
     }
     await leaveAccount(runtime);

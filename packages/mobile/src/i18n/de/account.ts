@@ -244,6 +244,12 @@ export const account: German['account'] = {
         'Dein Konto bleibt, wie es ist. Auf diesem Handy bleibt nichts davon zurück.',
       confirm: 'Abmelden',
     },
+    sos: {
+      title: 'Dein SOS ist noch aktiv',
+      message:
+        'Das Abmelden beendet es nicht, und die Alarmierten sehen nicht mehr, wo du bist.',
+      confirm: 'Trotzdem abmelden',
+    },
     riding: {
       title: 'Du zeichnest gerade eine Fahrt auf',
       message:

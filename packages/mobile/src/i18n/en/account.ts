@@ -235,6 +235,12 @@ export const account = {
         'Your account stays as it is. Nothing of it is left on this phone.',
       confirm: 'Sign out',
     },
+    sos: {
+      title: 'Your SOS is still on',
+      message:
+        'Signing out does not end it, and those who were alerted stop seeing where you are.',
+      confirm: 'Sign out anyway',
+    },
     riding: {
       title: 'You are recording a ride',
       message: 'Signing out finishes it, and the group no longer sees you.',

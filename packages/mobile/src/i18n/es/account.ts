@@ -245,6 +245,12 @@ export const account: Spanish['account'] = {
       message: 'Tu cuenta sigue igual. En este móvil no queda nada de ella.',
       confirm: 'Cerrar sesión',
     },
+    sos: {
+      title: 'Tu SOS sigue activo',
+      message:
+        'Cerrar sesión no lo termina, y quienes recibieron la alerta dejarán de ver dónde estás.',
+      confirm: 'Cerrar sesión de todos modos',
+    },
     riding: {
       title: 'Estás grabando una salida',
       message: 'Al cerrar sesión se termina, y el grupo deja de verte.',

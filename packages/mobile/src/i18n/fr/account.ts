@@ -251,6 +251,12 @@ export const account: French['account'] = {
         'Votre compte reste intact. Il n’en restera rien sur ce téléphone.',
       confirm: 'Se déconnecter',
     },
+    sos: {
+      title: 'Votre SOS est toujours actif',
+      message:
+        'La déconnexion n’y met pas fin, et les personnes alertées ne verront plus où vous êtes.',
+      confirm: 'Se déconnecter quand même',
+    },
     riding: {
       title: 'Vous enregistrez une sortie',
       message: 'La déconnexion y met fin, et le groupe ne vous verra plus.',

@@ -241,6 +241,12 @@ export const account: Dutch['account'] = {
         'Je account blijft zoals het is. Op deze telefoon blijft er niets van achter.',
       confirm: 'Uitloggen',
     },
+    sos: {
+      title: 'Je SOS staat nog aan',
+      message:
+        'Uitloggen beëindigt je SOS niet, en wie gealarmeerd is, ziet niet meer waar je bent.',
+      confirm: 'Toch uitloggen',
+    },
     riding: {
       title: 'Je neemt een rit op',
       message: 'Als je uitlogt, eindigt de rit en ziet de groep je niet meer.',

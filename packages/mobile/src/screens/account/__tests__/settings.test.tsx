@@ -11,6 +11,7 @@ import {
   startSignedInPhone,
   TOKENS,
 } from '../../../../dev/testing/testPhone';
+import { queueSos } from '../../../outbox/sosPresses';
 
 async function openSettings(phone, conditions = {}) {
   phone ??= await startSignedInPhone();
@@ -111,6 +112,16 @@ describe('signing out', () => {
     await press('Sign out');
     expect(questionsOn(phone)).toEqual(['Some things are not uploaded yet']);
     expect(phone.disk.tokens).toEqual(TOKENS);
+  });
+
+  test('warns that an SOS stays on', async () => {
+    const phone = await startClubRun();
+    phone.world.set({ airplaneMode: true });
+    await queueSos(phone.runtime, CLUB_RUN.id);
+    await openSettings(phone);
+    phone.runtime.device.dialogs.confirm.mockResolvedValue(false);
+    await press('Sign out');
+    expect(questionsOn(phone)).toEqual(['Your SOS is still on']);
   });
 
   test('mid-ride first finishes the ride on the server', async () => {
