@@ -1,11 +1,7 @@
 // Regroup points go through the outbox, and show on this phone at once.
 
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  newRegroupPoint,
-  type NewRegroupPoint,
-  type RegroupPoint,
-} from '@softpedal/shared';
+import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { selectRide } from '../services/liveRides';
 import { selectWaitingEntries, type OutboxEntry } from '../store/outbox';
@@ -51,7 +47,7 @@ export function pointsAfter(
   maker: Pick<RegroupPoint, 'rideId' | 'creatorId'>
 ): RegroupPoint[] {
   if (method === 'DELETE') return points.filter(({ id }) => !url.endsWith(id));
-  const added = { ...newRegroupPoint.parse(body), ...maker };
+  const added = { ...(body as NewRegroupPoint), ...maker };
   return points.some(({ id }) => id === added.id) ? points : [...points, added];
 }
 

@@ -10,11 +10,15 @@ import {
   entryMoved,
   QUEUE_OF,
   selectUnsentEntries,
+  type EntryKind,
   type OutboxEntry,
 } from '../store/outbox';
 import { deliver } from './deliver';
 
 type Outcome = 'settled' | 'tryAgain';
+
+/** These have nothing left to do once their message, ride or sensor is gone. */
+const NEEDLESS_WHEN_GONE: EntryKind[] = ['reaction', 'sosCleared', 'sensor'];
 
 function accept({ store }: Core, entry: OutboxEntry, answer: unknown): Outcome {
   // The rider may have signed out meanwhile.
@@ -31,6 +35,10 @@ function setBack(
   { id, kind }: OutboxEntry,
   failure: Failure
 ): Outcome {
+  if (failure.code === 'not_found' && NEEDLESS_WHEN_GONE.includes(kind)) {
+    store.dispatch(entryDiscarded(id));
+    return 'settled';
+  }
   const isRefused = !isPassing(failure);
   if (isRefused && kind !== 'sos') {
     store.dispatch(entryMoved({ id, state: 'failed', failure }));

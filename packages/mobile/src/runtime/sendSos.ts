@@ -10,6 +10,7 @@ import { selectFix } from '../store/readings';
 import { selectContacts, selectMySos } from '../store/safety';
 import type { Core } from './createCore';
 import type { Online } from './startRuntime';
+import { waitUntil } from './waitUntil';
 
 /** How long the text message waits for its links, or for a first fix. */
 export const TEXT_WAIT_MS = 5 * SECOND_MS;
@@ -25,22 +26,12 @@ async function latestFix({ device, store }: Core): Promise<Fix | null> {
 }
 
 /** Ends early once the SOS has arrived or been cleared, or with no signal. */
-function waitForLinks({ device, store }: Core): Promise<void> {
-  return new Promise(resolve => {
-    const stops = [
-      store.subscribe(check),
-      device.clock.after(TEXT_WAIT_MS, end),
-    ];
-    function end(): void {
-      stops.forEach(stop => stop());
-      resolve();
-    }
-    function check(): void {
-      const state = store.getState();
-      if (selectMySos(state)?.receipt !== null || selectIsOffline(state)) end();
-    }
-    check();
-  });
+function waitForLinks(core: Core): Promise<void> {
+  return waitUntil(
+    core,
+    TEXT_WAIT_MS,
+    state => selectMySos(state)?.receipt !== null || selectIsOffline(state)
+  );
 }
 
 function numbersOf(contacts: NewContact[]): string[] {

@@ -8,11 +8,12 @@ import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
 import { selectWaitingEntries } from '../store/outbox';
 import type { Core } from './createCore';
+import { waitUntil } from './waitUntil';
 
 const UPLOAD_WAIT_MS = 10 * SECOND_MS;
 
 /** Leaves nothing of the account on the phone. */
-export async function forgetAccount({
+async function forgetAccount({
   device,
   http,
   store,
@@ -59,20 +60,10 @@ export async function deleteAccount(core: Core): Promise<void> {
 }
 
 /** Gives what waits in the outbox a few seconds to arrive, if there is signal. */
-export function letUploadsArrive({ device, store }: Core): Promise<void> {
-  return new Promise(resolve => {
-    function end(): void {
-      stopTimer();
-      stopWatching();
-      resolve();
-    }
-    function check(): void {
-      const state = store.getState();
-      if (selectIsOffline(state) || selectWaitingEntries(state).length === 0)
-        end();
-    }
-    const stopTimer = device.clock.after(UPLOAD_WAIT_MS, end);
-    const stopWatching = store.subscribe(check);
-    check();
-  });
+export function letUploadsArrive(core: Core): Promise<void> {
+  return waitUntil(
+    core,
+    UPLOAD_WAIT_MS,
+    state => selectIsOffline(state) || selectWaitingEntries(state).length === 0
+  );
 }

@@ -5,11 +5,9 @@ import { api } from '../services/api';
 import { chatApi } from '../services/chat';
 import { frameReceived } from '../store/actions';
 import { messageFetched, olderPageFetched } from '../store/conversations';
-import { entryMoved, selectEntries } from '../store/outbox';
 import { syncHistories } from './chat/syncHistories';
 import { syncReceipts } from './chat/syncReceipts';
 import type { Core } from './createCore';
-import type { Online } from './startRuntime';
 import { keepFetched } from './syncQueries';
 
 /** A burst of messages costs one fetch of the lists. */
@@ -49,22 +47,9 @@ function addFetchedMessages({ listen, store }: Core): void {
   });
 }
 
-/** A reaction is refused when its message is gone, which no retry mends. */
-function dropRefusedReactions({ listen, outbox, store }: Online): void {
-  listen({
-    actionCreator: entryMoved,
-    effect() {
-      for (const { id, kind, state } of selectEntries(store.getState())) {
-        if (kind === 'reaction' && state === 'failed') outbox.discard(id);
-      }
-    },
-  });
-}
-
-export function syncChat(online: Online): void {
-  keepThreadsFresh(online);
-  syncHistories(online);
-  addFetchedMessages(online);
-  syncReceipts(online);
-  dropRefusedReactions(online);
+export function syncChat(core: Core): void {
+  keepThreadsFresh(core);
+  syncHistories(core);
+  addFetchedMessages(core);
+  syncReceipts(core);
 }

@@ -11,12 +11,10 @@ import { sosApi } from '../services/sos';
 import { zonesApi } from '../services/zones';
 import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
-import { entryDelivered, selectUnsentEntries } from '../store/outbox';
-import type { RootState } from '../store/reducer';
+import { entryDelivered } from '../store/outbox';
 import { safetyFetched, selectMySos, type SafetyState } from '../store/safety';
 import type { Core } from './createCore';
 import { TEXT_WAIT_MS } from './sendSos';
-import type { Online } from './startRuntime';
 import { keepFetched } from './syncQueries';
 
 const SOURCES = {
@@ -95,18 +93,9 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
   );
 }
 
-/** A ride that the server does not have holds no SOS to clear. */
-function selectNeedlessAllClear(state: RootState): string | undefined {
-  return selectUnsentEntries(state).find(
-    ({ kind, failure }) =>
-      kind === 'sosCleared' && failure?.code === 'not_found'
-  )?.id;
-}
-
-export function syncSafety(online: Online): void {
-  keepCopied(online, 'zones');
-  keepCopied(online, 'contacts');
-  keepCopied(online, 'sos');
-  tellOfLateArrival(online);
-  online.watch(selectNeedlessAllClear, id => id && online.outbox.discard(id));
+export function syncSafety(core: Core): void {
+  keepCopied(core, 'zones');
+  keepCopied(core, 'contacts');
+  keepCopied(core, 'sos');
+  tellOfLateArrival(core);
 }

@@ -3,9 +3,7 @@
 
 import { HOUR_MS, type Stop } from '@softpedal/shared';
 import type { Online } from '../runtime/startRuntime';
-import { selectUnsentEntries } from '../store/outbox';
 import { selectRecording } from '../store/recording';
-import type { RootState } from '../store/reducer';
 import { sensorConnected } from '../store/sensorReadings';
 import { selectPairedSensors } from '../store/sensors';
 import { keepConnected } from './keepConnected';
@@ -19,15 +17,8 @@ export interface Sensors {
   hold(): Stop;
 }
 
-/** Another phone has forgotten the sensor first, which is just as good. */
-function selectNeedlessRemoval(state: RootState): string | undefined {
-  return selectUnsentEntries(state).find(
-    ({ kind, failure }) => kind === 'sensor' && failure?.code === 'not_found'
-  )?.id;
-}
-
 function keepAccountInformed(online: Online): void {
-  const { device, listen, outbox, store, watch } = online;
+  const { device, listen, store } = online;
   listen({
     actionCreator: sensorConnected,
     async effect({ payload: sensorId }) {
@@ -39,7 +30,6 @@ function keepAccountInformed(online: Online): void {
       if (sensor) await rememberSensor(online, sensor);
     },
   });
-  watch(selectNeedlessRemoval, id => id && outbox.discard(id));
 }
 
 export function startSensors(online: Online): Sensors {

@@ -27,6 +27,5 @@ const placesApi = api.injectEndpoints({
 export const {
   useGetPointLabelQuery,
   useGetRegionQuery,
-  useLazyGetPointLabelQuery,
   useSearchPlacesQuery,
 } = placesApi;
