@@ -1,4 +1,4 @@
-// The dashboard's sentences about the group, in the rider's language and units.
+// The dashboard's words for the group and the way, in the rider's language and units.
 
 import {
   summarizeStrip,
@@ -11,6 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../helpers/facts';
 import { useFormat } from '../useFormat';
 
+const AT_TURN_M = 15;
+
 interface LiveWording {
   /** "9 together · 2 at 1 min · 1 may need help" */
   strip(strip: GroupStrip): string;
@@ -21,6 +23,8 @@ interface LiveWording {
   rollCall(call: RollCall): string;
   /** "4 min", and never "0 min" for someone who is not there yet. */
   wait(seconds: number): string;
+  /** "250 m", and then "Now". */
+  toTurn(metres: number): string;
 }
 
 export function useLiveWording(): LiveWording {
@@ -55,6 +59,8 @@ export function useLiveWording(): LiveWording {
   return {
     wait,
     rollCall,
+    toTurn: metres =>
+      metres < AT_TURN_M ? t('dashboard.turns.now') : format.distance(metres),
     strip: strip =>
       joinFacts(
         summarizeStrip(strip).map(({ kind, count, gapSeconds }) =>

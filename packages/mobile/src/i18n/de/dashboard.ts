@@ -2,8 +2,8 @@ import type { German } from '../languages';
 
 export const dashboard: German['dashboard'] = {
   unknownRider: 'Jemand',
-  watts: '{{watts}}\u00a0W',
   nobodyElse: 'Die anderen erscheinen hier, sobald sie starten.',
+  needsSignal: 'Die anderen erscheinen hier, sobald du Empfang hast.',
   notGoing: 'Die Gruppe sieht nur, wer dabei ist.',
   dropped: {
     title: '{{name}} braucht vielleicht Hilfe',
@@ -36,7 +36,6 @@ export const dashboard: German['dashboard'] = {
     recentre: 'Mir folgen',
     wholeGroup: 'Ganze Gruppe zeigen',
     wholeRoute: 'Ganze Route zeigen',
-    meetingPoint: 'Treffpunkt',
     markers: {
       riders: '{{names}}',
       signalLost: '{{names}}: kein Signal',
@@ -100,6 +99,7 @@ export const dashboard: German['dashboard'] = {
   turns: {
     title: 'Als Nächstes',
     toGo: 'Noch {{distance}}',
+    now: 'Jetzt',
     follow: 'Der Route folgen',
     noRoute: 'Diese Fahrt hat keine Route und darum keine Abbiegehinweise.',
     notDownloaded:

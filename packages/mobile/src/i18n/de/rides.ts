@@ -46,8 +46,8 @@ export const rides: German['rides'] = {
   youRode: 'Du bist {{distance}} gefahren.',
   mySummary: 'Übersicht',
   chat: 'Chat',
-  plannedStop: '{{mark}} · Ankunft gegen {{time}}',
-  suggestedStop: 'Vorschlag · {{mark}} · Ankunft gegen {{time}}',
+  arrival: '{{mark}} · Ankunft gegen {{time}}',
+  suggestedStop: 'Vorschlag für die Pause',
   links: {
     route: 'Anstiege und Abbiegehinweise',
     stops: 'Stopps unterwegs',

@@ -1,7 +1,7 @@
 export const dashboard = {
   unknownRider: 'A rider',
-  watts: '{{watts}}\u00a0W',
   nobodyElse: 'Other riders appear here once they start.',
+  needsSignal: 'Other riders appear here once you have a signal.',
   notGoing: 'Only riders who are going can see the group.',
   dropped: {
     title: '{{name}} may need help',
@@ -34,7 +34,6 @@ export const dashboard = {
     recentre: 'Follow me',
     wholeGroup: 'Show the whole group',
     wholeRoute: 'Show the whole route',
-    meetingPoint: 'Meeting point',
     markers: {
       riders: '{{names}}',
       signalLost: '{{names}}: signal lost',
@@ -98,6 +97,7 @@ export const dashboard = {
   turns: {
     title: 'Coming up',
     toGo: '{{distance}} to go',
+    now: 'Now',
     follow: 'Follow the route',
     noRoute: 'This ride has no route, so there are no turns to show.',
     notDownloaded:

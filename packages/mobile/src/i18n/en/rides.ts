@@ -44,8 +44,8 @@ export const rides = {
   youRode: 'You rode {{distance}}.',
   mySummary: 'My summary',
   chat: 'Chat',
-  plannedStop: '{{mark}} · arrive about {{time}}',
-  suggestedStop: 'Suggested · {{mark}} · arrive about {{time}}',
+  arrival: '{{mark}} · arrive about {{time}}',
+  suggestedStop: 'Suggested stop',
   links: {
     route: 'Climbs and turns',
     stops: 'Stops along the way',

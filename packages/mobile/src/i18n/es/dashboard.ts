@@ -2,8 +2,8 @@ import type { Spanish } from '../languages';
 
 export const dashboard: Spanish['dashboard'] = {
   unknownRider: 'Alguien',
-  watts: '{{watts}}\u00a0W',
   nobodyElse: 'Los demás ciclistas aparecen aquí cuando empiezan.',
+  needsSignal: 'Los demás ciclistas aparecen aquí cuando tienes cobertura.',
   notGoing: 'Solo quienes se han apuntado pueden ver al grupo.',
   dropped: {
     title: 'Puede que {{name}} necesite ayuda',
@@ -36,7 +36,6 @@ export const dashboard: Spanish['dashboard'] = {
     recentre: 'Seguirme',
     wholeGroup: 'Ver todo el grupo',
     wholeRoute: 'Ver toda la ruta',
-    meetingPoint: 'Punto de encuentro',
     markers: {
       riders: '{{names}}',
       signalLost: '{{names}}: sin señal',
@@ -108,6 +107,7 @@ export const dashboard: Spanish['dashboard'] = {
   turns: {
     title: 'A continuación',
     toGo: 'A {{distance}} del final',
+    now: 'Ahora',
     follow: 'Sigue la ruta',
     noRoute: 'Esta salida no tiene ruta, así que no hay giros que mostrar.',
     notDownloaded:

@@ -49,8 +49,8 @@ export const rides: Spanish['rides'] = {
   youRode: 'Has rodado {{distance}}.',
   mySummary: 'Mi resumen',
   chat: 'Chat',
-  plannedStop: '{{mark}} · llegada hacia las {{time}}',
-  suggestedStop: 'Sugerencia · {{mark}} · llegada hacia las {{time}}',
+  arrival: '{{mark}} · llegada hacia las {{time}}',
+  suggestedStop: 'Parada sugerida',
   links: {
     route: 'Subidas y giros',
     stops: 'Paradas por el camino',

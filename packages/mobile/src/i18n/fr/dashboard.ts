@@ -2,8 +2,9 @@ import type { French } from '../languages';
 
 export const dashboard: French['dashboard'] = {
   unknownRider: 'Quelqu’un',
-  watts: '{{watts}}\u00a0W',
   nobodyElse: 'Les autres cyclistes apparaissent ici dès leur départ.',
+  needsSignal:
+    'Les autres cyclistes apparaissent ici dès que vous avez du réseau.',
   notGoing: 'Seuls les participants peuvent voir le groupe.',
   dropped: {
     title: '{{name}} a peut-être besoin d’aide',
@@ -37,7 +38,6 @@ export const dashboard: French['dashboard'] = {
     recentre: 'Me suivre',
     wholeGroup: 'Voir tout le groupe',
     wholeRoute: 'Voir tout le parcours',
-    meetingPoint: 'Rendez-vous',
     markers: {
       riders: '{{names}}',
       signalLost: '{{names}}\u00a0: signal perdu',
@@ -110,6 +110,7 @@ export const dashboard: French['dashboard'] = {
   turns: {
     title: 'À suivre',
     toGo: 'Encore {{distance}}',
+    now: 'Maintenant',
     follow: 'Suivez le parcours',
     noRoute: 'Cette sortie n’a pas de parcours, donc aucun virage à afficher.',
     notDownloaded:

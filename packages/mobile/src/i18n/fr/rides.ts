@@ -49,8 +49,8 @@ export const rides: French['rides'] = {
   youRode: 'Vous avez roulé {{distance}}.',
   mySummary: 'Mon résumé',
   chat: 'Chat',
-  plannedStop: '{{mark}} · arrivée vers {{time}}',
-  suggestedStop: 'Suggestion · {{mark}} · arrivée vers {{time}}',
+  arrival: '{{mark}} · arrivée vers {{time}}',
+  suggestedStop: 'Arrêt suggéré',
   links: {
     route: 'Côtes et virages',
     stops: 'Haltes en chemin',

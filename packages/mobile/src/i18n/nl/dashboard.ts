@@ -2,8 +2,8 @@ import type { Dutch } from '../languages';
 
 export const dashboard: Dutch['dashboard'] = {
   unknownRider: 'Een fietser',
-  watts: '{{watts}}\u00a0W',
   nobodyElse: 'Andere fietsers verschijnen hier zodra ze starten.',
+  needsSignal: 'Andere fietsers verschijnen hier zodra je bereik hebt.',
   notGoing: 'Alleen wie meegaat, kan de groep zien.',
   dropped: {
     title: '{{name}} heeft misschien hulp nodig',
@@ -36,7 +36,6 @@ export const dashboard: Dutch['dashboard'] = {
     recentre: 'Mij volgen',
     wholeGroup: 'Hele groep tonen',
     wholeRoute: 'Hele route tonen',
-    meetingPoint: 'Verzamelpunt',
     markers: {
       riders: '{{names}}',
       signalLost: '{{names}}: geen signaal',
@@ -100,6 +99,7 @@ export const dashboard: Dutch['dashboard'] = {
   turns: {
     title: 'Hierna',
     toGo: 'Nog {{distance}}',
+    now: 'Nu',
     follow: 'Volg de route',
     noRoute: 'Deze rit heeft geen route, dus er zijn geen afslagen.',
     notDownloaded:

@@ -42,8 +42,8 @@ export const rides: Dutch['rides'] = {
   youRode: 'Je reed {{distance}}.',
   mySummary: 'Mijn overzicht',
   chat: 'Chat',
-  plannedStop: '{{mark}} · aankomst rond {{time}}',
-  suggestedStop: 'Tip · {{mark}} · aankomst rond {{time}}',
+  arrival: '{{mark}} · aankomst rond {{time}}',
+  suggestedStop: 'Tip voor een pauze',
   links: {
     route: 'Klimmen en afslagen',
     stops: 'Stops onderweg',

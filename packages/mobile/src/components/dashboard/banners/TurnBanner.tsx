@@ -7,7 +7,7 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CUE_GLYPHS, cueText } from '../../../helpers/cues';
-import { useFormat } from '../../../hooks/useFormat';
+import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectGuidance } from '../../../store/live';
 import Banner from './Banner';
@@ -26,7 +26,7 @@ export default function TurnBanner({
   rideId,
 }: TurnBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useLiveWording();
   const guidance = useAppSelector(state => selectGuidance(state, rideId));
   if (!guidance) return null;
 
@@ -45,7 +45,7 @@ export default function TurnBanner({
       isFigure
       fill="blackFill"
       glyph={cue ? CUE_GLYPHS[cue.step.manoeuvre] : ArrowUp}
-      title={format.distance(cue?.inM ?? guidance.remainingM)}
+      title={wording.toTurn(cue?.inM ?? guidance.remainingM)}
       message={cue ? cueText(t, cue.step) : t('dashboard.turns.follow')}
     />
   );

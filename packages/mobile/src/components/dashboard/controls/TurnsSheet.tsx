@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CUE_GLYPHS, cueText } from '../../../helpers/cues';
+import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRide } from '../../../services/liveRides';
@@ -24,6 +25,7 @@ function ComingTurns({
 }: Pick<TurnsSheetProps, 'rideId'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const wording = useLiveWording();
   const guidance = useAppSelector(state => selectGuidance(state, rideId));
   const routeId = useAppSelector(state => selectRide(state, rideId)?.routeId);
 
@@ -46,7 +48,7 @@ function ComingTurns({
           key={index}
           glyph={CUE_GLYPHS[step.manoeuvre]}
           title={cueText(t, step)}
-          trailing={<AppText variant="heading">{format.distance(inM)}</AppText>}
+          trailing={<AppText variant="heading">{wording.toTurn(inM)}</AppText>}
         />
       ))}
     </View>

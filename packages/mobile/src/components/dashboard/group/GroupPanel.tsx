@@ -9,6 +9,7 @@ import { shallowEqual } from 'react-redux';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRide } from '../../../services/liveRides';
+import { selectIsOffline } from '../../../store/connection';
 import { selectRiderCards } from '../../../store/live';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
@@ -48,6 +49,7 @@ export default function GroupPanel({
   const { t } = useTranslation();
   const riderOf = useRiders(rideId);
   const ride = useAppSelector(state => selectRide(state, rideId));
+  const isOffline = useAppSelector(selectIsOffline);
   const userIds = useAppSelector(
     state => selectListedIds(state, rideId),
     shallowEqual
@@ -58,7 +60,12 @@ export default function GroupPanel({
     ),
     [onShowRider, rideId, riderOf]
   );
-  const isGoing = isRiding || ride?.myRsvp === 'going';
+
+  function whyEmpty(): string {
+    if (!isRiding && ride?.myRsvp !== 'going') return t('dashboard.notGoing');
+    return t(isOffline ? 'dashboard.needsSignal' : 'dashboard.nobodyElse');
+  }
+
   const List = isInSheet ? BottomSheetFlatList<string> : FlatList<string>;
 
   return (
@@ -89,7 +96,7 @@ export default function GroupPanel({
         <View style={styles.footer}>
           {userIds.length === 0 && ride?.solo === false && (
             <AppText variant="small" color="quiet" centered>
-              {t(isGoing ? 'dashboard.nobodyElse' : 'dashboard.notGoing')}
+              {whyEmpty()}
             </AppText>
           )}
           {Boolean(ride?.routeId) && (
@@ -106,5 +113,5 @@ export default function GroupPanel({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.l },
   overview: { gap: spacing.s },
-  footer: { gap: spacing.s, paddingTop: spacing.s },
+  footer: { gap: spacing.s, paddingVertical: spacing.s },
 });

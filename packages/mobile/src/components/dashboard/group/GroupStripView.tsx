@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
+import { useRiderDisc } from '../../../hooks/dashboard/useRiderDisc';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView } from '../../../store/live';
 import { radius, spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import PinDisc, { type PinDiscProps } from '../../map/PinDisc';
-import { MARKER_FILLS } from '../map/markerLooks';
 
 const MY_BUNCH_SIZE = 36;
-const BUNCH_SIZE = 28;
+const BUNCH_SIZE = 30;
 
 interface GroupStripViewProps {
   rideId: string;
@@ -34,6 +34,7 @@ export default function GroupStripView({
   const { colors } = useTheme();
   const me = useMe();
   const wording = useLiveWording();
+  const discOf = useRiderDisc(rideId);
   const { strip } = useAppSelector(state => selectLiveView(state, rideId));
   const { bunches, regroup } = strip;
   if (bunches.flatMap(({ userIds }) => userIds).length < 2) return null;
@@ -54,8 +55,7 @@ export default function GroupStripView({
           <Bead
             key={index}
             at={at}
-            fill={MARKER_FILLS[kind]}
-            text={String(userIds.length)}
+            {...discOf({ kind, userIds })}
             size={userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE}
           />
         ))}

@@ -51,7 +51,7 @@ function Facts({
     facts.push({ text: format.speed(speedKmh) });
   }
   if (!isResting && powerW !== null) {
-    facts.push({ text: t('dashboard.watts', { watts: powerW }) });
+    facts.push({ text: t('sensors.watts', { watts: powerW }) });
   }
 
   return facts.map(({ text, color }, index) => (

@@ -12,13 +12,13 @@ import {
   type MapFocus,
 } from '../../../hooks/dashboard/useLiveCamera';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
+import { useRiderPins } from '../../../hooks/dashboard/useRiderPins';
 import { useTrail } from '../../../hooks/dashboard/useTrail';
 import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRegroupPoints } from '../../../outbox/regroupPoints';
 import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
 import MapCanvas, { type Line, type Pin } from '../../map/MapCanvas';
-import { useRiderPins } from './useRiderPins';
 
 interface LiveMapProps {
   rideId: string;
@@ -62,7 +62,7 @@ export default function LiveMap({
       position: meetingPoint,
       fill: 'inkFill',
       glyph: MapPin,
-      accessibilityLabel: t('dashboard.map.meetingPoint'),
+      accessibilityLabel: t('rides.meeting.title'),
     });
   }
   if (position && !isRiding) {

@@ -17,6 +17,7 @@ import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';
 import FormField from '../../controls/FormField';
 import Sheet from '../../layout/Sheet';
+import Notice from '../../states/Notice';
 
 const noteForm = newRegroupPoint.pick({ note: true });
 
@@ -60,6 +61,9 @@ function DropForm({
         placeholder={t('dashboard.regroup.noteExample')}
         returnKeyType="done"
       />
+      {spots.length === 0 && (
+        <Notice tone="warning" message={t('dashboard.notices.noFix')} />
+      )}
       {spots.map(({ label, position }, index) => (
         <Button
           key={label}

@@ -29,16 +29,17 @@ export default function ArrivalRow({
   const { t } = useTranslation();
   const format = useFormat();
   const { at, state, timeZone } = stop.opening;
+  const arrival = t('rides.arrival', {
+    mark: markText(t, format, stop.alongM ?? 0),
+    time: format.time(at, timeZone),
+  });
   const flag = stopFlag(t, format, stop);
 
   return (
     <Row
       glyph={STOP_LOOKS[stop.category].glyph}
       title={stopName(t, stop)}
-      detail={t(isPlanned ? 'rides.plannedStop' : 'rides.suggestedStop', {
-        mark: markText(t, format, stop.alongM ?? 0),
-        time: format.time(at, timeZone),
-      })}
+      detail={isPlanned ? arrival : `${t('rides.suggestedStop')}\n${arrival}`}
       trailing={
         flag?.tone === 'warning' ? (
           <Badge {...flag} />

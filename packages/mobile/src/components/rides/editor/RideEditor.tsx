@@ -4,7 +4,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Ride } from '@softpedal/shared';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,10 +51,13 @@ export default function RideEditor({
   const toast = useToast();
   const mayShow = useZoneWarning();
   const { rideId, save } = useSaveRide(ride?.id);
-  const { control, formState, handleSubmit, watch } = useForm<RideForm>({
-    resolver: zodResolver(rideFormSchema(clock.now, ride?.startsAt)),
-    defaultValues: ride ? rideFormOf(ride) : blankRideForm(clock.now(), params),
-  });
+  const { control, formState, getValues, handleSubmit, setValue, watch } =
+    useForm<RideForm>({
+      resolver: zodResolver(rideFormSchema(clock.now, ride?.startsAt)),
+      defaultValues: ride
+        ? rideFormOf(ride)
+        : blankRideForm(clock.now(), params),
+    });
   const [routeId, groupId, paceBand] = watch([
     'routeId',
     'groupId',
@@ -73,6 +76,13 @@ export default function RideEditor({
   const allowLeaving = useLeaveGuard(
     formState.isDirty || params.meeting !== undefined || inviteeCount > 0
   );
+
+  // An untitled ride takes the name of its route.
+  const routeName = chosen.query.currentData?.name;
+  useEffect(() => {
+    if (routeName && !getValues('title'))
+      setValue('title', routeName, { shouldValidate: true });
+  }, [getValues, routeName, setValue]);
 
   // The field at fault may be scrolled out of sight.
   const sayIncomplete = (): void => toast(t('rides.editor.incomplete'));

@@ -27,12 +27,27 @@ async function rideEast({ clock, world }) {
   });
 }
 
-test('the banner shows the next turn, and Next turn those after it', async () => {
+test('the banner shows the next turn', async () => {
   await showDashboard();
   expect(screen.getByText('250 m')).toBeOnTheScreen();
   expect(screen.getByText('Turn left onto Mill Lane')).toBeOnTheScreen();
+});
+
+test('Next turn shows the turns after it', async () => {
+  await showDashboard();
   await press('Next turn');
   expect(screen.getByText('Turn right onto Quay Road')).toBeOnTheScreen();
+});
+
+test('at the turn itself the banner says Now', async () => {
+  await showDashboard({ position: onRoad(5245) });
+  expect(screen.getByText('Now')).toBeOnTheScreen();
+});
+
+test('with no signal it does not claim that nobody else has started', async () => {
+  const { world } = await showDashboard();
+  await act(async () => world.set({ airplaneMode: true }));
+  expect(screen.getByText(/once you have a signal/)).toBeOnTheScreen();
 });
 
 test('off the route, a warning takes the place of the turn', async () => {

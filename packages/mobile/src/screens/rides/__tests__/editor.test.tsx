@@ -64,6 +64,13 @@ test("a route's start becomes the meeting point", async () => {
   });
 });
 
+test("an untitled ride takes its route's name", async () => {
+  await planRide();
+  await type('Title', '');
+  await chooseRoute();
+  expect(await screen.findByDisplayValue(route.name)).toBeOnTheScreen();
+});
+
 test('a route does not move a meeting point that was chosen', async () => {
   const { server } = await planRide();
   await meetOnTheHill();
