@@ -24,7 +24,6 @@ export interface Ribbon {
   posts: Post[];
   /** The disc that the ribbon stands on. */
   ground: { cx: number; cy: number; rx: number; ry: number };
-  north: Spot;
 }
 
 const LOWEST_POST = 4;
@@ -79,7 +78,7 @@ export function asRibbon(
     const top = y - LOWEST_POST - sample.rise * (RIBBON_HEIGHT - LOWEST_POST);
     return { x, y, top, effort: effortOf(sample.gradient) };
   });
-  return { posts, ground, north: onGround(0, radiusM) };
+  return { posts, ground };
 }
 
 const at = (x: number, y: number): string => `${x.toFixed(1)} ${y.toFixed(1)}`;

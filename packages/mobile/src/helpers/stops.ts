@@ -15,6 +15,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ColorName } from '../theme/tokens';
+import { joinFacts } from './facts';
 import type { Format } from './format';
 
 export const STOP_LOOKS: Record<
@@ -32,6 +33,7 @@ export const STOP_FILTERS = ['all', ...POI_CATEGORIES, 'saved'] as const;
 export type StopFilter = (typeof STOP_FILTERS)[number];
 
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
+const ON_ROUTE_M = 25;
 
 export interface StopFlag {
   label: string;
@@ -51,10 +53,27 @@ export function stopName(t: TFunction, { name, category }: Poi): string {
 
 /** "km 9.4" */
 export function markText(t: TFunction, format: Format, alongM: number): string {
-  return t('routes.mark', {
-    unit: format.distanceUnit,
+  return t(`routes.mark.${format.units}`, {
     figure: format.distanceFigure(alongM),
   });
+}
+
+/** "km 9.4 · 40 m off route", or "130 m · 12 High Street" near the rider. */
+export function whereText(
+  t: TFunction,
+  format: Format,
+  { alongM, offRouteM = 0, distanceM, address }: Poi
+): string {
+  if (alongM !== undefined) {
+    const detour =
+      offRouteM < ON_ROUTE_M
+        ? t('stops.onRoute')
+        : t('stops.offRoute', { distance: format.distance(offRouteM) });
+    return joinFacts([markText(t, format, alongM), detour]);
+  }
+  if (distanceM === undefined) return address;
+  const [street] = address.split(', ');
+  return joinFacts([format.distance(distanceM), street]);
 }
 
 /** "Open until 16:00", "Opens Sunday 10:00" or "Hours unknown". */
@@ -76,12 +95,15 @@ export function hoursText(
 export function stopFlag(
   t: TFunction,
   format: Format,
-  { opening, recommendation }: Poi
+  { alongM, opening, recommendation }: Poi
 ): StopFlag | null {
   const { state, at, changesAt, timeZone } = opening;
   if (state === 'closed') {
-    const time = format.time(at, timeZone);
-    return { tone: 'danger', label: t('stops.closedAt', { time }) };
+    const label =
+      alongM === undefined
+        ? t('stops.states.closed')
+        : t('stops.closedAt', { time: format.time(at, timeZone) });
+    return { tone: 'danger', label };
   }
   const leftMs = changesAt ? Date.parse(changesAt) - Date.parse(at) : Infinity;
   if (state === 'open' && leftMs < CLOSING_SOON_MS)
@@ -96,7 +118,13 @@ export function reasonsText(
   t: TFunction,
   { recommendation, savedCount }: Poi
 ): string {
-  return (recommendation?.reasons ?? [])
-    .map(reason => t(`stops.reasons.${reason}`, { count: savedCount }))
-    .join(' · ');
+  const reasons = recommendation?.reasons ?? [];
+  // Its hours stand beside this, so being open is named only as the sole reason.
+  const named =
+    reasons.length > 1
+      ? reasons.filter(reason => reason !== 'openOnArrival')
+      : reasons;
+  return joinFacts(
+    named.map(reason => t(`stops.reasons.${reason}`, { count: savedCount }))
+  );
 }

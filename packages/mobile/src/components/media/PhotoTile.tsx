@@ -45,16 +45,15 @@ export default function PhotoTile({
       onLongPress={onLongPress}
       style={[styles.tile, { backgroundColor: colors.tile }, style]}
     >
-      {uri ? (
+      {uri && (
         <Image
           source={{ uri }}
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon glyph={ImageGlyph} color="quiet" size={24} />
       )}
-      {children}
+      {children ||
+        (!uri && <Icon glyph={ImageGlyph} color="quiet" size={24} />)}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 // A route's turns in order. Pressing one shows where it is on the map.
 
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { RouteStep } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,12 @@ export default function CueList({ steps }: CueListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const pointAt = usePointAt();
+  const sheet = useBottomSheet();
+
+  function showOnMap({ alongM }: RouteStep): void {
+    pointAt(alongM);
+    sheet.collapse();
+  }
 
   function whereText({ alongM, distanceM }: RouteStep): string {
     const mark = markText(t, format, alongM);
@@ -37,7 +44,7 @@ export default function CueList({ steps }: CueListProps): ReactElement {
           glyph={CUE_GLYPHS[step.manoeuvre]}
           title={cueText(t, step)}
           detail={whereText(step)}
-          onPress={() => pointAt(step.alongM)}
+          onPress={() => showOnMap(step)}
         />
       )}
     </GrowingList>

@@ -2,7 +2,7 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import { SEARCH_CHARACTERS, type LatLng, type Place } from '@softpedal/shared';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -25,6 +25,8 @@ interface PlaceSearchProps {
   /** Places near here come first. */
   near?: LatLng | null;
   onPick(place: Place): void;
+  /** A button after the box. The places found reach under it. */
+  trailing?: ReactNode;
 }
 
 /** The keyboard takes most of the rest. */
@@ -33,6 +35,7 @@ const RESULTS_SHARE = 0.33;
 export default function PlaceSearch({
   near,
   onPick,
+  trailing,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -78,13 +81,18 @@ export default function PlaceSearch({
 
   return (
     <View style={styles.frame}>
-      <SearchField
-        floating
-        label={t('routes.search.label')}
-        maxLength={SEARCH_CHARACTERS}
-        value={text}
-        onChangeText={setText}
-      />
+      <View style={styles.bar}>
+        <View style={styles.box}>
+          <SearchField
+            floating
+            label={t('routes.search.label')}
+            maxLength={SEARCH_CHARACTERS}
+            value={text}
+            onChangeText={setText}
+          />
+        </View>
+        {trailing}
+      </View>
       {text !== '' && q !== '' && (
         <View style={[styles.card, { backgroundColor: colors.ground }]}>
           <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
@@ -98,6 +106,8 @@ export default function PlaceSearch({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, gap: spacing.s },
+  bar: { flexDirection: 'row', gap: spacing.s },
+  box: { flex: 1 },
   card: { ...floatingShadow, borderRadius: radius.m },
   result: { paddingHorizontal: spacing.m },
   nothing: { padding: spacing.m },

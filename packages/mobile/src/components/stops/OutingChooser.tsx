@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../helpers/facts';
 import type { Outing, OutingChoice } from '../../hooks/stops/useOuting';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing, target } from '../../theme/tokens';
@@ -87,7 +88,7 @@ export default function OutingChooser({
               <ChoiceRow
                 key={each.id}
                 title={each.title}
-                detail={`${startOf(each)} · ${each.route?.name}`}
+                detail={joinFacts([startOf(each), each.route?.name])}
                 chosen={each.id === rideId}
                 onPress={() => leaveWith(each.id)}
               />
@@ -102,7 +103,6 @@ export default function OutingChooser({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.s,
   },

@@ -4,13 +4,14 @@ import type { Poi } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { joinFacts } from '../../helpers/facts';
 import {
   hoursText,
-  markText,
   reasonsText,
   STOP_LOOKS,
   stopFlag,
   stopName,
+  whereText,
 } from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
@@ -23,7 +24,6 @@ interface StopRowProps extends Pick<RowProps, 'onPress' | 'control'> {
   showsHours?: boolean;
 }
 
-const ON_ROUTE_M = 25;
 const WIDTH_FOR_BADGE = 360;
 
 export default function StopRow({
@@ -34,33 +34,19 @@ export default function StopRow({
   const { t } = useTranslation();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const { alongM, offRouteM = 0, distanceM, opening } = stop;
+  const { alongM, opening } = stop;
 
-  const place =
-    alongM === undefined
-      ? [distanceM !== undefined && format.distance(distanceM), stop.address]
-      : [
-          markText(t, format, alongM),
-          offRouteM < ON_ROUTE_M
-            ? t('stops.onRoute')
-            : t('stops.offRoute', { distance: format.distance(offRouteM) }),
-        ];
-  const visit = [
+  const visit = joinFacts([
     alongM !== undefined &&
       opening.state !== 'closed' &&
       t('stops.arrive', { time: format.time(opening.at, opening.timeZone) }),
     hoursText(t, format, opening),
-  ];
-  const facts = (showsHours ? [place, visit] : [place])
-    .map(parts => parts.filter(Boolean).join(' · '))
-    .filter(Boolean)
-    .join('\n');
+  ]);
+  const lines = [whereText(t, format, stop), showsHours && visit];
 
   const flag = showsHours ? stopFlag(t, format, stop) : null;
   const hasBadge = width / fontScale >= WIDTH_FOR_BADGE;
-  const remark = [!hasBadge && flag?.label, reasonsText(t, stop)]
-    .filter(Boolean)
-    .join(' · ');
+  const remark = joinFacts([!hasBadge && flag?.label, reasonsText(t, stop)]);
 
   return (
     <Row
@@ -70,7 +56,7 @@ export default function StopRow({
       trailing={flag && hasBadge && <Badge {...flag} />}
       detail={
         <>
-          {facts}
+          {lines.filter(Boolean).join('\n')}
           {flag && remark !== '' && (
             <AppText variant="small" color={flag.tone}>
               {`\n${remark}`}

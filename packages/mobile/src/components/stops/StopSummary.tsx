@@ -5,20 +5,21 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hoursText, stopFlag, stopName } from '../../helpers/stops';
+import { joinFacts } from '../../helpers/facts';
+import { hoursText, stopFlag, stopName, whereText } from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
 import Notice from '../states/Notice';
 
 interface StopSummaryProps {
   stop: Poi;
-  /** Whether its `opening` is for a ride's arrival, and not for now. */
-  isOnRide: boolean;
+  /** The stop as a ride passes it. Then `opening` is for that arrival. */
+  arrival?: Poi;
 }
 
 export default function StopSummary({
   stop,
-  isOnRide,
+  arrival,
 }: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,7 +32,7 @@ export default function StopSummary({
     savedCount > 0 && t('stops.reasons.savedByRiders', { count: savedCount }),
   ];
   const visit = [
-    t(`stops.page.${isOnRide ? 'onArrival' : 'now'}.${state}`, {
+    t(`stops.page.${arrival ? 'onArrival' : 'now'}.${state}`, {
       day: format.day(at, timeZone),
       time: format.time(at, timeZone),
     }),
@@ -46,8 +47,13 @@ export default function StopSummary({
           {stopName(t, stop)}
         </AppText>
         <AppText variant="small" color="quiet">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </AppText>
+        {arrival && (
+          <AppText variant="small" color="quiet">
+            {whereText(t, format, arrival)}
+          </AppText>
+        )}
       </View>
       <Notice
         glyph={Clock}

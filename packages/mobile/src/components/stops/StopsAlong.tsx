@@ -1,9 +1,13 @@
-// The stops beside a route that has no date yet, in riding order.
+// The stops beside a route that has no date yet, in riding order: a few
+// that are spread along it, and all of them on request.
 
 import type { Poi } from '@softpedal/shared';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { spacedStops } from '../../helpers/spacedStops';
 import { filterStops, type StopFilter } from '../../helpers/stops';
+import Button from '../controls/Button';
 import GrowingList from '../routes/GrowingList';
 import Loaded, { type Query } from '../states/Loaded';
 import Notice from '../states/Notice';
@@ -26,21 +30,33 @@ export default function StopsAlong({
   controlFor,
 }: StopsAlongProps): ReactElement {
   const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+
+  const rowOf = (stop: Poi): ReactElement => (
+    <StopRow
+      key={stop.id}
+      stop={stop}
+      showsHours={false}
+      control={controlFor?.(stop)}
+      onPress={() => onOpen(stop)}
+    />
+  );
 
   function list(stops: Poi[]): ReactElement {
     if (stops.length === 0) return <Notice message={t('stops.empty.along')} />;
+    if (showsAll) return <GrowingList items={stops}>{rowOf}</GrowingList>;
+    const few = spacedStops(stops);
     return (
-      <GrowingList items={stops}>
-        {stop => (
-          <StopRow
-            key={stop.id}
-            stop={stop}
-            showsHours={false}
-            control={controlFor?.(stop)}
-            onPress={() => onOpen(stop)}
+      <View>
+        {few.map(rowOf)}
+        {few.length < stops.length && (
+          <Button
+            look="text"
+            label={t('stops.count', { count: stops.length })}
+            onPress={() => setShowsAll(true)}
           />
         )}
-      </GrowingList>
+      </View>
     );
   }
 

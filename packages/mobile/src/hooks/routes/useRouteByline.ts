@@ -2,18 +2,17 @@
 
 import type { RouteSummary } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../helpers/facts';
 import { useMe } from '../useMe';
 
 export function useRouteByline(): (route: RouteSummary) => string {
   const { t } = useTranslation();
   const me = useMe();
   return ({ owner, ownerId, visibility, riderCount }) =>
-    [
+    joinFacts([
       ownerId === me.id
         ? t(`routes.visibility.${visibility}`)
         : owner && t('routes.by', { name: owner.displayName }),
       riderCount > 0 && t('routes.riders', { count: riderCount }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 }

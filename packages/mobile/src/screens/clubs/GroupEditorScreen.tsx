@@ -1,19 +1,16 @@
 // Founds a group, or changes its name, description and visibility.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { GROUP_VISIBILITIES, newGroup, type Group } from '@softpedal/shared';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
+import { newGroup, type Group } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import AdminOnly from '../../components/clubs/admin/AdminOnly';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
-import ChoiceRow from '../../components/lists/ChoiceRow';
+import VisibilityRows from '../../components/lists/VisibilityRows';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,8 +23,6 @@ interface GroupFormProps {
   group?: Group;
   onSaved(groupId: string): void;
 }
-
-const GLYPHS = { public: Globe, private: Lock };
 
 function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
   const { t } = useTranslation();
@@ -82,18 +77,14 @@ function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
         label={t('clubs.editor.description')}
         placeholder={t('clubs.editor.descriptionHint')}
       />
-      <View role="radiogroup">
-        {GROUP_VISIBILITIES.map(value => (
-          <ChoiceRow
-            key={value}
-            glyph={GLYPHS[value]}
-            title={t(`clubs.editor.${value}.title`)}
-            detail={t(`clubs.editor.${value}.detail`)}
-            chosen={value === watch('visibility')}
-            onPress={() => setValue('visibility', value, { shouldDirty: true })}
-          />
-        ))}
-      </View>
+      <VisibilityRows
+        value={watch('visibility')}
+        wordsFor={value => ({
+          title: t(`clubs.editor.${value}.title`),
+          detail: t(`clubs.editor.${value}.detail`),
+        })}
+        onChange={value => setValue('visibility', value, { shouldDirty: true })}
+      />
     </Screen>
   );
 }

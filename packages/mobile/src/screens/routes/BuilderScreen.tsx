@@ -68,13 +68,11 @@ export default function BuilderScreen({
           />
         }
         header={
-          <>
-            <PlaceSearch
-              near={waypoints.at(-1) ?? position}
-              onPick={addPlace}
-            />
-            <UndoButton />
-          </>
+          <PlaceSearch
+            near={waypoints.at(-1) ?? position}
+            onPick={addPlace}
+            trailing={<UndoButton />}
+          />
         }
         buttons={
           <>
@@ -82,7 +80,7 @@ export default function BuilderScreen({
             <LocateButton onFound={view.centreOn} />
           </>
         }
-        footer={<SaveRoute draftPlan={draftPlan} />}
+        footer={plan && <SaveRoute draftPlan={draftPlan} />}
       >
         <BuilderGuide draftPlan={draftPlan} />
         {plan && (

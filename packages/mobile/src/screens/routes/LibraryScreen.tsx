@@ -62,7 +62,16 @@ export default function LibraryScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <ScopeSwitch value={scope} onChange={setScope} />
+      <View style={styles.row}>
+        <View style={styles.scopes}>
+          <ScopeSwitch value={scope} onChange={setScope} />
+        </View>
+        <RoundButton
+          glyph={SlidersHorizontal}
+          label={t('routes.filters.title')}
+          onPress={() => setIsFiltering(true)}
+        />
+      </View>
       <Chips<typeof sort>
         options={SORTS.map(value => ({
           value,
@@ -94,12 +103,7 @@ export default function LibraryScreen(): ReactElement {
       title={t('common.tabs.routes')}
       scrolls={false}
       actions={
-        <View style={styles.actions}>
-          <RoundButton
-            glyph={SlidersHorizontal}
-            label={t('routes.filters.title')}
-            onPress={() => setIsFiltering(true)}
-          />
+        <View style={styles.row}>
           <RoundButton
             glyph={FileUp}
             label={t('routes.importGpx')}
@@ -135,5 +139,6 @@ export default function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.s },
-  actions: { flexDirection: 'row', gap: spacing.s },
+  row: { flexDirection: 'row', gap: spacing.s },
+  scopes: { flex: 1 },
 });

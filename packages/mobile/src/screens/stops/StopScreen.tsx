@@ -71,7 +71,7 @@ export default function StopScreen({
             />
           }
         >
-          <StopSummary stop={stop} isOnRide={arrival !== undefined} />
+          <StopSummary stop={stop} arrival={arrival} />
           <StopActions stop={stop} />
           {stop.week && <WeekHours week={stop.week} />}
         </MapLayout>

@@ -6,6 +6,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../context/RuntimeContext';
+import { dayText, startOfDay } from '../../../helpers/chat';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
@@ -27,6 +29,7 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const format = useFormat();
+  const today = startOfDay(useDevice().clock.now());
   const isMine = useMe().id === post.authorId;
   const [deletePost] = useDeletePostMutation();
   const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
@@ -46,7 +49,7 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
       post={post}
       author={author}
       status={t('clubs.feed.when', {
-        day: format.date(createdAt),
+        day: dayText(t, format, createdAt, today),
         time: format.time(createdAt),
       })}
       control={

@@ -29,6 +29,11 @@ export default function FeedTab({ group }: TabProps): ReactElement {
     post => !newest.some(({ id }) => id === post.id)
   );
 
+  const invite = {
+    label: t('clubs.invite.title'),
+    onPress: () => navigation.navigate('GroupInvite', { groupId: group.id }),
+  };
+
   return (
     <PagedList
       query={query}
@@ -58,6 +63,7 @@ export default function FeedTab({ group }: TabProps): ReactElement {
               glyph={Images}
               title={t('clubs.feed.empty')}
               message={t('clubs.feed.advice')}
+              action={group.memberCount === 1 ? invite : undefined}
             />
           )}
         </>

@@ -7,12 +7,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { FACT_SEPARATOR } from '../../../helpers/facts';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSettled } from '../../../hooks/useSettled';
 import { useListMembersInfiniteQuery } from '../../../services/groups';
 import { spacing } from '../../../theme/tokens';
+import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';
-import Badge from '../../basics/Badge';
 import RoundButton from '../../controls/RoundButton';
 import SearchField from '../../controls/SearchField';
 import PagedList from '../../lists/PagedList';
@@ -36,11 +37,18 @@ export default function MembersTab({ group }: TabProps): ReactElement {
     return (
       <Row
         title={name}
-        detail={t('clubs.members.joined', { date: format.date(joinedAt) })}
-        leading={<Avatar id={userId} {...member} />}
-        trailing={
-          role === 'admin' && <Badge label={t(`clubs.members.${rank}`)} />
+        detail={
+          <>
+            {role === 'admin' && (
+              <AppText variant="label" color="accent">
+                {t(`clubs.members.${rank}`)}
+                {FACT_SEPARATOR}
+              </AppText>
+            )}
+            {t('clubs.members.joined', { date: format.date(joinedAt) })}
+          </>
         }
+        leading={<Avatar id={userId} {...member} />}
         onPress={() => navigation.navigate('Rider', { userId })}
         control={
           group.myRole === 'admin' &&

@@ -2,12 +2,9 @@
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newRoute } from '@softpedal/shared';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSettled } from '../../../hooks/useSettled';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
@@ -17,18 +14,13 @@ import {
 } from '../../../store/routeDraft';
 import Button from '../../controls/Button';
 import FormField from '../../controls/FormField';
-import ChoiceRow from '../../lists/ChoiceRow';
+import VisibilityRows from '../../lists/VisibilityRows';
 
 interface SaveRouteFormProps {
   onSave(description: RouteDescription): Promise<void>;
 }
 
 const descriptionForm = newRoute.pick({ name: true, visibility: true });
-
-const VISIBILITIES = [
-  { value: 'private', glyph: Lock },
-  { value: 'public', glyph: Globe },
-] as const;
 
 export default function SaveRouteForm({
   onSave,
@@ -57,18 +49,14 @@ export default function SaveRouteForm({
         autoCapitalize="sentences"
         enterKeyHint="done"
       />
-      <View role="radiogroup">
-        {VISIBILITIES.map(({ value, glyph }) => (
-          <ChoiceRow
-            key={value}
-            glyph={glyph}
-            title={t(`routes.visibility.${value}`)}
-            detail={t(`routes.save.${value}`)}
-            chosen={value === visibility}
-            onPress={() => setValue('visibility', value)}
-          />
-        ))}
-      </View>
+      <VisibilityRows
+        value={visibility}
+        wordsFor={value => ({
+          title: t(`routes.visibility.${value}`),
+          detail: t(`routes.save.${value}`),
+        })}
+        onChange={value => setValue('visibility', value)}
+      />
       <Button
         label={t('common.save')}
         busy={formState.isSubmitting}

@@ -8,6 +8,7 @@ import type { Profile } from '../../../helpers/elevation';
 import { asRibbon, footPath } from '../../../helpers/elevationShapes';
 import { useFormat } from '../../../hooks/useFormat';
 import AxisLabel from './AxisLabel';
+import Compass from './Compass';
 import DragSurface from './DragSurface';
 import GradientLegend from './GradientLegend';
 import Walls from './Walls';
@@ -33,18 +34,18 @@ export default function ElevationRibbon({
 
   function draw(width: number): ReactElement {
     const canvas = { width, height: HEIGHT };
-    const { posts, ground, north } = asRibbon(profile, canvas, radians);
+    const { posts, ground } = asRibbon(profile, canvas, radians);
     const [start] = posts;
     return (
       <Svg {...canvas}>
         <Ellipse {...ground} fill={colors.tile} />
-        <AxisLabel {...north}>{t('routes.elevation.north')}</AxisLabel>
         <Path d={footPath(posts)} fill="none" stroke={colors.quiet} />
         <Walls posts={posts} />
         <Circle cx={start?.x} cy={start?.top} r={4} fill={colors.text} />
         <AxisLabel x={0} y={8} anchor="start">
           {t('routes.elevation.turnHint')}
         </AxisLabel>
+        <Compass rightEdge={width} radians={radians} />
       </Svg>
     );
   }

@@ -5,6 +5,7 @@ import {
   HILL,
   MILL,
   planThrough,
+  sampleStop,
   SQUARE,
   STOP_ID,
 } from '../../../../dev/testing/records/routes';
@@ -93,6 +94,20 @@ test('a stop from the list joins the leg that passes it', async () => {
     MILL,
     HILL,
   ]);
+});
+
+test('a stop that a crowded list leaves out is shown on request', async () => {
+  const { server } = await openBuilder();
+  const inOneTown = Array.from({ length: 13 }, (_, index) =>
+    sampleStop({ id: `stop-${index}`, name: `Café ${index}` })
+  );
+  server.on('POST /pois/along', wholeList(inOneTown));
+  await tapMap(SQUARE, MILL);
+  await screen.findByText('Café 0');
+  expect(screen.queryByText('Café 1')).toBeNull();
+
+  await press('All 13 stops');
+  expect(screen.getByText('Café 1')).toBeOnTheScreen();
 });
 
 test('a route refused at the free limit is still there after a restart', async () => {

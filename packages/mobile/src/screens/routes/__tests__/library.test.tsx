@@ -95,7 +95,7 @@ test("a copy of someone else's route is saved as a new one", async () => {
     `GET /routes/${ROUTE_ID}`,
     sampleRoute({ ownerId: TOM.id, owner: TOM })
   );
-  await chooseFromMenu('Make my own copy');
+  await chooseFromMenu('Make a copy');
   await save();
   expect(server.callsTo('POST /routes')[0].body.id).not.toBe(ROUTE_ID);
 });

@@ -56,6 +56,12 @@ test("arriving after closing time is warned of, in the ride's time zone", async 
   expect(screen.getByText(/Closed at 11:10/)).toBeOnTheScreen();
 });
 
+test('a closed stop that is on no route names no time of arrival', async () => {
+  const opening = { ...sampleStop().opening, state: 'closed' };
+  await openCoffee({ alongM: undefined, distanceM: 130, opening });
+  expect(screen.getByText(/Closed$/)).toBeOnTheScreen();
+});
+
 test('arriving just before closing time is warned of', async () => {
   await openCoffee({
     opening: { ...sampleStop().opening, changesAt: '2027-01-09T09:45:00Z' },

@@ -1,0 +1,23 @@
+// A route through a town passes dozens of stops at once. This picks a few that
+// are spread along it, for the map and for the first look at the list.
+
+import type { Poi } from '@softpedal/shared';
+
+const STRETCHES = 12;
+
+const isFavoured = ({ recommendation, savedBy }: Poi): boolean =>
+  Boolean(recommendation ?? savedBy);
+const detourOf = ({ offRouteM = 0 }: Poi): number => offRouteM;
+const markOf = ({ alongM = 0 }: Poi): number => alongM;
+
+/** Recommended and saved stops, and between them those nearest to the road. */
+export function spacedStops(stops: Poi[]): Poi[] {
+  if (stops.length <= STRETCHES) return stops;
+  const gapM = (stops.at(-1)?.alongM ?? 0) / STRETCHES;
+  const kept = stops.filter(isFavoured);
+  for (const stop of [...stops].sort((a, b) => detourOf(a) - detourOf(b))) {
+    if (kept.every(other => Math.abs(markOf(other) - markOf(stop)) >= gapM))
+      kept.push(stop);
+  }
+  return stops.filter(stop => kept.includes(stop));
+}
