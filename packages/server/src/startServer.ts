@@ -40,7 +40,7 @@ export async function startServer({
     liveWriter: startLiveWriter(core),
   };
 
-  const jobs = await startJobs(context, pool);
+  const jobs = startJobs(context);
   const http = createServer(createApp(context));
   const sockets = attachSockets(context, http);
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(

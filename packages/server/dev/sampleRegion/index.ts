@@ -19,7 +19,7 @@ export function samplePlace(name: keyof typeof PLACES): LatLng {
   return positionOf(ORIGIN, PLACES[name]);
 }
 
-export function drawSampleIsland(): Drawing {
+function drawSampleIsland(): Drawing {
   const map = newDrawing(ORIGIN);
   drawLand(map);
   drawTown(map);

@@ -1,7 +1,9 @@
 // Photos and voice notes for tests, made in code and uploaded as a phone does.
 
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import path from 'node:path';
 import type { Media, MediaUpload } from '@softpedal/shared';
 import sharp, { type Sharp } from 'sharp';
@@ -44,6 +46,36 @@ export function upload(
     .post('/media')
     .field({ id: randomUUID(), ownerId: rider.id, kind: 'photo', ...fields })
     .attach('file', bytes, 'upload.jpg');
+}
+
+/** Sends all of a voice note's form but its end. `finish` gives the status. */
+export function beginUpload(
+  server: { url: string },
+  rider: TestRider,
+  id: string
+): { cut(): void; finish(): Promise<number> } {
+  const part = '--b\r\nContent-Disposition: form-data; name=';
+  const fields = { id, ownerId: rider.id, kind: 'voice' };
+  const sending = request(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${rider.accessToken}`,
+      'Content-Type': 'multipart/form-data; boundary=b',
+    },
+  }).on('error', () => undefined);
+  for (const [name, value] of Object.entries(fields)) {
+    sending.write(`${part}"${name}"\r\n\r\n${value}\r\n`);
+  }
+  sending.write(`${part}"file"; filename="a"\r\n\r\n`);
+  sending.write(wavBytes(1));
+
+  return {
+    cut: () => void sending.destroy(),
+    async finish() {
+      const [response] = await once(sending.end('\r\n--b--'), 'response');
+      return response.resume().statusCode;
+    },
+  };
 }
 
 export async function newPhoto(

@@ -18,7 +18,7 @@ function box(name: string, ...parts: Part[]): Buffer {
 }
 
 /** iOS writes the brand `M4A `, and Android `mp42`. */
-export function aacBytes(seconds: number, brand = 'M4A '): Buffer {
+export function aacBytes(seconds: number, brand = 'M4A ', place = ''): Buffer {
   const length = box(
     'mdhd',
     0,
@@ -52,6 +52,6 @@ export function aacBytes(seconds: number, brand = 'M4A '): Buffer {
   return Buffer.concat([
     box('ftyp', brand, 0, 'isom'),
     box('mdat'),
-    box('moov', track),
+    box('moov', track, box('udta', box('loci', place))),
   ]);
 }

@@ -21,6 +21,15 @@ export function visitor(server: { url: string }): Agent {
   return supertest.agent(server.url);
 }
 
+/** The same rider, calling another instance. */
+export function through(
+  server: { url: string },
+  rider: Omit<TestRider, 'api'>
+): TestRider {
+  const api = visitor(server).auth(rider.accessToken, { type: 'bearer' });
+  return { ...rider, api };
+}
+
 export function newEmail(): string {
   return `${randomUUID()}@example.org`;
 }
@@ -32,8 +41,7 @@ export async function signIn(
 ): Promise<TestRider> {
   const id = await findOrCreateUser(server.context, { email });
   const { accessToken, refreshToken } = await startSession(server.context, id);
-  const api = visitor(server).auth(accessToken, { type: 'bearer' });
-  return { id, email, accessToken, refreshToken, api };
+  return through(server, { id, email, accessToken, refreshToken });
 }
 
 export async function newRider(

@@ -1,14 +1,12 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createScratchDatabase } from '../../dev/databases';
 import { startMailCatcher } from '../../dev/mailCatcher';
+import { runRelease, startRelease } from '../../dev/testing/release';
 import { newEmail, visitor } from '../../dev/testing/riders';
 
-const ENTRY = path.join(import.meta.dirname, '../server.ts');
 const database = await createScratchDatabase();
 const dataDir = await mkdtemp(path.join(tmpdir(), 'softpedal-'));
 let mail = await startMailCatcher();
@@ -19,26 +17,15 @@ afterAll(async () => {
   await rm(dataDir, { recursive: true });
 });
 
-function runRelease(changes = {}) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', ENTRY], {
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      DATA_DIR: dataDir,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      PUBLIC_URL: 'https://rides.example.org',
-      SMTP_URL: mail.url,
-      MAIL_FROM: 'hello@example.org',
-      TOKEN_SECRET: 'x'.repeat(32),
-      ...changes,
-    },
-  });
-}
+const SETTINGS = {
+  DATABASE_URL: database.url,
+  DATA_DIR: dataDir,
+  SMTP_URL: mail.url,
+};
+const runWith = changes => runRelease({ ...SETTINGS, ...changes });
 
 test('a missing setting gets one sentence', async () => {
-  await expect(runRelease({ TOKEN_SECRET: '' })).rejects.toMatchObject({
+  await expect(runWith({ TOKEN_SECRET: '' })).rejects.toMatchObject({
     code: 1,
     stderr: 'Set TOKEN_SECRET to a random secret of 32 characters or more.\n',
   });
@@ -47,29 +34,27 @@ test('a missing setting gets one sentence', async () => {
 test('an unreachable database gets one sentence, without its password', async () => {
   // The host is a folder of ours, in which no server has its socket.
   const DATABASE_URL = `postgres://club:hunter2@localhost/rides?host=${dataDir}`;
-  const { stderr } = await runRelease({ DATABASE_URL }).catch(error => error);
+  const { stderr } = await runWith({ DATABASE_URL }).catch(error => error);
   expect(stderr).toMatch(
     /^Cannot use the PostgreSQL database at localhost\/rides .*\n$/
   );
   expect(stderr).not.toContain('hunter2');
 });
 
+test('a database that does not exist gets the command that creates it', async () => {
+  const address = new URL(database.url);
+  address.pathname += '_missing';
+  await expect(runWith({ DATABASE_URL: address.href })).rejects.toMatchObject({
+    stderr: expect.stringMatching(/^.* "createdb \w+_missing".*\n$/),
+  });
+});
+
 describe('once it listens', () => {
-  let running, server;
-
+  let server;
   beforeAll(async () => {
-    let output = '';
-    running = runRelease();
-    running.child.stdout.on('data', text => (output += text));
-    const listening = vi.waitUntil(() => output.match(/"port":(\d+)/), 150_000);
-    const [, port] = await Promise.race([listening, running]);
-    server = { url: `http://127.0.0.1:${port}` };
+    server = await startRelease(SETTINGS);
   });
-
-  afterAll(async () => {
-    running.child.kill('SIGTERM');
-    await running;
-  });
+  afterAll(() => server.stop('SIGTERM'));
 
   const askForCode = email =>
     visitor(server).post('/auth/code').send({ email });

@@ -4,7 +4,7 @@ import { visitor } from '../../dev/testing/riders';
 import { connect } from '../../dev/testing/sockets';
 import { startTestServer } from '../../dev/testing/testServer';
 import { createApp } from '../app';
-import { AREAS } from '../routes';
+import { declaredRoutes, routesOf } from './declaredRoutes';
 
 const server = await startTestServer();
 
@@ -26,20 +26,7 @@ const PUBLIC_ROUTES = [
   'post /delete-account',
 ];
 
-function routesOf(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (!route) return handle.stack ? routesOf(handle) : [];
-    return Object.keys(route.methods).flatMap(method =>
-      [route.path].flat().map(path => `${method} ${path}`)
-    );
-  });
-}
-
-function declared(kind) {
-  return AREAS.flatMap(area => area[kind]).flatMap(routes =>
-    routesOf(routes(server.context))
-  );
-}
+const declared = kind => declaredRoutes(server.context, kind);
 
 test('only the public routes are declared open', () => {
   expect(declared('open').sort()).toEqual(PUBLIC_ROUTES);

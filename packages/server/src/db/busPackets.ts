@@ -1,4 +1,5 @@
 // NOTIFY refuses 8,000 bytes, so a batch of events travels in numbered packets.
+// The database's own `publish` function writes such packets too.
 
 import type { BusEvent } from './busEvents';
 

@@ -11,6 +11,8 @@ import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
+const NO_SUCH_DATABASE = '3D000';
+
 // Our counts, sizes and epoch times all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // As psql does, when the address names no user.
@@ -21,6 +23,11 @@ export function describeUnreachable(
   error: NodeJS.ErrnoException
 ): OperatorError {
   const { host, pathname } = new URL(url);
+  if (error.code === NO_SUCH_DATABASE) {
+    return new OperatorError(
+      `The PostgreSQL database at ${host}${pathname} does not exist: create it with "createdb ${pathname.slice(1)}", as the user in DATABASE_URL.`
+    );
+  }
   return new OperatorError(
     `Cannot use the PostgreSQL database at ${host}${pathname} (${error.message || error.code}): check that the server is running, and the address, user and password in DATABASE_URL.`
   );

@@ -3,16 +3,30 @@
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK = '40P01';
+const INSUFFICIENT_PRIVILEGE = '42501';
+
 // SQL states: connection exceptions, a server shutting down, too many clients.
 const CONNECTION_STATES = /^(08|57P0|53300)/;
 const CONNECTION_MESSAGES =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|trying to connect/;
+  /^(connect|getaddrinfo) E|ECONNRESET|ETIMEDOUT|EPIPE|Connection terminated|not queryable|trying to connect/;
+
+function hasState(error: unknown, state: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === state;
+}
 
 /** The request named a record that does not exist, or was just deleted. */
 export function isMissingReference(error: unknown): boolean {
-  return (
-    error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION
-  );
+  return hasState(error, FOREIGN_KEY_VIOLATION);
+}
+
+/** PostgreSQL undid this transaction so that another could finish. */
+export function isDeadlock(error: unknown): boolean {
+  return hasState(error, DEADLOCK);
+}
+
+export function isForbidden(error: unknown): boolean {
+  return hasState(error, INSUFFICIENT_PRIVILEGE);
 }
 
 export function isConnectionFailure(error: unknown): boolean {

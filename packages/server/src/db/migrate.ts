@@ -1,7 +1,9 @@
 // Brings the database up to date. A released migration is never edited: add one.
 
 import { Migrator, type Migration } from 'kysely';
+import { OperatorError } from '../helpers/errors';
 import type { Database } from './database';
+import { isForbidden } from './failures';
 import * as accounts from './migrations/001-accounts';
 import * as maps from './migrations/002-maps';
 import * as groups from './migrations/003-groups';
@@ -12,6 +14,8 @@ import * as chat from './migrations/007-chat';
 import * as feed from './migrations/008-feed';
 import * as notifications from './migrations/009-notifications';
 import * as places from './migrations/010-places';
+import * as revocations from './migrations/011-revocations';
+import * as jobs from './migrations/012-jobs';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -24,6 +28,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-feed': feed,
   '009-notifications': notifications,
   '010-places': places,
+  '011-revocations': revocations,
+  '012-jobs': jobs,
 };
 
 export async function migrate(db: Database): Promise<void> {
@@ -32,5 +38,10 @@ export async function migrate(db: Database): Promise<void> {
     provider: { getMigrations: async () => MIGRATIONS },
   });
   const { error } = await migrator.migrateToLatest();
+  if (isForbidden(error)) {
+    throw new OperatorError(
+      'Cannot migrate the database: the user in DATABASE_URL must own it.'
+    );
+  }
   if (error) throw error;
 }

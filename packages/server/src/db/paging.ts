@@ -1,12 +1,21 @@
 // Lists are paged by the sort key of the last item, so a late page costs the
 // same as the first.
 
-import { PAGE_SIZE, type Page } from '@softpedal/shared';
-import type { z } from 'zod';
-import { ApiError } from '../helpers/errors';
+import {
+  dateTimeField,
+  idField,
+  PAGE_SIZE,
+  type Page,
+} from '@softpedal/shared';
+import { z } from 'zod';
+import { invalidField } from '../helpers/errors';
 
 /** One more than a page, to learn whether another follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+export const dateKey = dateTimeField.transform(text => new Date(text));
+/** The sort key of a list that runs by date. */
+export const dateAndId = z.tuple([dateKey, idField]);
 
 export function toPage<Item>(
   rows: Item[],
@@ -28,6 +37,6 @@ export function readCursor<Key>(
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new ApiError('invalid_input', 'cursor: not one that this list gave');
+    throw invalidField('cursor', 'not one that this list gave');
   }
 }

@@ -17,6 +17,17 @@ export interface RateLimiter {
   reset(limit: RateLimit, who: string): Promise<void>;
 }
 
+/** A counter rejects with its state past the limit, and with an error if it fails. */
+export function refuseAsLimited(refusal: unknown): never {
+  if (!(refusal instanceof RateLimiterRes)) throw refusal;
+  const retryAfterSeconds = Math.ceil(refusal.msBeforeNext / 1000) || 1;
+  throw new ApiError(
+    'rate_limited',
+    `Too many tries. Try again in ${retryAfterSeconds} seconds.`,
+    { retryAfterSeconds }
+  );
+}
+
 export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
   const counter = (limit: RateLimit): RateLimiterPostgres =>
     new RateLimiterPostgres({
@@ -32,17 +43,9 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
 
   return {
     async spend(limit, who) {
-      try {
-        await counter(limit).consume(keyedHash(secret, who));
-      } catch (refusal) {
-        if (!(refusal instanceof RateLimiterRes)) throw refusal;
-        const retryAfterSeconds = Math.ceil(refusal.msBeforeNext / 1000) || 1;
-        throw new ApiError(
-          'rate_limited',
-          `Too many tries. Try again in ${retryAfterSeconds} seconds.`,
-          { retryAfterSeconds }
-        );
-      }
+      await counter(limit)
+        .consume(keyedHash(secret, who))
+        .catch(refuseAsLimited);
     },
     async reset(limit, who) {
       await counter(limit).delete(keyedHash(secret, who));

@@ -18,5 +18,13 @@ export function notFound(record: string): ApiError {
   return new ApiError('not_found', `There is no such ${record}.`);
 }
 
+export function idTaken(record: string): ApiError {
+  return new ApiError('id_taken', `Another ${record} has this id.`);
+}
+
+export function invalidField(field: string, problem: string): ApiError {
+  return new ApiError('invalid_input', `${field}: ${problem}`, { field });
+}
+
 /** Something that the operator must fix. It is printed with no stack trace. */
 export class OperatorError extends Error {}

@@ -1,44 +1,42 @@
-// Runs timed work. graphile-worker gives each run to exactly one instance.
+// Runs timed work. Each turn of a job goes to the instance that claims it first.
 
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
-import type pg from 'pg';
+import { MINUTE_MS } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import { accountJobs } from './accountJobs';
-import { mediaJobs } from './mediaJobs';
-import { notificationJobs } from './notificationJobs';
-import { rideJobs } from './rideJobs';
+import { JOBS, type Job } from './schedule';
 
-export interface Job {
-  name: string;
-  /** A cron pattern, in UTC. */
-  schedule: string;
-  run(context: Context): Promise<void>;
+/** Turns are numbered by the database's clock, which all instances share. */
+async function claimTurn({ db }: Context, job: Job): Promise<boolean> {
+  const { rows } = await sql`
+    insert into job_turns (name, turn)
+    values (${job.name}, floor(extract(epoch from now()) * 1000 / ${job.everyMs}))
+    on conflict (name) do update set turn = excluded.turn
+    where job_turns.turn <> excluded.turn
+    returning turn
+  `.execute(db);
+  return rows.length > 0;
 }
 
-const JOBS = [...accountJobs, ...mediaJobs, ...notificationJobs, ...rideJobs];
+export async function runDueJobs(context: Context, jobs: Job[]): Promise<void> {
+  for (const job of jobs) {
+    try {
+      if (await claimTurn(context, job)) await job.run(context);
+    } catch (err) {
+      context.log.error({ err, job: job.name }, 'A job failed');
+    }
+  }
+}
 
-export async function startJobs(
-  context: Context,
-  pool: pg.Pool
-): Promise<Runner> {
-  const runner = await run({
-    pgPool: pool,
-    noHandleSignals: true,
-    // Its own messages quote errors in full, which our log must not.
-    logger: new Logger(() => () => undefined),
-    taskList: Object.fromEntries(
-      JOBS.map(job => [job.name, () => job.run(context)])
-    ),
-    parsedCronItems: parseCronItems(
-      JOBS.map(job => ({
-        task: job.name,
-        match: job.schedule,
-        options: { maxAttempts: 1, backfillPeriod: 0 },
-      }))
-    ),
-  });
-  runner.events.on('job:error', ({ job, error }) => {
-    context.log.error({ err: error, job: job.task_identifier }, 'A job failed');
-  });
-  return runner;
+export function startJobs(context: Context): { stop(): Promise<void> } {
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running.then(() => runDueJobs(context, JOBS));
+  }, MINUTE_MS);
+
+  return {
+    stop() {
+      clearInterval(timer);
+      return running;
+    },
+  };
 }

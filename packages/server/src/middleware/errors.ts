@@ -4,8 +4,12 @@ import { ERROR_STATUS, type ErrorBody } from '@softpedal/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { ZodError } from 'zod';
 import type { Context } from '../context';
-import { isConnectionFailure, isMissingReference } from '../db/failures';
-import { ApiError, notFound } from '../helpers/errors';
+import {
+  isConnectionFailure,
+  isDeadlock,
+  isMissingReference,
+} from '../db/failures';
+import { ApiError, invalidField, notFound } from '../helpers/errors';
 
 const DISK_CALLS = ['mkdir', 'open', 'write', 'fsync', 'close'];
 
@@ -17,9 +21,7 @@ export function isDiskFailure(error: unknown): boolean {
 
 function describeInput({ issues: [issue] }: ZodError): ApiError {
   const field = issue?.path.join('.') || 'body';
-  return new ApiError('invalid_input', `${field}: ${issue?.message}`, {
-    field,
-  });
+  return invalidField(field, issue?.message ?? 'invalid');
 }
 
 /** Express and its body parsers mark the caller's mistakes with a status. */
@@ -38,7 +40,7 @@ function describe(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return describeInput(error);
   if (isMissingReference(error)) return notFound('record');
-  if (isConnectionFailure(error)) {
+  if (isConnectionFailure(error) || isDeadlock(error)) {
     return new ApiError('unavailable', 'The database is away. Try again.');
   }
   if (isDiskFailure(error))

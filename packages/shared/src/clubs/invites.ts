@@ -27,7 +27,6 @@ export function inviteCodeIn(text: string): string | null {
 export const joinRequest = z.object({
   inviteCode: textField(1000).min(1, 'required'),
 });
-export type JoinRequest = z.infer<typeof joinRequest>;
 
 /** What the holder of a code learns before joining. */
 export interface InvitePreview {

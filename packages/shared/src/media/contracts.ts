@@ -50,8 +50,3 @@ export const mediaFileQuery = z.object({
 export function mediaPath(mediaId: string): string {
   return `/media/${mediaId}`;
 }
-
-/** The small version of a `mediaPath` or of a rider's `photoUrl`. */
-export function thumbnailPath(photoPath: string): string {
-  return `${photoPath}?size=thumbnail`;
-}

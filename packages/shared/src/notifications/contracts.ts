@@ -12,7 +12,7 @@ interface AboutRide {
 interface FromRider {
   riderName: string;
   /** With it, a block or the deletion of their account withdraws the notice. */
-  riderId?: string;
+  riderId: string;
 }
 
 /** Something that happened, before it is put into a rider's language. */

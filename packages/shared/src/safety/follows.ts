@@ -38,7 +38,6 @@ export type RiderListQuery = z.infer<typeof riderListQuery>;
 export const riderParams = z.object({ userId: idField });
 
 export const followRequest = z.object({ followeeId: idField });
-export type FollowRequest = z.infer<typeof followRequest>;
 
 export const scopeRequest = z.object({
   scope: z.object({

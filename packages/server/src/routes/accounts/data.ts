@@ -16,7 +16,7 @@ export function dataRoutes(context: Context): Router {
 
   router.delete('/me', async ({ userId }, response) => {
     await deleteAccount(context, userId);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -53,7 +53,7 @@ export function passkeyRoutes(context: Context): Router {
 
   router.delete('/me/passkeys/:id', async ({ userId, params }, response) => {
     await removePasskey(context, userId, idParams.parse(params).id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -25,7 +25,7 @@ export function sensorRoutes(context: Context): Router {
 
   router.delete('/sensors/:id', async ({ userId, params }, response) => {
     await removeSensor(context, userId, idParams.parse(params).id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -28,7 +28,7 @@ export function signInRoutes(context: Context): Router {
   router.post('/auth/sign-out', async (request, response) => {
     const { refreshToken } = refreshRequest.parse(request.body);
     await endSession(context, refreshToken);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -10,7 +10,7 @@ export function supportRoutes(context: Context): Router {
 
   router.post('/support', async ({ userId, body }, response) => {
     await sendToSupport(context, userId, supportRequest.parse(body));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -9,6 +9,7 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { throttle } from '../../middleware/throttle';
 import { deleteMessage } from '../../services/chat/deleting';
 import { catchUp, getMessage, listMessages } from '../../services/chat/history';
 import { setReaction } from '../../services/chat/reactions';
@@ -24,7 +25,7 @@ export function messageRoutes(context: Context): Router {
       const { cursor } = pageQuery.parse(query);
       response.json(await listMessages(context, userId, id, cursor));
     })
-    .post(async ({ userId, params, body }, response) => {
+    .post(throttle(), async ({ userId, params, body }, response) => {
       const { id } = idParams.parse(params);
       const draft = newMessage.parse(body);
       response.status(201).json(await sendMessage(context, userId, id, draft));

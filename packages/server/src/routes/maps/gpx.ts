@@ -4,6 +4,7 @@ import { idParams, LIMITS } from '@softpedal/shared';
 import { raw, Router, type RequestHandler } from 'express';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
+import { throttle } from '../../middleware/throttle';
 import { exportRoute } from '../../services/routes/exportRoute';
 
 const readBytes = raw({ type: () => true, limit: LIMITS.gpxBytes });
@@ -19,13 +20,18 @@ const readGpxBody: RequestHandler = (request, response, next) => {
 export function gpxRoutes(context: Context): Router {
   const router = Router();
 
-  router.post('/routes/import', readGpxBody, async ({ body }, response) => {
-    const file: unknown = body ?? Buffer.alloc(0);
-    if (!Buffer.isBuffer(file)) {
-      throw new ApiError('gpx_broken', 'Send the GPX file itself, not JSON.');
+  router.post(
+    '/routes/import',
+    readGpxBody,
+    throttle(),
+    async ({ body }, response) => {
+      const file: unknown = body ?? Buffer.alloc(0);
+      if (!Buffer.isBuffer(file)) {
+        throw new ApiError('gpx_broken', 'Send the GPX file itself, not JSON.');
+      }
+      response.json(await context.maps.importGpx(file));
     }
-    response.json(await context.maps.importGpx(file));
-  });
+  );
 
   router.get('/routes/:id/gpx', async ({ userId, params }, response) => {
     const { id } = idParams.parse(params);

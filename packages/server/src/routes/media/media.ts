@@ -10,7 +10,7 @@ import {
 } from '@softpedal/shared';
 import { Router, type Request } from 'express';
 import type { Context } from '../../context';
-import { ApiError } from '../../helpers/errors';
+import { invalidField } from '../../helpers/errors';
 import { receiveFile } from '../../middleware/receiveFile';
 import { findStoragePath } from '../../services/media/access';
 import { mediaFolder } from '../../services/media/files';
@@ -25,8 +25,7 @@ async function saveForm(
   context: Context,
   { userId, body, file }: Request
 ): Promise<Media> {
-  if (!file)
-    throw new ApiError('invalid_input', 'file: required', { field: 'file' });
+  if (!file) throw invalidField('file', 'required');
   try {
     return await saveUpload(
       context,
@@ -63,7 +62,7 @@ export function mediaRoutes(context: Context): Router {
 
   router.delete('/media/:id', async ({ userId, params }, response) => {
     await deleteOwnMedia(context, userId, idParams.parse(params).id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -33,7 +33,7 @@ export function attendeeRoutes(context: Context): Router {
   router.delete('/rides/:id/attendees/:riderId', async (request, response) => {
     const { id, riderId } = riderParams.parse(request.params);
     await removeAttendee(context, request.userId, id, riderId);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/rides/:id/home', async ({ userId, params }, response) => {

@@ -37,7 +37,7 @@ export function rideRoutes(context: Context): Router {
 
   router.delete('/rides/:id', async ({ userId, params }, response) => {
     await deleteRide(context, userId, idParams.parse(params).id);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.post('/rides/:id/cancel', async ({ userId, params }, response) => {

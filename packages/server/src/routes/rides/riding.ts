@@ -32,7 +32,7 @@ export function ridingRoutes(context: Context): Router {
       // A removed rider can still finish, but no longer sees the ride.
       const ride = await findRide(context, request.userId, id);
       if (ride) response.json(ride);
-      else response.status(204).end();
+      else response.sendStatus(204);
     });
   }
 
@@ -56,7 +56,7 @@ export function ridingRoutes(context: Context): Router {
     async ({ userId, params }, response) => {
       const { id, pointId } = pointParams.parse(params);
       await removeRegroupPoint(context, userId, id, pointId);
-      response.status(204).end();
+      response.sendStatus(204);
     }
   );
 

@@ -16,7 +16,7 @@ export function trackRoutes(context: Context): Router {
     const { userId } = request;
     await uploadSamples(context, userId, id, samples);
     // A phone in mid-ride has its track already, and pays for every byte.
-    if (request.get('Prefer') === 'return=minimal') response.status(204).end();
+    if (request.get('Prefer') === 'return=minimal') response.sendStatus(204);
     else response.json(await trackFor(context, userId, id, userId));
   });
 

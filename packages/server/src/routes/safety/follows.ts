@@ -3,13 +3,12 @@
 import { followRequest, riderParams, scopeRequest } from '@softpedal/shared';
 import { Router, type Request } from 'express';
 import type { Context } from '../../context';
+import { block, unblock } from '../../services/safety/changeBlocks';
 import {
   acceptFollower,
-  block,
   changeScope,
   removeFollower,
   requestFollow,
-  unblock,
   unfollow,
   type Pair,
 } from '../../services/safety/follows';

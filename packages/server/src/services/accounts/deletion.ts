@@ -9,7 +9,8 @@ import { leaveAllGroups } from '../clubs/leaving';
 import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
 import { announceRide } from '../rides/news';
-import { deleteUnjoinedRides, giveUpRoutes, leaveRides } from './leaveRides';
+import { giveUpRoutes } from '../routes/purgeRoutes';
+import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 
 interface Erased {
   sessionIds: string[];

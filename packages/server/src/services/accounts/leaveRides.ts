@@ -1,8 +1,9 @@
-// What deleting an account does to its rides and routes. A ride that others
-// have joined stays whole for them, with its route and no organizer.
+// What deleting an account does to its rides. A ride that others have joined
+// stays whole for them, and passes to one of them unless it is over.
 
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import type { RideRow } from '../rides/access';
 import { deleteRide } from '../rides/ending';
 import { followRiders } from '../rides/state';
 
@@ -11,6 +12,13 @@ export async function deleteUnjoinedRides(
   context: Context,
   userId: string
 ): Promise<void> {
+  // Their own SOS goes with the account, and must not hold a ride back.
+  await context.db
+    .updateTable('attendees')
+    .set({ sosActive: false })
+    .where('userId', '=', userId)
+    .where('sosActive', '=', true)
+    .execute();
   const unjoined = await context.db
     .selectFrom('rides')
     .select('id')
@@ -20,11 +28,36 @@ export async function deleteUnjoinedRides(
       sql<boolean>`not exists (
         select from attendees
         where ride_id = rides.id and user_id <> ${userId}
-          and (rsvp = 'going' or phase <> 'waiting')
+          and (rsvp = 'going' or phase <> 'waiting' or sos_active)
       )`
     )
     .execute();
   for (const { id } of unjoined) await deleteRide(context, userId, id);
+}
+
+/** So that someone can still change or cancel it. With nobody going, it is off. */
+async function handOn({ db }: Context, ride: RideRow): Promise<void> {
+  const heir = await db
+    .selectFrom('attendees')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.userId', '=', 'attendees.userId')
+        .on('memberships.groupId', '=', ride.groupId)
+    )
+    .select('attendees.userId')
+    .where('rideId', '=', ride.id)
+    .where('rsvp', '=', 'going')
+    // An organizer who has finished would end the ride for everyone.
+    .orderBy(sql`phase in ('finished', 'goneSilent')`)
+    .orderBy('role')
+    .orderBy('joinedAt')
+    .limit(1)
+    .executeTakeFirst();
+  await db
+    .updateTable('rides')
+    .set(heir ? { organizerId: heir.userId } : { state: 'cancelled' })
+    .where('id', '=', ride.id)
+    .execute();
 }
 
 /** Gives the unfinished rides that the rider was on. */
@@ -49,36 +82,16 @@ export async function leaveRides(
     .forNoKeyUpdate('rides')
     .execute();
   await db.deleteFrom('attendees').where('userId', '=', userId).execute();
-  for (const ride of unfinished) await followRiders(context, ride);
+  for (const ride of unfinished) {
+    const state = await followRiders(context, ride);
+    if (ride.organizerId === userId && state !== 'finished') {
+      await handOn(context, ride);
+    }
+  }
 
   await sql`
     update sos_alerts set alerted_ids = array_remove(alerted_ids, ${userId})
     where ${userId} = any(alerted_ids)
   `.execute(db);
   return unfinished.map(ride => ride.id);
-}
-
-/** Routes of deleted accounts that are in no library and on no ride. */
-export async function purgeOwnerlessRoutes({ db }: Context): Promise<void> {
-  await sql`
-    delete from routes
-    where owner_id is null and deleted_at is not null
-      and not exists (select from rides where route_id = routes.id)
-  `.execute(db);
-}
-
-/** Published routes stay in the community's library. */
-export async function giveUpRoutes(
-  context: Context,
-  userId: string
-): Promise<void> {
-  await context.db
-    .updateTable('routes')
-    .set({ ownerId: null, deletedAt: context.clock.now() })
-    .where('ownerId', '=', userId)
-    .where(eb =>
-      eb('visibility', '!=', 'public').or('deletedAt', 'is not', null)
-    )
-    .execute();
-  await purgeOwnerlessRoutes(context);
 }

@@ -9,7 +9,7 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { ApiError, notFound } from '../../helpers/errors';
+import { ApiError, idTaken, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { lockAccount } from '../plans/quota';
 
@@ -60,9 +60,7 @@ export async function saveSensor(
           .where('sensors.userId', '=', userId)
       )
       .returningAll()
-      .executeTakeFirstOrThrow(
-        () => new ApiError('id_taken', 'Another sensor has this id.')
-      );
+      .executeTakeFirstOrThrow(() => idTaken('sensor'));
     if ((await listSensors(transaction, userId)).length > MAX_SENSORS)
       throw new ApiError(
         'too_many_sensors',

@@ -5,20 +5,21 @@ import type { Channel } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
 import { findVisibleRide } from '../rides/access';
-import { blockedEitherWay } from '../safety/blocks';
+import { hasBlocked } from '../safety/blocks';
 import { getChannel } from './threads';
 
 function cannotMessage(): ApiError {
   return new ApiError('cannot_message', 'You cannot message this rider.');
 }
 
-export async function refuseIfBlocked(
+/** The rider who is blocked is not told: what they send keeps its one tick. */
+export async function refuseIfBlocking(
   { db }: Context,
   userId: string,
   otherId: string
 ): Promise<void> {
   const { blocked } = await db
-    .selectNoFrom(blockedEitherWay(userId, otherId).as('blocked'))
+    .selectNoFrom(hasBlocked(userId, otherId).as('blocked'))
     .executeTakeFirstOrThrow();
   if (blocked) throw cannotMessage();
 }
@@ -29,7 +30,7 @@ export async function openDirectChannel(
   otherId: string
 ): Promise<Channel> {
   if (otherId === userId) throw cannotMessage();
-  await refuseIfBlocked(context, userId, otherId);
+  await refuseIfBlocking(context, userId, otherId);
 
   const [firstUserId, secondUserId] = [userId, otherId].sort();
   const { id } = await context.db

@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { ApiError, idTaken } from '../../helpers/errors';
 import { lockGroup, requireAdmin, requireMember } from '../clubs/access';
 import { announceToGroup } from '../clubs/announceToGroup';
 import { requireChannel, type ChannelRow } from './access';
@@ -80,9 +80,7 @@ export async function createChannel(
       .values({ id, kind: 'group', name, groupId, position })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(
-        () => new ApiError('id_taken', 'Another channel has this id.')
-      );
+      .executeTakeFirstOrThrow(() => idTaken('channel'));
   });
   return getChannel(context, userId, id);
 }

@@ -14,7 +14,7 @@ import {
 } from './access';
 import { notHiddenFrom } from './messageView';
 
-// Nobody waits for a member who joined later, or who may not see the message.
+// A group waits for no member who joined later, or who may not see the message.
 const firstUndeliveredSeq = sql<number | null>`(
   select messages.seq from messages
   cross join lateral (
@@ -25,7 +25,7 @@ const firstUndeliveredSeq = sql<number | null>`(
         select user_id from channel_marks mark
         where mark.channel_id = channels.id and mark.delivered_seq >= messages.seq
       )
-      and ${notHiddenFrom(sql.ref('member.userId'))}
+      and (channels.kind = 'direct' or ${notHiddenFrom(sql.ref('member.userId'))})
     limit 1
   ) awaited
   where messages.channel_id = channels.id

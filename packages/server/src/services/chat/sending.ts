@@ -1,15 +1,15 @@
 // Stores a new message, and tells the channel of it.
 
 import type { Message, NewMessage } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { ApiError } from '../../helpers/errors';
+import { idTaken } from '../../helpers/errors';
 import { notify } from '../notifications/notify';
 import { requireChannel, type ChannelRow } from './access';
 import { prepareAttachment } from './attachments';
 import { broadcastMessage } from './broadcast';
-import { refuseIfBlocked } from './conversations';
+import { refuseIfBlocking } from './conversations';
 import { getMessage } from './history';
-import { sql } from 'kysely';
 
 async function isRepeat(
   { db }: Context,
@@ -24,7 +24,7 @@ async function isRepeat(
     .executeTakeFirst();
   if (!stored) return false;
   if (stored.senderId === userId && stored.channelId === channelId) return true;
-  throw new ApiError('id_taken', 'Another message has this id.');
+  throw idTaken('message');
 }
 
 /** False when it was stored before, even by a request that is still running. */
@@ -35,9 +35,9 @@ async function storeOnce(
   draft: NewMessage
 ): Promise<boolean> {
   if (await isRepeat(context, userId, channel.id, draft.id)) return false;
-  if (channel.firstUserId && channel.secondUserId) {
-    await refuseIfBlocked(context, channel.firstUserId, channel.secondUserId);
-  }
+  const { firstUserId, secondUserId } = channel;
+  const peerId = firstUserId === userId ? secondUserId : firstUserId;
+  if (peerId) await refuseIfBlocking(context, userId, peerId);
   await prepareAttachment(context, userId, channel, draft);
 
   const inserted = await context.db

@@ -1,16 +1,9 @@
 // A group's feed as one member may see it, newest first, in one query a page.
 
-import {
-  dateTimeField,
-  idField,
-  type Page,
-  type Post,
-  type SharedTrack,
-} from '@softpedal/shared';
+import type { Page, Post, SharedTrack } from '@softpedal/shared';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { riderIn } from '../accounts/riders';
 import { blockedEitherWay } from '../safety/blocks';
@@ -96,12 +89,9 @@ export async function listPosts(
 ): Promise<Page<Post>> {
   await requireMember(context, userId, groupId);
   const conditions = [sql<boolean>`posts.group_id = ${groupId}`];
-  const last = readCursor(cursor, z.tuple([dateTimeField, idField]));
+  const last = readCursor(cursor, dateAndId);
   if (last) {
-    const [createdAt, id] = last;
-    conditions.push(
-      sql`(posts.created_at, posts.id) < (${new Date(createdAt)}, ${id})`
-    );
+    conditions.push(sql`(posts.created_at, posts.id) < (${sql.join(last)})`);
   }
   const posts = await findPosts(context, userId, conditions);
   return toPage(posts, post => [post.createdAt, post.id]);

@@ -4,7 +4,7 @@ import type { Group, GroupChanges, NewGroup } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { ApiError, idTaken } from '../../helpers/errors';
 import { translator } from '../../i18n';
 import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
@@ -44,7 +44,7 @@ export async function createGroup(
     if (!created) {
       const { ownerId } = await lockGroup(context, groupId);
       if (ownerId === userId) return;
-      throw new ApiError('id_taken', 'Another group has that id.');
+      throw idTaken('group');
     }
 
     await db

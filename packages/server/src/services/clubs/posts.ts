@@ -3,7 +3,7 @@
 import type { NewPost, Post } from '@softpedal/shared';
 import type { Context, Core } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError, notFound } from '../../helpers/errors';
+import { idTaken, notFound } from '../../helpers/errors';
 import { requireAdmin, requireMember } from './access';
 import { announceToGroup } from './announceToGroup';
 import { getPost } from './feed';
@@ -71,9 +71,7 @@ export async function createPost(
       .selectFrom('posts')
       .select('id')
       .where(repeat => repeat.and({ id: post.id, groupId, authorId: userId }))
-      .executeTakeFirstOrThrow(
-        () => new ApiError('id_taken', 'Another post has that id.')
-      );
+      .executeTakeFirstOrThrow(() => idTaken('post'));
   });
   await announceToGroup(context, groupId, 'posts');
   return getPost(context, userId, post.id);

@@ -1,19 +1,10 @@
 // A rider's own photos and voice notes, newest first.
 
-import {
-  dateTimeField,
-  idField,
-  type Media,
-  type MediaListQuery,
-  type Page,
-} from '@softpedal/shared';
+import type { Media, MediaListQuery, Page } from '@softpedal/shared';
 import { sql, type Selectable } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
-
-const sortKey = z.tuple([dateTimeField, idField]);
 
 export function toMedia(row: Selectable<Tables['media']>): Media {
   return {
@@ -37,12 +28,9 @@ export async function listMedia(
     .limit(PAGE_LIMIT);
   if (rideId) query = query.where('rideId', '=', rideId);
 
-  const last = readCursor(cursor, sortKey);
+  const last = readCursor(cursor, dateAndId);
   if (last) {
-    const [createdAt, id] = last;
-    query = query.where(
-      sql<boolean>`(created_at, id) < (${new Date(createdAt)}, ${id})`
-    );
+    query = query.where(sql<boolean>`(created_at, id) < (${sql.join(last)})`);
   }
   const rows = await query.execute();
   return toPage(rows.map(toMedia), media => [media.createdAt, media.id]);

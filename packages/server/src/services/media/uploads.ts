@@ -3,7 +3,7 @@
 import type { Media, MediaUpload } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { ApiError, idTaken } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { hasRoomFor, tierLimit } from '../plans/quota';
 import { removeLooseFiles, writeLooseFiles } from './files';
@@ -19,10 +19,6 @@ interface WrittenUpload extends MediaUpload {
   durationMs?: number;
 }
 
-function idTaken(): ApiError {
-  return new ApiError('id_taken', 'Another upload has this id.');
-}
-
 async function findEarlierUpload(
   { db }: Context,
   { id, ownerId }: MediaUpload
@@ -32,7 +28,7 @@ async function findEarlierUpload(
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
-  if (earlier && earlier.ownerId !== ownerId) throw idTaken();
+  if (earlier && earlier.ownerId !== ownerId) throw idTaken('upload');
   return earlier && toMedia(earlier);
 }
 
@@ -60,7 +56,7 @@ async function insertRecord(
     .values({ ...upload, groupId: groupIfMember, createdAt: clock.now() })
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(() => idTaken());
+    .executeTakeFirstOrThrow(() => idTaken('upload'));
   await db
     .deleteFrom('looseFiles')
     .where('storagePath', '=', storagePath)

@@ -6,11 +6,24 @@ import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 import { ApiError } from '../../helpers/errors';
 import type { PreparedMedia } from './files';
+import { blankMpeg4Tags, blankWavTags } from './voiceTags';
 
 const FORMATS = [
   // iOS and Android label the same container differently.
-  { types: ['m4a', 'mp4'], extension: 'm4a', mime: 'audio/mp4', codec: /AAC/ },
-  { types: ['wav'], extension: 'wav', mime: 'audio/wav', codec: /^PCM$/ },
+  {
+    types: ['m4a', 'mp4'],
+    extension: 'm4a',
+    mime: 'audio/mp4',
+    codec: /AAC/,
+    blankTags: blankMpeg4Tags,
+  },
+  {
+    types: ['wav'],
+    extension: 'wav',
+    mime: 'audio/wav',
+    codec: /^PCM$/,
+    blankTags: blankWavTags,
+  },
 ];
 
 export function voiceTooLong(): ApiError {
@@ -42,6 +55,11 @@ export async function prepareVoiceNote(file: string): Promise<PreparedMedia> {
   // A recorder that is stopped at the limit overruns by part of a second.
   if (Math.floor(duration) > LIMITS.voiceSeconds) throw voiceTooLong();
 
+  try {
+    expected.blankTags(full);
+  } catch {
+    refuseUnplayable();
+  }
   const durationMs = Math.round(duration * SECOND_MS);
   return { extension: expected.extension, full, durationMs };
 }

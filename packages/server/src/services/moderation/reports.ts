@@ -4,7 +4,7 @@ import type { NewReport, Report, ReportKind } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
-import { ApiError, notFound } from '../../helpers/errors';
+import { idTaken, notFound } from '../../helpers/errors';
 import { channelVisibleTo } from '../chat/access';
 import { postMediaIds } from '../clubs/feed';
 
@@ -72,8 +72,6 @@ export async function createReport(
     .selectFrom('reports')
     .select(['id', 'kind', 'targetId', 'reason', 'note', 'createdAt'])
     .where(same => same.and({ reporterId, kind, targetId }))
-    .executeTakeFirstOrThrow(
-      () => new ApiError('id_taken', 'Another report has that id.')
-    );
+    .executeTakeFirstOrThrow(() => idTaken('report'));
   return { ...stored, createdAt: stored.createdAt.toISOString() };
 }

@@ -1,9 +1,7 @@
 // The lists of rides: mine, invited, public nearby and a group's, by date.
 
 import {
-  dateTimeField,
   HOUR_MS,
-  idField,
   LIMITS,
   METRES_PER_DEGREE,
   NEARBY_RIDES_M,
@@ -15,18 +13,15 @@ import {
   type Rsvp,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { fromNow } from '../../helpers/clock';
-import { ApiError } from '../../helpers/errors';
+import { ApiError, invalidField } from '../../helpers/errors';
 import { loadSummaries, type RideQuery } from './summaries';
 
 const NEARBY_DEGREES = NEARBY_RIDES_M / METRES_PER_DEGREE;
 /** A ride that nobody has started stays listed this long, for latecomers. */
 const GRACE_MS = 6 * HOUR_MS;
-
-const sortKey = z.tuple([dateTimeField, idField]);
 
 function meetsNear({ lat, lng }: LatLng): RawBuilder<boolean> {
   return sql<boolean>`
@@ -67,7 +62,7 @@ function ridesInScope(
   const onOffer = rides.where('state', '!=', 'cancelled');
   if (scope === 'invited') return onOffer.where(answered(userId, 'invited'));
   if (scope === 'group') {
-    if (!groupId) throw new ApiError('invalid_input', 'groupId: required');
+    if (!groupId) throw invalidField('groupId', 'required');
     return onOffer.where('groupId', '=', groupId);
   }
   if (lat === undefined || lng === undefined) {
@@ -101,12 +96,12 @@ export async function listRides(
     const earliest = fromNow(context.clock, -LIMITS.trackHours * HOUR_MS);
     rides = rides.where('startsAt', '>', earliest);
   }
-  const after = readCursor(query.cursor, sortKey);
+  const after = readCursor(query.cursor, dateAndId);
   if (after) {
     rides = rides.where(
       sql`(starts_at, id)`,
       wantsUpcoming ? '>' : '<',
-      sql`(${new Date(after[0])}, ${after[1]})`
+      sql`(${sql.join(after)})`
     );
   }
   const summaries = await loadSummaries(rides, userId);

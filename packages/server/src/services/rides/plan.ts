@@ -2,13 +2,9 @@
 
 import type { PaceBand, RideChanges } from '@softpedal/shared';
 import type { Context } from '../../context';
-import { ApiError, notFound } from '../../helpers/errors';
+import { invalidField, notFound } from '../../helpers/errors';
 import { routeVisibleTo } from '../routes/access';
 import type { RideRow } from './access';
-
-function invalid(field: string, problem: string): ApiError {
-  return new ApiError('invalid_input', `${field}: ${problem}`, { field });
-}
 
 async function bandsOfOwnGroup(
   { db }: Context,
@@ -40,7 +36,8 @@ async function chooseBand(
 
   const bands = groupId ? await bandsOfOwnGroup(context, userId, groupId) : [];
   const band = bands.find(candidate => candidate.name === name);
-  if (name && !band) throw invalid('paceBand', "not one of the group's bands");
+  if (name && !band)
+    throw invalidField('paceBand', "not one of the group's bands");
   return band ?? null;
 }
 
@@ -58,7 +55,7 @@ export async function checkPlan(
   const isAsBefore =
     visibility === before?.visibility && groupId === before?.groupId;
   if (visibility === 'group' && !groupId && !isAsBefore) {
-    throw invalid('groupId', 'required');
+    throw invalidField('groupId', 'required');
   }
   if (plan.routeId) {
     await context.db

@@ -1,7 +1,6 @@
 // Start, Pause, Resume and Finish, which may arrive long after the press.
 
 import {
-  HOUR_MS,
   isClosedPhase,
   liveStateOf,
   phaseAfter,
@@ -16,6 +15,7 @@ import { settleTrack } from '../tracks/totals';
 import { lockRide, type RideRow } from './access';
 import { attendeeIds, findAttendee, type AttendeeRow } from './attendees';
 import { announceRide } from './news';
+import { believedDate } from './pressTime';
 import { countRouteRider, joinByStarting, tellCrewOnce } from './starting';
 import { followRiders } from './state';
 
@@ -29,8 +29,7 @@ export interface PhaseChange {
 /** A press with no believable time counts as the rider's latest. */
 function timeOfPress({ clock }: Context, last: Date | null, at?: string): Date {
   const now = clock.now();
-  if (at && Date.parse(at) < now.getTime() + HOUR_MS) return new Date(at);
-  return last && last > now ? last : now;
+  return believedDate(clock, at) ?? (last && last > now ? last : now);
 }
 
 /** Call with the ride locked. */

@@ -4,7 +4,7 @@ import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { ApiError, idTaken } from '../../helpers/errors';
 import { sendFrame } from '../announce';
 import { blockedEitherWay } from '../safety/blocks';
 import { findVisibleRide, lockVisibleRide, requireOrganizer } from './access';
@@ -75,9 +75,7 @@ export async function dropRegroupPoint(
       .values({ ...wanted, rideId, creatorId: userId })
       .onConflict(conflict => conflict.doNothing())
       .returning(FIELDS)
-      .executeTakeFirstOrThrow(
-        () => new ApiError('id_taken', 'Another regroup point has this id.')
-      );
+      .executeTakeFirstOrThrow(() => idTaken('regroup point'));
   });
   await sendPoints(context, rideId);
   return point;

@@ -3,7 +3,7 @@
 import type { NewRide, Ride, RideChanges } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { idTaken } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { hasRoomFor, tierLimit } from '../plans/quota';
 import {
@@ -47,9 +47,7 @@ async function insertRide(
     })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(
-      () => new ApiError('id_taken', 'Another ride has this id.')
-    );
+    .executeTakeFirstOrThrow(() => idTaken('ride'));
   await db
     .insertInto('attendees')
     .values({ rideId: plan.id, userId, rsvp: 'going' })

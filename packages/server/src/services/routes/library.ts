@@ -1,7 +1,6 @@
 // Reads saved routes: one, a rider's own, or the community's.
 
 import {
-  dateTimeField,
   estimateSeconds,
   idField,
   type Page,
@@ -13,7 +12,7 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { dateKey, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { riderIn } from '../accounts/riders';
 import { routeIsPublicTo, routeVisibleTo } from './access';
@@ -32,7 +31,7 @@ const SUMMARY = [
 ] as const;
 
 const SORTS = {
-  newest: { column: 'createdAt', direction: 'desc', key: dateTimeField },
+  newest: { column: 'createdAt', direction: 'desc', key: dateKey },
   distance: { column: 'distanceM', direction: 'asc', key: z.int32() },
   popularity: { column: 'riderCount', direction: 'desc', key: z.int32() },
 } as const;

@@ -3,7 +3,7 @@
 import type { NewRoute, Route } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { ApiError } from '../../helpers/errors';
+import { idTaken, invalidField } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { hasRoomFor, tierLimit } from '../plans/quota';
 import { getRoute } from './library';
@@ -17,9 +17,7 @@ export async function saveRoute(
   const { id, name, visibility } = request;
   const line = await lineColumns(context, request);
   if (!line) {
-    throw new ApiError('invalid_input', 'waypoints: give these or a polyline', {
-      field: 'waypoints',
-    });
+    throw invalidField('waypoints', 'give these or a polyline');
   }
 
   await inTransaction(context, async transaction => {
@@ -45,9 +43,7 @@ export async function saveRoute(
       .where('id', '=', id)
       .where('ownerId', '=', userId)
       .where('deletedAt', 'is', null)
-      .executeTakeFirstOrThrow(
-        () => new ApiError('id_taken', 'Another route has this id.')
-      );
+      .executeTakeFirstOrThrow(() => idTaken('route'));
   });
   await announceChange(context, [userId], 'routes');
   return getRoute(context, userId, id);

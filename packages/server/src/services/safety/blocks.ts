@@ -17,3 +17,14 @@ export function blockedEitherWay(
     where followee_id = ${userId} and status = 'blocked'
   ), false)`;
 }
+
+/** One way only, for what must look as usual to the rider who is blocked. */
+export function hasBlocked(
+  userId: RiderId,
+  other: RiderId
+): RawBuilder<boolean> {
+  return sql<boolean>`coalesce(${other} in (
+    select follower_id from follows
+    where followee_id = ${userId} and status = 'blocked'
+  ), false)`;
+}

@@ -1,12 +1,12 @@
-// Following and blocking. A row is never deleted and only its followee sets its
-// scope, so nothing that a follower does wins back what was denied.
+// Following. A row is never deleted and only its followee sets its scope, so
+// nothing that a follower does wins back what was denied.
 
 import type { Follow, FollowStatus, Scope } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { RateLimit } from '../../db/rateLimiter';
-import { ApiError, notFound } from '../../helpers/errors';
+import { ApiError, invalidField, notFound } from '../../helpers/errors';
 import { announceChange, announcePrivacyChange } from '../announce';
 import { notify } from '../notifications/notify';
 import { lockRiders } from './lockRiders';
@@ -16,7 +16,7 @@ export type Pair = Pick<Follow, 'followerId' | 'followeeId'>;
 
 const REQUESTS: RateLimit = { name: 'follow', tries: 300, perSeconds: 3600 };
 
-async function announceFollows(
+export async function announceFollows(
   context: Context,
   ...userIds: string[]
 ): Promise<void> {
@@ -57,7 +57,7 @@ export async function requestFollow(
   followeeId: string
 ): Promise<Follow> {
   if (followerId === followeeId) {
-    throw new ApiError('invalid_input', 'followeeId: that is you');
+    throw invalidField('followeeId', 'that is you');
   }
   await context.rateLimiter.spend(REQUESTS, followerId);
   const pair = { followerId, followeeId };
@@ -112,7 +112,7 @@ export function changeScope(
 }
 
 /** The follower's side of ending it, which leaves a block of them standing. */
-async function withdraw({ db }: Context, pair: Pair): Promise<void> {
+export async function withdraw({ db }: Context, pair: Pair): Promise<void> {
   await db
     .updateTable('follows')
     .set({
@@ -141,54 +141,4 @@ export async function removeFollower(
     .where('status', '!=', 'blocked')
     .execute();
   await announceFollows(context, pair.followerId, pair.followeeId);
-}
-
-async function announceBlock(
-  context: Context,
-  userId: string,
-  otherId: string
-): Promise<void> {
-  await announceFollows(context, userId, otherId);
-  await announceChange(context, [userId], 'rides', 'routes', 'threads');
-}
-
-/** Ends the follows both ways. A request of theirs goes on seeming to wait. */
-export async function block(
-  context: Context,
-  userId: string,
-  otherId: string
-): Promise<void> {
-  if (userId === otherId) {
-    throw new ApiError('invalid_input', 'userId: that is you');
-  }
-  await inTransaction(context, async context => {
-    await lockRiders(context, userId, otherId);
-    await context.db
-      .insertInto('follows')
-      .values({ followerId: otherId, followeeId: userId, status: 'blocked' })
-      .onConflict(conflict =>
-        conflict.columns(['followerId', 'followeeId']).doUpdateSet({
-          status: 'blocked',
-          seemsRequested: sql`follows.seems_requested or follows.status = 'requested'`,
-        })
-      )
-      .execute();
-    await withdraw(context, { followerId: userId, followeeId: otherId });
-  });
-  await announceBlock(context, userId, otherId);
-}
-
-export async function unblock(
-  context: Context,
-  userId: string,
-  otherId: string
-): Promise<void> {
-  await context.db
-    .updateTable('follows')
-    .set({ status: 'ended', seemsRequested: false })
-    .where('followerId', '=', otherId)
-    .where('followeeId', '=', userId)
-    .where('status', '=', 'blocked')
-    .execute();
-  await announceBlock(context, userId, otherId);
 }

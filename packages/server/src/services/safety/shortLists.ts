@@ -6,7 +6,7 @@ import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { ApiError, notFound } from '../../helpers/errors';
+import { ApiError, idTaken, notFound } from '../../helpers/errors';
 import { lockRiders } from './lockRiders';
 
 export interface ShortList {
@@ -42,7 +42,7 @@ export function addToList(
       .onConflict(conflict => conflict.doNothing())
       .execute();
     if ((await ownerOf(context, list, record.id)) !== record.userId) {
-      throw new ApiError('id_taken', 'That id is in use.');
+      throw idTaken('record');
     }
     const { count } = await db
       .selectFrom(list.table)

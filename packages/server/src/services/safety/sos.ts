@@ -1,12 +1,12 @@
 // Raising and clearing an SOS. Presses can arrive late, twice or out of order,
 // from a phone whose clock is wrong. In doubt the SOS stays on.
 
-import { HOUR_MS, type Sos } from '@softpedal/shared';
+import type { Sos } from '@softpedal/shared';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { fromNow } from '../../helpers/clock';
+import { believedDate } from '../rides/pressTime';
 import {
   getSos,
   lockAlert,
@@ -17,11 +17,6 @@ import {
 } from './sosAlerts';
 import { prepareLinks, resetLinks } from './sosLinks';
 import { tellEveryone } from './sosNews';
-
-/** Null for a press with no date, or one too far ahead to believe. */
-function believedDate({ clock }: Context, at?: string): Date | null {
-  return at && new Date(at) < fromNow(clock, HOUR_MS) ? new Date(at) : null;
-}
 
 function wasCleared({ raisedAt, clearedAt }: Alert, pressedAt: Date): boolean {
   if (!clearedAt) return false;
@@ -34,7 +29,7 @@ export async function raiseSos(
   at?: string
 ): Promise<Sos> {
   const now = context.clock.now();
-  const pressedAt = believedDate(context, at);
+  const pressedAt = believedDate(context.clock, at);
   const alertId = await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
     if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return null;
@@ -67,7 +62,7 @@ export async function clearSos(
   at?: string
 ): Promise<Sos> {
   const now = context.clock.now();
-  const pressedAt = believedDate(context, at);
+  const pressedAt = believedDate(context.clock, at);
   await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
     if (pressedAt && alert.raisedAt && pressedAt < alert.raisedAt) return;

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { fillAccount } from '../../../../dev/testing/busyRider';
+import { newChatClub } from '../../../../dev/testing/chat';
 import { newGroup } from '../../../../dev/testing/groups';
 import { storedFiles } from '../../../../dev/testing/media';
 import { newRider, signIn } from '../../../../dev/testing/riders';
@@ -127,4 +128,29 @@ test('a public ride that nobody joined is no longer offered', async () => {
   await deleteAccount(leaver);
   const { api } = await newRider(server);
   await api.get(`/rides/${ride.id}`).expect(404);
+});
+
+test('a rider who is going can cancel the ride of a deleted organizer', async () => {
+  const leaver = await newRider(server);
+  const friend = await newRider(server);
+  const ride = await newRide(leaver);
+  await joinRide(friend, ride);
+  await deleteAccount(leaver);
+  expect((await press(friend, ride, 'cancel')).state).toBe('cancelled');
+});
+
+test("a club's ride passes to an admin before a plain member", async () => {
+  const { ana, ben, cat, group } = await newChatClub(server);
+  const ride = await newRide(cat, { visibility: 'group', groupId: group.id });
+  for (const rider of [ben, ana]) await joinRide(rider, ride);
+  await deleteAccount(cat);
+  const { body } = await ben.api.get(`/rides/${ride.id}`);
+  expect(body.organizerId).toBe(ana.id);
+});
+
+test('an account can be deleted during its own SOS', async () => {
+  const leaver = await newRider(server);
+  await raiseSos(leaver, (await newRide(leaver)).id);
+  await deleteAccount(leaver);
+  expect(await tablesHolding(leaver.id)).toEqual([]);
 });

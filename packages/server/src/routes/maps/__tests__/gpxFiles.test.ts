@@ -49,6 +49,8 @@ test.each([
   ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
   ['a byte-order mark and blank lines', `\uFEFF\n\n${CLEAN}\n\n`],
   ['Latin-1 accents', Buffer.from(CLEAN, 'latin1')],
+  ['UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le').swap16()],
   ['spaces around numbers', CLEAN.replace(/(lat="|<ele>)/g, '$1 \n ')],
   ['decimal commas', CLEAN.replace(/(41|174|60)\./g, '$1,')],
   ['a namespace prefix', CLEAN.replace(/<(\/?)(?=\w)/g, '<$1g:')],

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import path from 'node:path';
 import { HOUR_MS } from '@softpedal/shared';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
+  beginUpload,
   newPhoto,
   storedFiles,
   upload,
@@ -12,8 +12,11 @@ import {
 } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { mediaJobs } from '../../../jobs/mediaJobs';
 import { mediaFolder, writeLooseFiles } from '../../../services/media/files';
+import {
+  sweepIncomingFiles,
+  sweepLooseFiles,
+} from '../../../services/media/removal';
 
 const server = await startTestServer();
 const { context } = server;
@@ -49,7 +52,8 @@ async function leaveFilesAsACrashWould() {
 async function sweepAfter(ms) {
   server.skipTime(ms);
   onTestFinished(() => server.skipTime(-ms));
-  for (const job of mediaJobs) await job.run(context);
+  await sweepLooseFiles(context);
+  await sweepIncomingFiles(context);
 }
 
 test.each(['incoming', 'full'])(
@@ -63,21 +67,11 @@ test.each(['incoming', 'full'])(
 );
 
 test('an upload whose connection is cut leaves no file', async () => {
-  const sending = request(`${server.url}/media`, {
-    method: 'POST',
-    headers: {
-      Authorization: `Bearer ${rider.accessToken}`,
-      'Content-Type': 'multipart/form-data; boundary=b',
-    },
-  }).on('error', () => undefined);
-  sending.write(
-    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
-  );
-  sending.write(wavBytes(1));
+  const sending = beginUpload(server, rider, randomUUID());
   await expect
     .poll(() => storedFiles(server), patiently)
     .not.toEqual(filesBefore);
-  sending.destroy();
+  sending.cut();
   await expect.poll(() => storedFiles(server), patiently).toEqual(filesBefore);
 });
 

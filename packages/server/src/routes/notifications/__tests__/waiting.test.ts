@@ -5,7 +5,7 @@ import { newChatClub, readUpTo, say } from '../../../../dev/testing/chat';
 import { removeMember } from '../../../../dev/testing/groups';
 import { newRider, signIn } from '../../../../dev/testing/riders';
 import { joinRide, newRide, press } from '../../../../dev/testing/rides';
-import { block } from '../../../../dev/testing/safety';
+import { askToFollow, block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { notify } from '../../../services/notifications/notify';
@@ -64,6 +64,14 @@ test.each([
   const club = await missedMessage();
   await change(club);
   expect(await waitingFor(club.ben)).toEqual([]);
+});
+
+test('a block takes the notifications that name the blocked rider', async () => {
+  const { ana, ben } = await newChatClub(server);
+  await askToFollow(ben, ana);
+  await expect.poll(() => waitingFor(ana), { timeout: 15_000 }).toHaveLength(1);
+  await block(ana, ben);
+  expect(await waitingFor(ana)).toEqual([]);
 });
 
 test('a deleted message takes its preview with it', async () => {

@@ -64,7 +64,7 @@ export function cuesOf(maneuvers: Maneuver[], distances: number[]): Cue[] {
   });
 }
 
-export function isTurn({ manoeuvre }: Cue): boolean {
+function isTurn({ manoeuvre }: Cue): boolean {
   return manoeuvre !== 'start' && manoeuvre !== 'arrive';
 }
 

@@ -1,7 +1,7 @@
 // Makes a plan of a line that a rider brings. Its shape stays as it is.
 
 import { decodeLine, type LatLng, type RoutePlan } from '@softpedal/shared';
-import { ApiError } from '../../../helpers/errors';
+import { invalidField } from '../../../helpers/errors';
 import { lengthOf, refuseIfTooLong, toPlan, type Heights } from './course';
 import { matchLine } from './matchLine';
 import type { Valhalla } from './valhalla';
@@ -16,18 +16,17 @@ export function isOnEarth({ lat, lng }: LatLng): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }
 
-function invalid(field: keyof GivenLine, problem: string): ApiError {
-  return new ApiError('invalid_input', `${field}: ${problem}`, { field });
-}
-
 export function readGivenLine({ polyline, elevations }: GivenLine): LatLng[] {
   const points = decodeLine(polyline);
   const lengthM = lengthOf(points);
   if (lengthM === 0 || !points.every(isOnEarth)) {
-    throw invalid('polyline', 'not a line of two or more places');
+    throw invalidField('polyline', 'not a line of two or more places');
   }
   if (elevations && elevations.length !== points.length) {
-    throw invalid('elevations', 'give one height for each point of the line');
+    throw invalidField(
+      'elevations',
+      'give one height for each point of the line'
+    );
   }
   refuseIfTooLong(lengthM);
   return points;

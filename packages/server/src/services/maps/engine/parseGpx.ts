@@ -1,6 +1,7 @@
 // Reads the tracks and routes of a GPX file, version 1.0 or 1.1.
 
 import { setImmediate } from 'node:timers/promises';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { heightField, type LatLng } from '@softpedal/shared';
 import { SaxesParser } from 'saxes';
 import { ApiError } from '../../../helpers/errors';
@@ -71,7 +72,7 @@ function createParser({ tracks, routes }: Gpx): SaxesParser {
 }
 
 export async function parseGpx(file: Uint8Array): Promise<Gpx> {
-  const text = new TextDecoder().decode(file).trim();
+  const text = legacyHookDecode(file).trim();
   if (!text) throw new ApiError('gpx_empty', 'The file is empty.');
   const gpx: Gpx = { tracks: [], routes: [] };
   const parser = createParser(gpx);

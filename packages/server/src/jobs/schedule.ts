@@ -1,0 +1,35 @@
+// The timed work. Each job finds what is due, so the next run makes up for one
+// that failed.
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@softpedal/shared';
+import type { Context } from '../context';
+import { removeExpired } from '../services/accounts/expiry';
+import { sweepIncomingFiles, sweepLooseFiles } from '../services/media/removal';
+import {
+  forgetPastReminders,
+  sendRideReminders,
+} from '../services/notifications/reminders';
+import { dropExpiredNotifications } from '../services/notifications/waiting';
+import { renewDueSubscriptions } from '../services/plans/subscriptions';
+import { purgeDeletedRides } from '../services/rides/ending';
+import { closeSilentRecordings } from '../services/rides/silence';
+import { purgeDeletedRoutes } from '../services/routes/purgeRoutes';
+
+export interface Job {
+  name: string;
+  everyMs: number;
+  run(context: Context): Promise<void>;
+}
+
+export const JOBS: Job[] = [
+  { name: 'reminders', everyMs: MINUTE_MS, run: sendRideReminders },
+  { name: 'silence', everyMs: 10 * MINUTE_MS, run: closeSilentRecordings },
+  { name: 'subscriptions', everyMs: HOUR_MS, run: renewDueSubscriptions },
+  { name: 'signIns', everyMs: HOUR_MS, run: removeExpired },
+  { name: 'pastReminders', everyMs: HOUR_MS, run: forgetPastReminders },
+  { name: 'notifications', everyMs: HOUR_MS, run: dropExpiredNotifications },
+  { name: 'looseFiles', everyMs: HOUR_MS, run: sweepLooseFiles },
+  { name: 'incomingFiles', everyMs: HOUR_MS, run: sweepIncomingFiles },
+  { name: 'deletedRides', everyMs: DAY_MS, run: purgeDeletedRides },
+  { name: 'deletedRoutes', everyMs: DAY_MS, run: purgeDeletedRoutes },
+];

@@ -1,0 +1,21 @@
+// Stops one account from flooding an instance with costly calls. It guards this
+// process and no secret, so it counts in memory and costs no query.
+
+import type { RequestHandler } from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { refuseAsLimited } from '../db/rateLimiter';
+
+const CALLS_A_MINUTE = 6000;
+/** A file counts as one more call for each piece of this size. */
+const BYTES_A_CALL = 50_000;
+
+/** The routes that share one of these share its count. */
+export function throttle(callsAMinute = CALLS_A_MINUTE): RequestHandler {
+  const counter = new RateLimiterMemory({ points: callsAMinute, duration: 60 });
+  return async ({ userId, body }, _response, next) => {
+    const fileBytes = Buffer.isBuffer(body) ? body.length : 0;
+    const calls = 1 + Math.floor(fileBytes / BYTES_A_CALL);
+    await counter.consume(userId, calls).catch(refuseAsLimited);
+    next();
+  };
+}
