@@ -4,6 +4,7 @@
 import {
   SAMPLE_INTERVAL_MS,
   SECOND_MS,
+  slotOf,
   type TimedPoint,
 } from '@softpedal/shared';
 import { queueRideChanges } from '../outbox/rideEvents';
@@ -25,15 +26,6 @@ export interface Ticker {
   /** Call just after it resumes. */
   resume(): void;
   end(): void;
-}
-
-/**
- * Numbers the five seconds that `now` falls in. The phones of one ride send
- * together, which the server passes on as one frame, and other rides apart.
- */
-function slotOf(now: number, rideId: string): number {
-  const offsetMs = parseInt(rideId.slice(0, 4), 16);
-  return Math.floor((now + offsetMs) / SAMPLE_INTERVAL_MS);
 }
 
 export function startTicker(

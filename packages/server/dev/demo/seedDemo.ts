@@ -41,13 +41,11 @@ async function rideYesterday(
   for (const { api } of riders)
     await api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'going' });
   for (const rider of riders) await rideWholeRoute(rider, ride, route);
-  await ana.api
-    .post(`/groups/${CLUB_ID}/posts`)
-    .send({
-      id: demoId(ride.id, 'post'),
-      rideId: ride.id,
-      caption: 'Tailwind all the way home.',
-    });
+  await ana.api.post(`/groups/${CLUB_ID}/posts`).send({
+    id: demoId(ride.id, 'post'),
+    rideId: ride.id,
+    caption: 'Tailwind all the way home.',
+  });
 }
 
 /** Gives the club's next ride, or null where the region has no café loop. */

@@ -8,18 +8,21 @@ import { es } from './es';
 import { fr } from './fr';
 import { nl } from './nl';
 
+// A namespace of its own keeps these keys apart from the app's.
 declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
+  interface ResourceNamespaceMap {
+    server: typeof en;
   }
 }
 
-export const resources: Record<Language, { translation: object }> = {
-  en: { translation: en },
-  de: { translation: de },
-  fr: { translation: fr },
-  es: { translation: es },
-  nl: { translation: nl },
+export type Translate = TFunction<'server'>;
+
+export const resources: Record<Language, { server: object }> = {
+  en: { server: en },
+  de: { server: de },
+  fr: { server: fr },
+  es: { server: es },
+  nl: { server: nl },
 };
 
 const i18n = createInstance();
@@ -30,6 +33,6 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export function translator(language: Language): TFunction {
-  return i18n.getFixedT(language);
+export function translator(language: Language): Translate {
+  return i18n.getFixedT(language, 'server');
 }

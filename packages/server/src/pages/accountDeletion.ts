@@ -2,9 +2,8 @@
 // with no app can delete theirs here, with a code sent by e-mail.
 
 import type { Language } from '@softpedal/shared';
-import type { TFunction } from 'i18next';
 import { html, type Html } from '../helpers/html';
-import { translator } from '../i18n';
+import { translator, type Translate } from '../i18n';
 import { renderPage } from './page';
 
 export interface DeletionStep {
@@ -32,14 +31,14 @@ const FORM_STYLE = html`<style>
   }
 </style>`;
 
-function problemNote({ problem }: DeletionStep, t: TFunction): Html | null {
+function problemNote({ problem }: DeletionStep, t: Translate): Html | null {
   if (!problem) return null;
   return html`<p role="alert">
     <strong>${t(`accountPage.problem.${problem}`)}</strong>
   </p>`;
 }
 
-function askEmail(step: DeletionStep, t: TFunction): Html {
+function askEmail(step: DeletionStep, t: Translate): Html {
   return html`
     <p>${t('accountPage.inApp')}</p>
     <h2>${t('accountPage.removedTitle')}</h2>
@@ -58,7 +57,7 @@ function askEmail(step: DeletionStep, t: TFunction): Html {
   `;
 }
 
-function askCode(step: DeletionStep, t: TFunction): Html {
+function askCode(step: DeletionStep, t: Translate): Html {
   return html`
     <form method="post">
       <input name="email" type="hidden" value="${step.email}" />
@@ -77,7 +76,7 @@ function askCode(step: DeletionStep, t: TFunction): Html {
   `;
 }
 
-function deleted({ email }: DeletionStep, t: TFunction): Html {
+function deleted({ email }: DeletionStep, t: Translate): Html {
   return html`<p>${t('accountPage.deleted', { email })}</p>`;
 }
 

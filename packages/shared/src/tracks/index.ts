@@ -7,5 +7,6 @@ export {
   type TimedPoint,
 } from './fixes';
 export { cleanSamples, trackLines, visibleSamples } from './samples';
+export * from './slots';
 export * from './stillness';
 export * from './totals';

@@ -32,7 +32,7 @@ async function invitePageIn(acceptedLanguages) {
 test.each(LANGUAGES)(
   '%s has every key, placeholder and plural form',
   language => {
-    expect(outlineOf(resources[language].translation)).toEqual(
+    expect(outlineOf(resources[language].server)).toEqual(
       outlineRequiredOf(language, en)
     );
   }

@@ -24,7 +24,7 @@ export async function startSession(
 }
 
 export async function checkAccessToken(
-  context: Context,
+  context: Pick<Context, 'db' | 'settings' | 'clock'>,
   accessToken: string
 ): Promise<Session> {
   const session = await readToken(context, 'access', accessToken);

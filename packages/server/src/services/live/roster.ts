@@ -34,7 +34,7 @@ export type Roster = Map<string, RosterRider>;
 
 /** One statement, so that it is all true of the same instant. */
 export async function loadRoster(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   rideId: string
 ): Promise<Roster> {
   const { rows } = await sql<RosterRider>`

@@ -7,7 +7,7 @@ import {
   type Notice,
   type PushPayload,
 } from '@softpedal/shared';
-import type { TFunction } from 'i18next';
+import type { Translate } from '../../i18n';
 
 const PREVIEW_CHARACTERS = 140;
 
@@ -17,13 +17,13 @@ type RideNotice = Extract<Notice, { rideId: string }>;
 /** It has an `id` where the same notice can be made twice. */
 type Wording = Omit<PushPayload, 'id' | 'kind'> & { id?: string };
 
-function nameIn({ riderName }: { riderName: string }, t: TFunction): string {
+function nameIn({ riderName }: { riderName: string }, t: Translate): string {
   return riderName || t('notifications.unnamedRider');
 }
 
 function preview(
   { type, body }: MessageNotice['message'],
-  t: TFunction
+  t: Translate
 ): string {
   const text = shorten(body, PREVIEW_CHARACTERS);
   if (type === 'text') return text;
@@ -31,7 +31,7 @@ function preview(
   return text ? `${label} · ${text}` : label;
 }
 
-function wordMessage(notice: MessageNotice, t: TFunction): Wording {
+function wordMessage(notice: MessageNotice, t: Translate): Wording {
   const { message, channelTitle } = notice;
   const riderName = nameIn(notice, t);
   const text = preview(message, t);
@@ -44,7 +44,7 @@ function wordMessage(notice: MessageNotice, t: TFunction): Wording {
   };
 }
 
-function wordRideNotice(notice: RideNotice, t: TFunction): Wording {
+function wordRideNotice(notice: RideNotice, t: Translate): Wording {
   const { rideId, rideTitle } = notice;
   const about = {
     rideId,
@@ -89,7 +89,7 @@ function wordRideNotice(notice: RideNotice, t: TFunction): Wording {
   }
 }
 
-export function wordNotice(notice: Notice, t: TFunction): Wording {
+export function wordNotice(notice: Notice, t: Translate): Wording {
   if (notice.kind === 'message') return wordMessage(notice, t);
   if (notice.kind !== 'followRequest') return wordRideNotice(notice, t);
   return {

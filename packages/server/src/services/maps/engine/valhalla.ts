@@ -14,7 +14,7 @@ import {
 
 export const SNAP_WITHIN_M = 500;
 
-const ROAD_BIKE = {
+export const ROAD_BIKE = {
   costing: 'bicycle',
   costing_options: {
     bicycle: {
