@@ -2,7 +2,7 @@
 
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { mailedCode, server } from './accounts';
+import { server } from './accounts';
 import { browser } from './browser';
 
 /** With no account it opens at sign-in. `screen` takes Playwright's options. */
@@ -44,14 +44,6 @@ export async function openPhone(
     openLink: link =>
       page.evaluate(url => globalThis.phone.world.openLink(url), link),
     relaunch: () => page.reload(),
-
-    async signIn(email) {
-      await phone.type('E-mail', email);
-      await phone.press('Send code');
-      await phone.sees('Check your e-mail');
-      await phone.type('Code', await mailedCode(email));
-      await phone.press('Sign in');
-    },
 
     /** Saves a picture of the screen when SCREENSHOT_DIR is set. */
     async screenshot(name) {

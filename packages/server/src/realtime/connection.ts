@@ -7,12 +7,15 @@ import {
   type ServerFrame,
 } from '@softpedal/shared';
 import type { RawData, WebSocket } from 'ws';
+import { z } from 'zod';
 
 /** A viewer with this much unread has stopped reading. */
 const MOST_UNREAD_BYTES = 1_000_000;
 const MOST_QUIET_CHECKS = 3;
 const FRAMES_READ_PER_SECOND = 100;
 const FRAMES_BORNE_PER_SECOND = 1000;
+
+const compiledFrame = z.compile(phoneFrame);
 
 export class Connection {
   private quietChecks = 0;
@@ -48,7 +51,7 @@ export class Connection {
     this.quietChecks = 0;
     if (this.isFlooding()) return null;
     try {
-      return phoneFrame.parse(JSON.parse(String(data)));
+      return compiledFrame.parse(JSON.parse(String(data)));
     } catch {
       return null;
     }

@@ -6,6 +6,7 @@ import type { PreparedRoute } from './preparedRoute';
 
 const STRAY_FIXES_TO_WARN = 3;
 const BACK_ON_WITHIN_M = 30;
+const MOST_CUES = 5;
 /** A cue stays up until the turn is surely behind the rider. */
 const TURN_TAKEN_M = 15;
 /** Slipping back by less than this is noise, and brings no old cue back. */
@@ -30,7 +31,7 @@ export interface TurnCue {
 
 export type Guidance =
   | { kind: 'notJoined' | 'offRoute' | 'arrived' }
-  /** `cues` has the next step first. An imported line has none. */
+  /** `cues` has the next few steps. An imported line has none. */
   | { kind: 'onRoute'; alongM: number; remainingM: number; cues: TurnCue[] };
 
 export function progressAfter(
@@ -66,6 +67,7 @@ export function guidanceFor(
         step.manoeuvre !== 'start' &&
         step.alongM + TURN_TAKEN_M > progress.furthestM
     )
+    .slice(0, MOST_CUES)
     .map(step => ({ step, inM: Math.max(0, step.alongM - alongM) }));
   return { kind: 'onRoute', alongM, remainingM, cues };
 }

@@ -24,12 +24,23 @@ export interface Motion {
   earlier: TimedPoint[];
   /** A fix for about every 100 m of the last 2 km, oldest first. */
   trail: TimedPoint[];
+  /** The recent pace along the trail, which one red light does not change. */
+  paceKmh: number | undefined;
 }
 
 function trailAfter(trail: TimedPoint[], fix: TimedPoint): TimedPoint[] {
   const crumb = trail.at(-1);
   if (crumb && metresBetween(crumb, fix) < CRUMB_SPACING_M) return trail;
   return [...trail.slice(1 - MOST_CRUMBS), fix];
+}
+
+function paceAlong(trail: TimedPoint[]): number | undefined {
+  const crumbs = trail.slice(-CRUMBS_FOR_PACE);
+  const speeds = crumbs
+    .slice(1)
+    .map((crumb, index) => kmhBetween(crumbs[index] ?? crumb, crumb))
+    .filter(kmh => kmh >= RIDING_KMH.min);
+  return forwardMedian(speeds);
 }
 
 export function motionAfter(
@@ -45,12 +56,14 @@ export function motionAfter(
       ].filter(({ t }) => t < fix.t)
     : [];
   const kmh = reportedKmh ?? (earlier[0] ? kmhBetween(earlier[0], fix) : 0);
+  const trail = trailAfter(motion?.trail ?? [], fix);
   return {
     fix,
     fixedAt,
     speedKmh: kmh < RIDING_KMH.min ? 0 : Math.min(kmh, RIDING_KMH.max),
     earlier,
-    trail: trailAfter(motion?.trail ?? [], fix),
+    trail,
+    paceKmh: trail === motion?.trail ? motion.paceKmh : paceAlong(trail),
   };
 }
 
@@ -74,16 +87,7 @@ export function pointBeyondFix(
   return pointBetween(from, fix, 1 + metres / headingM);
 }
 
-/** The rider's recent pace, which one red light does not change. */
-function paceKmh({ trail, speedKmh }: Motion): number {
-  const crumbs = trail.slice(-CRUMBS_FOR_PACE);
-  const speeds = crumbs
-    .slice(1)
-    .map((crumb, index) => kmhBetween(crumbs[index] ?? crumb, crumb))
-    .filter(kmh => kmh >= RIDING_KMH.min);
-  return forwardMedian(speeds) ?? (speedKmh || averageKmh());
-}
-
 export function secondsToRide(motion: Motion, metres: number): number {
-  return Math.round((metres / 1000 / paceKmh(motion)) * (HOUR_MS / SECOND_MS));
+  const kmh = motion.paceKmh ?? (motion.speedKmh || averageKmh());
+  return Math.round((metres / 1000 / kmh) * (HOUR_MS / SECOND_MS));
 }

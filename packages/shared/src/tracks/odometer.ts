@@ -42,17 +42,20 @@ function startAt(sample: Sample): Odometer {
 
 /** Counts the leg up to the last sample, unless it is only noise. */
 export function closeLeg(odometer: Odometer): Odometer {
-  const { legStart, last, legMovingMs, msPerMetre } = odometer;
+  const { startedAt, last, spot, legStart, legMovingMs, msPerMetre } = odometer;
   const legM = metresBetween(legStart, last);
   const wasRidden =
     legM > 0 && kmhBetween(legStart, last) >= SLOWEST_MOVING_KMH;
   if (!wasRidden && legM < SHORTEST_LEG_M) return odometer;
   // A leg with a stop in it is timed at the pace from before the stop.
   const legMs = wasRidden ? legMovingMs : legM * msPerMetre;
+  // Spelled out, since spreading a spread object is three times as slow in V8.
   return {
-    ...odometer,
+    startedAt,
     distanceM: odometer.distanceM + legM,
     movingMs: odometer.movingMs + legMs,
+    last,
+    spot,
     legStart: last,
     legMovingMs: 0,
     legPathM: 0,

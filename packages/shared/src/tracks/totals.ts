@@ -62,9 +62,10 @@ export function trackTotals(
   samples: Sample[],
   terrainHeights: (number | null)[] = []
 ): TrackTotals {
+  // A new field after the spread would give each object a shape of its own in V8.
   const onTerrain = samples.map((sample, index) => ({
-    ...sample,
     terrainM: terrainHeights[index] ?? null,
+    ...sample,
   }));
   let odometer: Odometer | null = null;
   let gainM = 0;

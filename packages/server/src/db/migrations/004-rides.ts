@@ -28,6 +28,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on rides (starts_at, id, meet_lat) where visibility = 'public';
     create index on rides (meet_lat, starts_at) where visibility = 'public';
     create index on rides (deleted_at) where deleted_at is not null;
+    create index on rides (id) where not saved;
 
     create table attendees (
       ride_id uuid not null references rides on delete cascade,
@@ -96,5 +97,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (ride_id, user_id)
     );
     create index on tracks (user_id, started_at);
+    create index on tracks (started_at)
+      include (user_id, ride_id, visible_distance_m);
   `.execute(db);
 }

@@ -2,17 +2,20 @@
 
 import { idParams, sampleBatch } from '@softpedal/shared';
 import { Router } from 'express';
+import { z } from 'zod';
 import type { Context } from '../../context';
 import { trackAsGpx, trackFor } from '../../services/tracks/tracks';
 import { uploadSamples } from '../../services/tracks/uploads';
 import { riderParams } from './attendees';
+
+const compiledBatch = z.compile(sampleBatch);
 
 export function trackRoutes(context: Context): Router {
   const router = Router();
 
   router.post('/rides/:id/samples', async (request, response) => {
     const { id } = idParams.parse(request.params);
-    const { samples } = sampleBatch.parse(request.body);
+    const { samples } = compiledBatch.parse(request.body);
     const { userId } = request;
     await uploadSamples(context, userId, id, samples);
     // A phone in mid-ride has its track already, and pays for every byte.

@@ -58,7 +58,7 @@ async function routeFiles(
   ];
 }
 
-/** The JSON has every sample. The GPX, which gets passed on, has no hidden ones. */
+/** The JSON is the whole recording. The GPX, which gets passed on, leaves hidden samples out. */
 async function trackFiles(
   context: Context,
   userId: string

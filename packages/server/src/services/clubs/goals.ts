@@ -5,10 +5,9 @@ import {
   type Contribution,
   type GroupGoal,
   type GroupGoalQuery,
-  type Page,
 } from '@softpedal/shared';
 import { addWeeks } from 'date-fns/addWeeks';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
@@ -18,39 +17,53 @@ import { riderIn } from '../accounts/riders';
 import { blockedEitherWay } from '../safety/blocks';
 import { requireMember } from './access';
 
-type Ridden = AliasedRawBuilder<{ userId: string; km: number }, 'ridden'>;
-
-/** A member counts from the week in which they joined. */
-function kmByMember(groupId: string, from: Date, until: Date): Ridden {
-  return sql<{ userId: string; km: number }>`(
-    select user_id, round(sum(visible_distance_m) / 1000.0)::integer as km
-    from memberships
-    join tracks using (user_id)
-    join rides on rides.id = tracks.ride_id
-    where memberships.group_id = ${groupId} and joined_at < ${until}
-      and started_at >= ${from} and started_at < ${until} and rides.saved
-    group by user_id
-  )`.as('ridden');
+interface Tally {
+  totalKm: number;
+  myKm: number;
+  riders: Contribution[];
 }
 
-async function listContributions(
+/** A member counts from the week in which they joined. */
+function kmByMember(
+  groupId: string,
+  from: Date,
+  until: Date
+): RawBuilder<unknown> {
+  return sql`
+    select user_id, round(sum(visible_distance_m) / 1000.0)::integer as km
+    from memberships join tracks using (user_id)
+    where group_id = ${groupId} and joined_at < ${until}
+      and started_at >= ${from} and started_at < ${until}
+      and not exists (select from rides where id = tracks.ride_id and not saved)
+    group by user_id`;
+}
+
+/** The totals count everyone. The page leaves out riders who are blocked. */
+function tally(
   { db }: Context,
   userId: string,
-  ridden: Ridden,
+  ridden: RawBuilder<unknown>,
   cursor: string | undefined
-): Promise<Page<Contribution>> {
-  let query = db
-    .selectFrom(ridden)
-    .select([riderIn('ridden.userId').as('rider'), 'km'])
-    .where(row => row.not(blockedEitherWay(userId, row.ref('ridden.userId'))))
-    .orderBy('km', 'desc')
-    .orderBy('userId', 'desc')
-    .limit(PAGE_LIMIT);
+): Promise<Tally> {
   const after = readCursor(cursor, z.tuple([z.int32(), idField]));
-  if (after) {
-    query = query.where(sql<boolean>`(km, user_id) < (${sql.join(after)})`);
-  }
-  return toPage(await query.execute(), ({ km, rider }) => [km, rider.id]);
+  return db
+    .with('ridden', () => sql`(${ridden})`)
+    .selectFrom('ridden')
+    .select([
+      sql<number>`coalesce(sum(km), 0)`.as('totalKm'),
+      sql<number>`coalesce(sum(km) filter (where user_id = ${userId}), 0)`.as(
+        'myKm'
+      ),
+      sql<Contribution[]>`array(
+        select json_build_object('rider', ${riderIn('page.userId')}, 'km', km)
+        from ridden page
+        where not ${blockedEitherWay(userId, sql.ref('page.userId'))}
+          and ${after ? sql`(km, user_id) < (${sql.join(after)})` : true}
+        order by km desc, user_id desc
+        limit ${PAGE_LIMIT}
+      )`.as('riders'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function getGroupGoal(
@@ -71,15 +84,7 @@ export async function getGroupGoal(
   const from = new Date(monday);
   const until = new Date(addWeeks(monday, 1));
   const ridden = kmByMember(groupId, from, until);
-  const totals = await db
-    .selectFrom(ridden)
-    .select([
-      sql<number>`coalesce(sum(km), 0)`.as('totalKm'),
-      sql<number>`coalesce(sum(km) filter (where user_id = ${userId}), 0)`.as(
-        'myKm'
-      ),
-    ])
-    .executeTakeFirstOrThrow();
+  const { riders, ...totals } = await tally(context, userId, ridden, cursor);
 
   return {
     groupId,
@@ -87,6 +92,6 @@ export async function getGroupGoal(
     weekEndsAt: until.toISOString(),
     goalKm: weeklyGoalKm,
     ...totals,
-    contributions: await listContributions(context, userId, ridden, cursor),
+    contributions: toPage(riders, ({ km, rider }) => [km, rider.id]),
   };
 }

@@ -116,11 +116,18 @@ export async function returnToRides(
   return ridden.map(place => place.rideId);
 }
 
+/** Years of rides that are over have no live map to tell. */
 export async function announceRides(
-  { bus }: Context,
+  { bus, db }: Context,
   rideIds: string[]
 ): Promise<void> {
+  const open = await db
+    .selectFrom('rides')
+    .select('id as rideId')
+    .where(sql<boolean>`id = any(${rideIds})`)
+    .where('state', 'not in', ['finished', 'cancelled'])
+    .execute();
   await Promise.all(
-    rideIds.map(rideId => bus.publish({ kind: 'rideChanged', rideId }))
+    open.map(({ rideId }) => bus.publish({ kind: 'rideChanged', rideId }))
   );
 }

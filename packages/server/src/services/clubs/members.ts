@@ -14,11 +14,11 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { wordsIn } from '../../db/search';
 import { notFound } from '../../helpers/errors';
-import { photoUrl } from '../accounts/riders';
+import { photoUrlFor } from '../accounts/riders';
 import { lockMember, requireMember } from './access';
 import { announceToGroup } from './announceToGroup';
-import { hasEveryWord } from './search';
 import { setRole, stepDown } from './succession';
 
 // Admins sort first. Only the start of a name counts, to keep cursors short.
@@ -28,6 +28,7 @@ const cursorShape = z.tuple([z.enum(GROUP_ROLES), storableText, idField]);
 
 async function findMembers(
   { db }: Context,
+  viewerId: string,
   groupId: string,
   conditions: Expression<SqlBool>[]
 ): Promise<Member[]> {
@@ -35,7 +36,7 @@ async function findMembers(
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['groupId', 'userId', 'role', 'joinedAt', 'displayName'])
-    .select(photoUrl.as('photoUrl'))
+    .select(photoUrlFor(viewerId).as('photoUrl'))
     .where('groupId', '=', groupId)
     .where(query => query.and(conditions))
     .orderBy(sortKey)
@@ -52,10 +53,11 @@ export async function listMembers(
 ): Promise<Page<Member>> {
   await requireMember(context, userId, groupId);
   const after = readCursor(cursor, cursorShape);
-  const conditions = q ? [hasEveryWord(sql.ref('displayName'), q)] : [];
+  const conditions = q ? wordsIn(sql`search_name`, q) : [];
   if (after) conditions.push(sql`(${sortKey}) > (${sql.join(after)})`);
 
-  return toPage(await findMembers(context, groupId, conditions), member => [
+  const members = await findMembers(context, userId, groupId, conditions);
+  return toPage(members, member => [
     member.role,
     [...member.displayName].slice(0, SORTED_CHARACTERS).join(''),
     member.userId,
@@ -75,7 +77,7 @@ export async function updateMember(
     await setRole(context, memberId, groupId, role);
   });
   await announceToGroup(context, groupId, 'groups');
-  const [member] = await findMembers(context, groupId, [
+  const [member] = await findMembers(context, userId, groupId, [
     sql`user_id = ${memberId}`,
   ]);
   if (!member) throw notFound('member');

@@ -11,8 +11,8 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { wordsIn } from '../../db/search';
 import { notFound } from '../../helpers/errors';
-import { hasEveryWord } from './search';
 
 /** For a query that has the `groups` table. */
 export const memberCount = sql<number>`(
@@ -21,6 +21,7 @@ export const memberCount = sql<number>`(
 
 const isMine = sql<boolean>`own.role is not null`;
 const isPublic = sql<boolean>`groups.visibility = 'public'`;
+const searchText = sql`plain_name(name || ' ' || description)`;
 
 /** A page of groups, largest first. */
 async function findGroups(
@@ -76,7 +77,7 @@ export async function listGroups(
   const after = readCursor(cursor, z.tuple([z.int32(), idField]));
   const conditions =
     scope === 'mine' ? [isMine] : [isPublic, sql<boolean>`not ${isMine}`];
-  if (q) conditions.push(hasEveryWord(sql`name || ' ' || description`, q));
+  if (q) conditions.push(...wordsIn(searchText, q));
   if (after) conditions.push(sql`(${memberCount}, id) < (${sql.join(after)})`);
 
   const groups = await findGroups(context, userId, conditions);

@@ -32,7 +32,10 @@ export interface RosterRider {
 /** The riders who are going, by id. */
 export type Roster = Map<string, RosterRider>;
 
-/** One statement, so that it is all true of the same instant. */
+/**
+ * One statement, so that it is all true of the same instant. `is true` has
+ * PostgreSQL hash the attendees once, and not join them again for each rider.
+ */
 export async function loadRoster(
   { db }: Pick<Context, 'db'>,
   rideId: string
@@ -52,9 +55,9 @@ export async function loadRoster(
           follower_id, json_build_object('status', status, 'scope', scope)
         ), '{}')
         from follows
-        where followee_id = going.user_id and follower_id = any(array(
+        where followee_id = going.user_id and (follower_id in (
           select user_id from attendees where ride_id = ${rideId}
-        ))
+        )) is true
       ) as followers
     from attendees going join settings using (user_id)
     where ride_id = ${rideId} and rsvp = 'going'

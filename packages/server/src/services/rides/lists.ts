@@ -31,13 +31,13 @@ function meetsNear({ lat, lng }: LatLng): RawBuilder<boolean> {
       >= cosd(${NEARBY_DEGREES})`;
 }
 
+// Ids go in as an array, so that rides are read by key and the table is not scanned.
 function answered(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
-  return sql<boolean>`rides.id in (
+  return sql<boolean>`rides.id = any(array(
     select ride_id from attendees where user_id = ${userId} and rsvp = ${rsvp}
-  )`;
+  ))`;
 }
 
-/** As an array, so that rides are read by key and the table is not scanned. */
 function meantFor(userId: string): RawBuilder<boolean> {
   return sql<boolean>`rides.id = any(array(
     select ride_id from attendees where user_id = ${userId}

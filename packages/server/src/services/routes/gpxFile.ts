@@ -35,7 +35,8 @@ function point(tag: string, { lat, lng }: LatLng, content: string): string {
   return `<${tag} lat="${lat.toFixed(6)}" lon="${lng.toFixed(6)}">${content}</${tag}>`;
 }
 
-function trackPoint({ ele, t, powerW, ...position }: GpxTrackPoint): string {
+function trackPoint(position: GpxTrackPoint): string {
+  const { ele, t, powerW } = position;
   const time = t === undefined ? t : new Date(t).toISOString();
   const power = element('power', powerW?.toFixed(0));
   const extensions = power && `<extensions>${power}</extensions>`;

@@ -14,8 +14,9 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { wordsIn } from '../../db/search';
 import { notFound } from '../../helpers/errors';
-import { photoUrl } from '../accounts/riders';
+import { photoUrlFor } from '../accounts/riders';
 
 type Condition = RawBuilder<unknown>;
 
@@ -46,13 +47,6 @@ const LISTS = {
 
 export type RiderList = keyof typeof LISTS;
 
-/** `like` can use the index; `strpos` keeps a typed % or _ a plain character. */
-function nameHolds(word: string): Condition {
-  const plain = sql`nullif(plain_name(${word}), '')`;
-  return sql`search_name like '%' || ${plain} || '%' escape ''
-    and strpos(search_name, ${plain}) > 0`;
-}
-
 /** By name, with names that begin as typed first. */
 async function pageOfProfiles(
   { db }: Context,
@@ -62,15 +56,13 @@ async function pageOfProfiles(
 ): Promise<Page<RiderProfile>> {
   const sortKey = sql`
     (not starts_with(search_name, plain_name(${q})))::int || search_name`;
-  const conditions = [included, ...(q.match(/\S+/g) ?? []).map(nameHolds)];
+  const conditions = [included, ...wordsIn(sql`search_name`, q)];
   const after = readCursor(cursor, z.tuple([storableText, idField]));
   if (after) conditions.push(sql`(${sortKey}, id) > (${sql.join(after)})`);
 
   const { rows } = await sql<RiderProfile & { sortKey: string }>`
     select id, display_name, ${sortKey} as sort_key,
-      case when 'blocked' in (mine.status, theirs.status) then null
-        else ${photoUrl}
-      end as photo_url,
+      ${photoUrlFor(viewerId)} as photo_url,
       case when mine.seems_requested then 'requested'
         when mine.status in ('requested', 'accepted') then mine.status
       end as my_follow,
@@ -121,6 +113,7 @@ export function listRiders(
   list: RiderList,
   query: RiderListQuery
 ): Promise<Page<RiderProfile>> {
-  const isListed = sql`id in (${LISTS[list](viewerId)})`;
+  // As an array, so that riders are read by key and the table is not scanned.
+  const isListed = sql`id = any(array(${LISTS[list](viewerId)}))`;
   return pageOfProfiles(context, viewerId, isListed, query);
 }

@@ -4,7 +4,10 @@
 import { TZDate } from '@date-fns/tz';
 import { feature, iso1A2Code } from '@rapideditor/country-coder';
 import type { DayHours, LatLng, Opening } from '@softpedal/shared';
-import { addDays, lightFormat, startOfDay, transpose } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { startOfDay } from 'date-fns/startOfDay';
+import { transpose } from 'date-fns/transpose';
 import { LRUCache } from 'lru-cache';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 

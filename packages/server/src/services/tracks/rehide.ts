@@ -6,9 +6,13 @@ import {
   type Circle,
 } from '@softpedal/shared';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { listZones } from '../safety/zones';
 import { settleTrack } from './totals';
+
+/** So that PostgreSQL, the map engine and this process work side by side. */
+const TRACKS_AT_ONCE = 4;
 
 async function findExposed(
   { db }: Context,
@@ -50,7 +54,8 @@ export async function rehideTracks(
       .where('userId', '=', userId)
       .where('rideId', 'in', [...new Set(rideIds)])
       .execute();
-    for (const track of tracks) await settleTrack(context, track);
+    const inTurn = pLimit(TRACKS_AT_ONCE);
+    await Promise.all(tracks.map(track => inTurn(settleTrack, context, track)));
 
     await sql`
       update samples set hidden = true

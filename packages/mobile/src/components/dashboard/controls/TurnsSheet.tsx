@@ -13,8 +13,6 @@ import AppText from '../../basics/AppText';
 import Sheet from '../../layout/Sheet';
 import Row from '../../lists/Row';
 
-const MOST_TURNS = 5;
-
 interface TurnsSheetProps {
   rideId: string;
   onClose(): void;
@@ -43,7 +41,7 @@ function ComingTurns({
         {t('dashboard.turns.toGo', { distance: format.distance(remainingM) })}
       </AppText>
       {cues.length === 0 && <AppText>{t('dashboard.turns.noSteps')}</AppText>}
-      {cues.slice(0, MOST_TURNS).map(({ step, inM }, index) => (
+      {cues.map(({ step, inM }, index) => (
         <Row
           key={index}
           glyph={CUE_GLYPHS[step.manoeuvre]}

@@ -7,7 +7,9 @@ import {
   promote,
   removeMember,
 } from '../../../../dev/testing/groups';
+import { newPhoto } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
+import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { leaveAllGroups } from '../../../services/clubs/leaving';
@@ -192,4 +194,16 @@ test('leaving every group deletes one that is left empty', async () => {
   const group = await newGroup(leaver, [], { visibility: 'public' });
   await leaveAllGroups(server.context, leaver.id);
   await stranger.api.get(`/groups/${group.id}`).expect(404);
+});
+
+test('a blocked rider is offered no photo that they could not open', async () => {
+  const dana = await newRider(server, 'Dana Holt');
+  await dana.api
+    .patch('/me')
+    .send({ photoId: (await newPhoto(dana)).id })
+    .expect(200);
+  const group = await newGroup(dana, [ben]);
+  await block(dana, ben);
+  const { body } = await ben.api.get(`/groups/${group.id}/members?q=dana`);
+  expect(body.items).toMatchObject([{ userId: dana.id, photoUrl: null }]);
 });
