@@ -47,6 +47,9 @@ body > div[style*='safe-area-inset'] {
   }
   @media (orientation: landscape) {
     padding: 0 47px 21px !important;
+    @media (max-width: 700px) {
+      padding: 0 !important;
+    }
   }
 }
 

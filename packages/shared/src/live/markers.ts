@@ -10,7 +10,7 @@ import type { RiderView } from './riderViews';
 
 const CLUSTER_M = 30;
 /** In drawing order, so that trouble lies on top. */
-const KINDS = ['signalLost', 'riders', 'help', 'sos'] as const;
+const KINDS = ['outOfDate', 'signalLost', 'riders', 'help', 'sos'] as const;
 
 export type RiderMarkerKind = (typeof KINDS)[number];
 
@@ -27,6 +27,7 @@ interface Dot extends Offset {
 export function markerKindOf(rider: RiderView): RiderMarkerKind {
   if (rider.status === 'sos') return 'sos';
   if (rider.mayNeedHelp) return 'help';
+  if (rider.isOutOfDate) return 'outOfDate';
   return rider.isSignalLost ? 'signalLost' : 'riders';
 }
 

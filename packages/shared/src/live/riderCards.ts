@@ -9,10 +9,10 @@ const ALONGSIDE_M = 30;
 
 export interface RiderCard extends Pick<
   RiderView,
-  'userId' | 'status' | 'mayNeedHelp' | 'speedKmh' | 'powerW'
+  'userId' | 'status' | 'mayNeedHelp' | 'isSignalLost' | 'speedKmh' | 'powerW'
 > {
   isOnMap: boolean;
-  /** Null unless the signal is lost. */
+  /** Null unless their signal is lost, or mine. */
   silentMinutes: number | null;
   /** `away` is a straight distance, to a rider with no place in the group. */
   whereabouts: 'ahead' | 'behind' | 'away' | 'withMe' | 'withGroup' | null;
@@ -72,12 +72,14 @@ export function riderCards({ riders, strip }: LiveView): RiderCard[] {
       userId: rider.userId,
       status: rider.status,
       mayNeedHelp: rider.mayNeedHelp,
+      isSignalLost: rider.isSignalLost,
       speedKmh: rider.speedKmh,
       powerW: rider.powerW,
       isOnMap: rider.point !== null,
-      silentMinutes: rider.isSignalLost
-        ? Math.floor(rider.silentMs / MINUTE_MS)
-        : null,
+      silentMinutes:
+        rider.isSignalLost || rider.isOutOfDate
+          ? Math.floor(rider.silentMs / MINUTE_MS)
+          : null,
       ...whereaboutsOf(rider, isFromMe),
     }));
 }

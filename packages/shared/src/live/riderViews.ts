@@ -12,6 +12,8 @@ export interface RiderView {
   mayNeedHelp: boolean;
   /** Never while I am the one offline. */
   isSignalLost: boolean;
+  /** I have been offline too long to say where they are, or who is ahead. */
+  isOutOfDate: boolean;
   /** Since the last contact. */
   silentMs: number;
   point: LatLng | null;
@@ -58,6 +60,7 @@ export function riderViews(group: LiveGroup, now: number): RiderView[] {
       const isStale = isSilent(rider, now);
       const isExpected =
         !isMe && status !== 'finished' && status !== 'notSharing';
+      const isOutOfDate = isStale && isExpected && !group.isOnline;
       const flaggedAt = group.standings.byRider.get(userId)?.flaggedAt ?? null;
       return {
         userId,
@@ -65,12 +68,14 @@ export function riderViews(group: LiveGroup, now: number): RiderView[] {
         status,
         mayNeedHelp: flaggedAt !== null,
         isSignalLost: isStale && isExpected && group.isOnline,
+        isOutOfDate,
         silentMs: now - rider.heardAt,
         point,
         speedKmh: isStale ? null : speedKmh,
         powerW: isStale ? null : powerW,
-        gapM: gapOf(group, userId, awayM),
-        awayM,
+        gapM: isOutOfDate ? null : gapOf(group, userId, awayM),
+        // The way to where an SOS was last seen is always worth telling.
+        awayM: isOutOfDate && status !== 'sos' ? null : awayM,
       };
     })
     .sort((a, b) => urgency(b) - urgency(a) || (b.gapM ?? 0) - (a.gapM ?? 0));

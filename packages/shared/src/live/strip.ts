@@ -47,7 +47,7 @@ function splitIntoRuns(group: LiveGroup, riders: RiderView[]): Run[] {
     .flatMap(rider => {
       const standing = group.standings.byRider.get(rider.userId);
       const motion = group.riders.get(rider.userId)?.motion;
-      return standing && motion
+      return standing && motion && !rider.isOutOfDate
         ? { rider, motion, placeM: standing.placeM }
         : [];
     })

@@ -50,6 +50,8 @@ export function useLiveWording(): LiveWording {
             ...figures,
             time: wait(call.lastDueSeconds),
           }),
+      call.passed.length > 0 &&
+        t('dashboard.regroup.passed', { count: call.passed.length }),
       // Otherwise "last due" would promise that everyone is coming.
       call.unknown.length > 0 &&
         t('dashboard.regroup.unknown', { count: call.unknown.length }),

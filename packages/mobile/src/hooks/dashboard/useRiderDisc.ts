@@ -12,6 +12,7 @@ import { useRiders } from './useRiders';
 
 const FILLS: Record<RiderMarkerKind, ColorName> = {
   riders: 'accentFill',
+  outOfDate: 'quietFill',
   signalLost: 'quietFill',
   help: 'warningFill',
   sos: 'dangerFill',

@@ -56,7 +56,7 @@ test('choosing a language rewords the screen at once', async () => {
 test('choosing a language rewords the screens underneath', async () => {
   await chooseGerman();
   await press('Zurück');
-  expect(await screen.findByText('Hallo, Maya')).toBeOnTheScreen();
+  expect(await screen.findByText('Solofahrt starten')).toBeOnTheScreen();
 });
 
 test.each([

@@ -73,7 +73,7 @@ export const clubs: German['clubs'] = {
     qrCode: 'QR-Code der Einladung',
     validUntil:
       'Wer diese Einladung hat, kann bis {{day}}, {{time}} beitreten.',
-    copy: 'Link kopieren',
+    copy: 'Kopieren',
     copied: 'Link kopiert',
     share: 'Teilen',
     text: 'Komm zu {{name}} auf Softpedal: {{url}}',

@@ -38,6 +38,7 @@ export const dashboard: German['dashboard'] = {
     wholeRoute: 'Ganze Route zeigen',
     markers: {
       riders: '{{names}}',
+      outOfDate: '{{names}}: letzter bekannter Standort',
       signalLost: '{{names}}: kein Signal',
       help: '{{names}}: vielleicht ist Hilfe nötig',
       sos: '{{names}}: SOS',
@@ -61,7 +62,8 @@ export const dashboard: German['dashboard'] = {
     finished: 'Fertig',
     mayNeedHelp: 'Braucht evtl. Hilfe',
     signalLost: 'Kein Signal',
-    lastHeard: 'vor {{time}}',
+    ago: 'vor {{time}}',
+    lastHeard: 'Letztes Signal vor {{time}}',
   },
   whereabouts: {
     ahead: '{{distance}} voraus',
@@ -93,7 +95,6 @@ export const dashboard: German['dashboard'] = {
     title: 'SOS von {{name}}',
     hidden: 'Die Position ist verborgen oder unbekannt.',
     onMap: 'Tippe, um zu sehen, wo.',
-    lastHeard: 'Letztes Signal vor {{time}}',
     directions: 'Weg zu {{name}}',
   },
   turns: {
@@ -130,6 +131,8 @@ export const dashboard: German['dashboard'] = {
     hint: 'Halte die Karte gedrückt, um ihn woanders zu setzen.',
     count: '{{here}} von {{total}} da',
     countWithDue: '{{here}} von {{total}} da, komplett in {{time}}',
+    passed_one: '{{count}}\u00a0schon vorbei',
+    passed_other: '{{count}}\u00a0schon vorbei',
     unknown_one: '{{count}}\u00a0unklar',
     unknown_other: '{{count}}\u00a0unklar',
     droppedBy: 'Gesetzt von {{name}}',

@@ -1,7 +1,7 @@
 import type { German } from '../languages';
 
 export const home: German['home'] = {
-  greeting: 'Hallo, {{name}}',
+  greeting: 'Hi, {{name}}',
   settings: 'Einstellungen',
   profile: 'Profil',
   requestsWait: 'Follower-Anfragen warten',

@@ -36,6 +36,7 @@ export const dashboard = {
     wholeRoute: 'Show the whole route',
     markers: {
       riders: '{{names}}',
+      outOfDate: '{{names}}: last known position',
       signalLost: '{{names}}: signal lost',
       help: '{{names}}: may need help',
       sos: '{{names}}: SOS',
@@ -59,7 +60,8 @@ export const dashboard = {
     finished: 'Finished',
     mayNeedHelp: 'May need help',
     signalLost: 'Signal lost',
-    lastHeard: '{{time}} ago',
+    ago: '{{time}} ago',
+    lastHeard: 'Last heard {{time}} ago',
   },
   whereabouts: {
     ahead: '{{distance}} ahead',
@@ -91,7 +93,6 @@ export const dashboard = {
     title: 'SOS from {{name}}',
     hidden: 'Their position is hidden or unknown.',
     onMap: 'Tap to see where.',
-    lastHeard: 'Last heard {{time}} ago',
     directions: 'Directions to {{name}}',
   },
   turns: {
@@ -125,6 +126,8 @@ export const dashboard = {
     hint: 'Press and hold the map to drop one anywhere.',
     count: '{{here}} of {{total}} here',
     countWithDue: '{{here}} of {{total}} here, last due in {{time}}',
+    passed_one: '{{count}}\u00a0gone past',
+    passed_other: '{{count}}\u00a0gone past',
     unknown_one: '{{count}}\u00a0unknown',
     unknown_other: '{{count}}\u00a0unknown',
     droppedBy: 'Dropped by {{name}}',

@@ -38,6 +38,7 @@ export const dashboard: Spanish['dashboard'] = {
     wholeRoute: 'Ver toda la ruta',
     markers: {
       riders: '{{names}}',
+      outOfDate: '{{names}}: última posición conocida',
       signalLost: '{{names}}: sin señal',
       help: '{{names}}: quizá en apuros',
       sos: '{{names}}: SOS',
@@ -61,7 +62,8 @@ export const dashboard: Spanish['dashboard'] = {
     finished: 'Ha acabado',
     mayNeedHelp: 'Quizá en apuros',
     signalLost: 'Sin señal',
-    lastHeard: 'hace {{time}}',
+    ago: 'hace {{time}}',
+    lastHeard: 'Última señal hace {{time}}',
   },
   whereabouts: {
     ahead: '{{distance}} delante',
@@ -101,7 +103,6 @@ export const dashboard: Spanish['dashboard'] = {
     title: 'SOS de {{name}}',
     hidden: 'Su posición está oculta o no se conoce.',
     onMap: 'Toca para ver dónde.',
-    lastHeard: 'Última señal hace {{time}}',
     directions: 'Cómo llegar hasta {{name}}',
   },
   turns: {
@@ -132,6 +133,9 @@ export const dashboard: Spanish['dashboard'] = {
     hint: 'Mantén pulsado el mapa para marcarlo donde quieras.',
     count: '{{here}} de {{total}} aquí',
     countWithDue: '{{here}} de {{total}} aquí, el último en {{time}}',
+    passed_one: '{{count}}\u00a0ya ha pasado',
+    passed_many: '{{count}}\u00a0ya han pasado',
+    passed_other: '{{count}}\u00a0ya han pasado',
     unknown_one: '{{count}}\u00a0sin datos',
     unknown_many: '{{count}}\u00a0sin datos',
     unknown_other: '{{count}}\u00a0sin datos',

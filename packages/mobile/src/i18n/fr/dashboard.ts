@@ -40,6 +40,7 @@ export const dashboard: French['dashboard'] = {
     wholeRoute: 'Voir tout le parcours',
     markers: {
       riders: '{{names}}',
+      outOfDate: '{{names}}\u00a0: dernière position connue',
       signalLost: '{{names}}\u00a0: signal perdu',
       help: '{{names}}\u00a0: peut-être en difficulté',
       sos: '{{names}}\u00a0: SOS',
@@ -64,7 +65,8 @@ export const dashboard: French['dashboard'] = {
     finished: 'A terminé',
     mayNeedHelp: 'En difficulté\u00a0?',
     signalLost: 'Signal perdu',
-    lastHeard: 'il y a {{time}}',
+    ago: 'il y a {{time}}',
+    lastHeard: 'Dernier signal il y a {{time}}',
   },
   whereabouts: {
     ahead: '{{distance}} devant',
@@ -104,7 +106,6 @@ export const dashboard: French['dashboard'] = {
     title: 'SOS de {{name}}',
     hidden: 'Sa position est masquée ou inconnue.',
     onMap: 'Touchez pour voir où.',
-    lastHeard: 'Dernier signal il y a {{time}}',
     directions: 'Itinéraire vers {{name}}',
   },
   turns: {
@@ -141,6 +142,9 @@ export const dashboard: French['dashboard'] = {
     hint: 'Appuyez longuement sur la carte pour en placer un ailleurs.',
     count: '{{here}} sur {{total}} ici',
     countWithDue: '{{here}} sur {{total}} ici, dernier dans {{time}}',
+    passed_one: '{{count}}\u00a0déjà plus loin',
+    passed_many: '{{count}}\u00a0déjà plus loin',
+    passed_other: '{{count}}\u00a0déjà plus loin',
     unknown_one: '{{count}}\u00a0sans nouvelles',
     unknown_many: '{{count}}\u00a0sans nouvelles',
     unknown_other: '{{count}}\u00a0sans nouvelles',

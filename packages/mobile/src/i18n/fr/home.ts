@@ -1,7 +1,7 @@
 import type { French } from '../languages';
 
 export const home: French['home'] = {
-  greeting: 'Bonjour {{name}}',
+  greeting: 'Salut {{name}}',
   settings: 'Réglages',
   profile: 'Profil',
   requestsWait: 'Des demandes de suivi vous attendent',

@@ -38,6 +38,7 @@ export const dashboard: Dutch['dashboard'] = {
     wholeRoute: 'Hele route tonen',
     markers: {
       riders: '{{names}}',
+      outOfDate: '{{names}}: laatst bekende positie',
       signalLost: '{{names}}: geen signaal',
       help: '{{names}}: misschien hulp nodig',
       sos: '{{names}}: SOS',
@@ -61,7 +62,8 @@ export const dashboard: Dutch['dashboard'] = {
     finished: 'Klaar',
     mayNeedHelp: 'Hulp nodig?',
     signalLost: 'Geen signaal',
-    lastHeard: '{{time}} geleden',
+    ago: '{{time}} geleden',
+    lastHeard: 'Laatste signaal {{time}} geleden',
   },
   whereabouts: {
     ahead: '{{distance}} voor',
@@ -93,7 +95,6 @@ export const dashboard: Dutch['dashboard'] = {
     title: 'SOS van {{name}}',
     hidden: 'De positie is verborgen of onbekend.',
     onMap: 'Tik om te zien waar.',
-    lastHeard: 'Laatste signaal {{time}} geleden',
     directions: 'Route naar {{name}}',
   },
   turns: {
@@ -130,6 +131,8 @@ export const dashboard: Dutch['dashboard'] = {
     hint: 'Hou de kaart ingedrukt om er ergens anders een te plaatsen.',
     count: '{{here}} van {{total}} hier',
     countWithDue: '{{here}} van {{total}} hier, laatste over {{time}}',
+    passed_one: '{{count}}\u00a0al voorbij',
+    passed_other: '{{count}}\u00a0al voorbij',
     unknown_one: '{{count}}\u00a0onbekend',
     unknown_other: '{{count}}\u00a0onbekend',
     droppedBy: 'Geplaatst door {{name}}',

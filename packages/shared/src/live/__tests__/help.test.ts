@@ -141,6 +141,14 @@ test('a lost signal keeps "may need help"', () => {
   });
 });
 
+test('when I am the one offline, I do not seem to have left the others behind', () => {
+  const phone = dashboardOn(STRAIGHT);
+  phone.hear({ me: 0, tom: 200 });
+  phone.update({ isOnline: false });
+  phone.ride(300, { me: [0, 2000] });
+  expect(phone.rider('tom')).toMatchObject({ gapM: null, awayM: null });
+});
+
 test('when I am the one offline, nobody else is blamed', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ me: 0, tom: 0 });

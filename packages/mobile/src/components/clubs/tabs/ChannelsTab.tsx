@@ -21,7 +21,7 @@ export default function ChannelsTab({
       {({ items }) => (
         <ScrollView contentContainerStyle={styles.list}>
           {items.map(channel => (
-            <ThreadRow key={channel.id} thread={channel} />
+            <ThreadRow key={channel.id} thread={channel} insideGroup />
           ))}
           {myRole === 'admin' && (
             <Button

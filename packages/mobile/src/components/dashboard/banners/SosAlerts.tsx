@@ -61,7 +61,7 @@ export default function SosAlerts({
     const facts = [wayTo(rider, card)];
     if (card.silentMinutes !== null) {
       const time = format.duration(card.silentMinutes * 60);
-      facts.push(t('dashboard.sos.lastHeard', { time }));
+      facts.push(t('dashboard.status.lastHeard', { time }));
     }
     return (
       <View key={userId} style={styles.row}>

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import { spreadApart } from '../../../helpers/spreadApart';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiderDisc } from '../../../hooks/dashboard/useRiderDisc';
 import { useMe } from '../../../hooks/useMe';
@@ -15,12 +16,18 @@ import PinDisc, { type PinDiscProps } from '../../map/PinDisc';
 
 const MY_BUNCH_SIZE = 36;
 const BUNCH_SIZE = 30;
+/** About one bead, as a share of the strip. */
+const BEAD_SPACING = 0.1;
 
 interface GroupStripViewProps {
   rideId: string;
 }
 
-function Bead({ at, ...disc }: PinDiscProps & { at: number }): ReactElement {
+interface BeadProps extends PinDiscProps {
+  at: number;
+}
+
+function Bead({ at, ...disc }: BeadProps): ReactElement {
   return (
     <View style={[styles.bead, { left: `${at * 100}%` }]}>
       <PinDisc {...disc} />
@@ -39,25 +46,22 @@ export default function GroupStripView({
   const { bunches, regroup } = strip;
   if (bunches.flatMap(({ userIds }) => userIds).length < 2) return null;
 
+  const beads: BeadProps[] = bunches.map(({ at, kind, userIds }) => ({
+    ...discOf({ kind, userIds }),
+    at,
+    size: userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE,
+  }));
+  if (regroup) {
+    const { at } = regroup;
+    beads.push({ at, fill: 'goodFill', glyph: Flag, size: BUNCH_SIZE });
+  }
+
   return (
     <View style={styles.strip}>
       <View aria-hidden style={styles.beads}>
         <View style={[styles.road, { backgroundColor: colors.handle }]} />
-        {regroup && (
-          <Bead
-            at={regroup.at}
-            fill="goodFill"
-            glyph={Flag}
-            size={BUNCH_SIZE}
-          />
-        )}
-        {bunches.map(({ at, kind, userIds }, index) => (
-          <Bead
-            key={index}
-            at={at}
-            {...discOf({ kind, userIds })}
-            size={userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE}
-          />
+        {spreadApart(beads, BEAD_SPACING).map((bead, index) => (
+          <Bead key={index} {...bead} />
         ))}
       </View>
       <AppText variant="label">{wording.strip(strip)}</AppText>

@@ -24,6 +24,7 @@ interface RiderCardRowProps extends Rider {
 function Facts({
   status,
   mayNeedHelp,
+  isSignalLost,
   silentMinutes,
   speedKmh,
   powerW,
@@ -40,8 +41,9 @@ function Facts({
   const speedSaysIt = mayNeedHelp && status === 'riding' && speedKmh !== null;
   if (silentMinutes !== null) {
     const time = format.duration(silentMinutes * 60);
-    facts.push({ text: t('dashboard.status.signalLost') });
-    facts.push({ text: t('dashboard.status.lastHeard', { time }) });
+    if (isSignalLost) facts.push({ text: t('dashboard.status.signalLost') });
+    const age = isSignalLost ? 'ago' : 'lastHeard';
+    facts.push({ text: t(`dashboard.status.${age}`, { time }) });
   } else if (status !== 'sos' && !speedSaysIt) {
     facts.push({ text: t(`dashboard.status.${status}`) });
   }

@@ -104,6 +104,9 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
       <View>
         {ride.route && <RouteFigures route={ride.route} />}
         {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}
+      </View>
+      <AttendeeStrip ride={ride} />
+      <View>
         {stops.map(stop => (
           <ArrivalRow
             key={stop.id}
@@ -112,9 +115,8 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
             onPress={() => openStop(stop)}
           />
         ))}
+        <RideLinks ride={ride} />
       </View>
-      <AttendeeStrip ride={ride} />
-      <RideLinks ride={ride} />
     </MapLayout>
   );
 }

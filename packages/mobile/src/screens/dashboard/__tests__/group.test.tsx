@@ -74,6 +74,14 @@ test('when I am the one offline, nobody else has lost their signal', async () =>
   expect(screen.queryByText('Signal lost')).toBeNull();
 });
 
+test('after minutes offline, a card says how old it is and claims no gap', async () => {
+  const phone = await showGroup([TOM, 4800]);
+  await act(async () => phone.world.set({ airplaneMode: true }));
+  await act(() => phone.clock.skip(125_000));
+  expect(screen.getByText('Last heard 2 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText(/behind/)).toBeNull();
+});
+
 test('a rider who hid from me while I was offline leaves the map', async () => {
   const phone = await showGroup([TOM, 4800], [ANA, 5200]);
   await act(async () => phone.world.set({ airplaneMode: true }));
