@@ -23,19 +23,18 @@ export const CAFE_LOOP: Loop = {
   name: 'Café loop',
   corners: [
     { eastM: 0, northM: 3500 },
-    { eastM: 7500, northM: 1500 },
-    { eastM: 500, northM: -5000 },
-    { eastM: -1000, northM: 0 },
-  ],
-};
-
-export const WESTERN_HILLS: Loop = {
-  name: 'Western hills',
-  corners: [
-    { eastM: 0, northM: 3500 },
     { eastM: -8000, northM: 500 },
     { eastM: -5000, northM: -4000 },
     { eastM: 500, northM: -5000 },
+  ],
+};
+
+export const SHORT_LOOP: Loop = {
+  name: 'Short way round',
+  corners: [
+    { eastM: 0, northM: 3500 },
+    { eastM: 4700, northM: -900 },
+    { eastM: 500, northM: -800 },
   ],
 };
 

@@ -5,7 +5,7 @@ import type { Ride, Route } from '@softpedal/shared';
 import { addDays, nextSaturday, setHours, startOfDay } from 'date-fns';
 import type { StandInServer } from '../standInServer';
 import { CLUB_ID, foundClub } from './club';
-import { CAFE_LOOP, saveLoop, WESTERN_HILLS } from './loops';
+import { CAFE_LOOP, saveLoop, SHORT_LOOP } from './loops';
 import { demoId, signInDemoRiders, type DemoRiders } from './riders';
 import { planRide, rideWholeRoute } from './rides';
 
@@ -60,10 +60,10 @@ export async function seedDemo(server: StandInServer): Promise<Ride | null> {
   if (!club) await foundClub(riders);
 
   const saturday = nextSaturday(new Date());
-  const hills = await saveLoop(server, ana, WESTERN_HILLS);
+  const shortLoop = await saveLoop(server, ana, SHORT_LOOP);
   const sundayRide =
-    hills &&
-    (await planRide(ana, hills, at(addDays(saturday, 1), 8), {
+    shortLoop &&
+    (await planRide(ana, shortLoop, at(addDays(saturday, 1), 8), {
       title: 'Sunday steady',
     }));
   if (sundayRide)
