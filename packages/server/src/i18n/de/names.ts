@@ -2,6 +2,7 @@ import type { German } from '../languages';
 
 export const names: German['names'] = {
   firstChannel: 'allgemein',
+  formerRider: 'Ehemaliges Mitglied',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -1,6 +1,7 @@
 /** For what no rider has named. */
 export const names = {
   firstChannel: 'general',
+  formerRider: 'Former rider',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

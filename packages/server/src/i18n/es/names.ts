@@ -2,6 +2,7 @@ import type { Spanish } from '../languages';
 
 export const names: Spanish['names'] = {
   firstChannel: 'general',
+  formerRider: 'Antiguo miembro',
   stops: {
     cafe: 'Cafetería',
     restaurant: 'Restaurante',

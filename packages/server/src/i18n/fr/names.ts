@@ -2,6 +2,7 @@ import type { French } from '../languages';
 
 export const names: French['names'] = {
   firstChannel: 'général',
+  formerRider: 'Ancien membre',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -2,6 +2,7 @@ import type { Dutch } from '../languages';
 
 export const names: Dutch['names'] = {
   firstChannel: 'algemeen',
+  formerRider: 'Oud-lid',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

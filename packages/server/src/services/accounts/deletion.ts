@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceChange, announcePrivacyChange } from '../announce';
+import { peerIdOf } from '../chat/threadView';
 import { leaveAllGroups } from '../clubs/leaving';
 import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
@@ -31,11 +32,32 @@ async function endFollows({ db }: Context, userId: string): Promise<string[]> {
   );
 }
 
+/** One stays if the other rider has written in it. Gives the other riders. */
+async function leaveConversations(
+  { db }: Context,
+  userId: string
+): Promise<string[]> {
+  const { rows } = await sql<{ peerId: string }>`
+    with own as (
+      select id, ${peerIdOf(userId)} as peer_id from channels
+      where ${userId} in (first_user_id, second_user_id)
+    ), unanswered as (
+      delete from channels where id in (select id from own) and not exists (
+        select from messages
+        where channel_id = channels.id and sender_id <> ${userId} and not deleted
+      )
+    )
+    select peer_id from own where peer_id is not null
+  `.execute(db);
+  return rows.map(row => row.peerId);
+}
+
 async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   const { db } = context;
   await lockAccount(context, userId);
   const clubmateIds = await leaveAllGroups(context, userId);
   const friendIds = await endFollows(context, userId);
+  const peerIds = await leaveConversations(context, userId);
   const rideIds = await leaveRides(context, userId);
   await giveUpRoutes(context, userId);
 
@@ -57,7 +79,7 @@ async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   return {
     sessionIds: sessions.map(session => session.id),
     rideIds,
-    acquaintanceIds: [...new Set([...clubmateIds, ...friendIds])],
+    acquaintanceIds: [...new Set([...clubmateIds, ...friendIds, ...peerIds])],
     files,
   };
 }

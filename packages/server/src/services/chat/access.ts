@@ -34,9 +34,11 @@ export const channelMembers = sql<{ userId: string; joinedAt: Date }>`(
   select user_id, timestamptz 'epoch' from attendees
   where attendees.ride_id = channels.ride_id and ${isOnRide}
   union all
-  select channels.first_user_id, timestamptz 'epoch' where channels.kind = 'direct'
+  select channels.first_user_id, timestamptz 'epoch'
+  where channels.first_user_id is not null
   union all
-  select channels.second_user_id, timestamptz 'epoch' where channels.kind = 'direct'
+  select channels.second_user_id, timestamptz 'epoch'
+  where channels.second_user_id is not null
 )`;
 
 /** A condition for a query that has the `channels` table. */

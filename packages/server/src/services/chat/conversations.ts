@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
 import { findVisibleRide } from '../rides/access';
 import { hasBlocked } from '../safety/blocks';
+import type { ChannelRow } from './access';
 import { getChannel } from './threads';
 
 function cannotMessage(): ApiError {
@@ -13,7 +14,7 @@ function cannotMessage(): ApiError {
 }
 
 /** The rider who is blocked is not told: what they send keeps its one tick. */
-export async function refuseIfBlocking(
+async function refuseIfBlocking(
   { db }: Context,
   userId: string,
   otherId: string
@@ -22,6 +23,17 @@ export async function refuseIfBlocking(
     .selectNoFrom(hasBlocked(userId, otherId).as('blocked'))
     .executeTakeFirstOrThrow();
   if (blocked) throw cannotMessage();
+}
+
+/** A direct conversation takes no more once the other account is deleted. */
+export async function requireReachablePeer(
+  context: Context,
+  userId: string,
+  { firstUserId, secondUserId }: ChannelRow
+): Promise<void> {
+  const peerId = firstUserId === userId ? secondUserId : firstUserId;
+  if (!peerId) throw cannotMessage();
+  await refuseIfBlocking(context, userId, peerId);
 }
 
 export async function openDirectChannel(

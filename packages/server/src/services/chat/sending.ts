@@ -8,7 +8,7 @@ import { notify } from '../notifications/notify';
 import { requireChannel, type ChannelRow } from './access';
 import { prepareAttachment } from './attachments';
 import { broadcastMessage } from './broadcast';
-import { refuseIfBlocking } from './conversations';
+import { requireReachablePeer } from './conversations';
 import { getMessage } from './history';
 
 async function isRepeat(
@@ -35,9 +35,9 @@ async function storeOnce(
   draft: NewMessage
 ): Promise<boolean> {
   if (await isRepeat(context, userId, channel.id, draft.id)) return false;
-  const { firstUserId, secondUserId } = channel;
-  const peerId = firstUserId === userId ? secondUserId : firstUserId;
-  if (peerId) await refuseIfBlocking(context, userId, peerId);
+  if (channel.kind === 'direct') {
+    await requireReachablePeer(context, userId, channel);
+  }
   await prepareAttachment(context, userId, channel, draft);
 
   const inserted = await context.db

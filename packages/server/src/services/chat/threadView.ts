@@ -1,13 +1,21 @@
 // A channel as one of its members sees it: its name, its last message and how
 // much of it they have not read. Nothing here reads a whole history.
 
-import { MAX_UNREAD_COUNT, type Thread } from '@softpedal/shared';
+import {
+  MAX_UNREAD_COUNT,
+  type Language,
+  type Thread,
+} from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { translator } from '../../i18n';
 import { riderIn } from '../accounts/riders';
 import { notHiddenFrom } from './messageView';
 
-type ThreadRow = Omit<Thread, 'activeAt'> & { activeAt: Date };
+type ThreadRow = Omit<Thread, 'activeAt'> & {
+  activeAt: Date;
+  language: Language;
+};
 
 /** What was said before the rider joined counts as read. */
 function readSeqOf(userId: string): RawBuilder<number> {
@@ -47,7 +55,10 @@ export function unreadCountOf(
 
 /** The other rider of a direct conversation, for a query that has `channels`. */
 export function peerIdOf(userId: string): RawBuilder<string | null> {
-  return sql`coalesce(nullif(channels.first_user_id, ${userId}), channels.second_user_id)`;
+  return sql`coalesce(
+    nullif(channels.first_user_id, ${userId}),
+    nullif(channels.second_user_id, ${userId})
+  )`;
 }
 
 function lastMessageFor(userId: string): RawBuilder<Thread['lastMessage']> {
@@ -62,10 +73,16 @@ function lastMessageFor(userId: string): RawBuilder<Thread['lastMessage']> {
   )`;
 }
 
-function toThread({ activeAt, lastMessage, ...row }: ThreadRow): Thread {
+function nameOf({ kind, name, peer, language }: ThreadRow): string {
+  if (kind !== 'direct') return name;
+  return peer?.displayName ?? translator(language)('names.formerRider');
+}
+
+function toThread(row: ThreadRow): Thread {
+  const { activeAt, lastMessage, language, ...thread } = row;
   return {
-    ...row,
-    name: row.peer?.displayName ?? row.name,
+    ...thread,
+    name: nameOf(row),
     activeAt: activeAt.toISOString(),
     lastMessage: lastMessage && {
       ...lastMessage,
@@ -91,7 +108,8 @@ export async function describeThreads(
       coalesce(mark.delivered_seq, 0) as received_seq,
       ${readSeqOf(userId)} as read_seq,
       ${unreadCountOf(userId, MAX_UNREAD_COUNT)} as unread_count,
-      ${lastMessageFor(userId)} as last_message
+      ${lastMessageFor(userId)} as last_message,
+      (select language from users where id = ${userId}) as language
     from channels
     cross join lateral (select ${peerIdOf(userId)} as id) peer
     left join groups on groups.id = channels.group_id

@@ -2,7 +2,14 @@ import { once } from 'node:events';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { fillAccount } from '../../../../dev/testing/busyRider';
-import { newChatClub } from '../../../../dev/testing/chat';
+import {
+  messagesIn,
+  newChatClub,
+  openDirect,
+  postMessage,
+  say,
+  threadsOf,
+} from '../../../../dev/testing/chat';
 import { newGroup } from '../../../../dev/testing/groups';
 import { storedFiles } from '../../../../dev/testing/media';
 import { newRider, signIn } from '../../../../dev/testing/riders';
@@ -153,4 +160,45 @@ test('an account can be deleted during its own SOS', async () => {
   await raiseSos(leaver, (await newRide(leaver)).id);
   await deleteAccount(leaver);
   expect(await tablesHolding(leaver.id)).toEqual([]);
+});
+
+// A conversation stores its two riders in the order of their ids.
+describe.each([
+  ['first', 1],
+  ['second', -1],
+])('after the %s rider of a conversation is deleted', (_, order) => {
+  let leaver, friend, channel;
+
+  beforeAll(async () => {
+    const riders = [await newRider(server), await newRider(server)];
+    [leaver, friend] = riders.sort((a, b) => (a.id < b.id ? -order : order));
+    channel = await openDirect(leaver, friend);
+    await say(leaver, channel, 'Where do we meet?');
+    await say(friend, channel, 'At the mill');
+    await deleteAccount(leaver);
+  });
+
+  test('the other keeps only what they wrote themselves', async () => {
+    const messages = await messagesIn(friend, channel);
+    expect(messages.map(({ body }) => body)).toEqual(['At the mill', '']);
+  });
+
+  test('it is listed as one with a former rider', async () => {
+    expect(await threadsOf(friend)).toMatchObject([
+      { name: 'Former rider', peer: null },
+    ]);
+  });
+
+  test('it takes no more messages', async () => {
+    const { body } = await postMessage(friend, channel);
+    expect(body.error.code).toBe('cannot_message');
+  });
+});
+
+test('a conversation that was never answered goes with the account', async () => {
+  const leaver = await newRider(server);
+  const other = await newRider(server);
+  await say(leaver, await openDirect(leaver, other));
+  await deleteAccount(leaver);
+  expect(await threadsOf(other)).toEqual([]);
 });
