@@ -15,7 +15,7 @@ interface News extends RiderOnRide {
   alertId: string;
   active: boolean;
   announced: boolean;
-  wasRemoved: boolean;
+  isOffRide: boolean;
   alertedIds: string[];
   riderName: string;
   rideTitle: string;
@@ -40,7 +40,7 @@ function newsOf(
       'sosAlerts.rideId',
       'sosAlerts.userId',
       'sosActive as active',
-      sql<boolean>`rsvp = 'removed'`.as('wasRemoved'),
+      sql<boolean>`rsvp in ('declined', 'removed')`.as('isOffRide'),
       'alertedIds',
       'announced',
       'displayName as riderName',
@@ -54,7 +54,7 @@ function newsOf(
 
 /**
  * Those who are going, and those who were alerted and have left since. A rider
- * whom the organizer removed reaches only their own contacts.
+ * who is not on the ride reaches only their own contacts.
  */
 async function ridersToTell({ db }: Context, news: News): Promise<string[]> {
   const others = await db
@@ -68,7 +68,7 @@ async function ridersToTell({ db }: Context, news: News): Promise<string[]> {
   return others
     .filter(
       ({ userId, rsvp }) =>
-        alerted.has(userId) || (rsvp === 'going' && !news.wasRemoved)
+        alerted.has(userId) || (rsvp === 'going' && !news.isOffRide)
     )
     .map(({ userId }) => userId);
 }

@@ -138,6 +138,14 @@ test('a removed rider still reaches their contacts, but not the ride', async () 
   expect([toldTo(sam), toldTo(tom)]).toEqual([['sos'], []]);
 });
 
+test('a stranger whose Start was refused cannot alert the ride', async () => {
+  for (const rider of [tom, maya]) await press(rider, ride, 'finish');
+  const stranger = await newRider(server);
+  await stranger.api.post(`/rides/${ride.id}/start`).expect(409);
+  await raiseSos(stranger, ride.id);
+  expect(toldTo(tom)).toEqual([]);
+});
+
 test('only the rider clears their SOS', async () => {
   await raise();
   await tom.api.post(`/rides/${ride.id}/sos/clear`).expect(200);
