@@ -105,7 +105,8 @@ async function applyPress(
   // "Gone silent" was the server's guess, so any word from the rider beats it.
   const lastPressAt = rider.phase === 'goneSilent' ? null : rider.phaseAt;
   const isOutdated = lastPressAt !== null && phaseAt < lastPressAt;
-  const isRepeatedFinish = phase === 'finished' && rider.phase === phase;
+  // A second Finish with a date of its own may have overtaken its Start.
+  const isRepeatedFinish = !at && phase === 'finished' && rider.phase === phase;
   if (!phase || isOutdated || isRepeatedFinish) {
     return { ride, rider, changesRide: joins };
   }

@@ -93,6 +93,14 @@ test('a press older than the last is ignored', async () => {
   expect(await stateAfter(ada, ride, 'start', minutesAgo(30))).toBe('finished');
 });
 
+test('a second Finish holds when its Start arrives after it', async () => {
+  const ride = await newRide(ada);
+  await press(ada, ride, 'start', minutesAgo(40));
+  await press(ada, ride, 'finish', minutesAgo(30));
+  await press(ada, ride, 'finish', minutesAgo(10));
+  expect(await stateAfter(ada, ride, 'start', minutesAgo(20))).toBe('finished');
+});
+
 test('a Start from a clock that runs ahead does not block the Finish', async () => {
   const ride = await newRide(ada);
   await press(ada, ride, 'start', minutesAgo(-600));
