@@ -9,6 +9,15 @@ export const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 /** A recording that is not heard from for this long is closed. */
 export const GONE_SILENT_AFTER_MS = 12 * HOUR_MS;
 
+/** Many JSON writers send null for what a sensor did not measure. */
+function reading(
+  min: number,
+  max: number
+): z.ZodOptional<z.ZodType<number | undefined>> {
+  const measured = z.number().min(min).max(max).nullable();
+  return measured.transform(value => value ?? undefined).optional();
+}
+
 export const sample = z.object({
   /** Epoch milliseconds. */
   t: z.number().min(0).max(8e15).overwrite(Math.round),
@@ -16,9 +25,9 @@ export const sample = z.object({
   lng: lngField,
   speedKmh: z.number().min(-1000).max(100_000).default(0),
   hidden: z.boolean().default(false),
-  powerW: z.number().min(-32_768).max(32_767).optional(),
-  ele: z.number().min(-100_000).max(100_000).optional(),
-  accuracyM: z.number().min(0).max(1e8).optional(),
+  powerW: reading(-32_768, 32_767),
+  ele: reading(-100_000, 100_000),
+  accuracyM: reading(0, 1e8),
   /** Rises at each resume. Nothing is counted or drawn between segments. */
   segment: z.int().min(0).max(30_000).optional(),
 });

@@ -53,6 +53,7 @@ test.each([
   ['big-endian UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le').swap16()],
   ['spaces around numbers', CLEAN.replace(/(lat="|<ele>)/g, '$1 \n ')],
   ['decimal commas', CLEAN.replace(/(41|174|60)\./g, '$1,')],
+  ['a bare ampersand', CLEAN.replace('<trk>', '<trk><desc>Tea & cake</desc>')],
   ['a namespace prefix', CLEAN.replace(/<(\/?)(?=\w)/g, '<$1g:')],
   ['a route in place of a track', gpxOf(asRoute(gpxTrack([A, B, C])))],
   [

@@ -116,6 +116,12 @@ test('fixes with absurd dates cost the track nothing', async () => {
   expect((await trackSeenBy(rider)).samples).toEqual(line);
 });
 
+test('a reading of null counts as not measured', async () => {
+  const nulls = { powerW: null, ele: null, accuracyM: null };
+  await upload(line.map(sample => ({ ...sample, ...nulls })));
+  expect((await trackSeenBy(rider)).samples).toEqual(line);
+});
+
 test('climb comes from the terrain where we have it', async () => {
   const terrain = vi
     .spyOn(server.context.maps, 'heightsAt')

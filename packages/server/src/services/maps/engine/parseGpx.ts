@@ -9,6 +9,8 @@ import { isOnEarth } from './givenLine';
 
 /** Other riders' questions get a turn after each piece of this many characters. */
 const PIECE_LENGTH = 100_000;
+/** As in a "Fish & Chips" that was typed into the file. XML forbids it. */
+const BARE_AMPERSAND = /&(?!#?\w+;)/g;
 
 export interface GpxPoint extends LatLng {
   height: number | null;
@@ -72,7 +74,7 @@ function createParser({ tracks, routes }: Gpx): SaxesParser {
 }
 
 export async function parseGpx(file: Uint8Array): Promise<Gpx> {
-  const text = legacyHookDecode(file).trim();
+  const text = legacyHookDecode(file).trim().replace(BARE_AMPERSAND, '+');
   if (!text) throw new ApiError('gpx_empty', 'The file is empty.');
   const gpx: Gpx = { tracks: [], routes: [] };
   const parser = createParser(gpx);
