@@ -10,7 +10,7 @@ import { paceBandsField, type PaceBand } from './paceBands';
 export const GROUP_ROLES = ['admin', 'member'] as const;
 export type GroupRole = (typeof GROUP_ROLES)[number];
 
-export const GROUP_VISIBILITIES = ['public', 'private'] as const;
+const GROUP_VISIBILITIES = ['public', 'private'] as const;
 export type GroupVisibility = (typeof GROUP_VISIBILITIES)[number];
 
 export const groupChanges = z

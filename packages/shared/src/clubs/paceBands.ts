@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { nameField } from '../common/fields';
 
-export const PACE_KMH = { min: 0, max: 100 } as const;
+const PACE_KMH = { min: 0, max: 100 } as const;
 export const MAX_PACE_BANDS = 10;
 
 const speedField = z

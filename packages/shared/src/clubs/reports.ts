@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { idField, textField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 
-export const REPORT_KINDS = ['message', 'post', 'rider'] as const;
+const REPORT_KINDS = ['message', 'post', 'rider'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const REPORT_REASONS = [

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { idField } from '../common/fields';
 import { pageQuery } from '../common/lists';
 
-export const MEDIA_KINDS = ['photo', 'voice'] as const;
+const MEDIA_KINDS = ['photo', 'voice'] as const;
 export const MEDIA_SIZES = ['full', 'thumbnail'] as const;
 
 export type MediaKind = (typeof MEDIA_KINDS)[number];

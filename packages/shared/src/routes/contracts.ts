@@ -84,7 +84,7 @@ export interface RoutePlan extends RouteFigures {
   notes: RouteNote[];
 }
 
-export const ROUTE_VISIBILITIES = ['public', 'private'] as const;
+const ROUTE_VISIBILITIES = ['public', 'private'] as const;
 export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
 export const heightField = z.number().min(-500).max(9000);

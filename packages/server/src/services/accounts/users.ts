@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
+import { requireOwnMedia } from '../media/access';
 import { usageOf } from '../plans/quota';
 import { photoUrl } from './riders';
 
@@ -60,18 +61,11 @@ export async function updateUser(
   userId: string,
   changes: UserChanges
 ): Promise<User> {
-  const { db } = context;
   if (changes.photoId) {
-    await db
-      .selectFrom('media')
-      .select('id')
-      .where('id', '=', changes.photoId)
-      .where('ownerId', '=', userId)
-      .where('kind', '=', 'photo')
-      .executeTakeFirstOrThrow(() => notFound('photo'));
+    await requireOwnMedia(context, userId, changes.photoId, 'photo');
   }
   if (Object.keys(changes).length > 0) {
-    await db
+    await context.db
       .updateTable('users')
       .set(changes)
       .where('id', '=', userId)

@@ -1,26 +1,11 @@
 // Checks what a new message carries, and opens a ride to those it invites.
 
-import type { MediaKind, NewMessage } from '@softpedal/shared';
+import type { NewMessage } from '@softpedal/shared';
 import type { Context } from '../../context';
-import { notFound } from '../../helpers/errors';
+import { requireOwnMedia } from '../media/access';
 import { findVisibleRide, isOver, rideOver } from '../rides/access';
 import { addInvitees } from '../rides/invitations';
 import { channelMemberIds, type ChannelRow } from './access';
-
-async function requireOwnMedia(
-  { db }: Context,
-  userId: string,
-  mediaId: string,
-  kind: MediaKind
-): Promise<void> {
-  await db
-    .selectFrom('media')
-    .select('id')
-    .where('id', '=', mediaId)
-    .where('ownerId', '=', userId)
-    .where('kind', '=', kind)
-    .executeTakeFirstOrThrow(() => notFound(`${kind} upload`));
-}
 
 /** A ride that the channel can see already needs no places held on it. */
 async function openRideTo(

@@ -1,5 +1,6 @@
-// Who may download a photo or a voice note.
+// Who may download a photo or a voice note, and who may use it.
 
+import type { MediaKind } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
@@ -43,4 +44,17 @@ export async function findStoragePath(
     .where(mediaVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('photo or voice note'));
   return storagePath;
+}
+
+export async function requireOwnMedia(
+  { db }: Context,
+  userId: string,
+  mediaId: string,
+  kind?: MediaKind
+): Promise<void> {
+  await db
+    .selectFrom('media')
+    .select('id')
+    .where(media => media.and({ id: mediaId, ownerId: userId, kind }))
+    .executeTakeFirstOrThrow(() => notFound('photo or voice note'));
 }

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { HOUR_MS } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
-import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
+import { requireOwnMedia } from './access';
 import { mediaFolder, removeLooseFiles, type MediaStore } from './files';
 
 /** Far longer than an upload can take. */
@@ -31,12 +31,7 @@ export async function deleteOwnMedia(
   userId: string,
   mediaId: string
 ): Promise<void> {
-  await context.db
-    .selectFrom('media')
-    .select('id')
-    .where('id', '=', mediaId)
-    .where('ownerId', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('photo or voice note'));
+  await requireOwnMedia(context, userId, mediaId);
   await removeMedia(context, [mediaId]);
   await announceChange(context, [userId], 'media', 'account', 'posts');
 }

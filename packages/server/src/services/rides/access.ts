@@ -66,6 +66,11 @@ export async function lockVisibleRide(
   return findVisibleRide(context, userId, rideId);
 }
 
+/** A solo ride begins where its rider stood, which is often their door. */
+export function seesMeetingPoint(ride: RideRow, userId: string): boolean {
+  return !ride.solo || ride.organizerId === userId;
+}
+
 export function requireOrganizer(ride: RideRow, userId: string): void {
   if (ride.organizerId !== userId) {
     throw new ApiError('forbidden', 'Only the organizer can do that.');

@@ -9,7 +9,7 @@ import {
 } from '@softpedal/shared';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../db/tables';
-import { rideVisibleTo, type RideRow } from './access';
+import { rideVisibleTo, seesMeetingPoint, type RideRow } from './access';
 
 export type RideQuery = SelectQueryBuilder<Tables, 'rides', object>;
 
@@ -23,8 +23,7 @@ interface SummaryRow extends RideRow {
 
 function toSummary(row: SummaryRow, userId: string): RideSummary {
   const { route, paceBand } = row;
-  // A solo ride begins where its rider stood, which is often their door.
-  const showsMeeting = !row.solo || row.organizerId === userId;
+  const showsMeeting = seesMeetingPoint(row, userId);
   return {
     id: row.id,
     organizerId: row.organizerId,

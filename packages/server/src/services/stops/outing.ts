@@ -3,7 +3,7 @@
 import { averageKmh, type LatLng, type StopOptions } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
-import { rideVisibleTo } from '../rides/access';
+import { findVisibleRide, seesMeetingPoint } from '../rides/access';
 
 export interface Outing {
   startsAt: Date;
@@ -39,26 +39,19 @@ async function settingOffNow(
 }
 
 async function outingOfRide(
-  { db }: Context,
+  context: Context,
   userId: string,
   rideId: string
 ): Promise<Outing> {
-  const ride = await db
-    .selectFrom('rides')
-    .selectAll()
-    .where('id', '=', rideId)
-    .where(rideVisibleTo(userId))
-    .executeTakeFirstOrThrow(() => notFound('ride'));
-  // A solo ride starts at its rider's door, which distances would give away.
-  const isStartSecret = ride.solo && ride.organizerId !== userId;
+  const ride = await findVisibleRide(context, userId, rideId);
   return {
     startsAt: ride.startsAt,
     timeZone: ride.timeZone,
     speedKmh: averageKmh(ride.paceBand),
     routeId: ride.routeId,
-    meetingPoint: isStartSecret
-      ? null
-      : { lat: ride.meetLat, lng: ride.meetLng },
+    meetingPoint: seesMeetingPoint(ride, userId)
+      ? { lat: ride.meetLat, lng: ride.meetLng }
+      : null,
   };
 }
 
