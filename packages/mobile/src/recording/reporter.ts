@@ -5,7 +5,7 @@ import { isInsideZone, type Sample } from '@softpedal/shared';
 import { selectHoldsPositions } from '../outbox/positionHold';
 import type { Online } from '../runtime/startRuntime';
 import { selectIsOffline } from '../store/connection';
-import { selectHasUnsentSamples } from '../store/outbox';
+import { selectHasWaitingSamples } from '../store/outbox';
 import { selectReadings } from '../store/readings';
 import { segmentStarted, selectRecording } from '../store/recording';
 import { selectMySos, selectZones } from '../store/safety';
@@ -52,7 +52,7 @@ export function createReporter(
     return (
       isInSos &&
       selectIsOffline(state) &&
-      !selectHasUnsentSamples(state, rideId)
+      !selectHasWaitingSamples(state, rideId)
     );
   }
 

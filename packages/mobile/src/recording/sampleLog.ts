@@ -13,7 +13,7 @@ import { takeTurns } from '../helpers/takeTurns';
 import { queueSamples } from '../outbox/rideEvents';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
 import type { Online } from '../runtime/startRuntime';
-import { selectHasUnsentSamples } from '../store/outbox';
+import { selectHasWaitingSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';
 import { toastShown } from '../store/toast';
@@ -85,7 +85,7 @@ export function openSampleLog(
   function uploadIfDue(): void {
     if (clock.now() < uploadAt) return;
     // With no signal the open batch fills up, and the outbox stays small.
-    if (selectHasUnsentSamples(store.getState(), rideId)) return;
+    if (selectHasWaitingSamples(store.getState(), rideId)) return;
     uploadAt = clock.now() + UPLOAD_EVERY_MS;
     inTurn(closeBatch);
   }

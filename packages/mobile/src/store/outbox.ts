@@ -139,11 +139,22 @@ export function selectPrivacyChangeFailed(state: RootState): boolean {
   );
 }
 
+function hasSamples(entries: OutboxEntry[], rideId: string): boolean {
+  return entries.some(
+    entry => entry.kind === 'samples' && entry.rideId === rideId
+  );
+}
+
 export function selectHasUnsentSamples(
   state: RootState,
   rideId: string
 ): boolean {
-  return selectUnsentEntries(state).some(
-    entry => entry.kind === 'samples' && entry.rideId === rideId
-  );
+  return hasSamples(selectUnsentEntries(state), rideId);
+}
+
+export function selectHasWaitingSamples(
+  state: RootState,
+  rideId: string
+): boolean {
+  return hasSamples(selectWaitingEntries(state), rideId);
 }

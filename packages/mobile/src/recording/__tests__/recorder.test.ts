@@ -5,6 +5,7 @@ import {
   trackLines,
   trackTotals,
 } from '@softpedal/shared';
+import { Refusal } from '../../../dev/testing/fakeServer';
 import {
   CLUB_RUN,
   finishedTrack,
@@ -55,6 +56,13 @@ describe('riding', () => {
     expect(uploadedBatches(phone).map(({ length }) => length)).toEqual([
       36, 36, 36,
     ]);
+  });
+
+  test('a refused upload does not hold up the next', async () => {
+    const phone = await startClubRun();
+    phone.server.on(/samples$/, new Refusal('too_large'));
+    await rideFor(phone, 7 * MINUTE_MS);
+    expect(uploadedBatches(phone)).toHaveLength(2);
   });
 
   test('samples upload as soon as the signal returns', async () => {
