@@ -36,7 +36,8 @@ export interface Links {
 export interface Locale {
   /** BCP 47 tags, the preferred one first. */
   languageTags(): string[];
-  timeZone(): string;
+  /** Undefined when the phone has only an offset, which the server refuses. */
+  timeZone(): string | undefined;
   usesMetric(): boolean;
   uses24HourClock(): boolean;
 }

@@ -1,7 +1,6 @@
 // Keeps the phone's copy of the account in step with the server, and the app
 // in the rider's language.
 
-import { timeZoneField } from '@softpedal/shared';
 import { bestLanguage } from '../i18n';
 import { changeProfile } from '../outbox/accountChanges';
 import { meApi } from '../services/me';
@@ -23,7 +22,7 @@ import { keepFetched } from './syncQueries';
 function followPhoneTimeZone({ device, outbox, store, watch }: Online): void {
   function follow(): void {
     const state = store.getState();
-    const timeZone = timeZoneField.safeParse(device.locale.timeZone()).data;
+    const timeZone = device.locale.timeZone();
     if (!timeZone || !selectIsSignedIn(state)) return;
     if (timeZone !== selectUser(state)?.timeZone)
       changeProfile(outbox, { timeZone });

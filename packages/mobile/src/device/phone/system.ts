@@ -4,6 +4,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { timeZoneField } from '@softpedal/shared';
 import { Alert, AppState, Vibration } from 'react-native';
 import {
   getLocales,
@@ -54,7 +55,7 @@ export const display: Display = {
 
 export const locale: Locale = {
   languageTags: () => getLocales().map(({ languageTag }) => languageTag),
-  timeZone: getTimeZone,
+  timeZone: () => timeZoneField.safeParse(getTimeZone()).data,
   usesMetric: usesMetricSystem,
   uses24HourClock,
 };

@@ -77,7 +77,9 @@ jest.mock('@notifee/react-native', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () =>
+  require('react-native-localize/mock/jest')
+);
 jest.mock('react-native-ble-plx', () => ({
   ...jest.requireActual('react-native-ble-plx'),
   BleManager: jest.fn(),

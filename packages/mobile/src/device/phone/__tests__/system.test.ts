@@ -1,9 +1,10 @@
 import { runOn } from './nativeMocks';
 import { Alert, AppState, Linking } from 'react-native';
+import { getTimeZone } from 'react-native-localize';
 import { Passkey } from 'react-native-passkey';
 import { links } from '../links';
 import { passkeys } from '../passkeys';
-import { dialogs, display } from '../system';
+import { dialogs, display, locale } from '../system';
 
 test.each([
   ['ios', 'sms:/open?addresses=+447700900123&body=Help%20%26%20hurry'],
@@ -29,6 +30,14 @@ test('the app counts as visible under a system prompt', () => {
   const [, onState] = AppState.addEventListener.mock.lastCall;
   ['inactive', 'active', 'inactive', 'background'].forEach(onState);
   expect(reports).toEqual([true, false]);
+});
+
+test.each([
+  ['Pacific/Auckland', 'Pacific/Auckland'],
+  ['GMT+05:30', undefined],
+])('a phone set to %s reports the time zone %s', (setting, timeZone) => {
+  getTimeZone.mockReturnValueOnce(setting);
+  expect(locale.timeZone()).toBe(timeZone);
 });
 
 test('dismissing a question answers no', async () => {
