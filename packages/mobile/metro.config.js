@@ -20,5 +20,5 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     ],
   },
   // Babel writes these into the entry points, so a change must empty the cache.
-  cacheVersion: `${process.env.SERVER_HOST} ${process.env.DEV_SERVER_HOST}`,
+  cacheVersion: [process.env.SERVER_HOST, process.env.DEV_SERVER_HOST].join(),
 });
