@@ -25,7 +25,7 @@ export interface RiderSearch {
 
 type Grant = ScopeRequest & { userId: string };
 
-export const followsApi = api.injectEndpoints({
+const followsApi = api.injectEndpoints({
   endpoints: build => ({
     listRiders: build.infiniteQuery<Page<RiderProfile>, RiderSearch, Cursor>({
       infiniteQueryOptions: BY_CURSOR,

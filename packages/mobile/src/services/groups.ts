@@ -38,7 +38,7 @@ type Membership = Pick<Member, 'groupId' | 'userId' | 'role'>;
 
 export const MY_GROUPS: GroupSearch = { scope: 'mine' };
 
-export const groupsApi = api.injectEndpoints({
+const groupsApi = api.injectEndpoints({
   endpoints: build => ({
     listGroups: build.infiniteQuery<Page<Group>, GroupSearch, Cursor>({
       infiniteQueryOptions: BY_CURSOR,

@@ -6,7 +6,7 @@ import { selectWaitingEntries } from '../store/outbox';
 import { selectPairedSensors } from '../store/sensors';
 import { api } from './api';
 
-export const sensorsApi = api.injectEndpoints({
+const sensorsApi = api.injectEndpoints({
   endpoints: build => ({
     listSensors: build.query<Page<Sensor>, void>({
       query: () => ({ url: '/sensors' }),
