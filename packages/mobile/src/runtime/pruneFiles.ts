@@ -1,5 +1,5 @@
-// Clears out old offline copies, photos and voice notes, which the server can
-// send again.
+// Clears out old offline copies, photos, voice notes and shared GPX files, which
+// the server can send again.
 
 import { DAY_MS } from '@softpedal/shared';
 import { COPIES_FOLDER } from '../services/offlineCopies';
@@ -14,7 +14,7 @@ export async function pruneFiles({
   store,
 }: Core): Promise<void> {
   await ready;
-  for (const folder of [COPIES_FOLDER, 'media']) {
+  for (const folder of [COPIES_FOLDER, 'media', 'exports']) {
     const old = await files.writtenBefore(folder, clock.now() - KEPT_FOR_MS);
     const unsent = selectUnsentEntries(store.getState());
     for (const name of old) {
