@@ -6,7 +6,7 @@ import { useDevice } from '../context/RuntimeContext';
 import type { Question } from '../device/system';
 
 export function useConfirm(): (
-  question: Omit<Question, 'cancelLabel'>
+  question: Omit<Question, 'cancelLabel'> & { cancelLabel?: string }
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useDevice();

@@ -1,31 +1,24 @@
 // Asks before a screen with unsaved changes is left.
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDevice } from '../context/RuntimeContext';
+import { useRef } from 'react';
+import { useLeave, type Leave } from './useLeave';
+import { useMayDiscard } from './useMayDiscard';
 
 /** Call the function it gives after a save, to leave with no question. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation();
-  const { dialogs } = useDevice();
+export function useLeaveGuard(hasChanges: boolean): Leave {
   const navigation = useNavigation();
+  const leave = useLeave();
+  const mayDiscard = useMayDiscard();
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await dialogs.confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaved.current || (await mayDiscard()))
+      navigation.dispatch(data.action);
   });
 
-  return useCallback(() => {
+  return next => {
     isSaved.current = true;
-  }, []);
+    leave(next);
+  };
 }

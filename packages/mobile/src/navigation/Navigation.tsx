@@ -72,7 +72,12 @@ export default function Navigation(): ReactElement | null {
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator
-        screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+        screenOptions={{
+          headerShown: false,
+          orientation: 'portrait_up',
+          // Otherwise iOS takes a drag along a slider or a chart for a swipe back.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {!isSignedIn && (
           <>

@@ -31,7 +31,10 @@ export function useLinks(
   useEffect(() => {
     if (!navigation || !waiting) return;
     if (!hasAccount && waiting.name !== 'SosView') return;
-    navigation.dispatch(CommonActions.navigate(waiting.name, waiting.params));
+    const { name, params } = waiting;
+    // A ride's notifications lead back to its dashboard, never to a second one.
+    const pop = name === 'Dashboard';
+    navigation.dispatch(CommonActions.navigate(name, params, { pop }));
     setWaiting(null);
   }, [hasAccount, navigation, waiting]);
 }

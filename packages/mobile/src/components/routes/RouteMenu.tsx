@@ -1,6 +1,5 @@
 // What can be done with a saved route, behind one floating button.
 
-import { useNavigation } from '@react-navigation/native';
 import type { Route } from '@softpedal/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,6 +11,7 @@ import { v4 as uuid } from 'uuid';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useShareGpx } from '../../hooks/useShareGpx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -25,7 +25,7 @@ interface RouteMenuProps {
 
 export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -43,7 +43,7 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
     });
     if (!isSure || !(await attempt(deleteRoute(route.id).unwrap()))) return;
     if (isInBuilder) dispatch(draftClosed());
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

@@ -43,7 +43,8 @@ export function useStartFlow(ride?: RideSummary): StartFlow {
   );
 
   const start: Step = async () => {
-    navigation.navigate('Dashboard', { rideId: await recorder.start(ride) });
+    const rideId = await recorder.start(ride);
+    navigation.navigate('Dashboard', { rideId }, { pop: true });
     return null;
   };
 

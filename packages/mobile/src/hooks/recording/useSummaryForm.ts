@@ -2,7 +2,6 @@
 // ride's name, and its place in the plan if it was ridden past the limit.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { newRide } from '@softpedal/shared';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +29,6 @@ export function useSummaryForm(
 ): SummaryForm {
   const { t } = useTranslation();
   const { outbox, store } = useRuntime();
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const toast = useToast();
   const [saveRide] = useSaveRideMutation();
@@ -38,12 +36,7 @@ export function useSummaryForm(
     resolver: zodResolver(summaryForm),
     values: { title: knownTitle },
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ title }) => {
     if (title !== knownTitle) {

@@ -2,7 +2,6 @@
 // shifted circle is ever stored or sent.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import {
   LIMITS,
   newZone,
@@ -48,14 +47,13 @@ interface Drafting {
 export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
-  const navigation = useNavigation();
   const toast = useToast();
   const [placement, setPlacement] = useState<Placement | null>(null);
   const [radiusM, resize] = useState<number>(ZONE_RADIUS_M.usual);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(zoneForm),
   });
-  const allowLeaving = useLeaveGuard(placement !== null);
+  const leave = useLeaveGuard(placement !== null);
 
   const circle = useMemo(
     () =>
@@ -85,9 +83,7 @@ export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
     cancel();
     await addZone(outbox, { id, name, ...circle });
     toast(t('safety.zones.saved', { name }));
-    if (!isErrand || !navigation.isFocused()) return;
-    allowLeaving();
-    navigation.goBack();
+    if (isErrand) leave();
   });
   return { placeAt, draft: { place, circle, control, resize, save, cancel } };
 }

@@ -33,12 +33,7 @@ export const clubScreens = (
     <Stack.Screen name="GroupInvite" component={GroupInviteScreen} />
     <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
     <Stack.Screen name="NewPost" component={NewPostScreen} />
-    <Stack.Screen
-      name="PaceBands"
-      component={PaceBandsScreen}
-      // On iOS, dragging a slider to the right would otherwise swipe back.
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    <Stack.Screen name="PaceBands" component={PaceBandsScreen} />
     <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
   </>
 );

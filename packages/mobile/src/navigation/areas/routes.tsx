@@ -17,21 +17,10 @@ export type RouteParams = {
   };
 };
 
-// Otherwise iOS takes a drag along the elevation chart for a swipe back.
-const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
-
 export const routeScreens = (
   <>
-    <Stack.Screen
-      name="Route"
-      component={RouteScreen}
-      options={EDGE_SWIPE_ONLY}
-    />
-    <Stack.Screen
-      name="RouteBuilder"
-      component={BuilderScreen}
-      options={EDGE_SWIPE_ONLY}
-    />
+    <Stack.Screen name="Route" component={RouteScreen} />
+    <Stack.Screen name="RouteBuilder" component={BuilderScreen} />
     <Stack.Screen name="Stop" component={StopScreen} />
   </>
 );

@@ -14,14 +14,11 @@ import Screen from '../../components/layout/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
-import type { ScreenProps } from '../../navigation/types';
 import { changeProfile } from '../../outbox/accountChanges';
 
 const nameForm = userChanges.pick({ displayName: true }).required();
 
-export default function EditProfileScreen({
-  navigation,
-}: ScreenProps<'EditProfile'>): ReactElement {
+export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const { displayName, email, photoUrl } = useMe();
@@ -29,12 +26,11 @@ export default function EditProfileScreen({
     resolver: zodResolver(nameForm),
     defaultValues: { displayName },
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async changes => {
     await changeProfile(outbox, changes);
-    allowLeaving();
-    navigation.goBack();
+    leave();
   });
 
   return (

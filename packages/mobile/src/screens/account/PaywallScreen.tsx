@@ -10,23 +10,23 @@ import AppText from '../../components/basics/AppText';
 import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
 import { ALLOWANCES } from '../../helpers/plans';
+import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function PaywallScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { tier } = useMe();
+  const leave = useLeave();
   const toast = useToast();
   const met = ALLOWANCES.find(allowance => allowance === params?.allowance);
 
   function leaveWithPlus(): void {
     toast(t('account.purchase.active'));
-    // The rider may have gone back while the receipt was on its way.
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

@@ -15,12 +15,9 @@ import Notice from '../../components/states/Notice';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/types';
 import { useWriteToSupportMutation } from '../../services/support';
 
-export default function SupportScreen({
-  navigation,
-}: ScreenProps<'Support'>): ReactElement {
+export default function SupportScreen(): ReactElement {
   const { t } = useTranslation();
   const { email, tier } = useMe();
   const toast = useToast();
@@ -29,13 +26,12 @@ export default function SupportScreen({
     resolver: zodResolver(supportRequest),
     defaultValues: { subject: '', message: '' },
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   const send = handleSubmit(async request => {
     if ((await writeToSupport(request)).error) return;
     toast(t('account.support.sent'));
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   });
 
   return (

@@ -16,6 +16,7 @@ import type { MapCamera } from '../../device/map';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useHomeCamera } from '../../hooks/useHomeCamera';
+import { useLeave } from '../../hooks/useLeave';
 import { useMyPosition } from '../../hooks/useMyPosition';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetPointLabelQuery } from '../../services/places';
@@ -26,12 +27,12 @@ type Spot = LatLng & { label?: string };
 const SHEET_HEIGHT = 250;
 
 export default function SendLocationScreen({
-  navigation,
   route,
 }: ScreenProps<'SendLocation'>): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const send = useSendMessage(route.params.channelId);
+  const leave = useLeave();
   const mayShow = useZoneWarning();
   const { position } = useMyPosition();
   const homeCamera = useHomeCamera();
@@ -53,7 +54,7 @@ export default function SendLocationScreen({
   async function share(): Promise<void> {
     if (!spot || !(await mayShow([spot]))) return;
     send({ type: 'location', lat: spot.lat, lng: spot.lng, body });
-    navigation.goBack();
+    leave();
   }
 
   return (

@@ -1,7 +1,7 @@
 // Founds a group, or changes its name, description and visibility.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newGroup, type Group } from '@softpedal/shared';
+import { newGroup, type Group, type NewGroup } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +21,9 @@ import {
 
 interface GroupFormProps {
   group?: Group;
-  onSaved(groupId: string): void;
 }
 
-function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
+function GroupForm({ group }: GroupFormProps): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const [createGroup] = useCreateGroupMutation();
@@ -40,18 +39,29 @@ function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
     },
   });
   const { dirtyFields } = formState;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
-  const save = handleSubmit(async values => {
+  async function found(details: NewGroup): Promise<void> {
+    const saved = await createGroup(details).unwrap();
+    // If an earlier try arrived unanswered, the server still holds that one.
+    const isAsSent =
+      saved.name === details.name &&
+      saved.description === details.description &&
+      saved.visibility === details.visibility;
+    if (!isAsSent) await changeGroup(details).unwrap();
+    leave({ name: 'Group', params: { groupId: id } });
+  }
+
+  async function change(details: NewGroup): Promise<void> {
     // Another admin may have made the group private since this form opened.
-    const visibility = dirtyFields.visibility ? values.visibility : undefined;
-    const saving = group
-      ? changeGroup({ ...values, visibility })
-      : createGroup(values);
-    if (!(await attempt(saving.unwrap()))) return;
-    allowLeaving();
-    onSaved(id);
-  });
+    const visibility = dirtyFields.visibility ? details.visibility : undefined;
+    await changeGroup({ ...details, visibility }).unwrap();
+    leave();
+  }
+
+  const save = handleSubmit(details =>
+    attempt(group ? change(details) : found(details))
+  );
 
   return (
     <Screen
@@ -90,14 +100,13 @@ function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
 }
 
 export default function GroupEditorScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'GroupEditor'>): ReactElement {
   return params.groupId ? (
     <AdminOnly groupId={params.groupId}>
-      {group => <GroupForm group={group} onSaved={() => navigation.goBack()} />}
+      {group => <GroupForm group={group} />}
     </AdminOnly>
   ) : (
-    <GroupForm onSaved={groupId => navigation.replace('Group', { groupId })} />
+    <GroupForm />
   );
 }

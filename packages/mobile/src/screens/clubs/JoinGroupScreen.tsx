@@ -14,6 +14,7 @@ import FailureNotice from '../../components/states/FailureNotice';
 import Loaded from '../../components/states/Loaded';
 import { toFailure } from '../../helpers/failure';
 import { useFormat } from '../../hooks/useFormat';
+import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import {
   useGetGroupQuery,
@@ -22,11 +23,11 @@ import {
 } from '../../services/groups';
 
 export default function JoinGroupScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'JoinGroup'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const leave = useLeave();
   const preview = usePreviewInviteQuery(params.inviteCode);
   const invite = preview.currentData;
   const known = useGetGroupQuery(invite?.groupId ?? skipToken);
@@ -36,7 +37,7 @@ export default function JoinGroupScreen({
 
   async function join(): Promise<void> {
     const { data: group } = await joinByInvite(params.inviteCode);
-    if (group) navigation.replace('Group', { groupId: group.id });
+    if (group) leave({ name: 'Group', params: { groupId: group.id } });
   }
 
   if (code === 'invite_unknown' || code === 'invite_expired') {
@@ -47,7 +48,7 @@ export default function JoinGroupScreen({
           title={t(`errors.${code}`)}
           action={{
             label: t('clubs.join.another'),
-            onPress: () => navigation.replace('ScanInvite'),
+            onPress: () => leave({ name: 'ScanInvite', params: undefined }),
           }}
         />
       </Screen>

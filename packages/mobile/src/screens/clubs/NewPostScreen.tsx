@@ -17,7 +17,6 @@ import { captionForm, queuePost } from '../../outbox/posts';
 import { queueMedia } from '../../outbox/queueMedia';
 
 export default function NewPostScreen({
-  navigation,
   route,
 }: ScreenProps<'NewPost'>): ReactElement {
   const { groupId } = route.params;
@@ -32,7 +31,7 @@ export default function NewPostScreen({
     defaultValues: { caption: '' },
   });
   const hasContent = photos.length > 0 || Boolean(watch('caption')?.trim());
-  const allowLeaving = useLeaveGuard(hasContent);
+  const leave = useLeaveGuard(hasContent);
 
   async function post(caption: string): Promise<void> {
     const mediaIds: string[] = [];
@@ -44,8 +43,7 @@ export default function NewPostScreen({
       mediaIds.push(id);
     }
     await queuePost(runtime, groupId, { caption, mediaIds });
-    allowLeaving();
-    navigation.goBack();
+    leave();
   }
 
   return (

@@ -23,12 +23,11 @@ import { useChangeGroupMutation } from '../../services/groups';
 
 interface BandsFormProps {
   group: Group;
-  onSaved(): void;
 }
 
 const bandsForm = z.object({ bands: paceBandsField });
 
-function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
+function BandsForm({ group }: BandsFormProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useFormat();
   const paceLabel = usePaceLabel();
@@ -44,13 +43,12 @@ function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
   const faulty = getValues('bands').find(
     (_, index) => formState.errors.bands?.[index]
   );
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ bands }) => {
     const paceBands = bands.sort((one, other) => one.minKmh - other.minKmh);
     if ((await changeGroup({ id: group.id, paceBands })).error) return;
-    allowLeaving();
-    onSaved();
+    leave();
   });
 
   function addBand(): void {
@@ -101,12 +99,11 @@ function BandsForm({ group, onSaved }: BandsFormProps): ReactElement {
 }
 
 export default function PaceBandsScreen({
-  navigation,
   route,
 }: ScreenProps<'PaceBands'>): ReactElement {
   return (
     <AdminOnly {...route.params}>
-      {group => <BandsForm group={group} onSaved={navigation.goBack} />}
+      {group => <BandsForm group={group} />}
     </AdminOnly>
   );
 }

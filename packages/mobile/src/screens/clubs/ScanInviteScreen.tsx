@@ -17,19 +17,18 @@ import EmptyState from '../../components/states/EmptyState';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
-import type { ScreenProps } from '../../navigation/types';
+import { useLeave } from '../../hooks/useLeave';
 import { usePreviewInviteQuery } from '../../services/groups';
 
 const typedInvite = z.object({
   text: z.string().refine(inviteCodeIn, 'inviteCode'),
 });
 
-export default function ScanInviteScreen({
-  navigation,
-}: ScreenProps<'ScanInvite'>): ReactElement {
+export default function ScanInviteScreen(): ReactElement {
   const { t } = useTranslation();
   const { links } = useDevice();
   const isFocused = useIsFocused();
+  const leave = useLeave();
   const [obstacle, setObstacle] = useState<'refused' | 'noCamera'>();
   // The camera reports one code many times a second. As state, it counts once.
   const [read, setRead] = useState('');
@@ -45,8 +44,8 @@ export default function ScanInviteScreen({
   );
 
   useEffect(() => {
-    if (inviteCode) navigation.replace('JoinGroup', { inviteCode });
-  }, [inviteCode, navigation]);
+    if (inviteCode) leave({ name: 'JoinGroup', params: { inviteCode } });
+  }, [inviteCode, leave]);
 
   return (
     <Screen

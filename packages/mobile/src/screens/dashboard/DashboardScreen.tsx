@@ -8,6 +8,7 @@ import LoadedScreen from '../../components/layout/LoadedScreen';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useLeave } from '../../hooks/useLeave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
@@ -15,7 +16,6 @@ import { dashboardHidden, dashboardShown } from '../../store/live';
 import { selectRecording } from '../../store/recording';
 
 export default function DashboardScreen({
-  navigation,
   route,
 }: ScreenProps<'Dashboard'>): ReactElement {
   const { rideId } = route.params;
@@ -24,6 +24,7 @@ export default function DashboardScreen({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
+  const leave = useLeave();
   const ride = useGetRideQuery(rideId);
   const isRecording = useAppSelector(
     state => selectRecording(state)?.rideId === rideId
@@ -47,7 +48,7 @@ export default function DashboardScreen({
     if (!isSure) return;
     setIsFinishing(true);
     if (await attempt(recorder.finish()))
-      navigation.replace('RideSummary', { rideId });
+      leave({ name: 'RideSummary', params: { rideId } });
     else setIsFinishing(false);
   }
 

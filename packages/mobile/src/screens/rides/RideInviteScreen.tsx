@@ -9,6 +9,7 @@ import Screen from '../../components/layout/Screen';
 import InviteeList from '../../components/rides/InviteeList';
 import { countInvitees, NOBODY } from '../../helpers/rides';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useLeave } from '../../hooks/useLeave';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery, useInviteToRideMutation } from '../../services/rides';
@@ -19,6 +20,7 @@ export default function RideInviteScreen({
 }: ScreenProps<'RideInvite'>): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
+  const leave = useLeave();
   const toast = useToast();
   const { rideId } = route.params;
   const [invitees, setInvitees] = useState(route.params.invitees ?? NOBODY);
@@ -28,7 +30,7 @@ export default function RideInviteScreen({
   async function send(id: string): Promise<void> {
     if (!(await attempt(inviteToRide({ ...invitees, id }).unwrap()))) return;
     toast(t('rides.invite.sent'));
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

@@ -25,7 +25,6 @@ import {
 import { selectContacts } from '../../store/safety';
 
 export default function ContactEditorScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'ContactEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -44,12 +43,7 @@ export default function ContactEditorScreen({
     },
   });
   const notify = useController({ control, name: 'notifyOnSos' }).field;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async contact => {
     await (saved ? changeContact : addContact)(outbox, contact);

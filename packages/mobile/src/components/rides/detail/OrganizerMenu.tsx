@@ -7,9 +7,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../../context/RuntimeContext';
 import { isUnderWay } from '../../../helpers/rides';
 import { useAttempt } from '../../../hooks/useAttempt';
+import { useConfirm } from '../../../hooks/useConfirm';
 import {
   useCancelRideMutation,
   useDeleteRideMutation,
@@ -27,7 +27,7 @@ export default function OrganizerMenu({
   isRecording,
 }: OrganizerMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const attempt = useAttempt();
   const [cancelRide] = useCancelRideMutation();
@@ -35,12 +35,11 @@ export default function OrganizerMenu({
   const isAtRest = !isRecording && !isUnderWay(ride);
 
   function ask(ending: 'cancel' | 'delete'): Promise<boolean> {
-    return dialogs.confirm({
+    return confirm({
       title: t(`rides.${ending}.title`),
       message: t(`rides.${ending}.message`),
       confirmLabel: t(`rides.${ending}.action`),
       cancelLabel: t('rides.keep'),
-      destructive: true,
     });
   }
 

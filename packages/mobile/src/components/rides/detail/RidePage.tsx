@@ -54,7 +54,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
   const hasBegun = isUnderWay(ride) || ride.state === 'finished';
   const watchLive = {
     label: t('rides.watchLive'),
-    onPress: () => navigation.navigate('Dashboard', { rideId }),
+    onPress: () => navigation.navigate('Dashboard', { rideId }, { pop: true }),
   };
 
   function openStop({ id: poiId }: Poi): void {

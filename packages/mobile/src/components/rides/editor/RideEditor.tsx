@@ -73,7 +73,7 @@ export default function RideEditor({
   const meeting = params.meeting ?? (ride && meetingOf(ride)) ?? chosen.start;
   const { invitees = NOBODY } = params;
   const inviteeCount = countInvitees(invitees);
-  const allowLeaving = useLeaveGuard(
+  const leave = useLeaveGuard(
     formState.isDirty || params.meeting !== undefined || inviteeCount > 0
   );
 
@@ -94,10 +94,8 @@ export default function RideEditor({
       meeting.lat === chosen.start?.lat && meeting.lng === chosen.start.lng;
     if (!isAtStart && !(await mayShow([meeting]))) return;
     if (!(await attempt(save(form, meeting, invitees)))) return;
-    allowLeaving();
-    if (!navigation.isFocused()) return;
-    if (ride) navigation.goBack();
-    else navigation.replace('Ride', { rideId });
+    if (ride) leave();
+    else leave({ name: 'Ride', params: { rideId } });
   }
 
   return (

@@ -1,6 +1,5 @@
 // The builder's floating buttons: the loop, and a menu of the rest.
 
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RepeatOff from 'lucide-react-native/icons/repeat-off';
@@ -14,8 +13,9 @@ import {
   openLoop,
   reverseWaypoints,
 } from '../../../helpers/waypoints';
-import { useDiscardDraft } from '../../../hooks/routes/useOpenBuilder';
 import { useEditWaypoints } from '../../../hooks/routes/useEditWaypoints';
+import { useDiscardDraft } from '../../../hooks/routes/useOpenBuilder';
+import { useLeave } from '../../../hooks/useLeave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectDraft } from '../../../store/routeDraft';
 import RoundButton from '../../controls/RoundButton';
@@ -29,7 +29,7 @@ export default function BuilderTools({
   onShowAll,
 }: BuilderToolsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const edit = useEditWaypoints();
   const discardDraft = useDiscardDraft();
   const { waypoints, imported } = useAppSelector(selectDraft);
@@ -65,8 +65,7 @@ export default function BuilderTools({
               label: t('routes.builder.discard'),
               glyph: Trash,
               destructive: true,
-              onPress: async () =>
-                (await discardDraft()) && navigation.goBack(),
+              onPress: async () => (await discardDraft()) && leave(),
             },
           ]}
         />

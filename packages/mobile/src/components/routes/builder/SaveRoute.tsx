@@ -1,6 +1,5 @@
 // The builder's Save button, and the sheet that it opens.
 
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import type { DraftPlan } from '../../../hooks/routes/useDraftPlan';
 import { useSaveDraft } from '../../../hooks/routes/useSaveDraft';
 import { useZoneWarning } from '../../../hooks/safety/useZoneWarning';
 import { useAttempt } from '../../../hooks/useAttempt';
+import { useLeave } from '../../../hooks/useLeave';
 import { useToast } from '../../../hooks/useToast';
 import type { RouteDescription } from '../../../store/routeDraft';
 import Button from '../../controls/Button';
@@ -22,7 +22,7 @@ export default function SaveRoute({
   draftPlan: { plan, line, isCurrent, isPlanning },
 }: SaveRouteProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const attempt = useAttempt();
   const toast = useToast();
   const mayShow = useZoneWarning();
@@ -35,7 +35,7 @@ export default function SaveRoute({
     if (!plan || (isPublic && !(await mayShow(line)))) return;
     if (!(await attempt(saveDraft(description, plan)))) return;
     toast(t('routes.save.done'));
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   }
 
   return (

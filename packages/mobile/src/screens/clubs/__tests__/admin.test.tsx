@@ -36,6 +36,35 @@ test('a rename leaves the visibility alone', async () => {
   expect(server.callsTo(SAVING)[0].body).not.toHaveProperty('visibility');
 });
 
+describe('a slow save', () => {
+  async function startSaving() {
+    const phone = await openSetting('Edit details');
+    let answer;
+    phone.server.on(SAVING, () => new Promise(resolve => (answer = resolve)));
+    await type('Group name', 'Harbour Flyers');
+    // Not `press`, which would wait for the answer.
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await waitFor(() => expect(answer).toBeDefined());
+    return { ...phone, arrive: () => act(async () => answer(sampleGroup())) };
+  }
+
+  test('does not close the screen that I went back to', async () => {
+    const { arrive } = await startSaving();
+    await press('Back');
+    await arrive();
+    expect(screen.getByText('Leave group')).toBeOnTheScreen();
+  });
+
+  test('closes its form under a screen that a link opened', async () => {
+    const { arrive, world } = await startSaving();
+    await act(async () => world.openLink('softpedal://profile'));
+    await arrive();
+    await screen.findByText('Edit profile');
+    await press('Back');
+    expect(screen.getByText('Leave group')).toBeOnTheScreen();
+  });
+});
+
 describe('pace bands', () => {
   test('overlapping bands are marked and not saved', async () => {
     const { server } = await openSetting('Pace bands');

@@ -135,7 +135,7 @@ test('a visitor joins a public group from its page', async () => {
   expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
 });
 
-test('a new group that cannot be saved keeps what was typed', async () => {
+async function failToFoundGroup() {
   const phone = await startSignedInPhone();
   phone.server.on('POST /groups', new Refusal('server_error'));
   await showApp(phone);
@@ -145,5 +145,20 @@ test('a new group that cannot be saved keeps what was typed', async () => {
   await type('Group name', 'Night Owls');
   await press('Create group');
   await screen.findByText(/server had a problem/);
+  return phone;
+}
+
+test('a new group that cannot be saved keeps what was typed', async () => {
+  await failToFoundGroup();
   expect(screen.getByDisplayValue('Night Owls')).toBeOnTheScreen();
+});
+
+test('a second try corrects a new group that arrived unanswered', async () => {
+  const { server } = await failToFoundGroup();
+  server.on('POST /groups', ({ body }) => ({ ...body, name: 'Night Owls' }));
+  await type('Group name', 'Early Birds');
+  await press('Create group');
+  expect(
+    server.calls.find(({ route }) => route.startsWith('PATCH /groups'))
+  ).toMatchObject({ body: { name: 'Early Birds' } });
 });

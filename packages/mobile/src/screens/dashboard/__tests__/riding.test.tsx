@@ -128,3 +128,11 @@ test('a photo that the plan has no room for gets a banner, not the Paywall', asy
   await press('See plans');
   expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
 });
+
+test("the ride's notification leads back to its dashboard, not to a second one", async () => {
+  const { world } = await showDashboard();
+  await press('More');
+  await press('Sensors');
+  await act(async () => world.openLink(LIVE_LINK));
+  expect(screen.getAllByText('Finish', { hidden: true })).toHaveLength(1);
+});
