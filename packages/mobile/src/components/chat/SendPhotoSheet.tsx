@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import Sheet from '../layout/Sheet';
+import { useSheetGuard } from '../layout/useSheetGuard';
 import MessageField from './MessageField';
 
 interface CaptionProps {
@@ -26,6 +27,7 @@ const PHOTO_SHARE = 0.28;
 function Caption({ onSend }: CaptionProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  useSheetGuard(text !== '');
   return (
     <View style={styles.caption}>
       <MessageField

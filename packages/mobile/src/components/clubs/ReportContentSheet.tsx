@@ -13,6 +13,7 @@ import AppText from '../basics/AppText';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import Sheet from '../layout/Sheet';
+import { useSheetGuard } from '../layout/useSheetGuard';
 import ChoiceRow from '../lists/ChoiceRow';
 import FailureNotice from '../states/FailureNotice';
 
@@ -35,6 +36,7 @@ function ReportForm({
     defaultValues: { ...target, id: uuid(), note: '' },
   });
   const chosen = watch('reason');
+  useSheetGuard(watch('note') !== '');
 
   const submit = handleSubmit(async report => {
     if ((await sendReport(report)).error) return;

@@ -16,6 +16,7 @@ import Avatar from '../basics/Avatar';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import Sheet from '../layout/Sheet';
+import { useSheetGuard } from '../layout/useSheetGuard';
 import ChoiceRow from '../lists/ChoiceRow';
 import SwitchRow from '../lists/SwitchRow';
 import EmptyState from '../states/EmptyState';
@@ -44,6 +45,7 @@ function ShareForm({
     resolver: zodResolver(captionForm),
     defaultValues: { caption: '' },
   });
+  useSheetGuard(formState.isDirty);
   const groups = query.currentData ?? [];
   const chosen = groups.length === 1 ? groups[0] : picked;
   const photoIds = mediaIds.slice(0, MAX_POST_PHOTOS);

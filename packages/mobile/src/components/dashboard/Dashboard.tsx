@@ -5,6 +5,8 @@ import type { LatLng } from '@softpedal/shared';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useKeepMedia } from '../../hooks/dashboard/useKeepMedia';
 import type { MapFocus } from '../../hooks/dashboard/useLiveCamera';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useMayDiscard } from '../../hooks/useMayDiscard';
 import { useMe } from '../../hooks/useMe';
 import { target } from '../../theme/tokens';
 import VoiceRecorder from '../media/VoiceRecorder';
@@ -40,6 +42,14 @@ export default function Dashboard({
   const [openPointId, setOpenPointId] = useState<string | null>(null);
   const [isSpeaking, setIsSpeaking] = useState(false);
   const showRider = useCallback((userId: string) => setFocus({ userId }), []);
+  const mayDiscard = useMayDiscard();
+  useLeaveGuard(isSpeaking);
+
+  async function finish(): Promise<void> {
+    if (isSpeaking && !(await mayDiscard())) return;
+    setIsSpeaking(false);
+    onFinish();
+  }
 
   return (
     <>
@@ -96,7 +106,7 @@ export default function Dashboard({
             {isRiding ? (
               <ActionRow
                 rideId={rideId}
-                onFinish={onFinish}
+                onFinish={finish}
                 onDropRegroup={() => setDropping({})}
               />
             ) : (

@@ -8,6 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
   useEffect,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -21,9 +22,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useMayDiscard } from '../../hooks/useMayDiscard';
 import { gutter, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import RoundButton from '../controls/RoundButton';
+import { SheetGuardContext } from './useSheetGuard';
 import { useSheetLook } from './useSheetLook';
 
 export const SHEET_HOST = 'sheets';
@@ -45,6 +48,18 @@ export default function Sheet({
   const look = useSheetLook();
   // Under another screen, such as the Paywall, it hides and keeps what was typed.
   const isFocused = useIsFocused();
+  const mayDiscard = useMayDiscard();
+  const [hasChanges, setHasChanges] = useState(false);
+
+  const askToClose = useCallback(async () => {
+    if (!hasChanges || (await mayDiscard())) onClose();
+  }, [hasChanges, mayDiscard, onClose]);
+
+  // On iOS a number pad or a field of several lines has no key that closes it.
+  function tapOutside(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else askToClose();
+  }
 
   // A keyboard left open by the screen's own field would cover the sheet.
   useEffect(() => {
@@ -54,11 +69,11 @@ export default function Sheet({
   useFocusEffect(
     useCallback(() => {
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
+        askToClose();
         return true;
       });
       return () => listener.remove();
-    }, [onClose])
+    }, [askToClose])
   );
 
   return (
@@ -72,10 +87,14 @@ export default function Sheet({
       >
         <Pressable
           aria-hidden
-          onPress={onClose}
+          onPress={tapOutside}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        <BottomSheet {...look} enablePanDownToClose onClose={onClose}>
+        <BottomSheet
+          {...look}
+          enablePanDownToClose={!hasChanges}
+          onClose={onClose}
+        >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               style={[
@@ -94,10 +113,12 @@ export default function Sheet({
                 <RoundButton
                   glyph={X}
                   label={t('common.close')}
-                  onPress={onClose}
+                  onPress={askToClose}
                 />
               </View>
-              {children}
+              <SheetGuardContext value={setHasChanges}>
+                {children}
+              </SheetGuardContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

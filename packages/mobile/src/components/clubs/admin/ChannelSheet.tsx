@@ -15,6 +15,7 @@ import {
 import Button from '../../controls/Button';
 import FormField from '../../controls/FormField';
 import Sheet from '../../layout/Sheet';
+import { useSheetGuard } from '../../layout/useSheetGuard';
 import FailureNotice from '../../states/FailureNotice';
 
 interface ChannelSheetProps {
@@ -40,6 +41,7 @@ function ChannelForm({
     resolver: zodResolver(newChannel),
     defaultValues: channel,
   });
+  useSheetGuard(formState.isDirty);
 
   function finish({ error }: { error?: unknown }): void {
     if (error) setFailure(error);

@@ -219,3 +219,24 @@ test('a message that is deleted while it waits is never sent', async () => {
 
   expect(server.callsTo(SEND)).toEqual([]);
 });
+
+describe("a photo's caption", () => {
+  async function typeCaptionAndClose(discards: boolean) {
+    const { runtime } = await openConversation();
+    jest.mocked(runtime.device.dialogs.confirm).mockResolvedValue(discards);
+    await press('Attach');
+    await press('Take a photo');
+    await type('Caption', 'Top of the down');
+    await press('Close');
+  }
+
+  test('stays when I decide not to discard it', async () => {
+    await typeCaptionAndClose(false);
+    expect(screen.getByDisplayValue('Top of the down')).toBeOnTheScreen();
+  });
+
+  test('goes with its sheet when I discard it', async () => {
+    await typeCaptionAndClose(true);
+    expect(screen.queryByDisplayValue('Top of the down')).toBeNull();
+  });
+});

@@ -116,6 +116,19 @@ test('a voice note is queued with the ride', async () => {
   );
 });
 
+test.each(['Back', 'Finish'])(
+  '%s does not drop a voice note unasked',
+  async button => {
+    const { runtime } = await showDashboard();
+    const { confirm } = runtime.device.dialogs;
+    confirm.mockImplementation(async ({ title }) => !title.includes('Discard'));
+    await press('More');
+    await press('Record a voice note');
+    await press(button);
+    expect(screen.getByLabelText('Cancel recording')).toBeOnTheScreen();
+  }
+);
+
 test('a photo that the plan has no room for gets a banner, not the Paywall', async () => {
   const { server } = await showDashboard();
   server.on(
