@@ -1,7 +1,8 @@
 // Where the rider is, for lists and maps of what is nearby.
 
-import type { LatLng } from '@softpedal/shared';
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { metresBetween, type LatLng } from '@softpedal/shared';
+import { useCallback, useState } from 'react';
 import { useDevice } from '../context/RuntimeContext';
 
 interface MyPosition {
@@ -12,6 +13,9 @@ interface MyPosition {
   locate(): Promise<LatLng | null>;
 }
 
+/** A fix wavers by this much, which must not reload a list or move a map. */
+const SAME_PLACE_M = 30;
+
 export function useMyPosition(): MyPosition {
   const { display, links, location } = useDevice();
   const [position, setPosition] = useState<LatLng | null>();
@@ -19,13 +23,20 @@ export function useMyPosition(): MyPosition {
   const read = useCallback(async () => {
     const fix = await location.current();
     const found = fix && { lat: fix.lat, lng: fix.lng };
-    setPosition(found);
+    setPosition(known =>
+      known && found && metresBetween(known, found) < SAME_PLACE_M
+        ? known
+        : found
+    );
     return found;
   }, [location]);
 
-  useEffect(
-    () => display.watchVisible(isVisible => isVisible && read()),
-    [display, read]
+  // A tab stays mounted for a whole ride, so it looks again on each return.
+  useFocusEffect(
+    useCallback(
+      () => display.watchVisible(isVisible => isVisible && read()),
+      [display, read]
+    )
   );
 
   const locate = useCallback(async () => {

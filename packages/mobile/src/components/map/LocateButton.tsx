@@ -5,6 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyPosition } from '../../hooks/useMyPosition';
+import { useToast } from '../../hooks/useToast';
 import RoundButton from '../controls/RoundButton';
 
 interface LocateButtonProps {
@@ -16,12 +17,20 @@ export default function LocateButton({
 }: LocateButtonProps): ReactElement {
   const { t } = useTranslation();
   const { locate } = useMyPosition();
+  const toast = useToast();
+
+  async function find(): Promise<void> {
+    const position = await locate();
+    if (position) onFound(position);
+    else toast(t('common.noLocation'));
+  }
+
   return (
     <RoundButton
       look="floating"
       glyph={LocateFixed}
       label={t('common.myLocation')}
-      onPress={() => locate().then(position => position && onFound(position))}
+      onPress={find}
     />
   );
 }

@@ -13,6 +13,7 @@ import { useMyPosition } from '../../hooks/useMyPosition';
 import MapCanvas from '../map/MapCanvas';
 import MapLayout from '../map/MapLayout';
 import EmptyState from '../states/EmptyState';
+import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
 import type { CoffeeViewProps } from './CoffeeAlong';
 import StopList from './StopList';
@@ -90,7 +91,14 @@ export default function CoffeeNearby({
     >
       <StopList
         stops={stops ?? []}
-        header={filterChips}
+        header={
+          <>
+            {filterChips}
+            {stops && (
+              <FailureNotice error={query.error} onRetry={query.refetch} />
+            )}
+          </>
+        }
         empty={empty}
         onOpen={open}
       />

@@ -13,6 +13,7 @@ export const common: German['common'] = {
   mapCredit: 'Routen und Orte © OpenStreetMap-Mitwirkende',
   more: 'Mehr',
   myLocation: 'Mein Standort',
+  noLocation: 'Deine Position ist unbekannt.',
   offline: 'Offline – wird lokal gespeichert',
   openSettings: 'Einstellungen',
   remove: 'Entfernen',

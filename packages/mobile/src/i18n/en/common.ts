@@ -11,6 +11,7 @@ export const common = {
   mapCredit: 'Routes and places © OpenStreetMap contributors',
   more: 'More',
   myLocation: 'My location',
+  noLocation: 'Your position is not known.',
   offline: 'Offline — saving locally',
   openSettings: 'Open Settings',
   remove: 'Remove',

@@ -13,6 +13,7 @@ export const common: Spanish['common'] = {
   mapCredit: 'Rutas y lugares © colaboradores de OpenStreetMap',
   more: 'Más',
   myLocation: 'Mi ubicación',
+  noLocation: 'No se conoce tu posición.',
   offline: 'Sin conexión: se guarda en el móvil',
   openSettings: 'Abrir Ajustes',
   remove: 'Quitar',

@@ -13,6 +13,7 @@ export const common: French['common'] = {
   mapCredit: 'Parcours et lieux © contributeurs OpenStreetMap',
   more: 'Plus d’options',
   myLocation: 'Ma position',
+  noLocation: 'Votre position est inconnue.',
   offline: 'Hors ligne – sauvegarde locale',
   openSettings: 'Ouvrir Réglages',
   remove: 'Retirer',

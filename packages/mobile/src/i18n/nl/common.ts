@@ -13,6 +13,7 @@ export const common: Dutch['common'] = {
   mapCredit: 'Routes en plekken © OpenStreetMap-bijdragers',
   more: 'Meer',
   myLocation: 'Mijn locatie',
+  noLocation: 'Je positie is onbekend.',
   offline: 'Offline – wordt lokaal bewaard',
   openSettings: 'Instellingen',
   remove: 'Verwijderen',

@@ -46,8 +46,8 @@ test('history and a half-typed message outlive a relaunch with no signal', async
   const phone = await openConversation();
   await type('Message', 'Only if we st');
   await act(async () => phone.world.set({ airplaneMode: true }));
-  await phone.runtime.flush();
   screen.unmount();
+  await phone.runtime.flush();
 
   await showApp(await phone.relaunch(), LINK);
 

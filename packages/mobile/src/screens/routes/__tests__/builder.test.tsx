@@ -119,8 +119,8 @@ test('a route refused at the free limit is still there after a restart', async (
   await tapMap(SQUARE, MILL, HILL);
   await saveAs('Eleventh');
   await screen.findAllByText('Softpedal Plus');
-  await phone.runtime.flush();
   screen.unmount();
+  await phone.runtime.flush();
 
   await showApp(await phone.relaunch());
   await openTab('Routes');
@@ -150,4 +150,10 @@ test('a route through my zone is not made public unless I agree', async () => {
   await saveAs('Past my door', /Public/);
   expect(confirm.mock.calls[0][0].message).toContain('Home');
   expect(server.callsTo('POST /routes')).toEqual([]);
+});
+
+test('My location says so when the phone has no fix', async () => {
+  await openBuilder({ world: { position: null } });
+  await press('My location');
+  expect(screen.getByText('Your position is not known.')).toBeOnTheScreen();
 });

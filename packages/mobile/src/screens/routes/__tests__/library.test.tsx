@@ -61,8 +61,8 @@ test('a route that was opened once opens with no signal', async () => {
   const phone = await openLibrary();
   await press(/Mill and hill/);
   await screen.findByText('Plan a ride');
-  await phone.runtime.flush();
   screen.unmount();
+  await phone.runtime.flush();
 
   const offline = await phone.relaunch();
   offline.world.set({ airplaneMode: true });

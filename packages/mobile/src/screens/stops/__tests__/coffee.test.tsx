@@ -1,5 +1,6 @@
 import { wholeList } from '@softpedal/shared';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
 import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
 import {
   HILL,
@@ -82,6 +83,24 @@ test('near me asks for one kind of stop around my position', async () => {
   await press('Near me', 'radio');
   await press('Water', 'radio');
   expect(lastSearch(phone)).toEqual({ lat: 50, lng: 8, category: 'water' });
+});
+
+test('near me follows me when I come back to the tab', async () => {
+  const phone = await openCoffee();
+  await press('Near me', 'radio');
+  await openTab('Home');
+  await act(async () => phone.world.set({ position: HILL }));
+  await openTab('Coffee');
+  expect(lastSearch(phone)).toEqual(HILL);
+});
+
+test('near me says so when its opening hours cannot be refreshed', async () => {
+  const { server } = await openCoffee();
+  await press('Near me', 'radio');
+  await openTab('Home');
+  server.on('GET /pois', new Refusal('server_error'));
+  await openTab('Coffee');
+  expect(await screen.findByText(/server had a problem/)).toBeOnTheScreen();
 });
 
 test('near me with location refused leads to Settings', async () => {
