@@ -3,18 +3,16 @@
 
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../device/map';
+import { townCamera } from '../helpers/cameras';
 import { useGetRegionQuery } from '../services/places';
 import { useMyPosition } from './useMyPosition';
-
-/** Near enough to tell one street from the next. */
-export const TOWN_ZOOM = 13;
 
 export function useHomeCamera(): MapCamera | null {
   const { position } = useMyPosition();
   const bounds = useGetRegionQuery().data?.bounds;
   // Only the first fix counts, or a later one would pull the map away.
   const [onRider, setOnRider] = useState<MapCamera | null>(null);
-  if (position && !onRider) setOnRider({ center: position, zoom: TOWN_ZOOM });
+  if (position && !onRider) setOnRider(townCamera(position));
 
   const onRegion = useMemo(
     () =>

@@ -29,7 +29,7 @@ export function recordingServer(): FakeServer {
 }
 
 /** Due north at 24 km/h, which is 400 m a minute. */
-export function northFrom(from: LatLng = { lat: 50, lng: 8 }): Journey {
+function northFrom(from: LatLng = { lat: 50, lng: 8 }): Journey {
   const polyline = encodeLine([from, { ...from, lat: from.lat + 3 }]);
   return { polyline, alongM: 0, speedKmh: 24 };
 }

@@ -5,10 +5,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
+import { streetCamera } from '../../helpers/cameras';
 import { useAttempt } from '../../hooks/useAttempt';
 import Touchable from '../controls/Touchable';
 import MapCanvas from '../map/MapCanvas';
-import { placePin, STREET_ZOOM } from './placePin';
+import { placePin } from './placePin';
 
 interface LocationCardProps extends LatLng {
   name: string;
@@ -25,21 +26,18 @@ export default function LocationCard({
   const { links } = useDevice();
   const attempt = useAttempt();
   const place = name || t('chat.place.unnamed');
-  const camera = useMemo(
-    () => ({ center: { lat, lng }, zoom: STREET_ZOOM }),
-    [lat, lng]
-  );
+  const camera = useMemo(() => streetCamera({ lat, lng }), [lat, lng]);
   return (
     <Touchable
       aria-label={t('chat.place.open', { place })}
-      onPress={() => attempt(links.openMaps(camera.center, place))}
+      onPress={() => attempt(links.openMaps({ lat, lng }, place))}
       onLongPress={onLongPress}
     >
       <View aria-hidden style={styles.map}>
         <MapCanvas
           interactive={false}
           camera={camera}
-          pins={[placePin(camera.center, place)]}
+          pins={[placePin({ lat, lng }, place)]}
         />
       </View>
     </Touchable>

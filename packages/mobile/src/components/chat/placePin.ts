@@ -4,8 +4,6 @@ import type { LatLng } from '@softpedal/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Pin } from '../map/MapCanvas';
 
-export const STREET_ZOOM = 15;
-
 export function placePin(position: LatLng, label: string): Pin {
   return {
     id: 'place',

@@ -17,7 +17,7 @@ import { useSheetGuard } from '../layout/useSheetGuard';
 import ChoiceRow from '../lists/ChoiceRow';
 import FailureNotice from '../states/FailureNotice';
 
-export type ReportTarget = Pick<NewReport, 'kind' | 'targetId'>;
+type ReportTarget = Pick<NewReport, 'kind' | 'targetId'>;
 
 interface ReportContentSheetProps {
   target: ReportTarget;

@@ -9,12 +9,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { TemporaryFile } from '../../device/media';
 import { useVoiceRecording } from '../../hooks/chat/useVoiceRecording';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
+import { useOfferSettings } from '../../hooks/useOfferSettings';
 import { useToast } from '../../hooks/useToast';
 import { radius, spacing, target } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
@@ -40,8 +39,7 @@ export default function VoiceRecorder({
 }: VoiceRecorderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { links } = useDevice();
-  const confirm = useConfirm();
+  const offerSettings = useOfferSettings();
   const format = useFormat();
   const toast = useToast();
   const [isFinishing, setIsFinishing] = useState(false);
@@ -49,12 +47,7 @@ export default function VoiceRecorder({
   const { elapsedMs, phase, stop } = useVoiceRecording(async reason => {
     onClose();
     if (reason === 'failed') return toast(t('chat.voice.failed'));
-    const wantsSettings = await confirm({
-      title: t('chat.voice.refused'),
-      confirmLabel: t('common.openSettings'),
-      destructive: false,
-    });
-    if (wantsSettings) await links.openAppSettings();
+    await offerSettings(t('chat.voice.refused'));
   });
 
   async function finish(): Promise<void> {

@@ -1,6 +1,5 @@
 // One upload with its state, the reason if it failed, and what can be done.
 
-import { useNavigation } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Flag from 'lucide-react-native/icons/flag';
 import Image from 'lucide-react-native/icons/image';
@@ -18,6 +17,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useOpenPaywall } from '../../hooks/account/useOpenPaywall';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFailureText } from '../../hooks/useFailureText';
 import {
@@ -66,9 +66,10 @@ export default function UploadRow({
 }: UploadRowProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
-  const navigation = useNavigation();
+  const openPaywall = useOpenPaywall();
   const confirm = useConfirm();
   const failureText = useFailureText();
+  const failure = upload?.entry.failure;
   const discardable = upload ? discardableIds(upload) : [];
 
   async function discard(): Promise<void> {
@@ -102,22 +103,18 @@ export default function UploadRow({
       {upload?.entry.state === 'failed' && (
         <Notice
           tone="danger"
-          message={failureText(upload.entry.failure)}
+          message={failureText(failure)}
           action={{
             label: t('common.retry'),
             onPress: () => upload.failedIds.forEach(outbox.retry),
           }}
         />
       )}
-      {upload?.entry.failure?.code === 'tier_limit' && (
+      {failure?.code === 'tier_limit' && (
         <Button
           look="text"
           label={t('recording.uploads.seePlans')}
-          onPress={() =>
-            navigation.navigate('Paywall', {
-              allowance: String(upload.entry.failure?.details?.allowance),
-            })
-          }
+          onPress={() => openPaywall(failure)}
         />
       )}
     </View>

@@ -7,12 +7,12 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
+import { streetCamera } from '../../helpers/cameras';
 import { useAttempt } from '../../hooks/useAttempt';
 import Button from '../controls/Button';
 import MapCanvas from '../map/MapCanvas';
 import MapLayout from '../map/MapLayout';
 
-const STREET_ZOOM = 15;
 /** Room for the address and coordinates, on the smallest phone too. */
 const DETAILS_HEIGHT = 320;
 
@@ -34,10 +34,7 @@ export default function SosMap({
   // To about 100 m, so that a wavering fix does not keep taking the map back.
   const lat = Number(position.lat.toFixed(3));
   const lng = Number(position.lng.toFixed(3));
-  const camera = useMemo(
-    () => ({ center: { lat, lng }, zoom: STREET_ZOOM }),
-    [lat, lng]
-  );
+  const camera = useMemo(() => streetCamera({ lat, lng }), [lat, lng]);
   return (
     <MapLayout
       sheetShare={Math.max(0.5, DETAILS_HEIGHT / height)}

@@ -4,22 +4,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import { entryMoved } from '../../store/outbox';
-import { useAttempt } from '../useAttempt';
+import { useOpenPaywall } from '../account/useOpenPaywall';
 
 export function usePaywallWhenFull(): void {
   const { listen } = useRuntime();
-  const attempt = useAttempt();
+  const openPaywall = useOpenPaywall();
   useFocusEffect(
     useCallback(
       () =>
         listen({
           actionCreator: entryMoved,
           effect({ payload: { failure } }) {
-            if (failure?.code === 'tier_limit')
-              attempt(Promise.reject(failure));
+            if (failure?.code === 'tier_limit') openPaywall(failure);
           },
         }),
-      [attempt, listen]
+      [listen, openPaywall]
     )
   );
 }

@@ -13,7 +13,7 @@ import { useAppSelector } from '../useStore';
 /** In kilometres or miles, whichever the rider counts in. */
 const STEPS_AHEAD = [1, 3];
 
-export interface RegroupSpot {
+interface RegroupSpot {
   label: string;
   position: LatLng;
 }

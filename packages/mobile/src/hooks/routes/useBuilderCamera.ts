@@ -4,7 +4,8 @@
 import type { LatLng } from '@softpedal/shared';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../device/map';
-import { TOWN_ZOOM, useHomeCamera } from '../useHomeCamera';
+import { townCamera } from '../../helpers/cameras';
+import { useHomeCamera } from '../useHomeCamera';
 
 interface BuilderCamera {
   camera: MapCamera | null;
@@ -22,13 +23,13 @@ export function useBuilderCamera(
   const onAll = useMemo(() => {
     const fit = [...waypoints, ...line];
     const [center] = fit;
-    return fit.length > 1 ? { fit } : center && { center, zoom: TOWN_ZOOM };
+    return fit.length > 1 ? { fit } : center && townCamera(center);
   }, [line, waypoints]);
 
   return {
     camera: chosen === 'all' ? (onAll ?? home) : chosen,
     showAll: () => setChosen('all'),
-    centreOn: center => setChosen({ center, zoom: TOWN_ZOOM }),
+    centreOn: center => setChosen(townCamera(center)),
     holdStill: () => setChosen(null),
   };
 }

@@ -1,5 +1,6 @@
 // Settings and the screens behind it, and the Paywall.
 
+import type { Allowance } from '../../helpers/plans';
 import AboutScreen from '../../screens/account/AboutScreen';
 import AlertsScreen from '../../screens/account/AlertsScreen';
 import DeleteAccountScreen from '../../screens/account/DeleteAccountScreen';
@@ -22,7 +23,7 @@ export type AccountParams = {
   Subscription: undefined;
   Storage: undefined;
   /** `allowance` is the limit that was met, if that is why it opened. */
-  Paywall: { allowance: string } | undefined;
+  Paywall: { allowance?: Allowance } | undefined;
   Support: undefined;
   About: undefined;
   DeleteAccount: undefined;

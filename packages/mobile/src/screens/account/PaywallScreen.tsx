@@ -9,7 +9,6 @@ import PlanComparison from '../../components/account/PlanComparison';
 import AppText from '../../components/basics/AppText';
 import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
-import { ALLOWANCES } from '../../helpers/plans';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -22,7 +21,6 @@ export default function PaywallScreen({
   const { tier } = useMe();
   const leave = useLeave();
   const toast = useToast();
-  const met = ALLOWANCES.find(allowance => allowance === params?.allowance);
 
   function leaveWithPlus(): void {
     toast(t('account.purchase.active'));
@@ -31,7 +29,7 @@ export default function PaywallScreen({
 
   return (
     <Screen title={t('account.paywall.title')}>
-      {met && <LimitNotice allowance={met} />}
+      {params?.allowance && <LimitNotice allowance={params.allowance} />}
       <AppText variant="title">{t('account.paywall.intro')}</AppText>
       <PlanComparison />
       {tier === 'free' ? (

@@ -6,13 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import { placePin, STREET_ZOOM } from '../../components/chat/placePin';
+import { placePin } from '../../components/chat/placePin';
 import Button from '../../components/controls/Button';
 import LocateButton from '../../components/map/LocateButton';
 import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
 import PlaceSearch from '../../components/routes/PlaceSearch';
 import type { MapCamera } from '../../device/map';
+import { streetCamera } from '../../helpers/cameras';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useHomeCamera } from '../../hooks/useHomeCamera';
@@ -48,7 +49,7 @@ export default function SendLocationScreen({
 
   function goTo(found: Spot): void {
     setChosen(found);
-    setCamera({ center: found, zoom: STREET_ZOOM });
+    setCamera(streetCamera(found));
   }
 
   async function share(): Promise<void> {

@@ -12,9 +12,9 @@ import FormField from '../../components/controls/FormField';
 import LocateButton from '../../components/map/LocateButton';
 import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
-import { MEETING_ZOOM, meetingPin } from '../../components/rides/meetingPin';
+import { meetingPin } from '../../components/rides/meetingPin';
 import PlaceSearch from '../../components/routes/PlaceSearch';
-import type { MapCamera } from '../../device/map';
+import { streetCamera } from '../../helpers/cameras';
 import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
 import { useHomeCamera } from '../../hooks/useHomeCamera';
 import { useMyPosition } from '../../hooks/useMyPosition';
@@ -26,8 +26,6 @@ type Spot = LatLng & { label?: string };
 
 const SHEET_HEIGHT = 240;
 
-const closeOn = (center: LatLng): MapCamera => ({ center, zoom: MEETING_ZOOM });
-
 export default function MeetingPointScreen({
   navigation,
   route: { params },
@@ -38,7 +36,7 @@ export default function MeetingPointScreen({
   const homeCamera = useHomeCamera();
   const { points } = useChosenRoute(params.routeId);
   const [spot, setSpot] = useState<Spot | null>(params.meeting);
-  const [camera, setCamera] = useState(spot && closeOn(spot));
+  const [camera, setCamera] = useState(spot && streetCamera(spot));
   const naming = useGetPointLabelQuery(
     spot && spot.label === undefined ? spot : skipToken
   );
@@ -50,7 +48,7 @@ export default function MeetingPointScreen({
 
   function goTo(next: Spot): void {
     setSpot(next);
-    setCamera(closeOn(next));
+    setCamera(streetCamera(next));
   }
 
   const confirm = handleSubmit(({ label }) => {

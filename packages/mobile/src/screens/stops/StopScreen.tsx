@@ -10,18 +10,17 @@ import MapLayout from '../../components/map/MapLayout';
 import RouteMap from '../../components/routes/RouteMap';
 import AddStopButton from '../../components/stops/AddStopButton';
 import StopActions from '../../components/stops/StopActions';
-import StopSummary from '../../components/stops/StopSummary';
 import { stopPins } from '../../components/stops/stopPins';
+import StopSummary from '../../components/stops/StopSummary';
 import WeekHours from '../../components/stops/WeekHours';
 import { useDevice } from '../../context/RuntimeContext';
+import { streetCamera } from '../../helpers/cameras';
 import { stopName } from '../../helpers/stops';
 import { useLine } from '../../hooks/routes/useLine';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRouteQuery } from '../../services/routes';
 import { useGetStopQuery, useListStopsQuery } from '../../services/stops';
-
-const STREET_ZOOM = 15;
 
 export default function StopScreen({
   route: { params },
@@ -42,10 +41,7 @@ export default function StopScreen({
     query.currentData ?? (arrival && { ...arrival, week: null });
 
   const { lat = 0, lng = 0 } = currentData ?? {};
-  const camera = useMemo(
-    () => ({ center: { lat, lng }, zoom: STREET_ZOOM }),
-    [lat, lng]
-  );
+  const camera = useMemo(() => streetCamera({ lat, lng }), [lat, lng]);
   const chosenRoute = routeId ? { routeId } : null;
 
   return (

@@ -1,12 +1,12 @@
 // A post that is still in the outbox, and what to do if it was refused.
 
-import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../context/RuntimeContext';
+import { useOpenPaywall } from '../../../hooks/account/useOpenPaywall';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFailureText } from '../../../hooks/useFailureText';
 import { useMe } from '../../../hooks/useMe';
@@ -22,7 +22,7 @@ interface UnsentPostProps {
 
 export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPaywall = useOpenPaywall();
   const runtime = useRuntime();
   const confirm = useConfirm();
   const failureText = useFailureText();
@@ -68,11 +68,7 @@ export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
       {failure?.code === 'tier_limit' && (
         <Button
           label={t('clubs.feed.moreStorage')}
-          onPress={() =>
-            navigation.navigate('Paywall', {
-              allowance: String(failure.details?.allowance),
-            })
-          }
+          onPress={() => openPaywall(failure)}
         />
       )}
     </PostCard>

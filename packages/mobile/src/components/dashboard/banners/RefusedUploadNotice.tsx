@@ -1,10 +1,10 @@
 // Tells of an upload that the server refused. A full plan gets a banner that
 // leads to the Paywall, which must never open by itself over a ride.
 
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPaywall } from '../../../hooks/account/useOpenPaywall';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
   selectPrivacyChangeFailed,
@@ -21,16 +21,17 @@ export default function RefusedUploadNotice({
   rideId,
 }: RefusedUploadNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPaywall = useOpenPaywall();
   const privacyChangeFailed = useAppSelector(selectPrivacyChangeFailed);
   const refused = useAppSelector(selectUnsentEntries).filter(
     entry => entry.rideId === rideId && entry.state === 'failed'
   );
   if (refused.length === 0 && !privacyChangeFailed) return null;
 
-  const limit = refused.find(({ failure }) => failure?.code === 'tier_limit');
+  const limit = refused
+    .map(entry => entry.failure)
+    .find(failure => failure?.code === 'tier_limit');
   if (!limit || privacyChangeFailed) return <UnsentNotice />;
-  const allowance = String(limit.failure?.details?.allowance);
   return (
     <Notice
       tone="warning"
@@ -38,7 +39,7 @@ export default function RefusedUploadNotice({
       message={t('dashboard.notices.storageFull')}
       action={{
         label: t('recording.uploads.seePlans'),
-        onPress: () => navigation.navigate('Paywall', { allowance }),
+        onPress: () => openPaywall(limit),
       }}
     />
   );

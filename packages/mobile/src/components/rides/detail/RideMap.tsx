@@ -3,11 +3,12 @@
 import { decodeLine, type Poi, type Ride } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { streetCamera } from '../../../helpers/cameras';
 import { meetingPointOf } from '../../../helpers/rides';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';
 import { stopPins } from '../../stops/stopPins';
-import { MEETING_ZOOM, meetingPin } from '../meetingPin';
+import { meetingPin } from '../meetingPin';
 
 interface RideMapProps {
   ride: Ride;
@@ -32,7 +33,7 @@ export default function RideMap({
     if (lat === undefined || lng === undefined) return null;
     return shape
       ? { fit: [{ lat, lng }, ...decodeLine(shape)] }
-      : { center: { lat, lng }, zoom: MEETING_ZOOM };
+      : streetCamera({ lat, lng });
   }, [lat, lng, shape]);
 
   return (
