@@ -22,6 +22,7 @@ export const dashboard: German['dashboard'] = {
     dropRegroup: 'Warten',
     nextTurn: 'Navi',
     takePhoto: 'Foto aufnehmen',
+    home: 'Zur Startseite',
     voiceNote: 'Sprachnotiz aufnehmen',
     chat: 'Fahrt-Chat',
     details: 'Details zur Fahrt',

@@ -20,6 +20,7 @@ export const dashboard = {
     dropRegroup: 'Drop regroup',
     nextTurn: 'Next turn',
     takePhoto: 'Take a photo',
+    home: 'Home',
     voiceNote: 'Record a voice note',
     chat: 'Ride chat',
     details: 'Ride details',

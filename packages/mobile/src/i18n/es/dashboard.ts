@@ -22,6 +22,7 @@ export const dashboard: Spanish['dashboard'] = {
     dropRegroup: 'Reunir',
     nextTurn: 'Giros',
     takePhoto: 'Hacer una foto',
+    home: 'Ir a Inicio',
     voiceNote: 'Grabar una nota de voz',
     chat: 'Chat de la salida',
     details: 'Detalles de la salida',

@@ -23,6 +23,7 @@ export const dashboard: French['dashboard'] = {
     dropRegroup: 'Rallier',
     nextTurn: 'Virages',
     takePhoto: 'Prendre une photo',
+    home: 'Accueil',
     voiceNote: 'Enregistrer une note vocale',
     chat: 'Chat de la sortie',
     details: 'Détails de la sortie',

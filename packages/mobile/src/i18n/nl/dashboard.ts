@@ -22,6 +22,7 @@ export const dashboard: Dutch['dashboard'] = {
     dropRegroup: 'Wacht hier',
     nextTurn: 'Afslag',
     takePhoto: 'Foto maken',
+    home: 'Naar het beginscherm',
     voiceNote: 'Spraakmemo opnemen',
     chat: 'Ritchat',
     details: 'Ritdetails',

@@ -60,7 +60,7 @@ export default function MoreButton({
         },
         {
           glyph: House,
-          label: t('common.tabs.home'),
+          label: t('dashboard.actions.home'),
           onPress: () =>
             navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' })),
         },
