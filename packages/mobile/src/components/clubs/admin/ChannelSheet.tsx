@@ -52,7 +52,10 @@ function ChannelForm({
     const saving = isNew
       ? createChannel({ ...named, groupId })
       : renameChannel(named);
-    finish(await saving);
+    const saved = await saving;
+    // If an earlier try arrived unanswered, the server still holds that name.
+    const isOutdated = saved.data && saved.data.name !== named.name;
+    finish(isOutdated ? await renameChannel(named) : saved);
   });
 
   async function remove(): Promise<void> {

@@ -140,6 +140,18 @@ describe('channels', () => {
     await expectSent(server, `PATCH /channels/${KIT.id}`, { name: 'for-sale' });
   });
 
+  test('a second try corrects a new one that arrived unanswered', async () => {
+    const { server } = await openSetting('Manage channels');
+    server.on(`POST ${GROUP_PATH}/channels`, { name: 'first-try' });
+    await press('New channel');
+    await type('Channel name', 'for-sale');
+    await press('Save');
+    const [{ body }] = server.callsTo(`POST ${GROUP_PATH}/channels`);
+    await expectSent(server, `PATCH /channels/${body.id}`, {
+      name: 'for-sale',
+    });
+  });
+
   test('a refused deletion says why', async () => {
     const { server } = await openSetting('Manage channels');
     server.on(`DELETE /channels/${KIT.id}`, new Refusal('last_channel'));
