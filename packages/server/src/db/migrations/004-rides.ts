@@ -34,6 +34,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ride_id uuid not null references rides on delete cascade,
       user_id uuid not null references users on delete cascade,
       rsvp text not null,
+      was_invited boolean not null default false,
       phase text not null default 'waiting',
       phase_at timestamptz,
       restarted_at timestamptz,

@@ -44,6 +44,7 @@ export interface RideTables {
     heardAt: Date | null;
     stopped: Generated<boolean>;
     sosActive: Generated<boolean>;
+    wasInvited: Generated<boolean>;
   };
   regroupPoints: {
     id: string;

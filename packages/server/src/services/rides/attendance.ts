@@ -6,6 +6,7 @@ import {
   type Ride,
   type RsvpRequest,
 } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError } from '../../helpers/errors';
@@ -15,6 +16,7 @@ import {
   requireOrganizer,
   rideOver,
   type RideRow,
+  rideOpenTo,
 } from './access';
 import { attendeeIds, findAttendee, type AttendeeRow } from './attendees';
 import { getRide } from './detail';
@@ -78,6 +80,19 @@ export async function answerRide(
   });
   await announceRide(context, rideId, [userId]);
   return getRide(context, userId, rideId);
+}
+
+/** Saying no to an open ride keeps no place on it once it is closed. */
+export async function removePassersBy(
+  { db }: Context,
+  rideId: string
+): Promise<void> {
+  await sql`
+    update attendees set rsvp = 'removed' from rides
+    where rides.id = ${rideId} and ride_id = rides.id
+      and rsvp = 'declined' and not was_invited
+      and not ${rideOpenTo(sql.ref('attendees.userId'))}
+  `.execute(db);
 }
 
 export async function removeAttendee(

@@ -46,9 +46,10 @@ export async function addInvitees(
     if (refusal) throw refusal;
 
     await sql`
-      insert into attendees (ride_id, user_id, rsvp)
-      select ${rideId}, unnest(${newIds}::uuid[]), 'invited'
-      on conflict (ride_id, user_id) do update set rsvp = 'invited'
+      insert into attendees (ride_id, user_id, rsvp, was_invited)
+      select ${rideId}, unnest(${newIds}::uuid[]), 'invited', true
+      on conflict (ride_id, user_id) do update
+      set rsvp = 'invited', was_invited = true
     `.execute(inner.db);
     return { ride, newIds };
   });

@@ -12,6 +12,7 @@ import {
   requireOrganizer,
   type RideRow,
 } from './access';
+import { removePassersBy } from './attendance';
 import { attendeeIds } from './attendees';
 import { getRide } from './detail';
 import { announceRide, notifyOfPlan } from './news';
@@ -92,6 +93,9 @@ export async function updateRide(
       .where('id', '=', rideId)
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (after.visibility !== before.visibility) {
+      await removePassersBy(inner, rideId);
+    }
     return { before, after };
   });
 

@@ -28,6 +28,28 @@ test('a private ride is closed to those not invited', async () => {
   await guest.api.post(`/rides/${ride.id}/start`).expect(404);
 });
 
+async function declineBeforeItCloses({ id }) {
+  await guest.api.put(`/rides/${id}/rsvp`).send({ rsvp: 'declined' });
+  await organizer.api
+    .patch(`/rides/${id}`)
+    .send({ visibility: 'private' })
+    .expect(200);
+}
+
+test('a ride made private closes to a stranger who had declined it', async () => {
+  const ride = await newRide(organizer, { visibility: 'public' });
+  await declineBeforeItCloses(ride);
+  await guest.api.get(`/rides/${ride.id}`).expect(404);
+});
+
+test('a ride made private stays open to an invitee who had declined it', async () => {
+  const ride = await newRide(organizer, { visibility: 'public' });
+  await follow(guest, organizer);
+  await invite(ride, { userIds: [guest.id] });
+  await declineBeforeItCloses(ride);
+  await guest.api.get(`/rides/${ride.id}`).expect(200);
+});
+
 test('an invited friend finds the ride under Invited', async () => {
   const ride = await newRide(organizer, { visibility: 'private' });
   await follow(guest, organizer);
