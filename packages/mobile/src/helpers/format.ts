@@ -1,7 +1,7 @@
 // The one place where figures and dates become text, in the rider's language
 // and units.
 
-import type { Units } from '@softpedal/shared';
+import { timeZoneField, type Units } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import { fromKm, METRES_PER_UNIT, SHORT_UNIT } from './units';
 
@@ -106,10 +106,11 @@ export function createFormat({
   }
 
   function dateFormat(options: Intl.DateTimeFormatOptions): DateFormat {
-    const inZone = cached(
-      (timeZone?: string) =>
-        new Intl.DateTimeFormat(locale, { ...options, timeZone })
-    );
+    const inZone = cached((name?: string) => {
+      // A zone that an old phone does not know would throw, so its own stands in.
+      const timeZone = timeZoneField.safeParse(name).data;
+      return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    });
     return (moment, timeZone) => inZone(timeZone).format(new Date(moment));
   }
 

@@ -23,7 +23,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import RidesScreen from '../screens/rides/RidesScreen';
 import LibraryScreen from '../screens/routes/LibraryScreen';
 import CoffeeScreen from '../screens/stops/CoffeeScreen';
-import { spacing } from '../theme/tokens';
+import { fonts, spacing } from '../theme/tokens';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -91,6 +91,7 @@ export default function Tabs(): ReactElement {
         options={{
           ...tab(t('common.tabs.chat'), MessageCircle),
           tabBarBadge: unread || undefined,
+          tabBarBadgeStyle: styles.badge,
         }}
       />
     </Tab.Navigator>
@@ -100,4 +101,5 @@ export default function Tabs(): ReactElement {
 const styles = StyleSheet.create({
   // Six labels on a narrow phone need the tabs' own padding too.
   label: { marginHorizontal: -spacing.s },
+  badge: { fontFamily: fonts.semibold, fontSize: 11 },
 });

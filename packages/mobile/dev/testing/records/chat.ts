@@ -36,7 +36,7 @@ export function sampleMessage(
 }
 
 /** A group's channel in which Maya has read nothing. */
-function sampleChannel(messages: Message[] = []): Channel {
+export function sampleChannel(messages: Message[] = []): Channel {
   const group = sampleGroup();
   return {
     id: CHANNEL_ID,

@@ -14,6 +14,7 @@ import { spacing } from '../../theme/tokens';
 import EmptyState from '../states/EmptyState';
 import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
+import Notice from '../states/Notice';
 import Composer from './Composer';
 import MessageList from './MessageList';
 
@@ -55,7 +56,13 @@ export default function Conversation({
           </Loaded>
         </ScrollView>
       )}
-      <Composer channelId={thread.id} />
+      {thread.kind === 'direct' && !thread.peer ? (
+        <View style={styles.notice}>
+          <Notice message={t('errors.cannot_message')} />
+        </View>
+      ) : (
+        <Composer channelId={thread.id} />
+      )}
     </View>
   );
 }

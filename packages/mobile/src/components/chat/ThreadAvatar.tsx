@@ -2,6 +2,7 @@
 
 import type { Thread } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import Avatar from '../basics/Avatar';
 import IconDisc from '../basics/IconDisc';
@@ -12,11 +13,11 @@ interface ThreadAvatarProps {
 }
 
 export default function ThreadAvatar({
-  thread: { groupId, groupName, peer },
+  thread: { groupId, groupName, kind, peer },
   size,
 }: ThreadAvatarProps): ReactElement {
   if (peer) return <Avatar {...peer} size={size} />;
   if (groupId && groupName)
     return <Avatar id={groupId} displayName={groupName} size={size} />;
-  return <IconDisc glyph={Bike} size={size} />;
+  return <IconDisc glyph={kind === 'ride' ? Bike : User} size={size} />;
 }

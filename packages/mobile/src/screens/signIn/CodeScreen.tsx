@@ -1,7 +1,7 @@
 // Takes the code from the e-mail, and signs the rider in at its sixth digit.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { timeZoneField, verifyRequest } from '@softpedal/shared';
+import { verifyRequest } from '@softpedal/shared';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,10 +35,7 @@ export default function CodeScreen({
   });
 
   const submit = handleSubmit(async request => {
-    // A phone with an odd time zone must still be able to sign in.
-    const timeZone = timeZoneField.safeParse(
-      runtime.device.locale.timeZone()
-    ).data;
+    const timeZone = runtime.device.locale.timeZone();
     const { data } = await verifyCode({ ...request, timeZone });
     if (data) await attempt(enterAccount(runtime, data));
   });

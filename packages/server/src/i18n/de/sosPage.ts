@@ -10,8 +10,8 @@ export const sosPage: German['sosPage'] = {
   received:
     'Die Person hat auf einer Radtour SOS gedrückt. Der Alarm kam {{ago}} an.',
   near: 'Nähe {{address}}',
-  fixAge: 'Position von {{ago}}',
-  oldFixAge: 'Letzte bekannte Position, von {{ago}}',
+  fixAge: 'Zuletzt geortet {{ago}}',
+  oldFixAge: 'Letzte bekannte Position: {{ago}}',
   noPosition: {
     noFix:
       'Das Handy hat noch keine Position gesendet. Sie erscheint hier, sobald sie ankommt.',

@@ -5,6 +5,7 @@ import {
   CHANNEL_ID,
   CHANNEL_PATH,
   chatServer,
+  sampleChannel,
   sampleMessage,
 } from '../../../../dev/testing/records/chat';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
@@ -239,4 +240,13 @@ describe("a photo's caption", () => {
     await typeCaptionAndClose(true);
     expect(screen.queryByDisplayValue('Top of the down')).toBeNull();
   });
+});
+
+test('a conversation with a deleted account has nowhere to type', async () => {
+  const server = chatServer([QUESTION]);
+  const orphan = { ...sampleChannel([QUESTION]), kind: 'direct', peer: null };
+  server.on('GET /channels', wholeList([orphan]));
+  await showApp(await startSignedInPhone({ server }), LINK);
+  await screen.findByText('You cannot message this rider.');
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });
