@@ -79,11 +79,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create function revise_message() returns trigger language plpgsql as $$
     begin
-      update channels set revision = revision + 1
-      where id = new.channel_id
-      returning revision into new.revision;
-      if not found then
-        new.revision = old.revision; -- Its channel is being deleted.
+      -- A change to many messages brings its own numbers.
+      if new.revision = old.revision then
+        update channels set revision = revision + 1
+        where id = new.channel_id
+        returning revision into new.revision;
+        if not found then
+          new.revision = old.revision; -- Its channel is being deleted.
+        end if;
       end if;
 
       if new.deleted or new.sender_id is null then

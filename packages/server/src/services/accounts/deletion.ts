@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceChange, announcePrivacyChange } from '../announce';
+import { eraseMessagesOf } from '../chat/deleting';
 import { peerIdOf } from '../chat/threadView';
 import { leaveAllGroups } from '../clubs/leaving';
 import { removeLooseFiles } from '../media/files';
@@ -60,6 +61,7 @@ async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   const peerIds = await leaveConversations(context, userId);
   const rideIds = await leaveRides(context, userId);
   await giveUpRoutes(context, userId);
+  await eraseMessagesOf(context, userId);
 
   const files = await db
     .deleteFrom('media')

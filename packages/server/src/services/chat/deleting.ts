@@ -73,3 +73,28 @@ export async function deleteMessage(
   }
   await removeMessage(context, messageId);
 }
+
+/**
+ * For deleting an account. Each channel hands out its revisions at once, since
+ * a row gets slower with every update that one transaction makes to it.
+ */
+export async function eraseMessagesOf(
+  { db }: Context,
+  userId: string
+): Promise<void> {
+  await sql`
+    with own as (
+      select id, channel_id,
+        row_number() over (partition by channel_id order by seq desc) - 1 as later
+      from messages where sender_id = ${userId}
+    ), revised as (
+      update channels set revision = revision + counted.count
+      from (select channel_id, count(*) from own group by channel_id) counted
+      where channels.id = counted.channel_id
+      returning channels.id, revision
+    )
+    update messages set sender_id = null, revision = revised.revision - own.later
+    from own join revised on revised.id = own.channel_id
+    where messages.id = own.id
+  `.execute(db);
+}
