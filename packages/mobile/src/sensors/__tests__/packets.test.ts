@@ -29,6 +29,7 @@ describe('a power packet', () => {
       '30 00 D2 04 FF FF FF FF 03 3F FF 07 E7 0F',
       {
         powerW: 1234,
+        wheel: { count: 4_294_967_295, lastAt: 16_131 },
         crank: { count: 2047, lastAt: 4071 },
       },
     ],
@@ -37,6 +38,7 @@ describe('a power packet', () => {
       '2C 00 00 00 9F 00 0C 00 E5 42',
       {
         powerW: 0,
+        torque: { accumulatedNm: 159 / 32, source: 'crank' },
         crank: { count: 12, lastAt: 17_125 },
       },
     ],
@@ -45,6 +47,7 @@ describe('a power packet', () => {
       BEFORE_WRAP,
       {
         powerW: 250,
+        balance: { percent: 52, pedal: 'left' },
         crank: { count: 65_535, lastAt: 65_024 },
       },
     ],
@@ -53,6 +56,7 @@ describe('a power packet', () => {
       AFTER_WRAP,
       {
         powerW: 260,
+        balance: { percent: 51, pedal: 'left' },
         crank: { count: 2, lastAt: 1536 },
       },
     ],
