@@ -2,6 +2,7 @@
 
 import {
   HOUR_MS,
+  OVER_STATES,
   UNDERWAY_STATES,
   type InvitationRequest,
   type LatLng,
@@ -17,7 +18,7 @@ export type RideStanding =
 const LATECOMER_MS = 12 * HOUR_MS;
 
 export function isOver({ state }: RideSummary): boolean {
-  return state === 'finished' || state === 'cancelled';
+  return OVER_STATES.includes(state);
 }
 
 export function isUnderWay({ state }: RideSummary): boolean {

@@ -8,6 +8,7 @@ export type RidePress = (typeof RIDE_PRESSES)[number];
 
 export const RECORDING_PHASES: RiderPhase[] = ['out', 'paused'];
 export const UNDERWAY_STATES: RideState[] = ['active', 'paused'];
+export const OVER_STATES: RideState[] = ['finished', 'cancelled'];
 
 export function isRecordingPhase(phase: RiderPhase): boolean {
   return RECORDING_PHASES.includes(phase);

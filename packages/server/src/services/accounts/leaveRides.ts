@@ -1,6 +1,7 @@
 // What deleting an account does to its rides. A ride that others have joined
 // stays whole for them, and passes to one of them unless it is over.
 
+import { OVER_STATES } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RideRow } from '../rides/access';
@@ -77,7 +78,7 @@ export async function leaveRides(
     .innerJoin('attendees', 'attendees.rideId', 'rides.id')
     .selectAll('rides')
     .where('attendees.userId', '=', userId)
-    .where('rides.state', 'in', ['planned', 'active', 'paused'])
+    .where('rides.state', 'not in', OVER_STATES)
     .orderBy('rides.id')
     .forNoKeyUpdate('rides')
     .execute();

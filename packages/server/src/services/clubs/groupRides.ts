@@ -1,6 +1,6 @@
 // What leaving a group, and coming back, does to a rider's place on its rides.
 
-import { DAY_MS, isRecordingPhase } from '@softpedal/shared';
+import { DAY_MS, isRecordingPhase, OVER_STATES } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
@@ -125,7 +125,7 @@ export async function announceRides(
     .selectFrom('rides')
     .select('id as rideId')
     .where(sql<boolean>`id = any(${rideIds})`)
-    .where('state', 'not in', ['finished', 'cancelled'])
+    .where('state', 'not in', OVER_STATES)
     .execute();
   await Promise.all(
     open.map(({ rideId }) => bus.publish({ kind: 'rideChanged', rideId }))

@@ -1,5 +1,6 @@
 // Who may see a ride, and who may change it.
 
+import { OVER_STATES } from '@softpedal/shared';
 import { sql, type Expression, type RawBuilder, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
@@ -78,7 +79,7 @@ export function requireOrganizer(ride: RideRow, userId: string): void {
 }
 
 export function isOver({ state }: RideRow): boolean {
-  return state === 'finished' || state === 'cancelled';
+  return OVER_STATES.includes(state);
 }
 
 export function rideOver(): ApiError {
