@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import CrashGuard from './src/components/layout/CrashGuard';
 import { RuntimeContext } from './src/context/RuntimeContext';
-import { ThemeProvider } from './src/context/ThemeContext';
+import { AppearanceProvider } from './src/context/AppearanceContext';
 import Navigation from './src/navigation/Navigation';
 import type { Runtime } from './src/runtime/startRuntime';
 
@@ -22,7 +22,7 @@ export default function App({ runtime }: AppProps): ReactElement {
       <RuntimeContext value={runtime}>
         <Provider store={runtime.store}>
           <I18nextProvider i18n={runtime.i18n}>
-            <ThemeProvider>
+            <AppearanceProvider>
               <SafeAreaProvider>
                 <CrashGuard>
                   <PortalProvider shouldAddRootHost={false}>
@@ -30,7 +30,7 @@ export default function App({ runtime }: AppProps): ReactElement {
                   </PortalProvider>
                 </CrashGuard>
               </SafeAreaProvider>
-            </ThemeProvider>
+            </AppearanceProvider>
           </I18nextProvider>
         </Provider>
       </RuntimeContext>

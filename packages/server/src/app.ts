@@ -10,7 +10,7 @@ import { logRequests } from './middleware/logRequests';
 import { requireSignIn } from './middleware/signIn';
 import { AREAS } from './routes';
 
-export function createApp(context: Context): Express {
+export function buildExpressApp(context: Context): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUSTED_PROXIES);
   app.use(helmet(), compression(), logRequests(context));

@@ -18,17 +18,17 @@ export interface Parts {
   clock: Clock;
   mailer: Mailer;
   purchases: PurchaseVerifier;
-  createPush(core: Core): PushGateway;
+  createPush(core: BaseContext): PushGateway;
 }
 
 /** The context as it stands before the parts that are built on it. */
-export interface Core extends Omit<Parts, 'createPush'> {
+export interface BaseContext extends Omit<Parts, 'createPush'> {
   db: Database;
   bus: Bus;
   rateLimiter: RateLimiter;
 }
 
-export interface Context extends Core {
+export interface Context extends BaseContext {
   maps: Maps;
   push: PushGateway;
   liveWriter: LiveWriter;

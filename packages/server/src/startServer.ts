@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@softpedal/shared';
-import { createApp } from './app';
-import type { Context, Core, Parts } from './context';
+import { buildExpressApp } from './app';
+import type { Context, BaseContext, Parts } from './context';
 import { openBus } from './db/bus';
 import { openDatabase } from './db/database';
 import { createRateLimiter } from './db/rateLimiter';
@@ -32,7 +32,7 @@ export async function startServer({
   const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
   const bus = await openBus(settings.DATABASE_URL, pool, log);
   const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
-  const core: Core = { ...parts, db, bus, rateLimiter };
+  const core: BaseContext = { ...parts, db, bus, rateLimiter };
   const context: Context = {
     ...core,
     maps: await openMaps(core),
@@ -41,7 +41,7 @@ export async function startServer({
   };
 
   const jobs = startJobs(context);
-  const http = createServer(createApp(context));
+  const http = createServer(buildExpressApp(context));
   const sockets = attachSockets(context, http);
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(
     (error: Error) => {

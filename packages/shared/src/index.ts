@@ -2,7 +2,7 @@
 
 export * from './accounts';
 export * from './chat';
-export * from './clubs';
+export * from './groups';
 export * from './common';
 export * from './geometry';
 export * from './live';

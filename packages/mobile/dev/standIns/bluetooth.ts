@@ -1,7 +1,7 @@
 // Bluetooth with a rear radar and a power meter nearby. They send real packets,
 // so the app's own decoders run.
 
-import { MINUTE_MS, SECOND_MS, type Stop } from '@softpedal/shared';
+import { MINUTE_MS, SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Bluetooth, Peripheral } from '../../src/device/bluetooth';
 import type { Clock } from '../../src/device/clock';
 import { BATTERY_LEVEL, MEASUREMENTS } from '../../src/sensors/characteristics';
@@ -76,7 +76,7 @@ export function createBluetooth(world: World, clock: Clock): Bluetooth {
   }
 
   function open(gadget: Gadget, onLost: () => void): Peripheral {
-    const running: Stop[] = [
+    const running: Unsubscribe[] = [
       world.subscribe(() => {
         if (isReachable(gadget)) return;
         close();

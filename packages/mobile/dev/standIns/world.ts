@@ -1,7 +1,7 @@
 // The made-up world around a stand-in phone: what the stand-ins read, and what
 // they have done. Tests and the preview's panel change it and look at it.
 
-import type { LatLng, Stop } from '@softpedal/shared';
+import type { LatLng, Unsubscribe } from '@softpedal/shared';
 import type { BluetoothState } from '../../src/device/bluetooth';
 import type { LocationPermission } from '../../src/device/location';
 import type { LocalNotification } from '../../src/device/notifications';
@@ -48,15 +48,15 @@ export interface WorldState {
 export interface World {
   get(): WorldState;
   set(changes: Partial<WorldState>): void;
-  subscribe(onChange: () => void): Stop;
+  subscribe(onChange: () => void): Unsubscribe;
   /** Reports one value at once, and then each change of it. */
   watch<Key extends keyof WorldState>(
     key: Key,
     onValue: (value: WorldState[Key]) => void
-  ): Stop;
+  ): Unsubscribe;
   /** As if the rider had tapped this link in another app. */
   openLink(link: string): void;
-  onLink(open: (link: string) => void): Stop;
+  onLink(open: (link: string) => void): Unsubscribe;
 }
 
 const ORDINARY_DAY: WorldState = {
@@ -84,7 +84,7 @@ const ORDINARY_DAY: WorldState = {
 export function join<Listener>(
   listeners: Set<Listener>,
   listener: Listener
-): Stop {
+): Unsubscribe {
   listeners.add(listener);
   return () => {
     listeners.delete(listener);

@@ -1,12 +1,12 @@
 // A small in-memory WebSocket server for the app's tests. It answers pings and
 // keeps what phones send.
 
-import type { LocationReport, ServerFrame } from '@softpedal/shared';
+import type { LocationUpdate, ServerFrame } from '@softpedal/shared';
 import type { Network, SocketListener } from '../../src/device/network';
 
 export interface MemorySockets {
   open: Network['openSocket'];
-  reports: LocationReport[];
+  reports: LocationUpdate[];
   /** How many sockets have been opened in all. */
   handshakes: number;
   /** Set to false for a connection that looks open and carries nothing. */

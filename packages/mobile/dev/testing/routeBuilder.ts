@@ -1,6 +1,10 @@
 // A phone whose server plans straight lines, for tests of the builder.
 
-import { wholeList, type PlanRequest, type Waypoint } from '@softpedal/shared';
+import {
+  asSinglePage,
+  type PlanRequest,
+  type Waypoint,
+} from '@softpedal/shared';
 import { selectDraft } from '../../src/store/routeDraft';
 import type { Call } from './fakeServer';
 import {
@@ -23,9 +27,9 @@ export async function startPlanningPhone(
   const phone = await startSignedInPhone(options);
   const { server } = phone;
   server.on('POST /routes/plan', straightPlan);
-  server.on('GET /routes', wholeList([sampleRoute()]));
+  server.on('GET /routes', asSinglePage([sampleRoute()]));
   server.on(new RegExp(`^POST /routes$| /routes/${ROUTE_ID}$`), sampleRoute());
-  server.on(/^(GET \/pois|POST \/pois\/along)$/, wholeList([sampleStop()]));
+  server.on(/^(GET \/pois|POST \/pois\/along)$/, asSinglePage([sampleStop()]));
   server.on(`GET /pois/${STOP_ID}`, sampleStop());
   return phone;
 }

@@ -1,6 +1,11 @@
 // Opens the app on a group's page.
 
-import { wholeList, type Group, type Post, type User } from '@softpedal/shared';
+import {
+  asSinglePage,
+  type Group,
+  type Post,
+  type User,
+} from '@softpedal/shared';
 import { GROUP_ID, sampleGroup, sampleMember } from './records/groups';
 import { TOM } from './records/rides';
 import { press, showApp } from './showApp';
@@ -21,13 +26,13 @@ export async function showGroup(
 ): Promise<TestPhone> {
   const group = sampleGroup(changes);
   const server = serverFor(user);
-  server.on('GET /groups', wholeList([group]));
+  server.on('GET /groups', asSinglePage([group]));
   server.on(`GET ${GROUP_PATH}`, group);
   server.on(`PATCH ${GROUP_PATH}`, group);
-  server.on(`GET ${GROUP_PATH}/posts`, wholeList(posts));
+  server.on(`GET ${GROUP_PATH}/posts`, asSinglePage(posts));
   server.on(
     `GET ${GROUP_PATH}/members`,
-    wholeList([sampleMember(MAYA, 'admin'), sampleMember(TOM)])
+    asSinglePage([sampleMember(MAYA, 'admin'), sampleMember(TOM)])
   );
   const phone = await startSignedInPhone({ server, user });
   await showApp(phone);

@@ -3,7 +3,7 @@
 
 import {
   DEFAULT_ALERTS,
-  wholeList,
+  asSinglePage,
   type Tokens,
   type User,
 } from '@softpedal/shared';
@@ -67,7 +67,7 @@ export function serverFor(user = MAYA): FakeServer {
   });
   server.on(
     /^GET \/(channels|contacts|groups|media|notifications|rides|routes|sensors|zones)$/,
-    wholeList([])
+    asSinglePage([])
   );
   return server;
 }

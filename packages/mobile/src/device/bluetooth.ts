@@ -1,6 +1,6 @@
 // Bluetooth Low Energy, as far as sensors need it. UUIDs are full and lower case.
 
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 
 export type BluetoothState = 'ready' | 'off' | 'refused';
 
@@ -29,7 +29,7 @@ export interface Peripheral {
 export interface Bluetooth {
   /** Asks for permission the first time. */
   prepare(): Promise<BluetoothState>;
-  scan(services: string[], onAdvert: (advert: Advert) => void): Stop;
+  scan(services: string[], onAdvert: (advert: Advert) => void): Unsubscribe;
   /** Rejects after a timeout. `onLost` is not called after `disconnect`. */
   connect(deviceId: string, onLost: () => void): Promise<Peripheral>;
 }

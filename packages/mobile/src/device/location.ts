@@ -1,6 +1,6 @@
 // Position fixes, their permission, and what keeps them coming in a pocket.
 
-import type { LatLng, Stop } from '@softpedal/shared';
+import type { LatLng, Unsubscribe } from '@softpedal/shared';
 
 /** Approximate location counts as `refused`: it cannot record a ride. */
 export type LocationPermission =
@@ -22,7 +22,7 @@ export interface Location {
   /** Never prompts. Null without permission, or when no fix comes in time. */
   current(): Promise<Fix | null>;
   /** About one fix a second, and possibly none while standing still. */
-  watch(onFix: (fix: Fix) => void): Stop;
+  watch(onFix: (fix: Fix) => void): Unsubscribe;
 }
 
 export interface RideServiceNotice {

@@ -1,6 +1,6 @@
 // The camera, the photo library, the microphone and the file picker.
 
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 
 /** Pass `uri` to `files.keep` before the system clears it away. */
 export interface TemporaryFile {
@@ -28,7 +28,7 @@ export interface PlaybackListener {
 
 export interface Audio {
   record(): Promise<VoiceRecording | 'refused'>;
-  play(uri: string, listener: PlaybackListener): Promise<Stop>;
+  play(uri: string, listener: PlaybackListener): Promise<Unsubscribe>;
 }
 
 export interface PickedDocument {

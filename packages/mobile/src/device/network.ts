@@ -1,6 +1,6 @@
 // The way to the server.
 
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 import type { AxiosAdapter } from 'axios';
 
 export interface SocketListener {
@@ -25,5 +25,5 @@ export interface Network {
     listener: SocketListener
   ): Socket;
   /** Reports whether the phone has a connection, at first and on each change. */
-  watch(onChange: (connected: boolean) => void): Stop;
+  watch(onChange: (connected: boolean) => void): Unsubscribe;
 }

@@ -1,6 +1,6 @@
 // Notifications shown by the phone, now or at a set time.
 
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 
 export type NotificationChannel = 'sos' | 'ride' | 'recording' | 'club';
 
@@ -29,7 +29,7 @@ export interface Notifications {
   cancelAll(): Promise<void>;
   /** The link of the notification whose tap launched the app. */
   launchLink(): Promise<string | null>;
-  onTap(open: (link: string) => void): Stop;
+  onTap(open: (link: string) => void): Unsubscribe;
 }
 
 /** The phone's half of push: the token to register with the PushGateway. */

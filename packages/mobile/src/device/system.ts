@@ -1,6 +1,6 @@
 // Small services of the operating system.
 
-import type { LatLng, Stop } from '@softpedal/shared';
+import type { LatLng, Unsubscribe } from '@softpedal/shared';
 
 export interface Question {
   title: string;
@@ -16,15 +16,15 @@ export interface Dialogs {
 
 export interface Display {
   /** Reports whether the app is on screen, at once and on each change. */
-  watchVisible(onChange: (visible: boolean) => void): Stop;
-  keepAwake(): Stop;
+  watchVisible(onChange: (visible: boolean) => void): Unsubscribe;
+  keepAwake(): Unsubscribe;
   vibrate(): void;
 }
 
 export interface Links {
   /** The link that launched the app. */
   launchLink(): Promise<string | null>;
-  onLink(open: (link: string) => void): Stop;
+  onLink(open: (link: string) => void): Unsubscribe;
   openWebPage(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
   openMaps(position: LatLng, label: string): Promise<void>;

@@ -9,19 +9,19 @@ export interface Canvas {
   height: number;
 }
 
-export interface Spot {
+export interface CanvasPoint {
   x: number;
   y: number;
 }
 
 /** One sample on the canvas: it stands on `y` and reaches up to `top`. */
-export interface Post extends Spot {
+export interface ProfileColumn extends CanvasPoint {
   top: number;
   effort: Effort;
 }
 
 export interface Ribbon {
-  posts: Post[];
+  posts: ProfileColumn[];
   /** The disc that the ribbon stands on. */
   ground: { cx: number; cy: number; rx: number; ry: number };
 }
@@ -35,7 +35,7 @@ const RIBBON_HEIGHT = 44;
 export function sideOn(
   { samples }: Profile,
   { width, height }: Canvas
-): Post[] {
+): ProfileColumn[] {
   return samples.map(({ rise, gradient }, index) => ({
     x: (width * index) / (samples.length - 1),
     y: height,
@@ -68,7 +68,7 @@ export function asRibbon(
   const ry = rx * TILT;
   const ground = { cx: width / 2, cy: height - HEADROOM - ry, rx, ry };
   const [sin, cos] = [Math.sin(radians), Math.cos(radians)];
-  const onGround = (eastM: number, northM: number): Spot => ({
+  const onGround = (eastM: number, northM: number): CanvasPoint => ({
     x: ground.cx + (rx * (eastM * cos - northM * sin)) / radiusM,
     y: ground.cy - (ry * (eastM * sin + northM * cos)) / radiusM,
   });
@@ -85,7 +85,7 @@ const at = (x: number, y: number): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 /** The walls between the posts of one effort, and the line along their tops. */
 export function wallPaths(
-  posts: Post[],
+  posts: ProfileColumn[],
   effort: Effort
 ): { wall: string; crest: string } {
   let wall = '';
@@ -102,6 +102,6 @@ export function wallPaths(
   return { wall, crest };
 }
 
-export function footPath(posts: Post[]): string {
+export function footPath(posts: ProfileColumn[]): string {
   return `M${posts.map(({ x, y }) => at(x, y)).join('L')}`;
 }

@@ -25,7 +25,7 @@ export function toFailure(error: unknown): Failure {
 }
 
 /** Whether the same call may well work later, with nothing changed. */
-export function isPassing({ code, status }: Failure): boolean {
+export function isRetryable({ code, status }: Failure): boolean {
   if (status === null) return code === 'unreachable';
   return [401, 408, 429].includes(status) || status >= 500;
 }

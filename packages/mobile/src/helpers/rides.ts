@@ -11,7 +11,7 @@ import {
   type Waypoint,
 } from '@softpedal/shared';
 
-export type RideStanding =
+export type RideBadge =
   'cancelled' | 'notSaved' | 'underWay' | 'going' | 'invited' | 'declined';
 
 /** How long after its start a latecomer is offered a finished ride. */
@@ -32,7 +32,7 @@ export function meetingPointOf(ride: RideSummary): LatLng | null {
 }
 
 /** The one thing to know about a ride in a list, if there is one. */
-export function standingOf(ride: RideSummary): RideStanding | null {
+export function rideBadgeOf(ride: RideSummary): RideBadge | null {
   if (ride.state === 'cancelled') return 'cancelled';
   if (isUnderWay(ride)) return 'underWay';
   if (!ride.saved) return 'notSaved';

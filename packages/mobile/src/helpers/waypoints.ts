@@ -14,7 +14,7 @@ import {
 
 const TRACED_LEG_M = 2000;
 /** Leaves room under the limit for the rider's own waypoints. */
-const MOST_TRACED_LEGS = 80;
+const MAX_TRACED_LEGS = 80;
 
 export function isLoop(waypoints: Waypoint[]): boolean {
   const [first, last] = [waypoints[0], waypoints.at(-1)];
@@ -93,10 +93,7 @@ export function traceWaypoints({ polyline, notes }: RoutePlan): Waypoint[] {
   const line = decodeLine(polyline);
   const distances = distancesAlong(line);
   const lengthM = distances.at(-1) ?? 0;
-  const legs = Math.min(
-    Math.ceil(lengthM / TRACED_LEG_M) + 2,
-    MOST_TRACED_LEGS
-  );
+  const legs = Math.min(Math.ceil(lengthM / TRACED_LEG_M) + 2, MAX_TRACED_LEGS);
   const isAfloat = (atM: number): boolean =>
     notes.some(
       ({ kind, alongM, distanceM }) =>

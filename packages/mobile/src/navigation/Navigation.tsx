@@ -11,7 +11,7 @@ import { StatusBar } from 'react-native';
 import { SHEET_HOST } from '../components/layout/Sheet';
 import Toast from '../components/states/Toast';
 import { useRuntime } from '../context/RuntimeContext';
-import { useTheme } from '../context/ThemeContext';
+import { useAppearance } from '../context/AppearanceContext';
 import { useAppSelector } from '../hooks/useStore';
 import CodeScreen from '../screens/signIn/CodeScreen';
 import EmailScreen from '../screens/signIn/EmailScreen';
@@ -19,7 +19,7 @@ import ProfileSetupScreen from '../screens/signIn/ProfileSetupScreen';
 import { selectIsSignedIn, selectUser } from '../store/account';
 import { accountScreens } from './areas/account';
 import { chatScreens } from './areas/chat';
-import { clubScreens } from './areas/clubs';
+import { groupScreens } from './areas/groups';
 import { dashboardScreens } from './areas/dashboard';
 import { recordingScreens } from './areas/recording';
 import { rideScreens } from './areas/rides';
@@ -32,7 +32,7 @@ import { useLinks } from './useLinks';
 
 export default function Navigation(): ReactElement | null {
   const { ready } = useRuntime();
-  const { colors, dark } = useTheme();
+  const { colors, dark } = useAppearance();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasProfile = useAppSelector(state =>
     Boolean(selectUser(state)?.displayName)
@@ -93,7 +93,7 @@ export default function Navigation(): ReactElement | null {
             <Stack.Screen name="Tabs" component={Tabs} />
             {accountScreens}
             {chatScreens}
-            {clubScreens}
+            {groupScreens}
             {dashboardScreens}
             {recordingScreens}
             {rideScreens}

@@ -18,7 +18,7 @@ import AppText from '../components/basics/AppText';
 import Icon, { type Glyph } from '../components/basics/Icon';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import ThreadsScreen from '../screens/chat/ThreadsScreen';
-import GroupsScreen from '../screens/clubs/GroupsScreen';
+import GroupsScreen from '../screens/groups/GroupsScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import RidesScreen from '../screens/rides/RidesScreen';
 import LibraryScreen from '../screens/routes/LibraryScreen';

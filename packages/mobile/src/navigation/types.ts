@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeRequest } from '@softpedal/shared';
 import type { AccountParams } from './areas/account';
 import type { ChatParams } from './areas/chat';
-import type { ClubParams } from './areas/clubs';
+import type { GroupParams } from './areas/groups';
 import type { DashboardParams } from './areas/dashboard';
 import type { RecordingParams } from './areas/recording';
 import type { RideParams } from './areas/rides';
@@ -29,7 +29,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountParams &
   ChatParams &
-  ClubParams &
+  GroupParams &
   DashboardParams &
   RecordingParams &
   RideParams &

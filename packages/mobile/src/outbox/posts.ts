@@ -3,7 +3,7 @@
 import { newPost, type NewPost } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { feedPath } from '../services/posts';
 import {
   QUEUE_OF,
@@ -31,7 +31,7 @@ function neededToShare(unsent: OutboxEntry[], rideId: string): string[] {
 }
 
 export function queuePost(
-  { store, outbox }: Online,
+  { store, outbox }: Client,
   groupId: string,
   post: Omit<NewPost, 'id'>
 ): Promise<void> {
@@ -69,7 +69,7 @@ export function waitingPosts(
 }
 
 /** A ride's photos belong to the ride, so they go on uploading. */
-export function discardPost({ outbox }: Online, post: WaitingPost): void {
+export function discardPost({ outbox }: Client, post: WaitingPost): void {
   outbox.discard(post.id);
   if (!post.rideId) post.mediaIds.forEach(id => outbox.discard(id));
 }

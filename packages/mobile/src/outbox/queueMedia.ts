@@ -3,7 +3,7 @@
 import { mediaPath, type MediaKind } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import type { TemporaryFile } from '../device/media';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { mediaFileName } from '../services/mediaFiles';
 
 interface NewMedia {
@@ -14,7 +14,7 @@ interface NewMedia {
 
 /** Gives the media's id, which is also its entry's id for `waitsFor`. */
 export async function queueMedia(
-  { device, store, outbox }: Online,
+  { device, store, outbox }: Client,
   { uri, mimeType }: TemporaryFile,
   media: NewMedia
 ): Promise<string> {

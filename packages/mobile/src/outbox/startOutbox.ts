@@ -2,7 +2,7 @@
 // and again until the server has answered. Ids are made on the phone, so a
 // repeat is harmless.
 
-import { SECOND_MS, type Stop } from '@softpedal/shared';
+import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { backoffMs } from '../helpers/backoff';
 import type { Core } from '../runtime/createCore';
@@ -21,8 +21,8 @@ import {
 } from '../store/outbox';
 import { isUrgent, nextEntry } from './nextEntry';
 import { selectHoldsPositions } from './positionHold';
-import { retryWhenRoomGrows } from './room';
-import { settle } from './settle';
+import { retryWhenStorageGrows } from './storageRetry';
+import { attemptDelivery } from './attemptDelivery';
 
 const URGENT_RETRY_MS = 3 * SECOND_MS;
 
@@ -39,7 +39,7 @@ interface Queue {
   name: QueueName;
   isBusy: boolean;
   failures: number;
-  cancelRetry?: Stop;
+  cancelRetry?: Unsubscribe;
 }
 
 export function startOutbox(core: Core): Outbox {
@@ -61,7 +61,7 @@ export function startOutbox(core: Core): Outbox {
 
     queue.cancelRetry?.();
     queue.isBusy = true;
-    const outcome = await settle(core, entry).finally(
+    const outcome = await attemptDelivery(core, entry).finally(
       () => (queue.isBusy = false)
     );
 
@@ -92,7 +92,7 @@ export function startOutbox(core: Core): Outbox {
   core.watch(selectHoldsPositions, drainAll);
   core.listen({ actionCreator: connected, effect: drainAll });
   device.network.watch(isConnected => isConnected && drainAll());
-  retryWhenRoomGrows(core, retry);
+  retryWhenStorageGrows(core, retry);
 
   return {
     retry,

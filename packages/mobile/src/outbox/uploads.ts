@@ -34,7 +34,7 @@ const SHOWN_AS = {
 export type UploadKind = (typeof SHOWN_AS)[OutboxEntry['kind']];
 
 /** These cannot be discarded while they may still arrive. */
-const PRECIOUS: UploadKind[] = ['track', 'sos', 'sosCleared'];
+const NOT_DISCARDABLE: UploadKind[] = ['track', 'sos', 'sosCleared'];
 
 export interface Upload {
   key: string;
@@ -85,6 +85,7 @@ export function uploadStateOf(upload?: Upload): UploadState {
 }
 
 export function discardableIds({ kind, entry, failedIds }: Upload): string[] {
-  const canWithdraw = entry.state === 'queued' && !PRECIOUS.includes(kind);
+  const canWithdraw =
+    entry.state === 'queued' && !NOT_DISCARDABLE.includes(kind);
   return canWithdraw ? [entry.id] : failedIds;
 }

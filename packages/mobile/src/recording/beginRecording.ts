@@ -3,7 +3,7 @@
 import type { RideSummary } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { queuePress, queueSoloRide } from '../outbox/rideEvents';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { recordingStarted } from '../store/recording';
 
 export type RideToRecord = Pick<RideSummary, 'id' | 'title' | 'solo'>;
@@ -17,7 +17,7 @@ function partOfDay(
 }
 
 async function createSoloRide(
-  { device, i18n, outbox }: Online,
+  { device, i18n, outbox }: Client,
   now: Date
 ): Promise<RideToRecord> {
   const id = uuid();
@@ -33,13 +33,13 @@ async function createSoloRide(
 
 /** Gives the ride's id. */
 export async function beginRecording(
-  online: Online,
+  client: Client,
   planned?: RideToRecord
 ): Promise<string> {
-  const { device, outbox, store } = online;
+  const { device, outbox, store } = client;
   const startedAt = device.clock.now();
   const { id, title, solo } =
-    planned ?? (await createSoloRide(online, new Date(startedAt)));
+    planned ?? (await createSoloRide(client, new Date(startedAt)));
   const pressId = await queuePress(outbox, id, 'start', startedAt);
   store.dispatch(
     recordingStarted({
@@ -51,6 +51,6 @@ export async function beginRecording(
       lacksPlace: !planned,
     })
   );
-  await online.flush();
+  await client.flush();
   return id;
 }

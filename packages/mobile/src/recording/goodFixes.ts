@@ -8,7 +8,7 @@ import {
   NEW_FIX_FILTER,
   SAMPLE_INTERVAL_MS,
   type FixFilter,
-  type Stop,
+  type Unsubscribe,
 } from '@softpedal/shared';
 import type { Device } from '../device';
 import type { Fix } from '../device/location';
@@ -30,7 +30,7 @@ function speedOf(fix: Fix, earlier?: Fix): number {
 export function watchGoodFixes(
   { clock, location }: Device,
   onFix: (fix: GoodFix) => void
-): Stop {
+): Unsubscribe {
   const freshFrom = clock.now() - SAMPLE_INTERVAL_MS;
   let filter: FixFilter<Fix> = NEW_FIX_FILTER;
   let recent: Fix[] = [];

@@ -1,14 +1,14 @@
 // Asks a paused rider, once, to resume when they have moved on.
 
 import { metresBetween, type LatLng } from '@softpedal/shared';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { pausePlaced, resumeAsked, type Recording } from '../store/recording';
 import { reminderFor } from './reminders';
 
 const ASK_AFTER_M = 100;
 
 export function askToResumeIfMoved(
-  { device, i18n, store }: Online,
+  { device, i18n, store }: Client,
   { rideId, pausePlace, askedToResume }: Recording,
   position: LatLng
 ): void {

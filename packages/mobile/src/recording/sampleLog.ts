@@ -9,10 +9,10 @@ import {
   totalsSoFar,
   type Sample,
 } from '@softpedal/shared';
-import { takeTurns } from '../helpers/takeTurns';
+import { createSerialQueue } from '../helpers/serialQueue';
 import { queueSamples } from '../outbox/rideEvents';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';
@@ -31,11 +31,11 @@ export interface SampleLog {
 
 /** `batches` is what the recording's files hold so far, the open one last. */
 export function openSampleLog(
-  { device: { clock, files }, flush, i18n, outbox, store }: Online,
+  { device: { clock, files }, flush, i18n, outbox, store }: Client,
   rideId: string,
   batches: Sample[][]
 ): SampleLog {
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
   const unwritten: Sample[] = [];
   let batch = { number: batches.length - 1, size: batches.at(-1)?.length ?? 0 };
   let running = NEW_RUNNING_TOTALS;

@@ -9,10 +9,10 @@ import {
   type RidePress,
   type Sample,
 } from '@softpedal/shared';
-import { takeTurns } from '../helpers/takeTurns';
+import { createSerialQueue } from '../helpers/serialQueue';
 import { queuePress } from '../outbox/rideEvents';
 import { readBatches } from '../outbox/sampleFiles';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { selectIsSignedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import {
@@ -40,10 +40,10 @@ export interface Recorder {
   finish(): Promise<void>;
 }
 
-export function startRecorder(online: Online): Recorder {
-  const { device, outbox, store } = online;
+export function startRecorder(client: Client): Recorder {
+  const { device, outbox, store } = client;
   const { clock, files } = device;
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
   let tracking: Tracking | null = null;
 
   const current = (): Recording | null => selectRecording(store.getState());
@@ -79,14 +79,14 @@ export function startRecorder(online: Online): Recorder {
     tracking = null;
     await press(recording, 'finish');
     store.dispatch(recordingFinished());
-    await online.flush();
-    await forgetOldTracks(online);
+    await client.flush();
+    await forgetOldTracks(client);
   }
 
   async function close(recording: Recording): Promise<void> {
     await finish(recording);
     await device.notifications.show(
-      closingNotice(online.i18n, recording.rideId)
+      closingNotice(client.i18n, recording.rideId)
     );
   }
 
@@ -101,39 +101,39 @@ export function startRecorder(online: Online): Recorder {
   }
 
   /** Sees that the recording is being tracked, unless it is over. */
-  async function tend(recording: Recording): Promise<void> {
+  async function ensureTracking(recording: Recording): Promise<void> {
     if (!tracking) {
       const batches = await readBatches(files, recording);
       // The rider may have signed out meanwhile.
       if (!current()) return;
-      tracking = startTracking(online, recording, batches);
+      tracking = startTracking(client, recording, batches);
       if (hasGoneSilent(recording, batches)) return close(recording);
     }
     if (clock.now() - recording.startedAt >= LONGEST_MS) await close(recording);
   }
 
-  inTurn(() => online.ready);
-  withRecording(tend);
-  clock.every(MINUTE_MS, () => withRecording(tend));
-  online.listen({
+  inTurn(() => client.ready);
+  withRecording(ensureTracking);
+  clock.every(MINUTE_MS, () => withRecording(ensureTracking));
+  client.listen({
     actionCreator: accountForgotten,
     effect() {
       tracking?.end();
       tracking = null;
     },
   });
-  online.watch(selectIsSignedIn, isSignedIn => {
+  client.watch(selectIsSignedIn, isSignedIn => {
     const recording = current();
     if (recording && !isSignedIn)
-      device.notifications.show(signInNotice(online.i18n, recording));
+      device.notifications.show(signInNotice(client.i18n, recording));
   });
 
   return {
     async start(ride) {
       const rideId = await inTurn(
-        async () => current()?.rideId ?? beginRecording(online, ride)
+        async () => current()?.rideId ?? beginRecording(client, ride)
       );
-      await withRecording(tend);
+      await withRecording(ensureTracking);
       return rideId;
     },
     pause: () => withRecording(pause),

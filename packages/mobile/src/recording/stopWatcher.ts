@@ -13,7 +13,7 @@ import {
   type StopReminder,
   type TimedPoint,
 } from '@softpedal/shared';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { readingsChanged, selectReadings } from '../store/readings';
 import { reminderFor, reminderId } from './reminders';
 
@@ -33,7 +33,7 @@ export interface StopWatcher {
 
 /** `history` is the track before a relaunch, so that a stop carries on. */
 export function watchForStops(
-  { device: { clock, notifications }, i18n, store }: Online,
+  { device: { clock, notifications }, i18n, store }: Client,
   rideId: string,
   history: TimedPoint[] = []
 ): StopWatcher {

@@ -4,16 +4,16 @@
 import {
   SAMPLE_INTERVAL_MS,
   SECOND_MS,
-  slotOf,
+  sendSlotAt,
   type TimedPoint,
 } from '@softpedal/shared';
 import { queueRideChanges } from '../outbox/rideEvents';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { frameReceived } from '../store/actions';
 import { readingsChanged, selectReadings } from '../store/readings';
 import { selectRecording, soloRidePlaced } from '../store/recording';
 import { watchGoodFixes, type GoodFix } from './goodFixes';
-import { createReporter } from './reporter';
+import { createFixHandler } from './fixHandler';
 import { askToResumeIfMoved } from './resumeReminder';
 import type { SampleLog } from './sampleLog';
 import { watchForStops } from './stopWatcher';
@@ -29,22 +29,22 @@ export interface Ticker {
 }
 
 export function startTicker(
-  online: Online,
+  client: Client,
   rideId: string,
   log: SampleLog,
   history: TimedPoint[]
 ): Ticker {
-  const { device, listen, outbox, store } = online;
+  const { device, listen, outbox, store } = client;
   const { clock } = device;
-  const report = createReporter(online, rideId, log);
+  const handleFix = createFixHandler(client, rideId, log);
   const isPaused = selectRecording(store.getState())?.phase === 'paused';
-  let stops = isPaused ? null : watchForStops(online, rideId, history);
+  let stops = isPaused ? null : watchForStops(client, rideId, history);
   let newFix: GoodFix | null = null;
   let fixCameAt: number | null = null;
-  let lastSlot: number | null = slotOf(clock.now(), rideId);
+  let lastSlot: number | null = sendSlotAt(clock.now(), rideId);
 
   function beat(): void {
-    if (report(newFix)) newFix = null;
+    if (handleFix(newFix)) newFix = null;
   }
 
   function tick(): void {
@@ -55,7 +55,7 @@ export function startTicker(
     stops?.check();
     log.uploadIfDue();
 
-    const slot = slotOf(now, rideId);
+    const slot = sendSlotAt(now, rideId);
     if (slot === lastSlot) return;
     lastSlot = slot;
     beat();
@@ -70,7 +70,7 @@ export function startTicker(
       queueRideChanges(outbox, rideId, { meetLat: fix.lat, meetLng: fix.lng });
     }
     if (stops) stops.see(fix);
-    else askToResumeIfMoved(online, recording, fix);
+    else askToResumeIfMoved(client, recording, fix);
 
     // A line begins with its very first fix.
     if (fixCameAt === null) lastSlot = null;
@@ -97,7 +97,7 @@ export function startTicker(
     resume() {
       newFix = null;
       fixCameAt = null;
-      stops = watchForStops(online, rideId);
+      stops = watchForStops(client, rideId);
     },
     end() {
       drivers.forEach(stop => stop());

@@ -2,10 +2,10 @@
 // relaunch it takes the ride up again from its files.
 
 import { MINUTE_MS, type Sample } from '@softpedal/shared';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { connected } from '../store/connection';
 import { segmentStarted, type Recording } from '../store/recording';
-import { watchAllowance } from './allowance';
+import { watchTrackingPermission } from './trackingPermission';
 import { reminderId } from './reminders';
 import { openSampleLog } from './sampleLog';
 import { startTicker, type Ticker } from './ticker';
@@ -19,12 +19,12 @@ export interface Tracking extends Ticker {
 }
 
 export function startTracking(
-  online: Online,
+  client: Client,
   { rideId, title, segment }: Recording,
   batches: Sample[][]
 ): Tracking {
-  const { device, listen, store } = online;
-  const log = openSampleLog(online, rideId, batches);
+  const { device, listen, store } = client;
+  const log = openSampleLog(client, rideId, batches);
   let history = batches.flat().filter(sample => sample.segment === segment);
   let ticker: Ticker | null = null;
 
@@ -36,14 +36,14 @@ export function startTracking(
     actionCreator: connected,
     effect: log.uploadSoon,
   });
-  const stopWatching = watchAllowance(online, title, mayTrack => {
+  const stopWatching = watchTrackingPermission(client, title, mayTrack => {
     ticker?.end();
-    ticker = mayTrack ? startTicker(online, rideId, log, history) : null;
+    ticker = mayTrack ? startTicker(client, rideId, log, history) : null;
     history = [];
     if (mayTrack) return;
     store.dispatch(segmentStarted());
     // The system may freeze the app from here on.
-    online.flush();
+    client.flush();
   });
 
   return {

@@ -11,7 +11,7 @@ import {
 const AT_MEETING_POINT_M = 200;
 
 /** Whether the rider may be starting from their door. With no fix, they may. */
-export function mayGiveHomeAway(
+export function shouldOfferZone(
   { meetLat: lat, meetLng: lng }: Pick<RideSummary, 'meetLat' | 'meetLng'>,
   position: LatLng | null,
   zones: Circle[]

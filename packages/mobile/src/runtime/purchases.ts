@@ -1,9 +1,9 @@
 // Buying and restoring Plus. A receipt stays on the phone until the server has
 // judged it, so a payment outlives lost signal and a killed app.
 
-import { SECOND_MS, type Stop } from '@softpedal/shared';
+import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { StoreAnswer } from '../device/billing';
-import { isPassing, toFailure } from '../helpers/failure';
+import { isRetryable, toFailure } from '../helpers/failure';
 import { subscriptionApi } from '../services/subscription';
 import {
   checkoutClosed,
@@ -35,7 +35,7 @@ async function sendReceipt(
     return 'active';
   } catch (error) {
     const failure = toFailure(error);
-    if (isPassing(failure)) return 'waiting';
+    if (isRetryable(failure)) return 'waiting';
     store.dispatch(receiptRefused());
     return failure.code === 'purchase_taken' ? 'taken' : 'unconfirmed';
   }
@@ -69,7 +69,7 @@ export function restorePurchase(core: Core): Promise<PurchaseOutcome> {
 
 export function syncPurchases(core: Core): void {
   const { device, i18n, listen, ready, store, watch } = core;
-  let stopResending: Stop | null = null;
+  let stopResending: Unsubscribe | null = null;
 
   async function resend(): Promise<void> {
     const receipt = selectUnsentReceipt(store.getState());

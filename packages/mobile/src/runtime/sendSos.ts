@@ -9,7 +9,7 @@ import { selectIsOffline } from '../store/connection';
 import { selectFix } from '../store/readings';
 import { selectContacts, selectMySos } from '../store/safety';
 import type { Core } from './createCore';
-import type { Online } from './startRuntime';
+import type { Client } from './startRuntime';
 import { waitUntil } from './waitUntil';
 
 /** How long the text message waits for its links, or for a first fix. */
@@ -62,24 +62,24 @@ export async function textContacts(
   );
 }
 
-export async function sendSos(online: Online, rideId: string): Promise<void> {
+export async function sendSos(client: Client, rideId: string): Promise<void> {
   // A full disk must not stop the text message.
-  await Promise.allSettled([queueSos(online, rideId), waitForLinks(online)]);
-  const state = online.store.getState();
+  await Promise.allSettled([queueSos(client, rideId), waitForLinks(client)]);
+  const state = client.store.getState();
   const contacts = contactsToAlert(selectContacts(state));
   if (selectMySos(state) && contacts.length > 0)
-    await textContacts(online, contacts);
+    await textContacts(client, contacts);
 }
 
 /** A contact who was texted coordinates alone has no link to learn it from. */
-export async function sendAllClear(online: Online): Promise<void> {
-  await queueAllClear(online);
-  const state = online.store.getState();
+export async function sendAllClear(client: Client): Promise<void> {
+  await queueAllClear(client);
+  const state = client.store.getState();
   const contacts = contactsToAlert(selectContacts(state));
   if (contacts.length === 0) return;
-  await online.device.links.composeText(
+  await client.device.links.composeText(
     numbersOf(contacts),
-    online.i18n.t('safety.text.allClear', {
+    client.i18n.t('safety.text.allClear', {
       name: selectUser(state)?.displayName,
     })
   );

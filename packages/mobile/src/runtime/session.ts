@@ -60,7 +60,7 @@ export async function deleteAccount(core: Core): Promise<void> {
 }
 
 /** Gives what waits in the outbox a few seconds to arrive, if there is signal. */
-export function letUploadsArrive(core: Core): Promise<void> {
+export function waitForUploads(core: Core): Promise<void> {
   return waitUntil(
     core,
     UPLOAD_WAIT_MS,

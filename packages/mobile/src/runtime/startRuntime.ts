@@ -17,27 +17,27 @@ import { syncRides } from './syncRides';
 import { syncSafety } from './syncSafety';
 
 /** The core with its two ways to the server. */
-export interface Online extends Core {
+export interface Client extends Core {
   outbox: Outbox;
   socket: LiveSocket;
 }
 
-export interface Runtime extends Online {
+export interface Runtime extends Client {
   recorder: Recorder;
   sensors: Sensors;
 }
 
 export function startRuntime(device: Device): Runtime {
   const core = createCore(device);
-  const online = {
+  const client = {
     ...core,
     outbox: startOutbox(core),
     socket: startSocket(core),
   };
   const runtime = {
-    ...online,
-    recorder: startRecorder(online),
-    sensors: startSensors(online),
+    ...client,
+    recorder: startRecorder(client),
+    sensors: startSensors(client),
   };
 
   syncQueries(runtime);

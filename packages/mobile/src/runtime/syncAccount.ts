@@ -12,14 +12,14 @@ import {
 } from '../store/account';
 import { removeExport } from './exportData';
 import { syncPurchases } from './purchases';
-import type { Online } from './startRuntime';
+import type { Client } from './startRuntime';
 import { keepFetched } from './syncQueries';
 
 /**
  * Only when the app is opened, and not when the account changes: two phones in
  * two zones would otherwise overrule each other for ever.
  */
-function followPhoneTimeZone({ device, outbox, store, watch }: Online): void {
+function followPhoneTimeZone({ device, outbox, store, watch }: Client): void {
   function follow(): void {
     const state = store.getState();
     const timeZone = device.locale.timeZone();
@@ -32,11 +32,11 @@ function followPhoneTimeZone({ device, outbox, store, watch }: Online): void {
   device.display.watchVisible(isVisible => isVisible && follow());
 }
 
-export function syncAccount(online: Online): void {
-  const { device, i18n, listen, store, watch } = online;
+export function syncAccount(client: Client): void {
+  const { device, i18n, listen, store, watch } = client;
   const { getMe, getSettings } = meApi.endpoints;
 
-  keepFetched(online, getMe.initiate());
+  keepFetched(client, getMe.initiate());
   listen({
     matcher: getMe.matchFulfilled,
     effect({ payload }) {
@@ -44,7 +44,7 @@ export function syncAccount(online: Online): void {
     },
   });
 
-  keepFetched(online, getSettings.initiate());
+  keepFetched(client, getSettings.initiate());
   listen({
     matcher: getSettings.matchFulfilled,
     effect({ payload }) {
@@ -60,7 +60,7 @@ export function syncAccount(online: Online): void {
       )
   );
 
-  followPhoneTimeZone(online);
-  syncPurchases(online);
-  removeExport(online);
+  followPhoneTimeZone(client);
+  syncPurchases(client);
+  removeExport(client);
 }

@@ -1,7 +1,7 @@
 // Follows the ride being recorded, screen or no screen, and any other ride for
 // as long as its dashboard is open.
 
-import { SECOND_MS, type Stop } from '@softpedal/shared';
+import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { frameReceived } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
 import { selectShownRideId } from '../store/live';
@@ -9,7 +9,7 @@ import { selectFix } from '../store/readings';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
 import type { Core } from './createCore';
-import { followRide, type FollowedRide } from './live/followRide';
+import { watchLiveRide, type WatchedRide } from './live/watchLiveRide';
 import { syncRegroupPoints } from './live/syncRegroupPoints';
 
 function selectRecordedRideId(state: RootState): string | undefined {
@@ -18,9 +18,9 @@ function selectRecordedRideId(state: RootState): string | undefined {
 
 export function syncLiveRide(core: Core): void {
   const { device, listen, store, watch } = core;
-  const followed = new Map<string, FollowedRide>();
+  const followed = new Map<string, WatchedRide>();
   let isVisible = false;
-  let whileShown: Stop[] = [];
+  let whileShown: Unsubscribe[] = [];
 
   function followWantedRides(): void {
     const state = store.getState();
@@ -33,7 +33,7 @@ export function syncLiveRide(core: Core): void {
     }
     for (const rideId of wanted) {
       if (myId && rideId && !followed.has(rideId))
-        followed.set(rideId, followRide(core, myId, rideId));
+        followed.set(rideId, watchLiveRide(core, myId, rideId));
     }
   }
 

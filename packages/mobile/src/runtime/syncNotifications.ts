@@ -3,7 +3,7 @@
 import { selectIsSignedIn } from '../store/account';
 import { connected } from '../store/connection';
 import type { Core } from './createCore';
-import { askWhenNewsIsExpected } from './notifications/permission';
+import { requestPermissionWhenRelevant } from './notifications/permission';
 import { scheduleRideReminders } from './notifications/rideReminders';
 import { showArrivals } from './notifications/showArrivals';
 
@@ -38,7 +38,7 @@ function registerPushToken({ device, http, listen, watch }: Core): void {
 export function syncNotifications(core: Core): void {
   nameChannels(core);
   registerPushToken(core);
-  askWhenNewsIsExpected(core);
+  requestPermissionWhenRelevant(core);
   showArrivals(core);
   scheduleRideReminders(core);
 }

@@ -2,9 +2,9 @@
 // the server.
 
 import { isAsyncThunkAction, type Action } from '@reduxjs/toolkit';
-import { SECOND_MS, type Sos, type Stop } from '@softpedal/shared';
+import { SECOND_MS, type Sos, type Unsubscribe } from '@softpedal/shared';
 import { LINK_PREFIX } from '../config/links';
-import { isPassing, toFailure } from '../helpers/failure';
+import { isRetryable, toFailure } from '../helpers/failure';
 import { api } from '../services/api';
 import { contactsApi } from '../services/contacts';
 import { sosApi } from '../services/sos';
@@ -32,7 +32,7 @@ function requestIdOf(action: Action): string | null {
 function keepCopied(core: Core, topic: keyof SafetyState): void {
   const { device, listen, store } = core;
   const source = SOURCES[topic];
-  let cancelRetry: Stop | undefined;
+  let cancelRetry: Unsubscribe | undefined;
 
   function askAgain(): void {
     if (!selectIsOffline(store.getState()))
@@ -57,7 +57,7 @@ function keepCopied(core: Core, topic: keyof SafetyState): void {
         store.dispatch(safetyFetched({ [topic]: outcome.payload.items }));
       if (
         source.matchRejected(outcome) &&
-        isPassing(toFailure(outcome.payload))
+        isRetryable(toFailure(outcome.payload))
       ) {
         cancelRetry?.();
         cancelRetry = device.clock.after(ASK_AGAIN_MS, askAgain);

@@ -1,6 +1,6 @@
 // Follows a connected sensor's battery.
 
-import { MINUTE_MS, type Stop } from '@softpedal/shared';
+import { MINUTE_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Peripheral } from '../device/bluetooth';
 import type { Clock } from '../device/clock';
 import { BATTERY_LEVEL } from './characteristics';
@@ -16,7 +16,7 @@ export function watchBattery(
   peripheral: Peripheral,
   clock: Clock,
   onLevel: (percent: number | null) => void
-): Stop {
+): Unsubscribe {
   function read(): void {
     if (peripheral.services.includes(BATTERY_LEVEL.service))
       peripheral

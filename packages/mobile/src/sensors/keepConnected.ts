@@ -1,6 +1,6 @@
 // Connects to one paired sensor, and again whenever it is lost.
 
-import { SECOND_MS, type Stop } from '@softpedal/shared';
+import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Peripheral } from '../device/bluetooth';
 import { backoffMs } from '../helpers/backoff';
 import type { Core } from '../runtime/createCore';
@@ -11,16 +11,16 @@ import { readSensor } from './readSensor';
 const LONGEST_WAIT_MS = 10 * SECOND_MS;
 
 /** A sensor that has already gone cannot be told, and need not be. */
-export function hangUp(peripheral: Peripheral): Promise<void> {
+export function disconnectSensor(peripheral: Peripheral): Promise<void> {
   return peripheral.disconnect().catch(() => undefined);
 }
 
-export function keepConnected(core: Core, sensor: PairedSensor): Stop {
+export function keepConnected(core: Core, sensor: PairedSensor): Unsubscribe {
   const { bluetooth, clock } = core.device;
   let isWanted = true;
   let failures = 0;
   /** Ends the connection, or the wait for the next try. */
-  let endPhase: Stop | null = null;
+  let endPhase: Unsubscribe | null = null;
 
   function tryLater(): void {
     if (!isWanted) return;
@@ -30,14 +30,14 @@ export function keepConnected(core: Core, sensor: PairedSensor): Stop {
 
   function take(peripheral: Peripheral): void {
     if (!isWanted) {
-      hangUp(peripheral);
+      disconnectSensor(peripheral);
       return;
     }
     failures = 0;
     const stopReading = readSensor(core, sensor, peripheral, tryLater);
     endPhase = () => {
       stopReading();
-      hangUp(peripheral);
+      disconnectSensor(peripheral);
     };
   }
 

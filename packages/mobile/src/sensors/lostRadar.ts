@@ -1,7 +1,11 @@
 // Tells a rider whose radar stops mid-ride. With the phone in a pocket, no
 // vibration would otherwise pass for a clear road.
 
-import { NOTIFICATION_LINKS, SECOND_MS, type Stop } from '@softpedal/shared';
+import {
+  NOTIFICATION_LINKS,
+  SECOND_MS,
+  type Unsubscribe,
+} from '@softpedal/shared';
 import type { Core } from '../runtime/createCore';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
@@ -23,7 +27,7 @@ function selectRadarDuty(state: RootState): RadarDuty {
 export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
   const { clock, notifications } = device;
   let lastDuty: RadarDuty = 'off';
-  let stopWaiting: Stop | null = null;
+  let stopWaiting: Unsubscribe | null = null;
 
   function tell(): void {
     const recording = selectRecording(store.getState());

@@ -1,9 +1,13 @@
 // Finding, pairing and forgetting sensors, on this phone and on the account.
 
-import { SENSOR_KINDS, type SensorKind, type Stop } from '@softpedal/shared';
+import {
+  SENSOR_KINDS,
+  type SensorKind,
+  type Unsubscribe,
+} from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import type { Advert, Bluetooth } from '../device/bluetooth';
-import type { Online } from '../runtime/startRuntime';
+import type { Client } from '../runtime/startRuntime';
 import { selectUnpairedSensors } from '../services/sensors';
 import {
   sensorForgotten,
@@ -11,7 +15,7 @@ import {
   type PairedSensor,
 } from '../store/sensors';
 import { GARMIN_SERVICE, MEASUREMENTS } from './characteristics';
-import { hangUp } from './keepConnected';
+import { disconnectSensor } from './keepConnected';
 
 export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported';
 
@@ -24,13 +28,13 @@ export function kindOf(services: string[]): SensorKind | undefined {
 export function scanForSensors(
   bluetooth: Bluetooth,
   onAdvert: (advert: Advert) => void
-): Stop {
+): Unsubscribe {
   const services = SENSOR_KINDS.map(kind => MEASUREMENTS[kind].service);
   return bluetooth.scan([...services, GARMIN_SERVICE], onAdvert);
 }
 
 export function rememberSensor(
-  { device, outbox, store }: Online,
+  { device, outbox, store }: Client,
   { id, ...sensor }: Omit<PairedSensor, 'lastSeen'>
 ): Promise<void> {
   const lastSeen = new Date(device.clock.now()).toISOString();
@@ -46,7 +50,7 @@ export function rememberSensor(
 }
 
 export function forgetSensor(
-  { outbox, store }: Online,
+  { outbox, store }: Client,
   id: string
 ): Promise<void> {
   store.dispatch(sensorForgotten(id));
@@ -60,26 +64,26 @@ export function forgetSensor(
 
 /** An advert does not prove what a device is, so it is asked for its services. */
 export async function pairSensor(
-  online: Online,
+  client: Client,
   advert: Advert
 ): Promise<PairingOutcome> {
   const { deviceId } = advert;
-  const peripheral = await online.device.bluetooth
+  const peripheral = await client.device.bluetooth
     .connect(deviceId, () => undefined)
     .catch(() => null);
   if (!peripheral) return 'unreachable';
-  await hangUp(peripheral);
+  await disconnectSensor(peripheral);
   const kind = kindOf(peripheral.services);
   if (!kind) return 'unsupported';
 
   // Some sensors pad their name with zero bytes.
   const name = advert.name?.replaceAll('\0', '').trim() ?? '';
-  const onAccount = selectUnpairedSensors(online.store.getState()).find(
+  const onAccount = selectUnpairedSensors(client.store.getState()).find(
     known =>
       known.kind === kind &&
       (known.deviceId === deviceId || known.name === name)
   );
-  await rememberSensor(online, {
+  await rememberSensor(client, {
     id: onAccount?.id ?? uuid(),
     kind,
     deviceId,

@@ -1,7 +1,11 @@
 // Turns one connection's packets into the readings in the store, and takes them
 // away again when the packets stop.
 
-import { SECOND_MS, type SensorKind, type Stop } from '@softpedal/shared';
+import {
+  SECOND_MS,
+  type SensorKind,
+  type Unsubscribe,
+} from '@softpedal/shared';
 import type { Device } from '../device';
 import type { Peripheral } from '../device/bluetooth';
 import type { Core } from '../runtime/createCore';
@@ -56,7 +60,7 @@ export function readSensor(
   { id, kind }: PairedSensor,
   peripheral: Peripheral,
   onDead: () => void
-): Stop {
+): Unsubscribe {
   const { clock } = device;
   const interpret = INTERPRETERS[kind](device);
   let isOver = false;

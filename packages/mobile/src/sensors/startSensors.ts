@@ -1,8 +1,8 @@
 // Keeps the paired sensors connected while a ride is being recorded, with no
 // screen needed, and while the rider is looking at them.
 
-import { HOUR_MS, type Stop } from '@softpedal/shared';
-import type { Online } from '../runtime/startRuntime';
+import { HOUR_MS, type Unsubscribe } from '@softpedal/shared';
+import type { Client } from '../runtime/startRuntime';
 import { selectRecording } from '../store/recording';
 import { sensorConnected } from '../store/sensorReadings';
 import { selectPairedSensors } from '../store/sensors';
@@ -14,11 +14,11 @@ const NOTE_LAST_SEEN_AFTER_MS = 12 * HOUR_MS;
 
 export interface Sensors {
   /** Connects with no ride running, for as long as the app is on screen. */
-  hold(): Stop;
+  hold(): Unsubscribe;
 }
 
-function keepAccountInformed(online: Online): void {
-  const { device, listen, store } = online;
+function keepAccountInformed(client: Client): void {
+  const { device, listen, store } = client;
   listen({
     actionCreator: sensorConnected,
     async effect({ payload: sensorId }) {
@@ -27,14 +27,14 @@ function keepAccountInformed(online: Online): void {
           id === sensorId &&
           device.clock.now() - Date.parse(lastSeen) > NOTE_LAST_SEEN_AFTER_MS
       );
-      if (sensor) await rememberSensor(online, sensor);
+      if (sensor) await rememberSensor(client, sensor);
     },
   });
 }
 
-export function startSensors(online: Online): Sensors {
-  const { device, store, watch } = online;
-  const connections = new Map<string, Stop>();
+export function startSensors(client: Client): Sensors {
+  const { device, store, watch } = client;
+  const connections = new Map<string, Unsubscribe>();
   let holds = 0;
   let isVisible = false;
 
@@ -49,7 +49,7 @@ export function startSensors(online: Online): Sensors {
     }
     for (const sensor of wanted) {
       if (!connections.has(sensor.id))
-        connections.set(sensor.id, keepConnected(online, sensor));
+        connections.set(sensor.id, keepConnected(client, sensor));
     }
   }
 
@@ -64,8 +64,8 @@ export function startSensors(online: Online): Sensors {
     isVisible = visible;
     connectWhatIsWanted();
   });
-  keepAccountInformed(online);
-  tellOfLostRadar(online);
+  keepAccountInformed(client);
+  tellOfLostRadar(client);
 
   return {
     hold() {

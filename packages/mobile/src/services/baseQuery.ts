@@ -5,7 +5,7 @@ import { SECOND_MS } from '@softpedal/shared';
 import type { AxiosRequestConfig } from 'axios';
 import type { Clock } from '../device/clock';
 import type { Files } from '../device/files';
-import { isPassing, toFailure, type Failure } from '../helpers/failure';
+import { isRetryable, toFailure, type Failure } from '../helpers/failure';
 import { copyOutdated } from '../store/actions';
 import type { Http } from './http';
 import { forgetCopy, keepCopy, readCopy } from './offlineCopies';
@@ -39,7 +39,7 @@ async function keepOrReplace(
     await keepCopy(files, name, outcome.data);
     return outcome;
   }
-  if (!isPassing(outcome.error)) await forgetCopy(files, name);
+  if (!isRetryable(outcome.error)) await forgetCopy(files, name);
   const copy = await readCopy(files, name);
   return copy === null ? outcome : { data: copy };
 }

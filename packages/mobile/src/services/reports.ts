@@ -1,11 +1,11 @@
 // Reports of a message, a post or a rider.
 
-import type { NewReport, Report } from '@softpedal/shared';
+import type { NewReport, AbuseReport } from '@softpedal/shared';
 import { api } from './api';
 
 export const { useSendReportMutation } = api.injectEndpoints({
   endpoints: build => ({
-    sendReport: build.mutation<Report, NewReport>({
+    sendReport: build.mutation<AbuseReport, NewReport>({
       query: data => ({ method: 'POST', url: '/reports', data }),
     }),
   }),

@@ -1,7 +1,11 @@
 // Keeps one socket open while the rider is signed in. Its frames reach the
 // store as `frameReceived`.
 
-import { SECOND_MS, type LocationReport, type Stop } from '@softpedal/shared';
+import {
+  SECOND_MS,
+  type LocationUpdate,
+  type Unsubscribe,
+} from '@softpedal/shared';
 import type { Socket } from '../device/network';
 import { backoffMs } from '../helpers/backoff';
 import type { Core } from '../runtime/createCore';
@@ -16,7 +20,7 @@ const CHECK_EVERY_MS = 5 * SECOND_MS;
 
 export interface LiveSocket {
   /** Fire and forget: with no connection the frame is dropped. */
-  send(frame: LocationReport | { type: 'ping' }): void;
+  send(frame: LocationUpdate | { type: 'ping' }): void;
 }
 
 export function startSocket({ device, http, store, watch }: Core): LiveSocket {
@@ -26,7 +30,7 @@ export function startSocket({ device, http, store, watch }: Core): LiveSocket {
   let heardAt = 0;
   let failures = 0;
   let attempts = 0;
-  let cancelRetry: Stop | undefined;
+  let cancelRetry: Unsubscribe | undefined;
 
   const send: LiveSocket['send'] = frame => {
     if (isOpen) socket?.send(JSON.stringify(frame));

@@ -7,7 +7,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { NewContact, NewZone, OpenSos, Sos } from '@softpedal/shared';
-import { isPassing, type Failure } from '../helpers/failure';
+import { isRetryable, type Failure } from '../helpers/failure';
 import {
   entryDelivered,
   QUEUE_OF,
@@ -99,7 +99,7 @@ export const selectEverySos = createSelector(
     }));
     for (const { kind, rideId, failure } of entries) {
       if (QUEUE_OF[kind] !== 'sos' || !rideId) continue;
-      const refusal = failure && !isPassing(failure) ? failure : undefined;
+      const refusal = failure && !isRetryable(failure) ? failure : undefined;
       open = open.filter(sos => sos.rideId !== rideId);
       if (kind === 'sos') open.push({ rideId, receipt: null, refusal });
     }

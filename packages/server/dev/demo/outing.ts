@@ -4,7 +4,7 @@
 import { once } from 'node:events';
 import {
   SAMPLE_INTERVAL_MS,
-  type LocationReport,
+  type LocationUpdate,
   type Ride,
   type Route,
 } from '@softpedal/shared';
@@ -66,7 +66,7 @@ export async function sendClubOut(
       const riddenM = metresRidden(name, frontM);
       const speedKmh =
         (CLUB_KMH * (metresRidden(name, frontM + stepM) - riddenM)) / stepM;
-      const frame: LocationReport = {
+      const frame: LocationUpdate = {
         type: 'location',
         rideId: ride.id,
         sample: sampleAt(Date.now() + skippedMs, fromM + riddenM, speedKmh),

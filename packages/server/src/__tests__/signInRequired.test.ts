@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { visitor } from '../../dev/testing/riders';
 import { connect } from '../../dev/testing/sockets';
 import { startTestServer } from '../../dev/testing/testServer';
-import { createApp } from '../app';
+import { buildExpressApp } from '../app';
 import { declaredRoutes, routesOf } from './declaredRoutes';
 
 const server = await startTestServer();
@@ -33,7 +33,7 @@ test('only the public routes are declared open', () => {
 });
 
 test('the app serves no route that an area does not declare', () => {
-  expect(routesOf(createApp(server.context).router)).toEqual([
+  expect(routesOf(buildExpressApp(server.context).router)).toEqual([
     ...declared('open'),
     ...declared('signedIn'),
   ]);

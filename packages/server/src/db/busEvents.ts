@@ -3,7 +3,7 @@
 import type { Sample, ServerFrame } from '@softpedal/shared';
 
 /** Word from a rider on a ride. With no sample it is a heartbeat. */
-export interface RiderReport {
+export interface RiderUpdate {
   rideId: string;
   userId: string;
   heardAt: number;
@@ -18,6 +18,6 @@ export type BusEvent =
   /** Its attendees, or the phase or SOS of one of them, changed. */
   | { kind: 'rideChanged'; rideId: string }
   | { kind: 'sessionsEnded'; sessionIds: string[] }
-  | { kind: 'reports'; reports: RiderReport[] }
+  | { kind: 'updates'; updates: RiderUpdate[] }
   /** From the bus to its own instance, which may be missing events from now. */
   | { kind: 'busLost' };

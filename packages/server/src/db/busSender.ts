@@ -2,7 +2,7 @@
 
 import { SECOND_MS } from '@softpedal/shared';
 import type pg from 'pg';
-import { inBatches } from '../helpers/batches';
+import { coalesceRuns } from '../helpers/coalesceRuns';
 import type { Log } from '../helpers/log';
 import type { BusEvent } from './busEvents';
 import { BUS_CHANNEL, toPackets } from './busPackets';
@@ -22,7 +22,7 @@ export function createBusSender(
 ): BusSender {
   let waiting: BusEvent[] = [];
 
-  const flush = inBatches(async () => {
+  const flush = coalesceRuns(async () => {
     const events = waiting.splice(0);
     if (events.length === 0) return;
     try {
@@ -32,7 +32,7 @@ export function createBusSender(
       ]);
     } catch (error) {
       // Newer positions are on their way. Everything else must arrive.
-      waiting = events.filter(({ kind }) => kind !== 'reports').concat(waiting);
+      waiting = events.filter(({ kind }) => kind !== 'updates').concat(waiting);
       throw error;
     }
   });

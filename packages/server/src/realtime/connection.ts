@@ -10,10 +10,10 @@ import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 
 /** A viewer with this much unread has stopped reading. */
-const MOST_UNREAD_BYTES = 1_000_000;
-const MOST_QUIET_CHECKS = 3;
-const FRAMES_READ_PER_SECOND = 100;
-const FRAMES_BORNE_PER_SECOND = 1000;
+const MAX_UNREAD_BYTES = 1_000_000;
+const MAX_QUIET_CHECKS = 3;
+const IGNORE_ABOVE_FRAMES_PER_SECOND = 100;
+const DISCONNECT_ABOVE_FRAMES_PER_SECOND = 1000;
 
 const compiledFrame = z.compile(phoneFrame);
 
@@ -41,7 +41,7 @@ export class Connection {
   sendText(json: string): void {
     if (!this.isOpen()) return;
     const { socket } = this;
-    if (socket.bufferedAmount > MOST_UNREAD_BYTES) socket.terminate();
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
     else socket.send(json);
   }
 
@@ -60,7 +60,7 @@ export class Connection {
   /** A quiet phone is pinged, and dropped if it stays quiet. */
   checkAlive(): void {
     this.quietChecks += 1;
-    if (this.quietChecks > MOST_QUIET_CHECKS) this.socket.terminate();
+    if (this.quietChecks > MAX_QUIET_CHECKS) this.socket.terminate();
     else if (this.quietChecks > 1) this.socket.ping();
   }
 
@@ -71,7 +71,8 @@ export class Connection {
       this.frameCount = 0;
     }
     this.frameCount += 1;
-    if (this.frameCount > FRAMES_BORNE_PER_SECOND) this.socket.terminate();
-    return this.frameCount > FRAMES_READ_PER_SECOND;
+    if (this.frameCount > DISCONNECT_ABOVE_FRAMES_PER_SECOND)
+      this.socket.terminate();
+    return this.frameCount > IGNORE_ABOVE_FRAMES_PER_SECOND;
   }
 }

@@ -3,7 +3,7 @@
 import type { Connection } from './connection';
 
 /** More than a rider has phones, with room for some that died unnoticed. */
-const MOST_PER_RIDER = 20;
+const MAX_PER_RIDER = 20;
 
 export class Connections {
   private readonly byUser = new Map<string, Connection[]>();
@@ -18,7 +18,7 @@ export class Connections {
 
   add(connection: Connection): void {
     const own = [...this.of(connection.userId), connection];
-    if (own.length > MOST_PER_RIDER) own.shift()?.socket.terminate();
+    if (own.length > MAX_PER_RIDER) own.shift()?.socket.terminate();
     this.byUser.set(connection.userId, own);
   }
 

@@ -3,7 +3,7 @@
 
 import { isInsideZone, isRecordingPhase, MINUTE_MS } from '@softpedal/shared';
 import type { Context } from '../context';
-import type { RiderReport } from '../db/busEvents';
+import type { RiderUpdate } from '../db/busEvents';
 import { loadMarkers, newMarker, type Marker } from '../services/live/markers';
 import { loadRoster, type Roster } from '../services/live/roster';
 import { isOnRoad } from '../services/live/views';
@@ -12,10 +12,10 @@ import type { Connections } from './connections';
 import { RoomRider } from './roomRider';
 import { Viewer } from './viewer';
 
-const MOST_HELD_REPORTS = 1000;
+const MAX_HELD_UPDATES = 1000;
 
 export class Room {
-  /** The latest load. Reports that it held are stored once it is done. */
+  /** The latest load. Updates that it held are stored once it is done. */
   loading = Promise.resolve();
   private readonly riders = new Map<string, RoomRider>();
   private readonly viewers = new Map<Connection, Viewer>();
@@ -24,22 +24,22 @@ export class Room {
   private isAbandoned = false;
   /** While a load runs: what has changed since it began. */
   private missed: { ride: boolean; userIds: string[] } | null = null;
-  /** Reports that came while the roster was stale. */
-  private readonly held: { report: RiderReport; isOwn: boolean }[] = [];
-  private lastReportAt = 0;
+  /** Updates that came while the roster was stale. */
+  private readonly held: { update: RiderUpdate; isOwn: boolean }[] = [];
+  private lastUpdateAt = 0;
 
   constructor(
     private readonly context: Context,
     private readonly rideId: string,
     private readonly connections: Connections,
-    private readonly relay: (report: RiderReport) => void
+    private readonly relay: (update: RiderUpdate) => void
   ) {}
 
   /** Nobody here watches, or there is nothing to watch. */
   isIdle(): boolean {
     if (this.isStale) return false;
     if (this.viewers.size === 0) return true;
-    if (this.now() - this.lastReportAt < MINUTE_MS) return false;
+    if (this.now() - this.lastUpdateAt < MINUTE_MS) return false;
     return ![...this.riders.values()].some(({ facts }) =>
       isRecordingPhase(facts.phase)
     );
@@ -70,23 +70,23 @@ export class Room {
   }
 
   /** `isOwn`: it came on our socket, so we store it and pass it on. */
-  hear(report: RiderReport, isOwn: boolean): void {
+  hear(update: RiderUpdate, isOwn: boolean): void {
     if (this.isStale) {
-      if (this.held.length === MOST_HELD_REPORTS) this.held.shift();
-      this.held.push({ report, isOwn });
+      if (this.held.length === MAX_HELD_UPDATES) this.held.shift();
+      this.held.push({ update, isOwn });
       return;
     }
-    const rider = this.riders.get(report.userId);
+    const rider = this.riders.get(update.userId);
     if (!rider || !isOnRoad(rider.facts)) return;
-    if (report.sample) {
-      report.sample.hidden ||= isInsideZone(report.sample, rider.facts.zones);
+    if (update.sample) {
+      update.sample.hidden ||= isInsideZone(update.sample, rider.facts.zones);
     }
-    rider.hear(report);
+    rider.hear(update);
     this.heard.add(rider);
-    this.lastReportAt = report.heardAt;
+    this.lastUpdateAt = update.heardAt;
     if (!isOwn) return;
-    rider.store(this.context.liveWriter, report);
-    this.relay(report);
+    rider.store(this.context.liveWriter, update);
+    this.relay(update);
   }
 
   tick(): void {
@@ -148,8 +148,8 @@ export class Room {
     }
 
     this.isStale = false;
-    for (const { report, isOwn } of this.held.splice(0)) {
-      this.hear(report, isOwn);
+    for (const { update, isOwn } of this.held.splice(0)) {
+      this.hear(update, isOwn);
     }
     // An SOS or a vanishing marker does not wait for the tick.
     this.tick();

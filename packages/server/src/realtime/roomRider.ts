@@ -9,18 +9,18 @@ import {
   type Sample,
   type Scope,
 } from '@softpedal/shared';
-import type { RiderReport } from '../db/busEvents';
+import type { RiderUpdate } from '../db/busEvents';
 import type { LiveWriter } from '../services/live/liveWriter';
 import {
   CONTACT_LAG_MS,
   newMarker,
-  offerFix,
+  updateMarker,
   type Marker,
 } from '../services/live/markers';
 import type { RosterRider } from '../services/live/roster';
 import { viewRider } from '../services/live/views';
 
-export interface RiderText {
+export interface SerializedRider {
   status: LiveRider['status'];
   json: string;
 }
@@ -31,7 +31,7 @@ export function scopeKey({ location, speed, power }: Scope): number {
 }
 
 export class RoomRider {
-  private texts: (RiderText | null)[] = [];
+  private texts: (SerializedRider | null)[] = [];
   private stored = { heardAt: 0, stopped: false };
 
   constructor(
@@ -43,13 +43,13 @@ export class RoomRider {
     heardAt,
     sample,
     stopped,
-  }: Omit<RiderReport, 'rideId' | 'userId'>): void {
+  }: Omit<RiderUpdate, 'rideId' | 'userId'>): void {
     const { marker } = this;
     if (heardAt >= (marker.heardAt ?? 0)) {
       marker.heardAt = heardAt;
       marker.stopped = stopped ?? marker.stopped;
     }
-    if (sample) offerFix(marker, sample, heardAt);
+    if (sample) updateMarker(marker, sample, heardAt);
   }
 
   /** Takes newly loaded facts, and says whether they change how the rider looks. */
@@ -73,9 +73,9 @@ export class RoomRider {
     );
   }
 
-  /** For a report that came on this instance's own socket. */
-  store(writer: LiveWriter, report: RiderReport): void {
-    const { rideId, userId, heardAt, sample } = report;
+  /** For an update that came on this instance's own socket. */
+  store(writer: LiveWriter, update: RiderUpdate): void {
+    const { rideId, userId, heardAt, sample } = update;
     if (sample && isTimely(sample, heardAt)) {
       const recorded = this.facts.phase !== 'paused';
       writer.addSample({ rideId, userId, sample, recorded });
@@ -91,7 +91,7 @@ export class RoomRider {
   }
 
   /** Worked out once for each scope in a tick, however many viewers have it. */
-  textFor(scope: Scope, now: number): RiderText | null {
+  textFor(scope: Scope, now: number): SerializedRider | null {
     return (this.texts[scopeKey(scope)] ??= this.write(scope, now));
   }
 
@@ -99,7 +99,7 @@ export class RoomRider {
     if (this.texts.length > 0) this.texts = [];
   }
 
-  private write(scope: Scope, now: number): RiderText | null {
+  private write(scope: Scope, now: number): SerializedRider | null {
     const view = viewRider(this.facts, this.marker, scope, now);
     return view && { status: view.status, json: JSON.stringify(view) };
   }

@@ -1,9 +1,9 @@
 // Opens a room for each ride that someone here may be watching, ticks it, and
-// passes this instance's reports on to the others.
+// passes this instance's updates on to the others.
 
-import { SECOND_MS, type LocationReport } from '@softpedal/shared';
+import { SECOND_MS, type LocationUpdate } from '@softpedal/shared';
 import type { Context } from '../context';
-import type { BusEvent, RiderReport } from '../db/busEvents';
+import type { BusEvent, RiderUpdate } from '../db/busEvents';
 import { underwayRideIds } from '../services/live/roster';
 import type { Connection } from './connection';
 import type { Connections } from './connections';
@@ -11,20 +11,20 @@ import { Room } from './room';
 
 /** Rooms are spread over the slots of a second, so they never all tick at once. */
 const SLOTS = 10;
-/** Another instance may not have stored a report that is younger than this. */
+/** Another instance may not have stored an update that is younger than this. */
 const UNSTORED_MS = 3 * SECOND_MS;
 
 export interface Rooms {
   join(connection: Connection): Promise<void>;
-  report(connection: Connection, frame: LocationReport): void;
+  update(connection: Connection, frame: LocationUpdate): void;
   hear(event: BusEvent): void;
   close(): Promise<void>;
 }
 
 export function startRooms(context: Context, connections: Connections): Rooms {
   const rooms = new Map<string, { room: Room; slot: number }>();
-  const outgoing: RiderReport[] = [];
-  let recent: { at: number; reports: RiderReport[] }[] = [];
+  const outgoing: RiderUpdate[] = [];
+  let recent: { at: number; updates: RiderUpdate[] }[] = [];
   let opened = 0;
   let beat = 0;
   let isClosed = false;
@@ -32,32 +32,32 @@ export function startRooms(context: Context, connections: Connections): Rooms {
   function roomFor(rideId: string): Room {
     const open = rooms.get(rideId);
     if (open) return open.room;
-    const room = new Room(context, rideId, connections, report =>
-      outgoing.push(report)
+    const room = new Room(context, rideId, connections, update =>
+      outgoing.push(update)
     );
     rooms.set(rideId, { room, slot: opened++ % SLOTS });
     room.rideChanged();
-    for (const { reports } of recent) {
-      for (const report of reports) {
-        if (report.rideId === rideId) room.hear(report, false);
+    for (const { updates } of recent) {
+      for (const update of updates) {
+        if (update.rideId === rideId) room.hear(update, false);
       }
     }
     return room;
   }
 
-  function hearReports(reports: RiderReport[]): void {
+  function hearUpdates(updates: RiderUpdate[]): void {
     const at = performance.now();
     recent = recent.filter(batch => at - batch.at < UNSTORED_MS);
-    recent.push({ at, reports });
-    for (const report of reports) {
-      rooms.get(report.rideId)?.room.hear(report, false);
+    recent.push({ at, updates });
+    for (const update of updates) {
+      rooms.get(update.rideId)?.room.hear(update, false);
     }
   }
 
   function relay(): void {
     if (outgoing.length === 0) return;
     context.bus
-      .tellOthers({ kind: 'reports', reports: outgoing.splice(0) })
+      .tellOthers({ kind: 'updates', updates: outgoing.splice(0) })
       .catch(err => context.log.warn({ err }, 'Positions were not passed on'));
   }
 
@@ -77,7 +77,7 @@ export function startRooms(context: Context, connections: Connections): Rooms {
       if (!connection.isOpen()) return;
       for (const rideId of rideIds) roomFor(rideId).admit(connection);
     },
-    report({ userId }, { rideId, sample, stopped }) {
+    update({ userId }, { rideId, sample, stopped }) {
       const heardAt = context.clock.now().getTime();
       // A sample with no flag means moving. A bare heartbeat says neither.
       if (sample) stopped ??= false;
@@ -90,8 +90,8 @@ export function startRooms(context: Context, connections: Connections): Rooms {
       }
       // A room opened while the bus is down would miss what makes it stale.
       if (isClosed || !context.bus.isListening()) return;
-      if (event.kind === 'reports') {
-        hearReports(event.reports);
+      if (event.kind === 'updates') {
+        hearUpdates(event.updates);
       } else if (event.kind === 'privacyChanged') {
         rooms.forEach(({ room }) => room.privacyChanged(event.userIds));
       } else if (event.kind === 'rideChanged') {

@@ -57,7 +57,7 @@ export function attachSockets(context: Context, http: Server): Sockets {
     socket.on('error', err => context.log.debug({ err }, 'A socket failed'));
     socket.on('message', data => {
       const frame = connection.read(data);
-      if (frame?.type === 'location') rooms.report(connection, frame);
+      if (frame?.type === 'location') rooms.update(connection, frame);
       else if (frame) connection.send({ type: 'pong' });
     });
     try {

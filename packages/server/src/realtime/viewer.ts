@@ -3,13 +3,13 @@
 import { liveStateOf, type LiveRider, type Scope } from '@softpedal/shared';
 import { scopeBetween, type RosterRider } from '../services/live/roster';
 import type { Connection } from './connection';
-import { scopeKey, type RiderText, type RoomRider } from './roomRider';
+import { scopeKey, type SerializedRider, type RoomRider } from './roomRider';
 
 export class Viewer {
   private scopes = new Map<RoomRider, Scope>();
   /** Riders to send at the next tick even if they were not heard from. */
   private readonly owed = new Set<RoomRider>();
-  private readonly shown = new Map<RoomRider, RiderText['status']>();
+  private readonly shown = new Map<RoomRider, SerializedRider['status']>();
 
   constructor(
     private readonly rideId: string,
@@ -67,7 +67,10 @@ export class Viewer {
   }
 
   /** Presses announce themselves. A stop or an SOS is told as this viewer sees it. */
-  private noteStatus(rider: RoomRider, status: RiderText['status']): void {
+  private noteStatus(
+    rider: RoomRider,
+    status: SerializedRider['status']
+  ): void {
     const before = this.shown.get(rider);
     if (status === before) return;
     this.shown.set(rider, status);

@@ -4,7 +4,7 @@ import type { Router } from 'express';
 import type { Context } from '../context';
 import { accountArea } from './accounts';
 import { chatArea } from './chat';
-import { clubArea } from './clubs';
+import { groupArea } from './groups';
 import { healthRoutes } from './health';
 import { mapArea } from './maps';
 import { mediaArea } from './media';
@@ -24,7 +24,7 @@ export const AREAS: Area[] = [
   { open: [healthRoutes], signedIn: [] },
   accountArea,
   chatArea,
-  clubArea,
+  groupArea,
   mapArea,
   mediaArea,
   notificationArea,

@@ -1,9 +1,9 @@
 // Tells open sockets, on every instance, what has just been committed.
 
 import type { ServerFrame, Topic } from '@softpedal/shared';
-import type { Core } from '../context';
+import type { BaseContext } from '../context';
 
-type WithBus = Pick<Core, 'bus'>;
+type WithBus = Pick<BaseContext, 'bus'>;
 
 export function sendFrame(
   { bus }: WithBus,

@@ -15,7 +15,7 @@ export interface WeekTotals {
   rides: number;
 }
 
-export interface Progress {
+export interface WeeklyProgress {
   weeklyGoalKm: number;
   today: string;
   /** This week, from Monday to Sunday. */

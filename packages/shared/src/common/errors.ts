@@ -3,7 +3,7 @@
 
 import { ACCOUNT_ERRORS } from '../accounts/errors';
 import { CHAT_ERRORS } from '../chat/errors';
-import { CLUB_ERRORS } from '../clubs/errors';
+import { GROUP_ERRORS } from '../groups/errors';
 import { MEDIA_ERRORS } from '../media/errors';
 import { RIDE_ERRORS } from '../rides/errors';
 import { ROUTE_ERRORS } from '../routes/errors';
@@ -22,7 +22,7 @@ export const ERROR_STATUS = {
   unavailable: 503,
   ...ACCOUNT_ERRORS,
   ...CHAT_ERRORS,
-  ...CLUB_ERRORS,
+  ...GROUP_ERRORS,
   ...MEDIA_ERRORS,
   ...RIDE_ERRORS,
   ...ROUTE_ERRORS,

@@ -12,6 +12,6 @@ export interface Page<Item> {
 export const pageQuery = z.object({ cursor: z.string().max(400).optional() });
 
 /** A list that is short enough never to need a second page. */
-export function wholeList<Item>(items: Item[]): Page<Item> {
+export function asSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }

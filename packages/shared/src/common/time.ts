@@ -6,4 +6,4 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** Ends a timer or a subscription. */
-export type Stop = () => void;
+export type Unsubscribe = () => void;

@@ -6,19 +6,19 @@ import type { PreparedRoute } from './preparedRoute';
 
 const STRAY_FIXES_TO_WARN = 3;
 const BACK_ON_WITHIN_M = 30;
-const MOST_CUES = 5;
+const MAX_CUES = 5;
 /** A cue stays up until the turn is surely behind the rider. */
 const TURN_TAKEN_M = 15;
 /** Slipping back by less than this is noise, and brings no old cue back. */
 const TURNED_BACK_M = 50;
 
-export interface Progress {
+export interface RouteProgress {
   furthestM: number;
   strayFixes: number;
   isOffRoute: boolean;
 }
 
-export const NO_PROGRESS: Progress = {
+export const NO_ROUTE_PROGRESS: RouteProgress = {
   furthestM: 0,
   strayFixes: 0,
   isOffRoute: false,
@@ -34,10 +34,10 @@ export type Guidance =
   /** `cues` has the next few steps. An imported line has none. */
   | { kind: 'onRoute'; alongM: number; remainingM: number; cues: TurnCue[] };
 
-export function progressAfter(
-  progress: Progress,
+export function updateRouteProgress(
+  progress: RouteProgress,
   { alongM, offM }: RouteMatch
-): Progress {
+): RouteProgress {
   if (offM === null) {
     const strayFixes = progress.strayFixes + 1;
     const isOffRoute = progress.isOffRoute || strayFixes >= STRAY_FIXES_TO_WARN;
@@ -54,7 +54,7 @@ export function progressAfter(
 export function guidanceFor(
   route: PreparedRoute,
   match: RouteMatch | null,
-  progress: Progress
+  progress: RouteProgress
 ): Guidance {
   if (!match) return { kind: 'notJoined' };
   const { alongM, hasArrived } = match;
@@ -67,7 +67,7 @@ export function guidanceFor(
         step.manoeuvre !== 'start' &&
         step.alongM + TURN_TAKEN_M > progress.furthestM
     )
-    .slice(0, MOST_CUES)
+    .slice(0, MAX_CUES)
     .map(step => ({ step, inM: Math.max(0, step.alongM - alongM) }));
   return { kind: 'onRoute', alongM, remainingM, cues };
 }

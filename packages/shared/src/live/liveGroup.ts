@@ -3,13 +3,17 @@
 
 import type { LiveRider, RiderStatus } from '../rides/frames';
 import type { TimedPoint } from '../tracks/fixes';
-import { NO_PROGRESS, progressAfter, type Progress } from './guidance';
+import {
+  NO_ROUTE_PROGRESS,
+  updateRouteProgress,
+  type RouteProgress,
+} from './guidance';
 import { matchToRoute } from './matching';
 import type { PreparedRoute } from './preparedRoute';
 import {
   newlyDropped,
   NO_STANDINGS,
-  standingsAfter,
+  updateStandings,
   type Standings,
 } from './standings';
 import { locateRiders, trackRider, type TrackedRider } from './trackedRider';
@@ -20,23 +24,23 @@ export interface LiveGroup {
   isOnline: boolean;
   riders: ReadonlyMap<string, TrackedRider>;
   standings: Standings;
-  progress: Progress;
+  progress: RouteProgress;
   /** The others who came off the back in the last update: notify once for each. */
   justDropped: string[];
   /** I strayed from the route in the last update: warn once. */
   justLeftRoute: boolean;
 }
 
-export interface OwnReport {
+export interface OwnLocation {
   status: RiderStatus;
   /** My latest fix. Giving the same one again is harmless. */
   fix: (TimedPoint & { speedKmh?: number; powerW?: number }) | null;
 }
 
-export interface LiveNews {
+export interface LiveGroupUpdate {
   /** From a `location` frame. Its row for me is ignored. */
   riders?: LiveRider[];
-  mine?: OwnReport;
+  mine?: OwnLocation;
   isOnline?: boolean;
 }
 
@@ -50,7 +54,7 @@ export function startLiveGroup(
     isOnline: true,
     riders: new Map(),
     standings: NO_STANDINGS,
-    progress: NO_PROGRESS,
+    progress: NO_ROUTE_PROGRESS,
     justDropped: [],
     justLeftRoute: false,
   };
@@ -72,30 +76,30 @@ export function moveGroupToRoute(
 
 export function updateLiveGroup(
   group: LiveGroup,
-  news: LiveNews,
+  news: LiveGroupUpdate,
   now: number
 ): LiveGroup {
   const { myId, route } = group;
   const riders = new Map(group.riders);
-  for (const report of news.riders ?? []) {
-    const { userId } = report;
+  for (const latest of news.riders ?? []) {
+    const { userId } = latest;
     if (userId !== myId)
-      riders.set(userId, trackRider(riders.get(userId), report, route, now));
+      riders.set(userId, trackRider(riders.get(userId), latest, route, now));
   }
 
   let { progress } = group;
   if (news.mine) {
     const { status, fix } = news.mine;
     const known = riders.get(myId);
-    const report = { t: now, ...fix, userId: myId, status, ageMs: 0 };
-    const me = trackRider(known, report, route, now, fix?.accuracyM);
+    const latest = { t: now, ...fix, userId: myId, status, ageMs: 0 };
+    const me = trackRider(known, latest, route, now, fix?.accuracyM);
     riders.set(myId, me);
     if (me.match && me.match !== known?.match)
-      progress = progressAfter(progress, me.match);
+      progress = updateRouteProgress(progress, me.match);
   }
 
   const isOnline = news.isOnline ?? group.isOnline;
-  const standings = standingsAfter(
+  const standings = updateStandings(
     group.standings,
     locateRiders(riders.values(), now),
     { hasRoute: route !== null, isOnline },

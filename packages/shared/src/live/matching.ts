@@ -6,7 +6,7 @@ import { metresBetween } from '../geometry/distance';
 import type { TimedPoint } from '../tracks/fixes';
 import { passesNear, type Pass, type PreparedRoute } from './preparedRoute';
 
-const MOST_GUESSES = 6;
+const MAX_GUESSES = 6;
 /** How far a rider must go before we accept that they skipped along the route. */
 const JUMP_COST_M = 300;
 /** A guess stays likely until about 100 m of riding has gone against it. */
@@ -101,7 +101,7 @@ export function matchToRoute(
   const hasRiddenIt = followedM > route.lengthM / 2;
   const guesses = (hasRiddenIt ? ranked : preferStart(route, ranked)).slice(
     0,
-    MOST_GUESSES
+    MAX_GUESSES
   );
   const [best] = guesses;
 

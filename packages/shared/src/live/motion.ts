@@ -11,7 +11,7 @@ import { forwardMedian } from './median';
 const HEADING_MS = 2 * SAMPLE_INTERVAL_MS;
 const LONGEST_GUESS_MS = 12 * SECOND_MS;
 const CRUMB_SPACING_M = 100;
-const MOST_CRUMBS = 20;
+const MAX_CRUMBS = 20;
 const CRUMBS_FOR_PACE = 6;
 const RIDING_KMH = { min: 5, max: 100 };
 
@@ -31,7 +31,7 @@ export interface Motion {
 function trailAfter(trail: TimedPoint[], fix: TimedPoint): TimedPoint[] {
   const crumb = trail.at(-1);
   if (crumb && metresBetween(crumb, fix) < CRUMB_SPACING_M) return trail;
-  return [...trail.slice(1 - MOST_CRUMBS), fix];
+  return [...trail.slice(1 - MAX_CRUMBS), fix];
 }
 
 function paceAlong(trail: TimedPoint[]): number | undefined {
@@ -43,7 +43,7 @@ function paceAlong(trail: TimedPoint[]): number | undefined {
   return forwardMedian(speeds);
 }
 
-export function motionAfter(
+export function updateMotion(
   motion: Motion | null,
   fix: TimedPoint,
   fixedAt: number,

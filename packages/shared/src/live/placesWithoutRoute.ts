@@ -19,7 +19,7 @@ const ON_TRAIL_M = 80;
 /** 1 is ahead of the middle of the group, and -1 behind it. */
 export type Side = 1 | -1;
 
-export interface FreePlaces {
+export interface PlacesWithoutRoute {
   places: Map<string, number>;
   /** Sides proved by one rider passing where another was. Bends do not change them. */
   sides: Map<string, Side>;
@@ -86,7 +86,7 @@ function sideByTrails(
 export function placesWithoutRoute(
   riders: LocatedRider[],
   knownSides: ReadonlyMap<string, Side>
-): FreePlaces {
+): PlacesWithoutRoute {
   const places = new Map<string, number>();
   const sides = new Map<string, Side>();
   const middle = middleRider(riders);

@@ -39,7 +39,7 @@ function whereaboutsOf(
   return { whereabouts: gapM > 0 ? 'ahead' : 'behind', distanceM };
 }
 
-function concernFor(rider: RiderView): number {
+function urgencyOf(rider: RiderView): number {
   if (rider.status === 'sos') return 4;
   if (rider.mayNeedHelp) return 3;
   if (rider.isSignalLost) return 2;
@@ -64,7 +64,7 @@ export function riderCards({ riders, strip }: LiveView): RiderCard[] {
     .filter(({ isMe }) => !isMe)
     .sort(
       (a, b) =>
-        concernFor(b) - concernFor(a) ||
+        urgencyOf(b) - urgencyOf(a) ||
         bunchOf(b) - bunchOf(a) ||
         (a.userId < b.userId ? -1 : 1)
     )

@@ -53,7 +53,7 @@ export function riderViews(group: LiveGroup, now: number): RiderView[] {
   const myPoint = points.get(group.myId);
   return [...group.riders.values()]
     .map((rider): RiderView => {
-      const { userId, status, speedKmh = null, powerW = null } = rider.report;
+      const { userId, status, speedKmh = null, powerW = null } = rider.latest;
       const isMe = userId === group.myId;
       const point = points.get(userId) ?? null;
       const awayM = myPoint && point ? metresBetween(myPoint, point) : null;

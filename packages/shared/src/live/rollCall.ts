@@ -49,7 +49,7 @@ export function rollCallAt(
 ): RollCall {
   const alongM = placeOnRoute(group, point);
   const expected = [...group.riders.values()].filter(
-    ({ report }) => report.status !== 'finished'
+    ({ latest }) => latest.status !== 'finished'
   );
   const here: string[] = [];
   const due: RollCall['due'] = [];
@@ -57,7 +57,7 @@ export function rollCallAt(
   const unknown: string[] = [];
 
   for (const rider of expected) {
-    const { userId, status } = rider.report;
+    const { userId, status } = rider.latest;
     if (!rider.motion || (userId !== group.myId && isSilent(rider, now))) {
       unknown.push(userId);
       continue;

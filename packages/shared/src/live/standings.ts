@@ -38,7 +38,7 @@ export const NO_STANDINGS: Standings = {
   sides: new Map(),
 };
 
-function standingAfter(
+function updateStanding(
   before: Standing,
   placeM: number,
   behindM: number,
@@ -55,7 +55,7 @@ function standingAfter(
   return { placeM, flaggedAt, contact: isDropped ? 'dropped' : before.contact };
 }
 
-export function standingsAfter(
+export function updateStandings(
   before: Standings,
   riders: LocatedRider[],
   { hasRoute, isOnline }: { hasRoute: boolean; isOnline: boolean },
@@ -91,7 +91,7 @@ export function standingsAfter(
     byRider.set(
       userId,
       isOnline
-        ? standingAfter(known, placeM, behindM, now)
+        ? updateStanding(known, placeM, behindM, now)
         : { ...known, placeM }
     );
   }

@@ -2,7 +2,7 @@
 
 import type { Bunch, GroupStrip } from './strip';
 
-const MOST_NAMED_EACH_SIDE = 2;
+const MAX_NAMED_EACH_SIDE = 2;
 const TROUBLES = ['signalLost', 'help', 'sos'] as const;
 
 export interface StripPart {
@@ -27,7 +27,7 @@ function partOf(kind: StripPart['kind'], bunches: Bunch[]): StripPart {
 }
 
 function sideParts(side: 'ahead' | 'behind', bunches: Bunch[]): StripPart[] {
-  if (bunches.length <= MOST_NAMED_EACH_SIDE)
+  if (bunches.length <= MAX_NAMED_EACH_SIDE)
     return bunches.map(bunch => partOf(side, [bunch]));
   const kind = side === 'ahead' ? 'scatteredAhead' : 'scatteredBehind';
   return [partOf(kind, bunches)];

@@ -7,7 +7,7 @@ import { filterFix, NEW_FIX_FILTER, type FixFilter } from '../tracks/fixes';
 import { matchToRoute, type RouteMatch } from './matching';
 import {
   metresSinceFix,
-  motionAfter,
+  updateMotion,
   pointBeyondFix,
   type Motion,
 } from './motion';
@@ -17,7 +17,7 @@ const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
 const LONGEST_DELIVERY_MS = 6 * SECOND_MS;
 
 export interface TrackedRider {
-  report: LiveRider;
+  latest: LiveRider;
   /** The last contact, by this phone's clock. */
   heardAt: number;
   filter: FixFilter;
@@ -42,17 +42,17 @@ function localTimeOf(t: number, heardAt: number): number {
 
 export function trackRider(
   known: TrackedRider | undefined,
-  report: LiveRider,
+  latest: LiveRider,
   route: PreparedRoute | null,
   now: number,
   accuracyM?: number
 ): TrackedRider {
-  const { status, t, lat, lng } = report;
+  const { status, t, lat, lng } = latest;
   const { motion = null, match = null } = known ?? {};
-  const heardAt = now - report.ageMs;
+  const heardAt = now - latest.ageMs;
   const isGone = status === 'notSharing' || status === 'finished';
   if (isGone || lat === undefined || lng === undefined) {
-    return { report, heardAt, filter: NEW_FIX_FILTER, motion: null, match };
+    return { latest, heardAt, filter: NEW_FIX_FILTER, motion: null, match };
   }
   const fix = { t, lat, lng, accuracyM };
   const { filter, movesMarker } = filterFix(
@@ -60,12 +60,12 @@ export function trackRider(
     fix,
     now
   );
-  if (!movesMarker) return { report, heardAt, filter, motion, match };
+  if (!movesMarker) return { latest, heardAt, filter, motion, match };
   return {
-    report,
+    latest,
     heardAt,
     filter,
-    motion: motionAfter(motion, fix, localTimeOf(t, heardAt), report.speedKmh),
+    motion: updateMotion(motion, fix, localTimeOf(t, heardAt), latest.speedKmh),
     match: route && matchToRoute(route, match, fix),
   };
 }
@@ -79,12 +79,12 @@ export function locateRiders(
   now: number
 ): LocatedRider[] {
   const located: LocatedRider[] = [];
-  for (const { report, motion, match } of riders) {
+  for (const { latest, motion, match } of riders) {
     if (!motion) continue;
     const sinceFixM =
-      report.status === 'riding' ? metresSinceFix(motion, now) : 0;
+      latest.status === 'riding' ? metresSinceFix(motion, now) : 0;
     const point = pointBeyondFix(motion, sinceFixM);
-    located.push({ userId: report.userId, motion, match, point, sinceFixM });
+    located.push({ userId: latest.userId, motion, match, point, sinceFixM });
   }
   return located;
 }

@@ -6,18 +6,18 @@ import { sample } from '../tracks/contracts';
 import type { LiveState, RegroupPoint, RiderPhase } from './contracts';
 
 /** From the phone. With no sample it is a heartbeat. */
-export const locationReport = z.object({
+export const locationUpdate = z.object({
   type: z.literal('location'),
   rideId: idField,
   sample: sample.optional(),
   /** The rider has stood still for three minutes. */
   stopped: z.boolean().optional(),
 });
-export type LocationReport = z.infer<typeof locationReport>;
+export type LocationUpdate = z.infer<typeof locationUpdate>;
 
 /** All that a phone may send. A ping is answered with a pong. */
 export const phoneFrame = z.discriminatedUnion('type', [
-  locationReport,
+  locationUpdate,
   z.object({ type: z.literal('ping') }),
 ]);
 export type PhoneFrame = z.infer<typeof phoneFrame>;

@@ -29,13 +29,16 @@ export function phaseAfter(
   return press === 'pause' ? 'paused' : 'out';
 }
 
-export interface RiderProgress {
+export interface RiderPhaseRecord {
   phase: RiderPhase;
   phaseAt: Date | null;
   isOrganizer: boolean;
 }
 
-export function rideStateOf(going: RiderProgress[], startsAt: Date): RideState {
+export function rideStateOf(
+  going: RiderPhaseRecord[],
+  startsAt: Date
+): RideState {
   if (going.some(rider => rider.phase === 'out')) return 'active';
   if (going.some(rider => rider.phase === 'paused')) return 'paused';
   // Someone who tries the ride the day before must not end it for the rest.

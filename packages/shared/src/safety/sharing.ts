@@ -9,7 +9,7 @@ export interface Scope {
 }
 
 /** How one viewer stands to one rider on one ride. */
-export interface Standing {
+export interface ViewerRelation {
   isSelf: boolean;
   viewerIsGoing: boolean;
   blockedEitherWay: boolean;
@@ -25,19 +25,19 @@ const EVERYTHING: Scope = { location: true, speed: true, power: true };
 const NOT_SHARING: Scope = { location: false, speed: false, power: false };
 
 /** Null means nothing at all; an empty scope still shows "Not sharing". */
-export function visibleScope(standing: Standing): Scope | null {
-  if (standing.isSelf) return EVERYTHING;
-  if (!standing.viewerIsGoing || standing.blockedEitherWay) return null;
+export function visibleScope(relation: ViewerRelation): Scope | null {
+  if (relation.isSelf) return EVERYTHING;
+  if (!relation.viewerIsGoing || relation.blockedEitherWay) return null;
 
-  const shareDefault = standing.riderInSos ? 'everyone' : standing.shareDefault;
+  const shareDefault = relation.riderInSos ? 'everyone' : relation.shareDefault;
   if (shareDefault === 'none') return NOT_SHARING;
-  if (standing.isFollower) return standing.grantedScope ?? NOT_SHARING;
+  if (relation.isFollower) return relation.grantedScope ?? NOT_SHARING;
 
   const isIncluded =
     shareDefault === 'everyone' ||
-    (shareDefault === 'group' && standing.sharesGroup);
+    (shareDefault === 'group' && relation.sharesGroup);
   if (!isIncluded) return NOT_SHARING;
 
   // Unfollowing must not win back what the rider denied.
-  return { ...(standing.grantedScope ?? EVERYTHING), power: false };
+  return { ...(relation.grantedScope ?? EVERYTHING), power: false };
 }

@@ -8,7 +8,7 @@ const WORST_ACCURACY_M = 50;
 const FASTEST_KMH = 150;
 /** This many fixes that agree with each other are the truth, wherever they are. */
 const FIXES_TO_CONFIRM = 5;
-const MOST_RUNS = 5;
+const MAX_RUNS = 5;
 const CLOCK_SLIP_MS = 10 * MINUTE_MS;
 
 export interface TimedPoint extends LatLng {
@@ -70,7 +70,7 @@ function placeFix<Fix extends TimedPoint>(
     const filter = { lastConfirmed: fix, runs: [] };
     return { filter, movesMarker: true, confirmed: grown };
   }
-  const others = runs.filter(run => run !== joined).slice(0, MOST_RUNS - 1);
+  const others = runs.filter(run => run !== joined).slice(0, MAX_RUNS - 1);
   const ranked = [...others, grown].sort((a, b) => b.length - a.length);
   const filter = { lastConfirmed, runs: ranked };
   return {

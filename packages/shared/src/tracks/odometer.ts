@@ -5,7 +5,12 @@ import { metresBetween } from '../geometry/distance';
 import type { Sample } from './contracts';
 import { kmhBetween } from './fixes';
 import { isUnbroken } from './samples';
-import { isLingering, SLOWEST_MOVING_KMH, spotAfter, type Spot } from './spot';
+import {
+  isLingering,
+  SLOWEST_MOVING_KMH,
+  addFixToCluster,
+  type FixCluster,
+} from './fixCluster';
 
 const SHORTEST_LEG_M = 12;
 /** Slow riding heads somewhere; noise gains far less than it wanders. */
@@ -16,7 +21,7 @@ export interface Odometer {
   distanceM: number;
   movingMs: number;
   last: Sample;
-  spot: Spot;
+  cluster: FixCluster;
   /** Where the leg that is not counted yet began. */
   legStart: Sample;
   legMovingMs: number;
@@ -32,7 +37,7 @@ function startAt(sample: Sample): Odometer {
     distanceM: 0,
     movingMs: 0,
     last: sample,
-    spot: spotAfter(null, sample),
+    cluster: addFixToCluster(null, sample),
     legStart: sample,
     legMovingMs: 0,
     legPathM: 0,
@@ -42,7 +47,14 @@ function startAt(sample: Sample): Odometer {
 
 /** Counts the leg up to the last sample, unless it is only noise. */
 export function closeLeg(odometer: Odometer): Odometer {
-  const { startedAt, last, spot, legStart, legMovingMs, msPerMetre } = odometer;
+  const {
+    startedAt,
+    last,
+    cluster: cluster,
+    legStart,
+    legMovingMs,
+    msPerMetre,
+  } = odometer;
   const legM = metresBetween(legStart, last);
   const wasRidden =
     legM > 0 && kmhBetween(legStart, last) >= SLOWEST_MOVING_KMH;
@@ -55,7 +67,7 @@ export function closeLeg(odometer: Odometer): Odometer {
     distanceM: odometer.distanceM + legM,
     movingMs: odometer.movingMs + legMs,
     last,
-    spot,
+    cluster: cluster,
     legStart: last,
     legMovingMs: 0,
     legPathM: 0,
@@ -73,14 +85,20 @@ export function advanceOdometer(
     const { startedAt, distanceM, movingMs } = closeLeg(odometer);
     return { ...startAt(sample), startedAt, distanceM, movingMs };
   }
-  const spot = spotAfter(odometer.spot, sample);
+  const cluster = addFixToCluster(odometer.cluster, sample);
   const hasMoved = kmhBetween(last, sample) >= SLOWEST_MOVING_KMH;
   const legMovingMs = odometer.legMovingMs + (hasMoved ? sample.t - last.t : 0);
   const legPathM = odometer.legPathM + metresBetween(last, sample);
-  const advanced = { ...odometer, last: sample, spot, legMovingMs, legPathM };
+  const advanced = {
+    ...odometer,
+    last: sample,
+    cluster,
+    legMovingMs,
+    legPathM,
+  };
 
   const legM = metresBetween(legStart, sample);
   const isSteady = last.t > legStart.t && legM >= STEADY_SHARE * legPathM;
-  const isUnderWay = isSteady || !isLingering(spot, sample.t);
+  const isUnderWay = isSteady || !isLingering(cluster, sample.t);
   return isUnderWay && legM >= SHORTEST_LEG_M ? closeLeg(advanced) : advanced;
 }

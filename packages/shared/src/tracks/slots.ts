@@ -6,7 +6,7 @@ import { SAMPLE_INTERVAL_MS } from './contracts';
  * Numbers the five seconds that `now` falls in. The phones of one ride send
  * together, which the server passes on as one frame, and other rides apart.
  */
-export function slotOf(now: number, rideId: string): number {
+export function sendSlotAt(now: number, rideId: string): number {
   const offsetMs = parseInt(rideId.slice(0, 4), 16);
   return Math.floor((now + offsetMs) / SAMPLE_INTERVAL_MS);
 }

@@ -12,14 +12,14 @@ import {
 import {
   restingSince,
   SLOWEST_MOVING_KMH,
-  SPOT_RADIUS_M,
-  spotAfter,
-  type Spot,
-} from './spot';
+  FIX_CLUSTER_RADIUS_M,
+  addFixToCluster,
+  type FixCluster,
+} from './fixCluster';
 
 export const STOPPED_AFTER_MS = 3 * MINUTE_MS;
 export const FINISH_REMINDER_AFTER_MS = 15 * MINUTE_MS;
-const RIDDEN_OFF_M = 2 * SPOT_RADIUS_M;
+const RIDDEN_OFF_M = 2 * FIX_CLUSTER_RADIUS_M;
 
 export type StopReminder = 'pause' | 'finish';
 
@@ -27,8 +27,8 @@ export type StopReminder = 'pause' | 'finish';
 export interface StillnessWatch {
   startedAt: number;
   filter: FixFilter;
-  spot: Spot | null;
-  /** Outlasts its spot, so that a stroll around the café is the same stop. */
+  cluster: FixCluster | null;
+  /** Outlasts its cluster, so that a stroll around the café is the same stop. */
   stop: { since: number; place: LatLng } | null;
   reminded: StopReminder | null;
 }
@@ -38,20 +38,20 @@ export function startStillnessWatch(now: number): StillnessWatch {
   return {
     startedAt: now,
     filter: NEW_FIX_FILTER,
-    spot: null,
+    cluster: null,
     stop: null,
     reminded: null,
   };
 }
 
 function stopAt(
-  { spot, stop, startedAt }: StillnessWatch,
+  { cluster: cluster, stop, startedAt }: StillnessWatch,
   now: number
 ): StillnessWatch['stop'] {
-  if (!spot) return null;
-  const since = Math.max(startedAt, restingSince(spot));
+  if (!cluster) return null;
+  const since = Math.max(startedAt, restingSince(cluster));
   if (now - since < STOPPED_AFTER_MS) return stop;
-  return { since: stop?.since ?? since, place: spot.centre };
+  return { since: stop?.since ?? since, place: cluster.centre };
 }
 
 /** Takes fixes as they come, bad ones included. */
@@ -62,13 +62,17 @@ export function watchFix(
 ): StillnessWatch {
   const { filter, movesMarker } = filterFix(watch.filter, fix, now);
   if (!movesMarker) return { ...watch, filter };
-  const moved = { ...watch, filter, spot: spotAfter(watch.spot, fix) };
+  const moved = {
+    ...watch,
+    filter,
+    cluster: addFixToCluster(watch.cluster, fix),
+  };
   const stop = stopAt(watch, fix.t);
   const staysStopped =
     stop &&
-    watch.spot &&
+    watch.cluster &&
     (metresBetween(stop.place, fix) <= RIDDEN_OFF_M ||
-      kmhBetween(watch.spot.entry, fix) < SLOWEST_MOVING_KMH);
+      kmhBetween(watch.cluster.entry, fix) < SLOWEST_MOVING_KMH);
   return staysStopped
     ? { ...moved, stop }
     : { ...moved, stop: null, reminded: null };
@@ -79,7 +83,7 @@ export function stoppedSince(
   watch: StillnessWatch,
   now: number
 ): number | null {
-  if (watch.spot) return stopAt(watch, now)?.since ?? null;
+  if (watch.cluster) return stopAt(watch, now)?.since ?? null;
   return now - watch.startedAt >= STOPPED_AFTER_MS ? watch.startedAt : null;
 }
 

@@ -1,6 +1,6 @@
 // A microphone that records a soft hum, and the browser's audio player.
 
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 import type { Clock } from '../../../src/device/clock';
 import type { Audio } from '../../../src/device/media';
 import type { World } from '../../standIns/world';
@@ -33,7 +33,7 @@ function hum(durationMs: number): Blob {
 }
 
 export function createAudio(world: World, clock: Clock): Audio {
-  let endPlaying: Stop | undefined;
+  let endPlaying: Unsubscribe | undefined;
   return {
     async record() {
       if (!world.get().grantsPermissions) return 'refused';

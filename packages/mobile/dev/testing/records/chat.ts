@@ -1,7 +1,7 @@
 // Sample conversations for the app's tests.
 
 import {
-  wholeList,
+  asSinglePage,
   type CatchUp,
   type Channel,
   type Message,
@@ -63,10 +63,10 @@ export function chatServer(messages: Message[] = []): FakeServer {
   const server = serverFor();
   const channel = sampleChannel(messages);
   let { lastSeq } = channel;
-  server.on('GET /channels', wholeList([channel]));
+  server.on('GET /channels', asSinglePage([channel]));
   server.on(`GET ${CHANNEL_PATH}`, channel);
   server.on(`GET ${CHANNEL_PATH}/changes`, {
-    ...wholeList([...messages].reverse()),
+    ...asSinglePage([...messages].reverse()),
     checkpoint: { revision: lastSeq, blocks: '' },
     deliveredSeq: 0,
     startsOver: true,

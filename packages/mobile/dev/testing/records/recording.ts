@@ -4,7 +4,7 @@ import {
   encodeLine,
   type LatLng,
   type Sample,
-  type Stop,
+  type Unsubscribe,
 } from '@softpedal/shared';
 import type { Fix, Location } from '../../../src/device/location';
 import { join, type Journey } from '../../standIns/world';
@@ -81,7 +81,7 @@ export function createHandFedGps(): Location & { feed(fix: Fix): void } {
     requestWhileInUse: async () => 'always',
     requestAlways: async () => 'always',
     current: async () => null,
-    watch: (onFix): Stop => join(watchers, onFix),
+    watch: (onFix): Unsubscribe => join(watchers, onFix),
     feed: fix => watchers.forEach(onFix => onFix(fix)),
   };
 }

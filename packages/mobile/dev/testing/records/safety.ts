@@ -1,7 +1,7 @@
 // Zones, contacts and riders, and a fake server that keeps them and an SOS.
 
 import {
-  wholeList,
+  asSinglePage,
   type NewContact,
   type NewZone,
   type OpenSos,
@@ -53,7 +53,7 @@ function keepList(
   first: { id: string }[]
 ): void {
   let items = first;
-  server.on(`GET ${path}`, () => wholeList(items));
+  server.on(`GET ${path}`, () => asSinglePage(items));
   server.on(`POST ${path}`, ({ body }) => {
     items = [...items, body as { id: string }];
     return body;
@@ -100,7 +100,7 @@ export function safetyServer({
   let open = sos;
   keepList(server, '/zones', zones);
   keepList(server, '/contacts', contacts);
-  server.on('GET /me/sos', () => wholeList(open));
+  server.on('GET /me/sos', () => asSinglePage(open));
   server.on(/^POST \/rides\/.+\/sos/, ({ route }) => {
     const [, , rideId = ''] = route.split('/');
     const answer = {

@@ -5,14 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { exportData } from '../../runtime/exportData';
 import Row from '../lists/Row';
 
 export default function ExportRow(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const runtime = useRuntime();
   const attempt = useAttempt();
   const [isBusy, setIsBusy] = useState(false);

@@ -5,7 +5,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import type { StorePlan } from '../../device/billing';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -24,7 +24,7 @@ export default function PlanChoice({
   onChoose,
 }: PlanChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View role="radiogroup" style={styles.tiles}>
       {plans.map(plan => {

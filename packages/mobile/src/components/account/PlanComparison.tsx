@@ -6,7 +6,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { ALLOWANCES } from '../../helpers/plans';
 import { useAllowanceText } from '../../hooks/account/useAllowanceText';
 import { radius, spacing } from '../../theme/tokens';
@@ -22,7 +22,7 @@ const COLUMNS = [
 
 export default function PlanComparison(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const allowanceText = useAllowanceText();
   const rows = [
     ...ALLOWANCES.map(allowance => ({

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { typeScale, type ColorName } from '../../theme/tokens';
 
 interface AppTextProps extends TextProps {
@@ -18,7 +18,7 @@ export default function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Text
       maxFontSizeMultiplier={typeScale[variant].fontSize >= 20 ? 1.3 : 2}

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import AppText from './AppText';
@@ -16,7 +16,7 @@ export default function Badge({
   label,
   tone = 'accent',
 }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { ink, tint } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[tint] }]}>

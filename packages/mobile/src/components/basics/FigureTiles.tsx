@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 
@@ -15,7 +15,7 @@ const NARROW_PHONE_WIDTH = 360;
 export default function FigureTiles({
   figures,
 }: FigureTilesProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
   return (
     <View style={styles.row}>

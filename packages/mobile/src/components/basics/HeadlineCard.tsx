@@ -3,7 +3,7 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { gutter, radius, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 
@@ -24,7 +24,7 @@ export default function HeadlineCard({
   caption,
   children,
 }: HeadlineCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const gradientId = useId();
   return (
     <View style={[styles.card, { backgroundColor: colors.headlineTo }]}>

@@ -4,7 +4,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import type { ColorName } from '../../theme/tokens';
 
 export type Glyph = LucideIcon;
@@ -20,7 +20,7 @@ export default function Icon({
   size = 20,
   color = 'text',
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View aria-hidden>
       <Drawing size={size} color={colors[color]} />

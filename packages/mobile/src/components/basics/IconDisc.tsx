@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, target, type ColorName } from '../../theme/tokens';
 import Icon, { type Glyph } from './Icon';
 
@@ -17,7 +17,7 @@ export default function IconDisc({
   size = target.thumb,
   color,
 }: IconDiscProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View
       style={[

@@ -4,7 +4,7 @@ import { decodeLine, offsetBetween } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius } from '../../theme/tokens';
 
 interface LineThumbnailProps {
@@ -43,7 +43,7 @@ export default function LineThumbnail({
   lines,
   size = 52,
 }: LineThumbnailProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const path = useMemo(() => fitPath([lines].flat(), size), [lines, size]);
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.tile }]}>

@@ -2,11 +2,11 @@
 
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { logo } from '../../theme/logo';
 
 export default function Logo(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Svg width={72} height={72} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={24} fill={colors.accentFill} />

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius } from '../../theme/tokens';
 
 const LOOKS = {
@@ -25,7 +25,7 @@ export default function ProgressBar({
   label,
   look = 'plain',
 }: ProgressBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { track, fill } = LOOKS[look];
   const percent = Math.round(Math.min(share || 0, 1) * 100);
   return (

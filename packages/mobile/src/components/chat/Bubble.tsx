@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { isUnsent, type Delivery } from '../../hooks/chat/chatRows';
 import { radius, target } from '../../theme/tokens';
 import Icon from '../basics/Icon';
@@ -62,7 +62,7 @@ function attachmentOf({
 
 export default function Bubble(props: BubbleProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { delivery, message, onOptions } = props;
   const { body, deleted, ride, type } = message;
   const attachment = attachmentOf(props);

@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useConversation } from '../../hooks/chat/useConversation';
 import { usePaywallWhenFull } from '../../hooks/chat/usePaywallWhenFull';
 import { useAppSelector } from '../../hooks/useStore';
@@ -26,7 +26,7 @@ export default function Conversation({
   thread,
 }: ConversationProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const isOffline = useAppSelector(selectIsOffline);
   const query = useConversation(thread);
   usePaywallWhenFull();

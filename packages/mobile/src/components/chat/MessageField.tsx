@@ -5,7 +5,7 @@ import { countCharacters, LIMITS, storableText } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useFormat } from '../../hooks/useFormat';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -25,7 +25,7 @@ export default function MessageField({
   onChange,
 }: MessageFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const used = countCharacters(text.trim());
   const isTooLong = used > LIMITS.messageCharacters;

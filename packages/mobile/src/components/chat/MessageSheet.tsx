@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { oneLine } from '../../helpers/chat';
 import { isUnsent, type ChatRow } from '../../hooks/chat/chatRows';
 import { useDeleteMessage } from '../../hooks/chat/useDeleteMessage';
@@ -18,7 +18,7 @@ import { useReaction } from '../../hooks/chat/useReaction';
 import { useToast } from '../../hooks/useToast';
 import { radius, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import ReportContentSheet from '../clubs/ReportContentSheet';
+import ReportContentSheet from '../groups/ReportContentSheet';
 import Touchable from '../controls/Touchable';
 import Sheet from '../layout/Sheet';
 import Row from '../lists/Row';
@@ -37,7 +37,7 @@ export default function MessageSheet({
   onClose,
 }: MessageSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { sharing } = useDevice();
   const navigation = useNavigation();
   const toast = useToast();

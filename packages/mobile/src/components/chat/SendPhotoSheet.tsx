@@ -5,7 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import Sheet from '../layout/Sheet';
@@ -52,7 +52,7 @@ export default function SendPhotoSheet({
   onClose,
 }: SendPhotoSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const height = useWindowDimensions().height * PHOTO_SHARE;
   return (
     <Sheet title={t('chat.kinds.photo')} onClose={onClose}>

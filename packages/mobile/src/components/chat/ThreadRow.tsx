@@ -7,7 +7,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { threadTitle } from '../../helpers/chat';
 import { FACT_SEPARATOR } from '../../helpers/facts';
 import { useThreadGlance } from '../../hooks/chat/useThreadGlance';
@@ -32,7 +32,7 @@ export default function ThreadRow({
   insideGroup,
 }: ThreadRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const navigation = useNavigation();
   const { id, muted } = thread;
   const title = insideGroup ? thread.name : threadTitle(thread);

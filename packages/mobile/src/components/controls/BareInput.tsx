@@ -6,14 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { fonts, target, typeScale } from '../../theme/tokens';
 
 export default function BareInput({
   style,
   ...props
 }: TextInputProps): ReactElement {
-  const { colors, dark } = useTheme();
+  const { colors, dark } = useAppearance();
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
   return (
     <Input

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type Glyph } from '../basics/Icon';
@@ -45,7 +45,7 @@ export default function Button({
   spokenLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { fill, ink } = LOOKS[look];
   return (
     <Touchable

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { gutter, radius, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import type { ChoiceProps } from './Segmented';
@@ -14,7 +14,7 @@ export default function Chips<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <ScrollView
       horizontal

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import BareInput from './BareInput';
@@ -32,7 +32,7 @@ export default function FormField<Values extends FieldValues, Parsed>({
   ...inputProps
 }: FormFieldProps<Values, Parsed>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const {
     field,
     fieldState: { error },

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { floatingShadow, radius, target } from '../../theme/tokens';
 import Icon, { type Glyph } from '../basics/Icon';
 import type { Action } from './Button';
@@ -30,7 +30,7 @@ export default function RoundButton({
   size = target.thumb,
   disabled,
 }: RoundButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { fill, ink } = LOOKS[look];
   return (
     <Touchable

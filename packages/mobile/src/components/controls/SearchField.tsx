@@ -3,7 +3,7 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import Icon from '../basics/Icon';
 import BareInput from './BareInput';
@@ -18,7 +18,7 @@ export default function SearchField({
   floating,
   ...inputProps
 }: SearchFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View
       style={[

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, raisedShadow, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Touchable from './Touchable';
@@ -20,7 +20,7 @@ export default function Segmented<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View
       role="radiogroup"

@@ -3,7 +3,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 
@@ -26,7 +26,7 @@ export default function SliderField({
   step,
   onChange,
 }: SliderFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View>
       <View style={styles.heading}>

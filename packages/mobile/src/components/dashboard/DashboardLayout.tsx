@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useIsShort } from '../../hooks/dashboard/useIsShort';
 import type { MapFocus } from '../../hooks/dashboard/useLiveCamera';
 import { floatingShadow, spacing } from '../../theme/tokens';
@@ -54,7 +54,7 @@ export default function DashboardLayout({
   footer,
   ...overlay
 }: DashboardLayoutProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isShort = useIsShort();

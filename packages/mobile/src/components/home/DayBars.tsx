@@ -4,7 +4,7 @@ import type { DayTotals } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
 
@@ -19,7 +19,7 @@ const REST_DAY = 3;
 
 export default function DayBars({ days, today }: DayBarsProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const longestM = Math.max(...days.map(day => day.distanceM));
 

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useMe } from '../../hooks/useMe';
 import { useListRidersInfiniteQuery } from '../../services/follows';
 import { radius } from '../../theme/tokens';
@@ -13,7 +13,7 @@ import Touchable from '../controls/Touchable';
 
 export default function ProfileButton(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const navigation = useNavigation();
   const me = useMe();
   const { data } = useListRidersInfiniteQuery({ list: 'requests' });

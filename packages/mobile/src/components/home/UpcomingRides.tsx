@@ -14,13 +14,13 @@ import Row from '../lists/Row';
 import RideRow from '../rides/RideRow';
 import Loaded from '../states/Loaded';
 
-const MOST_SHOWN = 5;
+const MAX_SHOWN = 5;
 
 export default function UpcomingRides(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useRides({ scope: 'forMe', when: 'upcoming' });
-  const rides = query.currentData?.pages[0]?.items.slice(0, MOST_SHOWN);
+  const rides = query.currentData?.pages[0]?.items.slice(0, MAX_SHOWN);
 
   if (rides?.length === 0) {
     return (

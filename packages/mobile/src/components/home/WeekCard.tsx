@@ -1,6 +1,6 @@
 // This week's distance against the rider's goal, day by day.
 
-import type { Progress } from '@softpedal/shared';
+import type { WeeklyProgress } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { METRES_PER_UNIT } from '../../helpers/units';
@@ -13,7 +13,7 @@ import DayBars from './DayBars';
 
 interface WeekCardProps {
   /** Without it the card shows a dash. */
-  progress: Progress | undefined;
+  progress: WeeklyProgress | undefined;
 }
 
 export default function WeekCard({ progress }: WeekCardProps): ReactElement {

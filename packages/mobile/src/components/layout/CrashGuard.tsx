@@ -10,12 +10,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import EmptyState from '../states/EmptyState';
 
-function Apology({ onRetry }: { onRetry(): void }): ReactElement {
+function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.ground }]}>
       <EmptyState
@@ -43,6 +43,6 @@ export default class CrashGuard extends Component<
 
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    return <Apology onRetry={() => this.setState({ hasCrashed: false })} />;
+    return <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useBottomInset, useIsTab } from '../../hooks/useBottomInset';
 import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -34,7 +34,7 @@ export default function Screen({
   footer,
   children,
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const isTab = useIsTab();

@@ -21,7 +21,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useMayDiscard } from '../../hooks/useMayDiscard';
 import { gutter, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -43,7 +43,7 @@ export default function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { bottom, left, right } = useSafeAreaInsets();
   const look = useSheetLook();
   // Under another screen, such as the Paywall, it hides and keeps what was typed.

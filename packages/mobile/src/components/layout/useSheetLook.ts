@@ -2,11 +2,11 @@
 
 import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 
 export function useSheetLook(): Partial<BottomSheetProps> {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { top } = useSafeAreaInsets();
   return {
     // Left on, iOS reads the sheet as one element and hides what is inside.

@@ -3,7 +3,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { spacing, type ColorName } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type Glyph } from '../basics/Icon';
@@ -38,7 +38,7 @@ export default function Row({
   onPress,
   ...accessibility
 }: RowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const content = (
     <>
       {glyph ? <IconDisc glyph={glyph} color={color} /> : leading}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
@@ -23,7 +23,7 @@ export default function SwipeRow({
   ...row
 }: SwipeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const swipeable = useRef<SwipeableMethods>(null);
 
   async function deleteOrSlideBack(): Promise<void> {

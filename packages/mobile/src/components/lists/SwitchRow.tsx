@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import Row, { type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'glyph'> {
@@ -15,7 +15,7 @@ export default function SwitchRow({
   onChange,
   ...row
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Row
       {...row}

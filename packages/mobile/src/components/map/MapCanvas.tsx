@@ -4,7 +4,7 @@ import type { Circle, LatLng } from '@softpedal/shared';
 import { createContext, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import type { MapMarker, MapPadding, MapViewProps } from '../../device/map';
 import type { ColorName } from '../../theme/tokens';
 import PinDisc, { PIN_SIZE, type PinDiscProps } from './PinDisc';
@@ -60,7 +60,7 @@ export default function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useDevice();
-  const { colors, dark } = useTheme();
+  const { colors, dark } = useAppearance();
   return (
     <MapView
       {...props}

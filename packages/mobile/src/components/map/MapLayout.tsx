@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -40,7 +40,7 @@ export default function MapLayout({
   children,
 }: MapLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const look = useSheetLook();

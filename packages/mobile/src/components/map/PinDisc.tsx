@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, type ColorName } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type Glyph } from '../basics/Icon';
@@ -22,7 +22,7 @@ export default function PinDisc({
   text,
   size = PIN_SIZE,
 }: PinDiscProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View
       style={[

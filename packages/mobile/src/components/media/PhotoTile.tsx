@@ -10,7 +10,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { radius } from '../../theme/tokens';
 import Icon from '../basics/Icon';
@@ -36,7 +36,7 @@ export default function PhotoTile({
   children,
 }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const uri = useMediaUri(mediaPath(mediaId), 'thumbnail');
   return (
     <Touchable

@@ -13,7 +13,7 @@ import {
 } from 'react-native';
 import { FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { gutter, spacing } from '../../theme/tokens';
 import Badge from '../basics/Badge';
 import RoundButton from '../controls/RoundButton';
@@ -35,7 +35,7 @@ export default function PhotoViewer({
   onClose,
 }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();

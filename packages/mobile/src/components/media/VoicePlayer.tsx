@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { usePlayback } from '../../hooks/chat/usePlayback';
 import { useFormat } from '../../hooks/useFormat';
 import { useMediaUri } from '../../hooks/useMediaUri';
@@ -34,7 +34,7 @@ export default function VoicePlayer({
   look = 'plain',
 }: VoicePlayerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const { isPlaying, positionMs, toggle } = usePlayback(mediaId);
   // Fetched ahead, so that it starts at once and plays with no signal.

@@ -9,7 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import type { TemporaryFile } from '../../device/media';
 import { useVoiceRecording } from '../../hooks/chat/useVoiceRecording';
 import { useFormat } from '../../hooks/useFormat';
@@ -38,7 +38,7 @@ export default function VoiceRecorder({
   onClose,
 }: VoiceRecorderProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const offerSettings = useOfferSettings();
   const format = useFormat();
   const toast = useToast();

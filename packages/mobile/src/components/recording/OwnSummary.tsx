@@ -15,7 +15,7 @@ import type { StoredTrack } from '../../store/recording';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';
-import ShareToGroupSheet from '../clubs/ShareToGroupSheet';
+import ShareToGroupSheet from '../groups/ShareToGroupSheet';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import MapLayout from '../map/MapLayout';

@@ -8,7 +8,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectReadings } from '../../store/readings';
@@ -21,7 +21,7 @@ import UnsentNotice from './UnsentNotice';
 
 export default function RideInProgress(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const navigation = useNavigation();
   const recording = useAppSelector(selectRecording);

@@ -1,6 +1,6 @@
 // The rider's own rides as one list: all that are to come, then the past.
 
-import { wholeList, type RideSummary } from '@softpedal/shared';
+import { asSinglePage, type RideSummary } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export default function MyRides(): ReactElement {
     <PagedList
       query={{
         ...growing,
-        currentData: isKnown ? { pages: [wholeList(entries)] } : undefined,
+        currentData: isKnown ? { pages: [asSinglePage(entries)] } : undefined,
         error: upcoming.error ?? past.error,
         isFetching: upcoming.isFetching || past.isFetching,
         refetch: () => Promise.all([upcoming.refetch(), past.refetch()]),

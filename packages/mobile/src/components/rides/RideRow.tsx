@@ -7,9 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { joinFacts } from '../../helpers/facts';
-import { isOver, standingOf, type RideStanding } from '../../helpers/rides';
+import { isOver, rideBadgeOf, type RideBadge } from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
 import { radius } from '../../theme/tokens';
@@ -27,7 +27,7 @@ interface RideRowProps {
 
 const PICTURE_SIZE = 52;
 
-const TONES: Record<RideStanding, Tone> = {
+const TONES: Record<RideBadge, Tone> = {
   cancelled: 'danger',
   notSaved: 'warning',
   underWay: 'warning',
@@ -38,11 +38,11 @@ const TONES: Record<RideStanding, Tone> = {
 
 export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const navigation = useNavigation();
   const when = useRideTime(ride);
-  const standing = standingOf(ride);
+  const badge = rideBadgeOf(ride);
   const { route, goingCount: count } = ride;
   const riddenM = isOver(ride) ? ride.myDistanceM : null;
   const distanceM = riddenM ?? route?.distanceM;
@@ -72,11 +72,8 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
         )
       }
       trailing={
-        standing && (
-          <Badge
-            label={t(`rides.standings.${standing}`)}
-            tone={TONES[standing]}
-          />
+        badge && (
+          <Badge label={t(`rides.standings.${badge}`)} tone={TONES[badge]} />
         )
       }
       onPress={onPress ?? open}

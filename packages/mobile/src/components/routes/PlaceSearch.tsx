@@ -11,8 +11,8 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { useSettled } from '../../hooks/useSettled';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useSearchPlacesQuery } from '../../services/places';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -38,10 +38,10 @@ export default function PlaceSearch({
   trailing,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const maxHeight = useWindowDimensions().height * RESULTS_SHARE;
   const [text, setText] = useState('');
-  const q = useSettled(text.trim());
+  const q = useDebounced(text.trim());
   const { data, error, isFetching, refetch } = useSearchPlacesQuery(
     q ? { q, lat: near?.lat, lng: near?.lng } : skipToken
   );

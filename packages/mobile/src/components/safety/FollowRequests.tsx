@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useListRidersInfiniteQuery } from '../../services/follows';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -16,7 +16,7 @@ import RequestButtons from './RequestButtons';
 
 export default function FollowRequests(): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const navigation = useNavigation();
   const query = useListRidersInfiniteQuery({ list: 'requests' });
   const riders = query.data?.pages.flatMap(page => page.items) ?? [];

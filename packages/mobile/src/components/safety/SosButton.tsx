@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useHold } from '../../hooks/safety/useHold';
 import { useSosActions } from '../../hooks/safety/useSosActions';
 import { useAppSelector } from '../../hooks/useStore';
@@ -26,7 +26,7 @@ interface SosButtonProps {
 
 export default function SosButton({ rideId }: SosButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { display } = useDevice();
   const actions = useSosActions();
   const toast = useToast();

@@ -11,7 +11,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import { SHEET_HOST } from '../layout/Sheet';
@@ -24,7 +24,7 @@ export default function SosCountdown({
   durationMs,
 }: SosCountdownProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const percent = useSharedValue(0);
   const filled = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
 

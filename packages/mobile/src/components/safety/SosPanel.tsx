@@ -6,7 +6,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useSosActions } from '../../hooks/safety/useSosActions';
 import { useAppSelector } from '../../hooks/useStore';
 import {
@@ -25,7 +25,7 @@ import { sosHeadline, sosReach } from './sosStatus';
 
 function Banner({ sos }: { sos: MySos }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { clear } = useSosActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon, { type Glyph } from '../basics/Icon';
@@ -28,7 +28,7 @@ export default function SensorChip({
   label,
   spokenLabel,
 }: SensorChipProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { fill, icon, ink } = LOOKS[look];
   return (
     <View

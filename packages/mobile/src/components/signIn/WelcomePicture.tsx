@@ -6,7 +6,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { gutter } from '../../theme/tokens';
 import PinDisc from '../map/PinDisc';
 
@@ -34,7 +34,7 @@ function roadAt(across: number, { width, height }: Size): [number, number] {
 }
 
 function Hill(size: Size): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const road = Array.from({ length: ROAD_STEPS + 1 }, (_, step) =>
     roadAt(step / ROAD_STEPS, size).join(' ')
   ).join('L');

@@ -3,7 +3,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import AppText from '../basics/AppText';
@@ -23,7 +23,7 @@ export default function Notice({
   glyph = Info,
   action,
 }: NoticeProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { ink, tint } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>

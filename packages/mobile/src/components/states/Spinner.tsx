@@ -3,12 +3,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { spacing } from '../../theme/tokens';
 
 export default function Spinner(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <ActivityIndicator
       accessibilityLabel={t('common.loading')}

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@softpedal/shared';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { toastHidden } from '../../store/toast';
 import { floatingShadow, gutter, radius, spacing } from '../../theme/tokens';
@@ -13,7 +13,7 @@ import AppText from '../basics/AppText';
 const SHOWN_FOR_MS = 5 * SECOND_MS;
 
 export default function Toast(): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { top } = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);

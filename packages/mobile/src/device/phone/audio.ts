@@ -1,7 +1,7 @@
 // Recording and playing voice notes. Each use gets a sound object of its own.
 
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
-import type { Stop } from '@softpedal/shared';
+import type { Unsubscribe } from '@softpedal/shared';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 import type { Audio } from '../media';
 import { removePath } from './files';
@@ -15,7 +15,7 @@ const SPEECH: AudioSet = {
 };
 const PROGRESS_EVERY_SECONDS = 0.2;
 
-let stopPlaying: Stop | null = null;
+let stopPlaying: Unsubscribe | null = null;
 
 export const audio: Audio = {
   async record() {

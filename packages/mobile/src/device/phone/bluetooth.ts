@@ -30,7 +30,7 @@ function manager(): BleManager {
   return created;
 }
 
-function settledState(): Promise<State> {
+function waitForKnownState(): Promise<State> {
   return new Promise(resolve => {
     const subscription = manager().onStateChange(state => {
       if (state === State.Unknown || state === State.Resetting) return;
@@ -53,7 +53,7 @@ async function isAllowedOnAndroid(): Promise<boolean> {
 export const bluetooth: Bluetooth = {
   async prepare() {
     if (isAndroid() && !(await isAllowedOnAndroid())) return 'refused';
-    const state = await settledState();
+    const state = await waitForKnownState();
     if (state === State.Unauthorized) return 'refused';
     return state === State.PoweredOn ? 'ready' : 'off';
   },

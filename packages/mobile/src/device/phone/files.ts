@@ -1,7 +1,7 @@
 // The app's files, in a folder of its own under Documents.
 
 import * as fs from '@dr.pogodin/react-native-fs';
-import { takeTurns } from '../../helpers/takeTurns';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Download, Files } from '../files';
 
 const ROOT = `${fs.DocumentDirectoryPath}/softpedal`;
@@ -12,9 +12,9 @@ export const pathOf = (name: string): string => `${ROOT}/${name}`;
 const uriOf = (name: string): string => `file://${pathOf(name)}`;
 
 // The library runs calls side by side, and an append is not atomic.
-const inTurn = takeTurns();
+const inTurn = createSerialQueue();
 
-async function makeRoomFor(name: string): Promise<string> {
+async function ensureFolderFor(name: string): Promise<string> {
   const path = pathOf(name);
   // Tracks show where a rider lives, so they stay out of cloud backups.
   await fs.mkdir(path.slice(0, path.lastIndexOf('/')), {
@@ -60,7 +60,7 @@ function ifPresent<Result>(
 
 function moveIn(from: string, name: string): Promise<void> {
   return inTurn(async () => {
-    const path = await makeRoomFor(name);
+    const path = await ensureFolderFor(name);
     // iOS refuses to move onto a file that exists.
     await removePath(path);
     await fs.moveFile(from, path);
@@ -69,9 +69,9 @@ function moveIn(from: string, name: string): Promise<void> {
 
 export const files: Files = {
   append: (name, text) =>
-    inTurn(async () => fs.appendFile(await makeRoomFor(name), text)),
+    inTurn(async () => fs.appendFile(await ensureFolderFor(name), text)),
   write: (name, text) =>
-    inTurn(async () => fs.writeFile(await makeRoomFor(name), text)),
+    inTurn(async () => fs.writeFile(await ensureFolderFor(name), text)),
   read: name => ifPresent(name, path => fs.readFile(path)),
   sizeBytes: name => ifPresent(name, async path => (await fs.stat(path)).size),
   async writtenBefore(folder, atMs) {
@@ -83,7 +83,7 @@ export const files: Files = {
   keep: (temporaryUri, name) => moveIn(decodeURIComponent(temporaryUri), name),
   async download(source, name) {
     // Android writes as it goes, and a cut connection would leave half a file.
-    const toFile = await makeRoomFor(`${name}.part`);
+    const toFile = await ensureFolderFor(`${name}.part`);
     const status = await downloadTo(toFile, source);
     if (status === 200) await moveIn(toFile, name);
     return status;

@@ -4,7 +4,7 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { check, PERMISSIONS, RESULTS } from 'react-native-permissions';
 import { LINK_PREFIX } from '../../config/links';
-import { takeTurns } from '../../helpers/takeTurns';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import type { RideService, RideServiceNotice } from '../location';
 import { toNotifee } from './notifications';
 import { isAndroid } from './permissions';
@@ -53,7 +53,7 @@ export function createRideService(): RideService {
   );
 
   // A stop that overtook a start would leave the service running for good.
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
 
   return {
     start: notice => inTurn(() => startService(notice)),

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { leaveAccount, letUploadsArrive } from '../../runtime/session';
+import { leaveAccount, waitForUploads } from '../../runtime/session';
 import { selectUnsentReceipt } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
 import { selectRecording } from '../../store/recording';
@@ -12,9 +12,9 @@ import { selectMySos } from '../../store/safety';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 
-type Stake = 'sos' | 'riding' | 'unsent' | 'receipt' | 'plain';
+type SignOutRisk = 'sos' | 'riding' | 'unsent' | 'receipt' | 'plain';
 
-function atStake(state: RootState): Stake {
+function signOutRiskOf(state: RootState): SignOutRisk {
   if (selectMySos(state)) return 'sos';
   if (selectRecording(state)) return 'riding';
   if (selectUnsentEntries(state).length > 0) return 'unsent';
@@ -28,7 +28,7 @@ export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
   const confirm = useConfirm();
   const [isBusy, setIsBusy] = useState(false);
 
-  function accepts(stake: Stake): Promise<boolean> {
+  function accepts(stake: SignOutRisk): Promise<boolean> {
     return confirm({
       title: t(`account.signOut.${stake}.title`),
       message: t(`account.signOut.${stake}.message`),
@@ -38,11 +38,11 @@ export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
 
   async function askAndLeave(): Promise<void> {
     const { getState } = runtime.store;
-    if (!(await accepts(atStake(getState())))) return;
+    if (!(await accepts(signOutRiskOf(getState())))) return;
     if (selectRecording(getState())) {
       await runtime.recorder.finish();
-      await letUploadsArrive(runtime);
-      const left = atStake(getState());
+      await waitForUploads(runtime);
+      const left = signOutRiskOf(getState());
       if (left !== 'plain' && !(await accepts(left))) return;
     }
     await leaveAccount(runtime);

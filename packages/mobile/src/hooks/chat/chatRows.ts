@@ -16,14 +16,14 @@ import type { OutboxEntry } from '../../store/outbox';
 
 export type Delivery = 'waiting' | 'refused' | 'stored' | 'delivered';
 
-interface Said {
+interface ShownMessage {
   message: Message;
   /** Null on someone else's message. */
   delivery: Delivery | null;
   refusal: Failure | null;
 }
 
-export interface ChatRow extends Said {
+export interface ChatRow extends ShownMessage {
   opensDay: boolean;
   opensUnread: boolean;
   /** The sender's name stands above a run, and its time and ticks below. */
@@ -46,9 +46,9 @@ export function isUnsent(delivery: Delivery | null): boolean {
   return delivery === 'waiting' || delivery === 'refused';
 }
 
-const dayOf = ({ message }: Said): number => startOfDay(message.sentAt);
+const dayOf = ({ message }: ShownMessage): number => startOfDay(message.sentAt);
 
-function isOneRun(older?: Said, newer?: Said): boolean {
+function isOneRun(older?: ShownMessage, newer?: ShownMessage): boolean {
   if (!older || !newer) return false;
   const gapMs =
     Date.parse(newer.message.sentAt) - Date.parse(older.message.sentAt);
@@ -60,9 +60,14 @@ function isOneRun(older?: Said, newer?: Said): boolean {
   );
 }
 
-function allSaid({ channelId, history, unsent, me }: Conversation): Said[] {
+function storedAndUnsent({
+  channelId,
+  history,
+  unsent,
+  me,
+}: Conversation): ShownMessage[] {
   const reactions = unsent.filter(({ kind }) => kind === 'reaction');
-  const stored = shownMessages(history).map((message): Said => {
+  const stored = shownMessages(history).map((message): ShownMessage => {
     const delivery = tickCount(message, history) === 2 ? 'delivered' : 'stored';
     return {
       message: withUnsentReaction(message, reactions, me.id),
@@ -73,7 +78,7 @@ function allSaid({ channelId, history, unsent, me }: Conversation): Said[] {
   const waiting = unsentMessages(unsent, channelId, me)
     // Its frame can come before the outbox has had its answer.
     .filter(({ message }) => !history.messages[message.id])
-    .map((own): Said => ({
+    .map((own): ShownMessage => ({
       ...own,
       delivery: own.refusal ? 'refused' : 'waiting',
     }));
@@ -83,7 +88,7 @@ function allSaid({ channelId, history, unsent, me }: Conversation): Said[] {
 /** Newest first, as an inverted list takes them. */
 export function chatRows(conversation: Conversation): ChatRow[] {
   const { readSeq } = conversation;
-  const all = allSaid(conversation);
+  const all = storedAndUnsent(conversation);
   const firstUnread = all
     .filter(said => !said.delivery && said.message.seq > (readSeq ?? Infinity))
     .at(-1);

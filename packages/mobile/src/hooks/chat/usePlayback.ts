@@ -1,6 +1,6 @@
 // Plays one voice note, downloading it first if the phone lacks it.
 
-import { mediaPath, type Stop } from '@softpedal/shared';
+import { mediaPath, type Unsubscribe } from '@softpedal/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import { mediaUri } from '../../services/mediaFiles';
@@ -29,7 +29,7 @@ export function usePlayback(mediaId: string): Playback {
     const { audio, files } = device;
     let isWanted = true;
 
-    async function play(): Promise<Stop | undefined> {
+    async function play(): Promise<Unsubscribe | undefined> {
       const uri = await mediaUri({ http, files }, mediaPath(mediaId), 'voice');
       if (!isWanted) return;
       return audio.play(uri, {

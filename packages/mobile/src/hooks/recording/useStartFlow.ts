@@ -5,7 +5,7 @@ import type { RideSummary } from '@softpedal/shared';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { LocationPermission } from '../../device/location';
-import { mayGiveHomeAway } from '../../recording/zoneOffer';
+import { shouldOfferZone } from '../../recording/zoneOffer';
 import { permissionsAsked } from '../../store/recording';
 import { selectZones } from '../../store/safety';
 import { useAttempt } from '../useAttempt';
@@ -52,7 +52,7 @@ export function useStartFlow(ride?: RideSummary): StartFlow {
     if (ride?.visibility !== 'public') return start();
     const position = await location.current();
     const zones = selectZones(store.getState()) ?? [];
-    return mayGiveHomeAway(ride, position, zones) ? 'zone' : start();
+    return shouldOfferZone(ride, position, zones) ? 'zone' : start();
   };
 
   const checkAnswer: Step = async () => {

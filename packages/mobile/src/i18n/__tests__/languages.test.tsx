@@ -64,7 +64,7 @@ test.each([
   [2, '2 membres'],
   [1_000_000, '1000000 de membres'],
 ])('French counts %i as "%s"', (count, text) => {
-  expect(createI18n('fr').t('clubs.memberCount', { count })).toBe(text);
+  expect(createI18n('fr').t('groups.memberCount', { count })).toBe(text);
 });
 
 test("a turn cue is worded in the rider's language", () => {

@@ -1,6 +1,6 @@
 import { account } from './account';
 import { chat } from './chat';
-import { clubs } from './clubs';
+import { groups } from './groups';
 import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
 import { errors } from './errors';
@@ -18,7 +18,7 @@ import { stops } from './stops';
 export const en = {
   account,
   chat,
-  clubs,
+  groups,
   common,
   dashboard,
   errors,

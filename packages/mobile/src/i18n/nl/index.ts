@@ -1,7 +1,7 @@
 import type { Dutch } from '../languages';
 import { account } from './account';
 import { chat } from './chat';
-import { clubs } from './clubs';
+import { groups } from './groups';
 import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
 import { errors } from './errors';
@@ -19,7 +19,7 @@ import { stops } from './stops';
 export const nl: Dutch = {
   account,
   chat,
-  clubs,
+  groups,
   common,
   dashboard,
   errors,

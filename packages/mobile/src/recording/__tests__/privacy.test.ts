@@ -3,7 +3,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
   trackTotals,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Refusal } from '../../../dev/testing/fakeServer';
 import {
@@ -35,7 +35,7 @@ async function pauseInSos({ runtime }) {
 
 describe('a zone', () => {
   test('hides the samples inside it, which stay in the track', async () => {
-    const phone = await startWithZones(wholeList([ZONE]));
+    const phone = await startWithZones(asSinglePage([ZONE]));
     await rideFor(phone, 2 * MINUTE_MS);
     const track = await finishedTrack(phone);
     expect(track.filter(({ hidden }) => hidden)).toHaveLength(12);
@@ -45,14 +45,14 @@ describe('a zone', () => {
   });
 
   test('keeps their positions off the socket', async () => {
-    const phone = await startWithZones(wholeList([ZONE]));
+    const phone = await startWithZones(asSinglePage([ZONE]));
     await rideFor(phone, 2 * MINUTE_MS);
     const inside = sentPositions(phone).map(sent => isInsideZone(sent, [ZONE]));
     expect(inside).toEqual(Array(13).fill(false));
   });
 
   test('is reported on entering, so that no marker waits at its edge', async () => {
-    const phone = await startWithZones(wholeList([ZONE]));
+    const phone = await startWithZones(asSinglePage([ZONE]));
     await rideFor(phone, 40 * SECOND_MS);
     expect(uploadedBatches(phone).flat().at(-1).hidden).toBe(true);
   });
@@ -64,7 +64,7 @@ test('no position leaves the phone until its zones have been loaded', async () =
   expect(await finishedTrack(phone)).toEqual([]);
   expect(sentPositions(phone)).toEqual([]);
 
-  phone.server.on('GET /zones', wholeList([]));
+  phone.server.on('GET /zones', asSinglePage([]));
   await phone.clock.skip(MINUTE_MS);
   expect(uploadedBatches(phone).flat()).toHaveLength(13);
 });
@@ -126,7 +126,7 @@ describe('an SOS during a pause', () => {
   });
 
   test('inside a zone tells the server only that the rider is hidden', async () => {
-    const phone = await startWithZones(wholeList([{ ...ZONE, lat: 50 }]));
+    const phone = await startWithZones(asSinglePage([{ ...ZONE, lat: 50 }]));
     await pauseInSos(phone);
     await phone.clock.skip(MINUTE_MS);
     expect(sentPositions(phone)).toEqual([]);

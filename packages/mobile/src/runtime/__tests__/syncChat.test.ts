@@ -1,4 +1,4 @@
-import { SECOND_MS, wholeList, type Message } from '@softpedal/shared';
+import { SECOND_MS, asSinglePage, type Message } from '@softpedal/shared';
 import {
   CHANNEL_ID,
   CHANNEL_PATH,
@@ -34,7 +34,7 @@ test('a removed member keeps neither the history nor its photos', async () => {
   phone.disk.files.set('media/clubhouse.small.jpg', 'picture');
   expect(allHeldBy(phone)).toContain(SECRET.body);
 
-  phone.server.on('GET /channels', wholeList([]));
+  phone.server.on('GET /channels', asSinglePage([]));
   phone.server.sockets.broadcast({ type: 'changed', topics: ['threads'] });
   await phone.clock.skip(SECOND_MS);
 
@@ -44,7 +44,7 @@ test('a removed member keeps neither the history nor its photos', async () => {
 test('a block takes their messages out of a history that is not on screen', async () => {
   const phone = await phoneWith([SECRET, sampleMessage(2)]);
   phone.server.on(`GET ${CHANNEL_PATH}/changes`, {
-    ...wholeList([sampleMessage(2)]),
+    ...asSinglePage([sampleMessage(2)]),
     checkpoint: { revision: 2, blocks: 'tom' },
     deliveredSeq: 0,
     startsOver: true,

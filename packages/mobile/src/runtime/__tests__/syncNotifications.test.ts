@@ -2,7 +2,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   rideReminderId,
-  wholeList,
+  asSinglePage,
   type PushPayload,
   type Ride,
   type ServerFrame,
@@ -51,7 +51,7 @@ const notify = (phone: TestPhone, payload: PushPayload) =>
   receive(phone, { type: 'notification', payload });
 
 function setRides(phone: TestPhone, ...rides: Ride[]) {
-  phone.server.on('GET /rides', wholeList(rides));
+  phone.server.on('GET /rides', asSinglePage(rides));
   return receive(phone, { type: 'changed', topics: ['rides'] });
 }
 

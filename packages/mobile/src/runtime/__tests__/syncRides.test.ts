@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { RIDE_ID, sampleRide } from '../../../dev/testing/records/rides';
 import { ROUTE_ID, sampleRoute } from '../../../dev/testing/records/routes';
 import { startSignedInPhone } from '../../../dev/testing/testPhone';
@@ -12,7 +12,7 @@ async function announce({ clock, runtime, server }, changes = {}) {
     route: sampleRoute(),
     ...changes,
   });
-  server.on('GET /rides', wholeList([ride]));
+  server.on('GET /rides', asSinglePage([ride]));
   server.on(`GET /rides/${RIDE_ID}`, ride);
   server.on(`GET /routes/${ROUTE_ID}`, ride.route);
   runtime.store.dispatch(frameReceived({ type: 'changed', topics: ['rides'] }));

@@ -1,4 +1,4 @@
-import { SECOND_MS, wholeList } from '@softpedal/shared';
+import { SECOND_MS, asSinglePage } from '@softpedal/shared';
 import { Refusal } from '../../../dev/testing/fakeServer';
 import {
   safetyServer,
@@ -62,7 +62,7 @@ test('a slow answer from before a zone was added does not remove it', async () =
   await phone.clock.skip(0);
   await addZone(phone.runtime.outbox, HOME);
   await phone.clock.skip(0);
-  answers[0](wholeList([]));
+  answers[0](asSinglePage([]));
   await phone.clock.skip(0);
   expect(read(phone, selectZones)).toEqual([HOME]);
 });
@@ -73,7 +73,7 @@ test('zones are asked for again after a server error', async () => {
   const phone = await startSignedInPhone({ server });
   await phone.clock.skip(SECOND_MS);
   expect(read(phone, selectZones)).toBeNull();
-  server.on('GET /zones', wholeList([HOME]));
+  server.on('GET /zones', asSinglePage([HOME]));
   await phone.clock.skip(10 * SECOND_MS);
   expect(read(phone, selectZones)).toEqual([HOME]);
 });

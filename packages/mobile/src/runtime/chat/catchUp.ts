@@ -3,7 +3,7 @@
 
 import type { CatchUp } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
-import { takeTurns, type InTurn } from '../../helpers/takeTurns';
+import { createSerialQueue, type SerialQueue } from '../../helpers/serialQueue';
 import { selectIsSignedIn } from '../../store/account';
 import {
   catchUpFailed,
@@ -17,7 +17,7 @@ export function createCatchUp(
   { http, store }: Core,
   historyFiles: HistoryFiles
 ): (channelId: string) => Promise<void> {
-  const turnsByChannel = new Map<string, InTurn>();
+  const turnsByChannel = new Map<string, SerialQueue>();
 
   async function fetchChanges(channelId: string): Promise<void> {
     if (!selectIsSignedIn(store.getState())) return;
@@ -38,7 +38,7 @@ export function createCatchUp(
   }
 
   return channelId => {
-    const inTurn = turnsByChannel.get(channelId) ?? takeTurns();
+    const inTurn = turnsByChannel.get(channelId) ?? createSerialQueue();
     turnsByChannel.set(channelId, inTurn);
     return inTurn(() => fetchChanges(channelId));
   };

@@ -7,7 +7,7 @@ import {
   withMessages,
   type ChatHistory,
 } from '@softpedal/shared';
-import { takeTurns } from '../../helpers/takeTurns';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { mediaFileName } from '../../services/mediaFiles';
 import { forgetCopy, keepCopy, readCopy } from '../../services/offlineCopies';
 import {
@@ -53,7 +53,7 @@ export function keepHistoryFiles({
   store,
   watch,
 }: Core): HistoryFiles {
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
   const onDisk = new WeakSet<ChatHistory>([EMPTY_CHAT_HISTORY]);
   const userId = (): string | undefined => store.getState().account.user?.id;
 

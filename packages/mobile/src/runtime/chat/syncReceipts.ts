@@ -2,9 +2,9 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_RECEIPTS } from '@softpedal/shared';
-import { isPassing, toFailure } from '../../helpers/failure';
-import { inBatches } from '../../helpers/inBatches';
-import { takeTurns } from '../../helpers/takeTurns';
+import { isRetryable, toFailure } from '../../helpers/failure';
+import { createBatchSender } from '../../helpers/batchSender';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { chatApi, selectThreads } from '../../services/chat';
 import { frameReceived } from '../../store/actions';
 import {
@@ -17,7 +17,7 @@ import { connected } from '../../store/connection';
 import type { Core } from '../createCore';
 
 function reportDeliveries({ http, listen, store }: Core): void {
-  const report = inBatches<Receipt>(MAX_RECEIPTS, receipts =>
+  const sendReceipts = createBatchSender<Receipt>(MAX_RECEIPTS, receipts =>
     http.request({
       method: 'POST',
       url: '/channels/delivered',
@@ -31,7 +31,7 @@ function reportDeliveries({ http, listen, store }: Core): void {
       if (frame.type !== 'message') return;
       const { channelId, senderId, seq } = frame.message;
       if (senderId !== store.getState().account.user?.id)
-        report({ channelId, seq });
+        sendReceipts({ channelId, seq });
     },
   });
   // This covers what came while the socket was down, and receipts that were lost.
@@ -41,13 +41,13 @@ function reportDeliveries({ http, listen, store }: Core): void {
       const owed = selectThreads(store.getState())
         .filter(({ lastSeq, receivedSeq }) => lastSeq > receivedSeq)
         .map(({ id, lastSeq }) => ({ channelId: id, seq: lastSeq }));
-      report(...owed);
+      sendReceipts(...owed);
     },
   });
 }
 
 function reportReading({ http, listen, store }: Core): void {
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
 
   async function sendUnsent(): Promise<void> {
     for (const read of selectUnsentReads(store.getState())) {
@@ -55,7 +55,7 @@ function reportReading({ http, listen, store }: Core): void {
       try {
         await http.request({ method: 'PUT', url, data: { seq: read.seq } });
       } catch (error) {
-        if (isPassing(toFailure(error))) return;
+        if (isRetryable(toFailure(error))) return;
       }
       store.dispatch(readReported(read));
     }

@@ -16,7 +16,7 @@ export async function askToNotify({ device, store }: Core): Promise<boolean> {
 }
 
 /** Once, after a first message or ride. Each is a press, so the app is on screen. */
-export function askWhenNewsIsExpected(core: Core): void {
+export function requestPermissionWhenRelevant(core: Core): void {
   const { answerRide, createRide } = ridesApi.endpoints;
 
   async function askOnce(): Promise<void> {

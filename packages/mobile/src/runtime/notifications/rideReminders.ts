@@ -8,7 +8,7 @@ import {
   type RideSummary,
 } from '@softpedal/shared';
 import { isOver } from '../../helpers/rides';
-import { takeTurns } from '../../helpers/takeTurns';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { GOING, ridesApi } from '../../services/rides';
 import { selectSettings } from '../../store/account';
 import {
@@ -39,7 +39,7 @@ function ridesToRemindOf(state: RootState): RideSummary[] | null {
 export function scheduleRideReminders(core: Core): void {
   const { i18n, selectFormat, store, watch } = core;
   const { clock, display, notifications } = core.device;
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
 
   async function schedule(ride: RideSummary): Promise<void> {
     const id = idOf(ride);

@@ -7,7 +7,7 @@ import {
   type PushPayload,
 } from '@softpedal/shared';
 import type { NotificationChannel } from '../../device/notifications';
-import { inBatches } from '../../helpers/inBatches';
+import { createBatchSender } from '../../helpers/batchSender';
 import { frameReceived } from '../../store/actions';
 import {
   conversationOpened,
@@ -41,7 +41,7 @@ const slotOf = (channelId: string): string => `chat:${channelId}`;
 export function showArrivals({ device, http, listen, store }: Core): void {
   const { notifications } = device;
   const shownMessageIds = new Map<string, string>();
-  const acknowledge = inBatches<string>(NOTIFICATION_BATCH, ids =>
+  const acknowledge = createBatchSender<string>(NOTIFICATION_BATCH, ids =>
     http.request({ method: 'POST', url: '/notifications/taken', data: { ids } })
   );
 

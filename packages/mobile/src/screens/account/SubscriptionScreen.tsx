@@ -13,7 +13,7 @@ import Screen from '../../components/layout/Screen';
 import Row from '../../components/lists/Row';
 import Loaded from '../../components/states/Loaded';
 import Notice from '../../components/states/Notice';
-import { ALLOWANCES, standingOf } from '../../helpers/plans';
+import { ALLOWANCES, planStatusOf } from '../../helpers/plans';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,7 +42,7 @@ export default function SubscriptionScreen({
       <Loaded query={query}>
         {subscription => {
           const { tier, source, renewsAt, usage } = subscription;
-          const standing = standingOf(subscription);
+          const planStatus = planStatusOf(subscription);
           return (
             <>
               <HeadlineCard
@@ -50,7 +50,7 @@ export default function SubscriptionScreen({
                 figure={t(`account.tiers.${tier}`)}
               >
                 <AppText color="onFillQuiet">
-                  {t(`account.subscription.standing.${standing}`, {
+                  {t(`account.subscription.standing.${planStatus}`, {
                     date: renewsAt && format.date(renewsAt),
                   })}
                 </AppText>

@@ -10,7 +10,7 @@ import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import Row from '../../components/lists/Row';
 import EmptyState from '../../components/states/EmptyState';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebounced } from '../../hooks/useDebounced';
 import type { ScreenProps } from '../../navigation/types';
 import { useListRidersInfiniteQuery } from '../../services/follows';
 
@@ -19,7 +19,7 @@ export default function NewMessageScreen({
 }: ScreenProps<'NewMessage'>): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const q = useSettled(text.trim());
+  const q = useDebounced(text.trim());
   const riders = useListRidersInfiniteQuery(
     q ? { list: 'everyone', q } : { list: 'friends' }
   );

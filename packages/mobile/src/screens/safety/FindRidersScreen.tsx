@@ -10,14 +10,14 @@ import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import RiderRow from '../../components/safety/RiderRow';
 import EmptyState from '../../components/states/EmptyState';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useListRidersInfiniteQuery } from '../../services/follows';
 import { gutter, spacing } from '../../theme/tokens';
 
 export default function FindRidersScreen(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const query = useListRidersInfiniteQuery(
     { list: 'everyone', q },
     { skip: !q }

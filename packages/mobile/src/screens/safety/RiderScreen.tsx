@@ -7,13 +7,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import ReportContentSheet from '../../components/clubs/ReportContentSheet';
+import ReportContentSheet from '../../components/groups/ReportContentSheet';
 import RoundButton from '../../components/controls/RoundButton';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import MenuSheet from '../../components/layout/MenuSheet';
 import Screen from '../../components/layout/Screen';
 import RiderHeading from '../../components/safety/RiderHeading';
-import RiderStanding from '../../components/safety/RiderStanding';
+import RiderRelationship from '../../components/safety/RiderRelationship';
 import Notice from '../../components/states/Notice';
 import { useRiderActions } from '../../hooks/safety/useRiderActions';
 import { useMe } from '../../hooks/useMe';
@@ -56,7 +56,7 @@ function OtherRider({ rider }: { rider: RiderProfile }): ReactElement {
           }}
         />
       ) : (
-        <RiderStanding rider={rider} actions={actions} />
+        <RiderRelationship rider={rider} actions={actions} />
       )}
       {sheet === 'menu' && (
         <MenuSheet

@@ -2,7 +2,7 @@
 
 import type { AccountTables } from './accounts';
 import type { ChatTables } from './chat';
-import type { ClubTables } from './clubs';
+import type { GroupTables } from './groups';
 import type { MapTables } from './maps';
 import type { MediaTables } from './media';
 import type { NotificationTables } from './notifications';
@@ -14,7 +14,7 @@ export interface Tables
   extends
     AccountTables,
     ChatTables,
-    ClubTables,
+    GroupTables,
     MapTables,
     MediaTables,
     NotificationTables,

@@ -4,7 +4,7 @@ import {
   idParams,
   passkeyAssertion,
   passkeyRegistration,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -48,7 +48,7 @@ export function passkeyRoutes(context: Context): Router {
   });
 
   router.get('/me/passkeys', async ({ userId }, response) => {
-    response.json(wholeList(await listPasskeys(context, userId)));
+    response.json(asSinglePage(await listPasskeys(context, userId)));
   });
 
   router.delete('/me/passkeys/:id', async ({ userId, params }, response) => {

@@ -1,6 +1,6 @@
 // The rider's paired sensors.
 
-import { idParams, sensorRequest, wholeList } from '@softpedal/shared';
+import { idParams, sensorRequest, asSinglePage } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import {
@@ -13,7 +13,7 @@ export function sensorRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/sensors', async ({ userId }, response) => {
-    response.json(wholeList(await listSensors(context, userId)));
+    response.json(asSinglePage(await listSensors(context, userId)));
   });
 
   router.put('/sensors/:id', async ({ userId, params, body }, response) => {

@@ -5,7 +5,7 @@ import {
   channelOrder,
   idParams,
   newChannel,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -24,7 +24,7 @@ export function groupChannelRoutes(context: Context): Router {
     .route('/groups/:id/channels')
     .get(async ({ userId, params }, response) => {
       const { id } = idParams.parse(params);
-      response.json(wholeList(await listGroupChannels(context, userId, id)));
+      response.json(asSinglePage(await listGroupChannels(context, userId, id)));
     })
     .post(async ({ userId, params, body }, response) => {
       const { id } = idParams.parse(params);
@@ -40,7 +40,7 @@ export function groupChannelRoutes(context: Context): Router {
       const { id } = idParams.parse(params);
       const { channelIds } = channelOrder.parse(body);
       const channels = await reorderChannels(context, userId, id, channelIds);
-      response.json(wholeList(channels));
+      response.json(asSinglePage(channels));
     }
   );
 

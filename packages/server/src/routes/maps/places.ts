@@ -4,7 +4,7 @@ import {
   optionalPoint,
   placeQuery,
   pointQuery,
-  wholeList,
+  asSinglePage,
   type PointLabel,
 } from '@softpedal/shared';
 import { Router } from 'express';
@@ -18,7 +18,7 @@ export function placeRoutes(context: Context): Router {
   router.get('/places', async ({ query }, response) => {
     const { q, ...near } = placeQuery.parse(query);
     const places = await searchPlaces(context, q, optionalPoint(near));
-    response.json(wholeList(places));
+    response.json(asSinglePage(places));
   });
 
   router.get('/places/label', async ({ query }, response) => {

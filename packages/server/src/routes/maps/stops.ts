@@ -5,7 +5,7 @@ import {
   stopDetailQuery,
   stopListQuery,
   stopsAlongRequest,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -17,12 +17,14 @@ export function stopRoutes(context: Context): Router {
 
   router.get('/pois', async ({ userId, query }, response) => {
     const stops = await listStops(context, userId, stopListQuery.parse(query));
-    response.json(wholeList(stops));
+    response.json(asSinglePage(stops));
   });
 
   router.post('/pois/along', async ({ userId, body }, response) => {
     const line = stopsAlongRequest.parse(body);
-    response.json(wholeList(await listStopsAlongLine(context, userId, line)));
+    response.json(
+      asSinglePage(await listStopsAlongLine(context, userId, line))
+    );
   });
 
   router.get('/pois/:id', async ({ userId, params, query }, response) => {

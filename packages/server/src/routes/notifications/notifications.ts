@@ -3,7 +3,7 @@
 import {
   pushTokenRequest,
   takenNotifications,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -16,7 +16,7 @@ export function notificationRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/notifications', async ({ userId }, response) => {
-    response.json(wholeList(await listWaiting(context, userId)));
+    response.json(asSinglePage(await listWaiting(context, userId)));
   });
 
   router.post('/notifications/taken', async ({ userId, body }, response) => {

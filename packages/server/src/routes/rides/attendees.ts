@@ -5,7 +5,7 @@ import {
   idParams,
   invitationRequest,
   rsvpRequest,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -38,7 +38,7 @@ export function attendeeRoutes(context: Context): Router {
 
   router.get('/rides/:id/home', async ({ userId, params }, response) => {
     const { id } = idParams.parse(params);
-    response.json(wholeList(await whoIsHome(context, userId, id)));
+    response.json(asSinglePage(await whoIsHome(context, userId, id)));
   });
 
   return router;

@@ -4,7 +4,7 @@ import {
   contactChanges,
   idParams,
   newContact,
-  wholeList,
+  asSinglePage,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
@@ -19,7 +19,7 @@ export function contactRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/contacts', async ({ userId }, response) => {
-    response.json(wholeList(await listContacts(context, userId)));
+    response.json(asSinglePage(await listContacts(context, userId)));
   });
 
   router.post('/contacts', async ({ userId, body }, response) => {

@@ -1,6 +1,6 @@
 // The signed-in rider's own SOS.
 
-import { idParams, pressRequest, wholeList } from '@softpedal/shared';
+import { idParams, pressRequest, asSinglePage } from '@softpedal/shared';
 import { Router, type Request } from 'express';
 import type { Context } from '../../context';
 import { clearSos, raiseSos } from '../../services/safety/sos';
@@ -21,7 +21,7 @@ export function sosRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/me/sos', async ({ userId }, response) => {
-    response.json(wholeList(await listOpenSos(context, userId)));
+    response.json(asSinglePage(await listOpenSos(context, userId)));
   });
 
   router.get('/rides/:id/sos', async (request, response) => {

@@ -1,6 +1,6 @@
 // The signed-in rider's security zones.
 
-import { idParams, newZone, wholeList } from '@softpedal/shared';
+import { idParams, newZone, asSinglePage } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { addZone, removeZone } from '../../services/safety/changeZones';
@@ -10,7 +10,7 @@ export function zoneRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/zones', async ({ userId }, response) => {
-    response.json(wholeList(await listZones(context, userId)));
+    response.json(asSinglePage(await listZones(context, userId)));
   });
 
   router.post('/zones', async ({ userId, body }, response) => {

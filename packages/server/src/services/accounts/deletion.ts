@@ -7,11 +7,11 @@ import { inTransaction } from '../../db/database';
 import { announceChange, announcePrivacyChange } from '../announce';
 import { eraseMessagesOf } from '../chat/deleting';
 import { peerIdOf } from '../chat/threadView';
-import { leaveAllGroups } from '../clubs/leaving';
+import { leaveAllGroups } from '../groups/leaving';
 import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
 import { announceRide } from '../rides/news';
-import { giveUpRoutes } from '../routes/purgeRoutes';
+import { releaseRoutesOf } from '../routes/purgeRoutes';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 
 interface Erased {
@@ -56,11 +56,11 @@ async function leaveConversations(
 async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   const { db } = context;
   await lockAccount(context, userId);
-  const clubmateIds = await leaveAllGroups(context, userId);
+  const fellowMemberIds = await leaveAllGroups(context, userId);
   const friendIds = await endFollows(context, userId);
   const peerIds = await leaveConversations(context, userId);
   const rideIds = await leaveRides(context, userId);
-  await giveUpRoutes(context, userId);
+  await releaseRoutesOf(context, userId);
   await eraseMessagesOf(context, userId);
 
   const files = await db
@@ -81,7 +81,9 @@ async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   return {
     sessionIds: sessions.map(session => session.id),
     rideIds,
-    acquaintanceIds: [...new Set([...clubmateIds, ...friendIds, ...peerIds])],
+    acquaintanceIds: [
+      ...new Set([...fellowMemberIds, ...friendIds, ...peerIds]),
+    ],
     files,
   };
 }

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RideRow } from '../rides/access';
 import { deleteRide } from '../rides/ending';
-import { followRiders } from '../rides/state';
+import { updateRideState } from '../rides/state';
 
 /** As if the organizer had deleted each, so that invitees are told. */
 export async function deleteUnjoinedRides(
@@ -84,7 +84,7 @@ export async function leaveRides(
     .execute();
   await db.deleteFrom('attendees').where('userId', '=', userId).execute();
   for (const ride of unfinished) {
-    const state = await followRiders(context, ride);
+    const state = await updateRideState(context, ride);
     if (ride.organizerId === userId && state !== 'finished') {
       await handOn(context, ride);
     }

@@ -57,7 +57,7 @@ function safety(db: Database, userId: string): Queries {
   };
 }
 
-function clubLife(db: Database, userId: string): Queries {
+function groupQueries(db: Database, userId: string): Queries {
   return {
     groups: db
       .selectFrom('memberships')
@@ -91,6 +91,6 @@ export function ownRecords(db: Database, userId: string): Queries {
   return {
     ...riding(db, userId),
     ...safety(db, userId),
-    ...clubLife(db, userId),
+    ...groupQueries(db, userId),
   };
 }

@@ -48,7 +48,7 @@ export function expectationsFor(
 }
 
 /** Fills in the fields that never vary, which some phones leave out. */
-export function completed<Answer extends { id: string }>(
+export function withCredentialDefaults<Answer extends { id: string }>(
   answer: Answer
 ): Answer & Omit<RegistrationResponseJSON, 'response'> {
   return {

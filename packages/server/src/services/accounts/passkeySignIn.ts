@@ -11,7 +11,7 @@ import type { RateLimit } from '../../db/rateLimiter';
 import { ApiError } from '../../helpers/errors';
 import {
   CHALLENGE_LIFETIME_MS,
-  completed,
+  withCredentialDefaults,
   expectationsFor,
   rememberChallenge,
 } from './passkeyChallenges';
@@ -59,7 +59,7 @@ export async function signInWithPasskey(
       publicKey: new Uint8Array(publicKey),
       counter,
     },
-    response: completed(answer),
+    response: withCredentialDefaults(answer),
   }).catch(() => null);
   if (!result?.verified) throw wrongPasskey();
 

@@ -20,7 +20,7 @@ import { ApiError, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import {
   CHALLENGE_LIFETIME_MS,
-  completed,
+  withCredentialDefaults,
   expectationsFor,
   rememberChallenge,
 } from './passkeyChallenges';
@@ -102,7 +102,7 @@ async function verifyNewCredential(
 
   const { registrationInfo: verified } = await verifyRegistrationResponse({
     ...expectationsFor(context, userId),
-    response: completed(answer),
+    response: withCredentialDefaults(answer),
   });
   return verified?.credential.id === answer.id ? verified.credential : null;
 }

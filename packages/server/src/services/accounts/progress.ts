@@ -1,6 +1,6 @@
 // What a rider has ridden this week and in the weeks before.
 
-import type { DayTotals, Progress, WeekTotals } from '@softpedal/shared';
+import type { DayTotals, WeeklyProgress, WeekTotals } from '@softpedal/shared';
 import { addDays } from 'date-fns/addDays';
 import { addWeeks } from 'date-fns/addWeeks';
 import type { Context } from '../../context';
@@ -45,7 +45,7 @@ function total(tracks: Ridden[], figure: Figure): number {
 export async function getProgress(
   context: Context,
   userId: string
-): Promise<Progress> {
+): Promise<WeeklyProgress> {
   const { timeZone, weeklyGoalKm } = await context.db
     .selectFrom('users')
     .select(['timeZone', 'weeklyGoalKm'])

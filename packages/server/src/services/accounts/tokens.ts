@@ -2,7 +2,7 @@
 
 import { MINUTE_MS, type Tokens } from '@softpedal/shared';
 import { jwtVerify, SignJWT } from 'jose';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { ApiError } from '../../helpers/errors';
 
@@ -16,7 +16,7 @@ export interface Session {
 }
 
 type Purpose = 'access' | 'refresh';
-type Signer = Pick<Core, 'settings' | 'clock'>;
+type Signer = Pick<BaseContext, 'settings' | 'clock'>;
 
 export function signInAgain(): ApiError {
   return new ApiError('unauthorized', 'Sign in to continue.');

@@ -2,7 +2,7 @@
 // leaving or removal ends access at once.
 
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../helpers/errors';
 
@@ -49,7 +49,7 @@ export function channelVisibleTo(userId: string): RawBuilder<boolean> {
 }
 
 export async function requireChannel(
-  { db }: Core,
+  { db }: BaseContext,
   userId: string,
   channelId: string
 ): Promise<ChannelRow> {
@@ -62,7 +62,7 @@ export async function requireChannel(
 }
 
 export async function channelMemberIds(
-  { db }: Core,
+  { db }: BaseContext,
   channelId: string
 ): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
@@ -75,7 +75,7 @@ export async function channelMemberIds(
 
 /** A change to a message locks its channel first, as a new message does. */
 export function lockChannelOf(
-  { db }: Pick<Core, 'db'>,
+  { db }: Pick<BaseContext, 'db'>,
   messageId: string
 ): Promise<ChannelRow> {
   const holder = db

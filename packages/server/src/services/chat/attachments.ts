@@ -17,11 +17,11 @@ async function openRideTo(
   const ride = await findVisibleRide(context, userId, rideId);
   if (isOver(ride)) throw rideOver();
 
-  const isOwnClubRide =
+  const isOwnGroupRide =
     ride.visibility === 'group' &&
     channel.kind === 'group' &&
     ride.groupId === channel.groupId;
-  if (ride.visibility === 'public' || isOwnClubRide) return;
+  if (ride.visibility === 'public' || isOwnGroupRide) return;
 
   const memberIds = await channelMemberIds(context, channel.id);
   const namedIds = channel.kind === 'direct' ? memberIds : [];

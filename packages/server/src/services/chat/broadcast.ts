@@ -1,7 +1,7 @@
 // Sends a message, as each of them may see it, to the members of its channel.
 
 import { sql } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { sendFrame } from '../announce';
 import { channelMembers } from './access';
 import {
@@ -14,7 +14,7 @@ import {
 
 /** Returns the members who may see it. */
 export async function broadcastMessage(
-  context: Pick<Core, 'db' | 'bus'>,
+  context: Pick<BaseContext, 'db' | 'bus'>,
   messageId: string,
   type: 'message' | 'reaction'
 ): Promise<string[]> {

@@ -2,10 +2,10 @@
 // phone learns of it and a late repeat cannot bring it back.
 
 import { sql } from 'kysely';
-import type { Context, Core } from '../../context';
+import type { Context, BaseContext } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
-import { roleIn } from '../clubs/access';
+import { roleIn } from '../groups/access';
 import type { MediaStore } from '../media/files';
 import { removeMedia } from '../media/removal';
 import { channelVisibleTo, lockChannelOf } from './access';
@@ -31,7 +31,7 @@ async function removeAttachment(
 
 /** Whoever sent it: the operator's way to act on a report. */
 export async function removeMessage(
-  context: MediaStore & Pick<Core, 'bus'>,
+  context: MediaStore & Pick<BaseContext, 'bus'>,
   messageId: string
 ): Promise<void> {
   const { mediaId } = await inTransaction(context, async ({ db }) => {

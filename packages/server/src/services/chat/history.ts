@@ -1,7 +1,7 @@
 // Reads messages: one, a page going backwards, or all that has changed.
 
 import {
-  wholeList,
+  asSinglePage,
   type CatchUp,
   type Checkpoint,
   type Message,
@@ -13,7 +13,7 @@ import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { channelVisibleTo, requireChannel } from './access';
 import { blocksDigest, selectMessages, toMessage } from './messageView';
-import { settleDelivery } from './receipts';
+import { updateDeliveredMark } from './receipts';
 
 /** A phone that has missed more than this starts again from the newest page. */
 const MAX_CHANGES = 200;
@@ -60,7 +60,7 @@ async function changesSince(
     .orderBy('revision', 'desc')
     .limit(MAX_CHANGES + 1)
     .execute();
-  return rows.length > MAX_CHANGES ? null : wholeList(rows.map(toMessage));
+  return rows.length > MAX_CHANGES ? null : asSinglePage(rows.map(toMessage));
 }
 
 export async function catchUp(
@@ -85,6 +85,6 @@ export async function catchUp(
     startsOver: !changes,
     checkpoint: { revision: channel.revision, blocks: current.blocks },
     // The member whom everyone was waiting for may have left since.
-    deliveredSeq: await settleDelivery(context, channel),
+    deliveredSeq: await updateDeliveredMark(context, channel),
   };
 }

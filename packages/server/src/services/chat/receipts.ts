@@ -34,7 +34,7 @@ const firstUndeliveredSeq = sql<number | null>`(
 )`;
 
 /** Moves the second tick as far as it can go, never back, and returns where. */
-export async function settleDelivery(
+export async function updateDeliveredMark(
   context: Context,
   channel: ChannelRow
 ): Promise<number> {
@@ -81,7 +81,7 @@ async function raiseMark(
       })
     )
     .execute();
-  await settleDelivery(context, channel);
+  await updateDeliveredMark(context, channel);
 }
 
 /** A channel that the rider has since left is skipped, so the rest still count. */

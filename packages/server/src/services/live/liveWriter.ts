@@ -3,9 +3,9 @@
 
 import { SECOND_MS } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { isConnectionFailure, isMissingReference } from '../../db/failures';
-import { inBatches } from '../../helpers/batches';
+import { coalesceRuns } from '../../helpers/coalesceRuns';
 import {
   storeSamples,
   type SampleEntry,
@@ -13,22 +13,25 @@ import {
 } from '../tracks/samples';
 
 /** While the database is away, no more than this is held. */
-const MOST_WAITING = 50_000;
+const MAX_WAITING = 50_000;
 
-export interface Contact extends TrackKey {
+export interface LastHeard extends TrackKey {
   heardAt: number;
   stopped: boolean;
 }
 
 export interface LiveWriter {
   addSample(entry: SampleEntry): void;
-  addContact(contact: Contact): void;
+  addContact(contact: LastHeard): void;
   /** Stores what waits, for a reader that must not miss it. */
   flush(): Promise<void>;
   close(): Promise<void>;
 }
 
-async function storeContacts({ db }: Core, contacts: Contact[]): Promise<void> {
+async function storeContacts(
+  { db }: BaseContext,
+  contacts: LastHeard[]
+): Promise<void> {
   if (contacts.length === 0) return;
   // Skipping locked rows rules out a deadlock. The next contact makes up for it.
   await sql`
@@ -46,11 +49,11 @@ async function storeContacts({ db }: Core, contacts: Contact[]): Promise<void> {
   `.execute(db);
 }
 
-export function startLiveWriter(core: Core): LiveWriter {
+export function startLiveWriter(core: BaseContext): LiveWriter {
   let samples: SampleEntry[] = [];
-  const contacts = new Map<string, Contact>();
+  const contacts = new Map<string, LastHeard>();
 
-  const flush = inBatches(async () => {
+  const flush = coalesceRuns(async () => {
     const dueSamples = samples.splice(0);
     const dueContacts = [...contacts.values()];
     contacts.clear();
@@ -60,7 +63,7 @@ export function startLiveWriter(core: Core): LiveWriter {
     } catch (err) {
       core.log.warn({ err }, 'Live samples could not be stored');
       if (isConnectionFailure(err) || isMissingReference(err)) {
-        samples = dueSamples.concat(samples).slice(-MOST_WAITING);
+        samples = dueSamples.concat(samples).slice(-MAX_WAITING);
       }
     }
   });
@@ -68,7 +71,7 @@ export function startLiveWriter(core: Core): LiveWriter {
 
   return {
     addSample(entry) {
-      if (samples.length < MOST_WAITING) samples.push(entry);
+      if (samples.length < MAX_WAITING) samples.push(entry);
     },
     addContact(contact) {
       contacts.set(contact.rideId + contact.userId, contact);

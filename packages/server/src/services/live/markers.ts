@@ -28,7 +28,11 @@ export function newMarker(): Marker {
   return { filter: NEW_FIX_FILTER, fix: null, heardAt: null, stopped: false };
 }
 
-export function offerFix(marker: Marker, sample: Sample, now: number): void {
+export function updateMarker(
+  marker: Marker,
+  sample: Sample,
+  now: number
+): void {
   const { filter, movesMarker } = filterFix(marker.filter, sample, now);
   marker.filter = filter;
   const hidesFix = sample.hidden && sample.t === marker.fix?.t;
@@ -64,7 +68,7 @@ export async function loadMarkers(
   const now = context.clock.now().getTime();
   for (const { userId, heardAt, stopped, newest } of riders) {
     const marker = { ...newMarker(), stopped };
-    for (const sample of newest) offerFix(marker, sample, now);
+    for (const sample of newest) updateMarker(marker, sample, now);
     if (heardAt) {
       const latestPossible = Math.min(now, heardAt.getTime() + CONTACT_LAG_MS);
       const sampledAt = Math.min(newest.at(-1)?.t ?? 0, latestPossible);

@@ -3,7 +3,7 @@
 import { SECOND_MS } from '@softpedal/shared';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../../config/settings';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
 
 export interface Mail {
@@ -33,7 +33,7 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
 }
 
 export async function sendMail(
-  { mailer, log }: Core,
+  { mailer, log }: BaseContext,
   mail: Mail
 ): Promise<void> {
   try {

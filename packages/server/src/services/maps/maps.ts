@@ -2,7 +2,7 @@
 // PostgreSQL which region is in use, so never make one inside a transaction.
 
 import type { LatLng, RoutePlan } from '@softpedal/shared';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import type { GivenLine } from './engine/givenLine';
 import { startEngine, type Engine } from './engineProcess';
 import { currentRegion, isInside, type StoredRegion } from './region';
@@ -18,7 +18,7 @@ export interface Maps {
   close(): Promise<void>;
 }
 
-export async function openMaps(core: Core): Promise<Maps> {
+export async function openMaps(core: BaseContext): Promise<Maps> {
   let engine: Engine | undefined;
 
   /** Starts one at first use, after a crash and after an import. */

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, idTaken } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { hasRoomFor, tierLimit } from '../plans/quota';
+import { fitsAllowance, tierLimit } from '../plans/quota';
 import { removeLooseFiles, writeLooseFiles } from './files';
 import { toMedia } from './library';
 import { preparePhoto } from './photos';
@@ -38,7 +38,7 @@ async function insertRecord(
 ): Promise<Media> {
   const { db, clock } = context;
   const { ownerId, groupId, sizeBytes, storagePath } = upload;
-  const fits = await hasRoomFor(context, ownerId, 'storageBytes', sizeBytes);
+  const fits = await fitsAllowance(context, ownerId, 'storageBytes', sizeBytes);
   // Asked again under the quota's lock: a repeat may have overtaken this one.
   const earlier = await findEarlierUpload(context, upload);
   if (earlier) return earlier;

@@ -1,12 +1,12 @@
 // Takes a rider's report of something that they can see.
 
-import type { NewReport, Report, ReportKind } from '@softpedal/shared';
+import type { NewReport, AbuseReport, ReportKind } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import { idTaken, notFound } from '../../helpers/errors';
 import { channelVisibleTo } from '../chat/access';
-import { postMediaIds } from '../clubs/feed';
+import { postMediaIds } from '../groups/feed';
 
 const REPORTING: RateLimit = { name: 'report', tries: 30, perSeconds: 3600 };
 
@@ -57,7 +57,7 @@ export async function createReport(
   context: Context,
   reporterId: string,
   report: NewReport
-): Promise<Report> {
+): Promise<AbuseReport> {
   const { db, clock, rateLimiter } = context;
   const { kind, targetId } = report;
   await rateLimiter.spend(REPORTING, reporterId);

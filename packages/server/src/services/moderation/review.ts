@@ -3,15 +3,18 @@
 import type { ReportKind, ReportReason } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { StorageSettings } from '../../config/settings';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { ApiError, OperatorError } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { removeMessage } from '../chat/deleting';
-import { removePost } from '../clubs/posts';
+import { removePost } from '../groups/posts';
 import { removeMedia } from '../media/removal';
 
 /** The part of a context that a command has, since it serves nothing. */
-export interface OperatorContext extends Pick<Core, 'db' | 'bus' | 'clock'> {
+export interface OperatorContext extends Pick<
+  BaseContext,
+  'db' | 'bus' | 'clock'
+> {
   settings: StorageSettings;
 }
 

@@ -3,7 +3,7 @@
 
 import type { PushPayload } from '@softpedal/shared';
 import DataLoader from 'dataloader';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { sendFrame } from '../announce';
 import type { PushGateway } from './pushGateway';
 import { keepWaiting } from './waiting';
@@ -13,7 +13,10 @@ interface Send {
   payload: PushPayload;
 }
 
-async function deliver(core: Core, sends: readonly Send[]): Promise<void[]> {
+async function deliver(
+  core: BaseContext,
+  sends: readonly Send[]
+): Promise<void[]> {
   for (const payload of new Set(sends.map(send => send.payload))) {
     const userIds = sends
       .filter(send => send.payload === payload)
@@ -24,7 +27,7 @@ async function deliver(core: Core, sends: readonly Send[]): Promise<void[]> {
   return sends.map(() => undefined);
 }
 
-export function createSocketPush(core: Core): PushGateway {
+export function createSocketPush(core: BaseContext): PushGateway {
   // Gathers the sends of one tick, so that a club of 500 costs one insert.
   const batch = new DataLoader<Send, void>(sends => deliver(core, sends), {
     cache: false,

@@ -7,7 +7,7 @@ import {
   type PushPayload,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { channelVisibleTo } from '../chat/access';
 import { notHiddenFrom } from '../chat/messageView';
@@ -23,7 +23,7 @@ const SHORTER_LIFE_MS: Partial<Record<PushPayload['kind'], number>> = {
 
 /** Returns those it now waits for. A contact has no phone that could ask. */
 export async function keepWaiting(
-  { db, clock }: Core,
+  { db, clock }: BaseContext,
   userIds: string[],
   payload: PushPayload
 ): Promise<string[]> {
@@ -73,7 +73,7 @@ const isNoStaleReminder = sql<boolean>`(
 
 /** Oldest first. Access is checked now, since it may have ended meanwhile. */
 export async function listWaiting(
-  { db, clock }: Core,
+  { db, clock }: BaseContext,
   userId: string
 ): Promise<PushPayload[]> {
   const newest = await db
@@ -95,7 +95,7 @@ export async function listWaiting(
 }
 
 export async function acknowledgeNotifications(
-  { db }: Core,
+  { db }: BaseContext,
   userId: string,
   ids: string[]
 ): Promise<void> {
@@ -109,7 +109,7 @@ export async function acknowledgeNotifications(
 export async function dropExpiredNotifications({
   db,
   clock,
-}: Core): Promise<void> {
+}: BaseContext): Promise<void> {
   await db
     .deleteFrom('waitingNotifications')
     .where('expiresAt', '<=', clock.now())

@@ -1,7 +1,7 @@
 // Names a point that was picked on the map.
 
 import { metresBetween, nearestSpot, type LatLng } from '@softpedal/shared';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { roadsAround } from './roads';
 import { liesAround } from './spatial';
 import { joinLabel } from './words';
@@ -9,7 +9,7 @@ import { joinLabel } from './words';
 const ADDRESS_REACH_M = 40;
 const STREET_REACH_M = 300;
 
-type WithDatabase = Pick<Core, 'db'>;
+type WithDatabase = Pick<BaseContext, 'db'>;
 
 function nearestWithin(
   reachM: number,

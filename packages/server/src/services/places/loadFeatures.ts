@@ -10,11 +10,11 @@ import { toStopRow, toStreetRow } from './extract/rows';
 import { surveyExtract, type Survey } from './extract/survey';
 
 const ROWS_PER_INSERT = 1000;
-const ROWS_PER_REPORT = 25_000;
+const ROWS_PER_LOG_LINE = 25_000;
 
-type Report = (text: string) => void;
+type LogProgress = (text: string) => void;
 
-async function inBatches<Row>(
+async function insertInChunks<Row>(
   rows: (Row | null)[],
   insert: (batch: Row[]) => Promise<unknown>
 ): Promise<number> {
@@ -48,33 +48,35 @@ async function insertFeatures(
   db: Database,
   pbfPath: string,
   survey: Survey,
-  report: Report
+  logProgress: LogProgress
 ): Promise<void> {
   const placeRows = new PlaceRows(survey);
   const insertPlaces = (rows: Tables['places'][]): Promise<number> =>
-    inBatches(rows, batch => db.insertInto('places').values(batch).execute());
+    insertInChunks(rows, batch =>
+      db.insertInto('places').values(batch).execute()
+    );
   let stops = 0;
   let streets = 0;
   let places = 0;
   let reported = 0;
   const reportCounts = (): void => {
     reported = streets + places;
-    report(`Loaded ${stops} stops, ${streets} roads and ${places} places`);
+    logProgress(`Loaded ${stops} stops, ${streets} roads and ${places} places`);
   };
 
   for await (const features of readFeatures(pbfPath)) {
-    stops += await inBatches(
+    stops += await insertInChunks(
       features.map(feature => toStopRow(feature, survey)),
       batch => upsertStops(db, batch)
     );
-    streets += await inBatches(
+    streets += await insertInChunks(
       features.map(feature => toStreetRow(feature, survey)),
       batch => db.insertInto('streets').values(batch).execute()
     );
     places += await insertPlaces(
       features.flatMap(feature => placeRows.add(feature))
     );
-    if (streets + places >= reported + ROWS_PER_REPORT) reportCounts();
+    if (streets + places >= reported + ROWS_PER_LOG_LINE) reportCounts();
   }
   places += await insertPlaces(placeRows.finish());
   reportCounts();
@@ -84,9 +86,9 @@ async function insertFeatures(
 export async function loadFeatures(
   db: Database,
   pbfPath: string,
-  report: Report
+  logProgress: LogProgress
 ): Promise<{ name: string; bounds: Bounds }> {
-  report('Reading stops, streets and addresses');
+  logProgress('Reading stops, streets and addresses');
   const survey = await surveyExtract(pbfPath);
 
   // This lock holds back a second import but no reader, as `truncate` would.
@@ -98,7 +100,7 @@ export async function loadFeatures(
     update pois set on_map = false;
   `.execute(db);
 
-  await insertFeatures(db, pbfPath, survey, report);
+  await insertFeatures(db, pbfPath, survey, logProgress);
 
   await sql`
     insert into place_words

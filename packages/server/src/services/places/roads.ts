@@ -2,7 +2,7 @@
 
 import { decodeLine, type LatLng, type RoadClass } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import { boundsAround, toBox } from './bounds';
 
 export interface Road {
@@ -14,7 +14,7 @@ export interface Road {
 
 /** Every road that may cross the square around the point, at full length. */
 export async function roadsAround(
-  { db }: Pick<Core, 'db'>,
+  { db }: Pick<BaseContext, 'db'>,
   point: LatLng,
   radiusM: number
 ): Promise<Road[]> {

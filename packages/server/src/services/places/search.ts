@@ -7,7 +7,7 @@ import {
   type PlaceKind,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 import type { Database } from '../../db/database';
 import { metresFrom } from './spatial';
 import { toTerms, type Term } from './terms';
@@ -135,7 +135,7 @@ function withoutRepeats(places: Place[]): Place[] {
 }
 
 export async function searchPlaces(
-  { db }: Pick<Core, 'db'>,
+  { db }: Pick<BaseContext, 'db'>,
   search: string,
   near: LatLng | null
 ): Promise<Place[]> {

@@ -51,7 +51,7 @@ export function lockAccount(
 }
 
 /** Call in the transaction that saves: it locks the account. */
-export async function hasRoomFor(
+export async function fitsAllowance(
   context: Context,
   userId: string,
   allowance: Allowance,

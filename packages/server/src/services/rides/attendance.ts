@@ -21,7 +21,7 @@ import {
 import { attendeeIds, findAttendee, type AttendeeRow } from './attendees';
 import { getRide } from './detail';
 import { announceRide } from './news';
-import { followRiders } from './state';
+import { updateRideState } from './state';
 
 /** Why these riders cannot be added, or null. Call with the ride locked. */
 export async function refusalToAdd(
@@ -76,14 +76,14 @@ export async function answerRide(
     const refusal = await refusalToAdd(inner, ride, joining);
     if (refusal) throw refusal;
     await writeRsvp(inner, rideId, userId, rsvp);
-    await followRiders(inner, ride);
+    await updateRideState(inner, ride);
   });
   await announceRide(context, rideId, [userId]);
   return getRide(context, userId, rideId);
 }
 
 /** Saying no to an open ride keeps no place on it once it is closed. */
-export async function removePassersBy(
+export async function removeDeclinedStrangers(
   { db }: Context,
   rideId: string
 ): Promise<void> {
@@ -107,7 +107,7 @@ export async function removeAttendee(
     if (attendeeId === userId) throw organizerStays();
     if (!(await findAttendee(inner, rideId, attendeeId))) return [];
     await writeRsvp(inner, rideId, attendeeId, 'removed');
-    await followRiders(inner, ride);
+    await updateRideState(inner, ride);
     return [attendeeId];
   });
   await announceRide(context, rideId, formerIds);

@@ -16,7 +16,7 @@ import {
 import { attendeeIds } from './attendees';
 import { getRide } from './detail';
 import { announceRide, notifyOfPlan } from './news';
-import { followRiders } from './state';
+import { updateRideState } from './state';
 
 /** How long a deleted ride waits for a track from a phone that is offline. */
 const KEEP_DELETED_MS = 90 * DAY_MS;
@@ -81,7 +81,7 @@ async function abandon(
     .where('id', '=', ride.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await followRiders(context, abandoned);
+  await updateRideState(context, abandoned);
 }
 
 async function othersMayHaveRidden(

@@ -32,13 +32,13 @@ function meetsNear({ lat, lng }: LatLng): RawBuilder<boolean> {
 }
 
 // Ids go in as an array, so that rides are read by key and the table is not scanned.
-function answered(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
+function hasRsvp(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
   return sql<boolean>`rides.id = any(array(
     select ride_id from attendees where user_id = ${userId} and rsvp = ${rsvp}
   ))`;
 }
 
-function meantFor(userId: string): RawBuilder<boolean> {
+function isAttendeeOrMember(userId: string): RawBuilder<boolean> {
   return sql<boolean>`rides.id = any(array(
     select ride_id from attendees where user_id = ${userId}
     union select id from rides join memberships using (group_id)
@@ -54,13 +54,13 @@ function ridesInScope(
   { scope, lat, lng, groupId }: RideListQuery
 ): RideQuery {
   const rides = db.selectFrom('rides');
-  if (scope === 'mine') return rides.where(answered(userId, 'going'));
+  if (scope === 'mine') return rides.where(hasRsvp(userId, 'going'));
   if (scope === 'forMe') {
-    return rides.where('solo', '=', false).where(meantFor(userId));
+    return rides.where('solo', '=', false).where(isAttendeeOrMember(userId));
   }
 
   const onOffer = rides.where('state', '!=', 'cancelled');
-  if (scope === 'invited') return onOffer.where(answered(userId, 'invited'));
+  if (scope === 'invited') return onOffer.where(hasRsvp(userId, 'invited'));
   if (scope === 'group') {
     if (!groupId) throw invalidField('groupId', 'required');
     return onOffer.where('groupId', '=', groupId);

@@ -11,13 +11,13 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
 import { announceChange, sendFrame } from '../announce';
-import { settleTrack } from '../tracks/totals';
+import { storeTrackTotals } from '../tracks/totals';
 import { lockRide, type RideRow } from './access';
 import { attendeeIds, findAttendee, type AttendeeRow } from './attendees';
 import { announceRide } from './news';
-import { believedDate } from './pressTime';
-import { countRouteRider, joinByStarting, tellCrewOnce } from './starting';
-import { followRiders } from './state';
+import { clampPressTime } from './pressTime';
+import { countRouteRider, joinByStarting, notifyFirstStart } from './starting';
+import { updateRideState } from './state';
 
 export interface PhaseChange {
   ride: RideRow;
@@ -29,7 +29,7 @@ export interface PhaseChange {
 /** A press with no believable time counts as the rider's latest. */
 function timeOfPress({ clock }: Context, last: Date | null, at?: string): Date {
   const now = clock.now();
-  return believedDate(clock, at) ?? (last && last > now ? last : now);
+  return clampPressTime(clock, at) ?? (last && last > now ? last : now);
 }
 
 /** Call with the ride locked. */
@@ -51,7 +51,7 @@ export async function writePhase(
     .where('userId', '=', before.userId)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('ride'));
-  const state = await followRiders(context, ride);
+  const state = await updateRideState(context, ride);
   return { ride, rider, changesRide: state !== ride.state };
 }
 
@@ -80,7 +80,7 @@ export async function completePhase(
   }
   if (isClosedPhase(phase)) {
     await context.liveWriter.flush();
-    await settleTrack(context, rider);
+    await storeTrackTotals(context, rider);
   }
 }
 
@@ -132,5 +132,6 @@ export async function pressButton(
   // Thrown only now, so that what a refused Start leaves behind is committed.
   if (change instanceof ApiError) throw change;
   await completePhase(context, change);
-  if (press === 'start') await tellCrewOnce(context, change.ride, change.rider);
+  if (press === 'start')
+    await notifyFirstStart(context, change.ride, change.rider);
 }

@@ -10,7 +10,7 @@ import { blockedEitherWay } from '../safety/blocks';
 import { findVisibleRide, lockVisibleRide, requireOrganizer } from './access';
 import { findAttendee } from './attendees';
 
-const MOST_POINTS = 100;
+const MAX_POINTS = 100;
 const FIELDS = ['id', 'rideId', 'creatorId', 'lat', 'lng', 'note'] as const;
 
 /** With no viewer, all of them. */
@@ -67,7 +67,7 @@ export async function dropRegroupPoint(
     const points = await regroupPointsFor(inner, null, rideId);
     const repeated = points.find(({ id }) => id === wanted.id);
     if (repeated?.creatorId === userId) return repeated;
-    if (points.length >= MOST_POINTS) {
+    if (points.length >= MAX_POINTS) {
       throw new ApiError('regroup_limit', 'Remove a regroup point first.');
     }
     return inner.db

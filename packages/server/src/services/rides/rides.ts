@@ -5,14 +5,14 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { hasRoomFor, tierLimit } from '../plans/quota';
+import { fitsAllowance, tierLimit } from '../plans/quota';
 import {
   isOver,
   lockVisibleRide,
   requireOrganizer,
   type RideRow,
 } from './access';
-import { removePassersBy } from './attendance';
+import { removeDeclinedStrangers } from './attendance';
 import { attendeeIds } from './attendees';
 import { getRide } from './detail';
 import { announceRide, notifyOfPlan } from './news';
@@ -25,14 +25,14 @@ async function insertRide(
 ): Promise<void> {
   const { db } = context;
   // First, because its lock also makes a repeat wait for the original.
-  const hasRoom = await hasRoomFor(context, userId, 'rides');
+  const fitsPlan = await fitsAllowance(context, userId, 'rides');
   const existing = await db
     .selectFrom('rides')
     .select('organizerId')
     .where('id', '=', plan.id)
     .executeTakeFirst();
   if (existing?.organizerId === userId) return;
-  if (!hasRoom && !plan.solo) throw tierLimit('rides');
+  if (!fitsPlan && !plan.solo) throw tierLimit('rides');
 
   await db
     .insertInto('rides')
@@ -44,7 +44,7 @@ async function insertRide(
       timeZone:
         plan.timeZone ??
         db.selectFrom('users').select('timeZone').where('id', '=', userId),
-      saved: hasRoom,
+      saved: fitsPlan,
     })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
@@ -94,7 +94,7 @@ export async function updateRide(
       .returningAll()
       .executeTakeFirstOrThrow();
     if (after.visibility !== before.visibility) {
-      await removePassersBy(inner, rideId);
+      await removeDeclinedStrangers(inner, rideId);
     }
     return { before, after };
   });
@@ -114,11 +114,11 @@ export async function saveRide(
   rideId: string
 ): Promise<Ride> {
   await inTransaction(context, async inner => {
-    const hasRoom = await hasRoomFor(inner, userId, 'rides');
+    const fitsPlan = await fitsAllowance(inner, userId, 'rides');
     const ride = await lockVisibleRide(inner, userId, rideId);
     if (ride.saved) return;
     requireOrganizer(ride, userId);
-    if (!hasRoom) throw tierLimit('rides');
+    if (!fitsPlan) throw tierLimit('rides');
     await inner.db
       .updateTable('rides')
       .set({ saved: true })

@@ -85,7 +85,7 @@ export async function countRouteRider(
   `.execute(db);
 }
 
-export async function tellCrewOnce(
+export async function notifyFirstStart(
   context: Context,
   ride: RideRow,
   { userId, phaseAt }: AttendeeRow

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { lockRide, type RideRow } from './access';
 
 /** Call with the ride locked, after a rider's phase or answer has changed. */
-export async function followRiders(
+export async function updateRideState(
   { db }: Context,
   ride: RideRow
 ): Promise<RideState> {
@@ -36,9 +36,9 @@ export async function followRiders(
 }
 
 /** For a transaction that has changed a ride's attendees by other means. */
-export async function refreshRideState(
+export async function lockAndUpdateRideState(
   context: Context,
   rideId: string
 ): Promise<void> {
-  await followRiders(context, await lockRide(context, rideId));
+  await updateRideState(context, await lockRide(context, rideId));
 }

@@ -9,7 +9,11 @@ import { ApiError, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
-import { freezeFor, tellAttendees, type RideOnRoute } from './ridesOnRoute';
+import {
+  moveRidesToRouteCopy,
+  tellAttendees,
+  type RideOnRoute,
+} from './ridesOnRoute';
 
 async function getOwnRoute(
   context: Context,
@@ -65,7 +69,7 @@ export async function updateRoute(
           ? lineChanges && state !== 'planned'
           : lineChanges || visibility === 'private';
 
-      await freezeFor(transaction, routeId, rides.filter(keepsOld));
+      await moveRidesToRouteCopy(transaction, routeId, rides.filter(keepsOld));
       await transaction.db
         .updateTable('routes')
         .set({ name, visibility, ...line })

@@ -12,7 +12,7 @@ export async function purgeDeletedRoutes({ db }: Context): Promise<void> {
 }
 
 /** For deleting an account. Published routes stay in the community's library. */
-export async function giveUpRoutes(
+export async function releaseRoutesOf(
   context: Context,
   userId: string
 ): Promise<void> {

@@ -28,7 +28,7 @@ export interface RideOnRoute {
 }
 
 /** Moves rides to a copy of the route, which only they lead to. */
-export async function freezeFor(
+export async function moveRidesToRouteCopy(
   { db, clock }: Context,
   routeId: string,
   rides: RideOnRoute[]

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, invalidField } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { hasRoomFor, tierLimit } from '../plans/quota';
+import { fitsAllowance, tierLimit } from '../plans/quota';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
 
@@ -22,7 +22,7 @@ export async function saveRoute(
 
   await inTransaction(context, async transaction => {
     const { db, clock } = transaction;
-    const hasRoom = await hasRoomFor(transaction, userId, 'routes');
+    const fitsPlan = await fitsAllowance(transaction, userId, 'routes');
     const inserted = await db
       .insertInto('routes')
       .values({
@@ -36,7 +36,7 @@ export async function saveRoute(
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (inserted && !hasRoom) throw tierLimit('routes');
+    if (inserted && !fitsPlan) throw tierLimit('routes');
     await db
       .selectFrom('routes')
       .select('id')

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { invalidField } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { announceFollows, withdraw } from './follows';
+import { announceFollows, endOwnFollow } from './follows';
 import { lockRiders } from './lockRiders';
 
 async function announceBlock(
@@ -38,7 +38,7 @@ export async function block(
         })
       )
       .execute();
-    await withdraw(context, { followerId: userId, followeeId: otherId });
+    await endOwnFollow(context, { followerId: userId, followeeId: otherId });
   });
   await announceBlock(context, userId, otherId);
 }

@@ -5,10 +5,10 @@ import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
 import { announceChange, announcePrivacyChange } from '../announce';
 import { rehideTracks } from '../tracks/rehide';
-import { addToList, removeFromList, type ShortList } from './shortLists';
+import { addToList, removeFromList, type LimitedList } from './limitedLists';
 import { listZones } from './zones';
 
-const ZONES: ShortList = {
+const ZONES: LimitedList = {
   table: 'zones',
   most: LIMITS.zones,
   whenFull: { code: 'zone_limit', message: 'Maximum five zones' },

@@ -11,10 +11,10 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { addToList, removeFromList, type ShortList } from './shortLists';
+import { addToList, removeFromList, type LimitedList } from './limitedLists';
 import { tellNewContacts } from './sosNews';
 
-const CONTACTS: ShortList = {
+const CONTACTS: LimitedList = {
   table: 'contacts',
   most: LIMITS.contacts,
   whenFull: { code: 'contact_limit', message: 'Maximum ten contacts' },

@@ -112,7 +112,7 @@ export function changeScope(
 }
 
 /** The follower's side of ending it, which leaves a block of them standing. */
-export async function withdraw({ db }: Context, pair: Pair): Promise<void> {
+export async function endOwnFollow({ db }: Context, pair: Pair): Promise<void> {
   await db
     .updateTable('follows')
     .set({
@@ -125,7 +125,7 @@ export async function withdraw({ db }: Context, pair: Pair): Promise<void> {
 
 /** Also takes back a request. */
 export async function unfollow(context: Context, pair: Pair): Promise<void> {
-  await withdraw(context, pair);
+  await endOwnFollow(context, pair);
   await announceFollows(context, pair.followerId, pair.followeeId);
 }
 

@@ -4,7 +4,7 @@
 import {
   idField,
   storableText,
-  wholeList,
+  asSinglePage,
   type FollowStatus,
   type Page,
   type RiderListQuery,
@@ -101,7 +101,7 @@ export async function searchRiders(
   viewerId: string,
   query: RiderListQuery
 ): Promise<Page<RiderProfile>> {
-  if (!query.q) return wholeList([]);
+  if (!query.q) return asSinglePage([]);
   const isFindable = sql`
     id <> ${viewerId} and theirs.status is distinct from 'blocked'`;
   return pageOfProfiles(context, viewerId, isFindable, query);

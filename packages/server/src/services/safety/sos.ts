@@ -6,7 +6,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
-import { believedDate } from '../rides/pressTime';
+import { clampPressTime } from '../rides/pressTime';
 import {
   getSos,
   lockAlert,
@@ -29,7 +29,7 @@ export async function raiseSos(
   at?: string
 ): Promise<Sos> {
   const now = context.clock.now();
-  const pressedAt = believedDate(context.clock, at);
+  const pressedAt = clampPressTime(context.clock, at);
   const alertId = await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
     if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return null;
@@ -62,7 +62,7 @@ export async function clearSos(
   at?: string
 ): Promise<Sos> {
   const now = context.clock.now();
-  const pressedAt = believedDate(context.clock, at);
+  const pressedAt = clampPressTime(context.clock, at);
   await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
     if (pressedAt && alert.raisedAt && pressedAt < alert.raisedAt) return;

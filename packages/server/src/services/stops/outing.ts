@@ -25,7 +25,7 @@ export async function timeZoneOf(
   return user.timeZone;
 }
 
-async function settingOffNow(
+async function outingFromNow(
   context: Context,
   userId: string
 ): Promise<Outing> {
@@ -62,7 +62,7 @@ export async function planOuting(
 ): Promise<Outing> {
   const outing = rideId
     ? await outingOfRide(context, userId, rideId)
-    : await settingOffNow(context, userId);
+    : await outingFromNow(context, userId);
   return {
     ...outing,
     startsAt: startsAt ? new Date(startsAt) : outing.startsAt,

@@ -9,12 +9,12 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { listZones } from '../safety/zones';
-import { settleTrack } from './totals';
+import { storeTrackTotals } from './totals';
 
 /** So that PostgreSQL, the map engine and this process work side by side. */
 const TRACKS_AT_ONCE = 4;
 
-async function findExposed(
+async function findTracksInZone(
   { db }: Context,
   userId: string,
   zone: Circle
@@ -43,7 +43,7 @@ export async function rehideTracks(
 ): Promise<void> {
   await context.liveWriter.flush();
   for (const zone of await listZones(context, userId)) {
-    const exposed = await findExposed(context, userId, zone);
+    const exposed = await findTracksInZone(context, userId, zone);
     if (exposed.length === 0) continue;
     const rideIds = exposed.map(sample => sample.rideId);
 
@@ -55,7 +55,9 @@ export async function rehideTracks(
       .where('rideId', 'in', [...new Set(rideIds)])
       .execute();
     const inTurn = pLimit(TRACKS_AT_ONCE);
-    await Promise.all(tracks.map(track => inTurn(settleTrack, context, track)));
+    await Promise.all(
+      tracks.map(track => inTurn(storeTrackTotals, context, track))
+    );
 
     await sql`
       update samples set hidden = true

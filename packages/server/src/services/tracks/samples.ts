@@ -3,12 +3,12 @@
 
 import { LIMITS, type Sample } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Core } from '../../context';
+import type { BaseContext } from '../../context';
 
-type WithDb = Pick<Core, 'db'>;
+type WithDb = Pick<BaseContext, 'db'>;
 
 /** One a second for the longest track: five times what a phone records. */
-const MOST_SAMPLES = LIMITS.trackHours * 3600;
+const MAX_SAMPLES = LIMITS.trackHours * 3600;
 
 export interface TrackKey {
   rideId: string;
@@ -80,7 +80,7 @@ export async function loadSamples(
     .where('userId', '=', userId)
     .where('recorded', '=', true)
     .orderBy('t')
-    .limit(MOST_SAMPLES);
+    .limit(MAX_SAMPLES);
   const { samples } = await db
     .selectFrom(picked.as('picked'))
     .select(pickedSamples.as('samples'))

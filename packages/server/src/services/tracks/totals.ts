@@ -34,7 +34,7 @@ function thumbnailOf(samples: Sample[], distanceM: number): string[] {
 }
 
 /** Writes the Track from the samples that are stored now. */
-export async function settleTrack(
+export async function storeTrackTotals(
   context: Context,
   { rideId, userId }: TrackKey
 ): Promise<void> {

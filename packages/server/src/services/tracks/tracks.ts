@@ -11,7 +11,7 @@ import {
 } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
-import { scopeOnPostedTrack } from '../clubs/postedTrack';
+import { scopeOnPostedTrack } from '../groups/postedTrack';
 import { findAttendee } from '../rides/attendees';
 import { toGpxFile, type GpxFile } from '../routes/gpxFile';
 import { blockedEitherWay } from '../safety/blocks';

@@ -14,7 +14,7 @@ import { FIXES_FOR_MARKER } from '../live/markers';
 import { findAttendee, type AttendeeRow } from '../rides/attendees';
 import { listZones } from '../safety/zones';
 import { storeSamples } from './samples';
-import { settleTrack } from './totals';
+import { storeTrackTotals } from './totals';
 
 /** A fix dated this far from the rest of its batch had a wrong clock. */
 const STRAY_MS = 30 * DAY_MS;
@@ -91,10 +91,10 @@ export async function uploadSamples(
     .executeTakeFirstOrThrow(() => notFound('ride'));
 
   await context.bus.publish({
-    kind: 'reports',
-    reports: samples
+    kind: 'updates',
+    updates: samples
       .slice(-FIXES_FOR_MARKER)
       .map(sample => ({ rideId, userId, sample, heardAt: heardAt.getTime() })),
   });
-  if (!isRecordingPhase(phase)) await settleTrack(context, own);
+  if (!isRecordingPhase(phase)) await storeTrackTotals(context, own);
 }

@@ -10,7 +10,7 @@ import {
   startLiveGroup,
   updateLiveGroup,
   viewLiveGroup,
-  type LiveNews,
+  type LiveGroupUpdate,
 } from '..';
 
 export function place(eastM: number, northM: number) {
@@ -74,7 +74,7 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
   let now = START;
   const dropped: string[] = [];
 
-  function update(news: LiveNews) {
+  function update(news: LiveGroupUpdate) {
     group = updateLiveGroup(group, news, now);
     dropped.push(...group.justDropped);
   }

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { radius, spacing, target, type ColorName } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
@@ -31,7 +31,7 @@ export default function Banner({
   isFigure,
   isAlert,
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const sizes = SIZES[useIsShort() ? 'short' : 'tall'];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { radius, spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Icon, { type Glyph } from '../../basics/Icon';
@@ -20,7 +20,7 @@ export default function ActionTile({
   isPrimary,
   onPress,
 }: ActionTileProps): ReactElement {
-  const { colors, dark } = useTheme();
+  const { colors, dark } = useAppearance();
   const plainFill = dark ? colors.card : colors.tile;
   const ink = isPrimary ? 'onFill' : 'text';
   return (

@@ -3,7 +3,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { spreadApart } from '../../../helpers/spreadApart';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiderDisc } from '../../../hooks/dashboard/useRiderDisc';
@@ -38,7 +38,7 @@ function Bead({ at, ...disc }: BeadProps): ReactElement {
 export default function GroupStripView({
   rideId,
 }: GroupStripViewProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const me = useMe();
   const wording = useLiveWording();
   const discOf = useRiderDisc(rideId);

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -16,7 +16,7 @@ const USUAL_CHARACTERS = 5;
 
 export default function OwnFigures(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const isShort = useIsShort();
   const { speedKmh, totals } = useAppSelector(selectReadings);

@@ -5,7 +5,7 @@ import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { joinFacts } from '../../../helpers/facts';
 import { isOver, mayInvite } from '../../../helpers/rides';
 import { useMe } from '../../../hooks/useMe';
@@ -19,14 +19,14 @@ interface AttendeeStripProps {
   ride: Ride;
 }
 
-const MOST_FACES = 4;
+const MAX_FACES = 4;
 const OVERLAP = 8;
 
 export default function AttendeeStrip({
   ride,
 }: AttendeeStripProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const navigation = useNavigation();
   const me = useMe();
   const going = ride.attendees.filter(({ rsvp }) => rsvp === 'going');
@@ -47,7 +47,7 @@ export default function AttendeeStrip({
         style={[styles.row, styles.fill]}
       >
         <View style={styles.faces}>
-          {going.slice(0, MOST_FACES).map(rider => (
+          {going.slice(0, MAX_FACES).map(rider => (
             <View
               key={rider.userId}
               style={[styles.face, { borderColor: colors.ground }]}

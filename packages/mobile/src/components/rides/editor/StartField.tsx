@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import type { RideForm } from '../../../helpers/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
@@ -23,7 +23,7 @@ export default function StartField({
 }: StartFieldProps): ReactElement {
   const { t } = useTranslation();
   const { clock, DateTimeInput } = useDevice();
-  const { dark } = useTheme();
+  const { dark } = useAppearance();
   const format = useFormat();
   const { field, fieldState } = useController({ control, name: 'startsAt' });
   const value = new Date(field.value);

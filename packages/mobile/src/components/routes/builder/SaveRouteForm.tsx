@@ -5,7 +5,7 @@ import { newRoute } from '@softpedal/shared';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSettled } from '../../../hooks/useSettled';
+import { useDebounced } from '../../../hooks/useDebounced';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   draftDescribed,
@@ -33,7 +33,7 @@ export default function SaveRouteForm({
       resolver: zodResolver(descriptionForm),
       defaultValues: { name: draft.name, visibility: draft.visibility },
     });
-  const name = useSettled(watch('name'));
+  const name = useDebounced(watch('name'));
   const visibility = watch('visibility');
 
   useEffect(() => {

@@ -2,11 +2,11 @@
 
 import type { ReactElement } from 'react';
 import { Text, type TextAnchor } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
-import type { Spot } from '../../../helpers/elevationShapes';
+import { useAppearance } from '../../../context/AppearanceContext';
+import type { CanvasPoint } from '../../../helpers/elevationShapes';
 import { typeScale } from '../../../theme/tokens';
 
-interface AxisLabelProps extends Spot {
+interface AxisLabelProps extends CanvasPoint {
   anchor?: TextAnchor;
   children: string;
 }
@@ -20,7 +20,7 @@ export default function AxisLabel({
   anchor = 'middle',
   children,
 }: AxisLabelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Text
       x={x}

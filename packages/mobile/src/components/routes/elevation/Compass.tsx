@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import AxisLabel from './AxisLabel';
 
 interface CompassProps {
@@ -20,7 +20,7 @@ export default function Compass({
   radians,
 }: CompassProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const degrees = (180 * radians) / Math.PI;
   return (
     <G transform={`translate(${rightEdge - RADIUS} ${RADIUS})`}>

@@ -3,7 +3,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import type { Profile } from '../../../helpers/elevation';
 import { asRibbon, footPath } from '../../../helpers/elevationShapes';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,7 +24,7 @@ export default function ElevationRibbon({
   profile,
 }: ElevationRibbonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const [radians, setRadians] = useState(0);
 

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { EFFORTS, GRADIENT_FROM } from '../../../helpers/elevation';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
@@ -11,7 +11,7 @@ import { EFFORT_LOOKS } from './Walls';
 
 export default function GradientLegend(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View aria-hidden style={styles.legend}>
       {EFFORTS.map(effort => {

@@ -2,7 +2,7 @@
 
 import { useMemo, type ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { axisMarks, type Profile } from '../../../helpers/elevation';
 import { sideOn, type Canvas } from '../../../helpers/elevationShapes';
 import { METRES_PER_UNIT } from '../../../helpers/units';
@@ -24,7 +24,7 @@ export default function SideView({
   width,
   height,
 }: SideViewProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const format = useFormat();
   const posts = useMemo(
     () => sideOn(profile, { width, height: height - AXIS_HEIGHT }),

@@ -3,9 +3,12 @@
 
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { EFFORTS } from '../../../helpers/elevation';
-import { wallPaths, type Post } from '../../../helpers/elevationShapes';
+import {
+  wallPaths,
+  type ProfileColumn,
+} from '../../../helpers/elevationShapes';
 
 export const EFFORT_LOOKS = {
   easy: { color: 'accent', opacity: 0.18 },
@@ -14,11 +17,11 @@ export const EFFORT_LOOKS = {
 } as const;
 
 interface WallsProps {
-  posts: Post[];
+  posts: ProfileColumn[];
 }
 
 export default memo(function Walls({ posts }: WallsProps): ReactElement[] {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return EFFORTS.map(effort => {
     const { wall, crest } = wallPaths(posts, effort);
     const { color, opacity } = EFFORT_LOOKS[effort];

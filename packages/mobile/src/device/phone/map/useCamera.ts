@@ -23,7 +23,7 @@ interface CameraEvents {
   onSettle(): void;
 }
 
-function moveTo(map: MapView, camera: MapCamera, hasRoom: boolean): void {
+function moveTo(map: MapView, camera: MapCamera, hasSpace: boolean): void {
   if ('center' in camera) {
     map.setCamera({ center: toCoordinate(camera.center), zoom: camera.zoom });
     return;
@@ -32,7 +32,7 @@ function moveTo(map: MapView, camera: MapCamera, hasRoom: boolean): void {
   if (!first) return;
   if (camera.fit.every(point => metresBetween(first, point) < SMALLEST_FIT_M)) {
     map.setCamera({ center: toCoordinate(first), zoom: STREET_ZOOM });
-  } else if (hasRoom) {
+  } else if (hasSpace) {
     map.fitToCoordinates(camera.fit.map(toCoordinate), {
       edgePadding: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
       animated: false,
@@ -51,15 +51,15 @@ export function useCamera(
   const isHeld = useRef(false);
   const overruled = useRef<MapCamera>(null);
   // Android throws when asked to fit points into no space.
-  const hasRoom =
+  const hasSpace =
     Math.min(width - left - right, height - top - bottom) > 2 * MARGIN + 1;
 
   useEffect(() => {
     if (camera !== overruled.current) overruled.current = null;
     if (!map.current || !camera || timesBuilt === 0 || width === 0) return;
     if (!isHeld.current && !overruled.current)
-      moveTo(map.current, camera, hasRoom);
-  }, [camera, hasRoom, map, timesBuilt, width]);
+      moveTo(map.current, camera, hasSpace);
+  }, [camera, hasSpace, map, timesBuilt, width]);
 
   return {
     onSize,

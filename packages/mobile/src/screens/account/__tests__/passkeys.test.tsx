@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { PASSKEY } from '../../../../dev/testing/records/account';
@@ -53,9 +53,9 @@ test("another account's passkey does not wipe unsent uploads unasked", async () 
 test('a removed passkey leaves the list', async () => {
   const phone = await startSignedInPhone();
   const { server } = phone;
-  server.on('GET /me/passkeys', wholeList([PASSKEY]));
+  server.on('GET /me/passkeys', asSinglePage([PASSKEY]));
   server.on(`DELETE /me/passkeys/${PASSKEY.id}`, () =>
-    server.on('GET /me/passkeys', wholeList([]))
+    server.on('GET /me/passkeys', asSinglePage([]))
   );
   await showApp(phone);
   await press('Settings');

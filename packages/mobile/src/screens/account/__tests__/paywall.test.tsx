@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { acceptReceipts, PLUS } from '../../../../dev/testing/records/account';
 import { press, showApp } from '../../../../dev/testing/showApp';
@@ -76,8 +76,10 @@ test('a photo can be deleted to free space', async () => {
     sizeBytes: 2e6,
     createdAt: '2027-01-02T09:00:00Z',
   };
-  server.on('GET /media', wholeList([photo]));
-  server.on('DELETE /media/cafe', () => server.on('GET /media', wholeList([])));
+  server.on('GET /media', asSinglePage([photo]));
+  server.on('DELETE /media/cafe', () =>
+    server.on('GET /media', asSinglePage([]))
+  );
   await press(/^Free up space/);
   await press('Delete the photo from 2 Jan 2027');
   expect(await screen.findByText('No photos or voice notes')).toBeOnTheScreen();

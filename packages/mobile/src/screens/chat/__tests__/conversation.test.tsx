@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE_MS, SECOND_MS, wholeList } from '@softpedal/shared';
+import { LIMITS, MINUTE_MS, SECOND_MS, asSinglePage } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
@@ -92,7 +92,7 @@ test('a voice message shows its length while it waits', async () => {
 
 test('an invite shows its ride while it waits', async () => {
   const server = chatServer([QUESTION]);
-  server.on('GET /rides', wholeList([sampleRide({ title: 'Hill reps' })]));
+  server.on('GET /rides', asSinglePage([sampleRide({ title: 'Hill reps' })]));
   const { world } = await openConversation(server);
   await act(async () => world.set({ airplaneMode: true }));
 
@@ -124,7 +124,7 @@ test('reaching the top fetches the page before', async () => {
     deliveredSeq: 0,
     startsOver: true,
   });
-  server.on(`GET ${CHANNEL_PATH}/messages`, wholeList([QUESTION]));
+  server.on(`GET ${CHANNEL_PATH}/messages`, asSinglePage([QUESTION]));
   await openConversation(server);
   const newest = await screen.findByText('Message 2');
 
@@ -180,7 +180,7 @@ test('what was read with no signal is reported when it returns', async () => {
 test('a location inside my zone is not sent when I think better of it', async () => {
   const server = chatServer([QUESTION]);
   const home = { id: CHANNEL_ID, name: 'Home', lat: 50, lng: 8, radiusM: 500 };
-  server.on('GET /zones', wholeList([home]));
+  server.on('GET /zones', asSinglePage([home]));
   const { runtime } = await openConversation(server);
   const confirm = jest.mocked(runtime.device.dialogs.confirm);
   confirm.mockResolvedValue(false);
@@ -245,7 +245,7 @@ describe("a photo's caption", () => {
 test('a conversation with a deleted account has nowhere to type', async () => {
   const server = chatServer([QUESTION]);
   const orphan = { ...sampleChannel([QUESTION]), kind: 'direct', peer: null };
-  server.on('GET /channels', wholeList([orphan]));
+  server.on('GET /channels', asSinglePage([orphan]));
   await showApp(await startSignedInPhone({ server }), LINK);
   await screen.findByText('You cannot message this rider.');
   expect(screen.queryByLabelText('Message')).toBeNull();

@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   ANA,
@@ -67,7 +67,7 @@ test('a long press drops a point on that spot', async () => {
 test('a point inside my zone is not sent once I heed the warning', async () => {
   const { runtime, server } = await showDashboard();
   const zone = { id: 'home', name: 'Home', radiusM: 200, ...onRoad(5000) };
-  server.on('GET /zones', wholeList([zone]));
+  server.on('GET /zones', asSinglePage([zone]));
   await act(async () =>
     server.sockets.broadcast({ type: 'changed', topics: ['zones'] })
   );

@@ -1,4 +1,4 @@
-import { DAY_MS, wholeList } from '@softpedal/shared';
+import { DAY_MS, asSinglePage } from '@softpedal/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { sampleRide } from '../../../../dev/testing/records/rides';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
@@ -17,7 +17,7 @@ const week = (startsOn, distanceM) => ({
 
 async function openHome({ monday = '2027-01-04', rides = [] } = {}) {
   const phone = await startSignedInPhone();
-  phone.server.on('GET /rides', wholeList(rides));
+  phone.server.on('GET /rides', asSinglePage(rides));
   phone.server.on('GET /me/progress', {
     days: [0, 0, 86_000, 0, 0, 0, 0].map((distanceM, day) => ({
       date: dateAfter(monday, day),

@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { recordingServer } from '../../../../dev/testing/records/recording';
 import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
@@ -14,7 +14,7 @@ const recordingOf = ({ runtime }) => selectRecording(runtime.store.getState());
 async function openRide({ world = {}, ride = {}, zones = [] } = {}) {
   const server = recordingServer();
   server.on(`GET /rides/${RIDE_ID}`, sampleRide(ride));
-  server.on('GET /zones', wholeList(zones));
+  server.on('GET /zones', asSinglePage(zones));
   const phone = await startSignedInPhone({ server, world });
   await showApp(phone, `softpedal://rides/${RIDE_ID}`);
   return phone;

@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
@@ -19,7 +19,7 @@ const route = sampleRoute();
 
 async function planRide(answers = {}) {
   const server = serverFor();
-  server.on('GET /routes', wholeList([route]));
+  server.on('GET /routes', asSinglePage([route]));
   server.on(`GET /routes/${route.id}`, route);
   server.on('GET /places/label', ({ params }) => ({
     label: params.lng === SQUARE.lng ? 'Market Square' : 'Hill Top',
@@ -108,7 +108,7 @@ test('a ride is not saved without a meeting point', async () => {
 
 test('a pace band changes the estimate', async () => {
   const paceBands = [{ name: 'Fast', minKmh: 28, maxKmh: 32 }];
-  await planRide({ 'GET /groups': wholeList([sampleGroup({ paceBands })]) });
+  await planRide({ 'GET /groups': asSinglePage([sampleGroup({ paceBands })]) });
   await chooseRoute();
   await screen.findByText(/1\sh\s15/);
   await press('Group', 'radio');
@@ -150,7 +150,7 @@ test('a meeting point inside my zone is not saved unless I agree', async () => {
     radiusM: 200,
   };
   const { runtime, server } = await planRide({
-    'GET /zones': wholeList([zone]),
+    'GET /zones': asSinglePage([zone]),
   });
   const { confirm } = runtime.device.dialogs;
   confirm.mockResolvedValue(false);

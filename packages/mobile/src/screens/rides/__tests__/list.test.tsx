@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleRide } from '../../../../dev/testing/records/rides';
@@ -20,7 +20,7 @@ async function openRides(answer, world = {}) {
 const only =
   (scope, when, ride) =>
   ({ params }) =>
-    wholeList(params.scope === scope && params.when === when ? [ride] : []);
+    asSinglePage(params.scope === scope && params.when === when ? [ride] : []);
 
 test('a past ride shows how far I rode', async () => {
   const ride = sampleRide({ state: 'finished', myDistanceM: 42_300 });
@@ -61,7 +61,7 @@ test('public rides are listed once the location is granted', async () => {
 });
 
 test('the search for public rides sends only a rough position', async () => {
-  const server = await openRides(wholeList([]), {
+  const server = await openRides(asSinglePage([]), {
     position: { lat: 50.12345, lng: 8.6789 },
   });
   await press('Public nearby', 'radio');

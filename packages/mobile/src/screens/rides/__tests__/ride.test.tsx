@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
@@ -36,7 +36,7 @@ function openRideWithCafe(opening) {
   const stop = sampleStop({ opening: { ...sampleStop().opening, ...opening } });
   return openRide(
     { route, routeId: route.id },
-    { [`GET /routes/${route.id}`]: route, 'GET /pois': wholeList([stop]) }
+    { [`GET /routes/${route.id}`]: route, 'GET /pois': asSinglePage([stop]) }
   );
 }
 
@@ -123,7 +123,7 @@ test('Everyone home names the rider who has gone silent', async () => {
   await openRide(
     { state: 'active' },
     {
-      [`GET ${PATH}/home`]: wholeList([
+      [`GET ${PATH}/home`]: asSinglePage([
         check(MAYA, 'finished'),
         check(TOM, 'silent'),
       ]),

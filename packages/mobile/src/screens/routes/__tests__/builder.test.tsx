@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
@@ -101,7 +101,7 @@ test('a stop that a crowded list leaves out is shown on request', async () => {
   const inOneTown = Array.from({ length: 13 }, (_, index) =>
     sampleStop({ id: `stop-${index}`, name: `Café ${index}` })
   );
-  server.on('POST /pois/along', wholeList(inOneTown));
+  server.on('POST /pois/along', asSinglePage(inOneTown));
   await tapMap(SQUARE, MILL);
   await screen.findByText('Café 0');
   expect(screen.queryByText('Café 1')).toBeNull();
@@ -143,7 +143,7 @@ test('a second try corrects a first one that arrived unanswered', async () => {
 test('a route through my zone is not made public unless I agree', async () => {
   const server = serverFor();
   const home = { id: STOP_ID, name: 'Home', lat: 50.05, lng: 8, radiusM: 200 };
-  server.on('GET /zones', wholeList([home]));
+  server.on('GET /zones', asSinglePage([home]));
   const confirm = jest.fn(async () => false);
   await openBuilder({ server, device: { dialogs: { confirm } } });
   await tapMap(SQUARE, MILL);

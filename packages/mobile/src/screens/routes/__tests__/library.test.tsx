@@ -1,4 +1,4 @@
-import { LIMITS, wholeList } from '@softpedal/shared';
+import { LIMITS, asSinglePage } from '@softpedal/shared';
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { TOM } from '../../../../dev/testing/records/rides';
@@ -45,7 +45,7 @@ async function save() {
 
 test('an empty list says so', async () => {
   const { server } = await openLibrary();
-  server.on('GET /routes', wholeList([]));
+  server.on('GET /routes', asSinglePage([]));
   await press('Community', 'radio');
   expect(await screen.findByText('No community routes yet')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleProfile } from '../../../../dev/testing/records/safety';
@@ -14,12 +14,12 @@ const TOM = sampleProfile();
 async function open(path, standing = {}) {
   const phone = await startSignedInPhone();
   const tom = { ...TOM, ...standing };
-  phone.server.on(/^GET \/(follow|blocks)/, wholeList([]));
+  phone.server.on(/^GET \/(follow|blocks)/, asSinglePage([]));
   phone.server.on(/^(POST|PUT|PATCH|DELETE) \/(follow|blocks)/, {});
-  phone.server.on('GET /riders', wholeList([tom]));
+  phone.server.on('GET /riders', asSinglePage([tom]));
   phone.server.on(`GET /riders/${TOM.id}`, tom);
   if (tom.theirFollow === 'requested')
-    phone.server.on('GET /followers/requests', wholeList([tom]));
+    phone.server.on('GET /followers/requests', asSinglePage([tom]));
   await showApp(phone, `softpedal://${path}`);
   return phone;
 }

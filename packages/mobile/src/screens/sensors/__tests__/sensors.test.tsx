@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { pairBothSensors } from '../../../../dev/testing/records/account';
 import {
@@ -18,7 +18,7 @@ const FROM_OLD_PHONE = {
 
 async function scan({ world = {}, onAccount = [] } = {}) {
   const phone = await startSignedInPhone({ world });
-  phone.server.on('GET /sensors', wholeList(onAccount));
+  phone.server.on('GET /sensors', asSinglePage(onAccount));
   phone.server.on(/^(PUT|DELETE) \/sensors/, {});
   await showApp(phone);
   await press('Settings');

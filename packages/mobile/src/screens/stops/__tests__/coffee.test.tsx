@@ -1,4 +1,4 @@
-import { wholeList } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
@@ -21,8 +21,8 @@ async function openCoffee(stopChanges = {}, options = {}) {
   const phone = await startPlanningPhone(options);
   const stop = sampleStop(stopChanges);
   const ride = sampleRide({ routeId: ROUTE_ID, route: sampleRoute() });
-  phone.server.on('GET /rides', wholeList([ride]));
-  phone.server.on('GET /pois', wholeList([stop]));
+  phone.server.on('GET /rides', asSinglePage([ride]));
+  phone.server.on('GET /pois', asSinglePage([stop]));
   phone.server.on(`GET /pois/${STOP_ID}`, stop);
   await showApp(phone);
   await openTab('Coffee');

@@ -14,7 +14,7 @@ import {
 import { ApiError } from '../../../helpers/errors';
 import type { TripLeg } from './answers';
 import { cuesOf, toSteps, type Cue } from './cues';
-import { asStored } from './points';
+import { roundToPolyline } from './points';
 import {
   mergeStretches,
   stretchesOf,
@@ -50,7 +50,7 @@ export async function courseOf(
   valhalla: Valhalla,
   leg: TripLeg
 ): Promise<Course> {
-  const points = decodeLine(leg.shape, 6).map(asStored);
+  const points = decodeLine(leg.shape, 6).map(roundToPolyline);
   return {
     points,
     cues: cuesOf(leg.maneuvers, distancesAlong(points)),

@@ -54,7 +54,7 @@ function findPass(
 }
 
 /** For each cue and stretch end: from metres along the road to metres along the line. */
-function lineUp(
+function alignToLine(
   road: Course,
   line: Line,
   startM: number,
@@ -93,7 +93,7 @@ async function matchPart(
   for (const leg of await valhalla.match(marks)) {
     const road = await courseOf(valhalla, leg);
     const startM = (found.cues.at(-1) ?? first).alongM;
-    const onLine = lineUp(road, line, startM, last.alongM);
+    const onLine = alignToLine(road, line, startM, last.alongM);
     for (const cue of road.cues) {
       const alongM = onLine.get(cue.alongM);
       if (alongM !== undefined) found.cues.push({ ...cue, alongM });

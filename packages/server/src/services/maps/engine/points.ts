@@ -3,7 +3,7 @@
 import { metresBetween, pointBetween, type LatLng } from '@softpedal/shared';
 
 /** As a polyline holds it, so that our distances are the phone's too. */
-export function asStored({ lat, lng }: LatLng): LatLng {
+export function roundToPolyline({ lat, lng }: LatLng): LatLng {
   return { lat: Math.round(lat * 1e5) / 1e5, lng: Math.round(lng * 1e5) / 1e5 };
 }
 
@@ -14,7 +14,7 @@ export function densify(points: LatLng[], gapM: number): LatLng[] {
     if (!to) return [from];
     const count = Math.ceil(metresBetween(from, to) / gapM);
     return Array.from({ length: count }, (_, step) =>
-      asStored(pointBetween(from, to, step / count))
+      roundToPolyline(pointBetween(from, to, step / count))
     );
   });
 }

@@ -5,12 +5,12 @@ import { ApiError } from '../../../helpers/errors';
 import { lengthOf, refuseIfTooLong } from './course';
 import type { GivenLine } from './givenLine';
 import { parseGpx, type GpxLine, type GpxPoint } from './parseGpx';
-import { asStored, thin } from './points';
+import { roundToPolyline, thin } from './points';
 
 /** A wider gap is no pause in one ride, and we draw no straight line over it. */
 const JOIN_WITHIN_M = 500;
 /** With more, the line could not be sent back in one JSON body to be saved. */
-const MOST_POINTS = 50_000;
+const MAX_POINTS = 50_000;
 
 function areClose(one?: GpxPoint, other?: GpxPoint): boolean {
   return !!one && !!other && metresBetween(one, other) <= JOIN_WITHIN_M;
@@ -57,13 +57,13 @@ export async function readGpx(file: Uint8Array): Promise<GivenLine> {
   }
 
   const all = lines.flat(2);
-  const lengthM = lengthOf(all.map(asStored));
+  const lengthM = lengthOf(all.map(roundToPolyline));
   if (lengthM === 0) {
     throw new ApiError('gpx_empty', 'The file holds no track or route.');
   }
   refuseIfTooLong(lengthM);
   const points =
-    all.length > MOST_POINTS ? thin(all, lengthM / MOST_POINTS) : all;
+    all.length > MAX_POINTS ? thin(all, lengthM / MAX_POINTS) : all;
   return {
     polyline: encodeLine(points),
     elevations: points.map(point => point.height),

@@ -22,7 +22,7 @@ function reachOf({ inbound_reach, outbound_reach }: Candidate): number {
 }
 
 /** A tap between a street and somebody's drive means the street. */
-function remotenessOf(road: Candidate): number {
+function snapCostOf(road: Candidate): number {
   return road.distance + (isSideWay(road) ? SIDE_WAY_M : 0);
 }
 
@@ -30,7 +30,7 @@ function bestOf(roads: Candidate[]): Candidate | undefined {
   return roads
     .filter(({ distance }) => distance <= SNAP_WITHIN_M)
     .sort(
-      (a, b) => reachOf(b) - reachOf(a) || remotenessOf(a) - remotenessOf(b)
+      (a, b) => reachOf(b) - reachOf(a) || snapCostOf(a) - snapCostOf(b)
     )[0];
 }
 
@@ -40,7 +40,7 @@ export async function snapToRoad(
 ): Promise<LatLng | null> {
   let road = bestOf(await valhalla.roadsNear(point, 0));
   if (road && isSideWay(road)) {
-    const radiusM = Math.ceil(remotenessOf(road));
+    const radiusM = Math.ceil(snapCostOf(road));
     road = bestOf([road, ...(await valhalla.roadsNear(point, radiusM))]);
   }
   return road ? { lat: road.correlated_lat, lng: road.correlated_lon } : null;

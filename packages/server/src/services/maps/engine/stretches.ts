@@ -2,7 +2,7 @@
 
 import { decodeLine, distancesAlong, type RouteNote } from '@softpedal/shared';
 import type { Edge, TripLeg } from './answers';
-import { asStored } from './points';
+import { roundToPolyline } from './points';
 import type { Valhalla } from './valhalla';
 
 const TOUCHING_M = 10;
@@ -42,7 +42,9 @@ export async function stretchesOf(
 ): Promise<Stretch[]> {
   const walked = await valhalla.edgesOf(leg);
   if (!walked) return [];
-  const distances = distancesAlong(decodeLine(walked.shape, 6).map(asStored));
+  const distances = distancesAlong(
+    decodeLine(walked.shape, 6).map(roundToPolyline)
+  );
   return mergeStretches(
     walked.edges.flatMap(edge =>
       kindsOf(edge).map(kind => ({

@@ -16,14 +16,14 @@ import { findSources, type Sources } from './sources';
 import { installTile } from './terrain';
 import { tilesUnderRoads } from './tilesUnderRoads';
 
-type Report = (progress: string) => void;
+type LogProgress = (progress: string) => void;
 
 async function buildFiles(
   { extract, tiles }: Sources,
   folder: string,
-  report: Report
+  logProgress: LogProgress
 ): Promise<void> {
-  report('Checking the extract');
+  logProgress('Checking the extract');
   const needed = await tilesUnderRoads(extract);
   if (needed.length === 0) {
     throw new OperatorError(`${path.basename(extract)} holds no roads.`);
@@ -39,10 +39,10 @@ async function buildFiles(
   await mkdir(folder, { recursive: true });
   for (const [name, file] of tiles) {
     if (!needed.includes(name)) continue;
-    report(`Preparing terrain ${name}`);
+    logProgress(`Preparing terrain ${name}`);
     await installTile(name, file, valhallaPaths(folder).terrain);
   }
-  report('Building the road network');
+  logProgress('Building the road network');
   await buildRoutingTiles(extract, folder);
   await copyFile(extract, extractIn(folder));
 }
@@ -51,12 +51,12 @@ function switchRegion(
   store: RegionStore,
   id: string,
   extract: string,
-  report: Report
+  logProgress: LogProgress
 ): Promise<{ region: Region; replacedId?: string }> {
   return inTransaction(store, async ({ db }) => {
     // Imports take turns, while readers carry on.
     await sql`lock table region in exclusive mode`.execute(db);
-    const { name, bounds } = await loadFeatures(db, extract, report);
+    const { name, bounds } = await loadFeatures(db, extract, logProgress);
     const replaced = await db
       .deleteFrom('region')
       .returning('id')
@@ -72,14 +72,19 @@ function switchRegion(
 export async function importRegion(
   store: RegionStore,
   sourceFolder: string,
-  report: Report
+  logProgress: LogProgress
 ): Promise<Region> {
   const sources = await findSources(sourceFolder);
   const id = randomUUID();
   let unusedId: string | undefined = id;
   try {
-    await buildFiles(sources, regionFolder(store, id), report);
-    const switched = await switchRegion(store, id, sources.extract, report);
+    await buildFiles(sources, regionFolder(store, id), logProgress);
+    const switched = await switchRegion(
+      store,
+      id,
+      sources.extract,
+      logProgress
+    );
     unusedId = switched.replacedId;
     return switched.region;
   } finally {

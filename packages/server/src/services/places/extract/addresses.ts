@@ -2,7 +2,7 @@
 
 import type { Part } from '../words';
 import type { Tags } from './readFeatures';
-import type { Whereabouts } from './towns';
+import type { Locality } from './towns';
 
 export interface Address {
   /** "5 Albert Road", or as much of it as is known. */
@@ -12,7 +12,7 @@ export interface Address {
   settlements: Part[];
 }
 
-export function addressOf(tags: Tags, nearest: Whereabouts): Address {
+export function addressOf(tags: Tags, nearest: Locality): Address {
   const street = tags['addr:street'] ?? tags['addr:place'];
   const towns = [tags['addr:village'], tags['addr:town'], tags['addr:city']];
   return {

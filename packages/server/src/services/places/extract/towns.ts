@@ -16,7 +16,7 @@ const SORTS = [
 ];
 const NEARBY_RADII = 3;
 
-export interface Whereabouts {
+export interface Locality {
   town: string | undefined;
   /** Tells two towns of one name apart. */
   townId: number | undefined;
@@ -24,7 +24,7 @@ export interface Whereabouts {
   nearby: string[];
 }
 
-export type TownFinder = (point: LatLng) => Whereabouts;
+export type TownFinder = (point: LatLng) => Locality;
 
 type NearestFinder = (
   point: LatLng

@@ -1,0 +1,253 @@
+import type { French } from '../languages';
+
+export const groups: French['groups'] = {
+  summary: {
+    public_one: 'Public · {{count}} membre',
+    public_many: 'Public · {{count}} de membres',
+    public_other: 'Public · {{count}} membres',
+    private_one: 'Privé · {{count}} membre',
+    private_many: 'Privé · {{count}} de membres',
+    private_other: 'Privé · {{count}} membres',
+  },
+  memberCount_one: '{{count}} membre',
+  memberCount_many: '{{count}} de membres',
+  memberCount_other: '{{count}} membres',
+  list: {
+    mine: 'Mes groupes',
+    discover: 'Découvrir',
+    search: 'Rechercher un groupe public',
+    create: 'Créer un groupe',
+    empty: {
+      mine: 'Aucun groupe',
+      discover: 'Aucun groupe à découvrir',
+      search: 'Aucun groupe trouvé',
+    },
+    advice: {
+      mine: 'Rejoignez votre club avec son invitation, trouvez-en un dans «\u00a0Découvrir\u00a0» ou créez le vôtre.',
+      discover:
+        'Les groupes publics que vous n’avez pas rejoints apparaissent ici.',
+      search:
+        'Essayez avec moins de mots. Un groupe privé demande une invitation.',
+    },
+  },
+  tabs: {
+    feed: 'Fil',
+    channels: 'Salons',
+    members: 'Membres',
+    rides: 'Sorties',
+    goals: 'Objectifs',
+  },
+  details: {
+    admin: 'Réglages du groupe',
+    member: 'À propos du groupe',
+    notAdmin: 'Vous n’êtes plus admin de ce groupe.',
+  },
+  editor: {
+    newTitle: 'Nouveau groupe',
+    editTitle: 'Modifier les infos',
+    create: 'Créer le groupe',
+    name: 'Nom du groupe',
+    description: 'Description',
+    descriptionHint: 'Où et quand vous roulez, et qui peut venir',
+    public: {
+      title: 'Public',
+      detail:
+        'Tout le monde peut le trouver, le rejoindre, puis lire son fil et ses salons.',
+    },
+    private: {
+      title: 'Privé',
+      detail: 'Il faut une invitation pour le rejoindre.',
+    },
+  },
+  leave: {
+    title: 'Quitter le groupe',
+    question: 'Quitter {{name}}\u00a0?',
+    warning:
+      'Vous ne verrez plus son fil, ses salons ni ses sorties de groupe.',
+    confirm: 'Quitter',
+  },
+  delete: {
+    title: 'Supprimer le groupe',
+    question: 'Supprimer {{name}}\u00a0?',
+    warning:
+      'Son fil et ses salons seront supprimés pour tous les membres. C’est irréversible.',
+    confirm: 'Supprimer',
+  },
+  invite: {
+    title: 'Inviter des cyclistes',
+    qrCode: 'QR code de l’invitation',
+    validUntil:
+      'Jusqu’au {{day}} à {{time}}, toute personne ayant cette invitation peut rejoindre le groupe.',
+    copy: 'Copier le lien',
+    copied: 'Lien copié',
+    share: 'Partager',
+    text: 'Rejoignez {{name}} sur Softpedal\u00a0: {{url}}',
+    reset: 'Renouveler l’invitation',
+    resetQuestion: 'Renouveler l’invitation\u00a0?',
+    resetWarning:
+      'Le lien et le QR code déjà partagés ne fonctionneront plus. Les membres restent dans le groupe.',
+    expired: 'L’invitation a expiré',
+    expiredAdvice:
+      'Renouvelez-la pour obtenir un lien et un QR code valables 14 jours.',
+  },
+  scan: {
+    title: 'Rejoindre sur invitation',
+    ways: 'Scannez un QR code, ou saisissez un code ou un lien',
+    aim: 'Visez le QR code du groupe',
+    field: 'Code ou lien d’invitation',
+    find: 'Trouver le groupe',
+    notAnInvite: 'Ce QR code n’est pas une invitation Softpedal.',
+    again: 'Réessayer de scanner',
+    refused: {
+      title: 'L’appareil photo est désactivé',
+      message:
+        'Autorisez-le dans les réglages pour scanner, ou saisissez le code ci-dessous.',
+    },
+    noCamera: {
+      title: 'Aucun appareil photo trouvé',
+      message: 'Saisissez le code affiché sous le QR code.',
+    },
+  },
+  join: {
+    title: 'Invitation au groupe',
+    confirm: 'Rejoindre le groupe',
+    open: 'Ouvrir le groupe',
+    alreadyIn: 'Vous êtes déjà membre.',
+    expires: 'Cette invitation expire le {{day}}',
+    another: 'Utiliser une autre invitation',
+    benefits:
+      'Rejoignez-le pour voir son fil, ses salons et toutes ses sorties.',
+  },
+  members: {
+    search: 'Rechercher un membre',
+    noMatch: 'Aucun membre ne porte ce nom.',
+    joined: 'Membre depuis le {{date}}',
+    owner: 'Responsable',
+    admin: 'Admin',
+    manage: 'Gérer {{name}}',
+    promote: 'Nommer admin',
+    demote: 'Retirer le rôle d’admin',
+    stepDown: 'Ne plus être admin',
+    stepDownQuestion: 'Quitter votre rôle d’admin\u00a0?',
+    remove: 'Retirer du groupe',
+    removeQuestion: 'Retirer {{name}}\u00a0?',
+    removeWarning:
+      'Cette personne perd aussitôt l’accès. Pour la réadmettre, renouvelez l’invitation et envoyez-lui la nouvelle.',
+  },
+  channels: {
+    manage: 'Gérer les salons',
+    intro:
+      'Les membres les voient dans cet ordre. Touchez-en un pour le renommer ou le supprimer.',
+    new: 'Nouveau salon',
+    name: 'Nom du salon',
+    moveUp: 'Monter {{name}}',
+    moveDown: 'Descendre {{name}}',
+    delete: 'Supprimer le salon',
+    deleteQuestion: 'Supprimer {{name}}\u00a0?',
+    deleteWarning: 'Ses messages seront supprimés pour tous les membres.',
+  },
+  pace: {
+    title: 'Allures',
+    intro:
+      'Une sortie annonce son allure, pour que chacun sache à quoi s’attendre. Les allures peuvent se toucher, mais pas se chevaucher.',
+    name: 'Nom de l’allure',
+    newName: 'Allure {{number}}',
+    minKmh: 'Vitesse minimale',
+    maxKmh: 'Vitesse maximale',
+    add: 'Ajouter une allure',
+    remove: 'Retirer {{name}}',
+    mendFirst: 'Vérifiez {{band}} avant d’enregistrer.',
+  },
+  rides: {
+    plan: 'Planifier une sortie',
+    upcoming: { label: 'À venir', empty: 'Aucune sortie prévue' },
+    past: { label: 'Passées', empty: 'Aucune sortie passée' },
+    advice: 'Chaque membre peut planifier une sortie pour le groupe.',
+    public: 'Sorties publiques',
+    nonePublic: 'Aucune n’est prévue pour le moment.',
+  },
+  goal: {
+    target: 'Objectif hebdo',
+    field: 'Distance ({{unit}})',
+    hint: 'Pour l’ensemble des membres, du lundi au dimanche.',
+    of: 'sur {{distance}}',
+    reached: 'Objectif atteint. Vous avez roulé {{mine}}.',
+    riders: 'Qui a roulé',
+    you: 'Vous',
+    share: '{{percent}}\u00a0% de l’objectif',
+    advice: 'Les sorties terminées des membres comptent pour l’objectif.',
+    thisWeek: {
+      label: 'Cette semaine',
+      short: 'Encore {{left}}. Vous avez roulé {{mine}}.',
+      empty: 'Personne n’a encore roulé',
+      switch: 'Voir la semaine dernière',
+    },
+    lastWeek: {
+      label: 'Semaine dernière',
+      short: 'Il a manqué {{left}}. Vous avez roulé {{mine}}.',
+      empty: 'Personne n’a roulé cette semaine-là',
+      switch: 'Voir cette semaine',
+    },
+  },
+  feed: {
+    empty: 'Aucune publication',
+    advice: 'Publiez une photo, ou partagez une sortie depuis son résumé.',
+    when: '{{day}}, {{time}}',
+    options: 'Options de la publication',
+    by: 'Publié par {{name}}',
+    delete: 'Supprimer la publication',
+    deleteQuestion: 'Supprimer cette publication\u00a0?',
+    deleteWarning: 'Elle disparaîtra du fil pour tous les membres.',
+    waiting: 'En attente d’envoi',
+    notSent: 'Échec de l’envoi',
+    discard: 'Abandonner la publication',
+    discardQuestion: 'Abandonner cette publication\u00a0?',
+    moreStorage: 'Obtenir plus d’espace',
+    sharesRide: 'Votre sortie apparaîtra ici une fois envoyée.',
+    noTrack: '{{title}}\u00a0: la trace n’est pas disponible.',
+    distance: 'Distance',
+    climb: 'Dénivelé',
+    time: 'En selle',
+  },
+  post: {
+    title: 'Nouvelle publication',
+    caption: 'Texte',
+    captionHint: 'Comment s’est passée la sortie\u00a0?',
+    pick: 'Galerie',
+    take: 'Photo',
+    removePhoto: 'Retirer la photo {{number}}',
+    full: 'Une publication peut contenir jusqu’à {{most}} photos.',
+    confirm: 'Publier',
+  },
+  share: {
+    title: 'Partager au groupe',
+    joinFirst:
+      'Rejoignez un groupe ou créez-en un dans l’onglet Groupes, puis partagez cette sortie.',
+    withPhotos_one: 'Inclure ma photo',
+    withPhotos_many: 'Inclure {{count}} de photos',
+    withPhotos_other: 'Inclure {{count}} photos',
+    privacy:
+      'Les membres verront où vous avez roulé, sauf dans vos zones protégées.',
+    confirm: 'Partager',
+    onItsWay: 'Votre sortie est en route vers {{name}}.',
+  },
+  report: {
+    titles: {
+      message: 'Signaler le message',
+      post: 'Signaler la publication',
+      rider: 'Signaler cette personne',
+    },
+    intro:
+      'Quel est le problème\u00a0? La personne ne saura pas qui a fait le signalement.',
+    reasons: {
+      spam: 'Spam ou arnaque',
+      harassment: 'Harcèlement ou haine',
+      inappropriate: 'Contenu sexuel ou violent',
+      privacy: 'Atteinte à la vie privée',
+      other: 'Autre chose',
+    },
+    note: 'Précisions (facultatif)',
+    send: 'Envoyer le signalement',
+    sent: 'Merci. Votre signalement a été envoyé.',
+  },
+};

@@ -1,0 +1,35 @@
+// Keeps a ride and its route in the cache, from the server or the phone's copy.
+
+import type { Unsubscribe } from '@softpedal/shared';
+import { selectRide } from '../../services/liveRides';
+import { ridesApi } from '../../services/rides';
+import { routesApi } from '../../services/routes';
+import type { Core } from '../createCore';
+
+export function keepRideCached(
+  { listen, store }: Core,
+  rideId: string
+): Unsubscribe {
+  const { getRide } = ridesApi.endpoints;
+  const { getRoute } = routesApi.endpoints;
+  const ride = store.dispatch(getRide.initiate(rideId));
+  let route: { arg: string; unsubscribe(): void } | null = null;
+
+  function holdRoute(): void {
+    const routeId = selectRide(store.getState(), rideId)?.routeId;
+    if (routeId === route?.arg) return;
+    route?.unsubscribe();
+    route = routeId ? store.dispatch(getRoute.initiate(routeId)) : null;
+  }
+
+  holdRoute();
+  const stopListening = listen({
+    matcher: getRide.matchFulfilled,
+    effect: holdRoute,
+  });
+  return () => {
+    stopListening();
+    ride.unsubscribe();
+    route?.unsubscribe();
+  };
+}

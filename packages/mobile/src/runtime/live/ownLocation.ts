@@ -1,0 +1,28 @@
+// The rider's own row in the group, from the recorder and not from the server.
+
+import type { OwnLocation, RiderStatus } from '@softpedal/shared';
+import { selectReadings } from '../../store/readings';
+import { selectRecording } from '../../store/recording';
+import type { RootState } from '../../store/reducer';
+import { selectMySos } from '../../store/safety';
+
+function selectOwnStatus(state: RootState, rideId: string): RiderStatus {
+  if (selectMySos(state)?.rideId === rideId) return 'sos';
+  if (selectRecording(state)?.phase === 'paused') return 'paused';
+  return selectReadings(state).stopped ? 'stopped' : 'riding';
+}
+
+/** Someone who only watches counts as finished: in no bunch and no roll call. */
+export function selectOwnLocation(
+  state: RootState,
+  rideId: string
+): OwnLocation {
+  if (selectRecording(state)?.rideId !== rideId) {
+    return { status: 'finished', fix: null };
+  }
+  const { fix, speedKmh } = selectReadings(state);
+  return {
+    status: selectOwnStatus(state, rideId),
+    fix: fix && { ...fix, speedKmh },
+  };
+}

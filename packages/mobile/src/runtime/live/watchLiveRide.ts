@@ -1,0 +1,93 @@
+// Follows the group on one ride. Its state holds Maps and changes with every
+// frame, so it lives here, and only its view goes to the store.
+
+import {
+  moveGroupToRoute,
+  startLiveGroup,
+  updateLiveGroup,
+  viewLiveGroup,
+  type LiveRider,
+  type Unsubscribe,
+} from '@softpedal/shared';
+import { selectRegroupPoints } from '../../outbox/regroupPoints';
+import { selectPreparedRoute } from '../../services/liveRides';
+import { selectIsOffline } from '../../store/connection';
+import { viewChanged } from '../../store/live';
+import type { Core } from '../createCore';
+import { raiseAlerts } from './alerts';
+import { keepRideCached } from './keepRideCached';
+import { selectOwnLocation } from './ownLocation';
+
+export interface WatchedRide {
+  /** Takes in the riders of a `location` frame. */
+  hear(riders: LiveRider[]): void;
+  /** Takes in my latest fix and the passing of time. */
+  advance(): void;
+  /** Advances, and puts the view in the store. */
+  publish(): void;
+  stop: Unsubscribe;
+}
+
+export function watchLiveRide(
+  core: Core,
+  myId: string,
+  rideId: string
+): WatchedRide {
+  const { device, http, store } = core;
+  const snapshot = new AbortController();
+  let group = startLiveGroup(myId, null);
+
+  function update(riders?: LiveRider[], isOnline = group.isOnline): void {
+    const state = store.getState();
+    const route = selectPreparedRoute(state, rideId);
+    if (route !== group.route) group = moveGroupToRoute(group, route);
+    const news = {
+      riders,
+      mine: selectOwnLocation(state, rideId),
+      isOnline: isOnline && !selectIsOffline(state),
+    };
+    group = updateLiveGroup(group, news, device.clock.now());
+    raiseAlerts(core, rideId, group);
+  }
+
+  /** The first frame after a reconnect has everyone whom I may still see. */
+  function withdrawnFrom(everyone: LiveRider[]): LiveRider[] {
+    const present = new Set(everyone.map(({ userId }) => userId));
+    const t = device.clock.now();
+    return [...group.riders.keys()]
+      .filter(userId => !present.has(userId))
+      .map(userId => ({ userId, status: 'notSharing', ageMs: 0, t }));
+  }
+
+  // The socket sent everyone when it joined, which may have been long ago.
+  // If this fails, each rider appears with their next frame instead.
+  http
+    .request<{ riders: LiveRider[] }>({
+      url: `/rides/${rideId}/live`,
+      signal: snapshot.signal,
+    })
+    .then(
+      ({ riders }) =>
+        update(riders.filter(({ userId }) => !group.riders.has(userId))),
+      () => null
+    );
+  const release = keepRideCached(core, rideId);
+
+  return {
+    hear(riders) {
+      const withdrawn = group.isOnline ? [] : withdrawnFrom(riders);
+      update([...riders, ...withdrawn], true);
+    },
+    advance: () => update(),
+    publish() {
+      update();
+      const points = selectRegroupPoints(store.getState(), rideId);
+      const view = viewLiveGroup(group, device.clock.now(), points);
+      store.dispatch(viewChanged({ rideId, view }));
+    },
+    stop() {
+      snapshot.abort();
+      release();
+    },
+  };
+}

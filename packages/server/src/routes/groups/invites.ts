@@ -1,0 +1,49 @@
+// Invites. The code is the key, so its preview and its page need no sign-in.
+
+import { ERROR_STATUS, idParams } from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { ApiError } from '../../helpers/errors';
+import { deadInvitePage, invitePage } from '../../pages/invitePage';
+import { browserLanguage } from '../../pages/page';
+import { previewInvite, resetInvite } from '../../services/groups/invites';
+
+export function openInviteRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/invites/:code', async ({ params }, response) => {
+    response.set('Cache-Control', 'no-store');
+    response.json(await previewInvite(context, params.code));
+  });
+
+  router.get('/join/:code', async (request, response) => {
+    const language = browserLanguage(request);
+    response.set('Cache-Control', 'no-store');
+    try {
+      const invite = await previewInvite(context, request.params.code);
+      response.send(invitePage(language, invite));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const cause = error.code === 'invite_expired' ? 'expired' : 'unknown';
+      response
+        .status(ERROR_STATUS[error.code])
+        .send(deadInvitePage(language, cause));
+    }
+  });
+
+  return router;
+}
+
+export function inviteRoutes(context: Context): Router {
+  const router = Router();
+
+  router.post(
+    '/groups/:id/invite/reset',
+    async ({ userId, params }, response) => {
+      const { id } = idParams.parse(params);
+      response.json(await resetInvite(context, userId, id));
+    }
+  );
+
+  return router;
+}

@@ -1,0 +1,58 @@
+// Who is in a group: joining, leaving, roles and removal.
+
+import {
+  idField,
+  idParams,
+  joinRequest,
+  memberChanges,
+  memberListQuery,
+} from '@softpedal/shared';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { joinByInvite, joinGroup } from '../../services/groups/joining';
+import { removeMember } from '../../services/groups/leaving';
+import { listMembers, updateMember } from '../../services/groups/members';
+
+const memberParams = idParams.extend({ memberId: idField });
+
+export function memberRoutes(context: Context): Router {
+  const router = Router();
+
+  router.post('/groups/join', async ({ userId, body }, response) => {
+    const { inviteCode } = joinRequest.parse(body);
+    response.json(await joinByInvite(context, userId, inviteCode));
+  });
+
+  router.post('/groups/:id/join', async ({ userId, params }, response) => {
+    response.json(await joinGroup(context, userId, idParams.parse(params).id));
+  });
+
+  router.post('/groups/:id/leave', async ({ userId, params }, response) => {
+    await removeMember(context, userId, idParams.parse(params).id, userId);
+    response.sendStatus(204);
+  });
+
+  router.get(
+    '/groups/:id/members',
+    async ({ userId, params, query }, response) => {
+      const { id } = idParams.parse(params);
+      const search = memberListQuery.parse(query);
+      response.json(await listMembers(context, userId, id, search));
+    }
+  );
+
+  router
+    .route('/groups/:id/members/:memberId')
+    .patch(async ({ userId, params, body }, response) => {
+      const { id, memberId } = memberParams.parse(params);
+      const changes = memberChanges.parse(body);
+      response.json(await updateMember(context, userId, id, memberId, changes));
+    })
+    .delete(async ({ userId, params }, response) => {
+      const { id, memberId } = memberParams.parse(params);
+      await removeMember(context, userId, id, memberId);
+      response.sendStatus(204);
+    });
+
+  return router;
+}

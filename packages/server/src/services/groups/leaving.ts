@@ -1,0 +1,104 @@
+// Leaving a group, or being removed from it. Access ends at once.
+
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
+import { lockGroup, lockMember, requireMember } from './access';
+import { announceMembership, memberIdsOf } from './announceToGroup';
+import { announceRides, takeOffRides } from './groupRides';
+import { dissolveGroup } from './groups';
+import { setRole, stepDown, successorOf } from './succession';
+
+async function endMembership(
+  context: Context,
+  userId: string,
+  groupId: string
+): Promise<void> {
+  await stepDown(context, userId, groupId);
+  await context.db
+    .deleteFrom('memberships')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Gives the rides that the rider was taken off. */
+async function leaveGroup(
+  context: Context,
+  userId: string,
+  groupId: string,
+  { wasRemoved }: { wasRemoved: boolean }
+): Promise<string[]> {
+  const { db } = context;
+  await endMembership(context, userId, groupId);
+  const rideIds = await takeOffRides(context, userId, groupId);
+
+  // Barring the code for them alone leaves the club's posters working.
+  const barredCode = wasRemoved
+    ? db
+        .selectFrom('groupInvites')
+        .select('code')
+        .where('groupId', '=', groupId)
+    : null;
+  await db
+    .insertInto('departures')
+    .values({ groupId, userId, rideIds, barredCode })
+    .execute();
+  return rideIds;
+}
+
+/** A rider who removes themselves is leaving, and may come back. */
+export async function removeMember(
+  context: Context,
+  userId: string,
+  groupId: string,
+  memberId: string
+): Promise<void> {
+  const wasRemoved = memberId !== userId;
+  const rideIds = await inTransaction(context, async context => {
+    if (wasRemoved) {
+      await lockMember(context, userId, groupId, memberId);
+    } else {
+      await lockGroup(context, groupId);
+      await requireMember(context, userId, groupId);
+    }
+    return leaveGroup(context, memberId, groupId, { wasRemoved });
+  });
+  await announceRides(context, rideIds);
+  await announceMembership(context, groupId, [memberId]);
+}
+
+async function handOn(
+  context: Context,
+  userId: string,
+  groupId: string
+): Promise<void> {
+  await lockGroup(context, groupId);
+  const successor = await successorOf(context, userId, groupId);
+  if (!successor) return dissolveGroup(context, groupId);
+  await setRole(context, successor.userId, groupId, 'admin');
+  await endMembership(context, userId, groupId);
+}
+
+/**
+ * For deleting an account: hands each group on, or deletes an empty one. Gives
+ * the members left behind, for the caller to tell once it has committed.
+ */
+export function leaveAllGroups(
+  context: Context,
+  userId: string
+): Promise<string[]> {
+  return inTransaction(context, async context => {
+    const memberships = await context.db
+      .selectFrom('memberships')
+      .select('groupId')
+      .where('userId', '=', userId)
+      .orderBy('groupId')
+      .execute();
+    const leftBehind: string[][] = [];
+    for (const { groupId } of memberships) {
+      await handOn(context, userId, groupId);
+      leftBehind.push(await memberIdsOf(context, groupId));
+    }
+    return [...new Set(leftBehind.flat())];
+  });
+}

@@ -1,0 +1,106 @@
+// Posting to a group's feed, and taking a post down.
+
+import type { NewPost, Post } from '@softpedal/shared';
+import type { Context, BaseContext } from '../../context';
+import { inTransaction } from '../../db/database';
+import { idTaken, notFound } from '../../helpers/errors';
+import { requireAdmin, requireMember } from './access';
+import { announceToGroup } from './announceToGroup';
+import { getPost } from './feed';
+import { hasRidden } from './groupRides';
+
+async function attachOwnPhotos(
+  { db }: Context,
+  userId: string,
+  postId: string,
+  mediaIds: string[]
+): Promise<void> {
+  if (mediaIds.length === 0) return;
+  const own = await db
+    .selectFrom('media')
+    .select('id')
+    .where('id', 'in', mediaIds)
+    .where('ownerId', '=', userId)
+    .where('kind', '=', 'photo')
+    .execute();
+  if (own.length < mediaIds.length) throw notFound('photo');
+  await db
+    .insertInto('postMedia')
+    .values(
+      mediaIds.map((mediaId, position) => ({ postId, mediaId, position }))
+    )
+    .execute();
+}
+
+/** It may be shared before its Finish has arrived. */
+async function requireOwnTrack(
+  { db }: Context,
+  userId: string,
+  rideId: string
+): Promise<void> {
+  await db
+    .selectFrom('attendees')
+    .select('rideId')
+    .where('rideId', '=', rideId)
+    .where('userId', '=', userId)
+    .where(hasRidden)
+    .executeTakeFirstOrThrow(() => notFound('track'));
+}
+
+export async function createPost(
+  context: Context,
+  userId: string,
+  groupId: string,
+  { mediaIds, ...post }: NewPost
+): Promise<Post> {
+  await requireMember(context, userId, groupId);
+  if (post.rideId) await requireOwnTrack(context, userId, post.rideId);
+
+  await inTransaction(context, async context => {
+    const { db, clock } = context;
+    const created = await db
+      .insertInto('posts')
+      .values({ ...post, groupId, authorId: userId, createdAt: clock.now() })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (created) {
+      return attachOwnPhotos(context, userId, post.id, [...new Set(mediaIds)]);
+    }
+    await db
+      .selectFrom('posts')
+      .select('id')
+      .where(repeat => repeat.and({ id: post.id, groupId, authorId: userId }))
+      .executeTakeFirstOrThrow(() => idTaken('post'));
+  });
+  await announceToGroup(context, groupId, 'posts');
+  return getPost(context, userId, post.id);
+}
+
+/** Whoever wrote it. Its track is no longer shared; its photos stay theirs. */
+export async function removePost(
+  context: Pick<BaseContext, 'db' | 'bus'>,
+  postId: string
+): Promise<void> {
+  const post = await context.db
+    .deleteFrom('posts')
+    .where('id', '=', postId)
+    .returning('groupId')
+    .executeTakeFirst();
+  if (post) await announceToGroup(context, post.groupId, 'posts', 'tracks');
+}
+
+/** An author can take a post back even after leaving its group. */
+export async function deletePost(
+  context: Context,
+  userId: string,
+  postId: string
+): Promise<void> {
+  const { groupId, authorId } = await context.db
+    .selectFrom('posts')
+    .select(['groupId', 'authorId'])
+    .where('id', '=', postId)
+    .executeTakeFirstOrThrow(() => notFound('post'));
+  if (authorId !== userId) await requireAdmin(context, userId, groupId);
+  await removePost(context, postId);
+}
