@@ -44,6 +44,10 @@ const noDevImports = {
   message: 'An entry point hands stand-ins in.',
 };
 
+// Screens are typed by the navigator that lists them, and the store by the
+// cache that it holds.
+const TYPES_FROM_ABOVE = '(navigation/(types|links)|services/api)$';
+
 function layerRules(source, layers) {
   const restrict = (files, ...patterns) => ({
     files: [`${source}/${files}`],
@@ -52,13 +56,17 @@ function layerRules(source, layers) {
   });
   // From a file at this depth, that many `../` lead back to the source folder.
   const restrictAtDepth = depth =>
-    layers.slice(1).map((layer, index) =>
-      restrict(layer + '/*'.repeat(depth), noDevImports, {
-        regex: `^(\\.\\./){${depth}}(${layers.slice(0, index + 1).join('|')})(/|$)`,
-        allowTypeImports: true,
-        message: 'Imports run downwards: see docs/architecture.md.',
-      })
-    );
+    layers.slice(1).map((layer, index) => {
+      const above = layers.slice(0, index + 1).join('|');
+      const upwards = `^(\\.\\./){${depth}}(?=(${above})(/|$))`;
+      const message = 'Imports run downwards: see docs/architecture.md.';
+      return restrict(
+        layer + '/*'.repeat(depth),
+        noDevImports,
+        { regex: `${upwards}(?!${TYPES_FROM_ABOVE})`, message },
+        { regex: upwards + TYPES_FROM_ABOVE, allowTypeImports: true, message }
+      );
+    });
   return [restrict('**', noDevImports), ...[1, 2, 3].flatMap(restrictAtDepth)];
 }
 

@@ -1,4 +1,4 @@
-// What a plan limits, and how the rider's own subscription stands.
+// What a plan limits, and the status of the rider's subscription.
 
 import type { Subscription } from '@softpedal/shared';
 

@@ -1,5 +1,4 @@
-// A route through a town passes dozens of stops at once. This picks a few that
-// are spread along it, for the map and for the first look at the list.
+// Picks a few stops that are spread along a route, since a town has dozens.
 
 import type { Poi } from '@softpedal/shared';
 

@@ -2,7 +2,7 @@
 
 import type { Page } from '@softpedal/shared';
 import { useEffect } from 'react';
-import type { Query } from '../components/states/Loaded';
+import type { Query } from '../services/query';
 
 interface GrowingQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;

@@ -3,7 +3,7 @@
 
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../device/map';
-import { townCamera } from '../helpers/cameras';
+import { townCamera } from '../device/mapCameras';
 import { useGetRegionQuery } from '../services/places';
 import { useMyPosition } from './useMyPosition';
 

@@ -1,8 +1,8 @@
-// One try at delivering an entry, and what becomes of the entry afterwards.
+// Sends one entry once, then marks it delivered, failed or waiting for a retry.
 
 import { isRetryable, toFailure, type Failure } from '../helpers/failure';
-import type { Core } from '../runtime/createCore';
 import { api } from '../services/api';
+import type { Core } from '../services/core';
 import { selectIsOffline } from '../store/connection';
 import {
   entryDelivered,

@@ -2,7 +2,7 @@
 
 import { MINUTE_MS } from '@softpedal/shared';
 import type { Files } from '../device/files';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import type { OutboxEntry } from '../store/outbox';
 import { readBatch } from './sampleFiles';
 

@@ -1,4 +1,5 @@
-// When no position may leave the phone, on the socket or from the outbox.
+// Says when positions must stay on the phone: until its zones are loaded, and
+// while a privacy change waits to upload.
 
 import { selectUnsentEntries } from '../store/outbox';
 import type { RootState } from '../store/reducer';

@@ -3,13 +3,13 @@
 import { newPost, type NewPost } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import type { Client } from '../runtime/startRuntime';
 import { feedPath } from '../services/posts';
 import {
   QUEUE_OF,
   selectUnsentEntries,
   type OutboxEntry,
 } from '../store/outbox';
+import type { Client } from './client';
 
 /** The one part of a post that is typed. */
 export const captionForm = z.object({ caption: newPost.shape.caption });

@@ -3,8 +3,8 @@
 import { mediaPath, type MediaKind } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import type { TemporaryFile } from '../device/media';
-import type { Client } from '../runtime/startRuntime';
 import { mediaFileName } from '../services/mediaFiles';
+import type { Client } from './client';
 
 interface NewMedia {
   kind: MediaKind;

@@ -1,9 +1,9 @@
 // "SOS" and "I'm OK" as outbox entries.
 
-import type { Client } from '../runtime/startRuntime';
 import { QUEUE_OF, selectUnsentEntries, type NewEntry } from '../store/outbox';
 import { selectRecording } from '../store/recording';
 import { selectEverySos } from '../store/safety';
+import type { Client } from './client';
 
 /**
  * The rider's latest word replaces an unsent one on the same ride. So nothing

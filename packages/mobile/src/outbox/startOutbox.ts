@@ -5,7 +5,7 @@
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { backoffMs } from '../helpers/backoff';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import { selectIsSignedIn } from '../store/account';
 import { connected } from '../store/connection';
 import {
@@ -19,10 +19,10 @@ import {
   type OutboxEntry,
   type QueueName,
 } from '../store/outbox';
+import { attemptDelivery } from './attemptDelivery';
 import { isUrgent, nextEntry } from './nextEntry';
 import { selectHoldsPositions } from './positionHold';
 import { retryWhenStorageGrows } from './storageRetry';
-import { attemptDelivery } from './attemptDelivery';
 
 const URGENT_RETRY_MS = 3 * SECOND_MS;
 

@@ -1,7 +1,7 @@
-// Tries again what the plan had no room for, after an upgrade or a clear-out.
+// Retries uploads that the plan refused, once the rider has more free storage.
 
 import { TIER_LIMITS } from '@softpedal/shared';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import { selectUnsentEntries } from '../store/outbox';
 import type { RootState } from '../store/reducer';
 

@@ -1,4 +1,4 @@
-// The outbox as riders think of it: all the calls of one ride are one upload.
+// Groups the outbox's entries for the Uploads screen: one ride is one upload.
 
 import { createSelector } from '@reduxjs/toolkit';
 import type { UploadState } from '@softpedal/shared';

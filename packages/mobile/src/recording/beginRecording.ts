@@ -1,9 +1,9 @@
-// What Start puts on record. None of it needs a signal or a fix.
+// Stores a new recording and queues its Start. It needs no signal and no fix.
 
 import type { RideSummary } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import type { Client } from '../outbox/client';
 import { queuePress, queueSoloRide } from '../outbox/rideEvents';
-import type { Client } from '../runtime/startRuntime';
 import { recordingStarted } from '../store/recording';
 
 export type RideToRecord = Pick<RideSummary, 'id' | 'title' | 'solo'>;

@@ -1,9 +1,9 @@
-// What becomes of a fix every five seconds: whether it is recorded, and whether
-// the group gets it or only a heartbeat.
+// Every five seconds, records the latest fix and sends it, or only a heartbeat,
+// to the group.
 
 import { isInsideZone, type Sample } from '@softpedal/shared';
+import type { Client } from '../outbox/client';
 import { selectHoldsPositions } from '../outbox/positionHold';
-import type { Client } from '../runtime/startRuntime';
 import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { selectReadings } from '../store/readings';

@@ -1,7 +1,7 @@
 // Asks a paused rider, once, to resume when they have moved on.
 
 import { metresBetween, type LatLng } from '@softpedal/shared';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { pausePlaced, resumeAsked, type Recording } from '../store/recording';
 import { reminderFor } from './reminders';
 

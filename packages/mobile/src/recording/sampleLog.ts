@@ -10,9 +10,9 @@ import {
   type Sample,
 } from '@softpedal/shared';
 import { createSerialQueue } from '../helpers/serialQueue';
+import type { Client } from '../outbox/client';
 import { queueSamples } from '../outbox/rideEvents';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
-import type { Client } from '../runtime/startRuntime';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';

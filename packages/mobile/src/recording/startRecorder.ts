@@ -10,9 +10,9 @@ import {
   type Sample,
 } from '@softpedal/shared';
 import { createSerialQueue } from '../helpers/serialQueue';
+import type { Client } from '../outbox/client';
 import { queuePress } from '../outbox/rideEvents';
 import { readBatches } from '../outbox/sampleFiles';
-import type { Client } from '../runtime/startRuntime';
 import { selectIsSignedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import {

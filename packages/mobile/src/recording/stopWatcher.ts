@@ -13,7 +13,7 @@ import {
   type StopReminder,
   type TimedPoint,
 } from '@softpedal/shared';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { readingsChanged, selectReadings } from '../store/readings';
 import { reminderFor, reminderId } from './reminders';
 

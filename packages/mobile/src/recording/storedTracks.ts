@@ -2,7 +2,7 @@
 
 import { cleanSamples, trackTotals, type Track } from '@softpedal/shared';
 import { batchFiles, readBatches } from '../outbox/sampleFiles';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import { selectUnsentEntries } from '../store/outbox';
 import { trackForgotten, type StoredTrack } from '../store/recording';
 

@@ -1,5 +1,5 @@
-// The recorder's pulse while it may track. A sleeping phone's timers are not
-// punctual, so fixes and socket frames drive the same clock-comparing tick.
+// Runs the recorder's timed work. A sleeping phone's timers are late, so each fix
+// and socket frame also checks the clock.
 
 import {
   SAMPLE_INTERVAL_MS,
@@ -7,13 +7,13 @@ import {
   sendSlotAt,
   type TimedPoint,
 } from '@softpedal/shared';
+import type { Client } from '../outbox/client';
 import { queueRideChanges } from '../outbox/rideEvents';
-import type { Client } from '../runtime/startRuntime';
 import { frameReceived } from '../store/actions';
 import { readingsChanged, selectReadings } from '../store/readings';
 import { selectRecording, soloRidePlaced } from '../store/recording';
-import { watchGoodFixes, type GoodFix } from './goodFixes';
 import { createFixHandler } from './fixHandler';
+import { watchGoodFixes, type GoodFix } from './goodFixes';
 import { askToResumeIfMoved } from './resumeReminder';
 import type { SampleLog } from './sampleLog';
 import { watchForStops } from './stopWatcher';

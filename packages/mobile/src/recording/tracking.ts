@@ -2,13 +2,13 @@
 // relaunch it takes the ride up again from its files.
 
 import { MINUTE_MS, type Sample } from '@softpedal/shared';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { connected } from '../store/connection';
 import { segmentStarted, type Recording } from '../store/recording';
-import { watchTrackingPermission } from './trackingPermission';
 import { reminderId } from './reminders';
 import { openSampleLog } from './sampleLog';
 import { startTicker, type Ticker } from './ticker';
+import { watchTrackingPermission } from './trackingPermission';
 
 /** After a longer time dead, the way from the last sample may have been driven. */
 const LONGEST_BRIDGED_MS = 15 * MINUTE_MS;

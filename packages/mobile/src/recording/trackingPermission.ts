@@ -1,7 +1,7 @@
-// What the phone lets a recording do: track now, and stay alive in a pocket.
+// Follows the location permission, and keeps Android's ride service running.
 
 import type { Unsubscribe } from '@softpedal/shared';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { readingsChanged } from '../store/readings';
 
 /**

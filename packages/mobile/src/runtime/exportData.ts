@@ -1,6 +1,6 @@
 // Downloads a copy of everything that is the rider's, and offers it to other apps.
 
-import type { Core } from './createCore';
+import type { Core } from '../services/core';
 
 const EXPORT_FILE = 'export/softpedal.zip';
 

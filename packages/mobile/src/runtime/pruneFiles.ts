@@ -2,9 +2,9 @@
 // the server can send again.
 
 import { DAY_MS } from '@softpedal/shared';
+import type { Core } from '../services/core';
 import { COPIES_FOLDER } from '../services/offlineCopies';
 import { selectUnsentEntries } from '../store/outbox';
-import type { Core } from './createCore';
 
 const KEPT_FOR_MS = 60 * DAY_MS;
 

@@ -4,6 +4,7 @@
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { StoreAnswer } from '../device/billing';
 import { isRetryable, toFailure } from '../helpers/failure';
+import type { Core } from '../services/core';
 import { subscriptionApi } from '../services/subscription';
 import {
   checkoutClosed,
@@ -14,7 +15,6 @@ import {
 } from '../store/account';
 import { connected } from '../store/connection';
 import { toastShown } from '../store/toast';
-import type { Core } from './createCore';
 
 const RESEND_MS = 15 * SECOND_MS;
 

@@ -3,13 +3,13 @@
 import { dialledNumber, SECOND_MS, type NewContact } from '@softpedal/shared';
 import type { Fix } from '../device/location';
 import { sosText } from '../helpers/sosText';
+import type { Client } from '../outbox/client';
 import { queueAllClear, queueSos } from '../outbox/sosPresses';
+import type { Core } from '../services/core';
 import { selectUser } from '../store/account';
 import { selectIsOffline } from '../store/connection';
 import { selectFix } from '../store/readings';
 import { selectContacts, selectMySos } from '../store/safety';
-import type { Core } from './createCore';
-import type { Client } from './startRuntime';
 import { waitUntil } from './waitUntil';
 
 /** How long the text message waits for its links, or for a first fix. */

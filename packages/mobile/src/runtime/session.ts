@@ -2,12 +2,12 @@
 
 import { SECOND_MS, type SignedIn } from '@softpedal/shared';
 import { api } from '../services/api';
+import type { Core } from '../services/core';
 import { meApi } from '../services/me';
 import { signedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
 import { selectWaitingEntries } from '../store/outbox';
-import type { Core } from './createCore';
 import { waitUntil } from './waitUntil';
 
 const UPLOAD_WAIT_MS = 10 * SECOND_MS;

@@ -2,11 +2,12 @@
 // this once, so a ride goes on when Android throws the screens away.
 
 import type { Device } from '../device';
-import { startOutbox, type Outbox } from '../outbox/startOutbox';
+import type { Client } from '../outbox/client';
+import { startOutbox } from '../outbox/startOutbox';
 import { startRecorder, type Recorder } from '../recording/startRecorder';
 import { startSensors, type Sensors } from '../sensors/startSensors';
-import { startSocket, type LiveSocket } from '../services/socket';
-import { createCore, type Core } from './createCore';
+import { startSocket } from '../services/socket';
+import { createCore } from './createCore';
 import { pruneFiles } from './pruneFiles';
 import { syncAccount } from './syncAccount';
 import { syncChat } from './syncChat';
@@ -15,12 +16,6 @@ import { syncNotifications } from './syncNotifications';
 import { syncQueries } from './syncQueries';
 import { syncRides } from './syncRides';
 import { syncSafety } from './syncSafety';
-
-/** The core with its two ways to the server. */
-export interface Client extends Core {
-  outbox: Outbox;
-  socket: LiveSocket;
-}
 
 export interface Runtime extends Client {
   recorder: Recorder;

@@ -3,6 +3,7 @@
 
 import { bestLanguage } from '../i18n';
 import { changeProfile } from '../outbox/accountChanges';
+import type { Client } from '../outbox/client';
 import { meApi } from '../services/me';
 import {
   selectIsSignedIn,
@@ -12,7 +13,6 @@ import {
 } from '../store/account';
 import { removeExport } from './exportData';
 import { syncPurchases } from './purchases';
-import type { Client } from './startRuntime';
 import { keepFetched } from './syncQueries';
 
 /**

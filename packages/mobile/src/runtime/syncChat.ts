@@ -3,11 +3,11 @@
 import { SECOND_MS } from '@softpedal/shared';
 import { api } from '../services/api';
 import { chatApi } from '../services/chat';
+import type { Core } from '../services/core';
 import { frameReceived } from '../store/actions';
 import { messageFetched, olderPageFetched } from '../store/conversations';
 import { syncHistories } from './chat/syncHistories';
 import { syncReceipts } from './chat/syncReceipts';
-import type { Core } from './createCore';
 import { keepFetched } from './syncQueries';
 
 /** A burst of messages costs one fetch of the lists. */

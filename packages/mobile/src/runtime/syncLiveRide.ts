@@ -2,15 +2,15 @@
 // as long as its dashboard is open.
 
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
+import type { Core } from '../services/core';
 import { frameReceived } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
 import { selectShownRideId } from '../store/live';
 import { selectFix } from '../store/readings';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
-import type { Core } from './createCore';
-import { watchLiveRide, type WatchedRide } from './live/watchLiveRide';
 import { syncRegroupPoints } from './live/syncRegroupPoints';
+import { watchLiveRide, type WatchedRide } from './live/watchLiveRide';
 
 function selectRecordedRideId(state: RootState): string | undefined {
   return selectRecording(state)?.rideId;

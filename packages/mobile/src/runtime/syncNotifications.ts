@@ -1,8 +1,8 @@
 // Starts everything to do with notifications.
 
+import type { Core } from '../services/core';
 import { selectIsSignedIn } from '../store/account';
 import { connected } from '../store/connection';
-import type { Core } from './createCore';
 import { requestPermissionWhenRelevant } from './notifications/permission';
 import { scheduleRideReminders } from './notifications/rideReminders';
 import { showArrivals } from './notifications/showArrivals';

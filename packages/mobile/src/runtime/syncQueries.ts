@@ -8,11 +8,11 @@ import {
 } from '@reduxjs/toolkit';
 import { TOPICS } from '@softpedal/shared';
 import { api } from '../services/api';
+import type { Core } from '../services/core';
 import { selectIsSignedIn } from '../store/account';
 import { copyOutdated, frameReceived } from '../store/actions';
 import { connected } from '../store/connection';
 import type { RootState } from '../store/reducer';
-import type { Core } from './createCore';
 
 interface Subscription {
   unsubscribe(): void;

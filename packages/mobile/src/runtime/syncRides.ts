@@ -2,11 +2,11 @@
 // and stops, so that the ride's page, Start and the turns need no signal.
 
 import type { RideSummary, RouteOutline } from '@softpedal/shared';
+import type { Core } from '../services/core';
 import { GOING, ridesApi } from '../services/rides';
 import { routesApi } from '../services/routes';
 import { stopsApi } from '../services/stops';
 import { selectIsSignedIn } from '../store/account';
-import type { Core } from './createCore';
 import { keepFetched } from './syncQueries';
 
 /** Each of these calls leaves an offline copy behind. */

@@ -7,13 +7,13 @@ import { LINK_PREFIX } from '../config/links';
 import { isRetryable, toFailure } from '../helpers/failure';
 import { api } from '../services/api';
 import { contactsApi } from '../services/contacts';
+import type { Core } from '../services/core';
 import { sosApi } from '../services/sos';
 import { zonesApi } from '../services/zones';
 import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
 import { entryDelivered } from '../store/outbox';
 import { safetyFetched, selectMySos, type SafetyState } from '../store/safety';
-import type { Core } from './createCore';
 import { TEXT_WAIT_MS } from './sendSos';
 import { keepFetched } from './syncQueries';
 

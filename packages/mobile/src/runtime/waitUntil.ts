@@ -1,7 +1,7 @@
 // Waits for the state to meet a condition, but only so long.
 
+import type { Core } from '../services/core';
 import type { RootState } from '../store/reducer';
-import type { Core } from './createCore';
 
 export function waitUntil(
   { device, store }: Core,

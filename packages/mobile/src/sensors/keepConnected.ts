@@ -3,7 +3,7 @@
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Peripheral } from '../device/bluetooth';
 import { backoffMs } from '../helpers/backoff';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import type { PairedSensor } from '../store/sensors';
 import { readSensor } from './readSensor';
 

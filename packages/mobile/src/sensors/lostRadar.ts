@@ -6,7 +6,7 @@ import {
   SECOND_MS,
   type Unsubscribe,
 } from '@softpedal/shared';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
 import { selectVehicleDistancesM } from '../store/sensorReadings';

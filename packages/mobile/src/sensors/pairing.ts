@@ -7,7 +7,7 @@ import {
 } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import type { Advert, Bluetooth } from '../device/bluetooth';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { selectUnpairedSensors } from '../services/sensors';
 import {
   sensorForgotten,

@@ -8,7 +8,7 @@ import {
 } from '@softpedal/shared';
 import type { Device } from '../device';
 import type { Peripheral } from '../device/bluetooth';
-import type { Core } from '../runtime/createCore';
+import type { Core } from '../services/core';
 import {
   sensorConnected,
   sensorDisconnected,

@@ -2,7 +2,7 @@
 // screen needed, and while the rider is looking at them.
 
 import { HOUR_MS, type Unsubscribe } from '@softpedal/shared';
-import type { Client } from '../runtime/startRuntime';
+import type { Client } from '../outbox/client';
 import { selectRecording } from '../store/recording';
 import { sensorConnected } from '../store/sensorReadings';
 import { selectPairedSensors } from '../store/sensors';

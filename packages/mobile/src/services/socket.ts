@@ -8,10 +8,10 @@ import {
 } from '@softpedal/shared';
 import type { Socket } from '../device/network';
 import { backoffMs } from '../helpers/backoff';
-import type { Core } from '../runtime/createCore';
 import { selectIsSignedIn } from '../store/account';
 import { frameReceived } from '../store/actions';
 import { connected, disconnected } from '../store/connection';
+import type { Core } from './core';
 
 // A phone's dead socket can look open for hours, so silence is tested.
 const PING_AFTER_MS = 10 * SECOND_MS;

@@ -1,4 +1,4 @@
-// One rider in a room: their marker, and how it reads within each scope.
+// One rider in a room: their marker, and its JSON for each sharing scope.
 
 import {
   HOUR_MS,

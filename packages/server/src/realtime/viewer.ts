@@ -1,4 +1,4 @@
-// One socket in a room: what it may see of each rider, and what it is owed.
+// One socket in a room: what it may see of each rider, and who is left to send.
 
 import { liveStateOf, type LiveRider, type Scope } from '@softpedal/shared';
 import { scopeBetween, type RosterRider } from '../services/live/roster';

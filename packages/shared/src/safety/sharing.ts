@@ -1,4 +1,4 @@
-// The one gate: what a viewer may see of a rider's live data.
+// Decides what a viewer may see of a rider's live data.
 
 import type { ShareDefault } from '../accounts/users';
 

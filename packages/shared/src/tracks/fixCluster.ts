@@ -1,5 +1,5 @@
-// Net movement. Fixes gather in a cluster around their mean until one falls
-// outside it: noise never leaves a cluster, and 2 km/h leaves it in 3 minutes.
+// Tells standing still from moving. Fixes join a cluster around their mean until
+// one falls outside it. GPS noise never does, and 2 km/h does within 3 minutes.
 
 import { SECOND_MS } from '../common/time';
 import { metresBetween, pointBetween, type LatLng } from '../geometry/distance';

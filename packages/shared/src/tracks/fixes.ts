@@ -1,5 +1,5 @@
-// Tells good position fixes from bad ones, one fix at a time. A fix is judged
-// by its neighbours, so the first ones are believed only until outvoted.
+// Tells good position fixes from bad ones, one fix at a time. A fix is compared
+// with its neighbours, so later fixes can show that the first ones were wrong.
 
 import { HOUR_MS, MINUTE_MS } from '../common/time';
 import { metresBetween, type LatLng } from '../geometry/distance';

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { streetCamera } from '../../helpers/cameras';
+import { streetCamera } from '../../device/mapCameras';
 import { useAttempt } from '../../hooks/useAttempt';
 import Touchable from '../controls/Touchable';
 import MapCanvas from '../map/MapCanvas';

@@ -3,7 +3,8 @@
 
 import type { ReactElement } from 'react';
 import { toFailure } from '../../helpers/failure';
-import Loaded, { type Query } from '../states/Loaded';
+import type { Query } from '../../services/query';
+import Loaded from '../states/Loaded';
 import Screen from './Screen';
 
 interface LoadedScreenProps<Data> {

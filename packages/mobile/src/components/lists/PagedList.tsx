@@ -1,22 +1,16 @@
 // A list that the server gives page by page, with its loading, error and empty
 // states, pull to refresh, and a way back to the top.
 
-import type { Page } from '@softpedal/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../services/query';
 import { gutter, spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import FailureNotice from '../states/FailureNotice';
-import Loaded, { type Query } from '../states/Loaded';
+import Loaded from '../states/Loaded';
 import Spinner from '../states/Spinner';
-
-interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage(): unknown;
-}
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;

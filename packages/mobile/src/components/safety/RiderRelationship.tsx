@@ -1,4 +1,4 @@
-// How another rider and I stand: their request or scope, my follow, and a message.
+// Another rider's follow request or scope, my follow of them, and Message.
 
 import { useNavigation } from '@react-navigation/native';
 import type { RiderProfile } from '@softpedal/shared';

@@ -7,7 +7,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { streetCamera } from '../../helpers/cameras';
+import { streetCamera } from '../../device/mapCameras';
 import { useAttempt } from '../../hooks/useAttempt';
 import Button from '../controls/Button';
 import MapCanvas from '../map/MapCanvas';

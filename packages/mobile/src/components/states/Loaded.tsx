@@ -6,15 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toFailure } from '../../helpers/failure';
 import { useFailureText } from '../../hooks/useFailureText';
+import type { Query } from '../../services/query';
 import EmptyState from './EmptyState';
 import Spinner from './Spinner';
-
-export interface Query<Data> {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch(): unknown;
-}
 
 interface LoadedProps<Data> {
   query: Query<Data>;

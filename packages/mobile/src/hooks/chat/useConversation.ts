@@ -4,8 +4,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { EMPTY_CHAT_HISTORY, type Thread } from '@softpedal/shared';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { Query } from '../../components/states/Loaded';
 import { useDevice } from '../../context/RuntimeContext';
+import type { Query } from '../../services/query';
 import { messagesRead } from '../../store/chat';
 import {
   conversationLeft,

@@ -2,12 +2,12 @@
 // recent ones, so those open at once and with no signal.
 
 import type { Thread } from '@softpedal/shared';
-import type { Query } from '../../components/states/Loaded';
 import {
   selectThreads,
   useOpenChannelQuery,
   type ConversationTarget,
 } from '../../services/chat';
+import type { Query } from '../../services/query';
 import { useAppSelector } from '../useStore';
 
 interface ThreadQuery extends Query<Thread> {

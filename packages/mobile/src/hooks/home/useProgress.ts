@@ -1,8 +1,8 @@
 // The rider's weeks, asked for again when their day changes.
 
 import type { WeeklyProgress } from '@softpedal/shared';
-import type { Query } from '../../components/states/Loaded';
 import { useGetProgressQuery } from '../../services/progress';
+import type { Query } from '../../services/query';
 import { useMe } from '../useMe';
 import { useToday } from './useToday';
 

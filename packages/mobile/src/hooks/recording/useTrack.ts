@@ -2,9 +2,9 @@
 // in while the server lacks a part of it or cannot be reached.
 
 import { useEffect, useState } from 'react';
-import type { Query } from '../../components/states/Loaded';
 import { useRuntime } from '../../context/RuntimeContext';
 import { readTrack, type TrackContent } from '../../recording/storedTracks';
+import type { Query } from '../../services/query';
 import { useGetTrackQuery, type TrackKey } from '../../services/tracks';
 import { selectHasUnsentSamples } from '../../store/outbox';
 import type { StoredTrack } from '../../store/recording';

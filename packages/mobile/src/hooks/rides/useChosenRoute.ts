@@ -2,9 +2,9 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng, Route } from '@softpedal/shared';
-import type { Query } from '../../components/states/Loaded';
 import type { Meeting } from '../../helpers/rideForm';
 import { useGetPointLabelQuery } from '../../services/places';
+import type { Query } from '../../services/query';
 import { useGetRouteQuery } from '../../services/routes';
 import { useLine } from '../routes/useLine';
 

@@ -1,8 +1,8 @@
 // Every group that the rider is in, as one list to choose from.
 
 import type { Group } from '@softpedal/shared';
-import type { Query } from '../../components/states/Loaded';
 import { MY_GROUPS, useListGroupsInfiniteQuery } from '../../services/groups';
+import type { Query } from '../../services/query';
 import { useAllPages } from '../useAllPages';
 
 export function useMyGroups(): Query<Group[]> {

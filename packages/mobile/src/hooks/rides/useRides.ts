@@ -3,14 +3,14 @@
 
 import { useFocusEffect } from '@react-navigation/native';
 import type { RideSummary } from '@softpedal/shared';
-import { useCallback, type ComponentProps } from 'react';
-import type PagedList from '../../components/lists/PagedList';
+import { useCallback } from 'react';
+import type { PagedQuery } from '../../services/query';
 import {
   useListRidesInfiniteQuery,
   type RideSearch,
 } from '../../services/rides';
 
-export type RidesQuery = ComponentProps<typeof PagedList<RideSummary>>['query'];
+export type RidesQuery = PagedQuery<RideSummary>;
 
 export function useRides(search: RideSearch): RidesQuery {
   const query = useListRidesInfiniteQuery(search);

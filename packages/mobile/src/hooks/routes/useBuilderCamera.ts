@@ -4,7 +4,7 @@
 import type { LatLng } from '@softpedal/shared';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../device/map';
-import { townCamera } from '../../helpers/cameras';
+import { townCamera } from '../../device/mapCameras';
 import { useHomeCamera } from '../useHomeCamera';
 
 interface BuilderCamera {

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { MINUTE_MS, type Poi, type StopListQuery } from '@softpedal/shared';
 import { useEffect } from 'react';
-import type { Query } from '../../components/states/Loaded';
+import type { Query } from '../../services/query';
 import { useListStopsQuery } from '../../services/stops';
 
 const FRESH_FOR_MS = 5 * MINUTE_MS;

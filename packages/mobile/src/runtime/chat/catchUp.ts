@@ -4,13 +4,13 @@
 import type { CatchUp } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
 import { createSerialQueue, type SerialQueue } from '../../helpers/serialQueue';
+import type { Core } from '../../services/core';
 import { selectIsSignedIn } from '../../store/account';
 import {
   catchUpFailed,
   caughtUp,
   selectHistory,
 } from '../../store/conversations';
-import type { Core } from '../createCore';
 import type { HistoryFiles } from './historyFiles';
 
 export function createCatchUp(

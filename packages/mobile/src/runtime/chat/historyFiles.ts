@@ -8,6 +8,7 @@ import {
   type ChatHistory,
 } from '@softpedal/shared';
 import { createSerialQueue } from '../../helpers/serialQueue';
+import type { Core } from '../../services/core';
 import { mediaFileName } from '../../services/mediaFiles';
 import { forgetCopy, keepCopy, readCopy } from '../../services/offlineCopies';
 import {
@@ -16,7 +17,6 @@ import {
   selectHistories,
   selectHistory,
 } from '../../store/conversations';
-import type { Core } from '../createCore';
 
 const MESSAGES_KEPT = 200;
 

@@ -3,6 +3,7 @@
 
 import type { ChatHistory, Thread } from '@softpedal/shared';
 import { chatApi, selectThreads } from '../../services/chat';
+import type { Core } from '../../services/core';
 import { frameReceived } from '../../store/actions';
 import { selectCopiedChannelIds } from '../../store/chat';
 import { connected } from '../../store/connection';
@@ -11,7 +12,6 @@ import {
   conversationOpened,
   selectViewedChannelId,
 } from '../../store/conversations';
-import type { Core } from '../createCore';
 import { createCatchUp } from './catchUp';
 import { keepHistoryFiles } from './historyFiles';
 

@@ -2,10 +2,11 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_RECEIPTS } from '@softpedal/shared';
-import { isRetryable, toFailure } from '../../helpers/failure';
 import { createBatchSender } from '../../helpers/batchSender';
+import { isRetryable, toFailure } from '../../helpers/failure';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import { chatApi, selectThreads } from '../../services/chat';
+import type { Core } from '../../services/core';
 import { frameReceived } from '../../store/actions';
 import {
   messagesRead,
@@ -14,7 +15,6 @@ import {
   type Receipt,
 } from '../../store/chat';
 import { connected } from '../../store/connection';
-import type { Core } from '../createCore';
 
 function reportDeliveries({ http, listen, store }: Core): void {
   const sendReceipts = createBatchSender<Receipt>(MAX_RECEIPTS, receipts =>

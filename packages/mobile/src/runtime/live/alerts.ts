@@ -1,10 +1,10 @@
 // What a rider must learn with the phone in a pocket.
 
 import { NOTIFICATION_LINKS, type LiveGroup } from '@softpedal/shared';
+import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';
 import { selectSettings } from '../../store/account';
 import { selectRecording } from '../../store/recording';
-import type { Core } from '../createCore';
 
 function tellOfDrop(
   { device, i18n, selectFormat, store }: Core,

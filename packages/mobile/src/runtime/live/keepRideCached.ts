@@ -1,10 +1,10 @@
 // Keeps a ride and its route in the cache, from the server or the phone's copy.
 
 import type { Unsubscribe } from '@softpedal/shared';
+import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';
 import { ridesApi } from '../../services/rides';
 import { routesApi } from '../../services/routes';
-import type { Core } from '../createCore';
 
 export function keepRideCached(
   { listen, store }: Core,

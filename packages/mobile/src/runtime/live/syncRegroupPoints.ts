@@ -3,12 +3,12 @@
 
 import type { RegroupPoint } from '@softpedal/shared';
 import { pointsAfter } from '../../outbox/regroupPoints';
+import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';
 import { keepCopy } from '../../services/offlineCopies';
 import { rideCopyName, ridesApi } from '../../services/rides';
 import { frameReceived } from '../../store/actions';
 import { entryDelivered } from '../../store/outbox';
-import type { Core } from '../createCore';
 
 export function syncRegroupPoints({ device, listen, store }: Core): void {
   function changePoints(

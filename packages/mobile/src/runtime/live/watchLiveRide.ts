@@ -10,10 +10,10 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import { selectRegroupPoints } from '../../outbox/regroupPoints';
+import type { Core } from '../../services/core';
 import { selectPreparedRoute } from '../../services/liveRides';
 import { selectIsOffline } from '../../store/connection';
 import { viewChanged } from '../../store/live';
-import type { Core } from '../createCore';
 import { raiseAlerts } from './alerts';
 import { keepRideCached } from './keepRideCached';
 import { selectOwnLocation } from './ownLocation';

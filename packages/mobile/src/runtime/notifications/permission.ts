@@ -1,13 +1,13 @@
 // Asks whether the app may notify, at a moment when the rider can see why.
 
 import { isAnyOf } from '@reduxjs/toolkit';
+import type { Core } from '../../services/core';
 import { ridesApi } from '../../services/rides';
 import {
   notificationPermissionAsked,
   selectNotifications,
 } from '../../store/notifications';
 import { entryAdded } from '../../store/outbox';
-import type { Core } from '../createCore';
 
 export async function askToNotify({ device, store }: Core): Promise<boolean> {
   const isAllowed = await device.notifications.requestPermission();

@@ -9,6 +9,7 @@ import {
 } from '@softpedal/shared';
 import { isOver } from '../../helpers/rides';
 import { createSerialQueue } from '../../helpers/serialQueue';
+import type { Core } from '../../services/core';
 import { GOING, ridesApi } from '../../services/rides';
 import { selectSettings } from '../../store/account';
 import {
@@ -18,7 +19,6 @@ import {
 } from '../../store/notifications';
 import { selectRecording } from '../../store/recording';
 import type { RootState } from '../../store/reducer';
-import type { Core } from '../createCore';
 
 const selectGoing = ridesApi.endpoints.listRides.select(GOING);
 

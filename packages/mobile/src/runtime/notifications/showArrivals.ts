@@ -8,6 +8,7 @@ import {
 } from '@softpedal/shared';
 import type { NotificationChannel } from '../../device/notifications';
 import { createBatchSender } from '../../helpers/batchSender';
+import type { Core } from '../../services/core';
 import { frameReceived } from '../../store/actions';
 import {
   conversationOpened,
@@ -18,7 +19,6 @@ import {
   notificationTaken,
   selectNotifications,
 } from '../../store/notifications';
-import type { Core } from '../createCore';
 
 const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   sos: 'sos',

@@ -13,7 +13,7 @@ import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
 import PlaceSearch from '../../components/routes/PlaceSearch';
 import type { MapCamera } from '../../device/map';
-import { streetCamera } from '../../helpers/cameras';
+import { streetCamera } from '../../device/mapCameras';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useHomeCamera } from '../../hooks/useHomeCamera';

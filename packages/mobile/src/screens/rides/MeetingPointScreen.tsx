@@ -14,7 +14,7 @@ import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
 import { meetingPin } from '../../components/rides/meetingPin';
 import PlaceSearch from '../../components/routes/PlaceSearch';
-import { streetCamera } from '../../helpers/cameras';
+import { streetCamera } from '../../device/mapCameras';
 import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
 import { useHomeCamera } from '../../hooks/useHomeCamera';
 import { useMyPosition } from '../../hooks/useMyPosition';

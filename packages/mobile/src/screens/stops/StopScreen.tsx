@@ -14,7 +14,7 @@ import { stopPins } from '../../components/stops/stopPins';
 import StopSummary from '../../components/stops/StopSummary';
 import WeekHours from '../../components/stops/WeekHours';
 import { useDevice } from '../../context/RuntimeContext';
-import { streetCamera } from '../../helpers/cameras';
+import { streetCamera } from '../../device/mapCameras';
 import { stopName } from '../../helpers/stops';
 import { useLine } from '../../hooks/routes/useLine';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -1,4 +1,4 @@
-// How this server and the app vouch for each other, for passkeys and for links.
+// The ids and files that tie this server to the app, for passkeys and links.
 
 import type { Settings } from '../../config/settings';
 import { notFound } from '../../helpers/errors';

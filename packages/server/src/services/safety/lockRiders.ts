@@ -1,4 +1,4 @@
-// Makes racing changes to the same riders take turns.
+// Locks riders' rows, so that two changes to the same riders run one by one.
 
 import type { Context } from '../../context';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { spreadApart } from '../../../helpers/spreadApart';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
-import { useRiderDisc } from '../../../hooks/dashboard/useRiderDisc';
+import { useRiderDisc } from '../map/useRiderDisc';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView } from '../../../store/live';

@@ -12,7 +12,7 @@ import {
   type MapFocus,
 } from '../../../hooks/dashboard/useLiveCamera';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
-import { useRiderPins } from '../../../hooks/dashboard/useRiderPins';
+import { useRiderPins } from './useRiderPins';
 import { useTrail } from '../../../hooks/dashboard/useTrail';
 import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';

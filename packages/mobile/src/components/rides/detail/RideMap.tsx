@@ -3,7 +3,7 @@
 import { decodeLine, type Poi, type Ride } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { streetCamera } from '../../../helpers/cameras';
+import { streetCamera } from '../../../device/mapCameras';
 import { meetingPointOf } from '../../../helpers/rides';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';

@@ -14,13 +14,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { RideForm } from '../../../helpers/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
+import type { Query } from '../../../services/query';
 import { target } from '../../../theme/tokens';
 import LineThumbnail from '../../basics/LineThumbnail';
 import RoundButton from '../../controls/RoundButton';
 import Row, { type RowProps } from '../../lists/Row';
 import RoutePickerSheet from '../../routes/RoutePickerSheet';
 import FailureNotice from '../../states/FailureNotice';
-import type { Query } from '../../states/Loaded';
 
 interface RouteFieldProps {
   control: Control<RideForm>;

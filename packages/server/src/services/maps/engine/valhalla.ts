@@ -1,4 +1,4 @@
-// The questions that we put to Valhalla.
+// Typed calls to Valhalla.
 
 import { encodeLine, type LatLng } from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';

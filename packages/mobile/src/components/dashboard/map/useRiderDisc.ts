@@ -4,11 +4,11 @@
 import type { RiderMarker, RiderMarkerKind } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import Siren from 'lucide-react-native/icons/siren';
-import type { PinDiscProps } from '../../components/map/PinDisc';
-import { initials } from '../../helpers/names';
-import type { ColorName } from '../../theme/tokens';
-import { useMe } from '../useMe';
-import { useRiders } from './useRiders';
+import type { PinDiscProps } from '../../map/PinDisc';
+import { initials } from '../../../helpers/names';
+import type { ColorName } from '../../../theme/tokens';
+import { useMe } from '../../../hooks/useMe';
+import { useRiders } from '../../../hooks/dashboard/useRiders';
 
 const FILLS: Record<RiderMarkerKind, ColorName> = {
   riders: 'accentFill',

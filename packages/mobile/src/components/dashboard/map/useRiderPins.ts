@@ -1,12 +1,12 @@
 // The riders as pins for the map. Mine and an SOS are larger than the rest.
 
 import { useTranslation } from 'react-i18next';
-import type { Pin } from '../../components/map/MapCanvas';
-import { selectLiveView } from '../../store/live';
-import { useMe } from '../useMe';
-import { useAppSelector } from '../useStore';
+import type { Pin } from '../../map/MapCanvas';
+import { selectLiveView } from '../../../store/live';
+import { useMe } from '../../../hooks/useMe';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useRiderDisc } from './useRiderDisc';
-import { useRiders } from './useRiders';
+import { useRiders } from '../../../hooks/dashboard/useRiders';
 
 const LARGE_PIN = 42;
 

@@ -1,7 +1,7 @@
 // How closely a map looks at one place.
 
 import type { LatLng } from '@softpedal/shared';
-import type { MapCamera } from '../device/map';
+import type { MapCamera } from './map';
 
 /** Near enough to tell one street from the next. */
 export function townCamera(center: LatLng): MapCamera {

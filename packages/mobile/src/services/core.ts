@@ -1,0 +1,36 @@
+// What all background work is handed: the device, the store, the HTTP client
+// and the wording.
+
+import type {
+  Store,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { i18n } from 'i18next';
+import type { Device } from '../device';
+import type { Format } from '../helpers/format';
+import type { RootState } from '../store/reducer';
+import type { ApiParts } from './baseQuery';
+import type { Http } from './http';
+
+export type AppDispatch = ThunkDispatch<RootState, ApiParts, UnknownAction>;
+
+export interface Core {
+  device: Device;
+  http: Http;
+  i18n: i18n;
+  store: Store<RootState> & { dispatch: AppDispatch };
+  selectFormat(state: RootState): Format;
+  /** Resolves once the stored state has been read. */
+  ready: Promise<void>;
+  /** Resolves once the state is on disk. */
+  flush(): Promise<void>;
+  /** Runs an effect after each matching action. */
+  listen: TypedStartListening<RootState, AppDispatch>;
+  /** Reports a value once the stored state has been read, then each change. */
+  watch<Value>(
+    select: (state: RootState) => Value,
+    onValue: (value: Value) => void
+  ): void;
+}
