@@ -73,7 +73,12 @@ function layerRules(source, layers) {
 const notOnPhones = { message: 'Hermes does not have this.' };
 
 export default defineConfig(
-  globalIgnores(['**/build/', 'data/', 'packages/mobile/{ios,android}/']),
+  globalIgnores([
+    '**/build/',
+    '**/coverage/',
+    'data/',
+    'packages/mobile/{ios,android}/',
+  ]),
   js.configs.recommended,
   typescript.configs.strict,
   {
