@@ -33,7 +33,7 @@ async function launch(worldState, disk) {
   const timer = setInterval(clock.runDue, 50);
   const runtime = startRuntime({
     ...createStandIns(world, clock),
-    ...mountDisk(disk),
+    ...mountDisk(disk, clock),
     network: withAirplaneMode(world, {
       serverUrl: server.url,
       httpAdapter: axios.getAdapter('fetch'),

@@ -2,6 +2,7 @@
 
 import type { Tokens } from '@softpedal/shared';
 import type { Device } from '../../src/device';
+import { createLog } from '../../src/device/log';
 import { createMemoryFiles } from './memoryFiles';
 
 export interface Disk {
@@ -20,10 +21,13 @@ export function createDisk(old?: Disk): Disk {
 }
 
 export function mountDisk(
-  disk: Disk
-): Pick<Device, 'files' | 'keychain' | 'storage'> {
+  disk: Disk,
+  clock: Device['clock']
+): Pick<Device, 'files' | 'keychain' | 'log' | 'storage'> {
+  const files = createMemoryFiles(disk.files);
   return {
-    files: createMemoryFiles(disk.files),
+    files,
+    log: createLog(files, clock),
     storage: {
       getItem: async key => disk.values.get(key) ?? null,
       setItem: async (key, value) => void disk.values.set(key, value),

@@ -83,7 +83,7 @@ function createDevice(
   return {
     ...createStandIns(world, clock),
     ...views,
-    ...mountDisk(disk),
+    ...mountDisk(disk, clock),
     network: withAirplaneMode(world, {
       serverUrl: SERVER_URL,
       httpAdapter: server.httpAdapter,

@@ -7,6 +7,7 @@ import type { Bluetooth } from './bluetooth';
 import type { Clock } from './clock';
 import type { Files } from './files';
 import type { Location, RideService } from './location';
+import type { Log } from './log';
 import type { MapViewProps } from './map';
 import type { Audio, Documents, Photos, QrScannerProps } from './media';
 import type { Network } from './network';
@@ -35,6 +36,7 @@ export interface Device {
   links: Links;
   locale: Locale;
   location: Location;
+  log: Log;
   network: Network;
   notifications: Notifications;
   passkeys: Passkeys;

@@ -11,7 +11,7 @@ export interface Failure {
   details?: ErrorDetails;
 }
 
-function isFailure(error: unknown): error is Failure {
+export function isFailure(error: unknown): error is Failure {
   return (
     typeof error === 'object' &&
     error !== null &&

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { KEY_PREFIX } from 'redux-persist';
 import type { Device } from '../../../src/device';
 import type { Clock } from '../../../src/device/clock';
+import { createLog } from '../../../src/device/log';
 import { openWebSocket } from '../../../src/device/phone/webSocket';
 import { createStandIns } from '../../standIns';
 import { withAirplaneMode } from '../../standIns/network';
@@ -32,6 +33,7 @@ export function createBrowserDevice(world: World, clock: Clock): Device {
     MapView: LeafletMap,
     QrScanner: createQrScanner(world),
     audio: createAudio(world, clock),
+    log: createLog(files, clock, console.warn),
     photos: createPhotos(world),
     network: withAirplaneMode(world, {
       serverUrl: window.location.origin,

@@ -1,6 +1,7 @@
 // The real phone: each capability on its native library.
 
 import type { Device } from '..';
+import { createLog } from '../log';
 import { audio } from './audio';
 import { bluetooth } from './bluetooth';
 import { clock } from './clock';
@@ -39,6 +40,7 @@ export function createPhone(serverUrl: string): Device {
     billing: noStore,
     push: noPushVendor,
     location: createLocation(),
+    log: createLog(files, clock),
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     rideService: createRideService(),
