@@ -7,6 +7,7 @@ import { createBluetooth } from './bluetooth';
 import { createLocation } from './location';
 import { createNotifications } from './notifications';
 import { fakePush } from './push';
+import { createSound } from './sound';
 import type { Handover, World } from './world';
 
 type CommonStandIns = Pick<
@@ -21,6 +22,7 @@ type CommonStandIns = Pick<
   | 'push'
   | 'rideService'
   | 'sharing'
+  | 'sound'
 >;
 
 export function createStandIns(world: World, clock: Clock): CommonStandIns {
@@ -35,6 +37,7 @@ export function createStandIns(world: World, clock: Clock): CommonStandIns {
     location: createLocation(world, clock),
     notifications: createNotifications(world, clock),
     push: fakePush,
+    sound: createSound(world, clock),
     display: {
       watchVisible: onChange => world.watch('screenOn', onChange),
       keepAwake() {

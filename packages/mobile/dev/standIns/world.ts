@@ -1,10 +1,11 @@
 // The made-up world around a stand-in phone: what the stand-ins read, and what
 // they have done. Tests and the preview's panel change it and look at it.
 
-import type { LatLng, Unsubscribe } from '@softpedal/shared';
+import type { Language, LatLng, Unsubscribe } from '@softpedal/shared';
 import type { BluetoothState } from '../../src/device/bluetooth';
 import type { LocationPermission } from '../../src/device/location';
 import type { LocalNotification } from '../../src/device/notifications';
+import type { Tone } from '../../src/device/sound';
 import type { StoreMood } from './billing';
 
 export interface Journey {
@@ -37,9 +38,12 @@ export interface WorldState {
   store: StoreMood;
   /** The address of the picture that the QR scanner is pointed at. */
   cameraSees: string | null;
+  hasVoice: boolean;
   rideServiceRuns: boolean;
   keptAwake: boolean;
   vibrations: number;
+  spoken: { atMs: number; text: string; language: Language }[];
+  tones: { atMs: number; tone: Tone }[];
   shown: LocalNotification[];
   scheduled: (LocalNotification & { atMs: number })[];
   handovers: Handover[];
@@ -73,9 +77,12 @@ const ORDINARY_DAY: WorldState = {
   powerMeter: 'pedalling',
   store: 'active',
   cameraSees: null,
+  hasVoice: true,
   rideServiceRuns: false,
   keptAwake: false,
   vibrations: 0,
+  spoken: [],
+  tones: [],
   shown: [],
   scheduled: [],
   handovers: [],

@@ -13,6 +13,7 @@ import type { Audio, Documents, Photos, QrScannerProps } from './media';
 import type { Network } from './network';
 import type { Notifications, PushTokens } from './notifications';
 import type { Passkeys } from './passkeys';
+import type { Sound } from './sound';
 import type { Keychain, Storage } from './storage';
 import type {
   DateTimeInputProps,
@@ -44,6 +45,7 @@ export interface Device {
   push: PushTokens;
   rideService: RideService;
   sharing: Sharing;
+  sound: Sound;
   storage: Storage;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapView: ComponentType<MapViewProps>;

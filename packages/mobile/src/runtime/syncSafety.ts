@@ -77,7 +77,7 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
       const { alertedCount: count, links } = answer as Sos;
       await device.notifications.show({
         id: ARRIVAL_NOTIFICATION,
-        channel: 'sos',
+        channel: 'ride',
         title: i18n.t('safety.sos.sent'),
         body:
           links.length > 0

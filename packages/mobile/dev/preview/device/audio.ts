@@ -1,6 +1,7 @@
 // A microphone that records a soft hum, and the browser's audio player.
 
 import type { Unsubscribe } from '@softpedal/shared';
+import { toWav } from '../../../scripts/wav.mjs';
 import type { Clock } from '../../../src/device/clock';
 import type { Audio } from '../../../src/device/media';
 import type { World } from '../../standIns/world';
@@ -8,28 +9,13 @@ import { temporaryFile } from './pickers';
 
 const SAMPLES_PER_SECOND = 8000;
 
-/** An 8-bit mono WAV file. */
 function hum(durationMs: number): Blob {
   const length = Math.round((SAMPLES_PER_SECOND * durationMs) / 1000);
-  const samples = Uint8Array.from(
+  const samples = Int16Array.from(
     { length },
-    (_, index) => 128 + 8 * Math.sin(index / 6)
+    (_, index) => 2000 * Math.sin(index / 6)
   );
-  return new Blob(
-    [
-      'RIFF',
-      Uint32Array.of(36 + length),
-      'WAVEfmt ',
-      Uint32Array.of(16),
-      Uint16Array.of(1, 1),
-      Uint32Array.of(SAMPLES_PER_SECOND, SAMPLES_PER_SECOND),
-      Uint16Array.of(1, 8),
-      'data',
-      Uint32Array.of(length),
-      samples,
-    ],
-    { type: 'audio/wav' }
-  );
+  return toWav(samples, SAMPLES_PER_SECOND);
 }
 
 export function createAudio(world: World, clock: Clock): Audio {

@@ -17,6 +17,7 @@ import LeafletMap from './LeafletMap';
 import { passkeys } from './passkeys';
 import { createPhotos, documents } from './pickers';
 import { createQrScanner } from './QrScanner';
+import { aloud } from './sound';
 
 export function createBrowserDevice(world: World, clock: Clock): Device {
   const standIns = createStandIns(world, clock);
@@ -35,6 +36,7 @@ export function createBrowserDevice(world: World, clock: Clock): Device {
     audio: createAudio(world, clock),
     log: createLog(files, clock, console.warn),
     photos: createPhotos(world),
+    sound: aloud(standIns.sound),
     network: withAirplaneMode(world, {
       serverUrl: window.location.origin,
       httpAdapter: axios.getAdapter('xhr'),

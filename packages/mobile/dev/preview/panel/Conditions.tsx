@@ -6,6 +6,7 @@ import type { World, WorldState } from '../../standIns/world';
 const SWITCHES = [
   { key: 'airplaneMode', label: 'Airplane mode' },
   { key: 'screenOn', label: 'Screen on' },
+  { key: 'hasVoice', label: 'A voice is installed' },
   {
     key: 'grantsPermissions',
     label: 'Allow camera, microphone and notifications',

@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { fetchDemo } from '../devTools';
 import type { PreviewPhone } from '../phone';
 import Conditions from './Conditions';
+import Heard from './Heard';
 import Outputs from './Outputs';
 import Riding from './Riding';
 import SignIn from './SignIn';
@@ -49,6 +50,7 @@ function Preview(): ReactElement {
               Relaunch the app
             </button>
           </section>
+          <Heard world={phone.world} />
           <Outputs world={phone.world} />
         </aside>
       )}

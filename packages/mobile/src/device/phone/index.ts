@@ -2,7 +2,6 @@
 
 import type { Device } from '..';
 import { createLog } from '../log';
-import { audio } from './audio';
 import { bluetooth } from './bluetooth';
 import { clock } from './clock';
 import DateTimeInput from './DateTimeInput';
@@ -18,13 +17,17 @@ import { photos } from './photos';
 import { createRideService } from './rideService';
 import QrScanner from './scanner/QrScanner';
 import { sharing } from './sharing';
+import { createAnnouncements } from './sound/announcements';
+import { createSpeaker } from './sound/speaker';
+import { createVoiceNotes } from './sound/voiceNotes';
 import { createStorage, keychain } from './storage';
 import { dialogs, display, locale } from './system';
 import { noPushVendor, noStore } from './vendors';
 
 export function createPhone(serverUrl: string): Device {
+  const log = createLog(files, clock);
+  const speaker = createSpeaker(log.errorIn('play a sound'));
   return {
-    audio,
     bluetooth,
     clock,
     dialogs,
@@ -34,16 +37,18 @@ export function createPhone(serverUrl: string): Device {
     keychain,
     links,
     locale,
+    log,
     passkeys,
     photos,
     sharing,
+    audio: createVoiceNotes(speaker),
     billing: noStore,
     push: noPushVendor,
     location: createLocation(),
-    log: createLog(files, clock),
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     rideService: createRideService(),
+    sound: createAnnouncements(speaker),
     storage: createStorage(),
     DateTimeInput,
     MapView: GoogleMap,

@@ -6,14 +6,38 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   TriggerType,
+  type AndroidChannel,
   type Event,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { SECOND_MS } from '@softpedal/shared';
 import { themes } from '../../theme/tokens';
-import type { LocalNotification, Notifications } from '../notifications';
+import type {
+  LocalNotification,
+  NotificationChannel,
+  Notifications,
+} from '../notifications';
+import { toneFileName } from '../sound';
 import { isAndroid } from './permissions';
+
+// Android fixes a channel's sound for good, so another sound needs another id.
+const CHANNELS: Record<NotificationChannel, Omit<AndroidChannel, 'name'>> = {
+  sos: {
+    id: 'sosAlarm',
+    importance: AndroidImportance.HIGH,
+    sound: toneFileName('sos'),
+    vibrationPattern: [100, 700, 100, 700, 100, 700],
+  },
+  ride: { id: 'ride', importance: AndroidImportance.HIGH, sound: 'default' },
+  club: { id: 'club', importance: AndroidImportance.HIGH, sound: 'default' },
+  recording: {
+    id: 'recording',
+    importance: AndroidImportance.LOW,
+    vibration: false,
+  },
+};
+const RETIRED_CHANNEL_ID = 'sos';
 
 export function toNotifee({
   id,
@@ -31,16 +55,19 @@ export function toNotifee({
     body: asText(body),
     data: { link },
     android: {
-      channelId: channel,
+      channelId: CHANNELS[channel].id,
       smallIcon: 'ic_notification',
       color: themes.light.colors.accentFill,
       // Without one, a tap opens nothing.
       pressAction: { id: 'default' },
     },
-    ios: {
-      sound: 'default',
-      interruptionLevel: channel === 'sos' ? 'timeSensitive' : 'active',
-    },
+    ios:
+      channel === 'sos'
+        ? {
+            sound: `${toneFileName('sos')}.wav`,
+            interruptionLevel: 'timeSensitive',
+          }
+        : { sound: 'default', interruptionLevel: 'active' },
   };
 }
 
@@ -68,14 +95,16 @@ export function createNotifications(): Notifications {
   notifee.onBackgroundEvent(hear);
 
   return {
-    nameChannels: names =>
-      notifee.createChannels(
-        Object.entries(names).map(([id, name]) =>
-          id === 'recording'
-            ? { id, name, importance: AndroidImportance.LOW, vibration: false }
-            : { id, name, importance: AndroidImportance.HIGH, sound: 'default' }
-        )
-      ),
+    async nameChannels(names) {
+      const channels = Object.keys(CHANNELS) as NotificationChannel[];
+      await notifee.createChannels(
+        channels.map(channel => ({
+          ...CHANNELS[channel],
+          name: names[channel],
+        }))
+      );
+      await notifee.deleteChannel(RETIRED_CHANNEL_ID);
+    },
     isAllowed: async () => allows(await notifee.getNotificationSettings()),
     requestPermission: async () => allows(await notifee.requestPermission()),
     async show(notification) {

@@ -40,6 +40,7 @@ jest.mock('react-native-mmkv', () => ({
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/cache',
+  MainBundlePath: '/app',
   TemporaryDirectoryPath: '/temporary',
   mkdir: jest.fn(),
   downloadFile: jest.fn(),
@@ -89,6 +90,14 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
+jest.mock('@mhpdev/react-native-speech', () => ({
+  getAvailableVoices: jest.fn(),
+  speak: jest.fn(),
+  stop: jest.fn(),
+  onFinish: jest.fn(),
+  onStopped: jest.fn(),
+  onError: jest.fn(),
+}));
 jest.mock('react-native-passkey', () => ({
   Passkey: { isSupported: () => true, get: jest.fn() },
 }));

@@ -34,6 +34,21 @@ test.each([
   expect(lastShown().title).toBe(title);
 });
 
+test('on iOS an SOS sounds its own alarm', async () => {
+  await createNotifications().show({ ...reminder, channel: 'sos' });
+  expect(lastShown().ios.sound).toBe('tone_sos.wav');
+});
+
+test('on Android an SOS comes on a channel with its own alarm', async () => {
+  const notifications = createNotifications();
+  await notifications.nameChannels({ sos: 'SOS' });
+  await notifications.show({ ...reminder, channel: 'sos' });
+  const [channels] = notifee.createChannels.mock.lastCall;
+  expect(
+    channels.find(({ id }) => id === lastShown().android.channelId)
+  ).toMatchObject({ name: 'SOS', sound: 'tone_sos' });
+});
+
 test('a scheduled notification needs no exact-alarm permission', async () => {
   await createNotifications().schedule(reminder, Date.now() + 60_000);
   const [, trigger] = notifee.createTriggerNotification.mock.lastCall;
