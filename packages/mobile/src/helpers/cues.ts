@@ -1,6 +1,6 @@
 // The words and the icon of a turn.
 
-import type { Manoeuvre, RouteStep } from '@softpedal/shared';
+import type { Manoeuvre, Turn } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
@@ -9,6 +9,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpFromDot from 'lucide-react-native/icons/arrow-up-from-dot';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Coffee from 'lucide-react-native/icons/coffee';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Flag from 'lucide-react-native/icons/flag';
@@ -30,19 +31,32 @@ export const CUE_GLYPHS: Record<Manoeuvre, LucideIcon> = {
   uTurn: Undo2,
   roundabout: RefreshCw,
   ferry: Ship,
+  stop: Coffee,
   arrive: Flag,
 };
 
+type TurnWords = Omit<Turn, 'alongM'>;
+
 /** "Turn left onto Mill Lane", or "Turn left" where the road has no name. */
-export function cueText(
+function turnText(
   t: TFunction,
-  {
-    manoeuvre,
-    roadName,
-    exit,
-  }: Pick<RouteStep, 'manoeuvre' | 'roadName' | 'exit'>
+  { manoeuvre, roadName, exit, stop }: TurnWords
 ): string {
   const cue = manoeuvre === 'roundabout' && exit ? 'roundaboutExit' : manoeuvre;
-  const wording = roadName ? 'cuesOnto' : 'cues';
-  return t(`routes.${wording}.${cue}`, { replace: { road: roadName, exit } });
+  const name = stop ? stop.name : roadName;
+  const wording = name ? 'cuesOnto' : 'cues';
+  return t(`routes.${wording}.${cue}`, { replace: { road: name, name, exit } });
+}
+
+/** Two turns close together are one sentence, which names the second's road. */
+export function cueText(
+  t: TFunction,
+  { followedBy, ...turn }: TurnWords & { followedBy?: TurnWords }
+): string {
+  if (!followedBy) return turnText(t, turn);
+  const second = turnText(t, followedBy);
+  return t('routes.twoCues', {
+    first: turnText(t, { ...turn, roadName: null }),
+    second: second.charAt(0).toLowerCase() + second.slice(1),
+  });
 }

@@ -28,8 +28,14 @@ export const waypoint = z.object({
 });
 export type Waypoint = z.infer<typeof waypoint>;
 
+/** Quiet goes out of its way to avoid main roads and rough going. */
+export const ROAD_CHOICES = ['quiet', 'direct'] as const;
+export type RoadChoice = (typeof ROAD_CHOICES)[number];
+export const DEFAULT_ROADS: RoadChoice = 'quiet';
+
 export const planRequest = z.object({
   waypoints: z.array(waypoint).min(2).max(LIMITS.waypoints),
+  roads: z.enum(ROAD_CHOICES).optional(),
 });
 export type PlanRequest = z.infer<typeof planRequest>;
 
@@ -47,27 +53,56 @@ export const MANOEUVRES = [
   'uTurn',
   'roundabout',
   'ferry',
+  'stop',
   'arrive',
 ] as const;
 export type Manoeuvre = (typeof MANOEUVRES)[number];
 
-export interface RouteStep {
-  /** In English. The app words a step itself, from the fields below. */
-  instruction: string;
-  /** From this step to the next. */
-  distanceM: number;
+export interface Turn {
   manoeuvre: Manoeuvre;
   roadName: string | null;
   /** Which exit of a roundabout. */
   exit?: number;
-  /** Where on the line the step happens. */
+  /** Of a planned stop. The name is empty when the map gives none. */
+  stop?: { poiId: string; name: string };
+  /** Where on the line it happens. */
   alongM: number;
 }
 
-export interface RouteNote {
-  kind: 'ferry' | 'steps' | 'unpaved';
+/** One instruction to the rider. */
+export interface RouteStep extends Turn {
+  /** In English. The app words a step itself, from the other fields. */
+  instruction: string;
+  /** From this step to the next. */
+  distanceM: number;
+  /** A turn that comes too soon after this one to be a step of its own. */
+  followedBy?: Turn;
+}
+
+export function turnsOf(step: RouteStep): Turn[] {
+  return step.followedBy ? [step, step.followedBy] : [step];
+}
+
+/** A part of a route's line. */
+export interface RouteSpan {
   alongM: number;
   distanceM: number;
+}
+
+/**
+ * Something to warn riders of. A `gap` is a jump in an imported line, as by
+ * train, which nobody rides.
+ */
+export interface RouteNote extends RouteSpan {
+  kind: 'ferry' | 'steps' | 'unpaved' | 'cobbles' | 'mainRoad' | 'gap';
+}
+
+/** A lane is any paved road but a main one. Rough is unpaved, cobbled or walked. */
+export const ROAD_KINDS = ['lane', 'cycleway', 'mainRoad', 'rough'] as const;
+export type RoadKind = (typeof ROAD_KINDS)[number];
+
+export interface RoadStretch extends RouteSpan {
+  kind: RoadKind;
 }
 
 export interface RouteFigures {
@@ -82,6 +117,11 @@ export interface RoutePlan extends RouteFigures {
   elevations: number[];
   steps: RouteStep[];
   notes: RouteNote[];
+  /**
+   * In riding order, leaving out ferries and whatever is not on our map.
+   * Absent from a route that was saved before these were worked out.
+   */
+  stretches?: RoadStretch[];
 }
 
 const ROUTE_VISIBILITIES = ['public', 'private'] as const;
@@ -99,6 +139,7 @@ export const newRoute = z.object({
     .max(LIMITS.waypoints)
     .refine(waypoints => waypoints.length !== 1, 'required')
     .optional(),
+  roads: planRequest.shape.roads,
   polyline: z
     .string()
     .regex(/^[?-~]+$/)

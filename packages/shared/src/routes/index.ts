@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './estimate';
+export * from './roadMix';
 export * from './stops';

@@ -132,6 +132,7 @@ export const routes: German['routes'] = {
       'Diese Linie liegt nicht auf unserer Karte und hat darum keine Abbiegehinweise.',
     thenRide: '{{mark}} · dann {{distance}}',
   },
+  twoCues: '{{first}}, dann {{second}}',
   cues: {
     start: 'Losfahren',
     straight: 'Geradeaus weiter',
@@ -147,6 +148,7 @@ export const routes: German['routes'] = {
     roundabout: 'In den Kreisverkehr fahren',
     roundaboutExit: 'Im Kreisverkehr {{exit}}. Ausfahrt',
     ferry: 'Fähre nehmen',
+    stop: 'Geplanter Stopp',
     arrive: 'Ankunft am Ziel',
   },
   cuesOnto: {
@@ -164,6 +166,7 @@ export const routes: German['routes'] = {
     roundabout: 'Im Kreisverkehr auf {{road}}',
     roundaboutExit: 'Im Kreisverkehr {{exit}}. Ausfahrt auf {{road}}',
     ferry: 'Fähre nehmen: {{road}}',
+    stop: 'Stopp bei {{name}}',
     arrive: 'Ankunft am Ziel: {{road}}',
   },
 };

@@ -129,6 +129,7 @@ export const routes = {
     noTurns: 'This line is not on our map, so it has no turn cues.',
     thenRide: '{{mark}} · then {{distance}}',
   },
+  twoCues: '{{first}}, then {{second}}',
   cues: {
     start: 'Set off',
     straight: 'Go straight on',
@@ -144,6 +145,7 @@ export const routes = {
     roundabout: 'Enter the roundabout',
     roundaboutExit: 'At the roundabout, take exit {{exit}}',
     ferry: 'Take the ferry',
+    stop: 'Planned stop',
     arrive: 'Arrive at the finish',
   },
   cuesOnto: {
@@ -161,6 +163,7 @@ export const routes = {
     roundabout: 'At the roundabout, take {{road}}',
     roundaboutExit: 'At the roundabout, take exit {{exit}} onto {{road}}',
     ferry: 'Take the ferry: {{road}}',
+    stop: 'Stop at {{name}}',
     arrive: 'Arrive at the finish on {{road}}',
   },
 };

@@ -143,6 +143,7 @@ export const routes: Spanish['routes'] = {
       'Este trazado no está en nuestro mapa, así que no tiene indicaciones.',
     thenRide: '{{mark}} · luego {{distance}}',
   },
+  twoCues: '{{first}} y luego {{second}}',
   cues: {
     start: 'Sal',
     straight: 'Sigue recto',
@@ -158,6 +159,7 @@ export const routes: Spanish['routes'] = {
     roundabout: 'Entra en la rotonda',
     roundaboutExit: 'En la rotonda, {{exit}}.ª salida',
     ferry: 'Toma el ferri',
+    stop: 'Parada prevista',
     arrive: 'Llegada al destino',
   },
   cuesOnto: {
@@ -175,6 +177,7 @@ export const routes: Spanish['routes'] = {
     roundabout: 'En la rotonda, toma {{road}}',
     roundaboutExit: 'En la rotonda, {{exit}}.ª salida por {{road}}',
     ferry: 'Toma el ferri: {{road}}',
+    stop: 'Parada en {{name}}',
     arrive: 'Llegada al destino en {{road}}',
   },
 };

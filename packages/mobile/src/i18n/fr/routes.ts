@@ -141,6 +141,7 @@ export const routes: French['routes'] = {
     noTurns: 'Ce tracé est hors de notre carte, il n’a donc pas d’indications.',
     thenRide: '{{mark}} · puis {{distance}}',
   },
+  twoCues: '{{first}}, puis {{second}}',
   cues: {
     start: 'Partez',
     straight: 'Continuez tout droit',
@@ -156,6 +157,7 @@ export const routes: French['routes'] = {
     roundabout: 'Entrez dans le rond-point',
     roundaboutExit: 'Au rond-point, sortie {{exit}}',
     ferry: 'Prenez le bac',
+    stop: 'Halte prévue',
     arrive: 'Arrivée',
   },
   cuesOnto: {
@@ -173,6 +175,7 @@ export const routes: French['routes'] = {
     roundabout: 'Au rond-point, prenez {{road}}',
     roundaboutExit: 'Au rond-point, sortie {{exit}} sur {{road}}',
     ferry: 'Prenez le bac\u00a0: {{road}}',
+    stop: 'Halte\u00a0: {{name}}',
     arrive: 'Arrivée sur {{road}}',
   },
 };

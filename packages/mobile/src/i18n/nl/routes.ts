@@ -132,6 +132,7 @@ export const routes: Dutch['routes'] = {
       'Deze lijn ligt niet op onze kaart en heeft dus geen aanwijzingen.',
     thenRide: '{{mark}} · dan {{distance}}',
   },
+  twoCues: '{{first}}, dan {{second}}',
   cues: {
     start: 'Vertrek',
     straight: 'Ga rechtdoor',
@@ -147,6 +148,7 @@ export const routes: Dutch['routes'] = {
     roundabout: 'Ga de rotonde op',
     roundaboutExit: 'Op de rotonde {{exit}}e afslag',
     ferry: 'Neem de pont',
+    stop: 'Geplande stop',
     arrive: 'Aankomst bij de finish',
   },
   cuesOnto: {
@@ -164,6 +166,7 @@ export const routes: Dutch['routes'] = {
     roundabout: 'Op de rotonde naar {{road}}',
     roundaboutExit: 'Op de rotonde {{exit}}e afslag naar {{road}}',
     ferry: 'Neem de pont: {{road}}',
+    stop: 'Stop bij {{name}}',
     arrive: 'Aankomst bij de finish op {{road}}',
   },
 };

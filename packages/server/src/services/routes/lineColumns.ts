@@ -19,7 +19,9 @@ const THUMBNAIL_SAMPLES = 400;
 
 export type LineColumns = Pick<
   Insertable<Tables['routes']>,
-  Exclude<keyof RoutePlan, 'estSeconds'> | 'waypoints' | 'thumbnail'
+  | Exclude<keyof RoutePlan, 'estSeconds' | 'stretches'>
+  | 'waypoints'
+  | 'thumbnail'
 >;
 
 function thumbnailOf({ polyline, distanceM }: RoutePlan): string {

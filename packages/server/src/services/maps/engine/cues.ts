@@ -37,6 +37,7 @@ const WORDING: Record<Manoeuvre, string> = {
   uTurn: 'Turn back',
   roundabout: 'At the roundabout',
   ferry: 'Take the ferry',
+  stop: 'Stop',
   arrive: 'Arrive',
 };
 
