@@ -9,6 +9,7 @@ import type { Log } from './helpers/log';
 import type { LiveWriter } from './services/live/liveWriter';
 import type { Mailer } from './services/mail/mailer';
 import type { Maps } from './services/maps/maps';
+import type { NoticeQueue } from './services/notifications/noticeQueue';
 import type { PushGateway } from './services/notifications/pushGateway';
 import type { PurchaseVerifier } from './services/plans/purchaseVerifier';
 
@@ -31,5 +32,6 @@ export interface BaseContext extends Omit<Parts, 'createPush'> {
 export interface Context extends BaseContext {
   maps: Maps;
   push: PushGateway;
+  noticeQueue: NoticeQueue;
   liveWriter: LiveWriter;
 }

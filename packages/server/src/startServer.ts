@@ -14,6 +14,7 @@ import { startJobs } from './jobs/startJobs';
 import { attachSockets } from './realtime/sockets';
 import { startLiveWriter } from './services/live/liveWriter';
 import { openMaps } from './services/maps/maps';
+import { startNoticeQueue } from './services/notifications/noticeQueue';
 
 const DRAIN_MS = 10 * SECOND_MS;
 const SWEEP_MS = 100;
@@ -33,10 +34,12 @@ export async function startServer({
   const bus = await openBus(settings.DATABASE_URL, pool, log);
   const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
   const core: BaseContext = { ...parts, db, bus, rateLimiter };
+  const push = createPush(core);
   const context: Context = {
     ...core,
     maps: await openMaps(core),
-    push: createPush(core),
+    push,
+    noticeQueue: startNoticeQueue({ ...core, push }),
     liveWriter: startLiveWriter(core),
   };
 
@@ -60,6 +63,7 @@ export async function startServer({
     clearTimeout(cutOff);
     clearInterval(sweep);
     await jobs.stop();
+    await context.noticeQueue.close();
     await context.maps.close();
     await bus.close();
     await db.destroy();

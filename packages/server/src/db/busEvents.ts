@@ -18,6 +18,8 @@ export type BusEvent =
   /** Its attendees, or the phase or SOS of one of them, changed. */
   | { kind: 'rideChanged'; rideId: string }
   | { kind: 'sessionsEnded'; sessionIds: string[] }
+  /** From the database, when a notice's transaction commits. */
+  | { kind: 'noticeQueued'; urgent: boolean }
   | { kind: 'updates'; updates: RiderUpdate[] }
   /** From the bus to its own instance, which may be missing events from now. */
   | { kind: 'busLost' };

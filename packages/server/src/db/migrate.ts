@@ -16,6 +16,7 @@ import * as notifications from './migrations/009-notifications';
 import * as places from './migrations/010-places';
 import * as revocations from './migrations/011-revocations';
 import * as jobs from './migrations/012-jobs';
+import * as notices from './migrations/013-notices';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-places': places,
   '011-revocations': revocations,
   '012-jobs': jobs,
+  '013-notices': notices,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,5 +1,4 @@
-// The timed work. Each job finds what is due, so the next run makes up for one
-// that failed.
+// The timed work. Each job finds what is due, so running it again is harmless.
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import type { Context } from '../context';

@@ -24,13 +24,12 @@ export type Notice =
     } & AboutRide &
       FromRider)
   | ({ kind: 'followRequest' } & FromRider)
-  | {
+  | ({
       kind: 'message';
       message: Pick<Message, 'id' | 'channelId' | 'type' | 'body'>;
-      riderName: string;
       /** Null in a direct conversation. */
       channelTitle: string | null;
-    };
+    } & FromRider);
 
 export interface PushPayload {
   /** The phone shows each id once. */

@@ -11,6 +11,7 @@ import {
 import { startStandInServer } from '../../../dev/standInServer';
 import { openRideChat, say } from '../../../dev/testing/chat';
 import { leaveGroup, newGroup } from '../../../dev/testing/groups';
+import { untilQueueIsEmpty } from '../../../dev/testing/notices';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
 import { lineSamples, newRide, rideUnderway } from '../../../dev/testing/rides';
 import {
@@ -78,6 +79,7 @@ test('a reminder is sent once between them', async () => {
   await Promise.all(
     [first, second].map(({ context }) => sendRideReminders(context))
   );
+  await untilQueueIsEmpty(first);
   const pushes = [...first.pushes, ...second.pushes];
   expect(pushes.filter(({ rideId }) => rideId === id)).toHaveLength(1);
 });

@@ -1,9 +1,28 @@
-import type { PushPayload } from '@softpedal/shared';
-import type { GeneratedAlways } from 'kysely';
+import type { Notice, PushPayload } from '@softpedal/shared';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from './columns';
+
+export type Audience = 'riders' | 'contacts';
 
 export interface NotificationTables {
   pushTokens: { sessionId: string; value: string };
+  /** One row for a notice that has not been delivered yet. */
+  queuedNotices: {
+    id: Generated<string>;
+    position: GeneratedAlways<number>;
+    notice: Json<Notice>;
+    audience: Audience;
+    recipientIds: string[];
+    subject: string | null;
+    urgent: boolean;
+    messageId: string | null;
+    riderId: string | null;
+    attempts: Generated<number>;
+    queuedAt: Date;
+    /** Set while an instance is delivering it, and after a failure. */
+    notBefore: Date | null;
+  };
+  /** One row for each rider whose phone has not taken a notice yet. */
   waitingNotifications: {
     userId: string;
     id: string;
@@ -17,4 +36,11 @@ export interface NotificationTables {
     expiresAt: Date;
   };
   sentReminders: { rideId: string; userId: string; startsAt: Date };
+  jobs: {
+    name: string;
+    dueAt: Date;
+    /** Since it last worked. */
+    failures: Generated<number>;
+    succeededAt: Date | null;
+  };
 }

@@ -40,8 +40,6 @@ export interface SafetyTables {
     /** When the SOS last reached the server, and the riders it alerted. */
     alertedAt: Date | null;
     alertedIds: Generated<string[]>;
-    /** False until everyone has been told of the last change. */
-    announced: Generated<boolean>;
   };
   sosLinks: {
     token: string;

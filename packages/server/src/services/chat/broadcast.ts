@@ -12,12 +12,11 @@ import {
   type MessageRow,
 } from './messageView';
 
-/** Returns the members who may see it. */
 export async function broadcastMessage(
   context: Pick<BaseContext, 'db' | 'bus'>,
   messageId: string,
   type: 'message' | 'reaction'
-): Promise<string[]> {
+): Promise<void> {
   const member = sql.ref('member.userId');
   const view = selectMessages(context.db, sql`audience.user_ids[1]`).where(
     'messages.id',
@@ -45,5 +44,4 @@ export async function broadcastMessage(
       sendFrame(context, userIds, { type, message: toMessage(row) })
     )
   );
-  return rows.flatMap(row => row.userIds);
 }

@@ -1,11 +1,12 @@
 // Stores a new message, and tells the channel of it.
 
-import type { Message, NewMessage } from '@softpedal/shared';
+import type { Message, NewMessage, Notice } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { idTaken } from '../../helpers/errors';
+import { inTransaction } from '../../db/database';
+import { idTaken, notFound } from '../../helpers/errors';
 import { notify } from '../notifications/notify';
-import { requireChannel, type ChannelRow } from './access';
+import { channelMemberIds, requireChannel, type ChannelRow } from './access';
 import { prepareAttachment } from './attachments';
 import { broadcastMessage } from './broadcast';
 import { requireReachablePeer } from './conversations';
@@ -27,6 +28,27 @@ async function isRepeat(
   throw idTaken('message');
 }
 
+async function noticeOf(
+  { db }: Context,
+  userId: string,
+  channelId: string,
+  { id, type, body }: NewMessage
+): Promise<Notice> {
+  const title = sql<
+    string | null
+  >`coalesce(rides.title, groups.name || ' · ' || channels.name)`;
+  const names = await db
+    .selectFrom('channels')
+    .innerJoin('users', join => join.on('users.id', '=', userId))
+    .leftJoin('groups', 'groups.id', 'channels.groupId')
+    .leftJoin('rides', 'rides.id', 'channels.rideId')
+    .select([title.as('channelTitle'), 'users.displayName as riderName'])
+    .where('channels.id', '=', channelId)
+    .executeTakeFirstOrThrow(() => notFound('channel'));
+  const message = { id, channelId, type, body };
+  return { kind: 'message', message, riderId: userId, ...names };
+}
+
 /** False when it was stored before, even by a request that is still running. */
 async function storeOnce(
   context: Context,
@@ -39,50 +61,30 @@ async function storeOnce(
     await requireReachablePeer(context, userId, channel);
   }
   await prepareAttachment(context, userId, channel, draft);
+  // Read first, since the channel is locked from the insert to the commit.
+  const [memberIds, notice] = await Promise.all([
+    channelMemberIds(context, channel.id),
+    noticeOf(context, userId, channel.id, draft),
+  ]);
 
-  const inserted = await context.db
-    .insertInto('messages')
-    .values({
-      ...draft,
-      channelId: channel.id,
-      senderId: userId,
-      sentAt: context.clock.now(),
-    })
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return Boolean(inserted) || storeOnce(context, userId, channel, draft);
-}
-
-async function notifyOfMessage(
-  context: Context,
-  message: Message,
-  viewerIds: string[]
-): Promise<void> {
-  const channel = await context.db
-    .selectFrom('channels')
-    .leftJoin('groups', 'groups.id', 'channels.groupId')
-    .leftJoin('rides', 'rides.id', 'channels.rideId')
-    .select(
-      sql<
-        string | null
-      >`coalesce(rides.title, groups.name || ' · ' || channels.name)`.as(
-        'title'
-      )
-    )
-    .where('channels.id', '=', message.channelId)
-    .executeTakeFirst();
-
-  await notify(
-    context,
-    viewerIds.filter(viewerId => viewerId !== message.senderId),
-    {
-      kind: 'message',
-      message,
-      riderName: message.sender?.displayName ?? '',
-      channelTitle: channel?.title ?? null,
-    }
-  );
+  const isStored = await inTransaction(context, async transaction => {
+    const inserted = await transaction.db
+      .insertInto('messages')
+      .values({
+        ...draft,
+        channelId: channel.id,
+        senderId: userId,
+        sentAt: context.clock.now(),
+      })
+      .onConflict(conflict => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!inserted) return false;
+    const otherIds = memberIds.filter(memberId => memberId !== userId);
+    await notify(transaction, otherIds, notice);
+    return true;
+  });
+  return isStored || storeOnce(context, userId, channel, draft);
 }
 
 export async function sendMessage(
@@ -95,10 +97,9 @@ export async function sendMessage(
   const isNew = await storeOnce(context, userId, channel, draft);
   if (!isNew) return getMessage(context, userId, draft.id);
 
-  const [viewerIds, message] = await Promise.all([
+  const [, message] = await Promise.all([
     broadcastMessage(context, draft.id, 'message'),
     getMessage(context, userId, draft.id),
   ]);
-  await notifyOfMessage(context, message, viewerIds);
   return message;
 }

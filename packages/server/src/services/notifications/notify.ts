@@ -1,98 +1,56 @@
-// Notifies riders of something that happened, as far as their settings allow.
+// Queues a notice. Call these with the context of the transaction that causes
+// it, so that the change and its notice are stored together or not at all.
 
-import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
+import type { Notice } from '@softpedal/shared';
+import type { BaseContext } from '../../context';
+import type { Audience } from '../../db/tables/notifications';
 import {
-  DEFAULT_ALERTS,
-  type Alerts,
-  type Language,
-  type Notice,
-} from '@softpedal/shared';
-import type { Context } from '../../context';
-import { translator } from '../../i18n';
-import { wordNotice } from './wording';
+  isSosNotice,
+  referencesOf,
+  subjectOf,
+  type SosNotice,
+} from './notices';
 
-/** A gateway that takes longer finishes after the request has been answered. */
-const PATIENCE_MS = 50;
+type NoticeContext = Pick<BaseContext, 'db' | 'clock'>;
 
-/** Null where there is no switch. */
-const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
-  rideReminder: 'rideReminders',
-  rideChanged: 'rideChanges',
-  rideCancelled: 'rideChanges',
-  rideInvitation: 'invitations',
-  crewStarting: 'crewStarting',
-  followRequest: 'followRequests',
-  message: 'messages',
-  sos: null,
-  sosCleared: null,
-};
-
-interface Recipient {
-  id: string;
-  language: Language;
-}
-
-async function willingRecipients(
-  { db }: Context,
-  userIds: string[],
+async function enqueue(
+  { db, clock }: NoticeContext,
+  audience: Audience,
+  recipientIds: string[],
   notice: Notice
-): Promise<Recipient[]> {
-  let riders = db
-    .selectFrom('users')
-    .innerJoin('settings', 'settings.userId', 'users.id')
-    .select(['users.id', 'users.language', 'settings.alerts'])
-    .where(eb => eb('users.id', '=', eb.fn.any(eb.val(userIds))));
-
-  if (notice.kind === 'message') {
-    const muting = db
-      .selectFrom('channelMarks')
-      .select('userId')
-      .where('channelId', '=', notice.message.channelId)
-      .where('muted', '=', true);
-    riders = riders.where('users.id', 'not in', muting);
-  }
-
-  const alert = SWITCHES[notice.kind];
-  return (await riders.execute()).filter(
-    ({ alerts }) => !alert || (alerts[alert] ?? DEFAULT_ALERTS[alert])
-  );
+): Promise<void> {
+  if (recipientIds.length === 0) return;
+  await db
+    .insertInto('queuedNotices')
+    .values({
+      notice: JSON.stringify(notice),
+      audience,
+      recipientIds,
+      subject: subjectOf(notice),
+      urgent: isSosNotice(notice),
+      queuedAt: clock.now(),
+      ...referencesOf(notice),
+    })
+    .execute();
 }
 
-function sendToEach(
-  { push }: Context,
-  recipients: Recipient[],
-  notice: Notice
-): Promise<void>[] {
-  const languages = new Set(recipients.map(({ language }) => language));
-  const riderId = 'riderId' in notice ? notice.riderId : undefined;
-  return [...languages].flatMap(language => {
-    const wording = wordNotice(notice, translator(language));
-    const payload = {
-      id: randomUUID(),
-      kind: notice.kind,
-      riderId,
-      ...wording,
-    };
-    return recipients
-      .filter(recipient => recipient.language === language)
-      .map(recipient => push.send(recipient.id, payload));
-  });
-}
-
-/** Never throws: what it tells of has already happened. */
-export async function notify(
-  context: Context,
+/**
+ * One row, however many riders there are. Their switches, mutes and blocks are
+ * applied when it is delivered.
+ */
+export function notify(
+  context: NoticeContext,
   userIds: string[],
   notice: Notice
 ): Promise<void> {
-  const logFailure = (err: unknown): void =>
-    context.log.error({ err, kind: notice.kind }, 'A notification failed');
-  try {
-    const recipients = await willingRecipients(context, userIds, notice);
-    const sent = Promise.all(sendToEach(context, recipients, notice));
-    await Promise.race([sent.catch(logFailure), delay(PATIENCE_MS)]);
-  } catch (error) {
-    logFailure(error);
-  }
+  return enqueue(context, 'riders', userIds, notice);
+}
+
+/** Each emergency contact is sent their own link to the SOS. */
+export function notifyContacts(
+  context: NoticeContext,
+  contactIds: string[],
+  notice: SosNotice
+): Promise<void> {
+  return enqueue(context, 'contacts', contactIds, notice);
 }

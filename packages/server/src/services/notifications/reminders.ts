@@ -4,6 +4,7 @@
 import { RIDE_REMINDER_LEAD_MS } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
 import { fromNow } from '../../helpers/clock';
 import { notify } from './notify';
 
@@ -41,16 +42,17 @@ async function claimDueReminders({
   return rows;
 }
 
-export async function sendRideReminders(context: Context): Promise<void> {
-  for (const { userIds, startsAt, ...ride } of await claimDueReminders(
-    context
-  )) {
-    await notify(context, userIds, {
-      kind: 'rideReminder',
-      startsAt: startsAt.toISOString(),
-      ...ride,
-    });
-  }
+export function sendRideReminders(context: Context): Promise<void> {
+  return inTransaction(context, async transaction => {
+    const reminders = await claimDueReminders(transaction);
+    for (const { userIds, startsAt, ...ride } of reminders) {
+      await notify(transaction, userIds, {
+        kind: 'rideReminder',
+        startsAt: startsAt.toISOString(),
+        ...ride,
+      });
+    }
+  });
 }
 
 export async function forgetPastReminders({

@@ -1,12 +1,10 @@
-// Push with no vendor: a notification travels on the rider's own socket, and is
-// kept until their phone says that it has taken it.
+// Push with no vendor: a notification travels on the rider's own socket.
 
 import type { PushPayload } from '@softpedal/shared';
 import DataLoader from 'dataloader';
 import type { BaseContext } from '../../context';
 import { sendFrame } from '../announce';
 import type { PushGateway } from './pushGateway';
-import { keepWaiting } from './waiting';
 
 interface Send {
   userId: string;
@@ -21,14 +19,13 @@ async function deliver(
     const userIds = sends
       .filter(send => send.payload === payload)
       .map(send => send.userId);
-    const riderIds = await keepWaiting(core, userIds, payload);
-    await sendFrame(core, riderIds, { type: 'notification', payload });
+    await sendFrame(core, userIds, { type: 'notification', payload });
   }
   return sends.map(() => undefined);
 }
 
 export function createSocketPush(core: BaseContext): PushGateway {
-  // Gathers the sends of one tick, so that a club of 500 costs one insert.
+  // Gathers the sends of one tick, so that a group of 500 costs one bus event.
   const batch = new DataLoader<Send, void>(sends => deliver(core, sends), {
     cache: false,
   });

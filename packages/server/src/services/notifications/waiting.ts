@@ -1,46 +1,34 @@
 // Notifications that no phone of the rider's has taken yet.
 
 import {
-  DAY_MS,
-  HOUR_MS,
   NOTIFICATION_BATCH,
+  type Notice,
   type PushPayload,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { BaseContext } from '../../context';
-import { fromNow } from '../../helpers/clock';
 import { channelVisibleTo } from '../chat/access';
 import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
+import { expiryOf, referencesOf } from './notices';
 
-const USUAL_LIFE_MS = 7 * DAY_MS;
-const SHORTER_LIFE_MS: Partial<Record<PushPayload['kind'], number>> = {
-  crewStarting: 3 * HOUR_MS,
-  sos: DAY_MS,
-  sosCleared: DAY_MS,
-};
-
-/** Returns those it now waits for. A contact has no phone that could ask. */
 export async function keepWaiting(
-  { db, clock }: BaseContext,
+  { db }: BaseContext,
   userIds: string[],
-  payload: PushPayload
-): Promise<string[]> {
-  const lifeMs = SHORTER_LIFE_MS[payload.kind] ?? USUAL_LIFE_MS;
-  const expiresAt = payload.expiresAt ?? fromNow(clock, lifeMs);
-  const messageId = payload.kind === 'message' ? payload.id : null;
-
-  const { rows } = await sql<{ userId: string }>`
+  payload: PushPayload,
+  { notice, queuedAt }: { notice: Notice; queuedAt: Date }
+): Promise<void> {
+  const expiresAt = payload.expiresAt ?? expiryOf(notice, queuedAt);
+  const { messageId, riderId } = referencesOf(notice);
+  await sql`
     insert into waiting_notifications
       (user_id, id, payload, message_id, ride_id, rider_id, expires_at)
     select users.id, ${payload.id}, ${JSON.stringify(payload)}, ${messageId},
-      ${payload.rideId ?? null}, ${payload.riderId ?? null}, ${expiresAt}
+      ${payload.rideId ?? null}, ${riderId}, ${expiresAt}
     from users where users.id = any(${userIds})
     on conflict do nothing
-    returning user_id
   `.execute(db);
-  return rows.map(row => row.userId);
 }
 
 function isUnreadMessageOf(userId: string): RawBuilder<boolean> {
@@ -71,6 +59,8 @@ const isNoStaleReminder = sql<boolean>`(
   or (rides.starts_at = waiting.expires_at and rides.state <> 'cancelled')
 )`;
 
+const causedBy = sql`(waiting.payload->>'riderId')::uuid`;
+
 /** Oldest first. Access is checked now, since it may have ended meanwhile. */
 export async function listWaiting(
   { db, clock }: BaseContext,
@@ -87,7 +77,7 @@ export async function listWaiting(
       eb('waiting.messageId', 'is', null).or(isUnreadMessageOf(userId))
     )
     .where(isNoStaleReminder)
-    .where(blockedEitherWay(userId, sql.ref('waiting.riderId')), '=', false)
+    .where(blockedEitherWay(userId, causedBy), '=', false)
     .orderBy('waiting.position', 'desc')
     .limit(NOTIFICATION_BATCH)
     .execute();

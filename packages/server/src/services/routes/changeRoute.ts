@@ -10,8 +10,9 @@ import { announceChange } from '../announce';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
 import {
+  announceToRiders,
   moveRidesToRouteCopy,
-  tellAttendees,
+  notifyOfNewLine,
   type RideOnRoute,
 } from './ridesOnRoute';
 
@@ -58,32 +59,28 @@ export async function updateRoute(
     isDeepStrictEqual(before.waypoints, changes.waypoints);
   const line = keepsWaypoints ? null : await lineColumns(context, changes);
 
-  const { rides, rerouted } = await inTransaction(
-    context,
-    async transaction => {
-      const { rides, ...route } = await lockRoute(transaction, routeId);
-      const { name, visibility = route.visibility } = changes;
-      const lineChanges = line !== null && line.polyline !== route.polyline;
-      const keepsOld = ({ organizerId, state }: RideOnRoute): boolean =>
-        organizerId === userId
-          ? lineChanges && state !== 'planned'
-          : lineChanges || visibility === 'private';
+  const rides = await inTransaction(context, async transaction => {
+    const { rides, ...route } = await lockRoute(transaction, routeId);
+    const { name, visibility = route.visibility } = changes;
+    const lineChanges = line !== null && line.polyline !== route.polyline;
+    const keepsOld = ({ organizerId, state }: RideOnRoute): boolean =>
+      organizerId === userId
+        ? lineChanges && state !== 'planned'
+        : lineChanges || visibility === 'private';
 
-      await moveRidesToRouteCopy(transaction, routeId, rides.filter(keepsOld));
-      await transaction.db
-        .updateTable('routes')
-        .set({ name, visibility, ...line })
-        .where('id', '=', routeId)
-        .execute();
-      return {
-        rides,
-        rerouted: rides.filter(ride => lineChanges && !keepsOld(ride)),
-      };
-    }
-  );
+    await moveRidesToRouteCopy(transaction, routeId, rides.filter(keepsOld));
+    await transaction.db
+      .updateTable('routes')
+      .set({ name, visibility, ...line })
+      .where('id', '=', routeId)
+      .execute();
+    const rerouted = rides.filter(ride => lineChanges && !keepsOld(ride));
+    await notifyOfNewLine(transaction, userId, rerouted);
+    return rides;
+  });
 
   await announceChange(context, [userId], 'routes');
-  await tellAttendees(context, userId, rides, rerouted);
+  await announceToRiders(context, rides);
   return getRoute(context, userId, routeId);
 }
 

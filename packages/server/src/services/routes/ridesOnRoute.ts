@@ -61,30 +61,41 @@ export async function moveRidesToRouteCopy(
     .execute();
 }
 
-export async function tellAttendees(
-  context: Context,
-  userId: string,
-  rides: RideOnRoute[],
-  rerouted: RideOnRoute[]
-): Promise<void> {
-  if (rides.length === 0) return;
-  const attendees = await context.db
+async function ridersOf(
+  { db }: Context,
+  rides: RideOnRoute[]
+): Promise<string[]> {
+  const rideIds = rides.map(ride => ride.id);
+  const attendees = await db
     .selectFrom('attendees')
-    .select(['rideId', 'userId'])
-    .where(
-      'rideId',
-      'in',
-      rides.map(ride => ride.id)
-    )
+    .select('userId')
+    .distinct()
+    .where(eb => eb('rideId', '=', eb.fn.any(eb.val(rideIds))))
     .where('rsvp', 'in', ['going', 'invited'])
     .execute();
-  const everyone = new Set(attendees.map(attendee => attendee.userId));
-  await announceChange(context, [...everyone], 'rides', 'routes');
-  for (const { id: rideId, title: rideTitle } of rerouted) {
-    const others = attendees
-      .filter(attendee => attendee.rideId === rideId)
-      .map(attendee => attendee.userId)
-      .filter(id => id !== userId);
-    await notify(context, others, { kind: 'rideChanged', rideId, rideTitle });
+  return attendees.map(attendee => attendee.userId);
+}
+
+export async function notifyOfNewLine(
+  transaction: Context,
+  userId: string,
+  rides: RideOnRoute[]
+): Promise<void> {
+  for (const ride of rides) {
+    const riderIds = await ridersOf(transaction, [ride]);
+    await notify(
+      transaction,
+      riderIds.filter(riderId => riderId !== userId),
+      { kind: 'rideChanged', rideId: ride.id, rideTitle: ride.title }
+    );
   }
+}
+
+export async function announceToRiders(
+  context: Context,
+  rides: RideOnRoute[]
+): Promise<void> {
+  if (rides.length === 0) return;
+  const riderIds = await ridersOf(context, rides);
+  await announceChange(context, riderIds, 'rides', 'routes');
 }

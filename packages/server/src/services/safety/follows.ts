@@ -46,7 +46,19 @@ function storeRequest(context: Context, pair: Pair): Promise<boolean> {
       )
       .returning('status')
       .executeTakeFirstOrThrow();
-    return status === 'requested';
+    if (status !== 'requested') return false;
+
+    const follower = await getProfile(
+      context,
+      pair.followeeId,
+      pair.followerId
+    );
+    await notify(context, [pair.followeeId], {
+      kind: 'followRequest',
+      riderId: pair.followerId,
+      riderName: follower.displayName,
+    });
+    return true;
   });
 }
 
@@ -65,14 +77,7 @@ export async function requestFollow(
   const follower = await getProfile(context, followeeId, followerId);
 
   await announceChange(context, [followerId], 'follows');
-  if (isNew) {
-    await announceChange(context, [followeeId], 'follows');
-    await notify(context, [followeeId], {
-      kind: 'followRequest',
-      riderId: followerId,
-      riderName: follower.displayName,
-    });
-  }
+  if (isNew) await announceChange(context, [followeeId], 'follows');
   return follower.theirFollow === 'accepted'
     ? { ...pair, status: 'accepted', scope: follower.scope }
     : { ...pair, status: 'requested', scope: null };

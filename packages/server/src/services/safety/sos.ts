@@ -16,7 +16,7 @@ import {
   type RiderOnRide,
 } from './sosAlerts';
 import { prepareLinks, resetLinks } from './sosLinks';
-import { tellEveryone } from './sosNews';
+import { announceSos, notifyOfSos, tellNewContacts } from './sosNews';
 
 function wasCleared({ raisedAt, clearedAt }: Alert, pressedAt: Date): boolean {
   if (!clearedAt) return false;
@@ -30,9 +30,9 @@ export async function raiseSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = clampPressTime(context.clock, at);
-  const alertId = await inTransaction(context, async context => {
+  await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
-    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return null;
+    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return;
 
     const raisedAt = pressedAt ?? now;
     if (alert.active) {
@@ -47,12 +47,13 @@ export async function raiseSos(
       });
       await setActive(context, alert, true);
       await resetLinks(context, alert.id);
+      await prepareLinks(context, alert.id, rider.userId);
+      await notifyOfSos(context, rider);
     }
-    return alert.id;
   });
+  await announceSos(context, rider);
   // After the commit, so that this and a contact being saved cannot miss each other.
-  if (alertId) await prepareLinks(context, alertId, rider.userId);
-  await tellEveryone(context, rider);
+  await tellNewContacts(context, rider.userId);
   return getSos(context, rider);
 }
 
@@ -72,8 +73,10 @@ export async function clearSos(
     await updateAlert(context, alert.id, {
       clearedAt: max([clearedAt, alert.clearedAt ?? clearedAt]),
     });
-    if (alert.active) await setActive(context, alert, false);
+    if (!alert.active) return;
+    await setActive(context, alert, false);
+    await notifyOfSos(context, rider);
   });
-  await tellEveryone(context, rider);
+  await announceSos(context, rider);
   return getSos(context, rider);
 }

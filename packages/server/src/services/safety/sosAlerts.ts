@@ -79,7 +79,6 @@ export async function setActive(
     .where('rideId', '=', alert.rideId)
     .where('userId', '=', alert.userId)
     .execute();
-  await updateAlert(context, alert.id, { announced: false });
 }
 
 export async function getSos(

@@ -3,12 +3,16 @@
 
 import { randomBytes } from 'node:crypto';
 import type { SosLink } from '@softpedal/shared';
-import type { Context } from '../../context';
+import type { BaseContext, Context } from '../../context';
 import { inTransaction } from '../../db/database';
 
 /** In hex, because messengers leave a trailing - or _ out of a link. */
 function newToken(): string {
   return randomBytes(16).toString('hex');
+}
+
+export function sosLinkUrl({ settings }: BaseContext, token: string): string {
+  return `${settings.PUBLIC_URL}/sos/${token}`;
 }
 
 /** Makes a link for each contact who is to be alerted and has none. Gives their ids. */
@@ -53,10 +57,10 @@ export async function resetLinks(
 }
 
 export async function linksOf(
-  { db, settings }: Context,
+  context: Context,
   alertId: string
 ): Promise<SosLink[]> {
-  const links = await db
+  const links = await context.db
     .selectFrom('sosLinks')
     .innerJoin('contacts', 'contacts.id', 'contactId')
     .select(['contactId', 'name', 'phone', 'token', 'openedAt'])
@@ -65,7 +69,7 @@ export async function linksOf(
     .execute();
   return links.map(({ token, openedAt, ...contact }) => ({
     ...contact,
-    url: `${settings.PUBLIC_URL}/sos/${token}`,
+    url: sosLinkUrl(context, token),
     openedAt: openedAt?.toISOString() ?? null,
   }));
 }

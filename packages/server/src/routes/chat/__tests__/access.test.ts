@@ -14,6 +14,7 @@ import {
 } from '../../../../dev/testing/chat';
 import { removeMember } from '../../../../dev/testing/groups';
 import { newPhoto } from '../../../../dev/testing/media';
+import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
@@ -131,7 +132,7 @@ test("a blocked rider's direct message reaches nobody", async () => {
   await say(ben, direct);
   expect(await messagesIn(ana, direct)).toEqual([]);
   expect((await threadsOf(ana)).map(({ id }) => id)).not.toContain(direct.id);
-  expect(server.pushes.filter(push => push.userId === ana.id)).toEqual([]);
+  expect(await pushesTo(server, ana)).toEqual([]);
 });
 
 test('to a blocked rider their message only looks undelivered', async () => {

@@ -9,6 +9,7 @@ import {
   say,
 } from '../../../../dev/testing/chat';
 import { connect } from '../../../../dev/testing/sockets';
+import { pushesTo } from '../../../../dev/testing/notices';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -52,7 +53,7 @@ test('repeats, even at once, store and notify once', async () => {
   const draft = { id: randomUUID(), body: 'Once' };
   await Promise.all([1, 2, 3, 4].map(() => say(ana, channel, draft)));
   expect(await messagesIn(ben, channel)).toHaveLength(1);
-  expect(server.pushes.filter(push => push.userId === ben.id)).toHaveLength(1);
+  expect(await pushesTo(server, ben)).toHaveLength(1);
 });
 
 test("the id of someone else's message is refused", async () => {

@@ -1,5 +1,6 @@
 import { encodeLine } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
+import { allPushes } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide, press } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
@@ -21,8 +22,8 @@ beforeEach(async () => {
 const edit = changes =>
   owner.api.patch(`/routes/${route.id}`).send(changes).expect(200);
 const rideBy = organizer => newRide(organizer, { routeId: route.id });
-const toldOf = ride =>
-  server.pushes.filter(push => push.link.includes(ride.id));
+const toldOf = async ride =>
+  (await allPushes(server)).filter(push => push.link.includes(ride.id));
 
 async function routeSeenOn(ride) {
   const { routeId } = (await other.api.get(`/rides/${ride.id}`)).body;
@@ -51,7 +52,7 @@ test('the other attendees are told of a new line', async () => {
   const ride = await rideBy(owner);
   await joinRide(other, ride);
   await edit({ polyline: NEW_LINE });
-  expect(toldOf(ride)).toMatchObject([
+  expect(await toldOf(ride)).toMatchObject([
     { userId: other.id, kind: 'rideChanged' },
   ]);
 });
@@ -60,7 +61,7 @@ test('nobody is told when the line stays the same', async () => {
   const ride = await rideBy(owner);
   await joinRide(other, ride);
   await edit({ ...route, name: 'Renamed' });
-  expect(toldOf(ride)).toEqual([]);
+  expect(await toldOf(ride)).toEqual([]);
 });
 
 test('a ride that has started keeps its line', async () => {

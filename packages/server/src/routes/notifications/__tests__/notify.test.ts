@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_ALERTS } from '@softpedal/shared';
-import { expect, test, vi } from 'vitest';
+import { DEFAULT_ALERTS, SECOND_MS } from '@softpedal/shared';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   mute,
   newChatClub,
@@ -8,17 +8,22 @@ import {
   say,
 } from '../../../../dev/testing/chat';
 import { newPhoto, newVoiceNote } from '../../../../dev/testing/media';
+import {
+  kindsPushedTo,
+  pushesTo,
+  waitingFor,
+} from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
+import { block } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { inTransaction } from '../../../db/database';
 import { notify } from '../../../services/notifications/notify';
 
-const server = await startTestServer();
+const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
 
 const rideId = randomUUID();
 const about = { rideId, rideTitle: 'Café loop', riderName: 'Ana' };
-const pushesTo = rider =>
-  server.pushes.filter(push => push.userId === rider.id);
 const setAlerts = (rider, alerts) =>
   rider.api.patch('/me/settings').send({ alerts }).expect(200);
 
@@ -33,7 +38,7 @@ test.each([
 ])('%s is headed "%s" and opens its screen', async (kind, title, link) => {
   const rider = await newRider(server);
   await notify(server.context, [rider.id], { kind, ...about });
-  expect(pushesTo(rider)).toMatchObject([{ kind, title, link }]);
+  expect(await pushesTo(server, rider)).toMatchObject([{ kind, title, link }]);
 });
 
 test.each([
@@ -46,7 +51,7 @@ test.each([
   const rider = await newRider(server);
   await setAlerts(rider, { [alert]: false });
   await notify(server.context, [rider.id], { kind, ...about });
-  expect(pushesTo(rider)).toEqual([]);
+  expect(await pushesTo(server, rider)).toEqual([]);
 });
 
 test('an SOS gets through with every switch off', async () => {
@@ -56,7 +61,7 @@ test('an SOS gets through with every switch off', async () => {
     Object.fromEntries(Object.keys(DEFAULT_ALERTS).map(alert => [alert, false]))
   );
   await notify(server.context, [rider.id], { kind: 'sos', ...about });
-  expect(pushesTo(rider)).toHaveLength(1);
+  expect(await pushesTo(server, rider)).toHaveLength(1);
 });
 
 test('a name full of markup stays as it was typed', async () => {
@@ -67,34 +72,95 @@ test('a name full of markup stays as it was typed', async () => {
     ...about,
     riderName,
   });
-  expect(pushesTo(rider)[0].body).toBe(`${riderName} has started riding.`);
+  expect((await pushesTo(server, rider))[0].body).toBe(
+    `${riderName} has started riding.`
+  );
 });
 
-test('a gateway that fails is logged, and fails nothing else', async () => {
-  const rider = await newRider(server);
-  const log = { error: vi.fn() };
-  const push = { send: () => Promise.reject(new Error('Down')) };
-  await notify({ ...server.context, log, push }, [rider.id], {
-    kind: 'sos',
+test.each([
+  ['blocks', (reader, other) => block(reader, other)],
+  ['is blocked by', (reader, other) => block(other, reader)],
+])('a rider who %s another gets no notice of theirs', async (_, part) => {
+  const [reader, other] = [await newRider(server), await newRider(server)];
+  await part(reader, other);
+  await notify(server.context, [reader.id], {
+    kind: 'rideChanged',
     ...about,
+    riderId: other.id,
   });
-  expect(log.error).toHaveBeenCalledOnce();
+  expect(await pushesTo(server, reader)).toEqual([]);
 });
 
-test('a gateway that never answers holds nothing up', async () => {
+test('a notice is undone with its transaction', async () => {
   const rider = await newRider(server);
-  const push = { send: vi.fn(() => new Promise(() => undefined)) };
-  await notify({ ...server.context, push }, [rider.id], {
-    kind: 'sos',
-    ...about,
+  const work = inTransaction(server.context, async transaction => {
+    await notify(transaction, [rider.id], { kind: 'rideCancelled', ...about });
+    throw new Error('Undone');
   });
-  expect(push.send).toHaveBeenCalledOnce();
+  await expect(work).rejects.toThrow('Undone');
+  expect(await pushesTo(server, rider)).toEqual([]);
+});
+
+describe('when the gateway fails once', () => {
+  let rider, send;
+  beforeEach(async () => {
+    rider = await newRider(server);
+    send = vi.spyOn(server.context.push, 'send');
+    send.mockRejectedValueOnce(new Error('Down'));
+    await notify(server.context, [rider.id], {
+      kind: 'rideInvitation',
+      ...about,
+    });
+    await server.context.noticeQueue.flush();
+    return () => send.mockRestore();
+  });
+
+  test('the notice is sent again under the same id', async () => {
+    server.skipTime(2 * SECOND_MS);
+    const [, firstTry] = send.mock.calls[0];
+    expect(await pushesTo(server, rider)).toMatchObject([{ id: firstTry.id }]);
+  });
+
+  test('the notice waits for the phone once', async () => {
+    server.skipTime(2 * SECOND_MS);
+    expect(await waitingFor(server, rider)).toHaveLength(1);
+  });
+
+  test('later news of the same ride does not overtake it', async () => {
+    await notify(server.context, [rider.id], {
+      kind: 'rideCancelled',
+      ...about,
+    });
+    await server.context.noticeQueue.flush();
+    server.skipTime(2 * SECOND_MS);
+    expect(await kindsPushedTo(server, rider)).toEqual([
+      'rideInvitation',
+      'rideCancelled',
+    ]);
+  });
+});
+
+test('an SOS passes a notice that the gateway does not answer', async () => {
+  const rider = await newRider(server);
+  let answer;
+  const send = vi.spyOn(server.context.push, 'send');
+  send.mockReturnValueOnce(new Promise(resolve => (answer = resolve)));
+  onTestFinished(() => {
+    answer();
+    send.mockRestore();
+  });
+  await notify(server.context, [rider.id], { kind: 'rideCancelled', ...about });
+  await vi.waitUntil(() => send.mock.calls.length, 30_000);
+
+  await notify(server.context, [rider.id], { kind: 'sos', ...about });
+  await vi.waitUntil(() => send.mock.calls.length > 1, 8_000);
+  expect(send.mock.lastCall).toMatchObject([rider.id, { kind: 'sos' }]);
 });
 
 test("a group's message names the channel and the sender", async () => {
   const { ana, ben, group, channel } = await newChatClub(server);
   await say(ana, channel, 'Usual loop?');
-  expect(pushesTo(ben)).toMatchObject([
+  expect(await pushesTo(server, ben)).toMatchObject([
     {
       title: `${group.name} · ${channel.name}`,
       body: 'Ana: Usual loop?',
@@ -106,7 +172,7 @@ test("a group's message names the channel and the sender", async () => {
 test('the sender is not notified', async () => {
   const { ana, channel } = await newChatClub(server);
   await say(ana, channel);
-  expect(pushesTo(ana)).toEqual([]);
+  expect(await pushesTo(server, ana)).toEqual([]);
 });
 
 test('attachments are previewed in words', async () => {
@@ -127,7 +193,7 @@ test('attachments are previewed in words', async () => {
     type: 'rideInvite',
     rideId: (await newRide(ana)).id,
   });
-  expect(pushesTo(ben).map(push => push.body)).toEqual([
+  expect((await pushesTo(server, ben)).map(push => push.body)).toEqual([
     'Photo',
     'Voice message',
     'Location · The quay',
@@ -141,5 +207,5 @@ test('a channel is silent only while it is muted', async () => {
   await say(ana, channel, 'Unheard');
   await mute(ben, channel, false);
   await say(ana, channel, 'Heard');
-  expect(pushesTo(ben)).toMatchObject([{ body: 'Ana: Heard' }]);
+  expect(await pushesTo(server, ben)).toMatchObject([{ body: 'Ana: Heard' }]);
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS, rideReminderId } from '@softpedal/shared';
 import { expect, test } from 'vitest';
+import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide, press } from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -17,10 +18,8 @@ const runJobAt = minutes =>
     ...server.context,
     clock: { now: () => minutesAfterStart(minutes) },
   });
-const remindersTo = rider =>
-  server.pushes.filter(
-    push => push.userId === rider.id && push.kind === 'rideReminder'
-  );
+const remindersTo = async rider =>
+  (await pushesTo(server, rider)).filter(push => push.kind === 'rideReminder');
 
 async function plannedRide() {
   const organizer = await newRider(server);
@@ -36,13 +35,13 @@ async function plannedRide() {
 test('no reminder goes out more than an hour ahead', async () => {
   const { rider } = await plannedRide();
   await runJobAt(-61);
-  expect(remindersTo(rider)).toEqual([]);
+  expect(await remindersTo(rider)).toEqual([]);
 });
 
 test("an hour ahead, the reminder goes out under the id of the phone's own", async () => {
   const { rider, ride } = await plannedRide();
   await runJobAt(-60);
-  expect(remindersTo(rider)).toMatchObject([
+  expect(await remindersTo(rider)).toMatchObject([
     { id: rideReminderId(ride.id, ride.startsAt) },
   ]);
 });
@@ -51,21 +50,21 @@ test("it gives the ride's local time, as each rider's language writes it", async
   const { organizer, rider } = await plannedRide();
   await rider.api.patch('/me').send({ language: 'de' });
   await runJobAt(-60);
-  expect(remindersTo(organizer)[0].body).toMatch(/7:00\sAM/);
-  expect(remindersTo(rider)[0].body).toContain('07:00');
+  expect((await remindersTo(organizer))[0].body).toMatch(/7:00\sAM/);
+  expect((await remindersTo(rider))[0].body).toContain('07:00');
 });
 
 test('a reminder that was missed while the server was down goes out late', async () => {
   const { rider } = await plannedRide();
   await runJobAt(-20);
-  expect(remindersTo(rider)).toHaveLength(1);
+  expect(await remindersTo(rider)).toHaveLength(1);
 });
 
 test('runs at the same time, and later ones, remind once', async () => {
   const { rider } = await plannedRide();
   await Promise.all([runJobAt(-60), runJobAt(-60)]);
   await runJobAt(-59);
-  expect(remindersTo(rider)).toHaveLength(1);
+  expect(await remindersTo(rider)).toHaveLength(1);
 });
 
 test('the reminder moves with the ride', async () => {
@@ -75,9 +74,9 @@ test('the reminder moves with the ride', async () => {
     .send({ startsAt: minutesAfterStart(120) })
     .expect(200);
   await runJobAt(-60);
-  expect(remindersTo(rider)).toEqual([]);
+  expect(await remindersTo(rider)).toEqual([]);
   await runJobAt(60);
-  expect(remindersTo(rider)).toHaveLength(1);
+  expect(await remindersTo(rider)).toHaveLength(1);
 });
 
 test.each([
@@ -105,7 +104,7 @@ test.each([
   const plan = await plannedRide();
   await change(plan);
   await runJobAt(-60);
-  expect(remindersTo(plan.rider)).toEqual([]);
+  expect(await remindersTo(plan.rider)).toEqual([]);
 });
 
 test('a waiting reminder is withdrawn when its ride is cancelled', async () => {

@@ -2,6 +2,7 @@ import { LIMITS } from '@softpedal/shared';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
+import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide, rideUnderway } from '../../../../dev/testing/rides';
 import { block, follow } from '../../../../dev/testing/safety';
@@ -63,7 +64,7 @@ test('inviting a group twice notifies each member once', async () => {
   const ride = await newRide(organizer);
   await invite(ride, { groupIds: [group.id] }).expect(200);
   await invite(ride, { groupIds: [group.id] }).expect(200);
-  const pushes = server.pushes.filter(push => push.userId === guest.id);
+  const pushes = await pushesTo(server, guest);
   expect(pushes).toMatchObject([{ kind: 'rideInvitation' }]);
 });
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
+import { kindsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   joinRide,
@@ -13,9 +14,6 @@ import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
-
-const pushesTo = rider =>
-  server.pushes.filter(push => push.userId === rider.id).map(push => push.kind);
 
 async function riderWithRides(count) {
   const rider = await newRider(server);
@@ -121,7 +119,7 @@ test('a change of time notifies the attendees', async () => {
     .patch(`/rides/${ride.id}`)
     .send({ startsAt: new Date(Date.now() + DAY_MS) })
     .expect(200);
-  expect(pushesTo(guest)).toContain('rideChanged');
+  expect(await kindsPushedTo(server, guest)).toContain('rideChanged');
 });
 
 test('a change of title notifies nobody', async () => {
@@ -130,7 +128,7 @@ test('a change of title notifies nobody', async () => {
     .patch(`/rides/${ride.id}`)
     .send({ title: 'Café run' })
     .expect(200);
-  expect(pushesTo(guest)).not.toContain('rideChanged');
+  expect(await kindsPushedTo(server, guest)).not.toContain('rideChanged');
 });
 
 test('only the organizer edits, cancels or deletes a ride', async () => {
@@ -147,9 +145,11 @@ test('cancelling twice notifies the attendees once', async () => {
   const { organizer, guest, ride } = await rideWithGuest();
   await press(organizer, ride, 'cancel');
   await press(organizer, ride, 'cancel');
-  expect(pushesTo(guest).filter(kind => kind === 'rideCancelled')).toHaveLength(
-    1
-  );
+  expect(
+    (await kindsPushedTo(server, guest)).filter(
+      kind => kind === 'rideCancelled'
+    )
+  ).toHaveLength(1);
 });
 
 test('a deleted ride is gone for those who had not started', async () => {

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
+import { allPushes } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   joinRide,
@@ -125,7 +126,7 @@ test('the crew hears once that a ride is starting', async () => {
   const ride = await newRide(ada);
   await joinRide(cal, ride);
   await Promise.all([press(ada, ride, 'start'), press(ben, ride, 'start')]);
-  const pushes = server.pushes.filter(
+  const pushes = (await allPushes(server)).filter(
     ({ userId, kind }) => userId === cal.id && kind === 'crewStarting'
   );
   expect(pushes).toHaveLength(1);

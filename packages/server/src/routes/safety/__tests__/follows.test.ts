@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { newPhoto } from '../../../../dev/testing/media';
+import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   askToFollow,
@@ -31,8 +32,6 @@ const accept = (rider, follower) =>
     .send({ scope: FULL_SCOPE });
 const setScope = (rider, follower, scope) =>
   rider.api.patch(`/followers/${follower.id}`).send({ scope });
-const pushesTo = rider =>
-  server.pushes.filter(push => push.userId === rider.id);
 
 test('a request waits to be answered', async () => {
   await askToFollow(tom, maya);
@@ -42,7 +41,9 @@ test('a request waits to be answered', async () => {
 
 test('asking twice notifies once', async () => {
   await Promise.all([askToFollow(tom, maya), askToFollow(tom, maya)]);
-  expect(pushesTo(maya)).toMatchObject([{ kind: 'followRequest' }]);
+  expect(await pushesTo(server, maya)).toMatchObject([
+    { kind: 'followRequest' },
+  ]);
 });
 
 test('accepting makes each the friend of the other', async () => {
@@ -149,7 +150,7 @@ describe('a block', () => {
     await block(maya, tom);
     await askToFollow(tom, maya);
     expect(await listed(maya, '/followers/requests')).toEqual([]);
-    expect(pushesTo(maya)).toEqual([]);
+    expect(await pushesTo(server, maya)).toEqual([]);
   });
 
   test('cannot be undone by the blocked rider', async () => {

@@ -1,0 +1,63 @@
+// Who of a notice's riders wants to hear it.
+
+import {
+  DEFAULT_ALERTS,
+  type Alerts,
+  type Language,
+  type Notice,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { BaseContext } from '../../context';
+import { blockedEitherWay } from '../safety/blocks';
+
+/** Null where there is no switch. */
+const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
+  rideReminder: 'rideReminders',
+  rideChanged: 'rideChanges',
+  rideCancelled: 'rideChanges',
+  rideInvitation: 'invitations',
+  crewStarting: 'crewStarting',
+  followRequest: 'followRequests',
+  message: 'messages',
+  sos: null,
+  sosCleared: null,
+};
+
+interface Readers {
+  language: Language;
+  userIds: string[];
+}
+
+/** Leaves out those who switched it off, muted its channel or block its rider. */
+export function recipientsByLanguage(
+  { db }: BaseContext,
+  userIds: string[],
+  notice: Notice
+): Promise<Readers[]> {
+  let riders = db
+    .selectFrom('users')
+    .innerJoin('settings', 'settings.userId', 'users.id')
+    .select(['language', sql<string[]>`array_agg(users.id)`.as('userIds')])
+    .where(eb => eb('users.id', '=', eb.fn.any(eb.val(userIds))))
+    .groupBy('language');
+
+  const alert = SWITCHES[notice.kind];
+  if (alert) {
+    riders = riders.where(
+      sql<boolean>`coalesce((alerts ->> ${alert}::text)::boolean, ${DEFAULT_ALERTS[alert]})`
+    );
+  }
+  if ('riderId' in notice && notice.riderId) {
+    const isBlocked = blockedEitherWay(notice.riderId, sql.ref('users.id'));
+    riders = riders.where(isBlocked, '=', false);
+  }
+  if (notice.kind === 'message') {
+    const muting = db
+      .selectFrom('channelMarks')
+      .select('userId')
+      .where('channelId', '=', notice.message.channelId)
+      .where('muted', '=', true);
+    riders = riders.where('users.id', 'not in', muting);
+  }
+  return riders.execute();
+}
