@@ -158,6 +158,10 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['packages/server/src/pages/assets/*.js'],
+    languageOptions: { globals: globals.browser, sourceType: 'script' },
+  },
   layerRules('packages/mobile/src', MOBILE_LAYERS),
   layerRules('packages/server/src', SERVER_LAYERS)
 );

@@ -3,9 +3,8 @@
 
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { logo, themes } from '@softpedal/shared';
 import sharp, { type Sharp } from 'sharp';
-import { logo } from '../src/theme/logo';
-import { themes } from '../src/theme/tokens';
 
 const IOS = path.resolve(
   import.meta.dirname,

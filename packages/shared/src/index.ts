@@ -11,4 +11,5 @@ export * from './notifications';
 export * from './rides';
 export * from './routes';
 export * from './safety';
+export * from './theme';
 export * from './tracks';

@@ -1,41 +1,34 @@
-// Which screen a link opens, whether it has the app's scheme or the server's address.
+// Which screen a link opens.
 
-import { LINK_PREFIX } from '../config/links';
+import { readLink } from '@softpedal/shared';
 import type { StackParams } from './types';
 
 export type Destination = {
   [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
 }[keyof StackParams];
 
-const RIDE_PARTS = new Map<string | undefined, 'Dashboard' | 'RideSummary'>([
-  ['live', 'Dashboard'],
-  ['summary', 'RideSummary'],
-]);
-
 export function destinationOf(
-  link: string,
+  url: string,
   serverUrl: string
 ): Destination | null {
-  const prefix = [LINK_PREFIX, `${serverUrl}/`].find(known =>
-    link.startsWith(known)
-  );
-  if (!prefix) return null;
-  const path = link.slice(prefix.length).match(/^[\w/-]*/)?.[0] ?? '';
-  const [kind, id, part] = path.split('/');
-
-  if (kind === 'profile') return { name: 'Profile', params: undefined };
-  if (!id) return null;
-  switch (kind) {
-    case 'rides':
-      return { name: RIDE_PARTS.get(part) ?? 'Ride', params: { rideId: id } };
+  const link = readLink(url, serverUrl);
+  switch (link?.name) {
+    case 'ride':
+      return { name: 'Ride', params: { rideId: link.value } };
+    case 'liveRide':
+      return { name: 'Dashboard', params: { rideId: link.value } };
+    case 'rideSummary':
+      return { name: 'RideSummary', params: { rideId: link.value } };
     case 'chat':
-      return { name: 'Conversation', params: { channelId: id } };
-    case 'join':
-      return { name: 'JoinGroup', params: { inviteCode: id } };
-    case 'r':
-      return { name: 'Rider', params: { userId: id } };
+      return { name: 'Conversation', params: { channelId: link.value } };
+    case 'profile':
+      return { name: 'Profile', params: undefined };
+    case 'invite':
+      return { name: 'JoinGroup', params: { inviteCode: link.value } };
+    case 'rider':
+      return { name: 'Rider', params: { userId: link.value } };
     case 'sos':
-      return { name: 'SosView', params: { token: id } };
+      return { name: 'SosView', params: { token: link.value } };
     default:
       return null;
   }

@@ -73,6 +73,12 @@ describe('once it listens', () => {
     expect((await api.get('/me')).body.tier).toBe('free');
   });
 
+  test('it renders its pages', async () => {
+    await visitor(server)
+      .get('/delete-account')
+      .expect(200, /<h1>Delete/);
+  });
+
   test('SMTP going down gives a clear error until it is back', async () => {
     await mail.stop();
     const { body } = await askForCode(newEmail());

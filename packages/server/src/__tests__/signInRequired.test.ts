@@ -11,6 +11,9 @@ const server = await startTestServer();
 const PUBLIC_ROUTES = [
   'get /.well-known/apple-app-site-association',
   'get /.well-known/assetlinks.json',
+  'get /assets/logo.svg',
+  'get /assets/page.css',
+  'get /assets/refresh.js',
   'get /delete-account',
   'get /health',
   'get /invites/:code',

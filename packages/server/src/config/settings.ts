@@ -53,6 +53,13 @@ const proxies = z
     'the addresses or subnets of your proxies, with commas between them'
   );
 
+const storeAddress = z
+  .url({
+    protocol: /^https$/,
+    error: "the https address of the app's page in that store",
+  })
+  .optional();
+
 const serverSchema = storageSchema.extend({
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
@@ -75,6 +82,8 @@ const serverSchema = storageSchema.extend({
     .regex(/^[A-Z\d]{10}$/, 'the ten letters and digits of your Apple team')
     .optional(),
   ANDROID_CERT_SHA256: fingerprints.default([]),
+  APP_STORE_URL: storeAddress,
+  PLAY_STORE_URL: storeAddress,
 });
 
 export type StorageSettings = z.infer<typeof storageSchema>;

@@ -29,7 +29,7 @@ const i18n = createInstance();
 await i18n.init({
   resources,
   fallbackLng: 'en',
-  // Pages escape through the `html` template; mail and pushes are plain text.
+  // React escapes what pages show; mail and pushes are plain text.
   interpolation: { escapeValue: false },
 });
 

@@ -10,6 +10,7 @@ import {
   isMissingReference,
 } from '../db/failures';
 import { ApiError, invalidField, notFound } from '../helpers/errors';
+import { sendErrorPage, wantsPage } from './errorPage';
 
 const DISK_CALLS = ['mkdir', 'open', 'write', 'fsync', 'close'];
 
@@ -52,11 +53,11 @@ export const answerNotFound: RequestHandler = () => {
   throw notFound('address');
 };
 
-export function answerError({ log }: Context): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
+export function answerError(context: Context): ErrorRequestHandler {
+  return (error, request, response, _next) => {
     const known = describe(error);
     if (!known || isDiskFailure(error))
-      log.error({ err: error }, 'A request failed');
+      context.log.error({ err: error }, 'A request failed');
     if (response.headersSent) {
       response.destroy();
       return;
@@ -65,6 +66,10 @@ export function answerError({ log }: Context): ErrorRequestHandler {
       known ?? new ApiError('server_error', 'Something went wrong. Try again.');
     if (details?.retryAfterSeconds) {
       response.set('Retry-After', String(details.retryAfterSeconds));
+    }
+    if (wantsPage(request)) {
+      sendErrorPage(context, response, ERROR_STATUS[code]);
+      return;
     }
     const body: ErrorBody = { error: { code, message, details } };
     response.status(ERROR_STATUS[code]).type('json').json(body);

@@ -3,6 +3,7 @@
 import type { Router } from 'express';
 import type { Context } from '../context';
 import { accountArea } from './accounts';
+import { assetRoutes } from './assets';
 import { chatArea } from './chat';
 import { groupArea } from './groups';
 import { healthRoutes } from './health';
@@ -21,7 +22,7 @@ export interface Area {
 }
 
 export const AREAS: Area[] = [
-  { open: [healthRoutes], signedIn: [] },
+  { open: [healthRoutes, assetRoutes], signedIn: [] },
   accountArea,
   chatArea,
   groupArea,

@@ -12,10 +12,6 @@ export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 const LINK = /\/join\/(\w+)/i;
 
-export function invitePath(code: string): string {
-  return `join/${code}`;
-}
-
 /** The code in a scanned link, a pasted message or what was typed, if any. */
 export function inviteCodeIn(text: string): string | null {
   const typed = LINK.exec(text)?.[1] ?? text;

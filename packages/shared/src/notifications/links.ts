@@ -1,8 +1,10 @@
 // The screens that a notification can open.
 
+import { appLink } from '../common/links';
+
 export const NOTIFICATION_LINKS = {
-  ride: (rideId: string): string => `softpedal://rides/${rideId}`,
-  liveRide: (rideId: string): string => `softpedal://rides/${rideId}/live`,
-  chat: (channelId: string): string => `softpedal://chat/${channelId}`,
-  profile: (): string => 'softpedal://profile',
+  ride: (rideId: string): string => appLink('ride', rideId),
+  liveRide: (rideId: string): string => appLink('liveRide', rideId),
+  chat: (channelId: string): string => appLink('chat', channelId),
+  profile: (): string => appLink('profile'),
 };

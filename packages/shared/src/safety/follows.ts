@@ -47,8 +47,3 @@ export const scopeRequest = z.object({
   }),
 });
 export type ScopeRequest = z.infer<typeof scopeRequest>;
-
-/** A shared profile link, after `softpedal://` or the server's address. */
-export function profilePath(riderId: string): string {
-  return `r/${riderId}`;
-}

@@ -1,9 +1,9 @@
 // The app's mark: three riders close together on one winding road.
 
+import { logo } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useAppearance } from '../../context/AppearanceContext';
-import { logo } from '../../theme/logo';
 
 export default function Logo(): ReactElement {
   const { colors } = useAppearance();

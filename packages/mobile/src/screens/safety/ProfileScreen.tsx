@@ -1,7 +1,7 @@
 // My own profile: follow requests, followers, who I follow and who I have blocked.
 
 import { useNavigation } from '@react-navigation/native';
-import { profilePath } from '@softpedal/shared';
+import { webLink } from '@softpedal/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
@@ -39,7 +39,7 @@ export default function ProfileScreen(): ReactElement {
   };
   const invitation = t('safety.profile.invitation', {
     name: me.displayName,
-    link: `${network.serverUrl}/${profilePath(me.id)}`,
+    link: webLink(network.serverUrl, 'rider', me.id),
   });
 
   const header = (

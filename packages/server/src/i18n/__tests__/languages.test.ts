@@ -1,4 +1,4 @@
-import { invitePath, LANGUAGES } from '@softpedal/shared';
+import { LANGUAGES } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import {
   outlineOf,
@@ -23,7 +23,7 @@ async function invitePageIn(acceptedLanguages) {
   const admin = await newRider(server);
   const group = await newGroup(admin);
   const { text } = await visitor(server)
-    .get(`/${invitePath(group.inviteCode)}`)
+    .get(`/join/${group.inviteCode}`)
     .set('Accept-Language', acceptedLanguages)
     .expect(200);
   return text;

@@ -1,5 +1,6 @@
 import type { German } from '../languages';
 import { accountPage } from './accountPage';
+import { errorPage } from './errorPage';
 import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
@@ -8,6 +9,7 @@ import { sosPage } from './sosPage';
 
 export const de: German = {
   accountPage,
+  errorPage,
   invitePage,
   mail,
   names,

@@ -1,4 +1,5 @@
 import { accountPage } from './accountPage';
+import { errorPage } from './errorPage';
 import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
@@ -7,6 +8,7 @@ import { sosPage } from './sosPage';
 
 export const en = {
   accountPage,
+  errorPage,
   invitePage,
   mail,
   names,

@@ -1,10 +1,10 @@
 // The ids and files that tie this server to the app, for passkeys and links.
 
+import { linkPrefixes } from '@softpedal/shared';
 import type { Settings } from '../../config/settings';
 import { notFound } from '../../helpers/errors';
 
 const APP_ID = 'app.softpedal';
-const APP_LINK_PATHS = ['/join/*', '/sos/*', '/r/*'];
 
 export function relyingPartyId({ PUBLIC_URL }: Settings): string {
   return new URL(PUBLIC_URL).hostname;
@@ -22,7 +22,7 @@ export function passkeyOrigins(settings: Settings): string[] {
 export function appleAssociation({ APPLE_TEAM_ID }: Settings): object {
   if (!APPLE_TEAM_ID) throw notFound('file until APPLE_TEAM_ID is set');
   const apps = [`${APPLE_TEAM_ID}.${APP_ID}`];
-  const components = APP_LINK_PATHS.map(path => ({ '/': path }));
+  const components = linkPrefixes('either').map(path => ({ '/': `${path}*` }));
   return {
     webcredentials: { apps },
     applinks: { details: [{ appIDs: apps, components }] },

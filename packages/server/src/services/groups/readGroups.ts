@@ -2,7 +2,7 @@
 
 import {
   idField,
-  invitePath,
+  webLink,
   type Group,
   type GroupListQuery,
   type Page,
@@ -49,7 +49,7 @@ async function findGroups(
       ? {
           ...group,
           inviteCode: code,
-          inviteUrl: `${settings.PUBLIC_URL}/${invitePath(code)}`,
+          inviteUrl: webLink(settings.PUBLIC_URL, 'invite', code),
           inviteExpiresAt: expiresAt.toISOString(),
         }
       : group

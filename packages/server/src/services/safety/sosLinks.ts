@@ -1,18 +1,13 @@
 // The links that emergency contacts get. A contact keeps one for the whole
 // ride, so that an old link never says "OK" during a second SOS.
 
-import { randomBytes } from 'node:crypto';
-import type { SosLink } from '@softpedal/shared';
+import { webLink, type SosLink } from '@softpedal/shared';
 import type { BaseContext, Context } from '../../context';
 import { inTransaction } from '../../db/database';
-
-/** In hex, because messengers leave a trailing - or _ out of a link. */
-function newToken(): string {
-  return randomBytes(16).toString('hex');
-}
+import { newLinkToken } from '../../helpers/secrets';
 
 export function sosLinkUrl({ settings }: BaseContext, token: string): string {
-  return `${settings.PUBLIC_URL}/sos/${token}`;
+  return webLink(settings.PUBLIC_URL, 'sos', token);
 }
 
 /** Makes a link for each contact who is to be alerted and has none. Gives their ids. */
@@ -35,7 +30,11 @@ export function prepareLinks(
     const made = await db
       .insertInto('sosLinks')
       .values(
-        contacts.map(contact => ({ ...contact, alertId, token: newToken() }))
+        contacts.map(contact => ({
+          ...contact,
+          alertId,
+          token: newLinkToken(),
+        }))
       )
       .onConflict(conflict => conflict.doNothing())
       .returning('contactId')

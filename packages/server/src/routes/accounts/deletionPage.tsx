@@ -1,18 +1,19 @@
 // Deleting an account from a browser: first the address, then the mailed code.
 
-import { codeRequest, verifyRequest, type ErrorCode } from '@softpedal/shared';
+import {
+  codeRequest,
+  LINKS,
+  verifyRequest,
+  type ErrorCode,
+} from '@softpedal/shared';
 import { Router, urlencoded, type Request } from 'express';
 import { z, ZodError } from 'zod';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import {
-  renderAccountDeletionPage,
-  type DeletionStep,
-} from '../../pages/accountDeletion';
-import { browserLanguage } from '../../pages/page';
+import DeletionPage, { type DeletionStep } from '../../pages/DeletionPage';
+import { pageLanguage, sendPage } from '../../pages/sendPage';
 import { deleteAccount } from '../../services/accounts/deletion';
 import { sendCode, signInWithCode } from '../../services/accounts/signInCodes';
-import { supportAddress } from '../../services/accounts/support';
 
 type Problem = DeletionStep['problem'];
 
@@ -39,7 +40,7 @@ async function takeEmail(
   try {
     const asked = codeRequest.parse({
       email,
-      language: browserLanguage(request),
+      language: pageLanguage(request),
     });
     await sendCode(context, asked, request.ip ?? '');
     return { stage: 'askCode', email };
@@ -67,23 +68,18 @@ async function takeCode(
 
 export function deletionPageRoutes(context: Context): Router {
   const router = Router();
-  const render = (request: Request, step: DeletionStep): string =>
-    renderAccountDeletionPage(
-      step,
-      browserLanguage(request),
-      supportAddress(context.settings)
-    );
+  const { path } = LINKS.deleteAccount;
 
-  router.get('/delete-account', (request, response) => {
-    response.send(render(request, { stage: 'askEmail', email: '' }));
+  router.get(path, (request, response) => {
+    sendPage(context, response, <DeletionPage stage="askEmail" email="" />);
   });
 
-  router.post('/delete-account', urlencoded(), async (request, response) => {
+  router.post(path, urlencoded(), async (request, response) => {
     const { email, code } = typedForm.parse(request.body);
     const step = code
       ? await takeCode(context, email, code)
       : await takeEmail(context, request, email);
-    response.send(render(request, step));
+    sendPage(context, response, <DeletionPage {...step} />);
   });
 
   return router;

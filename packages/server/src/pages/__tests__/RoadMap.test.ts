@@ -1,6 +1,8 @@
 import { moveBy } from '@softpedal/shared';
+import { createElement } from 'react';
+import { renderToStaticMarkup } from 'react-dom/server';
 import { expect, test } from 'vitest';
-import { sosMap } from '../sosMap';
+import RoadMap from '../parts/RoadMap';
 
 const RIDER = { lat: 50, lng: 8 };
 
@@ -9,7 +11,8 @@ const street = (name, northM) => ({
   roadClass: 'street',
   points: [-200, 200].map(eastM => moveBy(RIDER, { eastM, northM })),
 });
-const draw = (...roads) => sosMap(RIDER, roads, 'Map').markup;
+const draw = (...roads) =>
+  renderToStaticMarkup(createElement(RoadMap, { centre: RIDER, roads }));
 const namesOn = map =>
   [...map.matchAll(/>([^>]+)<\/text>/g)].map(([, name]) => name);
 

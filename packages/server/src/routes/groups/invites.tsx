@@ -1,11 +1,11 @@
 // Invites. The code is the key, so its preview and its page need no sign-in.
 
-import { ERROR_STATUS, idParams } from '@softpedal/shared';
+import { ERROR_STATUS, idParams, LINKS } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import { deadInvitePage, invitePage } from '../../pages/invitePage';
-import { browserLanguage } from '../../pages/page';
+import InvitePage, { DeadInvitePage } from '../../pages/InvitePage';
+import { sendPage } from '../../pages/sendPage';
 import { previewInvite, resetInvite } from '../../services/groups/invites';
 
 export function openInviteRoutes(context: Context): Router {
@@ -16,18 +16,15 @@ export function openInviteRoutes(context: Context): Router {
     response.json(await previewInvite(context, params.code));
   });
 
-  router.get('/join/:code', async (request, response) => {
-    const language = browserLanguage(request);
-    response.set('Cache-Control', 'no-store');
+  router.get(LINKS.invite.path, async ({ params }, response) => {
     try {
-      const invite = await previewInvite(context, request.params.code);
-      response.send(invitePage(language, invite));
+      const invite = await previewInvite(context, params.code);
+      sendPage(context, response, <InvitePage invite={invite} />);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const cause = error.code === 'invite_expired' ? 'expired' : 'unknown';
-      response
-        .status(ERROR_STATUS[error.code])
-        .send(deadInvitePage(language, cause));
+      response.status(ERROR_STATUS[error.code]);
+      sendPage(context, response, <DeadInvitePage cause={cause} />);
     }
   });
 

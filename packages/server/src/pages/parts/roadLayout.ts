@@ -1,29 +1,14 @@
-// A small map of the roads around a position, as SVG in units of one metre.
+// Where the road map's lines and names go, in metres from its centre.
 
-import {
-  offsetBetween,
-  simplifyLine,
-  type LatLng,
-  type RoadClass,
-} from '@softpedal/shared';
-import { html, type Html } from '../helpers/html';
-import type { Road } from '../services/places/roads';
+import { offsetBetween, simplifyLine, type LatLng } from '@softpedal/shared';
+import type { Road } from '../../services/places/roads';
 
 /** From the marker to the map's sides, and to its top and bottom. */
 export const MAP_REACH_M = { x: 400, y: 300 } as const;
 
 const LETTER_WIDTH_M = 14;
 const LINE_HEIGHT_M = 30;
-const MARKER_RADIUS_M = 44;
-
-const ROAD_WIDTHS_M: Record<RoadClass, number> = {
-  major: 14,
-  minor: 10,
-  street: 7,
-  service: 3,
-  cycleway: 4,
-  path: 2,
-};
+export const MARKER_RADIUS_M = 44;
 
 interface Spot {
   x: number;
@@ -46,7 +31,7 @@ function spotOf(centre: LatLng, point: LatLng): Spot {
   return { x: Math.round(eastM), y: Math.round(-northM) };
 }
 
-function pathOf(centre: LatLng, { points }: Road): string {
+export function pathOf(centre: LatLng, { points }: Road): string {
   const spots = simplifyLine(points, 2).map(point => spotOf(centre, point));
   return `M${spots.map(({ x, y }) => `${x},${y}`).join(' ')}`;
 }
@@ -92,7 +77,7 @@ function overlap(one: Box, other: Box): boolean {
 }
 
 /** Each name once, the longest stretches first, clear of each other. */
-function chooseLabels(centre: LatLng, roads: Road[]): Label[] {
+export function chooseLabels(centre: LatLng, roads: Road[]): Label[] {
   const candidates = roads
     .flatMap(road => possibleLabels(centre, road))
     .filter(isOnMap)
@@ -106,31 +91,4 @@ function chooseLabels(centre: LatLng, roads: Road[]): Label[] {
     if (!clashes) chosen.push(label);
   }
   return chosen;
-}
-
-export function sosMap(
-  centre: LatLng,
-  roads: Road[],
-  description: string
-): Html {
-  const { x, y } = MAP_REACH_M;
-  const lines = Object.entries(ROAD_WIDTHS_M).map(([roadClass, width]) => {
-    const paths = roads
-      .filter(road => road.roadClass === roadClass)
-      .map(road => pathOf(centre, road));
-    return html`<path d="${paths}" stroke-width="${width}" />`;
-  });
-  const names = chooseLabels(centre, roads).map(label => {
-    const place = `translate(${label.x} ${label.y}) rotate(${label.degrees})`;
-    return html`<text transform="${place}">${label.name}</text>`;
-  });
-  return html`<svg
-    viewBox="${-x} ${-y} ${2 * x} ${2 * y}"
-    role="img"
-    aria-label="${description}"
-  >
-    ${lines} ${names}
-    <circle class="halo" r="${MARKER_RADIUS_M}" />
-    <circle class="marker" r="${MARKER_RADIUS_M / 2}" />
-  </svg>`;
 }
