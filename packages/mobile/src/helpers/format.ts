@@ -29,6 +29,8 @@ export interface Format {
   distance(metres: number): string;
   /** "25.1" */
   distanceFigure(metres: number, decimals?: number): string;
+  /** "0.4 km", however short it is. */
+  longDistance(metres: number, decimals?: number): string;
   /** "120 km" */
   wholeDistance(metres: number): string;
   /** "276 m" */
@@ -99,6 +101,8 @@ export function createFormat({
     number(fromKm(kmh, units), decimals);
   const distanceFigure = (metres: number, decimals = 1): string =>
     number(metres / METRES_PER_UNIT[units], decimals);
+  const longDistance = (metres: number, decimals?: number): string =>
+ withUnit(distanceFigure(metres, decimals), distanceUnit);
 
   function inShortUnit(metres: number, step: number): string {
     const steps = Math.round(metres / METRES_PER_UNIT[shortUnit] / step);
@@ -121,12 +125,13 @@ export function createFormat({
     speedUnit,
     number,
     distanceFigure,
+    longDistance,
     speedFigure,
     distance: metres =>
       metres < SHORT_BELOW_M[units]
         ? inShortUnit(metres, 10)
-        : withUnit(distanceFigure(metres), distanceUnit),
-    wholeDistance: metres => withUnit(distanceFigure(metres, 0), distanceUnit),
+        : longDistance(metres),
+    wholeDistance: metres => longDistance(metres, 0),
     height: metres => inShortUnit(metres, 1),
     speed: (kmh, decimals) => withUnit(speedFigure(kmh, decimals), speedUnit),
     duration(seconds) {

@@ -17,6 +17,8 @@ import * as places from './migrations/010-places';
 import * as revocations from './migrations/011-revocations';
 import * as jobs from './migrations/012-jobs';
 import * as notices from './migrations/013-notices';
+import * as pastWeeks from './migrations/014-past-weeks';
+import * as replies from './migrations/015-replies';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -32,6 +34,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-revocations': revocations,
   '012-jobs': jobs,
   '013-notices': notices,
+  '014-past-weeks': pastWeeks,
+  '015-replies': replies,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,4 +1,5 @@
-// A group's weekly goal.
+// A group's weekly goal. Distances are added in metres, then rounded down to
+// a tenth of a kilometre.
 
 import type { z } from 'zod';
 import type { Rider } from '../accounts/users';
@@ -13,7 +14,7 @@ export type GroupGoalQuery = z.infer<typeof groupGoalQuery>;
 
 export interface Contribution {
   rider: Rider;
-  /** Whole, and from outside the rider's zones only. */
+  /** From outside the rider's zones only. */
   km: number;
 }
 
@@ -21,6 +22,7 @@ export interface GroupGoal {
   groupId: string;
   weekStartsAt: string;
   weekEndsAt: string;
+  /** A past week keeps the target that it ended with. */
   goalKm: number;
   totalKm: number;
   myKm: number;

@@ -3,6 +3,7 @@
 import type { WeeklyProgress } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goalDecimals, goalFigures } from '../../helpers/goals';
 import { METRES_PER_UNIT } from '../../helpers/units';
 import { useToday } from '../../hooks/home/useToday';
 import { useFormat } from '../../hooks/useFormat';
@@ -23,6 +24,9 @@ export default function WeekCard({ progress }: WeekCardProps): ReactElement {
   const date = useToday(timeZone);
   const goalM = weeklyGoalKm * METRES_PER_UNIT.km;
   const distanceM = progress?.thisWeek.distanceM ?? 0;
+  const decimals = goalDecimals(goalM, format.units);
+  const goal = goalM > 0 ? goalFigures(distanceM, goalM, format.units, decimals) : null;
+  const shownM = goal?.riddenM ?? distanceM;
   const today = progress?.days.find(
     day => format.longDay(day.date, 'UTC') === date
   );
@@ -33,21 +37,20 @@ export default function WeekCard({ progress }: WeekCardProps): ReactElement {
       const monday = format.dayAndMonth(progress.thisWeek.startsOn, 'UTC');
       return t('home.weekOf', { monday });
     }
-    const isReached = goalM > 0 && distanceM >= goalM;
-    return t(isReached ? 'home.goalReached' : 'home.thisWeek');
+    return t(goal?.isReached ? 'home.goalReached' : 'home.thisWeek');
   }
 
   return (
     <HeadlineCard
       label={label()}
-      figure={progress ? format.distanceFigure(distanceM, 0) : '–'}
+      figure={progress ? format.distanceFigure(shownM, decimals) : '–'}
       caption={
-        goalM > 0
-          ? t('home.ofGoal', { goal: format.wholeDistance(goalM) })
+        goal
+ ? t('home.ofGoal', { goal: format.longDistance(goal.goalM, decimals) })
           : format.distanceUnit
       }
     >
-      {goalM > 0 && (
+      {goal && (
         <ProgressBar
           look="onCard"
           label={t('home.goal.title')}

@@ -27,7 +27,8 @@ export const home: German['home'] = {
     detail: 'Plane selbst oder sieh, wo andere fahren',
   },
   progress: 'Fortschritt',
-  rides: 'Fahrten',
+  rides_one: 'Fahrt',
+  rides_other: 'Fahrten',
   moving: 'Fahrzeit',
   climb: 'Anstieg',
   goal: {

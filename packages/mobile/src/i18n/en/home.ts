@@ -25,7 +25,8 @@ export const home = {
     detail: 'Build one, or see where others ride',
   },
   progress: 'Progress',
-  rides: 'Rides',
+  rides_one: 'Ride',
+  rides_other: 'Rides',
   moving: 'Moving',
   climb: 'Climb',
   goal: {

@@ -27,7 +27,9 @@ export const home: Spanish['home'] = {
     detail: 'Crea una, o mira por dónde ruedan los demás',
   },
   progress: 'Progreso',
-  rides: 'Salidas',
+  rides_one: 'Salida',
+  rides_many: 'Salidas',
+  rides_other: 'Salidas',
   moving: 'Rodando',
   climb: 'Desnivel',
   goal: {

@@ -27,7 +27,9 @@ export const home: French['home'] = {
     detail: 'Tracez-en un, ou voyez où roulent les autres',
   },
   progress: 'Progression',
-  rides: 'Sorties',
+  rides_one: 'Sortie',
+  rides_many: 'Sorties',
+  rides_other: 'Sorties',
   moving: 'En selle',
   climb: 'Dénivelé',
   goal: {

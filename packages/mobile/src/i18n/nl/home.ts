@@ -27,7 +27,8 @@ export const home: Dutch['home'] = {
     detail: 'Maak er een, of kijk waar anderen fietsen',
   },
   progress: 'Voortgang',
-  rides: 'Ritten',
+  rides_one: 'Rit',
+  rides_other: 'Ritten',
   moving: 'Rijtijd',
   climb: 'Stijging',
   goal: {

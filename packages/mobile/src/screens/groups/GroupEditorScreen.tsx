@@ -11,6 +11,7 @@ import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
 import VisibilityRows from '../../components/lists/VisibilityRows';
+import { editedFields } from '../../helpers/editedFields';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -53,9 +54,7 @@ function GroupForm({ group }: GroupFormProps): ReactElement {
   }
 
   async function change(details: NewGroup): Promise<void> {
-    // Another admin may have made the group private since this form opened.
-    const visibility = dirtyFields.visibility ? details.visibility : undefined;
-    await changeGroup({ ...details, visibility }).unwrap();
+    await changeGroup({ ...editedFields(details, dirtyFields), id }).unwrap();
     leave();
   }
 

@@ -36,7 +36,7 @@ export default function ProgressScreen(): ReactElement {
             <FigureTiles
               figures={[
                 {
-                  label: t('home.rides'),
+                  label: t('home.rides', { count: thisWeek.rides }),
                   value: format.number(thisWeek.rides),
                 },
                 {

@@ -27,6 +27,14 @@ export interface GroupTables {
     role: GroupRole;
     joinedAt: Generated<Date>;
   };
+  /** These two let a past week keep its target and its riders. */
+  pastTargets: {
+    id: Generated<number>;
+    groupId: string;
+    weeklyGoalKm: number;
+    replacedAt: Date;
+  };
+  pastMemberships: { groupId: string; userId: string; joinedAt: Date; leftAt: Date };
   /** Former members, until they come back. */
   departures: {
     groupId: string;

@@ -23,17 +23,28 @@ interface Tally {
   riders: Contribution[];
 }
 
-/** A member counts from the week in which they joined. */
-function kmByMember(
+function toKm(metres: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`(floor(coalesce(${metres}, 0) / 100.0) / 10)::double precision`;
+}
+
+/** A week counts those who were members at its end, or are so far. */
+function riddenByMember(
   groupId: string,
   from: Date,
   until: Date
 ): RawBuilder<unknown> {
   return sql`
-    select user_id, round(sum(visible_distance_m) / 1000.0)::integer as km
-    from memberships join tracks using (user_id)
-    where group_id = ${groupId} and joined_at < ${until}
-      and started_at >= ${from} and started_at < ${until}
+    select user_id, sum(visible_distance_m) as metres,
+      ${toKm(sql`sum(visible_distance_m)`)} as km
+    from (
+      select user_id from memberships
+      where group_id = ${groupId} and joined_at < ${until}
+      union all
+      select user_id from past_memberships
+      where group_id = ${groupId} and joined_at < ${until} and left_at >= ${until}
+    ) members
+    join tracks using (user_id)
+    where started_at >= ${from} and started_at < ${until}
       and not exists (select from rides where id = tracks.ride_id and not saved)
     group by user_id`;
 }
@@ -45,13 +56,13 @@ function tally(
   ridden: RawBuilder<unknown>,
   cursor: string | undefined
 ): Promise<Tally> {
-  const after = readCursor(cursor, z.tuple([z.int32(), idField]));
+  const after = readCursor(cursor, z.tuple([z.number(), idField]));
   return db
     .with('ridden', () => sql`(${ridden})`)
     .selectFrom('ridden')
     .select([
-      sql<number>`coalesce(sum(km), 0)`.as('totalKm'),
-      sql<number>`coalesce(sum(km) filter (where user_id = ${userId}), 0)`.as(
+      toKm(sql`sum(metres)`).as('totalKm'),
+      toKm(sql`sum(metres) filter (where user_id = ${userId})`).as(
         'myKm'
       ),
       sql<Contribution[]>`array(
@@ -64,6 +75,35 @@ function tally(
       )`.as('riders'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+/** Undefined if the target has not been changed since. */
+async function findTargetAt(
+  { db }: Context,
+  groupId: string,
+  moment: Date
+): Promise<number | undefined> {
+  const replaced = await db
+    .selectFrom('pastTargets')
+    .select('weeklyGoalKm')
+    .where('groupId', '=', groupId)
+    .where('replacedAt', '>=', moment)
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+  return replaced?.weeklyGoalKm;
+}
+
+/** Call under `lockGroup`, before the target changes. */
+export async function keepPastTarget(
+  { db, clock }: Context,
+  groupId: string
+): Promise<void> {
+  const weeklyGoalKm = db.selectFrom('groups').select('weeklyGoalKm').where('id', '=', groupId);
+  await db
+    .insertInto('pastTargets')
+    .values({ groupId, weeklyGoalKm, replacedAt: clock.now() })
+    .execute();
 }
 
 export async function getGroupGoal(
@@ -83,14 +123,14 @@ export async function getGroupGoal(
   const monday = weekStart(at ? new Date(at) : clock.now(), timeZone);
   const from = new Date(monday);
   const until = new Date(addWeeks(monday, 1));
-  const ridden = kmByMember(groupId, from, until);
+  const ridden = riddenByMember(groupId, from, until);
   const { riders, ...totals } = await tally(context, userId, ridden, cursor);
 
   return {
     groupId,
     weekStartsAt: from.toISOString(),
     weekEndsAt: until.toISOString(),
-    goalKm: weeklyGoalKm,
+    goalKm: (await findTargetAt(context, groupId, until)) ?? weeklyGoalKm,
     ...totals,
     contributions: toPage(riders, ({ km, rider }) => [km, rider.id]),
   };

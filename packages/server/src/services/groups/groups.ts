@@ -14,6 +14,7 @@ import {
   announceToGroup,
   memberIdsOf,
 } from './announceToGroup';
+import { keepPastTarget } from './goals';
 import { issueInvite } from './invites';
 import { getGroup } from './readGroups';
 
@@ -67,7 +68,10 @@ export async function updateGroup(
   groupId: string,
   { paceBands, ...changes }: GroupChanges
 ): Promise<Group> {
+  await inTransaction(context, async context => {
+  await lockGroup(context, groupId);
   await requireAdmin(context, userId, groupId);
+  if (changes.weeklyGoalKm) await keepPastTarget(context, groupId);
   await context.db
     .updateTable('groups')
     .set({
@@ -76,6 +80,7 @@ export async function updateGroup(
     })
     .where('id', '=', groupId)
     .execute();
+  });
   await announceToGroup(context, groupId, 'groups', 'rides', 'threads');
   return getGroup(context, userId, groupId);
 }

@@ -14,10 +14,15 @@ async function endMembership(
   groupId: string
 ): Promise<void> {
   await stepDown(context, userId, groupId);
-  await context.db
+  const { joinedAt } = await context.db
     .deleteFrom('memberships')
     .where('groupId', '=', groupId)
     .where('userId', '=', userId)
+    .returning('joinedAt')
+    .executeTakeFirstOrThrow();
+  await context.db
+    .insertInto('pastMemberships')
+    .values({ groupId, userId, joinedAt, leftAt: context.clock.now() })
     .execute();
 }
 

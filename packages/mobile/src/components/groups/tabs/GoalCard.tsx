@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goalFigures } from '../../../helpers/goals';
 import { METRES_PER_UNIT } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
 import type { GoalPage } from '../../../services/groups';
@@ -20,14 +21,13 @@ export default function GoalCard({
 }: GoalCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const whole = (km: number): string =>
-    format.wholeDistance(km * METRES_PER_UNIT.km);
-  const mine = whole(myKm);
+  const { isReached, riddenM, goalM } = goalFigures(totalKm * METRES_PER_UNIT.km, goalKm * METRES_PER_UNIT.km, format.units);
+  const mine = format.wholeDistance(myKm * METRES_PER_UNIT.km);
   return (
     <HeadlineCard
       label={t(`groups.goal.${week}.label`)}
-      figure={format.distanceFigure(totalKm * METRES_PER_UNIT.km, 0)}
-      caption={t('groups.goal.of', { distance: whole(goalKm) })}
+      figure={format.distanceFigure(riddenM, 0)}
+      caption={t('groups.goal.of', { distance: format.wholeDistance(goalM) })}
     >
       <ProgressBar
         look="onCard"
@@ -35,10 +35,10 @@ export default function GoalCard({
         share={totalKm / goalKm}
       />
       <AppText variant="small" color="onFillQuiet">
-        {totalKm >= goalKm
+        {isReached
           ? t('groups.goal.reached', { mine })
           : t(`groups.goal.${week}.short`, {
-              left: whole(goalKm - totalKm),
+              left: format.wholeDistance(goalM - riddenM),
               mine,
             })}
       </AppText>

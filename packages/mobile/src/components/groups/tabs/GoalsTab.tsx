@@ -27,6 +27,7 @@ export default function GoalsTab({ group }: TabProps): ReactElement {
   const [at, setAt] = useState<string>();
   const query = useGetGroupGoalInfiniteQuery({ groupId: group.id, at });
   const goal = query.currentData?.pages[0];
+  const goalKm = goal?.goalKm ?? group.weeklyGoalKm;
   const week = at ? 'lastWeek' : 'thisWeek';
 
   function switchWeek(weekStartsAt: string): void {
@@ -38,7 +39,7 @@ export default function GoalsTab({ group }: TabProps): ReactElement {
     <Row
       title={rider.id === me.id ? t('groups.goal.you') : rider.displayName}
       detail={t('groups.goal.share', {
-        percent: format.number((100 * km) / group.weeklyGoalKm),
+        percent: format.number(Math.floor((100 * km) / goalKm)),
       })}
       leading={<Avatar {...rider} />}
       trailing={

@@ -28,12 +28,12 @@ async function slideFirst(label, notch) {
 const expectSent = (server, route, body) =>
   waitFor(() => expect(server.callsTo(route)).toMatchObject([{ body }]));
 
-test('a rename leaves the visibility alone', async () => {
+test('a rename leaves the description and visibility alone', async () => {
   const { server } = await openSetting('Edit details');
   await type('Group name', 'Harbour Flyers');
   await press('Save');
   await expectSent(server, SAVING, { name: 'Harbour Flyers' });
-  expect(server.callsTo(SAVING)[0].body).not.toHaveProperty('visibility');
+  expect(server.callsTo(SAVING)[0].body).toEqual({ name: 'Harbour Flyers' });
 });
 
 describe('a slow save', () => {

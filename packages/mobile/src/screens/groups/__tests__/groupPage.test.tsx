@@ -112,11 +112,11 @@ test('the goal and each contribution show in whole miles', async () => {
     goalKm: 500,
     totalKm: 100,
     myKm: 0,
-    contributions: asSinglePage([{ rider: TOM, km: 100 }]),
+    contributions: asSinglePage([{ rider: TOM, km: 32.6 }]),
   });
   await press('Goals', 'tab');
   expect(await screen.findByText('of 311 mi')).toBeOnTheScreen();
-  expect(screen.getByText('62 mi')).toBeOnTheScreen();
+  expect(screen.getByText('20 mi')).toBeOnTheScreen();
 });
 
 test('the page closes to a rider who is removed while reading it', async () => {

@@ -66,6 +66,12 @@ test('past weeks go back as far as the first with a ride', async () => {
   expect(screen.queryByText('Week of 21 Dec')).toBeNull();
 });
 
+test('one ride is counted in the singular', async () => {
+  await openHome();
+  await press(/This week/);
+  expect(await screen.findByLabelText('Ride: 1')).toBeOnTheScreen();
+});
+
 test('a goal in miles with a decimal comma is saved in kilometres', async () => {
   const phone = await startSignedInPhone({ user: { ...MAYA, units: 'mi' } });
   await showApp(phone);
