@@ -102,7 +102,7 @@ export function createFormat({
   const distanceFigure = (metres: number, decimals = 1): string =>
     number(metres / METRES_PER_UNIT[units], decimals);
   const longDistance = (metres: number, decimals?: number): string =>
- withUnit(distanceFigure(metres, decimals), distanceUnit);
+    withUnit(distanceFigure(metres, decimals), distanceUnit);
 
   function inShortUnit(metres: number, step: number): string {
     const steps = Math.round(metres / METRES_PER_UNIT[shortUnit] / step);

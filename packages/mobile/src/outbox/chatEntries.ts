@@ -25,6 +25,7 @@ export const BARE_MESSAGE = {
   lng: null,
   rideId: null,
   ride: null,
+  replyToId: null,
   reactions: {},
   deliveredTo: [],
   deleted: false,

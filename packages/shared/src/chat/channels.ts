@@ -43,6 +43,7 @@ export interface Thread {
   peer: Rider | null;
   muted: boolean;
   lastMessage: MessagePreview | null;
+  pinnedMessage: MessagePreview | null;
   unreadCount: number;
   lastSeq: number;
   /** The last message that this rider has read. */

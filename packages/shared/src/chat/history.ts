@@ -90,7 +90,7 @@ export function shownMessages(history: ChatHistory): Message[] {
     .sort((a, b) => b.seq - a.seq);
 }
 
-/** One tick is stored, two is delivered to all. */
+/** One tick is stored, two is delivered to all and to at least one rider. */
 export function tickCount(
   { seq }: { seq: number },
   { deliveredSeq }: { deliveredSeq: number }

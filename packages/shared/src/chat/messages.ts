@@ -2,7 +2,13 @@
 
 import { z } from 'zod';
 import type { Rider } from '../accounts/users';
-import { idField, latField, lngField, storableText } from '../common/fields';
+import {
+  dateTimeField,
+  idField,
+  latField,
+  lngField,
+  storableText,
+} from '../common/fields';
 import { LIMITS } from '../common/limits';
 import type { Page } from '../common/lists';
 import type { RideSummary } from '../rides/contracts';
@@ -12,12 +18,18 @@ export const messageText = storableText
   .trim()
   .refine(text => fitsCharacters(text, LIMITS.messageCharacters), 'tooLong');
 
+const envelope = z.object({
+  id: idField,
+  replyToId: idField.optional(),
+  /** With no signal, it can be long before the message arrives. */
+  writtenAt: dateTimeField.optional(),
+});
+
 /** Beside an attachment, `body` is a caption or the name of the place. */
-const attachment = z.object({ id: idField, body: messageText.default('') });
+const attachment = envelope.extend({ body: messageText.default('') });
 
 export const newMessage = z.discriminatedUnion('type', [
-  z.object({
-    id: idField,
+  envelope.extend({
     type: z.literal('text'),
     body: messageText.min(1, 'required'),
   }),
@@ -31,6 +43,9 @@ export const newMessage = z.discriminatedUnion('type', [
 ]);
 export type NewMessage = z.infer<typeof newMessage>;
 export type MessageType = NewMessage['type'];
+
+/** Null takes the pin away. */
+export const pinRequest = z.object({ messageId: idField.nullable() });
 
 export const reactionRequest = z.object({
   emoji: storableText.refine(isOneEmoji, 'emoji'),
@@ -93,6 +108,8 @@ export interface Message {
   rideId: string | null;
   /** The ride as it was when this copy was made. */
   ride: RideCard | null;
+  /** An earlier message of the same channel. */
+  replyToId: string | null;
   reactions: Record<string, string>;
   /**
    * On the viewer's own messages: up to `MAX_DELIVERED_TO` of those who had it
@@ -101,6 +118,7 @@ export interface Message {
   deliveredTo: string[];
   /** A deleted message keeps its place, and nothing of its content. */
   deleted: boolean;
+  /** When it was written. The order of a channel is that of `seq`. */
   sentAt: string;
 }
 

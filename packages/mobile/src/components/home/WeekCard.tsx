@@ -25,7 +25,8 @@ export default function WeekCard({ progress }: WeekCardProps): ReactElement {
   const goalM = weeklyGoalKm * METRES_PER_UNIT.km;
   const distanceM = progress?.thisWeek.distanceM ?? 0;
   const decimals = goalDecimals(goalM, format.units);
-  const goal = goalM > 0 ? goalFigures(distanceM, goalM, format.units, decimals) : null;
+  const goal =
+    goalM > 0 ? goalFigures(distanceM, goalM, format.units, decimals) : null;
   const shownM = goal?.riddenM ?? distanceM;
   const today = progress?.days.find(
     day => format.longDay(day.date, 'UTC') === date
@@ -46,7 +47,9 @@ export default function WeekCard({ progress }: WeekCardProps): ReactElement {
       figure={progress ? format.distanceFigure(shownM, decimals) : '–'}
       caption={
         goal
- ? t('home.ofGoal', { goal: format.longDistance(goal.goalM, decimals) })
+          ? t('home.ofGoal', {
+              goal: format.longDistance(goal.goalM, decimals),
+            })
           : format.distanceUnit
       }
     >

@@ -1,7 +1,11 @@
 import { goalDecimals, goalFigures } from '../goals';
 
 test('9.85 km of 10 reads 9, and is not reached', () => {
-  expect(goalFigures(9850, 10_000, 'km')).toEqual({ isReached: false, riddenM: 9000, goalM: 10_000 });
+  expect(goalFigures(9850, 10_000, 'km')).toEqual({
+    isReached: false,
+    riddenM: 9000,
+    goalM: 10_000,
+  });
 });
 
 test('98.8 km of 100 reads 98', () => {

@@ -16,6 +16,7 @@ export interface ChatTables {
     /** Every message up to this one has reached everyone. */
     deliveredSeq: Generated<number>;
     revision: GeneratedAlways<number>;
+    pinnedMessageId: string | null;
     activeAt: Generated<Date>;
   };
   /** How far one rider has got in a channel. A row grants no access. */
@@ -39,7 +40,11 @@ export interface ChatTables {
     lat: number | null;
     lng: number | null;
     rideId: string | null;
+    replyToId: string | null;
     deleted: Generated<boolean>;
+    /** By the sender's clock, if it waited on their phone. */
+    writtenAt: Date | null;
+    /** When it reached the server. */
     sentAt: Generated<Date>;
   };
   reactions: { messageId: string; userId: string; emoji: string };

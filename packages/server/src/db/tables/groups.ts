@@ -34,7 +34,12 @@ export interface GroupTables {
     weeklyGoalKm: number;
     replacedAt: Date;
   };
-  pastMemberships: { groupId: string; userId: string; joinedAt: Date; leftAt: Date };
+  pastMemberships: {
+    groupId: string;
+    userId: string;
+    joinedAt: Date;
+    leftAt: Date;
+  };
   /** Former members, until they come back. */
   departures: {
     groupId: string;

@@ -64,7 +64,10 @@ function groupQueries(db: Database, userId: string): Queries {
       .innerJoin('groups', 'groups.id', 'memberships.groupId')
       .select(['groupId', 'name', 'role', 'joinedAt'])
       .where('userId', '=', userId),
-    'past-groups': db.selectFrom('pastMemberships').select(['groupId', 'joinedAt', 'leftAt']).where('userId', '=', userId),
+    'past-groups': db
+      .selectFrom('pastMemberships')
+      .select(['groupId', 'joinedAt', 'leftAt'])
+      .where('userId', '=', userId),
     posts: db.selectFrom('posts').selectAll().where('authorId', '=', userId),
     'post-media': db
       .selectFrom('postMedia')

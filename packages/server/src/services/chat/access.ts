@@ -61,6 +61,19 @@ export async function requireChannel(
     .executeTakeFirstOrThrow(() => notFound('channel'));
 }
 
+export async function requireMessageIn(
+  { db }: BaseContext,
+  channelId: string,
+  messageId: string
+): Promise<void> {
+  await db
+    .selectFrom('messages')
+    .select('id')
+    .where('id', '=', messageId)
+    .where('channelId', '=', channelId)
+    .executeTakeFirstOrThrow(() => notFound('message'));
+}
+
 export async function channelMemberIds(
   { db }: BaseContext,
   channelId: string

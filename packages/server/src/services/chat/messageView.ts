@@ -20,7 +20,10 @@ import { blockedEitherWay } from '../safety/blocks';
 /** A rider's id, or a column that holds one. */
 type Viewer = string | Expression<unknown>;
 
-export type MessageRow = Omit<Message, 'rideId' | 'sentAt'> & { sentAt: Date };
+export type MessageRow = Omit<Message, 'rideId' | 'sentAt'> & {
+  sentAt: Date;
+  writtenAt: Date | null;
+};
 
 /** Differs whenever the blocks between this rider and others differ. */
 export function blocksDigest(viewer: Viewer): RawBuilder<string> {
@@ -94,11 +97,16 @@ export function selectMessages(
     .where(notHiddenFrom(viewer));
 }
 
-export function toMessage({ ride, sentAt, ...row }: MessageRow): Message {
+export function toMessage({
+  ride,
+  sentAt,
+  writtenAt,
+  ...row
+}: MessageRow): Message {
   return {
     ...row,
     rideId: ride?.id ?? null,
     ride: ride && { ...ride, startsAt: new Date(ride.startsAt).toISOString() },
-    sentAt: sentAt.toISOString(),
+    sentAt: (writtenAt ?? sentAt).toISOString(),
   };
 }

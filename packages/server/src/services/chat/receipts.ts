@@ -33,6 +33,20 @@ const firstUndeliveredSeq = sql<number | null>`(
   order by messages.seq limit 1
 )`;
 
+// With nobody to wait for, a message has not been delivered either.
+const lastReceivedSeq = sql<number | null>`(
+  select messages.seq from messages
+  where messages.channel_id = channels.id
+    and messages.seq > channels.delivered_seq
+    and exists (
+      select from channel_marks mark
+      where mark.channel_id = channels.id and mark.delivered_seq >= messages.seq
+        and mark.user_id <> messages.sender_id
+        and ${notHiddenFrom(sql.ref('mark.userId'))}
+    )
+  order by messages.seq desc limit 1
+)`;
+
 /** Moves the second tick as far as it can go, never back, and returns where. */
 export async function updateDeliveredMark(
   context: Context,
@@ -43,7 +57,7 @@ export async function updateDeliveredMark(
     rows: [moved],
   } = await sql<{ deliveredSeq: number }>`
     with reached as materialized (
-      select coalesce(${firstUndeliveredSeq} - 1, last_seq) as seq
+      select least(${firstUndeliveredSeq} - 1, coalesce(${lastReceivedSeq}, 0)) as seq
       from channels where id = ${channel.id}
     )
     update channels set delivered_seq = reached.seq from reached

@@ -1,16 +1,37 @@
 // Stores a new message, and tells the channel of it.
 
-import type { Message, NewMessage, Notice } from '@softpedal/shared';
+import {
+  DAY_MS,
+  type Message,
+  type NewMessage,
+  type Notice,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, notFound } from '../../helpers/errors';
 import { notify } from '../notifications/notify';
-import { channelMemberIds, requireChannel, type ChannelRow } from './access';
+import {
+  channelMemberIds,
+  requireChannel,
+  requireMessageIn,
+  type ChannelRow,
+} from './access';
 import { prepareAttachment } from './attachments';
 import { broadcastMessage } from './broadcast';
 import { requireReachablePeer } from './conversations';
 import { getMessage } from './history';
+
+const LONGEST_WAIT_MS = 7 * DAY_MS;
+
+/** Null unless the phone's clock can be believed. */
+function whenWritten({ writtenAt }: NewMessage, now: Date): Date | null {
+  if (!writtenAt) return null;
+  const waitedMs = now.getTime() - Date.parse(writtenAt);
+  return waitedMs > 0 && waitedMs <= LONGEST_WAIT_MS
+    ? new Date(writtenAt)
+    : null;
+}
 
 async function isRepeat(
   { db }: Context,
@@ -60,6 +81,8 @@ async function storeOnce(
   if (channel.kind === 'direct') {
     await requireReachablePeer(context, userId, channel);
   }
+  if (draft.replyToId)
+    await requireMessageIn(context, channel.id, draft.replyToId);
   await prepareAttachment(context, userId, channel, draft);
   // Read first, since the channel is locked from the insert to the commit.
   const [memberIds, notice] = await Promise.all([
@@ -75,6 +98,7 @@ async function storeOnce(
         channelId: channel.id,
         senderId: userId,
         sentAt: context.clock.now(),
+        writtenAt: whenWritten(draft, context.clock.now()),
       })
       .onConflict(conflict => conflict.column('id').doNothing())
       .returning('id')

@@ -4,6 +4,7 @@
 import {
   MAX_UNREAD_COUNT,
   type Language,
+  type MessagePreview,
   type Thread,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
@@ -61,17 +62,25 @@ export function peerIdOf(userId: string): RawBuilder<string | null> {
   )`;
 }
 
-function lastMessageFor(userId: string): RawBuilder<Thread['lastMessage']> {
+/** The channel's newest message that meets the condition. */
+function previewFor(
+  userId: string,
+  condition: RawBuilder<unknown>
+): RawBuilder<MessagePreview | null> {
   return sql`(
     select json_build_object(
       'id', id, 'seq', seq, 'sender', ${riderIn('messages.senderId')},
-      'type', type, 'body', body, 'deleted', deleted, 'sentAt', sent_at
+      'type', type, 'body', body, 'deleted', deleted,
+      'sentAt', coalesce(written_at, sent_at)
     )
     from messages
     where messages.channel_id = channels.id and ${notHiddenFrom(userId)}
+      and ${condition}
     order by seq desc limit 1
   )`;
 }
+
+const isPinned = sql`messages.id = channels.pinned_message_id and not deleted`;
 
 function nameOf({ kind, name, peer, language }: ThreadRow): string {
   if (kind !== 'direct') return name;
@@ -108,7 +117,8 @@ export async function describeThreads(
       coalesce(mark.delivered_seq, 0) as received_seq,
       ${readSeqOf(userId)} as read_seq,
       ${unreadCountOf(userId, MAX_UNREAD_COUNT)} as unread_count,
-      ${lastMessageFor(userId)} as last_message,
+      ${previewFor(userId, sql`true`)} as last_message,
+      ${previewFor(userId, isPinned)} as pinned_message,
       (select language from users where id = ${userId}) as language
     from channels
     cross join lateral (select ${peerIdOf(userId)} as id) peer

@@ -62,9 +62,7 @@ function tally(
     .selectFrom('ridden')
     .select([
       toKm(sql`sum(metres)`).as('totalKm'),
-      toKm(sql`sum(metres) filter (where user_id = ${userId})`).as(
-        'myKm'
-      ),
+      toKm(sql`sum(metres) filter (where user_id = ${userId})`).as('myKm'),
       sql<Contribution[]>`array(
         select json_build_object('rider', ${riderIn('page.userId')}, 'km', km)
         from ridden page
@@ -99,7 +97,10 @@ export async function keepPastTarget(
   { db, clock }: Context,
   groupId: string
 ): Promise<void> {
-  const weeklyGoalKm = db.selectFrom('groups').select('weeklyGoalKm').where('id', '=', groupId);
+  const weeklyGoalKm = db
+    .selectFrom('groups')
+    .select('weeklyGoalKm')
+    .where('id', '=', groupId);
   await db
     .insertInto('pastTargets')
     .values({ groupId, weeklyGoalKm, replacedAt: clock.now() })

@@ -69,17 +69,17 @@ export async function updateGroup(
   { paceBands, ...changes }: GroupChanges
 ): Promise<Group> {
   await inTransaction(context, async context => {
-  await lockGroup(context, groupId);
-  await requireAdmin(context, userId, groupId);
-  if (changes.weeklyGoalKm) await keepPastTarget(context, groupId);
-  await context.db
-    .updateTable('groups')
-    .set({
-      ...changes,
-      paceBands: paceBands ? JSON.stringify(paceBands) : sql`pace_bands`,
-    })
-    .where('id', '=', groupId)
-    .execute();
+    await lockGroup(context, groupId);
+    await requireAdmin(context, userId, groupId);
+    if (changes.weeklyGoalKm) await keepPastTarget(context, groupId);
+    await context.db
+      .updateTable('groups')
+      .set({
+        ...changes,
+        paceBands: paceBands ? JSON.stringify(paceBands) : sql`pace_bands`,
+      })
+      .where('id', '=', groupId)
+      .execute();
   });
   await announceToGroup(context, groupId, 'groups', 'rides', 'threads');
   return getGroup(context, userId, groupId);

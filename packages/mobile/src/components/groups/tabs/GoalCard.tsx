@@ -21,7 +21,11 @@ export default function GoalCard({
 }: GoalCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isReached, riddenM, goalM } = goalFigures(totalKm * METRES_PER_UNIT.km, goalKm * METRES_PER_UNIT.km, format.units);
+  const { isReached, riddenM, goalM } = goalFigures(
+    totalKm * METRES_PER_UNIT.km,
+    goalKm * METRES_PER_UNIT.km,
+    format.units
+  );
   const mine = format.wholeDistance(myKm * METRES_PER_UNIT.km);
   return (
     <HeadlineCard

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { PAGE_SIZE } from '@softpedal/shared';
+import { HOUR_MS, PAGE_SIZE } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import {
   messagesIn,
   newChatClub,
+  openDirect,
   postMessage,
   react,
   say,
@@ -129,4 +130,33 @@ test("an admin can remove another's message, and a member cannot", async () => {
   const { id } = await say(ben, channel);
   await cat.api.delete(`/messages/${id}`).expect(403);
   await ana.api.delete(`/messages/${id}`).expect(204);
+});
+
+test('a message that waited for signal shows when it was written', async () => {
+  const { ana, ben, channel } = await newChatClub(server);
+  const writtenAt = new Date(Date.now() - HOUR_MS).toISOString();
+  await say(ana, channel, { body: 'Puncture', writtenAt });
+  expect(await messagesIn(ben, channel)).toMatchObject([{ sentAt: writtenAt }]);
+});
+
+test.each(['2001-01-01T00:00:00Z', '2099-01-01T00:00:00Z'])(
+  'a message from a phone whose clock says %s shows when it arrived',
+  async writtenAt => {
+    const { ana, channel } = await newChatClub(server);
+    const { sentAt } = await say(ana, channel, { body: 'Hi', writtenAt });
+    expect(Math.abs(Date.parse(sentAt) - Date.now())).toBeLessThan(HOUR_MS);
+  }
+);
+
+test('a reply names the message that it answers', async () => {
+  const { ana, ben, channel } = await newChatClub(server);
+  const { id } = await say(ana, channel, 'Nine or ten?');
+  await say(ben, channel, { body: 'Nine', replyToId: id });
+  expect((await messagesIn(ana, channel))[0].replyToId).toBe(id);
+});
+
+test('a reply cannot answer a message of another channel', async () => {
+  const { ana, ben, channel } = await newChatClub(server);
+  const { id } = await say(ana, await openDirect(ana, ben));
+  await postMessage(ben, channel, { body: 'Look', replyToId: id }).expect(404);
 });

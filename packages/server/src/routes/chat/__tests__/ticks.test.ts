@@ -76,6 +76,13 @@ test('nobody waits for a member who has blocked the sender', async () => {
   expect(await ticksOn(message, ana)).toBe(2);
 });
 
+test('a message that nobody has received keeps one tick', async () => {
+  const { ana, ben, cat, channel, group } = await newChatClub(server);
+  await leaveGroup(ben, group);
+  await block(cat, ana);
+  expect(await ticksOn(await say(ana, channel), ana)).toBe(1);
+});
+
 test("a stranger's receipt counts for nothing", async () => {
   const { ana, ben, channel, message } = await halfDelivered();
   await confirmDelivery(await newRider(server), message);

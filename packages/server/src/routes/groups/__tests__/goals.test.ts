@@ -57,7 +57,10 @@ test('metres are added before they are rounded', async () => {
 
 test('a new target leaves last week its own', async () => {
   for (const weeklyGoalKm of [400, 450])
-    await ana.api.patch(`/groups/${group.id}`).send({ weeklyGoalKm }).expect(200);
+    await ana.api
+      .patch(`/groups/${group.id}`)
+      .send({ weeklyGoalKm })
+      .expect(200);
   expect((await goal(LAST_WEEK)).goalKm).toBe(300);
   expect((await goal()).goalKm).toBe(450);
 });
