@@ -126,7 +126,7 @@ export const recording: German['recording'] = {
     hiddenPart: 'Der graue Teil liegt in einer Schutzzone. Nur du siehst ihn.',
     notSaved: 'Nicht gespeichert',
     pastLimit:
-      'In deinem Tarif ist kein Platz für diese Fahrt. Solange sie nicht gespeichert ist, zählt sie nicht für deine Ziele.',
+      'Dein Tarif war beim Start dieser Fahrt ausgeschöpft. Solange sie nicht gespeichert ist, zählt sie nicht für deine Ziele.',
     saved: 'Fahrt gespeichert',
     share: 'Mit Gruppe teilen',
     exportGpx: 'GPX exportieren',

@@ -128,7 +128,7 @@ export const recording = {
     hiddenPart: 'The grey part is in a security zone. Only you see it.',
     notSaved: 'Not saved',
     pastLimit:
-      'Your plan has no room for this ride. Until it is saved, it does not count towards your goals.',
+      'Your plan was full when this ride began. Until it is saved, it does not count towards your goals.',
     saved: 'Ride saved',
     share: 'Share to group',
     exportGpx: 'Export GPX',

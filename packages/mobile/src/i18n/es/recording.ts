@@ -135,7 +135,7 @@ export const recording: Spanish['recording'] = {
     hiddenPart: 'El tramo gris está en una zona protegida. Solo lo ves tú.',
     notSaved: 'Sin guardar',
     pastLimit:
-      'Esta salida no cabe en tu plan. Hasta que se guarde, no cuenta para tus objetivos.',
+      'Tu plan estaba lleno al empezar esta salida. Hasta que se guarde, no cuenta para tus objetivos.',
     saved: 'Salida guardada',
     share: 'Compartir en grupo',
     exportGpx: 'Exportar GPX',

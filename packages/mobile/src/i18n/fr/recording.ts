@@ -138,7 +138,7 @@ export const recording: French['recording'] = {
       'La partie grise est dans une zone protégée. Personne d’autre ne la voit.',
     notSaved: 'Non enregistrée',
     pastLimit:
-      'Votre forfait n’a plus de place pour cette sortie. Tant qu’elle n’est pas enregistrée, elle ne compte pas pour vos objectifs.',
+      'Votre forfait était plein au départ de cette sortie. Tant qu’elle n’est pas enregistrée, elle ne compte pas pour vos objectifs.',
     saved: 'Sortie enregistrée',
     share: 'Partager au groupe',
     exportGpx: 'Exporter en GPX',

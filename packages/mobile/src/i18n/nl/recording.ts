@@ -127,7 +127,7 @@ export const recording: Dutch['recording'] = {
     hiddenPart: 'Het grijze deel ligt in een privézone. Alleen jij ziet het.',
     notSaved: 'Niet opgeslagen',
     pastLimit:
-      'Je abonnement heeft geen ruimte voor deze rit. Zolang die niet is opgeslagen, telt hij niet mee voor je doelen.',
+      'Je abonnement was vol bij de start van deze rit. Zolang die niet is opgeslagen, telt hij niet mee voor je doelen.',
     saved: 'Rit opgeslagen',
     share: 'Delen met groep',
     exportGpx: 'GPX exporteren',

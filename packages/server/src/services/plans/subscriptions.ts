@@ -22,6 +22,18 @@ function hasLapsed({ clock }: Ledger, { status, renewsAt }: Terms): boolean {
   return renewsAt.getTime() + graceMs <= clock.now().getTime();
 }
 
+/** Plus has room for the solo rides that the free plan could not save. */
+async function saveRidesPastLimit(
+  { db }: Ledger,
+  userId: string
+): Promise<void> {
+  await sql`
+    update rides set saved = true from users
+    where users.id = ${userId} and tier = 'plus'
+      and organizer_id = users.id and not saved
+  `.execute(db);
+}
+
 /** Runs `change` on the rider's subscriptions, and has their tier follow. */
 function changeSubscriptions(
   ledger: Ledger,
@@ -40,6 +52,7 @@ function changeSubscriptions(
       end
       where id = ${userId}
     `.execute(transaction.db);
+    await saveRidesPastLimit(transaction, userId);
   });
 }
 
@@ -144,7 +157,7 @@ export async function redeemReceipt(
     receipt,
     lapsed: false,
   });
-  await announceChange(context, [userId], 'account');
+  await announceChange(context, [userId], 'account', 'rides', 'tracks');
   return getSubscription(context, userId);
 }
 
@@ -166,7 +179,7 @@ async function renew(
       .where('renewsAt', '=', renewsAt)
       .execute()
   );
-  await announceChange(context, [userId], 'account');
+  await announceChange(context, [userId], 'account', 'rides', 'tracks');
 }
 
 export async function renewDueSubscriptions(context: Context): Promise<void> {

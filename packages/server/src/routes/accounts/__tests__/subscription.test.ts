@@ -3,6 +3,7 @@ import { DAY_MS, TIER_LIMITS } from '@softpedal/shared';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { newPhoto, upload, wavBytes } from '../../../../dev/testing/media';
 import { newRider, signIn } from '../../../../dev/testing/riders';
+import { newRide } from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { fromNow } from '../../../helpers/clock';
 import {
@@ -145,4 +146,15 @@ test('lapsing keeps what is stored and refuses only more', async () => {
   await passDays(1);
   await rider.api.get(`/media/${id}`).expect(200);
   await upload(rider, wavBytes(1), { kind: 'voice' }).expect(402);
+});
+
+test('subscribing saves a solo ride that was ridden past the limit', async () => {
+  const { id } = await newRide(rider, { solo: true });
+  await context.db
+    .updateTable('rides')
+    .set({ saved: false })
+    .where('id', '=', id)
+    .execute();
+  await buy();
+  expect((await rider.api.get(`/rides/${id}`)).body.saved).toBe(true);
 });
