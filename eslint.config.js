@@ -19,6 +19,7 @@ const MOBILE_LAYERS = [
   'outbox',
   'services',
   'store',
+  'commands',
   'device',
   'helpers',
   'i18n',

@@ -1,14 +1,11 @@
 // Messages and reactions in the outbox: putting them in, and reading back those
 // that the server does not have yet.
 
-import {
-  reactionRequest,
-  type Message,
-  type NewMessage,
-  type Rider,
-} from '@softpedal/shared';
+import type { Message, NewMessage, Rider } from '@softpedal/shared';
+import type { UnsentPreview } from '../commands/chat';
 import type { Failure } from '../helpers/failure';
-import type { NewEntry, OutboxEntry } from '../store/outbox';
+import { hasType, type OutboxEntry } from '../store/outbox';
+import { refusalsOf, withUnsent } from '../store/unsent';
 import type { Outbox } from './startOutbox';
 
 export interface UnsentMessage {
@@ -31,26 +28,13 @@ export const BARE_MESSAGE = {
   deleted: false,
 } satisfies Partial<Message>;
 
-const messagesUrl = (channelId: string): string =>
-  `/channels/${channelId}/messages`;
-const reactionUrl = (messageId: string): string =>
-  `/messages/${messageId}/reaction`;
-
 export function queueMessage(
   outbox: Outbox,
   channelId: string,
   message: NewMessage,
-  preview?: NewEntry['preview']
+  preview?: UnsentPreview
 ): Promise<void> {
-  return outbox.add({
-    id: message.id,
-    kind: 'message',
-    method: 'POST',
-    url: messagesUrl(channelId),
-    body: message,
-    preview,
-    waitsFor: 'mediaId' in message ? [message.mediaId] : undefined,
-  });
+  return outbox.add({ type: 'sendMessage', channelId, message, preview });
 }
 
 /** Null takes the rider's reaction back. */
@@ -59,68 +43,52 @@ export function queueReaction(
   messageId: string,
   emoji: string | null
 ): Promise<void> {
-  return outbox.add({
-    kind: 'reaction',
-    method: emoji ? 'PUT' : 'DELETE',
-    url: reactionUrl(messageId),
-    body: emoji ? { emoji } : undefined,
-  });
+  return outbox.add({ type: 'setReaction', messageId, emoji });
 }
 
-export function retryMessage(outbox: Outbox, { id, mediaId }: Message): void {
-  if (mediaId) outbox.retry(mediaId);
-  outbox.retry(id);
-}
-
-export function discardMessage(outbox: Outbox, { id, mediaId }: Message): void {
-  outbox.discard(id);
-  if (mediaId) outbox.discard(mediaId);
-}
-
-function asMessage(entry: OutboxEntry, channelId: string, me: Rider): Message {
+function asMessage(
+  { command, queuedAt }: OutboxEntry<'sendMessage'>,
+  me: Rider
+): Message {
   return {
-    channelId,
+    channelId: command.channelId,
     seq: 0,
     revision: 0,
     senderId: me.id,
     sender: me,
     ...BARE_MESSAGE,
-    sentAt: new Date(entry.queuedAt).toISOString(),
-    ...(entry.body as NewMessage),
-    ...entry.preview,
+    sentAt: new Date(queuedAt).toISOString(),
+    ...command.message,
+    ...command.preview,
   };
 }
 
 /** Oldest first. */
 export function unsentMessages(
-  entries: OutboxEntry[],
+  unsent: OutboxEntry[],
   channelId: string,
   me: Rider
 ): UnsentMessage[] {
-  const refused = entries.filter(({ state }) => state === 'failed');
-  return entries
-    .filter(({ url }) => url === messagesUrl(channelId))
-    .map(entry => {
-      const partIds = [entry.id, ...(entry.waitsFor ?? [])];
-      return {
-        message: asMessage(entry, channelId, me),
-        refusal:
-          refused.find(({ id }) => partIds.includes(id))?.failure ?? null,
-      };
-    });
+  return unsent
+    .filter(hasType('sendMessage'))
+    .filter(({ command }) => command.channelId === channelId)
+    .map(entry => ({
+      message: asMessage(entry, me),
+      refusal: refusalsOf(entry, unsent)[0]?.failure ?? null,
+    }));
 }
 
 /** The message as it will be once the rider's latest reaction has arrived. */
 export function withUnsentReaction(
-  message: Message,
-  entries: OutboxEntry[],
+  stored: Message,
+  unsent: OutboxEntry[],
   myId: string
 ): Message {
-  const latest = entries
-    .filter(({ url }) => url === reactionUrl(message.id))
-    .at(-1);
-  if (!latest) return message;
-  const { [myId]: _earlier, ...reactions } = message.reactions;
-  if (latest.body) reactions[myId] = reactionRequest.parse(latest.body).emoji;
-  return { ...message, reactions };
+  return withUnsent(stored, unsent, (message, { command }) => {
+    if (command.type !== 'setReaction' || command.messageId !== message.id)
+      return message;
+    const { [myId]: _earlier, ...reactions } = message.reactions;
+    if (command.emoji) reactions[myId] = command.emoji;
+    return { ...message, reactions };
+  });
 }

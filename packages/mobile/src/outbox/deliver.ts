@@ -1,9 +1,10 @@
-// Turns one outbox entry into its HTTP call.
+// Turns one command into its HTTP call.
 
 import { MINUTE_MS } from '@softpedal/shared';
+import { definitionOf, type Command } from '../commands';
+import type { KeptFile } from '../commands/definition';
 import type { Files } from '../device/files';
 import type { Core } from '../services/core';
-import type { OutboxEntry } from '../store/outbox';
 import { readBatch } from './sampleFiles';
 
 const SAMPLES_TIMEOUT_MS = MINUTE_MS;
@@ -11,7 +12,7 @@ const MEDIA_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function formOf(
   files: Files,
-  { name, mimeType }: NonNullable<OutboxEntry['file']>,
+  { name, mimeType }: KeptFile,
   fields: object = {}
 ): Promise<FormData> {
   // A phone reports a missing file as a network error, which is tried for ever.
@@ -26,8 +27,10 @@ async function formOf(
 
 export async function deliver(
   { device: { files }, http }: Core,
-  { method, url, body, file, samplesFile }: OutboxEntry
+  command: Command
 ): Promise<unknown> {
+  const { method, url, body, file, samplesFile } =
+    definitionOf(command).request(command);
   if (samplesFile) {
     const data = { samples: await readBatch(files, samplesFile) };
     // Or the server answers each batch with the whole track.

@@ -3,12 +3,14 @@
 import { newPost, type NewPost } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import { feedPath } from '../services/posts';
+import { changesPrivacy, queueOf } from '../commands';
+import { rideQueue } from '../commands/rides';
 import {
-  QUEUE_OF,
+  hasType,
   selectUnsentEntries,
   type OutboxEntry,
 } from '../store/outbox';
+import { refusalsOf } from '../store/unsent';
 import type { Client } from './client';
 
 /** The one part of a post that is typed. */
@@ -23,9 +25,8 @@ export interface WaitingPost extends NewPost {
 function neededToShare(unsent: OutboxEntry[], rideId: string): string[] {
   return unsent
     .filter(
-      entry =>
-        entry.changesPrivacy ||
-        (entry.rideId === rideId && QUEUE_OF[entry.kind] === 'rideEvents')
+      ({ command }) =>
+        changesPrivacy(command) || queueOf(command) === rideQueue({ rideId })
     )
     .map(({ id }) => id);
 }
@@ -35,20 +36,11 @@ export function queuePost(
   groupId: string,
   post: Omit<NewPost, 'id'>
 ): Promise<void> {
-  const id = uuid();
   const unsent = selectUnsentEntries(store.getState());
-  return outbox.add({
-    id,
-    kind: 'post',
-    method: 'POST',
-    url: feedPath(groupId),
-    body: { ...post, id },
-    waitsFor: [
-      ...post.mediaIds,
-      ...(post.rideId ? neededToShare(unsent, post.rideId) : []),
-    ],
-    refreshes: ['posts'],
-  });
+  return outbox.add(
+    { type: 'createPost', groupId, post: { ...post, id: uuid() } },
+    { waitsFor: post.rideId ? neededToShare(unsent, post.rideId) : [] }
+  );
 }
 
 /** Newest first, like the feed. */
@@ -56,20 +48,12 @@ export function waitingPosts(
   unsent: OutboxEntry[],
   groupId: string
 ): WaitingPost[] {
-  const refused = unsent.filter(({ state }) => state === 'failed');
   return unsent
-    .filter(({ url }) => url === feedPath(groupId))
-    .map(post => ({
-      ...(post.body as NewPost),
-      refused: refused.filter(
-        ({ id }) => id === post.id || post.waitsFor?.includes(id)
-      ),
+    .filter(hasType('createPost'))
+    .filter(({ command }) => command.groupId === groupId)
+    .map(entry => ({
+      ...entry.command.post,
+      refused: refusalsOf(entry, unsent),
     }))
     .reverse();
-}
-
-/** A ride's photos belong to the ride, so they go on uploading. */
-export function discardPost({ outbox }: Client, post: WaitingPost): void {
-  outbox.discard(post.id);
-  if (!post.rideId) post.mediaIds.forEach(id => outbox.discard(id));
 }

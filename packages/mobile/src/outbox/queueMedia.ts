@@ -1,35 +1,26 @@
 // Keeps a new photo or voice note on the phone and queues its upload.
 
-import { mediaPath, type MediaKind } from '@softpedal/shared';
+import { mediaPath } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import type { MediaToUpload } from '../commands/media';
 import type { TemporaryFile } from '../device/media';
 import { mediaFileName } from '../services/mediaFiles';
 import type { Client } from './client';
 
-interface NewMedia {
-  kind: MediaKind;
-  rideId?: string;
-  groupId?: string;
-}
-
-/** Gives the media's id, which is also its entry's id for `waitsFor`. */
+/** Gives the media's id, which is also its entry's id. */
 export async function queueMedia(
   { device, store, outbox }: Client,
   { uri, mimeType }: TemporaryFile,
-  media: NewMedia
+  media: Pick<MediaToUpload, 'kind' | 'rideId' | 'groupId'>
 ): Promise<string> {
-  const id = uuid();
-  const name = mediaFileName(mediaPath(id), media.kind);
-  await device.files.keep(uri, name);
-  await outbox.add({
-    id,
-    kind: media.kind,
-    rideId: media.rideId,
-    method: 'POST',
-    url: '/media',
-    body: { id, ownerId: store.getState().account.user?.id, ...media },
-    file: { name, mimeType },
-    refreshes: ['media', 'account'],
-  });
-  return id;
+  const ownerId = store.getState().account.user?.id;
+  if (!ownerId) throw new Error('Nobody is signed in.');
+  const mediaId = uuid();
+  const file = {
+    name: mediaFileName(mediaPath(mediaId), media.kind),
+    mimeType,
+  };
+  await device.files.keep(uri, file.name);
+  await outbox.add({ type: 'uploadMedia', ...media, mediaId, ownerId, file });
+  return mediaId;
 }

@@ -3,69 +3,54 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import { withItem, withoutItem } from '../helpers/lists';
 import { selectRide } from '../services/liveRides';
-import { selectWaitingEntries, type OutboxEntry } from '../store/outbox';
+import { selectUnsentEntries, type OutboxEntry } from '../store/outbox';
 import type { RootState } from '../store/reducer';
+import { withUnsent } from '../store/unsent';
 import type { Outbox } from './startOutbox';
-
-const pointsUrl = (rideId: string): string => `/rides/${rideId}/regroup-points`;
 
 export function queueRegroupPoint(
   outbox: Outbox,
   rideId: string,
   { lat, lng, note }: Omit<NewRegroupPoint, 'id'>
 ): Promise<void> {
-  return outbox.add({
-    kind: 'regroup',
-    rideId,
-    method: 'POST',
-    url: pointsUrl(rideId),
-    body: { id: uuid(), lat, lng, note } satisfies NewRegroupPoint,
-    waitsFor: [rideId],
-    refreshes: ['rides'],
-  });
+  const point = { id: uuid(), lat, lng, note };
+  return outbox.add({ type: 'addRegroupPoint', rideId, point });
 }
 
 export function queueRegroupRemoval(
   outbox: Outbox,
   { id, rideId }: RegroupPoint
 ): Promise<void> {
-  return outbox.add({
-    kind: 'regroup',
-    rideId,
-    method: 'DELETE',
-    url: `${pointsUrl(rideId)}/${id}`,
-    waitsFor: [rideId],
-    refreshes: ['rides'],
-  });
+  return outbox.add({ type: 'removeRegroupPoint', rideId, pointId: id });
 }
 
-/** The points as they are once this entry has arrived. */
+/** A ride's points as they are once this entry has arrived. */
 export function pointsAfter(
   points: RegroupPoint[],
-  { method, url, body }: OutboxEntry,
+  { command }: OutboxEntry,
   maker: Pick<RegroupPoint, 'rideId' | 'creatorId'>
 ): RegroupPoint[] {
-  if (method === 'DELETE') return points.filter(({ id }) => !url.endsWith(id));
-  const added = { ...(body as NewRegroupPoint), ...maker };
-  return points.some(({ id }) => id === added.id) ? points : [...points, added];
+  if (command.type === 'addRegroupPoint' && command.rideId === maker.rideId)
+    return withItem(points, { ...command.point, ...maker });
+  if (command.type === 'removeRegroupPoint')
+    return withoutItem(points, command.pointId);
+  return points;
 }
 
 /** Oldest first, with the changes that still wait to upload laid over them. */
 export const selectRegroupPoints = createSelector(
   [
     selectRide,
-    selectWaitingEntries,
+    selectUnsentEntries,
     (state: RootState) => state.account.user?.id,
     (_state: RootState, rideId: string) => rideId,
   ],
-  (ride, entries, creatorId, rideId): RegroupPoint[] => {
+  (ride, unsent, creatorId, rideId): RegroupPoint[] => {
     if (!creatorId) return [];
-    return entries
-      .filter(entry => entry.kind === 'regroup' && entry.rideId === rideId)
-      .reduce(
-        (points, entry) => pointsAfter(points, entry, { rideId, creatorId }),
-        ride?.regroupPoints ?? []
-      );
+    return withUnsent(ride?.regroupPoints ?? [], unsent, (points, entry) =>
+      pointsAfter(points, entry, { rideId, creatorId })
+    );
   }
 );

@@ -1,9 +1,7 @@
-// The calls that make up a recorded ride, as outbox entries. The entry that
-// creates a solo ride has the ride's id, and all the others wait for it.
+// Queues the creation of a solo ride, changes to a ride, and the rider's presses.
 
 import type { NewRide, RideChanges, RidePress } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
-import type { NewEntry } from '../store/outbox';
 import type { Outbox } from './startOutbox';
 
 /** Its meeting point is sent later, once there is a fix. */
@@ -12,36 +10,25 @@ export function queueSoloRide(
   ride: Pick<NewRide, 'id' | 'title' | 'startsAt' | 'timeZone'>
 ): Promise<void> {
   return outbox.add({
-    id: ride.id,
-    kind: 'ride',
+    type: 'createSoloRide',
     rideId: ride.id,
-    method: 'POST',
-    url: '/rides',
-    body: {
+    ride: {
       ...ride,
       solo: true,
       visibility: 'private',
       meetLat: 0,
       meetLng: 0,
       meetLabel: '',
-    } satisfies NewRide,
+    },
   });
 }
 
 export function queueRideChanges(
   outbox: Outbox,
   rideId: string,
-  body: RideChanges
+  changes: RideChanges
 ): Promise<void> {
-  return outbox.add({
-    kind: 'ride',
-    rideId,
-    method: 'PATCH',
-    url: `/rides/${rideId}`,
-    body,
-    waitsFor: [rideId],
-    refreshes: ['rides'],
-  });
+  return outbox.add({ type: 'changeRide', rideId, changes });
 }
 
 /** Gives the entry's id. */
@@ -52,30 +39,7 @@ export async function queuePress(
   atMs: number
 ): Promise<string> {
   const id = uuid();
-  await outbox.add({
-    id,
-    kind: press,
-    rideId,
-    method: 'POST',
-    url: `/rides/${rideId}/${press}`,
-    body: { at: new Date(atMs).toISOString() },
-    waitsFor: [rideId],
-    refreshes: press === 'finish' ? ['rides', 'tracks'] : ['rides'],
-  });
+  const at = new Date(atMs).toISOString();
+  await outbox.add({ type: 'pressButton', rideId, press, at }, { id });
   return id;
-}
-
-export function queueSamples(
-  outbox: Outbox,
-  rideId: string,
-  samples: Pick<NewEntry, 'samplesFile' | 'body'>
-): Promise<void> {
-  return outbox.add({
-    kind: 'samples',
-    rideId,
-    method: 'POST',
-    url: `/rides/${rideId}/samples`,
-    ...samples,
-    waitsFor: [rideId],
-  });
 }

@@ -2,9 +2,8 @@
 // and again until the server has answered. Ids are made on the phone, so a
 // repeat is harmless.
 
-import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
-import { backoffMs } from '../helpers/backoff';
+import { definitionOf, queueOf, type Command } from '../commands';
 import type { Core } from '../services/core';
 import { selectIsSignedIn } from '../store/account';
 import { connected } from '../store/connection';
@@ -12,101 +11,84 @@ import {
   entryAdded,
   entryDiscarded,
   entryMoved,
-  QUEUE_OF,
   selectEntries,
   selectUnsentEntries,
-  type NewEntry,
   type OutboxEntry,
-  type QueueName,
 } from '../store/outbox';
-import { attemptDelivery } from './attemptDelivery';
-import { isUrgent, nextEntry } from './nextEntry';
+import { awaitedBy, refusalsOf } from '../store/unsent';
 import { selectHoldsPositions } from './positionHold';
+import { createSender } from './sender';
 import { retryWhenStorageGrows } from './storageRetry';
 
-const URGENT_RETRY_MS = 3 * SECOND_MS;
-
 export interface Outbox {
-  /** The entry is in the store at once, and on disk when this resolves. */
-  add(entry: Omit<NewEntry, 'id'> & { id?: string }): Promise<void>;
-  /** Tries now, whether the entry was refused or is waiting for its next try. */
+  /**
+   * The entry is in the store at once, and on disk when this resolves.
+   * `waitsFor` adds to what the command's definition names.
+   */
+  add(
+    command: Command,
+    options?: Partial<Pick<OutboxEntry, 'id' | 'waitsFor'>>
+  ): Promise<void>;
+  /** Tries now, along with any refused entry that it waits for. */
   retry(id: string): void;
-  /** Its photo or voice note leaves the phone with it. */
+  /** Its own photos and voice notes leave the phone with it. */
   discard(id: string): void;
 }
 
-interface Queue {
-  name: QueueName;
-  isBusy: boolean;
-  failures: number;
-  cancelRetry?: Unsubscribe;
-}
-
 export function startOutbox(core: Core): Outbox {
-  const { device, store } = core;
-  const queues = [...new Set(Object.values(QUEUE_OF))].map((name): Queue => ({
-    name,
-    isBusy: false,
-    failures: 0,
-  }));
+  const { clock, files, log, network } = core.device;
+  const { store } = core;
+  const { sendDue, sendNow } = createSender(core);
   const unsent = (): OutboxEntry[] => selectUnsentEntries(store.getState());
   const find = (id: string): OutboxEntry | undefined =>
     selectEntries(store.getState()).find(entry => entry.id === id);
+  const sendAllNow = (): void => sendNow(unsent());
 
-  async function drain(queue: Queue): Promise<void> {
-    const state = store.getState();
-    if (queue.isBusy || !selectIsSignedIn(state)) return;
-    const entry = nextEntry(unsent(), queue.name, selectHoldsPositions(state));
-    if (!entry) return;
-
-    queue.cancelRetry?.();
-    queue.isBusy = true;
-    const outcome = await attemptDelivery(core, entry).finally(
-      () => (queue.isBusy = false)
-    );
-
-    if (outcome === 'settled') {
-      queue.failures = 0;
-      drainAll();
-      await core.flush();
-    } else {
-      const longestMs = isUrgent(unsent(), entry) ? URGENT_RETRY_MS : undefined;
-      queue.cancelRetry = device.clock.after(
-        backoffMs(queue.failures++, longestMs),
-        () => drain(queue)
-      );
-    }
-  }
-
-  function drainAll(): void {
-    queues.forEach(drain);
+  function remove(id: string): void {
+    const command = find(id)?.command;
+    if (!command) return;
+    store.dispatch(entryDiscarded(id));
+    definitionOf(command).ownMedia?.(command).forEach(remove);
+    if (command.type === 'uploadMedia')
+      files.remove(command.file.name).catch(log.errorIn('remove media'));
   }
 
   function retry(id: string): void {
-    if (find(id)?.state === 'failed')
-      store.dispatch(entryMoved({ id, state: 'queued' }));
-    drainAll();
+    const entry = find(id);
+    if (!entry) return;
+    for (const refused of refusalsOf(entry, unsent()))
+      store.dispatch(entryMoved({ id: refused.id, state: 'queued' }));
+    sendNow([entry, ...awaitedBy(entry, unsent())]);
   }
 
-  core.watch(selectIsSignedIn, drainAll);
-  core.watch(selectHoldsPositions, drainAll);
-  core.listen({ actionCreator: connected, effect: drainAll });
-  device.network.watch(isConnected => isConnected && drainAll());
+  core.watch(selectIsSignedIn, sendAllNow);
+  core.watch(selectHoldsPositions, sendDue);
+  core.listen({ actionCreator: connected, effect: sendAllNow });
+  network.watch(isConnected => isConnected && sendAllNow());
   retryWhenStorageGrows(core, retry);
 
   return {
     retry,
-    async add({ id = uuid(), ...entry }) {
-      const queuedAt = device.clock.now();
-      store.dispatch(entryAdded({ ...entry, id, state: 'queued', queuedAt }));
-      drainAll();
+    async add(command, { id, waitsFor = [] } = {}) {
+      const definition = definitionOf(command);
+      const entry: OutboxEntry = {
+        id: id ?? definition.id?.(command) ?? uuid(),
+        command,
+        waitsFor: [...(definition.waitsFor?.(command) ?? []), ...waitsFor],
+        state: 'queued',
+        queuedAt: clock.now(),
+      };
+      const ahead = unsent().filter(
+        other => queueOf(other.command) === queueOf(command)
+      );
+      store.dispatch(entryAdded(entry));
+      if (definition.replacesUnsent) ahead.forEach(other => remove(other.id));
+      sendNow([...ahead, ...awaitedBy(entry, unsent())]);
       await core.flush();
     },
     discard(id) {
-      const file = find(id)?.file;
-      store.dispatch(entryDiscarded(id));
-      if (file) device.files.remove(file.name);
-      drainAll();
+      remove(id);
+      sendDue();
     },
   };
 }

@@ -2,36 +2,14 @@
 
 import { createSelector } from '@reduxjs/toolkit';
 import type { UploadState } from '@softpedal/shared';
+import { definitionOf, rideIdOf } from '../commands';
+import type { UploadKind } from '../commands/definition';
 import {
   selectEntries,
   selectUnsentEntries,
   type OutboxEntry,
 } from '../store/outbox';
 import type { RootState } from '../store/reducer';
-
-const SHOWN_AS = {
-  ride: 'track',
-  start: 'track',
-  pause: 'track',
-  resume: 'track',
-  samples: 'track',
-  finish: 'track',
-  regroup: 'regroup',
-  sos: 'sos',
-  sosCleared: 'sosCleared',
-  message: 'message',
-  reaction: 'reaction',
-  photo: 'photo',
-  voice: 'voice',
-  post: 'post',
-  profile: 'profile',
-  settings: 'settings',
-  zone: 'zone',
-  contact: 'contact',
-  sensor: 'sensor',
-} as const;
-
-export type UploadKind = (typeof SHOWN_AS)[OutboxEntry['kind']];
 
 /** These cannot be discarded while they may still arrive. */
 const NOT_DISCARDABLE: UploadKind[] = ['track', 'sos', 'sosCleared'];
@@ -47,8 +25,9 @@ export interface Upload {
 function toUploads(entries: OutboxEntry[]): Upload[] {
   const uploads = new Map<string, Upload>();
   for (const entry of entries) {
-    const kind = SHOWN_AS[entry.kind];
-    const key = kind === 'track' ? `track-${entry.rideId}` : entry.id;
+    const kind = definitionOf(entry.command).shownAs(entry.command);
+    const key =
+      kind === 'track' ? `track-${rideIdOf(entry.command)}` : entry.id;
     const upload = uploads.get(key) ?? { key, kind, entry, failedIds: [] };
     if (entry.state === 'failed') {
       if (upload.failedIds.length === 0) upload.entry = entry;
@@ -75,7 +54,7 @@ export function selectTrackUpload(
   rideId: string
 ): Upload | undefined {
   return selectUploads(state).find(
-    ({ kind, entry }) => kind === 'track' && entry.rideId === rideId
+    ({ kind, entry }) => kind === 'track' && rideIdOf(entry.command) === rideId
   );
 }
 

@@ -11,7 +11,6 @@ import {
 } from '@softpedal/shared';
 import { createSerialQueue } from '../helpers/serialQueue';
 import type { Client } from '../outbox/client';
-import { queueSamples } from '../outbox/rideEvents';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
@@ -50,9 +49,8 @@ export function openSampleLog(
   // The entry is saved first. A kill in between sends a batch twice, not never.
   async function closeBatch(): Promise<void> {
     if (batch.size === 0) return;
-    await queueSamples(outbox, rideId, {
-      samplesFile: batchFile(rideId, batch.number),
-    });
+    const file = batchFile(rideId, batch.number);
+    await outbox.add({ type: 'uploadSamples', rideId, batch: { file } });
     batch = { number: batch.number + 1, size: 0 };
     store.dispatch(batchClosed());
     await flush();
@@ -78,7 +76,7 @@ export function openSampleLog(
     await closeBatch();
     while (unwritten.length > 0) {
       const samples = unwritten.splice(0, LIMITS.samplesPerCall);
-      await queueSamples(outbox, rideId, { body: { samples } });
+      await outbox.add({ type: 'uploadSamples', rideId, batch: { samples } });
     }
   }
 

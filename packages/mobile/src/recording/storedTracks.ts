@@ -1,6 +1,7 @@
 // The recordings that this phone still holds.
 
 import { cleanSamples, trackTotals, type Track } from '@softpedal/shared';
+import { rideIdOf } from '../commands';
 import { batchFiles, readBatches } from '../outbox/sampleFiles';
 import type { Core } from '../services/core';
 import { selectUnsentEntries } from '../store/outbox';
@@ -32,7 +33,7 @@ export async function forgetOldTracks(core: Core): Promise<void> {
   const state = core.store.getState();
   const unsent = selectUnsentEntries(state);
   for (const track of state.recording.finished.slice(0, -TRACKS_KEPT)) {
-    if (!unsent.some(({ rideId }) => rideId === track.rideId))
+    if (!unsent.some(({ command }) => rideIdOf(command) === track.rideId))
       await forgetTrack(core, track);
   }
 }

@@ -19,11 +19,12 @@ export function createCore(device: Device): Core {
     http,
     clock: device.clock,
     files: device.files,
+    log: device.log,
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
 
   const store = configureStore({
-    reducer: createReducer(device.storage, api.reducer),
+    reducer: createReducer(device, api.reducer),
     middleware: defaults =>
       // Both checks walk the whole state on each action, long routes included.
       defaults({

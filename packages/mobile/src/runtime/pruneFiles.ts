@@ -4,7 +4,7 @@
 import { DAY_MS } from '@softpedal/shared';
 import type { Core } from '../services/core';
 import { COPIES_FOLDER } from '../services/offlineCopies';
-import { selectUnsentEntries } from '../store/outbox';
+import { hasType, selectUnsentEntries } from '../store/outbox';
 
 const KEPT_FOR_MS = 60 * DAY_MS;
 
@@ -16,9 +16,11 @@ export async function pruneFiles({
   await ready;
   for (const folder of [COPIES_FOLDER, 'media', 'exports']) {
     const old = await files.writtenBefore(folder, clock.now() - KEPT_FOR_MS);
-    const unsent = selectUnsentEntries(store.getState());
+    const unsent = selectUnsentEntries(store.getState()).filter(
+      hasType('uploadMedia')
+    );
     for (const name of old) {
-      if (!unsent.some(({ file }) => file?.name === name))
+      if (!unsent.some(({ command }) => command.file.name === name))
         await files.remove(name);
     }
   }

@@ -7,7 +7,7 @@ import { meApi } from '../services/me';
 import { signedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
-import { selectWaitingEntries } from '../store/outbox';
+import { selectWaitingEntries } from '../store/unsent';
 import { waitUntil } from './waitUntil';
 
 const UPLOAD_WAIT_MS = 10 * SECOND_MS;

@@ -2,7 +2,8 @@
 // the server.
 
 import { isAsyncThunkAction, type Action } from '@reduxjs/toolkit';
-import { SECOND_MS, type Sos, type Unsubscribe } from '@softpedal/shared';
+import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
+import { refreshedBy } from '../commands';
 import { LINK_PREFIX } from '../config/links';
 import { isRetryable, toFailure } from '../helpers/failure';
 import { api } from '../services/api';
@@ -12,7 +13,7 @@ import { sosApi } from '../services/sos';
 import { zonesApi } from '../services/zones';
 import { accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
-import { entryDelivered } from '../store/outbox';
+import { entryDelivered, isDeliveryOf } from '../store/outbox';
 import { safetyFetched, selectMySos, type SafetyState } from '../store/safety';
 import { TEXT_WAIT_MS } from './sendSos';
 import { keepFetched } from './syncQueries';
@@ -24,6 +25,8 @@ const SOURCES = {
 };
 const ASK_AGAIN_MS = 10 * SECOND_MS;
 const ARRIVAL_NOTIFICATION = 'sos-arrived';
+
+const isSosArrival = isDeliveryOf('raiseSos');
 
 function requestIdOf(action: Action): string | null {
   return isAsyncThunkAction(action) ? action.meta.requestId : null;
@@ -43,7 +46,7 @@ function keepCopied(core: Core, topic: keyof SafetyState): void {
   const overtakes = (action: Action): boolean =>
     accountForgotten.match(action) ||
     (entryDelivered.match(action) &&
-      Boolean(action.payload.entry.refreshes?.includes(topic)));
+      refreshedBy(action.payload.entry.command).includes(topic));
 
   keepFetched(core, source.initiate());
   listen({
@@ -69,12 +72,12 @@ function keepCopied(core: Core, topic: keyof SafetyState): void {
 /** By then the phone may be in a pocket, and the text went without its links. */
 function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
   listen({
-    actionCreator: entryDelivered,
+    matcher: isSosArrival,
     async effect({ payload: { entry, answer } }) {
       const wasHeldUp =
         entry.failure || device.clock.now() - entry.queuedAt >= TEXT_WAIT_MS;
-      if (entry.kind !== 'sos' || !wasHeldUp) return;
-      const { alertedCount: count, links } = answer as Sos;
+      if (!wasHeldUp) return;
+      const { alertedCount: count, links } = answer;
       await device.notifications.show({
         id: ARRIVAL_NOTIFICATION,
         channel: 'ride',
@@ -83,7 +86,7 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
           links.length > 0
             ? i18n.t('safety.sos.linksReady')
             : i18n.t('safety.sos.ridersAlerted', { count }),
-        link: `${LINK_PREFIX}rides/${entry.rideId}/live`,
+        link: `${LINK_PREFIX}rides/${entry.command.rideId}/live`,
       });
     },
   });

@@ -38,15 +38,9 @@ export function rememberSensor(
   { id, ...sensor }: Omit<PairedSensor, 'lastSeen'>
 ): Promise<void> {
   const lastSeen = new Date(device.clock.now()).toISOString();
-  const body = { ...sensor, lastSeen };
-  store.dispatch(sensorSaved({ id, ...body }));
-  return outbox.add({
-    kind: 'sensor',
-    method: 'PUT',
-    url: `/sensors/${id}`,
-    body,
-    refreshes: ['sensors'],
-  });
+  const seen = { ...sensor, lastSeen };
+  store.dispatch(sensorSaved({ id, ...seen }));
+  return outbox.add({ type: 'saveSensor', sensorId: id, sensor: seen });
 }
 
 export function forgetSensor(
@@ -54,12 +48,7 @@ export function forgetSensor(
   id: string
 ): Promise<void> {
   store.dispatch(sensorForgotten(id));
-  return outbox.add({
-    kind: 'sensor',
-    method: 'DELETE',
-    url: `/sensors/${id}`,
-    refreshes: ['sensors'],
-  });
+  return outbox.add({ type: 'removeSensor', sensorId: id });
 }
 
 /** An advert does not prove what a device is, so it is asked for its services. */

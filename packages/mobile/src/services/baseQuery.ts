@@ -5,6 +5,7 @@ import { SECOND_MS } from '@softpedal/shared';
 import type { AxiosRequestConfig } from 'axios';
 import type { Clock } from '../device/clock';
 import type { Files } from '../device/files';
+import type { Log } from '../device/log';
 import { isRetryable, toFailure, type Failure } from '../helpers/failure';
 import { copyOutdated } from '../store/actions';
 import type { Http } from './http';
@@ -17,6 +18,7 @@ export interface ApiParts {
   clock: Clock;
   files: Files;
   http: Http;
+  log: Log;
 }
 
 interface ApiRequest extends AxiosRequestConfig {
@@ -31,16 +33,19 @@ interface CacheState {
 type Outcome = { data: unknown } | { error: Failure };
 
 async function keepOrReplace(
-  files: Files,
+  parts: ApiParts,
   name: string,
   outcome: Outcome
 ): Promise<Outcome> {
   if ('data' in outcome) {
-    await keepCopy(files, name, outcome.data);
+    await keepCopy(parts, name, outcome.data);
     return outcome;
   }
-  if (!isRetryable(outcome.error)) await forgetCopy(files, name);
-  const copy = await readCopy(files, name);
+  if (!isRetryable(outcome.error)) {
+    await forgetCopy(parts, name);
+    return outcome;
+  }
+  const copy = await readCopy(parts, name);
   return copy === null ? outcome : { data: copy };
 }
 
@@ -56,19 +61,23 @@ function isSlow(clock: Clock, call: Promise<Outcome>): Promise<boolean> {
 
 export const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
   { offlineCopy, ...config },
-  { dispatch, extra, getState, queryCacheKey = '', signal }
+  { dispatch, endpoint, extra, getState, queryCacheKey = '', signal }
 ) => {
-  const { clock, files, http } = extra as ApiParts;
+  const parts = extra as ApiParts;
+  const { clock, http, log } = parts;
   const call: Promise<Outcome> = http.request({ ...config, signal }).then(
     data => ({ data }),
-    thrown => ({ error: toFailure(thrown) })
+    thrown => {
+      log.error(endpoint, thrown);
+      return { error: toFailure(thrown) };
+    }
   );
   if (!offlineCopy) return call;
 
-  const outcome = call.then(ended => keepOrReplace(files, offlineCopy, ended));
+  const outcome = call.then(ended => keepOrReplace(parts, offlineCopy, ended));
   const shown = (getState() as CacheState).api.queries[queryCacheKey]?.data;
   if (shown || !(await isSlow(clock, call))) return outcome;
-  const copy = await readCopy(files, offlineCopy);
+  const copy = await readCopy(parts, offlineCopy);
   if (copy === null) return outcome;
 
   outcome.then(late => {

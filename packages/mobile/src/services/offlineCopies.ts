@@ -1,28 +1,44 @@
 // The last answer to a request, kept for when there is no signal. A copy is a
 // convenience, so one that cannot be written or read is simply not there.
 
-import type { Files } from '../device/files';
+import type { Device } from '../device';
+import { STORAGE_VERSION } from '../store/kept';
+import { upgradeCopy } from '../store/version1/copies';
 
 export const COPIES_FOLDER = 'copies';
+
+type Disk = Pick<Device, 'files' | 'log'>;
 
 const fileOf = (name: string): string => `${COPIES_FOLDER}/${name}.json`;
 
 export async function keepCopy(
-  files: Files,
+  { files, log }: Disk,
   name: string,
   answer: unknown
 ): Promise<void> {
-  await files.write(fileOf(name), JSON.stringify(answer)).catch(() => null);
+  const text = JSON.stringify({ storageVersion: STORAGE_VERSION, answer });
+  await files.write(fileOf(name), text).catch(log.errorIn('keep a copy'));
 }
 
-export async function readCopy(files: Files, name: string): Promise<unknown> {
+export async function readCopy(
+  { files, log }: Disk,
+  name: string
+): Promise<unknown> {
   try {
-    return JSON.parse((await files.read(fileOf(name))) ?? 'null');
-  } catch {
+    const text = await files.read(fileOf(name));
+    if (text === null) return null;
+    const copy = JSON.parse(text);
+    // Version 1 kept the bare answer.
+    return copy.storageVersion ? copy.answer : upgradeCopy(name, copy);
+  } catch (error) {
+    log.error('read a copy', error);
     return null;
   }
 }
 
-export function forgetCopy(files: Files, name: string): Promise<void> {
-  return files.remove(fileOf(name));
+export async function forgetCopy(
+  { files, log }: Disk,
+  name: string
+): Promise<void> {
+  await files.remove(fileOf(name)).catch(log.errorIn('forget a copy'));
 }

@@ -3,15 +3,13 @@
 import type { Page, Post } from '@softpedal/shared';
 import { api, BY_CURSOR, type Cursor } from './api';
 
-export const feedPath = (groupId: string): string => `/groups/${groupId}/posts`;
-
 export const { useDeletePostMutation, useListPostsInfiniteQuery } =
   api.injectEndpoints({
     endpoints: build => ({
       listPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
         infiniteQueryOptions: BY_CURSOR,
         query: ({ queryArg: groupId, pageParam }) => ({
-          url: feedPath(groupId),
+          url: `/groups/${groupId}/posts`,
           params: { cursor: pageParam },
           offlineCopy: pageParam ? undefined : `feed-${groupId}`,
         }),

@@ -2,8 +2,9 @@
 
 import { createSelector } from '@reduxjs/toolkit';
 import type { Page, Sensor } from '@softpedal/shared';
-import { selectWaitingEntries } from '../store/outbox';
+import { withoutItem } from '../helpers/lists';
 import { selectPairedSensors } from '../store/sensors';
+import { createUnsentSelector } from '../store/unsent';
 import { api } from './api';
 
 const sensorsApi = api.injectEndpoints({
@@ -17,17 +18,19 @@ const sensorsApi = api.injectEndpoints({
 
 export const { useListSensorsQuery } = sensorsApi;
 
+const selectList = sensorsApi.endpoints.listSensors.select();
+
+const selectAccountSensors = createUnsentSelector(
+  state => selectList(state).data?.items,
+  (sensors, { command }) =>
+    sensors && command.type === 'removeSensor'
+      ? withoutItem(sensors, command.sensorId)
+      : sensors
+);
+
 /** Paired on another phone or before a reinstall, and not being forgotten. */
 export const selectUnpairedSensors = createSelector(
-  [
-    sensorsApi.endpoints.listSensors.select(),
-    selectPairedSensors,
-    selectWaitingEntries,
-  ],
-  ({ data }, paired, entries): Sensor[] =>
-    (data?.items ?? []).filter(
-      ({ id }) =>
-        !paired.some(sensor => sensor.id === id) &&
-        !entries.some(({ url }) => url.endsWith(id))
-    )
+  [selectAccountSensors, selectPairedSensors],
+  (onAccount = [], paired): Sensor[] =>
+    onAccount.filter(({ id }) => !paired.some(sensor => sensor.id === id))
 );

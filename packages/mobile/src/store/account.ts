@@ -1,21 +1,16 @@
 // Who is signed in on this phone, with the last copy of their account.
 
-import {
-  createSelector,
-  createSlice,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   DEFAULT_ALERTS,
   mediaPath,
   type Settings,
-  type SettingsChanges,
   type Subscription,
   type User,
-  type UserChanges,
 } from '@softpedal/shared';
-import { entryDelivered, selectWaitingEntries } from './outbox';
+import { isDeliveryOf } from './outbox';
 import type { RootState } from './reducer';
+import { createUnsentSelector } from './unsent';
 
 type Preferences = Pick<Settings, 'style' | 'shareDefault' | 'alerts'>;
 
@@ -75,10 +70,20 @@ export const accountSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(entryDelivered, (state, { payload: { entry, answer } }) => {
-      if (entry.kind === 'profile') state.user = answer as User;
-      if (entry.kind === 'settings') state.settings = answer as Settings;
-    }),
+    builder
+      // The photo has a queue of its own, so either answer may be the older.
+      .addMatcher(isDeliveryOf('changeProfile'), (state, { payload }) => {
+        state.user &&= { ...payload.answer, photoUrl: state.user.photoUrl };
+      })
+      .addMatcher(
+        isDeliveryOf('changeProfilePhoto'),
+        ({ user }, { payload }) => {
+          if (user) user.photoUrl = payload.answer.photoUrl;
+        }
+      )
+      .addMatcher(isDeliveryOf('changeSettings'), (state, { payload }) => {
+        state.settings = payload.answer;
+      }),
 });
 
 export const {
@@ -101,35 +106,23 @@ export function selectUnsentReceipt(state: RootState): string | null {
 }
 
 /** The account with the changes that still wait to upload laid over it. */
-export const selectUser = createSelector(
-  [(state: RootState) => state.account.user, selectWaitingEntries],
-  (stored, entries): User | null => {
-    if (!stored) return null;
-    let user = stored;
-    for (const { kind, body } of entries) {
-      if (kind !== 'profile') continue;
-      const { photoId, ...changes } = body as UserChanges;
-      user = { ...user, ...changes };
-      if (photoId !== undefined) user.photoUrl = photoId && mediaPath(photoId);
-    }
-    return user;
+export const selectUser = createUnsentSelector(
+  state => state.account.user,
+  (user, { command }) => {
+    if (!user) return null;
+    if (command.type === 'changeProfile')
+      return { ...user, ...command.changes };
+    if (command.type !== 'changeProfilePhoto') return user;
+    return { ...user, photoUrl: command.photoId && mediaPath(command.photoId) };
   }
 );
 
 /** The settings with the changes that still wait to upload laid over them. */
-export const selectSettings = createSelector(
-  [(state: RootState) => state.account.settings, selectWaitingEntries],
-  (stored, entries): Preferences => {
-    let settings = stored;
-    for (const { kind, body } of entries) {
-      if (kind !== 'settings') continue;
-      const changes = body as SettingsChanges;
-      settings = {
-        ...settings,
-        ...changes,
-        alerts: { ...settings.alerts, ...changes.alerts },
-      };
-    }
-    return settings;
+export const selectSettings = createUnsentSelector(
+  state => state.account.settings,
+  (settings, { command }) => {
+    if (command.type !== 'changeSettings') return settings;
+    const alerts = { ...settings.alerts, ...command.changes.alerts };
+    return { ...settings, ...command.changes, alerts };
   }
 );

@@ -14,7 +14,7 @@ import {
 } from '@softpedal/shared';
 import type { Failure } from '../helpers/failure';
 import { frameReceived } from './actions';
-import { entryDelivered, QUEUE_OF } from './outbox';
+import { isDeliveryOf } from './outbox';
 
 export interface ConversationsState {
   histories: Record<string, ChatHistory>;
@@ -91,10 +91,10 @@ export const conversationsSlice = createSlice({
         if (frame.type === 'delivered')
           revise(state, frame.channelId, held => withChatFrame(held, frame));
       })
-      .addCase(entryDelivered, (state, { payload: { entry, answer } }) => {
-        if (QUEUE_OF[entry.kind] === 'messages')
-          takeMessage(state, answer as Message);
-      }),
+      .addMatcher(
+        isDeliveryOf('sendMessage', 'setReaction'),
+        (state, { payload }) => takeMessage(state, payload.answer)
+      ),
   selectors: {
     selectHistories: state => state.histories,
     selectHistory: (state, channelId: string) => state.histories[channelId],

@@ -1,75 +1,45 @@
-// The outbox's entries: small records of calls that must reach the server.
+// The outbox's entries: each a command, and how far its delivery has got.
 
 import {
   createSelector,
   createSlice,
+  type Action,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Message, Topic, UploadState } from '@softpedal/shared';
+import type { UploadState } from '@softpedal/shared';
+import type { AnswerTo, Command, CommandType } from '../commands';
 import type { Failure } from '../helpers/failure';
 import type { RootState } from './reducer';
 
-/** The queue that each kind of entry waits in. Each queue keeps its order. */
-export const QUEUE_OF = {
-  ride: 'rideEvents',
-  start: 'rideEvents',
-  pause: 'rideEvents',
-  resume: 'rideEvents',
-  samples: 'rideEvents',
-  finish: 'rideEvents',
-  regroup: 'rideEvents',
-  sos: 'sos',
-  sosCleared: 'sos',
-  message: 'messages',
-  reaction: 'messages',
-  photo: 'media',
-  voice: 'media',
-  post: 'media',
-  profile: 'profile',
-  settings: 'settings',
-  zone: 'settings',
-  contact: 'settings',
-  sensor: 'settings',
-} as const;
-
-export type EntryKind = keyof typeof QUEUE_OF;
-export type QueueName = (typeof QUEUE_OF)[EntryKind];
-
-export interface NewEntry {
+export interface OutboxEntry<Type extends CommandType = CommandType> {
   id: string;
-  kind: EntryKind;
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  url: string;
-  body?: object;
-  /** Sends `body` and this file together as a multipart form. */
-  file?: { name: string; mimeType: string };
-  /** Sends the samples in this file as the body. */
-  samplesFile?: string;
-  rideId?: string;
+  command: Command<Type>;
   /** Entries, of any queue, that must arrive first. */
-  waitsFor?: string[];
-  /** What to fetch again once it has arrived. */
-  refreshes?: Topic[];
-  /** While it is unsent, the phone sends no positions. */
-  changesPrivacy?: boolean;
-  /** Shown while a message waits, and never sent. */
-  preview?: Partial<Pick<Message, 'durationMs' | 'ride'>>;
-}
-
-export interface OutboxEntry extends NewEntry {
+  waitsFor: string[];
   state: UploadState;
   queuedAt: number;
   /** Why the last try did not work. Only `state` says whether that is final. */
   failure?: Failure;
 }
 
+interface Delivered<Type extends CommandType = CommandType> {
+  entry: OutboxEntry<Type>;
+  answer: AnswerTo<Type>;
+}
+
 export interface OutboxState {
   entries: OutboxEntry[];
 }
 
-// Riders look for these to say "done". The rest simply leave.
-const SHOWN_WHEN_DONE: EntryKind[] = ['finish', 'photo', 'voice'];
 const DONE_ENTRIES_KEPT = 10;
+
+/** Riders look for these to say "done". The rest simply leave. */
+function isShownWhenDone({ command }: OutboxEntry): boolean {
+  return (
+    command.type === 'uploadMedia' ||
+    (command.type === 'pressButton' && command.press === 'finish')
+  );
+}
 
 const initialState: OutboxState = { entries: [] };
 
@@ -92,17 +62,11 @@ export const outboxSlice = createSlice({
       if (entry.failure?.code !== payload.failure?.code)
         entry.failure = payload.failure;
     },
-    entryDelivered(
-      state,
-      { payload }: PayloadAction<{ entry: OutboxEntry; answer: unknown }>
-    ) {
+    entryDelivered(state, { payload }: PayloadAction<Delivered>) {
       const delivered = state.entries.find(({ id }) => id === payload.entry.id);
       if (delivered) delivered.state = 'done';
       const stillShown = state.entries
-        .filter(
-          entry =>
-            entry.state === 'done' && SHOWN_WHEN_DONE.includes(entry.kind)
-        )
+        .filter(entry => entry.state === 'done' && isShownWhenDone(entry))
         .slice(-DONE_ENTRIES_KEPT);
       state.entries = state.entries.filter(
         entry => entry.state !== 'done' || stillShown.includes(entry)
@@ -117,6 +81,22 @@ export const outboxSlice = createSlice({
 export const { entryAdded, entryMoved, entryDelivered, entryDiscarded } =
   outboxSlice.actions;
 
+/** A filter for the entries of some types of command. */
+export function hasType<Type extends CommandType>(
+  ...types: Type[]
+): (entry: OutboxEntry) => entry is OutboxEntry & OutboxEntry<Type> {
+  return (entry): entry is OutboxEntry & OutboxEntry<Type> =>
+    types.some(type => type === entry.command.type);
+}
+
+/** Matches the arrival of some types of command, and types the server's answer. */
+export function isDeliveryOf<Type extends CommandType>(
+  ...types: Type[]
+): (action: Action) => action is PayloadAction<Delivered<Type>> {
+  return (action): action is PayloadAction<Delivered<Type>> =>
+    entryDelivered.match(action) && hasType(...types)(action.payload.entry);
+}
+
 export function selectEntries(state: RootState): OutboxEntry[] {
   return state.outbox.entries;
 }
@@ -126,22 +106,10 @@ export const selectUnsentEntries = createSelector([selectEntries], entries =>
   entries.filter(({ state }) => state !== 'done')
 );
 
-/** What will arrive without the rider doing anything. */
-export const selectWaitingEntries = createSelector(
-  [selectUnsentEntries],
-  entries => entries.filter(({ state }) => state !== 'failed')
-);
-
-/** Then no position leaves the phone until the rider retries or discards it. */
-export function selectPrivacyChangeFailed(state: RootState): boolean {
-  return selectEntries(state).some(
-    entry => entry.changesPrivacy && entry.state === 'failed'
-  );
-}
-
-function hasSamples(entries: OutboxEntry[], rideId: string): boolean {
-  return entries.some(
-    entry => entry.kind === 'samples' && entry.rideId === rideId
+function selectUnsentSamples(state: RootState, rideId: string): OutboxEntry[] {
+  return selectUnsentEntries(state).filter(
+    ({ command }) =>
+      command.type === 'uploadSamples' && command.rideId === rideId
   );
 }
 
@@ -149,12 +117,14 @@ export function selectHasUnsentSamples(
   state: RootState,
   rideId: string
 ): boolean {
-  return hasSamples(selectUnsentEntries(state), rideId);
+  return selectUnsentSamples(state, rideId).length > 0;
 }
 
 export function selectHasWaitingSamples(
   state: RootState,
   rideId: string
 ): boolean {
-  return hasSamples(selectWaitingEntries(state), rideId);
+  return selectUnsentSamples(state, rideId).some(
+    entry => entry.state !== 'failed'
+  );
 }

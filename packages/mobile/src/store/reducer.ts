@@ -1,14 +1,14 @@
 // Every slice of the app's state, and which of them survive a restart.
 
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
-import type { Storage } from '../device/storage';
+import type { Device } from '../device';
 import type { api } from '../services/api';
 import { accountSlice, type AccountState } from './account';
 import { accountForgotten } from './actions';
 import { chatSlice, type ChatState } from './chat';
 import { connectionSlice, type ConnectionState } from './connection';
 import { conversationsSlice, type ConversationsState } from './conversations';
+import { keepOnPhone } from './kept';
 import { liveSlice, type LiveRideState } from './live';
 import { notificationsSlice, type NotificationsState } from './notifications';
 import { outboxSlice, type OutboxState } from './outbox';
@@ -22,6 +22,9 @@ import {
 } from './sensorReadings';
 import { sensorsSlice, type SensorsState } from './sensors';
 import { toastSlice, type ToastState } from './toast';
+import { upgradeAccount, upgradeSafety } from './version1/account';
+import { upgradeOutbox } from './version1/outbox';
+import { upgradeRouteDraft } from './version1/routes';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
@@ -46,43 +49,34 @@ interface NamedReducer<State> {
   reducer: Reducer<State>;
 }
 
-/** Raise it, with a migration, when a kept slice changes its shape. */
-const STORAGE_VERSION = 1;
-
 function inMemory<State>({ reducer }: NamedReducer<State>): Reducer<State> {
   return (state, action) =>
     reducer(accountForgotten.match(action) ? undefined : state, action);
 }
 
 export function createReducer(
-  storage: Storage,
+  device: Device,
   apiReducer: typeof api.reducer
 ): Reducer<RootState> {
-  // Each has a key of its own, since every change rewrites the whole key.
-  function kept<State>(slice: NamedReducer<State>): Reducer<State> {
-    // With a timeout, a slow read would come back empty and then be saved.
-    const config = {
-      key: slice.name,
-      storage,
-      version: STORAGE_VERSION,
-      timeout: 0,
-    };
-    return persistReducer(config, inMemory(slice)) as Reducer;
-  }
+  const kept = <State, Old>(
+    slice: NamedReducer<State>,
+    upgradeVersion1?: (old: Old) => State
+  ): Reducer<State> =>
+    keepOnPhone(device, slice.name, inMemory(slice), upgradeVersion1);
 
   return combineReducers({
     api: apiReducer,
-    account: kept(accountSlice),
+    account: kept(accountSlice, upgradeAccount),
     chat: kept(chatSlice),
     connection: inMemory(connectionSlice),
     conversations: inMemory(conversationsSlice),
     live: inMemory(liveSlice),
     notifications: kept(notificationsSlice),
-    outbox: kept(outboxSlice),
+    outbox: kept(outboxSlice, upgradeOutbox),
     readings: inMemory(readingsSlice),
     recording: kept(recordingSlice),
-    routeDraft: kept(routeDraftSlice),
-    safety: kept(safetySlice),
+    routeDraft: kept(routeDraftSlice, upgradeRouteDraft),
+    safety: kept(safetySlice, upgradeSafety),
     sensorReadings: inMemory(sensorReadingsSlice),
     sensors: kept(sensorsSlice),
     toast: inMemory(toastSlice),

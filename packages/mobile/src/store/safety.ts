@@ -8,13 +8,10 @@ import {
 } from '@reduxjs/toolkit';
 import type { NewContact, NewZone, OpenSos, Sos } from '@softpedal/shared';
 import { isRetryable, type Failure } from '../helpers/failure';
-import {
-  entryDelivered,
-  QUEUE_OF,
-  selectWaitingEntries,
-  type OutboxEntry,
-} from './outbox';
+import { withItem, withoutItem } from '../helpers/lists';
+import { entryDelivered, isDeliveryOf, type OutboxEntry } from './outbox';
 import type { RootState } from './reducer';
+import { createUnsentSelector, selectWaitingEntries } from './unsent';
 
 export interface SafetyState {
   zones: NewZone[] | null;
@@ -33,18 +30,35 @@ export interface MySos {
 
 const initialState: SafetyState = { zones: null, contacts: null, sos: [] };
 
-/** The list as it is once the entry has arrived. A repeat changes nothing. */
-function withChange<Item extends { id: string }>(
-  items: Item[],
-  { method, url, body }: OutboxEntry
-): Item[] {
-  if (method === 'DELETE') return items.filter(({ id }) => !url.endsWith(id));
-  if (method === 'PATCH')
-    return items.map(item =>
-      url.endsWith(item.id) ? { ...item, ...body } : item
-    );
-  const added = body as Item;
-  return items.some(({ id }) => id === added.id) ? items : [...items, added];
+function zonesAfter(
+  zones: NewZone[] | null,
+  { command }: OutboxEntry
+): NewZone[] | null {
+  if (!zones) return null;
+  if (command.type === 'addZone') return withItem(zones, command.zone);
+  if (command.type === 'removeZone') return withoutItem(zones, command.zoneId);
+  return zones;
+}
+
+function contactsAfter(
+  contacts: NewContact[] | null,
+  { command }: OutboxEntry
+): NewContact[] | null {
+  if (!contacts) return null;
+  if (command.type === 'addContact' || command.type === 'changeContact')
+    return withItem(contacts, command.contact);
+  if (command.type === 'removeContact')
+    return withoutItem(contacts, command.contactId);
+  return contacts;
+}
+
+function sosAfter(open: MySos[], { command, failure }: OutboxEntry): MySos[] {
+  if (command.type !== 'raiseSos' && command.type !== 'clearSos') return open;
+  const { rideId } = command;
+  const others = open.filter(sos => sos.rideId !== rideId);
+  if (command.type === 'clearSos') return others;
+  const refusal = failure && !isRetryable(failure) ? failure : undefined;
+  return [...others, { rideId, receipt: null, refusal }];
 }
 
 export const safetySlice = createSlice({
@@ -56,56 +70,43 @@ export const safetySlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(entryDelivered, (state, { payload: { entry, answer } }) => {
-      const { kind, rideId } = entry;
-      if (kind === 'zone') state.zones &&= withChange(state.zones, entry);
-      if (kind === 'contact')
-        state.contacts &&= withChange(state.contacts, entry);
-      if (QUEUE_OF[kind] === 'sos' && rideId) {
-        const sos = { ...(answer as Sos), rideId };
-        state.sos = state.sos.filter(other => other.rideId !== rideId);
-        if (sos.active) state.sos.push(sos);
-      }
-    }),
+    builder
+      .addCase(entryDelivered, (state, { payload: { entry } }) => {
+        state.zones = zonesAfter(state.zones, entry);
+        state.contacts = contactsAfter(state.contacts, entry);
+      })
+      .addMatcher(
+        isDeliveryOf('raiseSos', 'clearSos'),
+        (state, { payload }) => {
+          const { rideId } = payload.entry.command;
+          state.sos = state.sos.filter(other => other.rideId !== rideId);
+          if (payload.answer.active)
+            state.sos.push({ ...payload.answer, rideId });
+        }
+      ),
 });
 
 export const { safetyFetched } = safetySlice.actions;
 
 /** Null until they have been downloaded. No position may be sent before that. */
-export const selectZones = createSelector(
-  [(state: RootState) => state.safety.zones, selectWaitingEntries],
-  (zones, entries): NewZone[] | null =>
-    zones &&
-    entries.filter(({ kind }) => kind === 'zone').reduce(withChange, zones)
+export const selectZones = createUnsentSelector(
+  state => state.safety.zones,
+  zonesAfter
 );
 
 /** Null until they have been downloaded. */
-export const selectContacts = createSelector(
-  [(state: RootState) => state.safety.contacts, selectWaitingEntries],
-  (contacts, entries): NewContact[] | null =>
-    contacts &&
-    entries
-      .filter(({ kind }) => kind === 'contact')
-      .reduce(withChange, contacts)
+export const selectContacts = createUnsentSelector(
+  state => state.safety.contacts,
+  contactsAfter
+);
+
+const selectArrivedSos = createSelector(
+  [(state: RootState) => state.safety.sos],
+  arrived => arrived.map((sos): MySos => ({ rideId: sos.rideId, receipt: sos }))
 );
 
 /** Every SOS that the rider has pressed and not cleared, oldest first. */
-export const selectEverySos = createSelector(
-  [(state: RootState) => state.safety.sos, selectWaitingEntries],
-  (arrived, entries): MySos[] => {
-    let open = arrived.map((sos): MySos => ({
-      rideId: sos.rideId,
-      receipt: sos,
-    }));
-    for (const { kind, rideId, failure } of entries) {
-      if (QUEUE_OF[kind] !== 'sos' || !rideId) continue;
-      const refusal = failure && !isRetryable(failure) ? failure : undefined;
-      open = open.filter(sos => sos.rideId !== rideId);
-      if (kind === 'sos') open.push({ rideId, receipt: null, refusal });
-    }
-    return open;
-  }
-);
+export const selectEverySos = createUnsentSelector(selectArrivedSos, sosAfter);
 
 /** The rider's latest SOS, sent or not, until they say that they are OK. */
 export function selectMySos(state: RootState): MySos | null {
@@ -114,5 +115,7 @@ export function selectMySos(state: RootState): MySos | null {
 
 /** The rider has said that they are OK, and nobody has been told yet. */
 export function selectIsClearingSos(state: RootState): boolean {
-  return selectWaitingEntries(state).some(({ kind }) => kind === 'sosCleared');
+  return selectWaitingEntries(state).some(
+    ({ command }) => command.type === 'clearSos'
+  );
 }

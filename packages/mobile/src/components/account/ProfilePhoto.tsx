@@ -8,7 +8,6 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
 import { usePhoto } from '../../hooks/usePhoto';
-import { changeProfile } from '../../outbox/accountChanges';
 import { queueMedia } from '../../outbox/queueMedia';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -36,7 +35,7 @@ export default function ProfilePhoto({
     const photo = await getPhoto('pick');
     if (!photo) return;
     const photoId = await queueMedia(runtime, photo, { kind: 'photo' });
-    await changeProfile(runtime.outbox, { photoId });
+    await runtime.outbox.add({ type: 'changeProfilePhoto', photoId });
   }
 
   return (

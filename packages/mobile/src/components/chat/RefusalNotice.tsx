@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { Failure } from '../../helpers/failure';
 import { useFailureText } from '../../hooks/useFailureText';
-import { retryMessage } from '../../outbox/chatEntries';
 import Notice from '../states/Notice';
 
 interface RefusalNoticeProps {
@@ -29,7 +28,7 @@ export default function RefusalNotice({
       message={t('chat.message.refused', { reason: failureText(refusal) })}
       action={{
         label: t('common.retry'),
-        onPress: () => retryMessage(outbox, message),
+        onPress: () => outbox.retry(message.id),
       }}
     />
   );

@@ -5,8 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectPrivacyChangeFailed } from '../../outbox/positionHold';
 import { selectSettings } from '../../store/account';
-import { selectPrivacyChangeFailed } from '../../store/outbox';
 import AppText from '../basics/AppText';
 import Notice from '../states/Notice';
 

@@ -14,7 +14,12 @@ export default function UnsentNotice(): ReactElement | null {
   const navigation = useNavigation();
   const unsent = useAppSelector(selectUploads);
   // Most entries are gone in a moment, and would only make the screen jump.
-  if (!unsent.some(({ entry }) => entry.failure || entry.file)) return null;
+  if (
+    !unsent.some(
+      ({ entry }) => entry.failure || entry.command.type === 'uploadMedia'
+    )
+  )
+    return null;
 
   const failedCount = unsent.filter(
     ({ entry }) => entry.state === 'failed'

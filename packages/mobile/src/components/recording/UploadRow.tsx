@@ -16,15 +16,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { UploadKind } from '../../commands/definition';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useOpenPaywall } from '../../hooks/account/useOpenPaywall';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFailureText } from '../../hooks/useFailureText';
-import {
-  discardableIds,
-  type Upload,
-  type UploadKind,
-} from '../../outbox/uploads';
+import { discardableIds, type Upload } from '../../outbox/uploads';
 import { spacing } from '../../theme/tokens';
 import type { Glyph } from '../basics/Icon';
 import Button from '../controls/Button';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectUnsentEntries } from '../../store/outbox';
+import { selectUploads } from '../../outbox/uploads';
 import Notice from '../states/Notice';
 
 interface RefusedChangesProps {
@@ -19,9 +19,9 @@ export default function RefusedChanges({
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const failureText = useFailureText();
-  return useAppSelector(selectUnsentEntries)
-    .filter(entry => entry.kind === kind && entry.state === 'failed')
-    .map(({ id, failure }) => (
+  return useAppSelector(selectUploads)
+    .filter(upload => upload.kind === kind && upload.entry.state === 'failed')
+    .map(({ entry: { id, failure } }) => (
       <Notice
         key={id}
         tone="danger"

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { removeZone } from '../../outbox/safetyChanges';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';
@@ -40,7 +39,7 @@ export default function ZoneList({
       message: t('safety.zones.deleteMessage'),
       confirmLabel: t('common.delete'),
     });
-    if (isSure) await removeZone(outbox, id);
+    if (isSure) await outbox.add({ type: 'removeZone', zoneId: id });
   }
 
   return (

@@ -12,7 +12,7 @@ import {
 import { startOfDay } from '../../helpers/chat';
 import type { Failure } from '../../helpers/failure';
 import { unsentMessages, withUnsentReaction } from '../../outbox/chatEntries';
-import type { OutboxEntry } from '../../store/outbox';
+import { hasType, type OutboxEntry } from '../../store/outbox';
 
 export type Delivery = 'waiting' | 'refused' | 'stored' | 'delivered';
 
@@ -66,7 +66,7 @@ function storedAndUnsent({
   unsent,
   me,
 }: Conversation): ShownMessage[] {
-  const reactions = unsent.filter(({ kind }) => kind === 'reaction');
+  const reactions = unsent.filter(hasType('setReaction'));
   const stored = shownMessages(history).map((message): ShownMessage => {
     const delivery = tickCount(message, history) === 2 ? 'delivered' : 'stored';
     return {

@@ -4,7 +4,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { Thread } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { discardMessage } from '../../outbox/chatEntries';
 import { useDeleteMessageMutation } from '../../services/chat';
 import { useGetGroupQuery } from '../../services/groups';
 import { useGetRideQuery } from '../../services/rides';
@@ -45,7 +44,7 @@ export function useDeleteMessage(
     const stillWaits = selectUnsentEntries(store.getState()).some(
       ({ id, state }) => id === message.id && state !== 'uploading'
     );
-    if (isUnsent(delivery) && stillWaits) discardMessage(outbox, message);
+    if (isUnsent(delivery) && stillWaits) outbox.discard(message.id);
     else await attempt(deleteMessage(message.id).unwrap());
   };
 }

@@ -2,14 +2,14 @@
 
 import { newMessage, type LatLng, type MediaKind } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
+import type { UnsentPreview } from '../../commands/chat';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { TemporaryFile } from '../../device/media';
 import { queueMessage } from '../../outbox/chatEntries';
 import { queueMedia } from '../../outbox/queueMedia';
-import type { NewEntry } from '../../store/outbox';
 import { useAttempt } from '../useAttempt';
 
-type Content = { body?: string; preview?: NewEntry['preview'] } & (
+type Content = { body?: string; preview?: UnsentPreview } & (
   | { type: 'text' }
   | { type: MediaKind; file: TemporaryFile }
   | ({ type: 'location' } & LatLng)

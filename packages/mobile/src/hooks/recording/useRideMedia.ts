@@ -37,13 +37,12 @@ export function useRideMedia(rideId: string): RideMedia {
 
   // An upload that has arrived fills in for the list only until that is fresh.
   const isListFresh = !isFetching && !error;
-  const local = entries.flatMap(({ id, kind, state, ...entry }) => {
-    if (entry.rideId !== rideId || (kind !== 'photo' && kind !== 'voice'))
-      return [];
+  const local = entries.flatMap(({ id, command, state }) => {
+    if (command.type !== 'uploadMedia' || command.rideId !== rideId) return [];
     if (state === 'done' && isListFresh) return [];
     if (listed.some(item => item.id === id)) return [];
     const upload = uploads.find(({ key }) => key === id);
-    return [{ id, kind, durationMs: null, upload }];
+    return [{ id, kind: command.kind, durationMs: null, upload }];
   });
 
   return { ...query, error, items: [...listed, ...local] };

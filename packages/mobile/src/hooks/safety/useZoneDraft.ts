@@ -16,7 +16,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
-import { addZone } from '../../outbox/safetyChanges';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useToast } from '../useToast';
 
@@ -81,7 +80,7 @@ export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
   const { id, place } = placement;
   const save = handleSubmit(async ({ name }) => {
     cancel();
-    await addZone(outbox, { id, name, ...circle });
+    await outbox.add({ type: 'addZone', zone: { id, name, ...circle } });
     toast(t('safety.zones.saved', { name }));
     if (isErrand) leave();
   });

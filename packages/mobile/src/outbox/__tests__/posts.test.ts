@@ -26,11 +26,8 @@ test('a ride is not shared while the server lacks a new zone', async () => {
   const { runtime, server, clock } = await startSignedInPhone();
   server.on('POST /zones', new Refusal('server_error'));
   await runtime.outbox.add({
-    kind: 'zone',
-    method: 'POST',
-    url: '/zones',
-    body: { id: 'home', name: 'Home', lat: 50, lng: 8, radiusM: 200 },
-    changesPrivacy: true,
+    type: 'addZone',
+    zone: { id: 'home', name: 'Home', lat: 50, lng: 8, radiusM: 200 },
   });
   await queuePost(runtime, GROUP_ID, SHARE);
   await clock.skip(0);

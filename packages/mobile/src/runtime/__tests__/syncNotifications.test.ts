@@ -151,10 +151,8 @@ describe('a ride reminder', () => {
   test('is withdrawn when reminders are switched off, even with no signal', async () => {
     phone.world.set({ airplaneMode: true });
     await phone.runtime.outbox.add({
-      kind: 'settings',
-      method: 'PATCH',
-      url: '/me/settings',
-      body: { alerts: { rideReminders: false } },
+      type: 'changeSettings',
+      changes: { alerts: { rideReminders: false } },
     });
     await phone.clock.skip(0);
     expect(phone.world.get().scheduled).toEqual([]);

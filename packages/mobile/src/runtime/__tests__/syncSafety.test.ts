@@ -7,12 +7,6 @@ import {
 } from '../../../dev/testing/records/safety';
 import { startSignedInPhone } from '../../../dev/testing/testPhone';
 import { selectHoldsPositions } from '../../outbox/positionHold';
-import {
-  addContact,
-  addZone,
-  changeContact,
-  removeContact,
-} from '../../outbox/safetyChanges';
 import { api } from '../../services/api';
 import { selectContacts, selectZones } from '../../store/safety';
 
@@ -34,7 +28,7 @@ test('zones and contacts are there after a relaunch with no signal', async () =>
 test('a new zone holds positions back until the server has it', async () => {
   const phone = await startSignedInPhone({ server: safetyServer() });
   phone.world.set({ airplaneMode: true });
-  await addZone(phone.runtime.outbox, HOME);
+  await phone.runtime.outbox.add({ type: 'addZone', zone: HOME });
   expect(read(phone, selectHoldsPositions)).toBe(true);
   phone.world.set({ airplaneMode: false });
   await phone.clock.skip(5 * SECOND_MS);
@@ -48,9 +42,12 @@ test('changes to contacts made with no signal show at once, in order', async () 
   const { outbox } = phone.runtime;
   const ali = sampleContact({ name: 'Ali' });
   phone.world.set({ airplaneMode: true });
-  await addContact(outbox, ali);
-  await changeContact(outbox, { ...ali, notifyOnSos: false });
-  await removeContact(outbox, SAM.id);
+  await outbox.add({ type: 'addContact', contact: ali });
+  await outbox.add({
+    type: 'changeContact',
+    contact: { ...ali, notifyOnSos: false },
+  });
+  await outbox.add({ type: 'removeContact', contactId: SAM.id });
   expect(read(phone, selectContacts)).toEqual([{ ...ali, notifyOnSos: false }]);
 });
 
@@ -60,7 +57,7 @@ test('a slow answer from before a zone was added does not remove it', async () =
   phone.server.on('GET /zones', () => new Promise(give => answers.push(give)));
   phone.runtime.store.dispatch(api.util.invalidateTags(['zones']));
   await phone.clock.skip(0);
-  await addZone(phone.runtime.outbox, HOME);
+  await phone.runtime.outbox.add({ type: 'addZone', zone: HOME });
   await phone.clock.skip(0);
   answers[0](asSinglePage([]));
   await phone.clock.skip(0);

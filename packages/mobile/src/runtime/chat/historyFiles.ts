@@ -48,11 +48,7 @@ function mediaFilesOf({ messages }: ChatHistory): string[] {
   );
 }
 
-export function keepHistoryFiles({
-  device: { files },
-  store,
-  watch,
-}: Core): HistoryFiles {
+export function keepHistoryFiles({ device, store, watch }: Core): HistoryFiles {
   const inTurn = createSerialQueue();
   const onDisk = new WeakSet<ChatHistory>([EMPTY_CHAT_HISTORY]);
   const userId = (): string | undefined => store.getState().account.user?.id;
@@ -62,7 +58,7 @@ export function keepHistoryFiles({
       const history = selectHistory(store.getState(), channelId);
       if (!history || onDisk.has(history)) continue;
       onDisk.add(history);
-      await keepCopy(files, copyName(channelId), shortened(history));
+      await keepCopy(device, copyName(channelId), shortened(history));
     }
   }
 
@@ -70,7 +66,7 @@ export function keepHistoryFiles({
     const held = selectHistory(store.getState(), channelId);
     if (held) return held;
     const ownerId = userId();
-    const copy = await readCopy(files, copyName(channelId));
+    const copy = await readCopy(device, copyName(channelId));
     const history = (copy as ChatHistory | null) ?? EMPTY_CHAT_HISTORY;
     onDisk.add(history);
     if (ownerId && ownerId === userId())
@@ -81,8 +77,10 @@ export function keepHistoryFiles({
   async function drop(channelId: string): Promise<void> {
     const history = await restore(channelId);
     store.dispatch(historyDropped(channelId));
-    await forgetCopy(files, copyName(channelId));
-    await Promise.all(mediaFilesOf(history).map(name => files.remove(name)));
+    await forgetCopy(device, copyName(channelId));
+    await Promise.all(
+      mediaFilesOf(history).map(name => device.files.remove(name))
+    );
   }
 
   watch(selectHistories, () => inTurn(saveChanged));

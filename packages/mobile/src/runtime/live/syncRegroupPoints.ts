@@ -8,7 +8,9 @@ import { selectRide } from '../../services/liveRides';
 import { keepCopy } from '../../services/offlineCopies';
 import { rideCopyName, ridesApi } from '../../services/rides';
 import { frameReceived } from '../../store/actions';
-import { entryDelivered } from '../../store/outbox';
+import { isDeliveryOf } from '../../store/outbox';
+
+const isPointDelivery = isDeliveryOf('addRegroupPoint', 'removeRegroupPoint');
 
 export function syncRegroupPoints({ device, listen, store }: Core): void {
   function changePoints(
@@ -21,7 +23,7 @@ export function syncRegroupPoints({ device, listen, store }: Core): void {
       })
     );
     const changed = selectRide(store.getState(), rideId);
-    if (changed) keepCopy(device.files, rideCopyName(rideId), changed);
+    if (changed) void keepCopy(device, rideCopyName(rideId), changed);
   }
 
   listen({
@@ -32,11 +34,11 @@ export function syncRegroupPoints({ device, listen, store }: Core): void {
     },
   });
   listen({
-    actionCreator: entryDelivered,
+    matcher: isPointDelivery,
     effect({ payload: { entry } }) {
-      const { kind, rideId } = entry;
+      const { rideId } = entry.command;
       const creatorId = store.getState().account.user?.id;
-      if (kind !== 'regroup' || !rideId || !creatorId) return;
+      if (!creatorId) return;
       changePoints(rideId, points =>
         pointsAfter(points, entry, { rideId, creatorId })
       );

@@ -31,7 +31,7 @@ export function requestPermissionWhenRelevant(core: Core): void {
   core.listen({
     actionCreator: entryAdded,
     async effect({ payload }) {
-      if (payload.kind === 'message') await askOnce();
+      if (payload.command.type === 'sendMessage') await askOnce();
     },
   });
 }

@@ -50,7 +50,9 @@ export default function EditProfileScreen(): ReactElement {
           <Button
             look="text"
             label={t('account.profile.removePhoto')}
-            onPress={() => changeProfile(outbox, { photoId: null })}
+            onPress={() =>
+              outbox.add({ type: 'changeProfilePhoto', photoId: null })
+            }
           />
         )}
       </View>

@@ -5,6 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { rideIdOf } from '../../commands';
 import AppText from '../../components/basics/AppText';
 import SectionHeader from '../../components/basics/SectionHeader';
 import Screen from '../../components/layout/Screen';
@@ -14,12 +15,12 @@ import Notice from '../../components/states/Notice';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
+import { selectPrivacyChangeFailed } from '../../outbox/positionHold';
 import {
   selectDoneUploads,
   selectUploads,
   type Upload,
 } from '../../outbox/uploads';
-import { selectPrivacyChangeFailed } from '../../store/outbox';
 
 export default function UploadsScreen({
   navigation,
@@ -32,8 +33,8 @@ export default function UploadsScreen({
   const tracks = useAppSelector(state => state.recording.finished);
 
   function rowOf(upload: Upload): ReactElement {
-    const { rideId, queuedAt } = upload.entry;
-    const track = tracks.find(each => each.rideId === rideId);
+    const { command, queuedAt } = upload.entry;
+    const track = tracks.find(each => each.rideId === rideIdOf(command));
     return (
       <UploadRow
         key={upload.key}

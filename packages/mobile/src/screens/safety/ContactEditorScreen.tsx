@@ -17,11 +17,6 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
-import {
-  addContact,
-  changeContact,
-  removeContact,
-} from '../../outbox/safetyChanges';
 import { selectContacts } from '../../store/safety';
 
 export default function ContactEditorScreen({
@@ -46,7 +41,7 @@ export default function ContactEditorScreen({
   const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async contact => {
-    await (saved ? changeContact : addContact)(outbox, contact);
+    await outbox.add({ type: saved ? 'changeContact' : 'addContact', contact });
     leave();
   });
 
@@ -57,7 +52,7 @@ export default function ContactEditorScreen({
       confirmLabel: t('common.delete'),
     });
     if (!isSure) return;
-    await removeContact(outbox, id);
+    await outbox.add({ type: 'removeContact', contactId: id });
     leave();
   }
 

@@ -4,12 +4,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { rideIdOf } from '../../../commands';
 import { useOpenPaywall } from '../../../hooks/account/useOpenPaywall';
 import { useAppSelector } from '../../../hooks/useStore';
-import {
-  selectPrivacyChangeFailed,
-  selectUnsentEntries,
-} from '../../../store/outbox';
+import { selectPrivacyChangeFailed } from '../../../outbox/positionHold';
+import { selectUnsentEntries } from '../../../store/outbox';
 import UnsentNotice from '../../recording/UnsentNotice';
 import Notice from '../../states/Notice';
 
@@ -24,7 +23,7 @@ export default function RefusedUploadNotice({
   const openPaywall = useOpenPaywall();
   const privacyChangeFailed = useAppSelector(selectPrivacyChangeFailed);
   const refused = useAppSelector(selectUnsentEntries).filter(
-    entry => entry.rideId === rideId && entry.state === 'failed'
+    entry => rideIdOf(entry.command) === rideId && entry.state === 'failed'
   );
   if (refused.length === 0 && !privacyChangeFailed) return null;
 

@@ -10,7 +10,7 @@ import { useOpenPaywall } from '../../../hooks/account/useOpenPaywall';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFailureText } from '../../../hooks/useFailureText';
 import { useMe } from '../../../hooks/useMe';
-import { discardPost, type WaitingPost } from '../../../outbox/posts';
+import type { WaitingPost } from '../../../outbox/posts';
 import Button from '../../controls/Button';
 import RoundButton from '../../controls/RoundButton';
 import Notice from '../../states/Notice';
@@ -23,7 +23,7 @@ interface UnsentPostProps {
 export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
   const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
-  const runtime = useRuntime();
+  const { outbox } = useRuntime();
   const confirm = useConfirm();
   const failureText = useFailureText();
   const failure = post.refused[0]?.failure;
@@ -33,11 +33,7 @@ export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
       title: t('groups.feed.discardQuestion'),
       confirmLabel: t('common.discard.confirm'),
     });
-    if (isSure) discardPost(runtime, post);
-  }
-
-  function retry(): void {
-    for (const { id } of post.refused) runtime.outbox.retry(id);
+    if (isSure) outbox.discard(post.id);
   }
 
   return (
@@ -62,7 +58,10 @@ export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
           tone="danger"
           glyph={CircleAlert}
           message={failureText(failure)}
-          action={{ label: t('common.retry'), onPress: retry }}
+          action={{
+            label: t('common.retry'),
+            onPress: () => outbox.retry(post.id),
+          }}
         />
       )}
       {failure?.code === 'tier_limit' && (

@@ -5,7 +5,6 @@ import {
 } from '@softpedal/shared';
 import {
   CHANNEL_ID,
-  CHANNEL_PATH,
   sampleMessage,
 } from '../../../../dev/testing/records/chat';
 import { MAYA, NOW } from '../../../../dev/testing/testPhone';
@@ -18,10 +17,12 @@ function entry(changes: Partial<OutboxEntry>): OutboxEntry {
   const id = changes.id ?? 'unsent';
   return {
     id,
-    kind: 'message',
-    method: 'POST',
-    url: `${CHANNEL_PATH}/messages`,
-    body: { id, type: 'text', body: 'Hello' },
+    command: {
+      type: 'sendMessage',
+      channelId: CHANNEL_ID,
+      message: { id, type: 'text', body: 'Hello' },
+    },
+    waitsFor: [],
     state: 'queued',
     queuedAt: NOW,
     ...changes,
@@ -70,7 +71,12 @@ test('a message whose frame overtakes its answer shows once', () => {
 test('a message is refused along with its photo', () => {
   const failure = { code: 'photo_too_large', status: 413 } as const;
   const unsent = [
-    entry({ id: 'photo', url: '/media', state: 'failed', failure }),
+    entry({
+      id: 'photo',
+      command: { type: 'uploadMedia' },
+      state: 'failed',
+      failure,
+    }),
     entry({ waitsFor: ['photo'] }),
   ];
   expect(rowsOf([], { unsent })).toMatchObject([{ refusal: failure }]);
@@ -78,9 +84,8 @@ test('a message is refused along with its photo', () => {
 
 test('the latest unsent reaction shows at once', () => {
   const message = sampleMessage(1, { reactions: { [MAYA.id]: '👍' } });
-  const url = `/messages/${message.id}/reaction`;
   const unsent = ['😂', '☕'].map(emoji =>
-    entry({ kind: 'reaction', url, body: { emoji } })
+    entry({ command: { type: 'setReaction', messageId: message.id, emoji } })
   );
   expect(rowsOf([message], { unsent })[0]?.message.reactions).toEqual({
     [MAYA.id]: '☕',

@@ -111,9 +111,9 @@ test('a voice note is queued with the ride', async () => {
   await press('Record a voice note');
   await act(() => clock.skip(2000));
   await press(/^Save/);
-  expect(selectEntries(runtime.store.getState())).toContainEqual(
-    expect.objectContaining({ kind: 'voice', rideId: RIDE_ID })
-  );
+  expect(
+    selectEntries(runtime.store.getState()).map(({ command }) => command)
+  ).toContainEqual(expect.objectContaining({ kind: 'voice', rideId: RIDE_ID }));
 });
 
 test.each(['Back', 'Finish'])(

@@ -1,0 +1,44 @@
+// The commands for photos and voice notes, and for posts to a group's feed.
+
+import type { MediaKind, NewPost } from '@softpedal/shared';
+import { defineCommand, type KeptFile } from './definition';
+
+export interface MediaToUpload {
+  mediaId: string;
+  ownerId: string;
+  kind: MediaKind;
+  rideId?: string;
+  groupId?: string;
+  file: KeptFile;
+}
+
+export const mediaCommands = {
+  uploadMedia: defineCommand<MediaToUpload>({
+    request: ({ mediaId: id, ownerId, kind, rideId, groupId, file }) => ({
+      method: 'POST',
+      url: '/media',
+      body: { id, ownerId, kind, rideId, groupId },
+      file,
+    }),
+    // A message or a post keeps its own order, by waiting for its media.
+    queue: ({ rideId, mediaId }) => `media:${rideId ?? mediaId}`,
+    shownAs: ({ kind }) => kind,
+    id: ({ mediaId }) => mediaId,
+    refreshes: () => ['media', 'account'],
+  }),
+
+  createPost: defineCommand<{ groupId: string; post: NewPost }>({
+    request: ({ groupId, post }) => ({
+      method: 'POST',
+      url: `/groups/${groupId}/posts`,
+      body: post,
+    }),
+    queue: ({ post }) => `post:${post.id}`,
+    shownAs: () => 'post',
+    id: ({ post }) => post.id,
+    waitsFor: ({ post }) => post.mediaIds,
+    // A shared ride's photos belong to the ride.
+    ownMedia: ({ post }) => (post.rideId ? [] : post.mediaIds),
+    refreshes: () => ['posts'],
+  }),
+};

@@ -1,0 +1,86 @@
+// The commands that make up a recorded ride.
+
+import type {
+  NewRegroupPoint,
+  NewRide,
+  RideChanges,
+  RidePress,
+  Sample,
+} from '@softpedal/shared';
+import { defineCommand } from './definition';
+
+type OnRide<Rest = object> = Rest & { rideId: string };
+
+/** Samples are sent from memory only when the disk would not take them. */
+export type SampleBatch = { file: string } | { samples: Sample[] };
+
+export const rideQueue = ({ rideId }: OnRide): string => `ride:${rideId}`;
+
+/** Nothing is sent for a solo ride whose creation was refused. */
+const ON_RIDE = {
+  queue: rideQueue,
+  waitsFor: ({ rideId }: OnRide): string[] => [rideId],
+};
+
+export const rideCommands = {
+  createSoloRide: defineCommand<OnRide<{ ride: NewRide }>>({
+    request: ({ ride }) => ({ method: 'POST', url: '/rides', body: ride }),
+    queue: rideQueue,
+    shownAs: () => 'track',
+    id: ({ rideId }) => rideId,
+  }),
+
+  changeRide: defineCommand<OnRide<{ changes: RideChanges }>>({
+    ...ON_RIDE,
+    request: ({ rideId, changes }) => ({
+      method: 'PATCH',
+      url: `/rides/${rideId}`,
+      body: changes,
+    }),
+    shownAs: () => 'track',
+    refreshes: () => ['rides'],
+  }),
+
+  pressButton: defineCommand<OnRide<{ press: RidePress; at: string }>>({
+    ...ON_RIDE,
+    request: ({ rideId, press, at }) => ({
+      method: 'POST',
+      url: `/rides/${rideId}/${press}`,
+      body: { at },
+    }),
+    shownAs: () => 'track',
+    refreshes: ({ press }) =>
+      press === 'finish' ? ['rides', 'tracks'] : ['rides'],
+  }),
+
+  uploadSamples: defineCommand<OnRide<{ batch: SampleBatch }>>({
+    ...ON_RIDE,
+    request: ({ rideId, batch }) => ({
+      method: 'POST',
+      url: `/rides/${rideId}/samples`,
+      ...('file' in batch ? { samplesFile: batch.file } : { body: batch }),
+    }),
+    shownAs: () => 'track',
+  }),
+
+  addRegroupPoint: defineCommand<OnRide<{ point: NewRegroupPoint }>>({
+    ...ON_RIDE,
+    request: ({ rideId, point }) => ({
+      method: 'POST',
+      url: `/rides/${rideId}/regroup-points`,
+      body: point,
+    }),
+    shownAs: () => 'regroup',
+    refreshes: () => ['rides'],
+  }),
+
+  removeRegroupPoint: defineCommand<OnRide<{ pointId: string }>>({
+    ...ON_RIDE,
+    request: ({ rideId, pointId }) => ({
+      method: 'DELETE',
+      url: `/rides/${rideId}/regroup-points/${pointId}`,
+    }),
+    shownAs: () => 'regroup',
+    refreshes: () => ['rides'],
+  }),
+};

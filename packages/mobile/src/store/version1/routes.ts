@@ -1,0 +1,81 @@
+// Upgrades routes and stops that storage version 1 kept, by filling in the newer
+// fields.
+
+import type {
+  Poi,
+  Route,
+  RouteOutline,
+  RoutePlan,
+  RouteSummary,
+} from '@softpedal/shared';
+import type { RouteDraftState } from '../routeDraft';
+
+export type RouteOutlineV1 = Pick<
+  RouteOutline,
+  'id' | 'name' | 'thumbnail' | 'distanceM' | 'gainM' | 'estSeconds'
+>;
+
+export function upgradeRouteOutline(old: RouteOutlineV1): RouteOutline {
+  return old;
+}
+
+type RouteSummaryV1 = Pick<
+  RouteSummary,
+  'ownerId' | 'owner' | 'visibility' | 'riderCount' | 'createdAt'
+> &
+  RouteOutlineV1;
+
+export function upgradeRouteSummary(old: RouteSummaryV1): RouteSummary {
+  return { ...old, ...upgradeRouteOutline(old) };
+}
+
+type RoutePlanV1 = Pick<
+  RoutePlan,
+  | 'distanceM'
+  | 'gainM'
+  | 'estSeconds'
+  | 'polyline'
+  | 'elevations'
+  | 'steps'
+  | 'notes'
+>;
+
+function upgradeRoutePlan(old: RoutePlanV1): RoutePlan {
+  return old;
+}
+
+type RouteV1 = RouteSummaryV1 & RoutePlanV1 & Pick<Route, 'waypoints'>;
+
+export function upgradeRoute(old: RouteV1): Route {
+  return { ...old, ...upgradeRouteSummary(old), ...upgradeRoutePlan(old) };
+}
+
+type RouteDraftV1 = Pick<
+  RouteDraftState,
+  'id' | 'sourceId' | 'name' | 'visibility' | 'waypoints' | 'past' | 'isChanged'
+> & { imported: RoutePlanV1 | null };
+
+export function upgradeRouteDraft(old: RouteDraftV1): RouteDraftState {
+  return { ...old, imported: old.imported && upgradeRoutePlan(old.imported) };
+}
+
+type PoiV1 = Pick<
+  Poi,
+  | 'id'
+  | 'sourceId'
+  | 'name'
+  | 'category'
+  | 'lat'
+  | 'lng'
+  | 'address'
+  | 'phone'
+  | 'savedBy'
+  | 'savedCount'
+  | 'opening'
+  | 'alongM'
+  | 'offRouteM'
+>;
+
+export function upgradePoi(old: PoiV1): Poi {
+  return old;
+}
