@@ -5,7 +5,7 @@ import { refuseWithoutMap, type StoredRegion } from '../region';
 import { describeLine } from './givenLine';
 import type { Answer, Question, Task, Tasks } from './messages';
 import { createPlanner } from './planner';
-import { readGpx } from './readGpx';
+import { readGpx } from '../../routes/files/readGpx';
 import { openValhalla } from './valhalla';
 
 const region: StoredRegion | null = JSON.parse(process.argv[2] ?? 'null');

@@ -2,10 +2,10 @@
 
 import { encodeLine, metresBetween } from '@softpedal/shared';
 import { ApiError } from '../../../helpers/errors';
-import { lengthOf, refuseIfTooLong } from './course';
-import type { GivenLine } from './givenLine';
+import { lengthOf, refuseIfTooLong } from '../../maps/engine/course';
+import type { GivenLine } from '../../maps/engine/givenLine';
 import { parseGpx, type GpxLine, type GpxPoint } from './parseGpx';
-import { roundToPolyline, thin } from './points';
+import { roundToPolyline, thin } from '../../maps/engine/points';
 
 /** A wider gap is no pause in one ride, and we draw no straight line over it. */
 const JOIN_WITHIN_M = 500;

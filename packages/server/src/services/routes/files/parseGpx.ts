@@ -5,7 +5,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { heightField, type LatLng } from '@softpedal/shared';
 import { SaxesParser } from 'saxes';
 import { ApiError } from '../../../helpers/errors';
-import { isOnEarth } from './givenLine';
+import { isOnEarth } from '../../maps/engine/givenLine';
 
 /** Other riders' questions get a turn after each piece of this many characters. */
 const PIECE_LENGTH = 100_000;
