@@ -33,6 +33,7 @@ const SERVER_LAYERS = [
   'pages',
   'realtime',
   'jobs',
+  'workers',
   'services',
   'db',
   'i18n',

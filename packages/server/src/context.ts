@@ -1,6 +1,6 @@
 // What an entry point hands in, and what every service is handed in turn.
 
-import type { Settings } from './config/settings';
+import type { Settings, StorageSettings } from './config/settings';
 import type { Bus } from './db/bus';
 import type { Database } from './db/database';
 import type { RateLimiter } from './db/rateLimiter';
@@ -8,10 +8,12 @@ import type { Clock } from './helpers/clock';
 import type { Log } from './helpers/log';
 import type { LiveWriter } from './services/live/liveWriter';
 import type { Mailer } from './services/mail/mailer';
+import type * as Engine from './services/maps/engine/messages';
 import type { Maps } from './services/maps/maps';
 import type { NoticeQueue } from './services/notifications/noticeQueue';
 import type { PushGateway } from './services/notifications/pushGateway';
 import type { PurchaseVerifier } from './services/plans/purchaseVerifier';
+import type { Workers } from './workers/workers';
 
 export interface Parts {
   settings: Settings;
@@ -31,7 +33,18 @@ export interface BaseContext extends Omit<Parts, 'createPush'> {
 
 export interface Context extends BaseContext {
   maps: Maps;
+  workers: Workers;
   push: PushGateway;
   noticeQueue: NoticeQueue;
   liveWriter: LiveWriter;
+}
+
+/** What a task is handed in a worker's process. */
+export interface TaskContext extends Pick<Context, 'db' | 'log' | 'clock'> {
+  settings: StorageSettings;
+  /** Calls one of the server's `maps` in the same rider's turn. */
+  askMaps<Name extends Engine.Task>(
+    task: Name,
+    input: Engine.Input<Name>
+  ): Promise<Engine.Output<Name>>;
 }

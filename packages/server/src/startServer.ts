@@ -15,6 +15,7 @@ import { attachSockets } from './realtime/sockets';
 import { startLiveWriter } from './services/live/liveWriter';
 import { openMaps } from './services/maps/maps';
 import { startNoticeQueue } from './services/notifications/noticeQueue';
+import { openWorkers } from './workers/workers';
 
 const DRAIN_MS = 10 * SECOND_MS;
 const SWEEP_MS = 100;
@@ -35,9 +36,11 @@ export async function startServer({
   const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
   const core: BaseContext = { ...parts, db, bus, rateLimiter };
   const push = createPush(core);
+  const maps = await openMaps(core);
   const context: Context = {
     ...core,
-    maps: await openMaps(core),
+    maps,
+    workers: openWorkers(core, maps),
     push,
     noticeQueue: startNoticeQueue({ ...core, push }),
     liveWriter: startLiveWriter(core),
@@ -64,7 +67,8 @@ export async function startServer({
     clearInterval(sweep);
     await jobs.stop();
     await context.noticeQueue.close();
-    await context.maps.close();
+    await context.workers.close();
+    await maps.close();
     await bus.close();
     await db.destroy();
   }

@@ -1,7 +1,6 @@
 // Photos and voice notes for tests, made in code and uploaded as a phone does.
 
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
@@ -53,7 +52,7 @@ export function beginUpload(
   server: { url: string },
   rider: TestRider,
   id: string
-): { cut(): void; finish(): Promise<number> } {
+): { status: Promise<number>; cut(): void; finish(): Promise<number> } {
   const part = '--b\r\nContent-Disposition: form-data; name=';
   const fields = { id, ownerId: rider.id, kind: 'voice' };
   const sending = request(`${server.url}/media`, {
@@ -68,12 +67,16 @@ export function beginUpload(
   }
   sending.write(`${part}"file"; filename="a"\r\n\r\n`);
   sending.write(wavBytes(1));
+  const status = new Promise<number>(resolve =>
+    sending.on('response', answer => resolve(answer.resume().statusCode ?? 0))
+  );
 
   return {
+    status,
     cut: () => void sending.destroy(),
-    async finish() {
-      const [response] = await once(sending.end('\r\n--b--'), 'response');
-      return response.resume().statusCode;
+    finish() {
+      sending.end('\r\n--b--');
+      return status;
     },
   };
 }

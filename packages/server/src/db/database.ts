@@ -1,22 +1,16 @@
 // The connection to PostgreSQL.
 
-import { userInfo } from 'node:os';
-import { SECOND_MS } from '@softpedal/shared';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
+import type { Kysely } from 'kysely';
+import type pg from 'pg';
 import { OperatorError } from '../helpers/errors';
 import type { Log } from '../helpers/log';
+import { connectDatabase } from './connect';
 import { migrate } from './migrate';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
 const NO_SUCH_DATABASE = '3D000';
-
-// Our counts, sizes and epoch times all fit a JavaScript number.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-// As psql does, when the address names no user.
-pg.defaults.user ??= userInfo().username;
 
 export function describeUnreachable(
   url: string,
@@ -38,22 +32,9 @@ export async function openDatabase(
   url: string,
   log: Log
 ): Promise<{ db: Database; pool: pg.Pool }> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 10 * SECOND_MS,
-  });
-  // Unheard, a cut connection would end the process. The pool replaces it.
-  const onLost = (err: Error): void =>
-    log.warn({ err }, 'A database connection was lost');
-  pool.on('error', onLost);
-  pool.on('connect', client => client.on('error', onLost));
-
+  const { db, pool } = connectDatabase(url, log);
   await pool.query('select 1').catch((error: Error) => {
     throw describeUnreachable(url, error);
-  });
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   await migrate(db);
   return { db, pool };

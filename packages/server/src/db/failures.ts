@@ -1,7 +1,5 @@
 // Tells apart the database errors that are not faults in our code.
 
-import pg from 'pg';
-
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK = '40P01';
 const INSUFFICIENT_PRIVILEGE = '42501';
@@ -11,8 +9,13 @@ const CONNECTION_STATES = /^(08|57P0|53300)/;
 const CONNECTION_MESSAGES =
   /^(connect|getaddrinfo) E|ECONNRESET|ETIMEDOUT|EPIPE|Connection terminated|not queryable|trying to connect/;
 
+/** Not by its class, which an error from a worker has lost. */
+function stateOf(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
 function hasState(error: unknown, state: string): boolean {
-  return error instanceof pg.DatabaseError && error.code === state;
+  return stateOf(error) === state;
 }
 
 /** The request named a record that does not exist, or was just deleted. */
@@ -30,8 +33,7 @@ export function isForbidden(error: unknown): boolean {
 }
 
 export function isConnectionFailure(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError)
-    return CONNECTION_STATES.test(error.code ?? '');
+  if (CONNECTION_STATES.test(stateOf(error))) return true;
   if (error instanceof AggregateError)
     return error.errors.some(isConnectionFailure);
   return error instanceof Error && CONNECTION_MESSAGES.test(error.message);

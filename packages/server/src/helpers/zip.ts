@@ -8,7 +8,7 @@ const WORTH_COMPRESSING = /\.(json|gpx|wav)$/;
 
 export interface ZipEntry {
   name: string;
-  read(): Promise<string | Buffer>;
+  read(): Promise<string | Buffer | Readable>;
 }
 
 export function streamZip(entries: ZipEntry[]): Readable {

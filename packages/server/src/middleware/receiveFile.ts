@@ -7,8 +7,7 @@ import multer from 'multer';
 import type { Context } from '../context';
 import { ApiError } from '../helpers/errors';
 import { mediaFolder } from '../services/media/files';
-import { photoTooLarge } from '../services/media/photos';
-import { voiceTooLong } from '../services/media/voiceNotes';
+import { photoTooLarge, voiceTooLong } from '../services/media/refusals';
 import { isDiskFailure } from './errors';
 
 function describeFormError(error: unknown, kind: unknown): unknown {

@@ -6,16 +6,12 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { refuseAsLimited } from '../db/rateLimiter';
 
 const CALLS_A_MINUTE = 6000;
-/** A file counts as one more call for each piece of this size. */
-const BYTES_A_CALL = 50_000;
 
 /** The routes that share one of these share its count. */
 export function throttle(callsAMinute = CALLS_A_MINUTE): RequestHandler {
   const counter = new RateLimiterMemory({ points: callsAMinute, duration: 60 });
-  return async ({ userId, body }, _response, next) => {
-    const fileBytes = Buffer.isBuffer(body) ? body.length : 0;
-    const calls = 1 + Math.floor(fileBytes / BYTES_A_CALL);
-    await counter.consume(userId, calls).catch(refuseAsLimited);
+  return async ({ userId }, _response, next) => {
+    await counter.consume(userId).catch(refuseAsLimited);
     next();
   };
 }

@@ -1,37 +1,35 @@
 // Routes from and to GPX files.
 
 import { idParams, LIMITS } from '@softpedal/shared';
-import { raw, Router, type RequestHandler } from 'express';
+import { Router } from 'express';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import { throttle } from '../../middleware/throttle';
+import { withBodyFile, type BodyLimit } from '../../middleware/bodyFile';
+import { takeTurn } from '../../middleware/takeTurn';
 import { exportRoute } from '../../services/routes/exportRoute';
 
-const readBytes = raw({ type: () => true, limit: LIMITS.gpxBytes });
-
-const readGpxBody: RequestHandler = (request, response, next) => {
-  readBytes(request, response, (error?: { type?: string }) => {
-    if (error?.type !== 'entity.too.large') return next(error);
-    const message = `A GPX file can be at most ${LIMITS.gpxBytes / 1e6} MB.`;
-    next(new ApiError('gpx_too_large', message));
-  });
+const FILE_LIMIT: BodyLimit = {
+  bytes: LIMITS.gpxBytes,
+  refusal: () =>
+    new ApiError(
+      'gpx_too_large',
+      `A GPX file can be at most ${LIMITS.gpxBytes / 1e6} MB.`
+    ),
 };
 
 export function gpxRoutes(context: Context): Router {
   const router = Router();
 
-  router.post(
-    '/routes/import',
-    readGpxBody,
-    throttle(),
-    async ({ body }, response) => {
-      const file: unknown = body ?? Buffer.alloc(0);
-      if (!Buffer.isBuffer(file)) {
-        throw new ApiError('gpx_broken', 'Send the GPX file itself, not JSON.');
-      }
-      response.json(await context.maps.importGpx(file));
+  router.post('/routes/import', takeTurn, async (request, response) => {
+    const { userId, body } = request;
+    if (body !== undefined) {
+      throw new ApiError('gpx_broken', 'Send the GPX file itself, not JSON.');
     }
-  );
+    const line = await withBodyFile(context, request, FILE_LIMIT, file =>
+      context.workers.run('readRouteFile', file, userId)
+    );
+    response.json(await context.maps.describeLine(line, userId));
+  });
 
   router.get('/routes/:id/gpx', async ({ userId, params }, response) => {
     const { id } = idParams.parse(params);

@@ -9,20 +9,20 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { throttle } from '../../middleware/throttle';
+import { takeTurn } from '../../middleware/takeTurn';
 import { deleteRoute, updateRoute } from '../../services/routes/changeRoute';
 import { getRoute, listRoutes } from '../../services/routes/library';
 import { saveRoute } from '../../services/routes/saveRoute';
 
 export function routeRoutes(context: Context): Router {
   const router = Router();
-  const planning = throttle();
 
-  router.post('/routes/plan', planning, async ({ body }, response) => {
-    response.json(await context.maps.plan(planRequest.parse(body).waypoints));
+  router.post('/routes/plan', takeTurn, async ({ userId, body }, response) => {
+    const { waypoints } = planRequest.parse(body);
+    response.json(await context.maps.plan(waypoints, userId));
   });
 
-  router.post('/routes', planning, async ({ userId, body }, response) => {
+  router.post('/routes', takeTurn, async ({ userId, body }, response) => {
     const route = await saveRoute(context, userId, newRoute.parse(body));
     response.status(201).json(route);
   });
@@ -38,7 +38,7 @@ export function routeRoutes(context: Context): Router {
 
   router.patch(
     '/routes/:id',
-    planning,
+    takeTurn,
     async ({ userId, params, body }, response) => {
       const { id } = idParams.parse(params);
       const changes = routeChanges.parse(body);

@@ -9,18 +9,19 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { takeTurn } from '../../middleware/takeTurn';
 import { listStops, listStopsAlongLine } from '../../services/stops/lists';
 import { getStop, saveStop, unsaveStop } from '../../services/stops/stops';
 
 export function stopRoutes(context: Context): Router {
   const router = Router();
 
-  router.get('/pois', async ({ userId, query }, response) => {
+  router.get('/pois', takeTurn, async ({ userId, query }, response) => {
     const stops = await listStops(context, userId, stopListQuery.parse(query));
     response.json(asSinglePage(stops));
   });
 
-  router.post('/pois/along', async ({ userId, body }, response) => {
+  router.post('/pois/along', takeTurn, async ({ userId, body }, response) => {
     const line = stopsAlongRequest.parse(body);
     response.json(
       asSinglePage(await listStopsAlongLine(context, userId, line))

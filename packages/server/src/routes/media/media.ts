@@ -12,6 +12,7 @@ import { Router, type Request } from 'express';
 import type { Context } from '../../context';
 import { invalidField } from '../../helpers/errors';
 import { receiveFile } from '../../middleware/receiveFile';
+import { takeTurn } from '../../middleware/takeTurn';
 import { findStoragePath } from '../../services/media/access';
 import { mediaFolder } from '../../services/media/files';
 import { listMedia } from '../../services/media/library';
@@ -41,9 +42,14 @@ async function saveForm(
 export function mediaRoutes(context: Context): Router {
   const router = Router();
 
-  router.post('/media', receiveFile(context), async (request, response) => {
-    response.status(201).json(await saveForm(context, request));
-  });
+  router.post(
+    '/media',
+    takeTurn,
+    receiveFile(context),
+    async (request, response) => {
+      response.status(201).json(await saveForm(context, request));
+    }
+  );
 
   router.get('/media', async ({ userId, query }, response) => {
     response.json(

@@ -5,11 +5,11 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
+import { streamUnzipped } from '../../helpers/gzipped';
 import { streamZip, type ZipEntry } from '../../helpers/zip';
 import { mediaFolder } from '../media/files';
 import { getSubscription } from '../plans/subscriptions';
 import { exportRoute } from '../routes/exportRoute';
-import { loadSamples } from '../tracks/samples';
 import { trackAsGpx } from '../tracks/tracks';
 import { ownRecords } from './ownRecords';
 import { listPasskeys } from './passkeys';
@@ -77,12 +77,17 @@ async function trackFiles(
     )
     .execute();
   return ridden.flatMap(({ rideId }) => [
-    jsonFile(`tracks/${rideId}`, () =>
-      loadSamples(context, { rideId, userId })
-    ),
+    {
+      name: `tracks/${rideId}.json`,
+      read: () =>
+        context.workers
+          .run('samplesAsJson', { rideId, userId }, userId)
+          .then(streamUnzipped),
+    },
     {
       name: `tracks/${rideId}.gpx`,
-      read: async () => (await trackAsGpx(context, userId, rideId, userId)).gpx,
+      read: () =>
+        trackAsGpx(context, userId, rideId, userId).then(streamUnzipped),
     },
   ]);
 }

@@ -1,47 +1,75 @@
 // The imported region, as the rest of the server uses it. Every call asks
 // PostgreSQL which region is in use, so never make one inside a transaction.
 
+import path from 'node:path';
 import type { LatLng, RoutePlan } from '@softpedal/shared';
 import type { BaseContext } from '../../context';
+import { startChild, type Child } from '../../helpers/childProcess';
+import { ApiError } from '../../helpers/errors';
+import type { Log } from '../../helpers/log';
+import { createTurns } from '../../helpers/turns';
 import type { GivenLine } from './engine/givenLine';
-import { startEngine, type Engine } from './engineProcess';
-import { currentRegion, isInside, type StoredRegion } from './region';
+import type { Input, Output, Task } from './engine/messages';
+import { currentRegion, type StoredRegion } from './region';
 
+/** Each call waits for the turn of the rider that it names. */
 export interface Maps {
   /** The terrain's height at each point, or null where we have none. */
-  heightsAt(points: LatLng[]): Promise<(number | null)[]>;
+  heightsAlong(polyline: string, riderId: string): Promise<(number | null)[]>;
   /** The way through the waypoints, by road. */
-  plan(waypoints: LatLng[]): Promise<RoutePlan>;
+  plan(waypoints: LatLng[], riderId: string): Promise<RoutePlan>;
   /** A line as it is, with cues and heights where it lies on our map. */
-  describeLine(line: GivenLine): Promise<RoutePlan>;
-  importGpx(file: Uint8Array): Promise<RoutePlan>;
+  describeLine(line: GivenLine, riderId: string): Promise<RoutePlan>;
   close(): Promise<void>;
 }
 
+export function startEngine(region: StoredRegion | null, log: Log): Child {
+  return startChild(
+    {
+      name: 'map engine',
+      entry: path.join(import.meta.dirname, 'engine/main.ts'),
+      environment: { REGION: JSON.stringify(region) },
+      whenEnded: new ApiError(
+        'routing_unavailable',
+        'Routing is restarting. Try again.'
+      ),
+    },
+    log
+  );
+}
+
 export async function openMaps(core: BaseContext): Promise<Maps> {
-  let engine: Engine | undefined;
+  // The engine interleaves the tasks that it has; these limits bound its memory.
+  const inTurn = createTurns({
+    atOnce: 8,
+    atOncePerRider: 1,
+    waitingPerRider: 32,
+  });
+  let engine: { child: Child; folder?: string } | undefined;
 
   /** Starts one at first use, after a crash and after an import. */
-  function engineFor(region: StoredRegion | null): Engine {
-    if (!engine?.isRunning() || engine.region?.folder !== region?.folder) {
-      void engine?.stop();
-      engine = startEngine(region, core.log);
+  function engineFor(region: StoredRegion | null): Child {
+    if (!engine?.child.isRunning() || engine.folder !== region?.folder) {
+      void engine?.child.stop();
+      engine = { child: startEngine(region, core.log), folder: region?.folder };
     }
-    return engine;
+    return engine.child;
   }
 
-  const inUse = async (): Promise<Engine> =>
-    engineFor(await currentRegion(core));
-
-  async function heightsAt(points: LatLng[]): Promise<(number | null)[]> {
-    const region = await currentRegion(core);
-    const none = points.map(() => null);
-    if (!region || !points.some(isInside(region))) return none;
-    const positions = points.map(({ lat, lng }) => ({ lat, lng }));
-    // A track must be stored even while the engine is down.
-    return engineFor(region)
-      .ask('heightsAt', positions)
-      .catch(() => none);
+  function asking<Name extends Task>(
+    task: Name
+  ): (input: Input<Name>, riderId: string) => Promise<Output<Name>> {
+    return (input, riderId) =>
+      inTurn(riderId, async (): Promise<Output<Name>> => {
+        const child = engineFor(await currentRegion(core));
+        const now = core.clock.now().getTime();
+        return (await child.call({
+          task,
+          input,
+          riderId,
+          now,
+        })) as Output<Name>;
+      });
   }
 
   // The first rider to plan should not wait for the engine to load.
@@ -49,10 +77,9 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
   if (regionAtStart) engineFor(regionAtStart);
 
   return {
-    heightsAt,
-    plan: async waypoints => (await inUse()).ask('plan', waypoints),
-    describeLine: async line => (await inUse()).ask('describeLine', line),
-    importGpx: async file => (await inUse()).ask('importGpx', file),
-    close: async () => engine?.stop(),
+    heightsAlong: asking('heightsAlong'),
+    plan: asking('plan'),
+    describeLine: asking('describeLine'),
+    close: async () => engine?.child.stop(),
   };
 }

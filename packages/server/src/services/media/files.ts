@@ -13,10 +13,16 @@ export interface MediaStore {
   settings: StorageSettings;
 }
 
-export interface PreparedMedia {
+interface PreparedMedia {
   extension: string;
   full: Buffer;
   thumbnail?: Buffer;
+  durationMs?: number;
+}
+
+export interface WrittenMedia {
+  storagePath: string;
+  sizeBytes: number;
   durationMs?: number;
 }
 
@@ -31,7 +37,7 @@ export function mediaFolder(
 export async function writeLooseFiles(
   store: MediaStore,
   media: PreparedMedia
-): Promise<string> {
+): Promise<WrittenMedia> {
   const name = randomUUID();
   const storagePath = `${name.slice(0, 2)}/${name}.${media.extension}`;
   await store.db.insertInto('looseFiles').values({ storagePath }).execute();
@@ -44,7 +50,8 @@ export async function writeLooseFiles(
     // The phone drops its copy once we answer, so ours must be on the disk.
     await writeFile(file, bytes, { flush: true });
   }
-  return storagePath;
+  const { full, durationMs } = media;
+  return { storagePath, sizeBytes: full.length, durationMs };
 }
 
 export async function removeLooseFiles(

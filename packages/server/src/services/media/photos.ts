@@ -3,26 +3,18 @@
 
 import { LIMITS } from '@softpedal/shared';
 import { fileTypeFromFile } from 'file-type';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
+import type { TaskContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import type { PreparedMedia } from './files';
+import { writeLooseFiles, type WrittenMedia } from './files';
+import { photoTooLarge } from './refusals';
 
 const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp'];
 const FULL_PIXELS = 4096;
 const THUMBNAIL_PIXELS = 640;
 
-// sharp shares Node's four worker threads with file reads and token checks.
-const inTurn = pLimit(2);
 // Each upload is read once, and the cache would hold its file open.
 sharp.cache(false);
-
-export function photoTooLarge(): ApiError {
-  return new ApiError(
-    'photo_too_large',
-    'A photo can have up to 15 MB and 110 megapixels.'
-  );
-}
 
 function refuseUnreadable(): never {
   throw new ApiError(
@@ -43,7 +35,11 @@ function toJpeg(source: string | Buffer, longestSide: number): Promise<Buffer> {
     .toBuffer();
 }
 
-export async function preparePhoto(file: string): Promise<PreparedMedia> {
+/** A task. */
+export async function storePhoto(
+  context: TaskContext,
+  file: string
+): Promise<WrittenMedia> {
   const type = await fileTypeFromFile(file).catch(refuseUnreadable);
   if (!type || !PHOTO_TYPES.includes(type.ext)) refuseUnreadable();
 
@@ -52,9 +48,7 @@ export async function preparePhoto(file: string): Promise<PreparedMedia> {
     .catch(refuseUnreadable);
   if (width * height > LIMITS.photoPixels) throw photoTooLarge();
 
-  return inTurn(async () => {
-    const full = await toJpeg(file, FULL_PIXELS).catch(refuseUnreadable);
-    const thumbnail = await toJpeg(full, THUMBNAIL_PIXELS);
-    return { extension: 'jpg', full, thumbnail };
-  });
+  const full = await toJpeg(file, FULL_PIXELS).catch(refuseUnreadable);
+  const thumbnail = await toJpeg(full, THUMBNAIL_PIXELS);
+  return writeLooseFiles(context, { extension: 'jpg', full, thumbnail });
 }

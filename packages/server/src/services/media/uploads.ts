@@ -6,18 +6,12 @@ import { inTransaction } from '../../db/database';
 import { ApiError, idTaken } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { fitsAllowance, tierLimit } from '../plans/quota';
-import { removeLooseFiles, writeLooseFiles } from './files';
+import { removeLooseFiles, type WrittenMedia } from './files';
 import { toMedia } from './library';
-import { preparePhoto } from './photos';
-import { prepareVoiceNote } from './voiceNotes';
 
-const PREPARE = { photo: preparePhoto, voice: prepareVoiceNote };
+const STORE = { photo: 'storePhoto', voice: 'storeVoiceNote' } as const;
 
-interface WrittenUpload extends MediaUpload {
-  storagePath: string;
-  sizeBytes: number;
-  durationMs?: number;
-}
+type WrittenUpload = MediaUpload & WrittenMedia;
 
 async function findEarlierUpload(
   { db }: Context,
@@ -75,13 +69,8 @@ export async function saveUpload(
   const earlier = await findEarlierUpload(context, upload);
   if (earlier) return earlier;
 
-  const prepared = await PREPARE[upload.kind](file);
-  const written: WrittenUpload = {
-    ...upload,
-    storagePath: await writeLooseFiles(context, prepared),
-    sizeBytes: prepared.full.length,
-    durationMs: prepared.durationMs,
-  };
+  const files = await context.workers.run(STORE[upload.kind], file, userId);
+  const written = { ...upload, ...files };
   const media = await inTransaction(context, transaction =>
     insertRecord(transaction, written)
   ).catch(async (error: unknown) => {

@@ -4,8 +4,10 @@ import { readFile } from 'node:fs/promises';
 import { LIMITS, SECOND_MS } from '@softpedal/shared';
 import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
+import type { TaskContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import type { PreparedMedia } from './files';
+import { writeLooseFiles, type WrittenMedia } from './files';
+import { voiceTooLong } from './refusals';
 import { blankMpeg4Tags, blankWavTags } from './voiceTags';
 
 const FORMATS = [
@@ -26,13 +28,6 @@ const FORMATS = [
   },
 ];
 
-export function voiceTooLong(): ApiError {
-  return new ApiError(
-    'voice_too_long',
-    'A voice note can have up to 2 minutes and 15 MB.'
-  );
-}
-
 function refuseUnplayable(): never {
   throw new ApiError(
     'unsupported_media',
@@ -40,7 +35,11 @@ function refuseUnplayable(): never {
   );
 }
 
-export async function prepareVoiceNote(file: string): Promise<PreparedMedia> {
+/** A task. */
+export async function storeVoiceNote(
+  context: TaskContext,
+  file: string
+): Promise<WrittenMedia> {
   const full = await readFile(file);
   const type = await fileTypeFromBuffer(full).catch(refuseUnplayable);
   const expected = FORMATS.find(({ types }) => types.includes(type?.ext ?? ''));
@@ -61,5 +60,6 @@ export async function prepareVoiceNote(file: string): Promise<PreparedMedia> {
     refuseUnplayable();
   }
   const durationMs = Math.round(duration * SECOND_MS);
-  return { extension: expected.extension, full, durationMs };
+  const { extension } = expected;
+  return writeLooseFiles(context, { extension, full, durationMs });
 }

@@ -57,7 +57,9 @@ export async function updateRoute(
   const keepsWaypoints =
     before.waypoints.length > 0 &&
     isDeepStrictEqual(before.waypoints, changes.waypoints);
-  const line = keepsWaypoints ? null : await lineColumns(context, changes);
+  const line = keepsWaypoints
+    ? null
+    : await lineColumns(context, userId, changes);
 
   const rides = await inTransaction(context, async transaction => {
     const { rides, ...route } = await lockRoute(transaction, routeId);

@@ -50,10 +50,14 @@ function toColumns(plan: RoutePlan, waypoints: Waypoint[]): LineColumns {
 /** Null when the request has neither waypoints nor a line. */
 export async function lineColumns(
   { maps }: Context,
+  userId: string,
   { waypoints, polyline, elevations }: RouteChanges
 ): Promise<LineColumns | null> {
   if (waypoints?.length)
-    return toColumns(await maps.plan(waypoints), waypoints);
+    return toColumns(await maps.plan(waypoints, userId), waypoints);
   if (!polyline) return null;
-  return toColumns(await maps.describeLine({ polyline, elevations }), []);
+  return toColumns(
+    await maps.describeLine({ polyline, elevations }, userId),
+    []
+  );
 }

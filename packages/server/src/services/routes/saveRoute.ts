@@ -15,7 +15,7 @@ export async function saveRoute(
   request: NewRoute
 ): Promise<Route> {
   const { id, name, visibility } = request;
-  const line = await lineColumns(context, request);
+  const line = await lineColumns(context, userId, request);
   if (!line) {
     throw invalidField('waypoints', 'give these or a polyline');
   }

@@ -4,7 +4,7 @@ import type { SecurityZone } from '@softpedal/shared';
 import type { Context } from '../../context';
 
 export function listZones(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   userId: string
 ): Promise<SecurityZone[]> {
   return db

@@ -9,20 +9,27 @@ import {
   type LatLng,
   type LineSpot,
   type Poi,
+  type StopsAlongRequest,
 } from '@softpedal/shared';
 import Flatbush from 'flatbush';
 import { sql } from 'kysely';
+import type { TaskContext } from '../../context';
+import { readGivenLine } from '../maps/engine/givenLine';
 import { boundsAround, boundsOf, toBox } from '../places/bounds';
 import type { Outing } from './outing';
 import { withRecommendations } from './recommend';
-import { toPoi, type StopSelection } from './stops';
+import { selectListed, toPoi, type StopFilter } from './stops';
 
 const REACH_M = 500;
 const STRETCH_M = 2000;
 
-export interface Line {
-  points: LatLng[];
-  elevations: number[];
+export type Line = Pick<StopsAlongRequest, 'polyline' | 'elevations'>;
+
+interface StopSearch {
+  userId: string;
+  filter: StopFilter;
+  line: Line;
+  outing: Outing;
 }
 
 /** One box around a whole loop would take in all the country inside it. */
@@ -71,13 +78,15 @@ function totalAt(totals: number[], position: number): number {
   return Math.round(from + (to - from) * (position % 1));
 }
 
+/** A task. */
 export async function findStopsAlong(
-  selection: StopSelection,
-  { points, elevations }: Line,
-  { startsAt, timeZone, speedKmh }: Outing
+  { db }: TaskContext,
+  { userId, filter, line, outing }: StopSearch
 ): Promise<Poi[]> {
+  const { startsAt, timeZone, speedKmh } = outing;
+  const points = readGivenLine(line);
   const distances = distancesAlong(points);
-  const rows = await selection
+  const rows = await selectListed(db, userId, filter)
     .where(
       sql<boolean>`id in (
         select id from pois, unnest(${boxesAlong(points, distances)}::text[]) area
@@ -87,7 +96,7 @@ export async function findStopsAlong(
     .orderBy('id')
     .execute();
 
-  const climbs = climbsAlong(elevations);
+  const climbs = climbsAlong(line.elevations ?? []);
   const spotOf = indexLine(points);
   const stops = rows
     .map(row => ({ row, ...spotOf(row) }))

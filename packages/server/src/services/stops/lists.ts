@@ -1,7 +1,6 @@
 // The lists of stops: along a route or an unsaved line, near a point, and saved.
 
 import {
-  decodeLine,
   metresBetween,
   optionalPoint,
   type LatLng,
@@ -9,47 +8,29 @@ import {
   type StopListQuery,
   type StopsAlongRequest,
 } from '@softpedal/shared';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
-import { readGivenLine } from '../maps/engine/givenLine';
 import { liesAround, metresFrom } from '../places/spatial';
 import { routeVisibleTo } from '../routes/access';
-import { findStopsAlong, type Line } from './along';
+import type { Line } from './along';
 import { planOuting, type Outing } from './outing';
 import { withRecommendations } from './recommend';
-import { selectStops, toPoi, type StopSelection } from './stops';
+import { selectListed, toPoi, type StopSelection } from './stops';
 
 const NEARBY_M = 25_000;
 const MAX_NEARBY = 50;
 
-/** A stop that has left the map is listed only for those who saved it. */
-function selectListed(
-  { db }: Context,
-  userId: string,
-  { category, saved }: Pick<StopListQuery, 'category' | 'saved'>
-): StopSelection {
-  const isSaved = sql<boolean>`id in (
-    select poi_id from saved_pois where user_id = ${userId}
-  )`;
-  const stops = selectStops(db, userId).where(
-    saved ? isSaved : sql<boolean>`(on_map or ${isSaved})`
-  );
-  return category ? stops.where('category', '=', category) : stops;
-}
-
-async function lineOfRoute(
+function lineOfRoute(
   { db }: Context,
   userId: string,
   routeId: string
 ): Promise<Line> {
-  const { polyline, elevations } = await db
+  return db
     .selectFrom('routes')
     .select(['polyline', 'elevations'])
     .where('id', '=', routeId)
     .where(routeVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('route'));
-  return { points: decodeLine(polyline), elevations };
 }
 
 async function nearestFirst(
@@ -70,14 +51,15 @@ export async function listStops(
   query: StopListQuery
 ): Promise<Poi[]> {
   const outing = await planOuting(context, userId, query);
-  const selection = selectListed(context, userId, query);
+  const selection = selectListed(context.db, userId, query);
   const askedPoint = optionalPoint(query);
   const routeId = query.routeId ?? (askedPoint ? null : outing.routeId);
   const point = askedPoint ?? outing.meetingPoint;
 
   if (routeId) {
     const line = await lineOfRoute(context, userId, routeId);
-    return findStopsAlong(selection, line, outing);
+    const search = { userId, filter: query, line, outing };
+    return context.workers.run('findStopsAlong', search, userId);
   }
   if (query.saved) {
     if (point) return nearestFirst(selection, point, outing);
@@ -97,12 +79,10 @@ export async function listStops(
 export async function listStopsAlongLine(
   context: Context,
   userId: string,
-  request: StopsAlongRequest
+  { polyline, elevations, ...options }: StopsAlongRequest
 ): Promise<Poi[]> {
-  const line = {
-    points: readGivenLine(request),
-    elevations: request.elevations ?? [],
-  };
-  const outing = await planOuting(context, userId, request);
-  return findStopsAlong(selectListed(context, userId, request), line, outing);
+  const outing = await planOuting(context, userId, options);
+  const line = { polyline, elevations };
+  const search = { userId, filter: options, line, outing };
+  return context.workers.run('findStopsAlong', search, userId);
 }

@@ -1,7 +1,12 @@
 // Reading single stops, and saving them.
 
-import type { Poi, PoiDetail, StopDetailQuery } from '@softpedal/shared';
-import type { SelectQueryBuilder } from 'kysely';
+import type {
+  Poi,
+  PoiDetail,
+  StopDetailQuery,
+  StopListQuery,
+} from '@softpedal/shared';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -28,6 +33,23 @@ export function selectStops(db: Database, userId: string): StopSelection {
         saves.select(fn.countAll<number>().as('count')).as('savedCount'),
       ];
     });
+}
+
+export type StopFilter = Pick<StopListQuery, 'category' | 'saved'>;
+
+/** A stop that has left the map is listed only for those who saved it. */
+export function selectListed(
+  db: Database,
+  userId: string,
+  { category, saved }: StopFilter
+): StopSelection {
+  const isSaved = sql<boolean>`id in (
+    select poi_id from saved_pois where user_id = ${userId}
+  )`;
+  const stops = selectStops(db, userId).where(
+    saved ? isSaved : sql<boolean>`(on_map or ${isSaved})`
+  );
+  return category ? stops.where('category', '=', category) : stops;
 }
 
 export function toPoi(row: StopRow, at: Date, timeZone: string): Poi {

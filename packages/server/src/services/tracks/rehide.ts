@@ -1,71 +1,87 @@
 // A new security zone covers a rider's old tracks too.
 
-import {
-  isInsideZone,
-  METRES_PER_DEGREE,
-  type Circle,
-} from '@softpedal/shared';
-import { sql } from 'kysely';
-import pLimit from 'p-limit';
-import type { Context } from '../../context';
+import { isInsideZone, type Circle } from '@softpedal/shared';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context, TaskContext } from '../../context';
+import { boundsAround } from '../places/bounds';
 import { listZones } from '../safety/zones';
-import { storeTrackTotals } from './totals';
+import type { TrackKey } from './samples';
+import { writeTrackTotals } from './totals';
 
-/** So that PostgreSQL, the map engine and this process work side by side. */
-const TRACKS_AT_ONCE = 4;
-
-async function findTracksInZone(
-  { db }: Context,
-  userId: string,
-  zone: Circle
-): Promise<{ rideId: string; t: number }[]> {
-  const reach = (zone.radiusM + 1) / METRES_PER_DEGREE;
-  const near = await db
-    .selectFrom('attendees')
-    .innerJoin('samples', join =>
-      join
-        .onRef('samples.rideId', '=', 'attendees.rideId')
-        .onRef('samples.userId', '=', 'attendees.userId')
-    )
-    .select(['samples.rideId', 't', 'lat', 'lng'])
-    .where('attendees.userId', '=', userId)
-    .where('hidden', '=', false)
-    .where('lat', '>=', zone.lat - reach)
-    .where('lat', '<=', zone.lat + reach)
-    .execute();
-  return near.filter(sample => isInsideZone(sample, [zone]));
+/** A condition for a query that has `samples`. */
+function isShownNear(zones: Circle[]): RawBuilder<boolean> {
+  const boxes = zones.map(zone => {
+    const { south, west, north, east } = boundsAround([zone], zone.radiusM + 1);
+    const wrapsAround = west < -180 || east > 180;
+    return sql`(
+      lat between ${south} and ${north}
+      and (${wrapsAround} or lng between ${west} and ${east})
+    )`;
+  });
+  return sql`(not hidden and (${sql.join([sql`false`, ...boxes], sql` or `)}))`;
 }
 
-/** What it hides stays hidden when the zone is removed. */
+/** A task. Gives the rides on which a zone may hold samples that are not hidden. */
+export async function findExposedTracks(
+  context: TaskContext,
+  userId: string
+): Promise<string[]> {
+  const zones = await listZones(context, userId);
+  const tracks = await context.db
+    .selectFrom('attendees')
+    .select('rideId')
+    .where('userId', '=', userId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('samples')
+          .whereRef('samples.rideId', '=', 'attendees.rideId')
+          .where('samples.userId', '=', userId)
+          .where(isShownNear(zones))
+      )
+    )
+    .execute();
+  return tracks.map(track => track.rideId);
+}
+
+/** A task. What it hides stays hidden when the zone is removed. */
+export async function hideTrackInZones(
+  context: TaskContext,
+  { rideId, userId }: TrackKey
+): Promise<void> {
+  const { db } = context;
+  const zones = await listZones(context, userId);
+  const near = await db
+    .selectFrom('samples')
+    .select(['t', 'lat', 'lng'])
+    .where(sample => sample.and({ rideId, userId }))
+    .where(isShownNear(zones))
+    .execute();
+  const times = near.filter(fix => isInsideZone(fix, zones)).map(({ t }) => t);
+  if (times.length === 0) return;
+
+  // Totals first: if this is cut short, a repeat still finds what is left.
+  const hasTotals = await db
+    .selectFrom('tracks')
+    .select('rideId')
+    .where(track => track.and({ rideId, userId }))
+    .executeTakeFirst();
+  if (hasTotals) await writeTrackTotals(context, { rideId, userId });
+
+  // No join: on rows that it has not analysed yet, PostgreSQL makes that quadratic.
+  await db
+    .updateTable('samples')
+    .set({ hidden: true })
+    .where(sample => sample.and({ rideId, userId }))
+    .where(sql<boolean>`t = any(${times}::bigint[])`)
+    .execute();
+}
+
 export async function rehideTracks(
-  context: Context,
+  { liveWriter, workers }: Context,
   userId: string
 ): Promise<void> {
-  await context.liveWriter.flush();
-  for (const zone of await listZones(context, userId)) {
-    const exposed = await findTracksInZone(context, userId, zone);
-    if (exposed.length === 0) continue;
-    const rideIds = exposed.map(sample => sample.rideId);
-
-    // Totals first: if this is cut short, a repeat still finds what is left.
-    const tracks = await context.db
-      .selectFrom('tracks')
-      .select(['rideId', 'userId'])
-      .where('userId', '=', userId)
-      .where('rideId', 'in', [...new Set(rideIds)])
-      .execute();
-    const inTurn = pLimit(TRACKS_AT_ONCE);
-    await Promise.all(
-      tracks.map(track => inTurn(storeTrackTotals, context, track))
-    );
-
-    await sql`
-      update samples set hidden = true
-      where user_id = ${userId} and (ride_id, t) in (
-        select * from unnest(
-          ${rideIds}::uuid[], ${exposed.map(sample => sample.t)}::bigint[]
-        )
-      )
-    `.execute(context.db);
+  await liveWriter.flush();
+  for (const rideId of await workers.run('findExposedTracks', userId, userId)) {
+    await workers.run('hideTrackInZones', { rideId, userId }, userId);
   }
 }

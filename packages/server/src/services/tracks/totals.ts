@@ -11,8 +11,9 @@ import {
   type TrackTotals,
 } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
+import type { Context, TaskContext } from '../../context';
 import { announceChange } from '../announce';
+import { heightsAt } from '../maps/terrain';
 import { listZones } from '../safety/zones';
 import { loadSamples, type TrackKey } from './samples';
 
@@ -21,10 +22,10 @@ const THUMBNAIL_DETAIL = 1 / 1000;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
 export async function totalsOf(
-  { maps }: Context,
+  context: TaskContext,
   clean: Sample[]
 ): Promise<TrackTotals> {
-  return trackTotals(clean, await maps.heightsAt(clean));
+  return trackTotals(clean, await heightsAt(context, clean));
 }
 
 function thumbnailOf(samples: Sample[], distanceM: number): string[] {
@@ -33,9 +34,9 @@ function thumbnailOf(samples: Sample[], distanceM: number): string[] {
     .map(line => encodeLine(simplifyLine(line, distanceM * THUMBNAIL_DETAIL)));
 }
 
-/** Writes the Track from the samples that are stored now. */
-export async function storeTrackTotals(
-  context: Context,
+/** A task. Writes the Track from the samples that are stored now. */
+export async function writeTrackTotals(
+  context: TaskContext,
   { rideId, userId }: TrackKey
 ): Promise<void> {
   const { db, clock } = context;
@@ -73,5 +74,12 @@ export async function storeTrackTotals(
     .where('userId', '=', userId)
     .where('revision', '=', revision)
     .execute();
+}
+
+export async function storeTrackTotals(
+  context: Context,
+  { rideId, userId }: TrackKey
+): Promise<void> {
+  await context.workers.run('writeTrackTotals', { rideId, userId }, userId);
   await announceChange(context, [userId], 'tracks');
 }

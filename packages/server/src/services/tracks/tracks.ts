@@ -1,27 +1,15 @@
 // A track is its owner's alone until they share it to a group. Its members
 // then see the part outside the owner's zones, within their scope.
 
-import {
-  cleanSamples,
-  trackLines,
-  visibleSamples,
-  type Sample,
-  type Scope,
-  type Track,
-} from '@softpedal/shared';
+import type { Scope } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
+import type { Gzipped } from '../../helpers/gzipped';
 import { scopeOnPostedTrack } from '../groups/postedTrack';
 import { findAttendee } from '../rides/attendees';
-import { toGpxFile, type GpxFile } from '../routes/gpxFile';
 import { blockedEitherWay } from '../safety/blocks';
-import { listZones } from '../safety/zones';
-import { loadSamples, type TrackKey } from './samples';
-import { totalsOf } from './totals';
-
-/** Speed is left out for a viewer whose scope denies it. */
-type ScopedSample = Omit<Sample, 'speedKmh'> & { speedKmh?: number };
-type ScopedTrack = Omit<Track, 'samples'> & { samples: ScopedSample[] };
+import type { TrackKey } from './samples';
+import type { TrackFile } from './trackFiles';
 
 async function scopeOnTrack(
   { db }: Context,
@@ -49,41 +37,36 @@ async function scopeOnTrack(
   });
 }
 
-async function samplesFor(
+async function requireScope(
   context: Context,
   viewerId: string,
   key: TrackKey
-): Promise<{ samples: Sample[]; scope: Scope }> {
+): Promise<Scope> {
   const scope = await scopeOnTrack(context, viewerId, key);
   const rider = await findAttendee(context, key.rideId, key.userId);
   if (!rider || !scope?.location) throw notFound('track');
 
   await context.liveWriter.flush();
-  const stored = await loadSamples(context, key);
-  if (stored.length === 0 && rider.phase === 'waiting') throw notFound('track');
-  const clean = cleanSamples(stored, context.clock.now().getTime());
-  if (viewerId === key.userId) return { samples: clean, scope };
-  const zones = await listZones(context, key.userId);
-  return { samples: visibleSamples(clean, zones), scope };
+  if (rider.phase === 'waiting') {
+    await context.db
+      .selectFrom('samples')
+      .select('t')
+      .where(sample => sample.and({ ...key, recorded: true }))
+      .limit(1)
+      .executeTakeFirstOrThrow(() => notFound('track'));
+  }
+  return scope;
 }
 
-export async function trackFor(
+export async function trackAsJson(
   context: Context,
   viewerId: string,
   rideId: string,
   userId: string
-): Promise<ScopedTrack> {
-  const key = { rideId, userId };
-  const { samples, scope } = await samplesFor(context, viewerId, key);
-  return {
-    ...key,
-    ...(await totalsOf(context, samples)),
-    samples: samples.map(sample => ({
-      ...sample,
-      speedKmh: scope.speed ? sample.speedKmh : undefined,
-      powerW: scope.power ? sample.powerW : undefined,
-    })),
-  };
+): Promise<Gzipped> {
+  const scope = await requireScope(context, viewerId, { rideId, userId });
+  const view = { rideId, userId, scope, showsHidden: viewerId === userId };
+  return context.workers.run('viewAsJson', view, viewerId);
 }
 
 /** A file gets passed on, so even the owner's leaves hidden samples out. */
@@ -92,16 +75,13 @@ export async function trackAsGpx(
   viewerId: string,
   rideId: string,
   userId: string
-): Promise<GpxFile> {
-  const key = { rideId, userId };
-  const { samples, scope } = await samplesFor(context, viewerId, key);
+): Promise<TrackFile> {
+  const scope = await requireScope(context, viewerId, { rideId, userId });
   const { title: name } = await context.db
     .selectFrom('rides')
     .select('title')
     .where('id', '=', rideId)
     .executeTakeFirstOrThrow(() => notFound('ride'));
-  const shown = visibleSamples(samples, await listZones(context, userId)).map(
-    sample => (scope.power ? sample : { ...sample, powerW: undefined })
-  );
-  return toGpxFile({ name, segments: trackLines(shown) });
+  const view = { rideId, userId, scope, showsHidden: false, name };
+  return context.workers.run('viewAsGpx', view, viewerId);
 }

@@ -1,4 +1,9 @@
-import { decodeLine, distancesAlong, metresBetween } from '@softpedal/shared';
+import {
+  decodeLine,
+  distancesAlong,
+  encodeLine,
+  metresBetween,
+} from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { at, importTinyMap } from '../../../../dev/testing/maps';
 import { newRider } from '../../../../dev/testing/riders';
@@ -234,10 +239,7 @@ test('terrain heights are null in a void and off the map', async () => {
     at(20_000, 0),
     { lat: -41, lng: 174 },
   ];
-  expect(await server.context.maps.heightsAt(points)).toEqual([
-    160,
-    null,
-    null,
-    null,
-  ]);
+  expect(
+    await server.context.maps.heightsAlong(encodeLine(points), 'ana')
+  ).toEqual([160, null, null, null]);
 });

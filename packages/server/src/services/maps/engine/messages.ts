@@ -1,6 +1,5 @@
-// What the server and the map engine's process say to each other.
+// The tasks that the map engine's process answers.
 
-import type { ErrorBody } from '@softpedal/shared';
 import type { Maps } from '../maps';
 
 export type Task = Exclude<keyof Maps, 'close'>;
@@ -10,15 +9,3 @@ export type Output<Name extends Task> = Awaited<ReturnType<Maps[Name]>>;
 export type Tasks = {
   [Name in Task]: (input: Input<Name>) => Promise<Output<Name>>;
 };
-
-export interface Question<Name extends Task = Task> {
-  id: number;
-  task: Name;
-  input: Input<Name>;
-}
-
-export type Answer = { id: number } & (
-  | { output: Output<Task> }
-  | { refusal: ErrorBody['error'] }
-  | { fault: unknown }
-);

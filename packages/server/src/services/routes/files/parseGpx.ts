@@ -1,14 +1,11 @@
 // Reads the tracks and routes of a GPX file, version 1.0 or 1.1.
 
-import { setImmediate } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { heightField, type LatLng } from '@softpedal/shared';
 import { SaxesParser } from 'saxes';
 import { ApiError } from '../../../helpers/errors';
 import { isOnEarth } from '../../maps/engine/givenLine';
 
-/** Other riders' questions get a turn after each piece of this many characters. */
-const PIECE_LENGTH = 100_000;
 /** As in a "Fish & Chips" that was typed into the file. XML forbids it. */
 const BARE_AMPERSAND = /&(?!#?\w+;)/g;
 
@@ -73,15 +70,10 @@ function createParser({ tracks, routes }: Gpx): SaxesParser {
   return parser;
 }
 
-export async function parseGpx(file: Uint8Array): Promise<Gpx> {
+export function parseGpx(file: Uint8Array): Gpx {
   const text = legacyHookDecode(file).trim().replace(BARE_AMPERSAND, '+');
   if (!text) throw new ApiError('gpx_empty', 'The file is empty.');
   const gpx: Gpx = { tracks: [], routes: [] };
-  const parser = createParser(gpx);
-  for (let start = 0; start < text.length; start += PIECE_LENGTH) {
-    parser.write(text.slice(start, start + PIECE_LENGTH));
-    await setImmediate();
-  }
-  parser.close();
+  createParser(gpx).write(text).close();
   return gpx;
 }

@@ -1,6 +1,8 @@
 // Finds the one line that a GPX file describes.
 
+import { readFile } from 'node:fs/promises';
 import { encodeLine, metresBetween } from '@softpedal/shared';
+import type { TaskContext } from '../../../context';
 import { ApiError } from '../../../helpers/errors';
 import { lengthOf, refuseIfTooLong } from '../../maps/engine/course';
 import type { GivenLine } from '../../maps/engine/givenLine';
@@ -42,8 +44,8 @@ function withPoints(lines: GpxLine[]): GpxLine[] {
     .filter(line => line.flat().length > 1);
 }
 
-export async function readGpx(file: Uint8Array): Promise<GivenLine> {
-  const gpx = await parseGpx(file);
+function readGpx(file: Uint8Array): GivenLine {
+  const gpx = parseGpx(file);
   // Where a file has both, its route is the track's few planning points.
   const tracks = withPoints(gpx.tracks);
   const lines = tracks.length > 0 ? tracks : withPoints(gpx.routes);
@@ -68,4 +70,12 @@ export async function readGpx(file: Uint8Array): Promise<GivenLine> {
     polyline: encodeLine(points),
     elevations: points.map(point => point.height),
   };
+}
+
+/** A task. */
+export async function readRouteFile(
+  _context: TaskContext,
+  file: string
+): Promise<GivenLine> {
+  return readGpx(await readFile(file));
 }

@@ -5,6 +5,7 @@ import { at, importTinyMap } from '../../../../dev/testing/maps';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { createLog } from '../../../helpers/log';
 import { openMaps } from '../maps';
+import { heightsAt } from '../terrain';
 
 const server = await startTestServer();
 await importTinyMap(server, map =>
@@ -23,58 +24,64 @@ async function watchedMaps(fate = { crashing: false }, parts = {}) {
   const pids = [];
   const log = createLog('info', {
     write(line) {
-      const { enginePid } = JSON.parse(line);
-      if (!enginePid) return;
-      pids.push(enginePid);
-      if (fate.crashing) process.kill(enginePid, 'SIGKILL');
+      const { childPid } = JSON.parse(line);
+      if (!childPid) return;
+      pids.push(childPid);
+      if (fate.crashing) process.kill(childPid, 'SIGKILL');
     },
   });
-  const maps = await openMaps({ ...server.context, log, ...parts });
+  const context = { ...server.context, log, ...parts };
+  const maps = await openMaps(context);
   onTestFinished(maps.close);
-  return { maps, pids };
+  const askMaps = (task, input) => maps[task](input, 'ana');
+  const heightsOfEnds = () => heightsAt({ ...context, askMaps }, ENDS);
+  return { maps, pids, heightsOfEnds };
 }
 
 test('with no region, heights are null and no engine starts', async () => {
   const settings = { DATA_DIR: `${server.context.settings.DATA_DIR}/empty` };
-  const { maps, pids } = await watchedMaps(undefined, { settings });
-  expect(await maps.heightsAt(ENDS)).toEqual([null, null]);
+  const { heightsOfEnds, pids } = await watchedMaps(undefined, { settings });
+  expect(await heightsOfEnds()).toEqual([null, null]);
   expect(pids).toEqual([]);
 });
 
 test('calls at the same time share one engine', async () => {
-  const { maps, pids } = await watchedMaps();
-  await Promise.all([maps.plan(ENDS), maps.heightsAt(ENDS)]);
+  const { maps, pids, heightsOfEnds } = await watchedMaps();
+  await Promise.all([maps.plan(ENDS, 'ana'), heightsOfEnds()]);
   expect(pids).toHaveLength(1);
 });
 
 test('a crash refuses the call in progress, and the next one is answered', async () => {
   const fate = { crashing: true };
   const { maps } = await watchedMaps(fate);
-  await expect(maps.plan(ENDS)).rejects.toMatchObject({
+  await expect(maps.plan(ENDS, 'ana')).rejects.toMatchObject({
     code: 'routing_unavailable',
   });
   fate.crashing = false;
-  expect((await maps.plan(ENDS)).distanceM).toBeCloseTo(1000, -1);
+  expect((await maps.plan(ENDS, 'ana')).distanceM).toBeCloseTo(1000, -1);
 });
 
 test('a crash leaves a track without terrain heights, not unsaved', async () => {
-  const { maps } = await watchedMaps({ crashing: true });
-  expect(await maps.heightsAt(ENDS)).toEqual([null, null]);
+  const { heightsOfEnds } = await watchedMaps({ crashing: true });
+  expect(await heightsOfEnds()).toEqual([null, null]);
 });
 
 test('closing ends the engine', async () => {
   const { maps, pids } = await watchedMaps();
-  await maps.plan(ENDS);
+  await maps.plan(ENDS, 'ana');
   await maps.close();
   expect(() => process.kill(pids[0], 0)).toThrow('ESRCH');
 });
 
 test.each([
   ['while the engine starts', ''],
-  ['once the engine runs', "await engine.ask('plan', []).catch(() => {});"],
+  [
+    'once the engine runs',
+    "await engine.call({ task: 'plan' }).catch(() => {});",
+  ],
 ])('the engine ends with a server that is killed %s', async (_, wait) => {
   const script = `
-    import { startEngine } from '../engineProcess';
+    import { startEngine } from '../maps';
     const engine = startEngine(null, console);
     ${wait}
     process.kill(process.pid, 'SIGKILL');`;

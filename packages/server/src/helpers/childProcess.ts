@@ -1,0 +1,99 @@
+// Both ends of a child process that answers the server's calls. It is a process
+// and not a thread because sharp and Valhalla would otherwise fill the thread
+// pool that checks tokens, and a crash in them would end every live ride.
+
+import { fork } from 'node:child_process';
+import path from 'node:path';
+import { MINUTE_MS } from '@softpedal/shared';
+import { openCalls, type Call, type Calls } from './calls';
+import type { ApiError } from './errors';
+import type { Log } from './log';
+
+const STUCK_AFTER_MS = 2 * MINUTE_MS;
+const NODE_OPTIONS = ['--import', 'tsx', '--max-old-space-size=320'];
+
+export interface ChildOptions {
+  /** What the log calls it. */
+  name: string;
+  /** A module that calls `serveParent`. */
+  entry: string;
+  environment: Record<string, string>;
+  /** What its callers are told if it ends before it has answered them. */
+  whenEnded: ApiError;
+  /** Answers the calls that the child makes in turn. */
+  answer?(call: Call): Promise<unknown>;
+}
+
+export interface Child {
+  call: Calls['make'];
+  isRunning(): boolean;
+  /** Ends the process once it has answered what it was asked. */
+  stop(): Promise<void>;
+}
+
+export function startChild(options: ChildOptions, log: Log): Child {
+  const { name, entry, environment, whenEnded, answer } = options;
+  const child = fork(entry, {
+    cwd: path.dirname(entry),
+    env: { ...process.env, ...environment },
+    execArgv: NODE_OPTIONS,
+    serialization: 'advanced',
+    // Valhalla prints positions to its standard output.
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  log.info({ childPid: child.pid }, `The ${name} is starting`);
+
+  const calls = openCalls(
+    message => child.send(message),
+    async call => answer?.(call)
+  );
+  let unanswered = 0;
+  let isStopping = false;
+
+  function stopIfIdle(): void {
+    if (isStopping && unanswered === 0) child.kill('SIGKILL');
+  }
+
+  const ended = new Promise<void>(resolve => {
+    child.on('close', (code, signal) => {
+      if (!isStopping) log.warn({ code, signal }, `The ${name} ended`);
+      calls.failAll(whenEnded);
+      resolve();
+    });
+  });
+  child.on('error', err => log.warn({ err }, `The ${name} is unreachable`));
+  child.on('message', calls.receive);
+
+  return {
+    async call(call) {
+      const watchdog = setTimeout(() => child.kill('SIGKILL'), STUCK_AFTER_MS);
+      unanswered += 1;
+      try {
+        return await calls.make(call);
+      } finally {
+        clearTimeout(watchdog);
+        unanswered -= 1;
+        stopIfIdle();
+      }
+    },
+    isRunning: () => child.connected && !isStopping,
+    stop() {
+      isStopping = true;
+      stopIfIdle();
+      return ended;
+    },
+  };
+}
+
+/** For the child's entry. Gives the function with which it calls the server. */
+export function serveParent(
+  answer: (call: Call) => Promise<unknown>
+): Calls['make'] {
+  const calls = openCalls(message => process.send?.(message), answer);
+  process.on('message', calls.receive);
+  // Ctrl-C and supervisors signal children too, while the server still needs them.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => null);
+  // The channel closes however the server ends, also when it is killed.
+  process.on('disconnect', () => process.exit());
+  return calls.make;
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { beginUpload } from '../../../dev/testing/media';
+import { newRider } from '../../../dev/testing/riders';
+import { press, rideUnderway } from '../../../dev/testing/rides';
+import { startTestServer } from '../../../dev/testing/testServer';
+import { createLog } from '../../helpers/log';
+import { openWorkers } from '../workers';
+
+const server = await startTestServer();
+const ANA = randomUUID();
+
+/** Workers that list each process they start. */
+function watchedWorkers() {
+  const pids = [];
+  const log = createLog('info', {
+    write: line => pids.push(...[JSON.parse(line).childPid].filter(Boolean)),
+  });
+  const workers = openWorkers({ ...server.context, log }, server.context.maps);
+  onTestFinished(workers.close);
+  const runFor = riderId => workers.run('findExposedTracks', riderId, riderId);
+  return { workers, pids, runFor };
+}
+
+test('no worker starts before it is needed', () => {
+  expect(watchedWorkers().pids).toEqual([]);
+});
+
+test('one rider has one worker, however much they ask for', async () => {
+  const { pids, runFor } = watchedWorkers();
+  await Promise.all([ANA, ANA, ANA].map(runFor));
+  expect(pids).toHaveLength(1);
+});
+
+test("a worker that is stuck holds up nobody else's task", async () => {
+  const { pids, runFor } = watchedWorkers();
+  await runFor(ANA);
+  process.kill(pids[0], 'SIGSTOP');
+  const stuck = runFor(ANA);
+  expect(await runFor(randomUUID())).toEqual([]);
+  process.kill(pids[0], 'SIGCONT');
+  await stuck;
+});
+
+test('a crash refuses the task in progress, and the next one is done', async () => {
+  const { pids, runFor } = watchedWorkers();
+  const crashing = runFor(ANA);
+  await expect.poll(() => pids).toHaveLength(1);
+  process.kill(pids[0], 'SIGKILL');
+  await expect(crashing).rejects.toMatchObject({ code: 'unavailable' });
+  expect(await runFor(ANA)).toEqual([]);
+});
+
+test('a fault in a task keeps its code', async () => {
+  await expect(
+    server.context.workers.run('readRouteFile', '/no/such/file', ANA)
+  ).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+/** Begins more uploads than one rider may have waiting, and ends none. */
+async function floodWithUploads(rider) {
+  const uploads = Array.from({ length: 33 }, () =>
+    beginUpload(server, rider, randomUUID())
+  );
+  onTestFinished(() => uploads.forEach(upload => upload.cut()));
+  return Promise.race(uploads.map(upload => upload.status));
+}
+
+test('a flood is refused before its bodies have been sent', async () => {
+  expect(await floodWithUploads(await newRider(server))).toBe(429);
+});
+
+test("an SOS does not wait behind its own rider's heavy work", async () => {
+  const rider = await newRider(server);
+  const ride = await rideUnderway(rider);
+  await floodWithUploads(rider);
+  await rider.api.post(`/rides/${ride.id}/sos`).send({}).expect(200);
+});
+
+test("a Finish does not wait behind another rider's flood", async () => {
+  const rider = await newRider(server);
+  const ride = await rideUnderway(rider);
+  await floodWithUploads(await newRider(server));
+  expect((await press(rider, ride, 'finish')).state).toBe('finished');
+});

@@ -1,0 +1,36 @@
+// Every task that a worker can run. A task is a function of a TaskContext and
+// one input; its input and its result must survive a structured clone. Each
+// module is loaded at first use, so that a worker starts quickly.
+
+import type { TaskContext } from '../context';
+
+export type Task = (context: TaskContext, input: never) => Promise<unknown>;
+
+export const TASKS = {
+  findExposedTracks: async () =>
+    (await import('../services/tracks/rehide')).findExposedTracks,
+  findStopsAlong: async () =>
+    (await import('../services/stops/along')).findStopsAlong,
+  hideTrackInZones: async () =>
+    (await import('../services/tracks/rehide')).hideTrackInZones,
+  readRouteFile: async () =>
+    (await import('../services/routes/files/readGpx')).readRouteFile,
+  samplesAsJson: async () =>
+    (await import('../services/tracks/trackFiles')).samplesAsJson,
+  storePhoto: async () => (await import('../services/media/photos')).storePhoto,
+  storeVoiceNote: async () =>
+    (await import('../services/media/voiceNotes')).storeVoiceNote,
+  viewAsGpx: async () =>
+    (await import('../services/tracks/trackFiles')).viewAsGpx,
+  viewAsJson: async () =>
+    (await import('../services/tracks/trackFiles')).viewAsJson,
+  writeTrackTotals: async () =>
+    (await import('../services/tracks/totals')).writeTrackTotals,
+} satisfies Record<string, () => Promise<Task>>;
+
+export type TaskName = keyof typeof TASKS;
+type TaskOf<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
+export type TaskInput<Name extends TaskName> = Parameters<TaskOf<Name>>[1];
+export type TaskOutput<Name extends TaskName> = Awaited<
+  ReturnType<TaskOf<Name>>
+>;
