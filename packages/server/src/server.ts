@@ -3,7 +3,7 @@
 import { readSettings } from './config/settings';
 import { systemClock } from './helpers/clock';
 import { createLog } from './helpers/log';
-import { runMain, stopOnSignal } from './helpers/process';
+import { logCrashes, runMain, stopOnSignal } from './helpers/process';
 import { createSmtpMailer } from './services/mail/mailer';
 import { createSocketPush } from './services/notifications/socketPush';
 import { noStore } from './services/plans/purchaseVerifier';
@@ -12,6 +12,7 @@ import { startServer } from './startServer';
 await runMain(async () => {
   const settings = readSettings();
   const log = createLog(settings.LOG_LEVEL);
+  logCrashes(log);
   const server = await startServer({
     settings,
     log,

@@ -11,6 +11,12 @@ export class ApiError extends Error {
   ) {
     super(message);
   }
+
+  /** The cause is logged with the request, and the caller never sees it. */
+  causedBy(cause: unknown): this {
+    this.cause = cause;
+    return this;
+  }
 }
 
 /** Also for a record that the caller may not see, so that ids reveal nothing. */

@@ -55,15 +55,19 @@ export const answerNotFound: RequestHandler = () => {
 
 export function answerError(context: Context): ErrorRequestHandler {
   return (error, request, response, _next) => {
-    const known = describe(error);
-    if (!known || isDiskFailure(error))
-      context.log.error({ err: error }, 'A request failed');
+    const { code, message, details, cause } =
+      describe(error) ??
+      new ApiError('server_error', 'Something went wrong. Try again.');
+    const { requestId } = response.locals;
+    const line = { requestId, route: request.route?.path, err: error };
+    if (ERROR_STATUS[code] >= 500) context.log.error(line, 'A request failed');
+    else if (cause) context.log.info(line, 'A request was refused');
+    response.locals.errorCode = code;
+
     if (response.headersSent) {
       response.destroy();
       return;
     }
-    const { code, message, details } =
-      known ?? new ApiError('server_error', 'Something went wrong. Try again.');
     if (details?.retryAfterSeconds) {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }

@@ -1,13 +1,17 @@
 // The release server is ended for real, beside an instance that lives on.
 
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { messagesIn, openRideChat, say } from '../../../dev/testing/chat';
 import { beginUpload, newPhoto, storedFiles } from '../../../dev/testing/media';
+import { untilQueueIsEmpty, waitingFor } from '../../../dev/testing/notices';
 import { startRelease } from '../../../dev/testing/release';
 import { newRider, through } from '../../../dev/testing/riders';
 import {
+  joinRide,
   lineSamples,
+  newRide,
   press,
   rideUnderway,
   uploadSamples,
@@ -21,6 +25,8 @@ const { DATABASE_URL, DATA_DIR, SMTP_URL, TOKEN_SECRET } =
   survivor.context.settings;
 const SETTINGS = { DATABASE_URL, DATA_DIR, SMTP_URL, TOKEN_SECRET };
 const PATIENCE_MS = 30_000;
+// So that it is the release server that holds each notice when it is killed.
+await survivor.context.noticeQueue.close();
 
 async function uploadInFlight(server, rider, id) {
   const countFiles = async () => (await storedFiles(survivor)).length;
@@ -30,10 +36,34 @@ async function uploadInFlight(server, rider, id) {
   return sending;
 }
 
+/** Until the returned function is called, no delivery of a notice can finish. */
+async function holdUpNotices() {
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  await client.query('begin; lock waiting_notifications in share mode');
+  return async () => {
+    await client.query(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where pg_backend_pid() = any(pg_blocking_pids(pid))`
+    );
+    await client.end();
+  };
+}
+
 describe('after SIGKILL in mid-ride and mid-upload, and a restart', () => {
   const line = lineSamples();
-  const cutUploadId = randomUUID();
-  let server, rider, viewer, ride, photo, channel, message;
+  const [cutUploadId, messageId] = [randomUUID(), randomUUID()];
+  let server, rider, viewer, ride, photo, channel, message, moved, cancelled;
+
+  async function causeNotices() {
+    message = await say(rider, channel, { id: messageId, body: 'Hi' });
+    await raiseSos(rider, ride.id);
+    await rider.api
+      .patch(`/rides/${moved.id}`)
+      .send({ meetLat: 51, meetLng: 8 })
+      .expect(200);
+    await press(rider, cancelled, 'cancel');
+  }
 
   beforeAll(async () => {
     server = await startRelease(SETTINGS);
@@ -43,13 +73,17 @@ describe('after SIGKILL in mid-ride and mid-upload, and a restart', () => {
     channel = await openRideChat(rider, ride);
     photo = await newPhoto(rider);
     await uploadInFlight(server, rider, cutUploadId);
-    message = await say(rider, channel);
-    await raiseSos(rider, ride.id);
     await uploadSamples(rider, ride, line.slice(0, 6));
+    [moved, cancelled] = [await newRide(rider), await newRide(rider)];
+    for (const planned of [moved, cancelled]) await joinRide(viewer, planned);
+    const letNoticesGo = await holdUpNotices();
+    await causeNotices();
 
     await server.stop('SIGKILL');
+    await letNoticesGo();
     server = await startRelease(SETTINGS);
     rider = through(server, rider);
+    await causeNotices();
   });
   afterAll(() => server.stop('SIGTERM'));
 
@@ -86,6 +120,15 @@ describe('after SIGKILL in mid-ride and mid-upload, and a restart', () => {
     const track = await rider.api.get(`/rides/${ride.id}/tracks/${rider.id}`);
     expect(track.body).toMatchObject({ samples: line, distanceM: 400 });
   });
+
+  test.each(['message', 'sos', 'rideChanged', 'rideCancelled'])(
+    'the %s that was committed but not delivered is told once',
+    async kind => {
+      await untilQueueIsEmpty(survivor);
+      const waiting = await waitingFor(survivor, viewer);
+      expect(waiting.filter(notice => notice.kind === kind)).toHaveLength(1);
+    }
+  );
 });
 
 describe('on SIGTERM', () => {
