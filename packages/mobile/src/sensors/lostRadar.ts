@@ -1,5 +1,5 @@
-// Tells a rider whose radar stops mid-ride. With the phone in a pocket, no
-// vibration would otherwise pass for a clear road.
+// Tells a rider whose radar stops mid-ride. With the phone in a pocket,
+// silence would otherwise pass for a clear road.
 
 import {
   NOTIFICATION_LINKS,
@@ -25,13 +25,15 @@ function selectRadarDuty(state: RootState): RadarDuty {
 }
 
 export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
-  const { clock, notifications } = device;
-  let lastDuty: RadarDuty = 'off';
+  const { clock, notifications, sound } = device;
+  /** A radar that was left at home was never relied on. */
+  let watchedRideId: string | undefined;
   let stopWaiting: Unsubscribe | null = null;
 
   function tell(): void {
     const recording = selectRecording(store.getState());
     if (!recording) return;
+    void sound.playTone('radarLost');
     notifications.show({
       id: NOTIFICATION_ID,
       channel: 'ride',
@@ -44,9 +46,9 @@ export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
   watch(selectRadarDuty, duty => {
     if (stopWaiting) notifications.cancel(NOTIFICATION_ID);
     stopWaiting?.();
-    // A radar that was left at home was never relied on.
-    const wasLost = lastDuty === 'watching' && duty === 'silent';
+    const rideId = selectRecording(store.getState())?.rideId;
+    if (duty === 'watching') watchedRideId = rideId;
+    const wasLost = duty === 'silent' && watchedRideId === rideId;
     stopWaiting = wasLost ? clock.after(TELL_AFTER_MS, tell) : null;
-    lastDuty = duty;
   });
 }

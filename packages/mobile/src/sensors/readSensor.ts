@@ -42,13 +42,17 @@ const INTERPRETERS: Record<SensorKind, (device: Device) => Interpreter> = {
       };
     };
   },
-  radar({ clock, display }) {
+  radar({ clock, display, sound }) {
     const trafficAt = createTraffic();
     return bytes => {
       const vehicles = decodeRadar(bytes);
       if (!vehicles) return null;
       const { distancesM, hasNewcomer } = trafficAt(vehicles, clock.now());
-      if (hasNewcomer) display.vibrate();
+      if (hasNewcomer) {
+        // The tone is the warning: Android drops a vibration to save battery.
+        void sound.playTone('vehicle');
+        display.vibrate();
+      }
       return { vehicleDistancesM: distancesM };
     };
   },

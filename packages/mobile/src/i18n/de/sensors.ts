@@ -20,7 +20,7 @@ export const sensors: German['sensors'] = {
   notConnected: 'Nicht verbunden',
   onThisPhone: 'Auf diesem Handy',
   pairedHint:
-    'Sie verbinden sich von selbst, wenn du eine Fahrt startest. Das Handy vibriert einmal für jedes Fahrzeug, das von hinten kommt.',
+    'Sie verbinden sich von selbst, wenn du eine Fahrt startest. Das Handy piept bei jedem Fahrzeug, das von hinten kommt, und meldet mit einem fallenden Ton, wenn das Radar ausfällt.',
   elsewhere: 'In deinem Konto',
   pairAgain:
     'Zuletzt benutzt am {{date}}. Kopple den Sensor, um ihn mit diesem Handy zu nutzen.',

@@ -17,7 +17,7 @@ export const sensors = {
   notConnected: 'Not connected',
   onThisPhone: 'On this phone',
   pairedHint:
-    'They connect by themselves when you start a ride. The phone vibrates once for each vehicle that comes up behind you.',
+    'They connect by themselves when you start a ride. The phone beeps for each vehicle that comes up behind you, and plays a falling tone if the radar is lost.',
   elsewhere: 'On your account',
   pairAgain: 'Last used {{date}}. Pair it to use it with this phone.',
   empty: {

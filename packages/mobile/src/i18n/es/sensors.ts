@@ -20,7 +20,7 @@ export const sensors: Spanish['sensors'] = {
   notConnected: 'No conectado',
   onThisPhone: 'En este móvil',
   pairedHint:
-    'Se conectan solos al empezar una salida. El móvil vibra una vez por cada vehículo que se acerca por detrás.',
+    'Se conectan solos al empezar una salida. El móvil pita por cada vehículo que se acerca por detrás y emite un tono descendente si se pierde el radar.',
   elsewhere: 'En tu cuenta',
   pairAgain: 'Último uso: {{date}}. Vincúlalo para usarlo con este móvil.',
   empty: {

@@ -20,7 +20,7 @@ export const sensors: French['sensors'] = {
   notConnected: 'Non connecté',
   onThisPhone: 'Sur ce téléphone',
   pairedHint:
-    'Ils se connectent d’eux-mêmes au départ d’une sortie. Le téléphone vibre une fois pour chaque véhicule qui arrive derrière vous.',
+    'Ils se connectent d’eux-mêmes au départ d’une sortie. Le téléphone bipe pour chaque véhicule qui arrive derrière vous, et émet un son descendant si le radar est perdu.',
   elsewhere: 'Sur votre compte',
   pairAgain:
     'Dernière utilisation le {{date}}. Associez-le pour l’utiliser avec ce téléphone.',

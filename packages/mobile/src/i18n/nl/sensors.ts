@@ -20,7 +20,7 @@ export const sensors: Dutch['sensors'] = {
   notConnected: 'Niet verbonden',
   onThisPhone: 'Op deze telefoon',
   pairedHint:
-    'Ze verbinden vanzelf als je een rit start. De telefoon trilt één keer voor elk voertuig dat van achteren nadert.',
+    'Ze verbinden vanzelf als je een rit start. De telefoon piept bij elk voertuig dat van achteren nadert en laat een dalende toon horen als de radar wegvalt.',
   elsewhere: 'In je account',
   pairAgain:
     'Laatst gebruikt op {{date}}. Koppel hem om hem met deze telefoon te gebruiken.',

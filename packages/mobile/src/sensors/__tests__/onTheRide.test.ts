@@ -60,6 +60,12 @@ test('a silent radar never reads clear, also across reconnecting', async () => {
   expect([...readings]).toEqual([null]);
 });
 
+test('a vehicle sounds its tone with the screen off', async () => {
+  const phone = await rideWithSensors();
+  await live(phone, { radar: 'vehicle', screenOn: false }, 2000);
+  expect(phone.world.get().tones).toMatchObject([{ tone: 'vehicle' }]);
+});
+
 describe('the "Radar lost" notification', () => {
   const isShown = ({ world }) =>
     world.get().shown.some(({ title }) => title === 'Radar lost');
@@ -67,6 +73,21 @@ describe('the "Radar lost" notification', () => {
   test('shows when the radar stops mid-ride', async () => {
     const phone = await rideWithSensors();
     await live(phone, { radar: 'silent', screenOn: false }, 13_000);
+    expect(isShown(phone)).toBe(true);
+  });
+
+  test('comes with its tone', async () => {
+    const phone = await rideWithSensors();
+    await live(phone, { radar: 'silent', screenOn: false }, 13_000);
+    expect(phone.world.get().tones).toMatchObject([{ tone: 'radarLost' }]);
+  });
+
+  test('shows after Resume when the radar went off during the pause', async () => {
+    const phone = await rideWithSensors();
+    await phone.runtime.recorder.pause();
+    await live(phone, { radar: 'outOfRange' }, 20_000);
+    await phone.runtime.recorder.resume();
+    await phone.clock.skip(10_000);
     expect(isShown(phone)).toBe(true);
   });
 
