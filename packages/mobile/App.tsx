@@ -1,7 +1,7 @@
 // Stacks the providers around the screens. An entry point hands in the runtime.
 
 import { PortalProvider } from '@gorhom/portal';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Provider } from 'react-redux';
 import CrashGuard from './src/components/layout/CrashGuard';
 import { RuntimeContext } from './src/context/RuntimeContext';
 import { AppearanceProvider } from './src/context/AppearanceContext';
+import { restingStore, withRestingClock } from './src/context/restWhileHidden';
 import Navigation from './src/navigation/Navigation';
 import type { Runtime } from './src/runtime/startRuntime';
 
@@ -17,10 +18,12 @@ interface AppProps {
 }
 
 export default function App({ runtime }: AppProps): ReactElement {
+  const store = useMemo(() => restingStore(runtime), [runtime]);
+  const forScreens = useMemo(() => withRestingClock(runtime), [runtime]);
   return (
     <GestureHandlerRootView>
-      <RuntimeContext value={runtime}>
-        <Provider store={runtime.store}>
+      <RuntimeContext value={forScreens}>
+        <Provider store={store}>
           <I18nextProvider i18n={runtime.i18n}>
             <AppearanceProvider>
               <SafeAreaProvider>

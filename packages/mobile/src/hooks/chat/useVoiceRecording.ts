@@ -56,12 +56,22 @@ export function useVoiceRecording(
 
   useEffect(() => {
     if (!running || phase !== 'running') return;
+    let isVisible = true;
+    // The permission prompt also hides the app, for the first moment.
+    let hasBegun = false;
+    // The tick rests while the app is hidden, where the limit would pass unseen.
+    function stopIfHidden(): void {
+      if (hasBegun && !isVisible) void stopByItself();
+    }
     const stops = [
       display.keepAwake(),
-      // Timers sleep behind another app, where the limit would pass unseen.
-      display.watchVisible(isVisible => {
-        const hasBegun = clock.now() - running.startedAt > SECOND_MS;
-        if (!isVisible && hasBegun) stopByItself();
+      display.watchVisible(visible => {
+        isVisible = visible;
+        stopIfHidden();
+      }),
+      clock.after(SECOND_MS, () => {
+        hasBegun = true;
+        stopIfHidden();
       }),
       clock.every(TICK_MS, () => {
         if (clip.current) return;

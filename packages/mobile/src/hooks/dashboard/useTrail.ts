@@ -1,49 +1,57 @@
 // The way I have come: what the recording's files hold, and then each new fix.
 
-import { metresBetween, type LatLng } from '@softpedal/shared';
+import type { LatLng, Sample } from '@softpedal/shared';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
+import { extendTrail, NO_TRAIL, type Trail } from '../../helpers/trail';
 import { readBatches } from '../../outbox/sampleFiles';
 import { selectFix } from '../../store/readings';
 import { selectRecording } from '../../store/recording';
 
-const CRUMB_SPACING_M = 25;
-
-/** One line for each stretch between pauses. */
 export function useTrail(rideId: string): LatLng[][] {
   const { device, store } = useRuntime();
-  const [trail, setTrail] = useState<LatLng[][]>([]);
+  const [lines, setLines] = useState(NO_TRAIL.lines);
 
   useEffect(() => {
     const recorded = selectRecording(store.getState());
     if (recorded?.rideId !== rideId) return;
-    const lines = new Map<number, LatLng[]>();
-    let isRead = false;
+    let trail: Trail | null = null;
+    let isVisible = false;
 
-    function extend(segment: number, { lat, lng }: LatLng): boolean {
-      const line = lines.get(segment) ?? [];
-      const last = line.at(-1);
-      if (last && metresBetween(last, { lat, lng }) < CRUMB_SPACING_M)
-        return false;
-      line.push({ lat, lng });
-      lines.set(segment, line);
-      return true;
+    function show(): void {
+      if (trail && isVisible) setLines(trail.lines);
     }
-    const show = (): void =>
-      setTrail([...lines.values()].map(line => [...line]));
 
-    readBatches(device.files, recorded).then(batches => {
-      for (const sample of batches.flat()) extend(sample.segment ?? 0, sample);
-      isRead = true;
+    function takeUp(batches: Sample[][]): void {
+      trail = NO_TRAIL;
+      for (const sample of batches.flat())
+        trail = extendTrail(trail, sample, sample.segment ?? 0);
       show();
-    });
-    return store.subscribe(() => {
+    }
+
+    function addFix(): void {
       const recording = selectRecording(store.getState());
       const fix = selectFix(store.getState());
-      if (!isRead || !fix || recording?.phase !== 'out') return;
-      if (extend(recording.segment, fix)) show();
-    });
+      if (!trail || !fix || recording?.phase !== 'out') return;
+      const extended = extendTrail(trail, fix, recording.segment);
+      if (extended === trail) return;
+      trail = extended;
+      show();
+    }
+
+    readBatches(device.files, recorded).then(
+      takeUp,
+      device.log.errorIn('read the trail')
+    );
+    const stops = [
+      store.subscribe(addFix),
+      device.display.watchVisible(visible => {
+        isVisible = visible;
+        show();
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
   }, [device, rideId, store]);
 
-  return trail;
+  return lines;
 }
