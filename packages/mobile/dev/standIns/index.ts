@@ -2,6 +2,7 @@
 
 import type { Device } from '../../src/device';
 import type { Clock } from '../../src/device/clock';
+import { countHolds } from '../../src/device/holds';
 import { createFakeBilling } from './billing';
 import { createBluetooth } from './bluetooth';
 import { createLocation } from './location';
@@ -23,6 +24,7 @@ type CommonStandIns = Pick<
   | 'rideService'
   | 'sharing'
   | 'sound'
+  | 'waking'
 >;
 
 export function createStandIns(world: World, clock: Clock): CommonStandIns {
@@ -38,16 +40,13 @@ export function createStandIns(world: World, clock: Clock): CommonStandIns {
     notifications: createNotifications(world, clock),
     push: fakePush,
     sound: createSound(world, clock),
+    waking: { onWake: world.onWake },
     display: {
       watchVisible: onChange => world.watch('screenOn', onChange),
-      keepAwake() {
-        world.set({ keptAwake: true });
-        return () => world.set({ keptAwake: false });
-      },
+      keepAwake: countHolds(keptAwake => world.set({ keptAwake })),
       vibrate: () => world.set({ vibrations: world.get().vibrations + 1 }),
     },
     links: {
-      launchLink: async () => null,
       onLink: world.onLink,
       openWebPage: url => handOver('web', url),
       openAppSettings: () => handOver('settings'),

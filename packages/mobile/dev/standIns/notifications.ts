@@ -22,8 +22,10 @@ export function createNotifications(world: World, clock: Clock): Notifications {
       world.set({ shown: [...without(shown, notification.id), notification] });
   }
 
-  async function unschedule(id: string): Promise<void> {
-    world.set({ scheduled: without(world.get().scheduled, id) });
+  async function unschedule(id: string): Promise<boolean> {
+    const { scheduled } = world.get();
+    world.set({ scheduled: without(scheduled, id) });
+    return scheduled.some(waiting => waiting.id === id);
   }
 
   clock.every(SECOND_MS, () => {
@@ -49,9 +51,9 @@ export function createNotifications(world: World, clock: Clock): Notifications {
         ],
       });
     },
-    cancel(id) {
+    async cancel(id) {
       world.set({ shown: without(world.get().shown, id) });
-      return unschedule(id);
+      await unschedule(id);
     },
     cancelAll: async () => world.set({ shown: [], scheduled: [] }),
     // A tap on one of these opens its link through `world.openLink`.

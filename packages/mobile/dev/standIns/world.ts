@@ -4,7 +4,13 @@
 import type { Language, LatLng, Unsubscribe } from '@softpedal/shared';
 import type { BluetoothState } from '../../src/device/bluetooth';
 import type { LocationPermission } from '../../src/device/location';
+import type {
+  Documents,
+  PickedDocument,
+  ReceivedDocument,
+} from '../../src/device/media';
 import type { LocalNotification } from '../../src/device/notifications';
+import { createMailbox } from '../../src/device/phone/mailbox';
 import type { Tone } from '../../src/device/sound';
 import type { StoreMood } from './billing';
 
@@ -61,6 +67,12 @@ export interface World {
   /** As if the rider had tapped this link in another app. */
   openLink(link: string): void;
   onLink(open: (link: string) => void): Unsubscribe;
+  /** As if the rider had chosen "Open with" on this file in another app. */
+  openFile(file: PickedDocument): void;
+  onFile: Documents['onReceive'];
+  /** As if the system woke the app. Resolves when the app's work is done. */
+  wake(): Promise<void>;
+  onWake(work: () => Promise<void>): void;
 }
 
 const ORDINARY_DAY: WorldState = {
@@ -102,6 +114,8 @@ export function createWorld(start: Partial<WorldState> = {}): World {
   let state = { ...ORDINARY_DAY, ...start };
   const subscribers = new Set<() => void>();
   const linkListeners = new Set<(link: string) => void>();
+  const files = createMailbox<ReceivedDocument>();
+  let wakeWork: (() => Promise<void>) | undefined;
 
   return {
     get: () => state,
@@ -121,5 +135,11 @@ export function createWorld(start: Partial<WorldState> = {}): World {
     },
     openLink: link => linkListeners.forEach(open => open(link)),
     onLink: open => join(linkListeners, open),
+    openFile: file => files.post({ open: async () => file }),
+    onFile: files.listen,
+    wake: async () => wakeWork?.(),
+    onWake(work) {
+      wakeWork = work;
+    },
   };
 }

@@ -96,10 +96,11 @@ function createDevice(
       uses24HourClock: () => true,
     },
     dialogs: { confirm: jest.fn(async () => true) },
-    documents: { pick: jest.fn(async () => null) },
+    documents: { pick: jest.fn(async () => null), onReceive: world.onFile },
     photos: {
       take: jest.fn(async () => photo),
       pick: jest.fn(async () => photo),
+      pickSeveral: jest.fn(async () => [photo]),
     },
     audio: {
       record: jest.fn(async () => ({

@@ -23,6 +23,7 @@ import type {
   Locale,
   Sharing,
 } from './system';
+import type { Waking } from './waking';
 
 export interface Device {
   audio: Audio;
@@ -47,6 +48,7 @@ export interface Device {
   sharing: Sharing;
   sound: Sound;
   storage: Storage;
+  waking: Waking;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapView: ComponentType<MapViewProps>;
   QrScanner: ComponentType<QrScannerProps>;

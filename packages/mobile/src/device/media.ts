@@ -8,11 +8,15 @@ export interface TemporaryFile {
   mimeType: string;
 }
 
-export type PhotoResult = TemporaryFile | 'cancelled' | 'refused';
+export type NoPhoto = 'cancelled' | 'refused';
+export type PhotoResult = TemporaryFile | NoPhoto;
+
+export type PhotoSource = 'take' | 'pick';
 
 export interface Photos {
   take(): Promise<PhotoResult>;
   pick(): Promise<PhotoResult>;
+  pickSeveral(most: number): Promise<TemporaryFile[] | NoPhoto>;
 }
 
 export interface VoiceRecording {
@@ -34,12 +38,21 @@ export interface Audio {
 export interface PickedDocument {
   name: string;
   sizeBytes: number;
+  /** Rejects for a file larger than any that the app imports. */
   readBytes(): Promise<Uint8Array>;
+}
+
+/** A file that another app opened or shared with this one. It can be of any kind. */
+export interface ReceivedDocument {
+  /** Rejects when the other app does not let it be read. */
+  open(): Promise<PickedDocument>;
 }
 
 export interface Documents {
   /** Null when the rider dismisses the picker. */
   pick(): Promise<PickedDocument | null>;
+  /** A file that came while nobody listened goes to the next listener, once. */
+  onReceive(onDocument: (received: ReceivedDocument) => void): Unsubscribe;
 }
 
 /** The scanner fills its parent and asks for the camera when it mounts. */

@@ -22,8 +22,8 @@ export interface Notifications {
   show(notification: LocalNotification): Promise<void>;
   /** Reaches a closed app too, perhaps a little late. Ignores a past time. */
   schedule(notification: LocalNotification, atMs: number): Promise<void>;
-  /** Withdraws a scheduled notification that has not been shown yet. */
-  unschedule(id: string): Promise<void>;
+  /** Withdraws a scheduled notification. Says whether it had yet to be shown. */
+  unschedule(id: string): Promise<boolean>;
   /** Removes one, whether shown or scheduled. */
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;

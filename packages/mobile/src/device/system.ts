@@ -17,13 +17,13 @@ export interface Dialogs {
 export interface Display {
   /** Reports whether the app is on screen, at once and on each change. */
   watchVisible(onChange: (visible: boolean) => void): Unsubscribe;
+  /** The screen stays on until every caller has let go. */
   keepAwake(): Unsubscribe;
   vibrate(): void;
 }
 
 export interface Links {
-  /** The link that launched the app. */
-  launchLink(): Promise<string | null>;
+  /** The first listener also gets the link that launched the app. */
   onLink(open: (link: string) => void): Unsubscribe;
   openWebPage(url: string): Promise<void>;
   openAppSettings(): Promise<void>;

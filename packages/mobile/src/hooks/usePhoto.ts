@@ -2,12 +2,12 @@
 
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../context/RuntimeContext';
-import type { Photos, TemporaryFile } from '../device/media';
+import type { PhotoSource, TemporaryFile } from '../device/media';
 import { useOfferSettings } from './useOfferSettings';
 import { useToast } from './useToast';
 
 export function usePhoto(): (
-  source: keyof Photos
+  source: PhotoSource
 ) => Promise<TemporaryFile | null> {
   const { t } = useTranslation();
   const { photos } = useDevice();

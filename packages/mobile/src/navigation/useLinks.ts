@@ -22,7 +22,6 @@ export function useLinks(
       const destination = link && destinationOf(link, network.serverUrl);
       if (destination) setWaiting(destination);
     }
-    links.launchLink().then(open);
     notifications.launchLink().then(open);
     const stops = [links.onLink(open), notifications.onTap(open)];
     return () => stops.forEach(stop => stop());

@@ -15,7 +15,7 @@ import { dialogs } from './dialogs';
 import { files, saveToDownloads } from './files';
 import LeafletMap from './LeafletMap';
 import { passkeys } from './passkeys';
-import { createPhotos, documents } from './pickers';
+import { createPhotos, pickDocument } from './pickers';
 import { createQrScanner } from './QrScanner';
 import { aloud } from './sound';
 
@@ -27,7 +27,6 @@ export function createBrowserDevice(world: World, clock: Clock): Device {
   return {
     ...standIns,
     dialogs,
-    documents,
     files,
     passkeys,
     DateTimeInput,
@@ -35,6 +34,7 @@ export function createBrowserDevice(world: World, clock: Clock): Device {
     QrScanner: createQrScanner(world),
     audio: createAudio(world, clock),
     log: createLog(files, clock, console.warn),
+    documents: { pick: pickDocument, onReceive: world.onFile },
     photos: createPhotos(world),
     sound: aloud(standIns.sound),
     network: withAirplaneMode(world, {

@@ -1,8 +1,8 @@
 // A camera that paints a landscape, and the browser's file picker.
 
 import type {
-  Documents,
   Photos,
+  PickedDocument,
   TemporaryFile,
 } from '../../../src/device/media';
 import type { World } from '../../standIns/world';
@@ -11,14 +11,15 @@ export function temporaryFile(blob: Blob): TemporaryFile {
   return { uri: URL.createObjectURL(blob), mimeType: blob.type };
 }
 
-function chooseFile(accept: string): Promise<File | undefined> {
+function chooseFiles(accept: string, multiple = false): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept,
+    multiple,
   });
   return new Promise(resolve => {
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 }
@@ -49,20 +50,23 @@ export function createPhotos(world: World): Photos {
         ? temporaryFile(await paintLandscape())
         : 'refused',
     async pick() {
-      const file = await chooseFile('image/*');
+      const [file] = await chooseFiles('image/*');
       return file ? temporaryFile(file) : 'cancelled';
+    },
+    async pickSeveral(most) {
+      const files = await chooseFiles('image/*', true);
+      if (files.length === 0) return 'cancelled';
+      return files.slice(0, most).map(temporaryFile);
     },
   };
 }
 
-export const documents: Documents = {
-  async pick() {
-    const file = await chooseFile('');
-    if (!file) return null;
-    return {
-      name: file.name,
-      sizeBytes: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    };
-  },
-};
+export async function pickDocument(): Promise<PickedDocument | null> {
+  const [file] = await chooseFiles('');
+  if (!file) return null;
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}

@@ -2,6 +2,7 @@
 
 import { useSyncExternalStore, type ReactElement } from 'react';
 import type { World } from '../../standIns/world';
+import { pickDocument } from '../device/pickers';
 
 const NEWEST = -3;
 
@@ -11,6 +12,12 @@ interface OutputsProps {
 
 export default function Outputs({ world }: OutputsProps): ReactElement {
   const { shown, handovers } = useSyncExternalStore(world.subscribe, world.get);
+
+  async function openFile(): Promise<void> {
+    const file = await pickDocument();
+    if (file) world.openFile(file);
+  }
+
   return (
     <section>
       <h2>Notifications and other apps</h2>
@@ -27,6 +34,7 @@ export default function Outputs({ world }: OutputsProps): ReactElement {
       <button onClick={() => world.openLink(prompt('Link') ?? '')}>
         Open a link in the app
       </button>
+      <button onClick={openFile}>Open a file in the app</button>
     </section>
   );
 }

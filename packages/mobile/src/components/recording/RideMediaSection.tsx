@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
-import type { Photos } from '../../device/media';
+import type { PhotoSource } from '../../device/media';
 import { hasFailed, type RideMedia } from '../../hooks/recording/useRideMedia';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePhoto } from '../../hooks/usePhoto';
@@ -41,7 +41,7 @@ export default function RideMediaSection({
   const isOffline = useAppSelector(selectIsOffline);
   const [isAdding, setIsAdding] = useState(false);
 
-  async function addPhoto(source: keyof Photos): Promise<void> {
+  async function addPhoto(source: PhotoSource): Promise<void> {
     const photo = await getPhoto(source);
     if (photo) attempt(queueMedia(runtime, photo, { kind: 'photo', rideId }));
   }

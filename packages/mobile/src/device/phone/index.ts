@@ -5,9 +5,10 @@ import { createLog } from '../log';
 import { bluetooth } from './bluetooth';
 import { clock } from './clock';
 import DateTimeInput from './DateTimeInput';
-import { documents } from './documents';
+import { createDocuments } from './documents';
 import { files } from './files';
-import { links } from './links';
+import { watchIncoming } from './incoming';
+import { createLinks } from './links';
 import { createLocation } from './location';
 import GoogleMap from './map/GoogleMap';
 import { createNetwork } from './network';
@@ -23,19 +24,19 @@ import { createVoiceNotes } from './sound/voiceNotes';
 import { createStorage, keychain } from './storage';
 import { dialogs, display, locale } from './system';
 import { noPushVendor, noStore } from './vendors';
+import { createWaking } from './waking';
 
 export function createPhone(serverUrl: string): Device {
   const log = createLog(files, clock);
+  const incoming = watchIncoming(log);
   const speaker = createSpeaker(log.errorIn('play a sound'));
   return {
     bluetooth,
     clock,
     dialogs,
     display,
-    documents,
     files,
     keychain,
-    links,
     locale,
     log,
     passkeys,
@@ -44,12 +45,15 @@ export function createPhone(serverUrl: string): Device {
     audio: createVoiceNotes(speaker),
     billing: noStore,
     push: noPushVendor,
+    documents: createDocuments(incoming.files),
+    links: createLinks(incoming.links),
     location: createLocation(),
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     rideService: createRideService(),
     sound: createAnnouncements(speaker),
     storage: createStorage(),
+    waking: createWaking(log),
     DateTimeInput,
     MapView: GoogleMap,
     QrScanner,

@@ -3,16 +3,11 @@
 import { dialledNumber } from '@softpedal/shared';
 import { Linking } from 'react-native';
 import type { Links } from '../system';
+import type { Mailbox } from './mailbox';
 import { isAndroid } from './permissions';
 
-export const links: Links = {
-  launchLink: async () => (await Linking.getInitialURL()) ?? null,
-  onLink(open) {
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      open(url)
-    );
-    return () => subscription.remove();
-  },
+export const createLinks = (incoming: Mailbox<string>): Links => ({
+  onLink: incoming.listen,
   openWebPage: url => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
   openMaps({ lat, lng }, label) {
@@ -35,4 +30,4 @@ export const links: Links = {
         : `sms:/open?addresses=${numbers}&body=${body}`
     );
   },
-};
+});

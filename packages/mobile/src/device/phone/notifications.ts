@@ -19,6 +19,7 @@ import type {
   Notifications,
 } from '../notifications';
 import { toneFileName } from '../sound';
+import { createMailbox } from './mailbox';
 import { isAndroid } from './permissions';
 
 // Android fixes a channel's sound for good, so another sound needs another id.
@@ -81,15 +82,12 @@ function allows({ authorizationStatus }: NotificationSettings): boolean {
 }
 
 export function createNotifications(): Notifications {
-  const tapListeners = new Set<(link: string) => void>();
   // With scenes, iOS reports a launching tap only as an event, perhaps before any screen.
-  let unheardLink: string | null = null;
+  const tappedLinks = createMailbox<string>();
 
   async function hear({ type, detail }: Event): Promise<void> {
     const link = type === EventType.PRESS && linkIn(detail.notification);
-    if (!link) return;
-    if (tapListeners.size === 0) unheardLink = link;
-    tapListeners.forEach(open => open(link));
+    if (link) tappedLinks.post(link);
   }
   notifee.onForegroundEvent(hear);
   notifee.onBackgroundEvent(hear);
@@ -120,18 +118,15 @@ export function createNotifications(): Notifications {
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     },
-    unschedule: id => notifee.cancelTriggerNotification(id),
+    async unschedule(id) {
+      const waitingIds = await notifee.getTriggerNotificationIds();
+      await notifee.cancelTriggerNotification(id);
+      return waitingIds.includes(id);
+    },
     cancel: id => notifee.cancelNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     launchLink: async () =>
       linkIn((await notifee.getInitialNotification())?.notification),
-    onTap(open) {
-      tapListeners.add(open);
-      if (unheardLink) open(unheardLink);
-      unheardLink = null;
-      return () => {
-        tapListeners.delete(open);
-      };
-    },
+    onTap: tappedLinks.listen,
   };
 }

@@ -6,7 +6,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import type { PhotoResult, Photos } from '../media';
+import type { NoPhoto, PhotoResult, Photos, TemporaryFile } from '../media';
 import { mayUse } from './permissions';
 
 // A size and a quality together make the picker re-encode, which turns HEIC into JPEG.
@@ -18,23 +18,35 @@ const OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-function toResult({
+function toFiles({
   didCancel,
   errorCode,
   errorMessage,
-  assets,
-}: ImagePickerResponse): PhotoResult {
+  assets = [],
+}: ImagePickerResponse): [TemporaryFile, ...TemporaryFile[]] | NoPhoto {
   if (didCancel) return 'cancelled';
   if (errorCode === 'permission') return 'refused';
-  const photo = assets?.[0];
-  if (!photo?.uri) throw new Error(errorMessage ?? errorCode);
-  return { uri: photo.uri, mimeType: photo.type ?? 'image/jpeg' };
+  const [first, ...others] = assets.flatMap(({ uri, type }) =>
+    uri ? { uri, mimeType: type ?? 'image/jpeg' } : []
+  );
+  if (!first) throw new Error(errorMessage ?? errorCode);
+  return [first, ...others];
+}
+
+function toFile(response: ImagePickerResponse): PhotoResult {
+  const files = toFiles(response);
+  return typeof files === 'string' ? files : files[0];
 }
 
 export const photos: Photos = {
   take: async () =>
-    (await mayUse('camera'))
-      ? toResult(await launchCamera(OPTIONS))
-      : 'refused',
-  pick: async () => toResult(await launchImageLibrary(OPTIONS)),
+    (await mayUse('camera')) ? toFile(await launchCamera(OPTIONS)) : 'refused',
+  pick: async () => toFile(await launchImageLibrary(OPTIONS)),
+  async pickSeveral(most) {
+    const files = toFiles(
+      await launchImageLibrary({ ...OPTIONS, selectionLimit: most })
+    );
+    // Android's older picker ignores the limit.
+    return typeof files === 'string' ? files : files.slice(0, most);
+  },
 };

@@ -12,6 +12,7 @@ import {
   uses24HourClock,
   usesMetricSystem,
 } from 'react-native-localize';
+import { countHolds } from '../holds';
 import type { Dialogs, Display, Locale } from '../system';
 
 export const dialogs: Dialogs = {
@@ -46,10 +47,9 @@ export const display: Display = {
     onChange(wasVisible);
     return () => subscription.remove();
   },
-  keepAwake() {
-    activateKeepAwake();
-    return deactivateKeepAwake;
-  },
+  keepAwake: countHolds(isOn =>
+    isOn ? activateKeepAwake() : deactivateKeepAwake()
+  ),
   vibrate: () => Vibration.vibrate(),
 };
 

@@ -22,7 +22,7 @@ import {
 
 const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   sos: 'sos',
-  sosCleared: 'sos',
+  sosCleared: 'ride',
   rideReminder: 'ride',
   rideChanged: 'ride',
   rideCancelled: 'ride',
@@ -48,8 +48,11 @@ export function showArrivals({ device, http, listen, store }: Core): void {
   async function showOnce(payload: PushPayload): Promise<void> {
     const { id, kind, title, body, link, channelId } = payload;
     const { takenIds, reminderIds } = selectNotifications(store.getState());
-    if (takenIds.includes(id) || reminderIds.includes(id)) return;
+    if (takenIds.includes(id)) return;
     store.dispatch(notificationTaken(id));
+    // Android can show the phone's own copy of a reminder an hour late.
+    if (reminderIds.includes(id) && !(await notifications.unschedule(id)))
+      return;
     if (channelId === selectViewedChannelId(store.getState())) return;
     if (channelId) shownMessageIds.set(channelId, id);
     await notifications.show({

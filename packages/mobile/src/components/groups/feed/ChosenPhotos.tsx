@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import type { Photos, TemporaryFile } from '../../../device/media';
+import type { PhotoSource, TemporaryFile } from '../../../device/media';
 import { usePhoto } from '../../../hooks/usePhoto';
 import { radius, spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
@@ -32,7 +32,7 @@ export default function ChosenPhotos({
   const getPhoto = usePhoto();
   const isFull = photos.length >= MAX_POST_PHOTOS;
 
-  async function add(source: keyof Photos): Promise<void> {
+  async function add(source: PhotoSource): Promise<void> {
     const photo = await getPhoto(source);
     if (photo) onChange(earlier => [...earlier, photo]);
   }

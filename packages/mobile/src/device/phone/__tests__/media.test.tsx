@@ -34,3 +34,11 @@ test('closing the photo library is no error', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
   expect(await photos.pick()).toBe('cancelled');
 });
+
+test('several photos are picked at once, up to the limit', async () => {
+  const uris = ['file:///a.jpg', 'file:///b.jpg', 'file:///c.jpg'];
+  launchImageLibrary.mockResolvedValue({ assets: uris.map(uri => ({ uri })) });
+  const picked = await photos.pickSeveral(2);
+  expect(launchImageLibrary.mock.lastCall[0].selectionLimit).toBe(2);
+  expect(picked.map(({ uri }) => uri)).toEqual(uris.slice(0, 2));
+});

@@ -46,6 +46,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   downloadFile: jest.fn(),
   exists: async path => mockDisk.has(path) || mockFilesIn(path).length > 0,
   readDir: async path => mockFilesIn(path),
+  stat: async path => ({ size: mockDisk.get(path).length }),
   readFile: async path => mockDisk.get(path),
   unlink: async path => mockDisk.delete(path),
   writeFile: async (path, text) => mockDisk.set(path, text),
@@ -112,10 +113,19 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   Circle: 'Circle',
 }));
+jest.mock('react-native-background-fetch', () => ({
+  configure: async () => undefined,
+  registerHeadlessTask: jest.fn(),
+}));
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({
+  keepLocalCopy: jest.fn(),
+}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 
 export const PLATFORMS = ['ios', 'android'];
 

@@ -1,10 +1,14 @@
 import { runOn } from './nativeMocks';
+import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Alert, AppState, Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { Passkey } from 'react-native-passkey';
-import { links } from '../links';
+import { createLinks } from '../links';
+import { createMailbox } from '../mailbox';
 import { passkeys } from '../passkeys';
 import { dialogs, display, locale } from '../system';
+
+const links = createLinks(createMailbox());
 
 test.each([
   ['ios', 'sms:/open?addresses=+447700900123&body=Help%20%26%20hurry'],
@@ -38,6 +42,15 @@ test.each([
 ])('a phone set to %s reports the time zone %s', (setting, timeZone) => {
   getTimeZone.mockReturnValueOnce(setting);
   expect(locale.timeZone()).toBe(timeZone);
+});
+
+test('the screen stays on until the last holder lets go', () => {
+  const leaveDashboard = display.keepAwake();
+  const endVoiceNote = display.keepAwake();
+  endVoiceNote();
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  leaveDashboard();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
 test('dismissing a question answers no', async () => {
