@@ -36,6 +36,7 @@ export default function GoogleMap({
         provider={PROVIDER_GOOGLE}
         accessibilityLabel={accessibilityLabel}
         customMapStyle={dark ? mapStyles.dark : mapStyles.light}
+        userInterfaceStyle={dark ? 'dark' : 'light'}
         mapPadding={padding}
         liteMode={!interactive}
         rotateEnabled={false}
