@@ -25,6 +25,7 @@ import { recordingScreens } from './areas/recording';
 import { rideScreens } from './areas/rides';
 import { routeScreens } from './areas/routes';
 import { safetyScreens, screensWithNoAccount } from './areas/safety';
+import { invitationIn } from './links';
 import { Stack } from './stack';
 import Tabs from './Tabs';
 import type { StackParams } from './types';
@@ -44,7 +45,10 @@ export default function Navigation(): ReactElement | null {
   useEffect(() => {
     ready.then(() => setIsRestored(true));
   }, [ready]);
-  useLinks(isMounted ? container : null, isSignedIn && hasProfile);
+  const waiting = useLinks(
+    isMounted ? container : null,
+    isSignedIn && hasProfile
+  );
 
   const theme = useMemo(
     () => ({
@@ -82,7 +86,11 @@ export default function Navigation(): ReactElement | null {
         {!isSignedIn && (
           <>
             <Stack.Screen name="Email" component={EmailScreen} />
-            <Stack.Screen name="Code" component={CodeScreen} />
+            <Stack.Screen name="Code">
+              {props => (
+                <CodeScreen {...props} invitation={invitationIn(waiting)} />
+              )}
+            </Stack.Screen>
           </>
         )}
         {isSignedIn && !hasProfile && (

@@ -33,3 +33,15 @@ export function destinationOf(
       return null;
   }
 }
+
+/** What a server with sign-up by invitation takes as one. */
+export function invitationIn(
+  destination: Destination | null
+): string | undefined {
+  switch (destination?.name) {
+    case 'JoinGroup':
+      return destination.params.inviteCode;
+    default:
+      return undefined;
+  }
+}

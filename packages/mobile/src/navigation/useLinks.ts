@@ -10,10 +10,11 @@ import { useDevice } from '../context/RuntimeContext';
 import { destinationOf, type Destination } from './links';
 import type { StackParams } from './types';
 
+/** Gives the one that is waiting. */
 export function useLinks(
   navigation: NavigationContainerRef<StackParams> | null,
   hasAccount: boolean
-): void {
+): Destination | null {
   const { links, network, notifications } = useDevice();
   const [waiting, setWaiting] = useState<Destination | null>(null);
 
@@ -36,4 +37,6 @@ export function useLinks(
     navigation.dispatch(CommonActions.navigate(name, params, { pop }));
     setWaiting(null);
   }, [hasAccount, navigation, waiting]);
+
+  return waiting;
 }

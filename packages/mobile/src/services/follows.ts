@@ -14,6 +14,7 @@ const LIST_PATHS = {
   following: '/follows',
   followers: '/followers',
   requests: '/followers/requests',
+  restricted: '/followers/restricted',
   blocked: '/blocks',
 } as const;
 
@@ -69,6 +70,13 @@ const followsApi = api.injectEndpoints({
       }),
       invalidatesTags: ['follows'],
     }),
+    liftScope: build.mutation<void, string>({
+      query: userId => ({
+        method: 'DELETE',
+        url: `/followers/${userId}/scope`,
+      }),
+      invalidatesTags: ['follows'],
+    }),
     /** Also declines a request. */
     removeFollower: build.mutation<void, string>({
       query: userId => ({ method: 'DELETE', url: `/followers/${userId}` }),
@@ -89,6 +97,7 @@ export const {
   useChangeScopeMutation,
   useFollowMutation,
   useGetRiderQuery,
+  useLiftScopeMutation,
   useListRidersInfiniteQuery,
   useRemoveFollowerMutation,
   useSetBlockedMutation,

@@ -76,6 +76,9 @@ const serverSchema = storageSchema.extend({
   MAIL_FROM: z.string('the address that mail is sent from').includes('@'),
   TOKEN_SECRET: z.string('a random secret of 32 characters or more').min(32),
   SUPPORT_EMAIL: z.email('an e-mail address').optional(),
+  SIGN_UP: z
+    .enum(['open', 'invite-only'], 'open or invite-only')
+    .default('open'),
   TRUSTED_PROXIES: proxies.default(['loopback']),
   APPLE_TEAM_ID: z
     .string()

@@ -19,6 +19,7 @@ import * as jobs from './migrations/012-jobs';
 import * as notices from './migrations/013-notices';
 import * as pastWeeks from './migrations/014-past-weeks';
 import * as replies from './migrations/015-replies';
+import * as operator from './migrations/016-operator';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-notices': notices,
   '014-past-weeks': pastWeeks,
   '015-replies': replies,
+  '016-operator': operator,
 };
 
 export async function migrate(db: Database): Promise<void> {

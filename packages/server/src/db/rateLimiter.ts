@@ -14,6 +14,8 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one try, and throws a 429 with the retry time past the limit. */
   spend(limit: RateLimit, who: string): Promise<void>;
+  /** Takes back one try that failed through no fault of theirs. */
+  refund(limit: RateLimit, who: string): Promise<void>;
   reset(limit: RateLimit, who: string): Promise<void>;
 }
 
@@ -46,6 +48,9 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
       await counter(limit)
         .consume(keyedHash(secret, who))
         .catch(refuseAsLimited);
+    },
+    async refund(limit, who) {
+      await counter(limit).reward(keyedHash(secret, who));
     },
     async reset(limit, who) {
       await counter(limit).delete(keyedHash(secret, who));

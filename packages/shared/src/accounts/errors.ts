@@ -3,6 +3,8 @@
 export const ACCOUNT_ERRORS = {
   wrong_code: 401,
   wrong_passkey: 401,
+  account_suspended: 403,
+  invitation_needed: 403,
   passkey_not_added: 422,
   too_many_passkeys: 409,
   too_many_sensors: 409,

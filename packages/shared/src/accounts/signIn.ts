@@ -1,7 +1,7 @@
 // Requests and answers of signing in.
 
 import { z } from 'zod';
-import { timeZoneField } from '../common/fields';
+import { textField, timeZoneField } from '../common/fields';
 import { LANGUAGES, type User } from './users';
 
 const emailField = z
@@ -22,10 +22,12 @@ export const codeRequest = z.object({
 });
 export type CodeRequest = z.infer<typeof codeRequest>;
 
-/** The language and time zone are used only if the account is new. */
+/** The language, time zone and invitation are used only if the account is new. */
 export const verifyRequest = codeRequest.extend({
   code: codeField,
   timeZone: timeZoneField.optional(),
+  /** A group's invite code or link, or a ride link, as it was pasted. */
+  invitation: textField(1000).optional(),
 });
 export type VerifyRequest = z.infer<typeof verifyRequest>;
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { idField, nameField } from '../common/fields';
 
 const PHONE_DIGITS = { min: 7, max: 15 } as const;
-const PHONE_SHAPE = /^\(?\+?[\d .()-]{1,40}$/;
+const PHONE_SHAPE = /^\(?\+?[\d ./()-]{1,40}$/;
 
 // A number pasted from an address book brings these along.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;

@@ -15,6 +15,7 @@ import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
 import Row from '../lists/Row';
 import RequestButtons from './RequestButtons';
+import RestrictionNotice from './RestrictionNotice';
 import ScopeSheet from './ScopeSheet';
 
 const WAY_OUT = { requested: 'withdraw', accepted: 'unfollow' } as const;
@@ -37,6 +38,7 @@ export default function RiderRelationship({
   return (
     <>
       {theirFollow === 'requested' && <RequestButtons rider={rider} />}
+      {!isFollower && <RestrictionNotice rider={rider} onLift={actions.lift} />}
       {isFollower && scope && (
         <Row
           glyph={Eye}

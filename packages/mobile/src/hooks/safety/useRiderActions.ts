@@ -5,6 +5,7 @@ import type { RiderProfile } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import {
   useFollowMutation,
+  useLiftScopeMutation,
   useRemoveFollowerMutation,
   useSetBlockedMutation,
   useUnfollowMutation,
@@ -12,7 +13,7 @@ import {
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 
-type AskedFirst = 'unfollow' | 'remove' | 'block' | 'unblock';
+type AskedFirst = 'unfollow' | 'remove' | 'lift' | 'block' | 'unblock';
 
 export type RiderActions = Record<
   AskedFirst | 'follow' | 'withdraw',
@@ -29,6 +30,7 @@ export function useRiderActions({
   const [follow, following] = useFollowMutation();
   const [unfollow, unfollowing] = useUnfollowMutation();
   const [remove] = useRemoveFollowerMutation();
+  const [lift] = useLiftScopeMutation();
   const [setBlocked] = useSetBlockedMutation();
 
   function askFirst(
@@ -51,6 +53,7 @@ export function useRiderActions({
     withdraw: () => attempt(unfollow(userId).unwrap()),
     unfollow: askFirst('unfollow', () => unfollow(userId)),
     remove: askFirst('remove', () => remove(userId)),
+    lift: askFirst('lift', () => lift(userId)),
     block: askFirst('block', () => setBlocked({ userId, blocked: true })),
     unblock: askFirst('unblock', () => setBlocked({ userId, blocked: false })),
   };

@@ -16,6 +16,10 @@ export const errors: German['errors'] = {
   unavailable:
     'Der Server ist gerade nicht verfügbar. Versuch es gleich noch einmal.',
   wrong_code: 'Der Code ist falsch oder abgelaufen.',
+  account_suspended:
+    'Dieses Konto ist gesperrt. Bei Fragen schreib an {{supportEmail}}.',
+  invitation_needed:
+    'Wer neu ist, braucht hier eine Einladung. Bitte jemanden aus deiner Gruppe darum.',
   wrong_passkey:
     'Der Passkey wurde nicht akzeptiert. Melde dich per E-Mail an.',
   passkey_not_added:

@@ -37,6 +37,10 @@ export const safety: German['safety'] = {
       'Prüfe die Schreibweise oder lass dir den Link zum Profil schicken.',
   },
   rider: {
+    lift: 'Aufheben',
+    liftTitle: 'Einschränkung für {{name}} aufheben?',
+    liftMessage:
+      'Auf gemeinsamen Fahrten sieht die Person dann so viel von dir wie alle anderen.',
     follow: 'Folgen',
     followBack: 'Auch folgen',
     unfollow: 'Entfolgen',
@@ -66,6 +70,13 @@ export const safety: German['safety'] = {
     unblockMessage:
       'Die Person kann dich auf gemeinsamen Fahrten wieder sehen.',
     report: 'Melden',
+  },
+  restricted: {
+    title: 'Frühere Follower, die weniger sehen',
+    location:
+      '{{name}} folgt dir nicht mehr und sieht deinen Standort weiterhin nicht.',
+    speed:
+      '{{name}} folgt dir nicht mehr und sieht dein Tempo weiterhin nicht.',
   },
   scope: {
     title: 'Was {{name}} sehen kann',

@@ -20,6 +20,11 @@ export const signIn: German['signIn'] = {
   codeSentTo:
     'Wir haben einen sechsstelligen Code an {{email}} geschickt. Er gilt zehn Minuten.',
   code: 'Code',
+  invitation: 'Einladung',
+  invitationHint:
+    'Der Code oder Link einer Gruppe oder der Link zu einer Fahrt.',
+  signedInAs: 'Angemeldet als {{email}}',
+  notMe: 'Anderes Konto verwenden',
   signIn: 'Anmelden',
   sendAgain: 'Neuen Code senden',
   sentAgain: 'Ein neuer Code ist unterwegs.',

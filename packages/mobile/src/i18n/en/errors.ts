@@ -13,6 +13,10 @@ export const errors = {
   unavailable: 'The server is not available right now. Try again shortly.',
 
   wrong_code: 'That code is wrong or has expired.',
+  account_suspended:
+    'This account is suspended. To ask about it, write to {{supportEmail}}.',
+  invitation_needed:
+    'New riders need an invitation here. Ask someone in your group for one.',
   wrong_passkey: 'That passkey was not accepted. Sign in by e-mail instead.',
   passkey_not_added: 'The passkey could not be added. Try again.',
   too_many_passkeys: 'Remove a passkey before you add another.',

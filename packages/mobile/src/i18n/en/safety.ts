@@ -33,6 +33,10 @@ export const safety = {
     noneHint: 'Check the spelling, or ask them for the link to their profile.',
   },
   rider: {
+    lift: 'Lift',
+    liftTitle: 'Lift the limit on {{name}}?',
+    liftMessage:
+      'On a ride together, they will see as much of you as any other rider does.',
     follow: 'Follow',
     followBack: 'Follow back',
     unfollow: 'Unfollow',
@@ -61,6 +65,12 @@ export const safety = {
     unblockTitle: 'Unblock {{name}}?',
     unblockMessage: 'They may see you again on rides that you both join.',
     report: 'Report',
+  },
+  restricted: {
+    title: 'Former followers who see less',
+    location:
+      '{{name}} no longer follows you, and still cannot see your location.',
+    speed: '{{name}} no longer follows you, and still cannot see your speed.',
   },
   scope: {
     title: 'What {{name}} can see',

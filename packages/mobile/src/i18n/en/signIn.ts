@@ -17,6 +17,10 @@ export const signIn = {
   codeSentTo:
     'We sent a six-digit code to {{email}}. It works for ten minutes.',
   code: 'Code',
+  invitation: 'Invitation',
+  invitationHint: 'A group’s invite code or link, or the link to a ride.',
+  signedInAs: 'Signed in as {{email}}',
+  notMe: 'Use another account',
   signIn: 'Sign in',
   sendAgain: 'Send a new code',
   sentAgain: 'A new code is on its way.',

@@ -14,6 +14,10 @@ export const errors: Spanish['errors'] = {
   server_error: 'El servidor ha tenido un problema. Inténtalo de nuevo.',
   unavailable: 'El servidor no está disponible. Inténtalo en un momento.',
   wrong_code: 'Ese código es incorrecto o ha caducado.',
+  account_suspended:
+    'Esta cuenta está suspendida. Para saber más, escribe a {{supportEmail}}.',
+  invitation_needed:
+    'Aquí hace falta una invitación para registrarse. Pídesela a alguien de tu grupo.',
   wrong_passkey:
     'No se ha aceptado esa llave de acceso. Inicia sesión por correo.',
   passkey_not_added:

@@ -35,6 +35,10 @@ export const safety: Spanish['safety'] = {
     noneHint: 'Revisa cómo lo has escrito, o pídele el enlace de su perfil.',
   },
   rider: {
+    lift: 'Quitar',
+    liftTitle: '¿Quitar el límite a {{name}}?',
+    liftMessage:
+      'Cuando vayáis en la misma salida, verá de ti lo mismo que los demás.',
     follow: 'Seguir',
     followBack: 'Seguir también',
     unfollow: 'Dejar de seguir',
@@ -65,6 +69,11 @@ export const safety: Spanish['safety'] = {
     unblockMessage:
       'Podrá volver a verte en las salidas en las que coincidáis.',
     report: 'Denunciar',
+  },
+  restricted: {
+    title: 'Antiguos seguidores que ven menos',
+    location: '{{name}} ya no te sigue y continúa sin ver tu ubicación.',
+    speed: '{{name}} ya no te sigue y continúa sin ver tu velocidad.',
   },
   scope: {
     title: 'Qué puede ver {{name}}',

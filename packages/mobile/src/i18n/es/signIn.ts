@@ -19,6 +19,10 @@ export const signIn: Spanish['signIn'] = {
   codeSentTo:
     'Hemos enviado un código de seis dígitos a {{email}}. Vale durante diez minutos.',
   code: 'Código',
+  invitation: 'Invitación',
+  invitationHint: 'El código o enlace de un grupo, o el enlace de una salida.',
+  signedInAs: 'Sesión iniciada como {{email}}',
+  notMe: 'Usar otra cuenta',
   signIn: 'Iniciar sesión',
   sendAgain: 'Enviar otro código',
   sentAgain: 'Hay un código nuevo en camino.',

@@ -14,6 +14,10 @@ export const errors: French['errors'] = {
   server_error: 'Le serveur a rencontré un problème. Réessayez.',
   unavailable: 'Le serveur est indisponible. Réessayez dans un instant.',
   wrong_code: 'Ce code est incorrect ou a expiré.',
+  account_suspended:
+    'Ce compte est suspendu. Pour en savoir plus, écrivez à {{supportEmail}}.',
+  invitation_needed:
+    'Ici, il faut une invitation pour s’inscrire. Demandez-en une à un membre de votre groupe.',
   wrong_passkey: 'Cette clé d’accès a été refusée. Connectez-vous par e-mail.',
   passkey_not_added: 'Impossible d’ajouter la clé d’accès. Réessayez.',
   too_many_passkeys: 'Retirez une clé d’accès avant d’en ajouter une autre.',

@@ -35,6 +35,10 @@ export const safety: French['safety'] = {
     noneHint: 'Vérifiez l’orthographe, ou demandez-lui le lien de son profil.',
   },
   rider: {
+    lift: 'Lever',
+    liftTitle: 'Lever la restriction de {{name}}\u00a0?',
+    liftMessage:
+      'Pendant une sortie commune, cette personne verra de vous la même chose que les autres.',
     follow: 'Suivre',
     followBack: 'Suivre aussi',
     unfollow: 'Ne plus suivre',
@@ -65,6 +69,12 @@ export const safety: French['safety'] = {
     unblockMessage:
       'Cette personne pourra de nouveau vous voir lors de vos sorties communes.',
     report: 'Signaler',
+  },
+  restricted: {
+    title: 'Anciens abonnés qui en voient moins',
+    location:
+      '{{name}} ne vous suit plus et ne voit toujours pas votre position.',
+    speed: '{{name}} ne vous suit plus et ne voit toujours pas votre vitesse.',
   },
   scope: {
     title: 'Ce que {{name}} peut voir',

@@ -19,6 +19,10 @@ export const signIn: French['signIn'] = {
   codeSentTo:
     'Nous avons envoyé un code à six chiffres à {{email}}. Il est valable dix minutes.',
   code: 'Code',
+  invitation: 'Invitation',
+  invitationHint: 'Le code ou le lien d’un groupe, ou le lien d’une sortie.',
+  signedInAs: 'Compte\u00a0: {{email}}',
+  notMe: 'Utiliser un autre compte',
   signIn: 'Se connecter',
   sendAgain: 'Envoyer un nouveau code',
   sentAgain: 'Un nouveau code est en route.',

@@ -15,6 +15,10 @@ export const errors: Dutch['errors'] = {
   server_error: 'De server had een probleem. Probeer het opnieuw.',
   unavailable: 'De server is nu niet beschikbaar. Probeer het zo opnieuw.',
   wrong_code: 'Die code is onjuist of verlopen.',
+  account_suspended:
+    'Dit account is geschorst. Mail met vragen naar {{supportEmail}}.',
+  invitation_needed:
+    'Nieuwe fietsers hebben hier een uitnodiging nodig. Vraag iemand uit je groep erom.',
   wrong_passkey: 'Die passkey is niet geaccepteerd. Log in via e-mail.',
   passkey_not_added:
     'De passkey kon niet worden toegevoegd. Probeer het opnieuw.',

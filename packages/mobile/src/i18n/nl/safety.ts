@@ -35,6 +35,10 @@ export const safety: Dutch['safety'] = {
     noneHint: 'Controleer de spelling, of vraag om de link naar het profiel.',
   },
   rider: {
+    lift: 'Opheffen',
+    liftTitle: 'Beperking voor {{name}} opheffen?',
+    liftMessage:
+      'Op een gezamenlijke rit ziet deze fietser dan evenveel van je als de anderen.',
     follow: 'Volgen',
     followBack: 'Terugvolgen',
     unfollow: 'Ontvolgen',
@@ -64,6 +68,11 @@ export const safety: Dutch['safety'] = {
     unblockMessage:
       'Deze fietser kan je weer zien op ritten waar jullie allebei aan meedoen.',
     report: 'Melden',
+  },
+  restricted: {
+    title: 'Oud-volgers die minder zien',
+    location: '{{name}} volgt je niet meer en ziet je locatie nog steeds niet.',
+    speed: '{{name}} volgt je niet meer en ziet je snelheid nog steeds niet.',
   },
   scope: {
     title: 'Wat {{name}} kan zien',

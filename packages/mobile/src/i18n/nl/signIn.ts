@@ -19,6 +19,10 @@ export const signIn: Dutch['signIn'] = {
   codeSentTo:
     'We hebben een code van zes cijfers naar {{email}} gestuurd. Die is tien minuten geldig.',
   code: 'Code',
+  invitation: 'Uitnodiging',
+  invitationHint: 'De code of link van een groep, of de link naar een rit.',
+  signedInAs: 'Ingelogd als {{email}}',
+  notMe: 'Ander account gebruiken',
   signIn: 'Inloggen',
   sendAgain: 'Nieuwe code sturen',
   sentAgain: 'Er is een nieuwe code onderweg.',

@@ -14,6 +14,7 @@ import Segmented from '../../components/controls/Segmented';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import FollowRequests from '../../components/safety/FollowRequests';
+import RestrictedRiders from '../../components/safety/RestrictedRiders';
 import RiderHeading from '../../components/safety/RiderHeading';
 import RiderRow from '../../components/safety/RiderRow';
 import EmptyState from '../../components/states/EmptyState';
@@ -60,6 +61,7 @@ export default function ProfileScreen(): ReactElement {
         />
       </View>
       <FollowRequests />
+      <RestrictedRiders />
       <Segmented
         options={LISTS.map(value => ({
           value,

@@ -1,8 +1,9 @@
 // Takes the code from the e-mail, and signs the rider in at its sixth digit.
+// It asks for an invitation only if the server turns a newcomer away.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { verifyRequest } from '@softpedal/shared';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/basics/AppText';
@@ -11,6 +12,7 @@ import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
 import FailureNotice from '../../components/states/FailureNotice';
 import { useRuntime } from '../../context/RuntimeContext';
+import { toFailure, type FailureCode } from '../../helpers/failure';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,24 +22,43 @@ import {
   useVerifyCodeMutation,
 } from '../../services/signIn';
 
+const NOT_INVITED: FailureCode[] = [
+  'invitation_needed',
+  'invite_unknown',
+  'invite_expired',
+];
+
+interface CodeScreenProps extends ScreenProps<'Code'> {
+  /** The invite or ride link that brought the rider here. */
+  invitation?: string;
+}
+
 export default function CodeScreen({
   route: { params },
-}: ScreenProps<'Code'>): ReactElement {
+  invitation,
+}: CodeScreenProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const attempt = useAttempt();
   const toast = useToast();
   const [sendCode, sending] = useSendCodeMutation();
   const [verifyCode, verifying] = useVerifyCodeMutation();
-  const { control, handleSubmit, formState, reset, watch } = useForm({
+  const [asksForInvitation, setAsksForInvitation] = useState(false);
+  const { control, handleSubmit, formState, resetField, watch } = useForm({
     resolver: zodResolver(verifyRequest),
-    defaultValues: { ...params, code: '' },
+    defaultValues: { ...params, code: '', invitation: '' },
   });
 
   const submit = handleSubmit(async request => {
     const timeZone = runtime.device.locale.timeZone();
-    const { data } = await verifyCode({ ...request, timeZone });
+    const { data, error } = await verifyCode({
+      ...request,
+      timeZone,
+      invitation: request.invitation || invitation,
+    });
     if (data) await attempt(enterAccount(runtime, data));
+    else if (NOT_INVITED.includes(toFailure(error).code))
+      setAsksForInvitation(true);
   });
 
   const wholeCode = verifyRequest.shape.code.safeParse(watch('code')).data;
@@ -48,7 +69,7 @@ export default function CodeScreen({
 
   async function sendAgain(): Promise<void> {
     if (!(await attempt(sendCode(params).unwrap()))) return;
-    reset();
+    resetField('code');
     verifying.reset();
     toast(t('signIn.sentAgain'));
   }
@@ -68,6 +89,18 @@ export default function CodeScreen({
         onSubmitEditing={() => submit()}
       />
       <FailureNotice error={verifying.error} onRetry={submit} />
+      {asksForInvitation && (
+        <FormField
+          control={control}
+          name="invitation"
+          label={t('signIn.invitation')}
+          hint={t('signIn.invitationHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          onSubmitEditing={() => submit()}
+        />
+      )}
       <Button
         label={t('signIn.signIn')}
         busy={formState.isSubmitting}

@@ -5,6 +5,7 @@ import { UNITS, userChanges } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import ProfilePhoto from '../../components/account/ProfilePhoto';
 import AppText from '../../components/basics/AppText';
@@ -14,6 +15,8 @@ import Segmented from '../../components/controls/Segmented';
 import Screen from '../../components/layout/Screen';
 import FieldGroup from '../../components/rides/editor/FieldGroup';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useMe } from '../../hooks/useMe';
 import { changeProfile } from '../../outbox/accountChanges';
 
 const profileForm = userChanges
@@ -23,6 +26,8 @@ const profileForm = userChanges
 export default function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { device, outbox } = useRuntime();
+  const { email } = useMe();
+  const { signOut, isBusy } = useSignOut();
   const phoneUnits = device.locale.usesMetric() ? 'km' : 'mi';
   const { control, handleSubmit, setValue, watch } = useForm<
     z.infer<typeof profileForm>
@@ -53,6 +58,17 @@ export default function ProfileSetupScreen(): ReactElement {
           onChange={units => setValue('units', units)}
         />
       </FieldGroup>
+      <View>
+        <AppText variant="small" color="quiet" centered>
+          {t('signIn.signedInAs', { email })}
+        </AppText>
+        <Button
+          look="text"
+          label={t('signIn.notMe')}
+          busy={isBusy}
+          onPress={signOut}
+        />
+      </View>
     </Screen>
   );
 }

@@ -91,6 +91,7 @@ function fieldsByRoute(me, other) {
     'get /channels/:id/messages': page,
     'get /followers': search,
     'get /followers/requests': search,
+    'get /followers/restricted': search,
     'get /follows': search,
     'get /friends': search,
     'get /groups': { ...search, scope: 'discover' },

@@ -23,6 +23,7 @@ export interface AccountTables {
     timeZone: Generated<string>;
     tier: Generated<Tier>;
     weeklyGoalKm: Generated<number>;
+    suspended: Generated<boolean>;
     createdAt: Generated<Date>;
   };
   settings: {
@@ -33,7 +34,15 @@ export interface AccountTables {
     alerts: OptionalJson<Partial<Alerts>>;
     updatedAt: Generated<Date>;
   };
-  signInCodes: { email: string; codeHash: string; expiresAt: Date };
+  signInCodes: {
+    email: string;
+    /** Of the IP address that asked for it. */
+    networkHash: string;
+    codeHash: string;
+    expiresAt: Date;
+  };
+  /** Those whom the operator lets sign up, until they have. */
+  invitedAddresses: { email: string };
   sessions: {
     id: Generated<string>;
     userId: string;

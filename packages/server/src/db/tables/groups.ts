@@ -65,12 +65,14 @@ export interface GroupTables {
     reporterId: string | null;
     kind: ReportKind;
     targetId: string;
-    authorId: string;
+    /** Null for a ride or a route that has outlived its maker's account. */
+    authorId: string | null;
     /** A copy, in case the author deletes or changes what was reported. */
     quotedText: string;
     mediaIds: string[];
     reason: ReportReason;
     note: string;
+    mailed: Generated<boolean>;
     createdAt: Date;
   };
 }

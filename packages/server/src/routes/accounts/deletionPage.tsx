@@ -13,7 +13,12 @@ import { ApiError } from '../../helpers/errors';
 import DeletionPage, { type DeletionStep } from '../../pages/DeletionPage';
 import { pageLanguage, sendPage } from '../../pages/sendPage';
 import { deleteAccount } from '../../services/accounts/deletion';
-import { sendCode, signInWithCode } from '../../services/accounts/signInCodes';
+import {
+  checkCode,
+  redeemCode,
+  sendCode,
+} from '../../services/accounts/signInCodes';
+import { findUserId } from '../../services/accounts/users';
 
 type Problem = DeletionStep['problem'];
 
@@ -51,15 +56,16 @@ async function takeEmail(
 
 async function takeCode(
   context: Context,
+  { ip = '' }: Request,
   email: string,
   code: string
 ): Promise<DeletionStep> {
   try {
-    const { user } = await signInWithCode(
-      context,
-      verifyRequest.parse({ email, code })
-    );
-    await deleteAccount(context, user.id);
+    const guess = verifyRequest.parse({ email, code });
+    await checkCode(context, guess, ip);
+    await redeemCode(context, guess.email, ip);
+    const userId = await findUserId(context, guess.email);
+    if (userId) await deleteAccount(context, userId);
     return { stage: 'deleted', email };
   } catch (error) {
     return { stage: 'askCode', email, problem: problemIn(error, 'code') };
@@ -77,7 +83,7 @@ export function deletionPageRoutes(context: Context): Router {
   router.post(path, urlencoded(), async (request, response) => {
     const { email, code } = typedForm.parse(request.body);
     const step = code
-      ? await takeCode(context, email, code)
+      ? await takeCode(context, request, email, code)
       : await takeEmail(context, request, email);
     sendPage(context, response, <DeletionPage {...step} />);
   });

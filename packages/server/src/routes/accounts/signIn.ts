@@ -3,21 +3,20 @@
 import { codeRequest, refreshRequest, verifyRequest } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { signInWithCode } from '../../services/accounts/codeSignIn';
 import { endSession, refreshSession } from '../../services/accounts/sessions';
-import { sendCode, signInWithCode } from '../../services/accounts/signInCodes';
+import { sendCode } from '../../services/accounts/signInCodes';
 
 export function signInRoutes(context: Context): Router {
   const router = Router();
 
-  router.post('/auth/code', async (request, response) => {
-    await sendCode(context, codeRequest.parse(request.body), request.ip ?? '');
+  router.post('/auth/code', async ({ body, ip = '' }, response) => {
+    await sendCode(context, codeRequest.parse(body), ip);
     response.json({});
   });
 
-  router.post('/auth/verify', async (request, response) => {
-    response.json(
-      await signInWithCode(context, verifyRequest.parse(request.body))
-    );
+  router.post('/auth/verify', async ({ body, ip = '' }, response) => {
+    response.json(await signInWithCode(context, verifyRequest.parse(body), ip));
   });
 
   router.post('/auth/refresh', async (request, response) => {

@@ -7,6 +7,7 @@ import { block, unblock } from '../../services/safety/changeBlocks';
 import {
   acceptFollower,
   changeScope,
+  liftScope,
   removeFollower,
   requestFollow,
   unfollow,
@@ -47,6 +48,11 @@ export function followRoutes(context: Context): Router {
 
   router.delete('/followers/:userId', async (request, response) => {
     await removeFollower(context, theirFollow(request));
+    response.sendStatus(204);
+  });
+
+  router.delete('/followers/:userId/scope', async (request, response) => {
+    await liftScope(context, theirFollow(request));
     response.sendStatus(204);
   });
 

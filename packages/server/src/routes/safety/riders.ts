@@ -14,6 +14,7 @@ const LIST_PATHS: Record<string, RiderList> = {
   '/follows': 'following',
   '/followers': 'followers',
   '/followers/requests': 'requests',
+  '/followers/restricted': 'restricted',
   '/friends': 'friends',
   '/blocks': 'blocked',
 };

@@ -3,7 +3,9 @@
 
 import { DAY_MS, type SignedIn, type Tokens } from '@softpedal/shared';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/database';
 import { fromNow } from '../../helpers/clock';
+import { refuseIfSuspended } from './suspension';
 import { issueTokens, readToken, signInAgain, type Session } from './tokens';
 import { getUser } from './users';
 
@@ -14,11 +16,14 @@ export async function startSession(
   context: Context,
   userId: string
 ): Promise<SignedIn> {
-  const session = await context.db
-    .insertInto('sessions')
-    .values({ userId, expiresAt: fromNow(context.clock, IDLE_LIFETIME_MS) })
-    .returning(SESSION_FIELDS)
-    .executeTakeFirstOrThrow();
+  const session = await inTransaction(context, async context => {
+    await refuseIfSuspended(context, userId);
+    return context.db
+      .insertInto('sessions')
+      .values({ userId, expiresAt: fromNow(context.clock, IDLE_LIFETIME_MS) })
+      .returning(SESSION_FIELDS)
+      .executeTakeFirstOrThrow();
+  });
   const tokens = await issueTokens(context, session);
   return { ...tokens, user: await getUser(context, userId) };
 }

@@ -1,12 +1,13 @@
-// Signing in with a six-digit code sent by e-mail.
+// Six-digit codes sent by e-mail. Each network that asks has its own code and
+// its own five guesses, so a stranger can neither replace nor spoil a rider's.
 
 import { randomInt } from 'node:crypto';
 import {
   MINUTE_MS,
   type CodeRequest,
-  type SignedIn,
   type VerifyRequest,
 } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import { fromNow } from '../../helpers/clock';
@@ -14,26 +15,23 @@ import { ApiError } from '../../helpers/errors';
 import { keyedHash } from '../../helpers/secrets';
 import { translator } from '../../i18n';
 import { sendMail } from '../mail/mailer';
-import { startSession } from './sessions';
-import { findOrCreateUser } from './users';
+import { countCode, resetCodeCount, uncountCode } from './codeLimits';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-
 const GUESSES: RateLimit = { name: 'guess', tries: 5, perSeconds: 900 };
-const CODES_TO_ONE_MAILBOX: RateLimit = {
-  name: 'code',
-  tries: 10,
-  perSeconds: 900,
-};
-// Leaves room for a whole club signing up on one café's Wi-Fi.
-const CODES_FROM_ONE_NETWORK: RateLimit = {
-  name: 'network',
-  tries: 300,
-  perSeconds: 900,
-};
 
-function hashCode({ settings }: Context, email: string, code: string): string {
+type Guess = Pick<VerifyRequest, 'email' | 'code'>;
+
+function hashCode({ settings }: Context, { email, code }: Guess): string {
   return keyedHash(settings.TOKEN_SECRET, 'sign-in code', email, code);
+}
+
+function hashNetwork({ settings }: Context, ipAddress: string): string {
+  return keyedHash(settings.TOKEN_SECRET, 'network', ipAddress);
+}
+
+function wrongCode(): ApiError {
+  return new ApiError('wrong_code', 'That code is wrong or has expired.');
 }
 
 export async function sendCode(
@@ -41,46 +39,71 @@ export async function sendCode(
   { email, language = 'en' }: CodeRequest,
   ipAddress: string
 ): Promise<void> {
-  await context.rateLimiter.spend(CODES_FROM_ONE_NETWORK, ipAddress);
-  await context.rateLimiter.spend(CODES_TO_ONE_MAILBOX, email);
-
+  await countCode(context, email, ipAddress);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const t = translator(language);
+
+  // Mailed first, so that a failure leaves the last code working.
+  try {
+    await sendMail(context, {
+      to: email,
+      subject: t('mail.codeSubject', { code }),
+      text: t('mail.codeBody', { code }),
+    });
+  } catch (error) {
+    await uncountCode(context, email, ipAddress);
+    throw error;
+  }
+
   const stored = {
-    codeHash: hashCode(context, email, code),
+    codeHash: hashCode(context, { email, code }),
     expiresAt: fromNow(context.clock, CODE_LIFETIME_MS),
   };
   await context.db
     .insertInto('signInCodes')
-    .values({ email, ...stored })
-    .onConflict(conflict => conflict.column('email').doUpdateSet(stored))
+    .values({ email, networkHash: hashNetwork(context, ipAddress), ...stored })
+    .onConflict(conflict =>
+      conflict.columns(['email', 'networkHash']).doUpdateSet(stored)
+    )
     .execute();
-
-  const t = translator(language);
-  await sendMail(context, {
-    to: email,
-    subject: t('mail.codeSubject', { code }),
-    text: t('mail.codeBody', { code }),
-  });
 }
 
-export async function signInWithCode(
+/**
+ * A phone may change networks while it waits for the mail. So those that asked
+ * for no code can try the newest one, and share five guesses between them.
+ */
+export async function checkCode(
   context: Context,
-  { code, ...account }: VerifyRequest
-): Promise<SignedIn> {
-  const { email } = account;
-  // Counted before the check, so that guesses sent at once cannot outrun it.
-  await context.rateLimiter.spend(GUESSES, email);
+  guess: Guess,
+  ipAddress: string
+): Promise<void> {
+  const isOwn = sql<boolean>`network_hash = ${hashNetwork(context, ipAddress)}`;
+  const pending = await context.db
+    .selectFrom('signInCodes')
+    .select(['codeHash', isOwn.as('isOwn')])
+    .where('email', '=', guess.email)
+    .where('expiresAt', '>', context.clock.now())
+    .orderBy('isOwn', 'desc')
+    .orderBy('expiresAt', 'desc')
+    .executeTakeFirst();
 
-  const used = await context.db
+  const guesser = JSON.stringify([guess.email, pending]);
+  // Counted before the check, so that guesses sent at once cannot outrun it.
+  await context.rateLimiter.spend(GUESSES, guesser);
+  if (pending?.codeHash !== hashCode(context, guess)) throw wrongCode();
+  await context.rateLimiter.reset(GUESSES, guesser);
+}
+
+/** Call after `checkCode`. Of two who send the same code at once, one gets past. */
+export async function redeemCode(
+  context: Context,
+  email: string,
+  ipAddress: string
+): Promise<void> {
+  await context.db
     .deleteFrom('signInCodes')
     .where('email', '=', email)
-    .where('codeHash', '=', hashCode(context, email, code))
-    .where('expiresAt', '>', context.clock.now())
     .returning('email')
-    .executeTakeFirst();
-  if (!used)
-    throw new ApiError('wrong_code', 'That code is wrong or has expired.');
-
-  await context.rateLimiter.reset(GUESSES, email);
-  return startSession(context, await findOrCreateUser(context, account));
+    .executeTakeFirstOrThrow(() => wrongCode());
+  await resetCodeCount(context, email, ipAddress);
 }

@@ -9,9 +9,21 @@ import { requireOwnMedia } from '../media/access';
 import { usageOf } from '../plans/quota';
 import { photoUrl } from './riders';
 
+export async function findUserId(
+  { db }: Pick<Context, 'db'>,
+  email: string
+): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user?.id;
+}
+
 export function findOrCreateUser(
   context: Context,
-  account: Omit<VerifyRequest, 'code'>
+  account: Pick<VerifyRequest, 'email' | 'language' | 'timeZone'>
 ): Promise<string> {
   return inTransaction(context, async ({ db }) => {
     const { id } = await db

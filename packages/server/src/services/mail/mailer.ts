@@ -1,7 +1,7 @@
 // Sends plain-text mail through the operator's SMTP server.
 
 import { SECOND_MS } from '@softpedal/shared';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Settings } from '../../config/settings';
 import type { BaseContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
@@ -18,13 +18,19 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const transport = createTransport({
-    url: SMTP_URL,
+export function smtpTransport(url: string): Transporter {
+  return createTransport({
+    url,
+    // Else a server that offers no STARTTLS would get the password in the clear.
+    requireTLS: new URL(url).password !== '',
     connectionTimeout: 8 * SECOND_MS,
     greetingTimeout: 8 * SECOND_MS,
     socketTimeout: 12 * SECOND_MS,
   });
+}
+
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+  const transport = smtpTransport(SMTP_URL);
   return {
     async send(mail) {
       await transport.sendMail({ from: MAIL_FROM, ...mail });

@@ -116,6 +116,17 @@ export function changeScope(
   return grantScope(context, pair, scope, ['accepted']);
 }
 
+/** A former follower then sees what any other rider on the ride does. */
+export async function liftScope(context: Context, pair: Pair): Promise<void> {
+  await context.db
+    .updateTable('follows')
+    .set({ scope: null })
+    .where(where => where.and(pair))
+    .where('status', '!=', 'accepted')
+    .execute();
+  await announceFollows(context, pair.followerId, pair.followeeId);
+}
+
 /** The follower's side of ending it, which leaves a block of them standing. */
 export async function endOwnFollow({ db }: Context, pair: Pair): Promise<void> {
   await db

@@ -40,6 +40,9 @@ const LISTS = {
   requests: userId => followerIds(userId, 'requested'),
   blocked: userId => followerIds(userId, 'blocked'),
   friends: friendIds,
+  restricted: userId => sql`select follower_id from follows
+    where followee_id = ${userId} and status = 'ended'
+      and not scope @> '{"location": true, "speed": true}'`,
   following: userId => sql`select followee_id from follows
     where follower_id = ${userId}
       and (status in ('requested', 'accepted') or seems_requested)`,

@@ -6,6 +6,7 @@ test.each([
   '123456789012345',
   '+44 7700 900123',
   '(555) 010-0199',
+  '0171/2345678',
   '(+33) 6.39.98.12.34',
 ])('%s is a phone number', phone => {
   expect(phoneField.parse(phone)).toBe(phone);

@@ -92,3 +92,13 @@ test('my own link opens my profile, which shares that link', async () => {
   await press('Share profile');
   expect(world.get().handovers[0].text).toContain(`${SERVER_URL}/r/${MAYA.id}`);
 });
+
+test('what a former follower was denied can be found and lifted', async () => {
+  const scope = { location: false, speed: true, power: false };
+  const phone = await open(`r/${TOM.id}`, { scope });
+  await screen.findByText(/still cannot see your location/);
+  await press('Lift');
+  expect(
+    phone.server.callsTo(`DELETE /followers/${TOM.id}/scope`)
+  ).toHaveLength(1);
+});

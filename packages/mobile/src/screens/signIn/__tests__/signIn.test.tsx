@@ -3,10 +3,10 @@ import { Refusal } from '../../../../dev/testing/fakeServer';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
 import { MAYA, startPhone, TOKENS } from '../../../../dev/testing/testPhone';
 
-async function askForCode(world = {}) {
+async function askForCode(world = {}, link = undefined) {
   const phone = await startPhone({ world });
   phone.server.on('POST /auth/code', {});
-  await showApp(phone);
+  await showApp(phone, link);
   await type('E-mail', ' Maya@Example.org ');
   await press('Send code');
   return phone;
@@ -34,6 +34,34 @@ test('a new rider sets up a profile first', async () => {
   phone.server.on('GET /me', user);
   await enterCode(phone, { ...TOKENS, user });
   expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('profile set-up can be left for another account', async () => {
+  const phone = await askForCode();
+  const user = { ...MAYA, displayName: '' };
+  phone.server.on('GET /me', user);
+  await enterCode(phone, { ...TOKENS, user });
+  await press('Use another account');
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+});
+
+test('the invite that opened the app goes along with the code', async () => {
+  const phone = await askForCode({}, 'softpedal://join/ABCDEFGH23');
+  await enterCode(phone, new Refusal('wrong_code'));
+  expect(phone.server.callsTo('POST /auth/verify')).toMatchObject([
+    { body: { invitation: 'ABCDEFGH23' } },
+  ]);
+});
+
+test('a newcomer who is turned away can type an invitation', async () => {
+  const phone = await askForCode();
+  await enterCode(phone, new Refusal('invitation_needed'));
+  await type('Invitation', 'abcde fgh23');
+  await press('Sign in');
+  expect(phone.server.callsTo('POST /auth/verify').at(-1).body).toMatchObject({
+    code: '123456',
+    invitation: 'abcde fgh23',
+  });
 });
 
 test('a code is not sent before its sixth digit', async () => {

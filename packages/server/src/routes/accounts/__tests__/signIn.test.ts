@@ -1,24 +1,41 @@
 import { MINUTE_MS } from '@softpedal/shared';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { newEmail, visitor } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
-const server = await startTestServer();
+const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
 
-async function askForCode(email = newEmail()) {
-  await visitor(server).post('/auth/code').send({ email }).expect(200);
+const HOME = '192.0.2.1';
+const ELSEWHERE = '198.51.100.1';
+
+const post = (path, body, network = HOME) =>
+  visitor(server).post(path).set('X-Forwarded-For', network).send(body);
+
+async function askForCode(email = newEmail(), network = HOME) {
+  await post('/auth/code', { email }, network).expect(200);
   return { email, code: server.mail.codeFor(email) };
 }
 
-const verify = body => visitor(server).post('/auth/verify').send(body);
+const verify = (body, network) => post('/auth/verify', body, network);
 const wrong = ({ email, code }) => ({
   email,
   code: code === '000000' ? '111111' : '000000',
 });
 
-async function failFiveTimes(login) {
+async function failFiveTimes(login, network) {
   for (let tries = 0; tries < 5; tries++)
-    await verify(wrong(login)).expect(401);
+    await verify(wrong(login), network).expect(401);
+}
+
+function replaceMailer() {
+  const send = vi.spyOn(server.context.mailer, 'send').mockResolvedValue();
+  onTestFinished(() => send.mockRestore());
+  return send;
+}
+
+async function askOften(email, network) {
+  for (let asked = 0; asked < 11; asked++)
+    await post('/auth/code', { email }, network);
 }
 
 test('the mailed code signs a new rider in', async () => {
@@ -77,10 +94,63 @@ test('after five failures even the right code gets 429 and a retry time', async 
   );
 });
 
-test('asking for a new code does not reset the failures', async () => {
+test('guesses made with no code pending do not refuse a fresh one', async () => {
+  const email = newEmail();
+  await failFiveTimes({ email });
+  await verify(await askForCode(email)).expect(200);
+});
+
+test("a stranger's guesses do not refuse the code that the rider waits for", async () => {
   const login = await askForCode();
-  await failFiveTimes(login);
-  await verify(await askForCode(login.email)).expect(429);
+  await failFiveTimes(login, ELSEWHERE);
+  await verify(login).expect(200);
+});
+
+test("a stranger who asks for a code does not replace the rider's", async () => {
+  const login = await askForCode();
+  await askForCode(login.email, ELSEWHERE);
+  await verify(login).expect(200);
+});
+
+test("a stranger who keeps asking does not use up the rider's codes", async () => {
+  const email = newEmail();
+  replaceMailer();
+  await askOften(email, ELSEWHERE);
+  await post('/auth/code', { email }).expect(200);
+});
+
+test('a code works after the phone has changed networks', async () => {
+  await verify(await askForCode(), ELSEWHERE).expect(200);
+});
+
+test('networks that asked for no code share five guesses', async () => {
+  const login = await askForCode();
+  await failFiveTimes(login, ELSEWHERE);
+  await verify(login, '203.0.113.1').expect(429);
+});
+
+test('however many networks ask, a mailbox gets forty codes a day', async () => {
+  const email = newEmail();
+  const send = replaceMailer();
+  await Promise.all(
+    [1, 2, 3, 4, 5].map(host => askOften(email, `203.0.113.${host}`))
+  );
+  expect(send).toHaveBeenCalledTimes(40);
+});
+
+test('a resend that fails at the mail server leaves the first code working', async () => {
+  const login = await askForCode();
+  replaceMailer().mockRejectedValue(new Error('The mail server is away'));
+  await post('/auth/code', { email: login.email }).expect(503);
+  await verify(login).expect(200);
+});
+
+test('codes that could not be mailed do not count against the rider', async () => {
+  const email = newEmail();
+  const send = replaceMailer().mockRejectedValue(new Error('It is away'));
+  await askOften(email);
+  send.mockResolvedValue();
+  await post('/auth/code', { email }).expect(200);
 });
 
 test('of twenty guesses sent at once, five are checked', async () => {

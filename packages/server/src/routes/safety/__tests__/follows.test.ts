@@ -8,6 +8,7 @@ import {
   block,
   follow,
   FULL_SCOPE,
+  unfollow,
 } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -174,5 +175,26 @@ describe('a block', () => {
     await maya.api.post('/follows').send({ followeeId: tom.id }).expect(409);
     await maya.api.delete(`/blocks/${tom.id}`).expect(204);
     await askToFollow(maya, tom);
+  });
+});
+
+describe('a denial that has outlived its follow', () => {
+  beforeEach(() => follow(tom, maya, NO_LOCATION));
+  const lift = () => maya.api.delete(`/followers/${tom.id}/scope`).expect(204);
+
+  test('is listed', async () => {
+    await unfollow(tom, maya);
+    expect(await listed(maya, '/followers/restricted')).toEqual(['Tom']);
+  });
+
+  test('can be lifted', async () => {
+    await unfollow(tom, maya);
+    await lift();
+    expect((await profile(maya, tom)).scope).toBeNull();
+  });
+
+  test('is the only kind that lifting touches', async () => {
+    await lift();
+    expect((await profile(maya, tom)).scope).toEqual(NO_LOCATION);
   });
 });

@@ -1,0 +1,35 @@
+// Who may make an account.
+
+import type { Context } from '../../context';
+import { ApiError } from '../../helpers/errors';
+import { previewInvite } from '../groups/invites';
+
+/** Lets an address sign up once with no invitation from a rider. */
+export async function inviteAddress(
+  { db }: Pick<Context, 'db'>,
+  email: string
+): Promise<void> {
+  await db
+    .insertInto('invitedAddresses')
+    .values({ email })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Throws if sign-up is by invitation and this newcomer has none that works. */
+export async function admitNewcomer(
+  context: Context,
+  email: string,
+  invitation: string
+): Promise<void> {
+  const wasInvited = await context.db
+    .deleteFrom('invitedAddresses')
+    .where('email', '=', email)
+    .returning('email')
+    .executeTakeFirst();
+  if (wasInvited || context.settings.SIGN_UP === 'open') return;
+  if (!invitation) {
+    throw new ApiError('invitation_needed', 'Sign-up is by invitation only.');
+  }
+  await previewInvite(context, invitation);
+}
