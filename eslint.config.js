@@ -161,6 +161,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['packages/mobile/src/services/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Property[key.name=providesTags] > ArrayExpression > Literal[value=rides]',
+          message: "Changes to rides name ids, so use tagsOf('rides', ids).",
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/server/src/pages/assets/*.js'],
     languageOptions: { globals: globals.browser, sourceType: 'script' },
   },

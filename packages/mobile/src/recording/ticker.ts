@@ -9,7 +9,7 @@ import {
 } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
 import { queueRideChanges } from '../outbox/rideEvents';
-import { frameReceived } from '../store/actions';
+import { isFrame } from '../store/frames';
 import { readingsChanged, selectReadings } from '../store/readings';
 import { selectRecording, soloRidePlaced } from '../store/recording';
 import { createFixHandler } from './fixHandler';
@@ -88,7 +88,7 @@ export function startTicker(
 
   const drivers = [
     watchGoodFixes(device, onFix),
-    listen({ actionCreator: frameReceived, effect: tick }),
+    listen({ predicate: isFrame, effect: tick }),
     clock.every(SECOND_MS, tick),
   ];
 

@@ -8,6 +8,7 @@ import { startRecorder, type Recorder } from '../recording/startRecorder';
 import { startSensors, type Sensors } from '../sensors/startSensors';
 import { startSocket } from '../services/socket';
 import { createCore } from './createCore';
+import { patchCachedRides } from './patchCachedRides';
 import { pruneFiles } from './pruneFiles';
 import { syncAccount } from './syncAccount';
 import { syncChat } from './syncChat';
@@ -39,6 +40,7 @@ export function startRuntime(device: Device): Runtime {
   syncAccount(runtime);
   syncSafety(runtime);
   syncRides(runtime);
+  patchCachedRides(runtime);
   syncLiveRide(runtime);
   syncChat(runtime);
   syncNotifications(runtime);

@@ -12,8 +12,8 @@ import {
   userFetched,
 } from '../store/account';
 import { removeExport } from './exportData';
+import { keepInStore } from './keepInStore';
 import { syncPurchases } from './purchases';
-import { keepFetched } from './syncQueries';
 
 /**
  * Only when the app is opened, and not when the account changes: two phones in
@@ -33,25 +33,18 @@ function followPhoneTimeZone({ device, outbox, store, watch }: Client): void {
 }
 
 export function syncAccount(client: Client): void {
-  const { device, i18n, listen, store, watch } = client;
-  const { getMe, getSettings } = meApi.endpoints;
+  const { device, i18n, watch } = client;
 
-  keepFetched(client, getMe.initiate());
-  listen({
-    matcher: getMe.matchFulfilled,
-    effect({ payload }) {
-      store.dispatch(userFetched(payload));
-    },
+  keepInStore(client, {
+    endpoint: meApi.endpoints.getMe,
+    selectKept: state => state.account.user,
+    fetched: userFetched,
   });
-
-  keepFetched(client, getSettings.initiate());
-  listen({
-    matcher: getSettings.matchFulfilled,
-    effect({ payload }) {
-      store.dispatch(settingsFetched(payload));
-    },
+  keepInStore(client, {
+    endpoint: meApi.endpoints.getSettings,
+    selectKept: state => state.account.settings,
+    fetched: settingsFetched,
   });
-
   watch(
     state => selectUser(state)?.language,
     language =>

@@ -4,8 +4,8 @@ import { SECOND_MS } from '@softpedal/shared';
 import { api } from '../services/api';
 import { chatApi } from '../services/chat';
 import type { Core } from '../services/core';
-import { frameReceived } from '../store/actions';
 import { messageFetched, olderPageFetched } from '../store/conversations';
+import { messageArrived } from '../store/frames';
 import { syncHistories } from './chat/syncHistories';
 import { syncReceipts } from './chat/syncReceipts';
 import { keepFetched } from './syncQueries';
@@ -19,9 +19,9 @@ function keepThreadsFresh(core: Core): void {
 
   keepFetched(core, chatApi.endpoints.listThreads.initiate());
   listen({
-    actionCreator: frameReceived,
-    effect({ payload: frame }) {
-      if (frame.type !== 'message' || isDue) return;
+    actionCreator: messageArrived,
+    effect() {
+      if (isDue) return;
       isDue = true;
       device.clock.after(LIST_DELAY_MS, () => {
         isDue = false;

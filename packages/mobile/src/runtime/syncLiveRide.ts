@@ -3,13 +3,12 @@
 
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Core } from '../services/core';
-import { frameReceived } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
+import { ridersHeard } from '../store/frames';
 import { selectShownRideId } from '../store/live';
 import { selectFix } from '../store/readings';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
-import { syncRegroupPoints } from './live/syncRegroupPoints';
 import { watchLiveRide, type WatchedRide } from './live/watchLiveRide';
 
 function selectRecordedRideId(state: RootState): string | undefined {
@@ -67,11 +66,9 @@ export function syncLiveRide(core: Core): void {
   watch(selectFix, advanceAll);
   watch(selectIsOffline, advanceAll);
   listen({
-    actionCreator: frameReceived,
+    actionCreator: ridersHeard,
     effect({ payload: frame }) {
-      if (frame.type === 'location')
-        followed.get(frame.rideId)?.hear(frame.riders);
+      followed.get(frame.rideId)?.hear(frame.riders);
     },
   });
-  syncRegroupPoints(core);
 }

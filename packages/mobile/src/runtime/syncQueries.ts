@@ -7,16 +7,25 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { TOPICS } from '@softpedal/shared';
-import { api } from '../services/api';
+import { api, tagsOf } from '../services/api';
 import type { Core } from '../services/core';
 import { selectIsSignedIn } from '../store/account';
-import { copyOutdated, frameReceived } from '../store/actions';
+import { copyOutdated } from '../store/actions';
 import { connected } from '../store/connection';
+import { recordsChanged } from '../store/frames';
 import type { RootState } from '../store/reducer';
 
 interface Subscription {
+  refetch(): unknown;
   unsubscribe(): void;
 }
+
+export type StartQuery = ThunkAction<
+  Subscription,
+  RootState,
+  unknown,
+  UnknownAction
+>;
 
 export function syncQueries({ listen, store }: Core): void {
   listen({
@@ -26,10 +35,10 @@ export function syncQueries({ listen, store }: Core): void {
     },
   });
   listen({
-    actionCreator: frameReceived,
-    effect({ payload: frame }) {
-      if (frame.type === 'changed')
-        store.dispatch(api.util.invalidateTags(frame.topics));
+    actionCreator: recordsChanged,
+    effect({ payload: { topics, ids } }) {
+      const tags = ids ? topics.flatMap(topic => tagsOf(topic, ids)) : topics;
+      store.dispatch(api.util.invalidateTags(tags));
     },
   });
 }
@@ -37,11 +46,12 @@ export function syncQueries({ listen, store }: Core): void {
 /** Holds a query open with no screen, for as long as the rider is signed in. */
 export function keepFetched(
   { store, watch }: Core,
-  query: ThunkAction<Subscription, RootState, unknown, UnknownAction>
-): void {
+  query: StartQuery
+): Pick<Subscription, 'refetch'> {
   let subscription: Subscription | null = null;
   watch(selectIsSignedIn, isSignedIn => {
     subscription?.unsubscribe();
     subscription = isSignedIn ? store.dispatch(query) : null;
   });
+  return { refetch: () => subscription?.refetch() };
 }

@@ -9,7 +9,7 @@ import type {
   Thread,
   UnreadSummary,
 } from '@softpedal/shared';
-import { api, BY_CURSOR, type Cursor } from './api';
+import { api, BY_CURSOR, tagsOf, type Cursor } from './api';
 
 /** A channel, a ride's conversation, or a direct one with a rider. */
 export type ConversationTarget =
@@ -38,7 +38,13 @@ export const chatApi = api.injectEndpoints({
           return { method: 'POST', url: `/rides/${target.rideId}/channel` };
         return { method: 'POST', url: '/channels/direct', data: target };
       },
-      providesTags: ['threads', 'groups', 'rides'],
+      providesTags: (channel, _error, target) => [
+        'threads',
+        'groups',
+        ...tagsOf('rides', [
+          'rideId' in target ? target.rideId : channel?.rideId,
+        ]),
+      ],
     }),
     muteChannel: build.mutation<Channel, Pick<Thread, 'id' | 'muted'>>({
       query: ({ id, ...data }) => ({
@@ -58,10 +64,11 @@ export const chatApi = api.injectEndpoints({
       }),
       keepUnusedDataFor: 0,
     }),
-    /** An invite holds its ride as it was, so it is fetched as rides change. */
+    /** An invite holds its ride as it was, so it is fetched as that changes. */
     getInviteMessage: build.query<Message, string>({
       query: id => ({ url: `/messages/${id}` }),
-      providesTags: ['rides'],
+      providesTags: message =>
+        message?.rideId ? tagsOf('rides', [message.rideId]) : ['rides'],
     }),
     deleteMessage: build.mutation<void, string>({
       query: id => ({ method: 'DELETE', url: `/messages/${id}` }),

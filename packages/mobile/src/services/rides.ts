@@ -1,18 +1,19 @@
 // Rides: their lists, planning one, and who is on it. Start, Pause and Finish
 // go through the outbox instead.
 
-import type {
-  HomeCheck,
-  InvitationRequest,
-  NewRide,
-  Page,
-  Ride,
-  RideChanges,
-  RideListQuery,
-  RideSummary,
-  RsvpRequest,
+import {
+  OWN_LISTS,
+  type HomeCheck,
+  type InvitationRequest,
+  type NewRide,
+  type Page,
+  type Ride,
+  type RideChanges,
+  type RideListQuery,
+  type RideSummary,
+  type RsvpRequest,
 } from '@softpedal/shared';
-import { api, BY_CURSOR, type Cursor } from './api';
+import { api, BY_CURSOR, tagsOf, type Cursor, type Tag } from './api';
 
 export type RideSearch = Omit<RideListQuery, 'cursor'>;
 
@@ -22,6 +23,11 @@ export const GOING: RideSearch = { scope: 'mine', when: 'upcoming' };
 export const INVITED: RideSearch = { scope: 'invited', when: 'upcoming' };
 
 export const rideCopyName = (id: string): string => `ride-${id}`;
+
+export const homeChecksTag = (id: string): Tag => ({
+  type: 'rides',
+  id: `${id}/home`,
+});
 
 /** Leaves the position out, so that the last nearby list is the one kept. */
 function copyName({ scope, when, groupId }: RideSearch): string {
@@ -37,15 +43,25 @@ export const ridesApi = api.injectEndpoints({
         params: { ...queryArg, cursor: pageParam },
         offlineCopy: pageParam ? undefined : copyName(queryArg),
       }),
-      providesTags: ['rides'],
+      providesTags(list, _error, { groupId }) {
+        const rides = list?.pages.flatMap(page => page.items) ?? [];
+        return tagsOf('rides', [
+          groupId ?? OWN_LISTS,
+          ...rides.map(({ id }) => id),
+        ]);
+      },
     }),
     getRide: build.query<Ride, string>({
       query: id => ({ url: `/rides/${id}`, offlineCopy: rideCopyName(id) }),
-      providesTags: ['rides'],
+      providesTags: (_ride, _error, id) => tagsOf('rides', [id]),
     }),
     listHomeChecks: build.query<Page<HomeCheck>, string>({
       query: id => ({ url: `/rides/${id}/home` }),
-      providesTags: ['rides', 'sos'],
+      providesTags: (_checks, _error, id) => [
+        { type: 'rides', id },
+        homeChecksTag(id),
+        'sos',
+      ],
     }),
     createRide: build.mutation<Ride, NewRide>({
       query: data => ({ method: 'POST', url: '/rides', data }),

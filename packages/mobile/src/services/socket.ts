@@ -1,5 +1,5 @@
-// Keeps one socket open while the rider is signed in. Its frames reach the
-// store as `frameReceived`.
+// Keeps one socket open while the rider is signed in, and hands its frames to
+// the store.
 
 import {
   SECOND_MS,
@@ -9,8 +9,8 @@ import {
 import type { Socket } from '../device/network';
 import { backoffMs } from '../helpers/backoff';
 import { selectIsSignedIn } from '../store/account';
-import { frameReceived } from '../store/actions';
 import { connected, disconnected } from '../store/connection';
+import { actionOf } from '../store/frames';
 import type { Core } from './core';
 
 // A phone's dead socket can look open for hours, so silence is tested.
@@ -75,7 +75,8 @@ export function startSocket({ device, http, store, watch }: Core): LiveSocket {
       onMessage(text) {
         failures = 0;
         heardAt = clock.now();
-        store.dispatch(frameReceived(JSON.parse(text)));
+        const action = actionOf(JSON.parse(text));
+        if (action) store.dispatch(action);
       },
       onClose: retryLater,
     });

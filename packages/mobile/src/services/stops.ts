@@ -8,7 +8,7 @@ import type {
   StopListQuery,
   StopsAlongRequest,
 } from '@softpedal/shared';
-import { api } from './api';
+import { api, tagsOf } from './api';
 
 const itemsOf = (page: Page<Poi>): Poi[] => page.items;
 
@@ -22,7 +22,11 @@ export const stopsApi = api.injectEndpoints({
         offlineCopy: params.rideId && `stops-${params.rideId}`,
       }),
       transformResponse: itemsOf,
-      providesTags: ['stops', 'routes', 'rides'],
+      providesTags: (_stops, _error, { rideId }) => [
+        'stops',
+        'routes',
+        ...tagsOf('rides', [rideId]),
+      ],
     }),
     listStopsAlong: build.query<Poi[], StopsAlongRequest>({
       query: data => ({ method: 'POST', url: '/pois/along', data }),

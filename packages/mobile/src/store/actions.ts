@@ -1,9 +1,6 @@
 // Events that any slice or background task may respond to.
 
 import { createAction } from '@reduxjs/toolkit';
-import type { ServerFrame } from '@softpedal/shared';
-
-export const frameReceived = createAction<ServerFrame>('frameReceived');
 
 /** A slow answer has come, and differs from the copy that was shown for it. */
 export const copyOutdated = createAction('copyOutdated');

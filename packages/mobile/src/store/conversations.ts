@@ -1,7 +1,12 @@
 // The histories that are in memory, and the conversation that is on screen.
 // They outlive the app as files, since they are too large for a kept slice.
 
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  current,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import {
   withCatchUp,
   withChatFrame,
@@ -13,7 +18,7 @@ import {
   type Page,
 } from '@softpedal/shared';
 import type { Failure } from '../helpers/failure';
-import { frameReceived } from './actions';
+import { messageArrived, messagesDelivered, reactionChanged } from './frames';
 import { isDeliveryOf } from './outbox';
 
 export interface ConversationsState {
@@ -85,12 +90,13 @@ export const conversationsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(frameReceived, (state, { payload: frame }) => {
-        if (frame.type === 'message' || frame.type === 'reaction')
-          takeMessage(state, frame.message);
-        if (frame.type === 'delivered')
-          revise(state, frame.channelId, held => withChatFrame(held, frame));
-      })
+      .addCase(messagesDelivered, (state, { payload: frame }) =>
+        revise(state, frame.channelId, held => withChatFrame(held, frame))
+      )
+      .addMatcher(
+        isAnyOf(messageArrived, reactionChanged),
+        (state, { payload }) => takeMessage(state, payload)
+      )
       .addMatcher(
         isDeliveryOf('sendMessage', 'setReaction'),
         (state, { payload }) => takeMessage(state, payload.answer)

@@ -26,8 +26,18 @@ export const TOPICS = [
 
 export type Topic = (typeof TOPICS)[number];
 
+/** Among the `ids` of a change, it stands for the rider's own lists. */
+export const OWN_LISTS = 'ownLists';
+
+export interface ChangeFrame {
+  type: 'changed';
+  topics: Topic[];
+  /** Narrows it to what shows these records, or these groups' lists. */
+  ids?: string[];
+}
+
 export type ServerFrame =
-  | { type: 'changed'; topics: Topic[] }
+  | ChangeFrame
   | { type: 'pong' }
   | RideFrame
   | SosFrame

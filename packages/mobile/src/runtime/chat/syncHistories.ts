@@ -4,7 +4,6 @@
 import type { ChatHistory, Thread } from '@softpedal/shared';
 import { chatApi, selectThreads } from '../../services/chat';
 import type { Core } from '../../services/core';
-import { frameReceived } from '../../store/actions';
 import { selectCopiedChannelIds } from '../../store/chat';
 import { connected } from '../../store/connection';
 import {
@@ -12,6 +11,7 @@ import {
   conversationOpened,
   selectViewedChannelId,
 } from '../../store/conversations';
+import { recordsChanged } from '../../store/frames';
 import { createCatchUp } from './catchUp';
 import { keepHistoryFiles } from './historyFiles';
 
@@ -72,11 +72,10 @@ export function syncHistories(core: Core): void {
     },
   });
   listen({
-    actionCreator: frameReceived,
-    effect({ payload: frame }) {
+    actionCreator: recordsChanged,
+    effect({ payload: { topics } }) {
       // This is how a block is announced, and a block changes every history.
-      if (frame.type === 'changed' && frame.topics.includes('follows'))
-        copiedIds().forEach(catchUp);
+      if (topics.includes('follows')) copiedIds().forEach(catchUp);
     },
   });
   listen({

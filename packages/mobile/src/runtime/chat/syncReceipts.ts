@@ -7,7 +7,6 @@ import { isRetryable, toFailure } from '../../helpers/failure';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import { chatApi, selectThreads } from '../../services/chat';
 import type { Core } from '../../services/core';
-import { frameReceived } from '../../store/actions';
 import {
   messagesRead,
   readReported,
@@ -15,6 +14,7 @@ import {
   type Receipt,
 } from '../../store/chat';
 import { connected } from '../../store/connection';
+import { messageArrived } from '../../store/frames';
 
 function reportDeliveries({ http, listen, store }: Core): void {
   const sendReceipts = createBatchSender<Receipt>(MAX_RECEIPTS, receipts =>
@@ -26,10 +26,8 @@ function reportDeliveries({ http, listen, store }: Core): void {
   );
 
   listen({
-    actionCreator: frameReceived,
-    effect({ payload: frame }) {
-      if (frame.type !== 'message') return;
-      const { channelId, senderId, seq } = frame.message;
+    actionCreator: messageArrived,
+    effect({ payload: { channelId, senderId, seq } }) {
       if (senderId !== store.getState().account.user?.id)
         sendReceipts({ channelId, seq });
     },

@@ -9,12 +9,12 @@ import {
 import type { NotificationChannel } from '../../device/notifications';
 import { createBatchSender } from '../../helpers/batchSender';
 import type { Core } from '../../services/core';
-import { frameReceived } from '../../store/actions';
 import {
   conversationOpened,
   historyDropped,
   selectViewedChannelId,
 } from '../../store/conversations';
+import { messageArrived, notificationArrived } from '../../store/frames';
 import {
   notificationTaken,
   selectNotifications,
@@ -71,13 +71,16 @@ export function showArrivals({ device, http, listen, store }: Core): void {
   }
 
   listen({
-    actionCreator: frameReceived,
-    async effect({ payload: frame }) {
-      if (frame.type === 'message' && frame.message.deleted)
-        await withdraw(frame.message);
-      if (frame.type !== 'notification') return;
-      await showOnce(frame.payload);
-      await acknowledge(frame.payload.id);
+    actionCreator: notificationArrived,
+    async effect({ payload }) {
+      await showOnce(payload);
+      await acknowledge(payload.id);
+    },
+  });
+  listen({
+    actionCreator: messageArrived,
+    async effect({ payload: message }) {
+      if (message.deleted) await withdraw(message);
     },
   });
   listen({
