@@ -42,6 +42,7 @@ test('an SOS sends the emergency contact a link, and shows on the ride', async (
   const [sam] = (await maya.api.get('/contacts')).body.items;
   await expect.poll(() => linksPushedTo(sam)).toHaveLength(1);
   const [link] = await linksPushedTo(sam);
+  await mayasPhone.sees('1 rider was alerted.');
   await mayasPhone.sees('Link not opened yet');
   await mayasPhone.press('Text my live link');
   await expect.poll(() => lastHandover(mayasPhone)).toContain(link);
@@ -97,10 +98,7 @@ test('an SOS outlasts Finish, and can be ended from Home', async () => {
   await holdSos(phone);
   await phone.press('Close');
   await phone.press('Finish');
-  await phone.page
-    .getByRole('alertdialog')
-    .getByText('Finish', { exact: true })
-    .click();
+  await phone.press('Finish, and leave SOS on');
   await phone.text('Drop regroup').waitFor({ state: 'hidden' });
   await phone.sees('SOS not seen yet');
   expect(await openAlerts()).toHaveLength(1);

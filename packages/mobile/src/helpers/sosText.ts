@@ -1,14 +1,14 @@
 // Words the text message that a rider sends their emergency contacts.
 
-import type { LatLng, SosLink } from '@softpedal/shared';
+import type { LatLng } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 
 interface SosFacts {
   riderName: string;
   /** With the time of the fix, already in words. */
   position: (LatLng & { time: string }) | null;
-  /** Those of the contacts it goes to. None until the SOS has arrived. */
-  links: SosLink[];
+  /** Of the live link. There is none until the SOS has arrived. */
+  url?: string;
 }
 
 /** With decimal points in every language, as map apps read them. */
@@ -16,18 +16,9 @@ export function coordinatesText({ lat, lng }: LatLng): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-/** Each link goes by its contact's name, so "opened" tells who has seen it. */
-function linkLines(t: TFunction, links: SosLink[]): string[] {
-  return links.map(({ name, url }) =>
-    links.length === 1
-      ? t('safety.text.link', { url })
-      : t('safety.text.namedLink', { name, url })
-  );
-}
-
 export function sosText(
   t: TFunction,
-  { riderName, position, links }: SosFacts
+  { riderName, position, url }: SosFacts
 ): string {
   return [
     t('safety.text.help', { name: riderName }),
@@ -37,6 +28,6 @@ export function sosText(
           coordinates: coordinatesText(position),
         })
       : t('safety.text.noPosition'),
-    ...linkLines(t, links),
+    ...(url ? [t('safety.text.link', { url })] : []),
   ].join('\n');
 }

@@ -7,6 +7,8 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../context/RuntimeContext';
+import { useAppDispatch } from '../hooks/useStore';
+import { sosOpened } from '../store/sosAlerts';
 import { destinationOf, type Destination } from './links';
 import type { StackParams } from './types';
 
@@ -16,6 +18,7 @@ export function useLinks(
   hasAccount: boolean
 ): Destination | null {
   const { links, network, notifications } = useDevice();
+  const dispatch = useAppDispatch();
   const [waiting, setWaiting] = useState<Destination | null>(null);
 
   useEffect(() => {
@@ -35,8 +38,9 @@ export function useLinks(
     // A ride's notifications lead back to its dashboard, never to a second one.
     const pop = name === 'Dashboard';
     navigation.dispatch(CommonActions.navigate(name, params, { pop }));
+    if (name === 'Dashboard') dispatch(sosOpened(params.rideId));
     setWaiting(null);
-  }, [hasAccount, navigation, waiting]);
+  }, [dispatch, hasAccount, navigation, waiting]);
 
   return waiting;
 }

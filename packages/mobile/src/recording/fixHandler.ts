@@ -8,7 +8,7 @@ import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { selectReadings } from '../store/readings';
 import { segmentStarted, selectRecording } from '../store/recording';
-import { selectMySos, selectZones } from '../store/safety';
+import { selectIsInSos, selectZones } from '../store/safety';
 import { selectPowerW } from '../store/sensorReadings';
 import type { GoodFix } from './goodFixes';
 import type { SampleLog } from './sampleLog';
@@ -71,7 +71,7 @@ export function createFixHandler(
   return fix => {
     const state = store.getState();
     const isPaused = selectRecording(state)?.phase === 'paused';
-    const isInSos = selectMySos(state)?.rideId === rideId;
+    const isInSos = selectIsInSos(state, rideId);
     const isWanted = !isPaused || isInSos;
     const sample = fix && isWanted ? take(fix, isPaused, isInSos) : undefined;
     const isWithheld = sample?.hidden || selectHoldsPositions(state);

@@ -22,7 +22,7 @@ import {
   selectRecording,
   type Recording,
 } from '../store/recording';
-import { selectMySos } from '../store/safety';
+import { selectIsInSos } from '../store/safety';
 import { beginRecording, type RideToRecord } from './beginRecording';
 import { closingNotice, signInNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
@@ -96,7 +96,7 @@ export function startRecorder(client: Client): Recorder {
     return (
       recording.phase === 'out' &&
       clock.now() - lastAt > GONE_SILENT_AFTER_MS &&
-      selectMySos(store.getState())?.rideId !== recording.rideId
+      !selectIsInSos(store.getState(), recording.rideId)
     );
   }
 

@@ -36,15 +36,19 @@ export function startTracking(
     actionCreator: connected,
     effect: log.uploadSoon,
   });
-  const stopWatching = watchTrackingPermission(client, title, mayTrack => {
-    ticker?.end();
-    ticker = mayTrack ? startTicker(client, rideId, log, history) : null;
-    history = [];
-    if (mayTrack) return;
-    store.dispatch(segmentStarted());
-    // The system may freeze the app from here on.
-    client.flush();
-  });
+  const stopWatching = watchTrackingPermission(
+    client,
+    { rideId, title },
+    mayTrack => {
+      ticker?.end();
+      ticker = mayTrack ? startTicker(client, rideId, log, history) : null;
+      history = [];
+      if (mayTrack) return;
+      store.dispatch(segmentStarted());
+      // The system may freeze the app from here on.
+      client.flush();
+    }
+  );
 
   return {
     handOver: log.handOver,

@@ -3,14 +3,22 @@
 import type { Unsubscribe } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
 import { readingsChanged } from '../store/readings';
+import type { Recording } from '../store/recording';
+import { selectIsInSos } from '../store/safety';
 
 /**
  * Reports whether the ride may be tracked, at first and on each change. Without
- * background permission that is only while the app is on screen.
+ * background permission that is only while the app is on screen, or during
+ * an SOS, whose text message puts the app out of sight.
  */
 export function watchTrackingPermission(
-  { device: { display, location, rideService }, i18n, store }: Client,
-  title: string,
+  {
+    device: { display, location, log, rideService },
+    i18n,
+    listen,
+    store,
+  }: Client,
+  { rideId, title }: Pick<Recording, 'rideId' | 'title'>,
   onChange: (mayTrack: boolean) => void
 ): Unsubscribe {
   let isOver = false;
@@ -26,23 +34,34 @@ export function watchTrackingPermission(
       .catch(() => (hasService = false));
   }
 
-  const stopWatching = display.watchVisible(async visible => {
-    isVisible = visible;
+  async function check(): Promise<void> {
     const permission = await location.permission();
     if (isOver) return;
     store.dispatch(readingsChanged({ permission }));
 
+    const isInUse = isVisible || selectIsInSos(store.getState(), rideId);
     const mayTrack =
-      permission === 'always' || (permission === 'whileInUse' && isVisible);
+      permission === 'always' || (permission === 'whileInUse' && isInUse);
     if (mayTrack && isVisible && !hasService) startService();
     if (mayTrack === couldTrack) return;
     couldTrack = mayTrack;
     onChange(mayTrack);
+  }
+
+  const stopWatching = display.watchVisible(visible => {
+    isVisible = visible;
+    check().catch(log.errorIn('check the location permission'));
+  });
+  const stopListening = listen({
+    predicate: (_action, state, before) =>
+      selectIsInSos(state, rideId) !== selectIsInSos(before, rideId),
+    effect: check,
   });
 
   return () => {
     isOver = true;
     stopWatching();
+    stopListening();
     rideService.stop();
   };
 }

@@ -1,6 +1,11 @@
 // Sends an SOS or ends it, and opens the rider's own text message to their contacts.
 
-import { dialledNumber, SECOND_MS, type NewContact } from '@softpedal/shared';
+import {
+  dialledNumber,
+  SECOND_MS,
+  type NewContact,
+  type Sos,
+} from '@softpedal/shared';
 import type { Fix } from '../device/location';
 import { sosText } from '../helpers/sosText';
 import type { Client } from '../outbox/client';
@@ -42,6 +47,19 @@ export function contactsToAlert(contacts: NewContact[] | null): NewContact[] {
   return contacts?.filter(contact => contact.notifyOnSos) ?? [];
 }
 
+/** Several contacts get the shared link, and never each other's own. */
+function urlFor(
+  { links, sharedLink }: Sos,
+  contacts: NewContact[]
+): string | undefined {
+  const theirs = links.filter(link =>
+    contacts.some(({ id }) => id === link.contactId)
+  );
+  if (contacts.length === 1) return theirs[0]?.url;
+  // With a contact's removal still on its way, the shared link is about to end.
+  return theirs.length === links.length ? sharedLink?.url : undefined;
+}
+
 /** It holds the position even inside a zone: the rider reads it before sending. */
 export async function textContacts(
   core: Core,
@@ -49,15 +67,13 @@ export async function textContacts(
 ): Promise<void> {
   const fix = await latestFix(core);
   const state = core.store.getState();
-  const links = selectMySos(state)?.receipt?.links ?? [];
+  const receipt = selectMySos(state)?.receipt;
   await core.device.links.composeText(
     numbersOf(contacts),
     sosText(core.i18n.t, {
       riderName: selectUser(state)?.displayName ?? '',
       position: fix && { ...fix, time: core.selectFormat(state).time(fix.t) },
-      links: links.filter(link =>
-        contacts.some(({ id }) => id === link.contactId)
-      ),
+      url: receipt ? urlFor(receipt, contacts) : undefined,
     })
   );
 }

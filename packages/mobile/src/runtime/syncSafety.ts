@@ -1,13 +1,14 @@
-// Keeps the phone's copy of the rider's zones, contacts and SOS in step with
-// the server.
+// Keeps the phone's copy of the rider's zones, contacts and SOS, and of other
+// riders' alerts, in step with the server.
 
-import { LINK_PREFIX } from '../config/links';
+import { NOTIFICATION_LINKS } from '@softpedal/shared';
 import { contactsApi } from '../services/contacts';
 import type { Core } from '../services/core';
 import { sosApi } from '../services/sos';
 import { zonesApi } from '../services/zones';
 import { isDeliveryOf } from '../store/outbox';
 import { safetyFetched, selectMySos } from '../store/safety';
+import { selectSosAlerts, sosAlertsFetched } from '../store/sosAlerts';
 import { keepInStore } from './keepInStore';
 import { TEXT_WAIT_MS } from './sendSos';
 
@@ -23,16 +24,15 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
       const wasHeldUp =
         entry.failure || device.clock.now() - entry.queuedAt >= TEXT_WAIT_MS;
       if (!wasHeldUp) return;
-      const { alertedCount: count, links } = answer;
       await device.notifications.show({
         id: ARRIVAL_NOTIFICATION,
         channel: 'ride',
         title: i18n.t('safety.sos.sent'),
         body:
-          links.length > 0
+          answer.links.length > 0
             ? i18n.t('safety.sos.linksReady')
-            : i18n.t('safety.sos.ridersAlerted', { count }),
-        link: `${LINK_PREFIX}rides/${entry.command.rideId}/live`,
+            : i18n.t('safety.sos.seeReach'),
+        link: NOTIFICATION_LINKS.liveRide(entry.command.rideId),
       });
     },
   });
@@ -57,6 +57,11 @@ export function syncSafety(core: Core): void {
     endpoint: sosApi.endpoints.listOpenSos,
     selectKept: state => state.safety.sos,
     fetched: ({ items }) => safetyFetched({ sos: items }),
+  });
+  keepInStore(core, {
+    endpoint: sosApi.endpoints.listSosAlerts,
+    selectKept: selectSosAlerts,
+    fetched: ({ items }) => sosAlertsFetched(items),
   });
   tellOfLateArrival(core);
 }

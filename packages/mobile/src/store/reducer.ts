@@ -21,6 +21,7 @@ import {
   type SensorReadingsState,
 } from './sensorReadings';
 import { sensorsSlice, type SensorsState } from './sensors';
+import { sosAlertsSlice, type SosAlertsState } from './sosAlerts';
 import { toastSlice, type ToastState } from './toast';
 import { upgradeAccount, upgradeSafety } from './version1/account';
 import { upgradeOutbox } from './version1/outbox';
@@ -41,6 +42,7 @@ export interface RootState {
   safety: SafetyState;
   sensorReadings: SensorReadingsState;
   sensors: SensorsState;
+  sosAlerts: SosAlertsState;
   toast: ToastState;
 }
 
@@ -79,6 +81,7 @@ export function createReducer(
     safety: kept(safetySlice, upgradeSafety),
     sensorReadings: inMemory(sensorReadingsSlice),
     sensors: kept(sensorsSlice),
+    sosAlerts: kept(sosAlertsSlice),
     toast: inMemory(toastSlice),
   });
 }

@@ -94,6 +94,13 @@ export const selectZones = createUnsentSelector(
   zonesAfter
 );
 
+export function selectHasZoneArrived(
+  state: RootState,
+  zoneId: string
+): boolean {
+  return state.safety.zones?.some(({ id }) => id === zoneId) ?? false;
+}
+
 /** Null until they have been downloaded. */
 export const selectContacts = createUnsentSelector(
   state => state.safety.contacts,
@@ -111,6 +118,10 @@ export const selectEverySos = createUnsentSelector(selectArrivedSos, sosAfter);
 /** The rider's latest SOS, sent or not, until they say that they are OK. */
 export function selectMySos(state: RootState): MySos | null {
   return selectEverySos(state).at(-1) ?? null;
+}
+
+export function selectIsInSos(state: RootState, rideId: string): boolean {
+  return selectMySos(state)?.rideId === rideId;
 }
 
 /** The rider has said that they are OK, and nobody has been told yet. */

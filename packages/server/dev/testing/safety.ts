@@ -91,6 +91,13 @@ export async function raiseSos(rider: TestRider, rideId: string): Promise<Sos> {
   return body;
 }
 
+export async function clearSos(
+  rider: TestRider,
+  rideId: string
+): Promise<void> {
+  await rider.api.post(`/rides/${rideId}/sos/clear`).expect(200);
+}
+
 /** A test's server does not listen at its PUBLIC_URL, so only the path serves. */
 export function pathOf(link: SosLink): string {
   return new URL(link.url).pathname;

@@ -20,6 +20,7 @@ import * as notices from './migrations/013-notices';
 import * as pastWeeks from './migrations/014-past-weeks';
 import * as replies from './migrations/015-replies';
 import * as operator from './migrations/016-operator';
+import * as sos from './migrations/017-sos';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -38,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014-past-weeks': pastWeeks,
   '015-replies': replies,
   '016-operator': operator,
+  '017-sos': sos,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -20,7 +20,8 @@ export type Notice =
   | ({ kind: 'rideReminder'; startsAt: string; timeZone: string } & AboutRide)
   | ({ kind: 'rideChanged' | 'rideCancelled' } & AboutRide)
   | ({
-      kind: 'rideInvitation' | 'crewStarting' | 'sos' | 'sosCleared';
+      kind:
+        'rideInvitation' | 'crewStarting' | 'sos' | 'sosCleared' | 'sosOffRide';
     } & AboutRide &
       FromRider)
   | ({ kind: 'followRequest' } & FromRider)
@@ -30,6 +31,13 @@ export type Notice =
       /** Null in a direct conversation. */
       channelTitle: string | null;
     } & FromRider);
+
+export const SOS_KINDS = ['sos', 'sosCleared', 'sosOffRide'] as const;
+export type SosKind = (typeof SOS_KINDS)[number];
+
+export function isSosKind(kind: Notice['kind']): kind is SosKind {
+  return SOS_KINDS.some(sosKind => sosKind === kind);
+}
 
 export interface PushPayload {
   /** The phone shows each id once. */

@@ -15,14 +15,16 @@ export interface SosFrame {
   active: boolean;
 }
 
-/** One contact's link. */
 export interface SosLink {
-  contactId: string;
-  name: string;
-  phone: string;
   url: string;
   /** Null until a person has opened it. A messenger's preview does not count. */
   openedAt: string | null;
+}
+
+export interface ContactLink extends SosLink {
+  contactId: string;
+  name: string;
+  phone: string;
 }
 
 /** The rider's own SOS on one ride. */
@@ -30,14 +32,28 @@ export interface Sos {
   active: boolean;
   /** When it last reached the server. Null if it never has. */
   alertedAt: string | null;
-  /** How many other riders were alerted. */
+  /** How many other riders' phones have taken the alert. */
   alertedCount: number;
-  links: SosLink[];
+  /** How many more it was sent to. */
+  unreachedCount: number;
+  /** The rider has lost their place, so only their contacts see the SOS. */
+  offRide: boolean;
+  links: ContactLink[];
+  /** For one text message to all the contacts. Null with fewer than two. */
+  sharedLink: SosLink | null;
 }
 
 /** One that the rider has not cleared yet. */
 export interface OpenSos extends Sos {
   rideId: string;
+}
+
+/** Another rider's open SOS, on a ride that I am going on. */
+export interface SosAlert {
+  rideId: string;
+  userId: string;
+  displayName: string;
+  alertedAt: string;
 }
 
 export interface SosPosition extends LatLng {

@@ -74,20 +74,23 @@ export function sampleSos(
   rideId: string,
   contacts: NewContact[] = []
 ): OpenSos {
+  const alerted = contacts.filter(contact => contact.notifyOnSos);
+  const sharedLink = { url: `${SERVER_URL}/sos/shared`, openedAt: null };
   return {
     rideId,
     active: true,
     alertedAt: new Date(NOW).toISOString(),
     alertedCount: 2,
-    links: contacts
-      .filter(contact => contact.notifyOnSos)
-      .map(({ id, name, phone }) => ({
-        contactId: id,
-        name,
-        phone,
-        url: `${SERVER_URL}/sos/${name}`,
-        openedAt: null,
-      })),
+    unreachedCount: 0,
+    offRide: false,
+    sharedLink: alerted.length > 1 ? sharedLink : null,
+    links: alerted.map(({ id, name, phone }) => ({
+      contactId: id,
+      name,
+      phone,
+      url: `${SERVER_URL}/sos/${name}`,
+      openedAt: null,
+    })),
   };
 }
 

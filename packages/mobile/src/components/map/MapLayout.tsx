@@ -12,6 +12,7 @@ import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import GoBack from '../layout/GoBack';
 import { useSheetLook } from '../layout/useSheetLook';
+import SosBanners from '../safety/SosBanners';
 import OfflineNotice from '../states/OfflineNotice';
 import { MapPaddingContext } from './MapCanvas';
 
@@ -67,7 +68,7 @@ export default function MapLayout({
       </View>
       <BottomSheet
         {...look}
-        topInset={headerBottom}
+        topInset={headerBottom + noticeHeight}
         bottomInset={footerHeight}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
@@ -108,7 +109,9 @@ export default function MapLayout({
           onLayout={({ nativeEvent }) =>
             setNoticeHeight(nativeEvent.layout.height)
           }
+          style={styles.notices}
         >
+          <SosBanners />
           <OfflineNotice />
         </View>
       </View>
@@ -132,6 +135,7 @@ const styles = StyleSheet.create({
     gap: spacing.s,
     pointerEvents: 'box-none',
   },
+  notices: { gap: spacing.s },
   buttons: { position: 'absolute', right: spacing.l, gap: spacing.s },
   content: {
     gap: spacing.m,

@@ -19,7 +19,6 @@ import ShareToGroupSheet from '../groups/ShareToGroupSheet';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import MapLayout from '../map/MapLayout';
-import SosPanel from '../safety/SosPanel';
 import Notice from '../states/Notice';
 import RideMediaSection from './RideMediaSection';
 import SummaryMenu from './SummaryMenu';
@@ -86,7 +85,6 @@ export default function OwnSummary({
           </View>
         }
       >
-        <SosPanel />
         {isPastLimit && (
           <View style={styles.row}>
             <Badge tone="warning" label={t('recording.summary.notSaved')} />

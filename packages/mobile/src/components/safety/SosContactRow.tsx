@@ -1,7 +1,7 @@
 // One emergency contact during an SOS: whether they have opened their link, and
 // the buttons that reach them.
 
-import type { NewContact, SosLink } from '@softpedal/shared';
+import type { NewContact, Sos } from '@softpedal/shared';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -16,22 +16,28 @@ const BUTTON_SIZE = 52;
 
 interface SosContactRowProps {
   contact: NewContact;
-  link?: SosLink;
+  receipt: Sos | null;
 }
 
 export default function SosContactRow({
   contact,
-  link,
+  receipt,
 }: SosContactRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { call, text } = useSosActions();
   const { name, phone, notifyOnSos } = contact;
+  const link = receipt?.links.find(({ contactId }) => contactId === contact.id);
+  const sharedOpenedAt = receipt?.sharedLink?.openedAt;
 
   function status(): ReactElement | string {
     if (!notifyOnSos) return t('safety.sos.notAlerted');
     if (!link) return t('safety.sos.noLink');
-    if (!link.openedAt) return t('safety.sos.notOpened');
+    if (!link.openedAt) {
+      return sharedOpenedAt
+        ? t('safety.sos.sharedOpened', { time: format.time(sharedOpenedAt) })
+        : t('safety.sos.notOpened');
+    }
     return (
       <AppText variant="label" color="good">
         {t('safety.sos.opened', { time: format.time(link.openedAt) })}

@@ -18,31 +18,31 @@ import Notice from '../states/Notice';
 import EmergencyCallRow from './EmergencyCallRow';
 import SosContactRow from './SosContactRow';
 import SosPositionNotice from './SosPositionNotice';
-import { sosHeadline } from './sosStatus';
+import { sosHeadline, sosReachOnRide } from './sosStatus';
 
 interface SosSheetProps {
   sos: MySos;
+  title?: string;
   onClose(): void;
 }
 
 export default function SosSheet({
   sos: { rideId, receipt, refusal },
+  title,
   onClose,
 }: SosSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { clear, text } = useSosActions();
+  const { askToClear, text } = useSosActions();
   const contacts = useAppSelector(selectContacts);
   const toAlert = contactsToAlert(contacts);
 
   return (
-    <Sheet title={sosHeadline(t, receipt)} onClose={onClose}>
+    <Sheet title={title ?? sosHeadline(t, receipt)} onClose={onClose}>
       {receipt ? (
         <Notice
           tone={receipt.alertedCount > 0 ? 'good' : 'warning'}
           glyph={Users}
-          message={t('safety.sos.ridersAlerted', {
-            count: receipt.alertedCount,
-          })}
+          message={sosReachOnRide(t, receipt)}
         />
       ) : (
         <Notice
@@ -62,11 +62,7 @@ export default function SosSheet({
       <View>
         <EmergencyCallRow />
         {contacts?.map(contact => (
-          <SosContactRow
-            key={contact.id}
-            contact={contact}
-            link={receipt?.links.find(link => link.contactId === contact.id)}
-          />
+          <SosContactRow key={contact.id} contact={contact} receipt={receipt} />
         ))}
       </View>
       {toAlert.length > 0 && (
@@ -82,7 +78,7 @@ export default function SosSheet({
         <Button
           look="secondary"
           label={t('safety.sos.clear')}
-          onPress={clear}
+          onPress={askToClear}
           style={[styles.button, styles.half]}
         />
         <AppText variant="small" color="quiet" style={styles.half}>

@@ -12,6 +12,7 @@ interface SosActions {
   text(contacts: NewContact[]): void;
   call(phone: string): void;
   clear(): void;
+  askToClear(): void;
 }
 
 export function useSosActions(): SosActions {
@@ -20,6 +21,7 @@ export function useSosActions(): SosActions {
   const confirm = useConfirm();
   const toast = useToast();
   const sayTextFailed = (): void => toast(t('safety.sos.textFailed'));
+  const clear = (): Promise<void> => sendAllClear(runtime).catch(sayTextFailed);
 
   return {
     send: rideId => sendSos(runtime, rideId).catch(sayTextFailed),
@@ -28,14 +30,15 @@ export function useSosActions(): SosActions {
       runtime.device.links
         .call(dialledNumber(phone))
         .catch(() => toast(t('safety.sos.callFailed', { phone }))),
-    async clear() {
+    clear,
+    async askToClear() {
       const isOk = await confirm({
         title: t('safety.sos.clearTitle'),
         message: t('safety.sos.clearMessage'),
         confirmLabel: t('safety.sos.clearConfirm'),
         destructive: false,
       });
-      if (isOk) await sendAllClear(runtime).catch(sayTextFailed);
+      if (isOk) await clear();
     },
   };
 }

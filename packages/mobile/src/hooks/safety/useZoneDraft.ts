@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   LIMITS,
   newZone,
+  SECOND_MS,
   shiftZoneCentre,
   ZONE_RADIUS_M,
   type Circle,
@@ -16,10 +17,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
+import { waitUntil } from '../../runtime/waitUntil';
+import type { Core } from '../../services/core';
+import { selectIsOffline } from '../../store/connection';
+import { selectHasZoneArrived } from '../../store/safety';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useToast } from '../useToast';
 
 const zoneForm = newZone.pick({ name: true });
+const ARRIVAL_WAIT_MS = 3 * SECOND_MS;
 
 interface Placement {
   id: string;
@@ -42,10 +48,20 @@ interface Drafting {
   placeAt(place: LatLng): void;
 }
 
+/** Until the server has the zone, others keep the rider's last position. */
+async function arrivesSoon(core: Core, zoneId: string): Promise<boolean> {
+  await waitUntil(
+    core,
+    ARRIVAL_WAIT_MS,
+    state => selectHasZoneArrived(state, zoneId) || selectIsOffline(state)
+  );
+  return selectHasZoneArrived(core.store.getState(), zoneId);
+}
+
 /** With `isErrand`, saving goes back to the screen that asked for a zone. */
 export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
   const { t } = useTranslation();
-  const { outbox } = useRuntime();
+  const runtime = useRuntime();
   const toast = useToast();
   const [placement, setPlacement] = useState<Placement | null>(null);
   const [radiusM, resize] = useState<number>(ZONE_RADIUS_M.usual);
@@ -80,9 +96,15 @@ export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
   const { id, place } = placement;
   const save = handleSubmit(async ({ name }) => {
     cancel();
-    await outbox.add({ type: 'addZone', zone: { id, name, ...circle } });
-    toast(t('safety.zones.saved', { name }));
+    await runtime.outbox.add({
+      type: 'addZone',
+      zone: { id, name, ...circle },
+    });
     if (isErrand) leave();
+    const isHidden = await arrivesSoon(runtime, id);
+    toast(
+      t(isHidden ? 'safety.zones.saved' : 'safety.zones.waiting', { name })
+    );
   });
   return { placeAt, draft: { place, circle, control, resize, save, cancel } };
 }

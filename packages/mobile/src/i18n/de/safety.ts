@@ -119,6 +119,8 @@ export const safety: German['safety'] = {
       'Der Kreis ist absichtlich versetzt, damit seine Mitte deine Haustür nicht verrät.',
     save: 'Zone speichern',
     saved: 'In „{{name}}“ bist du jetzt verborgen.',
+    waiting:
+      '„{{name}}“ ist auf diesem Handy gespeichert. Bis zum Hochladen sehen andere vielleicht noch, wo du warst.',
     deleteName: '{{name}} löschen',
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage: 'Alle, mit denen du teilst, sehen dich ab jetzt auch dort.',
@@ -171,6 +173,17 @@ export const safety: German['safety'] = {
     ridersAlerted_zero: 'Niemand auf der Fahrt wurde alarmiert.',
     ridersAlerted_one: '{{count}} Person auf der Fahrt wurde alarmiert.',
     ridersAlerted_other: '{{count}} Personen auf der Fahrt wurden alarmiert.',
+    contactsOnly: 'SOS nur an Kontakte',
+    offRide:
+      'Du bist bei dieser Fahrt nicht mehr dabei, darum sehen die anderen dein SOS nicht.',
+    earlier: 'Dein früheres SOS ist noch aktiv',
+    earlierHint: 'Es ging nicht an diese Fahrt.',
+    noRiderYet:
+      'Auf der Fahrt hat es noch niemand gesehen. Vielleicht sind ihre Apps geschlossen.',
+    unreached_one: '{{count}} weitere hat es noch nicht erreicht.',
+    unreached_other: '{{count}} weitere hat es noch nicht erreicht.',
+    seeReach: 'Öffne Softpedal, um zu sehen, wer alarmiert wurde.',
+    sharedOpened: 'Ein Kontakt hat den Link um {{time}} geöffnet',
     linksOpened_one: '{{count}} Kontakt hat deinen Link geöffnet.',
     linksOpened_other: '{{count}} Kontakte haben deinen Link geöffnet.',
     linksReady:
@@ -207,6 +220,25 @@ export const safety: German['safety'] = {
     clearConfirm: 'SOS beenden',
     clearing:
       'Dein „Alles OK“ ist noch nicht gesendet. Wir versuchen es weiter.',
+    stillOn: 'Dein SOS ist noch aktiv',
+    deleteAccount:
+      'Wenn du dein Konto löschst, endet es ohne Entwarnung. Die Links deiner Kontakte funktionieren nicht mehr, und das lässt sich nicht rückgängig machen.',
+    endsSharedLink:
+      'Dein SOS ist aktiv. Wenn du diesen Kontakt löschst, ausschaltest oder die Nummer änderst, endet der Link aus deiner SMS an alle. Schick den anderen eine neue SMS.',
+    finish: {
+      sent: 'Wenn du die Fahrt beendest, sehen die Helfenden nicht mehr, wo du bist.',
+      unsent:
+        'Es ist noch nicht gesendet und käme nach dem Beenden ohne deine Position an.',
+      ok: 'Alles OK: SOS und Fahrt beenden',
+      keepOn: 'Fahrt beenden, SOS bleibt',
+      stay: 'Position weiter teilen',
+    },
+    other: {
+      title: 'SOS von {{name}}',
+      hint: 'Tippe, um die Live-Karte zu öffnen.',
+      removal:
+        '{{name}} hat ein aktives SOS. Nach dem Entfernen sieht niemand auf der Fahrt mehr, wo die Person ist.',
+    },
   },
   text: {
     help: 'SOS von {{name}}: Ich bin mit dem Rad unterwegs und brauche Hilfe.',
@@ -215,7 +247,6 @@ export const safety: German['safety'] = {
     link: 'Hier siehst du mich live: {{url}}',
     allClear:
       'Hier ist {{name}}: Mir geht es gut, ich brauche keine Hilfe mehr.',
-    namedLink: '{{name}}, hier siehst du mich live: {{url}}',
   },
   view: {
     unnamed: 'Jemand',

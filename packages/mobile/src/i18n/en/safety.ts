@@ -112,6 +112,8 @@ export const safety = {
       'The circle is off-centre on purpose, so its middle does not give your door away.',
     save: 'Save zone',
     saved: 'You are now hidden inside “{{name}}”.',
+    waiting:
+      '“{{name}}” is saved on this phone. Until it uploads, others may still see where you were.',
     deleteName: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Riders you share with will see you there from now on.',
@@ -163,6 +165,16 @@ export const safety = {
     ridersAlerted_zero: 'No other rider was alerted.',
     ridersAlerted_one: '{{count}} rider was alerted.',
     ridersAlerted_other: '{{count}} riders were alerted.',
+    contactsOnly: 'SOS to contacts only',
+    offRide:
+      'You are no longer on this ride, so its riders do not see your SOS.',
+    earlier: 'Your earlier SOS is still on',
+    earlierHint: 'It was not sent to this ride.',
+    noRiderYet: 'Not seen yet by anyone on the ride. Their apps may be closed.',
+    unreached_one: 'It has not reached {{count}} more yet.',
+    unreached_other: 'It has not reached {{count}} more yet.',
+    seeReach: 'Open Softpedal to see who has been alerted.',
+    sharedOpened: 'A contact opened the link at {{time}}',
     linksOpened_one: '{{count}} contact opened your link.',
     linksOpened_other: '{{count}} contacts opened your link.',
     linksReady: 'Open Softpedal to text your contacts the live link.',
@@ -196,6 +208,25 @@ export const safety = {
     clearMessage: 'Your SOS ends, for everyone who was alerted.',
     clearConfirm: 'End SOS',
     clearing: 'Your “I’m OK” has not gone out yet. Still trying.',
+    stillOn: 'Your SOS is still on',
+    deleteAccount:
+      'Deleting your account ends it without telling anyone that you are OK. Your contacts’ links stop working, and this cannot be undone.',
+    endsSharedLink:
+      'Your SOS is on. Deleting this contact, switching them off or changing their number ends the link that you texted to everyone. Text the others again.',
+    finish: {
+      sent: 'If you finish, those coming to help no longer see where you are.',
+      unsent:
+        'It has not gone out yet, and after Finish it would arrive without your position.',
+      ok: 'I’m OK: end SOS and finish',
+      keepOn: 'Finish, and leave SOS on',
+      stay: 'Keep sharing my position',
+    },
+    other: {
+      title: 'SOS from {{name}}',
+      hint: 'Tap to open the live map.',
+      removal:
+        '{{name}} has an SOS on. If you remove them, nobody on the ride can see where they are.',
+    },
   },
   text: {
     help: 'SOS from {{name}}: I need help on my bike ride.',
@@ -203,7 +234,6 @@ export const safety = {
     noPosition: 'My phone does not know where I am.',
     link: 'Follow me live: {{url}}',
     allClear: '{{name}} here: I am OK, and no longer need help.',
-    namedLink: '{{name}}, follow me live: {{url}}',
   },
   view: {
     unnamed: 'A rider',

@@ -115,6 +115,8 @@ export const safety: Spanish['safety'] = {
       'El círculo está descentrado a propósito, para que su centro no delate tu portal.',
     save: 'Guardar zona',
     saved: 'Ahora nadie te ve dentro de «{{name}}».',
+    waiting:
+      '«{{name}}» se ha guardado en este móvil. Hasta que se suba, otros aún podrían ver dónde estabas.',
     deleteName: 'Eliminar {{name}}',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage:
@@ -169,6 +171,17 @@ export const safety: Spanish['safety'] = {
     ridersAlerted_one: 'Se ha avisado a {{count}} ciclista.',
     ridersAlerted_many: 'Se ha avisado a {{count}} de ciclistas.',
     ridersAlerted_other: 'Se ha avisado a {{count}} ciclistas.',
+    contactsOnly: 'SOS solo a contactos',
+    offRide: 'Ya no estás en esta salida, así que sus ciclistas no ven tu SOS.',
+    earlier: 'Tu SOS anterior sigue activo',
+    earlierHint: 'No se envió a esta salida.',
+    noRiderYet:
+      'Nadie de la salida lo ha visto aún. Puede que tengan la app cerrada.',
+    unreached_one: 'Aún no ha llegado a {{count}} más.',
+    unreached_many: 'Aún no ha llegado a {{count}} más.',
+    unreached_other: 'Aún no ha llegado a {{count}} más.',
+    seeReach: 'Abre Softpedal para ver a quién se ha avisado.',
+    sharedOpened: 'Un contacto abrió el enlace a las {{time}}',
     linksOpened_one: '{{count}} contacto ha abierto tu enlace.',
     linksOpened_many: '{{count}} de contactos han abierto tu enlace.',
     linksOpened_other: '{{count}} contactos han abierto tu enlace.',
@@ -205,6 +218,24 @@ export const safety: Spanish['safety'] = {
     clearMessage: 'Tu SOS termina para todos los que recibieron el aviso.',
     clearConfirm: 'Terminar SOS',
     clearing: 'Tu «Estoy bien» aún no ha salido. Seguimos intentándolo.',
+    stillOn: 'Tu SOS sigue activo',
+    deleteAccount:
+      'Si eliminas tu cuenta, termina sin avisar a nadie de que estás bien. Los enlaces de tus contactos dejan de funcionar, y no se puede deshacer.',
+    endsSharedLink:
+      'Tu SOS está activo. Si eliminas este contacto, lo desactivas o cambias su número, el enlace que enviaste a todos deja de funcionar. Envía otro SMS a los demás.',
+    finish: {
+      sent: 'Si terminas, quienes vienen a ayudarte dejarán de ver dónde estás.',
+      unsent: 'Aún no ha salido y, si terminas, llegaría sin tu posición.',
+      ok: 'Estoy bien: terminar SOS y salida',
+      keepOn: 'Terminar y mantener el SOS',
+      stay: 'Seguir compartiendo mi posición',
+    },
+    other: {
+      title: 'SOS de {{name}}',
+      hint: 'Toca para abrir el mapa en directo.',
+      removal:
+        '{{name}} tiene un SOS activo. Si quitas a esta persona, nadie de la salida podrá ver dónde está.',
+    },
   },
   text: {
     help: 'SOS de {{name}}: voy en bici y necesito ayuda.',
@@ -212,7 +243,6 @@ export const safety: Spanish['safety'] = {
     noPosition: 'Mi móvil no sabe dónde estoy.',
     link: 'Sígueme en directo: {{url}}',
     allClear: 'Soy {{name}}: estoy bien y ya no necesito ayuda.',
-    namedLink: '{{name}}, sígueme en directo: {{url}}',
   },
   view: {
     unnamed: 'Alguien',

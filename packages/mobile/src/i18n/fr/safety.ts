@@ -118,6 +118,8 @@ export const safety: French['safety'] = {
       'Le cercle est décentré exprès, pour que son centre ne trahisse pas votre porte.',
     save: 'Enregistrer la zone',
     saved: 'Votre position est désormais masquée dans «\u00a0{{name}}\u00a0».',
+    waiting:
+      '«\u00a0{{name}}\u00a0» est enregistrée sur ce téléphone. Jusqu’à son envoi, d’autres peuvent encore voir où vous étiez.',
     deleteName: 'Supprimer {{name}}',
     deleteTitle: 'Supprimer «\u00a0{{name}}\u00a0»\u00a0?',
     deleteMessage:
@@ -174,6 +176,18 @@ export const safety: French['safety'] = {
     ridersAlerted_one: '{{count}} cycliste a été alerté.',
     ridersAlerted_many: '{{count}} de cyclistes ont été alertés.',
     ridersAlerted_other: '{{count}} cyclistes ont été alertés.',
+    contactsOnly: 'SOS aux contacts seulement',
+    offRide:
+      'Vous ne faites plus partie de cette sortie\u00a0: ses cyclistes ne voient pas votre SOS.',
+    earlier: 'Votre SOS précédent est toujours actif',
+    earlierHint: 'Il n’a pas été envoyé à cette sortie.',
+    noRiderYet:
+      'Personne sur la sortie ne l’a encore vu. Leur appli est peut-être fermée.',
+    unreached_one: '{{count}} autre ne l’a pas encore reçu.',
+    unreached_many: '{{count}} d’autres ne l’ont pas encore reçu.',
+    unreached_other: '{{count}} autres ne l’ont pas encore reçu.',
+    seeReach: 'Ouvrez Softpedal pour voir qui a été alerté.',
+    sharedOpened: 'Un contact a ouvert le lien à {{time}}',
     linksOpened_one: '{{count}} contact a ouvert votre lien.',
     linksOpened_many: '{{count}} de contacts ont ouvert votre lien.',
     linksOpened_other: '{{count}} contacts ont ouvert votre lien.',
@@ -212,6 +226,25 @@ export const safety: French['safety'] = {
     clearConfirm: 'Mettre fin au SOS',
     clearing:
       'Votre «\u00a0Tout va bien\u00a0» n’est pas encore parti. Nous réessayons.',
+    stillOn: 'Votre SOS est toujours actif',
+    deleteAccount:
+      'Supprimer votre compte y met fin sans dire à personne que vous allez bien. Les liens de vos contacts cessent de fonctionner, et c’est irréversible.',
+    endsSharedLink:
+      'Votre SOS est actif. Supprimer ce contact, le désactiver ou changer son numéro met fin au lien envoyé à tous. Renvoyez un SMS aux autres.',
+    finish: {
+      sent: 'Si vous terminez, ceux qui viennent vous aider ne verront plus où vous êtes.',
+      unsent:
+        'Il n’est pas encore parti et, si vous terminez, il arriverait sans votre position.',
+      ok: 'Tout va bien\u00a0: finir SOS et sortie',
+      keepOn: 'Terminer et garder le SOS',
+      stay: 'Continuer à partager ma position',
+    },
+    other: {
+      title: 'SOS de {{name}}',
+      hint: 'Touchez pour ouvrir la carte en direct.',
+      removal:
+        '{{name}} a un SOS actif. Si vous retirez cette personne, plus personne sur la sortie ne verra sa position.',
+    },
   },
   text: {
     help: 'SOS de {{name}}\u00a0: je suis à vélo et j’ai besoin d’aide.',
@@ -219,7 +252,6 @@ export const safety: French['safety'] = {
     noPosition: 'Mon téléphone ne sait pas où je suis.',
     link: 'Ma position en direct\u00a0: {{url}}',
     allClear: 'C’est {{name}}\u00a0: tout va bien, je n’ai plus besoin d’aide.',
-    namedLink: '{{name}}, ma position en direct\u00a0: {{url}}',
   },
   view: {
     unnamed: 'Quelqu’un',

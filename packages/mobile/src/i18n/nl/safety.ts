@@ -116,6 +116,8 @@ export const safety: Dutch['safety'] = {
       'De cirkel is expres verschoven, zodat het midden je voordeur niet verraadt.',
     save: 'Zone opslaan',
     saved: 'Je bent nu verborgen in ‘{{name}}’.',
+    waiting:
+      '‘{{name}}’ is op deze telefoon bewaard. Tot de upload zien anderen misschien nog waar je was.',
     deleteName: '{{name}} verwijderen',
     deleteTitle: '‘{{name}}’ verwijderen?',
     deleteMessage: 'Fietsers met wie je deelt, zien je daar voortaan.',
@@ -168,6 +170,17 @@ export const safety: Dutch['safety'] = {
     ridersAlerted_zero: 'Er is geen andere fietser gewaarschuwd.',
     ridersAlerted_one: '{{count}} fietser is gewaarschuwd.',
     ridersAlerted_other: '{{count}} fietsers zijn gewaarschuwd.',
+    contactsOnly: 'SOS alleen naar contacten',
+    offRide:
+      'Je hoort niet meer bij deze rit, dus de anderen zien je SOS niet.',
+    earlier: 'Je eerdere SOS staat nog aan',
+    earlierHint: 'Het is niet naar deze rit gestuurd.',
+    noRiderYet:
+      'Niemand op de rit heeft het al gezien. Misschien is hun app gesloten.',
+    unreached_one: '{{count}} ander heeft het nog niet ontvangen.',
+    unreached_other: '{{count}} anderen hebben het nog niet ontvangen.',
+    seeReach: 'Open Softpedal om te zien wie is gewaarschuwd.',
+    sharedOpened: 'Een contact opende de link om {{time}}',
     linksOpened_one: '{{count}} contact heeft je link geopend.',
     linksOpened_other: '{{count}} contacten hebben je link geopend.',
     linksReady: 'Open Softpedal om je contacten de live link te sms’en.',
@@ -201,6 +214,25 @@ export const safety: Dutch['safety'] = {
     clearMessage: 'Je SOS stopt voor iedereen die is gewaarschuwd.',
     clearConfirm: 'SOS beëindigen',
     clearing: 'Je ‘Alles oké’ is nog niet verstuurd. We blijven het proberen.',
+    stillOn: 'Je SOS staat nog aan',
+    deleteAccount:
+      'Als je je account verwijdert, stopt het zonder dat iemand hoort dat alles oké is. De links van je contacten werken niet meer, en dit kan niet ongedaan worden gemaakt.',
+    endsSharedLink:
+      'Je SOS staat aan. Als je dit contact verwijdert, uitzet of het nummer wijzigt, vervalt de link die je iedereen stuurde. Sms de anderen opnieuw.',
+    finish: {
+      sent: 'Als je stopt, ziet wie komt helpen niet meer waar je bent.',
+      unsent:
+        'Het is nog niet verstuurd en zou na het stoppen zonder je positie aankomen.',
+      ok: 'Alles oké: SOS en rit stoppen',
+      keepOn: 'Rit stoppen, SOS blijft aan',
+      stay: 'Positie blijven delen',
+    },
+    other: {
+      title: 'SOS van {{name}}',
+      hint: 'Tik om de live kaart te openen.',
+      removal:
+        '{{name}} heeft een SOS aanstaan. Na het verwijderen ziet niemand op de rit meer waar diegene is.',
+    },
   },
   text: {
     help: 'SOS van {{name}}: ik ben aan het fietsen en heb hulp nodig.',
@@ -208,7 +240,6 @@ export const safety: Dutch['safety'] = {
     noPosition: 'Mijn telefoon weet niet waar ik ben.',
     link: 'Volg me live: {{url}}',
     allClear: '{{name}} hier: alles is oké, ik heb geen hulp meer nodig.',
-    namedLink: '{{name}}, volg me live: {{url}}',
   },
   view: {
     unnamed: 'Een fietser',

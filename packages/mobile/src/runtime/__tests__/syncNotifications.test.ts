@@ -12,7 +12,7 @@ import {
   chatServer,
   sampleMessage,
 } from '../../../dev/testing/records/chat';
-import { sampleRide } from '../../../dev/testing/records/rides';
+import { RIDE_ID, sampleRide, TOM } from '../../../dev/testing/records/rides';
 import {
   NOW,
   startSignedInPhone,
@@ -120,6 +120,40 @@ describe('a notification', () => {
       message: { ...MESSAGE, deleted: true },
     });
     expect(phone.world.get().shown).toEqual([]);
+  });
+});
+
+describe("another rider's SOS", () => {
+  const about = { rideId: RIDE_ID, riderId: TOM.id, body: '', link: '' };
+  const alarm = id => ({ ...about, id, kind: 'sos', title: 'SOS from Tom' });
+  const allClear = {
+    ...about,
+    id: 'ok',
+    kind: 'sosCleared',
+    title: 'Tom is OK',
+  };
+  const titles = () => phone.world.get().shown.map(({ title }) => title);
+  beforeEach(() => notify(phone, alarm('first')));
+
+  test('gives way to the news that they are OK', async () => {
+    await notify(phone, allClear);
+    expect(titles()).toEqual(['Tom is OK']);
+  });
+
+  test('goes as soon as it ends, even if that news is held back', async () => {
+    await receive(phone, {
+      type: 'sos',
+      rideId: RIDE_ID,
+      userId: TOM.id,
+      active: false,
+    });
+    expect(titles()).toEqual([]);
+  });
+
+  test('has one notification when it is repeated', async () => {
+    for (const news of [allClear, alarm('second'), alarm('third')])
+      await notify(phone, news);
+    expect(titles()).toEqual(['SOS from Tom']);
   });
 });
 

@@ -1,7 +1,8 @@
 // Shows each of the server's notifications once, and takes that of a message
-// away when it has been seen or deleted.
+// away when it has been seen or deleted, and that of an SOS when it is over.
 
 import {
+  isSosKind,
   NOTIFICATION_BATCH,
   type Message,
   type PushPayload,
@@ -14,7 +15,11 @@ import {
   historyDropped,
   selectViewedChannelId,
 } from '../../store/conversations';
-import { messageArrived, notificationArrived } from '../../store/frames';
+import {
+  messageArrived,
+  notificationArrived,
+  sosChanged,
+} from '../../store/frames';
 import {
   notificationTaken,
   selectNotifications,
@@ -23,6 +28,7 @@ import {
 const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   sos: 'sos',
   sosCleared: 'ride',
+  sosOffRide: 'ride',
   rideReminder: 'ride',
   rideChanged: 'ride',
   rideCancelled: 'ride',
@@ -36,7 +42,17 @@ const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
  * A conversation has one notification, which its latest message replaces:
  * Android takes about 50 from an app, and would then turn an SOS away.
  */
-const slotOf = (channelId: string): string => `chat:${channelId}`;
+const chatSlotOf = (channelId: string): string => `chat:${channelId}`;
+
+/** So has a rider's SOS, however often it is repeated, and so has its end. */
+const alarmSlotOf = (riderId?: string): string => `sos:${riderId}`;
+const endSlotOf = (riderId?: string): string => `sosEnd:${riderId}`;
+
+function shownIdOf({ id, kind, channelId, riderId }: PushPayload): string {
+  if (kind === 'sos') return alarmSlotOf(riderId);
+  if (isSosKind(kind)) return endSlotOf(riderId);
+  return channelId ? chatSlotOf(channelId) : id;
+}
 
 export function showArrivals({ device, http, listen, store }: Core): void {
   const { notifications } = device;
@@ -45,8 +61,17 @@ export function showArrivals({ device, http, listen, store }: Core): void {
     http.request({ method: 'POST', url: '/notifications/taken', data: { ids } })
   );
 
+  function withdrawOutdatedSos(
+    riderId: string | undefined,
+    isOn: boolean
+  ): Promise<void> {
+    return notifications.cancel(
+      isOn ? endSlotOf(riderId) : alarmSlotOf(riderId)
+    );
+  }
+
   async function showOnce(payload: PushPayload): Promise<void> {
-    const { id, kind, title, body, link, channelId } = payload;
+    const { id, kind, title, body, link, channelId, riderId } = payload;
     const { takenIds, reminderIds } = selectNotifications(store.getState());
     if (takenIds.includes(id)) return;
     store.dispatch(notificationTaken(id));
@@ -55,19 +80,22 @@ export function showArrivals({ device, http, listen, store }: Core): void {
       return;
     if (channelId === selectViewedChannelId(store.getState())) return;
     if (channelId) shownMessageIds.set(channelId, id);
-    await notifications.show({
-      id: channelId ? slotOf(channelId) : id,
-      channel: CHANNEL_OF[kind],
-      title,
-      body,
-      link,
-    });
+    await Promise.all([
+      isSosKind(kind) && withdrawOutdatedSos(riderId, kind === 'sos'),
+      notifications.show({
+        id: shownIdOf(payload),
+        channel: CHANNEL_OF[kind],
+        title,
+        body,
+        link,
+      }),
+    ]);
   }
 
   async function withdraw({ id, channelId }: Message): Promise<void> {
     // After a relaunch it is not known which message shows, so it may be this.
     if ((shownMessageIds.get(channelId) ?? id) === id)
-      await notifications.cancel(slotOf(channelId));
+      await notifications.cancel(chatSlotOf(channelId));
   }
 
   listen({
@@ -84,11 +112,18 @@ export function showArrivals({ device, http, listen, store }: Core): void {
     },
   });
   listen({
+    actionCreator: sosChanged,
+    effect: ({ payload }) =>
+      withdrawOutdatedSos(payload.userId, payload.active),
+  });
+  listen({
     actionCreator: conversationOpened,
-    effect: ({ payload: channelId }) => notifications.cancel(slotOf(channelId)),
+    effect: ({ payload: channelId }) =>
+      notifications.cancel(chatSlotOf(channelId)),
   });
   listen({
     actionCreator: historyDropped,
-    effect: ({ payload: channelId }) => notifications.cancel(slotOf(channelId)),
+    effect: ({ payload: channelId }) =>
+      notifications.cancel(chatSlotOf(channelId)),
   });
 }

@@ -16,6 +16,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { deleteAccount } from '../../runtime/session';
+import { selectMySos } from '../../store/safety';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,11 +28,19 @@ export default function DeleteAccountScreen(): ReactElement {
   const [isBusy, setIsBusy] = useState(false);
 
   async function askAndDelete(): Promise<void> {
-    const isSure = await confirm({
-      title: t('account.deletion.question', { email }),
-      message: t('account.deletion.warning'),
-      confirmLabel: t('common.delete'),
-    });
+    const isSure = await confirm(
+      selectMySos(runtime.store.getState())
+        ? {
+            title: t('safety.sos.stillOn'),
+            message: t('safety.sos.deleteAccount'),
+            confirmLabel: t('account.deletion.title'),
+          }
+        : {
+            title: t('account.deletion.question', { email }),
+            message: t('account.deletion.warning'),
+            confirmLabel: t('common.delete'),
+          }
+    );
     if (!isSure) return;
     setIsBusy(true);
     if (await attempt(deleteAccount(runtime)))

@@ -5,6 +5,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Dashboard from '../../components/dashboard/Dashboard';
 import LoadedScreen from '../../components/layout/LoadedScreen';
+import FinishInSosSheet from '../../components/safety/FinishInSosSheet';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
 import { dashboardHidden, dashboardShown } from '../../store/live';
 import { selectRecording } from '../../store/recording';
+import { selectMySos } from '../../store/safety';
 
 export default function DashboardScreen({
   route,
@@ -30,6 +32,8 @@ export default function DashboardScreen({
     state => selectRecording(state)?.rideId === rideId
   );
   const [isFinishing, setIsFinishing] = useState(false);
+  const sos = useAppSelector(selectMySos);
+  const [isAskingInSos, setIsAskingInSos] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -39,28 +43,42 @@ export default function DashboardScreen({
   );
 
   async function finish(): Promise<void> {
-    const isSure = await confirm({
-      title: t('dashboard.finish.title'),
-      message: t('dashboard.finish.message'),
-      confirmLabel: t('dashboard.actions.finish'),
-      destructive: false,
-    });
-    if (!isSure) return;
+    setIsAskingInSos(false);
     setIsFinishing(true);
     if (await attempt(recorder.finish()))
       leave({ name: 'RideSummary', params: { rideId } });
     else setIsFinishing(false);
   }
 
+  async function askToFinish(): Promise<void> {
+    if (sos?.rideId === rideId) return setIsAskingInSos(true);
+    const isSure = await confirm({
+      title: t('dashboard.finish.title'),
+      message: t('dashboard.finish.message'),
+      confirmLabel: t('dashboard.actions.finish'),
+      destructive: false,
+    });
+    if (isSure) await finish();
+  }
+
   // A recording needs nothing from the server, which may not know the ride yet.
   const isRiding = isRecording || isFinishing;
   const dashboard = (
-    <Dashboard
-      key={rideId}
-      rideId={rideId}
-      isRiding={isRiding}
-      onFinish={finish}
-    />
+    <>
+      <Dashboard
+        key={rideId}
+        rideId={rideId}
+        isRiding={isRiding}
+        onFinish={askToFinish}
+      />
+      {sos && isAskingInSos && (
+        <FinishInSosSheet
+          sos={sos}
+          onFinish={finish}
+          onClose={() => setIsAskingInSos(false)}
+        />
+      )}
+    </>
   );
   if (isRiding) return dashboard;
   return <LoadedScreen query={ride}>{() => dashboard}</LoadedScreen>;

@@ -13,7 +13,6 @@ import WeekCard from '../../components/home/WeekCard';
 import Screen from '../../components/layout/Screen';
 import RideInProgress from '../../components/recording/RideInProgress';
 import StartButton from '../../components/recording/StartButton';
-import SosPanel from '../../components/safety/SosPanel';
 import { firstName } from '../../helpers/names';
 import { useProgress } from '../../hooks/home/useProgress';
 import { useToday } from '../../hooks/home/useToday';
@@ -54,7 +53,6 @@ export default function HomeScreen(): ReactElement {
         </>
       }
     >
-      <SosPanel />
       <Touchable
         accessibilityHint={t('home.cardHint')}
         onPress={() => navigation.navigate('Progress')}

@@ -39,10 +39,14 @@ export default function AttendeesScreen({
     rideId,
     userId,
     displayName,
+    liveState,
   }: Attendee): Promise<void> {
     const isSure = await confirm({
       title: t('rides.attendees.removeTitle', { name: displayName }),
-      message: t('rides.attendees.removeMessage'),
+      message:
+        liveState === 'sos'
+          ? t('safety.sos.other.removal', { name: displayName })
+          : t('rides.attendees.removeMessage'),
       confirmLabel: t('common.remove'),
     });
     if (isSure) await attempt(removeAttendee({ id: rideId, userId }).unwrap());

@@ -3,6 +3,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newContact } from '@softpedal/shared';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,13 @@ import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
 import Row from '../../components/lists/Row';
 import SwitchRow from '../../components/lists/SwitchRow';
+import Notice from '../../components/states/Notice';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { selectContacts } from '../../store/safety';
+import { selectContacts, selectMySos } from '../../store/safety';
 
 export default function ContactEditorScreen({
   route: { params },
@@ -39,6 +42,7 @@ export default function ContactEditorScreen({
   });
   const notify = useController({ control, name: 'notifyOnSos' }).field;
   const leave = useLeaveGuard(formState.isDirty);
+  const sharedLink = useAppSelector(selectMySos)?.receipt?.sharedLink;
 
   const save = handleSubmit(async contact => {
     await outbox.add({ type: saved ? 'changeContact' : 'addContact', contact });
@@ -67,6 +71,13 @@ export default function ContactEditorScreen({
         />
       }
     >
+      {sharedLink && saved?.notifyOnSos && (
+        <Notice
+          tone="warning"
+          glyph={TriangleAlert}
+          message={t('safety.sos.endsSharedLink')}
+        />
+      )}
       <FormField
         control={control}
         name="name"

@@ -47,7 +47,7 @@ type OpenSosV1 = Pick<
 >;
 
 function upgradeOpenSos(old: OpenSosV1): OpenSos {
-  return old;
+  return { ...old, unreachedCount: 0, offRide: false, sharedLink: null };
 }
 
 type SafetyV1 = Pick<SafetyState, 'zones' | 'contacts'> & { sos: OpenSosV1[] };

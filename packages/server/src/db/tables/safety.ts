@@ -37,14 +37,18 @@ export interface SafetyTables {
     /** When each button was last pressed. */
     raisedAt: Date | null;
     clearedAt: Date | null;
-    /** When the SOS last reached the server, and the riders it alerted. */
+    /** When the SOS reached the server. A repeat that folds into it keeps this. */
     alertedAt: Date | null;
-    alertedIds: Generated<string[]>;
+    /** Until then the ride gets no further notice of this rider's SOS. */
+    quietUntil: Date | null;
   };
+  /** The riders whom it was sent to, and whether a phone of theirs has it. */
+  sosRecipients: { alertId: string; userId: string; taken: Generated<boolean> };
   sosLinks: {
     token: string;
     alertId: string;
-    contactId: string;
+    /** Null for the link that all the contacts share. */
+    contactId: string | null;
     openedAt: Date | null;
   };
 }

@@ -15,6 +15,10 @@ export const notifications: German['notifications'] = {
     title: '{{riderName}} ist wohlauf',
     body: 'Hat auf der Fahrt „{{rideTitle}}“ Entwarnung gegeben.',
   },
+  sosOffRide: {
+    title: '{{riderName}} ist nicht mehr bei der Fahrt dabei',
+    body: 'Das SOS auf der Fahrt „{{rideTitle}}“ gilt weiter, aber du siehst den Standort nicht mehr.',
+  },
   attachment: {
     photo: 'Foto',
     voice: 'Sprachnachricht',

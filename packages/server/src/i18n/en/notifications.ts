@@ -13,6 +13,10 @@ export const notifications = {
     title: '{{riderName}} is OK',
     body: 'They have cleared their SOS on {{rideTitle}}.',
   },
+  sosOffRide: {
+    title: '{{riderName}} is no longer on the ride',
+    body: 'Their SOS on {{rideTitle}} is still on, but you can no longer see where they are.',
+  },
   attachment: {
     photo: 'Photo',
     voice: 'Voice message',

@@ -15,6 +15,10 @@ export const notifications: Spanish['notifications'] = {
     title: '{{riderName}} está bien',
     body: 'Ha terminado su SOS en «{{rideTitle}}».',
   },
+  sosOffRide: {
+    title: '{{riderName}} ya no está en la salida',
+    body: 'Su SOS en «{{rideTitle}}» sigue activo, pero ya no puedes ver dónde está.',
+  },
   attachment: {
     photo: 'Foto',
     voice: 'Mensaje de voz',

@@ -16,6 +16,10 @@ export const notifications: French['notifications'] = {
     title: '{{riderName}} va bien',
     body: 'A mis fin à son SOS sur la sortie «\u00a0{{rideTitle}}\u00a0».',
   },
+  sosOffRide: {
+    title: '{{riderName}} ne fait plus partie de la sortie',
+    body: 'Son SOS sur «\u00a0{{rideTitle}}\u00a0» est toujours actif, mais vous ne voyez plus sa position.',
+  },
   attachment: {
     photo: 'Photo',
     voice: 'Message vocal',

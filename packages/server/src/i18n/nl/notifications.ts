@@ -15,6 +15,10 @@ export const notifications: Dutch['notifications'] = {
     title: '{{riderName}} is in orde',
     body: 'Heeft het SOS op de rit ‘{{rideTitle}}’ beëindigd.',
   },
+  sosOffRide: {
+    title: '{{riderName}} hoort niet meer bij de rit',
+    body: 'Het SOS op de rit ‘{{rideTitle}}’ staat nog aan, maar je ziet de locatie niet meer.',
+  },
   attachment: {
     photo: 'Foto',
     voice: 'Spraakbericht',

@@ -1,4 +1,4 @@
-// The signed-in rider's own SOS.
+// The signed-in rider's own SOS, and those of the others on their rides.
 
 import { idParams, pressRequest, asSinglePage } from '@softpedal/shared';
 import { Router, type Request } from 'express';
@@ -9,6 +9,7 @@ import {
   listOpenSos,
   type RiderOnRide,
 } from '../../services/safety/sosAlerts';
+import { listSosAlerts } from '../../services/safety/sosRecipients';
 
 function riderOnRide({ userId, params }: Request): RiderOnRide {
   return { userId, rideId: idParams.parse(params).id };
@@ -22,6 +23,10 @@ export function sosRoutes(context: Context): Router {
 
   router.get('/me/sos', async ({ userId }, response) => {
     response.json(asSinglePage(await listOpenSos(context, userId)));
+  });
+
+  router.get('/me/sos-alerts', async ({ userId }, response) => {
+    response.json(asSinglePage(await listSosAlerts(context, userId)));
   });
 
   router.get('/rides/:id/sos', async (request, response) => {

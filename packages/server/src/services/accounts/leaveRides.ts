@@ -89,10 +89,5 @@ export async function leaveRides(
       await handOn(context, ride);
     }
   }
-
-  await sql`
-    update sos_alerts set alerted_ids = array_remove(alerted_ids, ${userId})
-    where ${userId} = any(alerted_ids)
-  `.execute(db);
   return unfinished.map(ride => ride.id);
 }

@@ -7,7 +7,6 @@ import type { BaseContext } from '../../context';
 import type { Tables } from '../../db/tables';
 import { translator } from '../../i18n';
 import { sosLinkUrl } from '../safety/sosLinks';
-import { isSosNotice } from './notices';
 import type { PushGateway } from './pushGateway';
 import { recipientsByLanguage } from './recipients';
 import { keepWaiting } from './waiting';
@@ -46,7 +45,7 @@ async function deliverToContacts(
   context: DeliveryContext,
   { id, notice, recipientIds }: QueuedNotice
 ): Promise<void> {
-  if (!isSosNotice(notice)) return;
+  if (notice.kind !== 'sos' && notice.kind !== 'sosCleared') return;
   const { kind, rideId, riderId, riderName } = notice;
   const links = await context.db
     .selectFrom('sosLinks')

@@ -20,6 +20,7 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 /** A notice that a dead instance had claimed is free again after this. */
 const CLAIM_MS = 15 * SECOND_MS;
 const LONGEST_BACKOFF_MS = 5 * MINUTE_MS;
+const LONGEST_URGENT_BACKOFF_MS = 10 * SECOND_MS;
 /** New notices wake the queue at once. Polling finds those that had to wait. */
 const POLL_MS = 2 * SECOND_MS;
 
@@ -61,7 +62,7 @@ async function attemptDelivery(
   queued: QueuedNotice
 ): Promise<void> {
   const { db, clock, log } = context;
-  const { id, notice, attempts, queuedAt } = queued;
+  const { id, notice, attempts, queuedAt, urgent } = queued;
   const about = { noticeId: id, kind: notice.kind, attempts };
   try {
     if (expiryOf(notice, queuedAt) <= clock.now()) {
@@ -74,7 +75,10 @@ async function attemptDelivery(
     await db.deleteFrom('queuedNotices').where('id', '=', id).execute();
   } catch (err) {
     log.error({ err, ...about }, 'A notice failed, and will be tried again');
-    const waitMs = backoffMs(attempts, LONGEST_BACKOFF_MS);
+    const waitMs = backoffMs(
+      attempts,
+      urgent ? LONGEST_URGENT_BACKOFF_MS : LONGEST_BACKOFF_MS
+    );
     await db
       .updateTable('queuedNotices')
       .set({ notBefore: fromNow(clock, waitMs) })

@@ -1,6 +1,12 @@
 // What the queue needs to know of each kind of notice.
 
-import { DAY_MS, HOUR_MS, type Notice } from '@softpedal/shared';
+import {
+  DAY_MS,
+  HOUR_MS,
+  isSosKind,
+  type Notice,
+  type SosKind,
+} from '@softpedal/shared';
 
 const USUAL_LIFE_MS = 7 * DAY_MS;
 const SHORTER_LIFE_MS: Partial<Record<Notice['kind'], number>> = {
@@ -8,12 +14,13 @@ const SHORTER_LIFE_MS: Partial<Record<Notice['kind'], number>> = {
   crewStarting: 3 * HOUR_MS,
   sos: DAY_MS,
   sosCleared: DAY_MS,
+  sosOffRide: DAY_MS,
 };
 
-export type SosNotice = Notice & { kind: 'sos' | 'sosCleared' };
+export type SosNotice = Notice & { kind: SosKind };
 
 export function isSosNotice(notice: Notice): notice is SosNotice {
-  return notice.kind === 'sos' || notice.kind === 'sosCleared';
+  return isSosKind(notice.kind);
 }
 
 /** When it stops being worth showing. */

@@ -17,7 +17,8 @@ async function enqueue(
   { db, clock }: NoticeContext,
   audience: Audience,
   recipientIds: string[],
-  notice: Notice
+  notice: Notice,
+  notBefore: Date | null = null
 ): Promise<void> {
   if (recipientIds.length === 0) return;
   await db
@@ -29,6 +30,7 @@ async function enqueue(
       subject: subjectOf(notice),
       urgent: isSosNotice(notice),
       queuedAt: clock.now(),
+      notBefore,
       ...referencesOf(notice),
     })
     .execute();
@@ -44,6 +46,21 @@ export function notify(
   notice: Notice
 ): Promise<void> {
   return enqueue(context, 'riders', userIds, notice);
+}
+
+/** Holds the notice back, in the place of one that is held on the same subject. */
+export async function notifyLater(
+  context: NoticeContext,
+  userIds: string[],
+  notice: SosNotice,
+  notBefore: Date
+): Promise<void> {
+  await context.db
+    .deleteFrom('queuedNotices')
+    .where('subject', '=', subjectOf(notice))
+    .where('notBefore', '=', notBefore)
+    .execute();
+  await enqueue(context, 'riders', userIds, notice, notBefore);
 }
 
 /** Each emergency contact is sent their own link to the SOS. */

@@ -21,6 +21,7 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
   message: 'messages',
   sos: null,
   sosCleared: null,
+  sosOffRide: null,
 };
 
 interface Readers {

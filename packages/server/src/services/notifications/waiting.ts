@@ -2,6 +2,7 @@
 
 import {
   NOTIFICATION_BATCH,
+  SOS_KINDS,
   type Notice,
   type PushPayload,
 } from '@softpedal/shared';
@@ -11,7 +12,8 @@ import { channelVisibleTo } from '../chat/access';
 import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
-import { expiryOf, referencesOf } from './notices';
+import { markSosTaken } from '../safety/sosRecipients';
+import { expiryOf, isSosNotice, referencesOf } from './notices';
 
 export async function keepWaiting(
   { db }: BaseContext,
@@ -28,6 +30,14 @@ export async function keepWaiting(
       ${payload.rideId ?? null}, ${riderId}, ${expiresAt}
     from users where users.id = any(${userIds})
     on conflict do nothing
+  `.execute(db);
+  if (!isSosNotice(notice)) return;
+  // A phone that comes back is told how the SOS stands, and not its history.
+  await sql`
+    delete from waiting_notifications
+    where user_id = any(${userIds}) and id <> ${payload.id}
+      and ride_id = ${notice.rideId} and rider_id = ${riderId}
+      and payload ->> 'kind' = any(${SOS_KINDS})
   `.execute(db);
 }
 
@@ -85,11 +95,12 @@ export async function listWaiting(
 }
 
 export async function acknowledgeNotifications(
-  { db }: BaseContext,
+  context: BaseContext,
   userId: string,
   ids: string[]
 ): Promise<void> {
-  await db
+  await markSosTaken(context, userId, ids);
+  await context.db
     .deleteFrom('waitingNotifications')
     .where('userId', '=', userId)
     .where(eb => eb('id', '=', eb.fn.any(eb.val(ids))))

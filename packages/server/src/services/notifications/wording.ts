@@ -78,6 +78,7 @@ function wordRideNotice(notice: RideNotice, t: Translate): Wording {
       };
     case 'sos':
     case 'sosCleared':
+    case 'sosOffRide':
       return {
         rideId,
         title: t(`notifications.${notice.kind}.title`, {

@@ -12,6 +12,7 @@ import { inTransaction } from '../../db/database';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { addToList, removeFromList, type LimitedList } from './limitedLists';
+import { endLinksOf } from './sosLinks';
 import { tellNewContacts } from './sosNews';
 
 const CONTACTS: LimitedList = {
@@ -68,8 +69,8 @@ export async function changeContact(
   const before = await getContact(context, userId, contactId);
   if (Object.keys(changes).length === 0) return before;
 
-  const after = await inTransaction(context, async ({ db }) => {
-    const contact = await db
+  const after = await inTransaction(context, async transaction => {
+    const contact = await transaction.db
       .updateTable('contacts')
       .set(changes)
       .where('id', '=', contactId)
@@ -77,11 +78,8 @@ export async function changeContact(
       .executeTakeFirstOrThrow(() => notFound('contact'));
     const hasMoved =
       dialledNumber(contact.phone) !== dialledNumber(before.phone);
-    if (hasMoved || !contact.notifyOnSos) {
-      await db
-        .deleteFrom('sosLinks')
-        .where('contactId', '=', contactId)
-        .execute();
+    if (before.notifyOnSos && (hasMoved || !contact.notifyOnSos)) {
+      await endLinksOf(transaction, contact);
     }
     return contact;
   });
@@ -95,6 +93,13 @@ export async function removeContact(
   userId: string,
   contactId: string
 ): Promise<void> {
-  await removeFromList(context, CONTACTS, userId, contactId);
+  await inTransaction(context, async transaction => {
+    const contacts = await listContacts(transaction, userId);
+    const contact = contacts.find(({ id }) => id === contactId);
+    await removeFromList(transaction, CONTACTS, userId, contactId);
+    if (contact?.notifyOnSos) await endLinksOf(transaction, contact);
+  });
+  // Those who remain need a new link to share.
+  await tellNewContacts(context, userId);
   await announceChange(context, [userId], 'contacts', 'sos');
 }

@@ -1,11 +1,12 @@
 // Raising and clearing an SOS. Presses can arrive late, twice or out of order,
 // from a phone whose clock is wrong. In doubt the SOS stays on.
 
-import type { Sos } from '@softpedal/shared';
+import { SECOND_MS, type Sos } from '@softpedal/shared';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
+import { fromNow } from '../../helpers/clock';
 import { clampPressTime } from '../rides/pressTime';
 import {
   getSos,
@@ -17,10 +18,32 @@ import {
 } from './sosAlerts';
 import { prepareLinks, resetLinks } from './sosLinks';
 import { announceSos, notifyOfSos, tellNewContacts } from './sosNews';
+import { forgetRecipients } from './sosRecipients';
+
+/**
+ * From a rider's second SOS on a ride, each alarm is followed by this much quiet.
+ * Presses within it show at once, and fold into one notice at its end.
+ */
+const QUIET_MS = 30 * SECOND_MS;
 
 function wasCleared({ raisedAt, clearedAt }: Alert, pressedAt: Date): boolean {
   if (!clearedAt) return false;
   return pressedAt < clearedAt || pressedAt.getTime() === raisedAt?.getTime();
+}
+
+/** Null unless the ride is in the quiet that follows an alarm. */
+function endOfQuiet({ quietUntil }: Alert, now: Date): Date | null {
+  return quietUntil && quietUntil > now ? quietUntil : null;
+}
+
+/** Having seen an earlier SOS is not having seen this one. */
+async function startAfresh(context: Context, alert: Alert): Promise<void> {
+  await updateAlert(context, alert.id, {
+    alertedAt: context.clock.now(),
+    quietUntil: alert.alertedAt && fromNow(context.clock, QUIET_MS),
+  });
+  await forgetRecipients(context, alert.id);
+  await resetLinks(context, alert.id);
 }
 
 export async function raiseSos(
@@ -30,28 +53,25 @@ export async function raiseSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = clampPressTime(context.clock, at);
-  await inTransaction(context, async context => {
+  const toldIds = await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
-    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return;
+    if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return [];
 
     const raisedAt = pressedAt ?? now;
     if (alert.active) {
       await updateAlert(context, alert.id, {
         raisedAt: max([raisedAt, alert.raisedAt ?? raisedAt]),
       });
-    } else {
-      await updateAlert(context, alert.id, {
-        raisedAt,
-        alertedAt: now,
-        alertedIds: [],
-      });
-      await setActive(context, alert, true);
-      await resetLinks(context, alert.id);
-      await prepareLinks(context, alert.id, rider.userId);
-      await notifyOfSos(context, rider);
+      return [];
     }
+    const heldUntil = endOfQuiet(alert, now);
+    if (!heldUntil) await startAfresh(context, alert);
+    await updateAlert(context, alert.id, { raisedAt });
+    await setActive(context, alert, true);
+    await prepareLinks(context, alert.id, rider.userId);
+    return notifyOfSos(context, rider, heldUntil);
   });
-  await announceSos(context, rider);
+  await announceSos(context, toldIds, { ...rider, active: true });
   // After the commit, so that this and a contact being saved cannot miss each other.
   await tellNewContacts(context, rider.userId);
   return getSos(context, rider);
@@ -64,19 +84,19 @@ export async function clearSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = clampPressTime(context.clock, at);
-  await inTransaction(context, async context => {
+  const toldIds = await inTransaction(context, async context => {
     const alert = await lockAlert(context, rider);
-    if (pressedAt && alert.raisedAt && pressedAt < alert.raisedAt) return;
+    if (pressedAt && alert.raisedAt && pressedAt < alert.raisedAt) return [];
 
     // Never in the future, where it would swallow the next SOS.
     const clearedAt = min([pressedAt ?? now, now]);
     await updateAlert(context, alert.id, {
       clearedAt: max([clearedAt, alert.clearedAt ?? clearedAt]),
     });
-    if (!alert.active) return;
+    if (!alert.active) return [];
     await setActive(context, alert, false);
-    await notifyOfSos(context, rider);
+    return notifyOfSos(context, rider, endOfQuiet(alert, now));
   });
-  await announceSos(context, rider);
+  await announceSos(context, toldIds, { ...rider, active: false });
   return getSos(context, rider);
 }

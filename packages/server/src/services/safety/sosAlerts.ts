@@ -1,11 +1,11 @@
 // The stored state of one rider's SOS on one ride.
 
 import type { OpenSos, Sos } from '@softpedal/shared';
-import type { Updateable } from 'kysely';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../helpers/errors';
-import { linksOf } from './sosLinks';
+import { contactLinksOf, sharedLinkOf } from './sosLinks';
 
 export interface RiderOnRide {
   rideId: string;
@@ -17,6 +17,18 @@ export interface Alert extends RiderOnRide {
   active: boolean;
   raisedAt: Date | null;
   clearedAt: Date | null;
+  alertedAt: Date | null;
+  quietUntil: Date | null;
+}
+
+/** Such a rider's SOS is for their contacts alone. For a query that has `attendees`. */
+export const isOffRide = sql<boolean>`(attendees.rsvp in ('declined', 'removed'))`;
+
+function countRecipients(taken: boolean): RawBuilder<number> {
+  return sql`(
+    select count(*) from sos_recipients
+    where alert_id = sos_alerts.id and taken = ${taken} and not ${isOffRide}
+  )`;
 }
 
 /** Anyone who was ever on the ride has one, whatever has happened since. */
@@ -37,7 +49,7 @@ export async function lockAlert(
     .onConflict(conflict =>
       conflict.columns(['rideId', 'userId']).doUpdateSet(rider)
     )
-    .returning(['id', 'raisedAt', 'clearedAt'])
+    .returning(['id', 'raisedAt', 'clearedAt', 'alertedAt', 'quietUntil'])
     .executeTakeFirstOrThrow();
   return { ...rider, ...alert, active };
 }
@@ -85,22 +97,29 @@ export async function getSos(
   context: Context,
   { rideId, userId }: RiderOnRide
 ): Promise<Sos> {
-  const { id, sosActive, alertedAt, alertedIds } = await context.db
+  const { id, alertedAt, ...sos } = await context.db
     .selectFrom('attendees')
     .leftJoin('sosAlerts', join =>
       join
         .on('sosAlerts.rideId', '=', rideId)
         .on('sosAlerts.userId', '=', userId)
     )
-    .select(['sosAlerts.id', 'sosActive', 'alertedAt', 'alertedIds'])
+    .select([
+      'sosAlerts.id',
+      'sosActive as active',
+      'alertedAt',
+      countRecipients(true).as('alertedCount'),
+      countRecipients(false).as('unreachedCount'),
+      isOffRide.as('offRide'),
+    ])
     .where('attendees.rideId', '=', rideId)
     .where('attendees.userId', '=', userId)
     .executeTakeFirstOrThrow(() => notFound('ride'));
   return {
-    active: sosActive,
+    ...sos,
     alertedAt: alertedAt?.toISOString() ?? null,
-    alertedCount: alertedIds?.length ?? 0,
-    links: id ? await linksOf(context, id) : [],
+    links: id ? await contactLinksOf(context, id) : [],
+    sharedLink: id ? await sharedLinkOf(context, id) : null,
   };
 }
 

@@ -1,20 +1,18 @@
 // Tells the ride and the emergency contacts that an SOS began or ended.
 
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceChange, sendFrame } from '../announce';
 import type { SosNotice } from '../notifications/notices';
-import { notify, notifyContacts } from '../notifications/notify';
-import { blockedEitherWay } from './blocks';
-import { openAlerts, updateAlert, type RiderOnRide } from './sosAlerts';
-import { linksOf, prepareLinks } from './sosLinks';
+import { notify, notifyContacts, notifyLater } from '../notifications/notify';
+import { isOffRide, openAlerts, type RiderOnRide } from './sosAlerts';
+import { contactLinksOf, prepareLinks } from './sosLinks';
+import { addRecipients, fellowRiderIds, recipientIds } from './sosRecipients';
 
 interface News extends RiderOnRide {
   alertId: string;
   active: boolean;
-  isOffRide: boolean;
-  alertedIds: string[];
+  offRide: boolean;
   riderName: string;
   rideTitle: string;
 }
@@ -37,8 +35,7 @@ function newsOf(
       'sosAlerts.rideId',
       'sosAlerts.userId',
       'sosActive as active',
-      sql<boolean>`rsvp in ('declined', 'removed')`.as('isOffRide'),
-      'alertedIds',
+      isOffRide.as('offRide'),
       'displayName as riderName',
       'title as rideTitle',
     ])
@@ -47,25 +44,12 @@ function newsOf(
     .executeTakeFirst();
 }
 
-/**
- * Those who are going, and those who were alerted and have left since. A rider
- * who is not on the ride reaches only their own contacts.
- */
-async function ridersToTell({ db }: Context, news: News): Promise<string[]> {
-  const others = await db
-    .selectFrom('attendees')
-    .select(['userId', 'rsvp'])
-    .where('rideId', '=', news.rideId)
-    .where('userId', '!=', news.userId)
-    .where(({ not }) => not(blockedEitherWay(news.userId, sql.ref('userId'))))
-    .execute();
-  const alerted = new Set(news.alertedIds);
-  return others
-    .filter(
-      ({ userId, rsvp }) =>
-        alerted.has(userId) || (rsvp === 'going' && !news.isOffRide)
-    )
-    .map(({ userId }) => userId);
+/** The end of an SOS also reaches those who were alerted and have left since. */
+async function ridersToTell(context: Context, news: News): Promise<string[]> {
+  const fellowIds = news.offRide ? [] : await fellowRiderIds(context, news);
+  if (news.active) return fellowIds;
+  const alertedIds = await recipientIds(context, news.alertId);
+  return [...new Set([...fellowIds, ...alertedIds])];
 }
 
 function noticeOf(news: News): SosNotice {
@@ -74,36 +58,52 @@ function noticeOf(news: News): SosNotice {
   return { kind, rideId, rideTitle, riderId: userId, riderName };
 }
 
-/** Call it in the transaction that began or ended the SOS. */
+/** Call it in the transaction that began or ended the SOS. Gives the riders told. */
 export async function notifyOfSos(
+  transaction: Context,
+  rider: RiderOnRide,
+  heldUntil: Date | null
+): Promise<string[]> {
+  const news = await newsOf(transaction, rider);
+  if (!news) return [];
+  const { alertId, active } = news;
+  const riderIds = await ridersToTell(transaction, news);
+  if (active) await addRecipients(transaction, alertId, riderIds);
+  if (heldUntil) {
+    await notifyLater(transaction, riderIds, noticeOf(news), heldUntil);
+  } else {
+    await notify(transaction, riderIds, noticeOf(news));
+  }
+
+  const links = await contactLinksOf(transaction, alertId);
+  const contactIds = links.map(link => link.contactId);
+  await notifyContacts(transaction, contactIds, noticeOf(news));
+  return riderIds;
+}
+
+/** Call it in the transaction that takes a rider's place on a ride away. */
+export async function tellOfRemovalInSos(
   transaction: Context,
   rider: RiderOnRide
 ): Promise<void> {
   const news = await newsOf(transaction, rider);
-  if (!news) return;
-  const riderIds = await ridersToTell(transaction, news);
-  const links = await linksOf(transaction, news.alertId);
-  const contactIds = links.map(link => link.contactId);
-  await notify(transaction, riderIds, noticeOf(news));
-  await notifyContacts(transaction, contactIds, noticeOf(news));
-  if (news.active) {
-    await updateAlert(transaction, news.alertId, { alertedIds: riderIds });
-  }
+  if (!news?.active) return;
+  await notify(transaction, await recipientIds(transaction, news.alertId), {
+    ...noticeOf(news),
+    kind: 'sosOffRide',
+  });
 }
 
-/** Tells open apps how the SOS stands now. */
+/** Tells open apps. A press that changed nothing has no riders to tell. */
 export async function announceSos(
   context: Context,
-  rider: RiderOnRide
+  riderIds: string[],
+  sos: RiderOnRide & { active: boolean }
 ): Promise<void> {
-  const news = await newsOf(context, rider);
-  if (!news) return;
-  const { rideId, userId, active } = news;
-  const everyone = [...(await ridersToTell(context, news)), userId];
   await Promise.all([
-    sendFrame(context, everyone, { type: 'sos', rideId, userId, active }),
-    context.bus.publish({ kind: 'rideChanged', rideId }),
-    announceChange(context, everyone, 'rides', 'sos'),
+    sendFrame(context, riderIds, { type: 'sos', ...sos }),
+    context.bus.publish({ kind: 'rideChanged', rideId: sos.rideId }),
+    announceChange(context, [...riderIds, sos.userId], 'rides', 'sos'),
   ]);
 }
 

@@ -10,6 +10,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectReadings } from '../../../store/readings';
 import { selectRecording } from '../../../store/recording';
 import type { RootState } from '../../../store/reducer';
+import { selectIsInSos } from '../../../store/safety';
 import Notice from '../../states/Notice';
 
 const LOOKS = {
@@ -28,7 +29,9 @@ function selectCause(state: RootState): keyof typeof LOOKS | null {
   if (recording.askedToResume) return 'movingWhilePaused';
   if (recording.phase === 'paused') return 'paused';
   if (!fix) return 'noFix';
-  return permission === 'always' ? null : 'screenOnOnly';
+  const tracksHidden =
+    permission === 'always' || selectIsInSos(state, recording.rideId);
+  return tracksHidden ? null : 'screenOnOnly';
 }
 
 export default function RecordingNotice(): ReactElement | null {

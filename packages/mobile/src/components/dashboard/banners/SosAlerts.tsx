@@ -2,6 +2,7 @@
 
 import {
   metresBetween,
+  type LatLng,
   type RiderCard,
   type RiderView,
 } from '@softpedal/shared';
@@ -16,11 +17,13 @@ import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMyPosition } from '../../../hooks/useMyPosition';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView, selectRiderCards } from '../../../store/live';
+import { selectSosAlerts, sosOpened } from '../../../store/sosAlerts';
 import { spacing, target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import Touchable from '../../controls/Touchable';
+import OthersSos from '../../safety/OthersSos';
 import Banner from './Banner';
 
 interface SosAlertsProps {
@@ -31,15 +34,21 @@ interface SosAlertsProps {
 export default function SosAlerts({
   rideId,
   onShowRider,
-}: SosAlertsProps): ReactElement[] {
+}: SosAlertsProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useDevice();
+  const dispatch = useAppDispatch();
   const format = useFormat();
   const wording = useLiveWording();
   const riderOf = useRiders(rideId);
   const { position } = useMyPosition();
   const { riders } = useAppSelector(state => selectLiveView(state, rideId));
   const cards = useAppSelector(state => selectRiderCards(state, rideId));
+  // One on another ride, or from a rider who has not been heard from yet.
+  const notOnMap = useAppSelector(selectSosAlerts).filter(
+    alert =>
+      alert.rideId !== rideId || cards.get(alert.userId)?.status !== 'sos'
+  );
   const amInGroup = riders.some(({ isMe, gapM }) => isMe && gapM !== null);
 
   /** Always from me: a gap to the group says nothing to someone outside it. */
@@ -53,7 +62,17 @@ export default function SosAlerts({
       : t('dashboard.whereabouts.away', { distance: format.distance(metres) });
   }
 
-  return riders.flatMap(rider => {
+  function show(userId: string): void {
+    dispatch(sosOpened(rideId));
+    onShowRider(userId);
+  }
+
+  function goTo(point: LatLng, name: string): Promise<void> {
+    dispatch(sosOpened(rideId));
+    return links.openMaps(point, name);
+  }
+
+  const onMap = riders.flatMap(rider => {
     const { userId, point } = rider;
     const card = cards.get(userId);
     if (card?.status !== 'sos') return [];
@@ -65,7 +84,7 @@ export default function SosAlerts({
     }
     return (
       <View key={userId} style={styles.row}>
-        <Touchable style={styles.banner} onPress={() => onShowRider(userId)}>
+        <Touchable style={styles.banner} onPress={() => show(userId)}>
           <Banner
             isAlert
             fill="dangerFill"
@@ -80,12 +99,19 @@ export default function SosAlerts({
             size={target.glove}
             glyph={Navigation}
             label={t('dashboard.sos.directions', { name })}
-            onPress={() => links.openMaps(point, name)}
+            onPress={() => goTo(point, name)}
           />
         )}
       </View>
     );
   });
+
+  return (
+    <>
+      {onMap}
+      <OthersSos alerts={notOnMap} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,10 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useMe } from '../../../hooks/useMe';
+import { useAppSelector } from '../../../hooks/useStore';
 import {
   useChangeRoleMutation,
   useRemoveMemberMutation,
 } from '../../../services/groups';
+import { selectSosAlerts } from '../../../store/sosAlerts';
 import MenuSheet from '../../layout/MenuSheet';
 
 interface MemberMenuProps {
@@ -28,6 +30,9 @@ export default function MemberMenu({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const isMe = useMe().id === member.userId;
+  const isInSos = useAppSelector(selectSosAlerts).some(
+    alert => alert.userId === member.userId
+  );
   const [changeRole] = useChangeRoleMutation();
   const [removeMember] = useRemoveMemberMutation();
 
@@ -45,7 +50,9 @@ export default function MemberMenu({
   async function remove(): Promise<void> {
     const isSure = await confirm({
       title: t('groups.members.removeQuestion', { name: member.displayName }),
-      message: t('groups.members.removeWarning'),
+      message: isInSos
+        ? t('safety.sos.other.removal', { name: member.displayName })
+        : t('groups.members.removeWarning'),
       confirmLabel: t('common.remove'),
     });
     if (isSure) await attempt(removeMember(member).unwrap());

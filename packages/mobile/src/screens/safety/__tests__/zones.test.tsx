@@ -41,6 +41,20 @@ test('the pressed point is neither sent nor stored', async () => {
   ).not.toContain(String(DOOR.lat));
 });
 
+test.each([
+  ['with', false, /You are now hidden/],
+  ['without', true, /others may still see where you were/],
+])(
+  'a zone saved %s a signal says whether it hides the rider yet',
+  async (_, airplaneMode, words) => {
+    const { world } = await openZones();
+    await press('Add a zone where I am');
+    await act(async () => world.set({ airplaneMode }));
+    await press('Save zone');
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  }
+);
+
 test('the circle on the map is the one that is saved', async () => {
   const { server } = await openZones();
   await press('Add a zone where I am');

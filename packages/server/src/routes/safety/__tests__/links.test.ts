@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { newRider, visitor } from '../../../../dev/testing/riders';
 import {
   press,
@@ -9,6 +9,7 @@ import {
 import {
   addContact,
   addZone,
+  clearSos,
   pathOf,
   raiseSos,
   shareWith,
@@ -32,7 +33,7 @@ beforeEach(async () => {
 
 const open = (ending = '') => visitor(server).get(path + ending);
 const view = async () => (await open('/live').expect(200)).body;
-const clear = () => maya.api.post(`/rides/${ride.id}/sos/clear`).expect(200);
+const clear = () => clearSos(maya, ride.id);
 const openedAt = async () =>
   (await maya.api.get(`/rides/${ride.id}/sos`)).body.links[0].openedAt;
 
@@ -122,6 +123,43 @@ test('the link lasts while anyone is still out', async () => {
 test('deleting a contact ends their link', async () => {
   await maya.api.delete(`/contacts/${sam.id}`);
   await open().expect(404);
+});
+
+describe('the link that contacts share', () => {
+  const sharedLink = async () =>
+    (await maya.api.get(`/rides/${ride.id}/sos`)).body.sharedLink;
+
+  beforeEach(async () => {
+    for (const name of ['Ali', 'Kim']) await addContact(maya, { name });
+    path = pathOf(await sharedLink());
+  });
+
+  test('counts as opened, but by no contact in particular', async () => {
+    await view();
+    expect((await sharedLink()).openedAt).toEqual(expect.any(String));
+    expect(await openedAt()).toBeNull();
+  });
+
+  test.each([
+    ['deleted', url => maya.api.delete(url)],
+    ['switched off', url => maya.api.patch(url).send({ notifyOnSos: false })],
+    [
+      'given a new number',
+      url => maya.api.patch(url).send({ phone: '07700 900999' }),
+    ],
+  ])('gives way to a new one when one of them is %s', async (_, change) => {
+    await change(`/contacts/${sam.id}`);
+    await open().expect(404);
+    await visitor(server)
+      .get(pathOf(await sharedLink()))
+      .expect(200);
+  });
+
+  test('outlives a contact who was never sent it', async () => {
+    const { id } = await addContact(maya, { notifyOnSos: false });
+    await maya.api.delete(`/contacts/${id}`);
+    await open().expect(200);
+  });
 });
 
 test('a new number ends a link, and new spacing does not', async () => {

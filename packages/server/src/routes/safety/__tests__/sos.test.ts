@@ -135,7 +135,7 @@ test('a rider who left after the alert is told too', async () => {
 
 test('a blocked attendee is not alerted', async () => {
   await block(maya, tom);
-  expect((await raise()).alertedCount).toBe(0);
+  expect((await raise()).unreachedCount).toBe(0);
   expect(await toldTo(tom)).toEqual([]);
 });
 

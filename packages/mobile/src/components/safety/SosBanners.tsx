@@ -1,0 +1,21 @@
+// Every open SOS, for the top of whichever screen is in front.
+
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsSignedIn } from '../../store/account';
+import { selectSosAlerts } from '../../store/sosAlerts';
+import OthersSos from './OthersSos';
+import SosPanel from './SosPanel';
+
+export default function SosBanners(): ReactElement | null {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const alerts = useAppSelector(selectSosAlerts);
+  if (!useIsFocused() || !isSignedIn) return null;
+  return (
+    <>
+      <SosPanel />
+      <OthersSos alerts={alerts} />
+    </>
+  );
+}

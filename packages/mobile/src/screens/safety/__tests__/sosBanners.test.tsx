@@ -1,0 +1,137 @@
+import { asSinglePage } from '@softpedal/shared';
+import { act, screen } from '@testing-library/react-native';
+import {
+  LIVE_LINK,
+  phoneAtRoadside,
+} from '../../../../dev/testing/records/liveRide';
+import {
+  CLUB_RUN,
+  startClubRun,
+} from '../../../../dev/testing/records/recording';
+import {
+  RIDE_ID,
+  sampleAttendee,
+  TOM,
+} from '../../../../dev/testing/records/rides';
+import {
+  safetyServer,
+  sampleSos,
+} from '../../../../dev/testing/records/safety';
+import { press, showApp } from '../../../../dev/testing/showApp';
+import { MAYA } from '../../../../dev/testing/testPhone';
+import { sendSos } from '../../../runtime/sendSos';
+import { selectRecording } from '../../../store/recording';
+import { selectMySos } from '../../../store/safety';
+import { selectOpenedSosRiderIds } from '../../../store/sosAlerts';
+
+const DASHBOARD = `softpedal://rides/${CLUB_RUN.id}/live`;
+const RIDE_PAGE = `softpedal://rides/${RIDE_ID}`;
+
+const lastQuestion = ({ runtime }) =>
+  runtime.device.dialogs.confirm.mock.lastCall[0];
+
+describe("another rider's SOS", () => {
+  async function hearOfSosOn(link?) {
+    const attendees = [
+      sampleAttendee(MAYA),
+      { ...sampleAttendee(TOM), liveState: 'sos' },
+    ];
+    const phone = await phoneAtRoadside({ attendees });
+    await showApp(phone, link);
+    const { id: userId, displayName } = TOM;
+    const alertedAt = new Date(phone.clock.now()).toISOString();
+    phone.server.on(
+      'GET /me/sos-alerts',
+      asSinglePage([{ rideId: RIDE_ID, userId, displayName, alertedAt }])
+    );
+    await act(async () => {
+      phone.server.sockets.broadcast({ type: 'changed', topics: ['sos'] });
+      await phone.clock.skip(0);
+    });
+    return phone;
+  }
+
+  test.each([
+    ['Home', undefined],
+    ["the ride's page", RIDE_PAGE],
+    ['a live map that has not heard from them', LIVE_LINK],
+  ])('shows on %s', async (_, link) => {
+    await hearOfSosOn(link);
+    expect(await screen.findByText('SOS from Tom Baker')).toBeOnTheScreen();
+  });
+
+  test('counts as opened once its banner is tapped', async () => {
+    const { store } = (await hearOfSosOn()).runtime;
+    expect(selectOpenedSosRiderIds(store.getState(), RIDE_ID)).toEqual([]);
+    await press(/SOS from Tom Baker/);
+    expect(selectOpenedSosRiderIds(store.getState(), RIDE_ID)).toEqual([
+      TOM.id,
+    ]);
+  });
+
+  test('is named before that rider is removed', async () => {
+    const phone = await hearOfSosOn(RIDE_PAGE);
+    await press(/2 going/);
+    await press('Remove Tom Baker');
+    expect(lastQuestion(phone).message).toMatch(/^Tom Baker has an SOS on/);
+  });
+});
+
+describe('my own SOS', () => {
+  async function showWithSos(changes, link?) {
+    const sos = [{ ...sampleSos(CLUB_RUN.id), ...changes }];
+    const phone = await startClubRun({ server: safetyServer({ sos }) });
+    await showApp(phone, link);
+    return phone;
+  }
+
+  test.each([
+    [/^Not seen yet by anyone/, { alertedCount: 0, unreachedCount: 1 }],
+    [
+      /^2 riders were alerted. It has not reached 1 more/,
+      { unreachedCount: 1 },
+    ],
+    [/^You are no longer on this ride/, { alertedCount: 0, offRide: true }],
+    [/^Your earlier SOS is still on/, { rideId: 'earlier' }],
+  ])('says %s when that is so', async (words, changes) => {
+    await showWithSos(changes);
+    await press(/SOS/);
+    expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Keep sharing my position', { isOn: true, isRiding: true }],
+    ['Finish, and leave SOS on', { isOn: true, isRiding: false }],
+    ['I’m OK: end SOS and finish', { isOn: false, isRiding: false }],
+  ])('at Finish offers "%s"', async (choice, outcome) => {
+    const { clock, runtime } = await showWithSos({}, DASHBOARD);
+    await press('Finish');
+    await press(choice);
+    await act(() => clock.skip(0));
+    const state = runtime.store.getState();
+    expect({
+      isOn: selectMySos(state) !== null,
+      isRiding: selectRecording(state) !== null,
+    }).toEqual(outcome);
+  });
+
+  test('cannot be left to arrive after Finish, with no position', async () => {
+    const phone = await startClubRun({ server: safetyServer() });
+    phone.world.set({ airplaneMode: true });
+    await phone.clock.skip(1000);
+    await sendSos(phone.runtime, CLUB_RUN.id);
+    await showApp(phone, DASHBOARD);
+    await press('Finish');
+    await screen.findByText(/would arrive without your position/);
+    expect(screen.queryByText('Finish, and leave SOS on')).toBeNull();
+  });
+
+  test('is named before the account is deleted', async () => {
+    const phone = await showWithSos({});
+    phone.runtime.device.dialogs.confirm.mockResolvedValue(false);
+    await press('Settings');
+    await press('Delete my account');
+    await press('Delete my account for good');
+    expect(lastQuestion(phone).title).toBe('Your SOS is still on');
+  });
+});
