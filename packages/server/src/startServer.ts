@@ -19,6 +19,8 @@ import { openWorkers } from './workers/workers';
 
 const DRAIN_MS = 10 * SECOND_MS;
 const SWEEP_MS = 100;
+/** Longer than proxies keep an idle connection, or we could close it under an SOS. */
+const KEEP_ALIVE_MS = 130 * SECOND_MS;
 
 export interface RunningServer {
   context: Context;
@@ -48,6 +50,7 @@ export async function startServer({
 
   const jobs = startJobs(context);
   const http = createServer(buildExpressApp(context));
+  http.keepAliveTimeout = KEEP_ALIVE_MS;
   const sockets = attachSockets(context, http);
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(
     (error: Error) => {

@@ -1,5 +1,7 @@
-// A pool of connections to PostgreSQL, each opened when it is first needed.
+// A pool of connections to PostgreSQL, each opened when it is first needed. A
+// query has a time limit, and a connection that goes silent is replaced.
 
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { SECOND_MS } from '@softpedal/shared';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
@@ -12,20 +14,39 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // As psql does, when the address names no user.
 pg.defaults.user ??= userInfo().username;
 
+const QUERY_MS = 15 * SECOND_MS;
+/** Enough longer than a query's limit for PostgreSQL's own refusal to come first. */
+const SILENCE_PER_QUERY_MS = 4 / 3;
+
 export interface PoolLimits {
   connections?: number;
+  /** With 0, a query takes as long as it needs. */
+  queryMs?: number;
+}
+
+/** pg's own `query_timeout` would hand the dead connection back to the pool. */
+function socketThatEndsAfter(silenceMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy());
 }
 
 /** `db.destroy()` also ends the pool. */
 export function connectDatabase(
   url: string,
   log: Log,
-  { connections }: PoolLimits = {}
+  { connections, queryMs = QUERY_MS }: PoolLimits = {}
 ): { db: Kysely<Tables>; pool: pg.Pool } {
+  const silenceMs = Math.round(queryMs * SILENCE_PER_QUERY_MS);
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10 * SECOND_MS,
     max: connections,
+    statement_timeout: queryMs,
+    stream: () => socketThatEndsAfter(silenceMs),
+    // PostgreSQL may not hear that we gave up, and would keep our locks.
+    idle_in_transaction_session_timeout: silenceMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: QUERY_MS,
   });
   // Unheard, a cut connection would end the process. The pool replaces it.
   const onLost = (err: Error): void =>

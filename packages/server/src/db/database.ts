@@ -1,7 +1,9 @@
 // The connection to PostgreSQL.
 
 import type { Kysely } from 'kysely';
+import pLimit from 'p-limit';
 import type pg from 'pg';
+import type { StorageSettings } from '../config/settings';
 import { OperatorError } from '../helpers/errors';
 import type { Log } from '../helpers/log';
 import { connectDatabase } from './connect';
@@ -10,7 +12,25 @@ import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
+export interface DatabaseHolder {
+  db: Database;
+  log: Log;
+  settings: StorageSettings;
+}
+
 const NO_SUCH_DATABASE = '3D000';
+
+const fewAtOnce = pLimit(4);
+
+/** Runs `work` on a connection of its own, so that it holds up no request. */
+function withoutTimeLimit<Result>(
+  url: string,
+  log: Log,
+  work: (db: Database) => Promise<Result>
+): Promise<Result> {
+  const { db } = connectDatabase(url, log, { connections: 1, queryMs: 0 });
+  return fewAtOnce(() => work(db).finally(() => db.destroy()));
+}
 
 export function describeUnreachable(
   url: string,
@@ -36,7 +56,7 @@ export async function openDatabase(
   await pool.query('select 1').catch((error: Error) => {
     throw describeUnreachable(url, error);
   });
-  await migrate(db);
+  await withoutTimeLimit(url, log, migrate);
   return { db, pool };
 }
 
@@ -47,4 +67,15 @@ export function inTransaction<Holder extends { db: Database }, Result>(
 ): Promise<Result> {
   if (context.db.isTransaction) return work(context);
   return context.db.transaction().execute(db => work({ ...context, db }));
+}
+
+/** As `inTransaction`, for rare work that may outlast a query's time limit. */
+export function inLongTransaction<Holder extends DatabaseHolder, Result>(
+  context: Holder,
+  work: (context: Holder) => Promise<Result>
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  return withoutTimeLimit(context.settings.DATABASE_URL, context.log, db =>
+    inTransaction({ ...context, db }, work)
+  );
 }

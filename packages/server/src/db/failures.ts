@@ -2,6 +2,7 @@
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK = '40P01';
+const QUERY_CANCELED = '57014';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 // SQL states: connection exceptions, a server shutting down, too many clients.
@@ -26,6 +27,10 @@ export function isMissingReference(error: unknown): boolean {
 /** PostgreSQL undid this transaction so that another could finish. */
 export function isDeadlock(error: unknown): boolean {
   return hasState(error, DEADLOCK);
+}
+
+export function isPastTimeLimit(error: unknown): boolean {
+  return hasState(error, QUERY_CANCELED);
 }
 
 export function isForbidden(error: unknown): boolean {

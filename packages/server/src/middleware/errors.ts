@@ -8,6 +8,7 @@ import {
   isConnectionFailure,
   isDeadlock,
   isMissingReference,
+  isPastTimeLimit,
 } from '../db/failures';
 import { ApiError, invalidField, notFound } from '../helpers/errors';
 import { sendErrorPage, wantsPage } from './errorPage';
@@ -44,6 +45,8 @@ function describe(error: unknown): ApiError | null {
   if (isConnectionFailure(error) || isDeadlock(error)) {
     return new ApiError('unavailable', 'The database is away. Try again.');
   }
+  if (isPastTimeLimit(error))
+    return new ApiError('unavailable', 'The database is busy. Try again.');
   if (isDiskFailure(error))
     return new ApiError('unavailable', 'The disk cannot be used. Try again.');
   return describeUnreadable(error);

@@ -3,7 +3,7 @@
 
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
+import { inLongTransaction } from '../../db/database';
 import { announceChange, announcePrivacyChange } from '../announce';
 import { eraseMessagesOf } from '../chat/deleting';
 import { peerIdOf } from '../chat/threadView';
@@ -93,10 +93,10 @@ export async function deleteAccount(
   userId: string
 ): Promise<void> {
   await deleteUnjoinedRides(context, userId);
-  const { sessionIds, rideIds, acquaintanceIds, files } = await inTransaction(
-    context,
-    transaction => eraseRecords(transaction, userId)
-  );
+  const { sessionIds, rideIds, acquaintanceIds, files } =
+    await inLongTransaction(context, transaction =>
+      eraseRecords(transaction, userId)
+    );
 
   await context.bus.publish({ kind: 'sessionsEnded', sessionIds });
   await announcePrivacyChange(context, userId);

@@ -3,7 +3,7 @@
 import type { Group, GroupChanges, NewGroup } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
+import { inLongTransaction, inTransaction } from '../../db/database';
 import { ApiError, idTaken } from '../../helpers/errors';
 import { translator } from '../../i18n';
 import { getUser } from '../accounts/users';
@@ -104,7 +104,7 @@ export async function deleteGroup(
   userId: string,
   groupId: string
 ): Promise<void> {
-  const formerMemberIds = await inTransaction(context, async context => {
+  const formerMemberIds = await inLongTransaction(context, async context => {
     const { ownerId } = await lockGroup(context, groupId);
     await requireAdmin(context, userId, groupId);
     if (ownerId !== userId) {
