@@ -2,7 +2,7 @@
 // of Cornwall. It lets the first run work with nothing downloaded.
 
 import type { LatLng, Region } from '@softpedal/shared';
-import type { RegionStore } from '../../src/services/maps/region';
+import type { DatabaseHolder } from '../../src/db/database';
 import { newDrawing, positionOf, type Drawing } from './drawing';
 import { drawLand, islandHeight } from './land';
 import { importDrawnMap } from './mapFiles';
@@ -28,7 +28,7 @@ function drawSampleIsland(): Drawing {
   return map;
 }
 
-export function importSampleRegion(store: RegionStore): Promise<Region> {
+export function importSampleRegion(store: DatabaseHolder): Promise<Region> {
   return importDrawnMap(store, {
     name: 'isle-of-merrow',
     drawing: drawSampleIsland(),

@@ -11,7 +11,7 @@ import {
   tileNameAt,
   VOID,
 } from '../../src/services/maps/import/terrain';
-import type { RegionStore } from '../../src/services/maps/region';
+import type { DatabaseHolder } from '../../src/db/database';
 import type { Drawing, Spot } from './drawing';
 import { encodePbf } from './encodePbf';
 
@@ -60,7 +60,7 @@ export async function writeMapFiles(
 }
 
 export async function importDrawnMap(
-  store: RegionStore,
+  store: DatabaseHolder,
   map: DrawnMap
 ): Promise<Region> {
   const folder = await mkdtemp(path.join(tmpdir(), 'softpedal-map-'));

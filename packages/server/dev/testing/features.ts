@@ -3,18 +3,31 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { BaseContext } from '../../src/context';
-import { inTransaction } from '../../src/db/database';
-import { loadFeatures } from '../../src/services/places/loadFeatures';
+import { inLongTransaction } from '../../src/db/database';
+import {
+  surveyExtract,
+  type Survey,
+} from '../../src/services/places/extract/survey';
+import {
+  dropStopsOffMap,
+  loadFeatures,
+} from '../../src/services/places/loadFeatures';
 import type { Drawing } from '../sampleRegion/drawing';
 import { encodePbf } from '../sampleRegion/encodePbf';
 import { tinyMap } from './maps';
 
-type Loading = ReturnType<typeof loadFeatures>;
+type Loading = Promise<Survey>;
 
-export function loadExtract(context: BaseContext, pbfPath: string): Loading {
-  return inTransaction(context, ({ db }) =>
-    loadFeatures(db, pbfPath, () => undefined)
-  );
+export async function loadExtract(
+  context: BaseContext,
+  pbfPath: string
+): Loading {
+  const survey = await surveyExtract(pbfPath);
+  await inLongTransaction(context, async ({ db }) => {
+    await loadFeatures(db, survey, () => undefined);
+    await dropStopsOffMap(db);
+  });
+  return survey;
 }
 
 export async function loadExtractBytes(

@@ -21,6 +21,7 @@ import * as pastWeeks from './migrations/014-past-weeks';
 import * as replies from './migrations/015-replies';
 import * as operator from './migrations/016-operator';
 import * as sos from './migrations/017-sos';
+import * as searchLoading from './migrations/018-search-loading';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -40,6 +41,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '015-replies': replies,
   '016-operator': operator,
   '017-sos': sos,
+  '018-search-loading': searchLoading,
 };
 
 export async function migrate(db: Database): Promise<void> {

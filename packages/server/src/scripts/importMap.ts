@@ -23,7 +23,11 @@ await runMain(async () => {
   const log = createLog(settings.LOG_LEVEL);
   const { db } = await openDatabase(settings.DATABASE_URL, log);
   try {
-    const { name } = await importRegion({ db, settings }, folder, console.log);
+    const { name } = await importRegion(
+      { db, log, settings },
+      folder,
+      console.log
+    );
     console.log(`Imported ${name}. Running servers use it from now on.`);
   } finally {
     await db.destroy();

@@ -1,60 +1,43 @@
 // Replaces the stops, streets and searchable places with those of an extract.
 
-import type { Bounds } from '@softpedal/shared';
+import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
 import { PlaceRows } from './extract/placeRows';
 import { readFeatures } from './extract/readFeatures';
 import { toStopRow, toStreetRow } from './extract/rows';
-import { surveyExtract, type Survey } from './extract/survey';
+import type { Survey } from './extract/survey';
+import { storeRows, type FeatureRows } from './storeRows';
 
-const ROWS_PER_INSERT = 1000;
 const ROWS_PER_LOG_LINE = 25_000;
+/** So many blocks of the file are worked out while PostgreSQL stores one. */
+const BLOCKS_AHEAD = 8;
 
 type LogProgress = (text: string) => void;
 
-async function insertInChunks<Row>(
-  rows: (Row | null)[],
-  insert: (batch: Row[]) => Promise<unknown>
-): Promise<number> {
-  const present = rows.filter(row => row !== null);
-  for (let start = 0; start < present.length; start += ROWS_PER_INSERT) {
-    await insert(present.slice(start, start + ROWS_PER_INSERT));
+async function* readRows(survey: Survey): AsyncGenerator<FeatureRows> {
+  const placeRows = new PlaceRows(survey);
+  for await (const features of readFeatures(survey.pbfPath)) {
+    const rows: FeatureRows = { stops: [], streets: [], places: [] };
+    for (const feature of features) {
+      const stop = toStopRow(feature, survey);
+      const street = toStreetRow(feature, survey);
+      if (stop) rows.stops.push(stop);
+      if (street) rows.streets.push(street);
+      rows.places.push(...placeRows.add(feature));
+    }
+    yield rows;
   }
-  return present.length;
-}
-
-function upsertStops(db: Database, rows: Tables['pois'][]): Promise<unknown> {
-  return db
-    .insertInto('pois')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        name: ref('excluded.name'),
-        category: ref('excluded.category'),
-        lat: ref('excluded.lat'),
-        lng: ref('excluded.lng'),
-        address: ref('excluded.address'),
-        phone: ref('excluded.phone'),
-        hours: ref('excluded.hours'),
-        onMap: true,
-      }))
-    )
-    .execute();
+  for (const places of placeRows.finish()) {
+    yield { stops: [], streets: [], places };
+  }
 }
 
 async function insertFeatures(
   db: Database,
-  pbfPath: string,
   survey: Survey,
   logProgress: LogProgress
 ): Promise<void> {
-  const placeRows = new PlaceRows(survey);
-  const insertPlaces = (rows: Tables['places'][]): Promise<number> =>
-    insertInChunks(rows, batch =>
-      db.insertInto('places').values(batch).execute()
-    );
   let stops = 0;
   let streets = 0;
   let places = 0;
@@ -64,33 +47,26 @@ async function insertFeatures(
     logProgress(`Loaded ${stops} stops, ${streets} roads and ${places} places`);
   };
 
-  for await (const features of readFeatures(pbfPath)) {
-    stops += await insertInChunks(
-      features.map(feature => toStopRow(feature, survey)),
-      batch => upsertStops(db, batch)
-    );
-    streets += await insertInChunks(
-      features.map(feature => toStreetRow(feature, survey)),
-      batch => db.insertInto('streets').values(batch).execute()
-    );
-    places += await insertPlaces(
-      features.flatMap(feature => placeRows.add(feature))
-    );
+  const blocks: AsyncIterable<FeatureRows> = Readable.from(readRows(survey), {
+    highWaterMark: BLOCKS_AHEAD,
+  });
+  for await (const rows of blocks) {
+    await storeRows(db, rows);
+    stops += rows.stops.length;
+    streets += rows.streets.length;
+    places += rows.places.length;
     if (streets + places >= reported + ROWS_PER_LOG_LINE) reportCounts();
   }
-  places += await insertPlaces(placeRows.finish());
   reportCounts();
 }
 
 /** Hand it a transaction: until that commits, riders search the old region. */
 export async function loadFeatures(
   db: Database,
-  pbfPath: string,
+  survey: Survey,
   logProgress: LogProgress
-): Promise<{ name: string; bounds: Bounds }> {
+): Promise<void> {
   logProgress('Reading stops, streets and addresses');
-  const survey = await surveyExtract(pbfPath);
-
   // This lock holds back a second import but no reader, as `truncate` would.
   await sql`
     lock table places in exclusive mode;
@@ -100,14 +76,21 @@ export async function loadFeatures(
     update pois set on_map = false;
   `.execute(db);
 
-  await insertFeatures(db, pbfPath, survey, logProgress);
+  await insertFeatures(db, survey, logProgress);
 
+  // A GIN index takes words in bulk from a pending list, which searches must scan.
   await sql`
     insert into place_words
     select word from ts_stat('select words from places') where word !~ '[0-9]';
+    select gin_clean_pending_list(indexname::regclass) from pg_indexes
+    where schemaname = current_schema()
+      and tablename in ('places', 'place_words') and indexdef ~ 'USING gin';
     analyze places, place_words, streets, pois;
   `.execute(db);
+}
 
+/** Call it last in the transaction: from then on, saving a stop has to wait. */
+export async function dropStopsOffMap(db: Database): Promise<void> {
   // Nobody may save a stop between our finding it unsaved and deleting it.
   await sql`
     lock table saved_pois in share mode;
@@ -115,6 +98,4 @@ export async function loadFeatures(
     where not on_map
       and not exists (select from saved_pois where poi_id = pois.id);
   `.execute(db);
-
-  return { name: survey.name, bounds: survey.bounds };
 }

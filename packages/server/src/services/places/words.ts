@@ -13,7 +13,9 @@ export function joinLabel(...parts: Part[]): string {
 
 /** "St. Mary's Café" gives st, marys and cafe. "12b" gives 12 and b. */
 export function toWords(...parts: Part[]): string[] {
-  const plain = anyAscii(parts.join(' '))
+  const plain = parts
+    .join(' ')
+    .replace(/\P{ASCII}+/gu, anyAscii)
     .toLowerCase()
     .replace(/['`]/g, '')
     .replaceAll('&', ' and ')

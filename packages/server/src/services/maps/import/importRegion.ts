@@ -3,31 +3,34 @@
 
 import { randomUUID } from 'node:crypto';
 import { copyFile, mkdir, rm } from 'node:fs/promises';
-import path from 'node:path';
 import type { Region } from '@softpedal/shared';
 import { sql } from 'kysely';
-import { inTransaction } from '../../../db/database';
+import { inLongTransaction, type DatabaseHolder } from '../../../db/database';
 import { OperatorError } from '../../../helpers/errors';
-import { loadFeatures } from '../../places/loadFeatures';
-import { extractIn, regionFolder, toRegion, type RegionStore } from '../region';
+import { surveyExtract, type Survey } from '../../places/extract/survey';
+import { dropStopsOffMap, loadFeatures } from '../../places/loadFeatures';
+import { extractIn, regionFolder, toRegion } from '../region';
 import { valhallaPaths } from '../valhallaConfig';
 import { buildRoutingTiles } from './routingTiles';
 import { findSources, type Sources } from './sources';
-import { installTile } from './terrain';
-import { tilesUnderRoads } from './tilesUnderRoads';
+import { installTile, tileNameAt } from './terrain';
 
 type LogProgress = (progress: string) => void;
 
-async function buildFiles(
-  { extract, tiles }: Sources,
+interface NewRegion {
+  id: string;
+  survey: Survey;
+  roadsBuilt: Promise<void>;
+}
+
+/** Open sea and a ferry's far end need none. */
+async function installTerrain(
+  { tiles }: Sources,
+  { roadSquares }: Survey,
   folder: string,
   logProgress: LogProgress
 ): Promise<void> {
-  logProgress('Checking the extract');
-  const needed = await tilesUnderRoads(extract);
-  if (needed.length === 0) {
-    throw new OperatorError(`${path.basename(extract)} holds no roads.`);
-  }
+  const needed = roadSquares.map(tileNameAt).sort();
   const missing = needed.filter(name => !tiles.has(name));
   if (missing.length > 0) {
     const files = missing.map(name => `${name}.hgt`).join(', ');
@@ -35,58 +38,64 @@ async function buildFiles(
       `Terrain is missing for some of the roads: add ${files} to the folder.`
     );
   }
-
-  await mkdir(folder, { recursive: true });
   for (const [name, file] of tiles) {
     if (!needed.includes(name)) continue;
     logProgress(`Preparing terrain ${name}`);
     await installTile(name, file, valhallaPaths(folder).terrain);
   }
-  logProgress('Building the road network');
-  await buildRoutingTiles(extract, folder);
-  await copyFile(extract, extractIn(folder));
 }
 
+/** Loads the rows while the roads are built. Gives the replaced region's id. */
 function switchRegion(
-  store: RegionStore,
-  id: string,
-  extract: string,
+  store: DatabaseHolder,
+  { id, survey, roadsBuilt }: NewRegion,
   logProgress: LogProgress
-): Promise<{ region: Region; replacedId?: string }> {
-  return inTransaction(store, async ({ db }) => {
+): Promise<string | undefined> {
+  return inLongTransaction(store, async ({ db }) => {
     // Imports take turns, while readers carry on.
     await sql`lock table region in exclusive mode`.execute(db);
-    const { name, bounds } = await loadFeatures(db, extract, logProgress);
+    await loadFeatures(db, survey, logProgress);
+    await roadsBuilt;
+    await dropStopsOffMap(db);
     const replaced = await db
       .deleteFrom('region')
       .returning('id')
       .executeTakeFirst();
     await db
       .insertInto('region')
-      .values({ id, name, bounds: JSON.stringify(bounds) })
+      .values({ id, name: survey.name, bounds: JSON.stringify(survey.bounds) })
       .execute();
-    return { region: toRegion({ name, bounds }), replacedId: replaced?.id };
+    return replaced?.id;
   });
 }
 
 export async function importRegion(
-  store: RegionStore,
+  store: DatabaseHolder,
   sourceFolder: string,
   logProgress: LogProgress
 ): Promise<Region> {
   const sources = await findSources(sourceFolder);
+  logProgress('Checking the extract');
+  const survey = await surveyExtract(sources.extract);
   const id = randomUUID();
+  const folder = regionFolder(store, id);
   let unusedId: string | undefined = id;
   try {
-    await buildFiles(sources, regionFolder(store, id), logProgress);
-    const switched = await switchRegion(
+    await mkdir(folder, { recursive: true });
+    await installTerrain(sources, survey, folder, logProgress);
+    await copyFile(sources.extract, extractIn(folder));
+
+    logProgress('Building the road network');
+    const roadsBuilt = buildRoutingTiles(sources.extract, folder);
+    const switched = switchRegion(
       store,
-      id,
-      sources.extract,
+      { id, survey, roadsBuilt },
       logProgress
     );
-    unusedId = switched.replacedId;
-    return switched.region;
+    // If one fails, the other must end before the folder is removed.
+    await Promise.allSettled([roadsBuilt, switched]);
+    unusedId = await switched;
+    return toRegion(survey);
   } finally {
     if (unusedId) {
       await rm(regionFolder(store, unusedId), { recursive: true, force: true });

@@ -12,6 +12,8 @@ import { namesOf, placeKindOf, roadClassOf, sortOf } from './tags';
 
 type PlaceRow = Tables['places'];
 
+const ROWS_PER_BATCH = 10_000;
+
 interface Entry {
   kind: PlaceKind;
   name: string;
@@ -47,7 +49,7 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
   const { line, town, settlements } = addressOf(tags, survey.findTown(point));
   const unspacedPostcode = toWords(postcode).join('');
   const area = [postcode, unspacedPostcode, ...settlements];
-  const site = { point, whereabouts: [sortOf(tags), houseName, ...area] };
+  const whereabouts = [sortOf(tags), houseName, ...area];
   const entries: Entry[] = [];
 
   const kind = placeKindOf(tags);
@@ -55,18 +57,31 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
     const isArea =
       kind === 'town' || kind === 'village' || name === survey.name;
     const label = isArea ? name : joinLabel(name, line, town);
-    entries.push(
-      ...namesOf(tags).map(alias => ({ ...site, kind, name: alias, label }))
-    );
+    for (const alias of namesOf(tags)) {
+      entries.push({ kind, name: alias, label, point, whereabouts });
+    }
   }
   if (houseName && houseName !== name) {
     const label = joinLabel(houseName, line, town);
-    entries.push({ ...site, kind: 'address', name: houseName, label });
+    entries.push({
+      kind: 'address',
+      name: houseName,
+      label,
+      point,
+      whereabouts,
+    });
   }
   // A number with no street is no address.
   if (houseNumber && houseNumber !== line) {
     const label = joinLabel(line, town);
-    entries.push({ ...site, kind: 'address', name: line, label, houseNumber });
+    entries.push({
+      kind: 'address',
+      name: line,
+      label,
+      point,
+      whereabouts,
+      houseNumber,
+    });
   }
   if (postcode) {
     entries.push({
@@ -84,12 +99,13 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
 function toRow(entry: Entry, { name: region }: Survey): PlaceRow {
   const words = [
     ...toWords(entry.name, entry.label).map(word => `${word}:1A`),
-    ...toWords(...entry.whereabouts, region).map(word => `${word}:1B`),
+    ...toWords(...new Set(entry.whereabouts), region).map(word => `${word}:1B`),
   ];
   return {
     kind: entry.kind,
     label: entry.label,
-    ...entry.point,
+    lat: entry.point.lat,
+    lng: entry.point.lng,
     houseNumber: toWords(entry.houseNumber)[0] ?? null,
     nameWords: toWords(entry.name).join(' '),
     words: words.join(' '),
@@ -125,11 +141,13 @@ export class PlaceRows {
     return rows;
   }
 
-  finish(): PlaceRow[] {
-    return [...this.merged.values()].map(({ row, points }) => ({
-      ...row,
-      ...mostCentral(points),
-    }));
+  *finish(): Generator<PlaceRow[]> {
+    const groups = [...this.merged.values()];
+    while (groups.length > 0) {
+      yield groups
+        .splice(0, ROWS_PER_BATCH)
+        .map(({ row, points }) => ({ ...row, ...mostCentral(points) }));
+    }
   }
 
   private merge(key: string, entry: Entry): void {

@@ -7,6 +7,7 @@ const UNITS_PER_DEGREE = 1e7;
 
 export class PointTable {
   private count = 0;
+  private lastFound = 0;
   private ids = new Float64Array(1024);
   private coordinates = new Int32Array(2048);
 
@@ -27,18 +28,27 @@ export class PointTable {
   }
 
   private find(id: number): LatLng | null {
+    const index = this.indexFor(id);
+    if (index >= this.count || this.ids[index] !== id) return null;
+    this.lastFound = index;
+    return {
+      lat: (this.coordinates[2 * index] ?? 0) / UNITS_PER_DEGREE,
+      lng: (this.coordinates[2 * index + 1] ?? 0) / UNITS_PER_DEGREE,
+    };
+  }
+
+  /** Where the id is, or would be. */
+  private indexFor(id: number): number {
+    // Most of a way's nodes were drawn one after the other.
+    if (this.ids[this.lastFound + 1] === id) return this.lastFound + 1;
     let low = 0;
     let high = this.count;
     while (low < high) {
-      const middle = Math.floor((low + high) / 2);
+      const middle = (low + high) >>> 1;
       if ((this.ids[middle] ?? Infinity) < id) low = middle + 1;
       else high = middle;
     }
-    if (low === this.count || this.ids[low] !== id) return null;
-    return {
-      lat: (this.coordinates[2 * low] ?? 0) / UNITS_PER_DEGREE,
-      lng: (this.coordinates[2 * low + 1] ?? 0) / UNITS_PER_DEGREE,
-    };
+    return low;
   }
 
   private grow(): void {

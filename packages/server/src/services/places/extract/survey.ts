@@ -1,8 +1,8 @@
-// A first pass over an extract, for what every address needs: the region's
-// extent, its name and its towns.
+// A first pass over an extract, for what the rest of an import needs: the
+// region's extent, its name and its towns.
 
 import path from 'node:path';
-import type { Bounds } from '@softpedal/shared';
+import type { Bounds, LatLng } from '@softpedal/shared';
 import { OperatorError } from '../../../helpers/errors';
 import { boundsOf, centreOf, cornersOf } from '../bounds';
 import { readFeatures, type Feature } from './readFeatures';
@@ -13,9 +13,16 @@ const REGION_PLACES = /^(island|county|region|province|state|country)$/;
 const MIN_OVERLAP = 0.5;
 
 export interface Survey {
+  pbfPath: string;
   name: string;
   bounds: Bounds;
+  /** A point in each square degree that has a road. */
+  roadSquares: LatLng[];
   findTown: TownFinder;
+}
+
+function squareOf({ lat, lng }: LatLng): number {
+  return Math.floor(lat) * 360 + Math.floor(lng);
 }
 
 function sizeOf({ south, west, north, east }: Bounds): number {
@@ -57,11 +64,13 @@ export async function surveyExtract(pbfPath: string): Promise<Survey> {
   const areas: Feature[] = [];
   // Only roads count, since ferry lines reach far beyond an extract.
   let bounds: Bounds | null = null;
+  const roadSquares = new Map<number, LatLng>();
   for await (const features of readFeatures(pbfPath)) {
     for (const feature of features) {
       const { type, tags, points } = feature;
       if (type === 'way' && roadClassOf(tags)) {
         bounds = boundsOf(bounds ? [...points, ...cornersOf(bounds)] : points);
+        for (const point of points) roadSquares.set(squareOf(point), point);
       }
       if (tags.name && (tags.place || tags.boundary === 'administrative')) {
         areas.push(feature);
@@ -77,8 +86,10 @@ export async function surveyExtract(pbfPath: string): Promise<Survey> {
     regionAtMiddle(areas, bounds) ??
     largestTown(areas);
   return {
+    pbfPath,
     name: namesake?.tags.name ?? path.basename(pbfPath, '.osm.pbf'),
     bounds,
+    roadSquares: [...roadSquares.values()],
     findTown: createTownFinder(areas, centreOf(bounds)),
   };
 }

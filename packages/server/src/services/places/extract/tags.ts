@@ -56,11 +56,11 @@ function meaningOf<Meaning>(
   rules: Rule<Meaning>[],
   tags: Tags
 ): Meaning | null {
-  const rule = rules.find(([key, values]) => {
+  for (const [key, values, meaning] of rules) {
     const value = tags[key];
-    return value !== undefined && values.test(value);
-  });
-  return rule ? rule[2] : null;
+    if (value !== undefined && values.test(value)) return meaning;
+  }
+  return null;
 }
 
 export function stopCategoryOf(tags: Tags): PoiCategory | null {

@@ -1,6 +1,6 @@
 // Says which town a point belongs to, for addresses and streets that name none.
 
-import { offsetBetween, type LatLng } from '@softpedal/shared';
+import { offsetBetween, type LatLng, type Offset } from '@softpedal/shared';
 import Flatbush from 'flatbush';
 import { boundsOf, centreOf } from '../bounds';
 import type { Feature } from './readFeatures';
@@ -27,52 +27,43 @@ export interface Locality {
 export type TownFinder = (point: LatLng) => Locality;
 
 type NearestFinder = (
-  point: LatLng
-) => { id: number; name: string; distanceM: number }[];
+  from: Offset
+) => { id: number; name: string; isTown: boolean; radii: number } | null;
 
-function indexSettlements(features: Feature[], origin: LatLng): NearestFinder {
-  if (features.length === 0) return () => [];
-  const settlements = features.map(({ id, tags, points }) => ({
-    id,
-    name: tags.name ?? '',
-    ...offsetBetween(origin, centreOf(boundsOf(points))),
-  }));
+function indexSettlements(
+  { place, radiusM, isTown }: (typeof SORTS)[number],
+  areas: Feature[],
+  origin: LatLng
+): NearestFinder {
+  const settlements = areas
+    .filter(({ tags }) => tags.place === place)
+    .map(({ id, tags, points }) => ({
+      id,
+      name: tags.name ?? '',
+      at: offsetBetween(origin, centreOf(boundsOf(points))),
+    }));
+  if (settlements.length === 0) return () => null;
   const index = new Flatbush(settlements.length);
-  settlements.forEach(({ eastM, northM }) => index.add(eastM, northM));
+  settlements.forEach(({ at }) => index.add(at.eastM, at.northM));
   index.finish();
 
-  return point => {
-    const { eastM, northM } = offsetBetween(origin, point);
-    return index
-      .neighbors(eastM, northM, 1)
-      .flatMap(position => settlements[position] ?? [])
-      .map(found => ({
-        id: found.id,
-        name: found.name,
-        distanceM: Math.hypot(found.eastM - eastM, found.northM - northM),
-      }));
+  return ({ eastM, northM }) => {
+    const nearest = settlements[index.neighbors(eastM, northM, 1)[0] ?? 0];
+    if (!nearest) return null;
+    const { id, name, at } = nearest;
+    const radii = Math.hypot(at.eastM - eastM, at.northM - northM) / radiusM;
+    return { id, name, isTown, radii };
   };
 }
 
 export function createTownFinder(areas: Feature[], origin: LatLng): TownFinder {
-  const sorts = SORTS.map(sort => ({
-    ...sort,
-    nearest: indexSettlements(
-      areas.filter(({ tags }) => tags.place === sort.place),
-      origin
-    ),
-  }));
+  const finders = SORTS.map(sort => indexSettlements(sort, areas, origin));
 
   return point => {
-    const found = sorts
-      .flatMap(({ nearest, radiusM, isTown }) =>
-        nearest(point).map(({ id, name, distanceM }) => ({
-          id,
-          name,
-          isTown,
-          radii: distanceM / radiusM,
-        }))
-      )
+    const from = offsetBetween(origin, point);
+    const found = finders
+      .map(findNearest => findNearest(from))
+      .filter(settlement => settlement !== null)
       .sort((a, b) => a.radii - b.radii);
     const town = found.find(({ isTown }) => isTown) ?? found[0];
     return {
