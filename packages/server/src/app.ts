@@ -1,12 +1,12 @@
 // The Express app. Whatever is mounted below `requireSignIn` needs a token.
 
-import { LIMITS } from '@softpedal/shared';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
 import { answerError, answerNotFound } from './middleware/errors';
 import { logRequests } from './middleware/logRequests';
+import { readLargeJson, readSmallJson } from './middleware/readJson';
 import { requireSignIn } from './middleware/signIn';
 import { AREAS } from './routes';
 
@@ -14,12 +14,12 @@ export function buildExpressApp(context: Context): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUSTED_PROXIES);
   app.use(helmet(), compression(), logRequests(context));
-  app.use(express.json({ limit: LIMITS.jsonBytes }));
+  app.use(readSmallJson);
 
   for (const routes of AREAS.flatMap(area => area.open)) {
     app.use(routes(context));
   }
-  app.use(requireSignIn(context));
+  app.use(requireSignIn(context), readLargeJson);
   for (const routes of AREAS.flatMap(area => area.signedIn)) {
     app.use(routes(context));
   }

@@ -9,6 +9,10 @@ export interface Gzipped {
   gzip: Buffer;
 }
 
+export interface GzippedFile extends Gzipped {
+  fileName: string;
+}
+
 export function toGzipped(text: string): Gzipped {
   return { gzip: gzipSync(text, { level: constants.Z_BEST_SPEED }) };
 }

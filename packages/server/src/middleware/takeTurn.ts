@@ -12,9 +12,11 @@ const inTurn = createTurns({
 });
 
 export const takeTurn: RequestHandler = ({ userId }, response, next) => {
+  if (response.locals.hasTurn) return next();
   const closed = new Promise(resolve => response.once('close', resolve));
   return inTurn(userId, async () => {
     if (response.closed) return;
+    response.locals.hasTurn = true;
     next();
     await closed;
   });

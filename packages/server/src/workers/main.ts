@@ -1,6 +1,7 @@
 // A worker's process. It runs one task at a time, on a database connection of
 // its own, so that heavy queries never take one that an SOS needs.
 
+import { MINUTE_MS } from '@softpedal/shared';
 import { readStorageSettings } from '../config/settings';
 import type { TaskContext } from '../context';
 import { connectDatabase } from '../db/connect';
@@ -11,7 +12,10 @@ import { TASKS, type Task, type TaskName } from './tasks';
 
 const settings = readStorageSettings();
 const log = createLog(settings.LOG_LEVEL, process.stderr);
-const { db } = connectDatabase(settings.DATABASE_URL, log, { connections: 1 });
+const { db } = connectDatabase(settings.DATABASE_URL, log, {
+  connections: 1,
+  queryMs: MINUTE_MS,
+});
 
 const callServer = serveParent(async call => {
   const context: TaskContext = {

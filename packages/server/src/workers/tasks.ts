@@ -15,6 +15,8 @@ export const TASKS = {
     (await import('../services/tracks/rehide')).hideTrackInZones,
   readRouteFile: async () =>
     (await import('../services/routes/files/readGpx')).readRouteFile,
+  routeAsGpx: async () =>
+    (await import('../services/routes/files/routeAsGpx')).routeAsGpx,
   samplesAsJson: async () =>
     (await import('../services/tracks/trackFiles')).samplesAsJson,
   storePhoto: async () => (await import('../services/media/photos')).storePhoto,

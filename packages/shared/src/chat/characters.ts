@@ -3,8 +3,10 @@
 import { isExtendedPictographic } from 'unicode-segmenter/emoji';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Room for the longest emoji, but not for a letter under endless accents. */
+/** Room for a text made of the longest emoji. */
 const CODE_UNITS_PER_CHARACTER = 16;
+/** Room for any script's syllable, but not for a letter under endless accents. */
+const LONGEST_CHARACTER = 32;
 // The first half of a flag, or the frame of a keycap.
 const FLAG_OR_KEYCAP = /^\ud83c[\udde6-\uddff]|\u20e3$/;
 
@@ -13,9 +15,11 @@ export function countCharacters(text: string): number {
 }
 
 export function fitsCharacters(text: string, limit: number): boolean {
+  if (text.length > limit * CODE_UNITS_PER_CHARACTER) return false;
+  const characters = Array.from(splitGraphemes(text));
   return (
-    text.length <= limit * CODE_UNITS_PER_CHARACTER &&
-    countCharacters(text) <= limit
+    characters.length <= limit &&
+    characters.every(character => character.length <= LONGEST_CHARACTER)
   );
 }
 

@@ -19,6 +19,11 @@ export function decodeLine(encoded: string, precision = 5): LatLng[] {
     .map(([lat, lng]) => ({ lat, lng }));
 }
 
+/** Without decoding: each number ends in one of these characters. */
+export function countPoints(encoded: string): number {
+  return encoded.replace(/[^?-^]+/g, '').length / 2;
+}
+
 /** For each point, the metres from the start of the line. */
 export function distancesAlong(points: LatLng[]): number[] {
   let total = 0;
@@ -55,6 +60,9 @@ export function pointAlong(
   return pointBetween(from, to, intoM / metresBetween(from, to));
 }
 
+/** On a zigzag, simplifying costs the square of the points and recurses as deep. */
+const POINTS_A_PIECE = 1000;
+
 /** Drops the points that change the shape by less than `toleranceM`. */
 export function simplifyLine<Point extends LatLng>(
   points: Point[],
@@ -66,6 +74,10 @@ export function simplifyLine<Point extends LatLng>(
     const { eastM, northM } = offsetBetween(origin, point);
     return { x: eastM, y: northM, point };
   });
-  const kept = new Set(simplify(flat, toleranceM, true));
+  const kept = new Set<object>();
+  for (let start = 0; start < flat.length; start += POINTS_A_PIECE) {
+    const piece = flat.slice(start, start + POINTS_A_PIECE + 1);
+    for (const entry of simplify(piece, toleranceM, true)) kept.add(entry);
+  }
   return flat.filter(entry => kept.has(entry)).map(({ point }) => point);
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Rider } from '../accounts/users';
 import { idField, latField, lngField, nameField } from '../common/fields';
 import { LIMITS } from '../common/limits';
+import { countPoints } from '../geometry/lines';
 import { pageQuery } from '../common/lists';
 import type { LatLng } from '../geometry/distance';
 
@@ -143,6 +144,10 @@ export const newRoute = z.object({
   polyline: z
     .string()
     .regex(/^[?-~]+$/)
+    .refine(
+      polyline => countPoints(polyline) <= LIMITS.linePoints,
+      `a line has at most ${LIMITS.linePoints} points`
+    )
     .optional(),
   elevations: z.array(heightField).optional(),
 });

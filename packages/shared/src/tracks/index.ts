@@ -6,7 +6,12 @@ export {
   type FixFilter,
   type TimedPoint,
 } from './fixes';
-export { cleanSamples, trackLines, visibleSamples } from './samples';
+export {
+  cleanSamples,
+  thinSamples,
+  trackLines,
+  visibleSamples,
+} from './samples';
 export * from './slots';
 export * from './stillness';
 export * from './totals';

@@ -1,5 +1,6 @@
 // From samples as they arrived to the track that its owner, or others, see.
 
+import { SECOND_MS } from '../common/time';
 import { isInsideZone, type Circle } from '../safety/zones';
 import type { Sample } from './contracts';
 import {
@@ -21,14 +22,21 @@ function byTime(a: Sample, b: Sample): number {
   );
 }
 
-/** The samples in order of time, without repeats and bad fixes. */
+/** The first sample of each second, in order of time. */
+export function thinSamples(samples: Sample[]): Sample[] {
+  let nextSecond = -Infinity;
+  return [...samples].sort(byTime).filter(({ t }) => {
+    if (t < nextSecond) return false;
+    nextSecond = (Math.floor(t / SECOND_MS) + 1) * SECOND_MS;
+    return true;
+  });
+}
+
+/** The samples in order of time, thinned and without bad fixes. */
 export function cleanSamples(samples: Sample[], now: number): Sample[] {
-  const distinct = [...samples]
-    .sort(byTime)
-    .filter((sample, index, sorted) => sample.t !== sorted[index - 1]?.t);
   const good: Sample[] = [];
   let filter: FixFilter<Sample> = NEW_FIX_FILTER;
-  for (const sample of distinct) {
+  for (const sample of thinSamples(samples)) {
     const step = filterFix<Sample>(filter, sample, now);
     good.push(...step.confirmed);
     filter = step.filter;

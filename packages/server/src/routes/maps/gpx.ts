@@ -4,6 +4,7 @@ import { idParams, LIMITS } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
+import { sendGzipped } from '../../helpers/gzipped';
 import { withBodyFile, type BodyLimit } from '../../middleware/bodyFile';
 import { takeTurn } from '../../middleware/takeTurn';
 import { exportRoute } from '../../services/routes/exportRoute';
@@ -31,11 +32,15 @@ export function gpxRoutes(context: Context): Router {
     response.json(await context.maps.describeLine(line, userId));
   });
 
-  router.get('/routes/:id/gpx', async ({ userId, params }, response) => {
-    const { id } = idParams.parse(params);
-    const { fileName, gpx } = await exportRoute(context, userId, id);
-    response.attachment(fileName).send(gpx);
-  });
+  router.get(
+    '/routes/:id/gpx',
+    takeTurn,
+    async ({ userId, params }, response) => {
+      const { id } = idParams.parse(params);
+      const file = await exportRoute(context, userId, id);
+      sendGzipped(response.attachment(file.fileName), file);
+    }
+  );
 
   return router;
 }

@@ -9,13 +9,14 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { takeTurn } from '../../middleware/takeTurn';
 import { labelAt } from '../../services/places/label';
 import { searchPlaces } from '../../services/places/search';
 
 export function placeRoutes(context: Context): Router {
   const router = Router();
 
-  router.get('/places', async ({ query }, response) => {
+  router.get('/places', takeTurn, async ({ query }, response) => {
     const { q, ...near } = placeQuery.parse(query);
     const places = await searchPlaces(context, q, optionalPoint(near));
     response.json(asSinglePage(places));

@@ -3,6 +3,7 @@
 import { idParams, newZone, asSinglePage } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { takeTurn } from '../../middleware/takeTurn';
 import { addZone, removeZone } from '../../services/safety/changeZones';
 import { listZones } from '../../services/safety/zones';
 
@@ -13,7 +14,7 @@ export function zoneRoutes(context: Context): Router {
     response.json(asSinglePage(await listZones(context, userId)));
   });
 
-  router.post('/zones', async ({ userId, body }, response) => {
+  router.post('/zones', takeTurn, async ({ userId, body }, response) => {
     const zone = await addZone(context, userId, newZone.parse(body));
     response.status(201).json(zone);
   });

@@ -53,7 +53,7 @@ async function routeFiles(
     jsonFile('routes', async () => routes),
     ...routes.map(({ id }) => ({
       name: `routes/${id}.gpx`,
-      read: async () => (await exportRoute(context, userId, id)).gpx,
+      read: () => exportRoute(context, userId, id).then(streamUnzipped),
     })),
   ];
 }

@@ -45,6 +45,12 @@ export async function storeVoiceNote(
   const expected = FORMATS.find(({ types }) => types.includes(type?.ext ?? ''));
   if (!expected) refuseUnplayable();
 
+  // First, since the parser would spend seconds on a file of endless tags.
+  try {
+    expected.blankTags(full);
+  } catch {
+    refuseUnplayable();
+  }
   const { format } = await parseBuffer(full, expected.mime, {
     duration: true,
     skipCovers: true,
@@ -54,11 +60,6 @@ export async function storeVoiceNote(
   // A recorder that is stopped at the limit overruns by part of a second.
   if (Math.floor(duration) > LIMITS.voiceSeconds) throw voiceTooLong();
 
-  try {
-    expected.blankTags(full);
-  } catch {
-    refuseUnplayable();
-  }
   const durationMs = Math.round(duration * SECOND_MS);
   const { extension } = expected;
   return writeLooseFiles(context, { extension, full, durationMs });

@@ -3,10 +3,25 @@
 
 const HEADER_BYTES = 8;
 const RIFF_HEADER_BYTES = 12;
+/** A recording has dozens of boxes or chunks, and some thousands if fragmented. */
+const MAX_PARTS = 20_000;
 
-const BOXES_OF_BOXES = ['moov', 'trak', 'mdia'];
-const BOXES_OF_TAGS = ['udta', 'meta', 'uuid', 'free', 'skip'];
+const BOXES_OF_BOXES = [
+  'moov',
+  'trak',
+  'tref',
+  'mdia',
+  'minf',
+  'stbl',
+  'moof',
+  'traf',
+];
+const BOXES_OF_TAGS = ['udta', 'meta', 'ilst', '<id>', 'uuid', 'free', 'skip'];
 const CHUNKS_OF_SOUND = ['fmt ', 'fact', 'data'];
+
+function refuseIfTooMany(parts: number): void {
+  if (parts > MAX_PARTS) throw new RangeError('The file has too many parts.');
+}
 
 /** A size of 1 means that 64 bits follow, and 0 the rest of the file. */
 function boxSizeAt(file: Buffer, start: number): number {
@@ -15,10 +30,11 @@ function boxSizeAt(file: Buffer, start: number): number {
   return size || file.length - start;
 }
 
-/** Throws if the boxes cannot be followed. */
+/** Throws if the boxes cannot be followed, or are too many. */
 export function blankMpeg4Tags(file: Buffer): void {
   let start = 0;
-  while (start + HEADER_BYTES <= file.length) {
+  for (let parts = 1; start + HEADER_BYTES <= file.length; parts++) {
+    refuseIfTooMany(parts);
     const name = file.toString('latin1', start + 4, start + HEADER_BYTES);
     const size = boxSizeAt(file, start);
     if (size < HEADER_BYTES) throw new RangeError('A box has no room.');
@@ -31,10 +47,11 @@ export function blankMpeg4Tags(file: Buffer): void {
   }
 }
 
-/** Throws if a tag runs past the end of the file. */
+/** Throws if a tag runs past the end of the file, or the chunks are too many. */
 export function blankWavTags(file: Buffer): void {
   let start = RIFF_HEADER_BYTES;
-  while (start + HEADER_BYTES <= file.length) {
+  for (let parts = 1; start + HEADER_BYTES <= file.length; parts++) {
+    refuseIfTooMany(parts);
     const name = file.toString('latin1', start, start + 4);
     const end = start + HEADER_BYTES + file.readUInt32LE(start + 4);
     if (!CHUNKS_OF_SOUND.includes(name)) {

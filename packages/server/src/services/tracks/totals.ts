@@ -2,6 +2,7 @@
 
 import {
   cleanSamples,
+  distancesAlong,
   encodeLine,
   simplifyLine,
   trackLines,
@@ -19,6 +20,7 @@ import { loadSamples, type TrackKey } from './samples';
 
 /** A thumbnail keeps the bends that are larger than this share of the track. */
 const THUMBNAIL_DETAIL = 1 / 1000;
+const GPS_NOISE_M = 5;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
 export async function totalsOf(
@@ -29,9 +31,10 @@ export async function totalsOf(
 }
 
 function thumbnailOf(samples: Sample[], distanceM: number): string[] {
+  const detailM = Math.max(GPS_NOISE_M, distanceM * THUMBNAIL_DETAIL);
   return trackLines(samples)
-    .filter(line => line.length > 1)
-    .map(line => encodeLine(simplifyLine(line, distanceM * THUMBNAIL_DETAIL)));
+    .filter(line => distancesAlong(line).some(alongM => alongM > detailM))
+    .map(line => encodeLine(simplifyLine(line, detailM)));
 }
 
 /** A task. Writes the Track from the samples that are stored now. */

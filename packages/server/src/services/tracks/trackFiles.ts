@@ -8,7 +8,11 @@ import {
   type Scope,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
-import { toGzipped, type Gzipped } from '../../helpers/gzipped';
+import {
+  toGzipped,
+  type Gzipped,
+  type GzippedFile,
+} from '../../helpers/gzipped';
 import { toGpxFile } from '../routes/gpxFile';
 import { listZones } from '../safety/zones';
 import { loadSamples, type TrackKey } from './samples';
@@ -18,10 +22,6 @@ import { totalsOf } from './totals';
 export interface TrackView extends TrackKey {
   scope: Scope;
   showsHidden: boolean;
-}
-
-export interface TrackFile extends Gzipped {
-  fileName: string;
 }
 
 async function samplesInView(
@@ -56,7 +56,7 @@ export async function viewAsJson(
 export async function viewAsGpx(
   context: TaskContext,
   { name, ...view }: TrackView & { name: string }
-): Promise<TrackFile> {
+): Promise<GzippedFile> {
   const samples = (await samplesInView(context, view)).map(sample =>
     view.scope.power ? sample : { ...sample, powerW: undefined }
   );

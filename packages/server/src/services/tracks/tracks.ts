@@ -4,12 +4,11 @@
 import type { Scope } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
-import type { Gzipped } from '../../helpers/gzipped';
+import type { Gzipped, GzippedFile } from '../../helpers/gzipped';
 import { scopeOnPostedTrack } from '../groups/postedTrack';
 import { findAttendee } from '../rides/attendees';
 import { blockedEitherWay } from '../safety/blocks';
 import type { TrackKey } from './samples';
-import type { TrackFile } from './trackFiles';
 
 async function scopeOnTrack(
   { db }: Context,
@@ -75,7 +74,7 @@ export async function trackAsGpx(
   viewerId: string,
   rideId: string,
   userId: string
-): Promise<TrackFile> {
+): Promise<GzippedFile> {
   const scope = await requireScope(context, viewerId, { rideId, userId });
   const { title: name } = await context.db
     .selectFrom('rides')

@@ -1,4 +1,5 @@
-// Takes a batch of a rider's own samples, however late it comes.
+// Takes a batch of a rider's own samples, however late it comes. Most batches
+// hold only what the socket has stored already, and cost one query.
 
 import {
   DAY_MS,
@@ -6,31 +7,64 @@ import {
   isInsideZone,
   isRecordingPhase,
   LIMITS,
+  thinSamples,
   type Sample,
 } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
 import { FIXES_FOR_MARKER } from '../live/markers';
-import { findAttendee, type AttendeeRow } from '../rides/attendees';
+import type { AttendeeRow } from '../rides/attendees';
 import { listZones } from '../safety/zones';
-import { storeSamples } from './samples';
+import { storeSamples, type TrackKey } from './samples';
 import { storeTrackTotals } from './totals';
 
 /** A fix dated this far from the rest of its batch had a wrong clock. */
 const STRAY_MS = 30 * DAY_MS;
 
+type Recording = TrackKey & Pick<AttendeeRow, 'phase' | 'restartedAt'>;
+
+/** For the time of each stored sample, whether it is hidden. */
+type StoredTimes = Partial<Record<number, boolean>>;
+
 function withBelievableTimes(samples: Sample[], now: Date): Sample[] {
-  const sorted = samples
-    .filter(({ t }) => t <= now.getTime() + HOUR_MS)
-    .sort((a, b) => a.t - b.t);
+  const sorted = thinSamples(samples).filter(
+    ({ t }) => t <= now.getTime() + HOUR_MS
+  );
   const middle = sorted[Math.floor(sorted.length / 2)]?.t ?? 0;
   return sorted.filter(({ t }) => Math.abs(t - middle) < STRAY_MS);
+}
+
+/** It reads no more samples than the batch has. One that it misses is stored again. */
+function findRecording(
+  { db }: Context,
+  { rideId, userId }: TrackKey,
+  batch: Sample[]
+): Promise<Recording & { stored: StoredTimes }> {
+  const stored = sql<StoredTimes>`(
+    select coalesce(json_object_agg(t, hidden), '{}') from (
+      select t, hidden from samples
+      where ride_id = ${rideId} and user_id = ${userId}
+        and recorded and t >= ${batch[0]?.t ?? 0}
+      order by t limit ${batch.length}
+    ) found
+  )`;
+  return db
+    .selectFrom('attendees')
+    .select(['rideId', 'userId', 'phase', 'restartedAt', stored.as('stored')])
+    .where('rideId', '=', rideId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('ride'));
+}
+
+function isNews({ t, hidden }: Sample, stored: StoredTimes): boolean {
+  return stored[t] === undefined || (hidden && !stored[t]);
 }
 
 /** Reads only the two ends of the track. A fresh Start begins the count anew. */
 async function refuseIfTooLong(
   { db }: Context,
-  { rideId, userId, restartedAt }: AttendeeRow,
+  { rideId, userId, restartedAt }: Recording,
   samples: Sample[]
 ): Promise<void> {
   const believableFrom = (samples[0]?.t ?? 0) - STRAY_MS;
@@ -60,23 +94,21 @@ async function refuseIfTooLong(
   }
 }
 
-export async function uploadSamples(
+/** Gives the rider's phase as it is once the samples are stored. */
+async function addSamples(
   context: Context,
-  userId: string,
-  rideId: string,
+  recording: Recording,
   given: Sample[]
-): Promise<void> {
-  const own = await findAttendee(context, rideId, userId);
-  if (!own) throw notFound('ride');
+): Promise<Recording['phase']> {
+  const { rideId, userId } = recording;
   const heardAt = context.clock.now();
   const zones = await listZones(context, userId);
-  const samples = withBelievableTimes(given, heardAt).map(sample => ({
+  const samples = given.map(sample => ({
     ...sample,
     hidden: sample.hidden || isInsideZone(sample, zones),
   }));
-  if (samples.length === 0) return;
 
-  await refuseIfTooLong(context, own, samples);
+  await refuseIfTooLong(context, recording, samples);
   await storeSamples(
     context,
     samples.map(sample => ({ rideId, userId, sample, recorded: true }))
@@ -96,5 +128,24 @@ export async function uploadSamples(
       .slice(-FIXES_FOR_MARKER)
       .map(sample => ({ rideId, userId, sample, heardAt: heardAt.getTime() })),
   });
-  if (!isRecordingPhase(phase)) await storeTrackTotals(context, own);
+  return phase;
+}
+
+export async function uploadSamples(
+  context: Context,
+  userId: string,
+  rideId: string,
+  given: Sample[]
+): Promise<void> {
+  const batch = withBelievableTimes(given, context.clock.now());
+  const recording = await findRecording(context, { rideId, userId }, batch);
+  if (batch.length === 0) return;
+
+  const news = batch.filter(sample => isNews(sample, recording.stored));
+  const phase =
+    news.length > 0
+      ? await addSamples(context, recording, news)
+      : recording.phase;
+  // Also with no news: this may repeat a call that was cut off before its totals.
+  if (!isRecordingPhase(phase)) await storeTrackTotals(context, recording);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@softpedal/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { beginUpload } from '../../../dev/testing/media';
 import { newRider } from '../../../dev/testing/riders';
@@ -68,6 +69,18 @@ async function floodWithUploads(rider) {
 
 test('a flood is refused before its bodies have been sent', async () => {
   expect(await floodWithUploads(await newRider(server))).toBe(429);
+});
+
+test('a large body is not parsed out of turn, on any route', async () => {
+  const rider = await newRider(server);
+  await floodWithUploads(rider);
+  const broken = '{'.repeat(LIMITS.jsonBytes);
+  await rider.api.patch('/me').type('json').send(broken).expect(429);
+});
+
+test('an idle connection is kept for longer than a proxy keeps it', async () => {
+  const { headers } = await fetch(`${server.url}/health`);
+  expect(headers.get('Keep-Alive')).toBe('timeout=130');
 });
 
 test("an SOS does not wait behind its own rider's heavy work", async () => {

@@ -21,7 +21,7 @@ test.each(['', 'a', '1', '👍👍', '👍 ', '<b>'])('"%s" is no reaction', tex
 });
 
 test('a letter under endless accents does not fit', () => {
-  expect(fitsCharacters(`a${'\u0301'.repeat(1000)}`, 10)).toBe(false);
+  expect(fitsCharacters(`a${'\u0301'.repeat(31_999)}`, 2000)).toBe(false);
 });
 
 test('shortening never cuts through an emoji', () => {

@@ -90,3 +90,12 @@ test('no line that others see holds or crosses a hidden sample', () => {
     { seed: 1 }
   );
 });
+
+test('a track is thinned to the first sample of each second', () => {
+  const burst = range(0, 2999).map(ms => p(0, { t: p(0).t + ms }));
+  expect(cleanSamples(burst.toReversed(), LATER)).toEqual([
+    burst[0],
+    burst[1000],
+    burst[2000],
+  ]);
+});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@softpedal/shared';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
 import { at, importTinyMap } from '../../../../dev/testing/maps';
 import { newRider } from '../../../../dev/testing/riders';
@@ -71,6 +71,21 @@ test('a sample that came by socket and by HTTP is stored once', async () => {
   await socket.waitForRider(rider, view => view.t === line[12].t);
   await upload(line.slice(0, 6));
   expect((await trackSeenBy(rider)).samples).toEqual(line);
+});
+
+test('only what is not stored yet is passed on', async () => {
+  await upload(line.toSpliced(4, 2));
+  const publish = vi.spyOn(server.context.bus, 'publish');
+  onTestFinished(() => publish.mockRestore());
+  await upload(line);
+  const [event] = publish.mock.calls.find(([{ kind }]) => kind === 'updates');
+  expect(event.updates.map(({ sample }) => sample)).toEqual(line.slice(4, 6));
+});
+
+test('a repeat can hide a sample that is stored', async () => {
+  await upload(line);
+  await upload(line.with(3, { ...line[3], hidden: true }));
+  expect((await trackSeenBy(rider)).samples[3].hidden).toBe(true);
 });
 
 test('the totals follow samples that arrive after Finish', async () => {

@@ -1,7 +1,7 @@
 // Reads the tracks and routes of a GPX file, version 1.0 or 1.1.
 
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { heightField, type LatLng } from '@softpedal/shared';
+import { heightField, LIMITS, type LatLng } from '@softpedal/shared';
 import { SaxesParser } from 'saxes';
 import { ApiError } from '../../../helpers/errors';
 import { isOnEarth } from '../../maps/engine/givenLine';
@@ -49,6 +49,8 @@ function createParser({ tracks, routes }: Gpx): SaxesParser {
     const tag = name.slice(name.indexOf(':') + 1);
     const parent = open.at(-1);
     open.push(tag);
+    if (open.length > LIMITS.fileLevels)
+      refuse(`its tags are nested more than ${LIMITS.fileLevels} deep.`);
     if (!parent && tag !== 'gpx') refuse('it does not open with <gpx>.');
     if (parent === 'gpx' && (tag === 'trk' || tag === 'rte')) {
       segment = [];

@@ -1,7 +1,7 @@
 // Finds the one line that a GPX file describes.
 
 import { readFile } from 'node:fs/promises';
-import { encodeLine, metresBetween } from '@softpedal/shared';
+import { encodeLine, LIMITS, metresBetween } from '@softpedal/shared';
 import type { TaskContext } from '../../../context';
 import { ApiError } from '../../../helpers/errors';
 import { lengthOf, refuseIfTooLong } from '../../maps/engine/course';
@@ -11,8 +11,8 @@ import { roundToPolyline, thin } from '../../maps/engine/points';
 
 /** A wider gap is no pause in one ride, and we draw no straight line over it. */
 const JOIN_WITHIN_M = 500;
-/** With more, the line could not be sent back in one JSON body to be saved. */
-const MAX_POINTS = 50_000;
+/** Thinning keeps both ends as well. */
+const MAX_GAPS = LIMITS.linePoints - 2;
 
 function areClose(one?: GpxPoint, other?: GpxPoint): boolean {
   return !!one && !!other && metresBetween(one, other) <= JOIN_WITHIN_M;
@@ -65,7 +65,7 @@ function readGpx(file: Uint8Array): GivenLine {
   }
   refuseIfTooLong(lengthM);
   const points =
-    all.length > MAX_POINTS ? thin(all, lengthM / MAX_POINTS) : all;
+    all.length > LIMITS.linePoints ? thin(all, lengthM / MAX_GAPS) : all;
   return {
     polyline: encodeLine(points),
     elevations: points.map(point => point.height),
