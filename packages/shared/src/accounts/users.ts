@@ -6,6 +6,7 @@ import { idField, nameField, timeZoneField } from '../common/fields';
 export const LANGUAGES = ['en', 'de', 'fr', 'es', 'nl'] as const;
 export const UNITS = ['km', 'mi'] as const;
 export const APP_STYLES = ['system', 'light', 'dark'] as const;
+export const VOICE_LEVELS = ['all', 'alerts', 'off'] as const;
 export const SHARE_DEFAULTS = [
   'everyone',
   'followers',
@@ -16,6 +17,7 @@ export const SHARE_DEFAULTS = [
 export type Language = (typeof LANGUAGES)[number];
 export type Units = (typeof UNITS)[number];
 export type AppStyle = (typeof APP_STYLES)[number];
+export type VoiceLevel = (typeof VOICE_LEVELS)[number];
 export type ShareDefault = (typeof SHARE_DEFAULTS)[number];
 export type Tier = 'free' | 'plus';
 

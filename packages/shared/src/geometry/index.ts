@@ -1,3 +1,4 @@
+export * from './bearing';
 export * from './climb';
 export * from './distance';
 export * from './lines';

@@ -1,10 +1,15 @@
-export type { Guidance, TurnCue } from './guidance';
+export * from './detours';
 export * from './liveGroup';
-export * from './liveView';
-export type { RiderMarker, RiderMarkerKind } from './markers';
-export { prepareRoute, type PreparedRoute } from './preparedRoute';
-export * from './riderCards';
-export type { RiderView } from './riderViews';
-export type { RollCall } from './rollCall';
-export type { Bunch, GroupStrip } from './strip';
-export * from './stripSummary';
+export { currentRollCall, type RollCall } from './rollCall';
+export * from './signals';
+export * from './view/liveView';
+export {
+  riderMarkers,
+  type RiderMarker,
+  type RiderMarkerKind,
+} from './view/markers';
+export * from './view/riderCards';
+export type { RiderView } from './view/riderViews';
+export type { GroupStrip } from './view/strip';
+export * from './view/stripSummary';
+export type { Whereabouts } from './whereabouts';

@@ -1,9 +1,9 @@
 // The order of a group that follows a route: metres along it.
 
 import { metresBetween } from '../geometry/distance';
-import { likelyPlaceNear, type RouteMatch } from './matching';
-import { forwardMedian } from './median';
-import type { LocatedRider } from './trackedRider';
+import { likelyPlaceNear, type RouteMatch } from '../guidance/matching';
+import { forwardMedian } from '../common/median';
+import type { LocatedRider } from './locatedRider';
 
 /** Stops lie up to this far from the route, so any nearer is no detour. */
 const DETOUR_M = 500;
@@ -39,21 +39,24 @@ export function hasLeftRoute(riders: LocatedRider[]): boolean {
 
 /**
  * The place of each rider who has joined the route. One who could be on either
- * of two passes is put on that nearer the group, unless they were seen to drop.
+ * of two passes is put on that nearer the group, unless they have left it.
  */
 export function placesOnRoute(
   riders: LocatedRider[],
+  counted: LocatedRider[],
   wasDropped: (userId: string) => boolean
 ): Map<string, number> {
   const joined = riders.filter(hasJoined);
-  const onRoute = joined.filter(({ match }) => match.offM !== null);
-  const middle = middleOf(onRoute) ?? middleOf(joined);
+  const group = counted.filter(hasJoined);
+  const onRoute = group.filter(({ match }) => match.offM !== null);
+  const middle = middleOf(onRoute) ?? middleOf(group);
   if (!middle) return new Map();
   const middleM = earliestPlace(middle);
 
   const placeOf = (rider: JoinedRider): number => {
-    const { userId, match, point, sinceFixM } = rider;
-    const alongM = wasDropped(userId)
+    const { userId, latest, match, point, sinceFixM } = rider;
+    const isKnownApart = wasDropped(userId) || latest.signal !== undefined;
+    const alongM = isKnownApart
       ? match.alongM
       : likelyPlaceNear(match, middleM);
     if (match.offM !== null) return alongM + sinceFixM;

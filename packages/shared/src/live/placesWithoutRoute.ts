@@ -7,8 +7,8 @@ import {
   type LatLng,
 } from '../geometry/distance';
 import type { TimedPoint } from '../tracks/fixes';
-import { forwardMedian } from './median';
-import type { LocatedRider } from './trackedRider';
+import { forwardMedian } from '../common/median';
+import type { LocatedRider } from './locatedRider';
 
 /** Any less movement may be noise, and gives no direction. */
 const SHORTEST_HEADING_M = 60;
@@ -85,11 +85,12 @@ function sideByTrails(
 /** Nobody has a place until somebody has moved. */
 export function placesWithoutRoute(
   riders: LocatedRider[],
+  counted: LocatedRider[],
   knownSides: ReadonlyMap<string, Side>
 ): PlacesWithoutRoute {
   const places = new Map<string, number>();
   const sides = new Map<string, Side>();
-  const middle = middleRider(riders);
+  const middle = middleRider(counted);
   if (!middle) return { places, sides };
   for (const rider of riders) {
     const apartM = metresBetween(middle.point, rider.point);

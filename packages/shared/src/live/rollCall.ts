@@ -1,91 +1,179 @@
-// A regroup point's roll call: who is there, and when the rest are due.
+// A regroup point's roll call: who is there, when the rest are due, and whether
+// the point has served its purpose.
 
+import { SECOND_MS } from '../common/time';
+import { bearingBetween, degreesTurned } from '../geometry/bearing';
 import { metresBetween, type LatLng } from '../geometry/distance';
+import { restedMs, secondsToRide } from '../guidance/motion';
+import { passesNear } from '../guidance/preparedRoute';
 import type { LiveGroup } from './liveGroup';
-import { secondsToRide } from './motion';
-import { passesNear } from './preparedRoute';
-import { isSilent } from './trackedRider';
+import { isPositionCurrent, type LocatedRider } from './locatedRider';
+import { asksToWait, isExcused } from './signals';
 
 const HERE_WITHIN_M = 75;
 /** A group that overshoots a point by less than this is still gathering at it. */
 const OVERSHOOT_M = 300;
+/** A pass further off than this is the way home, if the group has made one already. */
+const NEXT_PASS_WITHIN_M = 5000;
+/** Someone who leaves by less than this, to fetch a straggler, is coming back. */
+const ERRAND_M = 1500;
+const RED_LIGHT_MS = 90 * SECOND_MS;
 
 export interface RegroupSpot extends LatLng {
   id: string;
+  creatorId?: string;
 }
 
 export interface RollCall {
-  pointId: string;
+  point: RegroupSpot;
   /** Its place on the route, if it and the group are on one. */
   alongM: number | null;
-  /** Everyone who has not finished. */
+  /** Everyone who has not finished, and is neither late nor going home. */
   total: number;
   here: string[];
   /** The soonest first. */
   due: { userId: string; inSeconds: number }[];
   passed: string[];
-  /** Silent, not sharing, or standing somewhere else. */
+  /** Silent, not sharing, without GPS, or not moving toward it. */
   unknown: string[];
   lastDueSeconds: number | null;
+  /** Everyone who has been seen there. */
+  visitors: string[];
+  /** All who can be seen have gathered and left. It never comes back. */
+  isRetired: boolean;
 }
+
+type Field = Pick<LiveGroup, 'route' | 'riders' | 'located' | 'standings'>;
+type Answer = 'here' | 'passed' | 'elsewhere' | { inSeconds: number };
 
 /** Where the route passes the point more than once, the group's next pass counts. */
 function placeOnRoute(
-  { route, standings }: LiveGroup,
+  { route, standings }: Field,
   point: LatLng
 ): number | null {
   if (!route || !standings.areOnRoute) return null;
-  const passes = passesNear(route, point);
-  const next = passes.find(
-    pass => pass.alongM >= standings.medianM - OVERSHOOT_M
-  );
-  return (next ?? passes.at(-1))?.alongM ?? null;
+  const places = passesNear(route, point).map(({ alongM }) => alongM);
+  const groupM = standings.medianM - OVERSHOOT_M;
+  const nextM = places.find(alongM => alongM >= groupM);
+  const lastM = places.filter(alongM => alongM < groupM).at(-1);
+  const isNear = nextM !== undefined && nextM - groupM <= NEXT_PASS_WITHIN_M;
+  return (isNear ? nextM : (lastM ?? nextM)) ?? null;
 }
 
-export function rollCallAt(
-  group: LiveGroup,
+function isUnderWay({ latest, motion }: LocatedRider, now: number): boolean {
+  if (latest.status !== 'riding') return false;
+  if (motion.speedKmh > 0) return true;
+  const hasRidden = motion.paceKmh !== undefined;
+  const isHeldUp = asksToWait(latest.signal);
+  return hasRidden && !isHeldUp && restedMs(motion, now) <= RED_LIGHT_MS;
+}
+
+/** On a winding road the heading alone would say no at every bend. */
+function isClosingIn({ motion }: LocatedRider, point: LatLng): boolean {
+  const { fix, trail, heading } = motion;
+  const earlier = trail.at(-2);
+  if (earlier) return metresBetween(fix, point) < metresBetween(earlier, point);
+  if (heading === null) return false;
+  return Math.abs(degreesTurned(heading, bearingBetween(fix, point))) < 90;
+}
+
+/** `routeM` is the way to the point along the route, where that is known. */
+function answerOf(
+  rider: LocatedRider,
+  point: LatLng,
+  { routeM, hasVisited }: { routeM: number | null; hasVisited: boolean },
+  now: number
+): Answer {
+  const { motion, progress } = rider;
+  const straightM = metresBetween(motion.fix, point);
+  const toGoM = Math.max(routeM ?? 0, straightM);
+  if (straightM <= HERE_WITHIN_M && toGoM <= OVERSHOOT_M) return 'here';
+  if (routeM !== null && routeM < 0) return 'passed';
+
+  const isOnRoute = routeM !== null && progress.offRouteSince === null;
+  const isFacing = isOnRoute
+    ? progress.wrongWaySince === null
+    : isClosingIn(rider, point);
+  const hasMovedOn = toGoM > ERRAND_M || (routeM === null && !isFacing);
+  if (hasVisited && hasMovedOn) return 'passed';
+  if (!isFacing || !isUnderWay(rider, now)) return 'elsewhere';
+  return { inSeconds: secondsToRide(motion, toGoM) };
+}
+
+function callRoll(
+  field: Field,
   point: RegroupSpot,
+  visitors: string[],
   now: number
 ): RollCall {
-  const alongM = placeOnRoute(group, point);
-  const expected = [...group.riders.values()].filter(
-    ({ latest }) => latest.status !== 'finished'
-  );
-  const here: string[] = [];
+  const alongM = placeOnRoute(field, point);
+  const expectedIds = [...field.riders.values()]
+    .map(({ latest }) => latest)
+    .filter(({ status, signal }) => status !== 'finished' && !isExcused(signal))
+    .map(({ userId }) => userId);
   const due: RollCall['due'] = [];
-  const passed: string[] = [];
-  const unknown: string[] = [];
+  const roll: Record<'here' | 'passed' | 'elsewhere' | 'unseen', string[]> = {
+    here: [],
+    passed: [],
+    elsewhere: [],
+    unseen: [],
+  };
 
-  for (const rider of expected) {
-    const { userId, status } = rider.latest;
-    if (!rider.motion || (userId !== group.myId && isSilent(rider, now))) {
-      unknown.push(userId);
-      continue;
-    }
-    const straightM = metresBetween(rider.motion.fix, point);
-    const standing = group.standings.byRider.get(userId);
-    const toGoM =
-      alongM !== null && standing ? alongM - standing.placeM : straightM;
-    if (straightM <= HERE_WITHIN_M) here.push(userId);
-    else if (toGoM < 0) passed.push(userId);
-    else if (status !== 'riding') unknown.push(userId);
-    else
-      due.push({
-        userId,
-        inSeconds: secondsToRide(rider.motion, Math.max(toGoM, straightM)),
-      });
+  for (const userId of expectedIds) {
+    const rider = field.located.get(userId);
+    const standing = field.standings.byRider.get(userId);
+    const way = {
+      routeM: alongM !== null && standing ? alongM - standing.placeM : null,
+      hasVisited: visitors.includes(userId),
+    };
+    const isSeen = rider && isPositionCurrent(rider, now);
+    const answer = isSeen ? answerOf(rider, point, way, now) : 'unseen';
+    if (typeof answer === 'string') roll[answer].push(userId);
+    else due.push({ userId, ...answer });
   }
 
+  const { here, passed, elsewhere, unseen } = roll;
+  const hasAllLeft = passed.length + unseen.length === expectedIds.length;
   due.sort((a, b) => a.inSeconds - b.inSeconds);
-  const lastDueSeconds = due.at(-1)?.inSeconds ?? null;
   return {
-    pointId: point.id,
+    point,
     alongM,
-    total: expected.length,
+    total: expectedIds.length,
     here,
     due,
     passed,
-    unknown,
-    lastDueSeconds,
+    unknown: [...elsewhere, ...unseen],
+    lastDueSeconds: due.at(-1)?.inSeconds ?? null,
+    visitors: [...new Set([...visitors, ...here])],
+    isRetired:
+      visitors.length > 0 && hasAllLeft && passed.length > unseen.length,
   };
+}
+
+export function updateRollCalls(
+  before: RollCall[],
+  points: RegroupSpot[],
+  field: Field,
+  now: number
+): RollCall[] {
+  return points.map(point => {
+    const known = before.find(call => call.point.id === point.id);
+    if (known?.isRetired) return known;
+    return callRoll(field, point, known?.visitors ?? [], now);
+  });
+}
+
+/** Whether anybody is at the point or may still come to it. */
+export function isPointInUse(call: RollCall): boolean {
+  const { isRetired, here, due, passed } = call;
+  return !isRetired && (here.length + due.length > 0 || passed.length === 0);
+}
+
+/** The next point on the route that is in use, or else the newest. */
+export function currentRollCall(calls: RollCall[]): RollCall | undefined {
+  const inUse = calls.filter(isPointInUse);
+  const [next] = inUse
+    .filter(({ alongM }) => alongM !== null)
+    .sort((a, b) => (a.alongM ?? 0) - (b.alongM ?? 0));
+  return next ?? inUse.at(-1);
 }

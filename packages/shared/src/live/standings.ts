@@ -2,10 +2,13 @@
 // come off the back.
 
 import { SECOND_MS } from '../common/time';
-import { forwardMedian } from './median';
+import { forwardMedian } from '../common/median';
+import type { PreparedRoute } from '../guidance/preparedRoute';
+import { areBeside, isOffRoute, type LocatedRider } from './locatedRider';
 import { hasLeftRoute, placesOnRoute } from './placesOnRoute';
 import { placesWithoutRoute, type Side } from './placesWithoutRoute';
-import type { LocatedRider } from './trackedRider';
+import { asksToWait, isExcused } from './signals';
+import { hasNoGps } from './trackedRider';
 
 const HELP_BEHIND_M = 1000;
 /** Keeps the flag from flickering for a rider who hovers at the limit. */
@@ -19,7 +22,7 @@ export interface Standing {
   placeM: number;
   /** Since when the rider may need help. */
   flaggedAt: number | null;
-  /** Only a rider who was seen with the group can be dropped by it. */
+  /** Only a rider who left the group for no known reason was dropped by it. */
   contact: 'notSeen' | 'withGroup' | 'dropped';
 }
 
@@ -38,6 +41,8 @@ export const NO_STANDINGS: Standings = {
   sides: new Map(),
 };
 
+const NOT_SEEN: Standing = { placeM: 0, flaggedAt: null, contact: 'notSeen' };
+
 function updateStanding(
   before: Standing,
   placeM: number,
@@ -55,45 +60,70 @@ function updateStanding(
   return { placeM, flaggedAt, contact: isDropped ? 'dropped' : before.contact };
 }
 
+/** We know why the rider is behind, or cannot know that they are. */
+function isAccountedFor(
+  rider: LocatedRider,
+  waitedFor: LocatedRider[],
+  route: PreparedRoute | null
+): boolean {
+  return (
+    rider.latest.signal !== undefined ||
+    rider.latest.status === 'sos' ||
+    hasNoGps(rider) ||
+    waitedFor.some(other => areBeside(rider, other)) ||
+    (rider.latest.status === 'riding' && isOffRoute(route, rider))
+  );
+}
+
 export function updateStandings(
   before: Standings,
   riders: LocatedRider[],
-  { hasRoute, isOnline }: { hasRoute: boolean; isOnline: boolean },
+  { route, isOnline }: { route: PreparedRoute | null; isOnline: boolean },
   now: number
 ): Standings {
-  const areOnRoute = hasRoute && !hasLeftRoute(riders);
+  const joined = riders.filter(({ match }) => match || !route);
+  const expected = joined.filter(
+    rider => !isExcused(rider.latest.signal) && !hasNoGps(rider)
+  );
+  const counted = expected.length > 0 ? expected : joined;
+  const areOnRoute = route !== null && !hasLeftRoute(counted);
   const wasDropped = (userId: string): boolean =>
     before.byRider.get(userId)?.contact === 'dropped';
   const { places, sides } = areOnRoute
     ? {
-        places: placesOnRoute(riders, wasDropped),
+        places: placesOnRoute(joined, counted, wasDropped),
         sides: new Map<string, Side>(),
       }
-    : placesWithoutRoute(
-        riders.filter(({ match }) => match || !hasRoute),
-        before.sides
-      );
-  const medianM = forwardMedian([...places.values()]) ?? 0;
+    : placesWithoutRoute(joined, counted, before.sides);
+  const medianM =
+    forwardMedian(counted.flatMap(({ userId }) => places.get(userId) ?? [])) ??
+    0;
+  const waitedFor = riders.filter(
+    ({ latest }) => asksToWait(latest.signal) || latest.status === 'sos'
+  );
 
   const byRider = new Map<string, Standing>();
-  for (const { userId, match } of riders) {
+  for (const rider of joined) {
+    const { userId, match } = rider;
     const placeM = places.get(userId);
     if (placeM === undefined) continue;
-    const known = before.byRider.get(userId) ?? {
-      placeM,
-      flaggedAt: null,
-      contact: 'notSeen',
-    };
+    const known = before.byRider.get(userId) ?? NOT_SEEN;
     const behindM = match?.hasArrived ? 0 : medianM - placeM;
+    const isBehind = behindM > BACK_IN_GROUP_M;
     // Whoever is behind on the route stays behind if the group then leaves it.
-    if (areOnRoute && behindM > BACK_IN_GROUP_M) sides.set(userId, -1);
-    // While I am offline the others only seem to fall back.
-    byRider.set(
-      userId,
-      isOnline
-        ? updateStanding(known, placeM, behindM, now)
-        : { ...known, placeM }
-    );
+    if (areOnRoute && isBehind) sides.set(userId, -1);
+
+    if (!isOnline) {
+      // While I am offline the others only seem to fall back.
+      byRider.set(userId, { ...known, placeM });
+    } else if (
+      isBehind &&
+      isAccountedFor(rider, waitedFor, areOnRoute ? route : null)
+    ) {
+      byRider.set(userId, { ...NOT_SEEN, placeM });
+    } else {
+      byRider.set(userId, updateStanding(known, placeM, behindM, now));
+    }
   }
   return { areOnRoute, medianM, byRider, sides };
 }

@@ -1,43 +1,59 @@
 // What the phone remembers of one rider from frame to frame.
 
 import { MINUTE_MS, SECOND_MS } from '../common/time';
-import type { LatLng } from '../geometry/distance';
+import { matchToRoute, type RouteMatch } from '../guidance/matching';
+import { hasLostGps, updateMotion, type Motion } from '../guidance/motion';
+import type { PreparedRoute } from '../guidance/preparedRoute';
+import {
+  NO_ROUTE_PROGRESS,
+  updateRouteProgress,
+  type RouteProgress,
+} from '../guidance/routeProgress';
 import type { LiveRider } from '../rides/frames';
 import { filterFix, NEW_FIX_FILTER, type FixFilter } from '../tracks/fixes';
-import { matchToRoute, type RouteMatch } from './matching';
-import {
-  metresSinceFix,
-  updateMotion,
-  pointBeyondFix,
-  type Motion,
-} from './motion';
-import type { PreparedRoute } from './preparedRoute';
 
 const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
 const LONGEST_DELIVERY_MS = 6 * SECOND_MS;
 
 export interface TrackedRider {
   latest: LiveRider;
-  /** The last contact, by this phone's clock. */
+  /** The last contact, by this phone's clock, as are the next two. */
   heardAt: number;
+  statusSince: number;
+  signalSince: number;
   filter: FixFilter;
   /** Null while we may not, or do not, know where the rider is. */
   motion: Motion | null;
   match: RouteMatch | null;
+  progress: RouteProgress;
 }
 
-/** A rider with a position, brought forward to the present. */
-export interface LocatedRider {
-  userId: string;
-  motion: Motion;
-  match: RouteMatch | null;
-  point: LatLng;
-  sinceFixM: number;
+/**
+ * Phones' clocks differ, so a fix that follows another is dated by its arrival
+ * unless its own time is credible. The first one may really be old.
+ */
+function localTimeOf(t: number, heardAt: number, isFirst: boolean): number {
+  const isCredible = isFirst || heardAt - t <= LONGEST_DELIVERY_MS;
+  return t <= heardAt && isCredible ? t : heardAt;
 }
 
-/** Phones' clocks differ, so a fix's own time counts only when it is credible. */
-function localTimeOf(t: number, heardAt: number): number {
-  return t <= heardAt && heardAt - t <= LONGEST_DELIVERY_MS ? t : heardAt;
+function hearFrom(
+  known: TrackedRider | undefined,
+  latest: LiveRider,
+  now: number
+): TrackedRider {
+  const isSameStatus = known && known.latest.status === latest.status;
+  const isSameSignal = known && known.latest.signal === latest.signal;
+  return {
+    latest,
+    heardAt: now - latest.ageMs,
+    statusSince: isSameStatus ? known.statusSince : now,
+    signalSince: isSameSignal ? known.signalSince : now,
+    filter: known?.filter ?? NEW_FIX_FILTER,
+    motion: known?.motion ?? null,
+    match: known?.match ?? null,
+    progress: known?.progress ?? NO_ROUTE_PROGRESS,
+  };
 }
 
 export function trackRider(
@@ -48,25 +64,25 @@ export function trackRider(
   accuracyM?: number
 ): TrackedRider {
   const { status, t, lat, lng } = latest;
-  const { motion = null, match = null } = known ?? {};
-  const heardAt = now - latest.ageMs;
+  const rider = hearFrom(known, latest, now);
   const isGone = status === 'notSharing' || status === 'finished';
   if (isGone || lat === undefined || lng === undefined) {
-    return { latest, heardAt, filter: NEW_FIX_FILTER, motion: null, match };
+    return { ...rider, filter: NEW_FIX_FILTER, motion: null };
   }
   const fix = { t, lat, lng, accuracyM };
-  const { filter, movesMarker } = filterFix(
-    known?.filter ?? NEW_FIX_FILTER,
-    fix,
-    now
-  );
-  if (!movesMarker) return { latest, heardAt, filter, motion, match };
+  const { filter, movesMarker } = filterFix(rider.filter, fix, now);
+  if (!movesMarker) return { ...rider, filter };
+
+  const fixedAt = localTimeOf(t, rider.heardAt, rider.motion === null);
+  const match = route && matchToRoute(route, rider.match, fix);
   return {
-    latest,
-    heardAt,
+    ...rider,
     filter,
-    motion: updateMotion(motion, fix, localTimeOf(t, heardAt), latest.speedKmh),
-    match: route && matchToRoute(route, match, fix),
+    motion: updateMotion(rider.motion, fix, fixedAt, latest.speedKmh),
+    match,
+    progress: match
+      ? updateRouteProgress(rider.progress, match, t)
+      : NO_ROUTE_PROGRESS,
   };
 }
 
@@ -74,17 +90,7 @@ export function isSilent({ heardAt }: TrackedRider, now: number): boolean {
   return now - heardAt >= SIGNAL_LOST_AFTER_MS;
 }
 
-export function locateRiders(
-  riders: Iterable<TrackedRider>,
-  now: number
-): LocatedRider[] {
-  const located: LocatedRider[] = [];
-  for (const { latest, motion, match } of riders) {
-    if (!motion) continue;
-    const sinceFixM =
-      latest.status === 'riding' ? metresSinceFix(motion, now) : 0;
-    const point = pointBeyondFix(motion, sinceFixM);
-    located.push({ userId: latest.userId, motion, match, point, sinceFixM });
-  }
-  return located;
+/** The phone still reports, but its fixes stopped while it was moving. */
+export function hasNoGps({ latest, motion, heardAt }: TrackedRider): boolean {
+  return !!motion && latest.status !== 'paused' && hasLostGps(motion, heardAt);
 }

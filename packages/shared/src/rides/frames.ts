@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { idField } from '../common/fields';
+import type { Signal } from '../live/signals';
 import { sample } from '../tracks/contracts';
 import type { LiveState, RegroupPoint, RiderPhase } from './contracts';
 
@@ -38,6 +39,8 @@ export interface LiveRider {
   lng?: number;
   speedKmh?: number;
   powerW?: number;
+  /** Also shown to those who may not see where the rider is. */
+  signal?: Signal;
 }
 
 export type RideFrame =

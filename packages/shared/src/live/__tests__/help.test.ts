@@ -23,6 +23,8 @@ const DETOUR = {
 
 test.each([
   [9000, ['tom']],
+  [9090, ['tom']],
+  [9110, []],
   [9200, []],
 ])('with the median at 10.1 km, a rider at %d m flags %o', (tom, flagged) => {
   const phone = dashboardOn(STRAIGHT);
@@ -158,4 +160,55 @@ test('when I am the one offline, nobody else is blamed', () => {
     isSignalLost: false,
     mayNeedHelp: false,
   });
+});
+
+/** Tom's phone keeps reporting the fix that it took at 500 m. */
+function afterTomLosesGps(seconds: number, speedKmh = 21) {
+  const phone = dashboardOn(STRAIGHT);
+  phone.ride(60, { me: [100, 500], tom: [100, 500] });
+  phone.wait(5);
+  const lastFix = { t: phone.now(), speedKmh };
+  for (let second = 0; second <= seconds; second += 5) {
+    phone.hear({ tom: 500 }, lastFix);
+    phone.hear({ me: 500 + 7 * second });
+    if (second < seconds) phone.wait(5);
+  }
+  return phone;
+}
+
+test('a rider who loses GPS shows the age of their position and no speed', () => {
+  expect(afterTomLosesGps(100).rider('tom')).toMatchObject({
+    hasNoGps: true,
+    isSignalLost: false,
+    positionAgeMs: 100_000,
+    speedKmh: null,
+  });
+});
+
+test('a rider with no GPS is not due at a regroup point', () => {
+  const phone = afterTomLosesGps(100);
+  phone.dropPoints(2000);
+  expect(phone.rollCall().unknown).toEqual(['tom']);
+});
+
+test('a rider with no GPS does not seem to fall behind', () => {
+  expect(afterTomLosesGps(300).flagged()).toEqual([]);
+});
+
+test('a phone whose fixes stop while it lies still has not lost GPS', () => {
+  expect(afterTomLosesGps(100, 0).rider('tom').hasNoGps).toBe(false);
+});
+
+test('an old fix is seen to be old by someone who has only just looked', () => {
+  const phone = dashboardOn(STRAIGHT);
+  phone.hear({ tom: 0 }, { t: phone.now() - 100_000, speedKmh: 21 });
+  expect(phone.rider('tom').positionAgeMs).toBe(100_000);
+});
+
+test('a phone whose clock is slow has GPS from its second fix on', () => {
+  const phone = dashboardOn(STRAIGHT);
+  phone.hear({ tom: 0 }, { t: phone.now() - 100_000, speedKmh: 21 });
+  phone.wait(5);
+  phone.hear({ tom: 30 }, { t: phone.now() - 100_000, speedKmh: 21 });
+  expect(phone.rider('tom').hasNoGps).toBe(false);
 });

@@ -1,17 +1,24 @@
 import { expect, test } from 'vitest';
+import { riderMarkers } from '..';
 import { metresBetween } from '../../geometry';
 import { dashboardOn, STRAIGHT } from './roads';
 
-function markersOf(phone: ReturnType<typeof dashboardOn>) {
-  return phone
-    .view()
-    .markers.map(({ kind, userIds }) => `${kind}: ${userIds.join(' ')}`);
+function markersOf(phone: ReturnType<typeof dashboardOn>, markerM = 0) {
+  return riderMarkers(phone.view().riders, markerM).map(
+    ({ kind, userIds }) => `${kind}: ${userIds.join(' ')}`
+  );
 }
 
 test('riders within 30 m share a marker', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ ana: 100, ben: 71, cy: 40 });
   expect(markersOf(phone)).toEqual(['riders: ana ben', 'riders: cy']);
+});
+
+test('markers that would touch on a wide map become one', () => {
+  const phone = dashboardOn(STRAIGHT);
+  phone.hear({ ana: 500, ben: 410, cy: 300 });
+  expect(markersOf(phone, 100)).toEqual(['riders: ana ben', 'riders: cy']);
 });
 
 test('riders side by side share a marker though their fixes are 5 s apart', () => {
@@ -54,7 +61,8 @@ test.each([
   phone.ride(30, { tom: [0, 250] });
   phone.hear({ tom: 250 }, { status });
   phone.wait(seconds);
-  expect(metresBetween(phone.view().markers[0]!, STRAIGHT.at(250))).toBeCloseTo(
-    0
-  );
+  phone.update({});
+  expect(
+    metresBetween(phone.rider('tom').point!, STRAIGHT.at(250))
+  ).toBeCloseTo(0);
 });

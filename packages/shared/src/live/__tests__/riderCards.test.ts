@@ -34,9 +34,9 @@ test('someone who only watches is told where riders are in the group', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ ana: 1000, ben: 990, cy: 553 });
   expect(riderCards(phone.view())).toMatchObject([
-    { userId: 'cy', whereabouts: 'behind', distanceM: 440 },
-    { whereabouts: 'withGroup' },
-    { whereabouts: 'withGroup' },
+    { userId: 'cy', side: 'behind', distanceM: 440 },
+    { side: 'withGroup' },
+    { side: 'withGroup' },
   ]);
 });
 
@@ -45,6 +45,6 @@ test('a route that loads late measures the gaps of riders already heard', () => 
   phone.hear({ me: 2600, ana: 3300 });
   phone.loadRoute();
   expect(riderCards(phone.view())).toMatchObject([
-    { whereabouts: 'ahead', distanceM: 700 },
+    { side: 'ahead', distanceM: 700 },
   ]);
 });

@@ -11,6 +11,7 @@ import {
   updateLiveGroup,
   viewLiveGroup,
   type LiveGroupUpdate,
+  type Signal,
 } from '..';
 
 export function place(eastM: number, northM: number) {
@@ -73,6 +74,7 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
   let group = startLiveGroup('me', hasRoute ? road.route : null);
   let now = START;
   const dropped: string[] = [];
+  const signals = new Map<string, Signal | undefined>();
 
   function update(news: LiveGroupUpdate) {
     group = updateLiveGroup(group, news, now);
@@ -89,11 +91,12 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
       status: 'riding' as const,
       ageMs: 0,
       t: now - (changes.ageMs ?? 0),
+      signal: signals.get(userId),
       ...road.at(alongM),
       ...changes,
     }));
     const me = riders.find(({ userId }) => userId === 'me');
-    update({ riders, mine: me && { status: me.status, fix: me } });
+    update({ riders, mine: me && { ...me, fix: me } });
   }
 
   function wait(seconds: number) {
@@ -116,12 +119,7 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
     }
   }
 
-  const view = (regroupM?: number) =>
-    viewLiveGroup(
-      group,
-      now,
-      regroupM === undefined ? [] : [{ id: 'point', ...road.at(regroupM) }]
-    );
+  const view = () => viewLiveGroup(group, now);
 
   return {
     update,
@@ -130,6 +128,18 @@ export function dashboardOn(road: Road, { hasRoute = true } = {}) {
     ride,
     view,
     dropped,
+    group: () => group,
+    now: () => now,
+    /** It goes with each of the rider's reports from now on. */
+    signal: (userId: string, signal?: Signal) => signals.set(userId, signal),
+    dropPoints(...places: number[]) {
+      const regroupPoints = places.map(alongM => ({
+        id: String(alongM),
+        ...road.at(alongM),
+      }));
+      update({ regroupPoints });
+    },
+    rollCall: () => view().rollCalls[0]!,
     loadRoute() {
       group = moveGroupToRoute(group, road.route);
       update({});

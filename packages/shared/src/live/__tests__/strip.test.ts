@@ -39,16 +39,18 @@ test('a group that is all together sits in the middle', () => {
 test('the strip reaches to the regroup point ahead', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ ana: 1000 });
-  expect(phone.view(3000).strip).toMatchObject({
+  phone.dropPoints(3000);
+  expect(phone.view().strip).toMatchObject({
     bunches: [{ at: 0 }],
-    regroup: { at: 1 },
+    regroupAt: 1,
   });
 });
 
 test('a regroup point that everyone has passed leaves the strip', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.hear({ ana: 1000 });
-  expect(phone.view(500).strip.regroup).toBeNull();
+  phone.dropPoints(500);
+  expect(phone.view().strip.regroupAt).toBeNull();
 });
 
 test('many small bunches become one part of the sentence', () => {

@@ -32,6 +32,8 @@ export interface RouteMatch {
   guesses: Guess[];
   /** How much of the route the rider was seen to ride. */
   followedM: number;
+  /** The last fix put the rider on another part of the route. */
+  hasSkipped: boolean;
   hasArrived: boolean;
 }
 
@@ -121,6 +123,7 @@ export function matchToRoute(
       costM: guess.costM - best.costM,
     })),
     followedM: followedM + gainedM,
+    hasSkipped: !carriesOn(best),
     hasArrived: (match?.hasArrived ?? false) || (hasRiddenIt && isAtEnd),
   };
 }

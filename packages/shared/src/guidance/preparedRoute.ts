@@ -29,8 +29,12 @@ interface Piece extends Offset {
 
 export interface PreparedRoute {
   points: LatLng[];
+  /** For each point, the metres from the start. */
+  distances: number[];
   lengthM: number;
   steps: RouteStep[];
+  /** The steps that are planned stops. */
+  stops: RouteStep[];
   /** The pieces that come within 50 m of each cell of a grid, in riding order. */
   cells: Map<number, Piece[]>;
 }
@@ -109,7 +113,9 @@ export function prepareRoute({
       }
     }
   }
-  return { points, lengthM: distances.at(-1) ?? 0, steps, cells };
+  const stops = steps.filter(step => step.manoeuvre === 'stop');
+  const lengthM = distances.at(-1) ?? 0;
+  return { points, distances, lengthM, steps, stops, cells };
 }
 
 /** Each time that the route passes within 50 m of the point, in riding order. */

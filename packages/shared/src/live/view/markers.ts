@@ -1,16 +1,29 @@
-// The map's markers: riders within 30 m of one another share one.
+// The other riders' markers on the map: those within 30 m of one another share one.
 
 import {
   moveBy,
   offsetBetween,
   type LatLng,
   type Offset,
-} from '../geometry/distance';
+} from '../../geometry/distance';
+import { asksToWait, isExcused } from '../signals';
 import type { RiderView } from './riderViews';
 
 const CLUSTER_M = 30;
 /** In drawing order, so that trouble lies on top. */
-const KINDS = ['outOfDate', 'signalLost', 'riders', 'help', 'sos'] as const;
+const KINDS = [
+  'outOfDate',
+  'signalLost',
+  'noGps',
+  'goingHome',
+  'late',
+  'riders',
+  'offRoute',
+  'waiting',
+  'stopped',
+  'help',
+  'sos',
+] as const;
 
 export type RiderMarkerKind = (typeof KINDS)[number];
 
@@ -28,17 +41,20 @@ export function markerKindOf(rider: RiderView): RiderMarkerKind {
   if (rider.status === 'sos') return 'sos';
   if (rider.mayNeedHelp) return 'help';
   if (rider.isOutOfDate) return 'outOfDate';
-  return rider.isSignalLost ? 'signalLost' : 'riders';
+  if (isExcused(rider.signal)) return rider.signal;
+  if (rider.isSignalLost) return 'signalLost';
+  if (rider.hasNoGps) return 'noGps';
+  return rider.trouble ?? (asksToWait(rider.signal) ? 'waiting' : 'riders');
 }
 
-function areClose(a: Dot, b: Dot): boolean {
+function areClose(a: Dot, b: Dot, withinM: number): boolean {
   const eastM = a.eastM - b.eastM;
   const northM = a.northM - b.northM;
-  return eastM * eastM + northM * northM <= CLUSTER_M * CLUSTER_M;
+  return eastM * eastM + northM * northM <= withinM * withinM;
 }
 
 /** A line of riders, each close to the next, is one cluster. */
-function clustersOf(dots: Dot[]): Dot[][] {
+function clustersOf(dots: Dot[], withinM: number): Dot[][] {
   const clusters: Dot[][] = [];
   const free = new Set(dots);
   for (const first of free) {
@@ -46,7 +62,7 @@ function clustersOf(dots: Dot[]): Dot[][] {
     free.delete(first);
     for (const member of cluster) {
       for (const dot of free) {
-        if (!areClose(member, dot)) continue;
+        if (!areClose(member, dot, withinM)) continue;
         cluster.push(dot);
         free.delete(dot);
       }
@@ -63,17 +79,21 @@ function centreOf(dots: Dot[]): Offset {
   };
 }
 
-export function riderMarkers(riders: RiderView[]): RiderMarker[] {
+/** `markerM` is how much ground a marker covers. Those that would touch join too. */
+export function riderMarkers(riders: RiderView[], markerM = 0): RiderMarker[] {
+  const withinM = Math.max(CLUSTER_M, markerM);
   const origin = riders.find(({ point }) => point)?.point;
   if (!origin) return [];
   return KINDS.flatMap(kind => {
     const dots = riders
-      .filter(rider => markerKindOf(rider) === kind)
+      .filter(rider => !rider.isMe && markerKindOf(rider) === kind)
       .flatMap(({ userId, point }) =>
         point ? { ...offsetBetween(origin, point), userId } : []
       );
     const standsAlone = kind === 'sos' || kind === 'help';
-    const clusters = standsAlone ? dots.map(dot => [dot]) : clustersOf(dots);
+    const clusters = standsAlone
+      ? dots.map(dot => [dot])
+      : clustersOf(dots, withinM);
     return clusters.map(cluster => ({
       ...moveBy(origin, centreOf(cluster)),
       kind,

@@ -1,49 +1,40 @@
 // The list of the other riders. Figures are rounded to what a card can show,
 // so that a card changes only when it would look different.
 
-import { MINUTE_MS } from '../common/time';
+import { MINUTE_MS } from '../../common/time';
+import { asksToWait, isExcused } from '../signals';
+import { whereaboutsOf, type Whereabouts } from '../whereabouts';
 import type { LiveView } from './liveView';
 import type { RiderView } from './riderViews';
 
-const ALONGSIDE_M = 30;
-
 export interface RiderCard extends Pick<
   RiderView,
-  'userId' | 'status' | 'mayNeedHelp' | 'isSignalLost' | 'speedKmh' | 'powerW'
+  | 'userId'
+  | 'status'
+  | 'signal'
+  | 'trouble'
+  | 'mayNeedHelp'
+  | 'isOffRoute'
+  | 'hasNoGps'
+  | 'isSignalLost'
+  | 'speedKmh'
+  | 'powerW'
 > {
   isOnMap: boolean;
   /** Null unless their signal is lost, or mine. */
   silentMinutes: number | null;
-  /** `away` is a straight distance, to a rider with no place in the group. */
-  whereabouts: 'ahead' | 'behind' | 'away' | 'withMe' | 'withGroup' | null;
+  /** Null unless their phone reports with a position that has grown old. */
+  positionMinutes: number | null;
+  side: Whereabouts['side'] | null;
   distanceM: number;
 }
 
-function roughly(metres: number): number {
-  const stepM = metres < 1000 ? 10 : 100;
-  return Math.round(metres / stepM) * stepM;
-}
-
-function whereaboutsOf(
-  { gapM, awayM }: RiderView,
-  isFromMe: boolean
-): Pick<RiderCard, 'whereabouts' | 'distanceM'> {
-  const metres = gapM ?? awayM;
-  if (metres === null) return { whereabouts: null, distanceM: 0 };
-  if (Math.abs(metres) <= ALONGSIDE_M) {
-    const isWithMe = isFromMe || gapM === null;
-    return { whereabouts: isWithMe ? 'withMe' : 'withGroup', distanceM: 0 };
-  }
-  const distanceM = roughly(Math.abs(metres));
-  if (gapM === null) return { whereabouts: 'away', distanceM };
-  return { whereabouts: gapM > 0 ? 'ahead' : 'behind', distanceM };
-}
-
 function urgencyOf(rider: RiderView): number {
-  if (rider.status === 'sos') return 4;
-  if (rider.mayNeedHelp) return 3;
-  if (rider.isSignalLost) return 2;
-  return rider.status === 'finished' ? 0 : 1;
+  if (rider.status === 'sos') return 5;
+  if (rider.mayNeedHelp || asksToWait(rider.signal)) return 4;
+  if (rider.status === 'finished') return 0;
+  if (isExcused(rider.signal)) return 1;
+  return rider.isSignalLost || rider.hasNoGps || rider.trouble ? 3 : 2;
 }
 
 /**
@@ -71,7 +62,11 @@ export function riderCards({ riders, strip }: LiveView): RiderCard[] {
     .map(rider => ({
       userId: rider.userId,
       status: rider.status,
+      signal: rider.signal,
+      trouble: rider.trouble,
       mayNeedHelp: rider.mayNeedHelp,
+      isOffRoute: rider.isOffRoute,
+      hasNoGps: rider.hasNoGps,
       isSignalLost: rider.isSignalLost,
       speedKmh: rider.speedKmh,
       powerW: rider.powerW,
@@ -80,6 +75,10 @@ export function riderCards({ riders, strip }: LiveView): RiderCard[] {
         rider.isSignalLost || rider.isOutOfDate
           ? Math.floor(rider.silentMs / MINUTE_MS)
           : null,
-      ...whereaboutsOf(rider, isFromMe),
+      positionMinutes:
+        rider.positionAgeMs === null
+          ? null
+          : Math.round(rider.positionAgeMs / MINUTE_MS),
+      ...(whereaboutsOf(rider, isFromMe) ?? { side: null, distanceM: 0 }),
     }));
 }

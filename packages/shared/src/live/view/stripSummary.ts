@@ -1,9 +1,19 @@
 // The parts of the strip's sentence. A scattered field still fits on two lines.
 
-import type { Bunch, GroupStrip } from './strip';
+import type { GroupStrip, StripBunch } from './strip';
 
 const MAX_NAMED_EACH_SIDE = 2;
-const TROUBLES = ['signalLost', 'help', 'sos'] as const;
+const COUNTED_KINDS = [
+  'stopped',
+  'waiting',
+  'offRoute',
+  'late',
+  'goingHome',
+  'noGps',
+  'signalLost',
+  'help',
+  'sos',
+] as const;
 
 export interface StripPart {
   kind:
@@ -12,13 +22,13 @@ export interface StripPart {
     | 'behind'
     | 'scatteredAhead'
     | 'scatteredBehind'
-    | (typeof TROUBLES)[number];
+    | (typeof COUNTED_KINDS)[number];
   count: number;
   /** From the main bunch to the furthest of them. */
   gapSeconds: number;
 }
 
-function partOf(kind: StripPart['kind'], bunches: Bunch[]): StripPart {
+function partOf(kind: StripPart['kind'], bunches: StripBunch[]): StripPart {
   return {
     kind,
     count: bunches.reduce((sum, { userIds }) => sum + userIds.length, 0),
@@ -26,23 +36,31 @@ function partOf(kind: StripPart['kind'], bunches: Bunch[]): StripPart {
   };
 }
 
-function sideParts(side: 'ahead' | 'behind', bunches: Bunch[]): StripPart[] {
+function sideParts(
+  side: 'ahead' | 'behind',
+  bunches: StripBunch[]
+): StripPart[] {
   if (bunches.length <= MAX_NAMED_EACH_SIDE)
     return bunches.map(bunch => partOf(side, [bunch]));
   const kind = side === 'ahead' ? 'scatteredAhead' : 'scatteredBehind';
   return [partOf(kind, bunches)];
 }
 
-export function summarizeStrip({ bunches }: GroupStrip): StripPart[] {
-  const ofKind = (wanted: Bunch['kind']): Bunch[] =>
+export function summarizeStrip({ bunches, offScale }: GroupStrip): StripPart[] {
+  const ofKind = (wanted: StripBunch['kind']): StripBunch[] =>
     bunches.filter(({ kind }) => kind === wanted);
   const main = ofKind('riders').filter(({ isMain }) => isMain);
   const ahead = ofKind('riders').filter(({ gapM }) => gapM > 0);
   const behind = ofKind('riders').filter(({ gapM }) => gapM < 0);
+  const counted = COUNTED_KINDS.map(kind => {
+    const part = partOf(kind, ofKind(kind));
+    const undrawn = offScale.filter(other => other === kind);
+    return { ...part, count: part.count + undrawn.length };
+  });
   return [
     partOf('together', main),
     ...sideParts('ahead', ahead),
     ...sideParts('behind', behind),
-    ...TROUBLES.map(kind => partOf(kind, ofKind(kind))),
+    ...counted,
   ].filter(({ count }) => count > 0);
 }

@@ -11,7 +11,7 @@ import {
   place,
   roadThrough,
   type Road,
-} from './roads';
+} from '../../live/__tests__/roads';
 
 function stretch(road: Road, fromM: number, toM: number) {
   const count = Math.ceil(Math.abs(toM - fromM) / 40);

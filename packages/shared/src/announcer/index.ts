@@ -1,0 +1,2 @@
+export * from './announcer';
+export type { Call, RiderCall, Scene, TurnCall } from './calls';

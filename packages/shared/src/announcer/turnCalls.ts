@@ -1,0 +1,57 @@
+// When a turn is called: about 20 and about 6 seconds before it, by my speed,
+// or once if turns come fast.
+
+import { MINUTE_MS } from '../common/time';
+import type { TurnCue } from '../guidance/guidance';
+import { secondsAt } from '../guidance/outlook';
+import type { Occasion } from './calls';
+
+const EARLY_SECONDS = 20.5;
+const AT_TURN_SECONDS = 6.5;
+/** Any nearer, and the two calls would run into each other. */
+const ROOM_FOR_TWO_SECONDS = 12;
+const TOO_SOON_SECONDS = 8;
+/** Someone pulling away from a stop will soon be doing at least this. */
+const SLOWEST_KMH = 9;
+/** After a wait at a junction, or a second time round, it is news again. */
+const FORGOTTEN_AFTER_MS = 2 * MINUTE_MS;
+
+export function turnOccasions(
+  cues: TurnCue[],
+  speedKmh: number,
+  wasSaid: (occasion: Omit<Occasion, 'call'>) => boolean
+): Occasion[] {
+  const [cue, following] = cues.filter(({ isReached }) => !isReached);
+  if (!cue) return [];
+  const { step, inM } = cue;
+  const kmh = Math.max(speedKmh, SLOWEST_KMH);
+  const seconds = secondsAt(kmh, inM);
+  if (seconds > EARLY_SECONDS) return [];
+
+  const name = `turn ${step.alongM} ${step.manoeuvre} ${step.roadName}`;
+  const early = { key: `${name} early`, againAfterMs: FORGOTTEN_AFTER_MS };
+  const atTurn = { key: name, againAfterMs: FORGOTTEN_AFTER_MS };
+  const lengthM = (step.followedBy ?? step).alongM - step.alongM;
+  const isCrowded =
+    following &&
+    secondsAt(kmh, following.inM - inM - lengthM) < TOO_SOON_SECONDS;
+  const turn = {
+    kind: 'turn',
+    step,
+    next: isCrowded ? following.step : null,
+  } as const;
+
+  if (seconds <= AT_TURN_SECONDS) {
+    const call = { ...turn, inM: null, isReminder: wasSaid(early) };
+    return [{ ...atTurn, call, covers: [early.key] }];
+  }
+  // Between the two halves of a turn, the next one would be taken for the second.
+  const isMidTurn = cues.some(
+    earlier =>
+      earlier.isReached &&
+      (earlier.step.followedBy?.alongM ?? 0) > step.alongM - inM
+  );
+  if (isMidTurn) return [];
+  const covers = seconds < ROOM_FOR_TWO_SECONDS ? [atTurn.key] : [];
+  return [{ ...early, call: { ...turn, inM, isReminder: false }, covers }];
+}

@@ -1,0 +1,82 @@
+// Whether a rider is keeping to a line, and how far along it they have been.
+
+import type { RouteStep } from '../routes/contracts';
+import { metresBetween, type LatLng } from '../geometry/distance';
+import { pointAlong } from '../geometry/lines';
+import type { RouteMatch } from './matching';
+import type { PreparedRoute } from './preparedRoute';
+
+const STRAY_FIXES_TO_WARN = 3;
+const BACK_ON_WITHIN_M = 30;
+/** Slipping back by less than this is noise, and brings no old cue back. */
+const TURNED_BACK_M = 70;
+const TURNED_FORWARD_M = 30;
+/** A café's door, garden and bike rack lie within this of its place on the line. */
+export const AT_STOP_M = 150;
+
+export interface RouteProgress {
+  /** In the direction that the rider is going. */
+  furthestM: number;
+  strayFixes: number;
+  /** The times here are those of fixes. */
+  offRouteSince: number | null;
+  wrongWaySince: number | null;
+  lastAbsence: { since: number; until: number } | null;
+}
+
+export const NO_ROUTE_PROGRESS: RouteProgress = {
+  furthestM: 0,
+  strayFixes: 0,
+  offRouteSince: null,
+  wrongWaySince: null,
+  lastAbsence: null,
+};
+
+function directionAfter(
+  { furthestM, wrongWaySince }: RouteProgress,
+  alongM: number,
+  t: number
+): Pick<RouteProgress, 'furthestM' | 'wrongWaySince'> {
+  if (wrongWaySince === null) {
+    return furthestM - alongM > TURNED_BACK_M
+      ? { furthestM: alongM, wrongWaySince: t }
+      : { furthestM: Math.max(furthestM, alongM), wrongWaySince };
+  }
+  return alongM - furthestM > TURNED_FORWARD_M
+    ? { furthestM: alongM, wrongWaySince: null }
+    : { furthestM: Math.min(furthestM, alongM), wrongWaySince };
+}
+
+export function updateRouteProgress(
+  progress: RouteProgress,
+  { alongM, offM, hasSkipped }: RouteMatch,
+  t: number
+): RouteProgress {
+  if (offM === null) {
+    const strayFixes = progress.strayFixes + 1;
+    const strayedAt = strayFixes >= STRAY_FIXES_TO_WARN ? t : null;
+    const offRouteSince = progress.offRouteSince ?? strayedAt;
+    return { ...progress, strayFixes, offRouteSince };
+  }
+  const since = progress.offRouteSince;
+  const isBackOn = since !== null && offM <= BACK_ON_WITHIN_M;
+  return {
+    ...(hasSkipped
+      ? { furthestM: alongM, wrongWaySince: null }
+      : directionAfter(progress, alongM, t)),
+    strayFixes: 0,
+    offRouteSince: isBackOn ? null : since,
+    lastAbsence: isBackOn ? { since, until: t } : progress.lastAbsence,
+  };
+}
+
+/** The planned stop that a point belongs to. Being there is not being off route. */
+export function stopAt(
+  { stops, points, distances }: PreparedRoute,
+  point: LatLng
+): RouteStep | undefined {
+  return stops.find(
+    ({ alongM }) =>
+      metresBetween(pointAlong(points, distances, alongM), point) <= AT_STOP_M
+  );
+}

@@ -1,0 +1,59 @@
+// A rider with a position, brought forward to the present.
+
+import { metresBetween, type LatLng } from '../geometry/distance';
+import {
+  hasLostGps,
+  metresSinceFix,
+  pointBeyondFix,
+  type Motion,
+} from '../guidance/motion';
+import type { PreparedRoute } from '../guidance/preparedRoute';
+import { stopAt } from '../guidance/routeProgress';
+import { isSilent, type TrackedRider } from './trackedRider';
+
+const BESIDE_M = 75;
+
+export interface LocatedRider extends TrackedRider {
+  userId: string;
+  motion: Motion;
+  point: LatLng;
+  sinceFixM: number;
+}
+
+/** Whether the rider can be taken to be where their marker is. */
+export function isPositionCurrent(rider: LocatedRider, now: number): boolean {
+  if (isSilent(rider, now)) return false;
+  return rider.latest.status === 'paused' || !hasLostGps(rider.motion, now);
+}
+
+export function locateRiders(
+  riders: Iterable<TrackedRider>,
+  now: number
+): LocatedRider[] {
+  const located: LocatedRider[] = [];
+  for (const rider of riders) {
+    const { latest, motion } = rider;
+    if (!motion) continue;
+    const sinceFixM =
+      latest.status === 'riding' ? metresSinceFix(motion, now) : 0;
+    const point = pointBeyondFix(motion, sinceFixM);
+    located.push({ ...rider, userId: latest.userId, motion, point, sinceFixM });
+  }
+  return located;
+}
+
+export function areBeside(one: LocatedRider, other: LocatedRider): boolean {
+  return one !== other && metresBetween(one.point, other.point) <= BESIDE_M;
+}
+
+export function isOffRoute(
+  route: PreparedRoute | null,
+  { progress, match, point }: LocatedRider
+): boolean {
+  if (!route || progress.offRouteSince === null) return false;
+  return !match?.hasArrived && !stopAt(route, point);
+}
+
+export function isMoving({ latest, motion }: LocatedRider): boolean {
+  return latest.status !== 'paused' && motion.speedKmh > 0;
+}
