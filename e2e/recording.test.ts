@@ -42,6 +42,7 @@ test('a track and a photo from airplane mode upload after a relaunch, and show d
   await phone.setWorld({ airplaneMode: true });
   await phone.sees('Offline — saving locally');
   await phone.skipTime(4 * MINUTE_MS);
+  await phone.press('More');
   await phone.press('Take a photo');
   await phone.press('Finish');
   await phone.page.getByRole('alertdialog').waitFor();

@@ -4,7 +4,10 @@ import type { LatLng } from '@softpedal/shared';
 import type { ReactNode } from 'react';
 
 /** The map moves whenever it gets a new camera object, so memoise it. */
-export type MapCamera = { fit: LatLng[] } | { center: LatLng; zoom: number };
+export type MapCamera =
+  | { fit: LatLng[] }
+  /** `heading` is the direction that is up, in degrees from north. */
+  | { center: LatLng; zoom: number; heading?: number };
 
 export interface MapMarker {
   id: string;
@@ -14,6 +17,8 @@ export interface MapMarker {
   size: number;
   /** Changes when `view` looks different, since phones draw it as a bitmap. */
   viewKey: string;
+  /** Turns the view's top to this direction, however the map is turned. */
+  heading?: number;
   accessibilityLabel: string;
   onPress?(): void;
   /** Makes the marker draggable. */
@@ -59,4 +64,6 @@ export interface MapViewProps {
   onLongPress?(position: LatLng): void;
   /** The rider moved the map by hand, and it has settled. */
   onPan?(center: LatLng): void;
+  /** The map has settled at this zoom, whoever moved it. */
+  onZoom?(zoom: number): void;
 }

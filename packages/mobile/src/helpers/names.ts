@@ -15,3 +15,10 @@ export function initials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** The first name, unless another of the riders has it too. */
+export function shortName(name: string, everyName: string[]): string {
+  const first = firstName(name);
+  const alike = everyName.filter(other => firstName(other) === first);
+  return alike.length > 1 ? name : first;
+}

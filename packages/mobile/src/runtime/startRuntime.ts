@@ -8,17 +8,21 @@ import { startRecorder, type Recorder } from '../recording/startRecorder';
 import { startSensors, type Sensors } from '../sensors/startSensors';
 import { startSocket } from '../services/socket';
 import { createCore } from './createCore';
+import { startGuide, type RideGuide } from './guidance/startGuide';
+import { serveDashboard } from './live/serveDashboard';
+import { startLiveRides } from './live/startLiveRides';
 import { patchCachedRides } from './patchCachedRides';
 import { pruneFiles } from './pruneFiles';
 import { syncAccount } from './syncAccount';
 import { syncChat } from './syncChat';
-import { syncLiveRide } from './syncLiveRide';
 import { syncNotifications } from './syncNotifications';
 import { syncQueries } from './syncQueries';
 import { syncRides } from './syncRides';
 import { syncSafety } from './syncSafety';
+import { startVoice } from './voice/startVoice';
 
 export interface Runtime extends Client {
+  guide: RideGuide;
   recorder: Recorder;
   sensors: Sensors;
 }
@@ -30,8 +34,10 @@ export function startRuntime(device: Device): Runtime {
     outbox: startOutbox(core),
     socket: startSocket(core),
   };
+  const liveRides = startLiveRides(client);
   const runtime = {
     ...client,
+    guide: startGuide(client, liveRides),
     recorder: startRecorder(client),
     sensors: startSensors(client),
   };
@@ -41,7 +47,8 @@ export function startRuntime(device: Device): Runtime {
   syncSafety(runtime);
   syncRides(runtime);
   patchCachedRides(runtime);
-  syncLiveRide(runtime);
+  startVoice(runtime, liveRides, runtime.guide);
+  serveDashboard(runtime, liveRides, runtime.guide);
   syncChat(runtime);
   syncNotifications(runtime);
   pruneFiles(runtime);

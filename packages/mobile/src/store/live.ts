@@ -1,4 +1,5 @@
-// What the dashboard shows of the group, worked out about once a second.
+// What the dashboard shows of the group and of my way, worked out about once a
+// second.
 
 import {
   createSelector,
@@ -8,6 +9,7 @@ import {
 import {
   riderCards,
   type Guidance,
+  type GuideView,
   type LiveView,
   type RiderCard,
 } from '@softpedal/shared';
@@ -16,7 +18,8 @@ import type { RootState } from './reducer';
 export interface LiveRideState {
   /** Two for a moment, when one dashboard opens over another. */
   shownRideIds: string[];
-  latest: { rideId: string; view: LiveView } | null;
+  /** `guide` is null on a ride that I only watch. */
+  latest: { rideId: string; view: LiveView; guide: GuideView | null } | null;
 }
 
 const initialState: LiveRideState = { shownRideIds: [], latest: null };
@@ -44,10 +47,15 @@ export const { dashboardShown, dashboardHidden, viewChanged } =
 const EMPTY_VIEW: LiveView = {
   isOnline: true,
   riders: [],
-  markers: [],
-  strip: { bunches: [], regroup: null },
+  strip: { bunches: [], offScale: [], regroupAt: null },
   rollCalls: [],
+};
+
+const NO_GUIDE: GuideView = {
   guidance: null,
+  heading: null,
+  outlook: null,
+  detour: null,
 };
 
 export function selectShownRideId(state: RootState): string | undefined {
@@ -59,11 +67,16 @@ export function selectLiveView(state: RootState, rideId: string): LiveView {
   return latest?.rideId === rideId ? latest.view : EMPTY_VIEW;
 }
 
+export function selectGuideView(state: RootState, rideId: string): GuideView {
+  const { latest } = state.live;
+  return (latest?.rideId === rideId && latest.guide) || NO_GUIDE;
+}
+
 export function selectGuidance(
   state: RootState,
   rideId: string
 ): Guidance | null {
-  return selectLiveView(state, rideId).guidance;
+  return selectGuideView(state, rideId).guidance;
 }
 
 /** By rider, in the order of the list. */

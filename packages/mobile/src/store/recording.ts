@@ -17,6 +17,8 @@ export interface StoredTrack {
 
 export interface Recording extends StoredTrack {
   phase: 'out' | 'paused';
+  /** What a solo ride follows, known before the server has the ride. */
+  soloRouteId?: string;
   /** The outbox entries that create and start the ride. An SOS waits for them. */
   startEntryIds: string[];
   /** A solo ride begins before its first fix, which then becomes its place. */
@@ -35,7 +37,13 @@ export interface RecordingState {
 
 type Started = Pick<
   Recording,
-  'rideId' | 'title' | 'solo' | 'startedAt' | 'startEntryIds' | 'lacksPlace'
+  | 'rideId'
+  | 'title'
+  | 'solo'
+  | 'startedAt'
+  | 'startEntryIds'
+  | 'lacksPlace'
+  | 'soloRouteId'
 >;
 
 const UNPAUSED = {
@@ -141,6 +149,14 @@ export const {
 /** Null unless the rider is out on a ride, or has paused it. */
 export function selectRecording(state: RootState): Recording | null {
   return state.recording.current;
+}
+
+export function selectRecordedRideId(state: RootState): string | undefined {
+  return selectRecording(state)?.rideId;
+}
+
+export function selectIsPaused(state: RootState): boolean {
+  return selectRecording(state)?.phase === 'paused';
 }
 
 export function selectFinishedTrack(

@@ -22,6 +22,7 @@ import {
 } from './sensorReadings';
 import { sensorsSlice, type SensorsState } from './sensors';
 import { sosAlertsSlice, type SosAlertsState } from './sosAlerts';
+import { soundSlice, type SoundState } from './sound';
 import { toastSlice, type ToastState } from './toast';
 import { upgradeAccount, upgradeSafety } from './version1/account';
 import { upgradeOutbox } from './version1/outbox';
@@ -43,6 +44,7 @@ export interface RootState {
   sensorReadings: SensorReadingsState;
   sensors: SensorsState;
   sosAlerts: SosAlertsState;
+  sound: SoundState;
   toast: ToastState;
 }
 
@@ -82,6 +84,7 @@ export function createReducer(
     sensorReadings: inMemory(sensorReadingsSlice),
     sensors: kept(sensorsSlice),
     sosAlerts: kept(sosAlertsSlice),
+    sound: inMemory(soundSlice),
     toast: inMemory(toastSlice),
   });
 }

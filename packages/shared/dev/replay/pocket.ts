@@ -66,7 +66,7 @@ export function createPocket(
       if (destination) {
         const facts = { guide, group, myKmh: 26, band: null, findWays };
         const detour = await planDetour(destination, facts, now);
-        guide = takeDetour(guide, detour, now);
+        if (detour) guide = takeDetour(guide, detour, now);
       }
 
       if (announcer.speaking && now >= speaksUntil) {
@@ -79,7 +79,7 @@ export function createPocket(
         guidance: guidanceOf(guide, now),
         voice: 'all',
         isPaused: false,
-        sosOpenedAt: null,
+        openedSosIds: [],
       } as const;
       const next = nextCall(announcer, scene, now);
       announcer = next.announcer;

@@ -3,7 +3,7 @@
 // So no call is ever stale, and every distance is as of that moment.
 
 import type { VoiceLevel } from '../accounts/users';
-import type { Call, Occasion, Scene } from './calls';
+import type { Call, Occasion, Scene, WasSaid } from './calls';
 import { groupOccasions, sosOccasions } from './groupCalls';
 import { leaderOccasions } from './leaderCalls';
 import { turnOccasions } from './turnCalls';
@@ -76,28 +76,16 @@ function occasionsIn(
   { saidAt, missingIds }: Announcer,
   now: number
 ): Occasion[] {
-  const { guide, guidance, group, isPaused, looksAfterGroup } = scene;
-  const wasSaid = ({ key, againAfterMs }: Omit<Occasion, 'call'>): boolean =>
+  const { guide, group, isPaused, looksAfterGroup } = scene;
+  const wasSaid: WasSaid = ({ key, againAfterMs }) =>
     now - (saidAt.get(key) ?? -Infinity) < (againAfterMs ?? Infinity);
-  const mySignal = group.riders.get(group.myId)?.latest.signal;
-  const hearsGroup = group.isOnline && mySignal !== 'goingHome';
-  const { motion } = guide;
-  const followed = guide.detour ? guide.detour.followed : guide.route;
-  const hearsTurns =
-    motion !== null &&
-    motion.speedKmh > 0 &&
-    motion.rest === null &&
-    followed?.progress.strayFixes === 0 &&
-    (mySignal !== 'goingHome' || guide.detour !== null);
 
   const occasions = sosOccasions(scene);
   if (!isPaused) {
+    occasions.push(...turnOccasions(scene, wasSaid));
     occasions.push(...wayOccasions(scene, wasSaid, now));
-    if (hearsTurns && guidance?.kind === 'onLine') {
-      occasions.push(...turnOccasions(guidance.cues, motion.speedKmh, wasSaid));
-    }
   }
-  if (hearsGroup) {
+  if (group.isOnline && !guide.isGoingHome) {
     occasions.push(...groupOccasions(group, now));
     if (looksAfterGroup) {
       occasions.push(...leaderOccasions(group, missingIds, now));
@@ -114,16 +102,18 @@ function keysOf({ key, covers = [] }: Occasion): string[] {
   return [key, ...covers];
 }
 
-function begin(
-  { saidAt: before, missingIds, speaking: cutOff }: Announcer,
-  occasion: Occasion,
-  now: number
-): Announcer {
-  const saidAt = new Map(before);
-  // What was cut off is said again afterwards, if it is still true.
-  for (const key of cutOff ? keysOf(cutOff) : []) saidAt.delete(key);
+/** The last call was cut off, so it is made again later if it is still true. */
+export function abandonCall(announcer: Announcer): Announcer {
+  const saidAt = new Map(announcer.saidAt);
+  const { speaking } = announcer;
+  for (const key of speaking ? keysOf(speaking) : []) saidAt.delete(key);
+  return { ...announcer, saidAt, speaking: null };
+}
+
+function begin(before: Announcer, occasion: Occasion, now: number): Announcer {
+  const saidAt = new Map(abandonCall(before).saidAt);
   for (const key of keysOf(occasion)) saidAt.set(key, now);
-  return { saidAt, missingIds, speaking: occasion };
+  return { ...before, saidAt, speaking: occasion };
 }
 
 /**

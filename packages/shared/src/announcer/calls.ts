@@ -45,13 +45,16 @@ export type Call =
         | 'wrongWay'
         | 'turnRound'
         | 'noGps'
+        | 'reached'
         | 'together';
     }
   | ({ kind: 'pointer' } & Pointer)
-  | { kind: 'detour'; destination: Destination; distanceM: number }
-  | { kind: 'reached'; destination: Destination }
-  | { kind: 'regroup'; pointId: string; where: Whereabouts | null }
-  | { kind: 'stopAhead'; name: string; inM: number };
+  | {
+      kind: 'detour' | 'stopAhead';
+      destination: Destination;
+      distanceM: number;
+    }
+  | { kind: 'regroup'; note?: string; where: Whereabouts | null };
 
 /** A call that is true at this moment. It is made once for its key. */
 export interface Occasion {
@@ -63,6 +66,8 @@ export interface Occasion {
   againAfterMs?: number;
 }
 
+export type WasSaid = (occasion: Omit<Occasion, 'call'>) => boolean;
+
 /** The ride as one phone knows it. */
 export interface Scene {
   guide: Guide;
@@ -72,6 +77,6 @@ export interface Scene {
   isPaused: boolean;
   /** I am a leader or the back marker. */
   looksAfterGroup: boolean;
-  /** When I last opened an SOS. Those sent before then stop repeating. */
-  sosOpenedAt: number | null;
+  /** The riders whose SOS I have opened. */
+  openedSosIds: readonly string[];
 }

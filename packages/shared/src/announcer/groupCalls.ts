@@ -23,15 +23,15 @@ export function callAbout(
   return { kind, userIds, where: whereaboutsFromMe(group, userIds[0] ?? '') };
 }
 
-export function sosOccasions({ group, sosOpenedAt }: Scene): Occasion[] {
+export function sosOccasions({ group, openedSosIds }: Scene): Occasion[] {
   const occasions: Occasion[] = [];
   for (const [userId, { latest, statusSince }] of group.riders) {
     if (latest.status !== 'sos' || userId === group.myId) continue;
-    const isOpened = sosOpenedAt !== null && sosOpenedAt >= statusSince;
+    if (openedSosIds.includes(userId)) continue;
     occasions.push({
       call: callAbout(group, 'sos', [userId]),
       key: `sos ${userId} ${statusSince}`,
-      againAfterMs: isOpened ? undefined : SOS_AGAIN_MS,
+      againAfterMs: SOS_AGAIN_MS,
     });
   }
   return occasions;
@@ -84,7 +84,7 @@ function regroupOccasion(
   };
   const where = whereaboutsOf(separation, true);
   return {
-    call: { kind: 'regroup', pointId: point.id, where },
+    call: { kind: 'regroup', note: point.note, where },
     key: `regroup ${point.id}`,
   };
 }

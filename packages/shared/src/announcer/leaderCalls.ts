@@ -80,7 +80,7 @@ function excuseOccasions(group: LiveGroup): Occasion[] {
   for (const [userId, { latest, signalSince }] of group.riders) {
     if (!isExcused(latest.signal) || userId === group.myId) continue;
     occasions.push({
-      call: callAbout(group, latest.signal, [userId]),
+      call: { kind: latest.signal, userIds: [userId], where: null },
       key: `signal ${userId} ${signalSince}`,
       covers: [`late ${userId}`],
     });

@@ -4,7 +4,7 @@
 import { MINUTE_MS } from '../common/time';
 import type { TurnCue } from '../guidance/guidance';
 import { secondsAt } from '../guidance/outlook';
-import type { Occasion } from './calls';
+import type { Occasion, Scene, WasSaid } from './calls';
 
 const EARLY_SECONDS = 20.5;
 const AT_TURN_SECONDS = 6.5;
@@ -16,10 +16,10 @@ const SLOWEST_KMH = 9;
 /** After a wait at a junction, or a second time round, it is news again. */
 const FORGOTTEN_AFTER_MS = 2 * MINUTE_MS;
 
-export function turnOccasions(
+function callsOfNextTurn(
   cues: TurnCue[],
   speedKmh: number,
-  wasSaid: (occasion: Omit<Occasion, 'call'>) => boolean
+  wasSaid: WasSaid
 ): Occasion[] {
   const [cue, following] = cues.filter(({ isReached }) => !isReached);
   if (!cue) return [];
@@ -54,4 +54,17 @@ export function turnOccasions(
   if (isMidTurn) return [];
   const covers = seconds < ROOM_FOR_TWO_SECONDS ? [atTurn.key] : [];
   return [{ ...early, call: { ...turn, inM, isReminder: false }, covers }];
+}
+
+/** None while I stand, nor from the first fix that lies off the line. */
+export function turnOccasions(
+  { guide, guidance }: Scene,
+  wasSaid: WasSaid
+): Occasion[] {
+  const { motion, detour, route } = guide;
+  const followed = detour ? detour.followed : route;
+  const isRolling = motion && motion.speedKmh > 0 && !motion.rest;
+  if (!isRolling || followed?.progress.strayFixes !== 0) return [];
+  if (guidance?.kind !== 'onLine') return [];
+  return callsOfNextTurn(guidance.cues, motion.speedKmh, wasSaid);
 }

@@ -6,7 +6,7 @@ import type { Guidance } from '../guidance/guidance';
 import type { Guide } from '../guidance/guide';
 import { hasLostGps, isPedalling } from '../guidance/motion';
 import { outlookOf } from '../guidance/outlook';
-import type { Occasion, Scene } from './calls';
+import type { Occasion, Scene, WasSaid } from './calls';
 
 const NEWS_FOR_MS = 20 * SECOND_MS;
 const STOP_NOTICE_M = { from: 1000, until: 300 };
@@ -59,10 +59,9 @@ function detourNews(guide: Guide, guidance: Guidance, now: number): Occasion[] {
       news.push({ call, key: `detour ${takenAt}` });
     }
   }
-  if (reached && reached.destination.kind !== 'route') {
-    const { destination, at } = reached;
-    const call = { kind: 'reached', destination } as const;
-    if (now - at < NEWS_FOR_MS) news.push({ call, key: `reached ${at}` });
+  const hasJustReached = reached && now - reached.at < NEWS_FOR_MS;
+  if (hasJustReached && reached.destination.kind !== 'route') {
+    news.push({ call: { kind: 'reached' }, key: `reached ${reached.at}` });
   }
   return news;
 }
@@ -71,16 +70,17 @@ function stopNotices(guide: Guide): Occasion[] {
   return (outlookOf(guide)?.stops ?? [])
     .filter(({ inM }) => inM <= STOP_NOTICE_M.from && inM > STOP_NOTICE_M.until)
     .map(({ name, inM, alongM }) => ({
-      call: { kind: 'stopAhead', name, inM },
+      call: {
+        kind: 'stopAhead',
+        destination: { kind: 'stop', name, alongM },
+        distanceM: inM,
+      },
       key: `stopAhead ${alongM}`,
     }));
 }
 
 /** Only for someone who was told that they had left the route. */
-function returnNotices(
-  { route, motion }: Guide,
-  wasSaid: (occasion: { key: string }) => boolean
-): Occasion[] {
+function returnNotices({ route, motion }: Guide, wasSaid: WasSaid): Occasion[] {
   const absence = route?.progress.lastAbsence;
   if (!absence || !motion || route.progress.offRouteSince !== null) return [];
   const isNews = motion.fix.t - absence.until < NEWS_FOR_MS;
@@ -89,8 +89,8 @@ function returnNotices(
 }
 
 export function wayOccasions(
-  { guide, guidance, group }: Scene,
-  wasSaid: (occasion: { key: string }) => boolean,
+  { guide, guidance }: Scene,
+  wasSaid: WasSaid,
   now: number
 ): Occasion[] {
   const { motion } = guide;
@@ -98,9 +98,7 @@ export function wayOccasions(
   if (hasLostGps(motion, now)) {
     return [{ call: { kind: 'noGps' }, key: `noGps ${motion.fixedAt}` }];
   }
-  const mySignal = group.riders.get(group.myId)?.latest.signal;
-  const needsNoWay = mySignal === 'goingHome' && !guide.detour;
-  if (!guidance || needsNoWay) return [];
+  if (!guidance || guidance.kind === 'goingHome') return [];
   // Pushing the bike into a shop is not a wrong turn.
   const isLed = isPedalling(motion) || guide.detour !== null;
   return [

@@ -50,6 +50,7 @@ export type Guidance =
         | 'wrongWay'
         | 'turnRound'
         | 'noGps'
+        | 'goingHome'
         | 'arrived';
     }
   | { kind: 'atStop'; name: string }
@@ -129,12 +130,14 @@ function alongDetour(
   }
   const remainingM = line.lengthM - match.alongM;
   const cues = cuesAhead(line, match.alongM, progress.furthestM);
-  if (destination.kind !== 'route' || !route || rejoinM === null) {
-    return { kind: 'onLine', remainingM, cues };
-  }
-  // The way back has no end to arrive at: it runs on into the route.
-  const turns = cues.filter(({ step }) => step.manoeuvre !== 'arrive');
-  const beyond = cuesAhead(route.line, rejoinM - remainingM, rejoinM);
+  const turns = cues.filter(
+    ({ step }) => step.manoeuvre !== 'arrive' || destination.kind === 'finish'
+  );
+  // The way back runs on into the route's own turns.
+  const beyond =
+    destination.kind === 'route' && route && rejoinM !== null
+      ? cuesAhead(route.line, rejoinM - remainingM, rejoinM)
+      : [];
   return {
     kind: 'onLine',
     remainingM,
@@ -144,12 +147,13 @@ function alongDetour(
 
 /** Null with nothing to follow. */
 export function guidanceOf(
-  { route, detour, motion }: Guide,
+  { route, detour, motion, isGoingHome }: Guide,
   now: number
 ): Guidance | null {
+  if (motion && hasLostGps(motion, now)) return { kind: 'noGps' };
   if (!route && !detour) return null;
   if (!motion) return { kind: 'notJoined' };
-  if (hasLostGps(motion, now)) return { kind: 'noGps' };
   if (detour) return alongDetour(detour, route, motion);
+  if (isGoingHome) return { kind: 'goingHome' };
   return route && alongRoute(route, motion);
 }

@@ -52,6 +52,10 @@ export interface Guide {
   detour: TakenDetour | null;
   /** The last detour that was ridden to its end. */
   reached: { destination: Destination; at: number } | null;
+  /** The `offRouteSince` of the absence for which I turned the way back down. */
+  declinedAbsence: number | null;
+  /** The route no longer leads me, though a detour still can. */
+  isGoingHome: boolean;
 }
 
 export const NEW_GUIDE: Guide = {
@@ -59,6 +63,8 @@ export const NEW_GUIDE: Guide = {
   route: null,
   detour: null,
   reached: null,
+  declinedAbsence: null,
+  isGoingHome: false,
 };
 
 function follow(followed: FollowedLine, fix: TimedPoint): FollowedLine {
@@ -104,13 +110,20 @@ export function guideAlong(guide: Guide, line: PreparedRoute | null): Guide {
   return { ...NEW_GUIDE, motion, route: line && startFollowing(line, motion) };
 }
 
-/** Null ends the detour. */
-export function takeDetour(
-  guide: Guide,
-  detour: Detour | null,
-  now: number
-): Guide {
-  if (!detour) return { ...guide, detour };
+/** No way back is planned unasked until I have been on the route again. */
+export function endDetour(guide: Guide): Guide {
+  const declinedAbsence = guide.route?.progress.offRouteSince ?? null;
+  return { ...guide, detour: null, declinedAbsence };
+}
+
+export function setGoingHome(guide: Guide, isGoingHome: boolean): Guide {
+  if (isGoingHome === guide.isGoingHome) return guide;
+  const leadsHome = guide.detour?.destination.kind === 'finish';
+  const detour = isGoingHome && !leadsHome ? null : guide.detour;
+  return { ...guide, detour, isGoingHome };
+}
+
+export function takeDetour(guide: Guide, detour: Detour, now: number): Guide {
   const followed =
     detour.way && startFollowing(prepareRoute(detour.way), guide.motion);
   const before = guide.detour;
@@ -135,6 +148,7 @@ export function updateGuide(
   // At the finish of a loop, the route would begin again.
   if (hasReached(detour, fix) && destination.kind !== 'finish') {
     return {
+      ...guide,
       motion,
       route: route && skipTo(route, rejoinM ?? 0),
       detour: null,
@@ -146,12 +160,13 @@ export function updateGuide(
   return { ...guide, motion, route, detour: foundOwnWay ? null : detour };
 }
 
-/** Off the route, and neither at one of its stops nor done with it. */
-function hasStrayed({ route, motion }: Guide): boolean {
-  if (!route?.match || !motion || route.match.hasArrived) return false;
-  return (
-    route.progress.offRouteSince !== null && !stopAt(route.line, motion.fix)
-  );
+/** Off the route, and neither by choice, at one of its stops, nor done with it. */
+function hasStrayed(guide: Guide, point: LatLng): boolean {
+  const { route, declinedAbsence, isGoingHome } = guide;
+  if (!route?.match || route.match.hasArrived || isGoingHome) return false;
+  const absence = route.progress.offRouteSince;
+  if (absence === null || absence === declinedAbsence) return false;
+  return !stopAt(route.line, point);
 }
 
 /** Where a way must be planned to, unasked, because the rider has none to follow. */
@@ -159,7 +174,8 @@ export function lacksWayTo(guide: Guide, now: number): Destination | null {
   const { detour, motion } = guide;
   if (!motion) return null;
   if (!detour) {
-    return hasStrayed(guide) && isPedalling(motion) ? { kind: 'route' } : null;
+    const isLost = isPedalling(motion) && hasStrayed(guide, motion.fix);
+    return isLost ? { kind: 'route' } : null;
   }
   const { first, longest } = REPLAN_AFTER_MS;
   const dueAt =

@@ -46,6 +46,8 @@ export interface Motion {
   rest: Rest | null;
 }
 
+type LastFix = Pick<Motion, 'fixedAt' | 'speedKmh'>;
+
 export interface Ridden {
   distanceM: number;
   movingSeconds: number;
@@ -130,13 +132,13 @@ export function isPedalling({ speedKmh }: Motion): boolean {
   return speedKmh > WALKING_KMH;
 }
 
-export function isFixStale({ fixedAt }: Motion, now: number): boolean {
+export function isFixStale({ fixedAt }: LastFix, now: number): boolean {
   return now - fixedAt >= STALE_AFTER_MS;
 }
 
 /** Fixes also stop for a phone that lies still, which has lost nothing. */
-export function hasLostGps(motion: Motion, now: number): boolean {
-  return motion.speedKmh > 0 && isFixStale(motion, now);
+export function hasLostGps(last: LastFix, now: number): boolean {
+  return last.speedKmh >= RIDING_KMH.min && isFixStale(last, now);
 }
 
 export function restedMs({ rest }: Motion, now: number): number {

@@ -55,8 +55,12 @@ export function outlookAt(
   };
 }
 
-/** Null with no route. Before I join it, all of it is left. */
-export function outlookOf({ route, detour }: Guide): Outlook | null {
+/** Null with no route to follow. Before I join it, all of it is left. */
+export function outlookOf({
+  route,
+  detour,
+  isGoingHome,
+}: Guide): Outlook | null {
   if (!route) return null;
   const { line, match } = route;
   if (detour && detour.rejoinM !== null && isOnLine(detour.followed)) {
@@ -64,6 +68,7 @@ export function outlookOf({ route, detour }: Guide): Outlook | null {
     const approachM = followed.line.lengthM - followed.match.alongM;
     return outlookAt(line, detour.rejoinM, approachM);
   }
+  if (isGoingHome) return null;
   return outlookAt(
     line,
     match?.hasArrived ? line.lengthM : (match?.alongM ?? 0)

@@ -15,7 +15,7 @@ const SCAN_EVERY_M = 100;
 const HORIZON = { leastM: 3000, perMetreStrayed: 3 };
 const JUNCTION_M = 50;
 /** Below 1, so that the way back is no short cut across the ride. */
-const WORTH_OF_ROUTE_GAINED = 0.7;
+const WORTH_OF_ROUTE_GAINED = 0.5;
 const TURNING_ROUND_M = 150;
 const FIRST_STRETCH_M = 25;
 const BACKWARDS_DEGREES = 120;

@@ -4,7 +4,7 @@ import type { LatLng } from '../geometry/distance';
 import { pointAlong } from '../geometry/lines';
 import type { Way, WaysRequest } from '../guidance/contracts';
 import type { Destination, Detour, Guide } from '../guidance/guide';
-import { firstMeeting, meetingSpots } from '../guidance/meeting';
+import { findMeeting } from '../guidance/meeting';
 import type { Motion } from '../guidance/motion';
 import { paceSoFarKmh, stopsAhead } from '../guidance/outlook';
 import type { PreparedRoute } from '../guidance/preparedRoute';
@@ -125,8 +125,9 @@ async function toGroup(facts: Facts, now: number): Promise<DetourPlan | null> {
     group: { alongM: placeM, kmh: paceSoFarKmh(rider.motion.ridden, band) },
     me: { point: motion.fix, kmh: myKmh },
   };
-  const options = await waysTo(facts, meetingSpots(route, chase));
-  const meeting = firstMeeting(options, chase);
+  const meeting = await findMeeting(route, chase, spots =>
+    waysTo(facts, spots)
+  );
   if (meeting) {
     const { spot, way, leadSeconds } = meeting;
     const where = { target: placeOf(spot), rejoinM: spot.alongM };

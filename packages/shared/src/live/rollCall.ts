@@ -22,6 +22,7 @@ const RED_LIGHT_MS = 90 * SECOND_MS;
 export interface RegroupSpot extends LatLng {
   id: string;
   creatorId?: string;
+  note?: string;
 }
 
 export interface RollCall {

@@ -135,8 +135,8 @@ function sightingsFrom(
     const isBeside = core.some(other => areBeside(rider, other));
     const isBehind = !!bunch && gapBetween(main, bunch) < 0;
     const isAstray = keepsToRoute && isOffRoute(route, rider);
-    const isStopped = (isBehind || isAstray) && hasStopped(rider, now);
-    const trouble = isStopped ? 'stopped' : isAstray ? 'offRoute' : null;
+    let trouble: Situation['trouble'] = isAstray ? 'offRoute' : null;
+    if ((isBehind || isAstray) && hasStopped(rider, now)) trouble = 'stopped';
     return {
       isInMain: bunch === main,
       isBeside,

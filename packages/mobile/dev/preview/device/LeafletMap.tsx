@@ -9,41 +9,10 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import type {
-  MapCamera,
-  MapPadding,
-  MapViewProps,
-} from '../../../src/device/map';
+import type { MapViewProps } from '../../../src/device/map';
 import { BaseMap, LAND } from './baseMap';
+import { moveTo, paddingShift, placeOnTurnedMap, turnedTo } from './mapCamera';
 import { Circle, Line, Marker, useLayer } from './mapLayers';
-
-const FIT_MARGIN = 28;
-
-/** From the map's centre to the centre of the part that is not covered. */
-function paddingShift({ top, right, bottom, left }: MapPadding): L.Point {
-  return L.point((left - right) / 2, (top - bottom) / 2);
-}
-
-function moveTo(map: L.Map, camera: MapCamera, padding: MapPadding): void {
-  if ('center' in camera) {
-    const centre = map
-      .project(camera.center, camera.zoom)
-      .subtract(paddingShift(padding));
-    map.setView(map.unproject(centre, camera.zoom), camera.zoom, {
-      animate: false,
-    });
-  } else if (camera.fit.length > 0) {
-    map.fitBounds(L.latLngBounds(camera.fit), {
-      animate: false,
-      maxZoom: 16,
-      paddingTopLeft: [padding.left + FIT_MARGIN, padding.top + FIT_MARGIN],
-      paddingBottomRight: [
-        padding.right + FIT_MARGIN,
-        padding.bottom + FIT_MARGIN,
-      ],
-    });
-  }
-}
 
 export default function LeafletMap(props: MapViewProps): ReactElement {
   const {
@@ -56,6 +25,8 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
     accessibilityLabel,
   } = props;
   const scheme = props.dark ? 'dark' : 'light';
+  const heading = camera && 'center' in camera ? camera.heading : undefined;
+  const isTurned = heading !== undefined;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
   const [width, setWidth] = useState(0);
@@ -63,13 +34,22 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
   const press = useEffectEvent(({ latlng }: L.LeafletMouseEvent) =>
     props.onPress?.({ ...latlng })
   );
-  const longPress = useEffectEvent(({ latlng }: L.LeafletMouseEvent) =>
-    props.onLongPress?.({ ...latlng })
+  const longPress = useEffectEvent((event: L.LeafletMouseEvent) => {
+    const { target, originalEvent, latlng } = event;
+    const spot = isTurned
+      ? placeOnTurnedMap(target, originalEvent, heading, padding)
+      : latlng;
+    props.onLongPress?.({ ...spot });
+  });
+  const zoom = useEffectEvent((zoomed: L.Map) =>
+    props.onZoom?.(zoomed.getZoom())
   );
   const pan = useEffectEvent((panned: L.Map) => {
     const centre = panned.getSize().divideBy(2).add(paddingShift(padding));
     props.onPan?.({ ...panned.containerPointToLatLng(centre) });
   });
+  // A turned map would slide the wrong way, so a drag frees it at once.
+  const grab = useEffectEvent((held: L.Map) => isTurned && pan(held));
   const follow = useEffectEvent(
     () => map && camera && moveTo(map, camera, padding)
   );
@@ -90,6 +70,8 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
     created.on('click', event => press(event));
     // A right click with a mouse, a long press with a finger.
     created.on('contextmenu', event => longPress(event));
+    created.on('zoomend', () => zoom(created));
+    created.on('dragstart', () => grab(created));
     created.on('dragend', () => created.once('moveend', () => pan(created)));
     // A screen under another one has no size, and keeps its view.
     const observer = new ResizeObserver(() => {
@@ -113,23 +95,41 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
 
   return (
     <div
-      ref={container}
-      aria-label={accessibilityLabel}
       style={{
         position: 'absolute',
         inset: 0,
-        zIndex: 0,
-        background: LAND[scheme],
-        pointerEvents: interactive ? 'auto' : 'none',
+        overflow: 'clip',
+        pointerEvents: 'none',
       }}
     >
-      {map &&
-        circles.map(circle => <Circle key={circle.id} map={map} {...circle} />)}
-      {map && lines.map(line => <Line key={line.id} map={map} {...line} />)}
-      {map &&
-        markers.map((marker, order) => (
-          <Marker key={marker.id} map={map} order={order} {...marker} />
-        ))}
+      <div
+        ref={container}
+        aria-label={accessibilityLabel}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          zIndex: 0,
+          background: LAND[scheme],
+          pointerEvents: interactive ? 'auto' : 'none',
+          ...(isTurned && turnedTo(heading, padding)),
+        }}
+      >
+        {map &&
+          circles.map(circle => (
+            <Circle key={circle.id} map={map} {...circle} />
+          ))}
+        {map && lines.map(line => <Line key={line.id} map={map} {...line} />)}
+        {map &&
+          markers.map((marker, order) => (
+            <Marker
+              key={marker.id}
+              map={map}
+              order={order}
+              mapHeading={heading ?? 0}
+              {...marker}
+            />
+          ))}
+      </div>
     </div>
   );
 }

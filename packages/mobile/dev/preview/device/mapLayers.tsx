@@ -27,11 +27,13 @@ export function Marker({
   position,
   view,
   size,
+  heading,
+  mapHeading,
   accessibilityLabel,
   onPress,
   onDragEnd,
   order,
-}: OnMap & MapMarker & { order: number }): ReactElement {
+}: OnMap & MapMarker & { order: number; mapHeading: number }): ReactElement {
   const [host] = useState(() => document.createElement('div'));
   const draggable = Boolean(onDragEnd);
   const marker = useMemo(
@@ -62,6 +64,7 @@ export function Marker({
       role="img"
       aria-label={accessibilityLabel}
       data-position={`${lat},${lng}`}
+      style={{ rotate: `${heading ?? mapHeading}deg` }}
     >
       {view}
     </div>,

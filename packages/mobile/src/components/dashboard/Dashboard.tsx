@@ -11,11 +11,12 @@ import { useMe } from '../../hooks/useMe';
 import { target } from '../../theme/tokens';
 import VoiceRecorder from '../media/VoiceRecorder';
 import Banners from './banners/Banners';
+import DashboardHeader from './banners/DashboardHeader';
 import ActionRow from './controls/ActionRow';
 import FocusButton from './controls/FocusButton';
 import JoinButton from './controls/JoinButton';
 import MoreButton from './controls/MoreButton';
-import PhotoButton from './controls/PhotoButton';
+import MuteButton from './controls/MuteButton';
 import DashboardLayout from './DashboardLayout';
 import GroupPanel from './group/GroupPanel';
 import LiveMap from './map/LiveMap';
@@ -65,6 +66,7 @@ export default function Dashboard({
             onOpenPoint={setOpenPointId}
           />
         }
+        header={<DashboardHeader rideId={rideId} isRiding={isRiding} />}
         banners={
           <Banners
             rideId={rideId}
@@ -72,17 +74,19 @@ export default function Dashboard({
             onShowRider={showRider}
           />
         }
-        menu={
-          <MoreButton
-            rideId={rideId}
-            isRiding={isRiding}
-            onVoiceNote={() => setIsSpeaking(true)}
-          />
-        }
-        buttons={
+        leftButtons={
           <>
-            {isRiding && <PhotoButton rideId={rideId} />}
             <FocusButton rideId={rideId} focus={focus} onFocus={setFocus} />
+          </>
+        }
+        rightButtons={
+          <>
+            {isRiding && <MuteButton />}
+            <MoreButton
+              rideId={rideId}
+              isRiding={isRiding}
+              onVoiceNote={() => setIsSpeaking(true)}
+            />
           </>
         }
         panel={frame => (

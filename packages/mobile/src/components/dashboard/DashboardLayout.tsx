@@ -21,9 +21,7 @@ import { MapPaddingContext } from '../map/MapCanvas';
 import MapOverlay, { clearOfOverlay } from './MapOverlay';
 
 const HANDLE_HEIGHT = 24;
-/** The raised sheet leaves the turn banner in view. */
-const TURN_BANNER_ROOM = 114;
-const RESTING_SHARE = { tall: 0.39, short: 0.27 };
+const RESTING_SHARE = { tall: 0.35, short: 0.27 };
 const SIDE_PANEL = { share: 0.45, least: 320, most: 400 };
 
 export interface PanelFrame {
@@ -35,9 +33,11 @@ interface DashboardLayoutProps {
   /** The sheet comes down whenever the map is given something new to show. */
   focus: MapFocus;
   map: ReactElement;
+  /** The raised sheet stops short of it. */
+  header: ReactNode;
   banners: ReactNode;
-  menu: ReactNode;
-  buttons: ReactNode;
+  leftButtons: ReactNode;
+  rightButtons: ReactNode;
   panel(frame: PanelFrame): ReactElement;
   footer: ReactNode;
 }
@@ -60,6 +60,7 @@ export default function DashboardLayout({
   const isShort = useIsShort();
   const look = useSheetLook();
   const sheet = useRef<BottomSheet>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [bannersHeight, setBannersHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(height);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -79,8 +80,13 @@ export default function DashboardLayout({
     [coveredBottom, coveredLeft, right, top]
   );
   const padding = useMemo(
-    () => clearOfOverlay(covered, { bannersHeight, height, isShort }),
-    [bannersHeight, covered, height, isShort]
+    () =>
+      clearOfOverlay(covered, {
+        bannersHeight: headerHeight + bannersHeight,
+        height,
+        isShort,
+      }),
+    [bannersHeight, covered, headerHeight, height, isShort]
   );
   const column = {
     width: isSideways ? coveredLeft : width,
@@ -94,6 +100,7 @@ export default function DashboardLayout({
       <MapOverlay
         {...overlay}
         edges={covered}
+        onHeaderHeight={setHeaderHeight}
         onBannersHeight={setBannersHeight}
       />
       {isSideways ? (
@@ -110,7 +117,7 @@ export default function DashboardLayout({
         <BottomSheet
           {...look}
           ref={sheet}
-          topInset={top + TURN_BANNER_ROOM}
+          topInset={top + headerHeight + spacing.s}
           bottomInset={footerHeight}
           snapPoints={snapPoints}
           enableDynamicSizing={false}

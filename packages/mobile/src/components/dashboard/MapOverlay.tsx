@@ -1,4 +1,4 @@
-// What floats over the open part of the map: banners at the top, which scroll
+// What floats over the open part of the map: the header, banners that scroll
 // when there are too many, and round buttons at the bottom.
 
 import type { ReactElement, ReactNode } from 'react';
@@ -11,9 +11,11 @@ const LEAST_MAP_HEIGHT = 96;
 
 interface MapOverlayProps {
   edges: MapPadding;
+  header: ReactNode;
   banners: ReactNode;
-  menu: ReactNode;
-  buttons: ReactNode;
+  leftButtons: ReactNode;
+  rightButtons: ReactNode;
+  onHeaderHeight(height: number): void;
   onBannersHeight(height: number): void;
 }
 
@@ -36,14 +38,25 @@ export function clearOfOverlay(
 
 export default function MapOverlay({
   edges,
+  header,
   banners,
-  menu,
-  buttons,
+  leftButtons,
+  rightButtons,
+  onHeaderHeight,
   onBannersHeight,
 }: MapOverlayProps): ReactElement {
   const isShort = useIsShort();
+  const buttons = [styles.buttons, isShort && styles.inRow];
   return (
     <View style={[styles.overlay, edges]}>
+      <View
+        style={styles.header}
+        onLayout={({ nativeEvent }) =>
+          onHeaderHeight(Math.round(nativeEvent.layout.height))
+        }
+      >
+        {header}
+      </View>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.scroller}
@@ -55,17 +68,19 @@ export default function MapOverlay({
         {banners}
       </ScrollView>
       <View style={styles.corners}>
-        {menu}
-        <View style={[styles.buttons, isShort && styles.inRow]}>{buttons}</View>
+        <View style={buttons}>{leftButtons}</View>
+        <View style={buttons}>{rightButtons}</View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    justifyContent: 'space-between',
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  header: {
+    gap: spacing.s,
+    padding: spacing.s,
+    paddingBottom: 0,
     pointerEvents: 'box-none',
   },
   scroller: { flexGrow: 0 },
@@ -74,10 +89,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
+    marginTop: 'auto',
     padding: spacing.s,
     paddingTop: 0,
     pointerEvents: 'box-none',
   },
-  buttons: { gap: spacing.s },
+  buttons: {
+    alignItems: 'flex-start',
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
   inRow: { flexDirection: 'row' },
 });

@@ -20,7 +20,7 @@ export interface Line {
 
 interface MapCanvasProps extends Pick<
   MapViewProps,
-  'camera' | 'onPress' | 'onLongPress' | 'onPan'
+  'camera' | 'onPress' | 'onLongPress' | 'onPan' | 'onZoom'
 > {
   pins?: Pin[];
   lines?: Line[];

@@ -7,7 +7,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useReadingText } from '../../hooks/sensors/useReadingText';
 import { useAppSelector } from '../../hooks/useStore';
 import {
@@ -15,48 +14,37 @@ import {
   selectVehicleDistancesM,
 } from '../../store/sensorReadings';
 import { selectHasSensor } from '../../store/sensors';
-import { spacing } from '../../theme/tokens';
-import SensorChip, { type SensorChipProps } from './SensorChip';
+import MapChip, { type MapChipProps } from '../map/MapChip';
 
 function radarSign(
   distancesM: number[] | null
-): Pick<SensorChipProps, 'glyph' | 'look'> {
+): Pick<MapChipProps, 'glyph' | 'look'> {
   if (!distancesM) return { glyph: TriangleAlert, look: 'warm' };
   if (distancesM.length > 0) return { glyph: CarFront, look: 'alarm' };
   return { glyph: Radar, look: 'good' };
 }
 
-export default function SensorChips(): ReactElement | null {
+export default function SensorChips(): ReactElement {
   const { t } = useTranslation();
   const text = useReadingText();
   const hasRadar = useAppSelector(state => selectHasSensor(state, 'radar'));
   const hasMeter = useAppSelector(state => selectHasSensor(state, 'power'));
   const distancesM = useAppSelector(selectVehicleDistancesM);
   const powerW = useAppSelector(selectPowerW);
-  if (!hasRadar && !hasMeter) return null;
 
   return (
-    <View style={styles.row}>
+    <>
       {hasRadar && (
-        <SensorChip {...radarSign(distancesM)} label={text.radar(distancesM)} />
+        <MapChip {...radarSign(distancesM)} label={text.radar(distancesM)} />
       )}
       {hasMeter && (
-        <SensorChip
+        <MapChip
           glyph={Zap}
           look={powerW === null ? 'silent' : 'warm'}
           label={text.power(powerW)}
           spokenLabel={powerW === null ? t('sensors.noPower') : undefined}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.s,
-    pointerEvents: 'box-none',
-  },
-});

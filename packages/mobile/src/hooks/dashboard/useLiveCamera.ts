@@ -3,12 +3,12 @@
 import { useMemo } from 'react';
 import type { MapCamera } from '../../device/map';
 import { selectPreparedRoute } from '../../services/liveRides';
-import { selectLiveView } from '../../store/live';
+import { selectGuideView, selectLiveView } from '../../store/live';
 import { useHomeCamera } from '../useHomeCamera';
 import { useAppSelector } from '../useStore';
 
-/** Shows about a minute of road ahead. */
-const RIDING_ZOOM = 15;
+/** Shows about half a minute of road ahead. */
+export const RIDING_ZOOM = 16;
 
 /** `free` is a map that was moved by hand. */
 export type MapFocus = { userId: string } | 'everything' | 'free';
@@ -18,20 +18,24 @@ export function useLiveCamera(
   focus: MapFocus
 ): MapCamera | null {
   const { riders } = useAppSelector(state => selectLiveView(state, rideId));
+  const heading = useAppSelector(
+    state => selectGuideView(state, rideId).heading ?? undefined
+  );
   const route = useAppSelector(state => selectPreparedRoute(state, rideId));
   const onHome = useHomeCamera();
   const onRoute = useMemo(() => route && { fit: route.points }, [route]);
 
   const onRiders = useMemo((): MapCamera | null => {
     if (typeof focus === 'object') {
-      const center = riders.find(
-        ({ userId }) => userId === focus.userId
-      )?.point;
-      if (center) return { center, zoom: RIDING_ZOOM };
+      const rider = riders.find(({ userId }) => userId === focus.userId);
+      if (rider?.point) {
+        const camera = { center: rider.point, zoom: RIDING_ZOOM };
+        return rider.isMe ? { ...camera, heading } : camera;
+      }
     }
     if (!riders.some(({ isMe, point }) => point && !isMe)) return null;
     return { fit: riders.flatMap(({ point }) => point ?? []) };
-  }, [focus, riders]);
+  }, [focus, heading, riders]);
 
   return focus === 'free' ? null : (onRiders ?? onRoute ?? onHome);
 }

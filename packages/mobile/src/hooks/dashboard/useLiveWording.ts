@@ -3,7 +3,6 @@
 import {
   summarizeStrip,
   type GroupStrip,
-  type RegroupPoint,
   type RiderCard,
   type RollCall,
 } from '@softpedal/shared';
@@ -18,7 +17,7 @@ interface LiveWording {
   strip(strip: GroupStrip): string;
   /** "450 m behind" */
   whereabouts(card: RiderCard): string | null;
-  pointName(point: RegroupPoint): string;
+  pointName(point: RollCall['point']): string;
   /** "10 of 12 here, last due in 4 min" */
   rollCall(call: RollCall): string;
   /** "4 min", and never "0 min" for someone who is not there yet. */
@@ -69,9 +68,9 @@ export function useLiveWording(): LiveWording {
           t(`dashboard.strip.${kind}`, { count, time: gap(gapSeconds) })
         )
       ),
-    whereabouts: ({ whereabouts, distanceM }) =>
-      whereabouts &&
-      t(`dashboard.whereabouts.${whereabouts}`, {
+    whereabouts: ({ side, distanceM }) =>
+      side &&
+      t(`dashboard.whereabouts.${side}`, {
         distance: format.distance(distanceM),
       }),
     pointName: ({ note }) =>

@@ -1,11 +1,10 @@
 // Where a regroup point can go with one press: here, or further along the route.
 
-import { distancesAlong, pointAlong, type LatLng } from '@softpedal/shared';
-import { useMemo } from 'react';
+import { pointAlong, type LatLng } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { METRES_PER_UNIT } from '../../helpers/units';
 import { selectPreparedRoute } from '../../services/liveRides';
-import { selectGuidance } from '../../store/live';
+import { selectGuideView } from '../../store/live';
 import { selectFix } from '../../store/readings';
 import { useFormat } from '../useFormat';
 import { useAppSelector } from '../useStore';
@@ -22,21 +21,27 @@ export function useRegroupSpots(rideId: string): RegroupSpot[] {
   const { t } = useTranslation();
   const format = useFormat();
   const fix = useAppSelector(selectFix);
-  const guidance = useAppSelector(state => selectGuidance(state, rideId));
+  const { guidance, outlook, detour } = useAppSelector(state =>
+    selectGuideView(state, rideId)
+  );
   const route = useAppSelector(state => selectPreparedRoute(state, rideId));
-  const distances = useMemo(() => distancesAlong(route?.points ?? []), [route]);
 
   const here = fix
     ? [{ label: t('dashboard.regroup.here'), position: fix }]
     : [];
-  if (!route || guidance?.kind !== 'onRoute') return here;
+  const isOnRoute = guidance?.kind === 'onLine' && !detour;
+  if (!route || !outlook || !isOnRoute) return here;
   const ahead = STEPS_AHEAD.map(step => step * METRES_PER_UNIT[format.units])
-    .filter(aheadM => aheadM <= guidance.remainingM)
+    .filter(aheadM => aheadM <= outlook.remainingM)
     .map(aheadM => ({
       label: t('dashboard.regroup.ahead', {
         distance: format.wholeDistance(aheadM),
       }),
-      position: pointAlong(route.points, distances, guidance.alongM + aheadM),
+      position: pointAlong(
+        route.points,
+        route.distances,
+        outlook.alongM + aheadM
+      ),
     }));
   return [...here, ...ahead];
 }

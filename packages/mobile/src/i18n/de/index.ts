@@ -4,6 +4,7 @@ import { chat } from './chat';
 import { groups } from './groups';
 import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
+import { detours } from './detours';
 import { errors } from './errors';
 import { home } from './home';
 import { media } from './media';
@@ -15,6 +16,7 @@ import { safety } from './safety';
 import { sensors } from './sensors';
 import { signIn } from './signIn';
 import { stops } from './stops';
+import { voice } from './voice';
 
 export const de: German = {
   account,
@@ -22,6 +24,7 @@ export const de: German = {
   groups,
   common,
   dashboard,
+  detours,
   errors,
   home,
   media,
@@ -33,6 +36,7 @@ export const de: German = {
   sensors,
   signIn,
   stops,
+  voice,
   units,
   validation,
 };

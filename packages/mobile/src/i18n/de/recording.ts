@@ -63,6 +63,7 @@ export const recording: German['recording'] = {
     body: 'Die Aufzeichnung lief noch. Was du gefahren bist, bleibt erhalten.',
   },
   reminders: {
+    noGps: 'Kein GPS, darum wird nichts aufgezeichnet.',
     pause: { title: 'Fahrt pausieren?', body: 'Du stehst seit 3 Minuten.' },
     finish: { title: 'Fahrt beenden?', body: 'Du stehst seit 15 Minuten.' },
     resume: {

@@ -3,6 +3,7 @@ import { chat } from './chat';
 import { groups } from './groups';
 import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
+import { detours } from './detours';
 import { errors } from './errors';
 import { home } from './home';
 import { media } from './media';
@@ -14,6 +15,7 @@ import { safety } from './safety';
 import { sensors } from './sensors';
 import { signIn } from './signIn';
 import { stops } from './stops';
+import { voice } from './voice';
 
 export const en = {
   account,
@@ -21,6 +23,7 @@ export const en = {
   groups,
   common,
   dashboard,
+  detours,
   errors,
   home,
   media,
@@ -32,6 +35,7 @@ export const en = {
   sensors,
   signIn,
   stops,
+  voice,
   units,
   validation,
 };

@@ -61,6 +61,7 @@ export const recording = {
     body: 'It had been left running. What you rode is kept.',
   },
   reminders: {
+    noGps: 'No GPS, so nothing is being recorded.',
     pause: {
       title: 'Pause your ride?',
       body: 'You have not moved for 3 minutes.',

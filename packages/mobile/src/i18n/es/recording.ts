@@ -66,6 +66,7 @@ export const recording: Spanish['recording'] = {
     body: 'Se había quedado en marcha. Lo que has rodado se conserva.',
   },
   reminders: {
+    noGps: 'Sin GPS, así que no se graba nada.',
     pause: {
       title: '¿Pausar la salida?',
       body: 'Llevas 3 minutos sin moverte.',

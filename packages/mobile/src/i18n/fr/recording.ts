@@ -68,6 +68,7 @@ export const recording: French['recording'] = {
     body: 'L’enregistrement tournait encore. Ce que vous avez parcouru est conservé.',
   },
   reminders: {
+    noGps: 'Pas de GPS\u00a0: rien n’est enregistré.',
     pause: {
       title: 'Mettre la sortie en pause\u00a0?',
       body: 'Vous n’avez pas bougé depuis 3 minutes.',

@@ -63,6 +63,7 @@ export const recording: Dutch['recording'] = {
     body: 'De opname liep nog. Wat je hebt gefietst, blijft bewaard.',
   },
   reminders: {
+    noGps: 'Geen gps, dus er wordt niets opgenomen.',
     pause: { title: 'Je rit pauzeren?', body: 'Je staat al 3 minuten stil.' },
     finish: {
       title: 'Je rit beëindigen?',

@@ -1,10 +1,10 @@
-// What a rider must learn with the phone in a pocket.
+// The notification for a rider who has come off the back.
 
 import { NOTIFICATION_LINKS, type LiveGroup } from '@softpedal/shared';
 import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';
 import { selectSettings } from '../../store/account';
-import { selectRecording } from '../../store/recording';
+import { selectRecordedRideId } from '../../store/recording';
 
 function tellOfDrop(
   { device, i18n, selectFormat, store }: Core,
@@ -39,12 +39,8 @@ export function raiseAlerts(
   rideId: string,
   group: LiveGroup
 ): void {
-  const recording = selectRecording(core.store.getState());
-  if (recording?.rideId !== rideId) return;
+  if (selectRecordedRideId(core.store.getState()) !== rideId) return;
   for (const userId of group.justDropped) {
     tellOfDrop(core, rideId, group, userId);
-  }
-  if (group.justLeftRoute && recording.phase === 'out') {
-    core.device.display.vibrate();
   }
 }

@@ -6,14 +6,15 @@ import {
   startLiveGroup,
   updateLiveGroup,
   viewLiveGroup,
+  type LiveGroup,
   type LiveRider,
+  type LiveView,
   type Unsubscribe,
 } from '@softpedal/shared';
 import { selectRegroupPoints } from '../../outbox/regroupPoints';
 import type { Core } from '../../services/core';
 import { selectPreparedRoute } from '../../services/liveRides';
 import { selectIsOffline } from '../../store/connection';
-import { viewChanged } from '../../store/live';
 import { raiseAlerts } from './alerts';
 import { keepRideCached } from './keepRideCached';
 import { selectOwnLocation } from './ownLocation';
@@ -23,8 +24,9 @@ export interface WatchedRide {
   hear(riders: LiveRider[]): void;
   /** Takes in my latest fix and the passing of time. */
   advance(): void;
-  /** Advances, and puts the view in the store. */
-  publish(): void;
+  group(): LiveGroup;
+  /** As of this moment. */
+  view(): LiveView;
   stop: Unsubscribe;
 }
 
@@ -44,6 +46,7 @@ export function watchLiveRide(
     const news = {
       riders,
       mine: selectOwnLocation(state, rideId),
+      regroupPoints: selectRegroupPoints(state, rideId),
       isOnline: isOnline && !selectIsOffline(state),
     };
     group = updateLiveGroup(group, news, device.clock.now());
@@ -69,7 +72,7 @@ export function watchLiveRide(
     .then(
       ({ riders }) =>
         update(riders.filter(({ userId }) => !group.riders.has(userId))),
-      () => null
+      device.log.errorIn('load the group')
     );
   const release = keepRideCached(core, rideId);
 
@@ -79,11 +82,10 @@ export function watchLiveRide(
       update([...riders, ...withdrawn], true);
     },
     advance: () => update(),
-    publish() {
+    group: () => group,
+    view() {
       update();
-      const points = selectRegroupPoints(store.getState(), rideId);
-      const view = viewLiveGroup(group, device.clock.now(), points);
-      store.dispatch(viewChanged({ rideId, view }));
+      return viewLiveGroup(group, device.clock.now());
     },
     stop() {
       snapshot.abort();

@@ -29,7 +29,7 @@ function rideAs(role: 'leader' | 'member', hasRoute = true) {
   }
 
   go(60);
-  return { ...phone, ...listener, scene, go, places, reports };
+  return { ...listener, ...phone, scene, go, places, reports };
 }
 
 test.each([true, false])(
@@ -198,7 +198,7 @@ test('an SOS that was opened is not repeated, nor called anything less', () => {
   const ride = rideAs('leader');
   ride.reports.set('tom', () => ({ status: 'sos' }));
   ride.go(10, { tom: 0 });
-  ride.scene.sosOpenedAt = ride.now();
+  ride.scene.openedSosIds = ['tom'];
   ride.go(300, { tom: 0 });
   expect(ride.labels()).toEqual(['sos tom']);
 });

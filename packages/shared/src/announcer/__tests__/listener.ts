@@ -11,7 +11,7 @@ const EMPTY_SCENE: Scene = {
   voice: 'all',
   isPaused: false,
   looksAfterGroup: false,
-  sosOpenedAt: null,
+  openedSosIds: [],
 };
 
 export function createListener() {

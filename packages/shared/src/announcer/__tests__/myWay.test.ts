@@ -144,7 +144,11 @@ test('the café is announced once, 1 km before it', () => {
   const rider = listenFrom(6100);
   rider.rideTo(7200);
   expect(rider.calls).toMatchObject([
-    { kind: 'stopAhead', name: 'The Mill', inM: expect.closeTo(1000, -2) },
+    {
+      kind: 'stopAhead',
+      destination: { name: 'The Mill' },
+      distanceM: expect.closeTo(1000, -2),
+    },
   ]);
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lacksWayTo, outlookOf } from '..';
+import { endDetour, lacksWayTo, outlookOf, setGoingHome } from '..';
 import { metresBetween } from '../../geometry';
 import { dashboardOn, place } from '../../live/__tests__/roads';
 import { CAFE_LOOP, noWays, riderOn } from './rider';
@@ -30,6 +30,22 @@ test('off the route, a way back is wanted unasked', () => {
 test('walking away from the route wants no way back', () => {
   const rider = riderOn(CAFE_LOOP, 1000);
   rider.cutTo(100, 1000, 4);
+  expect(lacksWayTo(rider.guide(), rider.now())).toBeNull();
+});
+
+test('a way back that was turned down is not planned again', async () => {
+  const rider = strayed();
+  await rider.takeMeTo(ROUTE);
+  rider.change(endDetour);
+  rider.cutTo(600, 1600);
+  expect(lacksWayTo(rider.guide(), rider.now())).toBeNull();
+});
+
+test('a rider who is going home is not led back to the route', async () => {
+  const rider = strayed();
+  await rider.takeMeTo(ROUTE);
+  rider.change(guide => setGoingHome(guide, true));
+  expect(rider.guidance()).toEqual({ kind: 'goingHome' });
   expect(lacksWayTo(rider.guide(), rider.now())).toBeNull();
 });
 

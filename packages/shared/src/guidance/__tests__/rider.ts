@@ -1,6 +1,13 @@
 // Drawn roads with turns, and one rider who is guided along them.
 
-import { guidanceOf, guideAlong, NEW_GUIDE, takeDetour, updateGuide } from '..';
+import {
+  guidanceOf,
+  guideAlong,
+  NEW_GUIDE,
+  takeDetour,
+  updateGuide,
+  type Guide,
+} from '..';
 import {
   bearingBetween,
   degreesTurned,
@@ -83,6 +90,7 @@ export function riderOn(road = CAFE_LOOP, fromM = 0) {
     now: () => now,
     alongM: () => alongM,
     guide: () => guide,
+    change: (change: (before: Guide) => Guide) => (guide = change(guide)),
     guidance: () => guidanceOf(guide, now)!,
     onSecond: (listener: () => void) => listeners.push(listener),
     /** Along the route, either way. */
@@ -108,7 +116,7 @@ export function riderOn(road = CAFE_LOOP, fromM = 0) {
       const facts = { guide, group, myKmh: 25, band: null, findWays };
       const at = group.located.values().next().value?.heardAt ?? now;
       const plan = await planDetour(destination, facts, at);
-      guide = takeDetour(guide, plan, now);
+      if (plan) guide = takeDetour(guide, plan, now);
       return plan!;
     },
   };

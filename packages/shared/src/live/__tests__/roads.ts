@@ -1,12 +1,12 @@
 // Invented roads, drawn in metres east and north, and riders' reports on them.
 
-import { distancesAlong, encodeLine, moveBy, pointAlong } from '../../geometry';
+import { encodeLine, moveBy, pointAlong } from '../../geometry';
+import { prepareRoute } from '../../guidance';
 import type { LiveRider } from '../../rides';
 import type { RouteStep } from '../../routes';
 import { range, START } from '../../tracks/__tests__/line';
 import {
   moveGroupToRoute,
-  prepareRoute,
   startLiveGroup,
   updateLiveGroup,
   viewLiveGroup,
@@ -23,10 +23,9 @@ export function roadThrough(corners: number[][], steps: RouteStep[] = []) {
     corners.map(([eastM, northM]) => place(eastM!, northM!))
   );
   const route = prepareRoute({ polyline, steps });
-  const distances = distancesAlong(route.points);
   return {
     route,
-    at: (alongM: number) => pointAlong(route.points, distances, alongM),
+    at: (alongM: number) => pointAlong(route.points, route.distances, alongM),
   };
 }
 export type Road = ReturnType<typeof roadThrough>;

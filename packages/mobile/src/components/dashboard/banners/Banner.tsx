@@ -8,8 +8,9 @@ import { radius, spacing, target, type ColorName } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Icon, { type Glyph } from '../../basics/Icon';
 
-interface BannerProps {
+export interface BannerProps {
   fill: ColorName;
+  ink?: ColorName;
   glyph: Glyph;
   title: string;
   message: string;
@@ -25,6 +26,7 @@ const SIZES = {
 
 export default function Banner({
   fill,
+  ink = 'onFill',
   glyph,
   title,
   message,
@@ -35,17 +37,17 @@ export default function Banner({
   const sizes = SIZES[useIsShort() ? 'short' : 'tall'];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <Icon glyph={glyph} color="onFill" size={sizes.icon} />
+      <Icon glyph={glyph} color={ink} size={sizes.icon} />
       <View style={styles.words}>
         <AppText
           role={isAlert ? 'alert' : undefined}
           variant={isFigure ? sizes.figure : sizes.title}
-          color="onFill"
+          color={ink}
           numberOfLines={2}
         >
           {title}
         </AppText>
-        <AppText variant={sizes.message} color="onFill" numberOfLines={3}>
+        <AppText variant={sizes.message} color={ink} numberOfLines={3}>
           {message}
         </AppText>
       </View>

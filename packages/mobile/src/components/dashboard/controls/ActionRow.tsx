@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRecording } from '../../../store/recording';
+import { selectIsPaused } from '../../../store/recording';
 import { spacing } from '../../../theme/tokens';
 import SosButton from '../../safety/SosButton';
 import ActionTile from './ActionTile';
@@ -31,9 +31,7 @@ export default function ActionRow({
   const { t } = useTranslation();
   const { recorder } = useRuntime();
   const attempt = useAttempt();
-  const isPaused = useAppSelector(
-    state => selectRecording(state)?.phase === 'paused'
-  );
+  const isPaused = useAppSelector(selectIsPaused);
   const [showsTurns, setShowsTurns] = useState(false);
 
   return (

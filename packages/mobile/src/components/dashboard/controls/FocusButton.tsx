@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapFocus } from '../../../hooks/dashboard/useLiveCamera';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectRouteId } from '../../../services/liveRides';
 import { selectLiveView } from '../../../store/live';
 import { target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
@@ -30,11 +31,11 @@ export default function FocusButton({
   const followsMe = typeof focus === 'object' && focus.userId === userId;
 
   const offer = useAppSelector((state): keyof typeof GLYPHS => {
-    const { riders, guidance } = selectLiveView(state, rideId);
+    const { riders } = selectLiveView(state, rideId);
     const onMap = riders.filter(({ point }) => point);
     if (!followsMe && onMap.some(({ isMe }) => isMe)) return 'recentre';
     if (onMap.some(({ isMe }) => !isMe)) return 'wholeGroup';
-    return guidance ? 'wholeRoute' : 'recentre';
+    return selectRouteId(state, rideId) ? 'wholeRoute' : 'recentre';
   });
 
   return (

@@ -3,15 +3,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CUE_GLYPHS, cueText } from '../../../helpers/cues';
+import { CUE_GLYPHS } from '../../../helpers/cueGlyphs';
+import { cueText } from '../../../helpers/cues';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRide } from '../../../services/liveRides';
+import { selectRouteId } from '../../../services/liveRides';
 import { selectGuidance } from '../../../store/live';
 import AppText from '../../basics/AppText';
 import Sheet from '../../layout/Sheet';
 import Row from '../../lists/Row';
+import { useGuidanceBanner } from '../banners/useGuidanceBanner';
 
 interface TurnsSheetProps {
   rideId: string;
@@ -25,15 +27,14 @@ function ComingTurns({
   const format = useFormat();
   const wording = useLiveWording();
   const guidance = useAppSelector(state => selectGuidance(state, rideId));
-  const routeId = useAppSelector(state => selectRide(state, rideId)?.routeId);
+  const routeId = useAppSelector(state => selectRouteId(state, rideId));
+  const banner = useGuidanceBanner(rideId);
 
   if (!guidance) {
     const reason = routeId ? 'notDownloaded' : 'noRoute';
     return <AppText>{t(`dashboard.turns.${reason}`)}</AppText>;
   }
-  if (guidance.kind !== 'onRoute') {
-    return <AppText>{t(`dashboard.turns.${guidance.kind}.message`)}</AppText>;
-  }
+  if (guidance.kind !== 'onLine') return <AppText>{banner?.message}</AppText>;
   const { cues, remainingM } = guidance;
   return (
     <View>

@@ -1,4 +1,4 @@
-// My figures, the strip and the roll call, over a card for each other rider.
+// The strip, my figures and the roll call, over a card for each other rider.
 
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { createSelector } from '@reduxjs/toolkit';
@@ -80,14 +80,13 @@ export default function GroupPanel({
       ListHeaderComponent={
         <>
           <View style={styles.overview}>
-            {isRiding ? (
-              <OwnFigures />
-            ) : (
+            {!isRiding && (
               <AppText role="heading" variant="heading" numberOfLines={2}>
                 {ride?.title}
               </AppText>
             )}
             <GroupStripView rideId={rideId} />
+            {isRiding && <OwnFigures rideId={rideId} />}
           </View>
           <RollCallRow rideId={rideId} onOpen={onOpenPoint} />
         </>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { spreadApart } from '../../../helpers/spreadApart';
+import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiderDisc } from '../map/useRiderDisc';
 import { useMe } from '../../../hooks/useMe';
@@ -39,21 +40,27 @@ export default function GroupStripView({
   rideId,
 }: GroupStripViewProps): ReactElement | null {
   const { colors } = useAppearance();
+  const isShort = useIsShort();
   const me = useMe();
   const wording = useLiveWording();
   const discOf = useRiderDisc(rideId);
   const { strip } = useAppSelector(state => selectLiveView(state, rideId));
-  const { bunches, regroup } = strip;
-  if (bunches.flatMap(({ userIds }) => userIds).length < 2) return null;
+  const { bunches, offScale, regroupAt } = strip;
+  const drawn = bunches.flatMap(({ userIds }) => userIds);
+  if (drawn.length + offScale.length < 2) return null;
 
   const beads: BeadProps[] = bunches.map(({ at, kind, userIds }) => ({
     ...discOf({ kind, userIds }),
     at,
     size: userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE,
   }));
-  if (regroup) {
-    const { at } = regroup;
-    beads.push({ at, fill: 'goodFill', glyph: Flag, size: BUNCH_SIZE });
+  if (regroupAt !== null) {
+    beads.push({
+      at: regroupAt,
+      fill: 'goodFill',
+      glyph: Flag,
+      size: BUNCH_SIZE,
+    });
   }
 
   return (
@@ -64,7 +71,9 @@ export default function GroupStripView({
           <Bead key={index} {...bead} />
         ))}
       </View>
-      <AppText variant="label">{wording.strip(strip)}</AppText>
+      <AppText variant={isShort ? 'strong' : 'heading'}>
+        {wording.strip(strip)}
+      </AppText>
     </View>
   );
 }

@@ -1,24 +1,26 @@
-// The map with the route, the regroup points and everyone on the ride.
+// The map with the route, my detour, the ride's places and everyone on it.
 
 import type { LatLng } from '@softpedal/shared';
-import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { meetingPointOf } from '../../../helpers/rides';
+import { uncoverPins } from '../../../helpers/uncoverPins';
 import {
+  RIDING_ZOOM,
   useLiveCamera,
   type MapFocus,
 } from '../../../hooks/dashboard/useLiveCamera';
-import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
-import { useRiderPins } from './useRiderPins';
+import { useDestinationName } from '../../../hooks/dashboard/useDestinationName';
 import { useTrail } from '../../../hooks/dashboard/useTrail';
 import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRegroupPoints } from '../../../outbox/regroupPoints';
 import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
-import MapCanvas, { type Line, type Pin } from '../../map/MapCanvas';
+import { selectGuideView } from '../../../store/live';
+import MapCanvas, { type Line } from '../../map/MapCanvas';
+import { PIN_SIZE } from '../../map/PinDisc';
+import { usePlacePins } from './usePlacePins';
+import { useRiderPins } from './useRiderPins';
 
 interface LiveMapProps {
   rideId: string;
@@ -38,31 +40,26 @@ export default function LiveMap({
   onOpenPoint,
 }: LiveMapProps): ReactElement {
   const { t } = useTranslation();
-  const wording = useLiveWording();
+  const [zoom, setZoom] = useState(RIDING_ZOOM);
   const camera = useLiveCamera(rideId, focus);
-  const riderPins = useRiderPins(rideId);
+  const places = usePlacePins(rideId, onOpenPoint);
+  const riders = useRiderPins(rideId, zoom);
   const trail = useTrail(rideId);
+  const nameOf = useDestinationName(rideId);
   const { position } = useMyPosition();
   const ride = useAppSelector(state => selectRide(state, rideId));
   const route = useAppSelector(state => selectPreparedRoute(state, rideId));
-  const points = useAppSelector(state => selectRegroupPoints(state, rideId));
-  const meetingPoint = ride && meetingPointOf(ride);
+  const { detour, heading } = useAppSelector(state =>
+    selectGuideView(state, rideId)
+  );
 
-  const places = points.map((point): Pin => ({
-    id: point.id,
-    position: { lat: point.lat, lng: point.lng },
-    fill: 'goodFill',
-    glyph: Flag,
-    accessibilityLabel: wording.pointName(point),
-    onPress: () => onOpenPoint(point.id),
-  }));
-  if (meetingPoint) {
+  if (detour) {
     places.unshift({
-      id: 'meeting-point',
-      position: meetingPoint,
+      id: 'detour-target',
+      position: detour.target,
       fill: 'inkFill',
-      glyph: MapPin,
-      accessibilityLabel: t('rides.meeting.title'),
+      glyph: Crosshair,
+      accessibilityLabel: nameOf(detour.destination),
     });
   }
   if (position && !isRiding) {
@@ -74,6 +71,7 @@ export default function LiveMap({
       accessibilityLabel: t('common.myLocation'),
     });
   }
+  const pins = [...places, ...riders].map(pin => ({ size: PIN_SIZE, ...pin }));
   const lines = trail.map((line, index): Line => ({
     id: `trail-${index}`,
     points: line,
@@ -81,14 +79,18 @@ export default function LiveMap({
     width: 3,
   }));
   if (route) lines.push({ id: 'route', points: route.points });
+  if (detour?.points) {
+    lines.push({ id: 'detour', points: detour.points, color: 'warning' });
+  }
   const mayDropPoints = isRiding || ride?.myRsvp === 'going';
 
   return (
     <MapCanvas
       camera={camera}
-      pins={[...places, ...riderPins]}
+      pins={uncoverPins(pins, { zoom, heading: heading ?? 0 })}
       lines={lines}
       onPan={onPan}
+      onZoom={setZoom}
       onLongPress={mayDropPoints ? onLongPress : undefined}
     />
   );

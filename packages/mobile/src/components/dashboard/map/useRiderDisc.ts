@@ -14,6 +14,12 @@ const FILLS: Record<RiderMarkerKind, ColorName> = {
   riders: 'accentFill',
   outOfDate: 'quietFill',
   signalLost: 'quietFill',
+  noGps: 'quietFill',
+  goingHome: 'quietFill',
+  late: 'quietFill',
+  offRoute: 'warningFill',
+  waiting: 'warningFill',
+  stopped: 'warningFill',
   help: 'warningFill',
   sos: 'dangerFill',
 };

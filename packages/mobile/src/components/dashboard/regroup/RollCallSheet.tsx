@@ -42,7 +42,9 @@ export default function RollCallSheet({
     selectRegroupPoints(state, rideId).find(({ id }) => id === pointId)
   );
   const call = useAppSelector(state =>
-    selectLiveView(state, rideId).rollCalls.find(one => one.pointId === pointId)
+    selectLiveView(state, rideId).rollCalls.find(
+      one => one.point.id === pointId
+    )
   );
   if (!point || !call) return null;
 

@@ -9,6 +9,8 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 function showMap(props) {
   const native = {
     setCamera: jest.fn(),
+    animateCamera: jest.fn(),
+    getCamera: async () => ({ zoom: 14.5 }),
     fitToCoordinates: jest.fn(),
     redraw: jest.fn(),
   };
@@ -52,7 +54,25 @@ test('a single point is shown at street level', () => {
   expect(native.setCamera).toHaveBeenCalledWith({
     center: coordinate,
     zoom: 16,
+    heading: 0,
   });
+});
+
+test('a camera with a heading turns the map smoothly', () => {
+  const camera = { center: HERE, zoom: 16, heading: 90 };
+  const { native, layOut } = showMap({ camera });
+  layOut();
+  expect(native.animateCamera).toHaveBeenCalledWith({
+    ...camera,
+    center: coordinate,
+  });
+});
+
+test('a map that has settled reports its zoom', async () => {
+  const onZoom = jest.fn();
+  const { fire } = showMap({ onZoom });
+  await act(async () => fire('regionChangeComplete', coordinate, {}));
+  expect(onZoom).toHaveBeenCalledWith(14.5);
 });
 
 test('a tap on a marker is no tap on the map', () => {

@@ -10,6 +10,16 @@ import GoogleLine from './GoogleLine';
 import GoogleMarker from './GoogleMarker';
 import { useCamera } from './useCamera';
 
+/** A turned map's region says nothing of its zoom, so the camera is asked. */
+async function reportZoom(
+  map: MapView | null,
+  onZoom: (zoom: number) => void
+): Promise<void> {
+  // It rejects when the map has just been taken down, and then nobody cares.
+  const camera = await map?.getCamera().catch(() => null);
+  if (camera?.zoom) onZoom(camera.zoom);
+}
+
 export default function GoogleMap({
   camera,
   markers,
@@ -22,6 +32,7 @@ export default function GoogleMap({
   onPress,
   onLongPress,
   onPan,
+  onZoom,
 }: MapViewProps): ReactElement {
   const map = useRef<MapView>(null);
   const steering = useCamera(map, camera, padding);
@@ -61,6 +72,7 @@ export default function GoogleMap({
         onRegionChangeComplete={(region, { isGesture }) => {
           steering.onSettle();
           if (isGesture) onPan?.(fromCoordinate(region));
+          if (onZoom) void reportZoom(map.current, onZoom);
         }}
         style={StyleSheet.absoluteFill}
       >

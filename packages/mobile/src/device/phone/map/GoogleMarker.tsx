@@ -19,6 +19,7 @@ export default function GoogleMarker({
   view,
   viewKey,
   size,
+  heading,
   order,
   accessibilityLabel,
   onPress,
@@ -40,6 +41,8 @@ export default function GoogleMarker({
       ref={marker}
       coordinate={toCoordinate(position)}
       anchor={CENTRE}
+      flat={heading !== undefined}
+      rotation={heading ?? 0}
       zIndex={order}
       tracksViewChanges={drawnKey !== viewKey}
       accessibilityLabel={accessibilityLabel}

@@ -10,6 +10,7 @@ const MARGIN = 28;
 // Fitting points closer together than this would zoom in to the pavement.
 const SMALLEST_FIT_M = 200;
 const STREET_ZOOM = 16;
+const NORTH = 0;
 
 interface Size {
   width: number;
@@ -25,13 +26,21 @@ interface CameraEvents {
 
 function moveTo(map: MapView, camera: MapCamera, hasSpace: boolean): void {
   if ('center' in camera) {
-    map.setCamera({ center: toCoordinate(camera.center), zoom: camera.zoom });
+    const { zoom, heading } = camera;
+    const center = toCoordinate(camera.center);
+    // A map that turned in jumps would lose the rider's eye.
+    if (heading === undefined) map.setCamera({ center, zoom, heading: NORTH });
+    else map.animateCamera({ center, zoom, heading });
     return;
   }
   const [first] = camera.fit;
   if (!first) return;
   if (camera.fit.every(point => metresBetween(first, point) < SMALLEST_FIT_M)) {
-    map.setCamera({ center: toCoordinate(first), zoom: STREET_ZOOM });
+    map.setCamera({
+      center: toCoordinate(first),
+      zoom: STREET_ZOOM,
+      heading: NORTH,
+    });
   } else if (hasSpace) {
     map.fitToCoordinates(camera.fit.map(toCoordinate), {
       edgePadding: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },

@@ -47,9 +47,24 @@ test('a card shows status, speed, power and the gap to me', async () => {
 });
 
 test('riders within 30 m share a marker that names them', async () => {
-  await showGroup([TOM, 5010], [ANA, 5200]);
-  expect(screen.getByLabelText('Maya Reed, Tom Baker')).toHaveTextContent('2');
-  expect(screen.getByLabelText('Ana Kovac')).toHaveTextContent('AK');
+  await showGroup([TOM, 5190], [ANA, 5200]);
+  expect(screen.getByLabelText('Tom Baker, Ana Kovac')).toHaveTextContent('2');
+});
+
+test('the marker of a rider on my wheel steps out from under my own', async () => {
+  await showGroup([TOM, 4985]);
+  const { position } = screen.getByLabelText('Tom Baker').props;
+  expect(position.lat).toBeLessThan(onRoad(4945).lat);
+});
+
+test('a rider who has lost GPS shows the age of the position, and no speed', async () => {
+  const phone = await showGroup();
+  const lastFix = [TOM, 4800, { t: phone.clock.now(), speedKmh: 21 }];
+  await hear(phone, lastFix);
+  await act(() => phone.clock.skip(97_000));
+  await hear(phone, lastFix);
+  expect(cardOf(TOM)).toHaveTextContent(/No GPS · Position 2\smin old/);
+  expect(cardOf(TOM)).not.toHaveTextContent(/km\/h/);
 });
 
 test('a rider far behind may need help, on the strip, card and map', async () => {

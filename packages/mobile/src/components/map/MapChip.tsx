@@ -1,4 +1,4 @@
-// One sensor's reading, on a pill that floats over the map.
+// One short fact, on a pill that floats over the map.
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ const LOOKS = {
   alarm: { fill: 'dangerFill', icon: 'onFill', ink: 'onFill' },
 } as const;
 
-export interface SensorChipProps {
+export interface MapChipProps {
   glyph: Glyph;
   look: keyof typeof LOOKS;
   label: string;
@@ -22,12 +22,12 @@ export interface SensorChipProps {
   spokenLabel?: string;
 }
 
-export default function SensorChip({
+export default function MapChip({
   glyph,
   look,
   label,
   spokenLabel,
-}: SensorChipProps): ReactElement {
+}: MapChipProps): ReactElement {
   const { colors } = useAppearance();
   const { fill, icon, ink } = LOOKS[look];
   return (

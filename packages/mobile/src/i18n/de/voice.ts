@@ -1,0 +1,81 @@
+import type { German } from '../languages';
+
+export const voice: German['voice'] = {
+  settings: {
+    title: 'Sprachansagen',
+    intro: 'Was du auf einer Fahrt hörst, auch bei ausgeschaltetem Display.',
+    all: {
+      name: 'Alles',
+      meaning: 'Abbiegehinweise und Neues aus der Gruppe',
+    },
+    alerts: {
+      name: 'Nur Warnungen',
+      meaning:
+        'Route verlassen und Neues aus der Gruppe. Zum Abbiegen kommt ein Ton.',
+    },
+    off: {
+      name: 'Aus',
+      meaning: 'Nur Töne',
+    },
+    test: 'Ton testen',
+    testHint: 'Stell dabei die Medienlautstärke ein.',
+  },
+  mute: 'Stummschalten',
+  unmute: 'Ton einschalten',
+  notices: {
+    muted: 'Stumm. Nur SOS und Radar sind zu hören.',
+    noVoice: 'Dieses Handy hat keine deutsche Stimme, darum hörst du nur Töne.',
+    failed: 'Die letzte Ansage ließ sich nicht abspielen.',
+    notificationsOff:
+      'Mitteilungen sind aus, darum erscheinen keine Erinnerungen.',
+  },
+  distance: {
+    m: '{{figure}} Meter',
+    ft: '{{figure}} Fuß',
+    km_one: '{{figure}} Kilometer',
+    km_other: '{{figure}} Kilometer',
+    mi_one: '{{figure}} Meile',
+    mi_other: '{{figure}} Meilen',
+  },
+  where: {
+    ahead: '{{distance}} voraus',
+    behind: '{{distance}} hinter dir',
+    away: '{{distance}} entfernt',
+    near: 'in deiner Nähe',
+  },
+  twoRiders: '{{first}} und {{second}}',
+  manyRiders: '{{number}} Leute',
+  riders: {
+    sos: 'SOS von {{who}}',
+    mechanical: '{{who}} hat eine Panne',
+    wait: '{{who}} bittet zu warten',
+    late: '{{who}} verspätet sich',
+    goingHome: '{{who}} fährt nach Hause',
+    stopped_one: '{{who}} hat angehalten',
+    stopped_other: '{{who}} haben angehalten',
+    paused_one: '{{who}} hat pausiert',
+    paused_other: '{{who}} haben pausiert',
+    strayed_one: '{{who}} hat die Route verlassen',
+    strayed_other: '{{who}} haben die Route verlassen',
+    split: 'Die Gruppe ist geteilt: {{who}}',
+    chasing: '{{who}} kommt nach',
+    mayNeedHelp_one: '{{who}} braucht vielleicht Hilfe',
+    mayNeedHelp_other: '{{who}} brauchen vielleicht Hilfe',
+    unheard: 'Kein Signal von {{who}}',
+  },
+  newsAt: '{{news}}, {{where}}',
+  newsLastAt: '{{news}}, zuletzt {{where}}',
+  turnIn: 'Noch {{distance}}, dann {{turn}}',
+  regroup: 'Wartepunkt',
+  distanceTo: '{{place}}: noch {{distance}}',
+  pointer: '{{place}} ist {{distance}} {{direction}}',
+  plain: {
+    offRoute: 'Route verlassen',
+    backOnRoute: 'Wieder auf der Route',
+    wrongWay: 'Du fährst gegen die Routenrichtung',
+    turnRound: 'Wende, sobald es sicher ist',
+    noGps: 'Kein GPS',
+    reached: 'Du bist da',
+    together: 'Alle wieder zusammen',
+  },
+};

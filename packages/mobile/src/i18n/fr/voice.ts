@@ -1,0 +1,88 @@
+import type { French } from '../languages';
+
+export const voice: French['voice'] = {
+  settings: {
+    title: 'Voix',
+    intro: 'Ce que vous entendez en sortie, même écran éteint.',
+    all: {
+      name: 'Tout',
+      meaning: 'Les virages et les nouvelles du groupe',
+    },
+    alerts: {
+      name: 'Alertes seulement',
+      meaning:
+        'Hors parcours et nouvelles du groupe. Un bip signale les virages.',
+    },
+    off: {
+      name: 'Désactivée',
+      meaning: 'Seulement des bips',
+    },
+    test: 'Tester le son',
+    testHint: 'Réglez le volume multimédia pendant le test.',
+  },
+  mute: 'Couper le son',
+  unmute: 'Remettre le son',
+  notices: {
+    muted: 'Son coupé. Seuls un SOS et le radar sonnent.',
+    noVoice:
+      'Ce téléphone n’a pas de voix française\u00a0: vous n’entendez que des bips.',
+    failed: 'La dernière annonce n’a pas pu être lue.',
+    notificationsOff:
+      'Les notifications sont désactivées\u00a0: aucun rappel ne s’affichera.',
+  },
+  distance: {
+    m: '{{figure}} mètres',
+    ft: '{{figure}} pieds',
+    km_one: '{{figure}} kilomètre',
+    km_many: '{{figure}} kilomètres',
+    km_other: '{{figure}} kilomètres',
+    mi_one: '{{figure}} mile',
+    mi_many: '{{figure}} miles',
+    mi_other: '{{figure}} miles',
+  },
+  where: {
+    ahead: '{{distance}} devant',
+    behind: '{{distance}} derrière',
+    away: 'à {{distance}}',
+    near: 'près de vous',
+  },
+  twoRiders: '{{first}} et {{second}}',
+  manyRiders: '{{number}} cyclistes',
+  riders: {
+    sos: 'SOS de {{who}}',
+    mechanical: '{{who}} a un ennui mécanique',
+    wait: '{{who}} demande d’attendre',
+    late: '{{who}} est en retard',
+    goingHome: '{{who}} rentre',
+    stopped_one: '{{who}} est à l’arrêt',
+    stopped_many: '{{who}} sont à l’arrêt',
+    stopped_other: '{{who}} sont à l’arrêt',
+    paused_one: '{{who}} est en pause',
+    paused_many: '{{who}} sont en pause',
+    paused_other: '{{who}} sont en pause',
+    strayed_one: '{{who}} a quitté le parcours',
+    strayed_many: '{{who}} ont quitté le parcours',
+    strayed_other: '{{who}} ont quitté le parcours',
+    split: 'Le groupe s’est scindé\u00a0: {{who}}',
+    chasing: '{{who}} est en route',
+    mayNeedHelp_one: '{{who}} a peut-être besoin d’aide',
+    mayNeedHelp_many: '{{who}} ont peut-être besoin d’aide',
+    mayNeedHelp_other: '{{who}} ont peut-être besoin d’aide',
+    unheard: 'Plus de signal de {{who}}',
+  },
+  newsAt: '{{news}}, {{where}}',
+  newsLastAt: '{{news}}, dernière position {{where}}',
+  turnIn: 'Dans {{distance}}, {{turn}}',
+  regroup: 'Point de ralliement',
+  distanceTo: '{{place}} dans {{distance}}',
+  pointer: '{{place}} est à {{distance}} {{direction}}',
+  plain: {
+    offRoute: 'Hors parcours',
+    backOnRoute: 'De retour sur le parcours',
+    wrongWay: 'Vous prenez le parcours à l’envers',
+    turnRound: 'Faites demi-tour dès que possible',
+    noGps: 'Pas de GPS',
+    reached: 'Vous y êtes',
+    together: 'Le groupe est de nouveau réuni',
+  },
+};

@@ -1,0 +1,81 @@
+import type { Dutch } from '../languages';
+
+export const voice: Dutch['voice'] = {
+  settings: {
+    title: 'Stem',
+    intro: 'Wat je tijdens een rit hoort, ook met het scherm uit.',
+    all: {
+      name: 'Alles',
+      meaning: 'Afslagen en nieuws over de groep',
+    },
+    alerts: {
+      name: 'Alleen waarschuwingen',
+      meaning:
+        'Van de route af en nieuws over de groep. Een afslag is een toon.',
+    },
+    off: {
+      name: 'Uit',
+      meaning: 'Alleen tonen',
+    },
+    test: 'Geluid testen',
+    testHint: 'Stel intussen het mediavolume in.',
+  },
+  mute: 'Dempen',
+  unmute: 'Geluid aanzetten',
+  notices: {
+    muted: 'Gedempt. Alleen een SOS en de radar klinken.',
+    noVoice:
+      'Deze telefoon heeft geen Nederlandse stem, dus je hoort alleen tonen.',
+    failed: 'De laatste melding kon niet worden afgespeeld.',
+    notificationsOff: 'Meldingen staan uit, dus je ziet geen herinneringen.',
+  },
+  distance: {
+    m: '{{figure}} meter',
+    ft: '{{figure}} voet',
+    km_one: '{{figure}} kilometer',
+    km_other: '{{figure}} kilometer',
+    mi_one: '{{figure}} mijl',
+    mi_other: '{{figure}} mijl',
+  },
+  where: {
+    ahead: '{{distance}} voor je',
+    behind: '{{distance}} achter je',
+    away: 'op {{distance}}',
+    near: 'vlak bij je',
+  },
+  twoRiders: '{{first}} en {{second}}',
+  manyRiders: '{{number}} fietsers',
+  riders: {
+    sos: 'SOS van {{who}}',
+    mechanical: '{{who}} heeft pech',
+    wait: '{{who}} vraagt om te wachten',
+    late: '{{who}} komt later',
+    goingHome: '{{who}} gaat naar huis',
+    stopped_one: '{{who}} staat stil',
+    stopped_other: '{{who}} staan stil',
+    paused_one: '{{who}} heeft gepauzeerd',
+    paused_other: '{{who}} hebben gepauzeerd',
+    strayed_one: '{{who}} is van de route af',
+    strayed_other: '{{who}} zijn van de route af',
+    split: 'De groep is gebroken: {{who}}',
+    chasing: '{{who}} is onderweg',
+    mayNeedHelp_one: '{{who}} heeft misschien hulp nodig',
+    mayNeedHelp_other: '{{who}} hebben misschien hulp nodig',
+    unheard: 'Geen signaal van {{who}}',
+  },
+  newsAt: '{{news}}, {{where}}',
+  newsLastAt: '{{news}}, laatst gezien {{where}}',
+  turnIn: 'Over {{distance}} {{turn}}',
+  regroup: 'Wachtpunt',
+  distanceTo: '{{place}} over {{distance}}',
+  pointer: '{{place}} is {{distance}} {{direction}}',
+  plain: {
+    offRoute: 'Van de route af',
+    backOnRoute: 'Weer op de route',
+    wrongWay: 'Je rijdt tegen de route in',
+    turnRound: 'Keer om zodra het veilig is',
+    noGps: 'Geen gps',
+    reached: 'Je bent er',
+    together: 'Iedereen is weer bij elkaar',
+  },
+};
