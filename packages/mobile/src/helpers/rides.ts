@@ -1,21 +1,18 @@
 // What a ride's record means for the rider who is looking at it.
 
 import {
-  HOUR_MS,
   OVER_STATES,
   UNDERWAY_STATES,
   type InvitationRequest,
   type LatLng,
   type Poi,
   type RideSummary,
+  type Rsvp,
+  type RsvpRequest,
   type Waypoint,
 } from '@softpedal/shared';
 
-export type RideBadge =
-  'cancelled' | 'notSaved' | 'underWay' | 'going' | 'invited' | 'declined';
-
-/** How long after its start a latecomer is offered a finished ride. */
-const LATECOMER_MS = 12 * HOUR_MS;
+export type RideBadge = 'cancelled' | 'notSaved' | 'underWay' | Rsvp;
 
 export function isOver({ state }: RideSummary): boolean {
   return OVER_STATES.includes(state);
@@ -39,24 +36,19 @@ export function rideBadgeOf(ride: RideSummary): RideBadge | null {
   return ride.state === 'finished' ? null : ride.myRsvp;
 }
 
-/** Nobody new joins a finished ride, but a latecomer's Start reopens it. */
-export function mayStart(ride: RideSummary, nowMs: number): boolean {
-  if (!isOver(ride)) return true;
-  return (
-    ride.state === 'finished' &&
-    ride.myRsvp === 'going' &&
-    nowMs < Date.parse(ride.startsAt) + LATECOMER_MS
-  );
+/** Not a solo ride, nor one of which only the rider's track is left. */
+export function hasPlan({ solo, trackOnly }: RideSummary): boolean {
+  return !solo && !trackOnly;
 }
 
-/** Anyone may pass on a public ride, but only the organizer a closed one. */
-export function mayInvite(ride: RideSummary, myId: string): boolean {
-  if (ride.solo || isOver(ride)) return false;
-  return ride.visibility === 'public' || ride.organizerId === myId;
-}
-
-export function mayChat({ solo, myRsvp }: RideSummary): boolean {
-  return !solo && (myRsvp === 'going' || myRsvp === 'invited');
+/** What an answer will most likely come to: a full ride has only a waiting list. */
+export function expectedRsvp(
+  ride: RideSummary,
+  answer: RsvpRequest['rsvp']
+): Rsvp {
+  const isFull = ride.maxRiders !== null && ride.goingCount >= ride.maxRiders;
+  const mustWait = answer === 'going' && ride.myRsvp !== 'going' && isFull;
+  return mustWait ? 'waitlisted' : answer;
 }
 
 export interface RideStops {

@@ -13,6 +13,7 @@ import {
   type RideSummary,
   type RsvpRequest,
 } from '@softpedal/shared';
+import { expectedRsvp } from '../helpers/rides';
 import { api, BY_CURSOR, tagsOf, type Cursor, type Tag } from './api';
 
 export type RideSearch = Omit<RideListQuery, 'cursor'>;
@@ -98,7 +99,7 @@ export const ridesApi = api.injectEndpoints({
       onQueryStarted({ id, rsvp }, { dispatch, queryFulfilled }) {
         const { undo } = dispatch(
           ridesApi.util.updateQueryData('getRide', id, ride => {
-            ride.myRsvp = rsvp;
+            ride.myRsvp = expectedRsvp(ride, rsvp);
           })
         );
         queryFulfilled.catch(undo);

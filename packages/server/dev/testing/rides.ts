@@ -2,12 +2,18 @@
 
 import { randomUUID } from 'node:crypto';
 import {
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   SAMPLE_INTERVAL_MS,
+  type AttendeeChanges,
   type NewRide,
   type Ride,
+  type RideChanges,
+  type RideListQuery,
   type RidePress,
+  type RideSummary,
+  type RsvpRequest,
   type Sample,
 } from '@softpedal/shared';
 import type { TestRider } from './riders';
@@ -36,11 +42,79 @@ export async function newRide(
   return (await organizer.api.post('/rides').send(plan).expect(201)).body;
 }
 
-export async function joinRide(rider: TestRider, ride: RideId): Promise<void> {
+export function inDays(days: number): string {
+  return new Date(Date.now() + days * DAY_MS).toISOString();
+}
+
+export async function rideSeenBy(
+  rider: TestRider,
+  ride: RideId
+): Promise<Ride> {
+  return (await rider.api.get(`/rides/${ride.id}`).expect(200)).body;
+}
+
+export async function ridesListedFor(
+  rider: TestRider,
+  query: Partial<RideListQuery> = {}
+): Promise<RideSummary[]> {
+  return (await rider.api.get('/rides').query(query).expect(200)).body.items;
+}
+
+export async function changeRide(
+  leader: TestRider,
+  ride: RideId,
+  changes: RideChanges
+): Promise<Ride> {
+  const path = `/rides/${ride.id}`;
+  return (await leader.api.patch(path).send(changes).expect(200)).body;
+}
+
+async function answerRide(
+  rider: TestRider,
+  ride: RideId,
+  answer: RsvpRequest
+): Promise<Ride> {
+  const path = `/rides/${ride.id}/rsvp`;
+  return (await rider.api.put(path).send(answer).expect(200)).body;
+}
+
+export function joinRide(rider: TestRider, ride: RideId): Promise<Ride> {
+  return answerRide(rider, ride, { rsvp: 'going' });
+}
+
+export function declineRide(rider: TestRider, ride: RideId): Promise<Ride> {
+  return answerRide(rider, ride, { rsvp: 'declined' });
+}
+
+export async function inviteToRide(
+  rider: TestRider,
+  ride: RideId,
+  invitee: TestRider
+): Promise<void> {
   await rider.api
-    .put(`/rides/${ride.id}/rsvp`)
-    .send({ rsvp: 'going' })
+    .post(`/rides/${ride.id}/invitations`)
+    .send({ userIds: [invitee.id] })
     .expect(200);
+}
+
+export async function changeAttendee(
+  leader: TestRider,
+  ride: RideId,
+  rider: TestRider,
+  changes: AttendeeChanges
+): Promise<Ride> {
+  const path = `/rides/${ride.id}/attendees/${rider.id}`;
+  return (await leader.api.patch(path).send(changes).expect(200)).body;
+}
+
+export async function removeFromRide(
+  leader: TestRider,
+  ride: RideId,
+  rider: TestRider
+): Promise<void> {
+  await leader.api
+    .delete(`/rides/${ride.id}/attendees/${rider.id}`)
+    .expect(204);
 }
 
 export async function press(

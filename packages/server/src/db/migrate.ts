@@ -22,6 +22,7 @@ import * as replies from './migrations/015-replies';
 import * as operator from './migrations/016-operator';
 import * as sos from './migrations/017-sos';
 import * as searchLoading from './migrations/018-search-loading';
+import * as clubRides from './migrations/019-club-rides';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -42,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016-operator': operator,
   '017-sos': sos,
   '018-search-loading': searchLoading,
+  '019-club-rides': clubRides,
 };
 
 export async function migrate(db: Database): Promise<void> {

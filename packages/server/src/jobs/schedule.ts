@@ -10,8 +10,10 @@ import {
 } from '../services/notifications/reminders';
 import { dropExpiredNotifications } from '../services/notifications/waiting';
 import { renewDueSubscriptions } from '../services/plans/subscriptions';
-import { purgeDeletedRides } from '../services/rides/ending';
-import { closeSilentRecordings } from '../services/rides/silence';
+import { purgeDeletedRides } from '../services/rides/planning/deleteRide';
+import { closeSilentRecordings } from '../services/rides/riding/silence';
+import { extendAllSeries } from '../services/rides/series/dates';
+import { finishOverdueRides } from '../services/rides/state';
 import { purgeDeletedRoutes } from '../services/routes/purgeRoutes';
 
 export interface Job {
@@ -23,6 +25,8 @@ export interface Job {
 export const JOBS: Job[] = [
   { name: 'reminders', everyMs: MINUTE_MS, run: sendRideReminders },
   { name: 'silence', everyMs: 10 * MINUTE_MS, run: closeSilentRecordings },
+  { name: 'overdueRides', everyMs: 10 * MINUTE_MS, run: finishOverdueRides },
+  { name: 'series', everyMs: 10 * MINUTE_MS, run: extendAllSeries },
   { name: 'subscriptions', everyMs: HOUR_MS, run: renewDueSubscriptions },
   { name: 'signIns', everyMs: HOUR_MS, run: removeExpired },
   { name: 'pastReminders', everyMs: HOUR_MS, run: forgetPastReminders },

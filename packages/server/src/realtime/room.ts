@@ -1,7 +1,12 @@
 // One ride on this instance. Each tick sends every viewer one frame. From the
 // moment its roster may be stale until it is loaded again, it sends nothing.
 
-import { isInsideZone, isRecordingPhase, MINUTE_MS } from '@softpedal/shared';
+import {
+  isInsideZone,
+  isRecordingPhase,
+  MINUTE_MS,
+  STRANGER_WATCH_MS,
+} from '@softpedal/shared';
 import type { Context } from '../context';
 import type { RiderUpdate } from '../db/busEvents';
 import { loadMarkers, newMarker, type Marker } from '../services/live/markers';
@@ -27,6 +32,8 @@ export class Room {
   /** Updates that came while the roster was stale. */
   private readonly held: { update: RiderUpdate; isOwn: boolean }[] = [];
   private lastUpdateAt = 0;
+  /** When strangers who are not out lose their view, if that is still to come. */
+  private scopesExpireAt = Infinity;
 
   constructor(
     private readonly context: Context,
@@ -90,6 +97,7 @@ export class Room {
   }
 
   tick(): void {
+    if (this.now() >= this.scopesExpireAt) this.isStale = true;
     if (this.isStale) {
       if (!this.missed) this.loading = this.load();
       return;
@@ -129,6 +137,9 @@ export class Room {
 
   private apply(roster: Roster, markers: Map<string, Marker>): void {
     const { riders } = this;
+    const [anyRider] = roster.values();
+    const watchEndsAt = (anyRider?.startsAt.getTime() ?? 0) + STRANGER_WATCH_MS;
+    this.scopesExpireAt = watchEndsAt > this.now() ? watchEndsAt : Infinity;
     for (const id of riders.keys()) if (!roster.has(id)) riders.delete(id);
     for (const [id, facts] of roster) {
       const rider = riders.get(id);

@@ -25,7 +25,7 @@ export class Viewer {
     const before = this.scopes;
     this.scopes = new Map();
     for (const rider of riders) {
-      const scope = self && scopeBetween(self, rider.facts);
+      const scope = self && scopeBetween(self, rider.facts, now);
       if (!scope) continue;
       this.scopes.set(rider, scope);
       const old = before.get(rider);

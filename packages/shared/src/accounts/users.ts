@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { idField, nameField, timeZoneField } from '../common/fields';
+import { phoneField } from '../safety/contacts';
 
 export const LANGUAGES = ['en', 'de', 'fr', 'es', 'nl'] as const;
 export const UNITS = ['km', 'mi'] as const;
@@ -80,6 +81,10 @@ export interface Settings {
   style: AppStyle;
   shareDefault: ShareDefault;
   alerts: Alerts;
+  /** The rider's own number. Only `leadersSeeContacts` shows it to anyone. */
+  phone: string | null;
+  /** Shows leaders that number and an emergency contact while a ride is on. */
+  leadersSeeContacts: boolean;
   updatedAt: string;
 }
 
@@ -88,6 +93,8 @@ export const settingsChanges = z
     style: z.enum(APP_STYLES),
     shareDefault: z.enum(SHARE_DEFAULTS),
     alerts: alerts.partial(),
+    phone: phoneField.nullable(),
+    leadersSeeContacts: z.boolean(),
   })
   .partial();
 export type SettingsChanges = z.infer<typeof settingsChanges>;

@@ -18,6 +18,8 @@ export const LIMITS = {
   samplesPerCall: 1000,
   trackHours: 48,
   attendees: 500,
+  paceGroups: 6,
+  regroupPointsPerRider: 10,
   zones: 5,
   contacts: 10,
   jsonBytes: MB,

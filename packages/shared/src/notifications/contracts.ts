@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import type { Message } from '../chat/messages';
 import { textField } from '../common/fields';
+import type { RideNotice } from '../rides/notices';
 
 interface AboutRide {
   rideId: string;
@@ -17,13 +18,8 @@ interface FromRider {
 
 /** Something that happened, before it is put into a rider's language. */
 export type Notice =
-  | ({ kind: 'rideReminder'; startsAt: string; timeZone: string } & AboutRide)
-  | ({ kind: 'rideChanged' | 'rideCancelled' } & AboutRide)
-  | ({
-      kind:
-        'rideInvitation' | 'crewStarting' | 'sos' | 'sosCleared' | 'sosOffRide';
-    } & AboutRide &
-      FromRider)
+  | RideNotice
+  | ({ kind: 'sos' | 'sosCleared' | 'sosOffRide' } & AboutRide & FromRider)
   | ({ kind: 'followRequest' } & FromRider)
   | ({
       kind: 'message';

@@ -1,18 +1,7 @@
-// Rides, their attendees and their regroup points.
+// Rides, their attendees and their regroup points, as the API gives them.
 
-import { z } from 'zod';
 import type { Rider } from '../accounts/users';
-import {
-  dateTimeField,
-  idField,
-  latField,
-  lngField,
-  nameField,
-  textField,
-  timeZoneField,
-} from '../common/fields';
-import { LIMITS } from '../common/limits';
-import { pageQuery } from '../common/lists';
+import type { GroupRole } from '../groups/contracts';
 import type { RouteOutline } from '../routes/contracts';
 import type { SpeedRange } from '../routes/estimate';
 
@@ -20,126 +9,111 @@ export const RIDE_VISIBILITIES = ['public', 'private', 'group'] as const;
 export type RideVisibility = (typeof RIDE_VISIBILITIES)[number];
 export type RideState =
   'planned' | 'active' | 'paused' | 'finished' | 'cancelled';
-export type Rsvp = 'invited' | 'going' | 'declined';
 export type LiveState = 'idle' | 'riding' | 'stopped' | 'sos';
+
+export type Rsvp = 'invited' | 'going' | 'waitlisted' | 'declined';
+/** Riders with these answers are in the ride's chat and hear of its changes. */
+export const INTERESTED_RSVPS: Rsvp[] = ['going', 'waitlisted', 'invited'];
+
+export const RIDE_ROLES = ['leader', 'backMarker'] as const;
+export type RideRole = (typeof RIDE_ROLES)[number];
 
 /** Where one rider is with Start, Pause and Finish. */
 export type RiderPhase =
   'waiting' | 'out' | 'paused' | 'finished' | 'goneSilent';
 
-export const MEET_LABEL_CHARACTERS = 200;
-
-export const newRide = z.object({
-  id: idField,
-  title: nameField,
-  startsAt: dateTimeField,
-  timeZone: timeZoneField.optional(),
-  visibility: z.enum(RIDE_VISIBILITIES),
-  meetLat: latField,
-  meetLng: lngField,
-  meetLabel: textField(MEET_LABEL_CHARACTERS),
-  routeId: idField.nullish(),
-  groupId: idField.nullish(),
-  /** The name of one of the group's bands. */
-  paceBand: nameField.nullish(),
-  /** Started on the spot. It never meets the Paywall, and hides where it began. */
-  solo: z.boolean().optional(),
-});
-export type NewRide = z.infer<typeof newRide>;
-
-export const rideChanges = newRide.omit({ id: true, solo: true }).partial();
-export type RideChanges = z.infer<typeof rideChanges>;
-
-export const rsvpRequest = z.object({ rsvp: z.enum(['going', 'declined']) });
-export type RsvpRequest = z.infer<typeof rsvpRequest>;
-
-export const invitationRequest = z.object({
-  userIds: z.array(idField).max(LIMITS.attendees).default([]),
-  groupIds: z.array(idField).max(20).default([]),
-});
-export type InvitationRequest = z.infer<typeof invitationRequest>;
-
-/** `at` is when the button was pressed, which offline can be long ago. */
-export const pressRequest = z
-  .object({ at: dateTimeField.optional() })
-  .default({});
-
-export const NEARBY_RIDES_M = 50_000;
-
-/** `forMe` is mine, those I am invited to, and my groups' unanswered ones. */
-export const rideListQuery = pageQuery.extend({
-  scope: z
-    .enum(['mine', 'invited', 'nearby', 'group', 'forMe'])
-    .default('mine'),
-  when: z.enum(['upcoming', 'past']).default('upcoming'),
-  lat: z.coerce.number().pipe(latField).optional(),
-  lng: z.coerce.number().pipe(lngField).optional(),
-  groupId: idField.optional(),
-});
-export type RideListQuery = z.infer<typeof rideListQuery>;
-
-export const newRegroupPoint = z.object({
-  id: idField,
-  lat: latField,
-  lng: lngField,
-  note: textField(LIMITS.nameCharacters).default(''),
-});
-export type NewRegroupPoint = z.infer<typeof newRegroupPoint>;
-
-export interface RegroupPoint extends NewRegroupPoint {
+export interface RegroupPoint {
+  id: string;
   rideId: string;
   creatorId: string;
+  lat: number;
+  lng: number;
+  note: string;
 }
 
 export interface Attendee extends Omit<Rider, 'id'> {
   rideId: string;
   userId: string;
   rsvp: Rsvp;
+  /** Only a rider who is going has one. */
+  role: RideRole | null;
   liveState: LiveState;
   phase: RiderPhase;
 }
 
-export interface RideSummary {
+export interface RideLeader extends Omit<Rider, 'id'> {
+  userId: string;
+  role: RideRole;
+}
+
+/** What differs between the rides of one event. */
+export interface PaceGroup {
   id: string;
-  /** Null once the organizer has deleted the ride or their account. */
-  organizerId: string | null;
-  groupId: string | null;
-  groupName: string | null;
+  startsAt: string;
+  state: RideState;
   routeId: string | null;
   /** Its `estSeconds` is at this ride's pace. */
   route: RouteOutline | null;
+  paceBand: string | null;
+  pace: SpeedRange | null;
+  /** The leaders and then the back marker, without blocked riders. */
+  leaders: RideLeader[];
+  needsLeader: boolean;
+  maxRiders: number | null;
+  goingCount: number;
+  waitingCount: number;
+  myRsvp: Rsvp | null;
+}
+
+export interface RideSummary extends PaceGroup {
+  /** Null once it is deleted, or its organizer has left it with no heir. */
+  organizerId: string | null;
+  /** Both are null for a stranger to a private group. */
+  groupId: string | null;
+  groupName: string | null;
   title: string;
-  startsAt: string;
+  notes: string;
   timeZone: string;
   /** Null, with an empty label, on someone else's solo ride. */
   meetLat: number | null;
   meetLng: number | null;
   meetLabel: string;
   visibility: RideVisibility;
-  paceBand: string | null;
-  pace: SpeedRange | null;
-  state: RideState;
+  /** Why it was cancelled or last changed. Empty if nobody said. */
+  reason: string;
   solo: boolean;
   /** False for a solo ride past the free limit. */
   saved: boolean;
-  goingCount: number;
-  myRsvp: Rsvp | null;
+  /** Pace groups share one. A lone ride has one of its own. */
+  eventId: string;
+  /** The event's rides, this one too, fastest first. Empty for a lone ride. */
+  paceGroups: PaceGroup[];
+  seriesId: string | null;
+  /** Null once the series has ended. */
+  repeat: { everyWeeks: 1 | 2 } | null;
+  /** Told only to those who manage the ride. */
+  leaderStarted: boolean;
+  myRole: RideRole | null;
+  /** Null unless this is a ride of a group that the caller is in. */
+  myGroupRole: GroupRole | null;
+  /** 1 for the next rider to get a place. */
+  myWaitingPosition: number | null;
+  /** The day has changed since the caller said that they are going. */
+  askedAgain: boolean;
   /** The length of the caller's own track, or null when they have none. */
   myDistanceM: number | null;
+  /** The caller has lost the ride and kept their track, so the plan is blank. */
+  trackOnly: boolean;
 }
 
 export interface Ride extends RideSummary {
+  /** By name, but for the waiting list, which comes last and in its order. */
   attendees: Attendee[];
   regroupPoints: RegroupPoint[];
-}
-
-export type HomeStatus = 'notStarted' | 'out' | 'silent' | 'finished';
-
-/** One line of the organizer's "Everyone home". It holds no position. */
-export interface HomeCheck extends Omit<Rider, 'id'> {
-  userId: string;
-  status: HomeStatus;
-  sos: boolean;
-  /** When they finished, or else when they were last heard from. */
-  at: string | null;
+  /** The caller could plan a ride of their own on this ride's route. */
+  mayReuseRoute: boolean;
+  /** While it is under way: those going who are strangers to the caller. */
+  strangerIds: string[];
+  /** While it is under way: those out to whom the caller is a stranger. */
+  strangerToIds: string[];
 }

@@ -29,6 +29,9 @@ export interface RiderProfile extends Rider {
   blocked: boolean;
 }
 
+/** Fewer letters find only friends and fellow members. */
+export const STRANGER_SEARCH_LETTERS = 3;
+
 /** Every list of riders can be narrowed by name. */
 export const riderListQuery = pageQuery.extend({
   q: textField(LIMITS.nameCharacters).default(''),

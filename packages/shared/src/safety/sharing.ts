@@ -13,6 +13,10 @@ export interface ViewerRelation {
   isSelf: boolean;
   viewerIsGoing: boolean;
   blockedEitherWay: boolean;
+  /** Not a leader, not invited by one, no friend, and in no group of the rider's. */
+  isStranger: boolean;
+  /** The ride has left, and the viewer is not out on it. */
+  viewerStaysBehind: boolean;
   shareDefault: ShareDefault;
   riderInSos: boolean;
   sharesGroup: boolean;
@@ -28,6 +32,8 @@ const NOT_SHARING: Scope = { location: false, speed: false, power: false };
 export function visibleScope(relation: ViewerRelation): Scope | null {
   if (relation.isSelf) return EVERYTHING;
   if (!relation.viewerIsGoing || relation.blockedEitherWay) return null;
+  const mustStart = relation.isStranger && relation.viewerStaysBehind;
+  if (mustStart && !relation.riderInSos) return null;
 
   const shareDefault = relation.riderInSos ? 'everyone' : relation.shareDefault;
   if (shareDefault === 'none') return NOT_SHARING;

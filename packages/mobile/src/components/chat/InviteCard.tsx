@@ -29,6 +29,7 @@ interface InviteCardProps {
 
 const INK_OF = {
   going: 'good',
+  waitlisted: 'warning',
   declined: 'quiet',
   cancelled: 'danger',
   finished: 'quiet',

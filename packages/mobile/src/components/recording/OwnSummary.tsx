@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasFailed, useRideMedia } from '../../hooks/recording/useRideMedia';
 import { useSummaryForm } from '../../hooks/recording/useSummaryForm';
-import { useMe } from '../../hooks/useMe';
+import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTrackUpload } from '../../outbox/uploads';
 import type { TrackContent } from '../../recording/storedTracks';
@@ -42,7 +42,7 @@ export default function OwnSummary({
   stored,
 }: OwnSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const me = useMe();
+  const isMine = useManagesRide(ride);
   const media = useRideMedia(rideId);
   const upload = useAppSelector(state => selectTrackUpload(state, rideId));
   const [isSharing, setIsSharing] = useState(false);
@@ -50,8 +50,8 @@ export default function OwnSummary({
   // A new name may still be waiting to upload.
   const known = upload ? (stored ?? ride) : (ride ?? stored);
   const title = known?.title ?? t('recording.summary.title');
-  const canRename = known?.solo && (!ride || ride.organizerId === me.id);
-  const isPastLimit = ride?.saved === false && ride.organizerId === me.id;
+  const canRename = known?.solo && (!ride || isMine);
+  const isPastLimit = ride?.saved === false && isMine;
   const form = useSummaryForm(rideId, title, isPastLimit);
   const photos = media.items.filter(({ kind }) => kind === 'photo');
 

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
@@ -25,7 +26,7 @@ import MenuButton from '../layout/MenuButton';
 interface SummaryMenuProps {
   rideId: string;
   title: string;
-  /** Absent until the server has it, and once it is closed to the rider. */
+  /** Absent until the server has it. */
   ride?: Ride;
   onDeleted(): void;
 }
@@ -44,6 +45,7 @@ export default function SummaryMenu({
   const shareGpx = useShareGpx();
   const toast = useToast();
   const userId = useMe().id;
+  const isMine = useManagesRide(ride);
   const stored = useAppSelector(state => selectFinishedTrack(state, rideId));
   const upload = useAppSelector(state => selectTrackUpload(state, rideId));
   const [deleteRide] = useDeleteRideMutation();
@@ -76,13 +78,15 @@ export default function SummaryMenu({
           glyph: Download,
           onPress: exportGpx,
         },
-        ride?.solo === false && {
-          label: t('recording.summary.details'),
-          glyph: Info,
-          onPress: () => navigation.navigate('Ride', { rideId }, { pop: true }),
-        },
+        ride?.solo === false &&
+          !ride.trackOnly && {
+            label: t('recording.summary.details'),
+            glyph: Info,
+            onPress: () =>
+              navigation.navigate('Ride', { rideId }, { pop: true }),
+          },
         ride?.solo === true &&
-          ride.organizerId === userId &&
+          isMine &&
           !upload && {
             label: t('recording.summary.delete'),
             glyph: Trash,

@@ -9,7 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { joinFacts } from '../../helpers/facts';
-import { isOver, rideBadgeOf, type RideBadge } from '../../helpers/rides';
+import {
+  hasPlan,
+  isOver,
+  rideBadgeOf,
+  type RideBadge,
+} from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
 import { radius } from '../../theme/tokens';
@@ -32,6 +37,7 @@ const TONES: Record<RideBadge, Tone> = {
   notSaved: 'warning',
   underWay: 'warning',
   going: 'good',
+  waitlisted: 'warning',
   invited: 'accent',
   declined: 'quiet',
 };
@@ -49,7 +55,8 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
 
   const facts = [
     distanceM !== undefined && format.distance(distanceM),
-    !ride.solo && t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
+    hasPlan(ride) &&
+      t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
     distanceM === undefined && ride.meetLabel,
   ];
 

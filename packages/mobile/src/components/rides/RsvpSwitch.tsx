@@ -17,13 +17,18 @@ export default function RsvpSwitch({
   const { t } = useTranslation();
   const attempt = useAttempt();
   const [answerRide] = useAnswerRideMutation();
+  const isWaiting = myRsvp === 'waitlisted';
+  const answer = isWaiting ? 'going' : myRsvp;
   return (
     <Segmented
       options={[
-        { value: 'going', label: t('rides.standings.going') },
+        {
+          value: 'going',
+          label: t(`rides.standings.${isWaiting ? 'waitlisted' : 'going'}`),
+        },
         { value: 'declined', label: t('rides.standings.declined') },
       ]}
-      value={myRsvp === 'invited' ? null : myRsvp}
+      value={answer === 'invited' ? null : answer}
       onChange={rsvp => attempt(answerRide({ id, rsvp }).unwrap())}
     />
   );

@@ -8,6 +8,7 @@ import { useDeleteMessageMutation } from '../../services/chat';
 import { useGetGroupQuery } from '../../services/groups';
 import { useGetRideQuery } from '../../services/rides';
 import { selectUnsentEntries } from '../../store/outbox';
+import { useManagesRide } from '../rides/useRidePermissions';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 import { useMe } from '../useMe';
@@ -26,9 +27,9 @@ export function useDeleteMessage(
   const [deleteMessage] = useDeleteMessageMutation();
   const group = useGetGroupQuery(groupId ?? skipToken);
   const ride = useGetRideQuery(rideId ?? skipToken);
+  const managesRide = useManagesRide(ride.data);
 
-  const runsIt =
-    group.data?.myRole === 'admin' || ride.data?.organizerId === me.id;
+  const runsIt = group.data?.myRole === 'admin' || managesRide;
   if (message.senderId !== me.id && !runsIt) return null;
 
   return async () => {

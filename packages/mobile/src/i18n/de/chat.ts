@@ -88,6 +88,7 @@ export const chat: German['chat'] = {
     decline: 'Kann nicht',
     outcomes: {
       going: 'Du bist dabei',
+      waitlisted: 'Du stehst auf der Warteliste',
       declined: 'Du bist nicht dabei',
       cancelled: 'Abgesagt',
       finished: 'Beendet',

@@ -52,6 +52,9 @@ export const errors: German['errors'] = {
   ride_full: 'Diese Fahrt ist voll.',
   ride_over: 'Diese Fahrt ist vorbei.',
   ride_started: 'Diese Fahrt hat schon begonnen.',
+  rider_declined: 'Diese Person hat abgesagt.',
+  route_not_shared: 'Diese Route wurde nicht freigegeben. Wähle eine andere.',
+  pace_group_limit: 'Eine Fahrt kann bis zu sechs Tempogruppen haben.',
   track_too_long: 'Eine Aufzeichnung darf bis zu 48 Stunden lang sein.',
   waypoint_off_map:
     'Wegpunkt {{waypoint}} liegt zu weit von einer bekannten Straße entfernt. Die Karte umfasst: {{area}}.',

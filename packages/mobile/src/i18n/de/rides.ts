@@ -15,6 +15,7 @@ export const rides: German['rides'] = {
     notSaved: 'Nicht gespeichert',
     underWay: 'Läuft',
     going: 'Dabei',
+    waitlisted: 'Warteliste',
     invited: 'Eingeladen',
     declined: 'Kann nicht',
   },
@@ -90,6 +91,7 @@ export const rides: German['rides'] = {
       out: 'Unterwegs',
       finished: 'Fertig',
       notStarted: 'Nicht gestartet',
+      unknown: 'Nicht sichtbar',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -102,6 +104,8 @@ export const rides: German['rides'] = {
       finished_other: '{{count}} fertig',
       notStarted_one: '{{count}} nicht gestartet',
       notStarted_other: '{{count}} nicht gestartet',
+      unknown_one: '{{count}} nicht sichtbar',
+      unknown_other: '{{count}} nicht sichtbar',
     },
   },
   editor: {

@@ -85,6 +85,7 @@ export const chat = {
     decline: "Can't go",
     outcomes: {
       going: 'You are going',
+      waitlisted: 'You are on the waiting list',
       declined: 'You are not going',
       cancelled: 'Cancelled',
       finished: 'Finished',

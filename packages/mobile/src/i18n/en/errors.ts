@@ -48,6 +48,9 @@ export const errors = {
   ride_full: 'This ride is full.',
   ride_over: 'This ride is over.',
   ride_started: 'This ride has already started.',
+  rider_declined: 'They have said that they cannot go.',
+  route_not_shared: 'Its owner has not shared this route. Choose another.',
+  pace_group_limit: 'A ride can have up to six pace groups.',
   track_too_long: 'A recording can be up to 48 hours long.',
 
   waypoint_off_map:

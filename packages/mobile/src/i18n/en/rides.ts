@@ -13,6 +13,7 @@ export const rides = {
     notSaved: 'Not saved',
     underWay: 'Under way',
     going: 'Going',
+    waitlisted: 'Waiting list',
     invited: 'Invited',
     declined: "Can't go",
   },
@@ -87,6 +88,7 @@ export const rides = {
       out: 'Still out',
       finished: 'Finished',
       notStarted: 'Not started',
+      unknown: 'Not shown',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -99,6 +101,8 @@ export const rides = {
       finished_other: '{{count}} finished',
       notStarted_one: '{{count}} not started',
       notStarted_other: '{{count}} not started',
+      unknown_one: '{{count}} not shown',
+      unknown_other: '{{count}} not shown',
     },
   },
 

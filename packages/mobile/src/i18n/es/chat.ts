@@ -91,6 +91,7 @@ export const chat: Spanish['chat'] = {
     decline: 'No puedo',
     outcomes: {
       going: 'Te has apuntado',
+      waitlisted: 'Estás en la lista de espera',
       declined: 'No vas',
       cancelled: 'Cancelada',
       finished: 'Terminada',

@@ -48,6 +48,9 @@ export const errors: Spanish['errors'] = {
   ride_full: 'Esta salida está completa.',
   ride_over: 'Esta salida ha terminado.',
   ride_started: 'Esta salida ya ha empezado.',
+  rider_declined: 'Esta persona ha dicho que no puede ir.',
+  route_not_shared: 'Esta ruta no se ha compartido. Elige otra.',
+  pace_group_limit: 'Una salida puede tener hasta seis grupos de ritmo.',
   track_too_long: 'Una grabación puede durar hasta 48 horas.',
   waypoint_off_map:
     'El punto de paso {{waypoint}} está demasiado lejos de una vía conocida. El mapa cubre: {{area}}.',

@@ -18,6 +18,7 @@ export const rides: Spanish['rides'] = {
     notSaved: 'Sin guardar',
     underWay: 'En marcha',
     going: 'Asiste',
+    waitlisted: 'En espera',
     invited: 'Invitación',
     declined: 'No va',
   },
@@ -93,6 +94,7 @@ export const rides: Spanish['rides'] = {
       out: 'En ruta',
       finished: 'Ha acabado',
       notStarted: 'Sin empezar',
+      unknown: 'No visible',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -110,6 +112,9 @@ export const rides: Spanish['rides'] = {
       notStarted_one: '{{count}} sin empezar',
       notStarted_many: '{{count}} sin empezar',
       notStarted_other: '{{count}} sin empezar',
+      unknown_one: '{{count}} no visible',
+      unknown_many: '{{count}} no visibles',
+      unknown_other: '{{count}} no visibles',
     },
   },
   editor: {

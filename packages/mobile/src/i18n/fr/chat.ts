@@ -91,6 +91,7 @@ export const chat: French['chat'] = {
     decline: 'Pas dispo',
     outcomes: {
       going: 'Vous participez',
+      waitlisted: 'Vous êtes sur la liste d’attente',
       declined: 'Vous ne participez pas',
       cancelled: 'Annulée',
       finished: 'Terminée',

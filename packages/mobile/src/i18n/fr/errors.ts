@@ -47,6 +47,9 @@ export const errors: French['errors'] = {
   ride_full: 'Cette sortie est complète.',
   ride_over: 'Cette sortie est terminée.',
   ride_started: 'Cette sortie a déjà commencé.',
+  rider_declined: 'Cette personne a indiqué ne pas pouvoir venir.',
+  route_not_shared: 'Ce parcours n’a pas été partagé. Choisissez-en un autre.',
+  pace_group_limit: 'Une sortie peut compter jusqu’à six groupes d’allure.',
   track_too_long: 'Un enregistrement est limité à 48 heures.',
   waypoint_off_map:
     'Le point de passage {{waypoint}} est trop loin d’une route connue. Zone couverte par la carte\u00a0: {{area}}.',

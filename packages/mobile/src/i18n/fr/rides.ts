@@ -18,6 +18,7 @@ export const rides: French['rides'] = {
     notSaved: 'Non enregistrée',
     underWay: 'En cours',
     going: 'Participe',
+    waitlisted: 'En attente',
     invited: 'Invitation',
     declined: 'Pas dispo',
   },
@@ -93,6 +94,7 @@ export const rides: French['rides'] = {
       out: 'En route',
       finished: 'A terminé',
       notStarted: 'Pas de départ',
+      unknown: 'Non visible',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -110,6 +112,9 @@ export const rides: French['rides'] = {
       notStarted_one: '{{count}} non parti',
       notStarted_many: '{{count}} non partis',
       notStarted_other: '{{count}} non partis',
+      unknown_one: '{{count}} non visible',
+      unknown_many: '{{count}} non visibles',
+      unknown_other: '{{count}} non visibles',
     },
   },
   editor: {

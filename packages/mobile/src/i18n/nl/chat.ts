@@ -88,6 +88,7 @@ export const chat: Dutch['chat'] = {
     decline: 'Kan niet',
     outcomes: {
       going: 'Je gaat mee',
+      waitlisted: 'Je staat op de wachtlijst',
       declined: 'Je gaat niet mee',
       cancelled: 'Afgelast',
       finished: 'Afgelopen',

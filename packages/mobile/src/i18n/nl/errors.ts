@@ -49,6 +49,9 @@ export const errors: Dutch['errors'] = {
   ride_full: 'Deze rit is vol.',
   ride_over: 'Deze rit is voorbij.',
   ride_started: 'Deze rit is al begonnen.',
+  rider_declined: 'Deze fietser heeft zich afgemeld.',
+  route_not_shared: 'Deze route is niet gedeeld. Kies een andere.',
+  pace_group_limit: 'Een rit kan maximaal zes tempogroepen hebben.',
   track_too_long: 'Een opname mag maximaal 48 uur duren.',
   waypoint_off_map:
     'Routepunt {{waypoint}} ligt te ver van een bekende weg. De kaart dekt: {{area}}.',

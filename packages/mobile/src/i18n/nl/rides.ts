@@ -15,6 +15,7 @@ export const rides: Dutch['rides'] = {
     notSaved: 'Niet opgeslagen',
     underWay: 'Onderweg',
     going: 'Gaat mee',
+    waitlisted: 'Wachtlijst',
     invited: 'Uitgenodigd',
     declined: 'Kan niet',
   },
@@ -86,6 +87,7 @@ export const rides: Dutch['rides'] = {
       out: 'Onderweg',
       finished: 'Klaar',
       notStarted: 'Niet gestart',
+      unknown: 'Niet zichtbaar',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -98,6 +100,8 @@ export const rides: Dutch['rides'] = {
       finished_other: '{{count}} klaar',
       notStarted_one: '{{count}} niet gestart',
       notStarted_other: '{{count}} niet gestart',
+      unknown_one: '{{count}} niet zichtbaar',
+      unknown_other: '{{count}} niet zichtbaar',
     },
   },
   editor: {

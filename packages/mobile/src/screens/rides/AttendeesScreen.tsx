@@ -1,6 +1,6 @@
-// Everyone on a ride, by their answer. The organizer can remove a rider.
+// Everyone on a ride, by their answer. Its leaders can remove a rider.
 
-import type { Attendee, Ride } from '@softpedal/shared';
+import { managesRide, type Attendee, type Ride } from '@softpedal/shared';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ import {
 } from '../../services/rides';
 import { gutter, spacing } from '../../theme/tokens';
 
-const ANSWERS = ['going', 'invited', 'declined'] as const;
+const ANSWERS = ['going', 'waitlisted', 'invited', 'declined'] as const;
 const LIVE_TONES = { riding: 'good', stopped: 'quiet', sos: 'danger' } as const;
 
 export default function AttendeesScreen({
@@ -52,13 +52,14 @@ export default function AttendeesScreen({
     if (isSure) await attempt(removeAttendee({ id: rideId, userId }).unwrap());
   }
 
-  function rowOf({ organizerId }: Ride, rider: Attendee): ReactElement {
+  function rowOf(ride: Ride, rider: Attendee): ReactElement {
     const { userId, displayName, liveState } = rider;
+    const isOrganizer = userId === ride.organizerId;
     return (
       <Row
         leading={<Avatar {...rider} id={userId} />}
         title={displayName}
-        detail={userId === organizerId && t('rides.attendees.organizer')}
+        detail={isOrganizer && t('rides.attendees.organizer')}
         trailing={
           liveState !== 'idle' && (
             <Badge
@@ -68,7 +69,8 @@ export default function AttendeesScreen({
           )
         }
         control={
-          organizerId === me.id &&
+          managesRide(ride, me.id) &&
+          !isOrganizer &&
           userId !== me.id && (
             <RoundButton
               glyph={UserMinus}

@@ -1,4 +1,4 @@
-// One ride. A solo ride has no plan to show, so it leads to its summary.
+// One ride. One with no plan to show leads to its summary.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import Screen from '../../components/layout/Screen';
 import StartButton from '../../components/recording/StartButton';
 import RideHeading from '../../components/rides/detail/RideHeading';
 import RidePage from '../../components/rides/detail/RidePage';
-import { isOver } from '../../helpers/rides';
+import { hasPlan, isOver } from '../../helpers/rides';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
 
@@ -21,7 +21,7 @@ export default function RideScreen({
   return (
     <LoadedScreen query={useGetRideQuery(rideId)}>
       {ride =>
-        ride.solo ? (
+        !hasPlan(ride) ? (
           <Screen footer={!isOver(ride) && <StartButton ride={ride} />}>
             <RideHeading ride={ride} />
             <Button

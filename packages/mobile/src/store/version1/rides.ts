@@ -15,7 +15,7 @@ type AttendeeV1 = Pick<
 >;
 
 function upgradeAttendee(old: AttendeeV1): Attendee {
-  return old;
+  return { ...old, role: null };
 }
 
 type RideSummaryV1 = Pick<
@@ -43,7 +43,26 @@ type RideSummaryV1 = Pick<
 > & { route: RouteOutlineV1 | null };
 
 export function upgradeRideSummary(old: RideSummaryV1): RideSummary {
-  return { ...old, route: old.route && upgradeRouteOutline(old.route) };
+  return {
+    ...old,
+    route: old.route && upgradeRouteOutline(old.route),
+    notes: '',
+    reason: '',
+    eventId: old.id,
+    paceGroups: [],
+    seriesId: null,
+    repeat: null,
+    leaders: [],
+    needsLeader: false,
+    leaderStarted: old.state !== 'planned',
+    maxRiders: null,
+    waitingCount: 0,
+    myRole: null,
+    myGroupRole: null,
+    myWaitingPosition: null,
+    askedAgain: false,
+    trackOnly: false,
+  };
 }
 
 type RideV1 = RideSummaryV1 &
@@ -54,5 +73,8 @@ export function upgradeRide(old: RideV1): Ride {
     ...old,
     ...upgradeRideSummary(old),
     attendees: old.attendees.map(upgradeAttendee),
+    mayReuseRoute: false,
+    strangerIds: [],
+    strangerToIds: [],
   };
 }

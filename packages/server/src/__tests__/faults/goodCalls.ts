@@ -53,7 +53,11 @@ function fieldsByRoute(me, other) {
     routeId: null,
     groupId: null,
     paceBand: null,
+    notes: name,
+    maxRiders: 12,
+    repeat: { everyWeeks: 1 },
   };
+  const reach = { reason: name, following: true, allGroups: true };
   const paceBands = [{ name, minKmh: 20, maxKmh: 24 }];
   const group = {
     ...route,
@@ -89,6 +93,7 @@ function fieldsByRoute(me, other) {
     'get /channels': page,
     'get /channels/:id/changes': { revision: 0, blocks: 'none' },
     'get /channels/:id/messages': page,
+    'get /fellow-members': search,
     'get /followers': search,
     'get /followers/requests': search,
     'get /followers/restricted': search,
@@ -120,7 +125,8 @@ function fieldsByRoute(me, other) {
       weeklyGoalKm: 9,
     },
     'patch /me/settings': { shareDefault: 'none', alerts: { messages: false } },
-    'patch /rides/:id': ride,
+    'patch /rides/:id': { ...ride, ...reach },
+    'patch /rides/:id/attendees/:riderId': { role: 'leader', following: true },
     'patch /routes/:id': { ...route, waypoints },
     'post /auth/code': { email, language: 'en' },
     'post /auth/passkey/assert': { credential },
@@ -148,9 +154,11 @@ function fieldsByRoute(me, other) {
     'post /notifications/taken': { ids: [id] },
     'post /pois/along': { ...outing, ...line },
     'post /reports': { id, kind: 'rider', targetId: other.id, note: name },
-    'post /rides': { ...ride, solo: false },
+    'post /rides': { ...ride, solo: false, eventId: id, leaderId: null },
+    'post /rides/:id/cancel': reach,
     'post /rides/:id/finish': { at: now },
     'post /rides/:id/invitations': { userIds: [other.id], groupIds: [] },
+    'post /rides/:id/pace-groups': { id, maxRiders: 12, leaderId: null },
     'post /rides/:id/pause': { at: now },
     'post /rides/:id/regroup-points': { id, ...point, note: name },
     'post /rides/:id/resume': { at: now },
@@ -167,6 +175,7 @@ function fieldsByRoute(me, other) {
     'put /groups/:id/channels/order': { channelIds: [id] },
     'put /me/push-token': { token: name },
     'put /messages/:id/reaction': { emoji: '👍' },
+    'put /rides/:id/home/:riderId': { tick: 'home' },
     'put /rides/:id/rsvp': { rsvp: 'going' },
     'put /sensors/:id': { kind: 'radar', deviceId: name, name, lastSeen: now },
   };

@@ -32,6 +32,8 @@ export interface AccountTables {
     shareDefault: Generated<ShareDefault>;
     /** Only the switches that the rider has touched. */
     alerts: OptionalJson<Partial<Alerts>>;
+    phone: string | null;
+    leadersSeeContacts: Generated<boolean>;
     updatedAt: Generated<Date>;
   };
   signInCodes: {

@@ -44,8 +44,6 @@ export interface GroupTables {
   departures: {
     groupId: string;
     userId: string;
-    /** The rides that leaving took them off, as against an organizer. */
-    rideIds: string[];
     /** For a removed rider, the invite code of that day. */
     barredCode: string | null;
   };

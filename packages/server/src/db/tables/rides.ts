@@ -1,5 +1,7 @@
 import type {
+  HomeTickRequest,
   PaceBand,
+  RideRole,
   RiderPhase,
   RideState,
   RideVisibility,
@@ -8,34 +10,77 @@ import type {
 import type { Generated } from 'kysely';
 import type { OptionalJson } from './columns';
 
+/** What a series hands on to each of its rides. */
+export interface PlanColumns {
+  groupId: string | null;
+  routeId: string | null;
+  title: string;
+  /** A rider who is blocked either way with them is not shown the title. */
+  titledBy: string | null;
+  notes: Generated<string>;
+  timeZone: Generated<string>;
+  meetLat: number;
+  meetLng: number;
+  meetLabel: string;
+  visibility: RideVisibility;
+  /** A copy, so that the group can change its bands later. */
+  paceBand: OptionalJson<PaceBand | null>;
+  maxRiders: number | null;
+}
+
 export interface RideTables {
-  rides: {
+  rides: PlanColumns & {
     id: string;
     organizerId: string | null;
-    groupId: string | null;
-    routeId: string | null;
-    title: string;
+    /** Handed over to its organizer, so it uses none of their allowance. */
+    inherited: Generated<boolean>;
     startsAt: Date;
-    timeZone: Generated<string>;
-    meetLat: number;
-    meetLng: number;
-    meetLabel: string;
-    visibility: RideVisibility;
-    /** A copy, so that the group can change its bands later. */
-    paceBand: OptionalJson<PaceBand | null>;
     state: Generated<RideState>;
+    reason: Generated<string>;
     solo: Generated<boolean>;
     saved: Generated<boolean>;
+    /** Pace groups share one. A lone ride is an event of its own. */
+    eventId: Generated<string>;
+    seriesId: string | null;
+    /** Which date of its series it is, from 0. */
+    occurrence: Generated<number>;
     crewNotified: Generated<boolean>;
     createdAt: Generated<Date>;
     /** A deleted ride stays for the other riders' tracks. */
     deletedAt: Date | null;
   };
+  /** One repeating ride. Each pace group of an event has its own. */
+  series: PlanColumns & {
+    id: Generated<string>;
+    organizerId: string;
+    inherited: Generated<boolean>;
+    /** The start of date number `occurrence`. The rest are counted from it. */
+    startsAt: Date;
+    occurrence: number;
+    everyWeeks: 1 | 2;
+    /** Series that share it give each date the same `eventId`. It is secret. */
+    eventSeed: Generated<string>;
+    nextOccurrence: number;
+    status: Generated<'running' | 'atLimit' | 'ended'>;
+  };
+  seriesRoles: { seriesId: string; userId: string; role: RideRole };
+  /**
+   * One rider and one ride. The row outlives any answer, so the rider's
+   * recording and SOS do not depend on having a place.
+   */
   attendees: {
     rideId: string;
     userId: string;
-    /** A removed rider's row stays, so that their own track is still taken. */
-    rsvp: Rsvp | 'removed';
+    rsvp: Rsvp | null;
+    role: RideRole | null;
+    /** Removed by a leader. Only a leader can bring them back. */
+    barred: Generated<boolean>;
+    invitedBy: string | null;
+    /** Invited by someone who manages the ride, and so no stranger on it. */
+    wasInvited: Generated<boolean>;
+    waitingOrder: number | null;
+    askedAgain: Generated<boolean>;
+    homeTick: HomeTickRequest['tick'];
     phase: Generated<RiderPhase>;
     phaseAt: Date | null;
     /** When they last pressed Start after a Finish. */
@@ -44,7 +89,6 @@ export interface RideTables {
     heardAt: Date | null;
     stopped: Generated<boolean>;
     sosActive: Generated<boolean>;
-    wasInvited: Generated<boolean>;
   };
   regroupPoints: {
     id: string;

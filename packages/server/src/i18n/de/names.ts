@@ -3,6 +3,7 @@ import type { German } from '../languages';
 export const names: German['names'] = {
   firstChannel: 'allgemein',
   formerRider: 'Ehemaliges Mitglied',
+  ride: 'Gruppenfahrt',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

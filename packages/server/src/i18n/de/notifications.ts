@@ -1,11 +1,6 @@
 import type { German } from '../languages';
 
 export const notifications: German['notifications'] = {
-  rideReminder: 'Start um {{startsAt, datetime}} Uhr.',
-  rideChanged: 'Zeit, Ort oder Route haben sich geändert.',
-  rideCancelled: 'Diese Fahrt wurde abgesagt.',
-  rideInvitation: '{{riderName}} hat dich zu dieser Fahrt eingeladen.',
-  crewStarting: '{{riderName}} ist losgefahren.',
   followRequest: 'Möchte dir folgen. Du bestimmst, was die Person sieht.',
   sos: {
     title: 'SOS von {{riderName}}',

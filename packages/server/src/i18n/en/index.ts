@@ -4,6 +4,7 @@ import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
 import { notifications } from './notifications';
+import { rideNotices } from './rideNotices';
 import { sosPage } from './sosPage';
 
 export const en = {
@@ -13,5 +14,6 @@ export const en = {
   mail,
   names,
   notifications,
+  rideNotices,
   sosPage,
 };

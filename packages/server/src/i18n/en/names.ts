@@ -2,6 +2,7 @@
 export const names = {
   firstChannel: 'general',
   formerRider: 'Former rider',
+  ride: 'Group ride',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

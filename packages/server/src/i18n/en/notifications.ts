@@ -1,9 +1,4 @@
 export const notifications = {
-  rideReminder: 'Starts at {{startsAt, datetime}}.',
-  rideChanged: 'The time, place or route has changed.',
-  rideCancelled: 'This ride has been cancelled.',
-  rideInvitation: '{{riderName}} invited you to this ride.',
-  crewStarting: '{{riderName}} has started riding.',
   followRequest: 'Wants to follow you. You choose what they see.',
   sos: {
     title: 'SOS from {{riderName}}',

@@ -3,6 +3,7 @@ import type { Spanish } from '../languages';
 export const names: Spanish['names'] = {
   firstChannel: 'general',
   formerRider: 'Antiguo miembro',
+  ride: 'Salida en grupo',
   stops: {
     cafe: 'Cafetería',
     restaurant: 'Restaurante',

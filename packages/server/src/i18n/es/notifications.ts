@@ -1,11 +1,6 @@
 import type { Spanish } from '../languages';
 
 export const notifications: Spanish['notifications'] = {
-  rideReminder: 'Hora de salida: {{startsAt, datetime}}.',
-  rideChanged: 'Ha cambiado la hora, el lugar o la ruta.',
-  rideCancelled: 'Esta salida se ha cancelado.',
-  rideInvitation: '{{riderName}} te ha invitado a esta salida.',
-  crewStarting: '{{riderName}} ha empezado a rodar.',
   followRequest: 'Quiere seguirte. Tú eliges qué ve.',
   sos: {
     title: 'SOS de {{riderName}}',

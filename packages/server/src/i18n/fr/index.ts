@@ -5,6 +5,7 @@ import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
 import { notifications } from './notifications';
+import { rideNotices } from './rideNotices';
 import { sosPage } from './sosPage';
 
 export const fr: French = {
@@ -14,5 +15,6 @@ export const fr: French = {
   mail,
   names,
   notifications,
+  rideNotices,
   sosPage,
 };

@@ -3,6 +3,7 @@ import type { French } from '../languages';
 export const names: French['names'] = {
   firstChannel: 'général',
   formerRider: 'Ancien membre',
+  ride: 'Sortie en groupe',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -1,11 +1,6 @@
 import type { French } from '../languages';
 
 export const notifications: French['notifications'] = {
-  rideReminder: 'Départ à {{startsAt, datetime}}.',
-  rideChanged: 'L’heure, le lieu ou le parcours a changé.',
-  rideCancelled: 'Cette sortie a été annulée.',
-  rideInvitation: '{{riderName}} vous invite à cette sortie.',
-  crewStarting: '{{riderName}} a pris le départ.',
   followRequest:
     'Souhaite vous suivre. Vous choisissez ce que cette personne voit.',
   sos: {

@@ -3,6 +3,7 @@ import type { Dutch } from '../languages';
 export const names: Dutch['names'] = {
   firstChannel: 'algemeen',
   formerRider: 'Oud-lid',
+  ride: 'Groepsrit',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

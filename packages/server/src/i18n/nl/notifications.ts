@@ -1,11 +1,6 @@
 import type { Dutch } from '../languages';
 
 export const notifications: Dutch['notifications'] = {
-  rideReminder: 'Vertrek om {{startsAt, datetime}}.',
-  rideChanged: 'De tijd, plek of route is gewijzigd.',
-  rideCancelled: 'Deze rit is afgelast.',
-  rideInvitation: '{{riderName}} heeft je uitgenodigd voor deze rit.',
-  crewStarting: '{{riderName}} is vertrokken.',
   followRequest: 'Wil je volgen. Jij bepaalt wat je deelt.',
   sos: {
     title: 'SOS van {{riderName}}',

@@ -1,6 +1,8 @@
 // Who is on a ride.
 
 import {
+  attendeeChanges,
+  homeTickRequest,
   idField,
   idParams,
   invitationRequest,
@@ -9,9 +11,11 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { answerRide, removeAttendee } from '../../services/rides/attendance';
-import { inviteToRide } from '../../services/rides/invitations';
-import { whoIsHome } from '../../services/rides/silence';
+import { answerRide } from '../../services/rides/attendance/answers';
+import { inviteToRide } from '../../services/rides/attendance/invitations';
+import { removeAttendee } from '../../services/rides/attendance/removal';
+import { changeAttendee } from '../../services/rides/attendance/roles';
+import { tickOff, whoIsHome } from '../../services/rides/riding/everyoneHome';
 
 export const riderParams = idParams.extend({ riderId: idField });
 
@@ -30,6 +34,13 @@ export function attendeeRoutes(context: Context): Router {
     response.json(await inviteToRide(context, request.userId, id, invitees));
   });
 
+  router.patch('/rides/:id/attendees/:riderId', async (request, response) => {
+    const { id: rideId, riderId } = riderParams.parse(request.params);
+    const changes = attendeeChanges.parse(request.body);
+    const who = { rideId, riderId };
+    response.json(await changeAttendee(context, request.userId, who, changes));
+  });
+
   router.delete('/rides/:id/attendees/:riderId', async (request, response) => {
     const { id, riderId } = riderParams.parse(request.params);
     await removeAttendee(context, request.userId, id, riderId);
@@ -39,6 +50,13 @@ export function attendeeRoutes(context: Context): Router {
   router.get('/rides/:id/home', async ({ userId, params }, response) => {
     const { id } = idParams.parse(params);
     response.json(asSinglePage(await whoIsHome(context, userId, id)));
+  });
+
+  router.put('/rides/:id/home/:riderId', async (request, response) => {
+    const { id: rideId, riderId } = riderParams.parse(request.params);
+    const tick = homeTickRequest.parse(request.body);
+    await tickOff(context, request.userId, { rideId, riderId }, tick);
+    response.sendStatus(204);
   });
 
   return router;

@@ -1,7 +1,9 @@
 // Planning rides and finding them.
 
 import {
+  cancelRequest,
   idParams,
+  newPaceGroup,
   newRide,
   rideChanges,
   rideListQuery,
@@ -9,9 +11,12 @@ import {
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { getRide } from '../../services/rides/detail';
-import { cancelRide, deleteRide } from '../../services/rides/ending';
 import { listRides } from '../../services/rides/lists';
-import { createRide, saveRide, updateRide } from '../../services/rides/rides';
+import { addPaceGroup } from '../../services/rides/planning/addPaceGroup';
+import { cancelRide } from '../../services/rides/planning/cancelRide';
+import { createRide, saveRide } from '../../services/rides/planning/createRide';
+import { deleteRide } from '../../services/rides/planning/deleteRide';
+import { updateRide } from '../../services/rides/planning/updateRide';
 
 export function rideRoutes(context: Context): Router {
   const router = Router();
@@ -40,8 +45,17 @@ export function rideRoutes(context: Context): Router {
     response.sendStatus(204);
   });
 
-  router.post('/rides/:id/cancel', async ({ userId, params }, response) => {
-    response.json(await cancelRide(context, userId, idParams.parse(params).id));
+  router.post('/rides/:id/cancel', async (request, response) => {
+    const { id } = idParams.parse(request.params);
+    const wish = cancelRequest.parse(request.body);
+    response.json(await cancelRide(context, request.userId, id, wish));
+  });
+
+  router.post('/rides/:id/pace-groups', async (request, response) => {
+    const { id } = idParams.parse(request.params);
+    const group = newPaceGroup.parse(request.body);
+    const ride = await addPaceGroup(context, request.userId, id, group);
+    response.status(201).json(ride);
   });
 
   router.post('/rides/:id/save', async ({ userId, params }, response) => {

@@ -13,11 +13,11 @@ import type { Context } from '../../context';
 import { liveSnapshot } from '../../services/live/snapshot';
 import { findVisibleRide } from '../../services/rides/access';
 import { findRide } from '../../services/rides/detail';
-import { pressButton } from '../../services/rides/presses';
+import { pressButton } from '../../services/rides/riding/presses';
 import {
   dropRegroupPoint,
   removeRegroupPoint,
-} from '../../services/rides/regroupPoints';
+} from '../../services/rides/riding/regroupPoints';
 
 const pointParams = idParams.extend({ pointId: idField });
 
@@ -29,9 +29,9 @@ export function ridingRoutes(context: Context): Router {
       const { id } = idParams.parse(request.params);
       const { at } = pressRequest.parse(request.body);
       await pressButton(context, request.userId, id, press, at);
-      // A removed rider can still finish, but no longer sees the ride.
+      // A removed rider can still record, but no longer sees the ride.
       const ride = await findRide(context, request.userId, id);
-      if (ride) response.json(ride);
+      if (ride && !ride.trackOnly) response.json(ride);
       else response.sendStatus(204);
     });
   }

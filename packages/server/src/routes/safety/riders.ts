@@ -16,6 +16,7 @@ const LIST_PATHS: Record<string, RiderList> = {
   '/followers/requests': 'requests',
   '/followers/restricted': 'restricted',
   '/friends': 'friends',
+  '/fellow-members': 'fellowMembers',
   '/blocks': 'blocked',
 };
 

@@ -10,7 +10,7 @@ import { peerIdOf } from '../chat/threadView';
 import { leaveAllGroups } from '../groups/leaving';
 import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
-import { announceRide } from '../rides/news';
+import { announcePlans } from '../rides/news';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 
@@ -100,7 +100,7 @@ export async function deleteAccount(
 
   await context.bus.publish({ kind: 'sessionsEnded', sessionIds });
   await announcePrivacyChange(context, userId);
-  for (const rideId of rideIds) await announceRide(context, rideId);
+  await announcePlans(context, rideIds);
   await announceChange(
     context,
     acquaintanceIds,

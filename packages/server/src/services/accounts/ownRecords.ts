@@ -17,9 +17,13 @@ function riding(db: Database, userId: string): Queries {
       .where('organizerId', '=', userId),
     'ride-answers': db
       .selectFrom('attendees')
-      .select(['rideId', 'rsvp'])
+      .select(['rideId', 'rsvp', 'role'])
       .where('userId', '=', userId)
-      .where('rsvp', '!=', 'removed'),
+      .where('rsvp', 'is not', null),
+    'ride-series': db
+      .selectFrom('series')
+      .select(['id', 'title', 'notes', 'startsAt', 'everyWeeks', 'status'])
+      .where('organizerId', '=', userId),
     tracks: db.selectFrom('tracks').selectAll().where('userId', '=', userId),
     'regroup-points': db
       .selectFrom('regroupPoints')

@@ -1,6 +1,7 @@
 // Who is in a channel. It is read from the group or the ride each time, so
 // leaving or removal ends access at once.
 
+import { INTERESTED_RSVPS } from '@softpedal/shared';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { BaseContext } from '../../context';
 import type { Tables } from '../../db/tables';
@@ -8,7 +9,7 @@ import { notFound } from '../../helpers/errors';
 
 export type ChannelRow = Selectable<Tables['channels']>;
 
-const isOnRide = sql`attendees.rsvp in ('going', 'invited')`;
+const isOnRide = sql`attendees.rsvp = any(${INTERESTED_RSVPS})`;
 
 /** A subquery, for listing: it starts from the rider's own rows. */
 export function channelIdsOf(userId: string): RawBuilder<string> {

@@ -4,7 +4,7 @@ import type { NewMessage } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { requireOwnMedia } from '../media/access';
 import { findVisibleRide, isOver, rideOver } from '../rides/access';
-import { addInvitees } from '../rides/invitations';
+import { addInvitees } from '../rides/attendance/invitations';
 import { channelMemberIds, type ChannelRow } from './access';
 
 /** A ride that the channel can see already needs no places held on it. */

@@ -8,6 +8,7 @@ import { ApiError, notFound } from '../../helpers/errors';
 import { roleIn } from '../groups/access';
 import type { MediaStore } from '../media/files';
 import { removeMedia } from '../media/removal';
+import { findRideAccess } from '../rides/access';
 import { channelVisibleTo, lockChannelOf } from './access';
 import { broadcastMessage } from './broadcast';
 
@@ -52,23 +53,23 @@ export async function removeMessage(
   if (mediaId) await removeAttachment(context, mediaId);
 }
 
-/** For its sender, an admin of the group or the organizer of the ride. */
+/** For its sender, an admin of the group or a leader of the ride. */
 export async function deleteMessage(
   context: Context,
   userId: string,
   messageId: string
 ): Promise<void> {
-  const { senderId, groupId, organizerId } = await context.db
+  const { senderId, groupId, rideId } = await context.db
     .selectFrom('messages')
     .innerJoin('channels', 'channels.id', 'messages.channelId')
-    .leftJoin('rides', 'rides.id', 'channels.rideId')
-    .select(['messages.senderId', 'channels.groupId', 'rides.organizerId'])
+    .select(['messages.senderId', 'channels.groupId', 'channels.rideId'])
     .where('messages.id', '=', messageId)
     .where(channelVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('message'));
 
   const role = groupId && (await roleIn(context, userId, groupId));
-  if (userId !== senderId && userId !== organizerId && role !== 'admin') {
+  const ride = rideId ? await findRideAccess(context, userId, rideId) : null;
+  if (userId !== senderId && role !== 'admin' && !ride?.may.manage) {
     throw new ApiError('forbidden', 'You can delete only your own messages.');
   }
   await removeMessage(context, messageId);

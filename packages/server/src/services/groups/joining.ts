@@ -6,17 +6,15 @@ import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
 import { lockGroup } from './access';
 import { announceMembership } from './announceToGroup';
-import { announceRides, returnToRides } from './groupRides';
 import { previewInvite } from './invites';
 import { getGroup } from './readGroups';
 
-/** Gives the rides that a returning member is back on. */
 async function addMembership(
   context: Context,
   userId: string,
   groupId: string,
   inviteCode: string | null
-): Promise<string[]> {
+): Promise<void> {
   const { db, clock } = context;
   const { visibility } = await lockGroup(context, groupId);
   if (!inviteCode && visibility !== 'public') throw notFound('group');
@@ -27,7 +25,7 @@ async function addMembership(
     .deleteFrom('departures')
     .where('groupId', '=', groupId)
     .where('userId', '=', userId)
-    .returning(['rideIds', 'barredCode'])
+    .returning('barredCode')
     .executeTakeFirst();
   const hasNewerInvite = inviteCode && inviteCode !== departure?.barredCode;
   if (departure?.barredCode && !hasNewerInvite) {
@@ -42,7 +40,6 @@ async function addMembership(
     .values({ groupId, userId, role: 'member', joinedAt: clock.now() })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  return departure ? returnToRides(context, userId, departure.rideIds) : [];
 }
 
 export async function joinGroup(
@@ -51,10 +48,9 @@ export async function joinGroup(
   groupId: string,
   inviteCode: string | null = null
 ): Promise<Group> {
-  const rideIds = await inTransaction(context, context =>
+  await inTransaction(context, context =>
     addMembership(context, userId, groupId, inviteCode)
   );
-  await announceRides(context, rideIds);
   await announceMembership(context, groupId, [userId]);
   return getGroup(context, userId, groupId);
 }

@@ -2,9 +2,10 @@
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
+import { announceRides } from '../rides/news';
 import { lockGroup, lockMember, requireMember } from './access';
 import { announceMembership, memberIdsOf } from './announceToGroup';
-import { announceRides, takeOffRides } from './groupRides';
+import { leaveGroupRides } from './groupRides';
 import { dissolveGroup } from './groups';
 import { setRole, stepDown, successorOf } from './succession';
 
@@ -35,7 +36,9 @@ async function leaveGroup(
 ): Promise<string[]> {
   const { db } = context;
   await endMembership(context, userId, groupId);
-  const rideIds = await takeOffRides(context, userId, groupId);
+  const rideIds = await leaveGroupRides(context, userId, groupId, {
+    wasRemoved,
+  });
 
   // Barring the code for them alone leaves the club's posters working.
   const barredCode = wasRemoved
@@ -46,7 +49,7 @@ async function leaveGroup(
     : null;
   await db
     .insertInto('departures')
-    .values({ groupId, userId, rideIds, barredCode })
+    .values({ groupId, userId, barredCode })
     .execute();
   return rideIds;
 }

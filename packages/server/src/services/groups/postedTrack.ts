@@ -25,6 +25,8 @@ export function scopeOnPostedTrack({
     blockedEitherWay: false,
     shareDefault: 'group',
     sharesGroup: true,
+    isStranger: false,
+    viewerStaysBehind: false,
     riderInSos: false,
   });
 }

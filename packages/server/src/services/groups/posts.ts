@@ -4,10 +4,10 @@ import type { NewPost, Post } from '@softpedal/shared';
 import type { Context, BaseContext } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, notFound } from '../../helpers/errors';
+import { hasRidden } from '../rides/riding/recordings';
 import { requireAdmin, requireMember } from './access';
 import { announceToGroup } from './announceToGroup';
 import { getPost } from './feed';
-import { hasRidden } from './groupRides';
 
 async function attachOwnPhotos(
   { db }: Context,

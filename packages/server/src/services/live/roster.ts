@@ -1,9 +1,12 @@
 // Everything that decides who may see whom on one ride.
 
 import {
+  isRecordingPhase,
+  staysBehind,
   UNDERWAY_STATES,
   visibleScope,
   type Circle,
+  type Ride,
   type RiderPhase,
   type Scope,
   type ShareDefault,
@@ -22,6 +25,10 @@ export interface RosterRider {
   phase: RiderPhase;
   sosActive: boolean;
   heardAt: Date | null;
+  /** The organizer, someone with a role, or someone whom a leader invited. */
+  isVouchedFor: boolean;
+  /** The ride's start time. */
+  startsAt: Date;
   shareDefault: ShareDefault;
   zones: Circle[];
   groupIds: string[];
@@ -41,7 +48,9 @@ export async function loadRoster(
   rideId: string
 ): Promise<Roster> {
   const { rows } = await sql<RosterRider>`
-    select user_id, phase, sos_active, heard_at, share_default,
+    select user_id, phase, sos_active, heard_at, share_default, starts_at,
+      (user_id = organizer_id or role is not null or was_invited) is true
+        as is_vouched_for,
       array(
         select json_build_object('lat', lat, 'lng', lng, 'radiusM', radius_m)
         from zones where zones.user_id = going.user_id order by id
@@ -60,14 +69,49 @@ export async function loadRoster(
         )) is true
       ) as followers
     from attendees going join settings using (user_id)
+    join rides on rides.id = ride_id
     where ride_id = ${rideId} and rsvp = 'going'
   `.execute(db);
   return new Map(rows.map(rider => [rider.userId, rider]));
 }
 
+function sharesGroup(one: RosterRider, other: RosterRider): boolean {
+  return one.groupIds.some(id => other.groupIds.includes(id));
+}
+
+function isStrangerTo(viewer: RosterRider, rider: RosterRider): boolean {
+  return (
+    viewer.userId !== rider.userId &&
+    !viewer.isVouchedFor &&
+    rider.followers[viewer.userId]?.status !== 'accepted' &&
+    viewer.followers[rider.userId]?.status !== 'accepted' &&
+    !sharesGroup(viewer, rider)
+  );
+}
+
+export async function findStrangers(
+  context: Context,
+  rideId: string,
+  userId: string
+): Promise<Pick<Ride, 'strangerIds' | 'strangerToIds'>> {
+  const roster = await loadRoster(context, rideId);
+  const self = roster.get(userId);
+  const riders = [...roster.values()];
+  return {
+    strangerIds: riders
+      .filter(rider => self && isStrangerTo(rider, self))
+      .map(rider => rider.userId),
+    strangerToIds: riders
+      .filter(rider => isRecordingPhase(rider.phase))
+      .filter(rider => self && isStrangerTo(self, rider))
+      .map(rider => rider.userId),
+  };
+}
+
 export function scopeBetween(
   viewer: RosterRider,
-  rider: RosterRider
+  rider: RosterRider,
+  now: number
 ): Scope | null {
   const follow = rider.followers[viewer.userId];
   return visibleScope({
@@ -76,9 +120,15 @@ export function scopeBetween(
     blockedEitherWay:
       follow?.status === 'blocked' ||
       viewer.followers[rider.userId]?.status === 'blocked',
+    isStranger: isStrangerTo(viewer, rider),
+    viewerStaysBehind: staysBehind(
+      viewer.phase,
+      viewer.startsAt.getTime(),
+      now
+    ),
     shareDefault: rider.shareDefault,
     riderInSos: rider.sosActive,
-    sharesGroup: rider.groupIds.some(id => viewer.groupIds.includes(id)),
+    sharesGroup: sharesGroup(viewer, rider),
     isFollower: follow?.status === 'accepted',
     grantedScope: follow?.scope ?? null,
   });

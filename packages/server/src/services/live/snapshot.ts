@@ -19,7 +19,7 @@ export async function liveSnapshot(
   const markers = await loadMarkers(context, rideId, [...roster.keys()]);
   const now = context.clock.now().getTime();
   return [...roster.values()].flatMap(rider => {
-    const scope = scopeBetween(viewer, rider);
+    const scope = scopeBetween(viewer, rider, now);
     const marker = markers.get(rider.userId);
     return (scope && marker && viewRider(rider, marker, scope, now)) ?? [];
   });

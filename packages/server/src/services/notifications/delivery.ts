@@ -10,7 +10,7 @@ import { sosLinkUrl } from '../safety/sosLinks';
 import type { PushGateway } from './pushGateway';
 import { recipientsByLanguage } from './recipients';
 import { keepWaiting } from './waiting';
-import { wordNotice } from './wording';
+import { withoutTitle, wordNotice } from './wording';
 
 export type QueuedNotice = Selectable<Tables['queuedNotices']>;
 
@@ -25,12 +25,13 @@ async function deliverToRiders(
   const { id, notice, recipientIds } = queued;
   const readers = await recipientsByLanguage(context, recipientIds, notice);
   await Promise.all(
-    readers.map(async ({ language, userIds }) => {
+    readers.map(async ({ language, hidesTitle, userIds }) => {
+      const t = translator(language);
       const payload: PushPayload = {
         id,
         kind: notice.kind,
-        riderId: 'riderId' in notice ? notice.riderId : undefined,
-        ...wordNotice(notice, translator(language)),
+        riderId: notice.riderId,
+        ...wordNotice(hidesTitle ? withoutTitle(notice, t) : notice, t),
       };
       await keepWaiting(context, userIds, payload, queued);
       await Promise.all(

@@ -12,6 +12,8 @@ const USUAL_LIFE_MS = 7 * DAY_MS;
 const SHORTER_LIFE_MS: Partial<Record<Notice['kind'], number>> = {
   rideReminder: HOUR_MS,
   crewStarting: 3 * HOUR_MS,
+  placeRequested: 3 * HOUR_MS,
+  strangerJoined: 3 * HOUR_MS,
   sos: DAY_MS,
   sosCleared: DAY_MS,
   sosOffRide: DAY_MS,
@@ -43,6 +45,6 @@ export function referencesOf(notice: Notice): {
 } {
   return {
     messageId: notice.kind === 'message' ? notice.message.id : null,
-    riderId: 'riderName' in notice ? notice.riderId : null,
+    riderId: notice.riderId ?? null,
   };
 }

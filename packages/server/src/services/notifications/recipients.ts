@@ -6,7 +6,7 @@ import {
   type Language,
   type Notice,
 } from '@softpedal/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { BaseContext } from '../../context';
 import { blockedEitherWay } from '../safety/blocks';
 
@@ -17,6 +17,14 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
   rideCancelled: 'rideChanges',
   rideInvitation: 'invitations',
   crewStarting: 'crewStarting',
+  newGroupRide: 'invitations',
+  placeGiven: null,
+  placeRequested: null,
+  removedFromRide: null,
+  rideHandedOver: null,
+  roleGiven: null,
+  seriesWaiting: null,
+  strangerJoined: null,
   followRequest: 'followRequests',
   message: 'messages',
   sos: null,
@@ -26,7 +34,15 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
 
 interface Readers {
   language: Language;
+  /** They are blocked either way with whoever gave the ride its title. */
+  hidesTitle: boolean;
   userIds: string[];
+}
+
+function rideIdOf(notice: Notice): RawBuilder<string | null> {
+  return notice.kind === 'message'
+    ? sql`(select ride_id from channels where id = ${notice.message.channelId})`
+    : sql.val('rideId' in notice ? notice.rideId : null);
 }
 
 /** Leaves out those who switched it off, muted its channel or block its rider. */
@@ -35,12 +51,14 @@ export function recipientsByLanguage(
   userIds: string[],
   notice: Notice
 ): Promise<Readers[]> {
+  const titledBy = sql`(select titled_by from rides where id = ${rideIdOf(notice)})`;
   let riders = db
     .selectFrom('users')
     .innerJoin('settings', 'settings.userId', 'users.id')
     .select(['language', sql<string[]>`array_agg(users.id)`.as('userIds')])
+    .select(blockedEitherWay(titledBy, sql.ref('users.id')).as('hidesTitle'))
     .where(eb => eb('users.id', '=', eb.fn.any(eb.val(userIds))))
-    .groupBy('language');
+    .groupBy(['language', 'hidesTitle']);
 
   const alert = SWITCHES[notice.kind];
   if (alert) {
@@ -48,7 +66,7 @@ export function recipientsByLanguage(
       sql<boolean>`coalesce((alerts ->> ${alert}::text)::boolean, ${DEFAULT_ALERTS[alert]})`
     );
   }
-  if ('riderId' in notice && notice.riderId) {
+  if (notice.riderId) {
     const isBlocked = blockedEitherWay(notice.riderId, sql.ref('users.id'));
     riders = riders.where(isBlocked, '=', false);
   }

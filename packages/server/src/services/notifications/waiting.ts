@@ -55,10 +55,11 @@ function isUnreadMessageOf(userId: string): RawBuilder<boolean> {
   )`;
 }
 
-/** Nobody can see a deleted ride, yet its riders must learn that it is off. */
+/** A rider must learn that a ride is deleted, or that they were removed from it. */
 function mayHearOfRide(userId: string): RawBuilder<boolean> {
   return sql<boolean>`(
     rides.id is null or ${rideVisibleTo(userId)}
+    or waiting.payload->>'kind' = 'removedFromRide'
     or (rides.deleted_at is not null and waiting.payload->>'kind' = 'rideCancelled')
   )`;
 }

@@ -6,18 +6,20 @@ import {
   shorten,
   type Notice,
   type PushPayload,
+  type RideNotice,
 } from '@softpedal/shared';
 import type { Translate } from '../../i18n';
+import { isSosNotice, type SosNotice } from './notices';
+import { wordRideNews } from './rideWording';
 
 const PREVIEW_CHARACTERS = 140;
 
 type MessageNotice = Extract<Notice, { kind: 'message' }>;
-type RideNotice = Extract<Notice, { rideId: string }>;
 
 /** It has an `id` where the same notice can be made twice. */
 type Wording = Omit<PushPayload, 'id' | 'kind'> & { id?: string };
 
-function nameIn({ riderName }: { riderName: string }, t: Translate): string {
+function nameIn({ riderName }: Notice, t: Translate): string {
   return riderName || t('notifications.unnamedRider');
 }
 
@@ -45,53 +47,44 @@ function wordMessage(notice: MessageNotice, t: Translate): Wording {
 }
 
 function wordRideNotice(notice: RideNotice, t: Translate): Wording {
-  const { rideId, rideTitle } = notice;
-  const about = {
+  const { kind, rideId, riderId, startsAt } = notice;
+  const wording = {
     rideId,
-    title: rideTitle,
+    title: notice.rideTitle,
+    body: wordRideNews(notice, nameIn(notice, t), t),
     link: NOTIFICATION_LINKS.ride(rideId),
   };
-
-  switch (notice.kind) {
-    case 'rideReminder':
-      return {
-        ...about,
-        id: rideReminderId(rideId, notice.startsAt),
-        expiresAt: notice.startsAt,
-        body: t('notifications.rideReminder', {
-          startsAt: new Date(notice.startsAt),
-          formatParams: {
-            startsAt: { timeStyle: 'short', timeZone: notice.timeZone },
-          },
-        }),
-      };
-    case 'rideChanged':
-    case 'rideCancelled':
-      return { ...about, body: t(`notifications.${notice.kind}`) };
-    case 'rideInvitation':
-    case 'crewStarting':
-      return {
-        ...about,
-        body: t(`notifications.${notice.kind}`, {
-          riderName: nameIn(notice, t),
-        }),
-      };
-    case 'sos':
-    case 'sosCleared':
-    case 'sosOffRide':
-      return {
-        rideId,
-        title: t(`notifications.${notice.kind}.title`, {
-          riderName: nameIn(notice, t),
-        }),
-        body: t(`notifications.${notice.kind}.body`, { rideTitle }),
-        link: NOTIFICATION_LINKS.liveRide(rideId),
-      };
+  if (kind === 'rideReminder') {
+    const id = rideReminderId(rideId, startsAt);
+    return { ...wording, id, expiresAt: startsAt };
   }
+  // However often a stranger leaves and joins again, it is shown once.
+  if (kind === 'strangerJoined') {
+    return { ...wording, id: `stranger:${rideId}:${riderId}` };
+  }
+  return wording;
+}
+
+function wordSos(notice: SosNotice, t: Translate): Wording {
+  const { kind, rideId, rideTitle } = notice;
+  return {
+    rideId,
+    title: t(`notifications.${kind}.title`, { riderName: nameIn(notice, t) }),
+    body: t(`notifications.${kind}.body`, { rideTitle }),
+    link: NOTIFICATION_LINKS.liveRide(rideId),
+  };
+}
+
+/** The same notice, with a plain name in place of its ride's title. */
+export function withoutTitle(notice: Notice, t: Translate): Notice {
+  const name = t('names.ride');
+  if (notice.kind === 'message') return { ...notice, channelTitle: name };
+  return 'rideTitle' in notice ? { ...notice, rideTitle: name } : notice;
 }
 
 export function wordNotice(notice: Notice, t: Translate): Wording {
   if (notice.kind === 'message') return wordMessage(notice, t);
+  if (isSosNotice(notice)) return wordSos(notice, t);
   if (notice.kind !== 'followRequest') return wordRideNotice(notice, t);
   return {
     title: nameIn(notice, t),

@@ -1,11 +1,17 @@
 // What a rider has used of their tier, and whether more fits.
 
 import { TIER_LIMITS, type Tier } from '@softpedal/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
 
 export type Allowance = keyof typeof TIER_LIMITS.free;
+
+/** A condition for a query that has the `rides` table. */
+function countsFor(userId: string): RawBuilder<boolean> {
+  return sql`organizer_id = ${userId} and state <> 'cancelled'
+    and saved and not inherited`;
+}
 
 export async function usageOf(
   { db }: Context,
@@ -16,10 +22,8 @@ export async function usageOf(
   const queries = {
     rides: db
       .selectFrom('rides')
-      .select(count)
-      .where('organizerId', '=', userId)
-      .where('state', '!=', 'cancelled')
-      .where('saved', '=', true),
+      .select(db.fn.count<number>('eventId').distinct().as('used'))
+      .where(countsFor(userId)),
     routes: db
       .selectFrom('routes')
       .select(count)
@@ -60,6 +64,21 @@ export async function fitsAllowance(
   const { tier } = await lockAccount(context, userId);
   const used = await usageOf(context, userId, allowance);
   return used + amount <= TIER_LIMITS[tier][allowance];
+}
+
+/** Pace groups count as one ride, so one more in a counted event always fits. */
+export async function fitsRide(
+  context: Context,
+  userId: string,
+  eventId: string
+): Promise<boolean> {
+  const counted = await context.db
+    .selectFrom('rides')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .where(countsFor(userId))
+    .executeTakeFirst();
+  return counted !== undefined || fitsAllowance(context, userId, 'rides');
 }
 
 /** The 402 that opens the Paywall. */

@@ -1,14 +1,19 @@
 // Looks up the riders on a ride.
 
-import type { Rider, Rsvp } from '@softpedal/shared';
+import { INTERESTED_RSVPS, type Rider, type Rsvp } from '@softpedal/shared';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
-import { photoUrl } from '../accounts/riders';
+import { photoUrlFor } from '../accounts/riders';
 import { blockedEitherWay } from '../safety/blocks';
+import type { RideRow } from './access';
 
 export type AttendeeRow = Selectable<Tables['attendees']>;
-export type NamedAttendee = AttendeeRow & Omit<Rider, 'id'> & { rsvp: Rsvp };
+
+export interface NamedAttendee extends AttendeeRow, Omit<Rider, 'id'> {
+  /** Either way, with the viewer. */
+  isBlocked: boolean;
+}
 
 export function findAttendee(
   { db }: Pick<Context, 'db'>,
@@ -41,7 +46,35 @@ export async function attendeeIds(
   return (await query.execute()).map(row => row.userId);
 }
 
-export function attendeesSeenBy(
+function withOrganizer({ organizerId }: RideRow, userIds: string[]): string[] {
+  return organizerId ? [...new Set([organizerId, ...userIds])] : userIds;
+}
+
+/** Those who hear of a change to the plan. */
+export async function interestedIds(
+  context: Context,
+  ride: RideRow
+): Promise<string[]> {
+  const riderIds = await attendeeIds(context, ride.id, INTERESTED_RSVPS);
+  return withOrganizer(ride, riderIds);
+}
+
+export async function leaderAndOrganizerIds(
+  { db }: Context,
+  ride: RideRow
+): Promise<string[]> {
+  const leaders = await db
+    .selectFrom('attendees')
+    .select('userId')
+    .where('rideId', '=', ride.id)
+    .where('role', '=', 'leader')
+    .execute();
+  const leaderIds = leaders.map(leader => leader.userId);
+  return withOrganizer(ride, leaderIds);
+}
+
+/** By name, with the waiting list last. The caller picks whom to show. */
+export function namedAttendees(
   { db }: Context,
   viewerId: string,
   rideId: string
@@ -50,12 +83,14 @@ export function attendeesSeenBy(
     .selectFrom('attendees')
     .innerJoin('users', 'users.id', 'attendees.userId')
     .selectAll('attendees')
-    .select(['users.displayName', photoUrl.as('photoUrl')])
+    .select([
+      'users.displayName',
+      photoUrlFor(viewerId).as('photoUrl'),
+      blockedEitherWay(viewerId, sql.ref('users.id')).as('isBlocked'),
+    ])
     .where('rideId', '=', rideId)
-    .where('rsvp', '!=', 'removed')
-    .where(blockedEitherWay(viewerId, sql.ref('users.id')), '=', false)
+    .orderBy('waitingOrder', order => order.nullsFirst())
     .orderBy('users.displayName')
     .orderBy('users.id')
-    .$narrowType<{ rsvp: Rsvp }>()
     .execute();
 }

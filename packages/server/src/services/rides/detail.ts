@@ -1,41 +1,67 @@
 // One ride with its attendees, as one rider may see it.
 
-import { liveStateOf, type Attendee, type Ride } from '@softpedal/shared';
+import {
+  liveStateOf,
+  managesRide,
+  UNDERWAY_STATES,
+  type Attendee,
+  type Ride,
+  type RideSummary,
+} from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
+import { findStrangers } from '../live/roster';
 import { liveSnapshot } from '../live/snapshot';
-import { attendeesSeenBy } from './attendees';
-import { regroupPointsFor } from './regroupPoints';
+import { mayPlanOnRoute } from '../routes/access';
+import { namedAttendees } from './attendees';
+import { regroupPointsFor } from './riding/regroupPoints';
 import { loadSummaries } from './summaries';
+
+/** A stop is news of a position, so it passes the same gate. */
+async function stoppedRiderIds(
+  context: Context,
+  viewerId: string,
+  rideId: string
+): Promise<string[]> {
+  const live = await liveSnapshot(context, viewerId, rideId);
+  return live
+    .filter(({ status }) => status === 'stopped')
+    .map(({ userId }) => userId);
+}
 
 async function listAttendees(
   context: Context,
   viewerId: string,
-  rideId: string,
-  viewerIsGoing: boolean
+  ride: RideSummary
 ): Promise<Attendee[]> {
-  const rows = await attendeesSeenBy(context, viewerId, rideId);
-  // A stop is news of a position, so it passes the same gate.
-  const live =
+  if (ride.trackOnly) return [];
+  const rows = await namedAttendees(context, viewerId, ride.id);
+  const viewerIsGoing = ride.myRsvp === 'going';
+  const viewerManages = managesRide(ride, viewerId);
+  const seesEveryAnswer =
+    viewerManages ||
+    ride.myGroupRole !== null ||
+    rows.some(row => row.userId === viewerId && row.wasInvited);
+  const stoppedIds =
     viewerIsGoing && rows.some(row => row.stopped)
-      ? await liveSnapshot(context, viewerId, rideId)
+      ? await stoppedRiderIds(context, viewerId, ride.id)
       : [];
-  const stoppedIds = new Set(
-    live
-      .filter(({ status }) => status === 'stopped')
-      .map(({ userId }) => userId)
-  );
 
-  return rows.map(({ userId, displayName, photoUrl, rsvp, ...row }) => {
+  return rows.flatMap(({ userId, rsvp, isBlocked, ...row }) => {
+    const isSelf = userId === viewerId;
+    const isShown = isSelf || rsvp === 'going' || seesEveryAnswer;
+    // A leader still sees a blocked rider's name, so as to remove them.
+    if (!rsvp || !isShown || (isBlocked && !viewerManages)) return [];
     const showsLive =
-      userId === viewerId || (viewerIsGoing && rsvp === 'going');
-    const stopped = stoppedIds.has(userId);
+      isSelf || (viewerIsGoing && rsvp === 'going' && !isBlocked);
+    const stopped = stoppedIds.includes(userId);
     return {
-      rideId,
+      rideId: ride.id,
       userId,
-      displayName,
-      photoUrl,
+      displayName: row.displayName,
+      photoUrl: row.photoUrl,
       rsvp,
+      role: row.role,
       phase: showsLive ? row.phase : 'waiting',
       liveState: showsLive ? liveStateOf({ ...row, stopped }) : 'idle',
     };
@@ -47,18 +73,21 @@ export async function findRide(
   userId: string,
   rideId: string
 ): Promise<Ride | null> {
-  const [summary] = await loadSummaries(
-    context.db.selectFrom('rides').where('id', '=', rideId),
-    userId
-  );
-  if (!summary) return null;
-  const isGoing = summary.myRsvp === 'going';
+  const [ride] = await loadSummaries(context, userId, [rideId]);
+  if (!ride) return null;
+  const isGoing = ride.myRsvp === 'going';
+  const strangers =
+    isGoing && UNDERWAY_STATES.includes(ride.state)
+      ? await findStrangers(context, rideId, userId)
+      : { strangerIds: [], strangerToIds: [] };
   return {
-    ...summary,
-    attendees: await listAttendees(context, userId, rideId, isGoing),
+    ...ride,
+    ...strangers,
+    attendees: await listAttendees(context, userId, ride),
     regroupPoints: isGoing
       ? await regroupPointsFor(context, userId, rideId)
       : [],
+    mayReuseRoute: await mayPlanOnRoute(context, userId, ride.routeId),
   };
 }
 

@@ -1,10 +1,13 @@
-// The lists of rides: mine, invited, public nearby and a group's, by date.
+// The lists of rides, by date. An event is listed once, as the pace group that
+// the rider has most to do with.
 
 import {
   HOUR_MS,
   LIMITS,
   METRES_PER_DEGREE,
   NEARBY_RIDES_M,
+  OVER_STATES,
+  RIDE_OVERDUE_MS,
   UNDERWAY_STATES,
   type LatLng,
   type Page,
@@ -15,16 +18,19 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { fromNow } from '../../helpers/clock';
+import { fromNow, type Clock } from '../../helpers/clock';
 import { ApiError, invalidField } from '../../helpers/errors';
-import { loadSummaries, type RideQuery } from './summaries';
+import { rideVisibleTo } from './access';
+import { loadSummaries } from './summaries';
+
+type Condition = RawBuilder<boolean>;
+type RideIds = RawBuilder<string>;
 
 const NEARBY_DEGREES = NEARBY_RIDES_M / METRES_PER_DEGREE;
-/** A ride that nobody has started stays listed this long, for latecomers. */
-const GRACE_MS = 6 * HOUR_MS;
+const CLOSEST_FIRST: Rsvp[] = ['going', 'waitlisted', 'invited', 'declined'];
 
-function meetsNear({ lat, lng }: LatLng): RawBuilder<boolean> {
-  return sql<boolean>`
+function meetsNear({ lat, lng }: LatLng): Condition {
+  return sql`
     meet_lat between ${lat - NEARBY_DEGREES} and ${lat + NEARBY_DEGREES}
     and cosd(meet_lat - ${lat})
       - cosd(meet_lat) * cosd(${lat}) * (1 - cosd(meet_lng - ${lng}))
@@ -32,46 +38,99 @@ function meetsNear({ lat, lng }: LatLng): RawBuilder<boolean> {
 }
 
 // Ids go in as an array, so that rides are read by key and the table is not scanned.
-function hasRsvp(userId: string, rsvp: Rsvp): RawBuilder<boolean> {
-  return sql<boolean>`rides.id = any(array(
-    select ride_id from attendees where user_id = ${userId} and rsvp = ${rsvp}
-  ))`;
+function isAmong(...lists: RideIds[]): Condition {
+  return sql`rides.id = any(array(${sql.join(lists, sql` union `)}))`;
 }
 
-function isAttendeeOrMember(userId: string): RawBuilder<boolean> {
-  return sql<boolean>`rides.id = any(array(
-    select ride_id from attendees where user_id = ${userId}
-    union select id from rides join memberships using (group_id)
-      where user_id = ${userId} and state not in ('finished', 'cancelled')
-    except select ride_id from attendees
-      where user_id = ${userId} and rsvp = 'declined'
-  ))`;
+function answered(userId: string, ...answers: Rsvp[]): RideIds {
+  return sql`select ride_id from attendees
+    where user_id = ${userId} and rsvp = any(${answers})`;
 }
 
-function ridesInScope(
-  { db }: Context,
+/** Declined ones too, so that the rider can change their mind. */
+function invitations(userId: string): RideIds {
+  return sql`select ride_id from attendees
+    where user_id = ${userId} and (rsvp = 'invited'
+      or (rsvp = 'declined' and (was_invited or invited_by is not null)))`;
+}
+
+function unansweredInGroups(userId: string): RideIds {
+  return sql`select id from rides join memberships using (group_id)
+    where user_id = ${userId} and state <> all(${OVER_STATES}) and not solo
+      and not exists (
+        select from rides sibling join attendees on ride_id = sibling.id
+        where sibling.event_id = rides.event_id
+          and attendees.user_id = ${userId} and rsvp is not null
+      )`;
+}
+
+/** A ride that nobody has started stays upcoming a while, for latecomers. */
+function isUpcoming(clock: Clock): Condition {
+  return sql`(
+    state = any(${UNDERWAY_STATES})
+    or (state <> 'finished' and starts_at > ${fromNow(clock, -RIDE_OVERDUE_MS)})
+  )`;
+}
+
+/** A recording is under Past whatever has become of its ride. */
+function isMine(
+  clock: Clock,
   userId: string,
-  { scope, lat, lng, groupId }: RideListQuery
-): RideQuery {
-  const rides = db.selectFrom('rides');
-  if (scope === 'mine') return rides.where(hasRsvp(userId, 'going'));
-  if (scope === 'forMe') {
-    return rides.where('solo', '=', false).where(isAttendeeOrMember(userId));
-  }
+  when: RideListQuery['when']
+): Condition {
+  const joined = answered(userId, 'going', 'waitlisted');
+  const organized: RideIds = sql`select id from rides where organizer_id = ${userId}`;
+  const ridden: RideIds = sql`select ride_id from tracks where user_id = ${userId}`;
+  const isAhead: Condition = sql`(
+    ${isUpcoming(clock)} and ${isAmong(joined, organized)}
+    and not (state = 'cancelled' and rides.id in (${ridden}))
+  )`;
+  return when === 'upcoming'
+    ? isAhead
+    : sql`${isAmong(joined, organized, ridden)} and not ${isAhead}`;
+}
 
-  const onOffer = rides.where('state', '!=', 'cancelled');
-  if (scope === 'invited') return onOffer.where(hasRsvp(userId, 'invited'));
-  if (scope === 'group') {
-    if (!groupId) throw invalidField('groupId', 'required');
-    return onOffer.where('groupId', '=', groupId);
-  }
+function isNearby(clock: Clock, { lat, lng, when }: RideListQuery): Condition {
   if (lat === undefined || lng === undefined) {
     throw new ApiError('invalid_input', 'lat and lng: required');
   }
-  return onOffer
-    .where('visibility', '=', 'public')
-    .where('solo', '=', false)
-    .where(meetsNear({ lat, lng }));
+  // Lets the index skip the years of rides that are long over.
+  const earliest =
+    when === 'upcoming'
+      ? fromNow(clock, -LIMITS.trackHours * HOUR_MS)
+      : new Date(0);
+  return sql`visibility = 'public' and not solo and starts_at > ${earliest}
+    and ${meetsNear({ lat, lng })}`;
+}
+
+function isListed(
+  clock: Clock,
+  userId: string,
+  query: RideListQuery
+): Condition {
+  const { scope, when, groupId } = query;
+  const isShown = sql`${isUpcoming(clock)} = ${when === 'upcoming'}
+    and ${rideVisibleTo(userId)}`;
+  const isOnOffer = sql`${isShown} and state <> 'cancelled'`;
+
+  switch (scope) {
+    case 'mine':
+      return isMine(clock, userId, when);
+    case 'invited':
+      return sql`${isOnOffer} and ${isAmong(invitations(userId))}`;
+    case 'unanswered':
+      return sql`${isOnOffer} and ${isAmong(unansweredInGroups(userId))}`;
+    case 'forMe':
+      return sql`${isShown} and not solo and ${isAmong(
+        answered(userId, 'going', 'waitlisted', 'invited'),
+        unansweredInGroups(userId)
+      )}`;
+    case 'group':
+      if (!groupId) throw invalidField('groupId', 'required');
+      return sql`${isOnOffer} and group_id = ${groupId}`;
+    case 'nearby':
+      return sql`${isOnOffer} and ${isNearby(clock, query)}`;
+  }
 }
 
 export async function listRides(
@@ -79,31 +138,33 @@ export async function listRides(
   userId: string,
   query: RideListQuery
 ): Promise<Page<RideSummary>> {
-  const wantsUpcoming = query.when === 'upcoming';
-  const isUpcoming = sql<boolean>`(
-    state = any(${UNDERWAY_STATES})
-    or (state <> 'finished' and starts_at > ${fromNow(context.clock, -GRACE_MS)})
-  )`;
-  const order = wantsUpcoming ? 'asc' : 'desc';
-  let rides = ridesInScope(context, userId, query)
-    .where(wantsUpcoming ? isUpcoming : sql<boolean>`not ${isUpcoming}`)
-    .orderBy('startsAt', order)
-    .orderBy('id', order)
-    .limit(PAGE_LIMIT);
-
-  if (wantsUpcoming && query.scope === 'nearby') {
-    // Lets the index skip the years of rides that are long over.
-    const earliest = fromNow(context.clock, -LIMITS.trackHours * HOUR_MS);
-    rides = rides.where('startsAt', '>', earliest);
-  }
+  const [order, comesAfter] =
+    query.when === 'upcoming' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
   const after = readCursor(query.cursor, dateAndId);
-  if (after) {
-    rides = rides.where(
-      sql`(starts_at, id)`,
-      wantsUpcoming ? '>' : '<',
-      sql`(${sql.join(after)})`
-    );
-  }
-  const summaries = await loadSummaries(rides, userId);
-  return toPage(summaries, ride => [ride.startsAt, ride.id]);
+  const isOnPage = after
+    ? sql`(listed_at, id) ${comesAfter} (${sql.join(after)})`
+    : sql`true`;
+  // There each recording is an item of its own, dated when it was ridden.
+  const isHistory = query.scope === 'mine' && query.when === 'past';
+
+  const { rows } = await sql<{ id: string; listedAt: Date }>`
+    select id, listed_at from (
+      select distinct on (item) coalesce(tracks.ride_id, event_id) as item,
+        rides.id, coalesce(tracks.started_at, starts_at) as listed_at
+      from rides
+      left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
+      left join tracks
+        on ${isHistory} and tracks.ride_id = rides.id and tracks.user_id = ${userId}
+      where ${isListed(context.clock, userId, query)}
+      order by item, array_position(${CLOSEST_FIRST}::text[], mine.rsvp),
+        state = 'cancelled', starts_at, rides.id
+    ) items
+    where ${isOnPage}
+    order by listed_at ${order}, id ${order}
+    limit ${PAGE_LIMIT}
+  `.execute(context.db);
+
+  const { items, nextCursor } = toPage(rows, row => [row.listedAt, row.id]);
+  const rideIds = items.map(row => row.id);
+  return { items: await loadSummaries(context, userId, rideIds), nextCursor };
 }

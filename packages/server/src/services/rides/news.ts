@@ -1,51 +1,112 @@
-// Tells a ride's people, and the live map, what has just been committed.
+// Tells riders about a ride. Notices are queued in the transaction that causes
+// them, and open apps and live maps are told once it has committed.
 
+import {
+  UNDERWAY_STATES,
+  type RideNews,
+  type RideNotice,
+} from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { announceChange } from '../announce';
+import { channelMembers } from '../chat/access';
 import { notify } from '../notifications/notify';
+import { blockedEitherWay } from '../safety/blocks';
 import type { RideRow } from './access';
-import { attendeeIds } from './attendees';
 
-/** `formerIds` are riders who have just lost the ride. */
-export async function announceRide(
-  context: Context,
-  rideId: string,
-  formerIds: string[] = []
-): Promise<void> {
-  await context.bus.publish({ kind: 'rideChanged', rideId });
-  const userIds = await attendeeIds(context, rideId, ['going', 'invited']);
-  await announceChange(context, [...userIds, ...formerIds], 'rides');
+function noticeOf(ride: RideRow, news: RideNews): RideNotice {
+  return {
+    ...news,
+    rideId: ride.id,
+    rideTitle: ride.title,
+    startsAt: ride.startsAt.toISOString(),
+    timeZone: ride.timeZone,
+  };
 }
 
-export async function notifyOfPlan(
-  context: Context,
+/** Names nobody. Those blocked either way with `causedBy` are left out. */
+export async function notifyOfRide(
+  transaction: Context,
   ride: RideRow,
   userIds: string[],
-  kind: 'rideChanged' | 'rideCancelled'
+  news: RideNews,
+  causedBy: string | null = null
 ): Promise<void> {
-  await notify(
-    context,
-    userIds.filter(userId => userId !== ride.organizerId),
-    { kind, rideId: ride.id, rideTitle: ride.title }
-  );
+  if (userIds.length === 0) return;
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${userIds}::uuid[]) id
+    where id is distinct from ${causedBy}
+      and not ${blockedEitherWay(sql.val(causedBy), sql.ref('id'))}
+  `.execute(transaction.db);
+  const readerIds = rows.map(row => row.id);
+  await notify(transaction, readerIds, noticeOf(ride, news));
 }
 
+/** Names the rider who caused it. */
 export async function notifyFromRider(
-  context: Context,
+  transaction: Context,
   ride: RideRow,
-  riderId: string,
   userIds: string[],
-  kind: 'rideInvitation' | 'crewStarting'
+  news: RideNews,
+  riderId: string
 ): Promise<void> {
-  const rider = await context.db
+  const readerIds = userIds.filter(userId => userId !== riderId);
+  if (readerIds.length === 0) return;
+  const rider = await transaction.db
     .selectFrom('users')
-    .select('displayName as riderName')
+    .select(['id as riderId', 'displayName as riderName'])
     .where('id', '=', riderId)
-    .executeTakeFirst();
-  if (!rider) return;
-  await notify(
-    context,
-    userIds.filter(userId => userId !== riderId),
-    { kind, rideId: ride.id, rideTitle: ride.title, riderId, ...rider }
+    .executeTakeFirstOrThrow();
+  await notify(transaction, readerIds, { ...noticeOf(ride, news), ...rider });
+}
+
+/** To everyone on these rides' events, and to `otherIds`. */
+export async function announceRides(
+  context: Context,
+  rideIds: string[],
+  otherIds: string[] = []
+): Promise<void> {
+  if (rideIds.length === 0) return;
+  const { rows } = await sql<{
+    id: string;
+    isUnderway: boolean;
+    userIds: string[];
+  }>`
+    select id, state = any(${UNDERWAY_STATES}) as is_underway, array(
+      select user_id from attendees where ride_id = rides.id and rsvp is not null
+      union select organizer_id where organizer_id is not null
+    ) as user_ids
+    from rides
+    where event_id in (select event_id from rides where id = any(${rideIds}))
+  `.execute(context.db);
+
+  const underwayIds = rows.filter(row => row.isUnderway).map(row => row.id);
+  await Promise.all(
+    [...new Set([...rideIds, ...underwayIds])].map(rideId =>
+      context.bus.publish({ kind: 'rideChanged', rideId })
+    )
   );
+  const userIds = new Set([...rows.flatMap(row => row.userIds), ...otherIds]);
+  await announceChange(context, [...userIds], 'rides');
+}
+
+/** Also to those who see the rides in their group, or on a card in a chat. */
+export async function announcePlans(
+  context: Context,
+  rideIds: string[],
+  otherIds: string[] = []
+): Promise<void> {
+  const { rows } = await sql<{ userId: string }>`
+    select user_id from memberships where group_id in (
+      select group_id from rides
+      where id = any(${rideIds}) and visibility <> 'private'
+    )
+    union
+    select member.user_id from channels cross join lateral ${channelMembers} member
+    where channels.id in (
+      select channel_id from messages where messages.ride_id = any(${rideIds})
+    )
+  `.execute(context.db);
+  const onlookerIds = rows.map(row => row.userId);
+  await announceRides(context, rideIds, [...onlookerIds, ...otherIds]);
 }

@@ -1,44 +1,78 @@
 // Keeps a ride's state in step with its riders.
 
-import { rideStateOf, type RideState } from '@softpedal/shared';
+import { RIDE_OVERDUE_MS, rideStateOf } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { lockRide, type RideRow } from './access';
+import { inTransaction } from '../../db/database';
+import { fromNow } from '../../helpers/clock';
+import type { RideRow } from './access';
+import type { AttendeeRow } from './attendees';
+import { lockRide } from './locks';
+import { announcePlans } from './news';
 
-/** Call with the ride locked, after a rider's phase or answer has changed. */
+/** Their Start and Finish speak for the whole ride. */
+export function leads(
+  ride: RideRow,
+  rider: Pick<AttendeeRow, 'userId' | 'role'>
+): boolean {
+  return rider.role === 'leader' || rider.userId === ride.organizerId;
+}
+
+/**
+ * Call with the ride locked, after a rider's phase, role or answer has changed.
+ * Gives the ride as it now stands.
+ */
 export async function updateRideState(
-  { db }: Context,
-  ride: RideRow
-): Promise<RideState> {
-  if (ride.state === 'cancelled') return ride.state;
+  { db, clock }: Context,
+  rideId: string
+): Promise<RideRow> {
+  const ride = await db
+    .selectFrom('rides')
+    .selectAll()
+    .where('id', '=', rideId)
+    .executeTakeFirstOrThrow();
+  if (ride.state === 'cancelled') return ride;
   const going = await db
     .selectFrom('attendees')
-    .select(['userId', 'phase', 'phaseAt'])
-    .where('rideId', '=', ride.id)
+    .select(['userId', 'role', 'phase', 'phaseAt'])
+    .where('rideId', '=', rideId)
     .where('rsvp', '=', 'going')
-    .where('phase', '!=', 'waiting')
     .execute();
   const state = rideStateOf(
-    going.map(row => ({
-      ...row,
-      isOrganizer: row.userId === ride.organizerId,
-    })),
-    ride.startsAt
+    going.map(rider => ({ ...rider, leads: leads(ride, rider) })),
+    ride.startsAt.getTime(),
+    clock.now().getTime()
   );
   // A ride that took place stays finished when those who rode it leave.
   const staysFinished = ride.state === 'finished' && state === 'planned';
-  if (state === ride.state || staysFinished) return ride.state;
+  if (state === ride.state || staysFinished) return ride;
   await db
     .updateTable('rides')
     .set({ state })
-    .where('id', '=', ride.id)
+    .where('id', '=', rideId)
     .execute();
-  return state;
+  return { ...ride, state };
 }
 
-/** For a transaction that has changed a ride's attendees by other means. */
-export async function lockAndUpdateRideState(
-  context: Context,
-  rideId: string
-): Promise<void> {
-  await updateRideState(context, await lockRide(context, rideId));
+/** Finishes the rides that someone rode and the rest never came to. */
+export async function finishOverdueRides(context: Context): Promise<void> {
+  const overdue = await context.db
+    .selectFrom('rides')
+    .select('id')
+    .where('state', '=', 'planned')
+    .where('startsAt', '<=', fromNow(context.clock, -RIDE_OVERDUE_MS))
+    .where(
+      sql<boolean>`exists (
+        select from attendees
+        where ride_id = rides.id and rsvp = 'going' and phase <> 'waiting'
+      )`
+    )
+    .execute();
+  for (const { id } of overdue) {
+    await inTransaction(context, async transaction => {
+      await lockRide(transaction, id);
+      await updateRideState(transaction, id);
+    });
+    await announcePlans(context, [id]);
+  }
 }

@@ -3,87 +3,144 @@
 import {
   averageKmh,
   estimateSeconds,
+  managesRide,
+  type PaceGroup,
   type RideSummary,
-  type RouteOutline,
-  type Rsvp,
 } from '@softpedal/shared';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Tables } from '../../db/tables';
-import { rideVisibleTo, seesMeetingPoint, type RideRow } from './access';
+import type { Context } from '../../context';
+import { translator } from '../../i18n';
+import { seesMeetingPoint } from './access';
+import { loadSummaryRows, type SummaryRow } from './summaryRows';
 
-export type RideQuery = SelectQueryBuilder<Tables, 'rides', object>;
-
-interface SummaryRow extends RideRow {
-  groupName: string | null;
-  route: Omit<RouteOutline, 'estSeconds'> | null;
-  goingCount: number;
-  myRsvp: Rsvp | null;
-  myDistanceM: number | null;
-}
-
-function toSummary(row: SummaryRow, userId: string): RideSummary {
+function toPaceGroup(row: SummaryRow): PaceGroup {
   const { route, paceBand } = row;
-  const showsMeeting = seesMeetingPoint(row, userId);
   return {
     id: row.id,
-    organizerId: row.organizerId,
-    groupId: row.groupId,
-    groupName: row.groupName,
+    startsAt: row.startsAt.toISOString(),
+    state: row.state,
     routeId: row.routeId,
     route: route && {
       ...route,
       estSeconds: estimateSeconds(route, averageKmh(paceBand)),
     },
-    title: row.title,
-    startsAt: row.startsAt.toISOString(),
+    paceBand: paceBand?.name ?? null,
+    pace: paceBand && { minKmh: paceBand.minKmh, maxKmh: paceBand.maxKmh },
+    leaders: row.leaders,
+    needsLeader: row.facts.needsLeader,
+    maxRiders: row.maxRiders,
+    goingCount: row.goingCount,
+    waitingCount: row.waitingCount,
+    myRsvp: row.facts.myRsvp,
+  };
+}
+
+function paceGroupsOf(eventId: string, rows: SummaryRow[]): PaceGroup[] {
+  const groups = rows
+    .filter(row => row.eventId === eventId && row.isVisible)
+    .map(toPaceGroup)
+    .sort(
+      (a, b) =>
+        (b.pace?.minKmh ?? 0) - (a.pace?.minKmh ?? 0) ||
+        a.id.localeCompare(b.id)
+    );
+  return groups.length > 1 ? groups : [];
+}
+
+function titleOf({ title, hidesTitle, language }: SummaryRow): string {
+  return hidesTitle ? translator(language)('names.ride') : title;
+}
+
+function toSummary(
+  row: SummaryRow,
+  paceGroups: PaceGroup[],
+  userId: string
+): RideSummary {
+  const { facts, everyWeeks } = row;
+  const showsMeeting = seesMeetingPoint(row, userId);
+  return {
+    ...toPaceGroup(row),
+    ...facts,
+    leaderStarted:
+      facts.leaderStarted && managesRide({ ...row, ...facts }, userId),
+    organizerId: row.organizerId,
+    groupId: row.groupName === null ? null : row.groupId,
+    groupName: row.groupName,
+    title: titleOf(row),
+    notes: row.notes,
     timeZone: row.timeZone,
     meetLat: showsMeeting ? row.meetLat : null,
     meetLng: showsMeeting ? row.meetLng : null,
     meetLabel: showsMeeting ? row.meetLabel : '',
     visibility: row.visibility,
-    paceBand: paceBand?.name ?? null,
-    pace: paceBand && { minKmh: paceBand.minKmh, maxKmh: paceBand.maxKmh },
-    state: row.state,
+    reason: row.reason,
     solo: row.solo,
     saved: row.saved,
-    goingCount: row.goingCount,
-    myRsvp: row.myRsvp,
+    eventId: row.eventId,
+    paceGroups,
+    seriesId: row.seriesId,
+    repeat: everyWeeks && { everyWeeks },
+    myWaitingPosition: row.myWaitingPosition,
+    askedAgain: row.askedAgain,
     myDistanceM: row.myDistanceM,
+    trackOnly: false,
   };
 }
 
-/** Those of the query's rides that the rider may see. */
+/** For a rider who has lost the ride and still has their track of it. */
+function toTrackOnly(row: SummaryRow, startedAt: Date): RideSummary {
+  return {
+    id: row.id,
+    eventId: row.eventId,
+    title: titleOf(row),
+    startsAt: startedAt.toISOString(),
+    timeZone: row.timeZone,
+    myDistanceM: row.myDistanceM,
+    trackOnly: true,
+    state: 'finished',
+    visibility: 'private',
+    solo: false,
+    saved: true,
+    organizerId: null,
+    groupId: null,
+    groupName: null,
+    notes: '',
+    reason: '',
+    meetLat: null,
+    meetLng: null,
+    meetLabel: '',
+    routeId: null,
+    route: null,
+    paceBand: null,
+    pace: null,
+    paceGroups: [],
+    seriesId: null,
+    repeat: null,
+    leaders: [],
+    needsLeader: false,
+    leaderStarted: false,
+    maxRiders: null,
+    goingCount: 0,
+    waitingCount: 0,
+    myRsvp: null,
+    myRole: null,
+    myGroupRole: null,
+    myWaitingPosition: null,
+    askedAgain: false,
+  };
+}
+
+/** In the order asked for, without the rides that are nothing to the rider. */
 export async function loadSummaries(
-  rides: RideQuery,
-  userId: string
+  context: Context,
+  userId: string,
+  rideIds: string[]
 ): Promise<RideSummary[]> {
-  const rows = await rides
-    .selectAll('rides')
-    .select([
-      sql<string | null>`(
-        select name from groups where id = rides.group_id
-      )`.as('groupName'),
-      sql<SummaryRow['route']>`(
-        select json_build_object(
-          'id', id, 'name', name, 'thumbnail', thumbnail,
-          'distanceM', distance_m, 'gainM', gain_m
-        )
-        from routes where id = rides.route_id
-      )`.as('route'),
-      sql<number>`(
-        select count(*) from attendees
-        where ride_id = rides.id and rsvp = 'going'
-      )`.as('goingCount'),
-      sql<Rsvp | null>`(
-        select rsvp from attendees
-        where ride_id = rides.id and user_id = ${userId}
-      )`.as('myRsvp'),
-      sql<number | null>`(
-        select distance_m from tracks
-        where ride_id = rides.id and user_id = ${userId}
-      )`.as('myDistanceM'),
-    ])
-    .where(rideVisibleTo(userId))
-    .execute();
-  return rows.map(row => toSummary(row, userId));
+  const rows = await loadSummaryRows(context, userId, rideIds);
+  return rideIds.flatMap(rideId => {
+    const row = rows.find(({ id }) => id === rideId);
+    if (row?.isVisible) {
+      return toSummary(row, paceGroupsOf(row.eventId, rows), userId);
+    }
+    return row?.myStartedAt ? toTrackOnly(row, row.myStartedAt) : [];
+  });
 }

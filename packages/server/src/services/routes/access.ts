@@ -1,6 +1,7 @@
-// Who may see a route. Both conditions are for a query that has `routes`.
+// Who may see or use a route. The conditions are for a query that has `routes`.
 
 import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../context';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
 
@@ -22,4 +23,25 @@ export function routeVisibleTo(userId: string): RawBuilder<boolean> {
       where rides.route_id = routes.id and ${rideVisibleTo(userId)}
     )
   )`;
+}
+
+/** A ride shows its route to all who see it, so seeing one is not enough. */
+export async function mayPlanOnRoute(
+  { db }: Context,
+  userId: string,
+  routeId: string | null
+): Promise<boolean> {
+  if (!routeId) return false;
+  const route = await db
+    .selectFrom('routes')
+    .select('id')
+    .where('id', '=', routeId)
+    .where(
+      sql<boolean>`(
+        routes.owner_id = ${userId}
+        or (routes.deleted_at is null and ${routeIsPublicTo(userId)})
+      )`
+    )
+    .executeTakeFirst();
+  return route !== undefined;
 }

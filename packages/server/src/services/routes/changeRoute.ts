@@ -7,13 +7,13 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
+import type { RideRow } from '../rides/access';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
 import {
   announceToRiders,
   moveRidesToRouteCopy,
   notifyOfNewLine,
-  type RideOnRoute,
 } from './ridesOnRoute';
 
 async function getOwnRoute(
@@ -30,7 +30,7 @@ async function getOwnRoute(
 async function lockRoute(
   { db }: Context,
   routeId: string
-): Promise<Pick<Route, 'polyline' | 'visibility'> & { rides: RideOnRoute[] }> {
+): Promise<Pick<Route, 'polyline' | 'visibility'> & { rides: RideRow[] }> {
   const route = await db
     .selectFrom('routes')
     .select(['polyline', 'visibility'])
@@ -40,7 +40,7 @@ async function lockRoute(
     .executeTakeFirstOrThrow(() => notFound('route'));
   const rides = await db
     .selectFrom('rides')
-    .select(['id', 'title', 'organizerId', 'state'])
+    .selectAll()
     .where('routeId', '=', routeId)
     .execute();
   return { ...route, rides };
@@ -65,7 +65,7 @@ export async function updateRoute(
     const { rides, ...route } = await lockRoute(transaction, routeId);
     const { name, visibility = route.visibility } = changes;
     const lineChanges = line !== null && line.polyline !== route.polyline;
-    const keepsOld = ({ organizerId, state }: RideOnRoute): boolean =>
+    const keepsOld = ({ organizerId, state }: RideRow): boolean =>
       organizerId === userId
         ? lineChanges && state !== 'planned'
         : lineChanges || visibility === 'private';

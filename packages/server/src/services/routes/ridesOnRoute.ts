@@ -1,9 +1,11 @@
 // What a change to a route does to the rides that use it.
 
 import { randomUUID } from 'node:crypto';
+import { INTERESTED_RSVPS } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { announceChange } from '../announce';
-import { notify } from '../notifications/notify';
+import type { RideRow } from '../rides/access';
+import { notifyOfPlans } from '../rides/planning/planNotices';
 
 const COPIED = [
   'ownerId',
@@ -20,18 +22,11 @@ const COPIED = [
   'createdAt',
 ] as const;
 
-export interface RideOnRoute {
-  id: string;
-  title: string;
-  organizerId: string | null;
-  state: string;
-}
-
 /** Moves rides to a copy of the route, which only they lead to. */
 export async function moveRidesToRouteCopy(
   { db, clock }: Context,
   routeId: string,
-  rides: RideOnRoute[]
+  rides: RideRow[]
 ): Promise<void> {
   if (rides.length === 0) return;
   const copyId = randomUUID();
@@ -61,41 +56,29 @@ export async function moveRidesToRouteCopy(
     .execute();
 }
 
-async function ridersOf(
-  { db }: Context,
-  rides: RideOnRoute[]
-): Promise<string[]> {
-  const rideIds = rides.map(ride => ride.id);
-  const attendees = await db
-    .selectFrom('attendees')
-    .select('userId')
-    .distinct()
-    .where(eb => eb('rideId', '=', eb.fn.any(eb.val(rideIds))))
-    .where('rsvp', 'in', ['going', 'invited'])
-    .execute();
-  return attendees.map(attendee => attendee.userId);
-}
-
-export async function notifyOfNewLine(
+export function notifyOfNewLine(
   transaction: Context,
   userId: string,
-  rides: RideOnRoute[]
+  rides: RideRow[]
 ): Promise<void> {
-  for (const ride of rides) {
-    const riderIds = await ridersOf(transaction, [ride]);
-    await notify(
-      transaction,
-      riderIds.filter(riderId => riderId !== userId),
-      { kind: 'rideChanged', rideId: ride.id, rideTitle: ride.title }
-    );
-  }
+  const news = { kind: 'rideChanged', newRoute: true } as const;
+  const notices = rides.map(ride => ({ ride, news }));
+  return notifyOfPlans(transaction, notices, userId);
 }
 
 export async function announceToRiders(
   context: Context,
-  rides: RideOnRoute[]
+  rides: RideRow[]
 ): Promise<void> {
   if (rides.length === 0) return;
-  const riderIds = await ridersOf(context, rides);
+  const rideIds = rides.map(ride => ride.id);
+  const riders = await context.db
+    .selectFrom('attendees')
+    .select('userId')
+    .distinct()
+    .where(eb => eb('rideId', '=', eb.fn.any(eb.val(rideIds))))
+    .where('rsvp', 'in', INTERESTED_RSVPS)
+    .execute();
+  const riderIds = riders.map(rider => rider.userId);
   await announceChange(context, riderIds, 'rides', 'routes');
 }

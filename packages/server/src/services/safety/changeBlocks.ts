@@ -5,6 +5,8 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { invalidField } from '../../helpers/errors';
 import { announceChange } from '../announce';
+import { separateRiders } from '../rides/attendance/removal';
+import { announceRides } from '../rides/news';
 import { announceFollows, endOwnFollow } from './follows';
 import { lockRiders } from './lockRiders';
 
@@ -26,7 +28,7 @@ export async function block(
   if (userId === otherId) {
     throw invalidField('userId', 'that is you');
   }
-  await inTransaction(context, async context => {
+  const rideIds = await inTransaction(context, async context => {
     await lockRiders(context, userId, otherId);
     await context.db
       .insertInto('follows')
@@ -39,7 +41,9 @@ export async function block(
       )
       .execute();
     await endOwnFollow(context, { followerId: userId, followeeId: otherId });
+    return separateRiders(context, userId, otherId);
   });
+  await announceRides(context, rideIds, [otherId]);
   await announceBlock(context, userId, otherId);
 }
 

@@ -4,6 +4,7 @@
 import {
   idField,
   storableText,
+  STRANGER_SEARCH_LETTERS,
   asSinglePage,
   type FollowStatus,
   type Page,
@@ -17,6 +18,7 @@ import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { wordsIn } from '../../db/search';
 import { notFound } from '../../helpers/errors';
 import { photoUrlFor } from '../accounts/riders';
+import { hasBlocked } from './blocks';
 
 type Condition = RawBuilder<unknown>;
 
@@ -35,11 +37,19 @@ export function friendIds(userId: string): RawBuilder<string> {
     where follower_id = ${userId} and status = 'accepted'`;
 }
 
+function fellowMemberIds(userId: string): RawBuilder<string> {
+  return sql`select distinct fellow.user_id
+    from memberships own join memberships fellow using (group_id)
+    where own.user_id = ${userId} and fellow.user_id <> ${userId}
+      and not ${hasBlocked(userId, sql.ref('fellow.userId'))}`;
+}
+
 const LISTS = {
   followers: userId => followerIds(userId, 'accepted'),
   requests: userId => followerIds(userId, 'requested'),
   blocked: userId => followerIds(userId, 'blocked'),
   friends: friendIds,
+  fellowMembers: fellowMemberIds,
   restricted: userId => sql`select follower_id from follows
     where followee_id = ${userId} and status = 'ended'
       and not scope @> '{"location": true, "speed": true}'`,
@@ -98,15 +108,30 @@ export async function getProfile(
   return items[0];
 }
 
-/** With nothing typed it finds nobody: there is no directory of all riders. */
+function hasLongWord(typed: string): boolean {
+  return typed
+    .split(/\s+/)
+    .map(word => word.match(/[\p{L}\p{N}]/gu) ?? [])
+    .some(letters => letters.length >= STRANGER_SEARCH_LETTERS);
+}
+
+/**
+ * There is no directory of all riders: finding a stranger takes three letters
+ * of their name, or all of a shorter one.
+ */
 export async function searchRiders(
   context: Context,
   viewerId: string,
   query: RiderListQuery
 ): Promise<Page<RiderProfile>> {
   if (!query.q) return asSinglePage([]);
+  const isKnown = sql`(
+    id in (${friendIds(viewerId)} union ${fellowMemberIds(viewerId)})
+    or search_name = plain_name(${query.q})
+  )`;
   const isFindable = sql`
-    id <> ${viewerId} and theirs.status is distinct from 'blocked'`;
+    id <> ${viewerId} and theirs.status is distinct from 'blocked'
+    and ${hasLongWord(query.q) ? sql`true` : isKnown}`;
   return pageOfProfiles(context, viewerId, isFindable, query);
 }
 

@@ -22,7 +22,7 @@ export interface Alert extends RiderOnRide {
 }
 
 /** Such a rider's SOS is for their contacts alone. For a query that has `attendees`. */
-export const isOffRide = sql<boolean>`(attendees.rsvp in ('declined', 'removed'))`;
+export const isOffRide = sql<boolean>`(attendees.rsvp is null or attendees.rsvp = 'declined')`;
 
 function countRecipients(taken: boolean): RawBuilder<number> {
   return sql`(

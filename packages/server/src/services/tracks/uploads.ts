@@ -15,6 +15,7 @@ import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
 import { FIXES_FOR_MARKER } from '../live/markers';
 import type { AttendeeRow } from '../rides/attendees';
+import { openRecording } from '../rides/riding/recordings';
 import { listZones } from '../safety/zones';
 import { storeSamples, type TrackKey } from './samples';
 import { storeTrackTotals } from './totals';
@@ -36,8 +37,8 @@ function withBelievableTimes(samples: Sample[], now: Date): Sample[] {
 }
 
 /** It reads no more samples than the batch has. One that it misses is stored again. */
-function findRecording(
-  { db }: Context,
+async function findRecording(
+  context: Context,
   { rideId, userId }: TrackKey,
   batch: Sample[]
 ): Promise<Recording & { stored: StoredTimes }> {
@@ -49,12 +50,15 @@ function findRecording(
       order by t limit ${batch.length}
     ) found
   )`;
-  return db
+  const recording = await context.db
     .selectFrom('attendees')
     .select(['rideId', 'userId', 'phase', 'restartedAt', stored.as('stored')])
     .where('rideId', '=', rideId)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('ride'));
+    .executeTakeFirst();
+  if (recording) return recording;
+  await openRecording(context, rideId, userId);
+  return findRecording(context, { rideId, userId }, batch);
 }
 
 function isNews({ t, hidden }: Sample, stored: StoredTimes): boolean {

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { joinFacts } from '../../../helpers/facts';
-import { isOver, mayInvite } from '../../../helpers/rides';
-import { useMe } from '../../../hooks/useMe';
+import { isOver } from '../../../helpers/rides';
+import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { radius, spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';
@@ -28,7 +28,7 @@ export default function AttendeeStrip({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const navigation = useNavigation();
-  const me = useMe();
+  const may = useRidePermissions(ride);
   const going = ride.attendees.filter(({ rsvp }) => rsvp === 'going');
   const invited = ride.attendees.filter(({ rsvp }) => rsvp === 'invited');
   const counts = isOver(ride)
@@ -60,7 +60,7 @@ export default function AttendeeStrip({
           {label}
         </AppText>
       </Touchable>
-      {mayInvite(ride, me.id) && (
+      {may.invite && (
         <Button
           look="text"
           label={t('rides.invite.title')}

@@ -1,8 +1,8 @@
-// For the organizer: who has finished, who is still out and who has gone
+// For leaders: who has finished, who is still out and who has gone
 // silent. It shows no positions.
 
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { MINUTE_MS, type HomeCheck } from '@softpedal/shared';
+import { isEveryoneHome, MINUTE_MS, type HomeCheck } from '@softpedal/shared';
 import House from 'lucide-react-native/icons/house';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +31,7 @@ const STANDINGS = [
   { name: 'out', tone: 'accent', isWorry: false },
   { name: 'finished', tone: 'good', isWorry: false },
   { name: 'notStarted', tone: 'quiet', isWorry: false },
+  { name: 'unknown', tone: 'quiet', isWorry: false },
 ] as const;
 
 export default function EveryoneHome({
@@ -47,12 +48,16 @@ export default function EveryoneHome({
     useCallback(() => clock.every(MINUTE_MS, refetch), [clock, refetch])
   );
 
+  const checks = data?.items ?? [];
   const groups = STANDINGS.map(standing => ({
     ...standing,
-    riders: (data?.items ?? []).filter(
+    riders: checks.filter(
       ({ sos, status }) => (sos ? 'sos' : status) === standing.name
     ),
   })).filter(({ riders }) => riders.length > 0);
+
+  const worst = groups.find(({ name }) => name !== 'finished');
+  const overallTone = !worst || isEveryoneHome(checks) ? 'good' : worst.tone;
 
   function lastNews({ at, status }: HomeCheck): string | null {
     if (!at) return null;
@@ -82,7 +87,7 @@ export default function EveryoneHome({
       {!error && groups[0] && (
         <Notice
           glyph={House}
-          tone={groups[0].tone}
+          tone={overallTone}
           message={joinFacts(
             groups.map(({ name, riders }) =>
               t(`rides.home.counts.${name}`, { count: riders.length })

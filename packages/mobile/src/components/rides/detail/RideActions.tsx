@@ -6,9 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../../context/RuntimeContext';
-import { isOver, mayChat, mayStart } from '../../../helpers/rides';
-import { useMe } from '../../../hooks/useMe';
+import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import Button from '../../controls/Button';
 import StartButton from '../../recording/StartButton';
 import RsvpSwitch from '../RsvpSwitch';
@@ -23,10 +21,9 @@ export default function RideActions({
   isRecording,
 }: RideActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useDevice();
   const navigation = useNavigation();
-  const isOrganizer = useMe().id === ride.organizerId;
-  const chat = mayChat(ride) && (
+  const may = useRidePermissions(ride);
+  const chat = may.chat && (
     <Button
       look="secondary"
       glyph={MessageCircle}
@@ -38,10 +35,8 @@ export default function RideActions({
 
   return (
     <>
-      {!isOrganizer && !isOver(ride) && !isRecording && (
-        <RsvpSwitch ride={ride} />
-      )}
-      {isRecording || mayStart(ride, clock.now()) ? (
+      {may.join && !isRecording && <RsvpSwitch ride={ride} />}
+      {isRecording || may.start ? (
         <StartButton ride={ride} beside={chat} />
       ) : (
         <View style={styles.row}>{chat}</View>

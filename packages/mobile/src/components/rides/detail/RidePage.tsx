@@ -14,8 +14,8 @@ import {
   meetingPointOf,
   stopsOfRide,
 } from '../../../helpers/rides';
+import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useFormat } from '../../../hooks/useFormat';
-import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useGetRouteQuery } from '../../../services/routes';
 import { useListStopsQuery } from '../../../services/stops';
@@ -27,7 +27,7 @@ import ArrivalRow from './ArrivalRow';
 import AttendeeStrip from './AttendeeStrip';
 import EveryoneHome from './EveryoneHome';
 import MeetingRow from './MeetingRow';
-import OrganizerMenu from './OrganizerMenu';
+import LeaderMenu from './LeaderMenu';
 import RideActions from './RideActions';
 import RideHeading from './RideHeading';
 import RideLinks from './RideLinks';
@@ -42,7 +42,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const { id: rideId, routeId, myDistanceM } = ride;
-  const isOrganizer = useMe().id === ride.organizerId;
+  const may = useRidePermissions(ride);
   const isRecording = useAppSelector(selectRecording)?.rideId === rideId;
   const route = useGetRouteQuery(routeId ?? skipToken).currentData;
   const along = useListStopsQuery(routeId ? { rideId } : skipToken).currentData;
@@ -73,7 +73,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         />
       }
       header={
-        isOrganizer && <OrganizerMenu ride={ride} isRecording={isRecording} />
+        may.manage && <LeaderMenu ride={ride} isRecording={isRecording} />
       }
       footer={<RideActions ride={ride} isRecording={isRecording} />}
     >
@@ -83,7 +83,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
           tone="accent"
           glyph={Radio}
           message={t('rides.isUnderWay')}
-          action={ride.myRsvp === 'going' ? watchLive : undefined}
+          action={may.watch ? watchLive : undefined}
         />
       )}
       {myDistanceM !== null && !isRecording && (
@@ -100,7 +100,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
           }}
         />
       )}
-      {isOrganizer && hasBegun && <EveryoneHome rideId={rideId} />}
+      {may.manage && hasBegun && <EveryoneHome rideId={rideId} />}
       <View>
         {ride.route && <RouteFigures route={ride.route} />}
         {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}

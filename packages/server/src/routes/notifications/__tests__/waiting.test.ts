@@ -84,7 +84,7 @@ test("news of a club's ride does not wait for a removed member", async () => {
   const ride = await newRide(ana, { visibility: 'group', groupId: group.id });
   await joinRide(ben, ride);
   await press(ana, ride, 'cancel');
-  await untilWaiting(ben);
+  expect(await waitingFor(server, ben)).toHaveLength(2);
   await removeMember(ana, group, ben);
   expect(await waitingFor(server, ben)).toEqual([]);
 });

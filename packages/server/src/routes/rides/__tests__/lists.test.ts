@@ -1,13 +1,17 @@
-import { DAY_MS, moveBy } from '@softpedal/shared';
+import { moveBy } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
-import { newRide, press, rideUnderway } from '../../../../dev/testing/rides';
+import {
+  inDays,
+  newRide,
+  press,
+  rideUnderway,
+} from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
 
-const inDays = days => new Date(Date.now() + days * DAY_MS).toISOString();
 const page = async (rider, query) =>
   (await rider.api.get('/rides').query(query).expect(200)).body;
 const listedIds = async (rider, query = {}) =>

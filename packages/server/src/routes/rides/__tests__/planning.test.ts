@@ -131,7 +131,7 @@ test('a change of title notifies nobody', async () => {
   expect(await kindsPushedTo(server, guest)).not.toContain('rideChanged');
 });
 
-test('only the organizer edits, cancels or deletes a ride', async () => {
+test('a plain attendee cannot edit, cancel or delete a ride', async () => {
   const { guest, ride } = await rideWithGuest();
   await guest.api
     .patch(`/rides/${ride.id}`)

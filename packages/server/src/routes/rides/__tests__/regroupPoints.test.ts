@@ -56,3 +56,16 @@ test("a block hides a rider's points", async () => {
   expect((await socket.waitFor('regroup')).points).toEqual([]);
   expect(await pointsSeenBy(other)).toEqual([]);
 });
+
+test('a rider has ten points on a ride, and leaves room for the others', async () => {
+  for (let count = 0; count < 10; count++) await drop(maker).expect(201);
+  await drop(maker).expect(409);
+  await drop(other).expect(201);
+});
+
+test("a removed rider's points go with them", async () => {
+  await drop(maker);
+  const socket = await connect(server, other);
+  await organizer.api.delete(`${path}/attendees/${maker.id}`).expect(204);
+  expect((await socket.waitFor('regroup')).points).toEqual([]);
+});

@@ -145,10 +145,10 @@ test('a removed rider still reaches their contacts, but not the ride', async () 
   expect([await toldTo(sam), await toldTo(tom)]).toEqual([['sos'], []]);
 });
 
-test('a stranger whose Start was refused cannot alert the ride', async () => {
+test('a stranger whose Start won no place cannot alert the ride', async () => {
   for (const rider of [tom, maya]) await press(rider, ride, 'finish');
   const stranger = await newRider(server);
-  await stranger.api.post(`/rides/${ride.id}/start`).expect(409);
+  await press(stranger, ride, 'start');
   await raiseSos(stranger, ride.id);
   expect(await toldTo(tom)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-// The floating button with what only the organizer can do: edit, cancel, delete.
+// The floating button with what only a ride's leaders can do: edit, cancel, delete.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnderWay } from '../../../helpers/rides';
+import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import {
@@ -16,22 +17,23 @@ import {
 } from '../../../services/rides';
 import MenuButton from '../../layout/MenuButton';
 
-interface OrganizerMenuProps {
+interface LeaderMenuProps {
   ride: Ride;
   /** The server does not know yet when the ride was started with no signal. */
   isRecording: boolean;
 }
 
-export default function OrganizerMenu({
+export default function LeaderMenu({
   ride,
   isRecording,
-}: OrganizerMenuProps): ReactElement {
+}: LeaderMenuProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useNavigation();
   const attempt = useAttempt();
   const [cancelRide] = useCancelRideMutation();
   const [deleteRide] = useDeleteRideMutation();
+  const may = useRidePermissions(ride);
   const isAtRest = !isRecording && !isUnderWay(ride);
 
   function ask(ending: 'cancel' | 'delete'): Promise<boolean> {
@@ -64,8 +66,8 @@ export default function OrganizerMenu({
           label: t('rides.editor.edit'),
           onPress: () => navigation.navigate('RideEditor', { rideId: ride.id }),
         },
-        isAtRest &&
-          ride.state === 'planned' && {
+        !isRecording &&
+          may.cancel && {
             glyph: CalendarX,
             label: t('rides.cancel.action'),
             onPress: cancel,

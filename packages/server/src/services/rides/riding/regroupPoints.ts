@@ -1,15 +1,20 @@
 // Places where the group waits. They are for those going, blocks aside.
 
-import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
+import {
+  LIMITS,
+  type NewRegroupPoint,
+  type RegroupPoint,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { ApiError, idTaken } from '../../helpers/errors';
-import { sendFrame } from '../announce';
-import { blockedEitherWay } from '../safety/blocks';
-import { findVisibleRide, lockVisibleRide, requireOrganizer } from './access';
-import { findAttendee } from './attendees';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { ApiError, idTaken } from '../../../helpers/errors';
+import { sendFrame } from '../../announce';
+import { blockedEitherWay } from '../../safety/blocks';
+import { findVisibleRide, requireManager } from '../access';
+import { lockVisibleRide } from '../locks';
 
+/** On one ride. Its leaders can go on to their own limit all the same. */
 const MAX_POINTS = 100;
 const FIELDS = ['id', 'rideId', 'creatorId', 'lat', 'lng', 'note'] as const;
 
@@ -30,7 +35,10 @@ export function regroupPointsFor(
     .execute();
 }
 
-async function sendPoints(context: Context, rideId: string): Promise<void> {
+export async function sendRegroupPoints(
+  context: Context,
+  rideId: string
+): Promise<void> {
   const all = await regroupPointsFor(context, null, rideId);
   const makerIds = all.map(point => point.creatorId);
   // Riders with the same blocks get the same frame: usually that is everyone.
@@ -58,26 +66,27 @@ export async function dropRegroupPoint(
   rideId: string,
   wanted: NewRegroupPoint
 ): Promise<RegroupPoint> {
-  const point = await inTransaction(context, async inner => {
-    await lockVisibleRide(inner, userId, rideId);
-    const own = await findAttendee(inner, rideId, userId);
-    if (own?.rsvp !== 'going') {
+  const point = await inTransaction(context, async transaction => {
+    const { may } = await lockVisibleRide(transaction, userId, rideId);
+    if (!may.watch) {
       throw new ApiError('forbidden', 'Only those going can do that.');
     }
-    const points = await regroupPointsFor(inner, null, rideId);
+    const points = await regroupPointsFor(transaction, null, rideId);
     const repeated = points.find(({ id }) => id === wanted.id);
     if (repeated?.creatorId === userId) return repeated;
-    if (points.length >= MAX_POINTS) {
+    const own = points.filter(({ creatorId }) => creatorId === userId);
+    const isCrowded = points.length >= MAX_POINTS && !may.manage;
+    if (own.length >= LIMITS.regroupPointsPerRider || isCrowded) {
       throw new ApiError('regroup_limit', 'Remove a regroup point first.');
     }
-    return inner.db
+    return transaction.db
       .insertInto('regroupPoints')
       .values({ ...wanted, rideId, creatorId: userId })
       .onConflict(conflict => conflict.doNothing())
       .returning(FIELDS)
       .executeTakeFirstOrThrow(() => idTaken('regroup point'));
   });
-  await sendPoints(context, rideId);
+  await sendRegroupPoints(context, rideId);
   return point;
 }
 
@@ -91,10 +100,22 @@ export async function removeRegroupPoint(
   const points = await regroupPointsFor(context, null, rideId);
   const point = points.find(({ id }) => id === pointId);
   if (!point) return;
-  if (point.creatorId !== userId) requireOrganizer(ride, userId);
+  if (point.creatorId !== userId) requireManager(ride);
   await context.db
     .deleteFrom('regroupPoints')
     .where('id', '=', pointId)
     .execute();
-  await sendPoints(context, rideId);
+  await sendRegroupPoints(context, rideId);
+}
+
+export async function deleteRegroupPoints(
+  { db }: Context,
+  rideIds: string[],
+  creatorId: string
+): Promise<void> {
+  await db
+    .deleteFrom('regroupPoints')
+    .where('creatorId', '=', creatorId)
+    .where(sql<boolean>`ride_id = any(${rideIds})`)
+    .execute();
 }

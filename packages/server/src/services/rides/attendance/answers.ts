@@ -1,0 +1,82 @@
+// A rider's own answer to a ride.
+
+import {
+  RECORDING_PHASES,
+  type Ride,
+  type RsvpRequest,
+} from '@softpedal/shared';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { ApiError } from '../../../helpers/errors';
+import { closedToRiders, type RideAccess, type RideRow } from '../access';
+import { getRide } from '../detail';
+import { lockVisibleRide } from '../locks';
+import { announceRides } from '../news';
+import {
+  givePlace,
+  hasFreePlace,
+  rebalanceEvent,
+  requireRiderLimit,
+} from './places';
+import { updatePlaces, writeAnswer } from './writer';
+
+/** Moving them would take them off the live map of the group they are with. */
+export async function refuseIfOutWithOthers(
+  { db }: Context,
+  ride: RideRow,
+  userId: string
+): Promise<void> {
+  const recording = await db
+    .selectFrom('rides')
+    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
+    .select('rides.id')
+    .where('eventId', '=', ride.eventId)
+    .where('rides.id', '!=', ride.id)
+    .where('userId', '=', userId)
+    .where('rsvp', '=', 'going')
+    .where('phase', 'in', RECORDING_PHASES)
+    .executeTakeFirst();
+  if (recording) {
+    throw new ApiError('ride_started', 'Still out with another pace group.');
+  }
+}
+
+async function answerGoing(
+  transaction: Context,
+  ride: RideAccess,
+  userId: string
+): Promise<void> {
+  if (ride.myRsvp === 'waitlisted') return;
+  if (ride.myRsvp === 'going') {
+    await updatePlaces(transaction, [ride.id], [userId], { askedAgain: false });
+    return;
+  }
+  if (!ride.may.join) throw closedToRiders(ride);
+  await requireRiderLimit(transaction, ride, [userId]);
+  await refuseIfOutWithOthers(transaction, ride, userId);
+  if (await hasFreePlace(transaction, ride)) {
+    await givePlace(transaction, ride, userId);
+  } else {
+    await writeAnswer(transaction, ride, userId, 'waitlisted');
+  }
+}
+
+export async function answerRide(
+  context: Context,
+  userId: string,
+  rideId: string,
+  { rsvp }: RsvpRequest
+): Promise<Ride> {
+  await inTransaction(context, async transaction => {
+    const ride = await lockVisibleRide(transaction, userId, rideId);
+    if (rsvp === 'going') {
+      await answerGoing(transaction, ride, userId);
+    } else {
+      if (!ride.may.decline) throw closedToRiders(ride);
+      await writeAnswer(transaction, ride, userId, 'declined');
+    }
+    await rebalanceEvent(transaction, ride.eventId);
+  });
+  await announceRides(context, [rideId]);
+  return getRide(context, userId, rideId);
+}

@@ -1,0 +1,121 @@
+// Edits a ride, and on request its later dates and the other pace groups too.
+
+import type { PlanChanges, Ride, RideChanges } from '@softpedal/shared';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { lockAccount } from '../../plans/quota';
+import { findVisibleRide, isGroupRide, isOver, type RideRow } from '../access';
+import { getRide } from '../detail';
+import { lockRide } from '../locks';
+import { announcePlans } from '../news';
+import { setRepeat } from '../series/repeating';
+import { startOfOccurrence, updateSeries } from '../series/series';
+import { changeRide, type Edit } from './changeRide';
+import { checkPlan, hasSameAudience } from './plan';
+import {
+  notifyGroupOfRide,
+  notifyOfPlans,
+  type PlanNotice,
+} from './planNotices';
+import { lockManagedGroups, type RideDates } from './scope';
+
+async function changeDates(
+  transaction: Context,
+  { ride, laterRides, series }: RideDates,
+  edit: Edit
+): Promise<PlanNotice[]> {
+  if (!series) return changeRide(transaction, ride, edit);
+  const { userId, changes, startsAt } = edit;
+  const moves = startsAt.getTime() !== ride.startsAt.getTime();
+  const updated = await updateSeries(transaction, series.id, {
+    ...changes,
+    ...(await checkPlan(transaction, userId, changes, series)),
+    ...(moves && { startsAt, occurrence: ride.occurrence }),
+  });
+
+  const forAll = { ...edit, following: true };
+  const notices = await changeRide(transaction, ride, forAll);
+  for (const later of laterRides) {
+    const laterNotices = await changeRide(transaction, later, {
+      ...forAll,
+      revives: false,
+      startsAt: moves
+        ? startOfOccurrence(updated, later.occurrence)
+        : later.startsAt,
+    });
+    notices.push(...laterNotices);
+  }
+  return notices;
+}
+
+/** A route, a band and a number of places belong to one pace group alone. */
+function forWholeEvent(changes: Edit['changes']): Edit['changes'] {
+  const { routeId, paceBand, maxRiders, ...shared } = changes;
+  return shared;
+}
+
+/** Groups that leave ten minutes apart still do so after a move. */
+function movedStart(
+  ride: RideRow,
+  edited: RideRow,
+  newStart: PlanChanges['startsAt']
+): Date {
+  if (!newStart) return ride.startsAt;
+  const headStartMs = edited.startsAt.getTime() - ride.startsAt.getTime();
+  return new Date(Date.parse(newStart) - headStartMs);
+}
+
+/** Gives the ids of the rides that it changed or made. */
+async function applyChanges(
+  transaction: Context,
+  userId: string,
+  rideId: string,
+  { following, allGroups, reason, repeat, startsAt, ...changes }: RideChanges
+): Promise<string[]> {
+  await lockAccount(transaction, userId);
+  // Pace groups always share who may see them.
+  const seen = await findVisibleRide(transaction, userId, rideId);
+  const groups = await lockManagedGroups(transaction, userId, rideId, {
+    following,
+    allGroups: allGroups || !hasSameAudience(seen, { ...seen, ...changes }),
+  });
+  const [{ ride: before }] = groups;
+
+  const notices: PlanNotice[] = [];
+  const rideIds: string[] = [];
+  for (const dates of groups) {
+    const { ride, laterRides } = dates;
+    const groupNotices = await changeDates(transaction, dates, {
+      userId,
+      reason,
+      changes: ride.id === rideId ? changes : forWholeEvent(changes),
+      startsAt: movedStart(ride, before, startsAt),
+      revives: isOver(before),
+    });
+    notices.push(...groupNotices);
+    rideIds.push(ride.id, ...laterRides.map(({ id }) => id));
+    if (repeat === undefined) continue;
+    const changed = await lockRide(transaction, ride.id);
+    rideIds.push(...(await setRepeat(transaction, userId, changed, repeat)));
+  }
+
+  await notifyOfPlans(transaction, notices, userId);
+  const after = await lockRide(transaction, rideId);
+  if (!isGroupRide(before) || before.groupId !== after.groupId) {
+    await notifyGroupOfRide(transaction, after, userId);
+  }
+  return rideIds;
+}
+
+export async function updateRide(
+  context: Context,
+  userId: string,
+  rideId: string,
+  changes: RideChanges
+): Promise<Ride> {
+  const rideIds = await inTransaction(context, transaction =>
+    applyChanges(transaction, userId, rideId, changes)
+  );
+  await announcePlans(context, rideIds);
+  return getRide(context, userId, rideId);
+}

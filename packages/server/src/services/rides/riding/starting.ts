@@ -1,0 +1,106 @@
+// What Start does besides changing the rider's phase.
+
+import { HOUR_MS, isEarly } from '@softpedal/shared';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { fromNow } from '../../../helpers/clock';
+import { findRideAccess, type RideRow } from '../access';
+import {
+  fitsRiderLimit,
+  givePlace,
+  hasFreePlace,
+  rebalanceEvent,
+} from '../attendance/places';
+import { writeAnswer } from '../attendance/writer';
+import {
+  attendeeIds,
+  findAttendee,
+  leaderAndOrganizerIds,
+  type AttendeeRow,
+} from '../attendees';
+import { notifyFromRider } from '../news';
+import { leads } from '../state';
+
+async function askForPlace(
+  transaction: Context,
+  ride: RideRow,
+  { userId, rsvp, phase }: AttendeeRow
+): Promise<void> {
+  if (rsvp !== 'waitlisted') {
+    await writeAnswer(transaction, ride, userId, 'waitlisted');
+  }
+  // Only their first Start asks.
+  if (phase !== 'waiting') return;
+  const leaderIds = await leaderAndOrganizerIds(transaction, ride);
+  const news = { kind: 'placeRequested' } as const;
+  await notifyFromRider(transaction, ride, leaderIds, news, userId);
+}
+
+/**
+ * Start also means "going". A rider who cannot have a place records without
+ * one. `rider` is as they were before the press.
+ */
+export async function joinByStarting(
+  transaction: Context,
+  rider: AttendeeRow
+): Promise<void> {
+  const { rideId, userId } = rider;
+  const ride = await findRideAccess(transaction, userId, rideId);
+  if (!ride) return;
+
+  if (ride.myRsvp === 'going') {
+    // They have chosen this group, and wait for no other.
+    await writeAnswer(transaction, ride, userId, 'going');
+  } else {
+    const fits = await fitsRiderLimit(transaction, ride, [userId]);
+    if (!ride.may.join || !fits) return;
+    const getsIn = ride.may.manage || (await hasFreePlace(transaction, ride));
+    if (getsIn) await givePlace(transaction, ride, userId);
+    else await askForPlace(transaction, ride, rider);
+  }
+  await rebalanceEvent(transaction, ride.eventId);
+}
+
+/** A route's popularity is the number of different riders who started it. */
+export async function countRouteRider(
+  { db }: Context,
+  { routeId }: RideRow,
+  userId: string
+): Promise<void> {
+  if (!routeId) return;
+  await sql`
+    with newcomer as (
+      insert into route_riders (route_id, user_id)
+      values (${routeId}, ${userId})
+      on conflict do nothing
+      returning route_id
+    )
+    update routes set rider_count = rider_count + 1
+    where id in (select route_id from newcomer)
+  `.execute(db);
+}
+
+/** The riders hear of the first Start. An early one counts only from a leader. */
+export async function notifyOfStart(
+  transaction: Context,
+  ride: RideRow,
+  userId: string
+): Promise<void> {
+  if (ride.crewNotified || ride.state === 'cancelled') return;
+  const rider = await findAttendee(transaction, ride.id, userId);
+  if (rider?.rsvp !== 'going' || !rider.phaseAt) return;
+  const isStale = rider.phaseAt < fromNow(transaction.clock, -HOUR_MS);
+  const isTrial =
+    isEarly(rider.phaseAt.getTime(), ride.startsAt.getTime()) &&
+    !leads(ride, rider);
+  if (isStale || isTrial) return;
+
+  await transaction.db
+    .updateTable('rides')
+    .set({ crewNotified: true })
+    .where('id', '=', ride.id)
+    .execute();
+  const goingIds = await attendeeIds(transaction, ride.id, ['going']);
+  const news = { kind: 'crewStarting' } as const;
+  await notifyFromRider(transaction, ride, goingIds, news, userId);
+}
