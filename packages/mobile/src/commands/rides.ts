@@ -41,6 +41,18 @@ export const rideCommands = {
     refreshes: () => ['rides'],
   }),
 
+  /** Apart from the creation, so that a route deleted meanwhile holds up no track. */
+  setSoloRoute: defineCommand<OnRide<{ routeId: string }>>({
+    ...ON_RIDE,
+    request: ({ rideId, routeId }) => ({
+      method: 'PATCH',
+      url: `/rides/${rideId}`,
+      body: { routeId },
+    }),
+    shownAs: () => 'track',
+    needlessAfter: ['not_found'],
+  }),
+
   pressButton: defineCommand<OnRide<{ press: RidePress; at: string }>>({
     ...ON_RIDE,
     request: ({ rideId, press, at }) => ({

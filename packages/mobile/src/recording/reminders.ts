@@ -26,6 +26,16 @@ export function reminderFor(
   };
 }
 
+/** With no fixes, nobody can say that the rider has not moved. */
+export function reminderWithoutGps(
+  wording: i18n,
+  rideId: string,
+  reminder: StopReminder
+): LocalNotification {
+  const body = wording.t('recording.reminders.noGps');
+  return { ...reminderFor(wording, rideId, reminder), body };
+}
+
 /** For a ride that the recorder had to finish itself. */
 export function closingNotice(
   wording: i18n,

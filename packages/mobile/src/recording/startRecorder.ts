@@ -23,7 +23,11 @@ import {
   type Recording,
 } from '../store/recording';
 import { selectIsInSos } from '../store/safety';
-import { beginRecording, type RideToRecord } from './beginRecording';
+import {
+  beginRecording,
+  type RideToRecord,
+  type SoloRoute,
+} from './beginRecording';
 import { closingNotice, signInNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
 import { startTracking, type Tracking } from './tracking';
@@ -34,7 +38,7 @@ const LONGEST_MS = LIMITS.trackHours * HOUR_MS - 5 * MINUTE_MS;
 /** Each resolves once the press is on disk. A second press is harmless. */
 export interface Recorder {
   /** Solo without a ride. Gives the id of the ride now being recorded. */
-  start(ride?: RideToRecord): Promise<string>;
+  start(ride?: RideToRecord, soloRoute?: SoloRoute): Promise<string>;
   pause(): Promise<void>;
   resume(): Promise<void>;
   finish(): Promise<void>;
@@ -129,9 +133,9 @@ export function startRecorder(client: Client): Recorder {
   });
 
   return {
-    async start(ride) {
+    async start(ride, soloRoute) {
       const rideId = await inTurn(
-        async () => current()?.rideId ?? beginRecording(client, ride)
+        async () => current()?.rideId ?? beginRecording(client, ride, soloRoute)
       );
       await withRecording(ensureTracking);
       return rideId;

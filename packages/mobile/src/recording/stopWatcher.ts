@@ -14,8 +14,12 @@ import {
   type TimedPoint,
 } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
-import { readingsChanged, selectReadings } from '../store/readings';
-import { reminderFor, reminderId } from './reminders';
+import {
+  readingsChanged,
+  selectHasGps,
+  selectReadings,
+} from '../store/readings';
+import { reminderFor, reminderId, reminderWithoutGps } from './reminders';
 
 const REMINDERS: StopReminder[] = ['pause', 'finish'];
 const DUE_AFTER_MS = {
@@ -51,7 +55,7 @@ export function watchForStops(
   function setBackups(from: number, reminders: StopReminder[]): void {
     backupsFrom = from;
     for (const reminder of reminders) {
-      const backup = reminderFor(i18n, rideId, reminder);
+      const backup = reminderWithoutGps(i18n, rideId, reminder);
       notifications.schedule(backup, backupAt(from, reminder));
     }
   }
@@ -65,7 +69,10 @@ export function watchForStops(
   function remind(reminder: StopReminder): void {
     if (backupCame(reminder)) return;
     notifications.unschedule(reminderId(reminder));
-    notifications.show(reminderFor(i18n, rideId, reminder));
+    const word = selectHasGps(store.getState(), clock.now())
+      ? reminderFor
+      : reminderWithoutGps;
+    notifications.show(word(i18n, rideId, reminder));
   }
 
   function withdraw(): void {

@@ -1,7 +1,7 @@
 // The rider's own live figures during a recording.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { TotalsSoFar } from '@softpedal/shared';
+import { hasLostGps, type TotalsSoFar } from '@softpedal/shared';
 import type { Fix, LocationPermission } from '../device/location';
 import { recordingFinished } from './recording';
 import type { RootState } from './reducer';
@@ -46,4 +46,10 @@ export function selectReadings(state: RootState): ReadingsState {
 
 export function selectFix(state: RootState): Fix | null {
   return state.readings.fix;
+}
+
+export function selectHasGps(state: RootState, now: number): boolean {
+  const fix = selectFix(state);
+  if (!fix) return false;
+  return !hasLostGps({ fixedAt: fix.t, speedKmh: fix.speedKmh ?? 0 }, now);
 }

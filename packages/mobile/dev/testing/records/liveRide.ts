@@ -29,7 +29,7 @@ export function onRoad(northM: number, eastM = 0): LatLng {
   return moveBy({ lat: 50, lng: 8 }, { eastM, northM });
 }
 
-const ROUTE_ID = '00000000-0000-4000-8000-00000000a101';
+export const ROUTE_ID = '00000000-0000-4000-8000-00000000a101';
 const STEPS: Pick<RouteStep, 'manoeuvre' | 'roadName' | 'alongM'>[] = [
   { manoeuvre: 'left', roadName: 'Mill Lane', alongM: 5250 },
   { manoeuvre: 'right', roadName: 'Quay Road', alongM: 7000 },

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
 import { useStartFlow } from '../../hooks/recording/useStartFlow';
 import { useAppSelector } from '../../hooks/useStore';
+import type { SoloRoute } from '../../recording/beginRecording';
 import { selectRecording } from '../../store/recording';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
@@ -21,19 +22,22 @@ import StartQuestionSheet from './StartQuestionSheet';
 interface StartButtonProps {
   /** Without one it starts a solo ride, and is absent during any other. */
   ride?: RideSummary;
+  /** For the solo ride to follow. */
+  route?: SoloRoute;
   /** Shares the button's row, under the line that says who will see the rider. */
   beside?: ReactNode;
 }
 
 export default function StartButton({
   ride,
+  route,
   beside,
 }: StartButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { links } = useDevice();
   const navigation = useNavigation();
   const recording = useAppSelector(selectRecording);
-  const flow = useStartFlow(ride);
+  const flow = useStartFlow(ride, route);
   if (recording && !ride) return null;
 
   const isThisRide = recording?.rideId === ride?.id;

@@ -5,6 +5,7 @@ import type { RideSummary } from '@softpedal/shared';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { LocationPermission } from '../../device/location';
+import type { SoloRoute } from '../../recording/beginRecording';
 import { shouldOfferZone } from '../../recording/zoneOffer';
 import { permissionsAsked } from '../../store/recording';
 import { selectZones } from '../../store/safety';
@@ -24,7 +25,10 @@ interface StartFlow {
 
 type Step = () => Promise<StartQuestion | null>;
 
-export function useStartFlow(ride?: RideSummary): StartFlow {
+export function useStartFlow(
+  ride?: RideSummary,
+  soloRoute?: SoloRoute
+): StartFlow {
   const { device, recorder, store } = useRuntime();
   const { display, location, notifications } = device;
   const navigation = useNavigation();
@@ -43,7 +47,7 @@ export function useStartFlow(ride?: RideSummary): StartFlow {
   );
 
   const start: Step = async () => {
-    const rideId = await recorder.start(ride);
+    const rideId = await recorder.start(ride, soloRoute);
     navigation.navigate('Dashboard', { rideId }, { pop: true });
     return null;
   };

@@ -45,6 +45,17 @@ test('it also comes when no fixes arrive', async () => {
   expect(heard).toEqual([PAUSE]);
 });
 
+test.each([
+  ['while moving', 0, /^No GPS/],
+  ['while standing', 20, /^You have not moved/],
+])('when fixes stop %s, it says what is known', async (_, seconds, body) => {
+  const { clock, world } = await comeToRest();
+  await clock.skip(seconds * SECOND_MS);
+  world.set({ position: null });
+  await clock.skip(181 * SECOND_MS);
+  expect(world.get().shown[0].body).toMatch(body);
+});
+
 test('the finish reminder comes after fifteen minutes, and each only once', async () => {
   const { clock, heard } = await comeToRest();
   await clock.skip(14.8 * MINUTE_MS);

@@ -2,7 +2,7 @@
 
 import type { Unsubscribe } from '@softpedal/shared';
 import type { Core } from '../../services/core';
-import { selectRide } from '../../services/liveRides';
+import { selectRouteId } from '../../services/liveRides';
 import { ridesApi } from '../../services/rides';
 import { routesApi } from '../../services/routes';
 
@@ -16,7 +16,7 @@ export function keepRideCached(
   let route: { arg: string; unsubscribe(): void } | null = null;
 
   function holdRoute(): void {
-    const routeId = selectRide(store.getState(), rideId)?.routeId;
+    const routeId = selectRouteId(store.getState(), rideId);
     if (routeId === route?.arg) return;
     route?.unsubscribe();
     route = routeId ? store.dispatch(getRoute.initiate(routeId)) : null;

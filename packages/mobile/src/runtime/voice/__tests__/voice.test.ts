@@ -2,11 +2,14 @@ import { encodeLine, metresBetween } from '@softpedal/shared';
 import {
   ANA,
   onRoad,
+  phoneAtRoadside,
   phoneOnRide,
+  ROUTE_ID,
   sendRiders,
 } from '../../../../dev/testing/records/liveRide';
-import { TOM } from '../../../../dev/testing/records/rides';
+import { RIDE_ID, TOM } from '../../../../dev/testing/records/rides';
 import { changeProfile } from '../../../outbox/accountChanges';
+import { sosAlertsFetched, sosOpened } from '../../../store/sosAlerts';
 import { soundChanged } from '../../../store/sound';
 
 const ROAD = encodeLine([onRoad(5000), onRoad(20_000)]);
@@ -59,6 +62,16 @@ test('the stored route is spoken after a relaunch with no signal', async () => {
   const before = await phoneInPocket();
   before.world.set({ airplaneMode: true });
   const phone = await before.relaunch();
+  await ride(phone, ROAD, 45);
+  expect(spoken(phone)).toContain('Turn left');
+});
+
+test('a solo ride follows its route before the server knows the ride', async () => {
+  const phone = await phoneAtRoadside();
+  await phone.runtime.recorder.start(undefined, {
+    id: ROUTE_ID,
+    name: 'North',
+  });
   await ride(phone, ROAD, 45);
   expect(spoken(phone)).toContain('Turn left');
 });
@@ -127,6 +140,17 @@ test('an SOS has its own alarm, again after 30 s', async () => {
   await phone.clock.skip(32_000);
   expect(tones(phone)).toEqual(['sos', 'sos']);
   expect(spoken(phone)[0]).toBe('SOS from Tom, 1.2 kilometres back');
+});
+
+test('an SOS that has been opened does not sound again', async () => {
+  const phone = await phoneInPocket();
+  const { store } = phone.runtime;
+  sendRiders(phone, [TOM, 3800, { status: 'sos' }]);
+  await phone.clock.skip(1000);
+  store.dispatch(sosAlertsFetched([{ rideId: RIDE_ID, userId: TOM.id }]));
+  store.dispatch(sosOpened(RIDE_ID));
+  await phone.clock.skip(60_000);
+  expect(tones(phone)).toEqual(['sos']);
 });
 
 test('a muted phone sounds nothing but the alarm of an SOS', async () => {
