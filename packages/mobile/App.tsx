@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import DoubleTapGuard from './src/components/controls/DoubleTapGuard';
 import CrashGuard from './src/components/layout/CrashGuard';
 import { RuntimeContext } from './src/context/RuntimeContext';
 import { AppearanceProvider } from './src/context/AppearanceContext';
@@ -27,9 +28,11 @@ export default function App({ runtime }: AppProps): ReactElement {
           <I18nextProvider i18n={runtime.i18n}>
             <AppearanceProvider>
               <SafeAreaProvider>
-                <CrashGuard>
+                <CrashGuard log={runtime.device.log}>
                   <PortalProvider shouldAddRootHost={false}>
-                    <Navigation />
+                    <DoubleTapGuard>
+                      <Navigation />
+                    </DoubleTapGuard>
                   </PortalProvider>
                 </CrashGuard>
               </SafeAreaProvider>

@@ -20,6 +20,7 @@ interface RoundButtonProps extends Action {
   look?: keyof typeof LOOKS;
   size?: number;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export default function RoundButton({
@@ -29,6 +30,7 @@ export default function RoundButton({
   look = 'tile',
   size = target.thumb,
   disabled,
+  repeats,
 }: RoundButtonProps): ReactElement {
   const { colors } = useAppearance();
   const { fill, ink } = LOOKS[look];
@@ -36,6 +38,7 @@ export default function RoundButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[
         styles.button,

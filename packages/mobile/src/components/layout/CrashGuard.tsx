@@ -11,6 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import type { Log } from '../../device/log';
 import EmptyState from '../states/EmptyState';
 
 function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
@@ -32,13 +33,17 @@ interface CrashState {
 }
 
 export default class CrashGuard extends Component<
-  PropsWithChildren,
+  PropsWithChildren<{ log: Log }>,
   CrashState
 > {
   state: CrashState = { hasCrashed: false };
 
   static getDerivedStateFromError(): CrashState {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error: Error): void {
+    this.props.log.error('draw a screen', error);
   }
 
   render(): ReactNode {

@@ -13,6 +13,7 @@ export default function UndoButton(): ReactElement {
   const { past } = useAppSelector(selectDraft);
   return (
     <RoundButton
+      repeats
       look="floating"
       glyph={Undo2}
       label={t('routes.builder.undo')}
