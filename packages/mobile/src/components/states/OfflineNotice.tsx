@@ -7,10 +7,21 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOffline } from '../../store/connection';
 import Notice from './Notice';
 
-export default function OfflineNotice(): ReactElement | null {
+interface OfflineNoticeProps {
+  /** Only where all that the rider can do is kept until the signal returns. */
+  savesLocally?: boolean;
+}
+
+export default function OfflineNotice({
+  savesLocally,
+}: OfflineNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   if (!useAppSelector(selectIsOffline)) return null;
   return (
-    <Notice tone="warning" glyph={CloudOff} message={t('common.offline')} />
+    <Notice
+      tone="warning"
+      glyph={CloudOff}
+      message={t(savesLocally ? 'common.savingLocally' : 'common.offline')}
+    />
   );
 }

@@ -24,7 +24,7 @@ export default function Banners({
       <SosPanel />
       <SosAlerts rideId={rideId} onShowRider={onShowRider} />
       {isRiding && <RecordingNotice />}
-      <OfflineNotice />
+      <OfflineNotice savesLocally />
       <RefusedUploadNotice rideId={rideId} />
       {isRiding && <SoundNotice />}
     </>
