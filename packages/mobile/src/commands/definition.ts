@@ -47,6 +47,8 @@ export interface CommandDefinition<Payload, Answer = unknown> {
   waitsFor?(payload: Payload): string[];
   /** Photos and voice notes that serve nothing else, and are discarded with it. */
   ownMedia?(payload: Payload): string[];
+  /** Itself without a photo that it waits for, or null if nothing would be left. */
+  withoutMedia?(payload: Payload, mediaId: string): Payload | null;
   /** What to fetch again once it has arrived. */
   refreshes?(payload: Payload): Topic[];
   /** While it is unsent, the phone sends no positions. */

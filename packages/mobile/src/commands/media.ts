@@ -1,6 +1,6 @@
 // The commands for photos and voice notes, and for posts to a group's feed.
 
-import type { MediaKind, NewPost } from '@softpedal/shared';
+import { newPost, type MediaKind, type NewPost } from '@softpedal/shared';
 import { defineCommand, type KeptFile } from './definition';
 
 export interface MediaToUpload {
@@ -39,6 +39,11 @@ export const mediaCommands = {
     waitsFor: ({ post }) => post.mediaIds,
     // A shared ride's photos belong to the ride.
     ownMedia: ({ post }) => (post.rideId ? [] : post.mediaIds),
+    withoutMedia({ groupId, post }, mediaId) {
+      const mediaIds = post.mediaIds.filter(id => id !== mediaId);
+      const rest = { ...post, mediaIds };
+      return newPost.safeParse(rest).success ? { groupId, post: rest } : null;
+    },
     refreshes: () => ['posts'],
   }),
 };

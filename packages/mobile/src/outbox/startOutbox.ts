@@ -11,6 +11,7 @@ import {
   entryAdded,
   entryDiscarded,
   entryMoved,
+  entryRewritten,
   selectEntries,
   selectUnsentEntries,
   type OutboxEntry,
@@ -31,8 +32,10 @@ export interface Outbox {
   ): Promise<void>;
   /** Tries now, along with any refused entry that it waits for. */
   retry(id: string): void;
-  /** Its own photos and voice notes leave the phone with it. */
+  /** Its own media leave the phone with it, and what waits for it goes without. */
   discard(id: string): void;
+  /** Takes a photo out of an entry, which is discarded if nothing is left of it. */
+  leaveOut(id: string, mediaId: string): void;
 }
 
 export function startOutbox(core: Core): Outbox {
@@ -49,8 +52,28 @@ export function startOutbox(core: Core): Outbox {
     if (!command) return;
     store.dispatch(entryDiscarded(id));
     definitionOf(command).ownMedia?.(command).forEach(remove);
-    if (command.type === 'uploadMedia')
-      files.remove(command.file.name).catch(log.errorIn('remove media'));
+    if (command.type !== 'uploadMedia') return;
+    files.remove(command.file.name).catch(log.errorIn('remove media'));
+    for (const other of unsent()) {
+      if (other.waitsFor.includes(id)) leaveOut(other, id);
+    }
+  }
+
+  function leaveOut(
+    { id, command, waitsFor }: OutboxEntry,
+    mediaId: string
+  ): void {
+    const { ownMedia, withoutMedia } = definitionOf(command);
+    const rest = withoutMedia?.(command, mediaId);
+    if (!rest) return remove(id);
+    store.dispatch(
+      entryRewritten({
+        id,
+        command: { ...command, ...rest },
+        waitsFor: waitsFor.filter(awaitedId => awaitedId !== mediaId),
+      })
+    );
+    if (ownMedia?.(command).includes(mediaId)) remove(mediaId);
   }
 
   function retry(id: string): void {
@@ -88,6 +111,11 @@ export function startOutbox(core: Core): Outbox {
     },
     discard(id) {
       remove(id);
+      sendDue();
+    },
+    leaveOut(id, mediaId) {
+      const entry = find(id);
+      if (entry) leaveOut(entry, mediaId);
       sendDue();
     },
   };

@@ -8,9 +8,10 @@ import {
   type Subscription,
   type User,
 } from '@softpedal/shared';
-import { isDeliveryOf } from './outbox';
+import type { Failure } from '../helpers/failure';
+import { hasType, isDeliveryOf, selectUnsentEntries } from './outbox';
 import type { RootState } from './reducer';
-import { createUnsentSelector } from './unsent';
+import { createUnsentSelector, refusalsOf } from './unsent';
 
 type Preferences = Pick<Settings, 'style' | 'shareDefault' | 'alerts'>;
 
@@ -116,6 +117,13 @@ export const selectUser = createUnsentSelector(
     return { ...user, photoUrl: command.photoId && mediaPath(command.photoId) };
   }
 );
+
+/** Why the photo that the rider last chose is not theirs. */
+export function selectPhotoRefusal(state: RootState): Failure | undefined {
+  const unsent = selectUnsentEntries(state);
+  const change = unsent.find(hasType('changeProfilePhoto'));
+  return change && refusalsOf(change, unsent)[0]?.failure;
+}
 
 /** The settings with the changes that still wait to upload laid over them. */
 export const selectSettings = createUnsentSelector(

@@ -62,6 +62,15 @@ export const outboxSlice = createSlice({
       if (entry.failure?.code !== payload.failure?.code)
         entry.failure = payload.failure;
     },
+    entryRewritten(
+      state,
+      {
+        payload,
+      }: PayloadAction<Pick<OutboxEntry, 'id' | 'command' | 'waitsFor'>>
+    ) {
+      const entry = state.entries.find(({ id }) => id === payload.id);
+      if (entry) Object.assign(entry, payload);
+    },
     entryDelivered(state, { payload }: PayloadAction<Delivered>) {
       const delivered = state.entries.find(({ id }) => id === payload.entry.id);
       if (delivered) delivered.state = 'done';
@@ -78,8 +87,13 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { entryAdded, entryMoved, entryDelivered, entryDiscarded } =
-  outboxSlice.actions;
+export const {
+  entryAdded,
+  entryMoved,
+  entryRewritten,
+  entryDelivered,
+  entryDiscarded,
+} = outboxSlice.actions;
 
 /** A filter for the entries of some types of command. */
 export function hasType<Type extends CommandType>(

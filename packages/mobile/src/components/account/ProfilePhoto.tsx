@@ -8,12 +8,15 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
 import { usePhoto } from '../../hooks/usePhoto';
+import { useAppSelector } from '../../hooks/useStore';
 import { queueMedia } from '../../outbox/queueMedia';
+import { selectPhotoRefusal } from '../../store/account';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Avatar from '../basics/Avatar';
 import IconDisc from '../basics/IconDisc';
 import Touchable from '../controls/Touchable';
+import FailureNotice from '../states/FailureNotice';
 
 const PHOTO_SIZE = 96;
 
@@ -30,6 +33,7 @@ export default function ProfilePhoto({
   const { id, photoUrl } = useMe();
   const getPhoto = usePhoto();
   const attempt = useAttempt();
+  const refusal = useAppSelector(selectPhotoRefusal);
 
   async function choose(): Promise<void> {
     const photo = await getPhoto('pick');
@@ -39,21 +43,24 @@ export default function ProfilePhoto({
   }
 
   return (
-    <Touchable onPress={() => attempt(choose())} style={styles.frame}>
-      {photoUrl || displayName.trim() ? (
-        <Avatar
-          id={id}
-          displayName={displayName}
-          photoUrl={photoUrl}
-          size={PHOTO_SIZE}
-        />
-      ) : (
-        <IconDisc glyph={Camera} color="quiet" size={PHOTO_SIZE} />
-      )}
-      <AppText variant="strong" color="accent" centered>
-        {t(photoUrl ? 'signIn.changePhoto' : 'signIn.addPhoto')}
-      </AppText>
-    </Touchable>
+    <>
+      <Touchable onPress={() => attempt(choose())} style={styles.frame}>
+        {photoUrl || displayName.trim() ? (
+          <Avatar
+            id={id}
+            displayName={displayName}
+            photoUrl={photoUrl}
+            size={PHOTO_SIZE}
+          />
+        ) : (
+          <IconDisc glyph={Camera} color="quiet" size={PHOTO_SIZE} />
+        )}
+        <AppText variant="strong" color="accent" centered>
+          {t(photoUrl ? 'signIn.changePhoto' : 'signIn.addPhoto')}
+        </AppText>
+      </Touchable>
+      <FailureNotice error={refusal} />
+    </>
   );
 }
 

@@ -195,6 +195,7 @@ export const groups: German['groups'] = {
     notSent: 'Nicht gesendet',
     discard: 'Beitrag verwerfen',
     discardQuestion: 'Diesen Beitrag verwerfen?',
+    leaveOutPhoto: 'Foto {{number}} weglassen',
     moreStorage: 'Mehr Speicher holen',
     sharesRide: 'Deine Fahrt erscheint hier, sobald sie gesendet ist.',
     noTrack: '{{title}}: Der Track ist nicht verfügbar.',

@@ -188,6 +188,7 @@ export const groups = {
     notSent: 'Not sent',
     discard: 'Discard post',
     discardQuestion: 'Discard this post?',
+    leaveOutPhoto: 'Leave out photo {{number}}',
     moreStorage: 'Get more storage',
     sharesRide: 'Your ride appears here once it is sent.',
     noTrack: '{{title}}: the track is not available.',

@@ -198,6 +198,7 @@ export const groups: Spanish['groups'] = {
     notSent: 'Sin enviar',
     discard: 'Descartar publicación',
     discardQuestion: '¿Descartar esta publicación?',
+    leaveOutPhoto: 'Quitar la foto {{number}}',
     moreStorage: 'Conseguir más espacio',
     sharesRide: 'Tu salida aparecerá aquí cuando se envíe.',
     noTrack: '{{title}}: el track no está disponible.',

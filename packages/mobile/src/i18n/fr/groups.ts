@@ -202,6 +202,7 @@ export const groups: French['groups'] = {
     notSent: 'Échec de l’envoi',
     discard: 'Abandonner la publication',
     discardQuestion: 'Abandonner cette publication\u00a0?',
+    leaveOutPhoto: 'Retirer la photo {{number}}',
     moreStorage: 'Obtenir plus d’espace',
     sharesRide: 'Votre sortie apparaîtra ici une fois envoyée.',
     noTrack: '{{title}}\u00a0: la trace n’est pas disponible.',

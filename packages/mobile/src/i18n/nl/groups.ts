@@ -196,6 +196,7 @@ export const groups: Dutch['groups'] = {
     notSent: 'Niet verstuurd',
     discard: 'Post weggooien',
     discardQuestion: 'Deze post weggooien?',
+    leaveOutPhoto: 'Foto {{number}} weglaten',
     moreStorage: 'Meer opslag nemen',
     sharesRide: 'Je rit verschijnt hier zodra die is verstuurd.',
     noTrack: '{{title}}: de track is niet beschikbaar.',

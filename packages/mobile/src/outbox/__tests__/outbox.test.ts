@@ -314,6 +314,16 @@ describe('media', () => {
     expect(stateOf(phone, id)).toBe('failed');
   });
 
+  test("a discarded photo's message is not sent", async () => {
+    const phone = await startPhone();
+    phone.server.on('POST /media', new Refusal('photo_too_large'));
+    const id = await addPhotoMessage(phone, 'photo');
+    await phone.clock.skip(0);
+    phone.runtime.outbox.discard(id);
+    await phone.clock.skip(0);
+    expect(triedTexts(phone)).toEqual([]);
+  });
+
   test("a discarded message's photo leaves the phone", async () => {
     const phone = await startPhone();
     phone.world.set({ airplaneMode: true });

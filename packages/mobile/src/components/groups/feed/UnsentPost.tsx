@@ -15,6 +15,7 @@ import Button from '../../controls/Button';
 import RoundButton from '../../controls/RoundButton';
 import Notice from '../../states/Notice';
 import PostCard from './PostCard';
+import RefusedPhoto from './RefusedPhoto';
 
 interface UnsentPostProps {
   post: WaitingPost;
@@ -64,6 +65,11 @@ export default function UnsentPost({ post }: UnsentPostProps): ReactElement {
           }}
         />
       )}
+      {post.refused
+        .filter(({ id }) => post.mediaIds.includes(id))
+        .map(({ id }) => (
+          <RefusedPhoto key={id} post={post} mediaId={id} />
+        ))}
       {failure?.code === 'tier_limit' && (
         <Button
           label={t('groups.feed.moreStorage')}

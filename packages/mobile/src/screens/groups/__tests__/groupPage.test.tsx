@@ -54,6 +54,21 @@ test('discarding a refused post sends nothing and empties the outbox', async () 
   expect(selectUnsentEntries(runtime.store.getState())).toEqual([]);
 });
 
+test('a post names its refused photo, and goes without it', async () => {
+  const { server } = await showGroup();
+  const answers = [{}, new Refusal('photo_too_large')];
+  server.on('POST /media', () => answers.shift());
+  await press('New post');
+  await press('Camera');
+  await press('Camera');
+  await press('Post');
+  await press('Leave out photo 2');
+  const [accepted] = server.callsTo('POST /media');
+  expect(server.callsTo(POSTING)).toMatchObject([
+    { body: { mediaIds: [accepted.body.get('id')] } },
+  ]);
+});
+
 test('the viewer opens on the photo that was pressed', async () => {
   await showGroup({}, { posts: [samplePost({ mediaIds: ['a', 'b', 'c'] })] });
   await press('Photo 2 of 3');
