@@ -5,9 +5,11 @@ import { api } from '../services/api';
 import type { Core } from '../services/core';
 import { meApi } from '../services/me';
 import { signedIn } from '../store/account';
-import { accountForgotten } from '../store/actions';
+import { accountDeleted, accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';
+import { toastShown } from '../store/toast';
 import { selectWaitingEntries } from '../store/unsent';
+import { endSession } from './signOuts';
 import { waitUntil } from './waitUntil';
 
 const UPLOAD_WAIT_MS = 10 * SECOND_MS;
@@ -40,23 +42,41 @@ export async function enterAccount(
   await core.flush();
 }
 
-/** With no signal the session runs out by itself, and its tokens are gone. */
-export function endSession({ http }: Core, refreshToken?: string): void {
-  http
-    .request({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } })
-    .catch(() => null);
-}
-
 export async function leaveAccount(core: Core): Promise<void> {
   // Signing out is the rider's one way past a keychain that cannot be read.
   const tokens = await core.http.tokens().catch(() => null);
   await forgetAccount(core);
-  endSession(core, tokens?.refreshToken);
+  if (tokens) await endSession(core, tokens.accessToken);
 }
 
 export async function deleteAccount(core: Core): Promise<void> {
-  await core.store.dispatch(meApi.endpoints.deleteMe.initiate()).unwrap();
+  const { dispatch, getState } = core.store;
+  const { error } = await dispatch(meApi.endpoints.deleteMe.initiate());
+  // News of the deletion can overtake the answer, and has then done the rest.
+  if (!getState().account.user) return;
+  if (error) throw error;
   await forgetAccount(core);
+}
+
+/** It may have been deleted on the web, or on another phone. */
+export function forgetDeletedAccount(core: Core): void {
+  const { device, http, i18n, listen, store, watch } = core;
+  listen({
+    actionCreator: accountDeleted,
+    async effect() {
+      await forgetAccount(core);
+      store.dispatch(toastShown(i18n.t('account.deletion.done')));
+    },
+  });
+  // A phone whose sign-in has run out makes no other call that would tell it.
+  watch(
+    ({ account }) => account.user !== null && !account.isSignedIn,
+    hasRunOut =>
+      hasRunOut &&
+      http
+        .request({ url: '/me' })
+        .catch(device.log.errorIn('renew the sign-in'))
+  );
 }
 
 /** Gives what waits in the outbox a few seconds to arrive, if there is signal. */

@@ -13,6 +13,8 @@ import { serveDashboard } from './live/serveDashboard';
 import { startLiveRides } from './live/startLiveRides';
 import { patchCachedRides } from './patchCachedRides';
 import { pruneFiles } from './pruneFiles';
+import { forgetDeletedAccount } from './session';
+import { retrySignOuts } from './signOuts';
 import { syncAccount } from './syncAccount';
 import { syncChat } from './syncChat';
 import { syncNotifications } from './syncNotifications';
@@ -51,6 +53,8 @@ export function startRuntime(device: Device): Runtime {
   serveDashboard(runtime, liveRides, runtime.guide);
   syncChat(runtime);
   syncNotifications(runtime);
-  pruneFiles(runtime);
+  forgetDeletedAccount(runtime);
+  retrySignOuts(runtime);
+  pruneFiles(runtime).catch(device.log.errorIn('prune files'));
   return runtime;
 }

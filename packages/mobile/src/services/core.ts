@@ -26,11 +26,11 @@ export interface Core {
   ready: Promise<void>;
   /** Resolves once the state is on disk. */
   flush(): Promise<void>;
-  /** Runs an effect after each matching action. */
+  /** Runs an effect after each matching action, and logs its errors. */
   listen: TypedStartListening<RootState, AppDispatch>;
-  /** Reports a value once the stored state has been read, then each change. */
+  /** The same for a value: once the stored state has been read, then at each change. */
   watch<Value>(
     select: (state: RootState) => Value,
-    onValue: (value: Value) => void
+    onValue: (value: Value) => unknown
   ): void;
 }

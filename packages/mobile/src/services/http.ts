@@ -1,9 +1,10 @@
 // The one HTTP client. It carries the access token, renews it when it runs
-// out, and rejects only with a Failure.
+// out, and turns the server's refusals into Failures.
 
 import { SECOND_MS, type ErrorBody, type Tokens } from '@softpedal/shared';
 import axios, {
   isAxiosError,
+  type AxiosError,
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
@@ -23,8 +24,7 @@ export interface Http {
   setTokens(tokens: Tokens | null): Promise<void>;
 }
 
-function describe(error: unknown): Failure {
-  if (!isAxiosError<Partial<ErrorBody> | null>(error)) return toFailure(error);
+function describe(error: AxiosError<Partial<ErrorBody> | null>): Failure {
   if (!error.response?.status) return UNREACHABLE;
   const { status, data } = error.response;
   if (data?.error?.code)
@@ -44,8 +44,8 @@ function authorization(tokens: Tokens | null): Record<string, string> {
 }
 
 export function createHttp(
-  { network, keychain, files }: Device,
-  onSignInExpired: () => void
+  { network, keychain, files, log }: Device,
+  onSignInEnded: (refusal: Failure) => void
 ): Http {
   const client = axios.create({
     baseURL: network.serverUrl,
@@ -53,7 +53,7 @@ export function createHttp(
     timeout: TIMEOUT_MS,
   });
   client.interceptors.response.use(requireJson, error =>
-    Promise.reject(describe(error))
+    Promise.reject(isAxiosError(error) ? describe(error) : error)
   );
 
   let known: Tokens | null | undefined;
@@ -63,9 +63,10 @@ export function createHttp(
   async function tokens(): Promise<Tokens | null> {
     if (known !== undefined) return known;
     // A locked keychain is no reason to sign out, so it counts as an outage.
-    const stored = await keychain
-      .read()
-      .catch(() => Promise.reject(UNREACHABLE));
+    const stored = await keychain.read().catch(error => {
+      log.error('read the keychain', error);
+      throw UNREACHABLE;
+    });
     if (known === undefined) known = stored;
     return known;
   }
@@ -85,10 +86,11 @@ export function createHttp(
       // The rider may have signed out while the answer was on its way.
       if (known !== stale) return;
       // On a full disk they still work from memory.
-      await setTokens(data).catch(() => null);
+      await setTokens(data).catch(log.errorIn('write the keychain'));
     } catch (error) {
-      if (known === stale && toFailure(error).code === 'unauthorized')
-        onSignInExpired();
+      const failure = toFailure(error);
+      if (known === stale && failure.code === 'unauthorized')
+        onSignInEnded(failure);
       throw error;
     }
   }

@@ -31,7 +31,19 @@ export const verifyRequest = codeRequest.extend({
 });
 export type VerifyRequest = z.infer<typeof verifyRequest>;
 
-export const refreshRequest = z.object({ refreshToken: z.string().max(1000) });
+const tokenField = z.string().max(1000);
+
+export const refreshRequest = z.object({ refreshToken: tokenField });
+
+/** The `details.reason` of a refresh refused because the account was deleted. */
+export const ACCOUNT_DELETED = 'accountDeleted';
+
+/** The access token may have run out. */
+export const signOutRequest = z.union([
+  refreshRequest,
+  z.object({ accessToken: tokenField }),
+]);
+export type SignOutRequest = z.infer<typeof signOutRequest>;
 
 export interface Tokens {
   accessToken: string;

@@ -17,7 +17,7 @@ const PHONE_NAME = Platform.select({ ios: 'iPhone', android: 'Android' });
 
 export default function AddPasskey(): ReactElement {
   const { t } = useTranslation();
-  const { passkeys } = useDevice();
+  const { log, passkeys } = useDevice();
   const attempt = useAttempt();
   const toast = useToast();
   const [offerPasskey] = useOfferPasskeyMutation();
@@ -26,7 +26,8 @@ export default function AddPasskey(): ReactElement {
 
   async function register(): Promise<void> {
     const options = await offerPasskey().unwrap();
-    const credential = await passkeys.create(options).catch(() => {
+    const credential = await passkeys.create(options).catch(error => {
+      log.error('make a passkey', error);
       toast(t('account.passkeys.notMade'));
       return null;
     });

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useMaySignInAs } from '../../hooks/account/useMaySignInAs';
 import { useToast } from '../../hooks/useToast';
-import { endSession, enterAccount } from '../../runtime/session';
+import { enterAccount } from '../../runtime/session';
+import { endSession } from '../../runtime/signOuts';
 import {
   useOfferPasskeySignInMutation,
   useSignInWithPasskeyMutation,
@@ -23,11 +24,12 @@ export default function PasskeySignIn(): ReactElement | null {
   const [signInWith] = useSignInWithPasskeyMutation();
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>();
-  const { passkeys } = runtime.device;
+  const { log, passkeys } = runtime.device;
 
   async function proveAndEnter(): Promise<void> {
     const options = await offerSignIn().unwrap();
-    const credential = await passkeys.assert(options).catch(() => {
+    const credential = await passkeys.assert(options).catch(thrown => {
+      log.error('use a passkey', thrown);
       toast(t('account.passkeys.notFound'));
       return null;
     });
@@ -36,13 +38,16 @@ export default function PasskeySignIn(): ReactElement | null {
     const signedIn = await signInWith(credential).unwrap();
     if (await maySignInAs(signedIn.user.email))
       await enterAccount(runtime, signedIn);
-    else endSession(runtime, signedIn.refreshToken);
+    else await endSession(runtime, signedIn.accessToken);
   }
 
   async function signIn(): Promise<void> {
     setIsBusy(true);
     setError(undefined);
-    await proveAndEnter().catch(setError);
+    await proveAndEnter().catch(thrown => {
+      log.error('sign in', thrown);
+      setError(thrown);
+    });
     setIsBusy(false);
   }
 

@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETED, MINUTE_MS } from '@softpedal/shared';
 import { Refusal } from '../../../dev/testing/fakeServer';
 import { rideFor, startClubRun } from '../../../dev/testing/records/recording';
 import { MAYA, startSignedInPhone } from '../../../dev/testing/testPhone';
@@ -9,6 +10,8 @@ const TOM_SIGNS_IN = {
   refreshToken: 'his refresh',
   user: { ...MAYA, id: '00000000-0000-4000-8000-000000000002' },
 };
+
+const EMPTY_DISK = { values: new Map(), files: new Map(), tokens: null };
 
 function heldAnswer() {
   let give;
@@ -22,11 +25,7 @@ test('signing out in mid-ride leaves nothing on the disk', async () => {
   await leaveAccount(phone.runtime);
   await phone.clock.skip(30_000);
   await phone.runtime.flush();
-  expect(phone.disk).toEqual({
-    values: new Map(),
-    files: new Map(),
-    tokens: null,
-  });
+  expect(phone.disk).toEqual(EMPTY_DISK);
 });
 
 test('a rider can sign out when the keychain cannot be read', async () => {
@@ -75,4 +74,59 @@ test('a rider whose sign-in ends in mid-ride is told', async () => {
   expect(world.get().shown).toMatchObject([
     { title: 'Club run', body: 'Sign in again to continue.' },
   ]);
+});
+
+describe('a sign-out with no signal', () => {
+  async function signOutOffline() {
+    const phone = await startSignedInPhone();
+    phone.server.on('POST /auth/sign-out', {});
+    phone.world.set({ airplaneMode: true });
+    await leaveAccount(phone.runtime);
+    return phone.relaunch();
+  }
+
+  test('ends the session once, when the signal returns', async () => {
+    const { clock, server, world } = await signOutOffline();
+    world.set({ airplaneMode: false });
+    await clock.skip(3 * MINUTE_MS);
+    expect(server.callsTo('POST /auth/sign-out')).toMatchObject([
+      { body: { accessToken: 'access' } },
+    ]);
+  });
+
+  test('leaves no refresh token on the phone', async () => {
+    const { disk } = await signOutOffline();
+    expect(JSON.stringify([disk.tokens, ...disk.values])).not.toContain(
+      'refresh'
+    );
+  });
+});
+
+describe('an account deleted elsewhere', () => {
+  function deleteAccountOn(server) {
+    server.on(/./, new Refusal('unauthorized'));
+    server.on(
+      'POST /auth/refresh',
+      new Refusal('unauthorized', { reason: ACCOUNT_DELETED })
+    );
+  }
+
+  test('leaves nothing on this phone', async () => {
+    const { clock, disk, server } = await startClubRun();
+    deleteAccountOn(server);
+    server.sockets.dropAll();
+    await clock.skip(MINUTE_MS);
+    expect(disk).toEqual(EMPTY_DISK);
+  });
+
+  test('is forgotten by a phone whose sign-in had run out before', async () => {
+    const expired = await startSignedInPhone();
+    expired.server.on(/./, new Refusal('unauthorized'));
+    expired.server.sockets.dropAll();
+    await expired.clock.skip(MINUTE_MS);
+    await expired.runtime.flush();
+    deleteAccountOn(expired.server);
+    const { runtime } = await expired.relaunch();
+    expect(runtime.store.getState().account.user).toBeNull();
+  });
 });

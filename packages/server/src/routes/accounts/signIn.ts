@@ -1,6 +1,11 @@
 // Signing in by e-mail code, staying signed in, and signing out.
 
-import { codeRequest, refreshRequest, verifyRequest } from '@softpedal/shared';
+import {
+  codeRequest,
+  refreshRequest,
+  signOutRequest,
+  verifyRequest,
+} from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { signInWithCode } from '../../services/accounts/codeSignIn';
@@ -25,8 +30,7 @@ export function signInRoutes(context: Context): Router {
   });
 
   router.post('/auth/sign-out', async (request, response) => {
-    const { refreshToken } = refreshRequest.parse(request.body);
-    await endSession(context, refreshToken);
+    await endSession(context, signOutRequest.parse(request.body));
     response.sendStatus(204);
   });
 

@@ -1,7 +1,12 @@
 // One session for each signed-in phone: a short access token, and a refresh
 // token that is replaced each time it is used.
 
-import { DAY_MS, type SignedIn, type Tokens } from '@softpedal/shared';
+import {
+  DAY_MS,
+  type SignedIn,
+  type SignOutRequest,
+  type Tokens,
+} from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { fromNow } from '../../helpers/clock';
@@ -69,15 +74,24 @@ export async function refreshSession(
     .executeTakeFirst();
   if (session) return issueTokens(context, session);
 
-  await endSession(context, refreshToken);
+  await endSession(context, { refreshToken });
   throw signInAgain();
 }
 
+/**
+ * A phone that signs out with no signal keeps only its access token, which soon
+ * serves for nothing but this.
+ */
 export async function endSession(
   context: Context,
-  refreshToken: string
+  request: SignOutRequest
 ): Promise<void> {
-  const { sessionId } = await readToken(context, 'refresh', refreshToken);
+  const { sessionId } =
+    'refreshToken' in request
+      ? await readToken(context, 'refresh', request.refreshToken)
+      : await readToken(context, 'access', request.accessToken, {
+          mayBeExpired: true,
+        });
   await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
   await context.bus.publish({ kind: 'sessionsEnded', sessionIds: [sessionId] });
 }

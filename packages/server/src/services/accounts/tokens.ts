@@ -42,7 +42,8 @@ export async function issueTokens(
 export async function readToken(
   { settings, clock }: Signer,
   purpose: Purpose,
-  token: string
+  token: string,
+  { mayBeExpired = false } = {}
 ): Promise<Session> {
   try {
     const { payload } = await jwtVerify<Session>(
@@ -51,7 +52,7 @@ export async function readToken(
       {
         algorithms: ['HS256'],
         audience: purpose,
-        currentDate: clock.now(),
+        currentDate: mayBeExpired ? new Date(0) : clock.now(),
       }
     );
     return payload;

@@ -54,3 +54,14 @@ test('signing out ends the access token at once', async () => {
   await api.post('/auth/sign-out').send({ refreshToken }).expect(204);
   await api.get('/me').expect(401);
 });
+
+test('an access token that has run out still signs its session out', async () => {
+  const rider = await newRider(server);
+  const { accessToken } = rider;
+  server.skipTime(60 * MINUTE_MS);
+  await visitor(server)
+    .post('/auth/sign-out')
+    .send({ accessToken })
+    .expect(204);
+  await refresh(rider).expect(401);
+});
