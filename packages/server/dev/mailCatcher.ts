@@ -3,7 +3,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Attachment } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 export interface CaughtMail {
@@ -11,6 +11,7 @@ export interface CaughtMail {
   subject: string;
   text: string;
   headers: Record<string, string>;
+  attachments: Attachment[];
 }
 
 export interface MailCatcher {
@@ -29,11 +30,14 @@ export async function startMailCatcher(port = 0): Promise<MailCatcher> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
-      const mail = await PostalMime.parse(await buffer(stream));
+      const mail = await PostalMime.parse(await buffer(stream), {
+        attachmentEncoding: 'utf8',
+      });
       inbox.push({
         to: envelope.rcptTo[0]?.address ?? '',
         subject: mail.subject ?? '',
         text: mail.text ?? '',
+        attachments: mail.attachments,
         headers: Object.fromEntries(
           mail.headers.map(({ key, value }) => [key, value])
         ),

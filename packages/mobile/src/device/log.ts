@@ -1,14 +1,13 @@
 // The latest failures on this phone, in one small file that the rider can send
 // to Support. It holds no position, token or text of the rider's.
 
-import { MINUTE_MS } from '@softpedal/shared';
+import { LOG_CHARACTERS, MINUTE_MS } from '@softpedal/shared';
 import { isFailure, toFailure } from '../helpers/failure';
 import { createSerialQueue } from '../helpers/serialQueue';
 import type { Clock } from './clock';
 import type { Files } from './files';
 
 const LOG_FILE = 'log.txt';
-const KEPT_CHARACTERS = 16_000;
 const STACK_FRAMES = 6;
 /** A failure that keeps repeating would push all the others out. */
 const REPEAT_AFTER_MS = 10 * MINUTE_MS;
@@ -36,7 +35,7 @@ function describe(error: unknown): string {
 }
 
 function newestLines(text: string): string {
-  const excess = text.length - KEPT_CHARACTERS;
+  const excess = text.length - LOG_CHARACTERS;
   return excess > 0 ? text.slice(text.indexOf('\n', excess) + 1) : text;
 }
 

@@ -201,6 +201,9 @@ export const account: German['account'] = {
       'Schreib uns, was nicht geklappt hat oder was dir fehlt. Wir antworten an {{email}}.',
     priority: 'Vorrang',
     priorityNotice: 'Mit Plus wird deine Nachricht als vorrangig markiert.',
+    attachLog: 'Fehlerprotokoll anhängen',
+    logHint:
+      'Was auf diesem Handy zuletzt fehlschlug. Es enthält keine Standorte oder Nachrichten.',
     subject: 'Betreff (optional)',
     message: 'Nachricht',
     send: 'Senden',

@@ -191,6 +191,9 @@ export const account = {
     intro: 'Tell us what went wrong or what you miss. We reply to {{email}}.',
     priority: 'Priority',
     priorityNotice: 'With Plus, your message is marked as a priority.',
+    attachLog: 'Attach the error log',
+    logHint:
+      'What has failed on this phone lately. It holds no positions or messages.',
     subject: 'Subject (optional)',
     message: 'Message',
     send: 'Send',

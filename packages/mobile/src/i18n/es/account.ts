@@ -204,6 +204,9 @@ export const account: Spanish['account'] = {
       'Cuéntanos qué ha fallado o qué echas en falta. Te responderemos a {{email}}.',
     priority: 'Prioritario',
     priorityNotice: 'Con Plus, tu mensaje se marca como prioritario.',
+    attachLog: 'Adjuntar el registro de errores',
+    logHint:
+      'Lo que ha fallado últimamente en este móvil. No contiene ubicaciones ni mensajes.',
     subject: 'Asunto (opcional)',
     message: 'Mensaje',
     send: 'Enviar',

@@ -208,6 +208,9 @@ export const account: French['account'] = {
       'Dites-nous ce qui ne va pas ou ce qui vous manque. Nous répondrons à {{email}}.',
     priority: 'Prioritaire',
     priorityNotice: 'Avec Plus, votre message est marqué comme prioritaire.',
+    attachLog: 'Joindre le journal d’erreurs',
+    logHint:
+      'Les derniers échecs sur ce téléphone. Il ne contient ni positions ni messages.',
     subject: 'Objet (facultatif)',
     message: 'Message',
     send: 'Envoyer',

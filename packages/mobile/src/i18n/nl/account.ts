@@ -198,6 +198,9 @@ export const account: Dutch['account'] = {
     intro: 'Vertel wat er misging of wat je mist. We antwoorden via {{email}}.',
     priority: 'Voorrang',
     priorityNotice: 'Met Plus krijgt je bericht voorrang.',
+    attachLog: 'Foutenlogboek meesturen',
+    logHint:
+      'Wat er onlangs misging op deze telefoon. Het bevat geen locaties of berichten.',
     subject: 'Onderwerp (optioneel)',
     message: 'Bericht',
     send: 'Versturen',

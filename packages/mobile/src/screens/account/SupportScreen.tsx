@@ -3,15 +3,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { supportRequest } from '@softpedal/shared';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/controls/FormField';
 import Screen from '../../components/layout/Screen';
+import SwitchRow from '../../components/lists/SwitchRow';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
+import { useDevice } from '../../context/RuntimeContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -20,7 +22,9 @@ import { useWriteToSupportMutation } from '../../services/support';
 export default function SupportScreen(): ReactElement {
   const { t } = useTranslation();
   const { email, tier } = useMe();
+  const device = useDevice();
   const toast = useToast();
+  const [attachesLog, setAttachesLog] = useState(false);
   const [writeToSupport, { error, isLoading }] = useWriteToSupportMutation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(supportRequest),
@@ -29,7 +33,8 @@ export default function SupportScreen(): ReactElement {
   const leave = useLeaveGuard(formState.isDirty);
 
   const send = handleSubmit(async request => {
-    if ((await writeToSupport(request)).error) return;
+    const log = attachesLog ? await device.log.read() : undefined;
+    if ((await writeToSupport({ ...request, log })).error) return;
     toast(t('account.support.sent'));
     leave();
   });
@@ -66,6 +71,12 @@ export default function SupportScreen(): ReactElement {
         control={control}
         name="message"
         label={t('account.support.message')}
+      />
+      <SwitchRow
+        title={t('account.support.attachLog')}
+        detail={t('account.support.logHint')}
+        value={attachesLog}
+        onChange={setAttachesLog}
       />
     </Screen>
   );

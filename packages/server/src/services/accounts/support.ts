@@ -17,7 +17,7 @@ export function supportAddress({ SUPPORT_EMAIL, MAIL_FROM }: Settings): string {
 export async function sendToSupport(
   context: Context,
   userId: string,
-  { subject, message }: SupportRequest
+  { subject, message, log }: SupportRequest
 ): Promise<void> {
   await context.rateLimiter.spend(MESSAGES, userId);
   const { email, tier, language } = await getUser(context, userId);
@@ -30,5 +30,6 @@ export async function sendToSupport(
     priority: isPriority ? 'high' : 'normal',
     subject: `${isPriority ? '[Priority]' : '[Support]'} ${subject || email}`,
     text: `Account: ${email} (${userId})\nPlan: ${tier}\nLanguage: ${language}\n\n${message}`,
+    attachments: log ? [{ filename: 'log.txt', content: log }] : [],
   });
 }

@@ -12,6 +12,7 @@ export interface Mail {
   subject: string;
   text: string;
   priority?: 'high' | 'normal';
+  attachments?: { filename: string; content: string }[];
 }
 
 export interface Mailer {

@@ -11,6 +11,7 @@ import {
   startSignedInPhone,
   TOKENS,
 } from '../../../../dev/testing/testPhone';
+import { DOUBLE_TAP_MS } from '../../../components/controls/DoubleTapGuard';
 import { queueSos } from '../../../outbox/sosPresses';
 
 async function openSettings(phone, conditions = {}) {
@@ -83,6 +84,57 @@ test('a message to support that fails keeps what was typed', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(
     'My radar will not pair.'
   );
+});
+
+test('Support gets the error log only when it is attached', async () => {
+  const { runtime, server } = await openSettings();
+  runtime.device.log.error('pair a sensor', new Error('Broken'));
+  await press('Support');
+  await type('Message', 'My radar will not pair.');
+  await press('Send');
+  const control = screen.getByRole('switch', { name: 'Attach the error log' });
+  await act(async () => fireEvent(control, 'valueChange', true));
+  await press('Send');
+  expect(server.callsTo('POST /support').map(({ body }) => body.log)).toEqual([
+    undefined,
+    expect.stringContaining('pair a sensor: Error'),
+  ]);
+});
+
+test('a form that needs a signal does not say that it saves locally', async () => {
+  await openSettings(null, { airplaneMode: true });
+  await press('Support');
+  expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/saving locally/)).toBeNull();
+});
+
+test('a refused profile photo says why', async () => {
+  const { server } = await openSettings();
+  server.on('POST /media', new Refusal('photo_too_large'));
+  await press(/Edit profile/);
+  await press(/Add a photo/);
+  expect(await screen.findByText(/15 MB/)).toBeOnTheScreen();
+});
+
+describe('a second tap', () => {
+  async function tap(name, pageY) {
+    const control = await screen.findByRole('button', { name });
+    await act(async () =>
+      fireEvent.press(control, { nativeEvent: { pageX: 200, pageY } })
+    );
+  }
+
+  test.each([
+    ['on the same spot at once is ignored', 0, 310, false],
+    ['on the same spot a moment later counts', DOUBLE_TAP_MS, 310, true],
+    ['somewhere else counts at once', 0, 60, true],
+  ])('%s', async (_, afterMs, pageY, counts) => {
+    const { clock } = await openSettings();
+    await tap('Support', 300);
+    await act(() => clock.skip(afterMs));
+    await tap('Back', pageY);
+    expect(screen.queryByLabelText('Message') === null).toBe(counts);
+  });
 });
 
 test('the export is downloaded and offered to other apps', async () => {

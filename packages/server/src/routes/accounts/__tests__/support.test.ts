@@ -54,3 +54,12 @@ test('the eleventh message in an hour gets 429', async () => {
   await Promise.all(Array.from({ length: 10 }, () => mailFrom(rider)));
   await rider.api.post('/support').send({ message }).expect(429);
 });
+
+test("the phone's log comes as an attachment", async () => {
+  const { api } = await newRider(server);
+  const log = 'prune files: Error ENOSPC';
+  await api.post('/support').send({ message, log }).expect(204);
+  expect(server.mail.inbox.at(-1).attachments).toMatchObject([
+    { filename: 'log.txt', content: expect.stringContaining(log) },
+  ]);
+});
