@@ -55,7 +55,10 @@ test('discarding a refused post sends nothing and empties the outbox', async () 
 });
 
 test('a post names its refused photo, and goes without it', async () => {
-  const { server } = await showGroup();
+  const { runtime, server } = await showGroup();
+  runtime.device.photos.take.mockResolvedValueOnce({
+    uri: 'file:///first.jpg',
+  });
   const answers = [{}, new Refusal('photo_too_large')];
   server.on('POST /media', () => answers.shift());
   await press('New post');
