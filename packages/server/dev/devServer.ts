@@ -1,5 +1,6 @@
 // The server's dev entry: a database, a region and a demo club, made if missing.
 
+import { mkdir } from 'node:fs/promises';
 import { readStorageSettings } from '../src/config/settings';
 import { currentRegion } from '../src/services/maps/region';
 import { createDatabaseIfMissing } from './databases';
@@ -12,7 +13,9 @@ import { demoTools } from './tools/demoTools';
 export async function startDevServer(
   environment: Record<string, string | undefined>
 ): Promise<{ server: StandInServer; tools: DevTools }> {
-  await createDatabaseIfMissing(readStorageSettings().DATABASE_URL);
+  const { DATABASE_URL, DATA_DIR } = readStorageSettings();
+  await createDatabaseIfMissing(DATABASE_URL);
+  await mkdir(DATA_DIR, { recursive: true });
   const server = await startStandInServer(environment);
   server.mail.onMail(({ to, subject }) =>
     console.log(`Mail to ${to}: ${subject}`)

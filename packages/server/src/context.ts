@@ -48,3 +48,12 @@ export interface TaskContext extends Pick<Context, 'db' | 'log' | 'clock'> {
     input: Engine.Input<Name>
   ): Promise<Engine.Output<Name>>;
 }
+
+/** What an operator's command is handed. Most need only the storage settings. */
+export interface OperatorContext extends Pick<Context, 'db' | 'bus' | 'clock'> {
+  settings: StorageSettings;
+  /** For work that needs all of a server's parts, and so all of its settings. */
+  withServerContext<Result>(
+    work: (context: Context) => Promise<Result>
+  ): Promise<Result>;
+}

@@ -5,17 +5,12 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@softpedal/shared';
 import { buildExpressApp } from './app';
-import type { Context, BaseContext, Parts } from './context';
-import { openBus } from './db/bus';
-import { openDatabase } from './db/database';
-import { createRateLimiter } from './db/rateLimiter';
+import type { Context, Parts } from './context';
 import { OperatorError } from './helpers/errors';
 import { startJobs } from './jobs/startJobs';
+import { closeContext, openContext } from './openContext';
 import { attachSockets } from './realtime/sockets';
-import { startLiveWriter } from './services/live/liveWriter';
-import { openMaps } from './services/maps/maps';
-import { startNoticeQueue } from './services/notifications/noticeQueue';
-import { openWorkers } from './workers/workers';
+import { prepareDataDir } from './services/operating/dataDir';
 
 const DRAIN_MS = 10 * SECOND_MS;
 const SWEEP_MS = 100;
@@ -28,25 +23,10 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer({
-  createPush,
-  ...parts
-}: Parts): Promise<RunningServer> {
-  const { settings, log } = parts;
-  const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
-  const bus = await openBus(settings.DATABASE_URL, pool, log);
-  const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
-  const core: BaseContext = { ...parts, db, bus, rateLimiter };
-  const push = createPush(core);
-  const maps = await openMaps(core);
-  const context: Context = {
-    ...core,
-    maps,
-    workers: openWorkers(core, maps),
-    push,
-    noticeQueue: startNoticeQueue({ ...core, push }),
-    liveWriter: startLiveWriter(core),
-  };
+export async function startServer(parts: Parts): Promise<RunningServer> {
+  const { settings } = parts;
+  const context = await openContext(parts);
+  await prepareDataDir(context);
 
   const jobs = startJobs(context);
   const http = createServer(buildExpressApp(context));
@@ -69,11 +49,7 @@ export async function startServer({
     clearTimeout(cutOff);
     clearInterval(sweep);
     await jobs.stop();
-    await context.noticeQueue.close();
-    await context.workers.close();
-    await maps.close();
-    await bus.close();
-    await db.destroy();
+    await closeContext(context);
   }
 
   return { context, port: (http.address() as AddressInfo).port, stop };

@@ -18,6 +18,7 @@ const PUBLIC_ROUTES = [
   'get /health',
   'get /invites/:code',
   'get /join/:code',
+  'get /privacy',
   'get /r/:id',
   'get /sos/:token',
   'get /sos/:token/live',

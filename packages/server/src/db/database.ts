@@ -37,6 +37,11 @@ export function describeUnreachable(
   error: NodeJS.ErrnoException
 ): OperatorError {
   const { host, pathname } = new URL(url);
+  if (error.message.includes('client password must be')) {
+    return new OperatorError(
+      `The PostgreSQL server at ${host} asks for a password, and DATABASE_URL has none: set it in .env, as DATABASE_URL=postgres://USER:PASSWORD@${host}${pathname}.`
+    );
+  }
   if (error.code === NO_SUCH_DATABASE) {
     return new OperatorError(
       `The PostgreSQL database at ${host}${pathname} does not exist: create it with "createdb ${pathname.slice(1)}", as the user in DATABASE_URL.`

@@ -57,5 +57,13 @@ export async function migrate(db: Database): Promise<void> {
       'Cannot migrate the database: the user in DATABASE_URL must own it.'
     );
   }
+  if (
+    error instanceof Error &&
+    /executed migration .* is missing/.test(error.message)
+  ) {
+    throw new OperatorError(
+      'A newer Softpedal has upgraded this database: run that version, or restore the backup from before the upgrade.'
+    );
+  }
   if (error) throw error;
 }

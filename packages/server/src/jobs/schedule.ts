@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import type { Context } from '../context';
 import { removeExpired } from '../services/accounts/expiry';
 import { sweepIncomingFiles, sweepLooseFiles } from '../services/media/removal';
+import { mailOverdueReports } from '../services/moderation/reportMail';
 import {
   forgetPastReminders,
   sendRideReminders,
@@ -25,6 +26,7 @@ export interface Job {
 export const JOBS: Job[] = [
   { name: 'reminders', everyMs: MINUTE_MS, run: sendRideReminders },
   { name: 'silence', everyMs: 10 * MINUTE_MS, run: closeSilentRecordings },
+  { name: 'reportMail', everyMs: 10 * MINUTE_MS, run: mailOverdueReports },
   { name: 'overdueRides', everyMs: 10 * MINUTE_MS, run: finishOverdueRides },
   { name: 'series', everyMs: 10 * MINUTE_MS, run: extendAllSeries },
   { name: 'subscriptions', everyMs: HOUR_MS, run: renewDueSubscriptions },

@@ -2,8 +2,8 @@
 // with no app can delete theirs here, with a code sent by e-mail.
 
 import type { ReactElement } from 'react';
-import { supportAddress } from '../services/accounts/support';
 import { usePage } from './PageContext';
+import Contact from './parts/Contact';
 import Page from './parts/Page';
 
 export interface DeletionStep {
@@ -72,16 +72,13 @@ function Deleted({ email }: DeletionStep): ReactElement {
 const STAGES = { askEmail: AskEmail, askCode: AskCode, deleted: Deleted };
 
 export default function DeletionPage(step: DeletionStep): ReactElement {
-  const { t, settings } = usePage();
+  const { t } = usePage();
   const Stage = STAGES[step.stage];
-  const address = supportAddress(settings);
   return (
     <Page title={t('accountPage.title')}>
       <h1>{t('accountPage.title')}</h1>
       <Stage {...step} />
-      <p className="quiet">
-        {t('accountPage.help')} <a href={`mailto:${address}`}>{address}</a>
-      </p>
+      <Contact lead={t('accountPage.help')} />
     </Page>
   );
 }

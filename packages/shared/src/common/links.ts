@@ -12,6 +12,7 @@ export const LINKS = {
   invite: { path: '/join/:code', opens: 'either' },
   sos: { path: '/sos/:token', opens: 'either' },
   rider: { path: '/r/:id', opens: 'either' },
+  privacy: { path: '/privacy', opens: 'web' },
   deleteAccount: { path: '/delete-account', opens: 'web' },
 } as const;
 

@@ -3,7 +3,7 @@
 
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { check, PERMISSIONS, RESULTS } from 'react-native-permissions';
-import { LINK_PREFIX } from '../../config/links';
+import { APP_SCHEME } from '@softpedal/shared';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { RideService, RideServiceNotice } from '../location';
 import { toNotifee } from './notifications';
@@ -32,7 +32,7 @@ async function startService(notice: RideServiceNotice): Promise<void> {
     ...notice,
     id: 'recording',
     channel: 'recording',
-    link: LINK_PREFIX,
+    link: APP_SCHEME,
   });
   await notifee.displayNotification({
     ...shown,

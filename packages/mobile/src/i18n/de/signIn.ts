@@ -6,6 +6,7 @@ export const signIn: German['signIn'] = {
   email: 'E-Mail',
   emailHint: 'Wir schicken dir einen Code. Ein Passwort gibt es nicht.',
   sendCode: 'Code senden',
+  privacy: 'Datenschutzerklärung',
   terms:
     'Mit der Anmeldung sagst du zu, nichts Beleidigendes oder Rechtswidriges zu posten. Solche Inhalte werden entfernt.',
   expired:

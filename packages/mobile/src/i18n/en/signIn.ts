@@ -4,6 +4,7 @@ export const signIn = {
   email: 'E-mail',
   emailHint: 'We send you a code. There is no password.',
   sendCode: 'Send code',
+  privacy: 'Privacy policy',
   terms:
     'By signing in you agree to post nothing abusive or unlawful. Such content is removed.',
   expired: 'Your sign-in has run out. Sign in again and nothing is lost.',

@@ -6,6 +6,7 @@ export const signIn: Spanish['signIn'] = {
   email: 'Correo electrónico',
   emailHint: 'Te enviamos un código. No hay contraseña.',
   sendCode: 'Enviar código',
+  privacy: 'Política de privacidad',
   terms:
     'Al iniciar sesión aceptas no publicar nada ofensivo ni ilegal. Ese contenido se elimina.',
   expired: 'Tu sesión ha caducado. Vuelve a iniciarla y no perderás nada.',

@@ -6,6 +6,7 @@ export const signIn: French['signIn'] = {
   email: 'E-mail',
   emailHint: 'Nous vous envoyons un code. Il n’y a pas de mot de passe.',
   sendCode: 'Envoyer le code',
+  privacy: 'Politique de confidentialité',
   terms:
     'En vous connectant, vous vous engagez à ne rien publier d’injurieux ou d’illégal. Ces contenus sont retirés.',
   expired: 'Votre session a expiré. Reconnectez-vous et rien ne sera perdu.',

@@ -6,6 +6,7 @@ export const signIn: Dutch['signIn'] = {
   email: 'E-mail',
   emailHint: 'We sturen je een code. Er is geen wachtwoord.',
   sendCode: 'Code versturen',
+  privacy: 'Privacybeleid',
   terms:
     'Door in te loggen beloof je niets beledigends of onwettigs te plaatsen. Zulke inhoud wordt verwijderd.',
   expired: 'Je sessie is verlopen. Log opnieuw in, dan gaat er niets verloren.',

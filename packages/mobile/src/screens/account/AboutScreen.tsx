@@ -4,6 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import PrivacyLink from '../../components/account/PrivacyLink';
 import Icon from '../../components/basics/Icon';
 import Logo from '../../components/basics/Logo';
 import SectionHeader from '../../components/basics/SectionHeader';
@@ -44,6 +45,7 @@ export default function AboutScreen(): ReactElement {
           onPress={() => links.openWebPage(MAP_LICENCE_URL)}
         />
       </View>
+      <PrivacyLink />
     </Screen>
   );
 }

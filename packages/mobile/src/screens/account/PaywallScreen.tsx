@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import Checkout from '../../components/account/Checkout';
 import LimitNotice from '../../components/account/LimitNotice';
 import PlanComparison from '../../components/account/PlanComparison';
+import PrivacyLink from '../../components/account/PrivacyLink';
 import AppText from '../../components/basics/AppText';
 import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
@@ -41,6 +42,7 @@ export default function PaywallScreen({
           message={t('account.paywall.alreadyPlus')}
         />
       )}
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import PrivacyLink from '../../components/account/PrivacyLink';
 import AppText from '../../components/basics/AppText';
 import Logo from '../../components/basics/Logo';
 import Button from '../../components/controls/Button';
@@ -72,9 +73,12 @@ export default function EmailScreen({
       <FailureNotice error={error} onRetry={submit} />
       <Button label={t('signIn.sendCode')} busy={isLoading} onPress={submit} />
       <PasskeySignIn />
-      <AppText variant="small" color="quiet" centered>
-        {t('signIn.terms')}
-      </AppText>
+      <View>
+        <AppText variant="small" color="quiet" centered>
+          {t('signIn.terms')}
+        </AppText>
+        <PrivacyLink />
+      </View>
     </Screen>
   );
 }

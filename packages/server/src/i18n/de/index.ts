@@ -5,6 +5,7 @@ import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
 import { notifications } from './notifications';
+import { privacyPage } from './privacyPage';
 import { rideNotices } from './rideNotices';
 import { sosPage } from './sosPage';
 
@@ -15,6 +16,7 @@ export const de: German = {
   mail,
   names,
   notifications,
+  privacyPage,
   rideNotices,
   sosPage,
 };

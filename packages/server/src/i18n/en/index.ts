@@ -4,6 +4,7 @@ import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
 import { notifications } from './notifications';
+import { privacyPage } from './privacyPage';
 import { rideNotices } from './rideNotices';
 import { sosPage } from './sosPage';
 
@@ -14,6 +15,7 @@ export const en = {
   mail,
   names,
   notifications,
+  privacyPage,
   rideNotices,
   sosPage,
 };

@@ -61,3 +61,14 @@ test('Android opens the same links in the app as iOS does', () => {
     linkPrefixes('either').sort()
   );
 });
+
+test.each([
+  ['en', 'Privacy'],
+  ['de', 'Datenschutz'],
+  ['es', 'Privacidad'],
+  ['fr', 'Confidentialité'],
+  ['nl', 'Privacy'],
+])('anyone can read the privacy policy in %s', async (lang, title) => {
+  const { text } = await open('/privacy').query({ lang }).expect(200);
+  expect(text).toMatch(new RegExp(`lang="${lang}".*<h1>${title}</h1>`));
+});

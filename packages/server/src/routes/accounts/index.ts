@@ -4,6 +4,7 @@ import { dataRoutes } from './data';
 import { deletionPageRoutes } from './deletionPage';
 import { meRoutes } from './me';
 import { passkeyRoutes, passkeySignInRoutes } from './passkeys';
+import { privacyPageRoutes } from './privacyPage';
 import { sensorRoutes } from './sensors';
 import { signInRoutes } from './signIn';
 import { subscriptionRoutes } from './subscription';
@@ -14,6 +15,7 @@ export const accountArea: Area = {
     associationRoutes,
     deletionPageRoutes,
     passkeySignInRoutes,
+    privacyPageRoutes,
     signInRoutes,
   ],
   signedIn: [

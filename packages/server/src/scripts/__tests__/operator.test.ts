@@ -4,13 +4,14 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import type { ReportKind } from '@softpedal/shared';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { newChatClub, say, type ChatClub } from '../../../dev/testing/chat';
 import { newPost } from '../../../dev/testing/groups';
 import { newPhoto } from '../../../dev/testing/media';
+import { operatorOf } from '../../../dev/testing/operator';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
-import { readCommand } from '../operatorCommands';
+import { removeLooseFiles } from '../../services/media/files';
 
 const server = await startTestServer();
 let club: ChatClub;
@@ -20,8 +21,16 @@ beforeEach(async () => {
   club = await newChatClub(server);
 });
 
-const operator = async (...typed: string[]) =>
-  readCommand(typed)(server.context);
+const operator = operatorOf(server);
+
+function runInShell(settings: object, ...typed: string[]) {
+  const script = path.join(import.meta.dirname, '../operator.ts');
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', script, ...typed],
+    { env: { ...process.env, ...settings } }
+  );
+}
 
 async function report(kind: ReportKind, targetId: string, reporter = club.cat) {
   const id = randomUUID();
@@ -120,17 +129,42 @@ test('a message removed from the command line leaves open apps', async () => {
   const phone = await connect(server, club.ana);
   const { DATABASE_URL, DATA_DIR } = server.context.settings;
 
-  await promisify(execFile)(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      path.join(import.meta.dirname, '../operator.ts'),
-      'remove',
-      id,
-    ],
-    { env: { ...process.env, DATABASE_URL, DATA_DIR } }
-  );
+  await runInShell({ DATABASE_URL, DATA_DIR }, 'remove', id);
   const frame = await phone.waitFor('message');
   expect(frame.message).toMatchObject({ id: message.id, body: '' });
+});
+
+test('an account deleted from the command line is signed out at once', async () => {
+  const phone = await connect(server, club.ben);
+  const { settings } = server.context;
+  await runInShell(settings, 'delete', club.ben.email);
+  expect(await phone.closed).toBe(1008);
+  await club.ana.api.get(`/riders/${club.ben.id}`).expect(404);
+});
+
+describe('status', () => {
+  const status = () => operator('status').catch(error => error.message);
+
+  test('says what is well', async () => {
+    expect(await status()).toMatch(/^database +ok .*\nmail +ok .*\ndisk +ok /);
+  });
+
+  test('fails, and names what is not', async () => {
+    await expect(operator('status')).rejects.toThrow(
+      /^map +PROBLEM .*map:import/m
+    );
+  });
+
+  test('names a job that keeps failing', async () => {
+    await server.context.db
+      .insertInto('jobs')
+      .values({ name: 'sweeping', dueAt: new Date(), failures: 3 })
+      .execute();
+    expect(await status()).toMatch(/^jobs +PROBLEM .*sweeping/m);
+  });
+
+  test('notices files that the disk has lost', async () => {
+    await removeLooseFiles(server.context, [await newPhoto(club.ben)]);
+    expect(await status()).toMatch(/^disk +PROBLEM +Missing/m);
+  });
 });

@@ -1,6 +1,6 @@
 // A copy of everything that is a rider's own, as a zip file.
 
-import { readFile } from 'node:fs/promises';
+import { access, constants, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Context } from '../../context';
@@ -92,6 +92,7 @@ async function trackFiles(
   ]);
 }
 
+/** A file that the disk has lost is left out, and marked in media.json. */
 async function mediaFiles(
   context: Context,
   userId: string
@@ -102,13 +103,23 @@ async function mediaFiles(
     .selectAll()
     .where('ownerId', '=', userId)
     .execute();
-  return [
-    jsonFile('media', async () => media),
-    ...media.map(({ id, storagePath }) => ({
-      name: `media/${id}${path.extname(storagePath)}`,
-      read: () => readFile(path.join(folder, storagePath)),
-    })),
-  ];
+  const records: object[] = [];
+  const files: ZipEntry[] = [];
+  for (const record of media) {
+    const file = path.join(folder, record.storagePath);
+    try {
+      await access(file, constants.R_OK);
+      records.push(record);
+      files.push({
+        name: `media/${record.id}${path.extname(file)}`,
+        read: () => readFile(file),
+      });
+    } catch (err) {
+      context.log.error({ err }, 'A media file is missing from an export');
+      records.push({ ...record, fileMissing: true });
+    }
+  }
+  return [jsonFile('media', async () => records), ...files];
 }
 
 export async function exportAccount(

@@ -7,6 +7,7 @@ import type { RateLimit } from '../../db/rateLimiter';
 import { idTaken, notFound } from '../../helpers/errors';
 import { channelVisibleTo } from '../chat/access';
 import { postMediaIds } from '../groups/feed';
+import { mailReport } from './reportMail';
 
 const REPORTING: RateLimit = { name: 'report', tries: 30, perSeconds: 3600 };
 
@@ -52,14 +53,13 @@ function findEvidence(
   return queries[kind].executeTakeFirstOrThrow(() => notFound(kind));
 }
 
-/** Reporting the same thing again gives the first report. */
 export async function createReport(
   context: Context,
   reporterId: string,
   report: NewReport
 ): Promise<AbuseReport> {
   const { db, clock, rateLimiter } = context;
-  const { kind, targetId } = report;
+  const { id, kind, targetId } = report;
   await rateLimiter.spend(REPORTING, reporterId);
   const evidence = await findEvidence(context, reporterId, kind, targetId);
   await db
@@ -71,7 +71,8 @@ export async function createReport(
   const stored = await db
     .selectFrom('reports')
     .select(['id', 'kind', 'targetId', 'reason', 'note', 'createdAt'])
-    .where(same => same.and({ reporterId, kind, targetId }))
+    .where(same => same.and({ id, reporterId, kind, targetId }))
     .executeTakeFirstOrThrow(() => idTaken('report'));
+  await mailReport(context, id);
   return { ...stored, createdAt: stored.createdAt.toISOString() };
 }

@@ -1,52 +1,15 @@
-// What the operator does with reports: read them, dismiss them, or act.
+// What the operator does with reports: dismiss them, or act on them.
 
-import type { ReportKind, ReportReason } from '@softpedal/shared';
-import { sql } from 'kysely';
-import type { StorageSettings } from '../../config/settings';
-import type { BaseContext } from '../../context';
+import type { ReportKind } from '@softpedal/shared';
+import type { OperatorContext } from '../../context';
 import { ApiError, OperatorError } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { removeMessage } from '../chat/deleting';
 import { removePost } from '../groups/posts';
 import { removeMedia } from '../media/removal';
 
-/** The part of a context that a command has, since it serves nothing. */
-export interface OperatorContext extends Pick<
-  BaseContext,
-  'db' | 'bus' | 'clock'
-> {
-  settings: StorageSettings;
-}
-
-export interface OpenReport {
-  id: string;
-  kind: ReportKind;
-  reason: ReportReason;
-  note: string;
-  quotedText: string;
-  createdAt: Date;
-  authorEmail: string;
-  reporterEmail: string | null;
-  storagePaths: string[];
-}
-
 function noSuchReport(reportId: string): OperatorError {
   return new OperatorError(`There is no open report ${reportId}.`);
-}
-
-export function listReports({ db }: OperatorContext): Promise<OpenReport[]> {
-  const storagePaths = sql<string[]>`array(
-    select storage_path from media where id = any(reports.media_ids)
-  )`;
-  return db
-    .selectFrom('reports')
-    .innerJoin('users as author', 'author.id', 'reports.authorId')
-    .leftJoin('users as reporter', 'reporter.id', 'reports.reporterId')
-    .select(['reports.id', 'kind', 'reason', 'note', 'quotedText'])
-    .select(['author.email as authorEmail', 'reporter.email as reporterEmail'])
-    .select(['reports.createdAt', storagePaths.as('storagePaths')])
-    .orderBy('reports.createdAt')
-    .execute();
 }
 
 export async function dismissReport(

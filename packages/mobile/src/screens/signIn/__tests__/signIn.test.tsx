@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
-import { MAYA, startPhone, TOKENS } from '../../../../dev/testing/testPhone';
+import {
+  MAYA,
+  SERVER_URL,
+  startPhone,
+  TOKENS,
+} from '../../../../dev/testing/testPhone';
 
 async function askForCode(world = {}, link = undefined) {
   const phone = await startPhone({ world });
@@ -104,4 +109,12 @@ test("with no signal it says Can't connect, and Retry goes on", async () => {
   phone.world.set({ airplaneMode: false });
   await press('Retry');
   expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+});
+
+test('the privacy policy can be read before signing in', async () => {
+  const phone = await startPhone();
+  const open = jest.spyOn(phone.runtime.device.links, 'openWebPage');
+  await showApp(phone);
+  await press('Privacy policy');
+  expect(open).toHaveBeenCalledWith(`${SERVER_URL}/privacy?lang=en`);
 });

@@ -14,7 +14,7 @@ import { removeLooseFiles } from '../../../services/media/files';
 
 const FRIEND_LNG = 8.54321;
 
-const server = await startTestServer();
+const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
 const rider = await newRider(server);
 const friend = await newRider(server, 'Wombat');
 const group = await newGroup(friend, [rider]);
@@ -67,8 +67,11 @@ test("it holds nothing of a friend's", () => {
     expect(everything).not.toContain(theirs);
 });
 
-test('an export that cannot be completed breaks off', async () => {
+test('a file that the disk has lost is marked, and the rest is exported', async () => {
   const unlucky = await newRider(server);
   await removeLooseFiles(server.context, [await newPhoto(unlucky)]);
-  await expect(download(unlucky)).rejects.toThrow();
+  const zip = unzipSync((await download(unlucky).expect(200)).body);
+  expect(JSON.parse(strFromU8(zip['media.json']))).toMatchObject([
+    { fileMissing: true },
+  ]);
 });

@@ -1,0 +1,42 @@
+import type { Spanish } from '../languages';
+
+export const privacyPage: Spanish['privacyPage'] = {
+  title: 'Privacidad',
+  operator: {
+    title: 'Quién tiene tus datos',
+    text: 'Softpedal guarda tus datos en este servidor y solo los usa para que la app funcione. No hay publicidad ni analítica. Quien gestiona el servidor puede leer todo lo guardado, también las zonas protegidas y los mensajes directos: nada va cifrado de extremo a extremo.',
+  },
+  stored: {
+    title: 'Qué se guarda',
+    text: 'Tu cuenta: correo, nombre, foto, idioma, zona horaria, ajustes, objetivos, llaves de acceso, sensores vinculados, tu plan con su recibo y tu teléfono, si lo añades.\n\nTus salidas: las salidas y tus respuestas, rutas, paradas guardadas, alertas SOS y tracks con ubicación, hora, velocidad, altitud y potencia. También se guardan tus zonas protegidas y las ubicaciones dentro de ellas.\n\nOtras personas: tus grupos, a quién sigues y bloqueas, mensajes, publicaciones, fotos, notas de voz y denuncias, y los nombres y números de tus contactos de emergencia. Las fotos pierden sus metadatos.',
+  },
+  positions: {
+    title: 'Quién ve dónde estás',
+    text: 'Tu ubicación solo se registra en una salida que has iniciado y durante un SOS. Quienes van en ella la ven según tus ajustes. Una cuenta nueva comparte con todos los de la salida, y cualquiera con cuenta puede apuntarse a una pública. En tus zonas protegidas ningún otro ciclista ve tu ubicación.\n\nUn track es solo tuyo hasta que lo compartes con un grupo. Tus grupos ven tu distancia semanal, y puedes dejar que los guías de una salida vean tu teléfono y tu contacto de emergencia. Una búsqueda cercana envía tu ubicación al servidor, que no la guarda.',
+  },
+  shared: {
+    title: 'Qué ven los demás',
+    text: 'Otros ciclistas pueden encontrar tu nombre y tu foto y escribirte, pero nunca ven tu correo. Las salidas, rutas, mensajes y publicaciones los ven quienes tú eliges. Puedes bloquear o denunciar a cualquiera.',
+  },
+  links: {
+    title: 'Enlaces que no piden cuenta',
+    text: 'Cualquiera que tenga uno puede abrirlo. Un enlace SOS y un enlace de seguimiento muestran tu nombre y, fuera de tus zonas, tu ubicación. El enlace de una salida muestra su plan y a ningún ciclista. Tu enlace de calendario lista las salidas a las que vas. Puedes retirar tus enlaces, y un enlace SOS termina cuando eliminas su contacto.',
+  },
+  thirdParties: {
+    title: 'Quién más recibe datos',
+    text: 'El proveedor de correo del operador transporta los códigos de acceso, los avisos de cambios en salidas, las denuncias y los mensajes de soporte. Google dibuja el mapa de la app, así que recibe tu dirección IP y la zona en pantalla. En Android, un software de Google lee también los códigos QR. Ambos pueden enviar datos de uso a Google. Las compras pasan por tu tienda de apps. Estas páginas no usan cookies.',
+  },
+  phone: {
+    title: 'En tu móvil',
+    text: 'La app guarda copias para usarla sin conexión, lo que falta por subir y un breve registro de fallos que solo se envía si lo adjuntas a un mensaje de soporte.',
+  },
+  kept: {
+    title: 'Cuánto tiempo se guarda',
+    text: 'Tus datos se conservan hasta que los borras o eliminas tu cuenta. Las notificaciones se guardan cerca de una semana, y una sesión, 180 días desde su último uso. Contra los abusos, se guardan cerca de un día formas codificadas de las direcciones IP y de correo. El registro del servidor no contiene nombres, direcciones ni ubicaciones. Una denuncia conserva una copia del texto denunciado hasta que se cierra, y el operador la recibe por correo. Sus copias de seguridad pueden contener aún lo que has borrado.',
+  },
+  choices: {
+    title: 'Tus opciones',
+    text: 'En los Ajustes de la app puedes cambiar tus datos y lo que compartes, exportar tus datos y eliminar tu cuenta. Después, las rutas que publicaste, las salidas a las que se apuntaron otros y tus denuncias se conservan sin tu nombre.',
+  },
+  contact: 'Si tienes preguntas sobre tus datos, escribe a',
+};
