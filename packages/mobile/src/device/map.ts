@@ -50,7 +50,7 @@ export interface MapPadding {
 export interface MapViewProps {
   /** Null leaves the map where it is. */
   camera: MapCamera | null;
-  /** Later markers are drawn on top. */
+  /** Later markers, and later lines, are drawn on top. */
   markers: MapMarker[];
   lines: MapLine[];
   circles: MapCircle[];

@@ -4,12 +4,12 @@ import {
   MINUTE_MS,
   type NewRoute,
   type Page,
+  type PlanRequest,
   type Route,
   type RouteChanges,
   type RouteListQuery,
   type RoutePlan,
   type RouteSummary,
-  type Waypoint,
 } from '@softpedal/shared';
 import { api, BY_CURSOR, type Cursor } from './api';
 
@@ -36,12 +36,12 @@ export const routesApi = api.injectEndpoints({
       providesTags: ['routes'],
     }),
     // Answers are kept by their waypoints, so a slow one never hides a newer one.
-    planRoute: build.query<RoutePlan, Waypoint[]>({
-      query: waypoints => ({
+    planRoute: build.query<RoutePlan, PlanRequest>({
+      query: data => ({
         ...SLOW,
         method: 'POST',
         url: '/routes/plan',
-        data: { waypoints },
+        data,
       }),
       // The tag makes a failed plan try again when the signal returns.
       providesTags: (_plan, error) => (error ? ['routes'] : []),

@@ -2,11 +2,13 @@
 // nor a restart loses it.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  Route,
-  RoutePlan,
-  RouteVisibility,
-  Waypoint,
+import {
+  DEFAULT_ROADS,
+  type RoadChoice,
+  type Route,
+  type RoutePlan,
+  type RouteVisibility,
+  type Waypoint,
 } from '@softpedal/shared';
 import type { RootState } from './reducer';
 
@@ -21,11 +23,14 @@ export interface RouteDraftState extends RouteDescription {
   /** The saved route that it began as. A copy has an `id` of its own. */
   sourceId: string | null;
   waypoints: Waypoint[];
+  roads: RoadChoice;
   /** A GPX file's line, which is the route while there are no waypoints. */
   imported: RoutePlan | null;
   /** What Undo goes back to, latest last. */
   past: Waypoint[][];
   isChanged: boolean;
+  /** Of a loop that was found for a ride. Saving then leads on to that ride. */
+  rideStartsAt?: string;
 }
 
 export type DraftStart = Partial<RouteDraftState> & { id: string };
@@ -38,6 +43,7 @@ const initialState: RouteDraftState = {
   name: '',
   visibility: 'private',
   waypoints: [],
+  roads: DEFAULT_ROADS,
   imported: null,
   past: [],
   isChanged: false,
@@ -54,6 +60,10 @@ export const routeDraftSlice = createSlice({
     waypointsChanged(draft, { payload }: PayloadAction<Waypoint[]>) {
       draft.past = [...draft.past, draft.waypoints].slice(-UNDO_STEPS);
       draft.waypoints = payload;
+      draft.isChanged = true;
+    },
+    roadsChosen(draft, { payload }: PayloadAction<RoadChoice>) {
+      draft.roads = payload;
       draft.isChanged = true;
     },
     changeUndone(draft) {
@@ -74,6 +84,7 @@ export const {
   draftClosed,
   draftDescribed,
   draftStarted,
+  roadsChosen,
   waypointsChanged,
 } = routeDraftSlice.actions;
 
@@ -86,6 +97,7 @@ export function draftFrom(route: Route, id: string): DraftStart {
     name: route.name,
     visibility: isCopy ? 'private' : route.visibility,
     waypoints: route.waypoints,
+    roads: route.roads,
     imported: route.waypoints.length === 0 ? route : null,
     isChanged: isCopy,
   };

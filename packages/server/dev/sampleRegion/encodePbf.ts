@@ -1,17 +1,10 @@
 // Writes a drawing as an .osm.pbf file. The numbers are the field numbers of
 // https://wiki.openstreetmap.org/wiki/PBF_Format.
 
-import { deflateSync } from 'node:zlib';
-import Pbf from 'pbf';
+import { encodeBlock, message } from '../../src/services/maps/import/pbf';
 import type { Drawing, Tags } from './drawing';
 
 const UNITS_PER_DEGREE = 1e7;
-
-function message(write: (pbf: Pbf) => void): Uint8Array {
-  const pbf = new Pbf();
-  write(pbf);
-  return pbf.finish();
-}
 
 function deltas(values: number[]): number[] {
   return values.map((value, index) => value - (values[index - 1] ?? 0));
@@ -21,25 +14,12 @@ function degreeDeltas(degrees: number[]): number[] {
   return deltas(degrees.map(value => Math.round(value * UNITS_PER_DEGREE)));
 }
 
-function fileBlock(type: string, content: Uint8Array): Buffer {
-  const blob = message(pbf => {
-    pbf.writeVarintField(2, content.length);
-    pbf.writeBytesField(3, deflateSync(content));
-  });
-  const header = message(pbf => {
-    pbf.writeStringField(1, type);
-    pbf.writeVarintField(3, blob.length);
-  });
-  const headerLength = Buffer.alloc(4);
-  headerLength.writeUInt32BE(header.length);
-  return Buffer.concat([headerLength, header, blob]);
-}
-
 export function encodePbf({ nodes, ways }: Drawing): Buffer {
   const wordsOf = (tags: Tags): string[] => Object.entries(tags).flat();
   const used = [...nodes, ...ways].flatMap(({ tags }) => wordsOf(tags));
   const words = ['', ...new Set(used)];
-  const wordId = (word: string): number => words.indexOf(word, 1);
+  const wordIds = new Map(words.map((word, id) => [word, id]));
+  const wordId = (word: string): number => wordIds.get(word) ?? 0;
 
   const denseNodes = message(pbf => {
     pbf.writePackedSVarint(1, deltas(nodes.map(node => node.id)));
@@ -70,7 +50,7 @@ export function encodePbf({ nodes, ways }: Drawing): Buffer {
       pbf.writeBytesField(1, stringTable);
       pbf.writeBytesField(2, group);
     });
-    return fileBlock('OSMData', block);
+    return encodeBlock({ type: 'OSMData', content: block });
   }
 
   const requiredFeatures = message(pbf => {
@@ -78,7 +58,7 @@ export function encodePbf({ nodes, ways }: Drawing): Buffer {
     pbf.writeStringField(4, 'DenseNodes');
   });
   return Buffer.concat([
-    fileBlock('OSMHeader', requiredFeatures),
+    encodeBlock({ type: 'OSMHeader', content: requiredFeatures }),
     dataBlock(2, [denseNodes]),
     dataBlock(3, encodedWays),
   ]);

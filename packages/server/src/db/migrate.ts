@@ -23,6 +23,7 @@ import * as operator from './migrations/016-operator';
 import * as sos from './migrations/017-sos';
 import * as searchLoading from './migrations/018-search-loading';
 import * as clubRides from './migrations/019-club-rides';
+import * as routeRoads from './migrations/020-route-roads';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '017-sos': sos,
   '018-search-loading': searchLoading,
   '019-club-rides': clubRides,
+  '020-route-roads': routeRoads,
 };
 
 export async function migrate(db: Database): Promise<void> {

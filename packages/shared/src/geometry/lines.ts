@@ -9,8 +9,11 @@ import {
   type LatLng,
 } from './distance';
 
-export function encodeLine(points: LatLng[]): string {
-  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+export function encodeLine(points: LatLng[], precision = 5): string {
+  return polyline.encode(
+    points.map(({ lat, lng }) => [lat, lng]),
+    precision
+  );
 }
 
 export function decodeLine(encoded: string, precision = 5): LatLng[] {

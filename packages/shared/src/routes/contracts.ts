@@ -186,4 +186,5 @@ export interface RouteSummary extends RouteOutline {
 export interface Route extends RouteSummary, RoutePlan {
   /** Empty for an imported line. */
   waypoints: Waypoint[];
+  roads: RoadChoice;
 }

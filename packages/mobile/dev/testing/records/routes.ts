@@ -43,6 +43,7 @@ export function sampleRoute(changes: Partial<Route> = {}): Route {
     name: 'Mill and hill',
     thumbnail: encodeLine(waypoints),
     waypoints,
+    roads: 'quiet',
     ownerId: MAYA.id,
     owner: MAYA,
     visibility: 'private',

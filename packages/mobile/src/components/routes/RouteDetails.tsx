@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import Segmented from '../controls/Segmented';
 import CueList from './CueList';
 import Elevation from './elevation/Elevation';
+import RoadMixBar from './RoadMixBar';
 import RouteFigures from './RouteFigures';
 import RouteNotes from './RouteNotes';
 
@@ -28,6 +29,7 @@ export default function RouteDetails({
     <>
       <RouteFigures route={plan} />
       <Elevation line={line} heights={plan.elevations} />
+      <RoadMixBar hasLegend plan={plan} />
       <RouteNotes notes={plan.notes} />
       <Segmented<typeof list>
         options={LISTS.map(value => ({

@@ -1,6 +1,11 @@
 // A map of one route, with a dot on the place that the rider is pointing at.
 
-import { distancesAlong, pointAlong, type LatLng } from '@softpedal/shared';
+import {
+  distancesAlong,
+  pointAlong,
+  type LatLng,
+  type RoadStretch,
+} from '@softpedal/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
@@ -8,8 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { useRouteCursor } from '../../context/RouteCursorContext';
 import { markText } from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
-import type { ColorName } from '../../theme/tokens';
 import MapCanvas, { type Pin } from '../map/MapCanvas';
+import { useRouteDrawing } from './useRouteDrawing';
 
 interface RouteMapProps extends Omit<
   ComponentProps<typeof MapCanvas>,
@@ -17,7 +22,9 @@ interface RouteMapProps extends Omit<
 > {
   /** Empty while there is no route. */
   line: LatLng[];
-  color?: ColorName;
+  stretches: RoadStretch[] | undefined;
+  /** The line is grey while another is being planned. */
+  isOutdated?: boolean;
   /** False where waypoints mark the start and the finish. */
   marksEnds?: boolean;
 }
@@ -29,7 +36,8 @@ const ENDS = [
 
 export default function RouteMap({
   line,
-  color,
+  stretches,
+  isOutdated,
   marksEnds = true,
   pins = [],
   ...map
@@ -38,6 +46,7 @@ export default function RouteMap({
   const format = useFormat();
   const alongM = useRouteCursor();
   const distances = useMemo(() => distancesAlong(line), [line]);
+  const { lines, arrows } = useRouteDrawing(line, stretches);
   if (line.length === 0) return <MapCanvas {...map} pins={pins} />;
 
   const ends = ENDS.map(({ id, index, glyph }): Pin => ({
@@ -48,7 +57,11 @@ export default function RouteMap({
     position: pointAlong(line, distances, distances.at(index) ?? 0),
     accessibilityLabel: t(`routes.ends.${id}`),
   }));
-  const shown = [...pins, ...(marksEnds ? ends : [])];
+  const shown = [
+    ...(isOutdated ? [] : arrows),
+    ...pins,
+    ...(marksEnds ? ends : []),
+  ];
   if (alongM !== null) {
     shown.push({
       id: 'cursor',
@@ -62,7 +75,9 @@ export default function RouteMap({
     <MapCanvas
       {...map}
       pins={shown}
-      lines={[{ id: 'route', points: line, color }]}
+      lines={
+        isOutdated ? [{ id: 'route', points: line, color: 'quiet' }] : lines
+      }
     />
   );
 }

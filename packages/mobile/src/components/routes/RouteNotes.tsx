@@ -1,6 +1,7 @@
-// Warnings of ferries, steps and unpaved stretches: one line for each kind.
+// Warnings of ferries, steps, rough going and main roads: one line for each kind.
 
 import type { RouteNote } from '@softpedal/shared';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Ship from 'lucide-react-native/icons/ship';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,6 +19,8 @@ const KINDS = [
   { kind: 'ferry', glyph: Ship },
   { kind: 'steps', glyph: Footprints },
   { kind: 'unpaved', glyph: TriangleAlert },
+  { kind: 'cobbles', glyph: TriangleAlert },
+  { kind: 'mainRoad', glyph: CarFront },
 ] as const;
 
 export default function RouteNotes({ notes }: RouteNotesProps): ReactNode {

@@ -72,6 +72,7 @@ export default function CoffeeAlong({
         <RouteMap
           camera={route ? onRoute : home}
           line={line}
+          stretches={route?.stretches}
           pins={stopPins(t, stops, open)}
         />
       }

@@ -23,10 +23,10 @@ export interface DraftPlan {
 }
 
 export function useDraftPlan(): DraftPlan {
-  const { waypoints } = useAppSelector(selectDraft);
+  const { waypoints, roads } = useAppSelector(selectDraft);
   const imported = useAppSelector(selectImportedLine);
   const hasLegs = waypoints.length > 1;
-  const query = usePlanRouteQuery(hasLegs ? waypoints : skipToken, {
+  const query = usePlanRouteQuery(hasLegs ? { waypoints, roads } : skipToken, {
     // So that Undo needs no call.
     refetchOnMountOrArgChange: false,
   });

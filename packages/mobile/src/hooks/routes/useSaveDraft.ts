@@ -15,16 +15,17 @@ import {
 } from '../../store/routeDraft';
 import { useAppSelector } from '../useStore';
 
+/** Gives the id that the route was saved under. */
 export function useSaveDraft(): (
   description: RouteDescription,
   plan: RoutePlan
-) => Promise<void> {
+) => Promise<string> {
   const { store } = useRuntime();
-  const { id, sourceId, waypoints } = useAppSelector(selectDraft);
+  const { id, sourceId, waypoints, roads } = useAppSelector(selectDraft);
   const [createRoute] = useCreateRouteMutation();
   const [changeRoute] = useChangeRouteMutation();
 
-  async function create(route: NewRoute, polyline: string): Promise<void> {
+  async function create(route: NewRoute, polyline: string): Promise<string> {
     const saved = await createRoute(route).unwrap();
     // If an earlier try arrived unanswered, the server still holds that one.
     const isAsSent =
@@ -32,26 +33,31 @@ export function useSaveDraft(): (
       saved.visibility === route.visibility &&
       saved.polyline === polyline;
     if (!isAsSent) await changeRoute(route).unwrap();
+    return route.id;
   }
 
-  async function change(route: NewRoute): Promise<void> {
+  async function change(route: NewRoute): Promise<string> {
     try {
       await changeRoute(route).unwrap();
+      return route.id;
     } catch (error) {
       if (toFailure(error).code !== 'not_found') throw error;
       // The route was deleted meanwhile, and the rider's work must not go with it.
-      await createRoute({ ...route, id: uuid() }).unwrap();
+      return (await createRoute({ ...route, id: uuid() }).unwrap()).id;
     }
   }
 
   return async (description, { polyline, elevations }) => {
     const shape =
       waypoints.length > 0 ? { waypoints } : { polyline, elevations };
-    const route = { id, ...description, ...shape };
-    await (id === sourceId ? change(route) : create(route, polyline));
+    const route = { id, roads, ...description, ...shape };
+    const savedId = await (id === sourceId
+      ? change(route)
+      : create(route, polyline));
     // What the rider did during a slow save is still unsaved.
     const now = selectDraft(store.getState());
-    if (now.id === id && now.waypoints === waypoints)
+    if (now.id === id && now.waypoints === waypoints && now.roads === roads)
       store.dispatch(draftClosed());
+    return savedId;
   };
 }

@@ -48,9 +48,11 @@ export function useAddStop(stop: Poi): AddStop {
   }
 
   async function lineOfDraft(): Promise<LatLng[]> {
-    const { waypoints, imported } = selectDraft(store.getState());
+    const { waypoints, roads, imported } = selectDraft(store.getState());
     const plan =
-      waypoints.length > 1 ? (await planRoute(waypoints, true)).data : imported;
+      waypoints.length > 1
+        ? (await planRoute({ waypoints, roads }, true)).data
+        : imported;
     return decodeLine(plan?.polyline ?? '');
   }
 

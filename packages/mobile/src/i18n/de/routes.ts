@@ -15,6 +15,14 @@ export const routes: German['routes'] = {
   importGpx: 'GPX-Datei importieren',
   importing: 'Die Datei wird gelesen…',
   ends: { start: 'Start', finish: 'Ziel' },
+  arrow: 'Fahrtrichtung',
+  roads: { quiet: 'Ruhig', direct: 'Direkt' },
+  roadShares: {
+    lane: '{{percent}}\u00a0% Nebenstraßen',
+    cycleway: '{{percent}}\u00a0% Radwege',
+    mainRoad: '{{percent}}\u00a0% Hauptstraßen',
+    rough: '{{percent}}\u00a0% holprig',
+  },
   scopes: { mine: 'Meine', community: 'Community' },
   sorts: { newest: 'Neueste', popularity: 'Beliebteste', distance: 'Kürzeste' },
   visibility: { private: 'Privat', public: 'Öffentlich' },
@@ -116,6 +124,12 @@ export const routes: German['routes'] = {
     from: 'Ab {{percent}}\u00a0%',
   },
   notes: {
+    cobbles_one: '{{distance}} Kopfsteinpflaster, ab {{mark}}.',
+    cobbles_other:
+      '{{distance}} Kopfsteinpflaster in {{count}} Abschnitten, der erste bei {{mark}}.',
+    mainRoad_one: '{{distance}} Hauptstraße, ab {{mark}}.',
+    mainRoad_other:
+      '{{distance}} Hauptstraße in {{count}} Abschnitten, der erste bei {{mark}}.',
     ferry_one: 'Fähre bei {{mark}}. Prüfe den Fahrplan.',
     ferry_other:
       '{{count}} Fähren, die erste bei {{mark}}. Prüfe die Fahrpläne.',

@@ -13,6 +13,14 @@ export const routes = {
   importGpx: 'Import a GPX file',
   importing: 'Reading the file…',
   ends: { start: 'Start', finish: 'Finish' },
+  arrow: 'Direction of the route',
+  roads: { quiet: 'Quiet', direct: 'Direct' },
+  roadShares: {
+    lane: '{{percent}}% lanes',
+    cycleway: '{{percent}}% cycleways',
+    mainRoad: '{{percent}}% main roads',
+    rough: '{{percent}}% rough',
+  },
   scopes: { mine: 'Mine', community: 'Community' },
   sorts: { newest: 'Newest', popularity: 'Most ridden', distance: 'Shortest' },
   visibility: { private: 'Private', public: 'Public' },
@@ -114,6 +122,12 @@ export const routes = {
     from: 'From {{percent}}%',
   },
   notes: {
+    cobbles_one: '{{distance}} of cobbles, from {{mark}}.',
+    cobbles_other:
+      '{{distance}} of cobbles in {{count}} stretches, the first at {{mark}}.',
+    mainRoad_one: '{{distance}} of main road, from {{mark}}.',
+    mainRoad_other:
+      '{{distance}} of main road in {{count}} stretches, the first at {{mark}}.',
     ferry_one: 'Ferry at {{mark}}. Check its timetable.',
     ferry_other:
       '{{count}} ferries, the first at {{mark}}. Check their timetables.',

@@ -16,6 +16,14 @@ export const routes: Spanish['routes'] = {
   importGpx: 'Importar un archivo GPX',
   importing: 'Leyendo el archivo…',
   ends: { start: 'Inicio', finish: 'Final' },
+  arrow: 'Sentido de la ruta',
+  roads: { quiet: 'Tranquila', direct: 'Directa' },
+  roadShares: {
+    lane: '{{percent}}\u00a0% vías secundarias',
+    cycleway: '{{percent}}\u00a0% carril bici',
+    mainRoad: '{{percent}}\u00a0% vías principales',
+    rough: '{{percent}}\u00a0% mal firme',
+  },
   scopes: { mine: 'Mías', community: 'Comunidad' },
   sorts: {
     newest: 'Recientes',
@@ -122,6 +130,16 @@ export const routes: Spanish['routes'] = {
     from: 'Desde {{percent}}\u00a0%',
   },
   notes: {
+    cobbles_one: '{{distance}} de adoquines, desde {{mark}}.',
+    cobbles_many:
+      '{{distance}} de adoquines en {{count}} de tramos, el primero en {{mark}}.',
+    cobbles_other:
+      '{{distance}} de adoquines en {{count}} tramos, el primero en {{mark}}.',
+    mainRoad_one: '{{distance}} de vía principal, desde {{mark}}.',
+    mainRoad_many:
+      '{{distance}} de vía principal en {{count}} de tramos, el primero en {{mark}}.',
+    mainRoad_other:
+      '{{distance}} de vía principal en {{count}} tramos, el primero en {{mark}}.',
     ferry_one: 'Ferri en {{mark}}. Consulta su horario.',
     ferry_many:
       '{{count}} de ferris, el primero en {{mark}}. Consulta sus horarios.',

@@ -16,6 +16,14 @@ export const routes: French['routes'] = {
   importGpx: 'Importer un fichier GPX',
   importing: 'Lecture du fichier…',
   ends: { start: 'Départ', finish: 'Arrivée' },
+  arrow: 'Sens du parcours',
+  roads: { quiet: 'Calme', direct: 'Direct' },
+  roadShares: {
+    lane: '{{percent}}\u00a0% petites routes',
+    cycleway: '{{percent}}\u00a0% pistes cyclables',
+    mainRoad: '{{percent}}\u00a0% grands axes',
+    rough: '{{percent}}\u00a0% cahoteux',
+  },
   scopes: { mine: 'Mes parcours', community: 'Communauté' },
   sorts: {
     newest: 'Récents',
@@ -121,6 +129,16 @@ export const routes: French['routes'] = {
     from: 'Dès {{percent}}\u00a0%',
   },
   notes: {
+    cobbles_one: '{{distance}} de pavés, à partir du {{mark}}.',
+    cobbles_many:
+      '{{distance}} de pavés en {{count}} de tronçons, le premier au {{mark}}.',
+    cobbles_other:
+      '{{distance}} de pavés en {{count}} tronçons, le premier au {{mark}}.',
+    mainRoad_one: '{{distance}} de grand axe, à partir du {{mark}}.',
+    mainRoad_many:
+      '{{distance}} de grands axes en {{count}} de tronçons, le premier au {{mark}}.',
+    mainRoad_other:
+      '{{distance}} de grands axes en {{count}} tronçons, le premier au {{mark}}.',
     ferry_one: 'Bac au {{mark}}. Vérifiez ses horaires.',
     ferry_many:
       '{{count}} de bacs, le premier au {{mark}}. Vérifiez leurs horaires.',

@@ -15,6 +15,14 @@ export const routes: Dutch['routes'] = {
   importGpx: 'GPX-bestand importeren',
   importing: 'Het bestand wordt gelezen…',
   ends: { start: 'Start', finish: 'Finish' },
+  arrow: 'Rijrichting',
+  roads: { quiet: 'Rustig', direct: 'Direct' },
+  roadShares: {
+    lane: '{{percent}}% binnenwegen',
+    cycleway: '{{percent}}% fietspaden',
+    mainRoad: '{{percent}}% hoofdwegen',
+    rough: '{{percent}}% hobbelig',
+  },
   scopes: { mine: 'Mijn routes', community: 'Community' },
   sorts: { newest: 'Nieuwste', popularity: 'Populair', distance: 'Kortste' },
   visibility: { private: 'Privé', public: 'Openbaar' },
@@ -116,6 +124,12 @@ export const routes: Dutch['routes'] = {
     from: 'Vanaf {{percent}}%',
   },
   notes: {
+    cobbles_one: '{{distance}} kasseien, vanaf {{mark}}.',
+    cobbles_other:
+      '{{distance}} kasseien in {{count}} stukken, het eerste bij {{mark}}.',
+    mainRoad_one: '{{distance}} hoofdweg, vanaf {{mark}}.',
+    mainRoad_other:
+      '{{distance}} hoofdweg in {{count}} stukken, het eerste bij {{mark}}.',
     ferry_one: 'Pont bij {{mark}}. Kijk de vaartijden na.',
     ferry_other:
       '{{count}} ponten, de eerste bij {{mark}}. Kijk de vaartijden na.',

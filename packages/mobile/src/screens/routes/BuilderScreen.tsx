@@ -9,6 +9,7 @@ import MapLayout from '../../components/map/MapLayout';
 import BuilderGuide from '../../components/routes/builder/BuilderGuide';
 import BuilderMap from '../../components/routes/builder/BuilderMap';
 import BuilderTools from '../../components/routes/builder/BuilderTools';
+import RoadsSwitch from '../../components/routes/builder/RoadsSwitch';
 import SaveRoute from '../../components/routes/builder/SaveRoute';
 import StopToggle from '../../components/routes/builder/StopToggle';
 import UndoButton from '../../components/routes/builder/UndoButton';
@@ -83,6 +84,7 @@ export default function BuilderScreen({
         footer={plan && <SaveRoute draftPlan={draftPlan} />}
       >
         <BuilderGuide draftPlan={draftPlan} />
+        {waypoints.length > 1 && <RoadsSwitch />}
         {plan && (
           <View style={[styles.details, !isCurrent && styles.outdated]}>
             <RouteDetails

@@ -51,7 +51,14 @@ export default function RouteScreen({
         {route => (
           <MapLayout
             sheetShare={0.52}
-            map={<RouteMap camera={camera} line={line} pins={pins} />}
+            map={
+              <RouteMap
+                camera={camera}
+                line={line}
+                stretches={route.stretches}
+                pins={pins}
+              />
+            }
             header={<RouteMenu route={route} />}
             footer={
               <Button

@@ -29,7 +29,8 @@ export default function StopScreen({
   const { t } = useTranslation();
   const { links } = useDevice();
   const attempt = useAttempt();
-  const line = useLine(useGetRouteQuery(routeId ?? skipToken).data?.polyline);
+  const route = useGetRouteQuery(routeId ?? skipToken).data;
+  const line = useLine(route?.polyline);
 
   // The ride's list of stops says when the group gets here.
   const onRide = useListStopsQuery(rideId ? { rideId } : skipToken);
@@ -50,7 +51,12 @@ export default function StopScreen({
         <MapLayout
           sheetShare={0.64}
           map={
-            <RouteMap camera={camera} line={line} pins={stopPins(t, [stop])} />
+            <RouteMap
+              camera={camera}
+              line={line}
+              stretches={route?.stretches}
+              pins={stopPins(t, [stop])}
+            />
           }
           header={
             <RoundButton

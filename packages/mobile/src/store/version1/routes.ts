@@ -47,7 +47,12 @@ function upgradeRoutePlan(old: RoutePlanV1): RoutePlan {
 type RouteV1 = RouteSummaryV1 & RoutePlanV1 & Pick<Route, 'waypoints'>;
 
 export function upgradeRoute(old: RouteV1): Route {
-  return { ...old, ...upgradeRouteSummary(old), ...upgradeRoutePlan(old) };
+  return {
+    ...old,
+    ...upgradeRouteSummary(old),
+    ...upgradeRoutePlan(old),
+    roads: 'direct',
+  };
 }
 
 type RouteDraftV1 = Pick<
@@ -56,7 +61,11 @@ type RouteDraftV1 = Pick<
 > & { imported: RoutePlanV1 | null };
 
 export function upgradeRouteDraft(old: RouteDraftV1): RouteDraftState {
-  return { ...old, imported: old.imported && upgradeRoutePlan(old.imported) };
+  return {
+    ...old,
+    roads: 'direct',
+    imported: old.imported && upgradeRoutePlan(old.imported),
+  };
 }
 
 type PoiV1 = Pick<

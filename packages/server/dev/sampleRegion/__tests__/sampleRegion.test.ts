@@ -23,15 +23,15 @@ test('it has forty stops, of every category', () => {
 });
 
 test('one route can visit every stop, by ferry where it must', async () => {
-  const { notes } = await maps.plan(stops);
+  const { notes } = await maps.plan({ waypoints: stops, roads: 'quiet' });
   expect(notes.map(note => note.kind)).toContain('ferry');
 });
 
 test('its roundabout is one cue, with the exit and the road beyond', async () => {
-  const { steps } = await maps.plan([
-    samplePlace('Port Merrow'),
-    samplePlace('Ashmoor'),
-  ]);
+  const { steps } = await maps.plan({
+    roads: 'direct',
+    waypoints: [samplePlace('Port Merrow'), samplePlace('Ashmoor')],
+  });
   expect(steps.slice(1, -1)).toMatchObject([
     { manoeuvre: 'roundabout', exit: 2, roadName: 'Ashmoor Road' },
   ]);

@@ -167,7 +167,7 @@ function fieldsByRoute(me, other) {
     'post /rides/:id/sos/clear': { at: now },
     'post /rides/:id/start': { at: now },
     'post /routes': { ...route, ...line },
-    'post /routes/plan': { waypoints },
+    'post /routes/plan': { waypoints, roads: 'direct' },
     'post /support': { subject: name, message: name },
     'post /zones': { id, name, ...point, radiusM: 200 },
     'put /channels/:id/mute': { muted: true },

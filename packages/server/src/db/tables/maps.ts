@@ -1,12 +1,14 @@
 import type {
   Bounds,
+  RoadChoice,
+  RoadStretch,
   RouteNote,
   RouteStep,
   RouteVisibility,
   Waypoint,
 } from '@softpedal/shared';
 import type { Generated } from 'kysely';
-import type { Json } from './columns';
+import type { Json, OptionalJson } from './columns';
 
 export interface MapTables {
   /** At most one row. Its id names the region's folder. */
@@ -17,11 +19,14 @@ export interface MapTables {
     name: string;
     visibility: RouteVisibility;
     waypoints: Json<Waypoint[]>;
+    roads: Generated<RoadChoice>;
     polyline: string;
     thumbnail: string;
     elevations: Json<number[]>;
     steps: Json<RouteStep[]>;
     notes: Json<RouteNote[]>;
+    /** Null for a route that was saved before these were worked out. */
+    stretches: OptionalJson<RoadStretch[] | null>;
     distanceM: number;
     gainM: number;
     riderCount: Generated<number>;

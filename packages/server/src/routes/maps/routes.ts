@@ -12,14 +12,14 @@ import type { Context } from '../../context';
 import { takeTurn } from '../../middleware/takeTurn';
 import { deleteRoute, updateRoute } from '../../services/routes/changeRoute';
 import { getRoute, listRoutes } from '../../services/routes/library';
+import { planRoute } from '../../services/routes/planRoute';
 import { saveRoute } from '../../services/routes/saveRoute';
 
 export function routeRoutes(context: Context): Router {
   const router = Router();
 
   router.post('/routes/plan', takeTurn, async ({ userId, body }, response) => {
-    const { waypoints } = planRequest.parse(body);
-    response.json(await context.maps.plan(waypoints, userId));
+    response.json(await planRoute(context, userId, planRequest.parse(body)));
   });
 
   router.post('/routes', takeTurn, async ({ userId, body }, response) => {

@@ -2,7 +2,7 @@
 // PostgreSQL which region is in use, so never make one inside a transaction.
 
 import path from 'node:path';
-import type { LatLng, RoutePlan } from '@softpedal/shared';
+import type { RoutePlan } from '@softpedal/shared';
 import type { BaseContext } from '../../context';
 import { startChild, type Child } from '../../helpers/childProcess';
 import { ApiError } from '../../helpers/errors';
@@ -10,6 +10,8 @@ import type { Log } from '../../helpers/log';
 import { createTurns } from '../../helpers/turns';
 import type { GivenLine } from './engine/givenLine';
 import type { Input, Output, Task } from './engine/messages';
+import type { RoutingRequest } from './engine/planner';
+import { upgradeRegion } from './import/upgradeRegion';
 import { currentRegion, type StoredRegion } from './region';
 
 /** Each call waits for the turn of the rider that it names. */
@@ -17,7 +19,7 @@ export interface Maps {
   /** The terrain's height at each point, or null where we have none. */
   heightsAlong(polyline: string, riderId: string): Promise<(number | null)[]>;
   /** The way through the waypoints, by road. */
-  plan(waypoints: LatLng[], riderId: string): Promise<RoutePlan>;
+  plan(request: RoutingRequest, riderId: string): Promise<RoutePlan>;
   /** A line as it is, with cues and heights where it lies on our map. */
   describeLine(line: GivenLine, riderId: string): Promise<RoutePlan>;
   close(): Promise<void>;
@@ -45,6 +47,8 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
     atOncePerRider: 1,
     waitingPerRider: 32,
   });
+  const regionAtStart = await currentRegion(core);
+  if (regionAtStart) await upgradeRegion(regionAtStart, core.log);
   let engine: { child: Child; folder?: string } | undefined;
 
   /** Starts one at first use, after a crash and after an import. */
@@ -73,7 +77,6 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
   }
 
   // The first rider to plan should not wait for the engine to load.
-  const regionAtStart = await currentRegion(core);
   if (regionAtStart) engineFor(regionAtStart);
 
   return {

@@ -2,20 +2,26 @@
 // and it insists on limits even for services that we never call.
 
 import path from 'node:path';
-import { LIMITS } from '@softpedal/shared';
+import { LIMITS, type RoadChoice } from '@softpedal/shared';
 
 /** A road that leads to fewer junctions than this may be a cut-off scrap. */
 export const WELL_CONNECTED = 200;
 
+/** Each choice of roads has a network of its own, as an archive of tiles. */
 export function valhallaPaths(
   folder: string
-): Record<'tiles' | 'archive' | 'admins' | 'terrain', string> {
+): Record<RoadChoice | 'admins' | 'terrain', string> {
   return {
-    tiles: path.join(folder, 'tiles'),
-    archive: path.join(folder, 'tiles.tar'),
+    quiet: path.join(folder, 'quiet.tar'),
+    direct: path.join(folder, 'direct.tar'),
     admins: path.join(folder, 'admins.sqlite'),
     terrain: path.join(folder, 'terrain'),
   };
+}
+
+/** Where a network's tiles lie while it is being built. */
+export function looseTilesIn(folder: string, roads: RoadChoice): string {
+  return path.join(folder, roads);
 }
 
 const ROUTE_LIMITS = {
@@ -81,14 +87,14 @@ const MATCHING = {
   },
 };
 
-export function valhallaConfig(folder: string): object {
+export function valhallaConfig(folder: string, roads: RoadChoice): object {
   const paths = valhallaPaths(folder);
   return {
     // Its messages quote positions, which our log must never hold.
     logging: { type: '' },
     mjolnir: {
-      tile_dir: paths.tiles,
-      tile_extract: paths.archive,
+      tile_dir: looseTilesIn(folder, roads),
+      tile_extract: paths[roads],
       admin: paths.admins,
       // Each thread of the build holds tiles of its own in memory.
       concurrency: 2,
@@ -97,6 +103,8 @@ export function valhallaConfig(folder: string): object {
       // Both serve cars alone.
       hierarchy: false,
       shortcuts: false,
+      // A main road's slip road stays a main road.
+      reclassify_links: false,
     },
     additional_data: { elevation: paths.terrain },
     loki: {

@@ -46,6 +46,16 @@ async function lockRoute(
   return { ...route, rides };
 }
 
+/** Empty if nothing moves, since a newer map could give another line. */
+function newShapeOf(before: Route, changes: RouteChanges): RouteChanges {
+  const { polyline, elevations, roads = before.roads } = changes;
+  const { waypoints = polyline ? [] : before.waypoints } = changes;
+  if (waypoints.length === 0) return { polyline, elevations, roads };
+  const isSame =
+    roads === before.roads && isDeepStrictEqual(waypoints, before.waypoints);
+  return isSame ? {} : { waypoints, roads };
+}
+
 export async function updateRoute(
   context: Context,
   userId: string,
@@ -53,13 +63,7 @@ export async function updateRoute(
   changes: RouteChanges
 ): Promise<Route> {
   const before = await getOwnRoute(context, userId, routeId);
-  // On a newer map, the same waypoints could give another line.
-  const keepsWaypoints =
-    before.waypoints.length > 0 &&
-    isDeepStrictEqual(before.waypoints, changes.waypoints);
-  const line = keepsWaypoints
-    ? null
-    : await lineColumns(context, userId, changes);
+  const line = await lineColumns(context, userId, newShapeOf(before, changes));
 
   const rides = await inTransaction(context, async transaction => {
     const { rides, ...route } = await lockRoute(transaction, routeId);

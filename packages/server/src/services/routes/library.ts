@@ -63,11 +63,12 @@ export async function getRoute(
   const row = await db
     .selectFrom('routes')
     .select(SUMMARY)
-    .select(['waypoints', 'polyline', 'elevations', 'steps', 'notes'])
+    .select(['waypoints', 'roads', 'polyline', 'elevations'])
+    .select(['steps', 'notes', 'stretches'])
     .where('id', '=', routeId)
     .where(routeVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('route'));
-  return { ...row, ...toSummary(row) };
+  return { ...row, ...toSummary(row), stretches: row.stretches ?? undefined };
 }
 
 export async function listRoutes(

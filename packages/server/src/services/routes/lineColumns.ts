@@ -3,10 +3,12 @@
 
 import {
   decodeLine,
+  DEFAULT_ROADS,
   distancesAlong,
   encodeLine,
   pointAlong,
   simplifyLine,
+  type RoadChoice,
   type RouteChanges,
   type RoutePlan,
   type Waypoint,
@@ -14,14 +16,13 @@ import {
 import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
+import { planRoute } from './planRoute';
 
 const THUMBNAIL_SAMPLES = 400;
 
 export type LineColumns = Pick<
   Insertable<Tables['routes']>,
-  | Exclude<keyof RoutePlan, 'estSeconds' | 'stretches'>
-  | 'waypoints'
-  | 'thumbnail'
+  Exclude<keyof RoutePlan, 'estSeconds'> | 'roads' | 'waypoints' | 'thumbnail'
 >;
 
 function thumbnailOf({ polyline, distanceM }: RoutePlan): string {
@@ -34,14 +35,20 @@ function thumbnailOf({ polyline, distanceM }: RoutePlan): string {
   return encodeLine(simplifyLine(samples, gapM));
 }
 
-function toColumns(plan: RoutePlan, waypoints: Waypoint[]): LineColumns {
+function toColumns(
+  plan: RoutePlan,
+  waypoints: Waypoint[],
+  roads: RoadChoice
+): LineColumns {
   return {
+    roads,
     waypoints: JSON.stringify(waypoints),
     polyline: plan.polyline,
     thumbnail: thumbnailOf(plan),
     elevations: JSON.stringify(plan.elevations),
     steps: JSON.stringify(plan.steps),
     notes: JSON.stringify(plan.notes),
+    stretches: JSON.stringify(plan.stretches),
     distanceM: plan.distanceM,
     gainM: plan.gainM,
   };
@@ -49,15 +56,15 @@ function toColumns(plan: RoutePlan, waypoints: Waypoint[]): LineColumns {
 
 /** Null when the request has neither waypoints nor a line. */
 export async function lineColumns(
-  { maps }: Context,
+  context: Context,
   userId: string,
-  { waypoints, polyline, elevations }: RouteChanges
+  { waypoints, roads = DEFAULT_ROADS, polyline, elevations }: RouteChanges
 ): Promise<LineColumns | null> {
-  if (waypoints?.length)
-    return toColumns(await maps.plan(waypoints, userId), waypoints);
+  if (waypoints?.length) {
+    const plan = await planRoute(context, userId, { waypoints, roads });
+    return toColumns(plan, waypoints, roads);
+  }
   if (!polyline) return null;
-  return toColumns(
-    await maps.describeLine({ polyline, elevations }, userId),
-    []
-  );
+  const line = { polyline, elevations };
+  return toColumns(await context.maps.describeLine(line, userId), [], roads);
 }

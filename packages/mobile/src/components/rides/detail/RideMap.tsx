@@ -1,32 +1,34 @@
 // A ride's route, meeting point and stops on the map.
 
-import { decodeLine, type Poi, type Ride } from '@softpedal/shared';
+import { decodeLine, type Poi, type Ride, type Route } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { streetCamera } from '../../../device/mapCameras';
 import { meetingPointOf } from '../../../helpers/rides';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';
+import { useRouteDrawing } from '../../routes/useRouteDrawing';
 import { stopPins } from '../../stops/stopPins';
 import { meetingPin } from '../meetingPin';
 
 interface RideMapProps {
   ride: Ride;
   /** Until it is here, the route's rough shape stands in. */
-  polyline: string | undefined;
+  route: Route | undefined;
   stops: Poi[];
   onStopPress(stop: Poi): void;
 }
 
 export default function RideMap({
   ride,
-  polyline,
+  route,
   stops,
   onStopPress,
 }: RideMapProps): ReactElement {
   const { t } = useTranslation();
   const shape = ride.route?.thumbnail ?? '';
-  const points = useLine(polyline ?? shape);
+  const points = useLine(route?.polyline ?? shape);
+  const { lines, arrows } = useRouteDrawing(points, route?.stretches);
   const meeting = meetingPointOf(ride);
   const { lat, lng } = meeting ?? {};
   const camera = useMemo(() => {
@@ -39,8 +41,9 @@ export default function RideMap({
   return (
     <MapCanvas
       camera={camera}
-      lines={shape ? [{ id: 'route', points }] : []}
+      lines={lines}
       pins={[
+        ...arrows,
         ...stopPins(t, stops, onStopPress),
         ...(meeting ? [meetingPin(t, meeting)] : []),
       ]}

@@ -67,7 +67,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
       map={
         <RideMap
           ride={ride}
-          polyline={route?.polyline}
+          route={route}
           stops={stops}
           onStopPress={openStop}
         />

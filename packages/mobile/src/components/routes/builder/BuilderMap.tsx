@@ -46,7 +46,7 @@ interface BuilderMapProps {
 type PinLook = Omit<Pin, 'id' | 'position'>;
 
 export default function BuilderMap({
-  draftPlan: { line, isCurrent, badIndex },
+  draftPlan: { plan, line, isCurrent, badIndex },
   camera,
   stops,
   listedStops,
@@ -105,7 +105,8 @@ export default function BuilderMap({
       <RouteMap
         camera={camera}
         line={line}
-        color={isCurrent ? 'accent' : 'quiet'}
+        stretches={plan?.stretches}
+        isOutdated={!isCurrent}
         marksEnds={waypoints.length === 0}
         pins={[...stopPins(t, passedBy, onOpenStop), ...waypointPins]}
         onPan={onTouched}

@@ -6,12 +6,18 @@ import { Polyline } from 'react-native-maps';
 import type { MapLine } from '../../map';
 import { toCoordinate } from './coordinates';
 
-function GoogleLine({ points, color, width }: MapLine): ReactElement {
+function GoogleLine({
+  points,
+  color,
+  width,
+  order,
+}: MapLine & { order: number }): ReactElement {
   return (
     <Polyline
       coordinates={points.map(toCoordinate)}
       strokeColor={color}
       strokeWidth={width}
+      zIndex={order}
     />
   );
 }

@@ -85,8 +85,8 @@ export default function GoogleMap({
             {...colors}
           />
         ))}
-        {lines.map(line => (
-          <GoogleLine key={line.id} {...line} />
+        {lines.map((line, order) => (
+          <GoogleLine key={line.id} order={order} {...line} />
         ))}
         {markers.map((marker, order) => (
           <GoogleMarker key={marker.id} order={order} {...marker} />

@@ -157,3 +157,30 @@ test('My location says so when the phone has no fix', async () => {
   await press('My location');
   expect(screen.getByText('Your position is not known.')).toBeOnTheScreen();
 });
+
+test('a new route is planned on quiet roads', async () => {
+  const { server } = await openBuilder();
+  await tapMap(SQUARE, MILL);
+  await screen.findByLabelText('Distance: 11.1 km');
+  expect(server.callsTo('POST /routes/plan')[0].body.roads).toBe('quiet');
+});
+
+test('a route that was switched to Direct is saved as Direct', async () => {
+  const { server } = await openBuilder();
+  await tapMap(SQUARE, MILL, HILL);
+  await press('Direct', 'radio');
+  await saveAs('Mill and hill');
+  await screen.findByText('Saved to your routes');
+  expect(server.callsTo('POST /routes')[0].body.roads).toBe('direct');
+});
+
+test('a few metres of main road are not shown as none', async () => {
+  const { server } = await openBuilder();
+  const stretches = [
+    { kind: 'mainRoad', alongM: 0, distanceM: 40 },
+    { kind: 'lane', alongM: 40, distanceM: 11_080 },
+  ];
+  server.on('POST /routes/plan', { ...planThrough([SQUARE, MILL]), stretches });
+  await tapMap(SQUARE, MILL);
+  expect(await screen.findByText('<1% main roads')).toBeOnTheScreen();
+});

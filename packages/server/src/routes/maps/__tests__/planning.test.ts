@@ -6,6 +6,7 @@ import {
 } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { at, importTinyMap } from '../../../../dev/testing/maps';
+import { parseSpots } from '../../../../dev/testing/planningCases';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -24,11 +25,6 @@ const BRIDGE = 30_000;
 const HILL = 33_000;
 const VOIDS = 36_000;
 
-const spots = (north, text) =>
-  text.split(' ').map(pair => {
-    const [eastM, northM = 0] = pair.split(',').map(Number);
-    return [eastM, north + northM];
-  });
 const between = (before, middle, after) => east => {
   if (east < 700) return before;
   return east < 1300 ? middle : after;
@@ -48,7 +44,7 @@ await importTinyMap(
   server,
   map => {
     const way = (north, text, tags = {}) =>
-      map.way(spots(north, text), { highway: 'residential', ...tags });
+      map.way(parseSpots(north, text), { highway: 'residential', ...tags });
     const approaches = (north, gapM) => {
       way(north, '-300 0');
       way(north, `${gapM} ${gapM + 300}`);
@@ -72,7 +68,7 @@ await importTinyMap(
     way(ROUGH, '0 40', { highway: 'steps' });
     way(ROUGH, '40 500', { surface: 'gravel' });
     way(ROUGH, '500 800', { surface: 'dirt' });
-    map.way(spots(ROUGH, '800 3000'), { route: 'ferry', bicycle: 'yes' });
+    map.way(parseSpots(ROUGH, '800 3000'), { route: 'ferry', bicycle: 'yes' });
 
     way(GRAVEL, '0 1000', { surface: 'gravel' });
     way(GRAVEL, '0 0,300 1000,300 1000');
@@ -93,7 +89,8 @@ await importTinyMap(
 );
 
 const ask = waypoints => rider.api.post('/routes/plan').send({ waypoints });
-const through = (north, text) => spots(north, text).map(spot => at(...spot));
+const through = (north, text) =>
+  parseSpots(north, text).map(spot => at(...spot));
 const plan = async (north, text) =>
   (await ask(through(north, text)).expect(200)).body;
 const manoeuvres = ({ steps }) => steps.map(step => step.manoeuvre);

@@ -39,11 +39,14 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
   );
 
   test('Newport to Ventnor by Godshill is about 17 km with 250 m of climb', async () => {
-    const { distanceM, gainM } = await server.context.maps.plan([
-      { lat: 50.7003, lng: -1.2925 },
-      { lat: 50.634, lng: -1.254 },
-      { lat: 50.595, lng: -1.206 },
-    ]);
+    const { distanceM, gainM } = await server.context.maps.plan({
+      roads: 'direct',
+      waypoints: [
+        { lat: 50.7003, lng: -1.2925 },
+        { lat: 50.634, lng: -1.254 },
+        { lat: 50.595, lng: -1.206 },
+      ],
+    });
     expect(errorOf(distanceM, 17_000)).toBeLessThan(0.1);
     expect(errorOf(gainM, 250)).toBeLessThan(0.1);
   });

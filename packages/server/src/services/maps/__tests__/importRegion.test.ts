@@ -1,4 +1,11 @@
-import { mkdtemp, readdir, rm, truncate, writeFile } from 'node:fs/promises';
+import {
+  mkdtemp,
+  readdir,
+  rename,
+  rm,
+  truncate,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -12,6 +19,7 @@ import { at, importTinyMap, tinyMap } from '../../../../dev/testing/maps';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { importRegion } from '../import/importRegion';
 import { FINE_SIDE } from '../import/terrain';
+import { openMaps } from '../maps';
 import { currentRegion } from '../region';
 
 const server = await startTestServer();
@@ -19,6 +27,7 @@ const { DATABASE_URL, DATA_DIR } = server.context.settings;
 const EXTRACT = 'tiny-vale.osm.pbf';
 const TILE = 'N50E008.hgt';
 const ENDS = [at(0, 0), at(1000, 0)];
+const END_TO_END = { waypoints: ENDS, roads: 'quiet' };
 
 const roadVia =
   (...spots) =>
@@ -89,15 +98,28 @@ describe('with a region in use', () => {
       PORT: '0',
     });
     onTestFinished(other.stop);
-    expect((await other.context.maps.plan(ENDS)).distanceM).toBeCloseTo(
+    expect((await other.context.maps.plan(END_TO_END)).distanceM).toBeCloseTo(
       1000,
       -1
     );
     await importTinyMap(server, roadVia([0, 200], [1000, 200]));
-    expect((await other.context.maps.plan(ENDS)).distanceM).toBeCloseTo(
+    expect((await other.context.maps.plan(END_TO_END)).distanceM).toBeCloseTo(
       1400,
       -1
     );
+  });
+
+  test('a region of release 1.0 gains its Quiet network at the next start', async () => {
+    await importTinyMap(server, roadVia());
+    const { folder } = await currentRegion(server.context);
+    await rm(path.join(folder, 'quiet.tar'));
+    await rename(
+      path.join(folder, 'direct.tar'),
+      path.join(folder, 'tiles.tar')
+    );
+    const maps = await openMaps(server.context);
+    onTestFinished(maps.close);
+    expect((await maps.plan(END_TO_END)).distanceM).toBeCloseTo(1000, -1);
   });
 
   test('the files of the replaced region are removed', async () => {
@@ -115,7 +137,7 @@ test('a gzipped tile of the fine grid, with a void, gives heights', async () => 
       gzipSync(encodeHgt(at(0, 0), terrain, FINE_SIDE))
     );
   });
-  const { elevations } = await server.context.maps.plan(ENDS);
+  const { elevations } = await server.context.maps.plan(END_TO_END);
   expect(new Set(elevations)).toEqual(new Set([321]));
 });
 

@@ -18,6 +18,7 @@ await importTinyMap(server, map =>
   )
 );
 const ENDS = [at(0, 0), at(1000, 0)];
+const END_TO_END = { waypoints: ENDS, roads: 'quiet' };
 
 /** Maps that list each engine they start, and kill it while `fate.crashing`. */
 async function watchedMaps(fate = { crashing: false }, parts = {}) {
@@ -47,18 +48,18 @@ test('with no region, heights are null and no engine starts', async () => {
 
 test('calls at the same time share one engine', async () => {
   const { maps, pids, heightsOfEnds } = await watchedMaps();
-  await Promise.all([maps.plan(ENDS, 'ana'), heightsOfEnds()]);
+  await Promise.all([maps.plan(END_TO_END, 'ana'), heightsOfEnds()]);
   expect(pids).toHaveLength(1);
 });
 
 test('a crash refuses the call in progress, and the next one is answered', async () => {
   const fate = { crashing: true };
   const { maps } = await watchedMaps(fate);
-  await expect(maps.plan(ENDS, 'ana')).rejects.toMatchObject({
+  await expect(maps.plan(END_TO_END, 'ana')).rejects.toMatchObject({
     code: 'routing_unavailable',
   });
   fate.crashing = false;
-  expect((await maps.plan(ENDS, 'ana')).distanceM).toBeCloseTo(1000, -1);
+  expect((await maps.plan(END_TO_END, 'ana')).distanceM).toBeCloseTo(1000, -1);
 });
 
 test('a crash leaves a track without terrain heights, not unsaved', async () => {
@@ -68,7 +69,7 @@ test('a crash leaves a track without terrain heights, not unsaved', async () => 
 
 test('closing ends the engine', async () => {
   const { maps, pids } = await watchedMaps();
-  await maps.plan(ENDS, 'ana');
+  await maps.plan(END_TO_END, 'ana');
   await maps.close();
   expect(() => process.kill(pids[0], 0)).toThrow('ESRCH');
 });

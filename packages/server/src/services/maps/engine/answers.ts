@@ -1,35 +1,75 @@
 // The parts of Valhalla's answers that we read.
 
-export interface Maneuver {
-  type: number;
-  begin_shape_index: number;
-  street_names?: string[];
-  begin_street_names?: string[];
-  roundabout_exit_count?: number;
+/** What sort of road or path something is. */
+export interface Way {
+  use: string;
+  road_class: string;
 }
 
-export interface TripLeg {
-  /** A polyline of precision 6, as are all of Valhalla's. */
-  shape: string;
-  maneuvers: Maneuver[];
+/** Which way along an edge one may travel. Absent for neither. */
+type Passage = 'forward' | 'backward' | 'both';
+
+/** A way out of a junction that the route does not take. */
+export interface Branch extends Way {
+  begin_heading: number;
+  cyclability?: Passage;
+  driveability?: Passage;
+  /** It shares a name with the edge that leads in, or neither has one. */
+  from_edge_name_consistency: boolean;
 }
 
-export interface Edge {
+/** A piece of a way, from one junction to the next. */
+export interface Edge extends Way {
   begin_shape_index: number;
   end_shape_index: number;
-  use: string;
-  unpaved?: boolean;
-  tunnel?: boolean;
-  bridge?: boolean;
+  begin_heading: number;
+  end_heading: number;
+  names?: string[];
+  surface: string;
+  /** `pedestrian` where the bike is pushed or carried. */
+  travel_mode: string;
+  unpaved: boolean;
+  tunnel: boolean;
+  bridge: boolean;
+  roundabout: boolean;
+  end_node?: { intersecting_edges?: Branch[] };
 }
 
-export const EDGE_FIELDS: (keyof Edge)[] = [
+const BRANCH_FIELDS: (keyof Branch)[] = [
+  'use',
+  'road_class',
+  'begin_heading',
+  'cyclability',
+  'driveability',
+  'from_edge_name_consistency',
+];
+
+const EDGE_FIELDS: (keyof Edge)[] = [
+  'use',
+  'road_class',
   'begin_shape_index',
   'end_shape_index',
-  'use',
+  'begin_heading',
+  'end_heading',
+  'names',
+  'surface',
+  'travel_mode',
   'unpaved',
   'tunnel',
   'bridge',
+  'roundabout',
+];
+
+export interface Trace {
+  /** A polyline of precision 6, as are all of Valhalla's. */
+  shape: string;
+  edges: Edge[];
+}
+
+export const TRACE_FIELDS = [
+  'shape',
+  ...EDGE_FIELDS.map(field => `edge.${field}`),
+  ...BRANCH_FIELDS.map(field => `node.intersecting_edge.${field}`),
 ];
 
 export interface Candidate {
@@ -42,7 +82,7 @@ export interface Candidate {
 }
 
 export interface Trip {
-  trip: { legs: TripLeg[] };
+  trip: { legs: { shape: string }[] };
   /** Of a match: what follows each break in it. */
   alternates?: Trip[];
 }

@@ -1,7 +1,6 @@
 // A line with what is known along it, and how that becomes a finished plan.
 
 import {
-  decodeLine,
   distancesAlong,
   encodeLine,
   estimateSeconds,
@@ -10,18 +9,19 @@ import {
   totalClimb,
   type LatLng,
   type RoutePlan,
+  type Turn,
 } from '@softpedal/shared';
 import { ApiError } from '../../../helpers/errors';
-import type { TripLeg } from './answers';
-import { cuesOf, toSteps, type Cue } from './cues';
-import { roundToPolyline } from './points';
+import { cuesAlong } from './cues/cuesAlong';
+import { toSteps } from './cues/steps';
+import type { RiddenEdge } from './edges';
 import {
   mergeStretches,
   stretchesOf,
   toNotes,
+  toRoadStretches,
   type Stretch,
 } from './stretches';
-import type { Valhalla } from './valhalla';
 
 /** A point this near the end of a tunnel or bridge is that end. */
 const PORTAL_M = 3;
@@ -30,7 +30,7 @@ export type Heights = (number | null)[];
 
 export interface Course {
   points: LatLng[];
-  cues: Cue[];
+  cues: Turn[];
   stretches: Stretch[];
 }
 
@@ -46,16 +46,8 @@ export function refuseIfTooLong(distanceM: number): void {
   );
 }
 
-export async function courseOf(
-  valhalla: Valhalla,
-  leg: TripLeg
-): Promise<Course> {
-  const points = decodeLine(leg.shape, 6).map(roundToPolyline);
-  return {
-    points,
-    cues: cuesOf(leg.maneuvers, distancesAlong(points)),
-    stretches: await stretchesOf(valhalla, leg),
-  };
+export function courseOf(points: LatLng[], edges: RiddenEdge[]): Course {
+  return { points, cues: cuesAlong(edges), stretches: stretchesOf(edges) };
 }
 
 /** The terrain says nothing of a road that runs under or over it. */
@@ -105,5 +97,6 @@ export function toPlan(course: Course, heights: Heights): RoutePlan {
     estSeconds: estimateSeconds({ distanceM, gainM }),
     steps: toSteps(course.cues, distanceM),
     notes: toNotes(stretches),
+    stretches: toRoadStretches(stretches),
   };
 }

@@ -1,79 +1,109 @@
-// Makes one course of legs that were routed apart.
+// Makes one course of legs that were routed apart. What lies along each leg is
+// remembered, and the cues are read from the whole, as if it had no waypoints.
 
 import {
+  encodeLine,
   metresBetween,
-  offsetBetween,
   type LatLng,
-  type Manoeuvre,
+  type Turn,
 } from '@softpedal/shared';
-import type { Course, Heights } from './course';
-import type { Cue } from './cues';
+import { courseOf, lengthOf, type Course, type Heights } from './course';
+import { edgesUnder, type RiddenEdge } from './edges';
+import { densify, roundToPolyline } from './points';
+import { createMemory } from './memory';
+import { turnsBack, type Leg } from './spurs';
+import type { Valhalla } from './valhalla';
 
-/** Over less than this, rounding decides a direction. */
-const SIGHT_M = 12;
+/** A straight road has few points, and could pass over a hill between two. */
+const HEIGHT_EVERY_M = 50;
+/** Valhalla tells of a junction only if the line goes this far past it. */
+const PAST_JUNCTION_M = 8;
+const AT_WAYPOINT_M = 3;
 
-export interface Leg extends Course {
+interface SurveyedLeg {
+  points: LatLng[];
   heights: Heights;
+  edges: RiddenEdge[];
   lengthM: number;
 }
 
-/** From -180 to 180, positive to the right. */
-function turnDegrees(before: LatLng, corner: LatLng, after: LatLng): number {
-  const into = offsetBetween(before, corner);
-  const out = offsetBetween(corner, after);
-  const across = into.northM * out.eastM - into.eastM * out.northM;
-  const ahead = into.eastM * out.eastM + into.northM * out.northM;
-  return (Math.atan2(across, ahead) * 180) / Math.PI;
+type JoinedLegs = Course & { heights: Heights; lengthM: number };
+
+function firstMetresOf([start, ...rest]: LatLng[]): LatLng[] {
+  if (!start) return [];
+  const isPast = (point: LatLng): boolean =>
+    metresBetween(start, point) >= PAST_JUNCTION_M;
+  return rest.slice(0, rest.findIndex(isPast) + 1);
 }
 
-function manoeuvreFor(degrees: number): Manoeuvre {
-  const size = Math.abs(degrees);
-  if (size > 165) return 'uTurn';
-  if (size > 135) return degrees > 0 ? 'sharpRight' : 'sharpLeft';
-  if (size > 45) return degrees > 0 ? 'right' : 'left';
-  if (size > 25) return degrees > 0 ? 'slightRight' : 'slightLeft';
-  return 'straight';
+/** `beyond` leads on from the leg, so that a junction at its end is seen whole. */
+async function surveyLeg(
+  valhalla: Valhalla,
+  line: LatLng[],
+  beyond: LatLng[]
+): Promise<SurveyedLeg> {
+  const rounded = line.map(roundToPolyline);
+  const points = densify(rounded, HEIGHT_EVERY_M);
+  const [heights, traced] = await Promise.all([
+    valhalla.heightsAt(points),
+    edgesUnder(valhalla, [...line, ...beyond]),
+  ]);
+  const endM = lengthOf(rounded);
+  const lengthM = lengthOf(points);
+  const edges = traced.filter(({ fromM }) => fromM < endM - AT_WAYPOINT_M);
+  const last = edges.at(-1);
+  if (last && last.toM > endM + AT_WAYPOINT_M) last.branches = [];
+  if (last) last.toM = lengthM;
+  return { points, heights, edges, lengthM };
 }
 
-/** Valhalla sees each leg alone, so it misses a turn at the waypoint itself. */
-function turnBetween(arriving: Leg, leaving: Leg, alongM: number): Cue[] {
-  const [corner] = leaving.points;
-  if (!corner) return [];
-  const isInSight = (point: LatLng): boolean =>
-    metresBetween(corner, point) >= SIGHT_M;
-  const before = arriving.points.findLast(isInSight);
-  const after = leaving.points.find(isInSight);
-  if (!before || !after) return [];
+export function createJoiner(
+  valhalla: Valhalla
+): (legs: Leg[]) => Promise<JoinedLegs> {
+  const recall = createMemory<SurveyedLeg>(leg => leg.points.length);
 
-  const degrees = turnDegrees(before, corner, after);
-  const roadName = leaving.cues[0]?.roadName ?? null;
-  const lastCue = arriving.cues.findLast(cue => cue.manoeuvre !== 'arrive');
-  const bendDegrees = roadName === lastCue?.roadName ? 60 : 25;
-  if (Math.abs(degrees) <= bendDegrees) return [];
-  return [{ manoeuvre: manoeuvreFor(degrees), roadName, alongM }];
-}
+  function survey(line: LatLng[], later: Leg[]): Promise<SurveyedLeg> {
+    const next = later.find(leg => leg.points.length > 1)?.points ?? [];
+    const beyond = turnsBack(line, next) ? [] : firstMetresOf(next);
+    return recall(`${encodeLine(line)} ${encodeLine(beyond)}`, () =>
+      surveyLeg(valhalla, line, beyond)
+    );
+  }
 
-export function joinLegs(legs: Leg[]): Leg {
-  const points: LatLng[] = [];
-  const heights: Heights = [];
-  const cues: Course['cues'] = [];
-  const stretches: Course['stretches'] = [];
-  let startM = 0;
-  legs.forEach((leg, index) => {
-    const previous = legs[index - 1];
-    if (previous) cues.push(...turnBetween(previous, leg, startM));
-    for (const cue of leg.cues) {
-      cues.push({ ...cue, alongM: startM + cue.alongM });
-    }
-    for (const { kind, fromM, toM } of leg.stretches) {
-      stretches.push({ kind, fromM: startM + fromM, toM: startM + toM });
-    }
-    // A leg starts on the point where the one before it ended.
-    points.pop();
-    heights.pop();
-    for (const point of leg.points) points.push(point);
-    for (const height of leg.heights) heights.push(height);
-    startM += leg.lengthM;
-  });
-  return { points, heights, cues, stretches, lengthM: startM };
+  return async legs => {
+    const surveyed = await Promise.all(
+      legs.map(({ points }, index) => survey(points, legs.slice(index + 1)))
+    );
+    const points: LatLng[] = [];
+    const heights: Heights = [];
+    const edges: RiddenEdge[] = [];
+    const stops: Turn[] = [];
+    let alongM = 0;
+    surveyed.forEach((leg, index) => {
+      // A leg starts on the point where the one before it ended.
+      points.pop();
+      heights.pop();
+      for (const point of leg.points) points.push(point);
+      for (const height of leg.heights) heights.push(height);
+      for (const edge of leg.edges) {
+        edges.push({
+          ...edge,
+          fromM: alongM + edge.fromM,
+          toM: alongM + edge.toM,
+        });
+      }
+      alongM += leg.lengthM;
+      const stop = legs[index]?.to.stop;
+      if (stop) stops.push({ manoeuvre: 'stop', roadName: null, stop, alongM });
+    });
+    const { cues, stretches } = courseOf(points, edges);
+    // At one place, the stop comes before the turn that leads on from it.
+    return {
+      points,
+      heights,
+      stretches,
+      cues: [...stops, ...cues],
+      lengthM: alongM,
+    };
+  };
 }

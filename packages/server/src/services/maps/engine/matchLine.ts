@@ -10,7 +10,8 @@ import {
 } from '@softpedal/shared';
 import { isInside } from '../region';
 import { courseOf, type Course } from './course';
-import { thin } from './points';
+import { edgesUnder } from './edges';
+import { roundToPolyline, thin } from './points';
 import type { Valhalla } from './valhalla';
 
 /** Short parts keep Valhalla quick, and a failed match costs only its own part. */
@@ -90,9 +91,10 @@ async function matchPart(
   const last = marks.at(-1);
   if (!first || !last || first === last) return found;
 
-  for (const leg of await valhalla.match(marks)) {
-    const road = await courseOf(valhalla, leg);
-    const startM = (found.cues.at(-1) ?? first).alongM;
+  for (const matched of await valhalla.match(marks)) {
+    const edges = await edgesUnder(valhalla, matched);
+    const road = courseOf(matched.map(roundToPolyline), edges);
+    const startM = found.stretches.at(-1)?.toM ?? first.alongM;
     const onLine = alignToLine(road, line, startM, last.alongM);
     for (const cue of road.cues) {
       const alongM = onLine.get(cue.alongM);
@@ -135,7 +137,15 @@ export async function matchLine(
     course.cues.push(
       ...cues.filter(cue => cue.alongM >= fromM && cue.alongM < toM)
     );
-    course.stretches.push(...stretches);
+    course.stretches.push(
+      ...stretches
+        .filter(stretch => stretch.fromM < toM && stretch.toM > fromM)
+        .map(stretch => ({
+          kind: stretch.kind,
+          fromM: Math.max(stretch.fromM, fromM),
+          toM: Math.min(stretch.toM, toM),
+        }))
+    );
   }
   return course;
 }

@@ -1,6 +1,6 @@
 // Decides which road a waypoint means.
 
-import type { LatLng } from '@softpedal/shared';
+import type { LatLng, Turn } from '@softpedal/shared';
 import { WELL_CONNECTED } from '../valhallaConfig';
 import type { Candidate } from './answers';
 import { SNAP_WITHIN_M, type Valhalla } from './valhalla';
@@ -12,6 +12,13 @@ const SIDE_WAYS = new Set([
   'alley',
 ]);
 const SIDE_WAY_M = 40;
+
+/** A waypoint, with what the map's tables know of it. */
+export interface RoutingPoint extends LatLng {
+  stop?: Turn['stop'];
+  /** It is the point that stands for a town or a village. */
+  isSettlement?: boolean;
+}
 
 function isSideWay({ edge }: Candidate): boolean {
   return SIDE_WAYS.has(edge.classification.use);
@@ -34,14 +41,32 @@ function bestOf(roads: Candidate[]): Candidate | undefined {
     )[0];
 }
 
-export async function snapToRoad(
+async function nearestRoad(
   valhalla: Valhalla,
   point: LatLng
+): Promise<Candidate | undefined> {
+  const road = bestOf(await valhalla.roadsNear(point));
+  if (!road || !isSideWay(road)) return road;
+  const radiusM = Math.ceil(snapCostOf(road));
+  return bestOf([road, ...(await valhalla.roadsNear(point, { radiusM }))]);
+}
+
+async function throughRoad(
+  valhalla: Valhalla,
+  centre: LatLng
+): Promise<Candidate | undefined> {
+  return (
+    bestOf(await valhalla.roadsNear(centre, { atLeast: 'tertiary' })) ??
+    bestOf(await valhalla.roadsNear(centre, { atLeast: 'unclassified' })) ??
+    nearestRoad(valhalla, centre)
+  );
+}
+
+export async function snapToRoad(
+  valhalla: Valhalla,
+  point: RoutingPoint
 ): Promise<LatLng | null> {
-  let road = bestOf(await valhalla.roadsNear(point, 0));
-  if (road && isSideWay(road)) {
-    const radiusM = Math.ceil(snapCostOf(road));
-    road = bestOf([road, ...(await valhalla.roadsNear(point, radiusM))]);
-  }
+  const findRoad = point.isSettlement ? throughRoad : nearestRoad;
+  const road = await findRoad(valhalla, point);
   return road ? { lat: road.correlated_lat, lng: road.correlated_lon } : null;
 }

@@ -1,65 +1,104 @@
-// The stretches of a route that riders are told of, or that leave the ground.
+// A route's stretches: what each is like to ride, and which leave the ground.
 
-import { decodeLine, distancesAlong, type RouteNote } from '@softpedal/shared';
-import type { Edge, TripLeg } from './answers';
-import { roundToPolyline } from './points';
-import type { Valhalla } from './valhalla';
+import type {
+  RoadKind,
+  RoadStretch,
+  RouteNote,
+  RouteSpan,
+} from '@softpedal/shared';
+import type { RiddenEdge, Span } from './edges';
 
-const TOUCHING_M = 10;
+/** Less than any edge is long, so that stretches never overlap. */
+const TOUCHING_M = 0.5;
+const MAIN_CLASSES = /^(trunk|primary)$/;
+const CAR_FREE_USES = /^(cycleway|path|footway|sidewalk|bridleway|pedestrian)/;
 
-export interface Stretch {
-  /** `level` is a tunnel, a bridge or a crossing by ferry. */
-  kind: RouteNote['kind'] | 'level';
-  fromM: number;
-  toM: number;
+/** `level` is a tunnel, a bridge or a ferry, and overlaps the other kinds. */
+type StretchKind = RouteNote['kind'] | 'lane' | 'cycleway' | 'walked' | 'level';
+
+export interface Stretch<Kind = StretchKind> extends Span {
+  kind: Kind;
 }
 
-function kindsOf({ use, unpaved, tunnel, bridge }: Edge): Stretch['kind'][] {
-  if (use === 'ferry' || use === 'rail-ferry') return ['ferry', 'level'];
-  const kinds: Stretch['kind'][] = tunnel || bridge ? ['level'] : [];
-  if (use === 'steps') kinds.push('steps');
-  else if (unpaved) kinds.push('unpaved');
-  return kinds;
+const NOTED = ['ferry', 'steps', 'unpaved', 'cobbles', 'mainRoad'] as const;
+
+const ROAD_KIND: Partial<Record<StretchKind, RoadKind>> = {
+  lane: 'lane',
+  cycleway: 'cycleway',
+  mainRoad: 'mainRoad',
+  steps: 'rough',
+  unpaved: 'rough',
+  cobbles: 'rough',
+  walked: 'rough',
+};
+
+export function isFerry({ use }: RiddenEdge): boolean {
+  return use === 'ferry' || use === 'rail-ferry';
+}
+
+function kindOf(edge: RiddenEdge): StretchKind {
+  if (isFerry(edge)) return 'ferry';
+  if (edge.use === 'steps') return 'steps';
+  if (edge.unpaved) return 'unpaved';
+  if (edge.surface === 'paved_rough') return 'cobbles';
+  if (edge.travel_mode === 'pedestrian') return 'walked';
+  if (MAIN_CLASSES.test(edge.road_class)) return 'mainRoad';
+  return CAR_FREE_USES.test(edge.use) ? 'cycleway' : 'lane';
 }
 
 /** In riding order, with those of one kind that touch made one. */
-export function mergeStretches(stretches: Stretch[]): Stretch[] {
-  const merged: Stretch[] = [];
+export function mergeStretches<Kind>(
+  stretches: Stretch<Kind>[]
+): Stretch<Kind>[] {
+  const merged: Stretch<Kind>[] = [];
+  const lastOfKind = new Map<Kind, Stretch<Kind>>();
   for (const stretch of stretches.toSorted((a, b) => a.fromM - b.fromM)) {
-    const last = merged.findLast(({ kind }) => kind === stretch.kind);
+    const last = lastOfKind.get(stretch.kind);
     if (last && stretch.fromM <= last.toM + TOUCHING_M) {
       last.toM = Math.max(last.toM, stretch.toM);
     } else {
-      merged.push({ ...stretch });
+      const begun = { ...stretch };
+      merged.push(begun);
+      lastOfKind.set(begun.kind, begun);
     }
   }
   return merged;
 }
 
-export async function stretchesOf(
-  valhalla: Valhalla,
-  leg: TripLeg
-): Promise<Stretch[]> {
-  const walked = await valhalla.edgesOf(leg);
-  if (!walked) return [];
-  const distances = distancesAlong(
-    decodeLine(walked.shape, 6).map(roundToPolyline)
-  );
-  return mergeStretches(
-    walked.edges.flatMap(edge =>
-      kindsOf(edge).map(kind => ({
-        kind,
-        fromM: distances[edge.begin_shape_index] ?? 0,
-        toM: distances[edge.end_shape_index] ?? 0,
-      }))
-    )
-  );
+export function stretchesOf(edges: RiddenEdge[]): Stretch[] {
+  const stretches = edges.flatMap(edge => {
+    const { fromM, toM, tunnel, bridge } = edge;
+    const kinds = [kindOf(edge)];
+    if (tunnel || bridge || isFerry(edge)) kinds.push('level');
+    return kinds.map(kind => ({ kind, fromM, toM }));
+  });
+  return mergeStretches(stretches);
+}
+
+function inWholeMetres<Kind>(
+  stretches: Stretch<Kind>[]
+): (RouteSpan & { kind: Kind })[] {
+  return stretches
+    .map(({ kind, fromM, toM }) => ({
+      kind,
+      alongM: Math.round(fromM),
+      distanceM: Math.round(toM) - Math.round(fromM),
+    }))
+    .filter(({ distanceM }) => distanceM > 0);
 }
 
 export function toNotes(stretches: Stretch[]): RouteNote[] {
-  return stretches.flatMap(({ kind, fromM, toM }) => {
-    const distanceM = Math.round(toM - fromM);
-    if (kind === 'level' || distanceM === 0) return [];
-    return [{ kind, alongM: Math.round(fromM), distanceM }];
+  const noted = stretches.flatMap(stretch => {
+    const kind = NOTED.find(kind => kind === stretch.kind);
+    return kind ? [{ ...stretch, kind }] : [];
   });
+  return inWholeMetres(noted);
+}
+
+export function toRoadStretches(stretches: Stretch[]): RoadStretch[] {
+  const roads = stretches.flatMap(stretch => {
+    const kind = ROAD_KIND[stretch.kind];
+    return kind ? [{ ...stretch, kind }] : [];
+  });
+  return inWholeMetres(mergeStretches(roads));
 }

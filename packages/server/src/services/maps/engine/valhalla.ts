@@ -1,43 +1,38 @@
 // Typed calls to Valhalla.
 
-import { encodeLine, type LatLng } from '@softpedal/shared';
+import {
+  decodeLine,
+  encodeLine,
+  type LatLng,
+  type RoadChoice,
+} from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';
 import { isInside, type StoredRegion } from '../region';
 import { valhallaConfig, WELL_CONNECTED } from '../valhallaConfig';
-import {
-  EDGE_FIELDS,
-  type Candidate,
-  type Edge,
-  type Trip,
-  type TripLeg,
-} from './answers';
+import { TRACE_FIELDS, type Candidate, type Trace, type Trip } from './answers';
+import { costingFor } from './costing';
 
 export const SNAP_WITHIN_M = 500;
 
-export const ROAD_BIKE = {
-  costing: 'bicycle',
-  costing_options: {
-    bicycle: {
-      bicycle_type: 'Road',
-      use_roads: 0.4,
-      use_hills: 0.5,
-      avoid_bad_surfaces: 0.5,
-    },
-  },
-  directions_type: 'maneuvers',
-};
-
 /** Between points further apart, no road is guessed. */
 const MATCH_GAP_M = 2000;
+const PRECISION = 6;
+
+interface RoadSearch {
+  radiusM?: number;
+  /** Leaves out roads of a lesser class. */
+  atLeast?: 'tertiary' | 'unclassified';
+}
 
 export interface Valhalla {
   region: StoredRegion;
   /** The nearest road, the nearest well-connected one, and all in the radius. */
-  roadsNear(point: LatLng, radiusM: number): Promise<Candidate[]>;
-  route(from: LatLng, to: LatLng): Promise<TripLeg | null>;
+  roadsNear(point: LatLng, search?: RoadSearch): Promise<Candidate[]>;
+  route(from: LatLng, to: LatLng, roads: RoadChoice): Promise<LatLng[] | null>;
   /** The parts of a line that follow roads, in order. */
-  match(points: LatLng[]): Promise<TripLeg[]>;
-  edgesOf(leg: TripLeg): Promise<{ shape: string; edges: Edge[] } | null>;
+  match(points: LatLng[]): Promise<LatLng[][]>;
+  /** The edges under a line from `route` or `match`, and the points they index. */
+  trace(points: LatLng[]): Promise<{ points: LatLng[]; edges: Trace['edges'] }>;
   heightsAt(points: LatLng[]): Promise<(number | null)[]>;
 }
 
@@ -53,71 +48,84 @@ async function orNull<Found>(answer: Promise<object>): Promise<Found | null> {
   }
 }
 
-function onLand({ lat, lng }: LatLng): object {
+function onLand({ lat, lng }: LatLng, { atLeast }: RoadSearch = {}): object {
   return {
     lat,
     lon: lng,
     search_cutoff: SNAP_WITHIN_M,
-    search_filter: { exclude_ferry: true },
+    search_filter: { exclude_ferry: true, min_road_class: atLeast },
   };
 }
 
+function linesOf(found: Trip | null): LatLng[][] {
+  if (!found) return [];
+  return [found, ...(found.alternates ?? [])]
+    .flatMap(({ trip }) => trip.legs)
+    .map(({ shape }) => decodeLine(shape, PRECISION));
+}
+
 export function openValhalla(region: StoredRegion): Valhalla {
-  const actor = new Actor(valhallaConfig(region.folder));
+  const networks: Record<RoadChoice, Actor> = {
+    quiet: new Actor(valhallaConfig(region.folder, 'quiet')),
+    direct: new Actor(valhallaConfig(region.folder, 'direct')),
+  };
+  // Only this one holds the roads' true surfaces.
+  const { direct } = networks;
+  const costing = costingFor('direct');
   const isOnMap = isInside(region);
 
   return {
     region,
 
-    async roadsNear(point, radius) {
+    async roadsNear(point, search) {
       const location = {
-        ...onLand(point),
-        radius,
+        ...onLand(point, search),
+        radius: search?.radiusM,
         minimum_reachability: WELL_CONNECTED,
       };
       const found = await orNull<{ edges: Candidate[] | null }[]>(
-        actor.locate({ ...ROAD_BIKE, locations: [location], verbose: true })
+        direct.locate({ ...costing, locations: [location], verbose: true })
       );
       return found?.[0]?.edges ?? [];
     },
 
-    async route(from, to) {
+    async route(from, to, roads) {
+      const locations = [onLand(from), onLand(to)];
       const found = await orNull<Trip>(
-        actor.route({ ...ROAD_BIKE, locations: [from, to].map(onLand) })
+        networks[roads].route({ ...costingFor(roads), locations })
       );
-      return found?.trip.legs[0] ?? null;
+      return linesOf(found)[0] ?? null;
     },
 
     async match(points) {
       const found = await orNull<Trip>(
-        actor.traceRoute({
-          ...ROAD_BIKE,
+        direct.traceRoute({
+          ...costing,
           shape: points.map(({ lat, lng }) => ({ lat, lon: lng })),
           shape_match: 'map_snap',
           trace_options: { breakage_distance: MATCH_GAP_M },
         })
       );
-      if (!found) return [];
-      return [found, ...(found.alternates ?? [])].flatMap(
-        ({ trip }) => trip.legs
-      );
+      return linesOf(found);
     },
 
-    edgesOf: ({ shape }) =>
-      orNull(
-        actor.traceAttributes({
-          ...ROAD_BIKE,
-          encoded_polyline: shape,
+    async trace(points) {
+      const found = await orNull<Trace>(
+        direct.traceAttributes({
+          ...costing,
+          encoded_polyline: encodeLine(points, PRECISION),
           shape_match: 'walk_or_snap',
-          filters: {
-            action: 'include',
-            attributes: ['shape', ...EDGE_FIELDS.map(field => `edge.${field}`)],
-          },
+          filters: { action: 'include', attributes: TRACE_FIELDS },
         })
-      ),
+      );
+      return {
+        points: decodeLine(found?.shape ?? '', PRECISION),
+        edges: found?.edges ?? [],
+      };
+    },
 
     async heightsAt(points) {
-      const { height } = await actor.height({
+      const { height } = await direct.height({
         encoded_polyline: encodeLine(points),
         shape_format: 'polyline5',
         height_precision: 1,

@@ -1,0 +1,85 @@
+// The cues along a run of edges: its start, turns, roundabouts and ferries.
+
+import type { Manoeuvre, Turn } from '@softpedal/shared';
+import type { RiddenEdge } from '../edges';
+import { isFerry } from '../stretches';
+import { cueAtJunction, exitsAtEndOf, turnBetween } from './junctions';
+
+/** The map draws one crossing as several junctions, up to this far apart. */
+const ONE_JUNCTION_M = 15;
+/** An unnamed link shorter than this takes the name of the road it leads to. */
+const LINK_M = 40;
+
+/** From the edge that leads into a manoeuvre to the one that leaves it. */
+interface Passage {
+  manoeuvre: Manoeuvre;
+  alongM: number;
+  into: RiddenEdge;
+  outIndex: number;
+  exit?: number;
+}
+
+function manoeuvreBetween(into: RiddenEdge, out: RiddenEdge): Manoeuvre | null {
+  if (isFerry(out)) return isFerry(into) ? null : 'ferry';
+  if (isFerry(into)) return 'straight';
+  return out.roundabout ? 'roundabout' : cueAtJunction(into, out);
+}
+
+function isPlainTurn({ manoeuvre, into }: Passage): boolean {
+  return (
+    !['start', 'ferry', 'roundabout'].includes(manoeuvre) && !isFerry(into)
+  );
+}
+
+function isOneJunction(first: Passage, second: Passage): boolean {
+  const isClose = second.alongM - first.alongM <= ONE_JUNCTION_M;
+  return isClose && isPlainTurn(first) && isPlainTurn(second);
+}
+
+function passagesAlong(edges: RiddenEdge[]): Passage[] {
+  const passages: Passage[] = [];
+  let exitsPassed = 0;
+  edges.forEach((out, outIndex) => {
+    const into = edges[outIndex - 1] ?? out;
+    const here = { alongM: out.fromM, into, outIndex };
+    const last = passages.at(-1);
+    if (!last) {
+      passages.push({ ...here, manoeuvre: 'start' });
+      if (out.roundabout) passages.push({ ...here, manoeuvre: 'roundabout' });
+    } else if (into.roundabout && out.roundabout) {
+      exitsPassed += exitsAtEndOf(into);
+    } else if (into.roundabout) {
+      Object.assign(last, { outIndex, exit: exitsPassed + 1 });
+      exitsPassed = 0;
+    } else {
+      const manoeuvre = manoeuvreBetween(into, out);
+      if (!manoeuvre) return;
+      const passage = { ...here, manoeuvre };
+      if (!isOneJunction(last, passage)) passages.push(passage);
+      else
+        Object.assign(last, {
+          outIndex,
+          manoeuvre: turnBetween(last.into, out),
+        });
+    }
+  });
+  return passages;
+}
+
+/** A road's name, rather than its number. */
+function roadNameOf(edges: RiddenEdge[]): string | null {
+  const startM = edges[0]?.fromM ?? 0;
+  const { names = [] } =
+    edges.find(edge => edge.names && edge.fromM - startM < LINK_M) ?? {};
+  return names.find(name => !/\d/.test(name)) ?? names[0] ?? null;
+}
+
+export function cuesAlong(edges: RiddenEdge[]): Turn[] {
+  const passages = passagesAlong(edges);
+  return passages.map(({ manoeuvre, alongM, exit, outIndex }, index) => ({
+    manoeuvre,
+    roadName: roadNameOf(edges.slice(outIndex, passages[index + 1]?.outIndex)),
+    exit,
+    alongM,
+  }));
+}
