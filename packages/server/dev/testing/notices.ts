@@ -54,3 +54,12 @@ export async function takeNotifications(
   const ids = (await waitingFor(server, rider)).map(({ id }) => id);
   await rider.api.post('/notifications/taken').send({ ids }).expect(204);
 }
+
+export async function textsPushedTo(
+  server: StandInServer,
+  recipient: { id: string },
+  kind: PushPayload['kind']
+): Promise<string[]> {
+  const pushes = await pushesTo(server, recipient);
+  return pushes.filter(push => push.kind === kind).map(push => push.body);
+}

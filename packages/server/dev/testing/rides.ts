@@ -16,6 +16,7 @@ import {
   type RsvpRequest,
   type Sample,
 } from '@softpedal/shared';
+import type { StandInServer } from '../standInServer';
 import type { TestRider } from './riders';
 
 type RideId = Pick<Ride, 'id'>;
@@ -158,4 +159,23 @@ export async function uploadSamples(
 ): Promise<void> {
   const path = `/rides/${ride.id}/samples`;
   await rider.api.post(path).send({ samples }).expect(200);
+}
+
+/** Takes this many rides off the rider's allowance. */
+export async function useUpRides(
+  server: StandInServer,
+  rider: TestRider,
+  count: number
+): Promise<void> {
+  const rows = Array.from({ length: count }, () => ({
+    id: randomUUID(),
+    organizerId: rider.id,
+    title: 'Long ago',
+    startsAt: new Date('2020-01-01'),
+    visibility: 'private' as const,
+    meetLat: 50,
+    meetLng: 8,
+    meetLabel: '',
+  }));
+  await server.context.db.insertInto('rides').values(rows).execute();
 }

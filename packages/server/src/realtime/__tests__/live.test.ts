@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { newRider } from '../../../dev/testing/riders';
 import {
   joinRide,
@@ -15,6 +16,7 @@ import {
 } from '../../../dev/testing/safety';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
+import * as rosters from '../../services/live/roster';
 import { latestFix } from '../../services/live/snapshot';
 
 const server = await startTestServer();
@@ -193,4 +195,32 @@ test('a second Start does not show where the first recording ended', async () =>
   await press(rider, ride, 'start');
   await seenAs('notSharing');
   expect(await snapshotOfRider()).not.toHaveProperty('lat');
+});
+
+/** Resolves once the server has heard all that the database has announced. */
+async function untilBusIsDrained() {
+  const { bus, db } = server.context;
+  const marker = { kind: 'sessionsEnded', sessionIds: [] };
+  const heard = new Promise(resolve =>
+    bus.subscribe(({ kind }) => kind === marker.kind && resolve())
+  );
+  await sql`select publish(${JSON.stringify(marker)})`.execute(db);
+  await heard;
+}
+
+test('a privacy change during a roster load is not lost', async () => {
+  await rideTo(line[0]);
+  const { loadRoster } = rosters;
+  const slowLoad = vi
+    .spyOn(rosters, 'loadRoster')
+    .mockImplementationOnce(async (...query) => {
+      const outdated = await loadRoster(...query);
+      await shareWith(rider, 'none');
+      await untilBusIsDrained();
+      return outdated;
+    });
+  onTestFinished(() => slowLoad.mockRestore());
+
+  await server.context.bus.publish({ kind: 'rideChanged', rideId: ride.id });
+  expect(await seenAs('notSharing')).not.toHaveProperty('lat');
 });

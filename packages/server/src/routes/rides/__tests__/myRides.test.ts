@@ -1,26 +1,41 @@
 import { expect, test } from 'vitest';
-import { newGroup, riddenRide } from '../../../../dev/testing/groups';
+import {
+  leaveGroup,
+  newGroup,
+  riddenRide,
+} from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
-import { newRide } from '../../../../dev/testing/rides';
+import {
+  changeRide,
+  declineRide,
+  inDays,
+  joinRide,
+  lineSamples,
+  newRide,
+  press,
+  removeFromRide,
+  rideSeenBy,
+  ridesListedFor,
+  uploadSamples,
+} from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
 
-const listed = async (rider, query) =>
-  (await rider.api.get('/rides').query(query).expect(200)).body.items;
-
 async function clubRide() {
   const [admin, member] = [await newRider(server), await newRider(server)];
-  const { id: groupId } = await newGroup(admin, [member]);
+  const group = await newGroup(admin, [member]);
   return {
+    admin,
     member,
-    ride: await newRide(admin, { visibility: 'group', groupId }),
+    group,
+    ride: await newRide(admin, { visibility: 'group', groupId: group.id }),
   };
 }
 
 test("my group's ride is for me before I have answered", async () => {
   const { member, ride } = await clubRide();
-  expect(await listed(member, { scope: 'forMe' })).toMatchObject([
+  expect(await ridesListedFor(member, { scope: 'forMe' })).toMatchObject([
     { id: ride.id },
   ]);
 });
@@ -28,13 +43,13 @@ test("my group's ride is for me before I have answered", async () => {
 test('a ride that I declined is no longer for me', async () => {
   const { member, ride } = await clubRide();
   await member.api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'declined' });
-  expect(await listed(member, { scope: 'forMe' })).toEqual([]);
+  expect(await ridesListedFor(member, { scope: 'forMe' })).toEqual([]);
 });
 
 test('a past ride says how far I rode', async () => {
   const rider = await newRider(server);
   await riddenRide(rider);
-  expect(await listed(rider, { when: 'past' })).toMatchObject([
+  expect(await ridesListedFor(rider, { when: 'past' })).toMatchObject([
     { myDistanceM: 400 },
   ]);
 });
@@ -44,4 +59,59 @@ test('a ride does not say how far someone else rode', async () => {
   const { api } = await newRider(server);
   const { body } = await api.get(`/rides/${ride.id}`).expect(200);
   expect(body.myDistanceM).toBeNull();
+});
+
+test("my group's ride is unanswered until I answer", async () => {
+  const { member, ride } = await clubRide();
+  expect(await ridesListedFor(member, { scope: 'unanswered' })).toHaveLength(1);
+  await joinRide(member, ride);
+  expect(await ridesListedFor(member, { scope: 'unanswered' })).toEqual([]);
+});
+
+test('a ride stays mine when I organize it and do not ride', async () => {
+  const { admin, ride } = await clubRide();
+  await declineRide(admin, ride);
+  expect(await ridesListedFor(admin, {})).toMatchObject([{ id: ride.id }]);
+});
+
+async function riddenClubRide() {
+  const club = await clubRide();
+  await press(club.member, club.ride, 'start');
+  await uploadSamples(club.member, club.ride, lineSamples());
+  await press(club.member, club.ride, 'finish');
+  return club;
+}
+
+test.each([
+  ['I leave the group', ({ member, group }) => leaveGroup(member, group)],
+  [
+    'I am removed',
+    ({ admin, member, ride }) => removeFromRide(admin, ride, member),
+  ],
+  ['I decline', ({ member, ride }) => declineRide(member, ride)],
+  ['it is cancelled', ({ admin, ride }) => press(admin, ride, 'cancel')],
+  ['it is deleted', ({ admin, ride }) => admin.api.delete(`/rides/${ride.id}`)],
+])('my recording of a ride stays under Past after %s', async (_, lose) => {
+  const club = await riddenClubRide();
+  await lose(club);
+  expect(await ridesListedFor(club.member, { when: 'past' })).toMatchObject([
+    { id: club.ride.id, myDistanceM: 400 },
+  ]);
+});
+
+test('a recording shows nothing more of a ride that I have lost', async () => {
+  const { admin, member, ride } = await riddenClubRide();
+  await removeFromRide(admin, ride, member);
+  const { startsAt } = await changeRide(admin, ride, {
+    startsAt: inDays(2),
+    notes: 'Gate code 12',
+  });
+  const seen = await rideSeenBy(member, ride);
+  expect(seen).toMatchObject({
+    trackOnly: true,
+    notes: '',
+    meetLat: null,
+    attendees: [],
+  });
+  expect(seen.startsAt).not.toBe(startsAt);
 });

@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
-import { kindsPushedTo } from '../../../../dev/testing/notices';
+import { kindsPushedTo, textsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
+  changeRide,
+  inDays,
   joinRide,
   newRide,
   press,
   ridePlan,
+  rideSeenBy,
+  useUpRides,
 } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -17,11 +21,7 @@ const server = await startTestServer();
 
 async function riderWithRides(count) {
   const rider = await newRider(server);
-  const rows = Array.from({ length: count }, () => ({
-    ...ridePlan({ visibility: 'private' }),
-    organizerId: rider.id,
-  }));
-  await server.context.db.insertInto('rides').values(rows).execute();
+  await useUpRides(server, rider, count);
   return rider;
 }
 
@@ -188,4 +188,107 @@ test("others never get a solo ride's meeting point", async () => {
   const other = await newRider(server);
   const { body } = await other.api.get(`/rides/${ride.id}`);
   expect(body).toMatchObject({ meetLat: null, meetLng: null, meetLabel: '' });
+});
+
+async function saturdayRide() {
+  const [organizer, guest] = [await newRider(server), await newRider(server)];
+  const startsAt = '2055-01-09T09:00:00Z';
+  const ride = await newRide(organizer, {
+    startsAt,
+    timeZone: 'Europe/London',
+  });
+  await joinRide(guest, ride);
+  return { organizer, guest, ride };
+}
+
+test('a move to another day says when and why, and asks who still comes', async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await changeRide(organizer, ride, {
+    startsAt: '2055-01-10T09:00:00Z',
+    reason: 'ice',
+  });
+  expect(await textsPushedTo(server, guest, 'rideChanged')).toEqual([
+    expect.stringMatching(
+      /^Moved to Sun,? 10 Jan, 09:00: ice\. Still coming\?$/
+    ),
+  ]);
+});
+
+test('a move within the day asks nobody', async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await changeRide(organizer, ride, { startsAt: '2055-01-09T10:00:00Z' });
+  expect((await rideSeenBy(guest, ride)).askedAgain).toBe(false);
+});
+
+test('a rider is asked again until they answer', async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await changeRide(organizer, ride, { startsAt: '2055-01-10T09:00:00Z' });
+  expect((await rideSeenBy(guest, ride)).askedAgain).toBe(true);
+  expect((await joinRide(guest, ride)).askedAgain).toBe(false);
+});
+
+test('a new meeting point is named', async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await changeRide(organizer, ride, { meetLat: 51, meetLabel: 'The mill' });
+  expect(await textsPushedTo(server, guest, 'rideChanged')).toEqual([
+    expect.stringContaining('Now meets at The mill.'),
+  ]);
+});
+
+test("a cancellation gives its reason as typed, in the reader's language", async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await guest.api.patch('/me').send({ language: 'de' });
+  const reason = 'Eis {{when}} $t(names.ride)!';
+  await organizer.api.post(`/rides/${ride.id}/cancel`).send({ reason });
+  expect(await textsPushedTo(server, guest, 'rideCancelled')).toEqual([
+    `Die Fahrt am Sa., 9. Jan., 09:00 Uhr ist abgesagt: ${reason}`,
+  ]);
+});
+
+test('a cancelled ride is planned again when given a new date', async () => {
+  const { organizer, guest, ride } = await rideWithGuest();
+  await press(organizer, ride, 'cancel');
+  await changeRide(organizer, ride, { startsAt: inDays(7) });
+  expect(await rideSeenBy(guest, ride)).toMatchObject({
+    state: 'planned',
+    myRsvp: 'going',
+    askedAgain: true,
+  });
+});
+
+test('a cancelled ride does not come back past the limit', async () => {
+  const { organizer, ride } = await rideWithGuest();
+  await press(organizer, ride, 'cancel');
+  await useUpRides(server, organizer, 100);
+  await organizer.api
+    .patch(`/rides/${ride.id}`)
+    .send({ startsAt: inDays(7) })
+    .expect(402);
+});
+
+async function routeSeenOnARide() {
+  const owner = await newRider(server);
+  const { routeId } = await newRide(owner, {
+    routeId: await privateRouteOf(owner),
+  });
+  return { viewer: await newRider(server), routeId };
+}
+
+test('a private route seen on a ride cannot be put on another', async () => {
+  const { viewer, routeId } = await routeSeenOnARide();
+  const { body } = await viewer.api.post('/rides').send(ridePlan({ routeId }));
+  expect(body.error.code).toBe('route_not_shared');
+});
+
+test('a solo ride on such a route cannot be made public', async () => {
+  const { viewer, routeId } = await routeSeenOnARide();
+  const solo = await newRide(viewer, {
+    routeId,
+    solo: true,
+    visibility: 'private',
+  });
+  await viewer.api
+    .patch(`/rides/${solo.id}`)
+    .send({ visibility: 'public' })
+    .expect(403);
 });

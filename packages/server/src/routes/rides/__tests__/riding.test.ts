@@ -1,16 +1,20 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
-import { allPushes } from '../../../../dev/testing/notices';
+import { allPushes, textsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
+  changeRide,
+  inDays,
   joinRide,
   newRide,
   press,
+  rideSeenBy,
   rideUnderway,
 } from '../../../../dev/testing/rides';
 import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { closeSilentRecordings } from '../../../services/rides/riding/silence';
+import { finishOverdueRides } from '../../../services/rides/state';
 
 const server = await startTestServer();
 
@@ -157,4 +161,81 @@ test('the organizer sees who is out, who is home and who is silent', async () =>
 test('who is home is for leaders alone', async () => {
   const ride = await rideUnderway(ada, ben);
   await ben.api.get(`/rides/${ride.id}/home`).expect(403);
+});
+
+async function startAndFinish(rider, ride, finishedAt?) {
+  await press(rider, ride, 'start');
+  return press(rider, ride, 'finish', finishedAt);
+}
+
+test('a ride finished nine days early is planned again by a new date', async () => {
+  const ride = await newRide(ada, { startsAt: inDays(9) });
+  await startAndFinish(ada, ride);
+  await changeRide(ada, ride, { startsAt: inDays(10) });
+  expect(await joinRide(ben, ride)).toMatchObject({
+    state: 'planned',
+    myRsvp: 'going',
+  });
+});
+
+test('a ride that took place cannot be moved into the future', async () => {
+  const ride = await newRide(ada, { startsAt: minutesAgo(60) });
+  await startAndFinish(ada, ride);
+  await ada.api
+    .patch(`/rides/${ride.id}`)
+    .send({ startsAt: inDays(7) })
+    .expect(409);
+});
+
+test("a stranger's early Start tells nobody, and the real start still does", async () => {
+  const cal = await newRider(server);
+  const ride = await newRide(ada, { startsAt: inDays(3) });
+  await joinRide(cal, ride);
+  await press(ben, ride, 'start');
+  await press(ada, ride, 'start');
+  expect(await textsPushedTo(server, cal, 'crewStarting')).toEqual([
+    'Ada has started riding.',
+  ]);
+});
+
+test("a stranger's early Start does not stop the organizer cancelling", async () => {
+  const ride = await press(
+    ben,
+    await newRide(ada, { startsAt: inDays(3) }),
+    'start'
+  );
+  expect(await stateAfter(ada, ride, 'cancel')).toBe('cancelled');
+});
+
+test('a guest who finishes just after the start time leaves the ride planned', async () => {
+  const ride = await newRide(ada, { startsAt: minutesAgo(1) });
+  expect((await startAndFinish(ben, ride)).state).toBe('planned');
+});
+
+test('a Finish dated at the start does not end a ride that is days away', async () => {
+  const ride = await newRide(ada, { startsAt: inDays(3), leaderId: null });
+  expect((await startAndFinish(ben, ride, ride.startsAt)).state).toBe(
+    'planned'
+  );
+});
+
+test('a backdated Start wins no place on a ride that is over', async () => {
+  const ride = await startAndFinish(
+    ada,
+    await newRide(ada, { startsAt: inDays(-20) })
+  );
+  const seen = await press(ben, ride, 'start', new Date('2001-01-01'));
+  expect(seen).toMatchObject({ state: 'finished', myRsvp: null });
+  await ben.api.post(`/rides/${ride.id}/channel`).expect(404);
+});
+
+test('a ride that someone rode is finished six hours after its start', async () => {
+  const ride = await startAndFinish(ben, await newRide(ada));
+  await server.context.db
+    .updateTable('rides')
+    .set({ startsAt: minutesAgo(361) })
+    .where('id', '=', ride.id)
+    .execute();
+  await finishOverdueRides(server.context);
+  expect((await rideSeenBy(ada, ride)).state).toBe('finished');
 });

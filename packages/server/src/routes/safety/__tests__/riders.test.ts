@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@softpedal/shared';
 import { expect, test } from 'vitest';
+import { newChatClub } from '../../../../dev/testing/chat';
+import { newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
-import { askToFollow, follow } from '../../../../dev/testing/safety';
+import { askToFollow, block, follow } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -72,4 +74,29 @@ test('a profile holds a name, a photo and how we stand, and no more', async () =
 
 test('an unknown rider has no profile', async () => {
   await seeker.api.get(`/riders/${randomUUID()}`).expect(404);
+});
+
+test.each(['z', 'zo', 'z o e', 'z\u0308\u0308'])(
+  '"%s" is too little to find a stranger',
+  async q => {
+    expect(await namesFound(q)).toEqual([]);
+  }
+);
+
+test('a name of two letters is found when typed in full', async () => {
+  await newRider(server, '李明');
+  expect(await namesFound('李明')).toEqual(['李明']);
+});
+
+test('one letter finds a fellow member', async () => {
+  await newGroup(seeker, [await newRider(server, 'Quentin')]);
+  expect(await namesFound('q')).toEqual(['Quentin']);
+});
+
+test('fellow members are listed once each, without those I block', async () => {
+  const { ana, ben, cat } = await newChatClub(server);
+  await newGroup(ana, [ben]);
+  await block(ana, cat);
+  const { body } = await ana.api.get('/fellow-members').expect(200);
+  expect(body.items).toMatchObject([{ id: ben.id }]);
 });

@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { newChatClub } from '../../../../dev/testing/chat';
+import { joinGroup, leaveGroup } from '../../../../dev/testing/groups';
+import { kindsPushedTo, textsPushedTo } from '../../../../dev/testing/notices';
+import {
+  changeAttendee,
+  changeRide,
+  declineRide,
+  inDays,
+  inviteToRide,
+  joinRide,
+  lineSamples,
+  newRide,
+  press,
+  ridePlan,
+  rideSeenBy,
+  ridesListedFor,
+  uploadSamples,
+  useUpRides,
+} from '../../../../dev/testing/rides';
+import { startTestServer } from '../../../../dev/testing/testServer';
+
+const server = await startTestServer();
+
+// Ana is the group's owner.
+let ana, ben, cat, group;
+beforeEach(async () => {
+  ({ ana, ben, cat, group } = await newChatClub(server));
+});
+
+const clubRide = (organizer, fields = {}) =>
+  newRide(organizer, { visibility: 'group', groupId: group.id, ...fields });
+const rsvpOf = async (rider, ride) => (await rideSeenBy(rider, ride)).myRsvp;
+
+test('two at once for the last place: one is going and one waits', async () => {
+  const ride = await clubRide(ana, { maxRiders: 2 });
+  const seen = await Promise.all([joinRide(ben, ride), joinRide(cat, ride)]);
+  expect(seen.map(({ myRsvp }) => myRsvp).sort()).toEqual([
+    'going',
+    'waitlisted',
+  ]);
+});
+
+test('rejoining the group does not pass the limit', async () => {
+  const ride = await press(ben, await clubRide(ana, { maxRiders: 2 }), 'start');
+  await leaveGroup(ben, group);
+  await joinRide(cat, ride);
+  await joinGroup(ben, group);
+  expect((await rideSeenBy(ben, ride)).goingCount).toBe(2);
+});
+
+describe('on a full ride for which Ben and then Cat wait', () => {
+  let ride;
+  beforeEach(async () => {
+    ride = await clubRide(ana, { maxRiders: 1 });
+    for (const rider of [ben, cat]) await joinRide(rider, ride);
+  });
+
+  test('answering again keeps the place in the queue', async () => {
+    expect((await joinRide(ben, ride)).myWaitingPosition).toBe(1);
+  });
+
+  test('a freed place goes to the first, who is told', async () => {
+    await declineRide(ana, ride);
+    expect([await rsvpOf(ben, ride), await rsvpOf(cat, ride)]).toEqual([
+      'going',
+      'waitlisted',
+    ]);
+    expect(await textsPushedTo(server, ben, 'placeGiven')).toHaveLength(1);
+  });
+
+  test('lifting the limit lets both in', async () => {
+    expect((await changeRide(ana, ride, { maxRiders: null })).goingCount).toBe(
+      3
+    );
+  });
+
+  test('a leader can let one more in', async () => {
+    await changeAttendee(ana, ride, cat, { rsvp: 'going' });
+    expect(await rsvpOf(cat, ride)).toBe('going');
+  });
+
+  test('a rider cannot let themselves in', async () => {
+    await cat.api
+      .patch(`/rides/${ride.id}/attendees/${cat.id}`)
+      .send({ rsvp: 'going' })
+      .expect(403);
+  });
+});
+
+describe('Start on a full ride', () => {
+  let ride;
+  beforeEach(async () => {
+    ride = await press(ben, await clubRide(ana, { maxRiders: 1 }), 'start');
+  });
+
+  test('wins no place', () => {
+    expect(ride).toMatchObject({ myRsvp: 'waitlisted', state: 'planned' });
+  });
+
+  test('records all the same', async () => {
+    await uploadSamples(ben, ride, lineSamples());
+    expect((await press(ben, ride, 'finish')).myDistanceM).toBe(400);
+  });
+
+  test('asks the leaders once', async () => {
+    await press(ben, ride, 'start');
+    expect(await textsPushedTo(server, ana, 'placeRequested')).toHaveLength(1);
+  });
+});
+
+describe('with a full fast group and a social one', () => {
+  let fast, social;
+  beforeEach(async () => {
+    social = { id: randomUUID() };
+    fast = await clubRide(ana, { maxRiders: 1, otherGroups: [social] });
+  });
+  const bensAnswers = async () => [
+    await rsvpOf(ben, fast),
+    await rsvpOf(ben, social),
+  ];
+
+  test('the group is told once', async () => {
+    await clubRide(ana, { eventId: fast.eventId });
+    expect(await kindsPushedTo(server, ben)).toEqual(['newGroupRide']);
+  });
+
+  test('a list shows one card, for the group that I am in', async () => {
+    await joinRide(ben, social);
+    const cards = await ridesListedFor(ben, {
+      scope: 'group',
+      groupId: group.id,
+    });
+    expect(cards).toMatchObject([{ id: social.id, paceGroups: [{}, {}] }]);
+  });
+
+  test('a rider keeps their place while they wait for the other group', async () => {
+    for (const ride of [social, fast]) await joinRide(ben, ride);
+    expect(await bensAnswers()).toEqual(['waitlisted', 'going']);
+  });
+
+  test('a rider who moves up leaves their old group', async () => {
+    for (const ride of [social, fast]) await joinRide(ben, ride);
+    await declineRide(ana, fast);
+    expect(await bensAnswers()).toEqual(['going', null]);
+  });
+
+  test('a rider who has set out is not moved', async () => {
+    for (const ride of [social, fast]) await joinRide(ben, ride);
+    await press(ben, social, 'start');
+    await declineRide(ana, fast);
+    expect(await bensAnswers()).toEqual([null, 'going']);
+  });
+
+  test('they count as one of the hundred rides', async () => {
+    await useUpRides(server, ana, 98);
+    await ana.api.post('/rides').send(ridePlan()).expect(201);
+  });
+
+  test('a move can take them all, and leaves each its own places', async () => {
+    const startsAt = inDays(2);
+    await changeRide(ana, fast, { startsAt, maxRiders: 5, allGroups: true });
+    expect(await rideSeenBy(ana, social)).toMatchObject({
+      startsAt,
+      maxRiders: null,
+    });
+  });
+
+  test('cancelling them all tells a rider once', async () => {
+    for (const ride of [social, fast]) await joinRide(ben, ride);
+    await ana.api.post(`/rides/${fast.id}/cancel`).send({ allGroups: true });
+    expect((await rideSeenBy(ben, social)).state).toBe('cancelled');
+    expect(await textsPushedTo(server, ben, 'rideCancelled')).toHaveLength(1);
+  });
+
+  test('the leader of one cannot cancel the other', async () => {
+    await changeAttendee(ben, social, ben, { role: 'leader' });
+    await ben.api
+      .post(`/rides/${social.id}/cancel`)
+      .send({ allGroups: true })
+      .expect(403);
+  });
+
+  test('a plain member cannot add a ride to the event', async () => {
+    const { eventId, visibility, groupId } = fast;
+    await ben.api
+      .post('/rides')
+      .send(ridePlan({ eventId, visibility, groupId }))
+      .expect(409);
+  });
+
+  test('a seventh group is refused', async () => {
+    const addGroup = () =>
+      ana.api.post(`/rides/${fast.id}/pace-groups`).send({ id: randomUUID() });
+    for (let count = 2; count < 6; count++) await addGroup().expect(201);
+    expect((await addGroup()).body.error.code).toBe('pace_group_limit');
+  });
+});
+
+test('an invitation to one group of a private event opens the other', async () => {
+  const other = { id: randomUUID() };
+  const ride = await newRide(ana, {
+    visibility: 'private',
+    otherGroups: [other],
+  });
+  await inviteToRide(ana, ride, ben);
+  expect((await joinRide(ben, other)).myRsvp).toBe('going');
+});
