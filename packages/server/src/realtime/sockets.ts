@@ -14,7 +14,7 @@ import { Connection } from './connection';
 import { Connections } from './connections';
 import { startRooms } from './rooms';
 
-const ALIVE_CHECK_MS = 15 * SECOND_MS;
+const CHECK_EVERY_MS = 15 * SECOND_MS;
 const CLOSE = { goingAway: 1001, signedOut: 1008, tryAgain: 1013 } as const;
 
 export interface Sockets {
@@ -80,7 +80,10 @@ export function attachSockets(context: Context, http: Server): Sockets {
     if (event.kind === 'frame') {
       const json = JSON.stringify(event.frame);
       for (const userId of new Set(event.userIds)) {
-        connections.of(userId).forEach(connection => connection.sendText(json));
+        for (const connection of connections.of(userId)) {
+          if ('message' in event.frame) connection.sendChat(json);
+          else connection.sendText(json);
+        }
       }
     } else if (event.kind === 'sessionsEnded') {
       signOuts += 1;
@@ -106,14 +109,14 @@ export function attachSockets(context: Context, http: Server): Sockets {
     }
   });
 
-  const aliveChecks = setInterval(
-    () => connections.all().forEach(connection => connection.checkAlive()),
-    ALIVE_CHECK_MS
+  const checks = setInterval(
+    () => connections.all().forEach(connection => connection.check()),
+    CHECK_EVERY_MS
   );
 
   return {
     async close() {
-      clearInterval(aliveChecks);
+      clearInterval(checks);
       closeAll(CLOSE.goingAway);
       const cutOff = setTimeout(
         () => server.clients.forEach(socket => socket.terminate()),

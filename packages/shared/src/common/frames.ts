@@ -12,6 +12,7 @@ export const TOPICS = [
   'follows',
   'groups',
   'media',
+  'messages',
   'passkeys',
   'posts',
   'rides',

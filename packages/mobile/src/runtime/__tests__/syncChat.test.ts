@@ -56,6 +56,21 @@ test('a block takes their messages out of a history that is not on screen', asyn
   expect(allHeldBy(phone)).not.toContain(SECRET.body);
 });
 
+test('messages that the socket left out are fetched', async () => {
+  const phone = await phoneWith([sampleMessage(1)]);
+  phone.server.on(`GET ${CHANNEL_PATH}/changes`, {
+    ...asSinglePage([{ ...sampleMessage(2), body: 'Left out' }]),
+    checkpoint: { revision: 2, blocks: '' },
+    deliveredSeq: 0,
+    startsOver: false,
+  });
+
+  phone.server.sockets.broadcast({ type: 'changed', topics: ['messages'] });
+  await phone.clock.skip(SECOND_MS);
+
+  expect(allHeldBy(phone)).toContain('Left out');
+});
+
 test('only the newest part of a long history is kept on disk', async () => {
   const { disk } = await phoneWith(
     Array.from({ length: 500 }, (_, index) => sampleMessage(index + 1))

@@ -74,8 +74,9 @@ export function syncHistories(core: Core): void {
   listen({
     actionCreator: recordsChanged,
     effect({ payload: { topics } }) {
-      // This is how a block is announced, and a block changes every history.
-      if (topics.includes('follows')) copiedIds().forEach(catchUp);
+      // A block is announced as `follows`, and it changes every history.
+      if (topics.includes('messages') || topics.includes('follows'))
+        copiedIds().forEach(catchUp);
     },
   });
   listen({
