@@ -32,6 +32,8 @@ export interface BaseContext extends Omit<Parts, 'createPush'> {
 }
 
 export interface Context extends BaseContext {
+  /** On connections that are kept for an SOS, the bus and notices. */
+  urgentDb: Database;
   maps: Maps;
   workers: Workers;
   push: PushGateway;

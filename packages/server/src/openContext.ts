@@ -1,7 +1,9 @@
 // Builds a context from its parts, and takes it down again in order.
 
+import { sql } from 'kysely';
 import type { BaseContext, Context, Parts } from './context';
 import { openBus } from './db/bus';
+import { connectDatabase } from './db/connect';
 import { openDatabase } from './db/database';
 import { createRateLimiter } from './db/rateLimiter';
 import { startLiveWriter } from './services/live/liveWriter';
@@ -9,23 +11,32 @@ import { openMaps } from './services/maps/maps';
 import { startNoticeQueue } from './services/notifications/noticeQueue';
 import { openWorkers } from './workers/workers';
 
+/** The bus and ordinary notices take five at most. */
+const URGENT_CONNECTIONS = 8;
+
 export async function openContext({
   createPush,
   ...parts
 }: Parts): Promise<Context> {
   const { settings, log } = parts;
   const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
-  const bus = await openBus(settings.DATABASE_URL, pool, log);
+  const urgent = connectDatabase(settings.DATABASE_URL, log, {
+    connections: URGENT_CONNECTIONS,
+  });
+  // Kysely ends only a pool that it has used, and the bus uses this one directly.
+  await sql`select`.execute(urgent.db);
+  const bus = await openBus(settings.DATABASE_URL, urgent.pool, log);
   const rateLimiter = createRateLimiter(pool, settings.TOKEN_SECRET);
   const core: BaseContext = { ...parts, db, bus, rateLimiter };
-  const push = createPush(core);
+  const push = createPush({ ...core, db: urgent.db });
   const maps = await openMaps(core);
   return {
     ...core,
+    urgentDb: urgent.db,
     maps,
     workers: openWorkers(core, maps),
     push,
-    noticeQueue: startNoticeQueue({ ...core, push }),
+    noticeQueue: startNoticeQueue({ ...core, db: urgent.db, push }),
     liveWriter: startLiveWriter(core),
   };
 }
@@ -36,5 +47,6 @@ export async function closeContext(context: Context): Promise<void> {
   await context.workers.close();
   await context.maps.close();
   await context.bus.close();
+  await context.urgentDb.destroy();
   await context.db.destroy();
 }

@@ -1,6 +1,7 @@
 // Lists routes as `get /rides/:id`, for tests that must miss none.
 
 import { AREAS } from '../routes';
+import { sosPressRoutes } from '../routes/safety/sos';
 
 export function routesOf(router) {
   return router.stack.flatMap(({ route, handle }) => {
@@ -12,7 +13,8 @@ export function routesOf(router) {
 }
 
 export function declaredRoutes(context, kind) {
-  return AREAS.flatMap(area => area[kind]).flatMap(routes =>
-    routesOf(routes(context))
-  );
+  const areas = [{ open: [], signedIn: [sosPressRoutes] }, ...AREAS];
+  return areas
+    .flatMap(area => area[kind])
+    .flatMap(routes => routesOf(routes(context)));
 }

@@ -29,6 +29,8 @@ export interface Child {
   isRunning(): boolean;
   /** Ends the process once it has answered what it was asked. */
   stop(): Promise<void>;
+  /** Ends it at once. */
+  kill(): Promise<void>;
 }
 
 export function startChild(options: ChildOptions, log: Log): Child {
@@ -82,6 +84,11 @@ export function startChild(options: ChildOptions, log: Log): Child {
       stopIfIdle();
       return ended;
     },
+    kill() {
+      isStopping = true;
+      child.kill('SIGKILL');
+      return ended;
+    },
   };
 }
 
@@ -94,6 +101,7 @@ export function serveParent(
   // Ctrl-C and supervisors signal children too, while the server still needs them.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => null);
   // The channel closes however the server ends, also when it is killed.
-  process.on('disconnect', () => process.exit());
+  for (const event of ['disconnect', 'error'])
+    process.on(event, () => process.exit());
   return calls.make;
 }

@@ -75,7 +75,7 @@ export function openWorkers(
       }),
     async close() {
       isClosed = true;
-      await Promise.all(workers.map(worker => worker.stop()));
+      await Promise.all(workers.map(worker => worker.kill()));
     },
   };
 }

@@ -14,7 +14,7 @@ import {
 } from './delivery';
 import { expiryOf } from './notices';
 
-/** Few enough to leave most of the connection pool to requests. */
+/** Few enough to leave connections free for an SOS. */
 const BATCH_SIZE = 4;
 const TIMEOUT_MS = 10 * SECOND_MS;
 /** A notice that a dead instance had claimed is free again after this. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@softpedal/shared';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { beginUpload } from '../../../dev/testing/media';
 import { newRider } from '../../../dev/testing/riders';
@@ -88,6 +89,36 @@ test("an SOS does not wait behind its own rider's heavy work", async () => {
   const ride = await rideUnderway(rider);
   await floodWithUploads(rider);
   await rider.api.post(`/rides/${ride.id}/sos`).send({}).expect(200);
+});
+
+/** Holds these many of the requests' connections, until the test ends. */
+async function holdConnections(count, statement = sql`select`) {
+  for (let held = 0; held < count; held++) {
+    const transaction = await server.context.db.startTransaction().execute();
+    onTestFinished(() => transaction.rollback().execute());
+    await statement.execute(transaction);
+  }
+}
+
+test('an SOS gets through while every connection for requests is taken', async () => {
+  const rider = await newRider(server);
+  const ride = await rideUnderway(rider);
+  await holdConnections(10);
+  await rider.api.post(`/rides/${ride.id}/sos`).send({}).expect(200);
+});
+
+test("one rider's burst of slow requests leaves connections for others", async () => {
+  const [ana, ben] = [await newRider(server), await newRider(server)];
+  await holdConnections(1, sql`lock table sensors`);
+  for (let count = 0; count < 20; count++)
+    ana.api.get('/sensors').end(() => null);
+  const blocked = sql`select from pg_locks where relation = 'sensors'::regclass and not granted`;
+  await expect
+    .poll(async () => (await blocked.execute(server.context.urgentDb)).rows, {
+      timeout: 15_000,
+    })
+    .not.toEqual([]);
+  await ben.api.get('/zones').expect(200);
 });
 
 test("a Finish does not wait behind another rider's flood", async () => {
