@@ -60,8 +60,10 @@ export async function signInWithPasskey(
       counter,
     },
     response: withCredentialDefaults(answer),
-  }).catch(() => null);
-  if (!result?.verified) throw wrongPasskey();
+  }).catch((error: unknown) => {
+    throw wrongPasskey().causedBy(error);
+  });
+  if (!result.verified) throw wrongPasskey();
 
   await context.db
     .updateTable('passkeys')

@@ -121,7 +121,9 @@ export async function addPasskey(
   name?: string
 ): Promise<Passkey> {
   const verified = await verifyNewCredential(context, userId, credential).catch(
-    () => null
+    (error: unknown) => {
+      throw notAdded().causedBy(error);
+    }
   );
   if (!verified) throw notAdded();
 
