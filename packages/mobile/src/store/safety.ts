@@ -94,13 +94,6 @@ export const selectZones = createUnsentSelector(
   zonesAfter
 );
 
-export function selectHasZoneArrived(
-  state: RootState,
-  zoneId: string
-): boolean {
-  return state.safety.zones?.some(({ id }) => id === zoneId) ?? false;
-}
-
 /** Null until they have been downloaded. */
 export const selectContacts = createUnsentSelector(
   state => state.safety.contacts,

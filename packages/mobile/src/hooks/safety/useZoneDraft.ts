@@ -10,6 +10,7 @@ import {
   ZONE_RADIUS_M,
   type Circle,
   type LatLng,
+  type NewZone,
 } from '@softpedal/shared';
 import { useMemo, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -20,12 +21,15 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { waitUntil } from '../../runtime/waitUntil';
 import type { Core } from '../../services/core';
 import { selectIsOffline } from '../../store/connection';
-import { selectHasZoneArrived } from '../../store/safety';
+import type { RootState } from '../../store/reducer';
+import { selectZones } from '../../store/safety';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useToast } from '../useToast';
 
 const zoneForm = newZone.pick({ name: true });
 const ARRIVAL_WAIT_MS = 3 * SECOND_MS;
+
+type SaveOutcome = 'saved' | 'waiting' | 'refused';
 
 interface Placement {
   id: string;
@@ -48,14 +52,20 @@ interface Drafting {
   placeAt(place: LatLng): void;
 }
 
+function outcomeOf(state: RootState, zoneId: string): SaveOutcome {
+  const isIt = ({ id }: NewZone): boolean => id === zoneId;
+  if (state.safety.zones?.some(isIt)) return 'saved';
+  return selectZones(state)?.some(isIt) ? 'waiting' : 'refused';
+}
+
 /** Until the server has the zone, others keep the rider's last position. */
-async function arrivesSoon(core: Core, zoneId: string): Promise<boolean> {
+async function waitForServer(core: Core, zoneId: string): Promise<SaveOutcome> {
   await waitUntil(
     core,
     ARRIVAL_WAIT_MS,
-    state => selectHasZoneArrived(state, zoneId) || selectIsOffline(state)
+    state => outcomeOf(state, zoneId) !== 'waiting' || selectIsOffline(state)
   );
-  return selectHasZoneArrived(core.store.getState(), zoneId);
+  return outcomeOf(core.store.getState(), zoneId);
 }
 
 /** With `isErrand`, saving goes back to the screen that asked for a zone. */
@@ -101,10 +111,9 @@ export function useZoneDraft(zoneCount: number, isErrand: boolean): Drafting {
       zone: { id, name, ...circle },
     });
     if (isErrand) leave();
-    const isHidden = await arrivesSoon(runtime, id);
-    toast(
-      t(isHidden ? 'safety.zones.saved' : 'safety.zones.waiting', { name })
-    );
+    const outcome = await waitForServer(runtime, id);
+    // The list of zones tells of a refusal.
+    if (outcome !== 'refused') toast(t(`safety.zones.${outcome}`, { name }));
   });
   return { placeAt, draft: { place, circle, control, resize, save, cancel } };
 }
