@@ -14,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
+import { isOffRide } from '../safety/sosAlerts';
 
 interface FollowRow {
   status: Tables['follows']['status'];
@@ -24,6 +25,9 @@ export interface RosterRider {
   userId: string;
   phase: RiderPhase;
   sosActive: boolean;
+  isGoing: boolean;
+  /** Their positions are still stored, for their SOS links alone. */
+  isOffRide: boolean;
   heardAt: Date | null;
   /** The organizer, someone with a role, or someone whom a leader invited. */
   isVouchedFor: boolean;
@@ -36,7 +40,7 @@ export interface RosterRider {
   followers: Record<string, FollowRow>;
 }
 
-/** The riders who are going, by id. */
+/** The riders who are going or in SOS, by id. */
 export type Roster = Map<string, RosterRider>;
 
 /**
@@ -51,26 +55,27 @@ export async function loadRoster(
     select user_id, phase, sos_active, heard_at, share_default, starts_at,
       (user_id = organizer_id or role is not null or was_invited) is true
         as is_vouched_for,
+      (rsvp = 'going') is true as is_going, ${isOffRide} as is_off_ride,
       array(
         select json_build_object('lat', lat, 'lng', lng, 'radiusM', radius_m)
-        from zones where zones.user_id = going.user_id order by id
+        from zones where zones.user_id = attendees.user_id order by id
       ) as zones,
       array(
         select group_id from memberships
-        where memberships.user_id = going.user_id
+        where memberships.user_id = attendees.user_id
       ) as group_ids,
       (
         select coalesce(json_object_agg(
           follower_id, json_build_object('status', status, 'scope', scope)
         ), '{}')
         from follows
-        where followee_id = going.user_id and (follower_id in (
+        where followee_id = attendees.user_id and (follower_id in (
           select user_id from attendees where ride_id = ${rideId}
         )) is true
       ) as followers
-    from attendees going join settings using (user_id)
+    from attendees join settings using (user_id)
     join rides on rides.id = ride_id
-    where ride_id = ${rideId} and rsvp = 'going'
+    where ride_id = ${rideId} and (rsvp = 'going' or sos_active)
   `.execute(db);
   return new Map(rows.map(rider => [rider.userId, rider]));
 }
@@ -95,8 +100,8 @@ export async function findStrangers(
   userId: string
 ): Promise<Pick<Ride, 'strangerIds' | 'strangerToIds'>> {
   const roster = await loadRoster(context, rideId);
-  const self = roster.get(userId);
-  const riders = [...roster.values()];
+  const riders = [...roster.values()].filter(rider => rider.isGoing);
+  const self = riders.find(rider => rider.userId === userId);
   return {
     strangerIds: riders
       .filter(rider => self && isStrangerTo(rider, self))
@@ -116,7 +121,7 @@ export function scopeBetween(
   const follow = rider.followers[viewer.userId];
   return visibleScope({
     isSelf: viewer.userId === rider.userId,
-    viewerIsGoing: true,
+    viewerIsGoing: viewer.isGoing && !rider.isOffRide,
     blockedEitherWay:
       follow?.status === 'blocked' ||
       viewer.followers[rider.userId]?.status === 'blocked',

@@ -7,7 +7,7 @@ import { loadMarkers } from './markers';
 import { loadRoster, scopeBetween } from './roster';
 import { showableFix, viewRider } from './views';
 
-/** Empty for a viewer who is not going. */
+/** A viewer who is not going sees nobody else. */
 export async function liveSnapshot(
   context: Context,
   viewerId: string,

@@ -48,19 +48,20 @@ export function notify(
   return enqueue(context, 'riders', userIds, notice);
 }
 
-/** Holds the notice back, in the place of one that is held on the same subject. */
-export async function notifyLater(
+/** It takes the place of any notice of the same SOS that is still held back. */
+export async function notifyRidersOfSos(
   context: NoticeContext,
   userIds: string[],
   notice: SosNotice,
-  notBefore: Date
+  heldUntil: Date | null = null
 ): Promise<void> {
   await context.db
     .deleteFrom('queuedNotices')
     .where('subject', '=', subjectOf(notice))
-    .where('notBefore', '=', notBefore)
+    .where('attempts', '=', 0)
+    .where('notBefore', 'is not', null)
     .execute();
-  await enqueue(context, 'riders', userIds, notice, notBefore);
+  await enqueue(context, 'riders', userIds, notice, heldUntil);
 }
 
 /** Each emergency contact is sent their own link to the SOS. */

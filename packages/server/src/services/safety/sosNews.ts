@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceChange, sendFrame } from '../announce';
 import type { SosNotice } from '../notifications/notices';
-import { notify, notifyContacts, notifyLater } from '../notifications/notify';
+import { notifyContacts, notifyRidersOfSos } from '../notifications/notify';
 import { isOffRide, openAlerts, type RiderOnRide } from './sosAlerts';
 import { contactLinksOf, prepareLinks } from './sosLinks';
 import { addRecipients, fellowRiderIds, recipientIds } from './sosRecipients';
@@ -69,11 +69,7 @@ export async function notifyOfSos(
   const { alertId, active } = news;
   const riderIds = await ridersToTell(transaction, news);
   if (active) await addRecipients(transaction, alertId, riderIds);
-  if (heldUntil) {
-    await notifyLater(transaction, riderIds, noticeOf(news), heldUntil);
-  } else {
-    await notify(transaction, riderIds, noticeOf(news));
-  }
+  await notifyRidersOfSos(transaction, riderIds, noticeOf(news), heldUntil);
 
   const links = await contactLinksOf(transaction, alertId);
   const contactIds = links.map(link => link.contactId);
@@ -81,17 +77,20 @@ export async function notifyOfSos(
   return riderIds;
 }
 
-/** Call it in the transaction that takes a rider's place on a ride away. */
-export async function tellOfRemovalInSos(
+/** Call it just before the rider is taken off these rides, in the same transaction. */
+export async function notifyOfRemovalInSos(
   transaction: Context,
-  rider: RiderOnRide
+  rideIds: string[],
+  userId: string
 ): Promise<void> {
-  const news = await newsOf(transaction, rider);
-  if (!news?.active) return;
-  await notify(transaction, await recipientIds(transaction, news.alertId), {
-    ...noticeOf(news),
-    kind: 'sosOffRide',
-  });
+  for (const { id, rideId } of await openAlerts(transaction, userId)) {
+    const news = await newsOf(transaction, { rideId, userId });
+    if (!news || news.offRide || !rideIds.includes(rideId)) continue;
+    await notifyRidersOfSos(transaction, await recipientIds(transaction, id), {
+      ...noticeOf(news),
+      kind: 'sosOffRide',
+    });
+  }
 }
 
 /** Tells open apps. A press that changed nothing has no riders to tell. */

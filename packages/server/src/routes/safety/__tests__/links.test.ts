@@ -52,8 +52,14 @@ test('the link shows that rider alone, whatever their default', async () => {
   });
 });
 
-test('the link follows a rider who has paused', async () => {
-  await press(maya, ride, 'pause');
+test.each([
+  ['paused', () => press(maya, ride, 'pause')],
+  [
+    'been removed',
+    () => tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`).expect(204),
+  ],
+])('the link follows a rider who has %s', async (_, change) => {
+  await change();
   const sample = { ...FURTHER, t: Date.now() };
   const socket = await connect(server, maya);
   socket.send({ type: 'location', rideId: ride.id, sample });

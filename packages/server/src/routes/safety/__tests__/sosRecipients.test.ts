@@ -10,6 +10,7 @@ import { joinRide, press, rideUnderway } from '../../../../dev/testing/rides';
 import { block, clearSos, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { liveSnapshot } from '../../../services/live/snapshot';
 
 const server = await startTestServer();
 
@@ -26,6 +27,9 @@ const alertsFor = async ({ api }) =>
   (await api.get('/me/sos-alerts').expect(200)).body.items;
 const aboutSos = kinds => kinds.filter(kind => kind.startsWith('sos'));
 const toldTo = async rider => aboutSos(await kindsPushedTo(server, rider));
+
+const removeMaya = () =>
+  tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`).expect(204);
 
 async function repeat(times) {
   for (let turn = 0; turn < times; turn++) {
@@ -85,10 +89,7 @@ describe('an open SOS is listed', () => {
   test.each([
     ['it is cleared', () => clearSos(maya, ride.id)],
     ['its rider is blocked', () => block(tom, maya)],
-    [
-      'its rider is removed',
-      () => tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`),
-    ],
+    ['its rider is removed', removeMaya],
   ])('until %s', async (_, change) => {
     await change();
     expect(await alertsFor(tom)).toEqual([]);
@@ -106,6 +107,40 @@ test('a closed app is not alarmed by an SOS that is over', async () => {
   await clearSos(maya, ride.id);
   const waiting = await waitingFor(server, tom);
   expect(aboutSos(waiting.map(({ kind }) => kind))).toEqual(['sosCleared']);
+});
+
+describe('when a rider in SOS is removed', () => {
+  const seenBy = async ({ id }) =>
+    (await liveSnapshot(server.context, id, ride.id)).map(
+      ({ userId }) => userId
+    );
+  beforeEach(async () => {
+    await takeNotifications(server, tom);
+    await removeMaya();
+  });
+
+  test('those alerted are told, once', async () => {
+    await removeMaya();
+    expect(await toldTo(tom)).toEqual(['sos', 'sosOffRide']);
+  });
+
+  test('the rider is told', async () => {
+    expect(await kindsPushedTo(server, maya)).toContain('removedFromRide');
+  });
+
+  test('nobody counts as alerted any more', async () => {
+    expect(await receipt()).toMatchObject({
+      active: true,
+      offRide: true,
+      alertedCount: 0,
+      unreachedCount: 0,
+    });
+  });
+
+  test('the rider and the ride no longer see each other', async () => {
+    expect(await seenBy(tom)).toEqual([tom.id]);
+    expect(await seenBy(maya)).toEqual([maya.id]);
+  });
 });
 
 describe('quick repeats', () => {
@@ -128,6 +163,12 @@ describe('quick repeats', () => {
     await clearSos(maya, ride.id);
     server.skipTime(30 * SECOND_MS);
     expect((await toldTo(tom)).slice(3)).toEqual(['sosCleared']);
+  });
+
+  test('alarm nobody again once their rider is removed', async () => {
+    await removeMaya();
+    server.skipTime(30 * SECOND_MS);
+    expect((await toldTo(tom)).slice(3)).toEqual(['sosOffRide']);
   });
 
   test("do not delay another rider's SOS", async () => {
