@@ -22,12 +22,14 @@ const PUBLIC_ROUTES = [
   'get /r/:id',
   'get /sos/:token',
   'get /sos/:token/live',
+  'get /stop-mail/:token',
   'post /auth/code',
   'post /auth/passkey/assert',
   'post /auth/refresh',
   'post /auth/sign-out',
   'post /auth/verify',
   'post /delete-account',
+  'post /stop-mail/:token',
 ];
 
 const declared = kind => declaredRoutes(server.context, kind);

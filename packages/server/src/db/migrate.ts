@@ -24,6 +24,7 @@ import * as sos from './migrations/017-sos';
 import * as searchLoading from './migrations/018-search-loading';
 import * as clubRides from './migrations/019-club-rides';
 import * as routeRoads from './migrations/020-route-roads';
+import * as noticeMail from './migrations/021-notice-mail';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -46,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '018-search-loading': searchLoading,
   '019-club-rides': clubRides,
   '020-route-roads': routeRoads,
+  '021-notice-mail': noticeMail,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,10 +1,11 @@
 // The timed work. Each job finds what is due, so running it again is harmless.
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@softpedal/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@softpedal/shared';
 import type { Context } from '../context';
 import { removeExpired } from '../services/accounts/expiry';
 import { sweepIncomingFiles, sweepLooseFiles } from '../services/media/removal';
 import { mailOverdueReports } from '../services/moderation/reportMail';
+import { mailUntakenNotices } from '../services/notifications/noticeMail';
 import {
   forgetPastReminders,
   sendRideReminders,
@@ -24,6 +25,7 @@ export interface Job {
 }
 
 export const JOBS: Job[] = [
+  { name: 'noticeMail', everyMs: 30 * SECOND_MS, run: mailUntakenNotices },
   { name: 'reminders', everyMs: MINUTE_MS, run: sendRideReminders },
   { name: 'silence', everyMs: 10 * MINUTE_MS, run: closeSilentRecordings },
   { name: 'reportMail', everyMs: 10 * MINUTE_MS, run: mailOverdueReports },

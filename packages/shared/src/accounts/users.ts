@@ -58,6 +58,8 @@ export type UserChanges = z.infer<typeof userChanges>;
 const alerts = z.object({
   rideReminders: z.boolean(),
   rideChanges: z.boolean(),
+  /** E-mail for a change or a freed place that no phone has taken. */
+  rideMail: z.boolean(),
   invitations: z.boolean(),
   followRequests: z.boolean(),
   messages: z.boolean(),
@@ -69,6 +71,7 @@ export type Alerts = z.infer<typeof alerts>;
 export const DEFAULT_ALERTS: Alerts = {
   rideReminders: true,
   rideChanges: true,
+  rideMail: true,
   invitations: true,
   followRequests: true,
   messages: true,

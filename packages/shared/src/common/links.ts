@@ -13,6 +13,7 @@ export const LINKS = {
   sos: { path: '/sos/:token', opens: 'either' },
   rider: { path: '/r/:id', opens: 'either' },
   privacy: { path: '/privacy', opens: 'web' },
+  stopMail: { path: '/stop-mail/:token', opens: 'web' },
   deleteAccount: { path: '/delete-account', opens: 'web' },
 } as const;
 

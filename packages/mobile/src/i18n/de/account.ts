@@ -77,6 +77,11 @@ export const account: German['account'] = {
       name: 'Änderungen an Fahrten',
       meaning: 'Neue Zeit, neuer Ort, neue Route oder eine Absage',
     },
+    rideMail: {
+      name: 'Notfalls per E-Mail',
+      meaning:
+        'Wenn die App eine Absage, eine Verlegung oder einen freien Platz verpasst',
+    },
     invitations: {
       name: 'Einladungen',
       meaning: 'Wenn dich jemand zu einer Fahrt einlädt',

@@ -74,6 +74,10 @@ export const account = {
       name: 'Ride changes',
       meaning: 'A new time, place or route, or a cancellation',
     },
+    rideMail: {
+      name: 'E-mail as a backup',
+      meaning: 'When this app misses a cancellation, a move or a freed place',
+    },
     invitations: {
       name: 'Invitations',
       meaning: 'When you are invited to a ride',

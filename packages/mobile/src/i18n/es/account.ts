@@ -81,6 +81,11 @@ export const account: Spanish['account'] = {
       name: 'Cambios en salidas',
       meaning: 'Otra hora, lugar o ruta, o una cancelación',
     },
+    rideMail: {
+      name: 'Correo de respaldo',
+      meaning:
+        'Si la app no recibe una cancelación, un cambio o una plaza libre',
+    },
     invitations: {
       name: 'Invitaciones',
       meaning: 'Cuando te invitan a una salida',

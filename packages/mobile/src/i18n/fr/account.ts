@@ -82,6 +82,11 @@ export const account: French['account'] = {
       name: 'Sorties modifiées',
       meaning: 'Changement d’heure, de lieu ou de parcours, ou annulation',
     },
+    rideMail: {
+      name: 'E-mail de secours',
+      meaning:
+        'Si l’appli manque une annulation, un changement ou une place libérée',
+    },
     invitations: {
       name: 'Invitations',
       meaning: 'Quand on vous invite à une sortie',

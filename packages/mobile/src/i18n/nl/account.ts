@@ -77,6 +77,10 @@ export const account: Dutch['account'] = {
       name: 'Gewijzigde ritten',
       meaning: 'Een andere tijd, plek of route, of een afgelasting',
     },
+    rideMail: {
+      name: 'E-mail als vangnet',
+      meaning: 'Als de app een afgelasting, verplaatsing of vrije plek mist',
+    },
     invitations: {
       name: 'Uitnodigingen',
       meaning: 'Als je voor een rit wordt uitgenodigd',

@@ -19,6 +19,7 @@ const KINDS: (keyof Alerts)[] = [
   'invitations',
   'rideReminders',
   'rideChanges',
+  'rideMail',
   'crewStarting',
   'offTheBack',
   'messages',

@@ -19,7 +19,7 @@ export interface NotificationTables {
     riderId: string | null;
     attempts: Generated<number>;
     queuedAt: Date;
-    /** Set while an instance is delivering it, and after a failure. */
+    /** Set while it is held back or being delivered, and after a failure. */
     notBefore: Date | null;
   };
   /** One row for each rider whose phone has not taken a notice yet. */
@@ -34,6 +34,8 @@ export interface NotificationTables {
     /** The rider whom it names. */
     riderId: string | null;
     expiresAt: Date;
+    /** When it goes by e-mail. Null once it has, or if it never will. */
+    mailAt: Date | null;
   };
   sentReminders: { rideId: string; userId: string; startsAt: Date };
   jobs: {

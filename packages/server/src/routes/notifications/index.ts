@@ -1,7 +1,8 @@
 import type { Area } from '..';
 import { notificationRoutes } from './notifications';
+import { stopMailRoutes } from './stopMail';
 
 export const notificationArea: Area = {
-  open: [],
+  open: [stopMailRoutes],
   signedIn: [notificationRoutes],
 };

@@ -2,9 +2,15 @@
 
 import { SECOND_MS } from '@softpedal/shared';
 import { createTransport, type Transporter } from 'nodemailer';
+import { z } from 'zod';
 import type { Settings } from '../../config/settings';
 import type { BaseContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
+
+const recipientRefusal = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.number().min(500),
+});
 
 export interface Mail {
   to: string;
@@ -13,6 +19,7 @@ export interface Mail {
   text: string;
   priority?: 'high' | 'normal';
   attachments?: { filename: string; content: string }[];
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
@@ -37,6 +44,11 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
       await transport.sendMail({ from: MAIL_FROM, ...mail });
     },
   };
+}
+
+/** The mail server will never take mail for this address. */
+export function isRecipientRefusal(error: unknown): boolean {
+  return recipientRefusal.safeParse(error).success;
 }
 
 export async function sendMail(

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   HOUR_MS,
   isSosKind,
+  MINUTE_MS,
   type Notice,
   type SosKind,
 } from '@softpedal/shared';
@@ -18,6 +19,10 @@ const SHORTER_LIFE_MS: Partial<Record<Notice['kind'], number>> = {
   sosCleared: DAY_MS,
   sosOffRide: DAY_MS,
 };
+const USUAL_MAIL_DELAY_MS = 10 * MINUTE_MS;
+const LATE_MAIL_DELAY_MS = 2 * MINUTE_MS;
+/** This close to a ride's start, its riders are about to leave home. */
+const LATE_NEWS_MS = 3 * HOUR_MS;
 
 export type SosNotice = Notice & { kind: SosKind };
 
@@ -29,6 +34,34 @@ export function isSosNotice(notice: Notice): notice is SosNotice {
 export function expiryOf(notice: Notice, queuedAt: Date): Date {
   const lifeMs = SHORTER_LIFE_MS[notice.kind] ?? USUAL_LIFE_MS;
   return new Date(queuedAt.getTime() + lifeMs);
+}
+
+/** The start times that it concerns. None if it is not worth an e-mail. */
+function startsToMailAbout(notice: Notice): string[] {
+  switch (notice.kind) {
+    case 'rideCancelled':
+    case 'placeGiven':
+      return [notice.startsAt];
+    case 'rideChanged':
+      if (notice.formerStartsAt)
+        return [notice.formerStartsAt, notice.startsAt];
+      return notice.meetLabel === undefined ? [] : [notice.startsAt];
+    default:
+      return [];
+  }
+}
+
+/** When it goes by e-mail if no phone has taken it. Null for never. */
+export function mailTimeOf(notice: Notice, queuedAt: Date): Date | null {
+  const starts = startsToMailAbout(notice);
+  if (starts.length === 0) return null;
+  const queuedMs = queuedAt.getTime();
+  const isLate = starts.some(
+    start => Math.abs(Date.parse(start) - queuedMs) <= LATE_NEWS_MS
+  );
+  return new Date(
+    queuedMs + (isLate ? LATE_MAIL_DELAY_MS : USUAL_MAIL_DELAY_MS)
+  );
 }
 
 /** Notices with the same subject are delivered in the order they were queued. */

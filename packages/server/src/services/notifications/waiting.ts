@@ -13,7 +13,7 @@ import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
 import { markSosTaken } from '../safety/sosRecipients';
-import { expiryOf, isSosNotice, referencesOf } from './notices';
+import { expiryOf, isSosNotice, mailTimeOf, referencesOf } from './notices';
 
 export async function keepWaiting(
   { db }: BaseContext,
@@ -25,9 +25,10 @@ export async function keepWaiting(
   const { messageId, riderId } = referencesOf(notice);
   await sql`
     insert into waiting_notifications
-      (user_id, id, payload, message_id, ride_id, rider_id, expires_at)
+      (user_id, id, payload, message_id, ride_id, rider_id, expires_at, mail_at)
     select users.id, ${payload.id}, ${JSON.stringify(payload)}, ${messageId},
-      ${payload.rideId ?? null}, ${riderId}, ${expiresAt}
+      ${payload.rideId ?? null}, ${riderId}, ${expiresAt},
+      ${mailTimeOf(notice, queuedAt)}
     from users where users.id = any(${userIds})
     on conflict do nothing
   `.execute(db);
@@ -72,7 +73,15 @@ const isNoStaleReminder = sql<boolean>`(
 
 const causedBy = sql`(waiting.payload->>'riderId')::uuid`;
 
-/** Oldest first. Access is checked now, since it may have ended meanwhile. */
+/** Access is checked now, since it may have ended while they waited. */
+function isStillFor(userId: string, now: Date): RawBuilder<boolean> {
+  return sql<boolean>`(
+    waiting.user_id = ${userId} and waiting.expires_at > ${now}
+    and ${mayHearOfRide(userId)} and not ${blockedEitherWay(userId, causedBy)}
+  )`;
+}
+
+/** Oldest first. */
 export async function listWaiting(
   { db, clock }: BaseContext,
   userId: string
@@ -81,18 +90,32 @@ export async function listWaiting(
     .selectFrom('waitingNotifications as waiting')
     .leftJoin('rides', 'rides.id', 'waiting.rideId')
     .select('waiting.payload')
-    .where('waiting.userId', '=', userId)
-    .where('waiting.expiresAt', '>', clock.now())
-    .where(mayHearOfRide(userId))
+    .where(isStillFor(userId, clock.now()))
     .where(eb =>
       eb('waiting.messageId', 'is', null).or(isUnreadMessageOf(userId))
     )
     .where(isNoStaleReminder)
-    .where(blockedEitherWay(userId, causedBy), '=', false)
     .orderBy('waiting.position', 'desc')
     .limit(NOTIFICATION_BATCH)
     .execute();
   return newest.map(row => row.payload).reverse();
+}
+
+/** Those of these notifications that still wait, oldest first. */
+export async function findWaiting(
+  { db, clock }: BaseContext,
+  userId: string,
+  ids: string[]
+): Promise<PushPayload[]> {
+  const rows = await db
+    .selectFrom('waitingNotifications as waiting')
+    .leftJoin('rides', 'rides.id', 'waiting.rideId')
+    .select('waiting.payload')
+    .where(isStillFor(userId, clock.now()))
+    .where('waiting.id', 'in', ids)
+    .orderBy('waiting.position')
+    .execute();
+  return rows.map(row => row.payload);
 }
 
 export async function acknowledgeNotifications(
