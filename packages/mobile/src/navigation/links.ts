@@ -19,6 +19,8 @@ export function destinationOf(
       return { name: 'Dashboard', params: { rideId: link.value } };
     case 'rideSummary':
       return { name: 'RideSummary', params: { rideId: link.value } };
+    case 'rideLink':
+      return { name: 'RideLink', params: { token: link.value } };
     case 'chat':
       return { name: 'Conversation', params: { channelId: link.value } };
     case 'profile':
@@ -41,6 +43,8 @@ export function invitationIn(
   switch (destination?.name) {
     case 'JoinGroup':
       return destination.params.inviteCode;
+    case 'RideLink':
+      return destination.params.token;
     default:
       return undefined;
   }

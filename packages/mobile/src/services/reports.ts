@@ -1,4 +1,4 @@
-// Reports of a message, a post or a rider.
+// Reports of abuse.
 
 import type { NewReport, AbuseReport } from '@softpedal/shared';
 import { api } from './api';

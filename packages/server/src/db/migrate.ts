@@ -25,6 +25,7 @@ import * as searchLoading from './migrations/018-search-loading';
 import * as clubRides from './migrations/019-club-rides';
 import * as routeRoads from './migrations/020-route-roads';
 import * as noticeMail from './migrations/021-notice-mail';
+import * as links from './migrations/022-links';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -48,6 +49,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '019-club-rides': clubRides,
   '020-route-roads': routeRoads,
   '021-notice-mail': noticeMail,
+  '022-links': links,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -7,6 +7,7 @@ import { assetRoutes } from './assets';
 import { chatArea } from './chat';
 import { groupArea } from './groups';
 import { healthRoutes } from './health';
+import { linkArea } from './links';
 import { mapArea } from './maps';
 import { mediaArea } from './media';
 import { notificationArea } from './notifications';
@@ -26,6 +27,7 @@ export const AREAS: Area[] = [
   accountArea,
   chatArea,
   groupArea,
+  linkArea,
   mapArea,
   mediaArea,
   notificationArea,

@@ -7,6 +7,10 @@ import type { TaskContext } from '../context';
 export type Task = (context: TaskContext, input: never) => Promise<unknown>;
 
 export const TASKS = {
+  drawRidePicture: async () =>
+    (await import('../services/links/ridePicture')).drawRidePicture,
+  estimateWayLeft: async () =>
+    (await import('../services/links/wayLeft')).estimateWayLeft,
   findExposedTracks: async () =>
     (await import('../services/tracks/rehide')).findExposedTracks,
   findStopsAlong: async () =>

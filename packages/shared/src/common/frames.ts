@@ -11,6 +11,7 @@ export const TOPICS = [
   'contacts',
   'follows',
   'groups',
+  'links',
   'media',
   'messages',
   'passkeys',

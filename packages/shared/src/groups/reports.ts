@@ -1,10 +1,17 @@
-// Reporting a message, a post or a rider to whoever runs the server.
+// Reporting a rider, or something that one has made, to whoever runs the server.
 
 import { z } from 'zod';
 import { idField, textField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 
-const REPORT_KINDS = ['message', 'post', 'rider'] as const;
+const REPORT_KINDS = [
+  'message',
+  'post',
+  'rider',
+  'ride',
+  'group',
+  'route',
+] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const REPORT_REASONS = [

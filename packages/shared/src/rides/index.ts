@@ -4,5 +4,6 @@ export * from './home';
 export * from './notices';
 export * from './permissions';
 export * from './requests';
+export * from './shareLinks';
 export * from './states';
 export * from './watching';

@@ -1,4 +1,5 @@
-// A sheet that reports a message, a post or a rider to whoever runs the server.
+// A sheet that reports a rider, or something that one has made, to
+// whoever runs the server.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newReport, REPORT_REASONS, type NewReport } from '@softpedal/shared';
@@ -17,7 +18,7 @@ import { useSheetGuard } from '../layout/useSheetGuard';
 import ChoiceRow from '../lists/ChoiceRow';
 import FailureNotice from '../states/FailureNotice';
 
-type ReportTarget = Pick<NewReport, 'kind' | 'targetId'>;
+export type ReportTarget = Pick<NewReport, 'kind' | 'targetId'>;
 
 interface ReportContentSheetProps {
   target: ReportTarget;

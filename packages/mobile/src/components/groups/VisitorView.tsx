@@ -16,6 +16,7 @@ import PagedList from '../lists/PagedList';
 import RideRow from '../rides/RideRow';
 import FailureNotice from '../states/FailureNotice';
 import GroupAbout from './GroupAbout';
+import ReportMenu from './ReportMenu';
 
 interface VisitorViewProps {
   group: Group;
@@ -27,6 +28,12 @@ export default function VisitorView({ group }: VisitorViewProps): ReactElement {
   return (
     <Screen
       scrolls={false}
+      actions={
+        <ReportMenu
+          title={group.name}
+          target={{ kind: 'group', targetId: group.id }}
+        />
+      }
       footer={
         <>
           <AppText variant="small" color="quiet" centered>

@@ -17,7 +17,7 @@ import { useShareGpx } from '../../hooks/useShareGpx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
-import MenuButton from '../layout/MenuButton';
+import ReportMenu from '../groups/ReportMenu';
 
 interface RouteMenuProps {
   route: Route;
@@ -47,7 +47,8 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   }
 
   return (
-    <MenuButton
+    <ReportMenu
+      target={!isMine && { kind: 'route', targetId: route.id }}
       look="floating"
       title={route.name}
       items={[

@@ -229,6 +229,9 @@ export const groups: German['groups'] = {
       message: 'Nachricht melden',
       post: 'Beitrag melden',
       rider: 'Person melden',
+      ride: 'Fahrt melden',
+      group: 'Gruppe melden',
+      route: 'Route melden',
     },
     intro:
       'Was stimmt nicht? Die Person erfährt nicht, von wem die Meldung kommt.',

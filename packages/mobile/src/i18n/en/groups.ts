@@ -221,6 +221,9 @@ export const groups = {
       message: 'Report message',
       post: 'Report post',
       rider: 'Report rider',
+      ride: 'Report ride',
+      group: 'Report group',
+      route: 'Report route',
     },
     intro: 'What is wrong? The rider is not told who sent the report.',
     reasons: {

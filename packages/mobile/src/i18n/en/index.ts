@@ -6,6 +6,7 @@ import { dashboard } from './dashboard';
 import { detours } from './detours';
 import { errors } from './errors';
 import { home } from './home';
+import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
 import { recording } from './recording';
@@ -26,6 +27,7 @@ export const en = {
   detours,
   errors,
   home,
+  links,
   media,
   notifications,
   recording,

@@ -233,6 +233,9 @@ export const groups: Spanish['groups'] = {
       message: 'Denunciar mensaje',
       post: 'Denunciar publicación',
       rider: 'Denunciar a esta persona',
+      ride: 'Denunciar salida',
+      group: 'Denunciar grupo',
+      route: 'Denunciar ruta',
     },
     intro: '¿Qué ocurre? Esa persona no sabrá quién ha enviado la denuncia.',
     reasons: {

@@ -237,6 +237,9 @@ export const groups: French['groups'] = {
       message: 'Signaler le message',
       post: 'Signaler la publication',
       rider: 'Signaler cette personne',
+      ride: 'Signaler la sortie',
+      group: 'Signaler le groupe',
+      route: 'Signaler le parcours',
     },
     intro:
       'Quel est le problème\u00a0? La personne ne saura pas qui a fait le signalement.',

@@ -7,6 +7,7 @@ import { dashboard } from './dashboard';
 import { detours } from './detours';
 import { errors } from './errors';
 import { home } from './home';
+import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
 import { recording } from './recording';
@@ -27,6 +28,7 @@ export const fr: French = {
   detours,
   errors,
   home,
+  links,
   media,
   notifications,
   recording,

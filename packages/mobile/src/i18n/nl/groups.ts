@@ -228,6 +228,9 @@ export const groups: Dutch['groups'] = {
       message: 'Bericht melden',
       post: 'Post melden',
       rider: 'Fietser melden',
+      ride: 'Rit melden',
+      group: 'Groep melden',
+      route: 'Route melden',
     },
     intro: 'Wat is er mis? De fietser hoort niet van wie de melding komt.',
     reasons: {

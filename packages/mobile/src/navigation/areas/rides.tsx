@@ -8,6 +8,7 @@ import AttendeesScreen from '../../screens/rides/AttendeesScreen';
 import MeetingPointScreen from '../../screens/rides/MeetingPointScreen';
 import RideEditorScreen from '../../screens/rides/RideEditorScreen';
 import RideInviteScreen from '../../screens/rides/RideInviteScreen';
+import RideLinkScreen from '../../screens/rides/RideLinkScreen';
 import RideScreen from '../../screens/rides/RideScreen';
 import { Stack } from '../stack';
 
@@ -24,6 +25,7 @@ export type RideParams = {
   MeetingPoint: { meeting: Meeting | null; routeId?: string | null };
   /** Invites to a saved ride, or changes the editor's choice for a new one. */
   RideInvite: { rideId?: string; invitees?: InvitationRequest };
+  RideLink: { token: string };
   Attendees: { rideId: string };
   Progress: undefined;
   UpcomingRides: undefined;
@@ -35,6 +37,7 @@ export const rideScreens = (
     <Stack.Screen name="RideEditor" component={RideEditorScreen} />
     <Stack.Screen name="MeetingPoint" component={MeetingPointScreen} />
     <Stack.Screen name="RideInvite" component={RideInviteScreen} />
+    <Stack.Screen name="RideLink" component={RideLinkScreen} />
     <Stack.Screen name="Attendees" component={AttendeesScreen} />
     <Stack.Screen name="Progress" component={ProgressScreen} />
     <Stack.Screen name="UpcomingRides" component={UpcomingRidesScreen} />

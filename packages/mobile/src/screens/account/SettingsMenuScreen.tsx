@@ -19,6 +19,7 @@ import Badge from '../../components/basics/Badge';
 import SectionHeader from '../../components/basics/SectionHeader';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
+import CalendarRow from '../../components/links/CalendarRow';
 import Row from '../../components/lists/Row';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useMe } from '../../hooks/useMe';
@@ -58,6 +59,7 @@ export default function SettingsMenuScreen({
           title={t('account.passkeys.title')}
           onPress={() => navigation.navigate('Passkeys')}
         />
+        <CalendarRow />
         <ExportRow />
         <Row
           chevron

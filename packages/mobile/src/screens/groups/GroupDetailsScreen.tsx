@@ -6,8 +6,10 @@ import { View } from 'react-native';
 import SettingRows from '../../components/groups/admin/SettingRows';
 import ExitRows from '../../components/groups/ExitRows';
 import GroupAbout from '../../components/groups/GroupAbout';
+import ReportMenu from '../../components/groups/ReportMenu';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import Screen from '../../components/layout/Screen';
+import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetGroupQuery } from '../../services/groups';
 
@@ -15,10 +17,21 @@ export default function GroupDetailsScreen({
   route,
 }: ScreenProps<'GroupDetails'>): ReactElement {
   const { t } = useTranslation();
+  const me = useMe();
   return (
     <LoadedScreen query={useGetGroupQuery(route.params.groupId)}>
       {group => (
-        <Screen title={t(`groups.details.${group.myRole ?? 'member'}`)}>
+        <Screen
+          title={t(`groups.details.${group.myRole ?? 'member'}`)}
+          actions={
+            group.ownerId !== me.id && (
+              <ReportMenu
+                title={group.name}
+                target={{ kind: 'group', targetId: group.id }}
+              />
+            )
+          }
+        >
           <GroupAbout group={group} />
           <View>
             {group.myRole === 'admin' && <SettingRows group={group} />}

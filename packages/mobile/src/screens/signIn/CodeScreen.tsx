@@ -26,6 +26,8 @@ const NOT_INVITED: FailureCode[] = [
   'invitation_needed',
   'invite_unknown',
   'invite_expired',
+  'not_found',
+  'ride_over',
 ];
 
 interface CodeScreenProps extends ScreenProps<'Code'> {

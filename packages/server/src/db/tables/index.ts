@@ -3,6 +3,7 @@
 import type { AccountTables } from './accounts';
 import type { ChatTables } from './chat';
 import type { GroupTables } from './groups';
+import type { LinkTables } from './links';
 import type { MapTables } from './maps';
 import type { MediaTables } from './media';
 import type { NotificationTables } from './notifications';
@@ -15,6 +16,7 @@ export interface Tables
     AccountTables,
     ChatTables,
     GroupTables,
+    LinkTables,
     MapTables,
     MediaTables,
     NotificationTables,

@@ -44,6 +44,8 @@ export interface RideTables {
     seriesId: string | null;
     /** Which date of its series it is, from 0. */
     occurrence: Generated<number>;
+    /** Rises with every change. */
+    revision: Generated<number>;
     crewNotified: Generated<boolean>;
     createdAt: Generated<Date>;
     /** A deleted ride stays for the other riders' tracks. */

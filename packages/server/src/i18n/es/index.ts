@@ -1,22 +1,26 @@
 import type { Spanish } from '../languages';
 import { accountPage } from './accountPage';
 import { errorPage } from './errorPage';
+import { followPage } from './followPage';
 import { invitePage } from './invitePage';
 import { mail } from './mail';
 import { names } from './names';
 import { notifications } from './notifications';
 import { privacyPage } from './privacyPage';
 import { rideNotices } from './rideNotices';
+import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const es: Spanish = {
   accountPage,
   errorPage,
+  followPage,
   invitePage,
   mail,
   names,
   notifications,
   privacyPage,
   rideNotices,
+  ridePage,
   sosPage,
 };

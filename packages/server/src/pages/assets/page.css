@@ -29,6 +29,12 @@ h1 {
   margin: 0 0 var(--space-s);
   font: 700 var(--type-title);
 }
+@media (max-width: 22rem) {
+  h1 {
+    font-size: 1.5rem;
+    line-height: 1.25;
+  }
+}
 h2 {
   margin: var(--space-xl) 0 var(--space-xs);
   font: 700 var(--type-heading);
@@ -79,6 +85,39 @@ code {
 }
 .tile > :last-child {
   margin-bottom: 0;
+}
+
+.figure {
+  margin: 0;
+  font: 700 var(--type-heading);
+}
+
+.rows {
+  margin: 0 0 var(--space-l);
+  padding: 0;
+}
+.rows li {
+  display: grid;
+  padding: var(--space-m) 0;
+  border-bottom: 1px solid var(--hairline);
+}
+.rows li:empty {
+  display: none;
+}
+
+.sketch {
+  display: block;
+  width: 100%;
+  height: 12rem;
+  margin-top: var(--space-l);
+  padding: var(--space-s);
+  border-radius: var(--radius-l);
+  background: var(--tile);
+  fill: none;
+  stroke: var(--accent);
+  stroke-width: 5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 /* Controls */

@@ -1,4 +1,4 @@
-// Reports of a message, a post or a rider.
+// Reports of abuse.
 
 import { newReport } from '@softpedal/shared';
 import { Router } from 'express';

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { newGroup } from '../../../dev/testing/groups';
 import { operatorOf } from '../../../dev/testing/operator';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
+import { newRide } from '../../../dev/testing/rides';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
 
@@ -60,6 +61,15 @@ describe('with sign-up by invitation', () => {
     const login = await askForCode();
     await verify(login);
     expect(await verify(login, inviteCode.toLowerCase())).toBe('signed in');
+  });
+
+  test("a ride's link lets a guest in", async () => {
+    const leader = await newRider(server);
+    const ride = await newRide(leader);
+    const { body } = await leader.api.post(`/rides/${ride.id}/link`);
+    expect(await verify(await askForCode(), `Come! ${body.url}`)).toBe(
+      'signed in'
+    );
   });
 
   test('the operator can let an address in', async () => {

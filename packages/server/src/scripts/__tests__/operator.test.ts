@@ -9,6 +9,8 @@ import { newChatClub, say, type ChatClub } from '../../../dev/testing/chat';
 import { newPost } from '../../../dev/testing/groups';
 import { newPhoto } from '../../../dev/testing/media';
 import { operatorOf } from '../../../dev/testing/operator';
+import { newRide } from '../../../dev/testing/rides';
+import { savedRoute } from '../../../dev/testing/routes';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { removeLooseFiles } from '../../services/media/files';
@@ -99,6 +101,23 @@ test('removing a rider clears their name and photo', async () => {
   await operator('remove', await report('rider', club.ben.id));
   const { body } = await club.ben.api.get('/me');
   expect(body).toMatchObject({ displayName: '', photoUrl: null });
+});
+
+test.each([
+  ['ride', () => newRide(club.ben)],
+  ['group', () => club.group],
+  ['route', () => savedRoute(club.ben, { visibility: 'public' })],
+] as const)('a removed %s is gone', async (kind, make) => {
+  const { id } = await make();
+  await operator('remove', await report(kind, id));
+  await club.cat.api.get(`/${kind}s/${id}`).expect(404);
+});
+
+test('removing a weekly ride removes its coming dates', async () => {
+  const ride = await newRide(club.ben, { repeat: { everyWeeks: 1 } });
+  await operator('remove', await report('ride', ride.id));
+  const { body } = await club.ben.api.get('/rides?scope=mine&when=upcoming');
+  expect(body.items).toEqual([]);
 });
 
 test('Plus is granted by address, whatever its case', async () => {

@@ -1,8 +1,11 @@
 // Who may make an account.
 
+import { OVER_STATES, rideLinkTokenIn } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
 import { previewInvite } from '../groups/invites';
+import { findLinkedRide } from '../links/linkedRide';
+import { rideOver } from '../rides/access';
 
 /** Lets an address sign up once with no invitation from a rider. */
 export async function inviteAddress(
@@ -14,6 +17,16 @@ export async function inviteAddress(
     .values({ email })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+async function checkInvitation(context: Context, typed: string): Promise<void> {
+  const token = rideLinkTokenIn(typed);
+  if (token) {
+    const { state } = await findLinkedRide(context, token);
+    if (OVER_STATES.includes(state)) throw rideOver();
+  } else {
+    await previewInvite(context, typed);
+  }
 }
 
 /** Throws if sign-up is by invitation and this newcomer has none that works. */
@@ -31,5 +44,5 @@ export async function admitNewcomer(
   if (!invitation) {
     throw new ApiError('invitation_needed', 'Sign-up is by invitation only.');
   }
-  await previewInvite(context, invitation);
+  await checkInvitation(context, invitation);
 }

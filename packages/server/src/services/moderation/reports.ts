@@ -7,15 +7,19 @@ import type { RateLimit } from '../../db/rateLimiter';
 import { idTaken, notFound } from '../../helpers/errors';
 import { channelVisibleTo } from '../chat/access';
 import { postMediaIds } from '../groups/feed';
+import { rideVisibleTo } from '../rides/access';
+import { routeVisibleTo } from '../routes/access';
 import { mailReport } from './reportMail';
 
 const REPORTING: RateLimit = { name: 'report', tries: 30, perSeconds: 3600 };
 
 interface Evidence {
-  authorId: string;
+  authorId: string | null;
   quotedText: string;
   mediaIds: string[];
 }
+
+const noMedia = sql<string[]>`'{}'::uuid[]`.as('mediaIds');
 
 /** Blocks are ignored here: riders often block first and report afterwards. */
 function findEvidence(
@@ -24,6 +28,7 @@ function findEvidence(
   kind: ReportKind,
   targetId: string
 ): Promise<Evidence> {
+  const ownGroupIds = sql`select group_id from memberships where user_id = ${userId}`;
   const queries = {
     message: db
       .selectFrom('messages')
@@ -49,6 +54,29 @@ function findEvidence(
       .select(['id as authorId', 'displayName as quotedText'])
       .select(sql<string[]>`array_remove(array[photo_id], null)`.as('mediaIds'))
       .where('id', '=', targetId),
+    ride: db
+      .selectFrom('rides')
+      .select(['organizerId as authorId', noMedia])
+      .select(
+        sql<string>`concat_ws(' | ', title, meet_label, notes)`.as('quotedText')
+      )
+      .where('id', '=', targetId)
+      .where(
+        sql<boolean>`(visibility = 'public' or (visibility = 'group' and group_id in (${ownGroupIds})) or ${rideVisibleTo(userId)})`
+      ),
+    group: db
+      .selectFrom('groups')
+      .select(['ownerId as authorId', noMedia])
+      .select(sql<string>`concat_ws(' | ', name, description)`.as('quotedText'))
+      .where('id', '=', targetId)
+      .where(sql<boolean>`(visibility = 'public' or id in (${ownGroupIds}))`),
+    route: db
+      .selectFrom('routes')
+      .select(['ownerId as authorId', 'name as quotedText', noMedia])
+      .where('id', '=', targetId)
+      .where(
+        sql<boolean>`(visibility = 'public' or ${routeVisibleTo(userId)})`
+      ),
   };
   return queries[kind].executeTakeFirstOrThrow(() => notFound(kind));
 }

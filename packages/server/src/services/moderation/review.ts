@@ -7,6 +7,7 @@ import { announceChange } from '../announce';
 import { removeMessage } from '../chat/deleting';
 import { removePost } from '../groups/posts';
 import { removeMedia } from '../media/removal';
+import { removeGroup, removeRide, removeRoute } from './removals';
 
 function noSuchReport(reportId: string): OperatorError {
   return new OperatorError(`There is no open report ${reportId}.`);
@@ -36,7 +37,19 @@ async function clearName(
   await announceChange(context, [userId], 'account');
 }
 
-const REMOVALS = { message: removeMessage, post: removePost, rider: clearName };
+const REMOVALS: Record<
+  ReportKind,
+  (context: OperatorContext, id: string) => Promise<void>
+> = {
+  message: removeMessage,
+  post: removePost,
+  rider: clearName,
+  ride: (context, id) =>
+    context.withServerContext(server => removeRide(server, id)),
+  group: (context, id) =>
+    context.withServerContext(server => removeGroup(server, id)),
+  route: removeRoute,
+};
 
 /** Removes what was reported, files included, and closes every report of it. */
 export async function removeReported(

@@ -73,6 +73,7 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" />
                 <data android:host="${serverHost}" />
+                <data android:pathPrefix="/go/" />
                 <data android:pathPrefix="/join/" />
                 <data android:pathPrefix="/r/" />
                 <data android:pathPrefix="/sos/" />

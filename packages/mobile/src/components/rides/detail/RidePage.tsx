@@ -20,6 +20,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useGetRouteQuery } from '../../../services/routes';
 import { useListStopsQuery } from '../../../services/stops';
 import { selectRecording } from '../../../store/recording';
+import ReportMenu from '../../groups/ReportMenu';
+import RideLinkRow from '../../links/RideLinkRow';
 import MapLayout from '../../map/MapLayout';
 import RouteFigures from '../../routes/RouteFigures';
 import Notice from '../../states/Notice';
@@ -73,7 +75,15 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         />
       }
       header={
-        may.manage && <LeaderMenu ride={ride} isRecording={isRecording} />
+        may.manage ? (
+          <LeaderMenu ride={ride} isRecording={isRecording} />
+        ) : (
+          <ReportMenu
+            look="floating"
+            title={ride.title}
+            target={{ kind: 'ride', targetId: rideId }}
+          />
+        )
       }
       footer={<RideActions ride={ride} isRecording={isRecording} />}
     >
@@ -115,6 +125,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
             onPress={() => openStop(stop)}
           />
         ))}
+        <RideLinkRow ride={ride} />
         <RideLinks ride={ride} />
       </View>
     </MapLayout>

@@ -4,6 +4,8 @@ import { expect, test, vi } from 'vitest';
 import { newChatClub, say } from '../../../../dev/testing/chat';
 import { newPost } from '../../../../dev/testing/groups';
 import { newRider, type TestRider } from '../../../../dev/testing/riders';
+import { newRide } from '../../../../dev/testing/rides';
+import { savedRoute } from '../../../../dev/testing/routes';
 import { block } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { mailOverdueReports } from '../../../services/moderation/reportMail';
@@ -11,10 +13,18 @@ import { mailOverdueReports } from '../../../services/moderation/reportMail';
 const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
 const { group, channel, ana, ben, cat } = await newChatClub(server);
 const stranger = await newRider(server);
+const route = await savedRoute(ben);
 const targets = {
   message: await say(ben, channel),
   post: await newPost(ben, group),
   rider: ben,
+  ride: await newRide(ben, {
+    visibility: 'group',
+    groupId: group.id,
+    routeId: route.id,
+  }),
+  group,
+  route,
 };
 
 const report = (
@@ -26,19 +36,16 @@ const report = (
     .post('/reports')
     .send({ id, kind, targetId: targets[kind].id, reason: 'spam' });
 
-test.each(['message', 'post', 'rider'] as const)(
-  'a member can report a %s',
-  async kind => {
-    const { body } = await report(ana, kind).expect(201);
-    expect(body).toMatchObject({
-      kind,
-      targetId: targets[kind].id,
-      reason: 'spam',
-    });
-  }
-);
+test.each(Object.keys(targets))('a member can report a %s', async kind => {
+  const { body } = await report(ana, kind).expect(201);
+  expect(body).toMatchObject({
+    kind,
+    targetId: targets[kind].id,
+    reason: 'spam',
+  });
+});
 
-test.each(['message', 'post'] as const)(
+test.each(['message', 'post', 'ride', 'group', 'route'] as const)(
   'a stranger cannot report a %s',
   async kind => {
     await report(stranger, kind).expect(404);

@@ -1,0 +1,41 @@
+// A row that opens a link's sheet.
+
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Glyph } from '../basics/Icon';
+import Row from '../lists/Row';
+import LinkSheet from './LinkSheet';
+
+interface LinkRowProps extends Omit<
+  ComponentProps<typeof LinkSheet>,
+  'onClose'
+> {
+  glyph: Glyph;
+}
+
+export default function LinkRow({
+  glyph,
+  subject,
+  onSend,
+}: LinkRowProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Row
+        chevron
+        glyph={glyph}
+        title={t(`links.${subject.kind}.title`)}
+        detail={t(`links.${subject.kind}.detail`)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <LinkSheet
+          subject={subject}
+          onSend={onSend}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

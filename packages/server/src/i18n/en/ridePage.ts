@@ -1,0 +1,15 @@
+export const ridePage = {
+  route: '{{distance}} · {{climb}} of climb',
+  paceGroups: '{{groups}} pace groups',
+  meetAt: 'Meeting point',
+  places_one: '{{count, number}} place left',
+  places_other: '{{count, number}} places left',
+  full: 'Full, with a waiting list',
+  cancelled: 'Cancelled',
+  cancelledTitle: 'Cancelled: {{title}}',
+  isCancelled: 'This ride is cancelled.',
+  isOver: 'This ride is over.',
+  answer: 'Answer in Softpedal',
+  noApp:
+    'Install Softpedal on your phone, then open this link again. All you need is an e-mail address.',
+};

@@ -1,0 +1,17 @@
+import type { Dutch } from '../languages';
+
+export const ridePage: Dutch['ridePage'] = {
+  route: '{{distance}} · {{climb}} klimmen',
+  paceGroups: '{{groups}} tempogroepen',
+  meetAt: 'Verzamelpunt',
+  places_one: 'Nog {{count, number}} plek',
+  places_other: 'Nog {{count, number}} plekken',
+  full: 'Vol, met wachtlijst',
+  cancelled: 'Afgelast',
+  cancelledTitle: 'Afgelast: {{title}}',
+  isCancelled: 'Deze rit is afgelast.',
+  isOver: 'Deze rit is voorbij.',
+  answer: 'Antwoorden in Softpedal',
+  noApp:
+    'Installeer Softpedal op je telefoon en open deze link daarna opnieuw. Je hebt alleen een e-mailadres nodig.',
+};
