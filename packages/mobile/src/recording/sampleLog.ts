@@ -4,20 +4,19 @@
 import {
   addToTotals,
   LIMITS,
-  MINUTE_MS,
   NEW_RUNNING_TOTALS,
   totalsSoFar,
+  UPLOAD_EVERY_MS,
   type Sample,
 } from '@softpedal/shared';
 import { createSerialQueue } from '../helpers/serialQueue';
 import type { Client } from '../outbox/client';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
+import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { readingsChanged } from '../store/readings';
 import { batchClosed } from '../store/recording';
 import { toastShown } from '../store/toast';
-
-const UPLOAD_EVERY_MS = 3 * MINUTE_MS;
 
 export interface SampleLog {
   append(sample: Sample): void;
@@ -38,7 +37,7 @@ export function openSampleLog(
   const unwritten: Sample[] = [];
   let batch = { number: batches.length - 1, size: batches.at(-1)?.length ?? 0 };
   let running = NEW_RUNNING_TOTALS;
-  let uploadAt = batch.size > 0 ? 0 : clock.now() + UPLOAD_EVERY_MS;
+  let uploadedAt = batch.size > 0 ? -Infinity : clock.now();
 
   function count(samples: Sample[]): void {
     for (const sample of samples)
@@ -81,10 +80,13 @@ export function openSampleLog(
   }
 
   function uploadIfDue(): void {
-    if (clock.now() < uploadAt) return;
+    const socket = selectIsOffline(store.getState())
+      ? 'socketDown'
+      : 'socketUp';
+    if (clock.now() - uploadedAt < UPLOAD_EVERY_MS[socket]) return;
     // With no signal the open batch fills up, and the outbox stays small.
     if (selectHasWaitingSamples(store.getState(), rideId)) return;
-    uploadAt = clock.now() + UPLOAD_EVERY_MS;
+    uploadedAt = clock.now();
     inTurn(closeBatch);
   }
 
@@ -98,7 +100,7 @@ export function openSampleLog(
       inTurn(write).catch(warnOfFullDisk);
     },
     uploadSoon() {
-      uploadAt = 0;
+      uploadedAt = -Infinity;
       uploadIfDue();
     },
     handOver: () => inTurn(handOver),

@@ -50,18 +50,18 @@ describe('riding', () => {
     expect(phone.server.sockets.reports).toEqual([heartbeat, heartbeat]);
   });
 
-  test('each upload holds only the last three minutes', async () => {
+  test('with the socket up, each upload holds the last twenty minutes', async () => {
     const phone = await startClubRun();
-    await rideFor(phone, 10 * MINUTE_MS);
+    await rideFor(phone, 41 * MINUTE_MS);
     expect(uploadedBatches(phone).map(({ length }) => length)).toEqual([
-      36, 36, 36,
+      240, 240,
     ]);
   });
 
   test('a refused upload does not hold up the next', async () => {
     const phone = await startClubRun();
     phone.server.on(/samples$/, new Refusal('too_large'));
-    await rideFor(phone, 7 * MINUTE_MS);
+    await rideFor(phone, 41 * MINUTE_MS);
     expect(uploadedBatches(phone)).toHaveLength(2);
   });
 
