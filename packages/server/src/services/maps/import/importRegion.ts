@@ -17,12 +17,6 @@ import { installTile, tileNameAt } from './terrain';
 
 type LogProgress = (progress: string) => void;
 
-interface NewRegion {
-  id: string;
-  survey: Survey;
-  roadsBuilt: Promise<void>;
-}
-
 /** Open sea and a ferry's far end need none. */
 async function installTerrain(
   { tiles }: Sources,
@@ -48,14 +42,17 @@ async function installTerrain(
 /** Loads the rows while the roads are built. Gives the replaced region's id. */
 function switchRegion(
   store: DatabaseHolder,
-  { id, survey, roadsBuilt }: NewRegion,
+  id: string,
+  survey: Survey,
   logProgress: LogProgress
 ): Promise<string | undefined> {
   return inLongTransaction(store, async ({ db }) => {
     // Imports take turns, while readers carry on.
     await sql`lock table region in exclusive mode`.execute(db);
-    await loadFeatures(db, survey, logProgress);
-    await roadsBuilt;
+    logProgress('Building the road network');
+    await buildRoutingTiles(survey.pbfPath, regionFolder(store, id), () =>
+      loadFeatures(db, survey, logProgress)
+    );
     await dropStopsOffMap(db);
     const replaced = await db
       .deleteFrom('region')
@@ -84,17 +81,7 @@ export async function importRegion(
     await mkdir(folder, { recursive: true });
     await installTerrain(sources, survey, folder, logProgress);
     await copyFile(sources.extract, extractIn(folder));
-
-    logProgress('Building the road network');
-    const roadsBuilt = buildRoutingTiles(sources.extract, folder);
-    const switched = switchRegion(
-      store,
-      { id, survey, roadsBuilt },
-      logProgress
-    );
-    // If one fails, the other must end before the folder is removed.
-    await Promise.allSettled([roadsBuilt, switched]);
-    unusedId = await switched;
+    unusedId = await switchRegion(store, id, survey, logProgress);
     return toRegion(survey);
   } finally {
     if (unusedId) {

@@ -45,14 +45,23 @@ async function runTool(
   });
 }
 
-async function buildNetwork(
-  extract: string,
-  folder: string,
-  roads: RoadChoice
-): Promise<void> {
-  const retagged = path.join(folder, `${roads}.osm.pbf`);
-  await retagExtract(extract, retagged, ROUTING_TAGS[roads]);
-  await runTool('valhalla_build_tiles', retagged, folder, roads);
+function retaggedIn(folder: string, roads: RoadChoice): string {
+  return path.join(folder, `${roads}.osm.pbf`);
+}
+
+/** If one fails, the others still end before their folder is removed. */
+async function sideBySide(steps: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
+}
+
+async function buildNetwork(folder: string, roads: RoadChoice): Promise<void> {
+  await runTool(
+    'valhalla_build_tiles',
+    retaggedIn(folder, roads),
+    folder,
+    roads
+  );
 
   // An archive is mapped into memory once; loose tiles are loaded per thread.
   const tiles = looseTilesIn(folder, roads);
@@ -67,17 +76,27 @@ export function hasRoutingTiles(folder: string): boolean {
   return ROAD_CHOICES.every(roads => existsSync(valhallaPaths(folder)[roads]));
 }
 
-/** The folder gets only whole archives, also when two instances build at once. */
+/**
+ * The folder gets only whole archives, also when two instances build at once.
+ * `meanwhile` runs once Valhalla has all that it needs from this process.
+ */
 export async function buildRoutingTiles(
   extract: string,
-  folder: string
+  folder: string,
+  meanwhile: () => Promise<void> = async () => undefined
 ): Promise<void> {
   const workshop = await mkdtemp(path.join(folder, 'building-'));
-  let builds: Promise<void>[] = [];
   try {
-    await runTool('valhalla_build_admins', extract, workshop, 'direct');
-    builds = ROAD_CHOICES.map(roads => buildNetwork(extract, workshop, roads));
-    await Promise.all(builds);
+    await sideBySide([
+      runTool('valhalla_build_admins', extract, workshop, 'direct'),
+      ...ROAD_CHOICES.map(roads =>
+        retagExtract(extract, retaggedIn(workshop, roads), ROUTING_TAGS[roads])
+      ),
+    ]);
+    await sideBySide([
+      ...ROAD_CHOICES.map(roads => buildNetwork(workshop, roads)),
+      meanwhile(),
+    ]);
     for (const roads of ROAD_CHOICES) {
       await rename(
         valhallaPaths(workshop)[roads],
@@ -85,7 +104,6 @@ export async function buildRoutingTiles(
       );
     }
   } finally {
-    await Promise.allSettled(builds);
     await rm(workshop, { recursive: true, force: true });
   }
 }
