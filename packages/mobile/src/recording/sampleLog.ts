@@ -11,6 +11,7 @@ import {
 } from '@softpedal/shared';
 import { createSerialQueue } from '../helpers/serialQueue';
 import type { Client } from '../outbox/client';
+import { selectHoldsPositions } from '../outbox/positionHold';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
 import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
@@ -80,12 +81,14 @@ export function openSampleLog(
   }
 
   function uploadIfDue(): void {
-    const socket = selectIsOffline(store.getState())
-      ? 'socketDown'
-      : 'socketUp';
-    if (clock.now() - uploadedAt < UPLOAD_EVERY_MS[socket]) return;
+    const state = store.getState();
+    const everyMs =
+      selectIsOffline(state) || selectHoldsPositions(state)
+        ? UPLOAD_EVERY_MS.notStreaming
+        : UPLOAD_EVERY_MS.streaming;
+    if (clock.now() - uploadedAt < everyMs) return;
     // With no signal the open batch fills up, and the outbox stays small.
-    if (selectHasWaitingSamples(store.getState(), rideId)) return;
+    if (selectHasWaitingSamples(state, rideId)) return;
     uploadedAt = clock.now();
     inTurn(closeBatch);
   }

@@ -7,12 +7,12 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/time';
 
 export const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 /**
- * The server stores what comes on the socket, so while that is up an upload only
- * confirms it. A phone also uploads when it reconnects, and at Finish.
+ * The server stores what comes on the socket, so while samples stream an upload
+ * only confirms them. A phone also uploads when it reconnects, and at Finish.
  */
 export const UPLOAD_EVERY_MS = {
-  socketUp: 20 * MINUTE_MS,
-  socketDown: 3 * MINUTE_MS,
+  streaming: 20 * MINUTE_MS,
+  notStreaming: 3 * MINUTE_MS,
 };
 /** A recording that is not heard from for this long is closed. */
 export const GONE_SILENT_AFTER_MS = 12 * HOUR_MS;
