@@ -10,7 +10,12 @@ import type { ApiError } from './errors';
 import type { Log } from './log';
 
 const STUCK_AFTER_MS = 2 * MINUTE_MS;
-const NODE_OPTIONS = ['--import', 'tsx', '--max-old-space-size=320'];
+const NODE_OPTIONS = [
+  '--import',
+  'tsx',
+  '--max-old-space-size=320',
+  '--heap-growing-percent=50',
+];
 
 export interface ChildOptions {
   /** What the log calls it. */
