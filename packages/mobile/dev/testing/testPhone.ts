@@ -62,6 +62,7 @@ export function serverFor(user = MAYA): FakeServer {
   server.on('GET /me/settings', {
     userId: user.id,
     style: 'system',
+    voice: 'all',
     shareDefault: 'everyone',
     alerts: DEFAULT_ALERTS,
   });

@@ -7,6 +7,7 @@ import type { FailureCode } from '../helpers/failure';
 export type UploadKind =
   | 'track'
   | 'regroup'
+  | 'signal'
   | 'sos'
   | 'sosCleared'
   | 'message'

@@ -6,6 +6,7 @@ import type {
   RideChanges,
   RidePress,
   Sample,
+  SignalRequest,
 } from '@softpedal/shared';
 import { defineCommand } from './definition';
 
@@ -73,6 +74,19 @@ export const rideCommands = {
       ...('file' in batch ? { samplesFile: batch.file } : { body: batch }),
     }),
     shownAs: () => 'track',
+  }),
+
+  /** In a queue of its own, so that it waits for no samples. */
+  setSignal: defineCommand<OnRide<SignalRequest>>({
+    request: ({ rideId, signal, at }) => ({
+      method: 'PUT',
+      url: `/rides/${rideId}/signal`,
+      body: { signal, at },
+    }),
+    queue: ({ rideId }) => `signal:${rideId}`,
+    shownAs: () => 'signal',
+    replacesUnsent: true,
+    isUrgent: true,
   }),
 
   addRegroupPoint: defineCommand<OnRide<{ point: NewRegroupPoint }>>({

@@ -1,7 +1,7 @@
 // Writes regroup points and riders' states into a cached ride. They change too
 // often for everyone on the ride to fetch it again each time.
 
-import type { RegroupPoint, Ride } from '@softpedal/shared';
+import type { Ride } from '@softpedal/shared';
 import { pointsAfter } from '../outbox/regroupPoints';
 import { api } from '../services/api';
 import type { Core } from '../services/core';
@@ -12,20 +12,19 @@ import { liveStateChanged, regroupPointsChanged } from '../store/frames';
 import { isDeliveryOf } from '../store/outbox';
 
 const isPointDelivery = isDeliveryOf('addRegroupPoint', 'removeRegroupPoint');
+const isSignalDelivery = isDeliveryOf('setSignal');
 
 export function patchCachedRides({ device, listen, store }: Core): void {
   function patch(rideId: string, change: (ride: Ride) => void): void {
     store.dispatch(ridesApi.util.updateQueryData('getRide', rideId, change));
   }
 
-  /** In the offline copy too, since they must outlast a relaunch with no signal. */
-  async function changePoints(
+  /** In the offline copy too, for what must outlast a relaunch with no network. */
+  async function patchAndKeep(
     rideId: string,
-    change: (points: RegroupPoint[]) => RegroupPoint[]
+    change: (ride: Ride) => void
   ): Promise<void> {
-    patch(rideId, ride => {
-      ride.regroupPoints = change(ride.regroupPoints);
-    });
+    patch(rideId, change);
     const changed = selectRide(store.getState(), rideId);
     if (changed) await keepCopy(device, rideCopyName(rideId), changed);
   }
@@ -42,7 +41,10 @@ export function patchCachedRides({ device, listen, store }: Core): void {
   });
   listen({
     actionCreator: regroupPointsChanged,
-    effect: ({ payload }) => changePoints(payload.rideId, () => payload.points),
+    effect: ({ payload }) =>
+      patchAndKeep(payload.rideId, ride => {
+        ride.regroupPoints = payload.points;
+      }),
   });
   listen({
     matcher: isPointDelivery,
@@ -50,9 +52,20 @@ export function patchCachedRides({ device, listen, store }: Core): void {
       const { rideId } = entry.command;
       const creatorId = store.getState().account.user?.id;
       if (!creatorId) return;
-      await changePoints(rideId, points =>
-        pointsAfter(points, entry, { rideId, creatorId })
-      );
+      const maker = { rideId, creatorId };
+      await patchAndKeep(rideId, ride => {
+        ride.regroupPoints = pointsAfter(ride.regroupPoints, entry, maker);
+      });
+    },
+  });
+  listen({
+    matcher: isSignalDelivery,
+    async effect({ payload: { entry } }) {
+      const myId = store.getState().account.user?.id;
+      await patchAndKeep(entry.command.rideId, ({ attendees }) => {
+        const me = attendees.find(({ userId }) => userId === myId);
+        if (me) me.signal = entry.command.signal;
+      });
     },
   });
 }

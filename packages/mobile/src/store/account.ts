@@ -13,7 +13,10 @@ import { hasType, isDeliveryOf, selectUnsentEntries } from './outbox';
 import type { RootState } from './reducer';
 import { createUnsentSelector, refusalsOf } from './unsent';
 
-type Preferences = Pick<Settings, 'style' | 'shareDefault' | 'alerts'>;
+type Preferences = Pick<
+  Settings,
+  'style' | 'voice' | 'shareDefault' | 'alerts'
+>;
 
 export interface AccountState {
   isSignedIn: boolean;
@@ -31,6 +34,7 @@ const initialState: AccountState = {
   user: null,
   settings: {
     style: 'system',
+    voice: 'all',
     shareDefault: 'everyone',
     alerts: DEFAULT_ALERTS,
   },

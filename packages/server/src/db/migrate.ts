@@ -26,6 +26,7 @@ import * as clubRides from './migrations/019-club-rides';
 import * as routeRoads from './migrations/020-route-roads';
 import * as noticeMail from './migrations/021-notice-mail';
 import * as links from './migrations/022-links';
+import * as signals from './migrations/023-signals';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -50,6 +51,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '020-route-roads': routeRoads,
   '021-notice-mail': noticeMail,
   '022-links': links,
+  '023-signals': signals,
 };
 
 export async function migrate(db: Database): Promise<void> {

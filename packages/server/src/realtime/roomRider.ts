@@ -69,6 +69,7 @@ export class RoomRider {
     return (
       entersZone ||
       facts.phase !== before.phase ||
+      facts.signal !== before.signal ||
       facts.sosActive !== before.sosActive
     );
   }

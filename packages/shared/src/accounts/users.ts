@@ -82,6 +82,7 @@ export const DEFAULT_ALERTS: Alerts = {
 export interface Settings {
   userId: string;
   style: AppStyle;
+  voice: VoiceLevel;
   shareDefault: ShareDefault;
   alerts: Alerts;
   /** The rider's own number. Only `leadersSeeContacts` shows it to anyone. */
@@ -94,6 +95,7 @@ export interface Settings {
 export const settingsChanges = z
   .object({
     style: z.enum(APP_STYLES),
+    voice: z.enum(VOICE_LEVELS),
     shareDefault: z.enum(SHARE_DEFAULTS),
     alerts: alerts.partial(),
     phone: phoneField.nullable(),

@@ -3,7 +3,7 @@
 import type { Guidance, Pointer } from '../guidance/guidance';
 import type { Destination, Guide } from '../guidance/guide';
 import type { LiveGroup } from '../live/liveGroup';
-import type { Signal } from '../live/signals';
+import type { Signal } from '../rides/signals';
 import type { Whereabouts } from '../live/whereabouts';
 import type { RouteStep } from '../routes/contracts';
 import type { VoiceLevel } from '../accounts/users';

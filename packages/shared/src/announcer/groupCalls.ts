@@ -5,7 +5,7 @@ import { SECOND_MS } from '../common/time';
 import { metresBetween } from '../geometry/distance';
 import type { LiveGroup } from '../live/liveGroup';
 import { isPointInUse, type RollCall } from '../live/rollCall';
-import { asksToWait } from '../live/signals';
+import { asksToWait } from '../rides/signals';
 import { isSilent } from '../live/trackedRider';
 import { whereaboutsFromMe, whereaboutsOf } from '../live/whereabouts';
 import type { Occasion, RiderCall, Scene } from './calls';

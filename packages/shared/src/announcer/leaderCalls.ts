@@ -5,7 +5,7 @@ import { SECOND_MS } from '../common/time';
 import type { Bunch } from '../live/bunches';
 import type { LiveGroup } from '../live/liveGroup';
 import { areBeside, isMoving, type LocatedRider } from '../live/locatedRider';
-import { isExcused } from '../live/signals';
+import { isExcused } from '../rides/signals';
 import type { Occasion } from './calls';
 import { callAbout } from './groupCalls';
 

@@ -106,8 +106,9 @@ function skipTo(route: FollowedLine, alongM: number): FollowedLine {
 
 /** For a route that loads late, or changes mid-ride. */
 export function guideAlong(guide: Guide, line: PreparedRoute | null): Guide {
-  const { motion } = guide;
-  return { ...NEW_GUIDE, motion, route: line && startFollowing(line, motion) };
+  const { motion, isGoingHome } = guide;
+  const route = line && startFollowing(line, motion);
+  return { ...NEW_GUIDE, motion, isGoingHome, route };
 }
 
 /** No way back is planned unasked until I have been on the route again. */

@@ -18,7 +18,7 @@ import type { SpeedRange } from '../routes/estimate';
 import { bunchesOf, largestOf, type Member } from './bunches';
 import type { LiveGroup } from './liveGroup';
 import { isPositionCurrent } from './locatedRider';
-import { isExcused } from './signals';
+import { isExcused } from '../rides/signals';
 
 /** Answers no ways at all when the server cannot be asked. */
 export type FindWays = (request: WaysRequest) => Promise<(Way | null)[]>;

@@ -1,7 +1,6 @@
 export * from './detours';
 export * from './liveGroup';
 export { currentRollCall, type RollCall } from './rollCall';
-export * from './signals';
 export * from './view/liveView';
 export {
   riderMarkers,

@@ -9,7 +9,7 @@ import type { LiveRider, RiderStatus } from '../rides/frames';
 import type { TimedPoint } from '../tracks/fixes';
 import { locateRiders, type LocatedRider } from './locatedRider';
 import { updateRollCalls, type RegroupSpot, type RollCall } from './rollCall';
-import type { Signal } from './signals';
+import type { Signal } from '../rides/signals';
 import { NO_SITUATIONS, updateSituations, type Situations } from './situations';
 import {
   newlyDropped,

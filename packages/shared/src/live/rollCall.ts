@@ -8,7 +8,7 @@ import { restedMs, secondsToRide } from '../guidance/motion';
 import { passesNear } from '../guidance/preparedRoute';
 import type { LiveGroup } from './liveGroup';
 import { isPositionCurrent, type LocatedRider } from './locatedRider';
-import { asksToWait, isExcused } from './signals';
+import { asksToWait, isExcused } from '../rides/signals';
 
 const HERE_WITHIN_M = 75;
 /** A group that overshoots a point by less than this is still gathering at it. */

@@ -20,7 +20,7 @@ import {
   isPositionCurrent,
   type LocatedRider,
 } from './locatedRider';
-import { isExcused } from './signals';
+import { isExcused } from '../rides/signals';
 import type { Standings } from './standings';
 
 const STOPPED_ALONE_MS = 30 * SECOND_MS;

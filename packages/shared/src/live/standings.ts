@@ -7,7 +7,7 @@ import type { PreparedRoute } from '../guidance/preparedRoute';
 import { areBeside, isOffRoute, type LocatedRider } from './locatedRider';
 import { hasLeftRoute, placesOnRoute } from './placesOnRoute';
 import { placesWithoutRoute, type Side } from './placesWithoutRoute';
-import { asksToWait, isExcused } from './signals';
+import { asksToWait, isExcused } from '../rides/signals';
 import { hasNoGps } from './trackedRider';
 
 const HELP_BEHIND_M = 1000;

@@ -4,6 +4,7 @@ import type { Rider } from '../accounts/users';
 import type { GroupRole } from '../groups/contracts';
 import type { RouteOutline } from '../routes/contracts';
 import type { SpeedRange } from '../routes/estimate';
+import type { Signal } from './signals';
 
 export const RIDE_VISIBILITIES = ['public', 'private', 'group'] as const;
 export type RideVisibility = (typeof RIDE_VISIBILITIES)[number];
@@ -39,6 +40,8 @@ export interface Attendee extends Omit<Rider, 'id'> {
   role: RideRole | null;
   liveState: LiveState;
   phase: RiderPhase;
+  /** Of others, only until they start. From then on it comes in frames. */
+  signal: Signal | null;
 }
 
 export interface RideLeader extends Omit<Rider, 'id'> {

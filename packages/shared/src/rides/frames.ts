@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { idField } from '../common/fields';
-import type { Signal } from '../live/signals';
+import type { Signal } from './signals';
 import { sample } from '../tracks/contracts';
 import type { LiveState, RegroupPoint, RiderPhase } from './contracts';
 

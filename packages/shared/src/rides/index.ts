@@ -5,5 +5,6 @@ export * from './notices';
 export * from './permissions';
 export * from './requests';
 export * from './shareLinks';
+export * from './signals';
 export * from './states';
 export * from './watching';

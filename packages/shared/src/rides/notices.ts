@@ -31,6 +31,7 @@ export type RideNews =
         | 'placeGiven'
         | 'placeRequested'
         | 'strangerJoined'
+        | 'runningLate'
         | 'removedFromRide'
         | 'rideHandedOver'
         | 'seriesWaiting';

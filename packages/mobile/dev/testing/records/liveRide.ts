@@ -2,12 +2,15 @@
 
 import {
   encodeLine,
+  metresBetween,
   moveBy,
   type LatLng,
   type LiveRider,
   type Ride,
   type Rider,
   type RouteStep,
+  type Ways,
+  type WaysRequest,
 } from '@softpedal/shared';
 import {
   MAYA,
@@ -35,6 +38,15 @@ const STEPS: Pick<RouteStep, 'manoeuvre' | 'roadName' | 'alongM'>[] = [
   { manoeuvre: 'right', roadName: 'Quay Road', alongM: 7000 },
 ];
 
+function straightWays({ from, targets }: WaysRequest): Ways {
+  const ways = targets.map(target => ({
+    polyline: encodeLine([from, target]),
+    distanceM: metresBetween(from, target),
+    steps: [],
+  }));
+  return { ways };
+}
+
 /** Maya stands at km 5 and has not started. Tom and Ana are going. */
 export async function phoneAtRoadside(
   changes: Partial<Ride> = {},
@@ -59,6 +71,9 @@ export async function phoneAtRoadside(
     polyline: encodeLine([onRoad(0), onRoad(20_000)]),
     steps: STEPS,
   });
+  phone.server.on('POST /routes/ways', ({ body }: { body: WaysRequest }) =>
+    straightWays(body)
+  );
   return phone;
 }
 

@@ -24,6 +24,7 @@ export function sampleAttendee(
     role: null,
     liveState: 'idle',
     phase: 'waiting',
+    signal: null,
     ...changes,
   };
 }

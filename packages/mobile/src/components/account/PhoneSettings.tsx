@@ -1,4 +1,4 @@
-// The part of Settings for sensors, notifications and uploads.
+// The part of Settings for the voice, sensors, notifications and uploads.
 
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -14,6 +14,7 @@ import { selectUploads } from '../../outbox/uploads';
 import { selectPairedSensors } from '../../store/sensors';
 import SectionHeader from '../basics/SectionHeader';
 import Row from '../lists/Row';
+import VoiceSettings from './VoiceSettings';
 
 export default function PhoneSettings(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export default function PhoneSettings(): ReactElement {
   return (
     <View>
       <SectionHeader title={t('account.settings.phone')} />
+      <VoiceSettings />
       <Row
         chevron
         glyph={Bluetooth}

@@ -22,6 +22,7 @@ import GroupPanel from './group/GroupPanel';
 import LiveMap from './map/LiveMap';
 import DropRegroupSheet from './regroup/DropRegroupSheet';
 import RollCallSheet from './regroup/RollCallSheet';
+import SignalButton from './signals/SignalButton';
 
 interface DashboardProps {
   rideId: string;
@@ -77,6 +78,7 @@ export default function Dashboard({
         leftButtons={
           <>
             <FocusButton rideId={rideId} focus={focus} onFocus={setFocus} />
+            {isRiding && <SignalButton rideId={rideId} />}
           </>
         }
         rightButtons={

@@ -2,6 +2,7 @@
 
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Flag from 'lucide-react-native/icons/flag';
+import Hand from 'lucide-react-native/icons/hand';
 import Image from 'lucide-react-native/icons/image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
@@ -35,6 +36,7 @@ const GLYPHS: Record<UploadKind, Glyph> = {
   regroup: Flag,
   sos: Siren,
   sosCleared: Siren,
+  signal: Hand,
   message: MessageCircle,
   reaction: MessageCircle,
   photo: Image,

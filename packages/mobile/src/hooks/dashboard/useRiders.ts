@@ -1,13 +1,15 @@
-// Puts a name and a face to the ids in a ride's frames.
+// Puts a name, a face and a role to the ids in a ride's frames.
 
-import type { Rider } from '@softpedal/shared';
+import type { Attendee, Rider } from '@softpedal/shared';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectRide } from '../../services/liveRides';
 import { useMe } from '../useMe';
 import { useAppSelector } from '../useStore';
 
-export function useRiders(rideId: string): (userId: string) => Rider {
+export type RiderOnRide = Rider & Pick<Attendee, 'role'>;
+
+export function useRiders(rideId: string): (userId: string) => RiderOnRide {
   const { t } = useTranslation();
   const me = useMe();
   const attendees = useAppSelector(
@@ -23,7 +25,7 @@ export function useRiders(rideId: string): (userId: string) => Rider {
     return id => {
       const { displayName, photoUrl } =
         id === me.id ? me : (byId.get(id) ?? unknown);
-      return { id, displayName, photoUrl };
+      return { id, displayName, photoUrl, role: byId.get(id)?.role ?? null };
     };
   }, [attendees, me, t]);
 }

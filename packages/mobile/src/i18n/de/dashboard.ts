@@ -5,6 +5,12 @@ export const dashboard: German['dashboard'] = {
   nobodyElse: 'Die anderen erscheinen hier, sobald sie starten.',
   needsSignal: 'Die anderen erscheinen hier, sobald du Empfang hast.',
   notGoing: 'Die Gruppe sieht nur, wer dabei ist.',
+  startToSee: 'Starte, um die Gruppe zu sehen',
+  onlyWatching: 'Fährt nicht, kann aber zusehen: {{names}}',
+  roles: {
+    leader: 'Leitung',
+    backMarker: 'Schlusslicht',
+  },
   dropped: {
     title: '{{name}} braucht vielleicht Hilfe',
     body: 'Rückstand auf die Gruppe: {{distance}}.',

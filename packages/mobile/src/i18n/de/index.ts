@@ -15,6 +15,7 @@ import { rides } from './rides';
 import { routes } from './routes';
 import { safety } from './safety';
 import { sensors } from './sensors';
+import { signals } from './signals';
 import { signIn } from './signIn';
 import { stops } from './stops';
 import { voice } from './voice';
@@ -36,6 +37,7 @@ export const de: German = {
   routes,
   safety,
   sensors,
+  signals,
   signIn,
   stops,
   voice,

@@ -101,6 +101,7 @@ export const recording: German['recording'] = {
       regroup: 'Wartepunkt',
       sos: 'SOS',
       sosCleared: 'SOS-Entwarnung',
+      signal: 'Meldung an die Gruppe',
       message: 'Nachricht',
       reaction: 'Reaktion',
       photo: 'Foto',

@@ -18,6 +18,7 @@ export const voice: German['voice'] = {
       meaning: 'Nur Töne',
     },
     test: 'Ton testen',
+    sample: 'So klingen Abbiegehinweise und Neues aus der Gruppe.',
     testHint: 'Stell dabei die Medienlautstärke ein.',
   },
   mute: 'Stummschalten',

@@ -3,6 +3,12 @@ export const dashboard = {
   nobodyElse: 'Other riders appear here once they start.',
   needsSignal: 'Other riders appear here once you have a signal.',
   notGoing: 'Only riders who are going can see the group.',
+  startToSee: 'Start to see the group',
+  onlyWatching: 'Not riding, but can watch: {{names}}',
+  roles: {
+    leader: 'Leader',
+    backMarker: 'Back marker',
+  },
   dropped: {
     title: '{{name}} may need help',
     body: 'They are {{distance}} behind the group.',

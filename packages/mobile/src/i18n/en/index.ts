@@ -14,6 +14,7 @@ import { rides } from './rides';
 import { routes } from './routes';
 import { safety } from './safety';
 import { sensors } from './sensors';
+import { signals } from './signals';
 import { signIn } from './signIn';
 import { stops } from './stops';
 import { voice } from './voice';
@@ -35,6 +36,7 @@ export const en = {
   routes,
   safety,
   sensors,
+  signals,
   signIn,
   stops,
   voice,

@@ -103,6 +103,7 @@ export const recording = {
       regroup: 'Regroup point',
       sos: 'SOS',
       sosCleared: 'End of SOS',
+      signal: 'Signal to the group',
       message: 'Message',
       reaction: 'Reaction',
       photo: 'Photo',

@@ -15,6 +15,7 @@ export const voice = {
       meaning: 'Only tones',
     },
     test: 'Test sound',
+    sample: 'This is how turns and news of the group will sound.',
     testHint: 'Set the media volume while it plays.',
   },
   mute: 'Mute',

@@ -5,6 +5,12 @@ export const dashboard: Spanish['dashboard'] = {
   nobodyElse: 'Los demás ciclistas aparecen aquí cuando empiezan.',
   needsSignal: 'Los demás ciclistas aparecen aquí cuando tienes cobertura.',
   notGoing: 'Solo quienes se han apuntado pueden ver al grupo.',
+  startToSee: 'Empieza para ver al grupo',
+  onlyWatching: 'Sin rodar, pero con acceso al mapa: {{names}}',
+  roles: {
+    leader: 'Guía',
+    backMarker: 'Cierre',
+  },
   dropped: {
     title: 'Puede que {{name}} necesite ayuda',
     body: 'Va {{distance}} por detrás del grupo.',

@@ -110,6 +110,7 @@ export const recording: Spanish['recording'] = {
       regroup: 'Punto de reagrupación',
       sos: 'SOS',
       sosCleared: 'Fin del SOS',
+      signal: 'Aviso al grupo',
       message: 'Mensaje',
       reaction: 'Reacción',
       photo: 'Foto',

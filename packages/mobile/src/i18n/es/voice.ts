@@ -17,6 +17,7 @@ export const voice: Spanish['voice'] = {
       meaning: 'Solo tonos',
     },
     test: 'Probar el sonido',
+    sample: 'Así sonarán los giros y las novedades del grupo.',
     testHint: 'Ajusta el volumen multimedia mientras suena.',
   },
   mute: 'Silenciar',

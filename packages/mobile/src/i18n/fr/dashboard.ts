@@ -6,6 +6,12 @@ export const dashboard: French['dashboard'] = {
   needsSignal:
     'Les autres cyclistes apparaissent ici dès que vous avez du réseau.',
   notGoing: 'Seuls les participants peuvent voir le groupe.',
+  startToSee: 'Démarrez pour voir le groupe',
+  onlyWatching: 'Sans rouler, mais avec accès à la carte\u00a0: {{names}}',
+  roles: {
+    leader: 'Responsable',
+    backMarker: 'Serre-file',
+  },
   dropped: {
     title: '{{name}} a peut-être besoin d’aide',
     body: 'À {{distance}} derrière le groupe.',

@@ -112,6 +112,7 @@ export const recording: French['recording'] = {
       regroup: 'Point de ralliement',
       sos: 'SOS',
       sosCleared: 'Fin du SOS',
+      signal: 'Signal au groupe',
       message: 'Message',
       reaction: 'Réaction',
       photo: 'Photo',

@@ -18,6 +18,7 @@ export const voice: French['voice'] = {
       meaning: 'Seulement des bips',
     },
     test: 'Tester le son',
+    sample: 'Voici la voix des virages et des nouvelles du groupe.',
     testHint: 'Réglez le volume multimédia pendant le test.',
   },
   mute: 'Couper le son',

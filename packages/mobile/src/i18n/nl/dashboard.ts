@@ -5,6 +5,12 @@ export const dashboard: Dutch['dashboard'] = {
   nobodyElse: 'Andere fietsers verschijnen hier zodra ze starten.',
   needsSignal: 'Andere fietsers verschijnen hier zodra je bereik hebt.',
   notGoing: 'Alleen wie meegaat, kan de groep zien.',
+  startToSee: 'Start om de groep te zien',
+  onlyWatching: 'Fietst niet, maar kan meekijken: {{names}}',
+  roles: {
+    leader: 'Leider',
+    backMarker: 'Hekkensluiter',
+  },
   dropped: {
     title: '{{name}} heeft misschien hulp nodig',
     body: 'Achterstand op de groep: {{distance}}.',

@@ -102,6 +102,7 @@ export const recording: Dutch['recording'] = {
       regroup: 'Wachtpunt',
       sos: 'SOS',
       sosCleared: 'Einde van SOS',
+      signal: 'Melding aan de groep',
       message: 'Bericht',
       reaction: 'Reactie',
       photo: 'Foto',

@@ -18,6 +18,7 @@ export const voice: Dutch['voice'] = {
       meaning: 'Alleen tonen',
     },
     test: 'Geluid testen',
+    sample: 'Zo klinken afslagen en nieuws over de groep.',
     testHint: 'Stel intussen het mediavolume in.',
   },
   mute: 'Dempen',

@@ -8,6 +8,7 @@ import {
   NEW_GUIDE,
   paceSoFarKmh,
   planDetour,
+  setGoingHome,
   takeDetour,
   updateGuide,
   viewGuide,
@@ -19,6 +20,7 @@ import {
   type PreparedRoute,
   type SpeedRange,
 } from '@softpedal/shared';
+import { selectMySignal } from '../../outbox/signals';
 import type { Core } from '../../services/core';
 import { selectPreparedRoute, selectRide } from '../../services/liveRides';
 import { createWayFinder } from '../../services/ways';
@@ -39,6 +41,11 @@ export interface RideGuide {
 function selectRecordedRoute(state: RootState): PreparedRoute | null {
   const rideId = selectRecordedRideId(state);
   return rideId ? selectPreparedRoute(state, rideId) : null;
+}
+
+function selectIsGoingHome(state: RootState): boolean {
+  const rideId = selectRecordedRideId(state);
+  return rideId !== undefined && selectMySignal(state, rideId) === 'goingHome';
 }
 
 function selectPace(state: RootState): {
@@ -86,6 +93,7 @@ export function startGuide(core: Core, liveRides: LiveRides): RideGuide {
     const { fix, speedKmh } = selectReadings(state);
     if (!fix) return;
     const reading = { ...fix, speedKmh: selectIsPaused(state) ? 0 : speedKmh };
+    guide = setGoingHome(guide, selectIsGoingHome(state));
     guide = updateGuide(guide, reading, clock.now());
     replanIfLost().catch(log.errorIn('plan the way back'));
   }

@@ -1,6 +1,7 @@
 // The rider's own row in the group, from the recorder and not from the server.
 
 import type { OwnLocation, RiderStatus } from '@softpedal/shared';
+import { selectMySignal } from '../../outbox/signals';
 import { selectReadings } from '../../store/readings';
 import { selectRecording } from '../../store/recording';
 import type { RootState } from '../../store/reducer';
@@ -23,6 +24,7 @@ export function selectOwnLocation(
   const { fix, speedKmh } = selectReadings(state);
   return {
     status: selectOwnStatus(state, rideId),
+    signal: selectMySignal(state, rideId) ?? undefined,
     fix: fix && { ...fix, speedKmh },
   };
 }

@@ -2,6 +2,7 @@
 // frame, so it lives here, and only its view goes to the store.
 
 import {
+  isMySignalOver,
   moveGroupToRoute,
   startLiveGroup,
   updateLiveGroup,
@@ -11,8 +12,9 @@ import {
   type LiveView,
   type Unsubscribe,
 } from '@softpedal/shared';
+import type { Client } from '../../outbox/client';
 import { selectRegroupPoints } from '../../outbox/regroupPoints';
-import type { Core } from '../../services/core';
+import { queueSignal } from '../../outbox/signals';
 import { selectPreparedRoute } from '../../services/liveRides';
 import { selectIsOffline } from '../../store/connection';
 import { raiseAlerts } from './alerts';
@@ -31,13 +33,25 @@ export interface WatchedRide {
 }
 
 export function watchLiveRide(
-  core: Core,
+  client: Client,
   myId: string,
   rideId: string
 ): WatchedRide {
-  const { device, http, store } = core;
+  const { device, http, store } = client;
   const snapshot = new AbortController();
   let group = startLiveGroup(myId, null);
+  let wasSignalOver = false;
+
+  /** Only as it becomes so, or a refusal would be tried again at every fix. */
+  function endSignalIfOver(): void {
+    const isOver = isMySignalOver(group, device.clock.now());
+    if (isOver && !wasSignalOver) {
+      queueSignal(client, rideId, null).catch(
+        device.log.errorIn('end my signal')
+      );
+    }
+    wasSignalOver = isOver;
+  }
 
   function update(riders?: LiveRider[], isOnline = group.isOnline): void {
     const state = store.getState();
@@ -50,7 +64,8 @@ export function watchLiveRide(
       isOnline: isOnline && !selectIsOffline(state),
     };
     group = updateLiveGroup(group, news, device.clock.now());
-    raiseAlerts(core, rideId, group);
+    raiseAlerts(client, rideId, group);
+    endSignalIfOver();
   }
 
   /** The first frame after a reconnect has everyone whom I may still see. */
@@ -74,7 +89,7 @@ export function watchLiveRide(
         update(riders.filter(({ userId }) => !group.riders.has(userId))),
       device.log.errorIn('load the group')
     );
-  const release = keepRideCached(core, rideId);
+  const release = keepRideCached(client, rideId);
 
   return {
     hear(riders) {

@@ -37,6 +37,7 @@ const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   placeGiven: 'ride',
   placeRequested: 'ride',
   removedFromRide: 'ride',
+  runningLate: 'ride',
   rideHandedOver: 'ride',
   roleGiven: 'ride',
   strangerJoined: 'ride',

@@ -14,6 +14,7 @@ import {
 } from '@softpedal/shared';
 import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';
+import { selectSettings } from '../../store/account';
 import { ridersHeard } from '../../store/frames';
 import { selectFix } from '../../store/readings';
 import { selectIsPaused, selectRecordedRideId } from '../../store/recording';
@@ -28,10 +29,9 @@ type Listener = Omit<Scene, 'guide' | 'guidance' | 'group'>;
 
 function selectListener(state: RootState, rideId: string): Listener {
   return {
-    voice: selectSound(state).isMuted ? 'off' : 'all',
+    voice: selectSound(state).isMuted ? 'off' : selectSettings(state).voice,
     isPaused: selectIsPaused(state),
-    looksAfterGroup:
-      selectRide(state, rideId)?.organizerId === state.account.user?.id,
+    looksAfterGroup: Boolean(selectRide(state, rideId)?.myRole),
     openedSosIds: selectOpenedSosRiderIds(state, rideId),
   };
 }

@@ -15,7 +15,7 @@ type AttendeeV1 = Pick<
 >;
 
 function upgradeAttendee(old: AttendeeV1): Attendee {
-  return { ...old, role: null };
+  return { ...old, role: null, signal: null };
 }
 
 type RideSummaryV1 = Pick<

@@ -8,6 +8,7 @@ import type {
   SubscriptionStatus,
   Tier,
   Units,
+  VoiceLevel,
 } from '@softpedal/shared';
 import type { Generated } from 'kysely';
 import type { OptionalJson } from './columns';
@@ -29,6 +30,7 @@ export interface AccountTables {
   settings: {
     userId: string;
     style: Generated<AppStyle>;
+    voice: Generated<VoiceLevel>;
     shareDefault: Generated<ShareDefault>;
     /** Only the switches that the rider has touched. */
     alerts: OptionalJson<Partial<Alerts>>;

@@ -6,6 +6,7 @@ import type {
   RideState,
   RideVisibility,
   Rsvp,
+  Signal,
 } from '@softpedal/shared';
 import type { Generated } from 'kysely';
 import type { OptionalJson } from './columns';
@@ -90,6 +91,8 @@ export interface RideTables {
     /** The last contact, written only now and then while samples flow. */
     heardAt: Date | null;
     stopped: Generated<boolean>;
+    signal: Signal | null;
+    signalAt: Date | null;
     sosActive: Generated<boolean>;
   };
   regroupPoints: {

@@ -25,6 +25,7 @@ export const rideNotices: German['rideNotices'] = {
   placeGiven: 'Du hast einen Platz für {{when}} Uhr.',
   placeRequested:
     '{{riderName}} ist gestartet, aber die Fahrt ist voll. Trotzdem aufnehmen?',
+  runningLate: '{{riderName}} verspätet sich.',
   strangerJoined:
     '{{riderName}} ist jetzt dabei. Ihr seid weder befreundet noch in einer gemeinsamen Gruppe.',
   removedFromRide:

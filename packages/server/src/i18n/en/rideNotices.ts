@@ -22,6 +22,7 @@ export const rideNotices = {
   placeGiven: 'You have a place for {{when}}.',
   placeRequested:
     '{{riderName}} has started, but the ride is full. Let them in?',
+  runningLate: '{{riderName}} is running late.',
   strangerJoined:
     '{{riderName}} has joined the ride. They are not a friend or in a group of yours.',
   removedFromRide:

@@ -24,6 +24,7 @@ export const rideNotices: Spanish['rideNotices'] = {
   placeGiven: 'Tienes plaza para el {{when}}.',
   placeRequested:
     '{{riderName}} ha empezado, pero la salida está completa. ¿Le das plaza?',
+  runningLate: '{{riderName}} llega tarde.',
   strangerJoined:
     '{{riderName}} se ha unido a la salida. No está entre tus amistades ni en tus grupos.',
   removedFromRide:

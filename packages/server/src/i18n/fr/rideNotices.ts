@@ -25,6 +25,7 @@ export const rideNotices: French['rideNotices'] = {
   placeGiven: 'Vous avez une place pour le {{when}}.',
   placeRequested:
     '{{riderName}} a pris le départ, mais la sortie est complète. Lui donner une place\u00a0?',
+  runningLate: '{{riderName}} est en retard.',
   strangerJoined:
     '{{riderName}} a rejoint la sortie. Cette personne n’est ni dans vos amis ni dans vos groupes.',
   removedFromRide:

@@ -24,6 +24,7 @@ export const rideNotices: Dutch['rideNotices'] = {
   placeGiven: 'Je hebt een plek voor {{when}}.',
   placeRequested:
     '{{riderName}} is gestart, maar de rit is vol. Toch toelaten?',
+  runningLate: '{{riderName}} komt later.',
   strangerJoined:
     '{{riderName}} doet nu mee. Jullie zijn geen vrienden en zitten niet samen in een groep.',
   removedFromRide:

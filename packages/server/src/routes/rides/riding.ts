@@ -6,18 +6,24 @@ import {
   newRegroupPoint,
   pressRequest,
   RIDE_PRESSES,
+  signalRequest,
   type RideFrame,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { throttle } from '../../middleware/throttle';
 import { liveSnapshot } from '../../services/live/snapshot';
 import { findVisibleRide } from '../../services/rides/access';
-import { findRide } from '../../services/rides/detail';
+import { findRide, getRide } from '../../services/rides/detail';
 import { pressButton } from '../../services/rides/riding/presses';
 import {
   dropRegroupPoint,
   removeRegroupPoint,
 } from '../../services/rides/riding/regroupPoints';
+import { setSignal } from '../../services/rides/riding/signals';
+
+/** Each one is spoken on everyone's phone. */
+const SIGNALS_A_MINUTE = 20;
 
 const pointParams = idParams.extend({ pointId: idField });
 
@@ -35,6 +41,16 @@ export function ridingRoutes(context: Context): Router {
       else response.sendStatus(204);
     });
   }
+
+  router.put(
+    '/rides/:id/signal',
+    throttle(SIGNALS_A_MINUTE),
+    async ({ userId, params, body }, response) => {
+      const { id } = idParams.parse(params);
+      await setSignal(context, userId, id, signalRequest.parse(body));
+      response.json(await getRide(context, userId, id));
+    }
+  );
 
   router.get('/rides/:id/live', async ({ userId, params }, response) => {
     const { id } = idParams.parse(params);

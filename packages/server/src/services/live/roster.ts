@@ -10,6 +10,7 @@ import {
   type RiderPhase,
   type Scope,
   type ShareDefault,
+  type Signal,
 } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
@@ -28,6 +29,7 @@ export interface RosterRider {
   isGoing: boolean;
   /** Their positions are still stored, for their SOS links alone. */
   isOffRide: boolean;
+  signal: Signal | null;
   heardAt: Date | null;
   /** The organizer, someone with a role, or someone whom a leader invited. */
   isVouchedFor: boolean;
@@ -52,7 +54,7 @@ export async function loadRoster(
   rideId: string
 ): Promise<Roster> {
   const { rows } = await sql<RosterRider>`
-    select user_id, phase, sos_active, heard_at, share_default, starts_at,
+    select user_id, phase, sos_active, signal, heard_at, share_default, starts_at,
       (user_id = organizer_id or role is not null or was_invited) is true
         as is_vouched_for,
       (rsvp = 'going') is true as is_going, ${isOffRide} as is_off_ride,

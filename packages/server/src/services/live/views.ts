@@ -46,8 +46,8 @@ function statusOf(
 }
 
 /**
- * Null for a rider who has not been heard from. A zone, not sharing and no
- * fix yet all give the same answer, so that a viewer cannot tell them apart.
+ * Null for a rider who has neither started nor signalled. A zone, not sharing and
+ * no fix yet all give the same answer, so that a viewer cannot tell them apart.
  */
 export function viewRider(
   rider: RosterRider,
@@ -55,14 +55,16 @@ export function viewRider(
   scope: Scope,
   now: number
 ): LiveRider | null {
-  if (marker.heardAt === null) return null;
+  if (marker.heardAt === null && !rider.signal) return null;
+  const heardAt = marker.heardAt ?? now;
   const fix = isOnRoad(rider) ? showableFix(marker.fix, rider.zones) : null;
   const view: LiveRider = {
     userId: rider.userId,
     status: statusOf(rider, marker, fix !== null && scope.location),
-    ageMs: Math.max(0, now - marker.heardAt),
-    t: marker.heardAt,
+    ageMs: Math.max(0, now - heardAt),
+    t: heardAt,
   };
+  if (rider.signal) view.signal = rider.signal;
   if (!fix) return view;
   if (scope.location) {
     view.t = fix.t;

@@ -15,6 +15,7 @@ const SHORTER_LIFE_MS: Partial<Record<Notice['kind'], number>> = {
   crewStarting: 3 * HOUR_MS,
   placeRequested: 3 * HOUR_MS,
   strangerJoined: 3 * HOUR_MS,
+  runningLate: 3 * HOUR_MS,
   sos: DAY_MS,
   sosCleared: DAY_MS,
   sosOffRide: DAY_MS,

@@ -21,6 +21,7 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
   placeGiven: null,
   placeRequested: null,
   removedFromRide: null,
+  runningLate: null,
   rideHandedOver: null,
   roleGiven: null,
   seriesWaiting: null,

@@ -54,6 +54,7 @@ async function listAttendees(
     if (!rsvp || !isShown || (isBlocked && !viewerManages)) return [];
     const showsLive =
       isSelf || (viewerIsGoing && rsvp === 'going' && !isBlocked);
+    const showsSignal = isSelf || (showsLive && row.phase === 'waiting');
     const stopped = stoppedIds.includes(userId);
     return {
       rideId: ride.id,
@@ -64,6 +65,7 @@ async function listAttendees(
       role: row.role,
       phase: showsLive ? row.phase : 'waiting',
       liveState: showsLive ? liveStateOf({ ...row, stopped }) : 'idle',
+      signal: showsSignal ? row.signal : null,
     };
   });
 }

@@ -2,7 +2,7 @@
 
 import { encodeLine, moveBy, pointAlong } from '../../geometry';
 import { prepareRoute } from '../../guidance';
-import type { LiveRider } from '../../rides';
+import type { LiveRider, Signal } from '../../rides';
 import type { RouteStep } from '../../routes';
 import { range, START } from '../../tracks/__tests__/line';
 import {
@@ -11,7 +11,6 @@ import {
   updateLiveGroup,
   viewLiveGroup,
   type LiveGroupUpdate,
-  type Signal,
 } from '..';
 
 export function place(eastM: number, northM: number) {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { isMySignalOver, SIGNALS, summarizeStrip } from '..';
+import { isMySignalOver, summarizeStrip } from '..';
+import { SIGNALS } from '../../rides';
 import { dashboardOn, place, STRAIGHT } from './roads';
 
 const summaryOf = phone =>

@@ -6,7 +6,7 @@ import {
   type LatLng,
   type Offset,
 } from '../../geometry/distance';
-import { asksToWait, isExcused } from '../signals';
+import { asksToWait, isExcused } from '../../rides/signals';
 import type { RiderView } from './riderViews';
 
 const CLUSTER_M = 30;

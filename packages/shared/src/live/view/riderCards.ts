@@ -2,7 +2,7 @@
 // so that a card changes only when it would look different.
 
 import { MINUTE_MS } from '../../common/time';
-import { asksToWait, isExcused } from '../signals';
+import { asksToWait, isExcused } from '../../rides/signals';
 import { whereaboutsOf, type Whereabouts } from '../whereabouts';
 import type { LiveView } from './liveView';
 import type { RiderView } from './riderViews';

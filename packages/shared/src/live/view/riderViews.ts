@@ -5,7 +5,7 @@ import { isFixStale } from '../../guidance/motion';
 import type { RiderStatus } from '../../rides/frames';
 import type { LiveGroup } from '../liveGroup';
 import { areBeside, isOffRoute } from '../locatedRider';
-import { asksToWait, type Signal } from '../signals';
+import { asksToWait, type Signal } from '../../rides/signals';
 import type { Situation } from '../situations';
 import { hasNoGps, isSilent, type TrackedRider } from '../trackedRider';
 import { separationOf, type Separation } from '../whereabouts';

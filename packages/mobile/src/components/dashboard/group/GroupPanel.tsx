@@ -2,19 +2,24 @@
 
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { createSelector } from '@reduxjs/toolkit';
+import Eye from 'lucide-react-native/icons/eye';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
+import { useWatching } from '../../../hooks/dashboard/useWatching';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRide } from '../../../services/liveRides';
 import { selectIsOffline } from '../../../store/connection';
 import { selectRiderCards } from '../../../store/live';
+import type { RootState } from '../../../store/reducer';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
+import Notice from '../../states/Notice';
 import type { PanelFrame } from '../DashboardLayout';
 import RollCallRow from '../regroup/RollCallRow';
+import SignalBanners from '../signals/SignalBanners';
 import GroupStripView from './GroupStripView';
 import OwnFigures from './OwnFigures';
 import RiderCardRow from './RiderCardRow';
@@ -26,14 +31,19 @@ interface GroupPanelProps extends PanelFrame {
   onOpenPoint(pointId: string): void;
 }
 
-/** Someone who was removed or blocked is last heard of as not sharing. */
+/** Someone whom I may no longer see at all is last heard of as not sharing. */
 const selectListedIds = createSelector(
-  [selectRiderCards, selectRide],
-  (cards, ride): string[] => {
+  [
+    selectRiderCards,
+    selectRide,
+    (_state: RootState, _rideId: string, mustStart: boolean) => mustStart,
+  ],
+  (cards, ride, mustStart): string[] => {
     const going = ride?.attendees.filter(({ rsvp }) => rsvp === 'going');
-    const goingIds = new Set(going?.map(({ userId }) => userId));
+    const knownIds = new Set(going?.map(({ userId }) => userId));
+    if (mustStart) ride?.strangerToIds.forEach(id => knownIds.delete(id));
     return [...cards.values()]
-      .filter(card => card.status !== 'notSharing' || goingIds.has(card.userId))
+      .filter(card => card.status !== 'notSharing' || knownIds.has(card.userId))
       .map(({ userId }) => userId);
   }
 );
@@ -50,13 +60,14 @@ export default function GroupPanel({
   const riderOf = useRiders(rideId);
   const ride = useAppSelector(state => selectRide(state, rideId));
   const isOffline = useAppSelector(selectIsOffline);
+  const { mustStart, watcherNames } = useWatching(rideId);
   const userIds = useAppSelector(
-    state => selectListedIds(state, rideId),
+    state => selectListedIds(state, rideId, mustStart),
     shallowEqual
   );
   const renderItem = useCallback(
     ({ item }: { item: string }) => (
-      <RiderCardRow {...riderOf(item)} rideId={rideId} onShow={onShowRider} />
+      <RiderCardRow {...riderOf(item)} rideId={rideId} onPress={onShowRider} />
     ),
     [onShowRider, rideId, riderOf]
   );
@@ -85,6 +96,10 @@ export default function GroupPanel({
                 {ride?.title}
               </AppText>
             )}
+            {mustStart && (
+              <Notice tone="accent" message={t('dashboard.startToSee')} />
+            )}
+            <SignalBanners rideId={rideId} onShowRider={onShowRider} />
             <GroupStripView rideId={rideId} />
             {isRiding && <OwnFigures rideId={rideId} />}
           </View>
@@ -93,10 +108,16 @@ export default function GroupPanel({
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          {userIds.length === 0 && ride?.solo === false && (
+          {userIds.length === 0 && ride?.solo === false && !mustStart && (
             <AppText variant="small" color="quiet" centered>
               {whyEmpty()}
             </AppText>
+          )}
+          {isRiding && watcherNames !== '' && (
+            <Notice
+              glyph={Eye}
+              message={t('dashboard.onlyWatching', { names: watcherNames })}
+            />
           )}
           {Boolean(ride?.routeId) && (
             <AppText variant="tiny" color="quiet" centered>

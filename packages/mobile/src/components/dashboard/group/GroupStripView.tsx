@@ -1,5 +1,6 @@
 // The whole group on one line, the front at the right, with its sentence.
 
+import type { RideRole } from '@softpedal/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +8,20 @@ import { useAppearance } from '../../../context/AppearanceContext';
 import { spreadApart } from '../../../helpers/spreadApart';
 import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
-import { useRiderDisc } from '../map/useRiderDisc';
+import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView } from '../../../store/live';
 import { radius, spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import PinDisc, { type PinDiscProps } from '../../map/PinDisc';
+import { useRiderDisc } from '../map/useRiderDisc';
+import RoleMarks from './RoleMarks';
 
 const MY_BUNCH_SIZE = 36;
 const BUNCH_SIZE = 30;
 /** About one bead, as a share of the strip. */
-const BEAD_SPACING = 0.1;
+const BEAD_SPACING = 0.14;
 
 interface GroupStripViewProps {
   rideId: string;
@@ -26,12 +29,14 @@ interface GroupStripViewProps {
 
 interface BeadProps extends PinDiscProps {
   at: number;
+  roles?: RideRole[];
 }
 
-function Bead({ at, ...disc }: BeadProps): ReactElement {
+function Bead({ at, roles = [], ...disc }: BeadProps): ReactElement {
   return (
     <View style={[styles.bead, { left: `${at * 100}%` }]}>
       <PinDisc {...disc} />
+      <RoleMarks roles={roles} />
     </View>
   );
 }
@@ -43,6 +48,7 @@ export default function GroupStripView({
   const isShort = useIsShort();
   const me = useMe();
   const wording = useLiveWording();
+  const riderOf = useRiders(rideId);
   const discOf = useRiderDisc(rideId);
   const { strip } = useAppSelector(state => selectLiveView(state, rideId));
   const { bunches, offScale, regroupAt } = strip;
@@ -52,6 +58,7 @@ export default function GroupStripView({
   const beads: BeadProps[] = bunches.map(({ at, kind, userIds }) => ({
     ...discOf({ kind, userIds }),
     at,
+    roles: userIds.flatMap(userId => riderOf(userId).role ?? []),
     size: userIds.includes(me.id) ? MY_BUNCH_SIZE : BUNCH_SIZE,
   }));
   if (regroupAt !== null) {

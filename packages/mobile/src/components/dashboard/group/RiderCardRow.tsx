@@ -1,7 +1,7 @@
 // One rider's card. It reads only its own figures, so it is redrawn only when
 // they change.
 
-import type { Rider, RiderCard } from '@softpedal/shared';
+import type { RiderCard } from '@softpedal/shared';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,22 +9,29 @@ import { shallowEqual } from 'react-redux';
 import { FACT_SEPARATOR } from '../../../helpers/facts';
 import { riderFacts } from '../../../helpers/riderFacts';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
+import type { RiderOnRide } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRiderCards } from '../../../store/live';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';
 import Row from '../../lists/Row';
+import RoleMarks from './RoleMarks';
 
-interface RiderCardRowProps extends Rider {
+interface RiderCardRowProps extends RiderOnRide {
   rideId: string;
-  onShow(userId: string): void;
+  onPress(userId: string): void;
 }
 
-function Facts(card: RiderCard): ReactElement[] {
+function Facts({
+  role,
+  ...card
+}: RiderCard & Pick<RiderOnRide, 'role'>): ReactElement[] {
   const { t } = useTranslation();
   const format = useFormat();
-  return riderFacts(t, format, card).map(({ text, color }, index) => (
+  const facts = riderFacts(t, format, card);
+  if (role) facts.push({ text: t(`dashboard.roles.${role}`), color: 'accent' });
+  return facts.map(({ text, color }, index) => (
     <Fragment key={index}>
       {index > 0 && FACT_SEPARATOR}
       <AppText variant={color ? 'label' : 'small'} color={color ?? 'quiet'}>
@@ -36,7 +43,8 @@ function Facts(card: RiderCard): ReactElement[] {
 
 function RiderCardRow({
   rideId,
-  onShow,
+  role,
+  onPress,
   ...rider
 }: RiderCardRowProps): ReactElement | null {
   const wording = useLiveWording();
@@ -52,10 +60,11 @@ function RiderCardRow({
     <Row
       title={rider.displayName}
       color={color}
-      detail={<Facts {...card} />}
+      detail={<Facts {...card} role={role} />}
       leading={
         <View style={isStale && styles.faded}>
           <Avatar {...rider} />
+          <RoleMarks roles={role ? [role] : []} />
         </View>
       }
       trailing={
@@ -63,7 +72,7 @@ function RiderCardRow({
           {wording.whereabouts(card)}
         </AppText>
       }
-      onPress={card.isOnMap ? () => onShow(rider.id) : undefined}
+      onPress={card.isOnMap ? () => onPress(rider.id) : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
-// Who is at a regroup point and who is still to come. Its maker or the
-// organizer can remove it here.
+// Who is at a regroup point and who is still to come. Its maker or a leader
+// can remove it here.
 
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
+import { useManagesRide } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -38,6 +39,7 @@ export default function RollCallSheet({
   const wording = useLiveWording();
   const riderOf = useRiders(rideId);
   const ride = useAppSelector(state => selectRide(state, rideId));
+  const managesRide = useManagesRide(ride);
   const point = useAppSelector(state =>
     selectRegroupPoints(state, rideId).find(({ id }) => id === pointId)
   );
@@ -79,7 +81,7 @@ export default function RollCallSheet({
         {[...namesByAnswer].map(([answer, names]) => (
           <Row key={answer} title={answer} detail={names.join(', ')} />
         ))}
-        {[point.creatorId, ride?.organizerId].includes(me.id) && (
+        {(managesRide || point.creatorId === me.id) && (
           <Row
             glyph={Trash}
             color="danger"

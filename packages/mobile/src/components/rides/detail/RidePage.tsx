@@ -34,6 +34,7 @@ import RideActions from './RideActions';
 import RideHeading from './RideHeading';
 import RideLinks from './RideLinks';
 import RideMap from './RideMap';
+import RunningLate from './RunningLate';
 
 interface RidePageProps {
   ride: Ride;
@@ -116,6 +117,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}
       </View>
       <AttendeeStrip ride={ride} />
+      {!isRecording && <RunningLate ride={ride} />}
       <View>
         {stops.map(stop => (
           <ArrivalRow

@@ -1,4 +1,4 @@
-import { encodeLine, metresBetween } from '@softpedal/shared';
+import { encodeLine } from '@softpedal/shared';
 import {
   ANA,
   onRoad,
@@ -8,15 +8,16 @@ import {
   sendRiders,
 } from '../../../../dev/testing/records/liveRide';
 import { RIDE_ID, TOM } from '../../../../dev/testing/records/rides';
-import { changeProfile } from '../../../outbox/accountChanges';
+import { changeProfile, changeSettings } from '../../../outbox/accountChanges';
+import { selectSettings } from '../../../store/account';
 import { sosAlertsFetched, sosOpened } from '../../../store/sosAlerts';
 import { soundChanged } from '../../../store/sound';
 
 const ROAD = encodeLine([onRoad(5000), onRoad(20_000)]);
 const SIDE_ROAD = encodeLine([onRoad(5000), onRoad(5000, 3000)]);
 
-async function phoneInPocket(world = {}) {
-  const phone = await phoneOnRide({}, world);
+async function phoneInPocket(world = {}, rideChanges = {}) {
+  const phone = await phoneOnRide(rideChanges, world);
   await phone.clock.skip(3000);
   phone.world.set({ screenOn: false });
   return phone;
@@ -25,15 +26,6 @@ async function phoneInPocket(world = {}) {
 async function ride({ clock, world }, polyline, seconds) {
   world.set({ journey: { polyline, alongM: 0, speedKmh: 25 } });
   await clock.skip(seconds * 1000);
-}
-
-function straightWays({ body: { from, targets } }) {
-  const ways = targets.map(target => ({
-    polyline: encodeLine([from, target]),
-    distanceM: metresBetween(from, target),
-    steps: [],
-  }));
-  return { ways };
 }
 
 const spoken = ({ world }) => world.get().spoken.map(({ text }) => text);
@@ -82,9 +74,48 @@ test('a phone with no voice plays a tone for a turn', async () => {
   expect(tones(phone)).toEqual(['turn', 'turn']);
 });
 
+test.each([
+  ['alerts', ['Tom asks you to wait, 700 metres back']],
+  ['off', []],
+])(
+  'with the voice on %s, tones remain and it speaks %o',
+  async (voice, said) => {
+    const phone = await phoneInPocket();
+    phone.server.on('PATCH /me/settings', {
+      ...selectSettings(phone.runtime.store.getState()),
+      voice,
+    });
+    await changeSettings(phone.runtime.outbox, { voice });
+    await ride(phone, ROAD, 45);
+    sendRiders(phone, [TOM, 4600, { signal: 'wait' }]);
+    await phone.clock.skip(0);
+    expect(tones(phone)).toEqual(['turn', 'turn', 'groupNews']);
+    expect(spoken(phone)).toEqual(said);
+  }
+);
+
+test.each([
+  ['leader', 1],
+  ['backMarker', 1],
+  [null, 0],
+])(
+  'with the role %s, I hear %d times that a rider has stopped',
+  async (myRole, times) => {
+    const phone = await phoneInPocket({}, { myRole });
+    await ride(phone, ROAD, 0);
+    for (let second = 0; second <= 75; second += 5) {
+      const speedKmh = second < 30 ? 25 : 0;
+      sendRiders(phone, [TOM, 5000 + 7 * Math.min(second, 30), { speedKmh }]);
+      await phone.clock.skip(5000);
+    }
+    expect(
+      spoken(phone).filter(text => text.startsWith('Tom has stopped'))
+    ).toHaveLength(times);
+  }
+);
+
 test('off route, a way back that rejoins ahead is planned unasked', async () => {
   const phone = await phoneInPocket();
-  phone.server.on('POST /routes/ways', straightWays);
   await ride(phone, SIDE_ROAD, 12);
   expect(spoken(phone)[0]).toBe('Off route');
   expect(phone.runtime.guide.current().detour).toMatchObject({

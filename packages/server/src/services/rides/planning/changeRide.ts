@@ -10,6 +10,7 @@ import { dropDeclinedOutsiders } from '../attendance/removal';
 import { updatePlaces } from '../attendance/writer';
 import { attendeeIds } from '../attendees';
 import { resetRecordings } from '../riding/recordings';
+import { clearSignals } from '../riding/signals';
 import { checkPlan, hasSameAudience } from './plan';
 import { planNews, type PlanNotice } from './planNotices';
 
@@ -75,7 +76,10 @@ export async function changeRide(
     .returningAll()
     .executeTakeFirstOrThrow();
   const goingIds = await attendeeIds(transaction, rideId, ['going']);
-  if (startsAfresh) await resetRecordings(transaction, rideId, goingIds);
+  if (startsAfresh) {
+    await resetRecordings(transaction, rideId, goingIds);
+    await clearSignals(transaction, rideId);
+  }
   if (!hasSameAudience(before, ride)) {
     await dropDeclinedOutsiders(transaction, rideId);
   }

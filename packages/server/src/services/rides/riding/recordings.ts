@@ -56,6 +56,7 @@ export async function writePhase(
       ...change,
       stopped: false,
       restartedAt: restarts ? change.phaseAt : before.restartedAt,
+      signal: isClosedPhase(change.phase) ? null : before.signal,
       homeTick: setsOut ? null : before.homeTick,
     })
     .where('rideId', '=', before.rideId)

@@ -1,0 +1,12 @@
+import type { German } from '../languages';
+
+export const signals: German['signals'] = {
+  button: 'Melden',
+  title: 'Der Gruppe sagen',
+  sent: 'Für alle auf der Fahrt sichtbar.',
+  unsent: 'Noch nicht gesendet. Wird weiter versucht.',
+  clear: 'Zurücknehmen',
+  with: 'mit {{names}}',
+  lateHint: 'Gib der Leitung Bescheid',
+  othersLate: 'Kommt später: {{names}}',
+};

@@ -1,0 +1,10 @@
+export const signals = {
+  button: 'Signal',
+  title: 'Tell the group',
+  sent: 'It shows to everyone on the ride.',
+  unsent: 'Not sent yet. Still trying.',
+  clear: 'Take it back',
+  with: 'with {{names}}',
+  lateHint: 'Let the leaders know',
+  othersLate: 'Running late: {{names}}',
+};

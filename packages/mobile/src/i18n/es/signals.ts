@@ -1,0 +1,12 @@
+import type { Spanish } from '../languages';
+
+export const signals: Spanish['signals'] = {
+  button: 'Avisar',
+  title: 'Avisar al grupo',
+  sent: 'Lo pueden ver todos en la salida.',
+  unsent: 'Aún sin enviar. Se sigue intentando.',
+  clear: 'Retirar',
+  with: 'con {{names}}',
+  lateHint: 'Avisa a quienes guían',
+  othersLate: 'Con retraso: {{names}}',
+};

@@ -1,0 +1,12 @@
+import type { Dutch } from '../languages';
+
+export const signals: Dutch['signals'] = {
+  button: 'Melden',
+  title: 'Zeg het de groep',
+  sent: 'Iedereen op de rit kan dit zien.',
+  unsent: 'Nog niet verstuurd. We blijven het proberen.',
+  clear: 'Intrekken',
+  with: 'met {{names}}',
+  lateHint: 'Laat het de leiders weten',
+  othersLate: 'Komt later: {{names}}',
+};

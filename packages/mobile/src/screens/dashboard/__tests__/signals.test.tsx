@@ -1,0 +1,147 @@
+import { asSinglePage, encodeLine } from '@softpedal/shared';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { sampleChannel } from '../../../../dev/testing/records/chat';
+import {
+  ANA,
+  LIVE_LINK,
+  onRoad,
+  phoneAtRoadside,
+  phoneOnRide,
+  sendRiders,
+} from '../../../../dev/testing/records/liveRide';
+import {
+  RIDE_ID,
+  sampleAttendee,
+  TOM,
+} from '../../../../dev/testing/records/rides';
+import { press, showApp } from '../../../../dev/testing/showApp';
+import { MAYA } from '../../../../dev/testing/testPhone';
+import { queueSignal } from '../../../outbox/signals';
+
+const LONG_AGO = '2020-01-01T09:00:00.000Z';
+
+const sentSignals = ({ server }) =>
+  server.callsTo(`PUT /rides/${RIDE_ID}/signal`).map(({ body }) => body.signal);
+
+async function showGroup(sightings = [], ride = {}) {
+  const phone = await phoneOnRide(ride);
+  await phone.clock.skip(3000);
+  sendRiders(phone, ...sightings);
+  await showApp(phone, LIVE_LINK);
+  return phone;
+}
+
+describe('a signal', () => {
+  test('is sent in two taps, and taken back in one', async () => {
+    const phone = await showGroup();
+    await press('Signal');
+    await press('Mechanical');
+    expect(screen.getByText(/shows to everyone/)).toBeOnTheScreen();
+    await press('Take it back');
+    expect(sentSignals(phone)).toEqual(['mechanical', null]);
+  });
+
+  test('says so while it has not been sent', async () => {
+    const { world } = await showGroup();
+    await act(async () => world.set({ airplaneMode: true }));
+    await press('Signal');
+    await press('Wait for me');
+    expect(screen.getByText(/^Not sent yet/)).toBeOnTheScreen();
+  });
+
+  test('ends by itself once I ride with the group again', async () => {
+    const phone = await phoneOnRide();
+    const polyline = encodeLine([onRoad(5000), onRoad(9000)]);
+    await phone.clock.skip(3000);
+    await queueSignal(phone.runtime, RIDE_ID, 'mechanical');
+    phone.world.set({ journey: { polyline, alongM: 0, speedKmh: 25 } });
+    for (let second = 0; second < 60; second += 5) {
+      sendRiders(phone, [TOM, 5000 + 7 * second, { speedKmh: 25 }]);
+      await phone.clock.skip(5000);
+    }
+    expect(sentSignals(phone)).toEqual(['mechanical', null]);
+  });
+
+  test('of another rider has a banner, in place of "may need help"', async () => {
+    await showGroup([
+      [TOM, 3600, { signal: 'mechanical' }],
+      [ANA, 3610],
+    ]);
+    expect(screen.getByText('Tom has a mechanical')).toBeOnTheScreen();
+    expect(screen.getByText('1.4 km behind · with Ana')).toBeOnTheScreen();
+    expect(screen.queryByText(/may need help/i)).toBeNull();
+  });
+
+  test('"Running late" is sent from the ride’s page before Start', async () => {
+    const phone = await phoneAtRoadside({ startsAt: LONG_AGO, routeId: null });
+    await showApp(phone, `softpedal://rides/${RIDE_ID}`);
+    const late = await screen.findByLabelText('Running late');
+    await act(async () => fireEvent(late, 'valueChange', true));
+    expect(sentSignals(phone)).toEqual(['late']);
+  });
+});
+
+describe('Take me to', () => {
+  test('the group says when it cannot be caught, and offers the finish', async () => {
+    await showGroup([[TOM, 9000, { speedKmh: 25 }]]);
+    await press('Signal');
+    expect(
+      await screen.findByText(/^No way to catch them before: The finish · 15.0/)
+    ).toBeOnTheScreen();
+  });
+
+  test('a rider draws the way, until the directions are ended', async () => {
+    const { clock } = await showGroup([[TOM, 4400]]);
+    const lineIds = () =>
+      screen.getByLabelText('Map').props.lines.map(({ id }) => id);
+    await press('Signal');
+    await press('A rider');
+    await press(/Tom Baker/);
+    await act(() => clock.skip(1000));
+    expect(lineIds()).toContain('detour');
+    await press('Signal');
+    await press(/^End these directions/);
+    await act(() => clock.skip(1000));
+    expect(lineIds()).not.toContain('detour');
+  });
+});
+
+describe('the dashboard', () => {
+  const attendees = [
+    sampleAttendee(MAYA),
+    sampleAttendee(TOM, { role: 'backMarker', phase: 'out' }),
+    sampleAttendee(ANA),
+  ];
+
+  test('names the back marker on their card', async () => {
+    await showGroup([[TOM, 4800]], { attendees });
+    expect(screen.getByText('Back marker')).toBeOnTheScreen();
+  });
+
+  test('lists who is only watching', async () => {
+    await showGroup([], { attendees });
+    expect(screen.getByText(/can watch: Ana Kovac$/)).toBeOnTheScreen();
+  });
+
+  test('asks a stranger who stays behind to start', async () => {
+    const ride = { attendees, startsAt: LONG_AGO, strangerToIds: [TOM.id] };
+    await showApp(await phoneAtRoadside(ride), LIVE_LINK);
+    expect(await screen.findByText('Start to see the group')).toBeOnTheScreen();
+  });
+
+  test('counts the unread messages of the ride’s chat', async () => {
+    const { clock, server } = await showGroup();
+    const thread = {
+      ...sampleChannel(),
+      rideId: RIDE_ID,
+      unreadCount: 2,
+      lastMessage: { seq: 2 },
+    };
+    server.on('GET /channels', asSinglePage([thread]));
+    await act(async () => {
+      server.sockets.broadcast({ type: 'changed', topics: ['threads'] });
+      await clock.skip(3000);
+    });
+    expect(screen.getByLabelText('Ride chat: 2 unread')).toBeOnTheScreen();
+  });
+});
