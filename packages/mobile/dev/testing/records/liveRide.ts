@@ -66,6 +66,7 @@ export async function phoneAtRoadside(
     /^POST \/rides\/.*\/(start|pause|resume|finish|samples)$/,
     ride
   );
+  phone.server.on(`PUT /rides/${RIDE_ID}/signal`, ride);
   phone.server.on(`GET /routes/${ROUTE_ID}`, {
     id: ROUTE_ID,
     polyline: encodeLine([onRoad(0), onRoad(20_000)]),

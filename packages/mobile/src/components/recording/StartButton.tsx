@@ -20,7 +20,7 @@ import Audience from './Audience';
 import StartQuestionSheet from './StartQuestionSheet';
 
 interface StartButtonProps {
-  /** Without one it starts a solo ride, and is absent during any other. */
+  /** Without one it starts a solo ride. */
   ride?: RideSummary;
   /** For the solo ride to follow. */
   route?: SoloRoute;
@@ -38,7 +38,7 @@ export default function StartButton({
   const navigation = useNavigation();
   const recording = useAppSelector(selectRecording);
   const flow = useStartFlow(ride, route);
-  if (recording && !ride) return null;
+  if (recording && !ride && !route) return null;
 
   const isThisRide = recording?.rideId === ride?.id;
   const backToRide = recording && {

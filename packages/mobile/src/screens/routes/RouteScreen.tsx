@@ -4,11 +4,12 @@ import type { Poi } from '@softpedal/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import MapLayout from '../../components/map/MapLayout';
+import StartButton from '../../components/recording/StartButton';
 import DraftNotice from '../../components/routes/DraftNotice';
 import RouteDetails from '../../components/routes/RouteDetails';
 import RouteMap from '../../components/routes/RouteMap';
@@ -61,9 +62,18 @@ export default function RouteScreen({
             }
             header={<RouteMenu route={route} />}
             footer={
-              <Button
-                label={t('routes.page.planRide')}
-                onPress={() => navigation.navigate('RideEditor', { routeId })}
+              <StartButton
+                route={route}
+                beside={
+                  <Button
+                    look="secondary"
+                    label={t('routes.page.planRide')}
+                    onPress={() =>
+                      navigation.navigate('RideEditor', { routeId })
+                    }
+                    style={styles.plan}
+                  />
+                }
               />
             }
           >
@@ -102,3 +112,5 @@ export default function RouteScreen({
     </RouteCursorProvider>
   );
 }
+
+const styles = StyleSheet.create({ plan: { flex: 2 } });

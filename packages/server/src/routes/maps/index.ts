@@ -4,8 +4,16 @@ import { placeRoutes } from './places';
 import { regionRoutes } from './region';
 import { routeRoutes } from './routes';
 import { stopRoutes } from './stops';
+import { wayRoutes } from './ways';
 
 export const mapArea: Area = {
   open: [],
-  signedIn: [regionRoutes, routeRoutes, gpxRoutes, placeRoutes, stopRoutes],
+  signedIn: [
+    regionRoutes,
+    routeRoutes,
+    gpxRoutes,
+    placeRoutes,
+    stopRoutes,
+    wayRoutes,
+  ],
 };

@@ -2,7 +2,7 @@
 // PostgreSQL which region is in use, so never make one inside a transaction.
 
 import path from 'node:path';
-import type { RoutePlan } from '@softpedal/shared';
+import type { RoutePlan, Ways, WaysRequest } from '@softpedal/shared';
 import type { BaseContext } from '../../context';
 import { startChild, type Child } from '../../helpers/childProcess';
 import { ApiError } from '../../helpers/errors';
@@ -22,6 +22,8 @@ export interface Maps {
   plan(request: RoutingRequest, riderId: string): Promise<RoutePlan>;
   /** A line as it is, with cues and heights where it lies on our map. */
   describeLine(line: GivenLine, riderId: string): Promise<RoutePlan>;
+  /** The short way from a rider to each of a few places. */
+  findWays(request: WaysRequest, riderId: string): Promise<Ways>;
   close(): Promise<void>;
 }
 
@@ -83,6 +85,7 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
     heightsAlong: asking('heightsAlong'),
     plan: asking('plan'),
     describeLine: asking('describeLine'),
+    findWays: asking('findWays'),
     close: async () => engine?.child.stop(),
   };
 }

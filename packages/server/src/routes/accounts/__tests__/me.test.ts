@@ -20,7 +20,10 @@ test.each([
     '/me',
     { displayName: 'Zoë 🚲', units: 'mi', language: 'nl', weeklyGoalKm: 80.5 },
   ],
-  ['/me/settings', { style: 'dark', shareDefault: 'followers' }],
+  [
+    '/me/settings',
+    { style: 'dark', voice: 'alerts', shareDefault: 'followers' },
+  ],
 ])('a change to %s is there on the next phone', async (path, changes) => {
   await rider.api.patch(path).send(changes).expect(200);
   const { api } = await signIn(server, rider.email);

@@ -4,7 +4,7 @@ import {
   encodeLine,
   metresBetween,
 } from '@softpedal/shared';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { at, importTinyMap } from '../../../../dev/testing/maps';
 import { parseSpots } from '../../../../dev/testing/planningCases';
 import { newRider } from '../../../../dev/testing/riders';
@@ -239,4 +239,33 @@ test('terrain heights are null in a void and off the map', async () => {
   expect(
     await server.context.maps.heightsAlong(encodeLine(points), 'ana')
   ).toEqual([160, null, null, null]);
+});
+
+describe('ways for a rider on the road', () => {
+  const from = at(300, GRAVEL + 300);
+  const askWays = (...targets) =>
+    rider.api.post('/routes/ways').send({ from, targets });
+
+  test('each target gets its way, or null when no road leads there', async () => {
+    const { body } = await askWays(
+      at(500, GRAVEL + 300),
+      { lat: 0, lng: 0 },
+      at(-2000, GRAVEL)
+    );
+    expect(body.ways).toMatchObject([
+      { distanceM: expect.closeTo(200, -1) },
+      null,
+      null,
+    ]);
+  });
+
+  test('a way arrives in the direction that was asked for', async () => {
+    const { body } = await askWays({ ...at(500, GRAVEL + 300), heading: 270 });
+    const [before, last] = decodeLine(body.ways[0].polyline).slice(-2);
+    expect(last.lng).toBeLessThan(before.lng);
+  });
+
+  test('more than eight targets are refused', async () => {
+    await askWays(...Array(9).fill(from)).expect(400);
+  });
 });

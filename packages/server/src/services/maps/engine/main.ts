@@ -8,6 +8,7 @@ import type { Task, Tasks } from './messages';
 import { createPlanner } from './planner';
 import { askingRider, withTurns } from './turns';
 import { openValhalla } from './valhalla';
+import { findWays } from './ways';
 
 const region: StoredRegion | null = JSON.parse(process.env.REGION ?? 'null');
 const valhalla = region && withTurns(openValhalla(region));
@@ -17,6 +18,8 @@ const tasks: Tasks = {
     valhalla?.heightsAt(decodeLine(polyline)) ?? refuseWithoutMap(),
   plan: valhalla ? createPlanner(valhalla) : refuseWithoutMap,
   describeLine: line => describeLine(valhalla, line),
+  findWays: request =>
+    valhalla ? findWays(valhalla, request) : refuseWithoutMap(),
 };
 
 serveParent(async ({ task, input, riderId }) =>

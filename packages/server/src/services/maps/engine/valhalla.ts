@@ -5,6 +5,7 @@ import {
   encodeLine,
   type LatLng,
   type RoadChoice,
+  type WayTarget,
 } from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';
 import { isInside, type StoredRegion } from '../region';
@@ -28,7 +29,11 @@ export interface Valhalla {
   region: StoredRegion;
   /** The nearest road, the nearest well-connected one, and all in the radius. */
   roadsNear(point: LatLng, search?: RoadSearch): Promise<Candidate[]>;
-  route(from: LatLng, to: LatLng, roads: RoadChoice): Promise<LatLng[] | null>;
+  route(
+    from: LatLng,
+    to: WayTarget,
+    roads: RoadChoice
+  ): Promise<LatLng[] | null>;
   /** The parts of a line that follow roads, in order. */
   match(points: LatLng[]): Promise<LatLng[][]>;
   /** The edges under a line from `route` or `match`, and the points they index. */
@@ -48,10 +53,14 @@ async function orNull<Found>(answer: Promise<object>): Promise<Found | null> {
   }
 }
 
-function onLand({ lat, lng }: LatLng, { atLeast }: RoadSearch = {}): object {
+function onLand(
+  { lat, lng, heading }: WayTarget,
+  { atLeast }: RoadSearch = {}
+): object {
   return {
     lat,
     lon: lng,
+    heading: heading && Math.round(heading),
     search_cutoff: SNAP_WITHIN_M,
     search_filter: { exclude_ferry: true, min_road_class: atLeast },
   };
