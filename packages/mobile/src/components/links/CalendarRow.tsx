@@ -26,6 +26,7 @@ export default function CalendarRow(): ReactElement {
   return (
     <LinkRow
       glyph={CalendarSync}
+      detail={t('links.calendar.detail')}
       subject={{ kind: 'calendar' }}
       onSend={subscribe}
     />

@@ -11,10 +11,12 @@ interface LinkRowProps extends Omit<
   'onClose'
 > {
   glyph: Glyph;
+  detail: string;
 }
 
 export default function LinkRow({
   glyph,
+  detail,
   subject,
   onSend,
 }: LinkRowProps): ReactElement {
@@ -26,7 +28,7 @@ export default function LinkRow({
         chevron
         glyph={glyph}
         title={t(`links.${subject.kind}.title`)}
-        detail={t(`links.${subject.kind}.detail`)}
+        detail={detail}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -24,6 +24,7 @@ export default function RideLinkRow({
   return (
     <LinkRow
       glyph={Share}
+      detail={t('links.ride.detail')}
       subject={{ kind: 'ride', rideId: ride.id }}
       onSend={url =>
         sharing.shareText(

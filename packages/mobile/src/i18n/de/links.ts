@@ -18,7 +18,6 @@ export const links: German['links'] = {
   },
   followMe: {
     title: 'Live-Link',
-    detail: 'Zeig jemandem zu Hause, wann du zurück bist',
     intro:
       'Wer den Link hat, sieht deinen Namen, deinen Standort außerhalb deiner Schutzzonen und auf einer Route, wann du etwa zurück bist. Ein Konto ist nicht nötig. Er endet, wenn du die Fahrt beendest.',
     send: 'Link teilen',

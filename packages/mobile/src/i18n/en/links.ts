@@ -16,7 +16,6 @@ export const links = {
   },
   followMe: {
     title: 'Follow-me link',
-    detail: 'Let someone at home see when you are back',
     intro:
       'Anyone with the link sees your name, where you are outside your security zones and, on a route, when you should be back. They need no account. It ends when you finish.',
     send: 'Share link',

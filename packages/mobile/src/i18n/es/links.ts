@@ -18,7 +18,6 @@ export const links: Spanish['links'] = {
   },
   followMe: {
     title: 'Enlace de seguimiento',
-    detail: 'Para que en casa sepan cuándo vuelves',
     intro:
       'Quien tenga el enlace ve tu nombre, dónde estás fuera de tus zonas protegidas y, con una ruta, cuándo deberías volver. No necesita cuenta. Termina cuando acabas la salida.',
     send: 'Compartir enlace',

@@ -18,7 +18,6 @@ export const links: French['links'] = {
   },
   followMe: {
     title: 'Lien de suivi',
-    detail: 'Pour qu’un proche sache quand vous rentrez',
     intro:
       'Quiconque a le lien voit votre nom, votre position hors de vos zones protégées et, sur un parcours, votre heure de retour prévue. Aucun compte n’est nécessaire. Il prend fin quand vous terminez.',
     send: 'Partager le lien',

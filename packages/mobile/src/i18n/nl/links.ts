@@ -18,7 +18,6 @@ export const links: Dutch['links'] = {
   },
   followMe: {
     title: 'Volglink',
-    detail: 'Laat thuis zien wanneer je terug bent',
     intro:
       'Wie de link heeft, ziet je naam, waar je bent buiten je privézones en, op een route, wanneer je ongeveer terug bent. Een account is niet nodig. Hij stopt als je de rit beëindigt.',
     send: 'Link delen',

@@ -7,7 +7,8 @@ import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
-import type { ReactElement } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { unreadIn } from '../../../helpers/chat';
@@ -21,6 +22,7 @@ import { selectRecording } from '../../../store/recording';
 import type { RootState } from '../../../store/reducer';
 import { target } from '../../../theme/tokens';
 import MenuButton from '../../layout/MenuButton';
+import FollowMeSheet from '../../links/FollowMeSheet';
 import PinDisc from '../../map/PinDisc';
 
 const BADGE_SIZE = 28;
@@ -54,6 +56,7 @@ export default function MoreButton({
       : t('dashboard.actions.chat');
   const getPhoto = usePhoto();
   const keepMedia = useKeepMedia(rideId);
+  const [isSharing, setIsSharing] = useState(false);
 
   async function takePhoto(): Promise<void> {
     const file = await getPhoto('take');
@@ -88,6 +91,11 @@ export default function MoreButton({
             onPress: () => navigation.navigate('Ride', { rideId }),
           },
           isRiding && {
+            glyph: Share,
+            label: t('links.followMe.title'),
+            onPress: () => setIsSharing(true),
+          },
+          isRiding && {
             glyph: Bluetooth,
             label: t('dashboard.actions.sensors'),
             onPress: () => navigation.navigate('Sensors'),
@@ -102,6 +110,9 @@ export default function MoreButton({
           },
         ]}
       />
+      {isSharing && (
+        <FollowMeSheet rideId={rideId} onClose={() => setIsSharing(false)} />
+      )}
       {unread > 0 && (
         <View accessible aria-label={chatLabel} style={styles.badge}>
           <PinDisc fill="accentFill" text={String(unread)} size={BADGE_SIZE} />

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  LIVE_LINK,
+  phoneOnRide,
+} from '../../../../dev/testing/records/liveRide';
+import {
   RIDE_ID,
   sampleRide,
   TOM,
@@ -67,6 +71,31 @@ test('a member goes straight to the ride', async () => {
 test('a withdrawn link says so', async () => {
   await open(LINK, TOMS_RIDE);
   expect(await screen.findByText('This link does not work')).toBeOnTheScreen();
+});
+
+test('a rider shares a follow-me link from the dashboard', async () => {
+  const phone = await phoneOnRide();
+  const url = `${SERVER_URL}/follow/${TOKEN}`;
+  phone.server.on(/\/follow-link$/, { url });
+  await showApp(phone, LIVE_LINK);
+  await press('More');
+  await press('Follow-me link');
+  await press('Share link');
+  expect(phone.world.get().handovers).toEqual([
+    { to: 'share', text: expect.stringContaining(url) },
+  ]);
+});
+
+test('the calendar is handed a subscription, not a file', async () => {
+  const { world } = await open(undefined, TOMS_RIDE, {
+    'POST /me/calendar-link': { url: 'https://example.org/calendar/a.ics' },
+  });
+  await press('Settings');
+  await press(/^Calendar/);
+  await press('Add to calendar');
+  expect(world.get().handovers).toEqual([
+    { to: 'web', text: 'webcal://example.org/calendar/a.ics' },
+  ]);
 });
 
 test("someone else's ride can be reported", async () => {

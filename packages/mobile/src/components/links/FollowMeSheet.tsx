@@ -1,25 +1,26 @@
 // Shares a link with which someone at home can follow me on this ride.
 
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
-import LinkRow from './LinkRow';
+import LinkSheet from './LinkSheet';
 
-interface FollowMeRowProps {
+interface FollowMeSheetProps {
   rideId: string;
+  onClose(): void;
 }
 
-export default function FollowMeRow({
+export default function FollowMeSheet({
   rideId,
-}: FollowMeRowProps): ReactElement {
+  onClose,
+}: FollowMeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDevice();
   return (
-    <LinkRow
-      glyph={House}
+    <LinkSheet
       subject={{ kind: 'followMe', rideId }}
       onSend={url => sharing.shareText(t('links.followMe.message', { url }))}
+      onClose={onClose}
     />
   );
 }
