@@ -27,6 +27,7 @@ import * as routeRoads from './migrations/020-route-roads';
 import * as noticeMail from './migrations/021-notice-mail';
 import * as links from './migrations/022-links';
 import * as signals from './migrations/023-signals';
+import * as deletions from './migrations/024-deletions';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -52,6 +53,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '021-notice-mail': noticeMail,
   '022-links': links,
   '023-signals': signals,
+  '024-deletions': deletions,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -136,7 +136,8 @@ export const recording: German['recording'] = {
     details: 'Details zur Fahrt',
     delete: 'Fahrt löschen',
     deleteTitle: 'Diese Fahrt löschen?',
-    deleteMessage: 'Ihr Track wird endgültig gelöscht.',
+    deleteMessage:
+      'Ihr Track, ihre Fotos und Sprachnotizen werden endgültig gelöscht.',
     media: 'Fotos und Sprachnotizen',
     noMedia: 'Zu dieser Fahrt gibt es noch keine.',
     deleteMedium: {

@@ -65,7 +65,7 @@ export const rides: German['rides'] = {
   delete: {
     title: 'Diese Fahrt löschen?',
     message:
-      'Deine eigene Aufzeichnung wird mit gelöscht. Die anderen behalten ihre.',
+      'Auch deine eigene Aufzeichnung wird gelöscht, samt Fotos und Sprachnotizen. Die anderen behalten ihre.',
     action: 'Fahrt löschen',
   },
   attendees: {

@@ -138,7 +138,7 @@ export const recording = {
     details: 'Ride details',
     delete: 'Delete ride',
     deleteTitle: 'Delete this ride?',
-    deleteMessage: 'Its track is deleted for good.',
+    deleteMessage: 'Its track, photos and voice notes are deleted for good.',
     media: 'Photos and voice notes',
     noMedia: 'None on this ride yet.',
     deleteMedium: {

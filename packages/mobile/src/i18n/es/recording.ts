@@ -145,7 +145,8 @@ export const recording: Spanish['recording'] = {
     details: 'Detalles de la salida',
     delete: 'Eliminar salida',
     deleteTitle: '¿Eliminar esta salida?',
-    deleteMessage: 'Su track se elimina para siempre.',
+    deleteMessage:
+      'Su track, sus fotos y sus notas de voz se eliminan para siempre.',
     media: 'Fotos y notas de voz',
     noMedia: 'Aún no hay ninguna en esta salida.',
     deleteMedium: {

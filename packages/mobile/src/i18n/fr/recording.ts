@@ -148,7 +148,8 @@ export const recording: French['recording'] = {
     details: 'Détails de la sortie',
     delete: 'Supprimer la sortie',
     deleteTitle: 'Supprimer cette sortie\u00a0?',
-    deleteMessage: 'Sa trace sera définitivement supprimée.',
+    deleteMessage:
+      'Sa trace, ses photos et ses notes vocales seront définitivement supprimées.',
     media: 'Photos et notes vocales',
     noMedia: 'Aucune pour cette sortie.',
     deleteMedium: {

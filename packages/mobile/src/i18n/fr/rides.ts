@@ -68,7 +68,7 @@ export const rides: French['rides'] = {
   delete: {
     title: 'Supprimer cette sortie\u00a0?',
     message:
-      'Votre enregistrement sera supprimé aussi. Les autres cyclistes gardent le leur.',
+      'Votre enregistrement est aussi supprimé, avec ses photos et notes vocales. Les autres gardent le leur.',
     action: 'Supprimer la sortie',
   },
   attendees: {

@@ -137,7 +137,8 @@ export const recording: Dutch['recording'] = {
     details: 'Ritdetails',
     delete: 'Rit verwijderen',
     deleteTitle: 'Deze rit verwijderen?',
-    deleteMessage: 'De track wordt definitief verwijderd.',
+    deleteMessage:
+      'De track, foto’s en spraakmemo’s worden definitief verwijderd.',
     media: 'Foto’s en spraakmemo’s',
     noMedia: 'Nog geen bij deze rit.',
     deleteMedium: {

@@ -61,7 +61,7 @@ export const rides: Dutch['rides'] = {
   delete: {
     title: 'Deze rit verwijderen?',
     message:
-      'Je eigen opname wordt ook verwijderd. Andere fietsers houden die van hen.',
+      'Je eigen opname wordt ook verwijderd, met de foto’s en spraakmemo’s. Anderen houden die van hen.',
     action: 'Rit verwijderen',
   },
   attendees: {

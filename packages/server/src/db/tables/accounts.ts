@@ -47,6 +47,7 @@ export interface AccountTables {
   };
   /** Those whom the operator lets sign up, until they have. */
   invitedAddresses: { email: string };
+  deletedAccounts: { idHash: string };
   sessions: {
     id: Generated<string>;
     userId: string;

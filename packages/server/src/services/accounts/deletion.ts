@@ -12,6 +12,7 @@ import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
 import { announcePlans } from '../rides/news';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
+import { noteDeletion } from './deletedAccounts';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 
 interface Erased {
@@ -56,6 +57,13 @@ async function leaveConversations(
 async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   const { db } = context;
   await lockAccount(context, userId);
+  await noteDeletion(context, userId);
+  // Read first, since some go with the groups and conversations below.
+  const files = await db
+    .selectFrom('media')
+    .select('storagePath')
+    .where('ownerId', '=', userId)
+    .execute();
   const fellowMemberIds = await leaveAllGroups(context, userId);
   const friendIds = await endFollows(context, userId);
   const peerIds = await leaveConversations(context, userId);
@@ -63,11 +71,7 @@ async function eraseRecords(context: Context, userId: string): Promise<Erased> {
   await releaseRoutesOf(context, userId);
   await eraseMessagesOf(context, userId);
 
-  const files = await db
-    .deleteFrom('media')
-    .where('ownerId', '=', userId)
-    .returning('storagePath')
-    .execute();
+  await db.deleteFrom('media').where('ownerId', '=', userId).execute();
   const sessions = await db
     .deleteFrom('sessions')
     .where('userId', '=', userId)

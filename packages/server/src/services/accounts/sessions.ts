@@ -2,6 +2,7 @@
 // token that is replaced each time it is used.
 
 import {
+  ACCOUNT_DELETED,
   DAY_MS,
   type SignedIn,
   type SignOutRequest,
@@ -11,6 +12,8 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { fromNow } from '../../helpers/clock';
 import { refuseIfSuspended } from './suspension';
+import { ApiError } from '../../helpers/errors';
+import { wasDeleted } from './deletedAccounts';
 import { issueTokens, readToken, signInAgain, type Session } from './tokens';
 import { getUser } from './users';
 
@@ -56,7 +59,7 @@ export async function refreshSession(
   context: Context,
   refreshToken: string
 ): Promise<Tokens> {
-  const { sessionId, generation } = await readToken(
+  const { sessionId, userId, generation } = await readToken(
     context,
     'refresh',
     refreshToken
@@ -74,6 +77,11 @@ export async function refreshSession(
     .executeTakeFirst();
   if (session) return issueTokens(context, session);
 
+  if (await wasDeleted(context, userId)) {
+    throw new ApiError('unauthorized', 'This account has been deleted.', {
+      reason: ACCOUNT_DELETED,
+    });
+  }
   await endSession(context, { refreshToken });
   throw signInAgain();
 }

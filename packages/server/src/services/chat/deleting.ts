@@ -7,28 +7,10 @@ import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
 import { roleIn } from '../groups/access';
 import type { MediaStore } from '../media/files';
-import { removeMedia } from '../media/removal';
+import { releaseMedia } from '../media/removal';
 import { findRideAccess } from '../rides/access';
 import { channelVisibleTo, lockChannelOf } from './access';
 import { broadcastMessage } from './broadcast';
-
-/** Frees the sender's space, unless the file is shown somewhere else too. */
-async function removeAttachment(
-  store: MediaStore,
-  mediaId: string
-): Promise<void> {
-  const { rows: unused } = await sql<{ id: string }>`
-    select id from media
-    where id = ${mediaId} and ride_id is null
-      and not exists (select from messages where media_id = media.id)
-      and not exists (select from post_media where media_id = media.id)
-      and not exists (select from users where photo_id = media.id)
-  `.execute(store.db);
-  await removeMedia(
-    store,
-    unused.map(media => media.id)
-  );
-}
 
 /** Whoever sent it: the operator's way to act on a report. */
 export async function removeMessage(
@@ -50,7 +32,7 @@ export async function removeMessage(
     return attached;
   });
   await broadcastMessage(context, messageId, 'message');
-  if (mediaId) await removeAttachment(context, mediaId);
+  if (mediaId) await releaseMedia(context, mediaId);
 }
 
 /** For its sender, an admin of the group or a leader of the ride. */

@@ -5,6 +5,7 @@ import type { Context, BaseContext } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, notFound } from '../../helpers/errors';
 import { hasRidden } from '../rides/riding/recordings';
+import { announceChange } from '../announce';
 import { requireAdmin, requireMember } from './access';
 import { announceToGroup } from './announceToGroup';
 import { getPost } from './feed';
@@ -77,7 +78,7 @@ export async function createPost(
   return getPost(context, userId, post.id);
 }
 
-/** Whoever wrote it. Its track is no longer shared; its photos stay theirs. */
+/** Whoever wrote it. Its track is no longer shared, and its own photos go. */
 export async function removePost(
   context: Pick<BaseContext, 'db' | 'bus'>,
   postId: string
@@ -85,9 +86,11 @@ export async function removePost(
   const post = await context.db
     .deleteFrom('posts')
     .where('id', '=', postId)
-    .returning('groupId')
+    .returning(['groupId', 'authorId'])
     .executeTakeFirst();
-  if (post) await announceToGroup(context, post.groupId, 'posts', 'tracks');
+  if (!post) return;
+  await announceToGroup(context, post.groupId, 'posts', 'tracks');
+  await announceChange(context, [post.authorId], 'media', 'account');
 }
 
 /** An author can take a post back even after leaving its group. */

@@ -3,6 +3,7 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR_MS } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { announceChange } from '../announce';
@@ -24,6 +25,34 @@ export async function removeMedia(
     .returning('storagePath')
     .execute();
   await removeLooseFiles(store, removed);
+}
+
+/** Frees its owner's space, unless it is still shown somewhere. */
+export async function releaseMedia(
+  store: MediaStore,
+  mediaId: string
+): Promise<void> {
+  const { rows } = await sql<{ storagePath: string }>`
+    select release_media(${mediaId}) as storage_path
+  `.execute(store.db);
+  await removeLooseFiles(store, rows);
+}
+
+/** The same for what a rider took on a ride. The sweep removes the files. */
+export async function releaseRideMedia(
+  { db }: MediaStore,
+  ownerId: string,
+  rideId: string
+): Promise<void> {
+  const taken = await db
+    .updateTable('media')
+    .set({ rideId: null })
+    .where(media => media.and({ ownerId, rideId }))
+    .returning('id')
+    .execute();
+  await sql`
+    select release_media(id) from unnest(${taken.map(({ id }) => id)}::uuid[]) id
+  `.execute(db);
 }
 
 export async function deleteOwnMedia(

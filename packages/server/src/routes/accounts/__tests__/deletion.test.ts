@@ -90,6 +90,12 @@ describe('after a busy rider deletes their account in mid-ride', () => {
     await api.post('/auth/refresh').send({ refreshToken }).expect(401);
   });
 
+  test('their other phones are told why', async () => {
+    const { api, refreshToken } = leaver;
+    const { body } = await api.post('/auth/refresh').send({ refreshToken });
+    expect(body.error.details).toEqual({ reason: 'accountDeleted' });
+  });
+
   test("a friend's track of their ride is whole", async () => {
     expect((await getFriendsTrack()).body).toEqual(friendsTrack);
   });

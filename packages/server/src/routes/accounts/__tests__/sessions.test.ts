@@ -65,3 +65,13 @@ test('an access token that has run out still signs its session out', async () =>
     .expect(204);
   await refresh(rider).expect(401);
 });
+
+test('an account that a restored database lacks is not called deleted', async () => {
+  const rider = await newRider(server);
+  await server.context.db
+    .deleteFrom('users')
+    .where('id', '=', rider.id)
+    .execute();
+  const { body } = await refresh(rider).expect(401);
+  expect(body.error.details).toBeUndefined();
+});

@@ -7,6 +7,7 @@ import { inTransaction } from '../../../db/database';
 import { fromNow } from '../../../helpers/clock';
 import { ApiError } from '../../../helpers/errors';
 import { announceChange } from '../../announce';
+import { releaseRideMedia } from '../../media/removal';
 import { isOver, requireManager, type RideRow } from '../access';
 import { clearAnswers, updatePlaces } from '../attendance/writer';
 import { interestedIds } from '../attendees';
@@ -58,7 +59,7 @@ export async function markDeleted(
 }
 
 async function eraseOwnRecording(
-  { db }: Context,
+  transaction: Context,
   userId: string,
   rideId: string
 ): Promise<void> {
@@ -69,7 +70,8 @@ async function eraseOwnRecording(
       delete from posts where ride_id = ${rideId} and author_id = ${userId}
     )
     delete from attendees where ride_id = ${rideId} and user_id = ${userId}
-  `.execute(db);
+  `.execute(transaction.db);
+  await releaseRideMedia(transaction, userId, rideId);
 }
 
 export async function deleteRide(
@@ -92,7 +94,15 @@ export async function deleteRide(
     return riderIds;
   });
   await announcePlans(context, [rideId], riderIds);
-  await announceChange(context, [userId], 'rides', 'tracks', 'posts');
+  await announceChange(
+    context,
+    [userId],
+    'rides',
+    'tracks',
+    'posts',
+    'media',
+    'account'
+  );
 }
 
 export async function purgeDeletedRides({ db, clock }: Context): Promise<void> {
