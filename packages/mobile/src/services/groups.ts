@@ -74,7 +74,10 @@ const groupsApi = api.injectEndpoints({
         ...week,
         ...contributions,
       }),
-      providesTags: ['groups', 'tracks'],
+      providesTags: (_goal, _error, { groupId }) => [
+        'groups',
+        { type: 'tracks', id: groupId },
+      ],
     }),
     previewInvite: build.query<InvitePreview, string>({
       query: code => ({ url: `/invites/${encodeURIComponent(code)}` }),

@@ -44,13 +44,7 @@ export const ridesApi = api.injectEndpoints({
         params: { ...queryArg, cursor: pageParam },
         offlineCopy: pageParam ? undefined : copyName(queryArg),
       }),
-      providesTags(list, _error, { groupId }) {
-        const rides = list?.pages.flatMap(page => page.items) ?? [];
-        return tagsOf('rides', [
-          groupId ?? OWN_LISTS,
-          ...rides.map(({ id }) => id),
-        ]);
-      },
+      providesTags: tagsOf('rides', [OWN_LISTS]),
     }),
     getRide: build.query<Ride, string>({
       query: id => ({ url: `/rides/${id}`, offlineCopy: rideCopyName(id) }),

@@ -22,6 +22,16 @@ export function announceChange(
   return sendFrame(context, userIds, { type: 'changed', topics });
 }
 
+/** The same for only what shows these records. */
+export function announceChangeTo(
+  context: WithBus,
+  userIds: string[],
+  topic: Topic,
+  ids: string[]
+): Promise<void> {
+  return sendFrame(context, userIds, { type: 'changed', topics: [topic], ids });
+}
+
 /** Call after anything that changes who may see these riders, or whom they see. */
 export function announcePrivacyChange(
   { bus }: WithBus,

@@ -28,13 +28,13 @@ export const TOPICS = [
 
 export type Topic = (typeof TOPICS)[number];
 
-/** Among the `ids` of a change, it stands for the rider's own lists. */
+/** Among the `ids` of a change, it stands for every list that the rider has open. */
 export const OWN_LISTS = 'ownLists';
 
 export interface ChangeFrame {
   type: 'changed';
   topics: Topic[];
-  /** Narrows it to what shows these records, or these groups' lists. */
+  /** Narrows it to what shows these records. */
   ids?: string[];
 }
 

@@ -2,7 +2,11 @@
 
 import type { Topic } from '@softpedal/shared';
 import type { BaseContext } from '../../context';
-import { announceChange, announcePrivacyChange } from '../announce';
+import {
+  announceChange,
+  announceChangeTo,
+  announcePrivacyChange,
+} from '../announce';
 
 export async function memberIdsOf(
   { db }: Pick<BaseContext, 'db'>,
@@ -22,6 +26,22 @@ export async function announceToGroup(
   ...topics: Topic[]
 ): Promise<void> {
   await announceChange(context, await memberIdsOf(context, groupId), ...topics);
+}
+
+/** A rider's track counts towards the weekly goal of each of their groups. */
+export async function announceGoals(
+  context: Pick<BaseContext, 'db' | 'bus'>,
+  userId: string
+): Promise<void> {
+  const memberships = await context.db
+    .selectFrom('memberships')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .execute();
+  for (const { groupId } of memberships) {
+    const memberIds = await memberIdsOf(context, groupId);
+    await announceChangeTo(context, memberIds, 'tracks', [groupId]);
+  }
 }
 
 /** What these riders may see, and who may see them, changed with it. */

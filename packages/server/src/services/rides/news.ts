@@ -2,13 +2,14 @@
 // them, and open apps and live maps are told once it has committed.
 
 import {
+  OWN_LISTS,
   UNDERWAY_STATES,
   type RideNews,
   type RideNotice,
 } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { announceChange } from '../announce';
+import { announceChange, announceChangeTo } from '../announce';
 import { channelMembers } from '../chat/access';
 import { notify } from '../notifications/notify';
 import { blockedEitherWay } from '../safety/blocks';
@@ -87,7 +88,10 @@ export async function announceRides(
     )
   );
   const userIds = new Set([...rows.flatMap(row => row.userIds), ...otherIds]);
-  await announceChange(context, [...userIds], 'rides');
+  // Several rides may have different riders, who must not learn each other's ids.
+  if (rideIds.length > 1) return announceChange(context, [...userIds], 'rides');
+  const ids = new Set([...rideIds, ...rows.map(row => row.id), OWN_LISTS]);
+  await announceChangeTo(context, [...userIds], 'rides', [...ids]);
 }
 
 /** Also to those who see the rides in their group, or on a card in a chat. */

@@ -14,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import type { Context, TaskContext } from '../../context';
 import { announceChange } from '../announce';
+import { announceGoals } from '../groups/announceToGroup';
 import { heightsAt } from '../maps/terrain';
 import { listZones } from '../safety/zones';
 import { loadSamples, type TrackKey } from './samples';
@@ -85,4 +86,5 @@ export async function storeTrackTotals(
 ): Promise<void> {
   await context.workers.run('writeTrackTotals', { rideId, userId }, userId);
   await announceChange(context, [userId], 'tracks');
+  await announceGoals(context, userId);
 }

@@ -9,6 +9,7 @@ import {
 import { newRider, type TestRider } from '../../../../dev/testing/riders';
 import { lineSamples } from '../../../../dev/testing/rides';
 import { addZone, block } from '../../../../dev/testing/safety';
+import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const WEDNESDAY = new Date('2027-01-13T00:00:00Z');
@@ -129,4 +130,13 @@ test('a blocked rider counts for the group, but is not listed', async () => {
 test('a stranger cannot read the goal', async () => {
   const stranger = await newRider(server);
   await stranger.api.get(`/groups/${group.id}/goal`).expect(404);
+});
+
+test("a member's app hears that another has ridden", async () => {
+  const phone = await connect(server, ana);
+  await ride(ben, 1);
+  expect(await phone.waitFor('changed')).toMatchObject({
+    topics: ['tracks'],
+    ids: [group.id],
+  });
 });
