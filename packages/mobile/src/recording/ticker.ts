@@ -37,8 +37,7 @@ export function startTicker(
   const { device, listen, outbox, store } = client;
   const { clock } = device;
   const handleFix = createFixHandler(client, rideId, log);
-  const isPaused = selectRecording(store.getState())?.phase === 'paused';
-  let stops = isPaused ? null : watchForStops(client, rideId, history);
+  let stops = watchForStops(client, rideId, history);
   let newFix: GoodFix | null = null;
   let fixCameAt: number | null = null;
   let lastSlot: number | null = sendSlotAt(clock.now(), rideId);
@@ -52,7 +51,7 @@ export function startTicker(
     const isSpeedStale = now - (fixCameAt ?? 0) > SPEED_LASTS_MS;
     if (isSpeedStale && selectReadings(store.getState()).speedKmh > 0)
       store.dispatch(readingsChanged({ speedKmh: 0 }));
-    stops?.check();
+    stops.check();
     log.uploadIfDue();
 
     const slot = sendSlotAt(now, rideId);
@@ -69,8 +68,9 @@ export function startTicker(
       store.dispatch(soloRidePlaced());
       queueRideChanges(outbox, rideId, { meetLat: fix.lat, meetLng: fix.lng });
     }
-    if (stops) stops.see(fix);
-    else askToResumeIfMoved(client, recording, fix);
+    stops.see(fix);
+    if (recording.phase === 'paused')
+      askToResumeIfMoved(client, recording, fix);
 
     // A line begins with its very first fix.
     if (fixCameAt === null) lastSlot = null;
@@ -80,10 +80,8 @@ export function startTicker(
   }
 
   /** A line ends with its very last fix. */
-  function pause(): void {
+  function endLine(): void {
     if (newFix && selectRecording(store.getState())) beat();
-    stops?.end();
-    stops = null;
   }
 
   const drivers = [
@@ -93,15 +91,20 @@ export function startTicker(
   ];
 
   return {
-    pause,
+    pause() {
+      endLine();
+      stops.pause();
+    },
     resume() {
       newFix = null;
       fixCameAt = null;
+      stops.end();
       stops = watchForStops(client, rideId);
     },
     end() {
       drivers.forEach(stop => stop());
-      pause();
+      endLine();
+      stops.end();
     },
   };
 }

@@ -33,12 +33,13 @@ export interface OutboxState {
 
 const DONE_ENTRIES_KEPT = 10;
 
+export function isFinish({ command }: OutboxEntry): boolean {
+  return command.type === 'pressButton' && command.press === 'finish';
+}
+
 /** Riders look for these to say "done". The rest simply leave. */
-function isShownWhenDone({ command }: OutboxEntry): boolean {
-  return (
-    command.type === 'uploadMedia' ||
-    (command.type === 'pressButton' && command.press === 'finish')
-  );
+function isShownWhenDone(entry: OutboxEntry): boolean {
+  return entry.command.type === 'uploadMedia' || isFinish(entry);
 }
 
 const initialState: OutboxState = { entries: [] };

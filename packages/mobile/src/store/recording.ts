@@ -1,8 +1,14 @@
 // The ride being recorded, and the last few that this phone still holds. Their
 // samples are in files.
 
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { LatLng } from '@softpedal/shared';
+import { rideIdOf } from '../commands';
+import { isFinish, selectUnsentEntries } from './outbox';
 import type { RootState } from './reducer';
 
 export interface StoredTrack {
@@ -165,3 +171,14 @@ export function selectFinishedTrack(
 ): StoredTrack | undefined {
   return state.recording.finished.find(track => track.rideId === rideId);
 }
+
+/** The rides that the server does not know to be finished, newest first. */
+export const selectUnsentTracks = createSelector(
+  [(state: RootState) => state.recording.finished, selectUnsentEntries],
+  (tracks, unsent): StoredTrack[] => {
+    const rideIds = unsent
+      .filter(isFinish)
+      .map(({ command }) => rideIdOf(command));
+    return tracks.filter(({ rideId }) => rideIds.includes(rideId)).reverse();
+  }
+);

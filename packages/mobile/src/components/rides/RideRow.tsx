@@ -6,8 +6,6 @@ import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useAppearance } from '../../context/AppearanceContext';
 import { joinFacts } from '../../helpers/facts';
 import {
   hasPlan,
@@ -17,20 +15,16 @@ import {
 } from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
-import { radius } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 import Badge from '../basics/Badge';
-import Icon from '../basics/Icon';
-import LineThumbnail from '../basics/LineThumbnail';
 import Row from '../lists/Row';
+import RidePicture from './RidePicture';
 
 interface RideRowProps {
   ride: RideSummary;
   /** Without one, a press opens the ride. */
   onPress?(): void;
 }
-
-const PICTURE_SIZE = 52;
 
 const TONES: Record<RideBadge, Tone> = {
   cancelled: 'danger',
@@ -44,7 +38,6 @@ const TONES: Record<RideBadge, Tone> = {
 
 export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppearance();
   const format = useFormat();
   const navigation = useNavigation();
   const when = useRideTime(ride);
@@ -70,13 +63,10 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
       title={ride.title}
       detail={`${when}\n${joinFacts(facts)}`.trim()}
       leading={
-        route ? (
-          <LineThumbnail lines={route.thumbnail} size={PICTURE_SIZE} />
-        ) : (
-          <View style={[styles.picture, { backgroundColor: colors.tile }]}>
-            <Icon glyph={ride.solo ? Bike : MapPin} />
-          </View>
-        )
+        <RidePicture
+          thumbnail={route?.thumbnail}
+          glyph={ride.solo ? Bike : MapPin}
+        />
       }
       trailing={
         badge && (
@@ -87,13 +77,3 @@ export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
-    borderRadius: radius.m,
-  },
-});

@@ -105,11 +105,19 @@ test('an app that slept through the stop leaves the reminder to its backup', asy
   expect(heard).toEqual([PAUSE]);
 });
 
-test('a paused rider is left in peace', async () => {
+test('a paused rider is reminded to finish, and not to pause', async () => {
   const { clock, heard, runtime } = await comeToRest();
   await runtime.recorder.pause();
   await clock.skip(20 * MINUTE_MS);
-  expect(heard).toEqual([]);
+  expect(heard).toEqual([FINISH]);
+});
+
+test('pausing does not restart the count to the finish reminder', async () => {
+  const { clock, heard, runtime } = await comeToRest();
+  await clock.skip(10 * MINUTE_MS);
+  await runtime.recorder.pause();
+  await clock.skip(5.2 * MINUTE_MS);
+  expect(heard).toEqual([PAUSE, FINISH]);
 });
 
 test('a paused rider is asked to resume after 100 m, once', async () => {

@@ -124,8 +124,13 @@ function commandOf(call: CallV1): Command {
 }
 
 function upgradeEntry(entry: EntryV1): OutboxEntry {
-  const { id, state, queuedAt, failure, waitsFor = [] } = entry;
-  return { id, command: commandOf(entry), waitsFor, state, queuedAt, failure };
+  const { id, queuedAt, failure, waitsFor = [] } = entry;
+  const command = commandOf(entry);
+  // The server of that time refused a Start on a ride that was full or off.
+  const getsAnotherTry =
+    command.type === 'pressButton' && entry.state === 'failed';
+  const state = getsAnotherTry ? 'queued' : entry.state;
+  return { id, command, waitsFor, state, queuedAt, failure };
 }
 
 export function upgradeOutbox(old: { entries: EntryV1[] }): OutboxState {

@@ -19,7 +19,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useGetRouteQuery } from '../../../services/routes';
 import { useListStopsQuery } from '../../../services/stops';
-import { selectRecording } from '../../../store/recording';
+import { selectRecording, selectUnsentTracks } from '../../../store/recording';
 import ReportMenu from '../../groups/ReportMenu';
 import RideLinkRow from '../../links/RideLinkRow';
 import MapLayout from '../../map/MapLayout';
@@ -47,6 +47,10 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
   const { id: rideId, routeId, myDistanceM } = ride;
   const may = useRidePermissions(ride);
   const isRecording = useAppSelector(selectRecording)?.rideId === rideId;
+  // Until its Finish arrives, the ride may seem under way only for this rider.
+  const isFinishUnsent = useAppSelector(state =>
+    selectUnsentTracks(state).some(track => track.rideId === rideId)
+  );
   const route = useGetRouteQuery(routeId ?? skipToken).currentData;
   const along = useListStopsQuery(routeId ? { rideId } : skipToken).currentData;
   const { stops, arePlanned } = stopsOfRide(
@@ -89,7 +93,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
       footer={<RideActions ride={ride} isRecording={isRecording} />}
     >
       <RideHeading ride={ride} />
-      {isUnderWay(ride) && !isRecording && (
+      {isUnderWay(ride) && !isRecording && !isFinishUnsent && (
         <Notice
           tone="accent"
           glyph={Radio}

@@ -1,10 +1,15 @@
-import { asSinglePage } from '@softpedal/shared';
+import { asSinglePage, MINUTE_MS } from '@softpedal/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
+import {
+  recordingServer,
+  rideFor,
+} from '../../../../dev/testing/records/recording';
 import { sampleRide } from '../../../../dev/testing/records/rides';
 import { openTab, press, showApp } from '../../../../dev/testing/showApp';
 import {
   MAYA,
+  NOW,
   serverFor,
   startSignedInPhone,
 } from '../../../../dev/testing/testPhone';
@@ -40,6 +45,34 @@ test('a solo ride past the free limit is marked', async () => {
   const ride = sampleRide({ state: 'finished', solo: true, saved: false });
   await openRides(only('mine', 'past', ride));
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+});
+
+describe('a ride finished with no signal', () => {
+  async function finishOffline(ride) {
+    const server = recordingServer();
+    if (ride) server.on('GET /rides', only('mine', 'upcoming', ride));
+    const phone = await startSignedInPhone({ server });
+    phone.world.set({ airplaneMode: true });
+    await phone.runtime.recorder.start(ride);
+    await rideFor(phone, MINUTE_MS);
+    await phone.runtime.recorder.finish();
+    await showApp(phone);
+    await openTab('Rides');
+  }
+
+  test('is among mine, though the server has never heard of it', async () => {
+    await finishOffline();
+    expect(
+      await screen.findByRole('button', { name: /Morning ride/ })
+    ).toHaveTextContent(/Queued/);
+  });
+
+  test('is no longer under way', async () => {
+    const startsAt = new Date(NOW).toISOString();
+    await finishOffline(sampleRide({ state: 'active', startsAt }));
+    await screen.findByText('Saturday café loop');
+    expect(screen.queryByText('Under way')).toBeNull();
+  });
 });
 
 test('a list that failed to load is not taken for an empty one', async () => {
