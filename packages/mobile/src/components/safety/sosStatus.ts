@@ -19,7 +19,7 @@ export function sosHeadline(t: TFunction, receipt: Sos | null): string {
 /** The one line of the banner. */
 export function sosReach(t: TFunction, receipt: Sos | null): string {
   if (!receipt) return t('safety.sos.trying');
-  if (receipt.offRide) return t('safety.sos.offRide');
+  if (receipt.offRide) return t('safety.sos.contactsOnlyHint');
   const opened = openedCount(receipt);
   if (opened > 0) return t('safety.sos.linksOpened', { count: opened });
   const count = receipt.alertedCount;

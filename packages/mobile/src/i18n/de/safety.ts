@@ -174,6 +174,7 @@ export const safety: German['safety'] = {
     ridersAlerted_one: '{{count}} Person auf der Fahrt wurde alarmiert.',
     ridersAlerted_other: '{{count}} Personen auf der Fahrt wurden alarmiert.',
     contactsOnly: 'SOS nur an Kontakte',
+    contactsOnlyHint: 'Du bist nicht mehr dabei.',
     offRide:
       'Du bist bei dieser Fahrt nicht mehr dabei, darum sehen die anderen dein SOS nicht.',
     earlier: 'Dein früheres SOS ist noch aktiv',

@@ -166,6 +166,7 @@ export const safety = {
     ridersAlerted_one: '{{count}} rider was alerted.',
     ridersAlerted_other: '{{count}} riders were alerted.',
     contactsOnly: 'SOS to contacts only',
+    contactsOnlyHint: 'You are off this ride.',
     offRide:
       'You are no longer on this ride, so its riders do not see your SOS.',
     earlier: 'Your earlier SOS is still on',

@@ -172,6 +172,7 @@ export const safety: Spanish['safety'] = {
     ridersAlerted_many: 'Se ha avisado a {{count}} de ciclistas.',
     ridersAlerted_other: 'Se ha avisado a {{count}} ciclistas.',
     contactsOnly: 'SOS solo a contactos',
+    contactsOnlyHint: 'Ya no estás en la salida.',
     offRide: 'Ya no estás en esta salida, así que sus ciclistas no ven tu SOS.',
     earlier: 'Tu SOS anterior sigue activo',
     earlierHint: 'No se envió a esta salida.',

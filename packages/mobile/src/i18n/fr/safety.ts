@@ -177,6 +177,7 @@ export const safety: French['safety'] = {
     ridersAlerted_many: '{{count}} de cyclistes ont été alertés.',
     ridersAlerted_other: '{{count}} cyclistes ont été alertés.',
     contactsOnly: 'SOS aux contacts seulement',
+    contactsOnlyHint: 'Vous n’êtes plus de la sortie.',
     offRide:
       'Vous ne faites plus partie de cette sortie\u00a0: ses cyclistes ne voient pas votre SOS.',
     earlier: 'Votre SOS précédent est toujours actif',

@@ -171,6 +171,7 @@ export const safety: Dutch['safety'] = {
     ridersAlerted_one: '{{count}} fietser is gewaarschuwd.',
     ridersAlerted_other: '{{count}} fietsers zijn gewaarschuwd.',
     contactsOnly: 'SOS alleen naar contacten',
+    contactsOnlyHint: 'Je hoort niet meer bij de rit.',
     offRide:
       'Je hoort niet meer bij deze rit, dus de anderen zien je SOS niet.',
     earlier: 'Je eerdere SOS staat nog aan',

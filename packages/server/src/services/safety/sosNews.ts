@@ -77,8 +77,8 @@ export async function notifyOfSos(
   return riderIds;
 }
 
-/** Call it just before the rider is taken off these rides, in the same transaction. */
-export async function notifyOfRemovalInSos(
+/** Call it just before the rider loses their place on these rides. */
+export async function notifyOfLeavingInSos(
   transaction: Context,
   rideIds: string[],
   userId: string

@@ -143,6 +143,14 @@ describe('when a rider in SOS is removed', () => {
   });
 });
 
+test('those alerted are told when a rider in SOS declines the ride', async () => {
+  await maya.api
+    .put(`/rides/${ride.id}/rsvp`)
+    .send({ rsvp: 'declined' })
+    .expect(200);
+  expect(await toldTo(tom)).toEqual(['sos', 'sosOffRide']);
+});
+
 describe('quick repeats', () => {
   beforeEach(() => repeat(5));
 

@@ -8,6 +8,7 @@ import {
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
+import { notifyOfLeavingInSos } from '../../safety/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';
@@ -73,6 +74,7 @@ export async function answerRide(
       await answerGoing(transaction, ride, userId);
     } else {
       if (!ride.may.decline) throw closedToRiders(ride);
+      await notifyOfLeavingInSos(transaction, [rideId], userId);
       await writeAnswer(transaction, ride, userId, 'declined');
     }
     await rebalanceEvent(transaction, ride.eventId);

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
-import { notifyOfRemovalInSos } from '../../safety/sosNews';
+import { notifyOfLeavingInSos } from '../../safety/sosNews';
 import { isOver, requireManager, rideOpenTo, type RideRow } from '../access';
 import { findAttendee } from '../attendees';
 import { lockRides, lockVisibleRide } from '../locks';
@@ -28,7 +28,7 @@ export async function takeOffRides(
   userId: string
 ): Promise<string[]> {
   const rideIds = rides.map(ride => ride.id);
-  await notifyOfRemovalInSos(transaction, rideIds, userId);
+  await notifyOfLeavingInSos(transaction, rideIds, userId);
   await clearAnswers(transaction, rideIds, sql`user_id = ${userId}`);
   await deleteRegroupPoints(transaction, rideIds, userId);
   const open = rides.filter(ride => !isOver(ride));
