@@ -10,10 +10,13 @@ import type { ApiError } from './errors';
 import type { Log } from './log';
 
 const STUCK_AFTER_MS = 2 * MINUTE_MS;
+/** Without these, V8 and glibc keep hundreds of megabytes that a task has freed. */
+const MALLOC_OPTIONS = { MALLOC_MMAP_THRESHOLD_: '1000000' };
 const NODE_OPTIONS = [
   '--import',
   'tsx',
   '--max-old-space-size=320',
+  '--max-semi-space-size=8',
   '--heap-growing-percent=50',
 ];
 
@@ -42,7 +45,7 @@ export function startChild(options: ChildOptions, log: Log): Child {
   const { name, entry, environment, whenEnded, answer } = options;
   const child = fork(entry, {
     cwd: path.dirname(entry),
-    env: { ...process.env, ...environment },
+    env: { ...process.env, ...MALLOC_OPTIONS, ...environment },
     execArgv: NODE_OPTIONS,
     serialization: 'advanced',
     // Valhalla prints positions to its standard output.

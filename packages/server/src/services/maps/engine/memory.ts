@@ -4,8 +4,8 @@
 import { LRUCache } from 'lru-cache';
 
 const REMEMBERED_ANSWERS = 10_000;
-/** About 8,000 km of road. */
-const REMEMBERED_POINTS = 250_000;
+/** About 2,000 km of road. */
+const REMEMBERED_POINTS = 60_000;
 
 type Recall<Answer> = (
   key: string,
