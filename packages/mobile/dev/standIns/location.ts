@@ -7,6 +7,7 @@ import {
   SECOND_MS,
 } from '@softpedal/shared';
 import type { Clock } from '../../src/device/clock';
+import { countHolds } from '../../src/device/holds';
 import type {
   Fix,
   Location,
@@ -63,7 +64,7 @@ export function createLocation(world: World, clock: Clock): Location {
   clock.every(SECOND_MS, () => {
     rideOn();
     const fix = readFix();
-    if (fix) watchers.forEach(onFix => onFix(fix));
+    if (fix && !world.get().gpsRests) watchers.forEach(onFix => onFix(fix));
   });
 
   return {
@@ -72,5 +73,6 @@ export function createLocation(world: World, clock: Clock): Location {
     requestAlways: () => ask('always'),
     current: async () => readFix(),
     watch: onFix => join(watchers, onFix),
+    restGps: countHolds(gpsRests => world.set({ gpsRests })),
   };
 }

@@ -46,6 +46,7 @@ export interface WorldState {
   cameraSees: string | null;
   hasVoice: boolean;
   rideServiceRuns: boolean;
+  gpsRests: boolean;
   keptAwake: boolean;
   vibrations: number;
   spoken: { atMs: number; text: string; language: Language }[];
@@ -91,6 +92,7 @@ const ORDINARY_DAY: WorldState = {
   cameraSees: null,
   hasVoice: true,
   rideServiceRuns: false,
+  gpsRests: false,
   keptAwake: false,
   vibrations: 0,
   spoken: [],

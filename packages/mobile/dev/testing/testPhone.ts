@@ -141,7 +141,12 @@ export async function startPhone(
 
   function relaunch(): Promise<TestPhone> {
     const survivors = {
-      world: { ...world.get(), rideServiceRuns: false, keptAwake: false },
+      world: {
+        ...world.get(),
+        rideServiceRuns: false,
+        gpsRests: false,
+        keptAwake: false,
+      },
       disk: createDisk(disk),
     };
     // Cuts the killed app off, so that it can send nothing more.

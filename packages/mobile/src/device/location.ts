@@ -23,6 +23,8 @@ export interface Location {
   current(): Promise<Fix | null>;
   /** About one fix a second, and possibly none while standing still. */
   watch(onFix: (fix: Fix) => void): Unsubscribe;
+  /** Saves battery until released. Watches go on, with rough fixes or none. */
+  restGps(): Unsubscribe;
 }
 
 export interface RideServiceNotice {

@@ -23,6 +23,7 @@ export function watchTrackingPermission(
 ): Unsubscribe {
   let isOver = false;
   let isVisible = false;
+  let wasOpened = false;
   let hasService = false;
   let couldTrack: boolean | null = null;
 
@@ -40,8 +41,10 @@ export function watchTrackingPermission(
     store.dispatch(readingsChanged({ permission }));
 
     const isInUse = isVisible || selectIsInSos(store.getState(), rideId);
+    // The system waking a killed app must not put the rider back on the map.
     const mayTrack =
-      permission === 'always' || (permission === 'whileInUse' && isInUse);
+      (permission === 'always' && (wasOpened || isInUse)) ||
+      (permission === 'whileInUse' && isInUse);
     if (mayTrack && isVisible && !hasService) startService();
     if (mayTrack === couldTrack) return;
     couldTrack = mayTrack;
@@ -50,6 +53,7 @@ export function watchTrackingPermission(
 
   const stopWatching = display.watchVisible(visible => {
     isVisible = visible;
+    wasOpened ||= visible;
     check().catch(log.errorIn('check the location permission'));
   });
   const stopListening = listen({

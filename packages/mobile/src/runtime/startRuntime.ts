@@ -4,9 +4,11 @@
 import type { Device } from '../device';
 import type { Client } from '../outbox/client';
 import { startOutbox } from '../outbox/startOutbox';
+import { restGpsWhilePaused } from '../recording/restGps';
 import { startRecorder, type Recorder } from '../recording/startRecorder';
 import { startSensors, type Sensors } from '../sensors/startSensors';
 import { startSocket } from '../services/socket';
+import { catchUpWhenWoken } from './catchUpWhenWoken';
 import { createCore } from './createCore';
 import { startGuide, type RideGuide } from './guidance/startGuide';
 import { serveDashboard } from './live/serveDashboard';
@@ -51,10 +53,12 @@ export function startRuntime(device: Device): Runtime {
   patchCachedRides(runtime);
   startVoice(runtime, liveRides, runtime.guide);
   serveDashboard(runtime, liveRides, runtime.guide);
+  restGpsWhilePaused(runtime);
   syncChat(runtime);
   syncNotifications(runtime);
   forgetDeletedAccount(runtime);
   retrySignOuts(runtime);
   pruneFiles(runtime).catch(device.log.errorIn('prune files'));
+  catchUpWhenWoken(runtime);
   return runtime;
 }

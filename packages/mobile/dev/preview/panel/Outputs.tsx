@@ -35,6 +35,7 @@ export default function Outputs({ world }: OutputsProps): ReactElement {
         Open a link in the app
       </button>
       <button onClick={openFile}>Open a file in the app</button>
+      <button onClick={world.wake}>Wake the app</button>
     </section>
   );
 }

@@ -82,6 +82,7 @@ export function createHandFedGps(): Location & { feed(fix: Fix): void } {
     requestAlways: async () => 'always',
     current: async () => null,
     watch: (onFix): Unsubscribe => join(watchers, onFix),
+    restGps: () => () => undefined,
     feed: fix => watchers.forEach(onFix => onFix(fix)),
   };
 }

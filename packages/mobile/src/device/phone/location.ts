@@ -5,6 +5,7 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { MINUTE_MS, SECOND_MS } from '@softpedal/shared';
+import { countHolds } from '../holds';
 import type { Fix, Location } from '../location';
 import {
   permission,
@@ -60,6 +61,7 @@ export function createLocation(): Location {
   const listeners = new Set<(fix: Fix) => void>();
   let watchId: number | null = null;
   let latest: Fix | null = null;
+  let isResting = false;
 
   function hear(position: GeolocationResponse): void {
     const fix = toFix(position);
@@ -78,7 +80,7 @@ export function createLocation(): Location {
       // A watch begun with location switched off never recovers on Android.
       () => isAndroid() && setTimeout(restartWatch, WAIT_MS),
       // The default filter of 100 m would hide a rider who has stopped.
-      { enableHighAccuracy: true, distanceFilter: 0 }
+      { enableHighAccuracy: !isResting, distanceFilter: 0 }
     );
   }
 
@@ -100,5 +102,10 @@ export function createLocation(): Location {
         if (listeners.size === 0) restartWatch();
       };
     },
+    // With no watch at all, iOS would freeze the app.
+    restGps: countHolds(isHeld => {
+      isResting = isHeld;
+      restartWatch();
+    }),
   };
 }

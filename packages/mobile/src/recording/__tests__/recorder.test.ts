@@ -197,6 +197,14 @@ describe('a killed app', () => {
     expect(await finishedTrack(phone)).toEqual([]);
   });
 
+  test('records nothing when it is only woken', async () => {
+    const killed = await startClubRun();
+    killed.world.set({ screenOn: false });
+    const phone = await killed.relaunch();
+    await rideFor(phone, MINUTE_MS);
+    expect(await finishedTrack(phone)).toEqual([]);
+  });
+
   test('starts the ride service only once it is on screen', async () => {
     const killed = await startClubRun();
     killed.world.set({ screenOn: false });

@@ -199,6 +199,14 @@ describe('a ride reminder', () => {
     expect(phone.world.get().shown).toEqual([]);
   });
 
+  test("that is late is replaced by the server's copy", async () => {
+    await notify(phone, serverReminder(ride));
+    expect(phone.world.get()).toMatchObject({
+      shown: [{ body: 'Starts soon.' }],
+      scheduled: [],
+    });
+  });
+
   test('comes from the server for a ride joined within its last hour', async () => {
     const soon = rideIn(30 * MINUTE_MS);
     await setRides(phone, soon);

@@ -1,7 +1,8 @@
 // Puts what the dashboard shows in the store each second, but only while
-// somebody can see it.
+// somebody can see it. The screen stays on meanwhile, unless the ride is paused.
 
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
+import { selectMaySavePower } from '../../recording/restGps';
 import type { Core } from '../../services/core';
 import { selectShownRideId, viewChanged } from '../../store/live';
 import { selectRecordedRideId } from '../../store/recording';
@@ -28,14 +29,14 @@ export function serveDashboard(
     whileShown = [];
     const rideId = selectShownRideId(store.getState());
     if (!rideId || !isVisible) return;
-    whileShown = [
-      device.display.keepAwake(),
-      device.clock.every(SECOND_MS, () => publish(rideId)),
-    ];
+    whileShown = [device.clock.every(SECOND_MS, () => publish(rideId))];
+    if (!selectMaySavePower(store.getState()))
+      whileShown.push(device.display.keepAwake());
     publish(rideId);
   }
 
   watch(selectShownRideId, serveShownRide);
+  watch(selectMaySavePower, serveShownRide);
   device.display.watchVisible(visible => {
     isVisible = visible;
     serveShownRide();

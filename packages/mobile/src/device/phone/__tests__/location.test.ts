@@ -73,6 +73,14 @@ test('the watch reports a rider who stands still', () => {
   });
 });
 
+test('a resting GPS leaves a rough watch running', () => {
+  watched().location.restGps();
+  expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
+    enableHighAccuracy: false,
+    distanceFilter: 0,
+  });
+});
+
 test('speed arrives in km/h', () => {
   const { fixes, report } = watched();
   report({ speed: 10 });

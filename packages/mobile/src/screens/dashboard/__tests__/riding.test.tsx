@@ -132,6 +132,12 @@ test('Finish leads to the summary', async () => {
   expect(await screen.findByText('Elapsed time')).toBeOnTheScreen();
 });
 
+test('a paused ride lets the screen sleep', async () => {
+  const { world } = await showDashboard();
+  await press('Pause');
+  expect(world.get().keptAwake).toBe(false);
+});
+
 test('the screen stays awake only while the dashboard shows', async () => {
   const { world } = await showDashboard();
   expect(world.get().keptAwake).toBe(true);
