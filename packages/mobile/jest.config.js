@@ -19,6 +19,7 @@ module.exports = {
   resolver: './dev/testing/resolver.js',
   setupFilesAfterEnv: ['./dev/testing/setup.js'],
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '/dev/native/'],
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -1,7 +1,7 @@
 // `npm run check:phone`: all that can be proved about the phone builds with no
 // phone SDK.
 
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import {
   existsSync,
   mkdtempSync,
@@ -12,6 +12,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const APP = path.resolve(import.meta.dirname, '..');
 const MODULES = path.resolve(APP, '../../node_modules');
@@ -23,11 +24,14 @@ const UNLINKED = ['ios react-native-vision-camera-barcode-scanner'];
 const DEV_ONLY =
   /packages\/\w+\/dev\/|__tests__|node_modules\/(leaflet|react-dom|react-native-web)\//;
 
-type Platform = 'android' | 'ios';
+const PLATFORMS = ['android', 'ios'] as const;
+type Platform = (typeof PLATFORMS)[number];
 
 interface LinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, unknown> }>;
 }
+
+const run = promisify(execFile);
 
 function reactNative(...args: string[]): string {
   return execFileSync(
@@ -105,7 +109,10 @@ function checkBundle(platform: Platform, bundle: string): void {
   );
 }
 
-function checkBytecode(platform: Platform, bundle: string): void {
+async function checkBytecode(
+  platform: Platform,
+  bundle: string
+): Promise<void> {
   const compiler = path.join(
     MODULES,
     'hermes-compiler/hermesc',
@@ -113,29 +120,41 @@ function checkBytecode(platform: Platform, bundle: string): void {
     'hermesc'
   );
   const bytecode = `${bundle}.hbc`;
-  execFileSync(compiler, [
-    '-emit-binary',
-    '-O',
-    '-w',
-    '-out',
-    bytecode,
-    bundle,
-  ]);
+  await run(compiler, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
   console.log(
     `${platform}: Hermes compiled it to ${(statSync(bytecode).size / 1e6).toFixed(1)} MB`
   );
 }
 
-const folder = mkdtempSync(path.join(tmpdir(), 'softpedal-'));
+async function runBundles(folder: string): Promise<void> {
+  const jest = path.join(MODULES, 'jest/bin/jest.js');
+  const { stderr: report } = await run(
+    process.execPath,
+    [jest, '--config', 'dev/native/jest.config.js'],
+    { cwd: APP, env: { ...process.env, BUNDLE_DIR: folder } }
+  );
+  console.log(report);
+}
+
+// In a folder of your own the bundles stay, for running dev/native's tests again.
+const keptFolder = process.env.BUNDLE_DIR;
+const folder = path.resolve(
+  keptFolder ?? mkdtempSync(path.join(tmpdir(), 'softpedal-'))
+);
+const bundleOf = (platform: Platform): string =>
+  path.join(folder, `${platform}.bundle`);
+
 try {
   const config: LinkingConfig = JSON.parse(reactNative('config'));
-  for (const platform of ['android', 'ios'] as const) {
-    const bundle = path.join(folder, `${platform}.bundle`);
+  for (const platform of PLATFORMS) {
     checkAutolinking(platform, config);
     checkCodegen(platform, folder);
-    checkBundle(platform, bundle);
-    checkBytecode(platform, bundle);
+    checkBundle(platform, bundleOf(platform));
   }
+  await Promise.all([
+    ...PLATFORMS.map(platform => checkBytecode(platform, bundleOf(platform))),
+    runBundles(folder),
+  ]);
 } finally {
-  rmSync(folder, { recursive: true });
+  if (!keptFolder) rmSync(folder, { recursive: true });
 }

@@ -12,6 +12,7 @@ import {
   type Ways,
   type WaysRequest,
 } from '@softpedal/shared';
+import type { FakeServer } from '../fakeServer';
 import {
   MAYA,
   startSignedInPhone,
@@ -47,7 +48,31 @@ function straightWays({ from, targets }: WaysRequest): Ways {
   return { ways };
 }
 
-/** Maya stands at km 5 and has not started. Tom and Ana are going. */
+/** Maya, Tom and Ana are going. */
+export function serveRide(
+  server: FakeServer,
+  changes: Partial<Ride> = {}
+): void {
+  const ride = sampleRide({
+    state: 'active',
+    routeId: ROUTE_ID,
+    attendees: [MAYA, TOM, ANA].map(rider => sampleAttendee(rider)),
+    ...changes,
+  });
+  server.on(`GET /rides/${RIDE_ID}`, ride);
+  server.on(/^POST \/rides\/.*\/(start|pause|resume|finish|samples)$/, ride);
+  server.on(`PUT /rides/${RIDE_ID}/signal`, ride);
+  server.on(`GET /routes/${ROUTE_ID}`, {
+    id: ROUTE_ID,
+    polyline: encodeLine([onRoad(0), onRoad(20_000)]),
+    steps: STEPS,
+  });
+  server.on('POST /routes/ways', ({ body }: { body: WaysRequest }) =>
+    straightWays(body)
+  );
+}
+
+/** Maya stands at km 5 and has not started. */
 export async function phoneAtRoadside(
   changes: Partial<Ride> = {},
   world: PhoneOptions['world'] = {}
@@ -55,26 +80,7 @@ export async function phoneAtRoadside(
   const phone = await startSignedInPhone({
     world: { position: onRoad(5000), ...world },
   });
-  const ride = sampleRide({
-    state: 'active',
-    routeId: ROUTE_ID,
-    attendees: [MAYA, TOM, ANA].map(rider => sampleAttendee(rider)),
-    ...changes,
-  });
-  phone.server.on(`GET /rides/${RIDE_ID}`, ride);
-  phone.server.on(
-    /^POST \/rides\/.*\/(start|pause|resume|finish|samples)$/,
-    ride
-  );
-  phone.server.on(`PUT /rides/${RIDE_ID}/signal`, ride);
-  phone.server.on(`GET /routes/${ROUTE_ID}`, {
-    id: ROUTE_ID,
-    polyline: encodeLine([onRoad(0), onRoad(20_000)]),
-    steps: STEPS,
-  });
-  phone.server.on('POST /routes/ways', ({ body }: { body: WaysRequest }) =>
-    straightWays(body)
-  );
+  serveRide(phone.server, changes);
   return phone;
 }
 
