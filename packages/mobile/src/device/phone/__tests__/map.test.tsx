@@ -142,3 +142,11 @@ test('a marker that changes its look without moving is drawn again', () => {
   jest.useRealTimers();
   expect(native.redraw).toHaveBeenCalledTimes(2);
 });
+
+test("the map takes the app's dark mode, not the phone's", () => {
+  showMap({ dark: false });
+  expect(screen.getByLabelText('Map')).toHaveProp(
+    'userInterfaceStyle',
+    'light'
+  );
+});
