@@ -1,6 +1,7 @@
 // Copies an .osm.pbf file with the tags of its roads and barriers changed.
 
 import { writeFile } from 'node:fs/promises';
+import Pbf from 'pbf';
 import type { Tags } from '../../places/extract/readFeatures';
 import {
   encodeBlock,
@@ -28,8 +29,12 @@ type TagIds = [key: number, value: number][];
 type RetagIds = (ids: TagIds) => TagIds;
 
 function retagWay(way: Uint8Array, retag: RetagIds): Uint8Array {
-  const keys = fieldValues(way, WAY.keys).flatMap(unpackNumbers);
-  const values = fieldValues(way, WAY.values).flatMap(unpackNumbers);
+  const keys: number[] = [];
+  const values: number[] = [];
+  new Pbf(way).readFields((field, _, reader) => {
+    if (field === WAY.keys) reader.readPackedVarint(keys);
+    if (field === WAY.values) reader.readPackedVarint(values);
+  }, null);
   const before: TagIds = keys.map((key, index) => [key, values[index] ?? 0]);
   const after = retag(before);
   if (after === before) return way;
@@ -75,7 +80,9 @@ function retagBlock(block: Uint8Array, retag: Retag): Uint8Array {
     return id;
   }
 
-  const retaggedKeys = RETAGGED_KEYS.map(key => wordIds.get(key));
+  const retaggedKeys = RETAGGED_KEYS.flatMap(key => wordIds.get(key) ?? []);
+  if (retaggedKeys.length === 0) return block;
+
   function retagIds(ids: TagIds): TagIds {
     if (!ids.some(([key]) => retaggedKeys.includes(key))) return ids;
     const before: Tags = {};
