@@ -130,3 +130,27 @@ test("the best stop of a ride is added to the ride's route from the Coffee tab",
   const { waypoints } = await newestRouteOf(maya);
   expect(waypoints.slice(1, -1).map(({ poiId }) => poiId)).toContain(best.id);
 });
+
+test('a café ride of a chosen length is planned in seven taps from the Routes tab', async () => {
+  const maya = await newAccount();
+  const phone = await openPhone(maya, IN_TOWN);
+  await phone.openTab('Routes');
+
+  await phone.press('Find a loop');
+  await phone.press(/^50.km$/);
+  await phone.page.getByRole('radio', { name: /^40.km$/ }).click();
+  await phone.sees('open when you arrive');
+  await phone.screenshot('find-loop');
+  await phone.press('Use this loop');
+  await phone.press('Save and plan the ride');
+  await phone.press('Save');
+  await phone.sees('Plan a ride');
+  const planned = phone.page.waitForResponse(
+    answer => answer.url().endsWith('/rides') && answer.status() === 201
+  );
+  await phone.press('Save');
+
+  const { routeId } = await (await planned).json();
+  const { steps } = (await maya.api.get(`/routes/${routeId}`)).body;
+  expect(steps.filter(step => step.manoeuvre === 'stop')).toHaveLength(1);
+});

@@ -57,6 +57,8 @@ export interface Format {
   dayAndMonth: DateFormat;
   /** "Saturday" */
   weekday: DateFormat;
+  /** "Sat" */
+  shortWeekday: DateFormat;
   /** "S" */
   weekdayInitial: DateFormat;
 }
@@ -163,6 +165,7 @@ export function createFormat({
     date: dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayAndMonth: dateFormat({ day: 'numeric', month: 'short' }),
     weekday: dateFormat({ weekday: 'long' }),
+    shortWeekday: dateFormat({ weekday: 'short' }),
     weekdayInitial: dateFormat({ weekday: 'narrow' }),
   };
 }

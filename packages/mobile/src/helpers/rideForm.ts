@@ -27,7 +27,7 @@ export type RideForm = z.infer<typeof fields>;
 
 /** A ride for right now is still in time when it has been typed in. */
 const LEEWAY_MS = 30 * MINUTE_MS;
-const USUAL_HOUR = 9;
+export const USUAL_HOUR = 9;
 
 /** A ride may keep a start that has passed, but cannot be moved to one. */
 export function rideFormSchema(
@@ -48,14 +48,18 @@ export function rideFormSchema(
 /** Tomorrow morning, and seen by nobody until the organizer says otherwise. */
 export function blankRideForm(
   nowMs: number,
-  { groupId = null, routeId = null }: Pick<RideForm, 'groupId' | 'routeId'>
+  {
+    groupId = null,
+    routeId = null,
+    startsAt,
+  }: Partial<Pick<RideForm, 'groupId' | 'routeId' | 'startsAt'>>
 ): RideForm {
   const start = new Date(nowMs);
   start.setDate(start.getDate() + 1);
   start.setHours(USUAL_HOUR, 0, 0, 0);
   return {
     title: '',
-    startsAt: start.toISOString(),
+    startsAt: startsAt ?? start.toISOString(),
     visibility: groupId ? 'group' : 'private',
     groupId,
     paceBand: null,

@@ -52,9 +52,14 @@ export function stopName(t: TFunction, { name, category }: Poi): string {
 }
 
 /** "km 9.4" */
-export function markText(t: TFunction, format: Format, alongM: number): string {
+export function markText(
+  t: TFunction,
+  format: Format,
+  alongM: number,
+  decimals?: number
+): string {
   return t(`routes.mark.${format.units}`, {
-    figure: format.distanceFigure(alongM),
+    figure: format.distanceFigure(alongM, decimals),
   });
 }
 

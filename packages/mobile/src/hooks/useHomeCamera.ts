@@ -7,22 +7,20 @@ import { townCamera } from '../device/mapCameras';
 import { useGetRegionQuery } from '../services/places';
 import { useMyPosition } from './useMyPosition';
 
+export function useRegionCamera(): MapCamera | null {
+  const bounds = useGetRegionQuery().data?.bounds;
+  return useMemo(() => {
+    if (!bounds) return null;
+    const southWest = { lat: bounds.south, lng: bounds.west };
+    return { fit: [southWest, { lat: bounds.north, lng: bounds.east }] };
+  }, [bounds]);
+}
+
 export function useHomeCamera(): MapCamera | null {
   const { position } = useMyPosition();
-  const bounds = useGetRegionQuery().data?.bounds;
+  const onRegion = useRegionCamera();
   // Only the first fix counts, or a later one would pull the map away.
   const [onRider, setOnRider] = useState<MapCamera | null>(null);
   if (position && !onRider) setOnRider(townCamera(position));
-
-  const onRegion = useMemo(
-    () =>
-      bounds && {
-        fit: [
-          { lat: bounds.south, lng: bounds.west },
-          { lat: bounds.north, lng: bounds.east },
-        ],
-      },
-    [bounds]
-  );
-  return onRider ?? onRegion ?? null;
+  return onRider ?? onRegion;
 }

@@ -2,6 +2,8 @@
 
 import {
   MINUTE_MS,
+  type Loop,
+  type LoopRequest,
   type NewRoute,
   type Page,
   type PlanRequest,
@@ -56,6 +58,10 @@ export const routesApi = api.injectEndpoints({
         data: new Uint8Array(bytes).buffer,
       }),
     }),
+    findLoops: build.query<Page<Loop>, LoopRequest>({
+      query: data => ({ ...SLOW, method: 'POST', url: '/routes/loops', data }),
+      providesTags: (_loops, error) => (error ? ['routes'] : []),
+    }),
     createRoute: build.mutation<Route, NewRoute>({
       query: data => ({ ...SLOW, method: 'POST', url: '/routes', data }),
       invalidatesTags: ['routes'],
@@ -80,6 +86,7 @@ export const {
   useChangeRouteMutation,
   useCreateRouteMutation,
   useDeleteRouteMutation,
+  useFindLoopsQuery,
   useGetRouteQuery,
   useImportGpxMutation,
   useLazyGetRouteQuery,

@@ -13,6 +13,8 @@ export const TASKS = {
     (await import('../services/links/wayLeft')).estimateWayLeft,
   findExposedTracks: async () =>
     (await import('../services/tracks/rehide')).findExposedTracks,
+  findLoops: async () =>
+    (await import('../services/loops/findLoops')).findLoops,
   findStopsAlong: async () =>
     (await import('../services/stops/along')).findStopsAlong,
   hideTrackInZones: async () =>

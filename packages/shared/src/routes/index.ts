@@ -1,4 +1,5 @@
 export * from './contracts';
 export * from './estimate';
+export * from './loops';
 export * from './roadMix';
 export * from './stops';

@@ -41,7 +41,7 @@ export function optionalPoint({ lat, lng }: Partial<LatLng>): LatLng | null {
  * A ride gives the start, zone and speed, and each can also be given by itself.
  * With neither, the rider sets off now, in their own zone, at 20 km/h.
  */
-const stopOptions = z.object({
+export const stopOptions = z.object({
   category: z.enum(POI_CATEGORIES).optional(),
   rideId: idField.optional(),
   startsAt: dateTimeField.optional(),

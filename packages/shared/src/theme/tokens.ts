@@ -66,6 +66,7 @@ const lightColors = {
   dangerTint: '#FDECEC',
   headlineFrom: '#0A0A0A',
   headlineTo: '#262626',
+  otherRoute: 'rgba(7, 97, 224, 0.4)',
   zoneArea: 'rgba(7, 97, 224, 0.18)',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
@@ -93,6 +94,7 @@ const darkColors: Colors = {
   dangerTint: '#3D1B1A',
   headlineFrom: '#000000',
   headlineTo: '#111113',
+  otherRoute: 'rgba(64, 156, 255, 0.45)',
   zoneArea: 'rgba(64, 156, 255, 0.24)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

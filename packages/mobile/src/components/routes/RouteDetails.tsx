@@ -28,8 +28,8 @@ export default function RouteDetails({
   return (
     <>
       <RouteFigures route={plan} />
-      <Elevation line={line} heights={plan.elevations} />
       <RoadMixBar hasLegend plan={plan} />
+      <Elevation line={line} heights={plan.elevations} />
       <RouteNotes notes={plan.notes} />
       <Segmented<typeof list>
         options={LISTS.map(value => ({

@@ -9,7 +9,7 @@ import {
   type LatLng,
   type RoadStretch,
 } from '@softpedal/shared';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROAD_COLORS } from '../../helpers/roadKinds';
@@ -55,8 +55,8 @@ export function useRouteDrawing(
         id: `arrow-${share}`,
         position: at(share * lengthM),
         fill: 'accentFill',
-        glyph: ChevronUp,
-        size: 20,
+        glyph: ArrowUp,
+        size: 22,
         heading,
         accessibilityLabel: t('routes.arrow'),
       };

@@ -9,6 +9,7 @@ import { home } from './home';
 import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
+import { loops } from './loops';
 import { recording } from './recording';
 import { rides } from './rides';
 import { routes } from './routes';
@@ -31,6 +32,7 @@ export const en = {
   links,
   media,
   notifications,
+  loops,
   recording,
   rides,
   routes,

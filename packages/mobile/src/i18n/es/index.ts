@@ -10,6 +10,7 @@ import { home } from './home';
 import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
+import { loops } from './loops';
 import { recording } from './recording';
 import { rides } from './rides';
 import { routes } from './routes';
@@ -32,6 +33,7 @@ export const es: Spanish = {
   links,
   media,
   notifications,
+  loops,
   recording,
   rides,
   routes,

@@ -19,6 +19,7 @@ export type RideParams = {
     rideId?: string;
     routeId?: string;
     groupId?: string;
+    startsAt?: string;
     meeting?: Meeting;
     invitees?: InvitationRequest;
   };

@@ -1,6 +1,7 @@
 // The screens for routes and stops.
 
 import BuilderScreen from '../../screens/routes/BuilderScreen';
+import FindLoopScreen from '../../screens/routes/FindLoopScreen';
 import RouteScreen from '../../screens/routes/RouteScreen';
 import StopScreen from '../../screens/stops/StopScreen';
 import { Stack } from '../stack';
@@ -9,6 +10,7 @@ export type RouteParams = {
   Route: { routeId: string };
   /** It shows the draft in the store: open it with `useOpenBuilder`. */
   RouteBuilder: undefined;
+  FindLoop: undefined;
   Stop: {
     poiId: string;
     routeId?: string;
@@ -21,6 +23,7 @@ export const routeScreens = (
   <>
     <Stack.Screen name="Route" component={RouteScreen} />
     <Stack.Screen name="RouteBuilder" component={BuilderScreen} />
+    <Stack.Screen name="FindLoop" component={FindLoopScreen} />
     <Stack.Screen name="Stop" component={StopScreen} />
   </>
 );

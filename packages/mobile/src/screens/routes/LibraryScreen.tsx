@@ -3,12 +3,14 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RouteGlyph from 'lucide-react-native/icons/route';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
+import Button from '../../components/controls/Button';
 import Chips from '../../components/controls/Chips';
 import RoundButton from '../../components/controls/RoundButton';
 import Screen from '../../components/layout/Screen';
@@ -62,6 +64,12 @@ export default function LibraryScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
+      <Button
+        look="secondary"
+        glyph={Repeat}
+        label={t('loops.title')}
+        onPress={() => navigation.navigate('FindLoop')}
+      />
       <View style={styles.row}>
         <View style={styles.scopes}>
           <ScopeSwitch value={scope} onChange={setScope} />

@@ -167,6 +167,12 @@ function fieldsByRoute(me, other) {
     'post /rides/:id/sos/clear': { at: now },
     'post /rides/:id/start': { at: now },
     'post /routes': { ...route, ...line },
+    'post /routes/loops': {
+      start: point,
+      distanceM: 5000,
+      hills: 'flat',
+      seed: 1,
+    },
     'post /routes/plan': { waypoints, roads: 'direct' },
     'post /support': { subject: name, message: name },
     'post /zones': { id, name, ...point, radiusM: 200 },

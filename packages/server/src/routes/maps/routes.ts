@@ -1,7 +1,9 @@
 // Planning routes, and the library of saved ones.
 
 import {
+  asSinglePage,
   idParams,
+  loopRequest,
   newRoute,
   planRequest,
   routeChanges,
@@ -14,12 +16,21 @@ import { deleteRoute, updateRoute } from '../../services/routes/changeRoute';
 import { getRoute, listRoutes } from '../../services/routes/library';
 import { planRoute } from '../../services/routes/planRoute';
 import { saveRoute } from '../../services/routes/saveRoute';
+import { planOuting } from '../../services/stops/outing';
 
 export function routeRoutes(context: Context): Router {
   const router = Router();
 
   router.post('/routes/plan', takeTurn, async ({ userId, body }, response) => {
     response.json(await planRoute(context, userId, planRequest.parse(body)));
+  });
+
+  router.post('/routes/loops', takeTurn, async ({ userId, body }, response) => {
+    const request = loopRequest.parse(body);
+    const outing = await planOuting(context, userId, request);
+    const wish = { ...request, userId, outing };
+    const loops = await context.workers.run('findLoops', wish, userId);
+    response.json(asSinglePage(loops));
   });
 
   router.post('/routes', takeTurn, async ({ userId, body }, response) => {

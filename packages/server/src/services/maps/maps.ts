@@ -11,6 +11,7 @@ import { createTurns } from '../../helpers/turns';
 import type { GivenLine } from './engine/givenLine';
 import type { Input, Output, Task } from './engine/messages';
 import type { RoutingRequest } from './engine/planner';
+import type { RoutingPoint } from './engine/snap';
 import { upgradeRegion } from './import/upgradeRegion';
 import { currentRegion, type StoredRegion } from './region';
 
@@ -18,8 +19,15 @@ import { currentRegion, type StoredRegion } from './region';
 export interface Maps {
   /** The terrain's height at each point, or null where we have none. */
   heightsAlong(polyline: string, riderId: string): Promise<(number | null)[]>;
+  /** Each waypoint, moved onto the road that it means. */
+  snap(waypoints: RoutingPoint[], riderId: string): Promise<RoutingPoint[]>;
   /** The way through the waypoints, by road. */
   plan(request: RoutingRequest, riderId: string): Promise<RoutePlan>;
+  /** Many plans in one turn, with null for each that `plan` would refuse. */
+  planEach(
+    requests: RoutingRequest[],
+    riderId: string
+  ): Promise<(RoutePlan | null)[]>;
   /** A line as it is, with cues and heights where it lies on our map. */
   describeLine(line: GivenLine, riderId: string): Promise<RoutePlan>;
   /** The short way from a rider to each of a few places. */
@@ -83,7 +91,9 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
 
   return {
     heightsAlong: asking('heightsAlong'),
+    snap: asking('snap'),
     plan: asking('plan'),
+    planEach: asking('planEach'),
     describeLine: asking('describeLine'),
     findWays: asking('findWays'),
     close: async () => engine?.child.stop(),

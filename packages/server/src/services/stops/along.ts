@@ -3,9 +3,7 @@
 import {
   climbsAlong,
   distancesAlong,
-  estimateSeconds,
   nearestSpot,
-  SECOND_MS,
   type LatLng,
   type LineSpot,
   type Poi,
@@ -16,7 +14,7 @@ import { sql } from 'kysely';
 import type { TaskContext } from '../../context';
 import { readGivenLine } from '../maps/engine/givenLine';
 import { boundsAround, boundsOf, toBox } from '../places/bounds';
-import type { Outing } from './outing';
+import { arrivalAfter, type Outing } from './outing';
 import { withRecommendations } from './recommend';
 import { selectListed, toPoi, type StopFilter } from './stops';
 
@@ -83,7 +81,6 @@ export async function findStopsAlong(
   { db }: TaskContext,
   { userId, filter, line, outing }: StopSearch
 ): Promise<Poi[]> {
-  const { startsAt, timeZone, speedKmh } = outing;
   const points = readGivenLine(line);
   const distances = distancesAlong(points);
   const rows = await selectListed(db, userId, filter)
@@ -105,10 +102,9 @@ export async function findStopsAlong(
     .map(({ row, position, offLineM }) => {
       const alongM = totalAt(distances, position);
       const gainM = totalAt(climbs, position);
-      const seconds = estimateSeconds({ distanceM: alongM, gainM }, speedKmh);
-      const arrival = new Date(startsAt.getTime() + seconds * SECOND_MS);
+      const arrival = arrivalAfter(outing, { distanceM: alongM, gainM });
       const offRouteM = Math.round(offLineM);
-      return { ...toPoi(row, arrival, timeZone), alongM, offRouteM };
+      return { ...toPoi(row, arrival, outing.timeZone), alongM, offRouteM };
     });
   return withRecommendations(stops, distances.at(-1));
 }

@@ -1,6 +1,12 @@
 // When the riders set off, how fast they go and whose clocks they read.
 
-import { averageKmh, type LatLng, type StopOptions } from '@softpedal/shared';
+import {
+  averageKmh,
+  estimateSeconds,
+  SECOND_MS,
+  type LatLng,
+  type StopOptions,
+} from '@softpedal/shared';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
 import { findVisibleRide, seesMeetingPoint } from '../rides/access';
@@ -11,6 +17,15 @@ export interface Outing {
   speedKmh: number;
   routeId: string | null;
   meetingPoint: LatLng | null;
+}
+
+/** When the riders get to a place that lies this far along their way. */
+export function arrivalAfter(
+  { startsAt, speedKmh }: Outing,
+  ridden: { distanceM: number; gainM: number }
+): Date {
+  const seconds = estimateSeconds(ridden, speedKmh);
+  return new Date(startsAt.getTime() + seconds * SECOND_MS);
 }
 
 export async function timeZoneOf(

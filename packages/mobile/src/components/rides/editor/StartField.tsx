@@ -3,12 +3,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../../context/RuntimeContext';
-import { useAppearance } from '../../../context/AppearanceContext';
 import type { RideForm } from '../../../helpers/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing } from '../../../theme/tokens';
+import DateTimeFields from '../../controls/DateTimeFields';
 import FieldGroup from './FieldGroup';
 
 interface StartFieldProps {
@@ -22,20 +19,10 @@ export default function StartField({
   timeZone,
 }: StartFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { clock, DateTimeInput } = useDevice();
-  const { dark } = useAppearance();
   const format = useFormat();
   const { field, fieldState } = useController({ control, name: 'startsAt' });
-  const value = new Date(field.value);
-  const firstDay = new Date(Math.min(clock.now(), value.getTime()));
-  firstDay.setHours(0, 0, 0, 0);
+  const { value, onChange } = field;
   const time = format.time(value, timeZone);
-  const picker = {
-    value,
-    dark,
-    locale: format.locale,
-    onChange: (next: Date) => field.onChange(next.toISOString()),
-  };
 
   return (
     <FieldGroup
@@ -45,25 +32,7 @@ export default function StartField({
       }
       error={fieldState.invalid && t('rides.editor.startPassed')}
     >
-      <View style={styles.pickers}>
-        <DateTimeInput
-          {...picker}
-          mode="date"
-          minimum={firstDay}
-          valueText={format.day(value)}
-          accessibilityLabel={t('rides.editor.date')}
-        />
-        <DateTimeInput
-          {...picker}
-          mode="time"
-          valueText={format.time(value)}
-          accessibilityLabel={t('rides.editor.time')}
-        />
-      </View>
+      <DateTimeFields value={value} onChange={onChange} />
     </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
-});

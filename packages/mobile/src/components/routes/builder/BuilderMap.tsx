@@ -45,6 +45,9 @@ interface BuilderMapProps {
 
 type PinLook = Omit<Pin, 'id' | 'position'>;
 
+/** So many pins of the usual size would hide the line. */
+const CROWD = { from: 8, pinSize: 24 };
+
 export default function BuilderMap({
   draftPlan: { plan, line, isCurrent, badIndex },
   camera,
@@ -82,7 +85,8 @@ export default function BuilderMap({
       return { ...STOP_LOOKS[stop.category], size: 38, accessibilityLabel };
     }
     const accessibilityLabel = t('routes.builder.waypoint', { number });
-    return { fill: 'inkFill', text: String(number), accessibilityLabel };
+    const size = waypoints.length > CROWD.from ? CROWD.pinSize : undefined;
+    return { fill: 'inkFill', size, text: String(number), accessibilityLabel };
   }
 
   const waypointPins = openLoop(waypoints).map((position, index): Pin => {

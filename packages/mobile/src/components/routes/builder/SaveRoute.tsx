@@ -1,5 +1,7 @@
 // The builder's Save button, and the sheet that it opens.
 
+import { useNavigation } from '@react-navigation/native';
+import type { RoutePlan } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,8 +10,9 @@ import { useSaveDraft } from '../../../hooks/routes/useSaveDraft';
 import { useZoneWarning } from '../../../hooks/safety/useZoneWarning';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useLeave } from '../../../hooks/useLeave';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
-import type { RouteDescription } from '../../../store/routeDraft';
+import { selectDraft, type RouteDescription } from '../../../store/routeDraft';
 import Button from '../../controls/Button';
 import Sheet from '../../layout/Sheet';
 import SaveRouteForm from './SaveRouteForm';
@@ -22,6 +25,8 @@ export default function SaveRoute({
   draftPlan: { plan, line, isCurrent, isPlanning },
 }: SaveRouteProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rideStartsAt: startsAt } = useAppSelector(selectDraft);
   const leave = useLeave();
   const attempt = useAttempt();
   const toast = useToast();
@@ -29,19 +34,28 @@ export default function SaveRoute({
   const saveDraft = useSaveDraft();
   const [isOpen, setIsOpen] = useState(false);
 
+  async function saveAndLeave(
+    description: RouteDescription,
+    planned: RoutePlan
+  ): Promise<void> {
+    const routeId = await saveDraft(description, planned);
+    toast(t('routes.save.done'));
+    if (!startsAt || !navigation.isFocused()) return leave();
+    navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true });
+    navigation.navigate('RideEditor', { routeId, startsAt });
+  }
+
   async function save(description: RouteDescription): Promise<void> {
     Keyboard.dismiss();
     const isPublic = description.visibility === 'public';
     if (!plan || (isPublic && !(await mayShow(line)))) return;
-    if (!(await attempt(saveDraft(description, plan)))) return;
-    toast(t('routes.save.done'));
-    leave();
+    await attempt(saveAndLeave(description, plan));
   }
 
   return (
     <>
       <Button
-        label={t('routes.save.title')}
+        label={t(startsAt ? 'loops.saveAndPlan' : 'routes.save.title')}
         busy={isPlanning}
         disabled={!isCurrent}
         onPress={() => setIsOpen(true)}

@@ -51,6 +51,12 @@ const { rider, plan, pointsIn } = await importCases(server, {
     ['0,30 0,400', road('North')],
     ['-30 -400', road('West')],
   ],
+  farVillage: [
+    ['0 1000 2000 3000', road('Low Road')],
+    ['1000 1000,900', road('Hill Lane')],
+    ['1000,900 1000,1300 2000,1300 2000', road('Back Lane')],
+    ['1005,880', { place: 'village', name: 'Upton' }],
+  ],
   village: [
     ['0 500 1000 1500 2000', road('Through Road')],
     ['500 500,100 500,250', { name: 'Short Close' }],
@@ -119,6 +125,22 @@ test.each([
   ]);
 });
 
+async function pickedByName(q) {
+  const { body } = await rider.api.get('/places').query({ q });
+  const [{ lat, lng }] = body.items;
+  return { lat, lng };
+}
+
+test('a village far off the way is ridden through, not turned round in', async () => {
+  const [start, end] = pointsIn('farVillage', '0 3000');
+  const waypoints = [start, await pickedByName('Upton'), end];
+  const { body } = await rider.api.post('/routes/plan').send({ waypoints });
+  expect(cuesOf(body)).toEqual([
+    'Turn left onto Hill Lane',
+    'Turn left onto Low Road',
+  ]);
+});
+
 describe('beside a through road', () => {
   async function cuesVia(waypoint) {
     const [start, end] = pointsIn('village', '0 2000');
@@ -146,9 +168,7 @@ describe('beside a through road', () => {
   });
 
   test('a village picked by name means that road', async () => {
-    const { body } = await rider.api.get('/places').query({ q: 'Ashby' });
-    const [{ lat, lng }] = body.items;
-    expect(await cuesVia({ lat, lng })).toEqual([]);
+    expect(await cuesVia(await pickedByName('Ashby'))).toEqual([]);
   });
 
   test('a planned stop keeps its spur, and is a cue', async () => {

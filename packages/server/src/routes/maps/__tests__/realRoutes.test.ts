@@ -2,7 +2,7 @@
 
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { decodeLine } from '@softpedal/shared';
+import { decodeLine, turnsOf } from '@softpedal/shared';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
@@ -93,6 +93,31 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
     expect(errorOf((await importFile(name)).distanceM, lengthM)).toBeLessThan(
       0.01
     );
+  });
+
+  test.each([
+    ['Ryde', 'Havenstreet', 'Newport'],
+    ['Niton', 'Chale', 'Shorwell'],
+    ['Shorwell', 'Brighstone', 'Freshwater'],
+    ['Brighstone', 'Yarmouth', 'Newport'],
+  ])('%s by %s to %s never turns back', async (...names) => {
+    const found = await Promise.all(
+      names.map(q => rider.api.get('/places').query({ q }))
+    );
+    const waypoints = found.map(({ body }) => body.items[0]);
+    const { body } = await rider.api.post('/routes/plan').send({ waypoints });
+    expect(
+      body.steps.flatMap(turnsOf).map(turn => turn.manoeuvre)
+    ).not.toContain('uTurn');
+  });
+
+  test('a gated drive that is private only to cars is ridden', async () => {
+    const waypoints = [
+      { lat: 50.656584, lng: -1.254626 },
+      { lat: 50.657297, lng: -1.256027 },
+    ];
+    const { body } = await rider.api.post('/routes/plan').send({ waypoints });
+    expect(body.distanceM).toBeCloseTo(152, -1);
   });
 
   test('a file with two separate routes says so', async () => {

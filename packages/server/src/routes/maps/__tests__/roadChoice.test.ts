@@ -27,6 +27,11 @@ const CLOSED_TO_CARS = {
     access: 'private',
     bicycle: 'permissive',
   },
+  'a drive meant for bicycles': {
+    highway: 'service',
+    service: 'driveway',
+    bicycle: 'designated',
+  },
   'private to motors': { motor_vehicle: 'private' },
   'only for motors that call there': { motor_vehicle: 'destination' },
 };

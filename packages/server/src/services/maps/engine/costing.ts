@@ -2,12 +2,14 @@
 
 import type { RoadChoice } from '@softpedal/shared';
 
-/** Saved Direct routes were planned with these, and must plan the same again. */
+/** A change here moves the legs of saved routes when they are next edited. */
 const DIRECT = {
   bicycle_type: 'Road',
   use_roads: 0.4,
   use_hills: 0.5,
   avoid_bad_surfaces: 0.5,
+  // Most gates stop only cars.
+  gate_penalty: 90,
 };
 
 /** These go with the Quiet network's tags, in `import/routingTags.ts`. */

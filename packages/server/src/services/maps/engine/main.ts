@@ -12,11 +12,14 @@ import { findWays } from './ways';
 
 const region: StoredRegion | null = JSON.parse(process.env.REGION ?? 'null');
 const valhalla = region && withTurns(openValhalla(region));
+const planner = valhalla && createPlanner(valhalla);
 
 const tasks: Tasks = {
   heightsAlong: polyline =>
     valhalla?.heightsAt(decodeLine(polyline)) ?? refuseWithoutMap(),
-  plan: valhalla ? createPlanner(valhalla) : refuseWithoutMap,
+  snap: planner?.snap ?? refuseWithoutMap,
+  plan: planner?.plan ?? refuseWithoutMap,
+  planEach: planner?.planEach ?? refuseWithoutMap,
   describeLine: line => describeLine(valhalla, line),
   findWays: request =>
     valhalla ? findWays(valhalla, request) : refuseWithoutMap(),

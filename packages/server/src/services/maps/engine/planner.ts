@@ -10,9 +10,11 @@ import { ApiError } from '../../../helpers/errors';
 import { lengthOf, refuseIfTooLong, toPlan } from './course';
 import { createJoiner } from './joinLegs';
 import { createMemory } from './memory';
+import type { Tasks } from './messages';
 import { snapToRoad, type RoutingPoint } from './snap';
 import { withoutSpurs } from './spurs';
-import { SNAP_WITHIN_M, type Valhalla } from './valhalla';
+import { SNAP_WITHIN_M, type Departure, type Valhalla } from './valhalla';
+import { throughVillages } from './villages';
 
 const SAME_PLACE_M = 1;
 
@@ -20,8 +22,6 @@ export interface RoutingRequest {
   waypoints: RoutingPoint[];
   roads: RoadChoice;
 }
-
-export type Planner = (request: RoutingRequest) => Promise<RoutePlan>;
 
 function keyOf(...points: LatLng[]): string {
   return points.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
@@ -31,12 +31,19 @@ function noRoute(waypointIndex: number, message: string): ApiError {
   return new ApiError('no_route', message, { waypointIndex });
 }
 
-export function createPlanner(valhalla: Valhalla): Planner {
+function nullIfRefused(error: unknown): null {
+  if (error instanceof ApiError) return null;
+  throw error;
+}
+
+export function createPlanner(
+  valhalla: Valhalla
+): Pick<Tasks, 'snap' | 'plan' | 'planEach'> {
   const recallSnap = createMemory<LatLng | null>();
   const recallLine = createMemory<LatLng[] | null>(line => line?.length ?? 1);
   const joinLegs = createJoiner(valhalla);
 
-  async function snapAll(waypoints: RoutingPoint[]): Promise<RoutingPoint[]> {
+  async function snap(waypoints: RoutingPoint[]): Promise<RoutingPoint[]> {
     const onRoads = await Promise.all(
       waypoints.map(waypoint =>
         recallSnap(`${keyOf(waypoint)} ${waypoint.isSettlement === true}`, () =>
@@ -57,18 +64,21 @@ export function createPlanner(valhalla: Valhalla): Planner {
   }
 
   async function lineBetween(
-    from: LatLng,
+    from: Departure,
     to: LatLng,
     roads: RoadChoice
   ): Promise<LatLng[] | null> {
     if (metresBetween(from, to) < SAME_PLACE_M) return [from];
-    return recallLine(`${keyOf(from, to)} ${roads}`, () =>
+    return recallLine(`${keyOf(from, to)} ${from.heading} ${roads}`, () =>
       valhalla.route(from, to, roads)
     );
   }
 
-  return async ({ waypoints, roads }) => {
-    const onRoads = await snapAll(waypoints);
+  async function plan({
+    waypoints,
+    roads,
+  }: RoutingRequest): Promise<RoutePlan> {
+    const onRoads = await snap(waypoints);
     refuseIfTooLong(lengthOf(waypoints));
 
     const ends = onRoads.slice(1);
@@ -83,11 +93,19 @@ export function createPlanner(valhalla: Valhalla): Planner {
         `No rideable way leads to waypoint ${index + 2}.`
       );
     });
-    const whole = await joinLegs(withoutSpurs(legs));
+    const ridden = await throughVillages(legs, roads, lineBetween);
+    const whole = await joinLegs(withoutSpurs(ridden));
     if (whole.lengthM === 0) {
       throw noRoute(1, 'The waypoints are all at the same place on the road.');
     }
     refuseIfTooLong(whole.lengthM);
     return toPlan(whole, whole.heights);
+  }
+
+  return {
+    snap,
+    plan,
+    planEach: requests =>
+      Promise.all(requests.map(request => plan(request).catch(nullIfRefused))),
   };
 }

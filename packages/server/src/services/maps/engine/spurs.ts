@@ -8,7 +8,7 @@ import type { RoutingPoint } from './snap';
 const SAME_LINE_M = 1.5;
 const NEEDLESS_SPUR_M = 300;
 /** A village has been reached well before its middle. */
-const NEEDLESS_VILLAGE_SPUR_M = 800;
+export const NEEDLESS_VILLAGE_SPUR_M = 800;
 
 /** The way to a waypoint from the one before it. */
 export interface Leg {

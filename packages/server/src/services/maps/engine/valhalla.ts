@@ -19,6 +19,11 @@ export const SNAP_WITHIN_M = 500;
 const MATCH_GAP_M = 2000;
 const PRECISION = 6;
 
+export interface Departure extends LatLng {
+  /** The direction to set off in, if only one will do. */
+  heading?: number;
+}
+
 interface RoadSearch {
   radiusM?: number;
   /** Leaves out roads of a lesser class. */
@@ -30,7 +35,7 @@ export interface Valhalla {
   /** The nearest road, the nearest well-connected one, and all in the radius. */
   roadsNear(point: LatLng, search?: RoadSearch): Promise<Candidate[]>;
   route(
-    from: LatLng,
+    from: Departure,
     to: WayTarget,
     roads: RoadChoice
   ): Promise<LatLng[] | null>;

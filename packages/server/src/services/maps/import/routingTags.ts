@@ -23,9 +23,14 @@ function withBicycleAccess(tags: Tags): Tags {
   if (bicycle === 'private') return { ...tags, bicycle: 'no' };
   const isForOthers = (key: string): boolean =>
     CAR_KEYS.test(key) || (GENERAL_KEYS.test(key) && ALLOWED.test(bicycle));
+  // Valhalla takes every driveway to be private.
+  const isOpenDrive = tags.service !== undefined && ALLOWED.test(bicycle);
   return Object.keys(tags)
     .filter(key => isForOthers(key) && RESTRICTED.test(tags[key] ?? ''))
-    .reduce((opened, key) => ({ ...opened, [key]: 'yes' }), tags);
+    .reduce(
+      (opened, key) => ({ ...opened, [key]: 'yes' }),
+      isOpenDrive ? { ...tags, service: 'public' } : tags
+    );
 }
 
 /** Makes Valhalla's `paved_rough` mean cobbles, setts included, and nothing else. */

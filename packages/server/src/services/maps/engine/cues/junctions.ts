@@ -10,7 +10,7 @@ const TURN = 45;
 const SHARP = 135;
 const BACK = 170;
 /** A branch that bends at most this much more than the route could pass for it. */
-const LOOKS_ALIKE = 25;
+const LOOKS_ALIKE = 32;
 /** Two ways that part by more are no fork. */
 const FORK = 70;
 

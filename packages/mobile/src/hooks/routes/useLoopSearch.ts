@@ -1,0 +1,73 @@
+// What the rider asks of a loop, the loops found for it, and the one chosen.
+
+import { skipToken } from '@reduxjs/toolkit/query';
+import { MOST_SEEN_LOOPS, type LatLng, type Loop } from '@softpedal/shared';
+import { useState } from 'react';
+import { useDevice } from '../../context/RuntimeContext';
+import { usualLoop, type LoopOptions } from '../../helpers/loops';
+import { useFindLoopsQuery } from '../../services/routes';
+import { useFormat } from '../useFormat';
+import { useMyPosition } from '../useMyPosition';
+
+export interface LoopSearch {
+  /** Null until the phone or the rider says where. */
+  start: LatLng | null;
+  options: LoopOptions;
+  /** Undefined while they are being found, or could not be. */
+  loops: Loop[] | undefined;
+  chosen: Loop | undefined;
+  error: unknown;
+  startAt(point: LatLng): void;
+  change(options: Partial<LoopOptions>): void;
+  choose(loop: Loop): void;
+  findOthers(): void;
+  retry(): void;
+}
+
+const FIRST_TRY = { seed: 0, unlike: [] as string[] };
+
+export function useLoopSearch(): LoopSearch {
+  const { clock } = useDevice();
+  const { units } = useFormat();
+  const { position } = useMyPosition();
+  const [start, setStart] = useState<LatLng | null>(null);
+  const [options, setOptions] = useState(() => usualLoop(clock.now(), units));
+  const [attempt, setAttempt] = useState(FIRST_TRY);
+  const [pressed, choose] = useState<Loop>();
+  // Only the first fix counts, or a later one would take the loops away.
+  if (position && !start) setStart(position);
+
+  const query = useFindLoopsQuery(
+    start ? { start, ...options, ...attempt } : skipToken,
+    { refetchOnMountOrArgChange: false }
+  );
+  const loops = query.currentData?.items;
+
+  return {
+    start,
+    options,
+    loops,
+    choose,
+    chosen: loops?.find(loop => loop === pressed) ?? loops?.[0],
+    error: query.isFetching ? undefined : query.error,
+    retry: query.refetch,
+    startAt({ lat, lng }) {
+      setStart({ lat, lng });
+      setAttempt(FIRST_TRY);
+    },
+    change(changes) {
+      setOptions({ ...options, ...changes });
+      setAttempt(FIRST_TRY);
+    },
+    findOthers() {
+      const seen = [
+        ...attempt.unlike,
+        ...(loops ?? []).map(loop => loop.polyline),
+      ];
+      setAttempt({
+        seed: attempt.seed + 1,
+        unlike: seen.slice(-MOST_SEEN_LOOPS),
+      });
+    },
+  };
+}
