@@ -161,6 +161,13 @@ export default defineConfig(
     },
   },
   {
+    // Types make linting slow, so they are loaded only where a lost error is silent.
+    files: ['packages/mobile/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
     files: ['packages/mobile/src/services/*.ts'],
     rules: {
       'no-restricted-syntax': [

@@ -3,5 +3,8 @@
 import './src/device/phone/polyfills';
 import { registerApp } from './registerApp';
 import { createPhone } from './src/device/phone';
+import { logUncaughtErrors } from './src/device/phone/uncaught';
 
-registerApp(createPhone(`https://${process.env.SERVER_HOST}`));
+const phone = createPhone(`https://${process.env.SERVER_HOST}`);
+logUncaughtErrors(phone.log);
+registerApp(phone);

@@ -1,6 +1,6 @@
 // Sends small receipts one call at a time, gathering those that come meanwhile.
 
-/** A batch that fails is dropped: use it for what the server will ask for again. */
+/** `send` deals with its own failures. Nothing is sent a second time. */
 export function createBatchSender<Item>(
   mostAtOnce: number,
   send: (items: Item[]) => Promise<unknown>
@@ -11,8 +11,7 @@ export function createBatchSender<Item>(
     waiting.push(...items);
     if (isSending) return;
     isSending = true;
-    while (waiting.length > 0)
-      await send(waiting.splice(0, mostAtOnce)).catch(() => null);
+    while (waiting.length > 0) await send(waiting.splice(0, mostAtOnce));
     isSending = false;
   };
 }

@@ -18,8 +18,8 @@ export function useMediaUri(
   useEffect(() => {
     if (!path) return;
     let isWanted = true;
-    mediaUri({ http, files: device.files }, path, variant)
-      .catch(() => null)
+    void mediaUri({ http, files: device.files }, path, variant)
+      .catch(device.log.errorIn('download media'))
       .then(uri => isWanted && setFound({ path, uri }));
     return () => {
       isWanted = false;

@@ -38,7 +38,7 @@ export function localeFor(language: Language, phoneTags: string[]): string {
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
-  instance.init({
+  void instance.init({
     lng: language,
     fallbackLng: 'en',
     resources,

@@ -43,7 +43,7 @@ export default function Navigation(): ReactElement | null {
   const [isMounted, setIsMounted] = useState(false);
 
   useEffect(() => {
-    ready.then(() => setIsRestored(true));
+    void ready.then(() => setIsRestored(true));
   }, [ready]);
   const waiting = useLinks(
     isMounted ? container : null,

@@ -17,7 +17,7 @@ export function useLinks(
   navigation: NavigationContainerRef<StackParams> | null,
   hasAccount: boolean
 ): Destination | null {
-  const { links, network, notifications } = useDevice();
+  const { links, log, network, notifications } = useDevice();
   const dispatch = useAppDispatch();
   const [waiting, setWaiting] = useState<Destination | null>(null);
 
@@ -26,10 +26,13 @@ export function useLinks(
       const destination = link && destinationOf(link, network.serverUrl);
       if (destination) setWaiting(destination);
     }
-    notifications.launchLink().then(open);
+    notifications
+      .launchLink()
+      .then(open)
+      .catch(log.errorIn('open a notification'));
     const stops = [links.onLink(open), notifications.onTap(open)];
     return () => stops.forEach(stop => stop());
-  }, [links, network, notifications]);
+  }, [links, log, network, notifications]);
 
   useEffect(() => {
     if (!navigation || !waiting) return;

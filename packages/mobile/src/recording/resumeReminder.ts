@@ -19,5 +19,7 @@ export function askToResumeIfMoved(
   if (askedToResume || metresBetween(pausePlace, position) < ASK_AFTER_M)
     return;
   store.dispatch(resumeAsked());
-  device.notifications.show(reminderFor(i18n, rideId, 'resume'));
+  device.notifications
+    .show(reminderFor(i18n, rideId, 'resume'))
+    .catch(device.log.errorIn('remind to resume'));
 }

@@ -30,7 +30,7 @@ export interface SampleLog {
 
 /** `batches` is what the recording's files hold so far, the open one last. */
 export function openSampleLog(
-  { device: { clock, files }, flush, i18n, outbox, store }: Client,
+  { device: { clock, files, log }, flush, i18n, outbox, store }: Client,
   rideId: string,
   batches: Sample[][]
 ): SampleLog {
@@ -66,7 +66,8 @@ export function openSampleLog(
     }
   }
 
-  function warnOfFullDisk(): void {
+  function warnOfFullDisk(error: unknown): void {
+    log.error('write a sample', error);
     store.dispatch(toastShown(i18n.t('recording.storageFull')));
   }
 
@@ -90,7 +91,7 @@ export function openSampleLog(
     // With no signal the open batch fills up, and the outbox stays small.
     if (selectHasWaitingSamples(state, rideId)) return;
     uploadedAt = clock.now();
-    inTurn(closeBatch);
+    inTurn(closeBatch).catch(log.errorIn('queue samples'));
   }
 
   count(batches.flat());

@@ -116,9 +116,13 @@ export function startRecorder(client: Client): Recorder {
     if (clock.now() - recording.startedAt >= LONGEST_MS) await close(recording);
   }
 
-  inTurn(() => client.ready);
-  withRecording(ensureTracking);
-  clock.every(MINUTE_MS, () => withRecording(ensureTracking));
+  function checkRecording(): void {
+    withRecording(ensureTracking).catch(device.log.errorIn('track the ride'));
+  }
+
+  void inTurn(() => client.ready);
+  checkRecording();
+  clock.every(MINUTE_MS, checkRecording);
   client.listen({
     actionCreator: accountForgotten,
     effect() {
@@ -126,10 +130,10 @@ export function startRecorder(client: Client): Recorder {
       tracking = null;
     },
   });
-  client.watch(selectIsSignedIn, isSignedIn => {
+  client.watch(selectIsSignedIn, async isSignedIn => {
     const recording = current();
     if (recording && !isSignedIn)
-      device.notifications.show(signInNotice(client.i18n, recording));
+      await device.notifications.show(signInNotice(client.i18n, recording));
   });
 
   return {

@@ -66,7 +66,10 @@ export function startTicker(
     store.dispatch(readingsChanged({ fix, speedKmh: fix.speedKmh }));
     if (recording.lacksPlace) {
       store.dispatch(soloRidePlaced());
-      queueRideChanges(outbox, rideId, { meetLat: fix.lat, meetLng: fix.lng });
+      queueRideChanges(outbox, rideId, {
+        meetLat: fix.lat,
+        meetLng: fix.lng,
+      }).catch(device.log.errorIn('place a solo ride'));
     }
     stops.see(fix);
     if (recording.phase === 'paused')

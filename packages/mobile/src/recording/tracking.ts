@@ -46,22 +46,28 @@ export function startTracking(
       if (mayTrack) return;
       store.dispatch(segmentStarted());
       // The system may freeze the app from here on.
-      client.flush();
+      client.flush().catch(device.log.errorIn('save the recording'));
     }
   );
+
+  function withdrawResumeReminder(): void {
+    device.notifications
+      .cancel(reminderId('resume'))
+      .catch(device.log.errorIn('withdraw a reminder'));
+  }
 
   return {
     handOver: log.handOver,
     pause: () => ticker?.pause(),
     resume() {
       ticker?.resume();
-      device.notifications.cancel(reminderId('resume'));
+      withdrawResumeReminder();
     },
     end() {
       stopUploading();
       stopWatching();
       ticker?.end();
-      device.notifications.cancel(reminderId('resume'));
+      withdrawResumeReminder();
     },
   };
 }

@@ -32,7 +32,10 @@ export function watchTrackingPermission(
     hasService = true;
     rideService
       .start({ title, body: i18n.t('recording.service') })
-      .catch(() => (hasService = false));
+      .catch(error => {
+        log.error('start the ride service', error);
+        hasService = false;
+      });
   }
 
   async function check(): Promise<void> {
@@ -66,6 +69,6 @@ export function watchTrackingPermission(
     isOver = true;
     stopWatching();
     stopListening();
-    rideService.stop();
+    rideService.stop().catch(log.errorIn('stop the ride service'));
   };
 }

@@ -45,7 +45,7 @@ async function redeemAnswer(
   core: Core,
   asked: Promise<StoreAnswer>
 ): Promise<PurchaseOutcome> {
-  const answer = await asked.catch(() => null);
+  const answer = await asked.catch(core.device.log.errorIn('ask the store'));
   // The money may have been taken all the same, so the next launch asks again.
   if (!answer) return 'unreachable';
   const receipt = answer.status === 'active' ? answer.receipt : null;
@@ -79,13 +79,15 @@ export function syncPurchases(core: Core): void {
       store.dispatch(toastShown(i18n.t(`account.purchase.${verdict}`)));
   }
 
+  async function finishCheckout(): Promise<void> {
+    if (store.getState().account.isCheckingOut)
+      await redeemAnswer(core, device.billing.status());
+  }
+
   listen({ actionCreator: connected, effect: resend });
   watch(selectUnsentReceipt, receipt => {
     stopResending?.();
     stopResending = receipt ? device.clock.every(RESEND_MS, resend) : null;
   });
-  ready.then(() => {
-    if (store.getState().account.isCheckingOut)
-      redeemAnswer(core, device.billing.status());
-  });
+  ready.then(finishCheckout).catch(device.log.errorIn('finish a checkout'));
 }

@@ -24,7 +24,10 @@ async function latestFix({ device, store }: Core): Promise<Fix | null> {
   return (
     selectFix(store.getState()) ??
     new Promise(resolve => {
-      device.location.current().then(resolve);
+      device.location
+        .current()
+        .then(resolve)
+        .catch(device.log.errorIn('find the position'));
       device.clock.after(TEXT_WAIT_MS, () => resolve(null));
     })
   );

@@ -25,7 +25,9 @@ function followPhoneTimeZone({ device, outbox, store, watch }: Client): void {
     const timeZone = device.locale.timeZone();
     if (!timeZone || !selectIsSignedIn(state)) return;
     if (timeZone !== selectUser(state)?.timeZone)
-      changeProfile(outbox, { timeZone });
+      changeProfile(outbox, { timeZone }).catch(
+        device.log.errorIn('change the time zone')
+      );
   }
 
   watch(selectIsSignedIn, follow);
@@ -55,5 +57,5 @@ export function syncAccount(client: Client): void {
 
   followPhoneTimeZone(client);
   syncPurchases(client);
-  removeExport(client);
+  removeExport(client).catch(device.log.errorIn('remove the export'));
 }

@@ -25,12 +25,12 @@ function registerPushToken({ device, http, listen, watch }: Core): void {
     async effect() {
       const token = isRegistered ? null : await device.push.token();
       if (!token) return;
-      isRegistered = await http
-        .request({ method: 'PUT', url: '/me/push-token', data: { token } })
-        .then(
-          () => true,
-          () => false
-        );
+      await http.request({
+        method: 'PUT',
+        url: '/me/push-token',
+        data: { token },
+      });
+      isRegistered = true;
     },
   });
 }

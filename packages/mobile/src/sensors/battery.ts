@@ -19,7 +19,7 @@ export function watchBattery(
 ): Unsubscribe {
   function read(): void {
     if (peripheral.services.includes(BATTERY_LEVEL.service))
-      peripheral
+      void peripheral
         .read(BATTERY_LEVEL)
         .then(decodeBattery, () => null)
         .then(onLevel);

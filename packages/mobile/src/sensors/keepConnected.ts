@@ -30,14 +30,14 @@ export function keepConnected(core: Core, sensor: PairedSensor): Unsubscribe {
 
   function take(peripheral: Peripheral): void {
     if (!isWanted) {
-      disconnectSensor(peripheral);
+      void disconnectSensor(peripheral);
       return;
     }
     failures = 0;
     const stopReading = readSensor(core, sensor, peripheral, tryLater);
     endPhase = () => {
       stopReading();
-      disconnectSensor(peripheral);
+      void disconnectSensor(peripheral);
     };
   }
 

@@ -34,17 +34,22 @@ export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
     const recording = selectRecording(store.getState());
     if (!recording) return;
     void sound.playTone('radarLost');
-    notifications.show({
-      id: NOTIFICATION_ID,
-      channel: 'ride',
-      title: i18n.t('sensors.radar.lost'),
-      body: i18n.t('sensors.radar.lostWarning'),
-      link: NOTIFICATION_LINKS.liveRide(recording.rideId),
-    });
+    notifications
+      .show({
+        id: NOTIFICATION_ID,
+        channel: 'ride',
+        title: i18n.t('sensors.radar.lost'),
+        body: i18n.t('sensors.radar.lostWarning'),
+        link: NOTIFICATION_LINKS.liveRide(recording.rideId),
+      })
+      .catch(device.log.errorIn('tell of a lost radar'));
   }
 
   watch(selectRadarDuty, duty => {
-    if (stopWaiting) notifications.cancel(NOTIFICATION_ID);
+    if (stopWaiting)
+      notifications
+        .cancel(NOTIFICATION_ID)
+        .catch(device.log.errorIn('withdraw a notification'));
     stopWaiting?.();
     const rideId = selectRecording(store.getState())?.rideId;
     if (duty === 'watching') watchedRideId = rideId;

@@ -59,7 +59,7 @@ export async function pairSensor(
   const { deviceId } = advert;
   const peripheral = await client.device.bluetooth
     .connect(deviceId, () => undefined)
-    .catch(() => null);
+    .catch(client.device.log.errorIn('pair a sensor'));
   if (!peripheral) return 'unreachable';
   await disconnectSensor(peripheral);
   const kind = kindOf(peripheral.services);

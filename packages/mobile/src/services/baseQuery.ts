@@ -52,7 +52,7 @@ async function keepOrReplace(
 function isSlow(clock: Clock, call: Promise<Outcome>): Promise<boolean> {
   return new Promise(resolve => {
     const stopTimer = clock.after(COPY_AFTER_MS, () => resolve(true));
-    call.then(() => {
+    void call.then(() => {
       stopTimer();
       resolve(false);
     });
@@ -80,7 +80,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
   const copy = await readCopy(parts, offlineCopy);
   if (copy === null) return outcome;
 
-  outcome.then(late => {
+  void outcome.then(late => {
     if (JSON.stringify(late) !== JSON.stringify({ data: copy }))
       dispatch(copyOutdated());
   });

@@ -60,7 +60,7 @@ export function startSocket({ device, http, store, watch }: Core): LiveSocket {
   async function connect(): Promise<void> {
     if (!isWanted()) return;
     const attempt = ++attempts;
-    const token = await checkedToken().catch(() => undefined);
+    const token = await checkedToken().catch(device.log.errorIn('connect'));
     // A returning signal starts a new attempt while an older one still hangs.
     if (!isWanted() || attempt !== attempts) return;
     if (!token) return retryLater();

@@ -58,7 +58,7 @@ export default function Sheet({
   // On iOS a number pad or a field of several lines has no key that closes it.
   function tapOutside(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else askToClose();
+    else void askToClose();
   }
 
   // A keyboard left open by the screen's own field would cover the sheet.
@@ -69,7 +69,7 @@ export default function Sheet({
   useFocusEffect(
     useCallback(() => {
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        askToClose();
+        void askToClose();
         return true;
       });
       return () => listener.remove();

@@ -43,7 +43,8 @@ export default function RideMediaSection({
 
   async function addPhoto(source: PhotoSource): Promise<void> {
     const photo = await getPhoto(source);
-    if (photo) attempt(queueMedia(runtime, photo, { kind: 'photo', rideId }));
+    if (photo)
+      void attempt(queueMedia(runtime, photo, { kind: 'photo', rideId }));
   }
 
   return (

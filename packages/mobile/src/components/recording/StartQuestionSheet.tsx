@@ -58,7 +58,7 @@ export default function StartQuestionSheet({
   function remedy(): void {
     onClose();
     if (question === 'zone') navigation.navigate('Zones', { addHere: true });
-    else links.openAppSettings();
+    else void links.openAppSettings();
   }
 
   return (

@@ -54,7 +54,7 @@ export default function SummaryMenu({
     const path = `${trackPath({ rideId, userId })}/gpx`;
     if (selectHasUnsentSamples(runtime.store.getState(), rideId))
       toast(t('recording.summary.needsUpload'));
-    else shareGpx(path, title);
+    else void shareGpx(path, title);
   }
 
   async function remove(): Promise<void> {

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@softpedal/shared';
 import { createMemoryFiles } from '../../../dev/testing/memoryFiles';
 import { createLog } from '../log';
+import { logUncaughtErrors } from '../phone/uncaught';
 
 const REFUSAL = { code: 'server_error', status: 500 };
 
@@ -57,4 +58,14 @@ test('a full disk does not lose the failure that it caused', async () => {
   files.write = () => Promise.reject(new Error('No space left'));
   log.error('write samples', REFUSAL);
   expect(await log.read()).toContain('write samples');
+});
+
+test('an uncaught error is on the disk before it ends the app', async () => {
+  const { files, log } = startLog();
+  const onDiskAtCrash = new Promise(resolve =>
+    ErrorUtils.setGlobalHandler(() => resolve(files.read('log.txt')))
+  );
+  logUncaughtErrors(log);
+  ErrorUtils.reportFatalError(new TypeError('Oops'));
+  expect(await onDiskAtCrash).toContain('uncaught error: TypeError');
 });

@@ -59,7 +59,7 @@ export const bluetooth: Bluetooth = {
   },
 
   scan(services, onAdvert) {
-    manager().startDeviceScan(services, null, (_error, found) => {
+    void manager().startDeviceScan(services, null, (_error, found) => {
       if (!found) return;
       onAdvert({
         deviceId: found.id,
@@ -68,7 +68,7 @@ export const bluetooth: Bluetooth = {
       });
     });
     return () => {
-      manager().stopDeviceScan();
+      void manager().stopDeviceScan();
     };
   },
 

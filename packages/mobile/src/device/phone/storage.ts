@@ -13,7 +13,7 @@ const LARGEST_PAGE_BYTES = 16_384;
 export function createStorage(): Storage {
   // Zones show where a rider lives, so MMKV's folder stays out of iCloud.
   if (!isAndroid())
-    mkdir(`${DocumentDirectoryPath}/mmkv`, {
+    void mkdir(`${DocumentDirectoryPath}/mmkv`, {
       NSURLIsExcludedFromBackupKey: true,
     });
 

@@ -14,7 +14,7 @@ interface NotificationPermission {
 
 export function useNotificationPermission(): NotificationPermission {
   const runtime = useRuntime();
-  const { display, links, notifications } = runtime.device;
+  const { display, links, log, notifications } = runtime.device;
   const [isAllowed, setIsAllowed] = useState(true);
   // The answer may have been given on another screen.
   const hasAsked = useAppSelector(
@@ -24,9 +24,13 @@ export function useNotificationPermission(): NotificationPermission {
   useEffect(
     () =>
       display.watchVisible(isVisible => {
-        if (isVisible) notifications.isAllowed().then(setIsAllowed);
+        if (isVisible)
+          notifications
+            .isAllowed()
+            .then(setIsAllowed)
+            .catch(log.errorIn('check the notification permission'));
       }),
-    [display, hasAsked, notifications]
+    [display, hasAsked, log, notifications]
   );
 
   return {

@@ -20,6 +20,7 @@ export function usePlayback(mediaId: string): Playback {
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const fail = useEffectEvent((error: unknown) => {
+    device.log.error('play a voice note', error);
     setIsPlaying(false);
     toast(failureText(error));
   });
@@ -44,7 +45,7 @@ export function usePlayback(mediaId: string): Playback {
     const playing = play().catch(error => fail(error));
     return () => {
       // Once it has ended, the player may be busy with another note.
-      if (isWanted) playing.then(stop => stop?.());
+      if (isWanted) void playing.then(stop => stop?.());
       isWanted = false;
       setPositionMs(0);
     };

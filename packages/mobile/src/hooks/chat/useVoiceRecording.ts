@@ -24,7 +24,7 @@ interface VoiceRecordingState {
 export function useVoiceRecording(
   onUnavailable: (reason: 'refused' | 'failed') => void
 ): VoiceRecordingState {
-  const { audio, clock, display } = useDevice();
+  const { audio, clock, display, log } = useDevice();
   const [phase, setPhase] = useState<VoiceRecordingState['phase']>('starting');
   const [running, setRunning] = useState<Running | null>(null);
   const [elapsedMs, setElapsedMs] = useState(0);
@@ -33,26 +33,31 @@ export function useVoiceRecording(
   async function stop(): Promise<TemporaryFile | null> {
     if (!running) return null;
     setPhase('stopped');
-    clip.current ??= running.microphone.finish().catch(() => null);
+    clip.current ??= running.microphone
+      .finish()
+      .catch(log.errorIn('finish a voice note'));
     return clip.current;
   }
   const stopByItself = useEffectEvent(stop);
   const giveUp = useEffectEvent(onUnavailable);
 
   useEffect(() => {
-    const opening = audio.record().catch(() => 'failed' as const);
-    opening.then(microphone => {
+    const opening = audio.record().catch(error => {
+      log.error('open the microphone', error);
+      return 'failed' as const;
+    });
+    void opening.then(microphone => {
       if (typeof microphone === 'string') return giveUp(microphone);
       setRunning({ microphone, startedAt: clock.now() });
       setPhase('running');
     });
     return () => {
-      opening.then(microphone => {
+      void opening.then(microphone => {
         if (typeof microphone !== 'string' && !clip.current)
-          microphone.discard();
+          microphone.discard().catch(log.errorIn('discard a voice note'));
       });
     };
-  }, [audio, clock]);
+  }, [audio, clock, log]);
 
   useEffect(() => {
     if (!running || phase !== 'running') return;
@@ -77,7 +82,7 @@ export function useVoiceRecording(
         if (clip.current) return;
         const soFarMs = clock.now() - running.startedAt;
         setElapsedMs(soFarMs);
-        if (soFarMs >= LONGEST_MS) stopByItself();
+        if (soFarMs >= LONGEST_MS) void stopByItself();
       }),
     ];
     return () => stops.forEach(end => end());

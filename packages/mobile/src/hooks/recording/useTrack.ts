@@ -22,7 +22,10 @@ export function useTrack(
   const query = useGetTrackQuery(key, { skip: stored && isUnsent });
 
   useEffect(() => {
-    if (stored) readTrack(runtime, stored).then(setCopy);
+    if (stored)
+      readTrack(runtime, stored)
+        .then(setCopy)
+        .catch(runtime.device.log.errorIn('read a track'));
   }, [runtime, stored]);
 
   if (!stored) return query;

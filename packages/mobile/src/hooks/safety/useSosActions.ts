@@ -20,16 +20,22 @@ export function useSosActions(): SosActions {
   const runtime = useRuntime();
   const confirm = useConfirm();
   const toast = useToast();
-  const sayTextFailed = (): void => toast(t('safety.sos.textFailed'));
+
+  function sayTextFailed(error: unknown): void {
+    runtime.device.log.error('open an SOS text', error);
+    toast(t('safety.sos.textFailed'));
+  }
+
   const clear = (): Promise<void> => sendAllClear(runtime).catch(sayTextFailed);
 
   return {
     send: rideId => sendSos(runtime, rideId).catch(sayTextFailed),
     text: contacts => textContacts(runtime, contacts).catch(sayTextFailed),
     call: phone =>
-      runtime.device.links
-        .call(dialledNumber(phone))
-        .catch(() => toast(t('safety.sos.callFailed', { phone }))),
+      runtime.device.links.call(dialledNumber(phone)).catch(error => {
+        runtime.device.log.error('start a call', error);
+        toast(t('safety.sos.callFailed', { phone }));
+      }),
     clear,
     async askToClear() {
       const isOk = await confirm({

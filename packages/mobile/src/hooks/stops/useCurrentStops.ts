@@ -17,7 +17,7 @@ export function useCurrentStops(search: StopListQuery | null): Query<Poi[]> {
   const { isUninitialized, refetch } = query;
 
   useEffect(() => {
-    if (isFocused && !isUninitialized) refetch();
+    if (isFocused && !isUninitialized) void refetch();
   }, [isFocused, isUninitialized, refetch]);
 
   return query;

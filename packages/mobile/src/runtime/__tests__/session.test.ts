@@ -111,12 +111,13 @@ describe('an account deleted elsewhere', () => {
     );
   }
 
-  test('leaves nothing on this phone', async () => {
+  test('leaves only a logged refusal on this phone', async () => {
     const { clock, disk, server } = await startClubRun();
     deleteAccountOn(server);
     server.sockets.dropAll();
     await clock.skip(MINUTE_MS);
-    expect(disk).toEqual(EMPTY_DISK);
+    const log = expect.stringMatching(/^\S+ connect: unauthorized \(401\)\n$/);
+    expect(disk).toEqual({ ...EMPTY_DISK, files: new Map([['log.txt', log]]) });
   });
 
   test('is forgotten by a phone whose sign-in had run out before', async () => {

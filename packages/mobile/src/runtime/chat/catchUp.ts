@@ -14,7 +14,7 @@ import {
 import type { HistoryFiles } from './historyFiles';
 
 export function createCatchUp(
-  { http, store }: Core,
+  { device, http, store }: Core,
   historyFiles: HistoryFiles
 ): (channelId: string) => Promise<void> {
   const turnsByChannel = new Map<string, SerialQueue>();
@@ -31,6 +31,7 @@ export function createCatchUp(
       if (selectHistory(store.getState(), channelId)?.checkpoint === checkpoint)
         store.dispatch(caughtUp({ channelId, changes }));
     } catch (error) {
+      device.log.error('catch up on a chat', error);
       const failure = toFailure(error);
       store.dispatch(catchUpFailed({ channelId, failure }));
       if (failure.code === 'not_found') await historyFiles.drop(channelId);

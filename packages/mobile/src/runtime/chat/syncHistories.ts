@@ -27,7 +27,7 @@ function isBehind(
 }
 
 export function syncHistories(core: Core): void {
-  const { listen, store } = core;
+  const { device, listen, store } = core;
   const historyFiles = keepHistoryFiles(core);
   const fetchChanges = createCatchUp(core, historyFiles);
   /** Checked since the socket opened, so that its frames keep them whole. */
@@ -35,17 +35,17 @@ export function syncHistories(core: Core): void {
   const copiedIds = (): string[] => selectCopiedChannelIds(store.getState());
   const viewedId = (): string | null => selectViewedChannelId(store.getState());
 
-  async function catchUp(channelId: string | null): Promise<void> {
+  function catchUp(channelId: string | null): void {
     if (!channelId) return;
     checkedIds.add(channelId);
-    await fetchChanges(channelId);
+    fetchChanges(channelId).catch(device.log.errorIn('drop a history'));
   }
 
   async function keepRecent(threads: Thread[]): Promise<void> {
     for (const channelId of copiedIds()) {
       if (threads.some(({ id }) => id === channelId)) continue;
       if (channelId === viewedId()) catchUp(channelId);
-      else historyFiles.drop(channelId);
+      else await historyFiles.drop(channelId);
     }
     for (const thread of threads.slice(0, THREADS_FETCHED_AHEAD)) {
       const history = await historyFiles.restore(thread.id);

@@ -16,20 +16,22 @@ import {
 import { connected } from '../../store/connection';
 import { messageArrived } from '../../store/frames';
 
-function reportDeliveries({ http, listen, store }: Core): void {
+function reportDeliveries({ device, http, listen, store }: Core): void {
   const sendReceipts = createBatchSender<Receipt>(MAX_RECEIPTS, receipts =>
-    http.request({
-      method: 'POST',
-      url: '/channels/delivered',
-      data: { receipts },
-    })
+    http
+      .request({
+        method: 'POST',
+        url: '/channels/delivered',
+        data: { receipts },
+      })
+      .catch(device.log.errorIn('report deliveries'))
   );
 
   listen({
     actionCreator: messageArrived,
     effect({ payload: { channelId, senderId, seq } }) {
       if (senderId !== store.getState().account.user?.id)
-        sendReceipts({ channelId, seq });
+        void sendReceipts({ channelId, seq });
     },
   });
   // This covers what came while the socket was down, and receipts that were lost.
@@ -39,12 +41,12 @@ function reportDeliveries({ http, listen, store }: Core): void {
       const owed = selectThreads(store.getState())
         .filter(({ lastSeq, receivedSeq }) => lastSeq > receivedSeq)
         .map(({ id, lastSeq }) => ({ channelId: id, seq: lastSeq }));
-      sendReceipts(...owed);
+      void sendReceipts(...owed);
     },
   });
 }
 
-function reportReading({ http, listen, store }: Core): void {
+function reportReading({ device, http, listen, store }: Core): void {
   const inTurn = createSerialQueue();
 
   async function sendUnsent(): Promise<void> {
@@ -53,6 +55,7 @@ function reportReading({ http, listen, store }: Core): void {
       try {
         await http.request({ method: 'PUT', url, data: { seq: read.seq } });
       } catch (error) {
+        device.log.error('report reading', error);
         if (isRetryable(toFailure(error))) return;
       }
       store.dispatch(readReported(read));

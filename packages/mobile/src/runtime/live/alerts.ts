@@ -18,19 +18,21 @@ function tellOfDrop(
   const rider = selectRide(state, rideId)?.attendees.find(
     attendee => attendee.userId === userId
   );
-  device.notifications.show({
-    id: `off-the-back-${userId}`,
-    channel: 'ride',
-    title: i18n.t('dashboard.dropped.title', {
-      name: rider?.displayName ?? i18n.t('dashboard.unknownRider'),
-    }),
-    body: i18n.t('dashboard.dropped.body', {
-      distance: selectFormat(state).distance(
-        standings.medianM - standing.placeM
-      ),
-    }),
-    link: NOTIFICATION_LINKS.liveRide(rideId),
-  });
+  device.notifications
+    .show({
+      id: `off-the-back-${userId}`,
+      channel: 'ride',
+      title: i18n.t('dashboard.dropped.title', {
+        name: rider?.displayName ?? i18n.t('dashboard.unknownRider'),
+      }),
+      body: i18n.t('dashboard.dropped.body', {
+        distance: selectFormat(state).distance(
+          standings.medianM - standing.placeM
+        ),
+      }),
+      link: NOTIFICATION_LINKS.liveRide(rideId),
+    })
+    .catch(device.log.errorIn('tell of a dropped rider'));
 }
 
 /** Call it after each update of the group. Someone who only watches gets none. */

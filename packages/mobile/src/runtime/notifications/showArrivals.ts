@@ -67,7 +67,9 @@ export function showArrivals({ device, http, listen, store }: Core): void {
   const { notifications } = device;
   const shownMessageIds = new Map<string, string>();
   const acknowledge = createBatchSender<string>(NOTIFICATION_BATCH, ids =>
-    http.request({ method: 'POST', url: '/notifications/taken', data: { ids } })
+    http
+      .request({ method: 'POST', url: '/notifications/taken', data: { ids } })
+      .catch(device.log.errorIn('acknowledge notifications'))
   );
 
   function withdrawOutdatedSos(

@@ -36,7 +36,7 @@ export default function ChannelsScreen({
   function move(channel: Thread, among: Thread[], toIndex: number): void {
     const channels = among.filter(other => other !== channel);
     channels.splice(toIndex, 0, channel);
-    attempt(reorderChannels({ groupId, channels }).unwrap());
+    void attempt(reorderChannels({ groupId, channels }).unwrap());
   }
 
   const rowOf = (

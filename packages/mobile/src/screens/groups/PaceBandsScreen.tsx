@@ -81,7 +81,7 @@ function BandsForm({ group }: BandsFormProps): ReactElement {
             scale={scale}
             onRemove={() => {
               remove(index);
-              trigger();
+              void trigger();
             }}
           />
         ))}

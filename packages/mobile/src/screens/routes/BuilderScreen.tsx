@@ -51,7 +51,7 @@ export default function BuilderScreen({
   }
 
   function addPlace({ lat, lng }: Place): void {
-    edit(before => addWaypoint(before, line, { lat, lng }));
+    void edit(before => addWaypoint(before, line, { lat, lng }));
     view.showAll();
   }
 

@@ -50,7 +50,7 @@ function Zones({ zones, addHere }: ZonesProps): ReactElement {
 
   const placeHereUnasked = useEffectEvent(placeHere);
   useEffect(() => {
-    if (addHere) placeHereUnasked();
+    if (addHere) void placeHereUnasked();
   }, [addHere]);
 
   const footer = draft ? (

@@ -66,7 +66,7 @@ export default function CodeScreen({
   const wholeCode = verifyRequest.shape.code.safeParse(watch('code')).data;
   const submitUnasked = useEffectEvent(() => submit());
   useEffect(() => {
-    if (wholeCode) submitUnasked();
+    if (wholeCode) void submitUnasked();
   }, [wholeCode]);
 
   async function sendAgain(): Promise<void> {

@@ -88,7 +88,7 @@ export default function RollCallSheet({
             title={t('dashboard.regroup.remove')}
             onPress={() => {
               onClose();
-              attempt(queueRegroupRemoval(outbox, point));
+              void attempt(queueRegroupRemoval(outbox, point));
             }}
           />
         )}

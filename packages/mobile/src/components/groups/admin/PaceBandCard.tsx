@@ -46,7 +46,7 @@ export default function PaceBandCard({
       shouldDirty: true,
     });
     // One band's edge can break or mend another band.
-    trigger();
+    void trigger();
   }
 
   return (

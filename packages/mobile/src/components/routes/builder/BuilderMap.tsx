@@ -65,7 +65,7 @@ export default function BuilderMap({
 
   function edit(change: WaypointEdit): void {
     onTouched();
-    editWaypoints(change);
+    void editWaypoints(change);
   }
 
   function tap(point: LatLng): void {

@@ -38,7 +38,7 @@ export default function QrScanner({
     else onUnavailable('noCamera');
   });
   useEffect(() => {
-    findCamera();
+    void findCamera();
   }, []);
 
   if (!camera) return null;
