@@ -180,3 +180,16 @@ test('a conversation closes on the phone of a member who is removed', async () =
   await toms.sees('This is no longer available.');
   expect(await toms.page.getByText('gate code').count()).toBe(0);
 });
+
+test('with 120 unread messages, a chat opens at the first of them', async () => {
+  const { ana, tom, channel } = await newClub();
+  for (let count = 1; count <= 120; count++)
+    await say(ana, channel, `No. ${count}`);
+
+  const toms = await openChannel(tom, channel);
+
+  await toms.sees('New messages');
+  const topOf = async text => (await toms.text(text).boundingBox()).y;
+  await expect.poll(() => topOf('No. 1')).toBeGreaterThan(0);
+  await toms.screenshot('chat-first-unread');
+});

@@ -1,15 +1,17 @@
 // The commands for messages and reactions.
 
-import type { Message, NewMessage } from '@softpedal/shared';
+import type { Message, NewMessage, Thread } from '@softpedal/shared';
 import { defineCommand } from './definition';
 
 /** Shown while a message waits, and never sent. */
 export type UnsentPreview = Partial<Pick<Message, 'durationMs' | 'ride'>>;
 
-interface MessageToSend {
+export interface MessageToSend {
   channelId: string;
   message: NewMessage;
   preview?: UnsentPreview;
+  /** The conversation that it begins, which the server does not list yet. */
+  newThread?: Thread;
 }
 
 function mediaIdsOf({ message }: MessageToSend): string[] {

@@ -1,6 +1,11 @@
 // The words for a conversation, its last message and the day of a message.
 
-import { DAY_MS, shorten, type Thread } from '@softpedal/shared';
+import {
+  DAY_MS,
+  shorten,
+  type MessagePreview,
+  type Thread,
+} from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import { joinFacts } from './facts';
 import type { Format } from './format';
@@ -23,18 +28,28 @@ export function oneLine(text: string): string {
   return shorten(text.trim().replace(/\s+/g, ' '), PREVIEW_CHARACTERS);
 }
 
+/** What a message holds, in one line. */
+export function messageSummary(
+  t: TFunction,
+  { body, deleted, type }: MessagePreview
+): string {
+  if (deleted) return t('chat.gone.text');
+  return joinFacts([type !== 'text' && t(`chat.kinds.${type}`), oneLine(body)]);
+}
+
+export function senderName(t: TFunction, { sender }: MessagePreview): string {
+  return sender?.displayName ?? t('chat.formerRider');
+}
+
 export function previewText(
   t: TFunction,
   { kind, lastMessage }: Thread,
   myId: string
 ): string {
   if (!lastMessage) return t('chat.threads.noMessages');
-  const { body, deleted, sender, type } = lastMessage;
-  if (deleted) return t('chat.gone.text');
-  const text = joinFacts([
-    type !== 'text' && t(`chat.kinds.${type}`),
-    oneLine(body),
-  ]);
+  const { deleted, sender } = lastMessage;
+  const text = messageSummary(t, lastMessage);
+  if (deleted) return text;
   if (sender?.id === myId) return t('chat.threads.fromMe', { text });
   if (!sender || kind === 'direct') return text;
   const name = firstName(sender.displayName);

@@ -1,8 +1,8 @@
 // Messages and reactions in the outbox: putting them in, and reading back those
 // that the server does not have yet.
 
-import type { Message, NewMessage, Rider } from '@softpedal/shared';
-import type { UnsentPreview } from '../commands/chat';
+import type { Message, NewMessage, Rider, Thread } from '@softpedal/shared';
+import type { MessageToSend } from '../commands/chat';
 import type { Failure } from '../helpers/failure';
 import { hasType, type OutboxEntry } from '../store/outbox';
 import { refusalsOf, withUnsent } from '../store/unsent';
@@ -32,9 +32,9 @@ export function queueMessage(
   outbox: Outbox,
   channelId: string,
   message: NewMessage,
-  preview?: UnsentPreview
+  meanwhile?: Pick<MessageToSend, 'preview' | 'newThread'>
 ): Promise<void> {
-  return outbox.add({ type: 'sendMessage', channelId, message, preview });
+  return outbox.add({ type: 'sendMessage', channelId, message, ...meanwhile });
 }
 
 /** Null takes the rider's reaction back. */
@@ -76,6 +76,23 @@ export function unsentMessages(
       message: asMessage(entry, me),
       refusal: refusalsOf(entry, unsent)[0]?.failure ?? null,
     }));
+}
+
+/** Puts first the conversations whose first message has not gone yet. */
+export function withUnsentThreads(
+  listed: Thread[],
+  unsent: OutboxEntry[]
+): Thread[] {
+  return unsent
+    .filter(hasType('sendMessage'))
+    .flatMap(({ command }) => command.newThread ?? [])
+    .reduce(
+      (threads, begun) =>
+        threads.some(({ id }) => id === begun.id)
+          ? threads
+          : [begun, ...threads],
+      listed
+    );
 }
 
 /** The message as it will be once the rider's latest reaction has arrived. */

@@ -32,7 +32,7 @@ function keepThreadsFresh(core: Core): void {
 }
 
 function addFetchedMessages({ listen, store }: Core): void {
-  const { getInviteMessage, getOlderMessages } = chatApi.endpoints;
+  const { getMessage, getOlderMessages } = chatApi.endpoints;
   listen({
     matcher: getOlderMessages.matchFulfilled,
     effect({ meta, payload: page }) {
@@ -40,7 +40,7 @@ function addFetchedMessages({ listen, store }: Core): void {
     },
   });
   listen({
-    matcher: getInviteMessage.matchFulfilled,
+    matcher: getMessage.matchFulfilled,
     effect({ payload }) {
       store.dispatch(messageFetched(payload));
     },

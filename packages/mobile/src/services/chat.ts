@@ -54,6 +54,17 @@ export const chatApi = api.injectEndpoints({
       }),
       invalidatesTags: ['threads'],
     }),
+    pinMessage: build.mutation<
+      Channel,
+      { channelId: string; messageId: string | null }
+    >({
+      query: ({ channelId, ...data }) => ({
+        method: 'PUT',
+        url: `/channels/${channelId}/pin`,
+        data,
+      }),
+      invalidatesTags: ['threads'],
+    }),
     getOlderMessages: build.query<
       Page<Message>,
       { channelId: string; cursor: string }
@@ -65,7 +76,7 @@ export const chatApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     /** An invite holds its ride as it was, so it is fetched as that changes. */
-    getInviteMessage: build.query<Message, string>({
+    getMessage: build.query<Message, string>({
       query: id => ({ url: `/messages/${id}` }),
       providesTags: message =>
         message?.rideId ? tagsOf('rides', [message.rideId]) : ['rides'],
@@ -78,12 +89,13 @@ export const chatApi = api.injectEndpoints({
 
 export const {
   useDeleteMessageMutation,
-  useGetInviteMessageQuery,
+  useGetMessageQuery,
   useGetUnreadSummaryQuery,
   useLazyGetOlderMessagesQuery,
   useListThreadsInfiniteQuery,
   useMuteChannelMutation,
   useOpenChannelQuery,
+  usePinMessageMutation,
 } = chatApi;
 
 const selectThreadList = chatApi.endpoints.listThreads.select();

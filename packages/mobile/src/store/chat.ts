@@ -12,7 +12,10 @@ export interface Receipt {
 interface Draft {
   channelId: string;
   text: string;
+  replyToId?: string;
 }
+
+type DraftChanges = Partial<Draft> & Pick<Draft, 'channelId'>;
 
 export interface ChatState {
   drafts: Draft[];
@@ -27,15 +30,19 @@ const initialState: ChatState = {
   copiedChannelIds: [],
 };
 
+function draftIn(state: ChatState, channelId: string): Draft | undefined {
+  return state.drafts.find(draft => draft.channelId === channelId);
+}
+
 export const chatSlice = createSlice({
   name: 'chat',
   initialState,
   reducers: {
-    draftTyped(state, { payload }: PayloadAction<Draft>) {
-      state.drafts = state.drafts.filter(
-        ({ channelId }) => channelId !== payload.channelId
-      );
-      if (payload.text) state.drafts.push(payload);
+    draftEdited(state, { payload }: PayloadAction<DraftChanges>) {
+      const before = draftIn(state, payload.channelId);
+      const after = { text: '', ...before, ...payload };
+      state.drafts = state.drafts.filter(draft => draft !== before);
+      if (after.text || after.replyToId) state.drafts.push(after);
     },
     messagesRead(state, { payload }: PayloadAction<Receipt>) {
       state.unsentReads = state.unsentReads
@@ -60,8 +67,10 @@ export const chatSlice = createSlice({
         );
       }),
   selectors: {
-    selectDraft: ({ drafts }, channelId: string) =>
-      drafts.find(draft => draft.channelId === channelId)?.text ?? '',
+    selectDraft: (state, channelId: string) =>
+      draftIn(state, channelId)?.text ?? '',
+    selectReplyToId: (state, channelId: string) =>
+      draftIn(state, channelId)?.replyToId,
     selectUnsentReads: state => state.unsentReads,
     selectUnsentReadSeq: ({ unsentReads }, channelId: string) =>
       unsentReads.find(read => read.channelId === channelId)?.seq ?? 0,
@@ -69,11 +78,12 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { draftTyped, messagesRead, readReported } = chatSlice.actions;
+export const { draftEdited, messagesRead, readReported } = chatSlice.actions;
 
 export const {
   selectCopiedChannelIds,
   selectDraft,
+  selectReplyToId,
   selectUnsentReads,
   selectUnsentReadSeq,
 } = chatSlice.selectors;

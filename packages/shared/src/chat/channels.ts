@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import type { Rider } from '../accounts/users';
 import { idField, nameField } from '../common/fields';
+import type { RideSummary } from '../rides/contracts';
 import type { Message } from './messages';
 
 export const MAX_GROUP_CHANNELS = 50;
@@ -57,6 +58,20 @@ export interface Thread {
 
 export interface Channel extends Thread {
   memberIds: string[];
+}
+
+/** Whether all of the channel can see the ride. If not, sending it invites them. */
+export function isOpenToChannel(
+  ride: Pick<RideSummary, 'id' | 'visibility' | 'groupId'>,
+  channel: Pick<Thread, 'groupId' | 'rideId'>
+): boolean {
+  return (
+    ride.visibility === 'public' ||
+    ride.id === channel.rideId ||
+    (ride.visibility === 'group' &&
+      channel.groupId !== null &&
+      ride.groupId === channel.groupId)
+  );
 }
 
 /** For the badge on the Chat tab. Muted channels are left out. */

@@ -24,6 +24,20 @@ export const EMPTY_CHAT_HISTORY: ChatHistory = {
   olderCursor: null,
 };
 
+/** A rider who has changed their name must not show as two people. */
+function withSendersOf(
+  messages: Message[],
+  arrivals: Message[]
+): ChatHistory['messages'] {
+  const senders = new Map(arrivals.map(each => [each.senderId, each.sender]));
+  const entries = messages.map(message => {
+    const sender = senders.get(message.senderId) ?? message.sender;
+    const isRenamed = sender?.displayName !== message.sender?.displayName;
+    return [message.id, isRenamed ? { ...message, sender } : message] as const;
+  });
+  return Object.fromEntries(entries);
+}
+
 export function withMessages(
   history: ChatHistory,
   arrivals: Message[]
@@ -33,7 +47,10 @@ export function withMessages(
     const heldRevision = messages[message.id]?.revision ?? 0;
     if (message.revision >= heldRevision) messages[message.id] = message;
   }
-  return { ...history, messages };
+  return {
+    ...history,
+    messages: withSendersOf(Object.values(messages), arrivals),
+  };
 }
 
 function withDelivery(history: ChatHistory, seq: number): ChatHistory {

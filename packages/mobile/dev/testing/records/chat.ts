@@ -48,6 +48,7 @@ export function sampleChannel(messages: Message[] = []): Channel {
     peer: null,
     muted: false,
     lastMessage: messages.at(-1) ?? null,
+    pinnedMessage: null,
     unreadCount: messages.length,
     lastSeq: messages.at(-1)?.seq ?? 0,
     readSeq: 0,

@@ -1,6 +1,7 @@
-// The plus beside the message field: a photo, a location or a ride invite.
+// The plus beside the message field: photos, a location or a ride invite.
 
 import { useNavigation } from '@react-navigation/native';
+import type { Thread } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -11,51 +12,61 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { TemporaryFile } from '../../device/media';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
-import { usePhoto } from '../../hooks/usePhoto';
+import { usePhotos } from '../../hooks/usePhoto';
 import RoundButton from '../controls/RoundButton';
 import MenuSheet, { type MenuItem } from '../layout/MenuSheet';
 import SendPhotoSheet from './SendPhotoSheet';
 
 interface AttachButtonProps {
-  channelId: string;
+  thread: Thread;
 }
 
+const MAX_PHOTOS_AT_ONCE = 20;
+
 export default function AttachButton({
-  channelId,
+  thread,
 }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getPhoto = usePhoto();
-  const send = useSendMessage(channelId);
+  const getPhotos = usePhotos(MAX_PHOTOS_AT_ONCE);
+  const send = useSendMessage(thread);
   const [isOpen, setIsOpen] = useState(false);
-  const [photo, setPhoto] = useState<TemporaryFile | null>(null);
+  const [photos, setPhotos] = useState<TemporaryFile[]>([]);
 
   const items: MenuItem[] = [
     {
       glyph: Camera,
       label: t('chat.composer.takePhoto'),
-      onPress: () => getPhoto('take').then(setPhoto),
+      onPress: () => getPhotos('take').then(setPhotos),
     },
     {
       glyph: Images,
-      label: t('chat.composer.pickPhoto'),
-      onPress: () => getPhoto('pick').then(setPhoto),
+      label: t('chat.composer.pickPhotos'),
+      onPress: () => getPhotos('pick').then(setPhotos),
     },
     {
       glyph: MapPin,
       label: t('chat.kinds.location'),
-      onPress: () => navigation.navigate('SendLocation', { channelId }),
+      onPress: () => navigation.navigate('SendLocation', { thread }),
     },
     {
       glyph: Bike,
       label: t('chat.kinds.rideInvite'),
-      onPress: () => navigation.navigate('SendInvite', { channelId }),
+      onPress: () => navigation.navigate('SendInvite', { thread }),
     },
   ];
 
   function open(): void {
     Keyboard.dismiss();
     setIsOpen(true);
+  }
+
+  async function sendPhotos(caption: string): Promise<void> {
+    setPhotos([]);
+    for (const file of photos) {
+      const body = file === photos.at(-1) ? caption : '';
+      await send({ type: 'photo', file, body });
+    }
   }
 
   return (
@@ -72,14 +83,11 @@ export default function AttachButton({
           onClose={() => setIsOpen(false)}
         />
       )}
-      {photo && (
+      {photos.length > 0 && (
         <SendPhotoSheet
-          uri={photo.uri}
-          onSend={body => {
-            setPhoto(null);
-            send({ type: 'photo', file: photo, body });
-          }}
-          onClose={() => setPhoto(null)}
+          uris={photos.map(photo => photo.uri)}
+          onSend={sendPhotos}
+          onClose={() => setPhotos([])}
         />
       )}
     </>

@@ -1,12 +1,11 @@
 // What one message holds, on its coloured ground.
 
-import type { Message } from '@softpedal/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { isUnsent, type Delivery } from '../../hooks/chat/chatRows';
+import { isUnsent, type ChatRow } from '../../hooks/chat/chatRows';
 import { radius, target } from '../../theme/tokens';
 import Icon from '../basics/Icon';
 import Touchable from '../controls/Touchable';
@@ -16,12 +15,23 @@ import InviteCard from './InviteCard';
 import LocationCard from './LocationCard';
 import MessageText from './MessageText';
 
-interface BubbleProps {
-  message: Message;
-  /** Null on someone else's message. */
-  delivery: Delivery | null;
+interface BubbleProps extends Pick<
+  ChatRow,
+  'message' | 'delivery' | 'opensRun' | 'closesRun'
+> {
   onOptions(): void;
   onViewPhoto(mediaId: string): void;
+}
+
+const JOINED_RADIUS = 4;
+
+/** Within a run, the corners on the sender's side close up. */
+function cornersOf({ delivery, opensRun, closesRun }: BubbleProps): ViewStyle {
+  const top = opensRun ? radius.l : JOINED_RADIUS;
+  const bottom = closesRun ? radius.l : JOINED_RADIUS;
+  return delivery
+    ? { borderTopRightRadius: top, borderBottomRightRadius: bottom }
+    : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
 }
 
 /** Null for plain text, and when the file or ride is gone. */
@@ -81,7 +91,10 @@ export default function Bubble(props: BubbleProps): ReactElement {
 
   // An invite's blue button needs the grey ground, whoever sent it.
   const isFilled = delivery !== null && !ride;
-  const ground = { backgroundColor: colors[isFilled ? 'accentFill' : 'tile'] };
+  const ground = {
+    ...cornersOf(props),
+    backgroundColor: colors[isFilled ? 'accentFill' : 'tile'],
+  };
   const ink = isFilled ? 'onFill' : 'text';
   if (!attachment) {
     return (

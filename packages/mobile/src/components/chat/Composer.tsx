@@ -1,6 +1,6 @@
 // The bar under a conversation. What is typed is kept until it is sent.
 
-import { messageText } from '@softpedal/shared';
+import { messageText, type Thread } from '@softpedal/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { draftTyped, selectDraft } from '../../store/chat';
+import { draftEdited, selectDraft } from '../../store/chat';
 import { spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import VoiceRecorder from '../media/VoiceRecorder';
@@ -17,19 +17,20 @@ import AttachButton from './AttachButton';
 import MessageField from './MessageField';
 
 interface ComposerProps {
-  channelId: string;
+  thread: Thread;
 }
 
-export default function Composer({ channelId }: ComposerProps): ReactElement {
+export default function Composer({ thread }: ComposerProps): ReactElement {
+  const channelId = thread.id;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const send = useSendMessage(channelId);
+  const send = useSendMessage(thread);
   const draft = useAppSelector(state => selectDraft(state, channelId));
   const [isRecording, setIsRecording] = useState(false);
   useLeaveGuard(isRecording);
 
   function setDraft(text: string): void {
-    dispatch(draftTyped({ channelId, text }));
+    dispatch(draftEdited({ channelId, text }));
   }
   function sendDraft(): void {
     send({ type: 'text', body: draft });
@@ -51,7 +52,7 @@ export default function Composer({ channelId }: ComposerProps): ReactElement {
   }
   return (
     <View style={[styles.bar, styles.row]}>
-      <AttachButton channelId={channelId} />
+      <AttachButton thread={thread} />
       <MessageField
         label={t('chat.composer.label')}
         text={draft}

@@ -2,7 +2,7 @@
 
 import type { Thread } from '@softpedal/shared';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -17,6 +17,8 @@ import Loaded from '../states/Loaded';
 import Notice from '../states/Notice';
 import Composer from './Composer';
 import MessageList from './MessageList';
+import PinnedBar from './PinnedBar';
+import ReplyBar from './ReplyBar';
 
 interface ConversationProps {
   thread: Thread;
@@ -29,6 +31,8 @@ export default function Conversation({
   const { colors } = useAppearance();
   const isOffline = useAppSelector(selectIsOffline);
   const query = useConversation(thread);
+  const firstUnreadSeq = thread.unreadCount > 0 ? thread.readSeq + 1 : null;
+  const [targetSeq, goTo] = useState(firstUnreadSeq);
   usePaywallWhenFull();
 
   const rows = query.currentData ?? [];
@@ -36,13 +40,21 @@ export default function Conversation({
 
   return (
     <View style={[styles.frame, { borderColor: colors.hairline }]}>
+      {thread.pinnedMessage && (
+        <PinnedBar message={thread.pinnedMessage} onGoTo={goTo} />
+      )}
       {isStale && (
         <View style={styles.notice}>
           <FailureNotice error={query.error} onRetry={query.refetch} />
         </View>
       )}
       {rows.length > 0 ? (
-        <MessageList thread={thread} rows={rows} />
+        <MessageList
+          thread={thread}
+          rows={rows}
+          targetSeq={targetSeq}
+          onGoTo={goTo}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.empty}>
           <Loaded query={query}>
@@ -61,7 +73,10 @@ export default function Conversation({
           <Notice message={t('errors.cannot_message')} />
         </View>
       ) : (
-        <Composer channelId={thread.id} />
+        <>
+          <ReplyBar channelId={thread.id} onGoTo={goTo} />
+          <Composer thread={thread} />
+        </>
       )}
     </View>
   );

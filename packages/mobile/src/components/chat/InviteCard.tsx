@@ -11,7 +11,7 @@ import { joinFacts } from '../../helpers/facts';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
-import { useGetInviteMessageQuery } from '../../services/chat';
+import { useGetMessageQuery } from '../../services/chat';
 import { useAnswerRideMutation } from '../../services/rides';
 import { spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -51,7 +51,7 @@ export default function InviteCard({
   const navigation = useNavigation();
   const when = useRideTime(ride);
   const [answerRide, { isLoading }] = useAnswerRideMutation();
-  useGetInviteMessageQuery(messageId ?? skipToken);
+  useGetMessageQuery(messageId ?? skipToken);
 
   const { id, distanceM, thumbnail } = ride;
   const outcome = outcomeOf(ride);

@@ -13,10 +13,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
 import { startOfDay } from '../../helpers/chat';
-import type { ChatRow } from '../../hooks/chat/chatRows';
-import { useAppSelector } from '../../hooks/useStore';
-import { useLazyGetOlderMessagesQuery } from '../../services/chat';
-import { selectHistory } from '../../store/conversations';
+import { indexOfSeq, type ChatRow } from '../../hooks/chat/chatRows';
+import { useOlderMessages } from '../../hooks/chat/useOlderMessages';
+import { useScrollToMessage } from '../../hooks/chat/useScrollToMessage';
 import { spacing } from '../../theme/tokens';
 import RoundButton from '../controls/RoundButton';
 import PhotoViewer from '../media/PhotoViewer';
@@ -28,6 +27,9 @@ import MessageSheet from './MessageSheet';
 interface MessageListProps {
   thread: Thread;
   rows: ChatRow[];
+  /** The message to scroll to. It is set to null on arrival. */
+  targetSeq: number | null;
+  onGoTo(seq: number | null): void;
 }
 
 const FAR_UP = 400;
@@ -44,6 +46,8 @@ function photoIdsOf(rows: ChatRow[]): string[] {
 export default function MessageList({
   thread,
   rows,
+  targetSeq,
+  onGoTo,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const today = startOfDay(useDevice().clock.now());
@@ -51,22 +55,22 @@ export default function MessageList({
   const [isFarUp, setIsFarUp] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [photoId, setPhotoId] = useState<string | null>(null);
-  const [getOlder, older] = useLazyGetOlderMessagesQuery();
-  const cursor = useAppSelector(
-    state => selectHistory(state, thread.id)?.olderCursor
+  const older = useOlderMessages(thread.id, targetSeq);
+  const dropTarget = useCallback(() => onGoTo(null), [onGoTo]);
+  const scrollFurther = useScrollToMessage(
+    list,
+    targetSeq !== null && older.hasWanted ? indexOfSeq(rows, targetSeq) : null,
+    dropTarget
   );
 
   const showOptions = useCallback((messageId: string) => {
     Keyboard.dismiss();
     setChosenId(messageId);
   }, []);
-  const showLatest = useCallback(
-    () => list.current?.scrollToOffset({ offset: 0 }),
-    []
-  );
-  function loadOlder(): void {
-    if (cursor) getOlder({ channelId: thread.id, cursor });
-  }
+  const showLatest = useCallback(() => {
+    dropTarget();
+    list.current?.scrollToOffset({ offset: 0 });
+  }, [dropTarget]);
 
   const justSentId = rows[0]?.delivery === 'waiting' && rows[0].message.id;
   useEffect(() => {
@@ -87,6 +91,7 @@ export default function MessageList({
             today={today}
             namesSender={thread.kind !== 'direct'}
             onOptions={showOptions}
+            onGoTo={onGoTo}
             onViewPhoto={setPhotoId}
           />
         )}
@@ -94,13 +99,15 @@ export default function MessageList({
           older.isFetching ? (
             <Spinner />
           ) : (
-            <FailureNotice error={older.error} onRetry={loadOlder} />
+            <FailureNotice error={older.error} onRetry={older.fetchPage} />
           )
         }
         initialNumToRender={15}
         windowSize={11}
         maintainVisibleContentPosition={HOLD_POSITION}
-        onEndReached={loadOlder}
+        onScrollToIndexFailed={scrollFurther}
+        onScrollBeginDrag={dropTarget}
+        onEndReached={older.fetchPage}
         onEndReachedThreshold={1.5}
         onScroll={({ nativeEvent }) =>
           setIsFarUp(nativeEvent.contentOffset.y > FAR_UP)

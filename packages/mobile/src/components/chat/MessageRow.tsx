@@ -3,7 +3,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayText } from '../../helpers/chat';
+import { dayText, senderName } from '../../helpers/chat';
 import type { ChatRow } from '../../hooks/chat/chatRows';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
@@ -11,6 +11,7 @@ import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';
 import Bubble from './Bubble';
 import MessageStatus from './MessageStatus';
+import Quote from './Quote';
 import Reactions from './Reactions';
 import RefusalNotice from './RefusalNotice';
 
@@ -18,6 +19,7 @@ interface MessageRowProps extends ChatRow {
   today: number;
   namesSender: boolean;
   onOptions(messageId: string): void;
+  onGoTo(seq: number): void;
   onViewPhoto(mediaId: string): void;
 }
 
@@ -32,11 +34,12 @@ function MessageRow({
   today,
   namesSender,
   onOptions,
+  onGoTo,
   onViewPhoto,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, reactions, sender, sentAt } = message;
+  const { id, channelId, reactions, replyToId, sentAt } = message;
   return (
     <View style={delivery ? styles.mine : styles.theirs}>
       {opensDay && (
@@ -61,10 +64,17 @@ function MessageRow({
           numberOfLines={1}
           style={styles.sender}
         >
-          {sender?.displayName ?? t('chat.formerRider')}
+          {senderName(t, message)}
         </AppText>
       )}
+      {replyToId !== null && (
+        <View style={styles.quote}>
+          <Quote channelId={channelId} messageId={replyToId} onGoTo={onGoTo} />
+        </View>
+      )}
       <Bubble
+        opensRun={opensRun}
+        closesRun={closesRun}
         message={message}
         delivery={delivery}
         onOptions={() => onOptions(id)}
@@ -84,9 +94,10 @@ function MessageRow({
 export default memo(MessageRow);
 
 const styles = StyleSheet.create({
-  mine: { alignItems: 'flex-end', paddingTop: spacing.xs },
-  theirs: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  mine: { alignItems: 'flex-end', paddingTop: 2 },
+  theirs: { alignItems: 'flex-start', paddingTop: 2 },
   separator: { alignSelf: 'center', marginVertical: spacing.s },
   sender: { marginBottom: 2, paddingHorizontal: spacing.m },
+  quote: { maxWidth: '84%', margin: spacing.xs },
   refusal: { alignSelf: 'stretch', marginVertical: spacing.xs },
 });

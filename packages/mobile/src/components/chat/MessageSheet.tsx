@@ -1,9 +1,11 @@
-// What can be done with one message: react, copy, report or delete.
+// What can be done with one message: react, reply, pin, copy, report or delete.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Thread } from '@softpedal/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
+import Pin from 'lucide-react-native/icons/pin';
+import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
@@ -11,11 +13,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
 import { useAppearance } from '../../context/AppearanceContext';
-import { oneLine } from '../../helpers/chat';
+import { messageSummary, senderName } from '../../helpers/chat';
 import { isUnsent, type ChatRow } from '../../hooks/chat/chatRows';
 import { useDeleteMessage } from '../../hooks/chat/useDeleteMessage';
+import { usePinMessage } from '../../hooks/chat/usePinMessage';
 import { useReaction } from '../../hooks/chat/useReaction';
+import { useAppDispatch } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
+import { draftEdited } from '../../store/chat';
 import { radius, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import ReportContentSheet from '../groups/ReportContentSheet';
@@ -40,11 +45,14 @@ export default function MessageSheet({
   const { colors } = useAppearance();
   const { sharing } = useDevice();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const toast = useToast();
+  const pin = usePinMessage(thread, row.message.id);
   const reaction = useReaction(row.message);
   const deleteMessage = useDeleteMessage(thread, row);
   const [isReporting, setIsReporting] = useState(false);
-  const { id, body, sender, type } = row.message;
+  const { id, body, channelId, sender } = row.message;
+  const isStored = !isUnsent(row.delivery);
 
   const closing = (action: () => void) => (): void => {
     onClose();
@@ -60,14 +68,11 @@ export default function MessageSheet({
     return <ReportContentSheet target={reported} onClose={onClose} />;
   }
   return (
-    <Sheet
-      title={sender?.displayName ?? t('chat.formerRider')}
-      onClose={onClose}
-    >
+    <Sheet title={senderName(t, row.message)} onClose={onClose}>
       <AppText color="quiet" numberOfLines={2}>
-        {oneLine(body) || t(`chat.kinds.${type}`)}
+        {messageSummary(t, row.message)}
       </AppText>
-      {!isUnsent(row.delivery) && (
+      {isStored && (
         <View style={styles.emojiRow}>
           {EMOJI.map(emoji => (
             <Touchable
@@ -87,6 +92,18 @@ export default function MessageSheet({
         </View>
       )}
       <View>
+        {isStored && (
+          <Row
+            glyph={Reply}
+            title={t('chat.reply.start')}
+            onPress={closing(() =>
+              dispatch(draftEdited({ channelId, replyToId: id }))
+            )}
+          />
+        )}
+        {isStored && pin && (
+          <Row glyph={Pin} title={pin.label} onPress={closing(pin.onPress)} />
+        )}
         {body !== '' && (
           <Row
             glyph={Copy}

@@ -40,7 +40,7 @@ interface Conversation {
   readSeq: number | null;
 }
 
-const RUN_GAP_MS = 5 * MINUTE_MS;
+const RUN_GAP_MS = 15 * MINUTE_MS;
 
 export function isUnsent(delivery: Delivery | null): boolean {
   return delivery === 'waiting' || delivery === 'refused';
@@ -55,7 +55,7 @@ function isOneRun(older?: ShownMessage, newer?: ShownMessage): boolean {
   return (
     older.message.senderId === newer.message.senderId &&
     older.delivery === newer.delivery &&
-    gapMs < RUN_GAP_MS &&
+    Math.abs(gapMs) < RUN_GAP_MS &&
     dayOf(older) === dayOf(newer)
   );
 }
@@ -103,4 +103,10 @@ export function chatRows(conversation: Conversation): ChatRow[] {
       closesRun: !isOneRun(said, newer),
     };
   });
+}
+
+/** The row of that message or, if it is not shown, of the next one. */
+export function indexOfSeq(rows: ChatRow[], seq: number): number | null {
+  const index = rows.map(row => row.message.seq >= seq).lastIndexOf(true);
+  return index < 0 ? null : index;
 }

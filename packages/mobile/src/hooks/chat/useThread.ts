@@ -3,12 +3,11 @@
 
 import type { Thread } from '@softpedal/shared';
 import {
-  selectThreads,
   useOpenChannelQuery,
   type ConversationTarget,
 } from '../../services/chat';
 import type { Query } from '../../services/query';
-import { useAppSelector } from '../useStore';
+import { useThreads } from './useThreads';
 
 interface ThreadQuery extends Query<Thread> {
   memberCount: number | undefined;
@@ -21,9 +20,7 @@ function isThreadFor(thread: Thread, target: ConversationTarget): boolean {
 }
 
 export function useThread(target: ConversationTarget): ThreadQuery {
-  const listed = useAppSelector(state =>
-    selectThreads(state).find(thread => isThreadFor(thread, target))
-  );
+  const listed = useThreads().find(thread => isThreadFor(thread, target));
   const { currentData, error, isFetching, refetch } = useOpenChannelQuery(
     listed ? { channelId: listed.id } : target
   );

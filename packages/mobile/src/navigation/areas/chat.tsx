@@ -1,5 +1,6 @@
 // Chat's screens.
 
+import type { Thread } from '@softpedal/shared';
 import ConversationScreen from '../../screens/chat/ConversationScreen';
 import NewMessageScreen from '../../screens/chat/NewMessageScreen';
 import SendInviteScreen from '../../screens/chat/SendInviteScreen';
@@ -10,8 +11,8 @@ import { Stack } from '../stack';
 export type ChatParams = {
   Conversation: ConversationTarget;
   NewMessage: undefined;
-  SendInvite: { channelId: string };
-  SendLocation: { channelId: string };
+  SendInvite: { thread: Thread };
+  SendLocation: { thread: Thread };
 };
 
 export const chatScreens = (

@@ -1,6 +1,10 @@
 // Picks one of the rider's coming rides, and sends it to a conversation.
 
-import type { RideCard, RideSummary } from '@softpedal/shared';
+import {
+  isOpenToChannel,
+  type RideCard,
+  type RideSummary,
+} from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +12,10 @@ import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import RideRow from '../../components/rides/RideRow';
 import EmptyState from '../../components/states/EmptyState';
+import { threadTitle } from '../../helpers/chat';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import { GOING, useListRidesInfiniteQuery } from '../../services/rides';
 
@@ -32,15 +39,28 @@ export default function SendInviteScreen({
 }: ScreenProps<'SendInvite'>): ReactElement {
   const { t } = useTranslation();
   const rides = useListRidesInfiniteQuery(GOING);
-  const send = useSendMessage(route.params.channelId);
+  const { thread } = route.params;
+  const send = useSendMessage(thread);
+  const confirm = useConfirm();
+  const leave = useLeave();
 
-  function invite(ride: RideSummary): void {
-    send({
+  async function invite(ride: RideSummary): Promise<void> {
+    const isSure =
+      thread.kind === 'direct' ||
+      isOpenToChannel(ride, thread) ||
+      (await confirm({
+        title: t('chat.invite.everyoneQuestion', { name: threadTitle(thread) }),
+        message: t('chat.invite.everyoneWarning'),
+        confirmLabel: t('chat.invite.everyone'),
+        destructive: false,
+      }));
+    if (!isSure) return;
+    leave();
+    await send({
       type: 'rideInvite',
       rideId: ride.id,
       preview: { ride: cardOf(ride) },
     });
-    navigation.goBack();
   }
 
   return (

@@ -32,7 +32,7 @@ export default function SendLocationScreen({
 }: ScreenProps<'SendLocation'>): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const send = useSendMessage(route.params.channelId);
+  const send = useSendMessage(route.params.thread);
   const leave = useLeave();
   const mayShow = useZoneWarning();
   const { position } = useMyPosition();

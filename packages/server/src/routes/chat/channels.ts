@@ -1,4 +1,4 @@
-// A rider's conversations: the list, opening one, receipts and muting.
+// A rider's conversations: the list, opening one, receipts, muting and pinning.
 
 import {
   deliveryReceipts,
@@ -6,6 +6,7 @@ import {
   idParams,
   muteRequest,
   pageQuery,
+  pinRequest,
   receiptRequest,
 } from '@softpedal/shared';
 import { Router } from 'express';
@@ -14,6 +15,7 @@ import {
   openDirectChannel,
   openRideChannel,
 } from '../../services/chat/conversations';
+import { pinMessage } from '../../services/chat/pinning';
 import { markDelivered, markRead } from '../../services/chat/receipts';
 import {
   getChannel,
@@ -69,6 +71,15 @@ export function channelRoutes(context: Context): Router {
       const { id } = idParams.parse(params);
       const { muted } = muteRequest.parse(body);
       response.json(await setMuted(context, userId, id, muted));
+    }
+  );
+
+  router.put(
+    '/channels/:id/pin',
+    async ({ userId, params, body }, response) => {
+      const { id } = idParams.parse(params);
+      const { messageId } = pinRequest.parse(body);
+      response.json(await pinMessage(context, userId, id, messageId));
     }
   );
 

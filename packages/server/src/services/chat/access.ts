@@ -3,9 +3,11 @@
 
 import { INTERESTED_RSVPS } from '@softpedal/shared';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { BaseContext } from '../../context';
+import type { BaseContext, Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../helpers/errors';
+import { roleIn } from '../groups/access';
+import { findRideAccess } from '../rides/access';
 
 export type ChannelRow = Selectable<Tables['channels']>;
 
@@ -60,6 +62,17 @@ export async function requireChannel(
     .where('id', '=', channelId)
     .where(channelVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('channel'));
+}
+
+/** An admin of the channel's group, or a leader of its ride. */
+export async function moderates(
+  context: Context,
+  userId: string,
+  { groupId, rideId }: Pick<ChannelRow, 'groupId' | 'rideId'>
+): Promise<boolean> {
+  if (groupId) return (await roleIn(context, userId, groupId)) === 'admin';
+  const ride = rideId ? await findRideAccess(context, userId, rideId) : null;
+  return ride?.may.manage ?? false;
 }
 
 export async function requireMessageIn(

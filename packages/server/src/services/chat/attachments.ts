@@ -1,9 +1,14 @@
 // Checks what a new message carries, and opens a ride to those it invites.
 
-import type { NewMessage } from '@softpedal/shared';
+import { isOpenToChannel, type NewMessage } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { requireOwnMedia } from '../media/access';
-import { findVisibleRide, isOver, rideOver } from '../rides/access';
+import {
+  findRideAccess,
+  findVisibleRide,
+  isOver,
+  rideOver,
+} from '../rides/access';
 import { addInvitees } from '../rides/attendance/invitations';
 import { channelMemberIds, type ChannelRow } from './access';
 
@@ -17,15 +22,17 @@ async function openRideTo(
   const ride = await findVisibleRide(context, userId, rideId);
   if (isOver(ride)) throw rideOver();
 
-  const isOwnGroupRide =
-    ride.visibility === 'group' &&
-    channel.kind === 'group' &&
-    ride.groupId === channel.groupId;
-  if (ride.visibility === 'public' || isOwnGroupRide) return;
+  if (isOpenToChannel(ride, channel)) return;
 
   const memberIds = await channelMemberIds(context, channel.id);
-  const namedIds = channel.kind === 'direct' ? memberIds : [];
-  await addInvitees(context, userId, rideId, namedIds, memberIds);
+  if (channel.kind !== 'direct')
+    return addInvitees(context, userId, rideId, [], memberIds);
+
+  // Anyone may point a ride out to a rider who can see it anyway.
+  const peerId = memberIds.find(id => id !== userId);
+  const peerSeesIt = peerId && (await findRideAccess(context, peerId, rideId));
+  if (ride.may.invite || !peerSeesIt)
+    await addInvitees(context, userId, rideId, memberIds);
 }
 
 export async function prepareAttachment(

@@ -5,11 +5,9 @@ import { sql } from 'kysely';
 import type { Context, BaseContext } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
-import { roleIn } from '../groups/access';
 import type { MediaStore } from '../media/files';
 import { releaseMedia } from '../media/removal';
-import { findRideAccess } from '../rides/access';
-import { channelVisibleTo, lockChannelOf } from './access';
+import { channelVisibleTo, lockChannelOf, moderates } from './access';
 import { broadcastMessage } from './broadcast';
 
 /** Whoever sent it: the operator's way to act on a report. */
@@ -41,7 +39,7 @@ export async function deleteMessage(
   userId: string,
   messageId: string
 ): Promise<void> {
-  const { senderId, groupId, rideId } = await context.db
+  const { senderId, ...channel } = await context.db
     .selectFrom('messages')
     .innerJoin('channels', 'channels.id', 'messages.channelId')
     .select(['messages.senderId', 'channels.groupId', 'channels.rideId'])
@@ -49,9 +47,7 @@ export async function deleteMessage(
     .where(channelVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('message'));
 
-  const role = groupId && (await roleIn(context, userId, groupId));
-  const ride = rideId ? await findRideAccess(context, userId, rideId) : null;
-  if (userId !== senderId && role !== 'admin' && !ride?.may.manage) {
+  if (userId !== senderId && !(await moderates(context, userId, channel))) {
     throw new ApiError('forbidden', 'You can delete only your own messages.');
   }
   await removeMessage(context, messageId);

@@ -87,16 +87,19 @@ function nameOf({ kind, name, peer, language }: ThreadRow): string {
   return peer?.displayName ?? translator(language)('names.formerRider');
 }
 
+/** PostgreSQL writes a date in JSON with an offset, and the API uses `Z`. */
+function toPreview(row: MessagePreview | null): MessagePreview | null {
+  return row && { ...row, sentAt: new Date(row.sentAt).toISOString() };
+}
+
 function toThread(row: ThreadRow): Thread {
-  const { activeAt, lastMessage, language, ...thread } = row;
+  const { activeAt, language, ...thread } = row;
   return {
     ...thread,
     name: nameOf(row),
     activeAt: activeAt.toISOString(),
-    lastMessage: lastMessage && {
-      ...lastMessage,
-      sentAt: new Date(lastMessage.sentAt).toISOString(),
-    },
+    lastMessage: toPreview(row.lastMessage),
+    pinnedMessage: toPreview(row.pinnedMessage),
   };
 }
 

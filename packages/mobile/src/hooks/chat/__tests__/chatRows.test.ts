@@ -98,3 +98,21 @@ test("what is new begins at someone else's message", () => {
   });
   expect(rows.map(row => row.opensUnread)).toEqual([false, false, true]);
 });
+
+test('a renamed rider has one name', () => {
+  const before = withMessages(EMPTY_CHAT_HISTORY, [sampleMessage(1)]);
+  const sender = { ...sampleMessage(1).sender, displayName: 'Thomas' };
+  const after = withMessages(before, [sampleMessage(2, { sender })]);
+  expect(Object.values(after.messages).map(each => each.sender)).toEqual([
+    sender,
+    sender,
+  ]);
+});
+
+test('a message written hours earlier with no signal shows its own time', () => {
+  const rows = rowsOf([
+    sampleMessage(1, { sentAt: '2027-01-05T12:00:00Z' }),
+    sampleMessage(2, { sentAt: '2027-01-05T09:00:00Z' }),
+  ]);
+  expect(rows.map(row => row.closesRun)).toEqual([true, true]);
+});

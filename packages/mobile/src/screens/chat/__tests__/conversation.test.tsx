@@ -250,3 +250,65 @@ test('a conversation with a deleted account has nowhere to type', async () => {
   await screen.findByText('You cannot message this rider.');
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
+
+test('a message written with no signal keeps the time of its writing', async () => {
+  const { clock, server, world } = await openConversation();
+  await act(async () => world.set({ airplaneMode: true }));
+  await send('Puncture');
+  const writtenAt = new Date(clock.now()).toISOString();
+
+  await act(() => clock.skip(MINUTE_MS));
+  await act(async () => world.set({ airplaneMode: false }));
+  await act(() => clock.skip(SECOND_MS));
+
+  expect(server.callsTo(SEND)).toMatchObject([{ body: { writtenAt } }]);
+});
+
+test('only the next message is the reply', async () => {
+  const { server } = await openConversation();
+  await press('Usual loop?');
+  await press('Reply');
+
+  await send('Yes');
+  await send('Who has the pump?');
+
+  const replies = server.callsTo(SEND).map(({ body }) => body.replyToId);
+  expect(replies).toEqual([QUESTION.id, undefined]);
+});
+
+test("a reply quotes a message that is older than the phone's copy", async () => {
+  const server = chatServer([sampleMessage(90, { replyToId: QUESTION.id })]);
+  server.on(`GET /messages/${QUESTION.id}`, QUESTION);
+  await openConversation(server);
+  expect(await screen.findByText('Reply to Tom Baker')).toBeVisible();
+});
+
+test('photos that are picked together go as one message each', async () => {
+  const { runtime, server } = await openConversation();
+  const { photos } = runtime.device;
+  const photo = await photos.pick();
+  photos.pickSeveral.mockResolvedValue(
+    ['a', 'b', 'c'].map(uri => ({ ...photo, uri }))
+  );
+  server.on('POST /media', {});
+
+  await press('Attach');
+  await press('Choose photos');
+  await press('Send 3 photos');
+
+  expect(server.callsTo(SEND)).toHaveLength(3);
+});
+
+test('a private ride is not sent to a channel unless I agree to invite them all', async () => {
+  const server = chatServer([QUESTION]);
+  const ride = sampleRide({ title: 'Hill reps', visibility: 'private' });
+  server.on('GET /rides', asSinglePage([ride]));
+  const { runtime } = await openConversation(server);
+  jest.mocked(runtime.device.dialogs.confirm).mockResolvedValue(false);
+
+  await press('Attach');
+  await press('Ride invite');
+  await press(/Hill reps/);
+
+  expect(server.callsTo(SEND)).toEqual([]);
+});

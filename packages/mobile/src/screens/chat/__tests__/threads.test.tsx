@@ -1,10 +1,14 @@
-import { screen, within } from '@testing-library/react-native';
+import { asSinglePage } from '@softpedal/shared';
+import { act, screen, within } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
+  CHANNEL_ID,
   CHANNEL_PATH,
   chatServer,
+  sampleChannel,
   sampleMessage,
 } from '../../../../dev/testing/records/chat';
+import { TOM } from '../../../../dev/testing/records/rides';
 import { openTab, press, showApp, type } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 
@@ -55,4 +59,23 @@ test('a thread with a refused message says so', async () => {
   await openThreads(phone);
   await sendAndGoBack('In!');
   expect(await screen.findByRole('button', { name: /Not sent/ })).toBeVisible();
+});
+
+test('a first direct message that waits puts its conversation in the list', async () => {
+  const server = chatServer();
+  const withTom = { kind: 'direct', name: TOM.displayName, peer: TOM };
+  server.on('GET /channels', asSinglePage([]));
+  server.on(`GET ${CHANNEL_PATH}`, { ...sampleChannel(), ...withTom });
+  const phone = await startSignedInPhone({ server });
+  await showApp(phone, `softpedal://chat/${CHANNEL_ID}`);
+  await type('Message', 'Hello');
+  await act(async () => phone.world.set({ airplaneMode: true }));
+
+  await press('Send');
+  await press('Back');
+  await openTab('Chat');
+
+  expect(
+    screen.getByRole('button', { name: /Tom Baker.*You: Hello/ })
+  ).toBeVisible();
 });

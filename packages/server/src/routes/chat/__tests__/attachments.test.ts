@@ -132,3 +132,18 @@ test('a ride can be erased with an invite to it in its own conversation', async 
     .execute();
   expect(await threadsOf(ana)).toEqual([]);
 });
+
+test("a member can send a group's ride to a fellow member", async () => {
+  const { ana, ben, cat, group } = await newChatClub(server);
+  const ride = await newRide(ana, { visibility: 'group', groupId: group.id });
+  const direct = await openDirect(ben, cat);
+  await say(ben, direct, inviteTo(ride));
+  expect(await messagesIn(cat, direct)).toMatchObject([{ rideId: ride.id }]);
+});
+
+test("a member cannot send a group's ride to an outsider", async () => {
+  const { ana, ben, group } = await newChatClub(server);
+  const ride = await newRide(ana, { visibility: 'group', groupId: group.id });
+  const direct = await openDirect(ben, await newRider(server));
+  await postMessage(ben, direct, inviteTo(ride)).expect(403);
+});

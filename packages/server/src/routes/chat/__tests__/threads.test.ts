@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@softpedal/shared';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   mute,
   newChatClub,
@@ -97,4 +97,38 @@ test('the badge counts unread threads that are not muted', async () => {
   await say(ana, await openDirect(ana, ben));
   await mute(ben, channel);
   await ben.api.get('/channels/unread').expect({ threadCount: 1 });
+});
+
+describe('a pinned message', () => {
+  const pin = (rider, channel, message) =>
+    rider.api
+      .put(`/channels/${channel.id}/pin`)
+      .send({ messageId: message.id });
+  const pinnedFor = async rider => (await threadsOf(rider))[0].pinnedMessage;
+
+  test('takes the place of the one before', async () => {
+    const { ana, ben, channel } = await newChatClub(server);
+    await pin(ana, channel, await say(ana, channel, 'Subs are due'));
+    await pin(ana, channel, await say(ben, channel, 'Mudguards, please'));
+    expect(await pinnedFor(ben)).toMatchObject({ body: 'Mudguards, please' });
+  });
+
+  test("is not a plain member's to choose", async () => {
+    const { ben, channel } = await newChatClub(server);
+    await pin(ben, channel, await say(ben, channel)).expect(403);
+  });
+
+  test('cannot come from another channel', async () => {
+    const { ana, ben, channel } = await newChatClub(server);
+    const aside = await say(ben, await openDirect(ana, ben));
+    await pin(ana, channel, aside).expect(404);
+  });
+
+  test('goes when it is deleted', async () => {
+    const { ana, ben, channel } = await newChatClub(server);
+    const message = await say(ben, channel);
+    await pin(ana, channel, message).expect(200);
+    await ben.api.delete(`/messages/${message.id}`);
+    expect(await pinnedFor(ana)).toBeNull();
+  });
 });
