@@ -21,6 +21,8 @@ export function destinationOf(
       return { name: 'RideSummary', params: { rideId: link.value } };
     case 'rideLink':
       return { name: 'RideLink', params: { token: link.value } };
+    case 'group':
+      return { name: 'Group', params: { groupId: link.value } };
     case 'chat':
       return { name: 'Conversation', params: { channelId: link.value } };
     case 'profile':

@@ -129,6 +129,14 @@ const groupsApi = api.injectEndpoints({
       }),
       invalidatesTags: ['groups'],
     }),
+    handOverGroup: build.mutation<Group, Membership>({
+      query: ({ groupId, userId }) => ({
+        method: 'PUT',
+        url: `/groups/${groupId}/owner`,
+        data: { userId },
+      }),
+      invalidatesTags: ['groups'],
+    }),
     removeMember: build.mutation<void, Membership>({
       query: ({ groupId, userId }) => ({
         method: 'DELETE',
@@ -152,6 +160,7 @@ export const {
   useListGroupsInfiniteQuery,
   useListMembersInfiniteQuery,
   usePreviewInviteQuery,
+  useHandOverGroupMutation,
   useRemoveMemberMutation,
   useResetInviteMutation,
 } = groupsApi;

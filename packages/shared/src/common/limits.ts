@@ -20,6 +20,7 @@ export const LIMITS = {
   attendees: 500,
   paceGroups: 6,
   regroupPointsPerRider: 10,
+  ownedGroups: 20,
   zones: 5,
   contacts: 10,
   jsonBytes: MB,

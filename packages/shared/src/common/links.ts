@@ -7,6 +7,7 @@ export const LINKS = {
   ride: { path: '/rides/:id', opens: 'app' },
   liveRide: { path: '/rides/:id/live', opens: 'app' },
   rideSummary: { path: '/rides/:id/summary', opens: 'app' },
+  group: { path: '/groups/:id', opens: 'app' },
   chat: { path: '/chat/:id', opens: 'app' },
   profile: { path: '/profile', opens: 'app' },
   invite: { path: '/join/:code', opens: 'either' },

@@ -47,6 +47,8 @@ export type MemberListQuery = z.infer<typeof memberListQuery>;
 export const memberChanges = z.object({ role: z.enum(GROUP_ROLES) });
 export type MemberChanges = z.infer<typeof memberChanges>;
 
+export const ownerRequest = z.object({ userId: idField });
+
 export interface Group {
   id: string;
   name: string;

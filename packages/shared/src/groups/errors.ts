@@ -5,5 +5,6 @@ export const GROUP_ERRORS = {
   group_owner: 403,
   invite_unknown: 404,
   last_admin: 409,
+  too_many_groups: 409,
   invite_expired: 410,
 } as const;

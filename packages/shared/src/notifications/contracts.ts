@@ -20,6 +20,11 @@ interface FromRider {
 export type Notice =
   | RideNotice
   | ({ kind: 'sos' | 'sosCleared' | 'sosOffRide' } & AboutRide & FromRider)
+  | ({
+      kind: 'groupHandedOver';
+      groupId: string;
+      groupName: string;
+    } & Partial<FromRider>)
   | ({ kind: 'followRequest' } & FromRider)
   | ({
       kind: 'message';

@@ -31,7 +31,10 @@ export default function ExitRows({ group }: ExitRowsProps): ReactElement {
   async function exit(way: 'leave' | 'delete'): Promise<void> {
     const isSure = await confirm({
       title: t(`groups.${way}.question`, { name: group.name }),
-      message: t(`groups.${way}.warning`),
+      message:
+        isOwner && way === 'leave'
+          ? t('groups.leave.ownerWarning')
+          : t(`groups.${way}.warning`),
       confirmLabel: t(`groups.${way}.confirm`),
     });
     const send = way === 'leave' ? leaveGroup : deleteGroup;

@@ -43,6 +43,8 @@ export const errors: German['errors'] = {
     'Diese Einladung enthält einen Tippfehler oder wurde erneuert. Prüfe sie oder bitte um eine neue.',
   invite_expired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',
   last_admin: 'Mach zuerst jemand anderen zum Admin.',
+  too_many_groups:
+    'Dir gehören schon 20 Gruppen. Lösche oder übergib zuerst eine.',
   photo_too_large: 'Ein Foto darf bis zu 15\u00a0MB und 110 Megapixel haben.',
   voice_too_long: 'Eine Sprachnachricht darf bis zu 2 Minuten lang sein.',
   unsupported_media: 'Diese Art von Datei lässt sich nicht senden.',

@@ -56,6 +56,8 @@ export const groups: German['groups'] = {
     },
   },
   leave: {
+    ownerWarning:
+      'Du siehst Feed, Kanäle und Gruppenfahrten dann nicht mehr. Die Gruppe geht an den Admin, der am längsten dabei ist, wenn du sie nicht vorher unter „Mitglieder“ übergibst.',
     title: 'Gruppe verlassen',
     question: '{{name}} verlassen?',
     warning: 'Du siehst dann Feed, Kanäle und Gruppenfahrten nicht mehr.',
@@ -119,6 +121,9 @@ export const groups: German['groups'] = {
     admin: 'Admin',
     manage: '{{name}} verwalten',
     promote: 'Zum Admin machen',
+    handOver: 'Gruppe übergeben',
+    handOverQuestion: 'Gruppe an {{name}} übergeben?',
+    handOverWarning: 'Du bleibst Admin. Nur diese Person kann sie zurückgeben.',
     demote: 'Adminrechte entziehen',
     stepDown: 'Adminrolle abgeben',
     stepDownQuestion: 'Deine Adminrolle abgeben?',

@@ -37,6 +37,7 @@ export const errors = {
     'This invite is mistyped or was reset. Check it, or ask for a new one.',
   invite_expired: 'This invite has expired. Ask for a new one.',
   last_admin: 'Make someone else an admin first.',
+  too_many_groups: 'You own 20 groups already. Delete one or hand it on first.',
 
   photo_too_large: 'A photo can be up to 15 MB and 110 megapixels.',
   voice_too_long: 'A voice message can be up to 2 minutes long.',

@@ -52,6 +52,8 @@ export const groups = {
     },
   },
   leave: {
+    ownerWarning:
+      'You will no longer see its feed, channels or group rides. The admin who joined first becomes its owner, unless you choose one under Members first.',
     title: 'Leave group',
     question: 'Leave {{name}}?',
     warning: 'You will no longer see its feed, channels or group rides.',
@@ -113,6 +115,9 @@ export const groups = {
     admin: 'Admin',
     manage: 'Manage {{name}}',
     promote: 'Make admin',
+    handOver: 'Make owner',
+    handOverQuestion: 'Make {{name}} the owner?',
+    handOverWarning: 'You stay an admin. Only they can hand it back.',
     demote: 'Remove as admin',
     stepDown: 'Step down',
     stepDownQuestion: 'Step down as an admin?',

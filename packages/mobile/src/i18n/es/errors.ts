@@ -39,6 +39,7 @@ export const errors: Spanish['errors'] = {
     'Esta invitación está mal escrita o se ha renovado. Revísala o pide otra.',
   invite_expired: 'Esta invitación ha caducado. Pide otra.',
   last_admin: 'Nombra antes a otro admin.',
+  too_many_groups: 'Ya tienes 20 grupos. Elimina o cede uno antes.',
   photo_too_large: 'Una foto puede tener hasta 15\u00a0MB y 110 megapíxeles.',
   voice_too_long: 'Un mensaje de voz puede durar hasta 2 minutos.',
   unsupported_media: 'Este tipo de archivo no se puede enviar.',

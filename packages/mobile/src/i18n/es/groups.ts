@@ -59,6 +59,8 @@ export const groups: Spanish['groups'] = {
     },
   },
   leave: {
+    ownerWarning:
+      'Dejarás de ver sus publicaciones, canales y salidas. El grupo pasará al admin más antiguo, salvo que antes lo cedas en Miembros.',
     title: 'Salir del grupo',
     question: '¿Salir de {{name}}?',
     warning: 'Dejarás de ver su muro, sus canales y sus salidas de grupo.',
@@ -122,6 +124,10 @@ export const groups: Spanish['groups'] = {
     admin: 'Admin',
     manage: 'Gestionar a {{name}}',
     promote: 'Nombrar admin',
+    handOver: 'Ceder el grupo',
+    handOverQuestion: '¿Ceder el grupo a {{name}}?',
+    handOverWarning:
+      'Seguirás siendo admin. Solo esa persona podrá devolvértelo.',
     demote: 'Quitar como admin',
     stepDown: 'Dejar de ser admin',
     stepDownQuestion: '¿Dejar de ser admin?',

@@ -38,6 +38,8 @@ export const errors: French['errors'] = {
     'Cette invitation est mal saisie ou a été renouvelée. Vérifiez-la ou demandez-en une nouvelle.',
   invite_expired: 'Cette invitation a expiré. Demandez-en une nouvelle.',
   last_admin: 'Nommez d’abord un autre admin.',
+  too_many_groups:
+    'Vous avez déjà 20 groupes. Supprimez-en ou cédez-en un d’abord.',
   photo_too_large: 'Une photo est limitée à 15\u00a0Mo et 110 mégapixels.',
   voice_too_long: 'Un message vocal est limité à 2 minutes.',
   unsupported_media: 'Ce type de fichier ne peut pas être envoyé.',

@@ -60,6 +60,8 @@ export const groups: French['groups'] = {
     },
   },
   leave: {
+    ownerWarning:
+      'Vous ne verrez plus son fil, ses canaux ni ses sorties. Le groupe reviendra à l’admin le plus ancien, sauf si vous le cédez d’abord dans Membres.',
     title: 'Quitter le groupe',
     question: 'Quitter {{name}}\u00a0?',
     warning:
@@ -126,6 +128,10 @@ export const groups: French['groups'] = {
     admin: 'Admin',
     manage: 'Gérer {{name}}',
     promote: 'Nommer admin',
+    handOver: 'Céder le groupe',
+    handOverQuestion: 'Céder le groupe à {{name}}\u00a0?',
+    handOverWarning:
+      'Vous restez admin. Seule cette personne pourra vous le rendre.',
     demote: 'Retirer le rôle d’admin',
     stepDown: 'Ne plus être admin',
     stepDownQuestion: 'Quitter votre rôle d’admin\u00a0?',

@@ -40,6 +40,8 @@ export const errors: Dutch['errors'] = {
     'Deze uitnodiging is verkeerd getypt of vernieuwd. Kijk het na of vraag een nieuwe.',
   invite_expired: 'Deze uitnodiging is verlopen. Vraag een nieuwe.',
   last_admin: 'Maak eerst iemand anders beheerder.',
+  too_many_groups:
+    'Je bent al eigenaar van 20 groepen. Verwijder er eerst een of draag er een over.',
   photo_too_large: 'Een foto mag maximaal 15\u00a0MB en 110 megapixel zijn.',
   voice_too_long: 'Een spraakbericht mag maximaal 2 minuten duren.',
   unsupported_media: 'Dit soort bestand kan niet worden verstuurd.',

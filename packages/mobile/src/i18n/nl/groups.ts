@@ -56,6 +56,8 @@ export const groups: Dutch['groups'] = {
     },
   },
   leave: {
+    ownerWarning:
+      'Je ziet de feed, kanalen en groepsritten dan niet meer. De beheerder die het langst lid is wordt eigenaar, tenzij je er eerst een kiest onder Leden.',
     title: 'Groep verlaten',
     question: '{{name}} verlaten?',
     warning: 'Je ziet de feed, kanalen en groepsritten dan niet meer.',
@@ -120,6 +122,10 @@ export const groups: Dutch['groups'] = {
     admin: 'Beheerder',
     manage: '{{name}} beheren',
     promote: 'Beheerder maken',
+    handOver: 'Eigenaar maken',
+    handOverQuestion: '{{name}} eigenaar maken?',
+    handOverWarning:
+      'Jij blijft beheerder. Alleen de nieuwe eigenaar kan de groep teruggeven.',
     demote: 'Beheerrechten intrekken',
     stepDown: 'Stoppen als beheerder',
     stepDownQuestion: 'Stoppen als beheerder?',

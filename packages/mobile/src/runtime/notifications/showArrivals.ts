@@ -43,6 +43,7 @@ const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   strangerJoined: 'ride',
   newGroupRide: 'club',
   seriesWaiting: 'club',
+  groupHandedOver: 'club',
   followRequest: 'club',
   message: 'club',
 };

@@ -1,6 +1,7 @@
 import type { German } from '../languages';
 
 export const notifications: German['notifications'] = {
+  groupHandedOver: 'Diese Gruppe gehört jetzt dir.',
   followRequest: 'Möchte dir folgen. Du bestimmst, was die Person sieht.',
   sos: {
     title: 'SOS von {{riderName}}',

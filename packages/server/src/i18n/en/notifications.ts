@@ -1,4 +1,5 @@
 export const notifications = {
+  groupHandedOver: 'You are now the owner of this group.',
   followRequest: 'Wants to follow you. You choose what they see.',
   sos: {
     title: 'SOS from {{riderName}}',

@@ -1,6 +1,7 @@
 import type { Spanish } from '../languages';
 
 export const notifications: Spanish['notifications'] = {
+  groupHandedOver: 'Este grupo ahora es tuyo.',
   followRequest: 'Quiere seguirte. Tú eliges qué ve.',
   sos: {
     title: 'SOS de {{riderName}}',

@@ -1,6 +1,7 @@
 import type { French } from '../languages';
 
 export const notifications: French['notifications'] = {
+  groupHandedOver: 'Vous êtes maintenant propriétaire de ce groupe.',
   followRequest:
     'Souhaite vous suivre. Vous choisissez ce que cette personne voit.',
   sos: {

@@ -1,6 +1,7 @@
 import type { Dutch } from '../languages';
 
 export const notifications: Dutch['notifications'] = {
+  groupHandedOver: 'Jij bent nu de eigenaar van deze groep.',
   followRequest: 'Wil je volgen. Jij bepaalt wat je deelt.',
   sos: {
     title: 'SOS van {{riderName}}',

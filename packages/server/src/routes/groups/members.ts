@@ -6,12 +6,14 @@ import {
   joinRequest,
   memberChanges,
   memberListQuery,
+  ownerRequest,
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { joinByInvite, joinGroup } from '../../services/groups/joining';
 import { removeMember } from '../../services/groups/leaving';
 import { listMembers, updateMember } from '../../services/groups/members';
+import { handOverGroup } from '../../services/groups/succession';
 
 const memberParams = idParams.extend({ memberId: idField });
 
@@ -53,6 +55,15 @@ export function memberRoutes(context: Context): Router {
       await removeMember(context, userId, id, memberId);
       response.sendStatus(204);
     });
+
+  router.put(
+    '/groups/:id/owner',
+    async ({ userId, params, body }, response) => {
+      const { id } = idParams.parse(params);
+      const heir = ownerRequest.parse(body);
+      response.json(await handOverGroup(context, userId, id, heir.userId));
+    }
+  );
 
   return router;
 }

@@ -1,6 +1,11 @@
 // Founding, editing and deleting a group.
 
-import type { Group, GroupChanges, NewGroup } from '@softpedal/shared';
+import {
+  LIMITS,
+  type Group,
+  type GroupChanges,
+  type NewGroup,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inLongTransaction, inTransaction } from '../../db/database';
@@ -8,6 +13,7 @@ import { ApiError, idTaken } from '../../helpers/errors';
 import { translator } from '../../i18n';
 import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
+import { lockRiders } from '../safety/lockRiders';
 import { lockGroup, requireAdmin } from './access';
 import {
   announceMembership,
@@ -17,6 +23,25 @@ import {
 import { keepPastTarget } from './goals';
 import { issueInvite } from './invites';
 import { getGroup } from './readGroups';
+
+/** Locks the rider, so that two new groups at once are counted in turn. */
+async function requireGroupLimit(
+  context: Context,
+  userId: string
+): Promise<void> {
+  await lockRiders(context, userId);
+  const owned = await context.db
+    .selectFrom('groups')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .execute();
+  if (owned.length > LIMITS.ownedGroups) {
+    throw new ApiError(
+      'too_many_groups',
+      `You can own up to ${LIMITS.ownedGroups} groups.`
+    );
+  }
+}
 
 export async function createGroup(
   context: Context,
@@ -47,6 +72,7 @@ export async function createGroup(
       if (ownerId === userId) return;
       throw idTaken('group');
     }
+    await requireGroupLimit(context, userId);
 
     await db
       .insertInto('memberships')

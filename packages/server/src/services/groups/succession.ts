@@ -1,8 +1,13 @@
-// Keeps a group with an admin, and its owner among them, when one steps down.
+// Hands a group on. It always keeps an admin, and its owner is one of them.
 
-import type { GroupRole } from '@softpedal/shared';
+import type { Group, GroupRole } from '@softpedal/shared';
 import type { Context } from '../../context';
-import { ApiError } from '../../helpers/errors';
+import { inTransaction } from '../../db/database';
+import { ApiError, notFound } from '../../helpers/errors';
+import { notify } from '../notifications/notify';
+import { lockGroup, requireMember, roleIn } from './access';
+import { announceToGroup } from './announceToGroup';
+import { getGroup } from './readGroups';
 
 interface Successor {
   userId: string;
@@ -40,6 +45,49 @@ export async function setRole(
     .execute();
 }
 
+/** Does nothing unless the rider is the group's owner. */
+async function passOwnership(
+  context: Context,
+  userId: string,
+  groupId: string,
+  heirId: string
+): Promise<void> {
+  const passed = await context.db
+    .updateTable('groups')
+    .set({ ownerId: heirId })
+    .where('id', '=', groupId)
+    .where('ownerId', '=', userId)
+    .returning('name as groupName')
+    .executeTakeFirst();
+  if (passed)
+    await notify(context, [heirId], {
+      kind: 'groupHandedOver',
+      groupId,
+      ...passed,
+    });
+}
+
+/** The former owner stays an admin. */
+export async function handOverGroup(
+  context: Context,
+  userId: string,
+  groupId: string,
+  heirId: string
+): Promise<Group> {
+  await inTransaction(context, async transaction => {
+    const { ownerId } = await lockGroup(transaction, groupId);
+    await requireMember(transaction, userId, groupId);
+    if (ownerId === heirId) return;
+    if (ownerId !== userId)
+      throw new ApiError('forbidden', 'Only the owner can hand the group on.');
+    if (!(await roleIn(transaction, heirId, groupId))) throw notFound('member');
+    await setRole(transaction, heirId, groupId, 'admin');
+    await passOwnership(transaction, userId, groupId, heirId);
+  });
+  await announceToGroup(context, groupId, 'groups', 'rides');
+  return getGroup(context, userId, groupId);
+}
+
 /** Call under `lockGroup`, before the rider leaves or becomes a plain member. */
 export async function stepDown(
   context: Context,
@@ -53,10 +101,5 @@ export async function stepDown(
       'Make another member an admin first, or delete the group.'
     );
   }
-  await context.db
-    .updateTable('groups')
-    .set({ ownerId: successor.userId })
-    .where('id', '=', groupId)
-    .where('ownerId', '=', userId)
-    .execute();
+  await passOwnership(context, userId, groupId, successor.userId);
 }

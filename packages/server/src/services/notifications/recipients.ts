@@ -26,6 +26,7 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
   roleGiven: null,
   seriesWaiting: null,
   strangerJoined: null,
+  groupHandedOver: null,
   followRequest: 'followRequests',
   message: 'messages',
   sos: null,

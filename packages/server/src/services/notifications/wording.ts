@@ -85,6 +85,13 @@ export function withoutTitle(notice: Notice, t: Translate): Notice {
 export function wordNotice(notice: Notice, t: Translate): Wording {
   if (notice.kind === 'message') return wordMessage(notice, t);
   if (isSosNotice(notice)) return wordSos(notice, t);
+  if (notice.kind === 'groupHandedOver') {
+    return {
+      title: notice.groupName,
+      body: t('notifications.groupHandedOver'),
+      link: NOTIFICATION_LINKS.group(notice.groupId),
+    };
+  }
   if (notice.kind !== 'followRequest') return wordRideNotice(notice, t);
   return {
     title: nameIn(notice, t),

@@ -1,6 +1,7 @@
 // What an admin can do about one member: change their role, or remove them.
 
 import type { Member } from '@softpedal/shared';
+import Crown from 'lucide-react-native/icons/crown';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -12,6 +13,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
   useChangeRoleMutation,
+  useHandOverGroupMutation,
   useRemoveMemberMutation,
 } from '../../../services/groups';
 import { selectSosAlerts } from '../../../store/sosAlerts';
@@ -19,21 +21,25 @@ import MenuSheet from '../../layout/MenuSheet';
 
 interface MemberMenuProps {
   member: Member;
+  ownerId: string;
   onClose(): void;
 }
 
 export default function MemberMenu({
   member,
+  ownerId,
   onClose,
 }: MemberMenuProps): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const isMe = useMe().id === member.userId;
+  const myId = useMe().id;
+  const isMe = myId === member.userId;
   const isInSos = useAppSelector(selectSosAlerts).some(
     alert => alert.userId === member.userId
   );
   const [changeRole] = useChangeRoleMutation();
+  const [handOverGroup] = useHandOverGroupMutation();
   const [removeMember] = useRemoveMemberMutation();
 
   async function demote(): Promise<void> {
@@ -45,6 +51,15 @@ export default function MemberMenu({
       }));
     if (isSure)
       await attempt(changeRole({ ...member, role: 'member' }).unwrap());
+  }
+
+  async function handOver(): Promise<void> {
+    const isSure = await confirm({
+      title: t('groups.members.handOverQuestion', { name: member.displayName }),
+      message: t('groups.members.handOverWarning'),
+      confirmLabel: t('groups.members.handOver'),
+    });
+    if (isSure) await attempt(handOverGroup(member).unwrap());
   }
 
   async function remove(): Promise<void> {
@@ -73,6 +88,11 @@ export default function MemberMenu({
           glyph: ShieldOff,
           label: t(isMe ? 'groups.members.stepDown' : 'groups.members.demote'),
           onPress: demote,
+        },
+        myId === ownerId && {
+          glyph: Crown,
+          label: t('groups.members.handOver'),
+          onPress: handOver,
         },
         !isMe && {
           glyph: UserMinus,

@@ -87,7 +87,11 @@ export default function MembersTab({ group }: TabProps): ReactElement {
         empty={<EmptyState glyph={Users} title={t('groups.members.noMatch')} />}
       />
       {managed && (
-        <MemberMenu member={managed} onClose={() => setManaged(null)} />
+        <MemberMenu
+          member={managed}
+          ownerId={group.ownerId}
+          onClose={() => setManaged(null)}
+        />
       )}
     </>
   );

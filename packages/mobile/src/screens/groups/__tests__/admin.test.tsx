@@ -172,6 +172,14 @@ describe('members', () => {
     });
   });
 
+  test('the owner hands the group to one', async () => {
+    const { server } = await showGroup();
+    await press('Members', 'tab');
+    await press('Manage Tom Baker');
+    await press('Make owner');
+    await expectSent(server, `PUT ${GROUP_PATH}/owner`, { userId: TOM.id });
+  });
+
   test('an admin removes one', async () => {
     const { server } = await showGroup();
     await press('Members', 'tab');

@@ -149,8 +149,11 @@ describe('Discover', () => {
 
   test('holds each group on one page only', async () => {
     const groups = await Promise.all(
-      Array.from({ length: PAGE_SIZE + 2 }, () =>
-        newGroup(admin, [], { name: 'Tandems', visibility: 'public' })
+      Array.from({ length: PAGE_SIZE + 2 }, async () =>
+        newGroup(await newRider(server), [], {
+          name: 'Tandems',
+          visibility: 'public',
+        })
       )
     );
     const first = await discover('tandems');
@@ -159,4 +162,11 @@ describe('Discover', () => {
       idsOf(groups).sort()
     );
   });
+});
+
+test('of 21 groups founded at once by one rider, one is refused', async () => {
+  const founder = await newRider(server);
+  const tries = Array.from({ length: 21 }, () => newGroup(founder));
+  const outcomes = await Promise.allSettled(tries);
+  expect(outcomes.filter(each => each.status === 'rejected')).toHaveLength(1);
 });

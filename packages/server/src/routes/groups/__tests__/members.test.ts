@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type Member } from '@softpedal/shared';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   joinGroup,
   leaveGroup,
@@ -8,6 +8,7 @@ import {
   removeMember,
 } from '../../../../dev/testing/groups';
 import { newPhoto } from '../../../../dev/testing/media';
+import { kindsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
@@ -15,10 +16,14 @@ import { startTestServer } from '../../../../dev/testing/testServer';
 import { leaveAllGroups } from '../../../services/groups/leaving';
 
 const server = await startTestServer();
-const owner = await newRider(server, 'Zoë Marsh');
 const ben = await newRider(server, 'Ben Okafor');
 const cara = await newRider(server, 'Cara Lund');
 const stranger = await newRider(server);
+
+let owner;
+beforeEach(async () => {
+  owner = await newRider(server, 'Zoë Marsh');
+});
 
 test('members are listed by name, admins first', async () => {
   const group = await newGroup(owner, [cara, ben]);
@@ -206,4 +211,38 @@ test('a blocked rider is offered no photo that they could not open', async () =>
   await block(dana, ben);
   const { body } = await ben.api.get(`/groups/${group.id}/members?q=dana`);
   expect(body.items).toMatchObject([{ userId: dana.id, photoUrl: null }]);
+});
+
+describe('handing a group on', () => {
+  const handOver = (rider, group, heir) =>
+    rider.api.put(`/groups/${group.id}/owner`).send({ userId: heir.id });
+
+  test('the owner chooses the heir', async () => {
+    const group = await newGroup(owner, [ben, cara]);
+    await handOver(owner, group, cara).expect(200);
+    const { body } = await cara.api.get(`/groups/${group.id}`);
+    expect(body).toMatchObject({ ownerId: cara.id, myRole: 'admin' });
+  });
+
+  test('another admin cannot', async () => {
+    const group = await newGroup(owner, [ben]);
+    await promote(owner, group, ben);
+    await handOver(ben, group, ben).expect(403);
+  });
+
+  test('a chosen heir is told once', async () => {
+    const heir = await newRider(server);
+    const group = await newGroup(owner, [heir]);
+    await handOver(owner, group, heir).expect(200);
+    await handOver(owner, group, heir).expect(200);
+    expect(await kindsPushedTo(server, heir)).toEqual(['groupHandedOver']);
+  });
+
+  test('the admin who inherits when the owner leaves is told', async () => {
+    const heir = await newRider(server);
+    const group = await newGroup(owner, [heir]);
+    await promote(owner, group, heir);
+    await leaveGroup(owner, group);
+    expect(await kindsPushedTo(server, heir)).toEqual(['groupHandedOver']);
+  });
 });
