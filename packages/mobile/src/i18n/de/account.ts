@@ -234,7 +234,7 @@ export const account: German['account'] = {
     reporting: {
       name: 'Melden und blockieren',
       meaning:
-        'Du kannst jede Nachricht, jeden Beitrag und jede Person melden und jede Person blockieren. Was gegen diese Regeln verstößt, wird entfernt.',
+        'Du kannst Nachrichten, Beiträge, Fahrten, Routen, Gruppen und Personen melden und jede Person blockieren. Was gegen diese Regeln verstößt, wird entfernt.',
     },
     road: {
       name: 'Die Straße geht vor',

@@ -224,7 +224,7 @@ export const account = {
     reporting: {
       name: 'Report and block',
       meaning:
-        'You can report any message, post or rider, and block any rider. What breaks these rules is removed.',
+        'You can report any message, post, ride, route, group or rider, and block any rider. What breaks these rules is removed.',
     },
     road: {
       name: 'The road comes first',

@@ -236,7 +236,7 @@ export const account: Spanish['account'] = {
     reporting: {
       name: 'Denuncia y bloquea',
       meaning:
-        'Puedes denunciar cualquier mensaje, publicación o ciclista, y bloquear a cualquiera. Lo que incumple estas normas se elimina.',
+        'Puedes denunciar cualquier mensaje, publicación, salida, ruta, grupo o ciclista, y bloquear a cualquiera. Lo que incumple estas normas se elimina.',
     },
     road: {
       name: 'La carretera es lo primero',

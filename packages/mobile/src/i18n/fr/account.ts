@@ -241,7 +241,7 @@ export const account: French['account'] = {
     reporting: {
       name: 'Signaler et bloquer',
       meaning:
-        'Vous pouvez signaler un message, une publication ou un cycliste, et bloquer n’importe qui. Ce qui enfreint ces règles est retiré.',
+        'Vous pouvez signaler un message, une publication, une sortie, un parcours, un groupe ou un cycliste, et bloquer n’importe qui. Ce qui enfreint ces règles est retiré.',
     },
     road: {
       name: 'La route d’abord',

@@ -230,7 +230,7 @@ export const account: Dutch['account'] = {
     reporting: {
       name: 'Melden en blokkeren',
       meaning:
-        'Je kunt elk bericht, elke post en elke fietser melden, en iedereen blokkeren. Wat deze regels schendt, wordt verwijderd.',
+        'Je kunt berichten, posts, ritten, routes, groepen en fietsers melden, en iedereen blokkeren. Wat deze regels schendt, wordt verwijderd.',
     },
     road: {
       name: 'De weg gaat voor',

@@ -20,6 +20,7 @@ import {
   follow,
   FULL_SCOPE,
 } from '../../../dev/testing/safety';
+import { newLinkToken } from '../../helpers/secrets';
 
 const newChannel = async (me, other) =>
   (await channelsOf(me, await newGroup(me, [other])))[0];
@@ -202,5 +203,6 @@ export async function goodPath(pattern, me, other) {
     : null;
   return pattern
     .replace(':id', record?.id ?? randomUUID())
+    .replace(':token', newLinkToken())
     .replace(/:\w+/, other.id);
 }

@@ -36,7 +36,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   choices: {
     title: 'Deine Möglichkeiten',
-    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Danach bleiben veröffentlichte Routen, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten.',
+    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Danach bleiben veröffentlichte Routen, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten. Ebenso eine codierte Kennung des Kontos, durch die deine Handys von der Löschung erfahren.',
   },
   contact: 'Bei Fragen zu deinen Daten schreib an',
 };

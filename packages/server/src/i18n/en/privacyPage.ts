@@ -34,7 +34,7 @@ export const privacyPage = {
   },
   choices: {
     title: 'Your choices',
-    text: 'In the app’s Settings you can change your details and sharing, export your data and delete your account. After deletion, routes that you published, rides that others joined and reports that you made stay without your name.',
+    text: 'In the app’s Settings you can change your details and sharing, export your data and delete your account. After deletion, routes that you published, rides that others joined and reports that you made stay without your name. So does a coded form of the account’s number, by which your phones learn that it is gone.',
   },
   contact: 'For questions about your data, write to',
 };

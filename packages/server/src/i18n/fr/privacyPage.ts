@@ -36,7 +36,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   choices: {
     title: 'Vos choix',
-    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Ensuite, vos parcours publiés, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom.',
+    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Ensuite, vos parcours publiés, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom. Reste aussi un identifiant codé du compte, par lequel vos téléphones apprennent sa suppression.',
   },
   contact: 'Pour toute question sur vos données, écrivez à',
 };

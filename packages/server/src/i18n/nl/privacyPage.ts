@@ -36,7 +36,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   choices: {
     title: 'Jouw keuzes',
-    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Daarna blijven gepubliceerde routes, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam.',
+    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Daarna blijven gepubliceerde routes, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam. Ook blijft een gecodeerd nummer van het account, waardoor je telefoons weten dat het weg is.',
   },
   contact: 'Vragen over je gegevens? Mail naar',
 };
