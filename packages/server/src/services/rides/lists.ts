@@ -81,13 +81,12 @@ function isMine(
   const joined = answered(userId, 'going', 'waitlisted');
   const organized: RideIds = sql`select id from rides where organizer_id = ${userId}`;
   const ridden: RideIds = sql`select ride_id from tracks where user_id = ${userId}`;
-  const isAhead: Condition = sql`(
-    ${isUpcoming(clock)} and ${isAmong(joined, organized)}
-    and not (state = 'cancelled' and rides.id in (${ridden}))
-  )`;
+  const isAhead = sql`${isUpcoming(clock)}
+    and not (state = 'cancelled' and rides.id in (${ridden}))`;
   return when === 'upcoming'
-    ? isAhead
-    : sql`${isAmong(joined, organized, ridden)} and not ${isAhead}`;
+    ? sql`${isAmong(joined, organized)} and ${isAhead}`
+    : sql`${isAmong(joined, organized, ridden)}
+      and not (${isAhead} and rides.id in (${joined} union ${organized}))`;
 }
 
 function isNearby(clock: Clock, { lat, lng, when }: RideListQuery): Condition {
@@ -109,9 +108,8 @@ function isListed(
   query: RideListQuery
 ): Condition {
   const { scope, when, groupId } = query;
-  const isShown = sql`${isUpcoming(clock)} = ${when === 'upcoming'}
-    and ${rideVisibleTo(userId)}`;
-  const isOnOffer = sql`${isShown} and state <> 'cancelled'`;
+  const isInTime = sql`${isUpcoming(clock)} = ${when === 'upcoming'}`;
+  const isOnOffer = sql`${isInTime} and state <> 'cancelled'`;
 
   switch (scope) {
     case 'mine':
@@ -121,7 +119,7 @@ function isListed(
     case 'unanswered':
       return sql`${isOnOffer} and ${isAmong(unansweredInGroups(userId))}`;
     case 'forMe':
-      return sql`${isShown} and not solo and ${isAmong(
+      return sql`${isInTime} and not solo and ${isAmong(
         answered(userId, 'going', 'waitlisted', 'invited'),
         unansweredInGroups(userId)
       )}`;
@@ -144,24 +142,28 @@ export async function listRides(
   const isOnPage = after
     ? sql`(listed_at, id) ${comesAfter} (${sql.join(after)})`
     : sql`true`;
-  // There each recording is an item of its own, dated when it was ridden.
+  // There each recording is an item of its own, dated when it was ridden, and
+  // listed even if the rider has lost its ride.
   const isHistory = query.scope === 'mine' && query.when === 'past';
+  const byDate = sql`order by listed_at ${order}, id ${order}`;
 
+  // `offset 0` has PostgreSQL check who may see a ride only until the page is full.
   const { rows } = await sql<{ id: string; listedAt: Date }>`
-    select id, listed_at from (
+    with items as (
       select distinct on (item) coalesce(tracks.ride_id, event_id) as item,
-        rides.id, coalesce(tracks.started_at, starts_at) as listed_at
+        coalesce(tracks.started_at, starts_at) as listed_at, rides.*
       from rides
       left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
       left join tracks
         on ${isHistory} and tracks.ride_id = rides.id and tracks.user_id = ${userId}
       where ${isListed(context.clock, userId, query)}
       order by item, array_position(${CLOSEST_FIRST}::text[], mine.rsvp),
-        state = 'cancelled', starts_at, rides.id
-    ) items
-    where ${isOnPage}
-    order by listed_at ${order}, id ${order}
-    limit ${PAGE_LIMIT}
+        mine.barred is true, state = 'cancelled', starts_at, rides.id
+    )
+    select id, listed_at
+    from (select * from items where ${isOnPage} ${byDate} offset 0) rides
+    where ${isHistory} or ${rideVisibleTo(userId)}
+    ${byDate} limit ${PAGE_LIMIT}
   `.execute(context.db);
 
   const { items, nextCursor } = toPage(rows, row => [row.listedAt, row.id]);

@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import { announceChange, announceChangeTo } from '../announce';
 import { channelMembers } from '../chat/access';
 import { notify } from '../notifications/notify';
-import { blockedEitherWay } from '../safety/blocks';
+import { blockedIds } from '../safety/blocks';
 import type { RideRow } from './access';
 
 function noticeOf(ride: RideRow, news: RideNews): RideNotice {
@@ -34,12 +34,10 @@ export async function notifyOfRide(
   causedBy: string | null = null
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const { rows } = await sql<{ id: string }>`
-    select id from unnest(${userIds}::uuid[]) id
-    where id is distinct from ${causedBy}
-      and not ${blockedEitherWay(sql.val(causedBy), sql.ref('id'))}
-  `.execute(transaction.db);
-  const readerIds = rows.map(row => row.id);
+  const leftOut = new Set(
+    causedBy ? [causedBy, ...(await blockedIds(transaction, causedBy))] : []
+  );
+  const readerIds = userIds.filter(userId => !leftOut.has(userId));
   await notify(transaction, readerIds, noticeOf(ride, news));
 }
 

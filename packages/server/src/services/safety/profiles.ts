@@ -38,7 +38,7 @@ export function friendIds(userId: string): RawBuilder<string> {
 }
 
 function fellowMemberIds(userId: string): RawBuilder<string> {
-  return sql`select distinct fellow.user_id
+  return sql`select fellow.user_id
     from memberships own join memberships fellow using (group_id)
     where own.user_id = ${userId} and fellow.user_id <> ${userId}
       and not ${hasBlocked(userId, sql.ref('fellow.userId'))}`;
@@ -142,6 +142,11 @@ export function listRiders(
   query: RiderListQuery
 ): Promise<Page<RiderProfile>> {
   // As an array, so that riders are read by key and the table is not scanned.
-  const isListed = sql`id = any(array(${LISTS[list](viewerId)}))`;
+  // Fellow members can be thousands, and then a join is quicker.
+  const ids = LISTS[list](viewerId);
+  const isListed =
+    list === 'fellowMembers'
+      ? sql`id in (${ids})`
+      : sql`id = any(array(${ids}))`;
   return pageOfProfiles(context, viewerId, isListed, query);
 }

@@ -73,6 +73,14 @@ test("an admin has no say in a member's private ride", async () => {
   await ana.api.post(`/rides/${ride.id}/cancel`).expect(403);
 });
 
+test("an admin cannot close a member's ride to themselves", async () => {
+  const { id } = await clubRide(ben);
+  await ana.api
+    .patch(`/rides/${id}`)
+    .send({ visibility: 'private' })
+    .expect(403);
+});
+
 test('of two members who volunteer at once, one leads', async () => {
   const ride = await clubRide(ana, { leaderId: null });
   const answers = await Promise.all(

@@ -14,6 +14,7 @@ import {
   ridesListedFor,
   useUpRides,
 } from '../../../../dev/testing/rides';
+import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { startStandInServer } from '../../../../dev/standInServer';
 import { extendAllSeries } from '../../../services/rides/series/dates';
@@ -247,4 +248,17 @@ test('a series that waits goes on once there is room', async () => {
   await ana.api.delete(`/rides/${old.id}`).expect(204);
   await extendAllSeries(server.context);
   expect(await comingRides()).toHaveLength(3);
+});
+
+test('a route that was made private is on no new date', async () => {
+  const route = await savedRoute(ben, { visibility: 'public' });
+  await saturdays({ routeId: route.id });
+  await ben.api.patch(`/routes/${route.id}`).send({ visibility: 'private' });
+  await skipWeeks(1);
+  expect((await comingRides()).map(ride => ride.route !== null)).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
 });

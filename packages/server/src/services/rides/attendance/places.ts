@@ -90,7 +90,13 @@ export async function rebalanceEvent(
     await notifyOfRide(transaction, ride, [userId], { kind: 'placeGiven' });
     next = await nextInLine.executeTakeFirst();
   }
-  for (const { id } of await rides.select('id').execute()) {
-    await updateRideState(transaction, id);
-  }
+  const begun = await rides
+    .select('id')
+    .where(
+      sql<boolean>`(state <> 'planned' or exists (
+        select from attendees where ride_id = rides.id and phase <> 'waiting'
+      ))`
+    )
+    .execute();
+  for (const { id } of begun) await updateRideState(transaction, id);
 }

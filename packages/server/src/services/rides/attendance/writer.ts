@@ -65,6 +65,25 @@ export async function writeAnswer(
     .execute();
 }
 
+/** For a rider who has set out with one pace group, and so waits for no other. */
+export async function stopWaiting(
+  { db }: Context,
+  { eventId }: RideRow,
+  userId: string
+): Promise<void> {
+  const groups = db
+    .selectFrom('rides')
+    .select('id')
+    .where('eventId', '=', eventId);
+  await db
+    .updateTable('attendees')
+    .set(NO_ANSWER)
+    .where('userId', '=', userId)
+    .where('rsvp', '=', 'waitlisted')
+    .where('rideId', 'in', groups)
+    .execute();
+}
+
 /** For riders who have no place on the event, and wait for none. */
 export async function writeInvitations(
   { db }: Context,

@@ -3,8 +3,15 @@
 import type { PlanChanges, Ride, RideChanges } from '@softpedal/shared';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
+import { ApiError } from '../../../helpers/errors';
 import { lockAccount } from '../../plans/quota';
-import { findVisibleRide, isGroupRide, isOver, type RideRow } from '../access';
+import {
+  findRideAccess,
+  findVisibleRide,
+  isGroupRide,
+  isOver,
+  type RideRow,
+} from '../access';
 import { getRide } from '../detail';
 import { lockRide } from '../locks';
 import { announcePlans } from '../news';
@@ -100,7 +107,9 @@ async function applyChanges(
   }
 
   await notifyOfPlans(transaction, notices, userId);
-  const after = await lockRide(transaction, rideId);
+  const after = await findRideAccess(transaction, userId, rideId);
+  if (!after)
+    throw new ApiError('forbidden', 'That would close the ride to you.');
   if (!isGroupRide(before) || before.groupId !== after.groupId) {
     await notifyGroupOfRide(transaction, after, userId);
   }

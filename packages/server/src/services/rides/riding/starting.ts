@@ -11,7 +11,7 @@ import {
   hasFreePlace,
   rebalanceEvent,
 } from '../attendance/places';
-import { writeAnswer } from '../attendance/writer';
+import { stopWaiting, writeAnswer } from '../attendance/writer';
 import {
   attendeeIds,
   findAttendee,
@@ -42,22 +42,18 @@ async function askForPlace(
  */
 export async function joinByStarting(
   transaction: Context,
+  ride: RideRow,
   rider: AttendeeRow
 ): Promise<void> {
   const { rideId, userId } = rider;
-  const ride = await findRideAccess(transaction, userId, rideId);
-  if (!ride) return;
+  if (rider.rsvp === 'going') return stopWaiting(transaction, ride, userId);
+  const access = await findRideAccess(transaction, userId, rideId);
+  const fits = await fitsRiderLimit(transaction, ride, [userId]);
+  if (!access?.may.join || !fits) return;
 
-  if (ride.myRsvp === 'going') {
-    // They have chosen this group, and wait for no other.
-    await writeAnswer(transaction, ride, userId, 'going');
-  } else {
-    const fits = await fitsRiderLimit(transaction, ride, [userId]);
-    if (!ride.may.join || !fits) return;
-    const getsIn = ride.may.manage || (await hasFreePlace(transaction, ride));
-    if (getsIn) await givePlace(transaction, ride, userId);
-    else await askForPlace(transaction, ride, rider);
-  }
+  const getsIn = access.may.manage || (await hasFreePlace(transaction, ride));
+  if (getsIn) await givePlace(transaction, ride, userId);
+  else await askForPlace(transaction, ride, rider);
   await rebalanceEvent(transaction, ride.eventId);
 }
 

@@ -7,6 +7,7 @@ import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { fitsRide, lockAccount } from '../../plans/quota';
+import { mayPlanOnRoute } from '../../routes/access';
 import type { RideRow } from '../access';
 import { rebalanceEvent } from '../attendance/places';
 import { giveRole } from '../attendance/roles';
@@ -26,6 +27,22 @@ const DATES_AHEAD = 4;
 function isDue(series: SeriesRow, occurrence: number, now: Date): boolean {
   const freedBy = occurrence - DATES_AHEAD;
   return freedBy < 0 || startOfOccurrence(series, freedBy) <= now;
+}
+
+/** A route that its owner has made private is put on no further ride. */
+async function routeForNewDate(
+  transaction: Context,
+  { id: seriesId, organizerId, routeId }: SeriesRow
+): Promise<string | null> {
+  if (!routeId) return null;
+  const dateOnRoute = await transaction.db
+    .selectFrom('rides')
+    .select('id')
+    .where(ride => ride.and({ seriesId, routeId }))
+    .executeTakeFirst();
+  const isAllowed =
+    dateOnRoute || (await mayPlanOnRoute(transaction, organizerId, routeId));
+  return isAllowed ? routeId : null;
 }
 
 /** Null at the organizer's limit. */
@@ -48,6 +65,7 @@ async function makeDate(
     .values({
       ...planOf(series),
       id: randomUUID(),
+      routeId: await routeForNewDate(transaction, series),
       organizerId,
       inherited,
       eventId,
