@@ -81,7 +81,7 @@ test('a rider’s marker moves on another phone within 10 s', async () => {
   await expect.poll(metresMoved, { timeout: 10_000 }).toBeGreaterThan(4);
 });
 
-test('a rider sees who is off the back, and calls a regroup', async () => {
+test('a rider sees who is off the back, signals, and calls a regroup', async () => {
   const maya = await newAccount();
   const { ride, at } = await planRide(maya);
   const phone = await pressStart(maya, ride, at(3000));
@@ -94,6 +94,13 @@ test('a rider sees who is off the back, and calls a regroup', async () => {
   await phone.sees('3 together · 1 at 1 min · 1 may need help');
   await phone.sees('May need help');
   await phone.screenshot('dashboard');
+
+  await phone.press('Signal');
+  await phone.page.getByText(/km by the short way/).waitFor();
+  await phone.screenshot('dashboard-signal');
+  await phone.press('Mechanical');
+  await tomsSocket.waitForRider(maya, view => view.signal === 'mechanical');
+  await phone.press('Take it back');
 
   await phone.press('Next turn');
   await phone.sees('Coming up');

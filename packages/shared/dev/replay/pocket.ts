@@ -24,8 +24,10 @@ import {
 } from '../../src';
 import type { Reading } from './noise';
 
-const SENTENCE_MS = 4 * SECOND_MS;
-const FEW_WORDS_MS = 2 * SECOND_MS;
+export interface PhoneParts {
+  findWays: FindWays;
+  secondsToSay(call: Call): number;
+}
 
 export interface Pocket {
   guide(): Guide;
@@ -38,16 +40,10 @@ export interface Pocket {
   ): Promise<Call | null>;
 }
 
-function timeToSay(call: Call): number {
-  const isShort =
-    call.kind === 'turn' ? call.isReminder : Object.keys(call).length === 1;
-  return isShort ? FEW_WORDS_MS : SENTENCE_MS;
-}
-
 export function createPocket(
   { myId, looksAfterGroup }: { myId: string; looksAfterGroup: boolean },
   route: PreparedRoute,
-  findWays: FindWays
+  { findWays, secondsToSay }: PhoneParts
 ): Pocket {
   let guide = guideAlong(NEW_GUIDE, route);
   let group = startLiveGroup(myId, route);
@@ -83,7 +79,7 @@ export function createPocket(
       } as const;
       const next = nextCall(announcer, scene, now);
       announcer = next.announcer;
-      if (next.call) speaksUntil = now + timeToSay(next.call);
+      if (next.call) speaksUntil = now + secondsToSay(next.call) * SECOND_MS;
       return next.call;
     },
   };

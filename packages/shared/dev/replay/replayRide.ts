@@ -5,7 +5,6 @@ import {
   SAMPLE_INTERVAL_MS,
   SECOND_MS,
   type Call,
-  type FindWays,
   type LiveRider,
   type PreparedRoute,
   type RouteStep,
@@ -13,13 +12,21 @@ import {
 import { planMishaps, type Mishaps } from './mishaps';
 import { createReceiver, seededRandom, type Reading } from './noise';
 import { createPeloton, type SimulatedRider } from './peloton';
-import { createPocket } from './pocket';
+import { createPocket, type PhoneParts } from './pocket';
 
 export const REPLAY_START = Date.UTC(2027, 0, 9, 9);
 const LONGEST_SECONDS = 8 * 3600;
 
+export interface MadeCall {
+  call: Call;
+  second: number;
+  ridingSeconds: number;
+  /** By a turn, after which it is made again. */
+  isCutOff?: boolean;
+}
+
 export interface Transcript {
-  calls: { second: number; ridingSeconds: number; call: Call }[];
+  calls: MadeCall[];
   /** The route's turns that the rider took, and when. */
   turns: { step: RouteStep; ridingSeconds: number }[];
 }
@@ -30,11 +37,10 @@ export interface Replay {
   times: Mishaps['times'];
 }
 
-export interface ReplayOptions {
+export interface ReplayOptions extends PhoneParts {
   seed: number;
   /** Whether Tom signals his puncture. */
   pressesButton: boolean;
-  findWays: FindWays;
 }
 
 function reportOf(rider: SimulatedRider, fix: Reading, t: number): LiveRider {
@@ -57,6 +63,16 @@ function turnsTaken(
     .map(step => ({ step, ridingSeconds }));
 }
 
+function note(
+  { calls }: Transcript,
+  made: MadeCall,
+  { secondsToSay }: PhoneParts
+): void {
+  const last = calls.at(-1);
+  if (last) last.isCutOff = made.second < last.second + secondsToSay(last.call);
+  calls.push(made);
+}
+
 export async function replayRide(
   route: PreparedRoute,
   options: ReplayOptions
@@ -76,7 +92,7 @@ export async function replayRide(
     pocket: createPocket(
       { myId: rider.name, looksAfterGroup: rider.name === 'Helen' },
       route,
-      options.findWays
+      options
     ),
   }));
   const sent = new Map<string, LiveRider>();
@@ -104,7 +120,8 @@ export async function replayRide(
       if (rider.isAbsent || !(transcript || mayClearSignal)) continue;
       const call = await pocket.tick({ ...fix, signal }, arriving, now);
       if (pocket.isSignalOver(now)) rider.signal = undefined;
-      if (call) transcript?.calls.push({ second, ridingSeconds, call });
+      if (call && transcript)
+        note(transcript, { call, second, ridingSeconds }, options);
       transcript?.turns.push(...turnsTaken(route, rider));
       if (name === 'Maya') isWaiting = mishaps.strike(second, pocket.guide());
     }

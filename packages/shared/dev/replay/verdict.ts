@@ -4,6 +4,8 @@ import type { Call } from '../../src';
 import type { Replay, Transcript } from './replayRide';
 
 const IN_TIME_SECONDS = { least: 4, most: 30 };
+/** A turn this soon after the start or the café is called as the rider sets off. */
+const AT_DOOR_SECONDS = 5;
 const NO_ALARM: Call['kind'][] = ['turn', 'stopAhead', 'together'];
 const MAYAS_WAY_BACK = ['offRoute', 'turnRound', 'detour', 'backOnRoute'];
 const TRUE_ALARMS = [
@@ -29,38 +31,44 @@ function labelOf(call: Call): string {
   return [call.kind, ...names].join(' ');
 }
 
-/** A call that a turn cut off is made again, and counts once. */
 export function alarmsIn({ calls }: Transcript): string[] {
   return calls
-    .filter(({ call }) => !NO_ALARM.includes(call.kind))
-    .map(({ second, call }) => ({ second, label: labelOf(call) }))
-    .filter(({ second, label }, index, all) => {
-      const before = all[index - 1];
-      return before?.label !== label || second - before.second > 15;
-    })
-    .map(({ label }) => label);
+    .filter(({ call, isCutOff }) => !isCutOff && !NO_ALARM.includes(call.kind))
+    .map(({ call }) => labelOf(call));
 }
 
 function uncalledTurnsIn({ calls, turns }: Transcript): string[] {
+  const stop = turns.find(({ step }) => step.manoeuvre === 'stop');
+  const departures = [0, stop?.ridingSeconds ?? 0];
+
+  function isCalled({
+    step,
+    ridingSeconds,
+  }: Transcript['turns'][number]): boolean {
+    const isAtDoor = departures.some(
+      departure =>
+        departure < ridingSeconds &&
+        ridingSeconds - departure <= AT_DOOR_SECONDS
+    );
+    const least = isAtDoor ? 0 : IN_TIME_SECONDS.least;
+    return calls
+      .filter(
+        ({ call }) =>
+          call.kind === 'turn' && [call.step, call.next].includes(step)
+      )
+      .map(made => ridingSeconds - made.ridingSeconds)
+      .some(lead => lead >= least && lead <= IN_TIME_SECONDS.most);
+  }
+
   return turns
-    .filter(
-      turn =>
-        !calls.some(({ call, ridingSeconds }) => {
-          const lead = turn.ridingSeconds - ridingSeconds;
-          return (
-            call.kind === 'turn' &&
-            [call.step, call.next].includes(turn.step) &&
-            lead >= IN_TIME_SECONDS.least &&
-            lead <= IN_TIME_SECONDS.most
-          );
-        })
-    )
+    .filter(turn => !isCalled(turn))
     .map(({ step }) => `${step.manoeuvre} at ${step.alongM} m`);
 }
 
 export function verdictOn({ leader, member, times }: Replay): Verdict {
   const heard = leader.calls.find(
-    ({ call }) => 'userIds' in call && call.userIds.includes('Tom')
+    ({ call, isCutOff }) =>
+      !isCutOff && 'userIds' in call && call.userIds.includes('Tom')
   );
   const isFalse = (label: string, index: number, all: string[]): boolean =>
     !TRUE_ALARMS.includes(label) || all.indexOf(label) < index;

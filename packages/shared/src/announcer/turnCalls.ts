@@ -3,7 +3,11 @@
 
 import { MINUTE_MS } from '../common/time';
 import type { TurnCue } from '../guidance/guidance';
+import type { Motion } from '../guidance/motion';
 import { secondsAt } from '../guidance/outlook';
+import type { PreparedRoute } from '../guidance/preparedRoute';
+import { stopAt } from '../guidance/routeProgress';
+import type { RouteStep } from '../routes/contracts';
 import type { Occasion, Scene, WasSaid } from './calls';
 
 const EARLY_SECONDS = 20.5;
@@ -15,6 +19,42 @@ const TOO_SOON_SECONDS = 8;
 const SLOWEST_KMH = 9;
 /** After a wait at a junction, or a second time round, it is news again. */
 const FORGOTTEN_AFTER_MS = 2 * MINUTE_MS;
+const WAY_OUT_M = 30;
+const STAY_MS = 3 * MINUTE_MS;
+
+function keyOf({ alongM, manoeuvre, roadName }: RouteStep): string {
+  return `turn ${alongM} ${manoeuvre} ${roadName}`;
+}
+
+/** Called on the way in, such a turn would send the rider past the door. */
+function isWayOutOf(stop: RouteStep, step: RouteStep): boolean {
+  const pastM = step.alongM - stop.alongM;
+  return (
+    stop.manoeuvre === 'stop' &&
+    step !== stop &&
+    pastM >= 0 &&
+    pastM <= WAY_OUT_M
+  );
+}
+
+/** The trail gains a point each 100 m, so an old last point means a stay. */
+function callsOfWayOut(
+  line: PreparedRoute,
+  { fix, trail }: Motion
+): Occasion[] {
+  const stayedSince = trail.at(-1)?.t ?? fix.t;
+  const stop = fix.t - stayedSince > STAY_MS && stopAt(line, fix);
+  const step = stop && line.steps.find(one => isWayOutOf(stop, one));
+  if (!step) return [];
+  const call = {
+    kind: 'turn',
+    step,
+    inM: null,
+    isReminder: false,
+    next: null,
+  } as const;
+  return [{ call, key: `${keyOf(step)} ${stayedSince}` }];
+}
 
 function callsOfNextTurn(
   cues: TurnCue[],
@@ -28,13 +68,14 @@ function callsOfNextTurn(
   const seconds = secondsAt(kmh, inM);
   if (seconds > EARLY_SECONDS) return [];
 
-  const name = `turn ${step.alongM} ${step.manoeuvre} ${step.roadName}`;
+  const name = keyOf(step);
   const early = { key: `${name} early`, againAfterMs: FORGOTTEN_AFTER_MS };
   const atTurn = { key: name, againAfterMs: FORGOTTEN_AFTER_MS };
   const lengthM = (step.followedBy ?? step).alongM - step.alongM;
   const isCrowded =
     following &&
-    secondsAt(kmh, following.inM - inM - lengthM) < TOO_SOON_SECONDS;
+    (secondsAt(kmh, following.inM - inM - lengthM) < TOO_SOON_SECONDS ||
+      isWayOutOf(step, following.step));
   const turn = {
     kind: 'turn',
     step,
@@ -66,5 +107,13 @@ export function turnOccasions(
   const isRolling = motion && motion.speedKmh > 0 && !motion.rest;
   if (!isRolling || followed?.progress.strayFixes !== 0) return [];
   if (guidance?.kind !== 'onLine') return [];
-  return callsOfNextTurn(guidance.cues, motion.speedKmh, wasSaid);
+  const { line } = followed;
+  const next = guidance.cues.find(({ isReached }) => !isReached);
+  const isWayOut = next && line.stops.some(stop => isWayOutOf(stop, next.step));
+  return [
+    ...callsOfWayOut(line, motion),
+    ...(isWayOut
+      ? []
+      : callsOfNextTurn(guidance.cues, motion.speedKmh, wasSaid)),
+  ];
 }

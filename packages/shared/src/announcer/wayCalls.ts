@@ -13,9 +13,8 @@ const STOP_NOTICE_M = { from: 1000, until: 300 };
 /** Riding to the start against the route is not going the wrong way. */
 const UNDER_WAY_M = 500;
 
-function offRouteKey({ route, detour }: Guide): string {
-  const asked = detour?.destination.kind !== 'route' && detour?.followed;
-  return `offRoute ${(asked || route)?.progress.offRouteSince}`;
+function offRouteKey({ route }: Guide): string {
+  return `offRoute ${route?.progress.offRouteSince}`;
 }
 
 function warningsOf(guide: Guide, guidance: Guidance): Occasion[] {
@@ -23,16 +22,19 @@ function warningsOf(guide: Guide, guidance: Guidance): Occasion[] {
   switch (guidance.kind) {
     case 'offRoute':
       return [{ call: { kind: 'offRoute' }, key: offRouteKey(guide) }];
-    case 'turnRound':
-      return [
-        { call: { kind: 'turnRound' }, key: `turnRound ${detour?.takenAt}` },
-      ];
+    case 'turnRound': {
+      const key = `turnRound ${detour?.takenAt}`;
+      const covers = [`detour ${detour?.takenAt}`];
+      return [{ call: { kind: 'turnRound' }, key, covers }];
+    }
     case 'wrongWay': {
       if ((route?.match?.followedM ?? 0) < UNDER_WAY_M) return [];
       const key = `wrongWay ${route?.progress.wrongWaySince}`;
       return [{ call: { kind: 'wrongWay' }, key }];
     }
     case 'pointer': {
+      // A rider who has left a planned way is about to be given another.
+      if (detour?.followed?.match) return [];
       // Once more each time that the distance has doubled or halved.
       const band = Math.floor(Math.log2(Math.max(1, guidance.distanceM / 100)));
       const key = `pointer ${guidance.destination.kind} ${band}`;

@@ -64,16 +64,17 @@ function cuesAhead(
   alongM: number,
   furthestM: number
 ): TurnCue[] {
+  const reachedM = Math.max(alongM, furthestM);
   const first = steps.findIndex(
     step =>
       step.manoeuvre !== 'start' &&
-      (step.followedBy ?? step).alongM + TURN_TAKEN_M > furthestM
+      (step.followedBy ?? step).alongM + TURN_TAKEN_M > reachedM
   );
   if (first < 0) return [];
   return steps.slice(first, first + MAX_CUES).map(step => ({
     step,
     inM: Math.max(0, step.alongM - alongM),
-    isReached: step.alongM <= furthestM,
+    isReached: step.alongM <= reachedM,
   }));
 }
 
@@ -119,8 +120,7 @@ function alongDetour(
 ): Guidance {
   const { followed, rejoinM, destination } = detour;
   if (hasReached(detour, motion.fix)) return { kind: 'arrived' };
-  if (!followed?.match) return pointAt(detour, motion);
-  if (!isOnLine(followed)) return { kind: 'offRoute' };
+  if (!isOnLine(followed)) return pointAt(detour, motion);
 
   const { line, match, progress } = followed;
   const facesAway =

@@ -17,6 +17,7 @@ export const AT_STOP_M = 150;
 export interface RouteProgress {
   /** In the direction that the rider is going. */
   furthestM: number;
+  lastM: number | null;
   strayFixes: number;
   /** The times here are those of fixes. */
   offRouteSince: number | null;
@@ -26,25 +27,29 @@ export interface RouteProgress {
 
 export const NO_ROUTE_PROGRESS: RouteProgress = {
   furthestM: 0,
+  lastM: null,
   strayFixes: 0,
   offRouteSince: null,
   wrongWaySince: null,
   lastAbsence: null,
 };
 
+/** It takes two fixes in a row, since one can be a long way out. */
 function directionAfter(
-  { furthestM, wrongWaySince }: RouteProgress,
+  { furthestM, lastM, wrongWaySince }: RouteProgress,
   alongM: number,
   t: number
 ): Pick<RouteProgress, 'furthestM' | 'wrongWaySince'> {
+  const atLeastM = Math.min(alongM, lastM ?? alongM);
+  const atMostM = Math.max(alongM, lastM ?? alongM);
   if (wrongWaySince === null) {
-    return furthestM - alongM > TURNED_BACK_M
+    return furthestM - atMostM > TURNED_BACK_M
       ? { furthestM: alongM, wrongWaySince: t }
-      : { furthestM: Math.max(furthestM, alongM), wrongWaySince };
+      : { furthestM: Math.max(furthestM, atLeastM), wrongWaySince };
   }
-  return alongM - furthestM > TURNED_FORWARD_M
+  return atLeastM - furthestM > TURNED_FORWARD_M
     ? { furthestM: alongM, wrongWaySince: null }
-    : { furthestM: Math.min(furthestM, alongM), wrongWaySince };
+    : { furthestM: Math.min(furthestM, atMostM), wrongWaySince };
 }
 
 export function updateRouteProgress(
@@ -64,6 +69,7 @@ export function updateRouteProgress(
     ...(hasSkipped
       ? { furthestM: alongM, wrongWaySince: null }
       : directionAfter(progress, alongM, t)),
+    lastM: alongM,
     strayFixes: 0,
     offRouteSince: isBackOn ? null : since,
     lastAbsence: isBackOn ? { since, until: t } : progress.lastAbsence,

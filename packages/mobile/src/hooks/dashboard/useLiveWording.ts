@@ -66,6 +66,8 @@ export function useLiveWording(): LiveWording {
       joinFacts(
         summarizeStrip(strip).map(({ kind, count, gapSeconds }) =>
           t(`dashboard.strip.${kind}`, { count, time: gap(gapSeconds) })
+            // A count stays on the line of its words.
+            .replace(' ', '\u00a0')
         )
       ),
     whereabouts: ({ side, distanceM }) =>

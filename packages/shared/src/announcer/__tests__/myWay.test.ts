@@ -75,6 +75,25 @@ test('a turn too close to be called in time is named with the one before', () =>
   expect(rider.calls[0].next.manoeuvre).toBe('left');
 });
 
+test('a turn just past the café is called on setting off, not on the way in', () => {
+  const road = roadWithTurns(
+    [
+      [0, 0],
+      [0, 1000],
+      [1000, 1000],
+    ],
+    980
+  );
+  const rider = listenFrom(700, road);
+  rider.rideTo(985);
+  const onTheWayIn = rider.calls.splice(0);
+  rider.fixAt(road.at(985), 0);
+  rider.wait(1200);
+  rider.rideTo(1100);
+  expect(onTheWayIn.map(call => call.step.manoeuvre)).toEqual(['stop', 'stop']);
+  expect(rider.calls.map(call => call.step.manoeuvre)).toEqual(['right']);
+});
+
 test('standing before a turn is silent', () => {
   const rider = listenFrom(2990);
   rider.wait(600);
@@ -119,6 +138,17 @@ test('walking into a shop is silent', () => {
   rider.cutTo(0, 500, 4);
   expect(rider.calls).toEqual([]);
 });
+
+test.each([100, -100])(
+  'one fix %d m out along the road is not the wrong way',
+  errorM => {
+    const rider = listenFrom(100);
+    rider.rideTo(1000);
+    rider.fixAt(CAFE_LOOP.at(1000 + errorM));
+    rider.rideTo(1200);
+    expect(rider.calls).toEqual([]);
+  }
+);
 
 test('turning back along the route is said once, with none of its turns', () => {
   const rider = listenFrom(3100);

@@ -33,6 +33,7 @@ describe.each([
       replay = await replayRide(steppedLoop(), {
         ...options,
         findWays: straightWays,
+        secondsToSay: () => 3,
       });
     }, 120_000);
 

@@ -32,6 +32,13 @@ test('whoever stays with a mechanical needs no help either', () => {
   expect(phone.flagged()).toEqual([]);
 });
 
+test('a mechanical and their companion read as two stopped', () => {
+  const phone = dashboardOn(STRAIGHT);
+  phone.signal('tom', 'mechanical');
+  phone.hear({ me: 5000, ben: 5000, tom: 4400, ana: 4410 });
+  expect(summaryOf(phone)).toEqual(['2 together', '2 stopped']);
+});
+
 test('riders who are late do not hold the median back', () => {
   const phone = dashboardOn(STRAIGHT);
   phone.signal('ana', 'late');

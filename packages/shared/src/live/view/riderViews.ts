@@ -4,7 +4,12 @@ import type { LatLng } from '../../geometry/distance';
 import { isFixStale } from '../../guidance/motion';
 import type { RiderStatus } from '../../rides/frames';
 import type { LiveGroup } from '../liveGroup';
-import { areBeside, isOffRoute } from '../locatedRider';
+import {
+  areBeside,
+  isMoving,
+  isOffRoute,
+  type LocatedRider,
+} from '../locatedRider';
 import { asksToWait, type Signal } from '../../rides/signals';
 import type { Situation } from '../situations';
 import { hasNoGps, isSilent, type TrackedRider } from '../trackedRider';
@@ -15,7 +20,7 @@ export interface RiderView extends Separation {
   isMe: boolean;
   status: RiderStatus;
   signal: Signal | null;
-  /** Why they have lost the group, where that shows with no signal. */
+  /** Why they are not riding with the group. */
   trouble: Situation['trouble'];
   /** Who is with a rider who has asked the group to wait. */
   companionIds: string[];
@@ -43,7 +48,25 @@ function companionsOf({ located }: LiveGroup, userId: string): string[] {
     .map(other => other.userId);
 }
 
-function viewOf(group: LiveGroup, rider: TrackedRider, now: number): RiderView {
+/** Standing with someone who has asked us to wait is a stop from the first moment. */
+function troubleOf(
+  { situations }: LiveGroup,
+  rider: LocatedRider,
+  awaited: LocatedRider[]
+): RiderView['trouble'] {
+  const isHeldUp =
+    !isMoving(rider) &&
+    awaited.some(other => other === rider || areBeside(rider, other));
+  if (isHeldUp) return 'stopped';
+  return situations.byRider.get(rider.userId)?.trouble ?? null;
+}
+
+function viewOf(
+  group: LiveGroup,
+  rider: TrackedRider,
+  awaited: LocatedRider[],
+  now: number
+): RiderView {
   const { latest, motion, heardAt } = rider;
   const { userId, status } = latest;
   const isMe = userId === group.myId;
@@ -55,13 +78,12 @@ function viewOf(group: LiveGroup, rider: TrackedRider, now: number): RiderView {
   const hasOldFix = motion !== null && isFixStale(motion, heardAt);
   const hasFigures = !isUnheard && !hasOldFix;
   const flaggedAt = group.standings.byRider.get(userId)?.flaggedAt ?? null;
-  const situation = located && group.situations.byRider.get(userId);
   return {
     userId,
     isMe,
     status,
     signal: latest.signal ?? null,
-    trouble: situation?.trouble ?? null,
+    trouble: located ? troubleOf(group, located, awaited) : null,
     companionIds: companionsOf(group, userId),
     mayNeedHelp: flaggedAt !== null,
     isOffRoute: !!located && isOffRoute(group.route, located),
@@ -81,5 +103,10 @@ function viewOf(group: LiveGroup, rider: TrackedRider, now: number): RiderView {
 }
 
 export function riderViews(group: LiveGroup, now: number): RiderView[] {
-  return [...group.riders.values()].map(rider => viewOf(group, rider, now));
+  const awaited = [...group.located.values()].filter(({ latest }) =>
+    asksToWait(latest.signal)
+  );
+  return [...group.riders.values()].map(rider =>
+    viewOf(group, rider, awaited, now)
+  );
 }

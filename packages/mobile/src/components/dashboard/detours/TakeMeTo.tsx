@@ -23,10 +23,14 @@ interface TakeMeToProps {
 }
 
 function selectDestinations(state: RootState, rideId: string): Destination[] {
-  const { riders } = selectLiveView(state, rideId);
+  const { riders, strip } = selectLiveView(state, rideId);
   const { guidance, outlook, detour } = selectGuideView(state, rideId);
+  const together = strip.bunches.find(({ isMain }) => isMain)?.userIds ?? [];
+  const amInGroup =
+    together.length > 1 &&
+    riders.some(({ isMe, userId }) => isMe && together.includes(userId));
   const destinations: Destination[] = [];
-  if (riders.some(({ isMe, point }) => point && !isMe)) {
+  if (!amInGroup && riders.some(({ isMe, point }) => point && !isMe)) {
     destinations.push({ kind: 'group' });
   }
   if (!selectPreparedRoute(state, rideId)) return destinations;

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
   LIVE_LINK,
@@ -8,6 +9,7 @@ import {
 import { RIDE_ID } from '../../../../dev/testing/records/rides';
 import { press, showApp } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
+import SensorChips from '../../../components/sensors/SensorChips';
 import { selectEntries } from '../../../store/outbox';
 import { selectRecording } from '../../../store/recording';
 
@@ -74,6 +76,17 @@ test('a tap on the figures shows what I have ridden', async () => {
   await showDashboard();
   await press(/km to go/);
   expect(screen.getByLabelText('Moving time: 0:00')).toBeOnTheScreen();
+});
+
+test('the raised list stops below the header, which holds the radar', async () => {
+  await showDashboard();
+  const layout = { height: 180 };
+  fireEvent(screen.UNSAFE_getByType(SensorChips), 'layout', {
+    nativeEvent: { layout },
+  });
+  expect(screen.UNSAFE_getByType(BottomSheet).props.topInset).toBeGreaterThan(
+    180
+  );
 });
 
 test('Mute says what still sounds', async () => {
