@@ -54,7 +54,7 @@ test('a rider plans a ride on a route, and a friend answers the invitation', asy
   await friend.openTab('Rides');
   await friend.press('Invited', 'radio');
   await friend.press(/Saturday café loop/);
-  await friend.press('Going', 'radio');
+  await friend.press("I'm going", 'radio');
   await friend.screenshot('ride');
   await expect.poll(() => organizer.text('2 going').count()).toBe(1);
 });

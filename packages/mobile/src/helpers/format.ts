@@ -55,6 +55,8 @@ export interface Format {
   date: DateFormat;
   /** "9 Jan" */
   dayAndMonth: DateFormat;
+  /** "9" */
+  dayOfMonth: DateFormat;
   /** "Saturday" */
   weekday: DateFormat;
   /** "Sat" */
@@ -164,6 +166,7 @@ export function createFormat({
     longDay: dateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     date: dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     dayAndMonth: dateFormat({ day: 'numeric', month: 'short' }),
+    dayOfMonth: dateFormat({ day: 'numeric' }),
     weekday: dateFormat({ weekday: 'long' }),
     shortWeekday: dateFormat({ weekday: 'short' }),
     weekdayInitial: dateFormat({ weekday: 'narrow' }),

@@ -11,6 +11,7 @@ import { api, BY_CURSOR, type Cursor } from './api';
 const LIST_PATHS = {
   everyone: '/riders',
   friends: '/friends',
+  fellowMembers: '/fellow-members',
   following: '/follows',
   followers: '/followers',
   requests: '/followers/requests',

@@ -14,3 +14,8 @@ export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;
 }
+
+/** Of the pages that have been read so far. */
+export function itemsOf<Item>({ currentData }: PagedQuery<Item>): Item[] {
+  return currentData?.pages.flatMap(page => page.items) ?? [];
+}

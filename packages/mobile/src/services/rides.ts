@@ -3,8 +3,12 @@
 
 import {
   OWN_LISTS,
+  type AttendeeChanges,
+  type CancelRequest,
   type HomeCheck,
+  type HomeTickRequest,
   type InvitationRequest,
+  type NewPaceGroup,
   type NewRide,
   type Page,
   type Ride,
@@ -19,6 +23,7 @@ import { api, BY_CURSOR, tagsOf, type Cursor, type Tag } from './api';
 export type RideSearch = Omit<RideListQuery, 'cursor'>;
 
 type OnRide<Request> = Request & { id: string };
+type OnRider<Request> = OnRide<Request> & { userId: string };
 
 export const GOING: RideSearch = { scope: 'mine', when: 'upcoming' };
 export const INVITED: RideSearch = { scope: 'invited', when: 'upcoming' };
@@ -58,6 +63,14 @@ export const ridesApi = api.injectEndpoints({
         'sos',
       ],
     }),
+    tickOff: build.mutation<void, OnRider<HomeTickRequest>>({
+      query: ({ id, userId, ...data }) => ({
+        method: 'PUT',
+        url: `/rides/${id}/home/${userId}`,
+        data,
+      }),
+      invalidatesTags: (_answer, _error, { id }) => [homeChecksTag(id)],
+    }),
     createRide: build.mutation<Ride, NewRide>({
       query: data => ({ method: 'POST', url: '/rides', data }),
       invalidatesTags: ['rides'],
@@ -70,13 +83,25 @@ export const ridesApi = api.injectEndpoints({
       }),
       invalidatesTags: ['rides'],
     }),
+    addPaceGroup: build.mutation<Ride, NewPaceGroup & { besideId: string }>({
+      query: ({ besideId, ...data }) => ({
+        method: 'POST',
+        url: `/rides/${besideId}/pace-groups`,
+        data,
+      }),
+      invalidatesTags: ['rides'],
+    }),
     /** Keeps a solo ride that was ridden past the free limit. */
     saveRide: build.mutation<Ride, string>({
       query: id => ({ method: 'POST', url: `/rides/${id}/save` }),
       invalidatesTags: ['rides', 'tracks'],
     }),
-    cancelRide: build.mutation<Ride, string>({
-      query: id => ({ method: 'POST', url: `/rides/${id}/cancel` }),
+    cancelRide: build.mutation<Ride, OnRide<CancelRequest>>({
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/rides/${id}/cancel`,
+        data,
+      }),
       invalidatesTags: ['rides'],
     }),
     deleteRide: build.mutation<void, string>({
@@ -89,11 +114,12 @@ export const ridesApi = api.injectEndpoints({
         url: `/rides/${id}/rsvp`,
         data,
       }),
-      // The switch moves at once, and moves back if the server refuses.
+      // The answer shows at once, and is taken back if the server refuses.
       onQueryStarted({ id, rsvp }, { dispatch, queryFulfilled }) {
         const { undo } = dispatch(
           ridesApi.util.updateQueryData('getRide', id, ride => {
             ride.myRsvp = expectedRsvp(ride, rsvp);
+            ride.askedAgain = false;
           })
         );
         queryFulfilled.catch(undo);
@@ -104,6 +130,14 @@ export const ridesApi = api.injectEndpoints({
       query: ({ id, ...data }) => ({
         method: 'POST',
         url: `/rides/${id}/invitations`,
+        data,
+      }),
+      invalidatesTags: ['rides'],
+    }),
+    changeAttendee: build.mutation<Ride, OnRider<AttendeeChanges>>({
+      query: ({ id, userId, ...data }) => ({
+        method: 'PATCH',
+        url: `/rides/${id}/attendees/${userId}`,
         data,
       }),
       invalidatesTags: ['rides'],
@@ -119,8 +153,10 @@ export const ridesApi = api.injectEndpoints({
 });
 
 export const {
+  useAddPaceGroupMutation,
   useAnswerRideMutation,
   useCancelRideMutation,
+  useChangeAttendeeMutation,
   useChangeRideMutation,
   useCreateRideMutation,
   useDeleteRideMutation,
@@ -130,4 +166,5 @@ export const {
   useListRidesInfiniteQuery,
   useRemoveAttendeeMutation,
   useSaveRideMutation,
+  useTickOffMutation,
 } = ridesApi;

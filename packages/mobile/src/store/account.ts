@@ -15,7 +15,7 @@ import { createUnsentSelector, refusalsOf } from './unsent';
 
 type Preferences = Pick<
   Settings,
-  'style' | 'voice' | 'shareDefault' | 'alerts'
+  'style' | 'voice' | 'shareDefault' | 'alerts' | 'phone' | 'leadersSeeContacts'
 >;
 
 export interface AccountState {
@@ -37,6 +37,8 @@ const initialState: AccountState = {
     voice: 'all',
     shareDefault: 'everyone',
     alerts: DEFAULT_ALERTS,
+    phone: null,
+    leadersSeeContacts: false,
   },
   isCheckingOut: false,
   unsentReceipt: null,

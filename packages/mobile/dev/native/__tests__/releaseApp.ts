@@ -7,7 +7,7 @@ import { encodeLine, NOTIFICATION_LINKS, SECOND_MS } from '@softpedal/shared';
 import { createI18n } from '../../../src/i18n';
 import { onRoad, serveRide } from '../../testing/records/liveRide';
 import version1 from '../../testing/records/phoneVersion1.json';
-import { RIDE_ID } from '../../testing/records/rides';
+import { RIDE_ID, STARTING_NOW } from '../../testing/records/rides';
 import { safetyServer } from '../../testing/records/safety';
 import { NOW, SERVER_URL, TOKENS } from '../../testing/testPhone';
 import { PLATFORMS } from '../host';
@@ -106,7 +106,7 @@ export async function putInPocket({ clock, world }) {
 
 /** Maya rides north from km 5 at 12 km/h, which lasts her over an hour. */
 export async function startRide(app) {
-  serveRide(app.server);
+  serveRide(app.server, STARTING_NOW);
   await followLink(app, NOTIFICATION_LINKS.ride(RIDE_ID));
   await app.screen.press(t('recording.start'));
   const polyline = encodeLine([onRoad(5000), onRoad(20_000)]);

@@ -1,9 +1,12 @@
 // Sample rides for the app's tests.
 
 import type { Attendee, Ride, Rider } from '@softpedal/shared';
-import { MAYA } from '../testPhone';
+import { MAYA, NOW } from '../testPhone';
 
 export const RIDE_ID = '00000000-0000-4000-8000-00000000a001';
+
+/** For a ride whose Start must not ask whether it is too early. */
+export const STARTING_NOW = { startsAt: new Date(NOW).toISOString() };
 
 export const TOM: Rider = {
   id: '00000000-0000-4000-8000-000000000002',

@@ -16,6 +16,7 @@ import { selectContacts, selectZones } from '../../store/safety';
 import SectionHeader from '../basics/SectionHeader';
 import Row from '../lists/Row';
 import ChoiceSetting from './ChoiceSetting';
+import LeaderContactsSetting from './LeaderContactsSetting';
 
 const WIDEST_FIRST: ShareDefault[] = ['everyone', 'group', 'followers', 'none'];
 
@@ -57,6 +58,7 @@ export default function SafetySettings(): ReactElement {
         })}
         onPress={() => navigation.navigate('Contacts')}
       />
+      <LeaderContactsSetting />
     </View>
   );
 }

@@ -17,6 +17,8 @@ const LOOKS = {
   primary: { fill: 'accentFill', ink: 'onFill' },
   secondary: { fill: 'tile', ink: 'text' },
   danger: { fill: 'dangerFill', ink: 'onFill' },
+  good: { fill: 'goodTint', ink: 'good' },
+  warning: { fill: 'warningTint', ink: 'warning' },
   text: { fill: null, ink: 'accent' },
 } as const;
 
@@ -30,6 +32,8 @@ interface ButtonProps extends Action {
   glyph?: Glyph;
   busy?: boolean;
   disabled?: boolean;
+  /** Makes it one of a group of answers, given or not. */
+  checked?: boolean;
   /** For a screen reader, where the label alone says too little. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,6 +46,7 @@ export default function Button({
   glyph,
   busy,
   disabled,
+  checked,
   spokenLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -50,6 +55,8 @@ export default function Button({
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

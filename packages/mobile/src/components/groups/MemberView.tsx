@@ -1,4 +1,5 @@
-// A group as its members see it: a header over five tabs.
+// A group as its members see it: a header over five tabs. It opens on the next
+// ride, or on the feed if none is planned.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@softpedal/shared';
@@ -7,11 +8,15 @@ import Settings from 'lucide-react-native/icons/settings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { itemsOf } from '../../services/query';
+import { useListRidesInfiniteQuery } from '../../services/rides';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
+import Avatar from '../basics/Avatar';
 import RoundButton from '../controls/RoundButton';
 import Screen from '../layout/Screen';
+import Spinner from '../states/Spinner';
 import ChannelsTab from './tabs/ChannelsTab';
 import FeedTab from './tabs/FeedTab';
 import GoalsTab from './tabs/GoalsTab';
@@ -31,26 +36,43 @@ const PAGES = {
   goals: GoalsTab,
 };
 
+/** On a narrower phone the badge would leave the name no room. */
+const BADGE_FROM_WIDTH = 360;
+
 export default function MemberView({ group }: MemberViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [tab, setTab] = useState<GroupTab>('feed');
+  const { width } = useWindowDimensions();
+  const [tab, setTab] = useState<GroupTab | null>(null);
   const { id: groupId, name, memberCount: count } = group;
   const isAdmin = group.myRole === 'admin';
-  const Page = PAGES[tab];
+  const rides = useListRidesInfiniteQuery({
+    scope: 'group',
+    groupId,
+    when: 'upcoming',
+  });
+  // Chosen once, so that a new ride does not pull a reader off the feed.
+  if (tab === null && (rides.currentData || rides.error))
+    setTab(itemsOf(rides).length > 0 ? 'rides' : 'feed');
+  const Page = tab && PAGES[tab];
 
   return (
     <Screen
       scrolls={false}
       title={
-        <>
-          <AppText role="heading" variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="small" color="quiet" numberOfLines={1}>
-            {t('groups.memberCount', { count })}
-          </AppText>
-        </>
+        <View style={styles.heading}>
+          {width >= BADGE_FROM_WIDTH && (
+            <Avatar id={groupId} displayName={name} />
+          )}
+          <View style={styles.words}>
+            <AppText role="heading" variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="small" color="quiet" numberOfLines={1}>
+              {t('groups.memberCount', { count })}
+            </AppText>
+          </View>
+        </View>
       }
       actions={
         <View style={styles.actions}>
@@ -72,11 +94,13 @@ export default function MemberView({ group }: MemberViewProps): ReactElement {
       }
     >
       <TabStrip value={tab} onChange={setTab} />
-      <Page group={group} />
+      {Page ? <Page group={group} /> : <Spinner />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  words: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.s },
 });

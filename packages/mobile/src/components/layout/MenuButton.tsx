@@ -7,7 +7,7 @@ import RoundButton from '../controls/RoundButton';
 import MenuSheet from './MenuSheet';
 
 type MenuButtonProps = Omit<ComponentProps<typeof MenuSheet>, 'onClose'> &
-  Pick<ComponentProps<typeof RoundButton>, 'look' | 'size'>;
+  Partial<Pick<ComponentProps<typeof RoundButton>, 'label' | 'look' | 'size'>>;
 
 export default function MenuButton({
   title,
@@ -19,9 +19,9 @@ export default function MenuButton({
   return (
     <>
       <RoundButton
+        label={t('common.more')}
         {...button}
         glyph={Ellipsis}
-        label={t('common.more')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

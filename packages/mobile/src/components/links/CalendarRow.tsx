@@ -1,16 +1,18 @@
 // Subscribes the phone's calendar to the rides that I am going on.
 
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
 import { useToast } from '../../hooks/useToast';
-import LinkRow from './LinkRow';
+import Row from '../lists/Row';
+import LinkSheet from './LinkSheet';
 
 export default function CalendarRow(): ReactElement {
   const { t } = useTranslation();
   const { links, log } = useDevice();
   const toast = useToast();
+  const [isOpen, setIsOpen] = useState(false);
 
   async function subscribe(url: string): Promise<void> {
     try {
@@ -24,11 +26,21 @@ export default function CalendarRow(): ReactElement {
   }
 
   return (
-    <LinkRow
-      glyph={CalendarSync}
-      detail={t('links.calendar.detail')}
-      subject={{ kind: 'calendar' }}
-      onSend={subscribe}
-    />
+    <>
+      <Row
+        chevron
+        glyph={CalendarSync}
+        title={t('links.calendar.title')}
+        detail={t('links.calendar.detail')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <LinkSheet
+          subject={{ kind: 'calendar' }}
+          onSend={subscribe}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
+import { isFarAhead } from '../../helpers/rides';
 import { useStartFlow } from '../../hooks/recording/useStartFlow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { SoloRoute } from '../../recording/beginRecording';
@@ -17,6 +18,7 @@ import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
 import Notice from '../states/Notice';
 import Audience from './Audience';
+import EarlyStartSheet from './EarlyStartSheet';
 import StartQuestionSheet from './StartQuestionSheet';
 
 interface StartButtonProps {
@@ -34,13 +36,14 @@ export default function StartButton({
   beside,
 }: StartButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { links } = useDevice();
+  const { clock, links } = useDevice();
   const navigation = useNavigation();
   const recording = useAppSelector(selectRecording);
   const flow = useStartFlow(ride, route);
   if (recording && !ride && !route) return null;
 
   const isThisRide = recording?.rideId === ride?.id;
+  const isEarly = ride !== undefined && isFarAhead(ride, clock.now());
   const backToRide = recording && {
     label: t('recording.backToRide'),
     onPress: () =>
@@ -70,13 +73,14 @@ export default function StartButton({
           }}
         />
       )}
-      {!recording && !flow.isRefused && ride && <Audience />}
+      {!recording && !flow.isRefused && ride && !isEarly && <Audience />}
       <View style={styles.row}>
         {beside}
         {backToRide && isThisRide ? (
           <Button glyph={Navigation} style={styles.button} {...backToRide} />
         ) : (
           <Button
+            look={isEarly ? 'text' : 'primary'}
             glyph={Play}
             label={t(ride ? 'recording.start' : 'recording.startSolo')}
             busy={flow.isBusy}
@@ -86,7 +90,15 @@ export default function StartButton({
           />
         )}
       </View>
-      {flow.question && (
+      {ride && flow.question === 'early' && (
+        <EarlyStartSheet
+          ride={ride}
+          onStart={flow.proceed}
+          onSolo={flow.proceedSolo}
+          onClose={flow.dismiss}
+        />
+      )}
+      {flow.question && flow.question !== 'early' && (
         <StartQuestionSheet
           question={flow.question}
           onProceed={flow.proceed}

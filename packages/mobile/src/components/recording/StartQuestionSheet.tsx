@@ -21,7 +21,7 @@ const NEEDS = [
 ] as const;
 
 interface StartQuestionSheetProps {
-  question: StartQuestion;
+  question: Exclude<StartQuestion, 'early'>;
   onProceed(): void;
   onClose(): void;
 }

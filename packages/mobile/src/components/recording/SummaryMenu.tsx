@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,6 +86,12 @@ export default function SummaryMenu({
             onPress: () =>
               navigation.navigate('Ride', { rideId }, { pop: true }),
           },
+        ride?.trackOnly === false && {
+          label: t('planning.again'),
+          glyph: Repeat,
+          onPress: () =>
+            navigation.navigate('RideEditor', { pastRideId: rideId }),
+        },
         ride?.solo === true &&
           isMine &&
           !upload && {

@@ -1,20 +1,21 @@
-// The rider's groups and friends, each of which can be ticked for an invitation.
+// The rider's groups, friends and fellow members, to be ticked for an invitation.
 
 import type { Attendee, InvitationRequest, Rider } from '@softpedal/shared';
 import { useNavigation } from '@react-navigation/native';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAcquaintances } from '../../hooks/rides/useAcquaintances';
 import { useMyGroups } from '../../hooks/rides/useMyGroups';
-import { useListRidersInfiniteQuery } from '../../services/follows';
 import { spacing } from '../../theme/tokens';
 import Avatar from '../basics/Avatar';
 import Badge from '../basics/Badge';
 import SectionHeader from '../basics/SectionHeader';
+import SearchField from '../controls/SearchField';
 import ChoiceRow from '../lists/ChoiceRow';
-import PagedList from '../lists/PagedList';
 import Row from '../lists/Row';
+import SectionedList from '../lists/SectionedList';
 import EmptyState from '../states/EmptyState';
 import FailureNotice from '../states/FailureNotice';
 
@@ -32,7 +33,8 @@ export default function InviteeList({
 }: InviteeListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const friends = useListRidersInfiniteQuery({ list: 'friends' });
+  const [search, setSearch] = useState('');
+  const acquaintances = useAcquaintances(search);
   const { currentData: groups = [], error, refetch } = useMyGroups();
 
   function toggle(kind: keyof InvitationRequest, id: string): void {
@@ -43,34 +45,50 @@ export default function InviteeList({
     });
   }
 
-  function friendRow(friend: Rider): ReactElement {
-    const row = { title: friend.displayName, leading: <Avatar {...friend} /> };
-    const rsvp = attendees.find(({ userId }) => userId === friend.id)?.rsvp;
+  function riderRow(rider: Rider): ReactElement {
+    const row = { title: rider.displayName, leading: <Avatar {...rider} /> };
+    const rsvp = attendees.find(({ userId }) => userId === rider.id)?.rsvp;
     return rsvp ? (
       <Row
+        key={rider.id}
         {...row}
         trailing={<Badge tone="quiet" label={t(`rides.standings.${rsvp}`)} />}
       />
     ) : (
       <ChoiceRow
+        key={rider.id}
         {...row}
         role="checkbox"
-        chosen={chosen.userIds.includes(friend.id)}
-        onPress={() => toggle('userIds', friend.id)}
+        chosen={chosen.userIds.includes(rider.id)}
+        onPress={() => toggle('userIds', rider.id)}
       />
     );
   }
 
+  const findRiders = {
+    label: t('rides.invite.findRiders'),
+    onPress: () => navigation.navigate('FindRiders'),
+  };
+
   return (
-    <PagedList
-      query={friends}
-      keyOf={friend => friend.id}
-      renderItem={friendRow}
+    <SectionedList
+      sections={acquaintances.map(({ kind, query, riders }) => ({
+        title: t(`rides.invite.${kind}`),
+        query,
+        rows: riders.map(riderRow),
+      }))}
       header={
-        <>
-          {!friends.error && <FailureNotice error={error} onRetry={refetch} />}
-          {groups.length > 0 && (
-            <View style={styles.groups}>
+        <View style={styles.header}>
+          <SearchField
+            label={t('rides.invite.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+          {acquaintances.every(({ query }) => !query.error) && (
+            <FailureNotice error={error} onRetry={refetch} />
+          )}
+          {groups.length > 0 && search === '' && (
+            <View>
               <SectionHeader title={t('rides.invite.groups')} />
               {groups.map(({ id, name, memberCount: count }) => (
                 <ChoiceRow
@@ -85,22 +103,26 @@ export default function InviteeList({
               ))}
             </View>
           )}
-          <SectionHeader title={t('rides.invite.friends')} />
-        </>
+        </View>
       }
       empty={
-        <EmptyState
-          glyph={UserSearch}
-          title={t('rides.invite.noFriends')}
-          message={t('rides.invite.noFriendsMessage')}
-          action={{
-            label: t('rides.invite.findRiders'),
-            onPress: () => navigation.navigate('FindRiders'),
-          }}
-        />
+        search === '' ? (
+          <EmptyState
+            glyph={UserSearch}
+            title={t('rides.invite.noFriends')}
+            message={t('rides.invite.noFriendsMessage')}
+            action={findRiders}
+          />
+        ) : (
+          <EmptyState
+            glyph={UserSearch}
+            title={t('rides.invite.noMatch')}
+            action={findRiders}
+          />
+        )
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ groups: { marginBottom: spacing.l } });
+const styles = StyleSheet.create({ header: { gap: spacing.s } });

@@ -1,4 +1,5 @@
-// One ride in a list: its shape, its time, and where the rider stands with it.
+// One ride in a list, or one event of pace groups: its shape or its day, its
+// time, and where the rider stands with it.
 
 import { useNavigation } from '@react-navigation/native';
 import type { RideSummary } from '@softpedal/shared';
@@ -7,72 +8,80 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../helpers/facts';
-import {
-  hasPlan,
-  isOver,
-  rideBadgeOf,
-  type RideBadge,
-} from '../../helpers/rides';
+import { paceGroupName } from '../../helpers/paceGroups';
+import { hasPlan, isOver } from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
-import type { Tone } from '../../theme/tones';
 import Badge from '../basics/Badge';
 import Row from '../lists/Row';
+import DateTile from './DateTile';
+import { rideBadge } from './rideBadges';
 import RidePicture from './RidePicture';
 
 interface RideRowProps {
   ride: RideSummary;
+  /** Leads with the day, in place of the route's shape. */
+  dated?: boolean;
   /** Without one, a press opens the ride. */
   onPress?(): void;
 }
 
-const TONES: Record<RideBadge, Tone> = {
-  cancelled: 'danger',
-  notSaved: 'warning',
-  underWay: 'warning',
-  going: 'good',
-  waitlisted: 'warning',
-  invited: 'accent',
-  declined: 'quiet',
-};
-
-export default function RideRow({ ride, onPress }: RideRowProps): ReactElement {
+export default function RideRow({
+  ride,
+  dated,
+  onPress,
+}: RideRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const when = useRideTime(ride);
-  const badge = rideBadgeOf(ride);
-  const { route, goingCount: count } = ride;
+  const badge = rideBadge(t, ride);
+  const { route, paceGroups, myRsvp } = ride;
   const riddenM = isOver(ride) ? ride.myDistanceM : null;
-  const distanceM = riddenM ?? route?.distanceM;
+  const isEvent = paceGroups.length > 0;
+  const isMine =
+    myRsvp === 'going' || myRsvp === 'waitlisted' || riddenM !== null;
+  const riders = (count: number): string =>
+    t(isOver(ride) ? 'rides.riders' : 'rides.going', { count });
 
-  const facts = [
-    distanceM !== undefined && format.distance(distanceM),
-    hasPlan(ride) &&
-      t(isOver(ride) ? 'rides.riders' : 'rides.going', { count }),
-    distanceM === undefined && ride.meetLabel,
-  ];
+  function eventFacts(): string {
+    return joinFacts([
+      t('planning.paceGroups.count', { count: paceGroups.length }),
+      riders(paceGroups.reduce((sum, group) => sum + group.goingCount, 0)),
+    ]);
+  }
+
+  function rideFacts(): string {
+    const distanceM = riddenM ?? route?.distanceM;
+    return joinFacts([
+      isEvent && paceGroupName(t, ride, paceGroups),
+      distanceM !== undefined && format.distance(distanceM),
+      hasPlan(ride) && riders(ride.goingCount),
+      distanceM === undefined && ride.meetLabel,
+    ]);
+  }
 
   function open(): void {
     const screen = riddenM === null ? 'Ride' : 'RideSummary';
     navigation.navigate(screen, { rideId: ride.id });
   }
 
+  const facts = isEvent && !isMine ? eventFacts() : rideFacts();
   return (
     <Row
       title={ride.title}
-      detail={`${when}\n${joinFacts(facts)}`.trim()}
+      detail={`${when}\n${facts}`.trim()}
       leading={
-        <RidePicture
-          thumbnail={route?.thumbnail}
-          glyph={ride.solo ? Bike : MapPin}
-        />
-      }
-      trailing={
-        badge && (
-          <Badge label={t(`rides.standings.${badge}`)} tone={TONES[badge]} />
+        dated ? (
+          <DateTile ride={ride} />
+        ) : (
+          <RidePicture
+            thumbnail={route?.thumbnail}
+            glyph={ride.solo ? Bike : MapPin}
+          />
         )
       }
+      trailing={badge && <Badge {...badge} />}
       onPress={onPress ?? open}
     />
   );

@@ -2,9 +2,10 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { RideSummary } from '@softpedal/shared';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { LocationPermission } from '../../device/location';
+import { isFarAhead } from '../../helpers/rides';
 import type { SoloRoute } from '../../recording/beginRecording';
 import { shouldOfferZone } from '../../recording/zoneOffer';
 import { permissionsAsked } from '../../store/recording';
@@ -12,7 +13,7 @@ import { selectZones } from '../../store/safety';
 import { useAttempt } from '../useAttempt';
 
 /** In the order they are asked. */
-export type StartQuestion = 'permissions' | 'screenOn' | 'zone';
+export type StartQuestion = 'early' | 'permissions' | 'screenOn' | 'zone';
 
 interface StartFlow {
   isRefused: boolean;
@@ -20,6 +21,8 @@ interface StartFlow {
   question: StartQuestion | null;
   /** Begins, or goes on past the question being asked. */
   proceed(): void;
+  /** Goes on with a solo ride on this ride's route, in its place. */
+  proceedSolo(): void;
   dismiss(): void;
 }
 
@@ -30,12 +33,13 @@ export function useStartFlow(
   soloRoute?: SoloRoute
 ): StartFlow {
   const { device, recorder, store } = useRuntime();
-  const { display, location, notifications } = device;
+  const { clock, display, location, notifications } = device;
   const navigation = useNavigation();
   const attempt = useAttempt();
   const [permission, setPermission] = useState<LocationPermission>();
   const [question, setQuestion] = useState<StartQuestion | null>(null);
   const [isBusy, setIsBusy] = useState(false);
+  const goesSolo = useRef(false);
 
   // The rider may come back from Settings with another answer.
   useEffect(
@@ -47,13 +51,15 @@ export function useStartFlow(
   );
 
   const start: Step = async () => {
-    const rideId = await recorder.start(ride, soloRoute);
+    const rideId = goesSolo.current
+      ? await recorder.start(undefined, ride?.route ?? undefined)
+      : await recorder.start(ride, soloRoute);
     navigation.navigate('Dashboard', { rideId }, { pop: true });
     return null;
   };
 
   const checkPlace: Step = async () => {
-    if (ride?.visibility !== 'public') return start();
+    if (goesSolo.current || ride?.visibility !== 'public') return start();
     const position = await location.current();
     const zones = selectZones(store.getState()) ?? [];
     return shouldOfferZone(ride, position, zones) ? 'zone' : start();
@@ -85,19 +91,35 @@ export function useStartFlow(
     return hasAll ? checkPlace() : 'permissions';
   };
 
-  const stepAfter = { permissions: prompt, screenOn: checkPlace, zone: start };
+  const checkTime: Step = async () => {
+    goesSolo.current = false;
+    return ride && isFarAhead(ride, clock.now()) ? 'early' : explain();
+  };
+
+  const stepAfter = {
+    early: explain,
+    permissions: prompt,
+    screenOn: checkPlace,
+    zone: start,
+  };
+
+  async function proceed(): Promise<void> {
+    const step = question ? stepAfter[question] : checkTime;
+    setQuestion(null);
+    setIsBusy(true);
+    await attempt(step().then(setQuestion));
+    setIsBusy(false);
+  }
 
   return {
     isRefused: permission === 'refused',
     isBusy,
     question,
     dismiss: () => setQuestion(null),
-    async proceed() {
-      const step = question ? stepAfter[question] : explain;
-      setQuestion(null);
-      setIsBusy(true);
-      await attempt(step().then(setQuestion));
-      setIsBusy(false);
+    proceed,
+    proceedSolo() {
+      goesSolo.current = true;
+      return proceed();
     },
   };
 }

@@ -12,7 +12,7 @@ interface ChosenRoute {
   query: Query<Route>;
   points: LatLng[];
   start: Meeting | null;
-  /** False until the line is here to be checked against the rider's zones. */
+  /** False until the start and its name are here. */
   isReady: boolean;
 }
 

@@ -13,8 +13,6 @@ import {
 import { selectUnsentTracks, type StoredTrack } from '../../store/recording';
 import { useAppSelector } from '../useStore';
 
-export type RidesQuery = PagedQuery<RideSummary>;
-
 /** A ride that was only tried out, long before its time, is still to come. */
 function isRiddenIn(tracks: StoredTrack[], ride: RideSummary): boolean {
   return tracks.some(
@@ -24,7 +22,7 @@ function isRiddenIn(tracks: StoredTrack[], ride: RideSummary): boolean {
 }
 
 /** It leaves out the rides whose Finish the server has yet to hear of. */
-export function useRides(search: RideSearch): RidesQuery {
+export function useRides(search: RideSearch): PagedQuery<RideSummary> {
   const query = useListRidesInfiniteQuery(search);
   const unsent = useAppSelector(selectUnsentTracks, shallowEqual);
   const { currentData: fetched, refetch } = query;

@@ -4,6 +4,7 @@ import { dialledNumber, type NewContact } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { sendAllClear, sendSos, textContacts } from '../../runtime/sendSos';
+import { useCall } from '../useCall';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
 
@@ -31,11 +32,7 @@ export function useSosActions(): SosActions {
   return {
     send: rideId => sendSos(runtime, rideId).catch(sayTextFailed),
     text: contacts => textContacts(runtime, contacts).catch(sayTextFailed),
-    call: phone =>
-      runtime.device.links.call(dialledNumber(phone)).catch(error => {
-        runtime.device.log.error('start a call', error);
-        toast(t('safety.sos.callFailed', { phone }));
-      }),
+    call: useCall(),
     clear,
     async askToClear() {
       const isOk = await confirm({

@@ -63,6 +63,7 @@ export const validation: German['validation'] = {
   number: 'Gib eine Zahl ein, etwa 120 oder 62,5.',
   phone: 'Gib eine Telefonnummer mit 7 bis 15 Ziffern ein.',
   required: 'Füll dieses Feld aus.',
+  riderCount: 'Gib eine Personenzahl ein oder lass das Feld leer.',
   tooLarge: 'Diese Zahl ist zu hoch.',
   tooLong: 'Das ist zu lang.',
   tooSmall: 'Diese Zahl ist zu niedrig.',

@@ -1,5 +1,6 @@
 import type { German } from '../languages';
 import { account } from './account';
+import { attendance } from './attendance';
 import { chat } from './chat';
 import { groups } from './groups';
 import { common, units, validation } from './common';
@@ -11,6 +12,7 @@ import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
 import { loops } from './loops';
+import { planning } from './planning';
 import { recording } from './recording';
 import { rides } from './rides';
 import { routes } from './routes';
@@ -23,6 +25,7 @@ import { voice } from './voice';
 
 export const de: German = {
   account,
+  attendance,
   chat,
   groups,
   common,
@@ -34,6 +37,7 @@ export const de: German = {
   media,
   notifications,
   loops,
+  planning,
   recording,
   rides,
   routes,

@@ -8,7 +8,6 @@ export const links: German['links'] = {
   isWithdrawn: 'Der Link funktioniert nicht mehr.',
   ride: {
     title: 'Link zur Fahrt',
-    detail: 'Für einen Gruppenchat oder einen Gast',
     intro:
       'Wer den Link hat, sieht Zeit, Treffpunkt, Hinweise und den Umriss der Route, aber keine Personen. Nach der Anmeldung kann man für diese Fahrt antworten, und für keine andere.',
     send: 'Link teilen',

@@ -20,7 +20,11 @@ export const rides: German['rides'] = {
     declined: 'Kann nicht',
   },
   tabs: { mine: 'Meine', invited: 'Eingeladen', nearby: 'In der Nähe' },
-  sections: { upcoming: 'Geplant', past: 'Vergangen' },
+  sections: {
+    upcoming: 'Geplant',
+    unanswered: 'Aus deinen Gruppen',
+    past: 'Vergangen',
+  },
   create: 'Planen',
   empty: {
     title: 'Noch keine Fahrten',
@@ -58,8 +62,7 @@ export const rides: German['rides'] = {
   keep: 'Fahrt behalten',
   cancel: {
     title: 'Diese Fahrt absagen?',
-    message:
-      'Alle, die dabei oder eingeladen sind, erfahren es. Das lässt sich nicht rückgängig machen.',
+    message: 'Alle, die dabei sind, warten oder eingeladen sind, erfahren es.',
     action: 'Fahrt absagen',
   },
   delete: {
@@ -83,8 +86,13 @@ export const rides: German['rides'] = {
     title: 'Alle zu Hause?',
     showAll: 'Alle',
     showFewer: 'Weniger',
-    finishedAt: 'Beendet: {{when}}',
     heardAt: 'Letztes Signal: {{when}}',
+    complete: 'Niemand fehlt',
+    tickOff: '{{name}} abhaken',
+    markHome: 'Zu Hause oder früher ausgestiegen',
+    untick: 'Haken entfernen',
+    callContact: '{{name}} anrufen (Notfallkontakt)',
+    profile: 'Profil ansehen',
     standings: {
       sos: 'SOS',
       silent: 'Funkstille',
@@ -92,6 +100,8 @@ export const rides: German['rides'] = {
       finished: 'Fertig',
       notStarted: 'Nicht gestartet',
       unknown: 'Nicht sichtbar',
+      home: 'Abgehakt',
+      absent: 'Nicht gekommen',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -106,6 +116,10 @@ export const rides: German['rides'] = {
       notStarted_other: '{{count}} nicht gestartet',
       unknown_one: '{{count}} nicht sichtbar',
       unknown_other: '{{count}} nicht sichtbar',
+      home_one: '{{count}} abgehakt',
+      home_other: '{{count}} abgehakt',
+      absent_one: '{{count}} nicht gekommen',
+      absent_other: '{{count}} nicht gekommen',
     },
   },
   editor: {
@@ -162,11 +176,14 @@ export const rides: German['rides'] = {
   },
   invite: {
     title: 'Einladen',
-    who: 'Freunde oder ganze Gruppen',
+    who: 'Freunde, Mitglieder oder ganze Gruppen',
     chosen_one: '{{count}} gewählt, wird beim Speichern eingeladen',
     chosen_other: '{{count}} gewählt, werden beim Speichern eingeladen',
     groups: 'Gruppen',
     friends: 'Freunde',
+    fellowMembers: 'Aus deinen Gruppen',
+    search: 'Nach Namen suchen',
+    noMatch: 'Niemand unter Freunden und Mitgliedern heißt so',
     members_one: '{{count}} Mitglied',
     members_other: '{{count}} Mitglieder',
     noFriends: 'Noch keine Freunde',

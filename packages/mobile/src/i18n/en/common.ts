@@ -61,6 +61,7 @@ export const validation = {
   number: 'Enter a number, such as 120 or 62.5.',
   phone: 'Enter a phone number with 7 to 15 digits.',
   required: 'Fill this in.',
+  riderCount: 'Enter a number of riders, or leave it empty.',
   tooLarge: 'That number is too high.',
   tooLong: 'That is too long.',
   tooSmall: 'That number is too low.',

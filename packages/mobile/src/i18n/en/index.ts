@@ -1,4 +1,5 @@
 import { account } from './account';
+import { attendance } from './attendance';
 import { chat } from './chat';
 import { groups } from './groups';
 import { common, units, validation } from './common';
@@ -10,6 +11,7 @@ import { links } from './links';
 import { media } from './media';
 import { notifications } from './notifications';
 import { loops } from './loops';
+import { planning } from './planning';
 import { recording } from './recording';
 import { rides } from './rides';
 import { routes } from './routes';
@@ -22,6 +24,7 @@ import { voice } from './voice';
 
 export const en = {
   account,
+  attendance,
   chat,
   groups,
   common,
@@ -33,6 +36,7 @@ export const en = {
   media,
   notifications,
   loops,
+  planning,
   recording,
   rides,
   routes,

@@ -6,7 +6,6 @@ export const links = {
   isWithdrawn: 'The link no longer works.',
   ride: {
     title: 'Ride link',
-    detail: 'For a group chat, or to bring a guest',
     intro:
       'Anyone with the link sees the time, meeting point, notes and the route’s outline, but no riders. Once signed in they can answer for this ride, and no other.',
     send: 'Share link',

@@ -19,7 +19,11 @@ export const rides = {
   },
 
   tabs: { mine: 'Mine', invited: 'Invited', nearby: 'Public nearby' },
-  sections: { upcoming: 'Upcoming', past: 'Past' },
+  sections: {
+    upcoming: 'Upcoming',
+    unanswered: 'From your groups',
+    past: 'Past',
+  },
   create: 'Create',
   empty: {
     title: 'No rides yet',
@@ -56,7 +60,7 @@ export const rides = {
   keep: 'Keep ride',
   cancel: {
     title: 'Cancel this ride?',
-    message: 'Everyone who is going or invited is told. This cannot be undone.',
+    message: 'Everyone who is going, waiting or invited is told.',
     action: 'Cancel ride',
   },
   delete: {
@@ -80,8 +84,13 @@ export const rides = {
     title: 'Everyone home',
     showAll: 'Show all',
     showFewer: 'Show fewer',
-    finishedAt: 'Finished {{when}}',
     heardAt: 'Last heard {{when}}',
+    complete: 'All accounted for',
+    tickOff: 'Tick off {{name}}',
+    markHome: 'Got home or left early',
+    untick: 'Take the tick back',
+    callContact: 'Call {{name}} (emergency contact)',
+    profile: 'See profile',
     standings: {
       sos: 'SOS',
       silent: 'Gone silent',
@@ -89,6 +98,8 @@ export const rides = {
       finished: 'Finished',
       notStarted: 'Not started',
       unknown: 'Not shown',
+      home: 'Ticked off',
+      absent: 'Did not come',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -103,6 +114,10 @@ export const rides = {
       notStarted_other: '{{count}} not started',
       unknown_one: '{{count}} not shown',
       unknown_other: '{{count}} not shown',
+      home_one: '{{count}} ticked off',
+      home_other: '{{count}} ticked off',
+      absent_one: '{{count}} did not come',
+      absent_other: '{{count}} did not come',
     },
   },
 
@@ -159,11 +174,14 @@ export const rides = {
   },
   invite: {
     title: 'Invite',
-    who: 'Friends or whole groups',
+    who: 'Friends, fellow members or whole groups',
     chosen_one: '{{count}} chosen, invited when you save',
     chosen_other: '{{count}} chosen, invited when you save',
     groups: 'Groups',
     friends: 'Friends',
+    fellowMembers: 'Fellow members',
+    search: 'Search by name',
+    noMatch: 'No friend or fellow member has that name',
     members_one: '{{count}} member',
     members_other: '{{count}} members',
     noFriends: 'No friends yet',

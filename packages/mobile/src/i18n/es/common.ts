@@ -63,6 +63,7 @@ export const validation: Spanish['validation'] = {
   number: 'Escribe un número, como 120 o 62,5.',
   phone: 'Escribe un teléfono de 7 a 15 dígitos.',
   required: 'Rellena este campo.',
+  riderCount: 'Escribe un número de ciclistas o déjalo vacío.',
   tooLarge: 'Ese número es demasiado alto.',
   tooLong: 'Es demasiado largo.',
   tooSmall: 'Ese número es demasiado bajo.',

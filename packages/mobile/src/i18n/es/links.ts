@@ -8,7 +8,6 @@ export const links: Spanish['links'] = {
   isWithdrawn: 'El enlace ya no funciona.',
   ride: {
     title: 'Enlace de la salida',
-    detail: 'Para un chat de grupo o para traer a alguien',
     intro:
       'Quien tenga el enlace ve la hora, el punto de encuentro, las notas y la silueta de la ruta, pero a ningún ciclista. Tras iniciar sesión puede responder a esta salida, y a ninguna otra.',
     send: 'Compartir enlace',

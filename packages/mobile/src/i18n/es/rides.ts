@@ -23,7 +23,11 @@ export const rides: Spanish['rides'] = {
     declined: 'No va',
   },
   tabs: { mine: 'Mías', invited: 'Invitaciones', nearby: 'Cerca' },
-  sections: { upcoming: 'Próximas', past: 'Pasadas' },
+  sections: {
+    upcoming: 'Próximas',
+    unanswered: 'De tus grupos',
+    past: 'Pasadas',
+  },
   create: 'Crear',
   empty: {
     title: 'Aún no hay salidas',
@@ -61,8 +65,7 @@ export const rides: Spanish['rides'] = {
   keep: 'Mantener salida',
   cancel: {
     title: '¿Cancelar esta salida?',
-    message:
-      'Se avisa a todos los apuntados e invitados. No se puede deshacer.',
+    message: 'Se avisa a todos los apuntados, en espera e invitados.',
     action: 'Cancelar salida',
   },
   delete: {
@@ -86,8 +89,13 @@ export const rides: Spanish['rides'] = {
     title: '¿Todos en casa?',
     showAll: 'Ver todos',
     showFewer: 'Ver menos',
-    finishedAt: 'Fin: {{when}}',
     heardAt: 'Última señal: {{when}}',
+    complete: 'No falta nadie',
+    tickOff: 'Marcar a {{name}}',
+    markHome: 'En casa o se fue antes',
+    untick: 'Quitar la marca',
+    callContact: 'Llamar a {{name}} (contacto de emergencia)',
+    profile: 'Ver perfil',
     standings: {
       sos: 'SOS',
       silent: 'Sin noticias',
@@ -95,6 +103,8 @@ export const rides: Spanish['rides'] = {
       finished: 'Ha acabado',
       notStarted: 'Sin empezar',
       unknown: 'No visible',
+      home: 'Marcado',
+      absent: 'No vino',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -115,6 +125,12 @@ export const rides: Spanish['rides'] = {
       unknown_one: '{{count}} no visible',
       unknown_many: '{{count}} no visibles',
       unknown_other: '{{count}} no visibles',
+      home_one: '{{count}} marcado',
+      home_many: '{{count}} marcados',
+      home_other: '{{count}} marcados',
+      absent_one: '{{count}} no vino',
+      absent_many: '{{count}} no vinieron',
+      absent_other: '{{count}} no vinieron',
     },
   },
   editor: {
@@ -170,12 +186,15 @@ export const rides: Spanish['rides'] = {
   },
   invite: {
     title: 'Invitar',
-    who: 'Amigos o grupos enteros',
+    who: 'Amigos, compañeros o grupos enteros',
     chosen_one: '{{count}} elegido, se invita al guardar',
     chosen_many: '{{count}} elegidos, se invitan al guardar',
     chosen_other: '{{count}} elegidos, se invitan al guardar',
     groups: 'Grupos',
     friends: 'Amigos',
+    fellowMembers: 'Compañeros de grupo',
+    search: 'Buscar por nombre',
+    noMatch: 'Ningún amigo ni compañero se llama así',
     members_one: '{{count}} miembro',
     members_many: '{{count}} de miembros',
     members_other: '{{count}} miembros',

@@ -63,6 +63,7 @@ export const validation: French['validation'] = {
   number: 'Saisissez un nombre, comme 120 ou 62,5.',
   phone: 'Saisissez un numéro de 7 à 15 chiffres.',
   required: 'Remplissez ce champ.',
+  riderCount: 'Saisissez un nombre de cyclistes, ou laissez vide.',
   tooLarge: 'Ce nombre est trop grand.',
   tooLong: 'C’est trop long.',
   tooSmall: 'Ce nombre est trop petit.',

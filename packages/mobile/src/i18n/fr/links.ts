@@ -8,7 +8,6 @@ export const links: French['links'] = {
   isWithdrawn: 'Le lien ne fonctionne plus.',
   ride: {
     title: 'Lien de la sortie',
-    detail: 'Pour une discussion de groupe ou un invité',
     intro:
       'Quiconque a le lien voit l’heure, le rendez-vous, les notes et le tracé du parcours, mais aucun participant. Une fois connecté, on peut répondre pour cette sortie, et aucune autre.',
     send: 'Partager le lien',

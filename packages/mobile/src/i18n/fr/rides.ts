@@ -23,7 +23,11 @@ export const rides: French['rides'] = {
     declined: 'Pas dispo',
   },
   tabs: { mine: 'Mes sorties', invited: 'Invitations', nearby: 'À proximité' },
-  sections: { upcoming: 'À venir', past: 'Passées' },
+  sections: {
+    upcoming: 'À venir',
+    unanswered: 'De vos groupes',
+    past: 'Passées',
+  },
   create: 'Créer',
   empty: {
     title: 'Aucune sortie',
@@ -61,8 +65,7 @@ export const rides: French['rides'] = {
   keep: 'Garder la sortie',
   cancel: {
     title: 'Annuler cette sortie\u00a0?',
-    message:
-      'Tous les inscrits et invités seront prévenus. C’est irréversible.',
+    message: 'Les inscrits, les invités et la liste d’attente seront prévenus.',
     action: 'Annuler la sortie',
   },
   delete: {
@@ -86,8 +89,13 @@ export const rides: French['rides'] = {
     title: 'Tous bien rentrés\u00a0?',
     showAll: 'Tout voir',
     showFewer: 'Réduire',
-    finishedAt: 'Fin\u00a0: {{when}}',
     heardAt: 'Dernier signal\u00a0: {{when}}',
+    complete: 'Personne ne manque',
+    tickOff: 'Pointer {{name}}',
+    markHome: 'Bien rentré ou parti plus tôt',
+    untick: 'Annuler le pointage',
+    callContact: 'Appeler {{name}} (contact d’urgence)',
+    profile: 'Voir le profil',
     standings: {
       sos: 'SOS',
       silent: 'Sans nouvelles',
@@ -95,6 +103,8 @@ export const rides: French['rides'] = {
       finished: 'A terminé',
       notStarted: 'Pas de départ',
       unknown: 'Non visible',
+      home: 'Pointé',
+      absent: 'Absent',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -115,6 +125,12 @@ export const rides: French['rides'] = {
       unknown_one: '{{count}} non visible',
       unknown_many: '{{count}} non visibles',
       unknown_other: '{{count}} non visibles',
+      home_one: '{{count}} pointé',
+      home_many: '{{count}} pointés',
+      home_other: '{{count}} pointés',
+      absent_one: '{{count}} absent',
+      absent_many: '{{count}} absents',
+      absent_other: '{{count}} absents',
     },
   },
   editor: {
@@ -171,12 +187,15 @@ export const rides: French['rides'] = {
   },
   invite: {
     title: 'Inviter',
-    who: 'Des amis ou des groupes entiers',
+    who: 'Des amis, des membres ou des groupes entiers',
     chosen_one: '{{count}} choisi, invité à l’enregistrement',
     chosen_many: '{{count}} choisis, invités à l’enregistrement',
     chosen_other: '{{count}} choisis, invités à l’enregistrement',
     groups: 'Groupes',
     friends: 'Amis',
+    fellowMembers: 'Membres de vos groupes',
+    search: 'Rechercher par nom',
+    noMatch: 'Aucun ami ni membre ne porte ce nom',
     members_one: '{{count}} membre',
     members_many: '{{count}} de membres',
     members_other: '{{count}} membres',

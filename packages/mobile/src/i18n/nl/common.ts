@@ -63,6 +63,7 @@ export const validation: Dutch['validation'] = {
   number: 'Vul een getal in, zoals 120 of 62,5.',
   phone: 'Vul een telefoonnummer van 7 tot 15 cijfers in.',
   required: 'Vul dit in.',
+  riderCount: 'Vul een aantal fietsers in, of laat het leeg.',
   tooLarge: 'Dat getal is te hoog.',
   tooLong: 'Dat is te lang.',
   tooSmall: 'Dat getal is te laag.',

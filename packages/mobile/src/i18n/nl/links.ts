@@ -8,7 +8,6 @@ export const links: Dutch['links'] = {
   isWithdrawn: 'De link werkt niet meer.',
   ride: {
     title: 'Link naar de rit',
-    detail: 'Voor een groepschat of een gast',
     intro:
       'Wie de link heeft, ziet de tijd, het verzamelpunt, de notities en de vorm van de route, maar geen fietsers. Na het inloggen kun je voor deze rit antwoorden, en voor geen andere.',
     send: 'Link delen',

@@ -20,7 +20,11 @@ export const rides: Dutch['rides'] = {
     declined: 'Kan niet',
   },
   tabs: { mine: 'Mijn ritten', invited: 'Uitgenodigd', nearby: 'In de buurt' },
-  sections: { upcoming: 'Gepland', past: 'Geweest' },
+  sections: {
+    upcoming: 'Gepland',
+    unanswered: 'Uit je groepen',
+    past: 'Geweest',
+  },
   create: 'Plannen',
   empty: {
     title: 'Nog geen ritten',
@@ -54,8 +58,7 @@ export const rides: Dutch['rides'] = {
   keep: 'Rit houden',
   cancel: {
     title: 'Deze rit afgelasten?',
-    message:
-      'Iedereen die meegaat of is uitgenodigd, krijgt bericht. Dit kan niet ongedaan worden gemaakt.',
+    message: 'Iedereen die meegaat, wacht of is uitgenodigd, krijgt bericht.',
     action: 'Rit afgelasten',
   },
   delete: {
@@ -79,8 +82,13 @@ export const rides: Dutch['rides'] = {
     title: 'Iedereen thuis?',
     showAll: 'Alles',
     showFewer: 'Minder',
-    finishedAt: 'Klaar: {{when}}',
     heardAt: 'Laatste signaal: {{when}}',
+    complete: 'Niemand ontbreekt',
+    tickOff: '{{name}} afvinken',
+    markHome: 'Thuis of eerder afgehaakt',
+    untick: 'Vinkje weghalen',
+    callContact: '{{name}} bellen (noodcontact)',
+    profile: 'Profiel bekijken',
     standings: {
       sos: 'SOS',
       silent: 'Geen contact',
@@ -88,6 +96,8 @@ export const rides: Dutch['rides'] = {
       finished: 'Klaar',
       notStarted: 'Niet gestart',
       unknown: 'Niet zichtbaar',
+      home: 'Afgevinkt',
+      absent: 'Niet gekomen',
     },
     counts: {
       sos_one: '{{count}} SOS',
@@ -102,6 +112,10 @@ export const rides: Dutch['rides'] = {
       notStarted_other: '{{count}} niet gestart',
       unknown_one: '{{count}} niet zichtbaar',
       unknown_other: '{{count}} niet zichtbaar',
+      home_one: '{{count}} afgevinkt',
+      home_other: '{{count}} afgevinkt',
+      absent_one: '{{count}} niet gekomen',
+      absent_other: '{{count}} niet gekomen',
     },
   },
   editor: {
@@ -158,11 +172,14 @@ export const rides: Dutch['rides'] = {
   },
   invite: {
     title: 'Uitnodigen',
-    who: 'Vrienden of hele groepen',
+    who: 'Vrienden, medeleden of hele groepen',
     chosen_one: '{{count}} gekozen, wordt uitgenodigd als je opslaat',
     chosen_other: '{{count}} gekozen, worden uitgenodigd als je opslaat',
     groups: 'Groepen',
     friends: 'Vrienden',
+    fellowMembers: 'Medeleden',
+    search: 'Zoeken op naam',
+    noMatch: 'Geen vriend of medelid heet zo',
     members_one: '{{count}} lid',
     members_other: '{{count}} leden',
     noFriends: 'Nog geen vrienden',

@@ -14,9 +14,10 @@ import { Stack } from '../stack';
 
 export type RideParams = {
   Ride: { rideId: string };
-  /** With `rideId` it edits; a route or a group fills in a new ride. */
+  /** With `rideId` it edits; a past ride, a route or a group fills in a new one. */
   RideEditor: {
     rideId?: string;
+    pastRideId?: string;
     routeId?: string;
     groupId?: string;
     startsAt?: string;

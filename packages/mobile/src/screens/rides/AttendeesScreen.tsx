@@ -1,115 +1,98 @@
-// Everyone on a ride, by their answer. Its leaders can remove a rider.
+// Everyone on a ride. Its leaders give out places and roles here.
 
-import { managesRide, type Attendee, type Ride } from '@softpedal/shared';
-import UserMinus from 'lucide-react-native/icons/user-minus';
-import type { ReactElement } from 'react';
+import type { Ride } from '@softpedal/shared';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
-import Avatar from '../../components/basics/Avatar';
-import Badge from '../../components/basics/Badge';
-import SectionHeader from '../../components/basics/SectionHeader';
-import RoundButton from '../../components/controls/RoundButton';
+import Button from '../../components/controls/Button';
 import LoadedScreen from '../../components/layout/LoadedScreen';
+import MenuSheet from '../../components/layout/MenuSheet';
 import Screen from '../../components/layout/Screen';
-import Row from '../../components/lists/Row';
+import AttendeeList, {
+  type RoleChange,
+} from '../../components/rides/attendees/AttendeeList';
+import LeaderPickerSheet from '../../components/rides/LeaderPickerSheet';
+import { useRidePermissions } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import {
+  useChangeAttendeeMutation,
   useGetRideQuery,
-  useRemoveAttendeeMutation,
 } from '../../services/rides';
-import { gutter, spacing } from '../../theme/tokens';
 
-const ANSWERS = ['going', 'waitlisted', 'invited', 'declined'] as const;
-const LIVE_TONES = { riding: 'good', stopped: 'quiet', sos: 'danger' } as const;
+interface AttendeesProps {
+  ride: Ride;
+}
 
-export default function AttendeesScreen({
-  navigation,
-  route,
-}: ScreenProps<'Attendees'>): ReactElement {
+function Attendees({ ride }: AttendeesProps): ReactElement {
   const { t } = useTranslation();
-  const me = useMe();
   const attempt = useAttempt();
-  const confirm = useConfirm();
-  const [removeAttendee] = useRemoveAttendeeMutation();
+  const may = useRidePermissions(ride);
+  const [changeAttendee] = useChangeAttendeeMutation();
+  const [isPicking, setIsPicking] = useState(false);
+  // On a repeating ride a change waits here until its dates are chosen.
+  const [pending, setPending] = useState<RoleChange | null>(null);
 
-  async function remove({
-    rideId,
-    userId,
-    displayName,
-    liveState,
-  }: Attendee): Promise<void> {
-    const isSure = await confirm({
-      title: t('rides.attendees.removeTitle', { name: displayName }),
-      message:
-        liveState === 'sos'
-          ? t('safety.sos.other.removal', { name: displayName })
-          : t('rides.attendees.removeMessage'),
-      confirmLabel: t('common.remove'),
-    });
-    if (isSure) await attempt(removeAttendee({ id: rideId, userId }).unwrap());
-  }
-
-  function rowOf(ride: Ride, rider: Attendee): ReactElement {
-    const { userId, displayName, liveState } = rider;
-    const isOrganizer = userId === ride.organizerId;
-    return (
-      <Row
-        leading={<Avatar {...rider} id={userId} />}
-        title={displayName}
-        detail={isOrganizer && t('rides.attendees.organizer')}
-        trailing={
-          liveState !== 'idle' && (
-            <Badge
-              label={t(`rides.attendees.${liveState}`)}
-              tone={LIVE_TONES[liveState]}
-            />
-          )
-        }
-        control={
-          managesRide(ride, me.id) &&
-          !isOrganizer &&
-          userId !== me.id && (
-            <RoundButton
-              glyph={UserMinus}
-              label={t('rides.attendees.remove', { name: displayName })}
-              onPress={() => remove(rider)}
-            />
-          )
-        }
-        onPress={() => navigation.navigate('Rider', { userId })}
-      />
-    );
-  }
+  const save = (change: RoleChange, following = false): Promise<boolean> =>
+    attempt(changeAttendee({ ...change, id: ride.id, following }).unwrap());
+  const changeRole = ride.seriesId ? setPending : save;
 
   return (
-    <LoadedScreen query={useGetRideQuery(route.params.rideId)}>
-      {ride => (
-        <Screen title={t('rides.attendees.title')} scrolls={false}>
-          <SectionList
-            sections={ANSWERS.map(key => ({
-              key,
-              title: t(`rides.standings.${key}`),
-              data: ride.attendees.filter(({ rsvp }) => rsvp === key),
-            })).filter(({ data }) => data.length > 0)}
-            keyExtractor={rider => rider.userId}
-            renderItem={({ item }) => rowOf(ride, item)}
-            renderSectionHeader={({ section }) => (
-              <SectionHeader title={section.title} />
-            )}
-            renderSectionFooter={() => <View style={styles.gap} />}
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={styles.list}
+    <Screen
+      title={t('rides.attendees.title')}
+      scrolls={false}
+      footer={
+        may.manage &&
+        may.join && (
+          <Button
+            look="secondary"
+            glyph={Star}
+            label={t('attendance.nameLeader')}
+            onPress={() => setIsPicking(true)}
           />
-        </Screen>
+        )
+      }
+    >
+      <AttendeeList ride={ride} onRoleChange={changeRole} />
+      {isPicking && (
+        <LeaderPickerSheet
+          takenIds={[ride, ...ride.paceGroups].flatMap(group =>
+            group.leaders.map(({ userId }) => userId)
+          )}
+          onPick={({ id }) => changeRole({ userId: id, role: 'leader' })}
+          onClose={() => setIsPicking(false)}
+        />
       )}
-    </LoadedScreen>
+      {pending && (
+        <MenuSheet
+          title={t('planning.scope.whichDates')}
+          items={[
+            {
+              glyph: Calendar,
+              label: t('planning.scope.thisDate'),
+              onPress: () => save(pending),
+            },
+            {
+              glyph: Repeat,
+              label: t('planning.scope.following'),
+              onPress: () => save(pending, true),
+            },
+          ]}
+          onClose={() => setPending(null)}
+        />
+      )}
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: gutter },
-  gap: { height: spacing.l },
-});
+export default function AttendeesScreen({
+  route,
+}: ScreenProps<'Attendees'>): ReactElement {
+  return (
+    <LoadedScreen query={useGetRideQuery(route.params.rideId)}>
+      {ride => <Attendees ride={ride} />}
+    </LoadedScreen>
+  );
+}

@@ -1,7 +1,11 @@
 // Chooses where a ride meets, on the map or by search, for the ride editor.
 
 import { skipToken } from '@reduxjs/toolkit/query';
-import { MEET_LABEL_CHARACTERS, type LatLng } from '@softpedal/shared';
+import {
+  MEET_LABEL_CHARACTERS,
+  metresBetween,
+  type LatLng,
+} from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +29,8 @@ import { useGetPointLabelQuery } from '../../services/places';
 type Spot = LatLng & { label?: string };
 
 const SHEET_HEIGHT = 240;
+/** A pin that moves no further is still at the same place, and keeps its name. */
+const NUDGE_M = 100;
 
 export default function MeetingPointScreen({
   navigation,
@@ -40,14 +46,22 @@ export default function MeetingPointScreen({
   const naming = useGetPointLabelQuery(
     spot && spot.label === undefined ? spot : skipToken
   );
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField } = useForm({
     values: { label: spot?.label ?? naming.currentData?.label ?? '' },
-    // A name that the rider typed outlasts a nudge of the pin.
+    // What the rider has typed outranks a name that the server finds.
     resetOptions: { keepDirtyValues: true },
   });
 
-  function goTo(next: Spot): void {
+  function moveTo(next: Spot): void {
+    const isNudge =
+      spot && next.label === undefined && metresBetween(spot, next) <= NUDGE_M;
+    if (isNudge) return setSpot({ ...next, label: spot.label });
+    resetField('label');
     setSpot(next);
+  }
+
+  function goTo(next: Spot): void {
+    moveTo(next);
     setCamera(streetCamera(next));
   }
 
@@ -64,10 +78,10 @@ export default function MeetingPointScreen({
         <MapCanvas
           camera={camera ?? homeCamera}
           lines={points.length > 0 ? [{ id: 'route', points }] : []}
-          pins={spot ? [{ ...meetingPin(t, spot), onDragEnd: setSpot }] : []}
+          pins={spot ? [{ ...meetingPin(t, spot), onDragEnd: moveTo }] : []}
           onPress={point => {
             Keyboard.dismiss();
-            setSpot(point);
+            moveTo(point);
           }}
         />
       }

@@ -1,21 +1,68 @@
-// Opens the ride editor: at once for a new ride, or when a saved one has loaded.
+// Opens the ride editor: at once for a new ride, or when the ride to change or
+// to ride again has loaded.
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import RideEditor from '../../components/rides/editor/RideEditor';
+import { useDevice } from '../../context/RuntimeContext';
+import {
+  againRideForm,
+  blankRideForm,
+  meetingOf,
+  rideFormOf,
+} from '../../helpers/rideForm';
+import { useMyGroups } from '../../hooks/rides/useMyGroups';
+import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
 
 export default function RideEditorScreen(
   screen: ScreenProps<'RideEditor'>
 ): ReactElement {
-  const { rideId } = screen.route.params;
-  const query = useGetRideQuery(rideId ?? skipToken);
-  if (!rideId) return <RideEditor {...screen} />;
+  const { clock } = useDevice();
+  const me = useMe();
+  const myGroups = useMyGroups();
+  const { params } = screen.route;
+  const query = useGetRideQuery(
+    params.rideId ?? params.pastRideId ?? skipToken
+  );
+
+  if (params.rideId) {
+    return (
+      <LoadedScreen query={query}>
+        {ride => (
+          <RideEditor
+            {...screen}
+            ride={ride}
+            firstValues={rideFormOf(ride, me.id)}
+            firstMeeting={meetingOf(ride)}
+          />
+        )}
+      </LoadedScreen>
+    );
+  }
+  if (params.pastRideId) {
+    return (
+      <LoadedScreen query={query}>
+        {past => (
+          <LoadedScreen query={myGroups}>
+            {groups => (
+              <RideEditor
+                {...screen}
+                firstValues={againRideForm(clock.now(), me, past, groups)}
+                firstMeeting={meetingOf(past)}
+              />
+            )}
+          </LoadedScreen>
+        )}
+      </LoadedScreen>
+    );
+  }
   return (
-    <LoadedScreen query={query}>
-      {ride => <RideEditor {...screen} ride={ride} />}
-    </LoadedScreen>
+    <RideEditor
+      {...screen}
+      firstValues={blankRideForm(clock.now(), me, params)}
+    />
   );
 }

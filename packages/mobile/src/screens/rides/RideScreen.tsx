@@ -8,6 +8,7 @@ import Screen from '../../components/layout/Screen';
 import StartButton from '../../components/recording/StartButton';
 import RideHeading from '../../components/rides/detail/RideHeading';
 import RidePage from '../../components/rides/detail/RidePage';
+import { previewOfSibling } from '../../helpers/paceGroups';
 import { hasPlan, isOver } from '../../helpers/rides';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
@@ -18,8 +19,16 @@ export default function RideScreen({
 }: ScreenProps<'Ride'>): ReactElement {
   const { t } = useTranslation();
   const { rideId } = route.params;
+  const query = useGetRideQuery(rideId);
+  // The page stays up, with its map, while another pace group loads.
+  const preview =
+    query.isFetching && query.data
+      ? previewOfSibling(query.data, rideId)
+      : undefined;
   return (
-    <LoadedScreen query={useGetRideQuery(rideId)}>
+    <LoadedScreen
+      query={{ ...query, currentData: query.currentData ?? preview }}
+    >
       {ride =>
         !hasPlan(ride) ? (
           <Screen footer={!isOver(ride) && <StartButton ride={ride} />}>

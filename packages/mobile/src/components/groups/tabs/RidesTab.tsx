@@ -1,17 +1,21 @@
-// A group's rides, to come and past, and a way to plan one.
+// A group's next ride, its later and past ones, and a way to plan one.
 
 import { useNavigation } from '@react-navigation/native';
+import type { RideSummary } from '@softpedal/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRides } from '../../../hooks/rides/useRides';
+import { itemsOf } from '../../../services/query';
 import type { RideSearch } from '../../../services/rides';
-import { spacing } from '../../../theme/tokens';
+import { gutter, spacing } from '../../../theme/tokens';
+import SectionHeader from '../../basics/SectionHeader';
 import Button from '../../controls/Button';
 import Chips from '../../controls/Chips';
 import PagedList from '../../lists/PagedList';
+import NextRideCard from '../../rides/NextRideCard';
 import RideRow from '../../rides/RideRow';
 import EmptyState from '../../states/EmptyState';
 import type { TabProps } from './TabStrip';
@@ -24,40 +28,58 @@ export default function RidesTab({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [when, setWhen] = useState<RideSearch['when']>('upcoming');
+  const query = useRides({ scope: 'group', groupId, when });
+  const [next, ...later] = when === 'upcoming' ? itemsOf(query) : [];
+
+  function renderRide(ride: RideSummary): ReactElement {
+    if (ride.id !== next?.id) return <RideRow dated ride={ride} />;
+    return (
+      <View style={styles.next}>
+        <NextRideCard ride={ride} />
+        {later.length > 0 && <SectionHeader title={t('planning.later')} />}
+      </View>
+    );
+  }
+
   return (
-    <PagedList
-      query={useRides({ scope: 'group', groupId, when })}
-      keyOf={ride => ride.id}
-      renderItem={ride => <RideRow ride={ride} />}
-      header={
-        <View style={styles.header}>
-          <Button
-            look="secondary"
-            glyph={Plus}
-            label={t('groups.rides.plan')}
-            onPress={() => navigation.navigate('RideEditor', { groupId })}
+    <>
+      <PagedList
+        query={query}
+        keyOf={ride => ride.id}
+        renderItem={renderRide}
+        header={
+          <View style={styles.header}>
+            <Chips<RideSearch['when']>
+              options={TIMES.map(value => ({
+                value,
+                label: t(`groups.rides.${value}.label`),
+              }))}
+              value={when}
+              onChange={setWhen}
+            />
+          </View>
+        }
+        empty={
+          <EmptyState
+            glyph={Bike}
+            title={t(`groups.rides.${when}.empty`)}
+            message={t('groups.rides.advice')}
           />
-          <Chips<RideSearch['when']>
-            options={TIMES.map(value => ({
-              value,
-              label: t(`groups.rides.${value}.label`),
-            }))}
-            value={when}
-            onChange={setWhen}
-          />
-        </View>
-      }
-      empty={
-        <EmptyState
-          glyph={Bike}
-          title={t(`groups.rides.${when}.empty`)}
-          message={t('groups.rides.advice')}
-        />
-      }
-    />
+        }
+      />
+      <Button
+        look="secondary"
+        glyph={Plus}
+        label={t('groups.rides.plan')}
+        onPress={() => navigation.navigate('RideEditor', { groupId })}
+        style={styles.plan}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.s, marginTop: spacing.l },
+  header: { marginVertical: spacing.xs },
+  next: { gap: spacing.s },
+  plan: { marginHorizontal: gutter, marginVertical: spacing.s },
 });

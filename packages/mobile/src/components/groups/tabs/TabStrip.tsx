@@ -18,7 +18,7 @@ export interface TabProps {
 }
 
 interface TabStripProps {
-  value: GroupTab;
+  value: GroupTab | null;
   onChange(tab: GroupTab): void;
 }
 

@@ -31,10 +31,14 @@ export default function AttendeeStrip({
   const may = useRidePermissions(ride);
   const going = ride.attendees.filter(({ rsvp }) => rsvp === 'going');
   const invited = ride.attendees.filter(({ rsvp }) => rsvp === 'invited');
+  const { goingCount, waitingCount, maxRiders: places } = ride;
   const counts = isOver(ride)
-    ? [t('rides.riders', { count: ride.goingCount })]
+    ? [t('rides.riders', { count: goingCount })]
     : [
-        t('rides.going', { count: ride.goingCount }),
+        places === null
+          ? t('rides.going', { count: goingCount })
+          : t('attendance.goingOf', { going: goingCount, places }),
+        waitingCount > 0 && t('attendance.waiting', { count: waitingCount }),
         invited.length > 0 && t('rides.invited', { count: invited.length }),
       ];
   const label = joinFacts(counts);

@@ -3,13 +3,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../../context/RuntimeContext';
+import { isFarAhead } from '../../../helpers/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
+import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import StartButton from '../../recording/StartButton';
-import RsvpSwitch from '../RsvpSwitch';
+import RsvpButtons from './RsvpButtons';
 
 interface RideActionsProps {
   ride: Ride;
@@ -21,11 +25,14 @@ export default function RideActions({
   isRecording,
 }: RideActionsProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useDevice();
   const navigation = useNavigation();
   const may = useRidePermissions(ride);
+  const mayAnswer = may.join && !isRecording;
+  const isAnswerMain = mayAnswer && isFarAhead(ride, clock.now());
   const chat = may.chat && (
     <Button
-      look="secondary"
+      look={isAnswerMain ? 'text' : 'secondary'}
       glyph={MessageCircle}
       label={t('rides.chat')}
       onPress={() => navigation.navigate('Conversation', { rideId: ride.id })}
@@ -35,17 +42,30 @@ export default function RideActions({
 
   return (
     <>
-      {may.join && !isRecording && <RsvpSwitch ride={ride} />}
+      {mayAnswer && <RsvpButtons ride={ride} isMain={isAnswerMain} />}
       {isRecording || may.start ? (
         <StartButton ride={ride} beside={chat} />
       ) : (
-        <View style={styles.row}>{chat}</View>
+        <View style={styles.row}>
+          {chat}
+          {ride.state === 'finished' && (
+            <Button
+              glyph={Repeat}
+              label={t('planning.again')}
+              onPress={() =>
+                navigation.navigate('RideEditor', { pastRideId: ride.id })
+              }
+              style={styles.again}
+            />
+          )}
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: spacing.m },
   chat: { flex: 1 },
+  again: { flex: 2 },
 });

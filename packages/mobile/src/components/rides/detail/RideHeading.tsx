@@ -1,17 +1,18 @@
-// A ride's title, pace and time, and whether it is cancelled or over.
+// A ride's title, pace and time, its event's pace groups, and what has become of it.
 
 import type { Ride } from '@softpedal/shared';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../helpers/facts';
+import { repeatOf } from '../../../helpers/rides';
 import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
 import { useRideTime } from '../../../hooks/rides/useRideTime';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Badge from '../../basics/Badge';
-import Notice from '../../states/Notice';
+import PaceGroupSwitch from './PaceGroupSwitch';
+import PlanNotice from './PlanNotice';
 
 interface RideHeadingProps {
   ride: Ride;
@@ -22,6 +23,7 @@ export default function RideHeading({ ride }: RideHeadingProps): ReactElement {
   const paceLabel = usePaceLabel();
   const when = useRideTime(ride);
   const whose = ride.groupName ?? t(`rides.kinds.${ride.visibility}`);
+  const repeats = ride.repeat && t(`planning.repeat.${repeatOf(ride)}`);
 
   return (
     <>
@@ -37,19 +39,11 @@ export default function RideHeading({ ride }: RideHeadingProps): ReactElement {
           )}
         </View>
         <AppText variant="small" color="quiet">
-          {`${when} · ${whose}`}
+          {joinFacts([when, repeats, whose])}
         </AppText>
       </View>
-      {ride.state === 'cancelled' && (
-        <Notice
-          tone="danger"
-          glyph={CalendarX}
-          message={t('rides.wasCancelled')}
-        />
-      )}
-      {ride.state === 'finished' && (
-        <Notice glyph={CircleCheck} message={t('rides.hasFinished')} />
-      )}
+      {ride.paceGroups.length > 0 && <PaceGroupSwitch ride={ride} />}
+      <PlanNotice ride={ride} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 // A ride's route, meeting point and stops on the map.
 
-import { decodeLine, type Poi, type Ride, type Route } from '@softpedal/shared';
-import { useMemo, type ReactElement } from 'react';
+import type { Poi, Ride, Route } from '@softpedal/shared';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { streetCamera } from '../../../device/mapCameras';
 import { meetingPointOf } from '../../../helpers/rides';
+import { useRideCamera } from '../../../hooks/rides/useRideCamera';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';
 import { useRouteDrawing } from '../../routes/useRouteDrawing';
@@ -26,17 +26,10 @@ export default function RideMap({
   onStopPress,
 }: RideMapProps): ReactElement {
   const { t } = useTranslation();
-  const shape = ride.route?.thumbnail ?? '';
-  const points = useLine(route?.polyline ?? shape);
+  const points = useLine(route?.polyline ?? ride.route?.thumbnail);
   const { lines, arrows } = useRouteDrawing(points, route?.stretches);
   const meeting = meetingPointOf(ride);
-  const { lat, lng } = meeting ?? {};
-  const camera = useMemo(() => {
-    if (lat === undefined || lng === undefined) return null;
-    return shape
-      ? { fit: [{ lat, lng }, ...decodeLine(shape)] }
-      : streetCamera({ lat, lng });
-  }, [lat, lng, shape]);
+  const camera = useRideCamera(ride);
 
   return (
     <MapCanvas

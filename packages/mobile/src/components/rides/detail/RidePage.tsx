@@ -7,7 +7,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   isOver,
   isUnderWay,
@@ -20,20 +20,24 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useGetRouteQuery } from '../../../services/routes';
 import { useListStopsQuery } from '../../../services/stops';
 import { selectRecording, selectUnsentTracks } from '../../../store/recording';
-import ReportMenu from '../../groups/ReportMenu';
-import RideLinkRow from '../../links/RideLinkRow';
+import { spacing } from '../../../theme/tokens';
+import AppText from '../../basics/AppText';
+import CalendarRow from '../../links/CalendarRow';
+import RideLinkButton from '../../links/RideLinkButton';
 import MapLayout from '../../map/MapLayout';
 import RouteFigures from '../../routes/RouteFigures';
 import Notice from '../../states/Notice';
 import ArrivalRow from './ArrivalRow';
 import AttendeeStrip from './AttendeeStrip';
 import EveryoneHome from './EveryoneHome';
+import LeadersRow from './LeadersRow';
 import MeetingRow from './MeetingRow';
-import LeaderMenu from './LeaderMenu';
+import PlaceNotice from './PlaceNotice';
 import RideActions from './RideActions';
 import RideHeading from './RideHeading';
 import RideLinks from './RideLinks';
 import RideMap from './RideMap';
+import RideMenu from './RideMenu';
 import RunningLate from './RunningLate';
 
 interface RidePageProps {
@@ -70,7 +74,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
 
   return (
     <MapLayout
-      sheetShare={ride.route || hasBegun ? 0.64 : 0.5}
+      sheetShare={ride.route || hasBegun ? 0.7 : 0.62}
       map={
         <RideMap
           ride={ride}
@@ -80,19 +84,15 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         />
       }
       header={
-        may.manage ? (
-          <LeaderMenu ride={ride} isRecording={isRecording} />
-        ) : (
-          <ReportMenu
-            look="floating"
-            title={ride.title}
-            target={{ kind: 'ride', targetId: rideId }}
-          />
-        )
+        <View style={styles.buttons}>
+          {may.manage && <RideLinkButton ride={ride} />}
+          <RideMenu ride={ride} isRecording={isRecording} />
+        </View>
       }
       footer={<RideActions ride={ride} isRecording={isRecording} />}
     >
       <RideHeading ride={ride} />
+      <PlaceNotice ride={ride} />
       {isUnderWay(ride) && !isRecording && !isFinishUnsent && (
         <Notice
           tone="accent"
@@ -116,9 +116,11 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         />
       )}
       {may.manage && hasBegun && <EveryoneHome rideId={rideId} />}
+      {ride.route && <RouteFigures route={ride.route} />}
       <View>
-        {ride.route && <RouteFigures route={ride.route} />}
+        {ride.notes !== '' && <AppText selectable>{ride.notes}</AppText>}
         {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}
+        <LeadersRow ride={ride} />
       </View>
       <AttendeeStrip ride={ride} />
       {!isRecording && <RunningLate ride={ride} />}
@@ -131,9 +133,13 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
             onPress={() => openStop(stop)}
           />
         ))}
-        <RideLinkRow ride={ride} />
+        {ride.myRsvp === 'going' && !isOver(ride) && <CalendarRow />}
         <RideLinks ride={ride} />
       </View>
     </MapLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.s },
+});

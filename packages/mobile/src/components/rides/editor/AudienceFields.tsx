@@ -1,40 +1,38 @@
-// Who sees a ride, which group it belongs to, and at which of its paces.
+// Who sees a ride, and which group it belongs to.
 
 import { RIDE_VISIBILITIES, type RideVisibility } from '@softpedal/shared';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { GroupChoice, RideForm } from '../../../helpers/rideForm';
-import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
 import Chips from '../../controls/Chips';
 import Segmented from '../../controls/Segmented';
 import FieldGroup from './FieldGroup';
 
 interface AudienceFieldsProps {
-  control: Control<RideForm>;
   groups: GroupChoice[];
 }
 
-/** No group has this id, and no band this name. */
+/** No group has this id. */
 const NONE = '';
 
 export default function AudienceFields({
-  control,
   groups,
 }: AudienceFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const paceLabel = usePaceLabel();
+  const { control, getValues, setValue } = useFormContext<RideForm>();
   const visibility = useController({ control, name: 'visibility' }).field;
-  const paceBand = useController({ control, name: 'paceBand' }).field;
   const { field: groupId, fieldState } = useController({
     control,
     name: 'groupId',
   });
-  const bands = groups.find(({ id }) => id === groupId.value)?.paceBands ?? [];
   const needsGroup = visibility.value === 'group';
 
   function chooseGroup(id: string): void {
-    if (id !== groupId.value) paceBand.onChange(null);
+    if (id === (groupId.value ?? NONE)) return;
+    // The bands belong to the group.
+    for (const index of getValues('paceGroups').keys())
+      setValue(`paceGroups.${index}.paceBand`, null, { shouldDirty: true });
     groupId.onChange(id || null);
   }
 
@@ -76,21 +74,6 @@ export default function AudienceFields({
             ]}
             value={groupId.value ?? NONE}
             onChange={chooseGroup}
-          />
-        </FieldGroup>
-      )}
-      {bands.length > 0 && (
-        <FieldGroup label={t('rides.editor.pace')}>
-          <Chips
-            options={[
-              { value: NONE, label: t('rides.editor.anyPace') },
-              ...bands.map(band => ({
-                value: band.name,
-                label: paceLabel(band),
-              })),
-            ]}
-            value={paceBand.value ?? NONE}
-            onChange={name => paceBand.onChange(name || null)}
           />
         </FieldGroup>
       )}

@@ -4,147 +4,133 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Ride } from '@softpedal/shared';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
 import {
-  blankRideForm,
   groupChoices,
-  meetingOf,
-  rideFormOf,
   rideFormSchema,
+  type Meeting,
   type RideForm,
 } from '../../../helpers/rideForm';
 import { countInvitees, NOBODY } from '../../../helpers/rides';
 import { useChosenRoute } from '../../../hooks/rides/useChosenRoute';
 import { useMyGroups } from '../../../hooks/rides/useMyGroups';
-import { useSaveRide } from '../../../hooks/rides/useSaveRide';
-import { useZoneWarning } from '../../../hooks/safety/useZoneWarning';
-import { useAttempt } from '../../../hooks/useAttempt';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useToast } from '../../../hooks/useToast';
+import { useRouteTitle } from '../../../hooks/rides/useRouteTitle';
 import type { ScreenProps } from '../../../navigation/types';
-import Button from '../../controls/Button';
 import FormField from '../../controls/FormField';
 import Screen from '../../layout/Screen';
 import Row from '../../lists/Row';
 import FailureNotice from '../../states/FailureNotice';
 import AudienceFields from './AudienceFields';
 import MeetingField from './MeetingField';
+import PaceGroupsField from './PaceGroupsField';
+import RepeatField from './RepeatField';
 import RouteField from './RouteField';
+import SaveRide from './SaveRide';
 import StartField from './StartField';
+import UsualBandsRow from './UsualBandsRow';
 
 interface RideEditorProps extends ScreenProps<'RideEditor'> {
+  /** Without one, it makes a new ride. */
   ride?: Ride;
+  firstValues: RideForm;
+  firstMeeting?: Meeting | null;
 }
 
 export default function RideEditor({
   ride,
+  firstValues,
+  firstMeeting,
   navigation,
   route: { params },
 }: RideEditorProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const attempt = useAttempt();
-  const toast = useToast();
-  const mayShow = useZoneWarning();
-  const { rideId, save } = useSaveRide(ride?.id);
-  const { control, formState, getValues, handleSubmit, setValue, watch } =
-    useForm<RideForm>({
-      resolver: zodResolver(rideFormSchema(clock.now, ride?.startsAt)),
-      defaultValues: ride
-        ? rideFormOf(ride)
-        : blankRideForm(clock.now(), params),
-    });
-  const [routeId, groupId, paceBand] = watch([
-    'routeId',
-    'groupId',
-    'paceBand',
-  ]);
+  const [defaultValues] = useState(firstValues);
+  const form = useForm<RideForm>({
+    resolver: zodResolver(rideFormSchema(clock.now, ride)),
+    defaultValues,
+  });
+  const { control, formState, watch } = form;
+  const [groupId, paceGroups] = watch(['groupId', 'paceGroups']);
 
   const myGroups = useMyGroups();
   const groups = groupChoices(myGroups.currentData ?? [], ride);
-  const pace = groups
-    .find(({ id }) => id === groupId)
-    ?.paceBands.find(({ name }) => name === paceBand);
+  const group = groups.find(({ id }) => id === groupId);
+  const bands = group?.paceBands ?? [];
+  const routeId = paceGroups.find(paceGroup => paceGroup.routeId)?.routeId;
   const chosen = useChosenRoute(routeId);
-  const meeting = params.meeting ?? (ride && meetingOf(ride)) ?? chosen.start;
+  useRouteTitle(form, routeId ? chosen.query.currentData?.name : '');
+  const meeting = params.meeting ?? firstMeeting ?? chosen.start;
   const { invitees = NOBODY } = params;
   const inviteeCount = countInvitees(invitees);
-  const leave = useLeaveGuard(
-    formState.isDirty || params.meeting !== undefined || inviteeCount > 0
-  );
-
-  // An untitled ride takes the name of its route.
-  const routeName = chosen.query.currentData?.name;
-  useEffect(() => {
-    if (routeName && !getValues('title'))
-      setValue('title', routeName, { shouldValidate: true });
-  }, [getValues, routeName, setValue]);
-
-  // The field at fault may be scrolled out of sight.
-  const sayIncomplete = (): void => toast(t('rides.editor.incomplete'));
-
-  async function submit(form: RideForm): Promise<void> {
-    if (!meeting) return toast(t('rides.meeting.missing'));
-    if (routeId && !(await mayShow(chosen.points))) return;
-    const isAtStart =
-      meeting.lat === chosen.start?.lat && meeting.lng === chosen.start.lng;
-    if (!isAtStart && !(await mayShow([meeting]))) return;
-    if (!(await attempt(save(form, meeting, invitees)))) return;
-    if (ride) leave();
-    else leave({ name: 'Ride', params: { rideId } });
-  }
+  const hasSeriesEnded = Boolean(ride?.seriesId) && !ride?.repeat;
 
   return (
-    <Screen
-      title={t(ride ? 'rides.editor.edit' : 'rides.editor.new')}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={formState.isSubmitting}
-          disabled={!chosen.isReady}
-          onPress={handleSubmit(submit, sayIncomplete)}
-        />
-      }
-    >
-      <FormField
-        control={control}
-        name="title"
-        label={t('rides.editor.title')}
-        placeholder={t('rides.editor.titleExample')}
-        enterKeyHint="done"
-      />
-      <StartField control={control} timeZone={ride?.timeZone} />
-      <View>
-        <RouteField control={control} query={chosen.query} pace={pace} />
-        <MeetingField
-          meeting={meeting}
-          routeStart={chosen.start}
-          isDue={formState.isSubmitted}
-          onPress={() =>
-            navigation.navigate('MeetingPoint', { meeting, routeId })
-          }
-          onChange={next => navigation.setParams({ meeting: next })}
-        />
-        {!ride && (
-          <Row
-            chevron
-            glyph={UserPlus}
-            title={t('rides.invite.title')}
-            detail={
-              inviteeCount > 0
-                ? t('rides.invite.chosen', { count: inviteeCount })
-                : t('rides.invite.who')
-            }
-            onPress={() => navigation.navigate('RideInvite', { invitees })}
+    <FormProvider {...form}>
+      <Screen
+        title={t(ride ? 'rides.editor.edit' : 'rides.editor.new')}
+        footer={
+          <SaveRide
+            ride={ride}
+            meeting={meeting}
+            isMeetingEdited={params.meeting !== undefined}
+            invitees={invitees}
+            disabled={!chosen.isReady}
           />
+        }
+      >
+        <FormField
+          control={control}
+          name="title"
+          label={t('rides.editor.title')}
+          placeholder={t('rides.editor.titleExample')}
+          enterKeyHint="done"
+        />
+        <StartField timeZone={ride?.timeZone} />
+        {!hasSeriesEnded && <RepeatField saved={defaultValues.repeat} />}
+        <View>
+          {paceGroups.length === 1 && <RouteField index={0} bands={bands} />}
+          <MeetingField
+            meeting={meeting}
+            routeStart={chosen.start}
+            isDue={formState.isSubmitted}
+            onPress={() =>
+              navigation.navigate('MeetingPoint', { meeting, routeId })
+            }
+            onChange={next => navigation.setParams({ meeting: next })}
+          />
+          {!ride && (
+            <Row
+              chevron
+              glyph={UserPlus}
+              title={t('rides.invite.title')}
+              detail={
+                inviteeCount > 0
+                  ? t('rides.invite.chosen', { count: inviteeCount })
+                  : t('rides.invite.who')
+              }
+              onPress={() => navigation.navigate('RideInvite', { invitees })}
+            />
+          )}
+        </View>
+        <AudienceFields groups={groups} />
+        <FailureNotice error={myGroups.error} onRetry={myGroups.refetch} />
+        {group?.myRole === 'admin' && bands.length === 0 && (
+          <UsualBandsRow groupId={group.id} />
         )}
-      </View>
-      <AudienceFields control={control} groups={groups} />
-      <FailureNotice error={myGroups.error} onRetry={myGroups.refetch} />
-    </Screen>
+        <PaceGroupsField bands={bands} saved={ride?.paceGroups ?? []} />
+        <FormField
+          multiline
+          control={control}
+          name="notes"
+          label={t('planning.notes')}
+          placeholder={t('planning.notesExample')}
+        />
+      </Screen>
+    </FormProvider>
   );
 }

@@ -1,20 +1,16 @@
 // A ride's optional route, with its figures at the chosen pace.
 
-import {
-  averageKmh,
-  estimateSeconds,
-  type Route,
-  type SpeedRange,
-} from '@softpedal/shared';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { averageKmh, estimateSeconds, type PaceBand } from '@softpedal/shared';
 import RouteGlyph from 'lucide-react-native/icons/route';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { RideForm } from '../../../helpers/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
-import type { Query } from '../../../services/query';
+import { useGetRouteQuery } from '../../../services/routes';
 import { target } from '../../../theme/tokens';
 import LineThumbnail from '../../basics/LineThumbnail';
 import RoundButton from '../../controls/RoundButton';
@@ -23,21 +19,27 @@ import RoutePickerSheet from '../../routes/RoutePickerSheet';
 import FailureNotice from '../../states/FailureNotice';
 
 interface RouteFieldProps {
-  control: Control<RideForm>;
-  query: Query<Route>;
-  pace: SpeedRange | undefined;
+  /** Of its pace group. */
+  index: number;
+  bands: PaceBand[];
 }
 
 export default function RouteField({
-  control,
-  query,
-  pace,
+  index,
+  bands,
 }: RouteFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { field } = useController({ control, name: 'routeId' });
+  const { control } = useFormContext<RideForm>();
+  const { field } = useController({
+    control,
+    name: `paceGroups.${index}.routeId`,
+  });
+  const paceBand = useWatch({ control, name: `paceGroups.${index}.paceBand` });
+  const query = useGetRouteQuery(field.value ?? skipToken);
   const [isPicking, setIsPicking] = useState(false);
   const route = query.currentData;
+  const pace = bands.find(({ name }) => name === paceBand);
 
   function look(): RowProps {
     if (!field.value) {

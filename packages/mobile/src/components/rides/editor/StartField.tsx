@@ -1,7 +1,7 @@
 // A ride's date and time, through the phone's own pickers.
 
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RideForm } from '../../../helpers/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
@@ -9,17 +9,16 @@ import DateTimeFields from '../../controls/DateTimeFields';
 import FieldGroup from './FieldGroup';
 
 interface StartFieldProps {
-  control: Control<RideForm>;
   /** A saved ride's. The pickers always work in the phone's. */
   timeZone: string | undefined;
 }
 
 export default function StartField({
-  control,
   timeZone,
 }: StartFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { control } = useFormContext<RideForm>();
   const { field, fieldState } = useController({ control, name: 'startsAt' });
   const { value, onChange } = field;
   const time = format.time(value, timeZone);

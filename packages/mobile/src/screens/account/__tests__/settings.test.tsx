@@ -203,3 +203,15 @@ test('a deletion that does not reach the server leaves the rider signed in', asy
   await screen.findByText("Can't connect");
   expect(disk.tokens).toEqual(TOKENS);
 });
+
+test('a rider opts in to leaders seeing their number', async () => {
+  const { server, clock } = await openSettings();
+  await press(/^Contacts for ride leaders/);
+  fireEvent(screen.getByLabelText('Show them to leaders'), 'valueChange', true);
+  await type('My phone number', '07700 900123');
+  await press('Save');
+  await act(() => clock.skip(0));
+  expect(server.callsTo('PATCH /me/settings')).toMatchObject([
+    { body: { leadersSeeContacts: true, phone: '07700 900123' } },
+  ]);
+});

@@ -1,7 +1,12 @@
 import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { recordingServer } from '../../../../dev/testing/records/recording';
-import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
+import {
+  RIDE_ID,
+  sampleRide,
+  STARTING_NOW,
+} from '../../../../dev/testing/records/rides';
+import { sampleRoute } from '../../../../dev/testing/records/routes';
 import { press, showApp } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import { selectRecording } from '../../../store/recording';
@@ -13,7 +18,7 @@ const recordingOf = ({ runtime }) => selectRecording(runtime.store.getState());
 
 async function openRide({ world = {}, ride = {}, zones = [] } = {}) {
   const server = recordingServer();
-  server.on(`GET /rides/${RIDE_ID}`, sampleRide(ride));
+  server.on(`GET /rides/${RIDE_ID}`, sampleRide({ ...STARTING_NOW, ...ride }));
   server.on('GET /zones', asSinglePage(zones));
   const phone = await startSignedInPhone({ server, world });
   await showApp(phone, `softpedal://rides/${RIDE_ID}`);
@@ -105,4 +110,37 @@ test('Start is disabled while another ride is being recorded', async () => {
   const { runtime } = await openRide();
   await act(() => runtime.recorder.start());
   expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+describe('a Start two days early', () => {
+  const route = sampleRoute();
+
+  async function startEarly() {
+    const { startsAt } = sampleRide();
+    const phone = await openRide({
+      ride: { startsAt, route, routeId: route.id },
+    });
+    await press('Start');
+    return phone;
+  }
+
+  test('asks first', async () => {
+    const phone = await startEarly();
+    await screen.findByText('This ride is not until Sat 9 Jan, 09:00');
+    expect(recordingOf(phone)).toBeNull();
+  });
+
+  test('can start the ride all the same', async () => {
+    const phone = await startEarly();
+    await press('Start it now');
+    await screen.findByRole('button', { name: 'Finish' });
+    expect(recordingOf(phone).rideId).toBe(RIDE_ID);
+  });
+
+  test('can ride the route solo', async () => {
+    const phone = await startEarly();
+    await press('Ride the route solo');
+    await screen.findByRole('button', { name: 'Finish' });
+    expect(recordingOf(phone)).toMatchObject({ solo: true, title: route.name });
+  });
 });

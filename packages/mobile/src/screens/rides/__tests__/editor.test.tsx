@@ -1,4 +1,4 @@
-import { asSinglePage } from '@softpedal/shared';
+import { asSinglePage, moveBy } from '@softpedal/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
@@ -71,6 +71,15 @@ test("an untitled ride takes its route's name", async () => {
   expect(await screen.findByDisplayValue(route.name)).toBeOnTheScreen();
 });
 
+test('a title taken from a route goes with that route', async () => {
+  await planRide();
+  await type('Title', '');
+  await chooseRoute();
+  await screen.findByDisplayValue(route.name);
+  await press('Remove route');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
 test('a route does not move a meeting point that was chosen', async () => {
   const { server } = await planRide();
   await meetOnTheHill();
@@ -88,15 +97,26 @@ test("a new ride is private and carries the phone's time zone", async () => {
   });
 });
 
-test('a name typed for the meeting point outlasts moving the pin', async () => {
-  await planRide();
-  await press(/Set the meeting point/);
-  await tapMap(HILL);
-  await screen.findByDisplayValue('Hill Top');
-  fireEvent.changeText(screen.getByDisplayValue('Hill Top'), 'By the oak');
-  await tapMap(SQUARE);
-  await press('Meet here');
-  expect(await screen.findByText('By the oak')).toBeOnTheScreen();
+describe('a name typed for the meeting point', () => {
+  async function renameAndMoveTo(point) {
+    await planRide();
+    await press(/Set the meeting point/);
+    await tapMap(HILL);
+    await screen.findByDisplayValue('Hill Top');
+    fireEvent.changeText(screen.getByDisplayValue('Hill Top'), 'By the oak');
+    await tapMap(point);
+    await press('Meet here');
+  }
+
+  test('outlasts a nudge of the pin', async () => {
+    await renameAndMoveTo(moveBy(HILL, { eastM: 30, northM: 0 }));
+    expect(await screen.findByText('By the oak')).toBeOnTheScreen();
+  });
+
+  test('does not follow the pin to another place', async () => {
+    await renameAndMoveTo(SQUARE);
+    expect(await screen.findByText('Market Square')).toBeOnTheScreen();
+  });
 });
 
 test('a ride is not saved without a meeting point', async () => {
@@ -112,7 +132,7 @@ test('a pace band changes the estimate', async () => {
   await chooseRoute();
   await screen.findByText(/1\sh\s15/);
   await press('Group', 'radio');
-  await press(/Fast 28–32/, 'radio');
+  await press('Fast', 'radio');
   expect(screen.getByText(/57\smin/)).toBeOnTheScreen();
 });
 
@@ -167,7 +187,7 @@ test('a draft is kept when I decide not to discard it', async () => {
   expect(screen.getByDisplayValue('Sunday spin')).toBeOnTheScreen();
 });
 
-test('editing a ride from abroad leaves its time and zone alone', async () => {
+test('an edit sends only the field that was edited', async () => {
   const ride = sampleRide({ timeZone: 'Pacific/Auckland' });
   const phone = await startSignedInPhone();
   phone.server.on(new RegExp(`/rides/${RIDE_ID}$`), ride);
@@ -176,5 +196,5 @@ test('editing a ride from abroad leaves its time and zone alone', async () => {
   await press('Edit ride');
   await type('Title', 'Café run');
   const changes = await saved(phone.server, /^PATCH \/rides/);
-  expect({ ...ride, ...changes }).toEqual({ ...ride, title: 'Café run' });
+  expect(changes).toEqual({ title: 'Café run' });
 });

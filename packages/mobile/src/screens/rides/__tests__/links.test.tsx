@@ -42,7 +42,7 @@ const openLink = hasAccess =>
 
 test("a leader shares the ride's link", async () => {
   const { world } = await open(RIDE_PAGE, sampleRide());
-  await press(/^Ride link/);
+  await press('Ride link');
   await press('Share link');
   expect(world.get().handovers).toEqual([
     { to: 'share', text: expect.stringContaining(LINK) },
@@ -51,7 +51,7 @@ test("a leader shares the ride's link", async () => {
 
 test('a leader withdraws it', async () => {
   const { server } = await open(RIDE_PAGE, sampleRide());
-  await press(/^Ride link/);
+  await press('Ride link');
   await press('Withdraw link');
   expect(server.callsTo(`DELETE /rides/${RIDE_ID}/link`)).toHaveLength(1);
 });
@@ -59,12 +59,12 @@ test('a leader withdraws it', async () => {
 test('a guest agrees, and lands on the ride', async () => {
   await openLink(false);
   await press('See the ride and answer');
-  expect(await screen.findByText('Going')).toBeOnTheScreen();
+  expect(await screen.findByText("I'm going")).toBeOnTheScreen();
 });
 
 test('a member goes straight to the ride', async () => {
   const { server } = await openLink(true);
-  await screen.findByText('Going');
+  await screen.findByText("I'm going");
   expect(server.callsTo(ACCEPT)).toEqual([]);
 });
 

@@ -41,6 +41,12 @@ test('a ride that I have ridden opens on my own track', async () => {
   await waitFor(() => expect(server.callsTo(track)).not.toEqual([]));
 });
 
+test("my group's unanswered ride is listed under Mine", async () => {
+  await openRides(only('unanswered', 'upcoming', sampleRide({ myRsvp: null })));
+  await screen.findByText('From your groups');
+  expect(screen.getByText('Saturday café loop')).toBeOnTheScreen();
+});
+
 test('a solo ride past the free limit is marked', async () => {
   const ride = sampleRide({ state: 'finished', solo: true, saved: false });
   await openRides(only('mine', 'past', ride));

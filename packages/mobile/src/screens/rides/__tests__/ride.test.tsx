@@ -67,16 +67,16 @@ test('an answer shows before the server has taken it', async () => {
   await openRide(INVITED, {
     [`PUT ${PATH}/rsvp`]: () => new Promise(() => null),
   });
-  const going = screen.getByRole('radio', { name: 'Going' });
+  const going = screen.getByRole('radio', { name: "I'm going" });
   fireEvent.press(going);
   await waitFor(() => expect(going).toBeChecked());
 });
 
 test('a refused answer is taken back, with the reason', async () => {
   await openRide(INVITED, { [`PUT ${PATH}/rsvp`]: new Refusal('ride_full') });
-  await press('Going', 'radio');
+  await press("I'm going", 'radio');
   await screen.findByText('This ride is full.');
-  expect(screen.getByRole('radio', { name: 'Going' })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: "I'm going" })).not.toBeChecked();
 });
 
 test('a ride that the organizer cancels can no longer be started', async () => {
@@ -87,6 +87,7 @@ test('a ride that the organizer cancels can no longer be started', async () => {
     return cancelled;
   });
   await press('More');
+  await press('Cancel ride');
   await press('Cancel ride');
   await screen.findByText('This ride was cancelled.');
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
@@ -103,6 +104,7 @@ test('the organizer can remove a rider', async () => {
   const removal = `DELETE ${PATH}/attendees/${TOM.id}`;
   const { server } = await openRide({}, { [removal]: {} });
   await press('2 going');
+  await press('Options for Tom Baker');
   await press('Remove Tom Baker');
   expect(server.callsTo(removal)).toHaveLength(1);
 });
@@ -112,23 +114,51 @@ test('a rider who is going can watch while the others ride', async () => {
   expect(screen.getByRole('button', { name: 'Watch live' })).toBeOnTheScreen();
 });
 
-test('Everyone home names the rider who has gone silent', async () => {
-  const check = (rider, status) => ({
+describe('Everyone home', () => {
+  const HOME = `GET ${PATH}/home`;
+  const check = (rider, changes) => ({
     ...rider,
     userId: rider.id,
-    status,
+    status: 'finished',
     sos: false,
     at: null,
+    tick: null,
+    phone: null,
+    emergencyContact: null,
+    ...changes,
   });
-  await openRide(
-    { state: 'active' },
-    {
-      [`GET ${PATH}/home`]: asSinglePage([
-        check(MAYA, 'finished'),
-        check(TOM, 'silent'),
-      ]),
-    }
-  );
-  await screen.findByText('1 gone silent · 1 finished');
-  expect(screen.getByText('Tom Baker')).toBeOnTheScreen();
+  const withTom = changes => asSinglePage([check(MAYA), check(TOM, changes)]);
+  const openWithTom = changes =>
+    openRide({ state: 'active' }, { [HOME]: withTom(changes) });
+
+  test('names the rider who has gone silent', async () => {
+    await openWithTom({ status: 'silent' });
+    await screen.findByText('1 gone silent · 1 finished');
+    expect(screen.getByText('Tom Baker')).toBeOnTheScreen();
+  });
+
+  test('is complete once a rider with no app is ticked off', async () => {
+    const { server } = await openWithTom({ status: 'notStarted' });
+    server.on(`PUT ${PATH}/home/${TOM.id}`, ({ body }) => {
+      server.on(HOME, withTom({ status: 'notStarted', ...body }));
+      return {};
+    });
+    await screen.findByText('1 not started · 1 finished');
+    await press('Tick off Tom Baker');
+    expect(
+      await screen.findByText('All accounted for · 1 finished · 1 ticked off')
+    ).toBeOnTheScreen();
+  });
+
+  test('calls the emergency contact of a rider who opted in', async () => {
+    const { world } = await openWithTom({
+      status: 'silent',
+      emergencyContact: { name: 'Sue', phone: '07700 900123' },
+    });
+    await press(/^Tom Baker/);
+    await press('Call Sue (emergency contact)');
+    expect(world.get().handovers).toMatchObject([
+      { text: expect.stringContaining('07700900123') },
+    ]);
+  });
 });

@@ -72,6 +72,7 @@ describe("another rider's SOS", () => {
   test('is named before that rider is removed', async () => {
     const phone = await hearOfSosOn(RIDE_PAGE);
     await press(/2 going/);
+    await press('Options for Tom Baker');
     await press('Remove Tom Baker');
     expect(lastQuestion(phone).message).toMatch(/^Tom Baker has an SOS on/);
   });

@@ -5,7 +5,11 @@ import {
   CLUB_RUN,
   startClubRun,
 } from '../../../../dev/testing/records/recording';
-import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
+import {
+  RIDE_ID,
+  sampleRide,
+  STARTING_NOW,
+} from '../../../../dev/testing/records/rides';
 import {
   safetyServer,
   sampleZone,
@@ -91,7 +95,10 @@ test('a screen reader can delete a zone', async () => {
 
 test('a zone that Start offered leads back to the ride once saved', async () => {
   const server = safetyServer();
-  server.on(`GET /rides/${RIDE_ID}`, sampleRide({ visibility: 'public' }));
+  server.on(
+    `GET /rides/${RIDE_ID}`,
+    sampleRide({ ...STARTING_NOW, visibility: 'public' })
+  );
   const phone = await startSignedInPhone({ server, world: { position: DOOR } });
   await showApp(phone, `softpedal://rides/${RIDE_ID}`);
   await press('Start');

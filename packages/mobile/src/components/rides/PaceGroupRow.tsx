@@ -1,0 +1,49 @@
+// One pace group on its event's card: its band, distance, leader and places.
+
+import { useNavigation } from '@react-navigation/native';
+import type { PaceGroup } from '@softpedal/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../helpers/facts';
+import { leadersText } from '../../helpers/paceGroups';
+import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
+import { useFormat } from '../../hooks/useFormat';
+import Badge from '../basics/Badge';
+import Row from '../lists/Row';
+import LeaderFace from './LeaderFace';
+import { paceGroupBadge } from './rideBadges';
+
+interface PaceGroupRowProps {
+  group: PaceGroup;
+  name: string;
+}
+
+export default function PaceGroupRow({
+  group,
+  name,
+}: PaceGroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const paceLabel = usePaceLabel();
+  const { id: rideId, pace, route, goingCount: count } = group;
+  const badge = paceGroupBadge(t, group);
+  const effort = joinFacts([
+    pace && paceLabel({ ...pace, name: '' }),
+    route && format.wholeDistance(route.distanceM),
+  ]);
+  const people = joinFacts([
+    leadersText(t, group).front,
+    t('rides.going', { count }),
+  ]);
+  return (
+    <Row
+      leading={<LeaderFace group={group} />}
+      title={name}
+      detail={`${effort}\n${people}`.trim()}
+      trailing={badge && <Badge {...badge} />}
+      chevron={!badge}
+      onPress={() => navigation.navigate('Ride', { rideId })}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+// The riders whom I can invite or ask to lead: friends, and then fellow members.
+
+import type { Rider } from '@softpedal/shared';
+import { useListRidersInfiniteQuery } from '../../services/follows';
+import { itemsOf, type PagedQuery } from '../../services/query';
+import { useDebounced } from '../useDebounced';
+
+interface Acquaintances {
+  kind: 'friends' | 'fellowMembers';
+  query: PagedQuery<Rider>;
+  riders: Rider[];
+}
+
+/** A friend who is also a fellow member is listed once. */
+export function useAcquaintances(search: string): Acquaintances[] {
+  const q = useDebounced(search.trim()) || undefined;
+  const friends = useListRidersInfiniteQuery({ list: 'friends', q });
+  // Nothing marks this list as stale when someone joins a group.
+  const members = useListRidersInfiniteQuery(
+    { list: 'fellowMembers', q },
+    { refetchOnMountOrArgChange: true }
+  );
+  const friendIds = new Set(itemsOf(friends).map(({ id }) => id));
+  return [
+    { kind: 'friends', query: friends, riders: itemsOf(friends) },
+    {
+      kind: 'fellowMembers',
+      query: members,
+      riders: itemsOf(members).filter(({ id }) => !friendIds.has(id)),
+    },
+  ];
+}

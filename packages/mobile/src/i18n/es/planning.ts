@@ -1,0 +1,55 @@
+import type { Spanish } from '../languages';
+
+export const planning: Spanish['planning'] = {
+  notes: 'Notas',
+  notesExample: 'Por ejemplo, Traed guardabarros',
+  again: 'Repetir esta salida',
+  newDate: 'Nueva fecha',
+  later: 'Más adelante',
+  repeat: {
+    title: 'Se repite',
+    never: 'Nunca',
+    weekly: 'Cada semana',
+    fortnightly: 'Cada 2 semanas',
+    hint: 'Siempre hay cuatro fechas planeadas, con los mismos guías.',
+    ends: 'No se añaden más fechas. Las ya planeadas se mantienen.',
+  },
+  paceGroups: {
+    numbered: 'Grupo {{number}}',
+    count_one: '{{count}} grupo de ritmo',
+    count_many: '{{count}} grupos de ritmo',
+    count_other: '{{count}} grupos de ritmo',
+    add: 'Añadir grupo de ritmo',
+    remove: 'Quitar {{name}}',
+  },
+  usualBands: {
+    add: 'Añadir los ritmos habituales',
+    social: 'Tranquilo',
+    steady: 'Medio',
+    fast: 'Rápido',
+  },
+  places: 'Plazas',
+  noLimit: 'Sin límite',
+  leader: {
+    choose: '¿Quién guía?',
+    me: 'Tú',
+    nobody: 'Nadie aún',
+    nobodyHint: 'En una salida de grupo, los miembros pueden ofrecerse',
+  },
+  scope: {
+    thisDate: 'Solo esta fecha',
+    following: 'Esta y las siguientes',
+    whichDates: '¿Para qué fechas?',
+    allGroups: 'Todos los grupos',
+    oneGroup: 'Solo {{name}}',
+    othersStay: 'Las demás fechas y grupos de ritmo se mantienen.',
+    saveTitle: '¿Cambiar esta salida?',
+    save: 'Guardar cambios',
+  },
+  reason: {
+    label: 'Motivo (opcional)',
+    example: 'Por ejemplo, Hielo en la carretera',
+    given: 'Motivo: {{reason}}',
+    changed: 'El plan ha cambiado.',
+  },
+};

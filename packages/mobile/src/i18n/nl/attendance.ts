@@ -1,0 +1,53 @@
+import type { Dutch } from '../languages';
+
+export const attendance: Dutch['attendance'] = {
+  answers: {
+    going: 'Ik ga mee',
+    waitlisted: 'Op de wachtlijst',
+  },
+  full: 'Vol',
+  places_one: '{{count}} plek',
+  places_other: '{{count}} plekken',
+  waiting_one: '{{count}} wacht',
+  waiting_other: '{{count}} wachten',
+  goingOf: '{{going}} van {{places}} bezet',
+  myPosition: 'Je bent nummer {{position}} op de wachtlijst.',
+  placeElsewhere: 'Je rijdt mee met {{name}}. Een plek hier vervangt die plek.',
+  stillComing: 'Nieuwe datum: {{when}}. Ga je nog mee?',
+  leads_one: '{{names}} leidt',
+  leads_other: '{{names}} leiden',
+  atTheBack: 'Achteraan: {{names}}',
+  needsLeader: 'Zoekt leider',
+  volunteer: 'Ik leid',
+  nameLeader: 'Leider aanwijzen',
+  options: 'Opties voor {{name}}',
+  letIn: 'Plek geven',
+  make: {
+    leader: 'Leider maken',
+    backMarker: 'Hekkensluiter maken',
+  },
+  endRole: 'Rol intrekken',
+  stepDown: {
+    action: 'Rol neerleggen',
+    title: 'Je rol neerleggen?',
+    message: 'Met je plek geef je op deze datum ook je rol op.',
+  },
+  early: {
+    title: 'Deze rit is pas op {{when}}',
+    leader:
+      'Als je nu start, krijgen de anderen bericht, en als je stopt kan de rit voor iedereen eindigen.',
+    rider:
+      'Wil je nu fietsen, neem dan een solorit op. Je antwoord op deze rit blijft staan.',
+    routeSolo: 'Route solo rijden',
+    startNow: 'Nu starten',
+  },
+  contacts: {
+    title: 'Contacten voor ritleiders',
+    on: 'Zichtbaar tijdens een rit',
+    off: 'Niet zichtbaar',
+    intro:
+      'De organisator, leiders en groepsbeheerders zien je nummer en één noodcontact zolang de rit bezig is, en tot 6 uur na de start als je niet bent afgemeld.',
+    share: 'Aan leiders tonen',
+    phone: 'Mijn telefoonnummer',
+  },
+};
