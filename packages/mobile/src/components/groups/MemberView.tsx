@@ -51,9 +51,10 @@ export default function MemberView({ group }: MemberViewProps): ReactElement {
     groupId,
     when: 'upcoming',
   });
+  const hasRide = itemsOf(rides).length > 0;
   // Chosen once, so that a new ride does not pull a reader off the feed.
-  if (tab === null && (rides.currentData || rides.error))
-    setTab(itemsOf(rides).length > 0 ? 'rides' : 'feed');
+  if (tab === null && (hasRide || !rides.isFetching))
+    setTab(hasRide ? 'rides' : 'feed');
   const Page = tab && PAGES[tab];
 
   return (

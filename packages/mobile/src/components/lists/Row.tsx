@@ -12,6 +12,8 @@ import Touchable from '../controls/Touchable';
 
 export interface RowProps extends AccessibilityProps {
   title: string;
+  /** A few quiet words on the title's line. */
+  aside?: string | null;
   /** Text, or nested AppText where a part needs its own colour. */
   detail?: ReactNode;
   color?: ColorName;
@@ -28,6 +30,7 @@ export interface RowProps extends AccessibilityProps {
 
 export default function Row({
   title,
+  aside,
   detail,
   color,
   glyph,
@@ -45,6 +48,9 @@ export default function Row({
       <View style={styles.words}>
         <AppText variant="strong" color={color} numberOfLines={2}>
           {title}
+          {Boolean(aside) && (
+            <AppText variant="small" color="quiet">{` ${aside}`}</AppText>
+          )}
         </AppText>
         {Boolean(detail) && (
           <AppText variant="small" color="quiet">

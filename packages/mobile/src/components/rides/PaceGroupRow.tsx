@@ -28,19 +28,16 @@ export default function PaceGroupRow({
   const paceLabel = usePaceLabel();
   const { id: rideId, pace, route, goingCount: count } = group;
   const badge = paceGroupBadge(t, group);
-  const effort = joinFacts([
-    pace && paceLabel({ ...pace, name: '' }),
-    route && format.wholeDistance(route.distanceM),
-  ]);
-  const people = joinFacts([
-    leadersText(t, group).front,
-    t('rides.going', { count }),
-  ]);
   return (
     <Row
       leading={<LeaderFace group={group} />}
       title={name}
-      detail={`${effort}\n${people}`.trim()}
+      aside={pace && paceLabel({ ...pace, name: '' }).trim()}
+      detail={joinFacts([
+        route && format.wholeDistance(route.distanceM),
+        leadersText(t, group).front,
+        t('rides.going', { count }),
+      ])}
       trailing={badge && <Badge {...badge} />}
       chevron={!badge}
       onPress={() => navigation.navigate('Ride', { rideId })}

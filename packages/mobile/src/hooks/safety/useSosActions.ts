@@ -1,6 +1,6 @@
 // What a rider can do about an SOS. Each says so if the phone cannot do it.
 
-import { dialledNumber, type NewContact } from '@softpedal/shared';
+import type { NewContact } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { sendAllClear, sendSos, textContacts } from '../../runtime/sendSos';
