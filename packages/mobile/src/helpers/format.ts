@@ -33,8 +33,8 @@ export interface Format {
   longDistance(metres: number, decimals?: number): string;
   /** "120 km" */
   wholeDistance(metres: number): string;
-  /** "276 m" */
-  height(metres: number): string;
+  /** "276 m", or "? m" for a climb that is not known. */
+  height(metres: number | null): string;
   /** "24.1 km/h" */
   speed(kmh: number, decimals?: number): string;
   /** "24.1" */
@@ -136,7 +136,10 @@ export function createFormat({
         ? inShortUnit(metres, 10)
         : longDistance(metres),
     wholeDistance: metres => longDistance(metres, 0),
-    height: metres => inShortUnit(metres, 1),
+    height: metres =>
+      metres === null
+        ? withUnit('?', t(`units.${shortUnit}`))
+        : inShortUnit(metres, 1),
     speed: (kmh, decimals) => withUnit(speedFigure(kmh, decimals), speedUnit),
     duration(seconds) {
       const minutes = Math.round(seconds / 60);

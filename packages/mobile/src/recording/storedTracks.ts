@@ -1,6 +1,13 @@
 // The recordings that this phone still holds.
 
-import { cleanSamples, trackTotals, type Track } from '@softpedal/shared';
+import {
+  applyEdits,
+  cleanSamples,
+  riddenSamples,
+  trackFigures,
+  UNEDITED,
+  type Track,
+} from '@softpedal/shared';
 import { rideIdOf } from '../commands';
 import { batchFiles, readBatches } from '../outbox/sampleFiles';
 import type { Core } from '../services/core';
@@ -16,8 +23,9 @@ export async function readTrack(
   track: StoredTrack
 ): Promise<TrackContent> {
   const batches = await readBatches(files, track);
-  const samples = cleanSamples(batches.flat(), clock.now());
-  return { samples, ...trackTotals(samples) };
+  const clean = cleanSamples(batches.flat(), clock.now());
+  const edited = applyEdits(clean, UNEDITED);
+  return { ...edited, ...trackFigures(riddenSamples(edited)) };
 }
 
 export async function forgetTrack(

@@ -28,6 +28,7 @@ import * as noticeMail from './migrations/021-notice-mail';
 import * as links from './migrations/022-links';
 import * as signals from './migrations/023-signals';
 import * as deletions from './migrations/024-deletions';
+import * as trackEdits from './migrations/025-track-edits';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -54,6 +55,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '022-links': links,
   '023-signals': signals,
   '024-deletions': deletions,
+  '025-track-edits': trackEdits,
 };
 
 export async function migrate(db: Database): Promise<void> {

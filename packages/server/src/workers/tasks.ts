@@ -23,6 +23,8 @@ export const TASKS = {
     (await import('../services/routes/files/readGpx')).readRouteFile,
   routeAsGpx: async () =>
     (await import('../services/routes/files/routeAsGpx')).routeAsGpx,
+  ownTrackAsJson: async () =>
+    (await import('../services/tracks/trackFiles')).ownTrackAsJson,
   samplesAsJson: async () =>
     (await import('../services/tracks/trackFiles')).samplesAsJson,
   storePhoto: async () => (await import('../services/media/photos')).storePhoto,

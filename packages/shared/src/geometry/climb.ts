@@ -27,3 +27,23 @@ export function climbsAlong(heights: number[]): number[] {
 export function totalClimb(heights: number[]): number {
   return climbsAlong(heights)[heights.length - 1] ?? 0;
 }
+
+/** The indexes of the hilltops and valley floors between which rises count. */
+export function turningPoints(heights: number[]): number[] {
+  const turns: number[] = [];
+  let low = { index: 0, height: Infinity };
+  let high = { index: 0, height: -Infinity };
+  let heading: 'up' | 'down' | null = null;
+  heights.forEach((height, index) => {
+    if (height < low.height) low = { index, height };
+    if (height > high.height) high = { index, height };
+    if (heading !== 'up' && height - low.height >= THRESHOLD_M) {
+      turns.push(low.index);
+      [heading, high] = ['up', { index, height }];
+    } else if (heading !== 'down' && high.height - height >= THRESHOLD_M) {
+      turns.push(high.index);
+      [heading, low] = ['down', { index, height }];
+    }
+  });
+  return turns;
+}

@@ -38,6 +38,8 @@ const searchQuery = pageQuery.extend({
 /** Discover is the public groups that the rider is not in. */
 export const groupListQuery = searchQuery.extend({
   scope: z.enum(['mine', 'discover']).default('mine'),
+  /** Only the caller's groups that this rider is in too. */
+  sharedWith: idField.optional(),
 });
 export type GroupListQuery = z.infer<typeof groupListQuery>;
 

@@ -28,7 +28,7 @@ export type NewPost = z.infer<typeof newPost>;
 export interface SharedTrack {
   distanceM: number;
   movingSeconds: number;
-  gainM: number;
+  gainM: number | null;
   /** Encoded polylines for a thumbnail, never joined across a gap. */
   lines: string[];
 }

@@ -1,6 +1,7 @@
 // Photos and voice notes.
 
 import { z } from 'zod';
+import type { Rider } from '../accounts/users';
 import { idField } from '../common/fields';
 import { pageQuery } from '../common/lists';
 
@@ -16,6 +17,8 @@ export interface Media {
   ownerId: string;
   groupId: string | null;
   rideId: string | null;
+  /** Its owner has shared it with everyone who rode that ride. */
+  inAlbum: boolean;
   kind: MediaKind;
   /** As stored, which is what counts towards the quota. */
   sizeBytes: number;
@@ -39,6 +42,12 @@ export const mediaUpload = z.object({
   groupId: idField.optional(),
 });
 export type MediaUpload = z.infer<typeof mediaUpload>;
+
+export const mediaChanges = z.object({ inAlbum: z.boolean() });
+
+export interface AlbumPhoto extends Pick<Media, 'id' | 'createdAt'> {
+  owner: Rider;
+}
 
 export const mediaListQuery = pageQuery.extend({ rideId: idField.optional() });
 export type MediaListQuery = z.infer<typeof mediaListQuery>;

@@ -26,9 +26,10 @@ function reading(
   return measured.transform(value => value ?? undefined).optional();
 }
 
+const epochMs = z.number().min(0).max(8e15).overwrite(Math.round);
+
 export const sample = z.object({
-  /** Epoch milliseconds. */
-  t: z.number().min(0).max(8e15).overwrite(Math.round),
+  t: epochMs,
   lat: latField,
   lng: lngField,
   speedKmh: z.number().min(-1000).max(100_000).default(0),
@@ -38,6 +39,8 @@ export const sample = z.object({
   accuracyM: reading(0, 1e8),
   /** Rises at each resume. Nothing is counted or drawn between segments. */
   segment: z.int().min(0).max(30_000).optional(),
+  /** The phone took its rider to be in a vehicle, so it is no live position. */
+  carried: z.boolean().optional(),
 });
 export type Sample = z.infer<typeof sample>;
 
@@ -49,11 +52,59 @@ export interface TrackTotals {
   distanceM: number;
   movingSeconds: number;
   elapsedSeconds: number;
-  gainM: number;
+  /** Null when no height is known. */
+  gainM: number | null;
 }
 
-export interface Track extends TrackTotals {
+export interface TrackFigures extends TrackTotals {
+  /** While moving. Null with no power meter. */
+  averagePowerW: number | null;
+  /** Heights at even distances from start to end. Empty when none is known. */
+  profile: number[];
+}
+
+/** What its owner has made of a recording. No edit deletes a sample. */
+export interface TrackEdits {
+  /** The trim. Null keeps that end. */
+  fromT: number | null;
+  toT: number | null;
+  countsCarried: boolean;
+}
+
+export const UNTRIMMED = { fromT: null, toT: null };
+export const UNEDITED: TrackEdits = { ...UNTRIMMED, countsCarried: false };
+
+/** A request with no field at all undoes the trim. */
+export const trackChanges = z
+  .object({
+    fromT: epochMs.nullable(),
+    toT: epochMs.nullable(),
+    countsCarried: z.boolean(),
+  })
+  .partial()
+  .overwrite(given => (Object.keys(given).length > 0 ? given : UNTRIMMED));
+
+export const trackQuery = z.object({
+  /** For its owner: the track as if it were not trimmed. */
+  whole: z.stringbool().default(false),
+});
+
+/** A part that was not ridden: too fast for a bike, or a hop with no fixes. */
+export interface CarriedStretch {
+  kind: 'vehicle' | 'hop';
+  fromT: number;
+  toT: number;
+  distanceM: number;
+}
+
+export interface EditedTrack extends TrackEdits {
+  /** Within the trim, carried ones included. `riddenSamples` leaves those out. */
+  samples: Sample[];
+  carried: CarriedStretch[];
+}
+
+/** Others get only the samples that count, and learn nothing of the rest. */
+export interface Track extends EditedTrack, TrackFigures {
   rideId: string;
   userId: string;
-  samples: Sample[];
 }

@@ -1,4 +1,6 @@
+export { isCarried, watchCarried, type CarriedWatch } from './carried';
 export * from './contracts';
+export * from './edits';
 export {
   filterFix,
   kmhBetween,
@@ -6,6 +8,8 @@ export {
   type FixFilter,
   type TimedPoint,
 } from './fixes';
+export type { TotalsSoFar } from './odometer';
+export * from './runningTotals';
 export {
   cleanSamples,
   thinSamples,

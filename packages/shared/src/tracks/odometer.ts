@@ -1,10 +1,11 @@
 // Counts distance and moving time over clean samples. It measures in legs that
 // are longer than a fix wanders, so that standing still adds nothing.
 
+import { SECOND_MS } from '../common/time';
 import { metresBetween } from '../geometry/distance';
-import type { Sample } from './contracts';
+import type { Sample, TrackTotals } from './contracts';
 import { kmhBetween } from './fixes';
-import { isUnbroken } from './samples';
+import { isUnbroken } from './steps';
 import {
   isLingering,
   SLOWEST_MOVING_KMH,
@@ -15,6 +16,8 @@ import {
 const SHORTEST_LEG_M = 12;
 /** Slow riding heads somewhere; noise gains far less than it wanders. */
 const STEADY_SHARE = 0.8;
+
+export type TotalsSoFar = Omit<TrackTotals, 'gainM'>;
 
 export interface Odometer {
   startedAt: number;
@@ -46,15 +49,9 @@ function startAt(sample: Sample): Odometer {
 }
 
 /** Counts the leg up to the last sample, unless it is only noise. */
-export function closeLeg(odometer: Odometer): Odometer {
-  const {
-    startedAt,
-    last,
-    cluster: cluster,
-    legStart,
-    legMovingMs,
-    msPerMetre,
-  } = odometer;
+function closeLeg(odometer: Odometer): Odometer {
+  const { startedAt, last, cluster, legStart, legMovingMs, msPerMetre } =
+    odometer;
   const legM = metresBetween(legStart, last);
   const wasRidden =
     legM > 0 && kmhBetween(legStart, last) >= SLOWEST_MOVING_KMH;
@@ -67,7 +64,7 @@ export function closeLeg(odometer: Odometer): Odometer {
     distanceM: odometer.distanceM + legM,
     movingMs: odometer.movingMs + legMs,
     last,
-    cluster: cluster,
+    cluster,
     legStart: last,
     legMovingMs: 0,
     legPathM: 0,
@@ -101,4 +98,14 @@ export function advanceOdometer(
   const isSteady = last.t > legStart.t && legM >= STEADY_SHARE * legPathM;
   const isUnderWay = isSteady || !isLingering(cluster, sample.t);
   return isUnderWay && legM >= SHORTEST_LEG_M ? closeLeg(advanced) : advanced;
+}
+
+export function readOdometer(odometer: Odometer | null): TotalsSoFar {
+  if (!odometer) return { distanceM: 0, movingSeconds: 0, elapsedSeconds: 0 };
+  const { distanceM, movingMs, startedAt, last } = closeLeg(odometer);
+  return {
+    distanceM: Math.round(distanceM),
+    movingSeconds: Math.round(movingMs / SECOND_MS),
+    elapsedSeconds: Math.round((last.t - startedAt) / SECOND_MS),
+  };
 }

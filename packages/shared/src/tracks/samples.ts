@@ -5,11 +5,11 @@ import { isInsideZone, type Circle } from '../safety/zones';
 import type { Sample } from './contracts';
 import {
   filterFix,
-  isReachable,
   NEW_FIX_FILTER,
   unconfirmedFixes,
   type FixFilter,
 } from './fixes';
+import { isRepeat, isUnbroken, wasFrozen } from './steps';
 
 /** Ties are broken by content, so that the order of arrival never matters. */
 function byTime(a: Sample, b: Sample): number {
@@ -32,6 +32,20 @@ export function thinSamples(samples: Sample[]): Sample[] {
   });
 }
 
+function withoutFrozenFixes(samples: Sample[]): Sample[] {
+  const kept: Sample[] = [];
+  let firstHere = 0;
+  for (const sample of samples) {
+    const [first, last] = [kept[firstHere], kept.at(-1)];
+    if (first && last && !isRepeat(last, sample)) {
+      if (wasFrozen(first, last, sample)) kept.length = firstHere + 1;
+      firstHere = kept.length;
+    }
+    kept.push(sample);
+  }
+  return kept;
+}
+
 /** The samples in order of time, thinned and without bad fixes. */
 export function cleanSamples(samples: Sample[], now: number): Sample[] {
   const good: Sample[] = [];
@@ -41,7 +55,7 @@ export function cleanSamples(samples: Sample[], now: number): Sample[] {
     good.push(...step.confirmed);
     filter = step.filter;
   }
-  return good.concat(unconfirmedFixes(filter));
+  return withoutFrozenFixes(good.concat(unconfirmedFixes(filter)));
 }
 
 /**
@@ -63,11 +77,6 @@ export function visibleSamples(samples: Sample[], zones: Circle[]): Sample[] {
     visible.push(gaps === 0 ? sample : { ...sample, segment });
   }
   return visible;
-}
-
-/** False across a pause, a hidden stretch or a jump that nobody could ride. */
-export function isUnbroken(from: Sample, to: Sample): boolean {
-  return (from.segment ?? 0) === (to.segment ?? 0) && isReachable(from, to);
 }
 
 /** A clean track as the separate lines to draw. A line may be a single point. */

@@ -12,14 +12,13 @@ import {
 import {
   restingSince,
   SLOWEST_MOVING_KMH,
-  FIX_CLUSTER_RADIUS_M,
+  RIDDEN_OFF_M,
   addFixToCluster,
   type FixCluster,
 } from './fixCluster';
 
 export const STOPPED_AFTER_MS = 3 * MINUTE_MS;
 export const FINISH_REMINDER_AFTER_MS = 15 * MINUTE_MS;
-const RIDDEN_OFF_M = 2 * FIX_CLUSTER_RADIUS_M;
 
 export type StopReminder = 'pause' | 'finish';
 
@@ -45,7 +44,7 @@ export function startStillnessWatch(now: number): StillnessWatch {
 }
 
 function stopAt(
-  { cluster: cluster, stop, startedAt }: StillnessWatch,
+  { cluster, stop, startedAt }: StillnessWatch,
   now: number
 ): StillnessWatch['stop'] {
   if (!cluster) return null;

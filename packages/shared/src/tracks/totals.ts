@@ -1,83 +1,78 @@
-// A track's totals: for a whole track, and running while it is recorded.
+// The figures of a whole track, from its clean samples.
 
-import { SECOND_MS } from '../common/time';
-import type { Sample, TrackTotals } from './contracts';
+import type { Sample, TrackFigures, TrackTotals } from './contracts';
+import { SLOWEST_MOVING_KMH } from './fixCluster';
+import { kmhBetween } from './fixes';
 import {
-  filterFix,
-  NEW_FIX_FILTER,
-  unconfirmedFixes,
-  type FixFilter,
-} from './fixes';
-import { lineClimb, type SampleOnTerrain } from './heights';
-import { advanceOdometer, closeLeg, type Odometer } from './odometer';
+  climbOf,
+  evenHeights,
+  heightRuns,
+  type HeightReading,
+  type HeightRun,
+} from './heights';
+import { advanceOdometer, readOdometer, type Odometer } from './odometer';
 import { trackLines } from './samples';
 
-export type TotalsSoFar = Omit<TrackTotals, 'gainM'>;
+/** One entry for each sample, null where the terrain is not known. */
+type TerrainHeights = (number | null)[];
 
-/** Plain data of a fixed size, however long the ride. */
-export interface RunningTotals {
-  filter: FixFilter<Sample>;
-  odometer: Odometer | null;
-}
-
-export const NEW_RUNNING_TOTALS: RunningTotals = {
-  filter: NEW_FIX_FILTER,
-  odometer: null,
-};
-
-function readOdometer(odometer: Odometer | null): TotalsSoFar {
-  if (!odometer) return { distanceM: 0, movingSeconds: 0, elapsedSeconds: 0 };
-  const { distanceM, movingMs, startedAt, last } = closeLeg(odometer);
-  return {
-    distanceM: Math.round(distanceM),
-    movingSeconds: Math.round(movingMs / SECOND_MS),
-    elapsedSeconds: Math.round((last.t - startedAt) / SECOND_MS),
-  };
-}
-
-/** Takes samples as they are recorded, bad fixes included. */
-export function addToTotals(
-  running: RunningTotals,
-  sample: Sample,
-  now: number
-): RunningTotals {
-  const { filter, confirmed } = filterFix(running.filter, sample, now);
-  return {
-    filter,
-    odometer: confirmed.reduce(advanceOdometer, running.odometer),
-  };
-}
-
-export function totalsSoFar({ filter, odometer }: RunningTotals): TotalsSoFar {
-  return readOdometer(
-    unconfirmedFixes(filter).reduce(advanceOdometer, odometer)
-  );
-}
-
-/**
- * The totals of clean samples. `terrainHeights` has one entry for each sample,
- * null where the terrain is not known.
- */
-export function trackTotals(
+function measure(
   samples: Sample[],
-  terrainHeights: (number | null)[] = []
-): TrackTotals {
-  // A new field after the spread would give each object a shape of its own in V8.
-  const onTerrain = samples.map((sample, index) => ({
-    terrainM: terrainHeights[index] ?? null,
-    ...sample,
-  }));
+  terrain: TerrainHeights
+): { totals: TrackTotals; runs: HeightRun[] } {
   let odometer: Odometer | null = null;
-  let gainM = 0;
-  for (const line of trackLines(onTerrain)) {
+  let index = 0;
+  const runs = trackLines(samples).flatMap(line => {
     // Heights drift during a stop, so only those at the ends of legs count.
-    const legEnds: SampleOnTerrain[] = [];
+    const legEnds: HeightReading[] = [];
     for (const sample of line) {
       odometer = advanceOdometer(odometer, sample);
+      const terrainM = terrain[index] ?? null;
+      index += 1;
       if (odometer.legStart === sample || sample === line.at(-1))
-        legEnds.push(sample);
+        legEnds.push({ alongM: odometer.distanceM, terrainM, ele: sample.ele });
     }
-    gainM += lineClimb(legEnds);
-  }
-  return { ...readOdometer(odometer), gainM };
+    return heightRuns(legEnds);
+  });
+  return { totals: { ...readOdometer(odometer), gainM: climbOf(runs) }, runs };
+}
+
+/** Freewheeling counts as no power, and standing still not at all. */
+function averagePower(samples: Sample[]): number | null {
+  const readings = samples.flatMap((sample, index) => {
+    const before = samples[index - 1];
+    if (sample.powerW === undefined || !before) return [];
+    return kmhBetween(before, sample) < SLOWEST_MOVING_KMH ? [] : sample.powerW;
+  });
+  if (readings.length === 0) return null;
+  const total = readings.reduce((sum, watts) => sum + watts);
+  return Math.round(total / readings.length);
+}
+
+export function trackTotals(
+  samples: Sample[],
+  terrain: TerrainHeights = []
+): TrackTotals {
+  return measure(samples, terrain).totals;
+}
+
+export function trackFigures(
+  samples: Sample[],
+  terrain: TerrainHeights = []
+): TrackFigures {
+  const { totals, runs } = measure(samples, terrain);
+  return {
+    ...totals,
+    averagePowerW: averagePower(samples),
+    profile: evenHeights(runs, totals.distanceM),
+  };
+}
+
+/** For each sample, the metres ridden before it. */
+export function distancesRidden(samples: Sample[]): number[] {
+  let odometer: Odometer | null = null;
+  return samples.map(sample => {
+    odometer = advanceOdometer(odometer, sample);
+    return odometer.distanceM;
+  });
 }

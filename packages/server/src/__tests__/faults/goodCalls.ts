@@ -100,7 +100,7 @@ function fieldsByRoute(me, other) {
     'get /followers/restricted': search,
     'get /follows': search,
     'get /friends': search,
-    'get /groups': { ...search, scope: 'discover' },
+    'get /groups': { ...search, scope: 'discover', sharedWith: other.id },
     'get /groups/:id/goal': { ...page, at: now },
     'get /groups/:id/members': search,
     'get /groups/:id/posts': page,
@@ -111,6 +111,8 @@ function fieldsByRoute(me, other) {
     'get /pois': { ...outing, ...point, saved: false },
     'get /pois/:id': { at: now, timeZone },
     'get /riders': search,
+    'get /riders/:userId/posts': page,
+    'get /rides/:id/album': page,
     'get /rides': { ...page, ...point, scope: 'nearby', when: 'upcoming' },
     'get /routes': { ...page, scope: 'community', sort: 'newest', minGainM: 0 },
     'patch /channels/:id': { name },
@@ -118,6 +120,7 @@ function fieldsByRoute(me, other) {
     'patch /followers/:userId': { scope: FULL_SCOPE },
     'patch /groups/:id': group,
     'patch /groups/:id/members/:memberId': { role: 'admin' },
+    'patch /media/:id': { inAlbum: true },
     'patch /me': {
       displayName: name,
       photoId: null,
@@ -128,6 +131,11 @@ function fieldsByRoute(me, other) {
     'patch /me/settings': { shareDefault: 'none', alerts: { messages: false } },
     'patch /rides/:id': { ...ride, ...reach },
     'patch /rides/:id/attendees/:riderId': { role: 'leader', following: true },
+    'patch /rides/:id/tracks/:riderId': {
+      fromT: 0,
+      toT: null,
+      countsCarried: true,
+    },
     'patch /routes/:id': { ...route, waypoints },
     'post /auth/code': { email, language: 'en' },
     'post /auth/passkey/assert': { credential },
@@ -204,5 +212,5 @@ export async function goodPath(pattern, me, other) {
   return pattern
     .replace(':id', record?.id ?? randomUUID())
     .replace(':token', newLinkToken())
-    .replace(/:\w+/, other.id);
+    .replace(/:\w+/, pattern.includes('/tracks/') ? me.id : other.id);
 }

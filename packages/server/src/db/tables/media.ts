@@ -2,7 +2,11 @@ import type { Media } from '@softpedal/shared';
 import type { Generated } from 'kysely';
 
 export interface MediaTables {
-  media: Omit<Media, 'storagePath' | 'uploadState' | 'createdAt'> & {
+  media: Omit<
+    Media,
+    'inAlbum' | 'storagePath' | 'uploadState' | 'createdAt'
+  > & {
+    inAlbum: Generated<boolean>;
     storagePath: Generated<string>;
     createdAt: Generated<Date>;
   };

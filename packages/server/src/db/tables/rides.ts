@@ -117,6 +117,7 @@ export interface RideTables {
     accuracyM: number | null;
     segment: number | null;
     hidden: boolean;
+    carried: boolean | null;
     /** False for a position sent while paused, which is no part of the track. */
     recorded: boolean;
   };
@@ -124,14 +125,17 @@ export interface RideTables {
     rideId: string;
     userId: string;
     startedAt: Date;
+    fromT: number | null;
+    toT: number | null;
+    countsCarried: Generated<boolean>;
     distanceM: Generated<number>;
     movingSeconds: Generated<number>;
     elapsedSeconds: Generated<number>;
-    gainM: Generated<number>;
+    gainM: Generated<number | null>;
     /** From samples outside the rider's zones: the only distance others get. */
     visibleDistanceM: Generated<number>;
     visibleMovingSeconds: Generated<number>;
-    visibleGainM: Generated<number>;
+    visibleGainM: Generated<number | null>;
     /** A thumbnail: one simplified, encoded line for each visible stretch. */
     visibleLines: OptionalJson<string[]>;
     /** Rises as each working out of the totals begins, so the latest wins. */

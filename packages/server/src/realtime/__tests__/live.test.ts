@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { travel } from '../../../../shared/dev/travel';
 import { newRider } from '../../../dev/testing/riders';
 import {
   joinRide,
@@ -223,4 +224,31 @@ test('a privacy change during a roster load is not lost', async () => {
 
   await server.context.bus.publish({ kind: 'rideChanged', rideId: ride.id });
   expect(await seenAs('notSharing')).not.toHaveProperty('lat');
+});
+
+describe('a rider in a car', () => {
+  async function drive() {
+    const [first, ...rest] = travel([{ kmh: 90, minutes: 4 }]);
+    await rideTo(first);
+    watching.frames.length = 0;
+    rest.forEach(sample => report(sample));
+    return seenAs('notSharing');
+  }
+
+  test('gives others no position', async () => {
+    expect(await drive()).not.toHaveProperty('lat');
+    expect(await snapshotOfRider()).not.toHaveProperty('lat');
+  });
+
+  test('is shown again in an SOS', async () => {
+    await drive();
+    await raiseSos(rider, ride.id);
+    expect(await seenAs('sos')).toHaveProperty('lat');
+  });
+
+  test("stays hidden where they parked, on their phone's word", async () => {
+    const parked = travel([{ kmh: 0, minutes: 5 }], { carried: true });
+    await uploadSamples(rider, ride, parked);
+    expect(await snapshotOfRider()).not.toHaveProperty('lat');
+  });
 });

@@ -1,9 +1,9 @@
-// A group's feed.
+// A group's feed, and the rides that one rider has posted.
 
-import { idParams, newPost, pageQuery } from '@softpedal/shared';
+import { idParams, newPost, pageQuery, riderParams } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { listPosts } from '../../services/groups/feed';
+import { listPostedRides, listPosts } from '../../services/groups/feed';
 import { createPost, deletePost } from '../../services/groups/posts';
 
 export function postRoutes(context: Context): Router {
@@ -21,6 +21,15 @@ export function postRoutes(context: Context): Router {
       const post = await createPost(context, userId, id, newPost.parse(body));
       response.status(201).json(post);
     });
+
+  router.get(
+    '/riders/:userId/posts',
+    async ({ userId, params, query }, response) => {
+      const authorId = riderParams.parse(params).userId;
+      const { cursor } = pageQuery.parse(query);
+      response.json(await listPostedRides(context, userId, authorId, cursor));
+    }
+  );
 
   router.delete('/posts/:id', async ({ userId, params }, response) => {
     await deletePost(context, userId, idParams.parse(params).id);

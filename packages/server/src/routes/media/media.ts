@@ -1,11 +1,13 @@
-// Uploading, listing, downloading and deleting photos and voice notes.
+// Uploading, listing, sharing, downloading and deleting photos and voice notes.
 
 import { rm } from 'node:fs/promises';
 import {
   idParams,
+  mediaChanges,
   mediaFileQuery,
   mediaListQuery,
   mediaUpload,
+  pageQuery,
   type Media,
 } from '@softpedal/shared';
 import { Router, type Request } from 'express';
@@ -14,6 +16,7 @@ import { invalidField } from '../../helpers/errors';
 import { receiveFile } from '../../middleware/receiveFile';
 import { takeTurn } from '../../middleware/takeTurn';
 import { findStoragePath } from '../../services/media/access';
+import { listAlbum, setInAlbum } from '../../services/media/album';
 import { mediaFolder } from '../../services/media/files';
 import { listMedia } from '../../services/media/library';
 import { deleteOwnMedia } from '../../services/media/removal';
@@ -66,10 +69,25 @@ export function mediaRoutes(context: Context): Router {
     });
   });
 
+  router.patch('/media/:id', async ({ userId, params, body }, response) => {
+    const { id } = idParams.parse(params);
+    const { inAlbum } = mediaChanges.parse(body);
+    response.json(await setInAlbum(context, userId, id, inAlbum));
+  });
+
   router.delete('/media/:id', async ({ userId, params }, response) => {
     await deleteOwnMedia(context, userId, idParams.parse(params).id);
     response.sendStatus(204);
   });
+
+  router.get(
+    '/rides/:id/album',
+    async ({ userId, params, query }, response) => {
+      const { id } = idParams.parse(params);
+      const { cursor } = pageQuery.parse(query);
+      response.json(await listAlbum(context, userId, id, cursor));
+    }
+  );
 
   return router;
 }

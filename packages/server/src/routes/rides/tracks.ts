@@ -1,16 +1,28 @@
-// Uploading a recording, and reading it back.
+// Uploading a recording, and reading, editing and deleting its track.
 
-import { idParams, sampleBatch } from '@softpedal/shared';
+import {
+  idParams,
+  sampleBatch,
+  trackChanges,
+  trackQuery,
+} from '@softpedal/shared';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { sendGzipped } from '../../helpers/gzipped';
 import { takeTurn } from '../../middleware/takeTurn';
+import { deleteTrack, editTrack } from '../../services/tracks/changeTrack';
+import type { TrackKey } from '../../services/tracks/samples';
 import { trackAsGpx, trackAsJson } from '../../services/tracks/tracks';
 import { uploadSamples } from '../../services/tracks/uploads';
 import { riderParams } from './attendees';
 
 const compiledBatch = z.compile(sampleBatch);
+
+function keyIn(params: unknown): TrackKey {
+  const { id, riderId } = riderParams.parse(params);
+  return { rideId: id, userId: riderId };
+}
 
 export function trackRoutes(context: Context): Router {
   const router = Router();
@@ -25,19 +37,27 @@ export function trackRoutes(context: Context): Router {
       response.sendStatus(204);
       return;
     }
-    const track = await trackAsJson(context, userId, id, userId);
+    const track = await trackAsJson(context, userId, { rideId: id, userId });
     sendGzipped(response.type('json'), track);
   });
 
-  router.get(
-    '/rides/:id/tracks/:riderId',
-    takeTurn,
-    async (request, response) => {
-      const { id, riderId } = riderParams.parse(request.params);
-      const track = await trackAsJson(context, request.userId, id, riderId);
+  router
+    .route('/rides/:id/tracks/:riderId')
+    .get(takeTurn, async ({ userId, params, query }, response) => {
+      const { whole } = trackQuery.parse(query);
+      const track = await trackAsJson(context, userId, keyIn(params), whole);
       sendGzipped(response.type('json'), track);
-    }
-  );
+    })
+    .patch(takeTurn, async ({ userId, params, body }, response) => {
+      const key = keyIn(params);
+      await editTrack(context, userId, key, trackChanges.parse(body));
+      const track = await trackAsJson(context, userId, key);
+      sendGzipped(response.type('json'), track);
+    })
+    .delete(takeTurn, async ({ userId, params }, response) => {
+      await deleteTrack(context, userId, keyIn(params));
+      response.sendStatus(204);
+    });
 
   router.get(
     '/rides/:id/tracks/:riderId/gpx',

@@ -10,7 +10,7 @@ import { localDate, weekStart } from '../../helpers/weeks';
 const PAST_WEEKS = 12;
 
 type Figure = 'distanceM' | 'gainM' | 'movingSeconds';
-type Ridden = Record<Figure, number> & { startedAt: Date };
+type Ridden = Record<Figure, number | null> & { startedAt: Date };
 
 function savedTracksSince(
   { db }: Context,
@@ -39,7 +39,7 @@ function begunBetween(tracks: Ridden[], from: Date, until: Date): Ridden[] {
 }
 
 function total(tracks: Ridden[], figure: Figure): number {
-  return tracks.reduce((sum, track) => sum + track[figure], 0);
+  return tracks.reduce((sum, track) => sum + (track[figure] ?? 0), 0);
 }
 
 export async function getProgress(

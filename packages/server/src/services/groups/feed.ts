@@ -81,6 +81,21 @@ export async function getPost(
   return post;
 }
 
+async function pageOfPosts(
+  context: Context,
+  userId: string,
+  condition: Expression<SqlBool>,
+  cursor: string | undefined
+): Promise<Page<Post>> {
+  const conditions = [condition];
+  const last = readCursor(cursor, dateAndId);
+  if (last) {
+    conditions.push(sql`(posts.created_at, posts.id) < (${sql.join(last)})`);
+  }
+  const posts = await findPosts(context, userId, conditions);
+  return toPage(posts, post => [post.createdAt, post.id]);
+}
+
 export async function listPosts(
   context: Context,
   userId: string,
@@ -88,11 +103,20 @@ export async function listPosts(
   cursor: string | undefined
 ): Promise<Page<Post>> {
   await requireMember(context, userId, groupId);
-  const conditions = [sql<boolean>`posts.group_id = ${groupId}`];
-  const last = readCursor(cursor, dateAndId);
-  if (last) {
-    conditions.push(sql`(posts.created_at, posts.id) < (${sql.join(last)})`);
-  }
-  const posts = await findPosts(context, userId, conditions);
-  return toPage(posts, post => [post.createdAt, post.id]);
+  return pageOfPosts(context, userId, sql`posts.group_id = ${groupId}`, cursor);
+}
+
+/** The rides that a rider has posted to the caller's groups, each of them once. */
+export function listPostedRides(
+  context: Context,
+  userId: string,
+  authorId: string,
+  cursor: string | undefined
+): Promise<Page<Post>> {
+  const isLatestShare = sql<boolean>`posts.id in (
+    select distinct on (ride_id) id from posts join memberships using (group_id)
+    where author_id = ${authorId} and user_id = ${userId} and ride_id is not null
+    order by ride_id, created_at desc
+  )`;
+  return pageOfPosts(context, userId, isLatestShare, cursor);
 }

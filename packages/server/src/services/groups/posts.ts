@@ -4,8 +4,8 @@ import type { NewPost, Post } from '@softpedal/shared';
 import type { Context, BaseContext } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, notFound } from '../../helpers/errors';
-import { hasRidden } from '../rides/riding/recordings';
 import { announceChange } from '../announce';
+import { requireTrack } from '../tracks/tracks';
 import { requireAdmin, requireMember } from './access';
 import { announceToGroup } from './announceToGroup';
 import { getPost } from './feed';
@@ -33,21 +33,6 @@ async function attachOwnPhotos(
     .execute();
 }
 
-/** It may be shared before its Finish has arrived. */
-async function requireOwnTrack(
-  { db }: Context,
-  userId: string,
-  rideId: string
-): Promise<void> {
-  await db
-    .selectFrom('attendees')
-    .select('rideId')
-    .where('rideId', '=', rideId)
-    .where('userId', '=', userId)
-    .where(hasRidden)
-    .executeTakeFirstOrThrow(() => notFound('track'));
-}
-
 export async function createPost(
   context: Context,
   userId: string,
@@ -55,7 +40,7 @@ export async function createPost(
   { mediaIds, ...post }: NewPost
 ): Promise<Post> {
   await requireMember(context, userId, groupId);
-  if (post.rideId) await requireOwnTrack(context, userId, post.rideId);
+  if (post.rideId) await requireTrack(context, { rideId: post.rideId, userId });
 
   await inTransaction(context, async context => {
     const { db, clock } = context;

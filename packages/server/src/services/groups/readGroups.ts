@@ -7,12 +7,13 @@ import {
   type GroupListQuery,
   type Page,
 } from '@softpedal/shared';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { wordsIn } from '../../db/search';
 import { notFound } from '../../helpers/errors';
+import { blockedEitherWay } from '../safety/blocks';
 
 /** For a query that has the `groups` table. */
 export const memberCount = sql<number>`(
@@ -22,6 +23,11 @@ export const memberCount = sql<number>`(
 const isMine = sql<boolean>`own.role is not null`;
 const isPublic = sql<boolean>`groups.visibility = 'public'`;
 const searchText = sql`plain_name(name || ' ' || description)`;
+
+function isShared(userId: string, otherId: string): RawBuilder<boolean> {
+  return sql`${isMine} and not ${blockedEitherWay(userId, otherId)}
+    and groups.id in (select group_id from memberships where user_id = ${otherId})`;
+}
 
 /** A page of groups, largest first. */
 async function findGroups(
@@ -72,12 +78,13 @@ export async function getGroup(
 export async function listGroups(
   context: Context,
   userId: string,
-  { scope, q, cursor }: GroupListQuery
+  { scope, q, sharedWith, cursor }: GroupListQuery
 ): Promise<Page<Group>> {
   const after = readCursor(cursor, z.tuple([z.int32(), idField]));
   const conditions =
     scope === 'mine' ? [isMine] : [isPublic, sql<boolean>`not ${isMine}`];
   if (q) conditions.push(...wordsIn(searchText, q));
+  if (sharedWith) conditions.push(isShared(userId, sharedWith));
   if (after) conditions.push(sql`(${memberCount}, id) < (${sql.join(after)})`);
 
   const groups = await findGroups(context, userId, conditions);

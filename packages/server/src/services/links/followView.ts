@@ -86,7 +86,7 @@ export async function viewFollowed(
   const view = { ...rider, phase, position: null, outlook: null };
   if (!isRecordingPhase(phase)) return view;
   const fix = await latestFix(context, rideId, userId);
-  if (!fix || fix.hidden) return view;
+  if (!fix || fix.hidden || (fix.inVehicle && !sosActive)) return view;
 
   const ageMs = Math.max(0, context.clock.now().getTime() - fix.t);
   const isOnTheWay = !sosActive && (phase === 'paused' || ageMs < FRESH_MS);

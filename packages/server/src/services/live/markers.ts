@@ -2,8 +2,11 @@
 
 import {
   filterFix,
+  isCarried,
   NEW_FIX_FILTER,
   SECOND_MS,
+  watchCarried,
+  type CarriedWatch,
   type FixFilter,
   type Sample,
 } from '@softpedal/shared';
@@ -11,8 +14,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { pickedSamples } from '../tracks/samples';
 
-/** Enough of the newest fixes to tell the good from the bad. */
-export const FIXES_FOR_MARKER = 24;
+/** Enough of the newest fixes to tell good from bad, and a car from a bike. */
+export const FIXES_FOR_MARKER = 40;
 /** While samples flow their times show contact, so `heardAt` may lag by this. */
 export const CONTACT_LAG_MS = 60 * SECOND_MS;
 
@@ -20,12 +23,19 @@ export interface Marker {
   filter: FixFilter<Sample>;
   /** The newest good fix, which may be a hidden one. */
   fix: Sample | null;
+  watch: CarriedWatch | null;
   heardAt: number | null;
   stopped: boolean;
 }
 
 export function newMarker(): Marker {
-  return { filter: NEW_FIX_FILTER, fix: null, heardAt: null, stopped: false };
+  return {
+    filter: NEW_FIX_FILTER,
+    fix: null,
+    watch: null,
+    heardAt: null,
+    stopped: false,
+  };
 }
 
 export function updateMarker(
@@ -37,6 +47,12 @@ export function updateMarker(
   marker.filter = filter;
   const hidesFix = sample.hidden && sample.t === marker.fix?.t;
   if (movesMarker || hidesFix) marker.fix = sample;
+  if (movesMarker) marker.watch = watchCarried(marker.watch, sample);
+}
+
+/** The phone, which has the whole track, marks such a fix. We check again. */
+export function isInVehicle({ fix, watch }: Marker): boolean {
+  return fix?.carried === true || isCarried(watch);
 }
 
 /** Where a rider was before an earlier Finish is no marker of theirs now. */

@@ -3,7 +3,7 @@
 import type { LatLng, LiveRider } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { listZones } from '../safety/zones';
-import { loadMarkers } from './markers';
+import { isInVehicle, loadMarkers } from './markers';
 import { loadRoster, scopeBetween } from './roster';
 import { showableFix, viewRider } from './views';
 
@@ -26,7 +26,8 @@ export async function liveSnapshot(
 }
 
 export type LatestFix =
-  ({ hidden: false; t: number } & LatLng) | { hidden: true; t: number };
+  | ({ hidden: false; inVehicle: boolean; t: number } & LatLng)
+  | { hidden: true; t: number };
 
 /** The rider's newest good fix, whatever their sharing. Null with none yet. */
 export async function latestFix(
@@ -34,10 +35,10 @@ export async function latestFix(
   rideId: string,
   userId: string
 ): Promise<LatestFix | null> {
-  const markers = await loadMarkers(context, rideId, [userId]);
-  const fix = markers.get(userId)?.fix;
-  if (!fix) return null;
-  const shown = showableFix(fix, await listZones(context, userId));
-  if (!shown) return { hidden: true, t: fix.t };
-  return { hidden: false, t: shown.t, lat: shown.lat, lng: shown.lng };
+  const marker = (await loadMarkers(context, rideId, [userId])).get(userId);
+  if (!marker?.fix) return null;
+  const shown = showableFix(marker.fix, await listZones(context, userId));
+  if (!shown) return { hidden: true, t: marker.fix.t };
+  const { t, lat, lng } = shown;
+  return { hidden: false, inVehicle: isInVehicle(marker), t, lat, lng };
 }

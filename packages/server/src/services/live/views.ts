@@ -10,7 +10,7 @@ import {
   type Sample,
   type Scope,
 } from '@softpedal/shared';
-import type { Marker } from './markers';
+import { isInVehicle, type Marker } from './markers';
 import type { RosterRider } from './roster';
 
 function roundTo(value: number, places: number): number {
@@ -46,8 +46,8 @@ function statusOf(
 }
 
 /**
- * Null for a rider who has neither started nor signalled. A zone, not sharing and
- * no fix yet all give the same answer, so that a viewer cannot tell them apart.
+ * Null for a rider who has neither started nor signalled. A zone, a vehicle, not
+ * sharing and no fix yet all look the same, so a viewer cannot tell them apart.
  */
 export function viewRider(
   rider: RosterRider,
@@ -57,7 +57,8 @@ export function viewRider(
 ): LiveRider | null {
   if (marker.heardAt === null && !rider.signal) return null;
   const heardAt = marker.heardAt ?? now;
-  const fix = isOnRoad(rider) ? showableFix(marker.fix, rider.zones) : null;
+  const isShown = isOnRoad(rider) && (rider.sosActive || !isInVehicle(marker));
+  const fix = isShown ? showableFix(marker.fix, rider.zones) : null;
   const view: LiveRider = {
     userId: rider.userId,
     status: statusOf(rider, marker, fix !== null && scope.location),

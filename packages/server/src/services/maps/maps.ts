@@ -2,7 +2,7 @@
 // PostgreSQL which region is in use, so never make one inside a transaction.
 
 import path from 'node:path';
-import type { RoutePlan, Ways, WaysRequest } from '@softpedal/shared';
+import type { LatLng, RoutePlan, Ways, WaysRequest } from '@softpedal/shared';
 import type { BaseContext } from '../../context';
 import { startChild, type Child } from '../../helpers/childProcess';
 import { ApiError } from '../../helpers/errors';
@@ -19,6 +19,8 @@ import { currentRegion, type StoredRegion } from './region';
 export interface Maps {
   /** The terrain's height at each point, or null where we have none. */
   heightsAlong(polyline: string, riderId: string): Promise<(number | null)[]>;
+  /** For each point, whether a road beside it runs over or under the terrain. */
+  nearBridgeOrTunnel(points: LatLng[], riderId: string): Promise<boolean[]>;
   /** Each waypoint, moved onto the road that it means. */
   snap(waypoints: RoutingPoint[], riderId: string): Promise<RoutingPoint[]>;
   /** The way through the waypoints, by road. */
@@ -91,6 +93,7 @@ export async function openMaps(core: BaseContext): Promise<Maps> {
 
   return {
     heightsAlong: asking('heightsAlong'),
+    nearBridgeOrTunnel: asking('nearBridgeOrTunnel'),
     snap: asking('snap'),
     plan: asking('plan'),
     planEach: asking('planEach'),

@@ -1,11 +1,30 @@
 // Who may download a photo or a voice note, and who may use it.
 
 import type { MediaKind } from '@softpedal/shared';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { notFound } from '../../helpers/errors';
 import { channelVisibleTo } from '../chat/access';
+import { hasRidden } from '../rides/riding/recordings';
 import { blockedEitherWay } from '../safety/blocks';
+
+// The pieces of SQL below are for a query that has the `media` table.
+
+/** Having a place matters: anyone can press Start on a public ride that is over. */
+function rodeItsRide(userId: string | Expression<string>): RawBuilder<boolean> {
+  return sql`exists (
+    select from attendees
+    where attendees.ride_id = media.ride_id and attendees.user_id = ${userId}
+      and rsvp = 'going' and ${hasRidden}
+  )`;
+}
+
+export function inAlbumOf(userId: string): RawBuilder<boolean> {
+  return sql`(
+    media.in_album
+    and ${rodeItsRide(userId)} and ${rodeItsRide(sql.ref('media.ownerId'))}
+  )`;
+}
 
 function mediaVisibleTo(userId: string): RawBuilder<boolean> {
   const isProfilePhoto = sql`exists (
@@ -27,7 +46,10 @@ function mediaVisibleTo(userId: string): RawBuilder<boolean> {
     media.owner_id = ${userId}
     or (
       not ${blockedEitherWay(userId, sql.ref('media.ownerId'))}
-      and (${isProfilePhoto} or ${isInTheirFeed} or ${isInTheirChat})
+      and (
+        ${isProfilePhoto} or ${isInTheirFeed} or ${isInTheirChat}
+        or ${inAlbumOf(userId)}
+      )
     )
   )`;
 }

@@ -39,6 +39,7 @@ export async function storeSamples(
     accuracy_m: sample.accuracyM,
     segment: sample.segment,
     hidden: sample.hidden,
+    carried: sample.carried,
     recorded,
   }));
   await sql`
@@ -63,7 +64,8 @@ export const pickedSamples = sql<Sample[]>`coalesce(
     't', picked.t, 'lat', picked.lat, 'lng', picked.lng,
     'speedKmh', picked.speed_kmh, 'hidden', picked.hidden,
     'powerW', picked.power_w, 'ele', picked.ele,
-    'accuracyM', picked.accuracy_m, 'segment', picked.segment
+    'accuracyM', picked.accuracy_m, 'segment', picked.segment,
+    'carried', picked.carried
   ) order by picked.t)),
   '[]'
 )`;

@@ -1,9 +1,9 @@
 // Works out a track's totals, and keeps them for goals and the feed.
 
 import {
-  cleanSamples,
   distancesAlong,
   encodeLine,
+  riddenSamples,
   simplifyLine,
   trackLines,
   trackTotals,
@@ -17,18 +17,22 @@ import { announceChange } from '../announce';
 import { announceGoals } from '../groups/announceToGroup';
 import { heightsAt } from '../maps/terrain';
 import { listZones } from '../safety/zones';
-import { loadSamples, type TrackKey } from './samples';
+import { loadTrack } from './loadTrack';
+import type { TrackKey } from './samples';
 
 /** A thumbnail keeps the bends that are larger than this share of the track. */
 const THUMBNAIL_DETAIL = 1 / 1000;
 const GPS_NOISE_M = 5;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
-export async function totalsOf(
+async function totalsOf(
   context: TaskContext,
-  clean: Sample[]
+  samples: Sample[]
 ): Promise<TrackTotals> {
-  return trackTotals(clean, await heightsAt(context, clean));
+  const terrain = await heightsAt(context, samples);
+  const { gainM, ...totals } = trackTotals(samples, terrain);
+  // Heights are the phone's word, and nonsense must not overflow a column.
+  return { ...totals, gainM: gainM && Math.min(gainM, LARGEST_INTEGER) };
 }
 
 function thumbnailOf(samples: Sample[], distanceM: number): string[] {
@@ -55,23 +59,20 @@ export async function writeTrackTotals(
     .returning(['revision', 'startedAt'])
     .executeTakeFirstOrThrow();
 
-  const stored = await loadSamples(context, { rideId, userId });
-  const clean = cleanSamples(stored, clock.now().getTime());
-  const visible = visibleSamples(clean, await listZones(context, userId));
-  const own = await totalsOf(context, clean);
+  const ridden = riddenSamples(await loadTrack(context, { rideId, userId }));
+  const visible = visibleSamples(ridden, await listZones(context, userId));
+  const own = await totalsOf(context, ridden);
   const shown =
-    visible.length === clean.length ? own : await totalsOf(context, visible);
+    visible.length === ridden.length ? own : await totalsOf(context, visible);
 
   await db
     .updateTable('tracks')
     .set({
-      startedAt: clean[0] ? new Date(clean[0].t) : startedAt,
+      startedAt: ridden[0] ? new Date(ridden[0].t) : startedAt,
       ...own,
       visibleDistanceM: shown.distanceM,
       visibleMovingSeconds: shown.movingSeconds,
-      // Heights are the phone's word, and nonsense must not overflow a column.
-      gainM: Math.min(own.gainM, LARGEST_INTEGER),
-      visibleGainM: Math.min(shown.gainM, LARGEST_INTEGER),
+      visibleGainM: shown.gainM,
       visibleLines: JSON.stringify(thumbnailOf(visible, shown.distanceM)),
     })
     .where('rideId', '=', rideId)

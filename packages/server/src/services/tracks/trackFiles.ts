@@ -1,11 +1,16 @@
 // Writes a track out as JSON or GPX. These are tasks for a worker.
 
 import {
-  cleanSamples,
+  riddenSamples,
+  trackFigures,
   trackLines,
+  UNEDITED,
+  UNTRIMMED,
   visibleSamples,
   type Sample,
   type Scope,
+  type Track,
+  type TrackFigures,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
 import {
@@ -13,25 +18,46 @@ import {
   type Gzipped,
   type GzippedFile,
 } from '../../helpers/gzipped';
+import { heightsAt } from '../maps/terrain';
 import { toGpxFile } from '../routes/gpxFile';
 import { listZones } from '../safety/zones';
+import { loadTrack } from './loadTrack';
 import { loadSamples, type TrackKey } from './samples';
-import { totalsOf } from './totals';
 
 /** A track, and how much of it one viewer has been found to see. */
 export interface TrackView extends TrackKey {
   scope: Scope;
-  showsHidden: boolean;
 }
 
-async function samplesInView(
+/** What was ridden, outside the owner's zones. */
+async function sharedSamples(
   context: TaskContext,
   view: TrackView
 ): Promise<Sample[]> {
-  const stored = await loadSamples(context, view);
-  const clean = cleanSamples(stored, context.clock.now().getTime());
-  if (view.showsHidden) return clean;
-  return visibleSamples(clean, await listZones(context, view.userId));
+  const ridden = riddenSamples(await loadTrack(context, view));
+  const zones = await listZones(context, view.userId);
+  return visibleSamples(ridden, zones).map(sample => ({
+    ...sample,
+    powerW: view.scope.power ? sample.powerW : undefined,
+    carried: undefined,
+  }));
+}
+
+async function figuresOf(
+  context: TaskContext,
+  samples: Sample[]
+): Promise<TrackFigures> {
+  return trackFigures(samples, await heightsAt(context, samples));
+}
+
+export async function ownTrackAsJson(
+  context: TaskContext,
+  { whole, ...key }: TrackKey & { whole: boolean }
+): Promise<Gzipped> {
+  const edited = await loadTrack(context, key, whole ? UNTRIMMED : {});
+  const figures = await figuresOf(context, riddenSamples(edited));
+  const track: Track = { ...key, ...figures, ...edited };
+  return toGzipped(JSON.stringify(track));
 }
 
 export async function viewAsJson(
@@ -39,16 +65,16 @@ export async function viewAsJson(
   view: TrackView
 ): Promise<Gzipped> {
   const { rideId, userId, scope } = view;
-  const samples = await samplesInView(context, view);
+  const samples = await sharedSamples(context, view);
   const track = {
     rideId,
     userId,
-    ...(await totalsOf(context, samples)),
-    samples: samples.map(sample => ({
-      ...sample,
-      speedKmh: scope.speed ? sample.speedKmh : undefined,
-      powerW: scope.power ? sample.powerW : undefined,
-    })),
+    ...(await figuresOf(context, samples)),
+    ...UNEDITED,
+    carried: [],
+    samples: scope.speed
+      ? samples
+      : samples.map(sample => ({ ...sample, speedKmh: undefined })),
   };
   return toGzipped(JSON.stringify(track));
 }
@@ -57,9 +83,7 @@ export async function viewAsGpx(
   context: TaskContext,
   { name, ...view }: TrackView & { name: string }
 ): Promise<GzippedFile> {
-  const samples = (await samplesInView(context, view)).map(sample =>
-    view.scope.power ? sample : { ...sample, powerW: undefined }
-  );
+  const samples = await sharedSamples(context, view);
   const { fileName, gpx } = toGpxFile({ name, segments: trackLines(samples) });
   return { fileName, ...toGzipped(gpx) };
 }

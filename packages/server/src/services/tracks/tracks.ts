@@ -1,12 +1,12 @@
 // A track is its owner's alone until they share it to a group. Its members
 // then see the part outside the owner's zones, within their scope.
 
-import type { Scope } from '@softpedal/shared';
+import { RECORDING_PHASES, type Scope } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { notFound } from '../../helpers/errors';
+import { ApiError, notFound } from '../../helpers/errors';
 import type { Gzipped, GzippedFile } from '../../helpers/gzipped';
 import { scopeOnPostedTrack } from '../groups/postedTrack';
-import { findAttendee } from '../rides/attendees';
 import { blockedEitherWay } from '../safety/blocks';
 import type { TrackKey } from './samples';
 
@@ -36,36 +36,55 @@ async function scopeOnTrack(
   });
 }
 
+/** A track is there from Start, or from its first sample, until it is deleted. */
+export async function requireTrack(
+  { db, liveWriter }: Context,
+  { rideId, userId }: TrackKey
+): Promise<void> {
+  await liveWriter.flush();
+  const isThisOne = sql`ride_id = ${rideId} and user_id = ${userId}`;
+  const { rows } = await sql`
+    select from attendees where ${isThisOne} and (
+      phase = any(${RECORDING_PHASES})
+      or exists (select from tracks where ${isThisOne})
+      or exists (select from samples where ${isThisOne} and recorded)
+    )
+  `.execute(db);
+  if (rows.length === 0) throw notFound('track');
+}
+
+export async function requireOwnTrack(
+  context: Context,
+  userId: string,
+  key: TrackKey
+): Promise<void> {
+  if (key.userId !== userId)
+    throw new ApiError('forbidden', 'Only its rider can do that with a track.');
+  await requireTrack(context, key);
+}
+
 async function requireScope(
   context: Context,
   viewerId: string,
   key: TrackKey
 ): Promise<Scope> {
   const scope = await scopeOnTrack(context, viewerId, key);
-  const rider = await findAttendee(context, key.rideId, key.userId);
-  if (!rider || !scope?.location) throw notFound('track');
-
-  await context.liveWriter.flush();
-  if (rider.phase === 'waiting') {
-    await context.db
-      .selectFrom('samples')
-      .select('t')
-      .where(sample => sample.and({ ...key, recorded: true }))
-      .limit(1)
-      .executeTakeFirstOrThrow(() => notFound('track'));
-  }
+  if (!scope?.location) throw notFound('track');
+  await requireTrack(context, key);
   return scope;
 }
 
+/** `whole` has its owner see it untrimmed. */
 export async function trackAsJson(
   context: Context,
   viewerId: string,
-  rideId: string,
-  userId: string
+  key: TrackKey,
+  whole = false
 ): Promise<Gzipped> {
-  const scope = await requireScope(context, viewerId, { rideId, userId });
-  const view = { rideId, userId, scope, showsHidden: viewerId === userId };
-  return context.workers.run('viewAsJson', view, viewerId);
+  const scope = await requireScope(context, viewerId, key);
+  return viewerId === key.userId
+    ? context.workers.run('ownTrackAsJson', { ...key, whole }, viewerId)
+    : context.workers.run('viewAsJson', { ...key, scope }, viewerId);
 }
 
 /** A file gets passed on, so even the owner's leaves hidden samples out. */
@@ -81,6 +100,6 @@ export async function trackAsGpx(
     .select('title')
     .where('id', '=', rideId)
     .executeTakeFirstOrThrow(() => notFound('ride'));
-  const view = { rideId, userId, scope, showsHidden: false, name };
+  const view = { rideId, userId, scope, name };
   return context.workers.run('viewAsGpx', view, viewerId);
 }

@@ -5,6 +5,7 @@ import {
   cleanSamples,
   NEW_RUNNING_TOTALS,
   totalsSoFar,
+  trackFigures,
   trackTotals,
   type Sample,
 } from '..';
@@ -35,12 +36,12 @@ test('a minute at 24 km/h is 400 m', () => {
     distanceM: 400,
     movingSeconds: 60,
     elapsedSeconds: 60,
-    gainM: 0,
+    gainM: null,
   });
 });
 
 test('an empty track has totals of nothing', () => {
-  expect(Object.values(trackTotals([]))).toEqual([0, 0, 0, 0]);
+  expect(Object.values(trackTotals([]))).toEqual([0, 0, 0, null]);
 });
 
 test('jitter on the spot is no distance and no moving time', () => {
@@ -125,6 +126,34 @@ test("a wobble in the phone's heights is smoothed away", () => {
 test('riding off the edge of the terrain is no climb', () => {
   const terrain = range(0, 12).map(index => (index < 6 ? 100 : null));
   expect(trackTotals(points(0, 12, { ele: 147 }), terrain).gainM).toBe(0);
+});
+
+test('the profile goes by distance, so a stop takes up none of it', () => {
+  const samples = [
+    ...LINE,
+    ...points(13, 72, { lat: p(12).lat }),
+    ...AFTER_THE_STOP,
+  ];
+  const terrain = samples.map(({ lat }) => (lat - 50) / 0.0003);
+  const { profile } = trackFigures(samples, terrain);
+  expect([0, 51, 151].map(index => profile[index])).toEqual([0, 6, 18]);
+});
+
+test('average power counts freewheeling, and not standing still', () => {
+  const samples = [
+    ...points(0, 9, { powerW: 200 }),
+    ...points(10, 12, { powerW: 0 }),
+    ...points(13, 72, { lat: p(12).lat, powerW: 0 }),
+  ];
+  expect(trackFigures(samples).averagePowerW).toBe(150);
+});
+
+test('with no heights and no power meter, both are unknown', () => {
+  expect(trackFigures(LINE)).toMatchObject({
+    gainM: null,
+    profile: [],
+    averagePowerW: null,
+  });
 });
 
 test('the running totals are no bigger in the tenth hour than in the first', () => {

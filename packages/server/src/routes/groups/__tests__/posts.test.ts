@@ -136,7 +136,7 @@ describe('a shared ride', () => {
       track: {
         distanceM: 1001,
         movingSeconds: 150,
-        gainM: 0,
+        gainM: null,
         lines: [expect.any(String)],
       },
     });
@@ -165,5 +165,38 @@ describe('a shared ride', () => {
     await reader.api.get(path).expect(200);
     await author.api.delete(`/posts/${post.id}`);
     await reader.api.get(path).expect(404);
+  });
+});
+
+describe("a rider's page", () => {
+  const listed = async (rider: TestRider, path: string) =>
+    (await rider.api.get(path).expect(200)).body.items;
+  const ridesSeenBy = (rider: TestRider) =>
+    listed(rider, `/riders/${author.id}/posts`);
+  const groupsSeenBy = (rider: TestRider) =>
+    listed(rider, `/groups?sharedWith=${author.id}`);
+
+  test('names only the groups that both are in', async () => {
+    await newGroup(author, [], { visibility: 'public' });
+    expect(await groupsSeenBy(reader)).toMatchObject([{ id: group.id }]);
+  });
+
+  test('lists each ride posted to those groups once, and nothing else', async () => {
+    const { id: rideId } = await riddenRide(author);
+    await newPost(author, group, { rideId });
+    await newPost(author, group, { rideId });
+    await newPost(author, group);
+    const elsewhere = await newGroup(author);
+    await newPost(author, elsewhere, { rideId: (await riddenRide(author)).id });
+    expect(await ridesSeenBy(reader)).toMatchObject([
+      { rideId, ride: { track: { distanceM: 400 } } },
+    ]);
+  });
+
+  test('shows neither across a block', async () => {
+    await newPost(author, group, { rideId: (await riddenRide(author)).id });
+    await block(author, reader);
+    expect(await groupsSeenBy(reader)).toEqual([]);
+    expect(await ridesSeenBy(reader)).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import { encodeLine, HOUR_MS } from '@softpedal/shared';
 import { expect, test } from 'vitest';
+import { travel } from '../../../../../shared/dev/travel';
 import { makeLink } from '../../../../dev/testing/links';
 import { newRider, visitor } from '../../../../dev/testing/riders';
 import {
@@ -54,6 +55,13 @@ test('an old position is called old, and promises no time', async () => {
   });
   expect(await page()).toContain('Last known position');
   expect(await page()).not.toContain('Back about');
+});
+
+test('it shows no position of a rider who is in a car', async () => {
+  const { page } = await followed({
+    samples: travel([{ kmh: 90, minutes: 4 }]),
+  });
+  expect(await page()).not.toMatch(ANY_POSITION);
 });
 
 test('during an SOS it promises no time', async () => {

@@ -7,6 +7,12 @@ import {
   wavBytes,
 } from '../../../../dev/testing/media';
 import { newRider, visitor } from '../../../../dev/testing/riders';
+import {
+  joinRide,
+  press,
+  removeFromRide,
+  rideUnderway,
+} from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -105,4 +111,59 @@ test('a player can fetch part of a voice note', async () => {
 
 test('a range past the end gets 416', async () => {
   await download(owner).set('Range', 'bytes=999999-').expect(416);
+});
+
+describe("a ride's album", () => {
+  let ride;
+  beforeEach(async () => {
+    ride = await rideUnderway(clubmate, owner);
+    photo = await newPhoto(owner, { rideId: ride.id });
+  });
+
+  const setInAlbum = ({ api }, inAlbum) =>
+    api.patch(`/media/${photo.id}`).send({ inAlbum });
+  const share = () => setInAlbum(owner, true).expect(200);
+  const albumOf = async ({ api }) =>
+    (await api.get(`/rides/${ride.id}/album`).expect(200)).body.items;
+
+  async function expectClosedTo(rider) {
+    expect(await albumOf(rider)).toEqual([]);
+    await download(rider).expect(404);
+  }
+
+  test('holds no photo that its owner has not shared', async () => {
+    await setInAlbum(clubmate, true).expect(404);
+    await expectClosedTo(clubmate);
+  });
+
+  test('shows a shared photo to those who rode', async () => {
+    await share();
+    expect(await albumOf(clubmate)).toMatchObject([
+      { id: photo.id, owner: { id: owner.id } },
+    ]);
+    await download(clubmate).expect(200);
+  });
+
+  test('is closed to someone who only said that they were going', async () => {
+    await share();
+    await joinRide(stranger, ride);
+    await expectClosedTo(stranger);
+  });
+
+  test('is closed to someone who presses Start once the ride is over', async () => {
+    await share();
+    for (const rider of [owner, clubmate]) await press(rider, ride, 'finish');
+    await press(stranger, ride, 'start');
+    await expectClosedTo(stranger);
+  });
+
+  test.each([
+    ['takes it out', () => setInAlbum(owner, false).expect(200)],
+    ['is removed from the ride', () => removeFromRide(clubmate, ride, owner)],
+    ['blocks the viewer', () => block(owner, clubmate)],
+  ])('loses a photo whose owner %s', async (_, act) => {
+    await share();
+    await act();
+    await expectClosedTo(clubmate);
+  });
 });

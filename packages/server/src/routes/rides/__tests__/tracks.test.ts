@@ -158,6 +158,30 @@ test('climb comes from the terrain where we have it', async () => {
   expect((await trackSeenBy(rider)).gainM).toBeCloseTo(24, -0.5);
 });
 
+test.each([
+  ['bridge', [200, 120, 200], 0],
+  ['tunnel', [500, 900, 520], 20],
+])('a %s runs level between its ends', async (kind, terrain, gainM) => {
+  const road = { highway: 'tertiary' };
+  const north = (...metres) => metres.map(northM => [0, northM]);
+  await importTinyMap(
+    server,
+    map => {
+      map.way(north(0, 200), road);
+      map.way(north(200, 800), { ...road, [kind]: 'yes' });
+      map.way(north(800, 1000), road);
+    },
+    ([, northM]) => terrain[Number(northM > 350) + Number(northM > 650)]
+  );
+  await upload(
+    lineSamples(31).map((sample, index) => ({
+      ...sample,
+      ...at(4, 33 * index),
+    }))
+  );
+  expect((await trackSeenBy(rider)).gainM).toBe(gainM);
+});
+
 test('a track that is not shared is closed even to the organizer', async () => {
   await upload(line);
   await askForTrack(organizer).expect(404);
@@ -182,6 +206,13 @@ test('a shared track holds speed and power only within scope', async () => {
   await shareWithOrganizer();
   const [first] = (await trackSeenBy(organizer)).samples;
   expect(Object.keys(first).sort()).toEqual(['hidden', 'lat', 'lng', 't']);
+});
+
+test("a shared track's average power is within scope too", async () => {
+  await upload(line.map(sample => ({ ...sample, powerW: 200 })));
+  await shareWithOrganizer();
+  expect((await trackSeenBy(rider)).averagePowerW).toBe(200);
+  expect((await trackSeenBy(organizer)).averagePowerW).toBeNull();
 });
 
 test('a new zone covers an old track, also once it is removed', async () => {

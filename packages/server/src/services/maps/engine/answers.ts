@@ -81,6 +81,12 @@ export interface Candidate {
   edge: { classification: { use: string } };
 }
 
+export interface NearbyEdge {
+  edge: Pick<Edge, 'bridge' | 'tunnel'> & {
+    geo_attributes: { length: number };
+  };
+}
+
 export interface Trip {
   trip: { legs: { shape: string }[] };
   /** Of a match: what follows each break in it. */

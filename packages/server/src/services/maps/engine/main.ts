@@ -17,6 +17,7 @@ const planner = valhalla && createPlanner(valhalla);
 const tasks: Tasks = {
   heightsAlong: polyline =>
     valhalla?.heightsAt(decodeLine(polyline)) ?? refuseWithoutMap(),
+  nearBridgeOrTunnel: valhalla?.nearBridgeOrTunnel ?? refuseWithoutMap,
   snap: planner?.snap ?? refuseWithoutMap,
   plan: planner?.plan ?? refuseWithoutMap,
   planEach: planner?.planEach ?? refuseWithoutMap,

@@ -10,7 +10,13 @@ import {
 import { Actor } from '@valhallajs/valhallajs';
 import { isInside, type StoredRegion } from '../region';
 import { valhallaConfig, WELL_CONNECTED } from '../valhallaConfig';
-import { TRACE_FIELDS, type Candidate, type Trace, type Trip } from './answers';
+import {
+  TRACE_FIELDS,
+  type Candidate,
+  type NearbyEdge,
+  type Trace,
+  type Trip,
+} from './answers';
 import { costingFor } from './costing';
 
 export const SNAP_WITHIN_M = 500;
@@ -18,6 +24,8 @@ export const SNAP_WITHIN_M = 500;
 /** Between points further apart, no road is guessed. */
 const MATCH_GAP_M = 2000;
 const PRECISION = 6;
+/** How far a fix may be from its road, and the shortest dip that terrain can show. */
+const TERRAIN_GRID_M = 30;
 
 export interface Departure extends LatLng {
   /** The direction to set off in, if only one will do. */
@@ -44,6 +52,7 @@ export interface Valhalla {
   /** The edges under a line from `route` or `match`, and the points they index. */
   trace(points: LatLng[]): Promise<{ points: LatLng[]; edges: Trace['edges'] }>;
   heightsAt(points: LatLng[]): Promise<(number | null)[]>;
+  nearBridgeOrTunnel(points: LatLng[]): Promise<boolean[]>;
 }
 
 /** Valhalla answers 400 for no road nearby, no way through and no match. */
@@ -147,6 +156,26 @@ export function openValhalla(region: StoredRegion): Valhalla {
       // Beyond the roads, a tile that was cut to the region holds made-up zeros.
       return points.map((point, index) =>
         isOnMap(point) ? height[index] : null
+      );
+    },
+
+    async nearBridgeOrTunnel(points) {
+      const locations = points.map(({ lat, lng }) => ({
+        lat,
+        lon: lng,
+        radius: TERRAIN_GRID_M,
+        search_cutoff: TERRAIN_GRID_M,
+        minimum_reachability: 0,
+      }));
+      const found = await orNull<{ edges: NearbyEdge[] | null }[]>(
+        direct.locate({ ...costing, locations, verbose: true })
+      );
+      return points.map((_, index) =>
+        (found?.[index]?.edges ?? []).some(
+          ({ edge }) =>
+            (edge.bridge || edge.tunnel) &&
+            edge.geo_attributes.length >= TERRAIN_GRID_M
+        )
       );
     },
   };

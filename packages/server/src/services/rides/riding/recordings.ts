@@ -42,6 +42,18 @@ export async function openRecording(
   return opened;
 }
 
+/** It would cut off all that the rider goes on to record. */
+async function undoEndTrim(
+  { db }: Pick<Context, 'db'>,
+  { rideId, userId }: AttendeeRow
+): Promise<void> {
+  await db
+    .updateTable('tracks')
+    .set({ toT: null })
+    .where(track => track.and({ rideId, userId }))
+    .execute();
+}
+
 /** Call with the ride locked, and `updateRideState` afterwards. */
 export async function writePhase(
   { db }: Context,
@@ -62,6 +74,7 @@ export async function writePhase(
     .where('rideId', '=', before.rideId)
     .where('userId', '=', before.userId)
     .execute();
+  if (restarts) await undoEndTrim({ db }, before);
 }
 
 /**

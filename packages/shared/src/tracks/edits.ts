@@ -1,0 +1,80 @@
+// From a clean recording to the part that counts: trimmed, and without the
+// stretches on which the rider was carried.
+
+import { SECOND_MS } from '../common/time';
+import { metresBetween } from '../geometry/distance';
+import { distancesAlong, indexAlong } from '../geometry/lines';
+import {
+  setDown,
+  watchCarried,
+  type CarriedWatch,
+  type Journey,
+} from './carried';
+import type {
+  CarriedStretch,
+  EditedTrack,
+  Sample,
+  TrackEdits,
+} from './contracts';
+import { RIDDEN_OFF_M } from './fixCluster';
+
+/** A rider who parks and presses Finish does not wait a minute first. */
+const PARKED_AFTER_MS = 20 * SECOND_MS;
+
+function findJourneys(clean: Sample[]): Journey<Sample>[] {
+  const watch = clean.reduce<CarriedWatch | null>(watchCarried, null);
+  if (!watch) return [];
+  const endsParked = watch.last.t - watch.arrival.t >= PARKED_AFTER_MS;
+  return (endsParked ? setDown(watch) : watch).journeys;
+}
+
+/** The whole recording is judged, so a trim into a drive counts none of it. */
+export function applyEdits(clean: Sample[], edits: TrackEdits): EditedTrack {
+  const samples = clean.filter(
+    ({ t }) => t >= (edits.fromT ?? t) && t <= (edits.toT ?? t)
+  );
+  const times = samples.map(({ t }) => t);
+  const carried = findJourneys(clean).flatMap(
+    ({ kind, from, to }): CarriedStretch[] => {
+      const part = samples.slice(
+        indexAlong(times, from.t),
+        indexAlong(times, to.t) + 1
+      );
+      const [first, last] = [part[0], part.at(-1)];
+      if (!first || !last || first === last) return [];
+      const distanceM = Math.round(distancesAlong(part).at(-1) ?? 0);
+      return [{ kind, fromT: first.t, toT: last.t, distanceM }];
+    }
+  );
+  return { ...edits, samples, carried };
+}
+
+/** Standing about before or after a drive would only show where the rider lives. */
+function goesSomewhere(piece: Sample[]): boolean {
+  return piece.some(
+    sample => metresBetween(piece[0] ?? sample, sample) > RIDDEN_OFF_M
+  );
+}
+
+/** Each piece gets segments of its own, so no line and no total joins two. */
+export function riddenSamples({
+  samples,
+  carried,
+  countsCarried,
+}: EditedTrack): Sample[] {
+  if (countsCarried || carried.length === 0) return samples;
+  const times = samples.map(({ t }) => t);
+  const pieces = [-Infinity, ...carried.map(({ toT }) => toT)].map(
+    (fromT, index) =>
+      samples.slice(
+        indexAlong(times, fromT),
+        indexAlong(times, carried[index]?.fromT ?? Infinity) + 1
+      )
+  );
+  return pieces.filter(goesSomewhere).flatMap((piece, index) =>
+    piece.map(sample => ({
+      ...sample,
+      segment: (sample.segment ?? 0) + index,
+    }))
+  );
+}
