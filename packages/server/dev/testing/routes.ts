@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   encodeLine,
+  type FileFormat,
   type LatLng,
   type NewRoute,
   type Route,
@@ -35,15 +36,20 @@ export async function savedRoute(
   return body;
 }
 
-export function importGpx(rider: TestRider, file: string | Buffer): Test {
-  return rider.api
-    .post('/routes/import')
-    .type('application/gpx+xml')
-    .send(file);
+export function importRoute(rider: TestRider, file: string | Buffer): Test {
+  return rider.api.post('/routes/import').type('bin').send(file);
 }
 
-export function exportGpx(rider: TestRider, routeId: string): Test {
-  return rider.api.get(`/routes/${routeId}/gpx`).responseType('blob');
+export function importRide(rider: TestRider, file: string | Buffer): Test {
+  return rider.api.post('/rides/import').type('bin').send(file);
+}
+
+export function exportRoute(
+  rider: TestRider,
+  routeId: string,
+  format: FileFormat = 'gpx'
+): Test {
+  return rider.api.get(`/routes/${routeId}/${format}`).responseType('blob');
 }
 
 export function gpxOf(...parts: string[]): string {

@@ -29,6 +29,7 @@ import * as links from './migrations/022-links';
 import * as signals from './migrations/023-signals';
 import * as deletions from './migrations/024-deletions';
 import * as trackEdits from './migrations/025-track-edits';
+import * as files from './migrations/026-files';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -56,6 +57,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '023-signals': signals,
   '024-deletions': deletions,
   '025-track-edits': trackEdits,
+  '026-files': files,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -13,8 +13,8 @@ export interface GzippedFile extends Gzipped {
   fileName: string;
 }
 
-export function toGzipped(text: string): Gzipped {
-  return { gzip: gzipSync(text, { level: constants.Z_BEST_SPEED }) };
+export function toGzipped(content: string | Uint8Array): Gzipped {
+  return { gzip: gzipSync(content, { level: constants.Z_BEST_SPEED }) };
 }
 
 export function streamUnzipped({ gzip }: Gzipped): Readable {

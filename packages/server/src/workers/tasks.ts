@@ -19,15 +19,19 @@ export const TASKS = {
     (await import('../services/stops/along')).findStopsAlong,
   hideTrackInZones: async () =>
     (await import('../services/tracks/rehide')).hideTrackInZones,
-  readRouteFile: async () =>
-    (await import('../services/routes/files/readGpx')).readRouteFile,
-  routeAsGpx: async () =>
-    (await import('../services/routes/files/routeAsGpx')).routeAsGpx,
   ownTrackAsJson: async () =>
     (await import('../services/tracks/trackFiles')).ownTrackAsJson,
+  readRecording: async () =>
+    (await import('../services/files/rides/recordingTasks')).readRecording,
+  readRouteFile: async () =>
+    (await import('../services/files/readRouteFile')).readRouteFile,
+  routeAsFile: async () =>
+    (await import('../services/files/write/routeAsFile')).routeAsFile,
   samplesAsJson: async () =>
     (await import('../services/tracks/trackFiles')).samplesAsJson,
   storePhoto: async () => (await import('../services/media/photos')).storePhoto,
+  storeRecording: async () =>
+    (await import('../services/files/rides/recordingTasks')).storeRecording,
   storeVoiceNote: async () =>
     (await import('../services/media/voiceNotes')).storeVoiceNote,
   viewAsGpx: async () =>

@@ -7,6 +7,7 @@ import { GROUP_ERRORS } from '../groups/errors';
 import { MEDIA_ERRORS } from '../media/errors';
 import { RIDE_ERRORS } from '../rides/errors';
 import { ROUTE_ERRORS } from '../routes/errors';
+import type { FilePart } from '../routes/files';
 import { SAFETY_ERRORS } from '../safety/errors';
 
 export const ERROR_STATUS = {
@@ -32,7 +33,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** Facts for the wording, such as `retryAfterSeconds` or `waypointIndex`. */
-export type ErrorDetails = Record<string, string | number>;
+export type ErrorDetails = Record<string, string | number | FilePart[]>;
 
 export interface ErrorBody {
   error: { code: ErrorCode; message: string; details?: ErrorDetails };

@@ -13,7 +13,7 @@ export const LIMITS = {
   waypoints: 100,
   routeM: 1_000_000,
   linePoints: 50_000,
-  gpxBytes: 25 * MB,
+  fileBytes: 25 * MB,
   fileLevels: 64,
   samplesPerCall: 1000,
   trackHours: 48,

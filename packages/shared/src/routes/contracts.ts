@@ -2,7 +2,13 @@
 
 import { z } from 'zod';
 import type { Rider } from '../accounts/users';
-import { idField, latField, lngField, nameField } from '../common/fields';
+import {
+  idField,
+  latField,
+  lngField,
+  nameField,
+  textField,
+} from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { countPoints } from '../geometry/lines';
 import { pageQuery } from '../common/lists';
@@ -80,7 +86,7 @@ export interface RouteStep extends Turn {
   followedBy?: Turn;
 }
 
-export function turnsOf(step: RouteStep): Turn[] {
+export function turnsOf(step: Turn & Pick<RouteStep, 'followedBy'>): Turn[] {
   return step.followedBy ? [step, step.followedBy] : [step];
 }
 
@@ -92,7 +98,8 @@ export interface RouteSpan {
 
 /**
  * Something to warn riders of. A `gap` is a jump in an imported line, as by
- * train, which nobody rides.
+ * train, which nobody rides. It is no part of the route's `distanceM` or
+ * `gainM`, but every `alongM` runs on across it.
  */
 export interface RouteNote extends RouteSpan {
   kind: 'ferry' | 'steps' | 'unpaved' | 'cobbles' | 'mainRoad' | 'gap';
@@ -108,7 +115,8 @@ export interface RoadStretch extends RouteSpan {
 
 export interface RouteFigures {
   distanceM: number;
-  gainM: number;
+  /** Null for a line that has no heights. */
+  gainM: number | null;
   estSeconds: number;
 }
 
@@ -130,7 +138,16 @@ export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
 export const heightField = z.number().min(-500).max(9000);
 
-/** Give `waypoints`, or the `polyline` and `elevations` of an imported line. */
+const metresField = z.number().min(0).max(LIMITS.routeM);
+
+const givenTurn = z.object({
+  manoeuvre: z.enum(MANOEUVRES),
+  roadName: textField(LIMITS.descriptionCharacters).nullable(),
+  exit: z.int().min(1).max(99).optional(),
+  alongM: metresField,
+});
+
+/** Give `waypoints`, or an imported line as it is, from its `polyline` on. */
 export const newRoute = z.object({
   id: idField,
   name: nameField,
@@ -150,6 +167,20 @@ export const newRoute = z.object({
     )
     .optional(),
   elevations: z.array(heightField).optional(),
+  /** Only gaps are taken from these. */
+  notes: z
+    .array(
+      z.object({
+        kind: z.string(),
+        alongM: metresField,
+        distanceM: metresField,
+      })
+    )
+    .optional(),
+  /** Taken only if our map gives the line no cues. */
+  steps: z
+    .array(givenTurn.extend({ followedBy: givenTurn.optional() }))
+    .optional(),
 });
 export type NewRoute = z.infer<typeof newRoute>;
 

@@ -13,9 +13,9 @@ export function averageKmh(band?: SpeedRange | null): number {
 }
 
 export function estimateSeconds(
-  { distanceM, gainM }: { distanceM: number; gainM: number },
+  { distanceM, gainM }: { distanceM: number; gainM: number | null },
   speedKmh = DEFAULT_KMH
 ): number {
   const flatSeconds = (distanceM / 1000 / speedKmh) * 3600;
-  return Math.round(flatSeconds + gainM * SECONDS_PER_METRE_CLIMBED);
+  return Math.round(flatSeconds + (gainM ?? 0) * SECONDS_PER_METRE_CLIMBED);
 }

@@ -14,7 +14,7 @@ const FAST_WITHOUT_HEIGHTS_KMH = 80;
 const FAST_FOR_MS = 3 * MINUTE_MS;
 const DESCENT_GRADIENT = 0.03;
 const STOP = { radiusM: 30, lastsMs: MINUTE_MS, withinMs: 10 * MINUTE_MS };
-const HOP = { overM: 1000, afterMs: 10 * MINUTE_MS };
+export const HOP = { overM: 1000, afterMs: 10 * MINUTE_MS };
 /** Over a shorter time, a fix's noise passes for speed. */
 const SHORTEST_STEP_MS = 4 * SECOND_MS;
 

@@ -1,8 +1,9 @@
-export { isCarried, watchCarried, type CarriedWatch } from './carried';
+export { HOP, isCarried, watchCarried, type CarriedWatch } from './carried';
 export * from './contracts';
 export * from './edits';
 export {
   filterFix,
+  isReachable,
   kmhBetween,
   NEW_FIX_FILTER,
   type FixFilter,

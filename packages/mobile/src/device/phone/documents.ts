@@ -36,7 +36,7 @@ function tooLarge(name: string, sizeBytes: number): PickedDocument {
 
 async function open(file: OutsideFile): Promise<PickedDocument> {
   const { uri, name } = file;
-  if (file.sizeBytes > LIMITS.gpxBytes) return tooLarge(name, file.sizeBytes);
+  if (file.sizeBytes > LIMITS.fileBytes) return tooLarge(name, file.sizeBytes);
 
   // Android gives a content address, perhaps of a file in a cloud drive.
   const [copy] = await keepLocalCopy({
@@ -46,7 +46,7 @@ async function open(file: OutsideFile): Promise<PickedDocument> {
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURIComponent(copy.localUri);
   const { size } = await stat(path);
-  if (size > LIMITS.gpxBytes) return tooLarge(name, size);
+  if (size > LIMITS.fileBytes) return tooLarge(name, size);
   return {
     name,
     sizeBytes: size,

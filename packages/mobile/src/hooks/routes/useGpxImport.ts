@@ -32,7 +32,7 @@ export function useGpxImport(): GpxImport {
   async function pickAndOpen(): Promise<void> {
     const file = await documents.pick();
     if (!file) return;
-    if (file.sizeBytes > LIMITS.gpxBytes) throw TOO_LARGE;
+    if (file.sizeBytes > LIMITS.fileBytes) throw TOO_LARGE;
     const imported = await send(await file.readBytes()).unwrap();
     const name = routeNameOf(file.name);
     await openBuilder({ id: uuid(), name, imported, isChanged: true });

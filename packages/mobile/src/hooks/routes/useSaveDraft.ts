@@ -47,9 +47,11 @@ export function useSaveDraft(): (
     }
   }
 
-  return async (description, { polyline, elevations }) => {
+  return async (description, { polyline, elevations, notes, steps }) => {
     const shape =
-      waypoints.length > 0 ? { waypoints } : { polyline, elevations };
+      waypoints.length > 0
+        ? { waypoints }
+        : { polyline, elevations, notes, steps };
     const route = { id, roads, ...description, ...shape };
     const savedId = await (id === sourceId
       ? change(route)

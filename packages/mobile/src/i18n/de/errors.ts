@@ -63,11 +63,16 @@ export const errors: German['errors'] = {
   no_route:
     'Wegpunkt {{waypoint}} ist mit dem Rad nicht erreichbar. Verschiebe ihn.',
   route_too_long: 'Diese Route ist zu lang. Teile sie in zwei.',
-  gpx_empty: 'Diese Datei enthält weder Route noch Track.',
-  gpx_broken: 'Diese Datei ist beschädigt oder keine GPX-Datei.',
-  gpx_separate_routes:
-    'Diese Datei enthält {{count}} getrennte Routen. Exportiere sie einzeln.',
-  gpx_too_large: 'Eine GPX-Datei darf bis zu 25\u00a0MB groß sein.',
+  gpx_empty:
+    'Diese Datei enthält weder Route noch Track. Eine Indoor-Fahrt hat keine Positionen.',
+  gpx_broken:
+    'Diese Datei ist beschädigt oder keine FIT-, TCX- oder GPX-Datei. Entpacke eine ZIP-Datei zuerst.',
+  gpx_separate_routes: 'Diese Datei enthält {{count}} getrennte Routen.',
+  gpx_too_large: 'Eine Datei darf bis zu 25\u00a0MB groß sein.',
+  gpx_only_waypoints:
+    'Diese Datei enthält nur wenige Wegpunkte, und unsere Karte kennt keinen Weg dazwischen. Exportiere sie als Track.',
+  gpx_no_recording:
+    'Diese Datei enthält eine Route, aber keine aufgezeichnete Fahrt.',
   no_map:
     'Dieser Server hat noch keine Karte. Du kannst trotzdem eine GPX-Datei importieren.',
   routing_unavailable:

@@ -58,11 +58,15 @@ export const errors = {
     'Waypoint {{waypoint}} is too far from a road we know. The map covers {{area}}.',
   no_route: 'There is no way to ride to waypoint {{waypoint}}. Move it.',
   route_too_long: 'This route is too long. Split it in two.',
-  gpx_empty: 'This file holds no route or track.',
-  gpx_broken: 'This file is damaged, or is not a GPX file.',
-  gpx_separate_routes:
-    'This file holds {{count}} separate routes. Export them one by one.',
-  gpx_too_large: 'A GPX file can be up to 25 MB.',
+  gpx_empty:
+    'This file holds no route or track. An indoor ride has no positions.',
+  gpx_broken:
+    'This file is damaged, or is not a FIT, TCX or GPX file. If it is a zip, unpack it first.',
+  gpx_separate_routes: 'This file holds {{count}} separate routes.',
+  gpx_too_large: 'A file can be up to 25 MB.',
+  gpx_only_waypoints:
+    'This file holds only a few waypoints, and our map has no way through them. Export it as a track instead.',
+  gpx_no_recording: 'This file holds a route, but no recorded ride.',
   no_map: 'This server has no map yet. You can still import a GPX file.',
   routing_unavailable: 'Routing is restarting. Try again in a moment.',
 

@@ -58,11 +58,16 @@ export const errors: Spanish['errors'] = {
   no_route:
     'No se puede llegar en bici al punto de paso {{waypoint}}. Muévelo.',
   route_too_long: 'Esta ruta es demasiado larga. Divídela en dos.',
-  gpx_empty: 'Este archivo no contiene ninguna ruta ni track.',
-  gpx_broken: 'Este archivo está dañado o no es un GPX.',
-  gpx_separate_routes:
-    'Este archivo contiene {{count}} rutas distintas. Expórtalas una a una.',
-  gpx_too_large: 'Un archivo GPX puede tener hasta 25\u00a0MB.',
+  gpx_empty:
+    'Este archivo no contiene ninguna ruta ni track. Una sesión de rodillo no tiene posiciones.',
+  gpx_broken:
+    'Este archivo está dañado o no es FIT, TCX ni GPX. Si es un zip, descomprímelo antes.',
+  gpx_separate_routes: 'Este archivo contiene {{count}} rutas distintas.',
+  gpx_too_large: 'Un archivo puede tener hasta 25\u00a0MB.',
+  gpx_only_waypoints:
+    'Este archivo solo tiene unos puntos de paso, y nuestro mapa no tiene camino entre ellos. Expórtalo como track.',
+  gpx_no_recording:
+    'Este archivo contiene una ruta, pero ninguna salida grabada.',
   no_map:
     'Este servidor aún no tiene mapa. Aun así, puedes importar un archivo GPX.',
   routing_unavailable:

@@ -58,11 +58,16 @@ export const errors: French['errors'] = {
   no_route:
     'Le point de passage {{waypoint}} est inaccessible à vélo. Déplacez-le.',
   route_too_long: 'Ce parcours est trop long. Coupez-le en deux.',
-  gpx_empty: 'Ce fichier ne contient ni parcours ni trace.',
-  gpx_broken: 'Ce fichier est endommagé ou n’est pas un fichier GPX.',
-  gpx_separate_routes:
-    'Ce fichier contient {{count}} parcours distincts. Exportez-les un par un.',
-  gpx_too_large: 'Un fichier GPX est limité à 25\u00a0Mo.',
+  gpx_empty:
+    'Ce fichier ne contient ni parcours ni trace. Une séance en intérieur n’a pas de positions.',
+  gpx_broken:
+    'Ce fichier est endommagé ou n’est ni FIT, ni TCX, ni GPX. Si c’est un zip, décompressez-le d’abord.',
+  gpx_separate_routes: 'Ce fichier contient {{count}} parcours distincts.',
+  gpx_too_large: 'Un fichier est limité à 25\u00a0Mo.',
+  gpx_only_waypoints:
+    'Ce fichier ne contient que quelques points de passage, que notre carte ne sait pas relier. Exportez-le en tant que trace.',
+  gpx_no_recording:
+    'Ce fichier contient un parcours, mais aucune sortie enregistrée.',
   no_map:
     'Ce serveur n’a pas encore de carte. Vous pouvez tout de même importer un fichier GPX.',
   routing_unavailable:

@@ -60,11 +60,15 @@ export const errors: Dutch['errors'] = {
   no_route:
     'Routepunt {{waypoint}} is niet per fiets te bereiken. Verplaats het.',
   route_too_long: 'Deze route is te lang. Splits hem in tweeën.',
-  gpx_empty: 'Dit bestand bevat geen route of track.',
-  gpx_broken: 'Dit bestand is beschadigd of is geen GPX-bestand.',
-  gpx_separate_routes:
-    'Dit bestand bevat {{count}} losse routes. Exporteer ze een voor een.',
-  gpx_too_large: 'Een GPX-bestand mag maximaal 25\u00a0MB zijn.',
+  gpx_empty:
+    'Dit bestand bevat geen route of track. Een binnenrit heeft geen posities.',
+  gpx_broken:
+    'Dit bestand is beschadigd of is geen FIT-, TCX- of GPX-bestand. Pak een zip eerst uit.',
+  gpx_separate_routes: 'Dit bestand bevat {{count}} losse routes.',
+  gpx_too_large: 'Een bestand mag maximaal 25\u00a0MB zijn.',
+  gpx_only_waypoints:
+    'Dit bestand bevat maar een paar routepunten, en onze kaart kent er geen weg tussen. Exporteer het als track.',
+  gpx_no_recording: 'Dit bestand bevat een route, maar geen opgenomen rit.',
   no_map:
     'Deze server heeft nog geen kaart. Je kunt wel een GPX-bestand importeren.',
   routing_unavailable:

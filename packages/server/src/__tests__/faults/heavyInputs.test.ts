@@ -86,7 +86,7 @@ test('a file of 8 million nested tags is refused', async () => {
 });
 
 test('a gzipped file is measured unpacked', async () => {
-  const packed = gzipSync(Buffer.alloc(LIMITS.gpxBytes + 1));
+  const packed = gzipSync(Buffer.alloc(LIMITS.fileBytes + 1));
   await importFile(packed).set('Content-Encoding', 'gzip').expect(413);
 });
 

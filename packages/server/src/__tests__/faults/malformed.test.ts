@@ -6,7 +6,7 @@ import { picture, upload, wavBytes } from '../../../dev/testing/media';
 import { aacBytes } from '../../../dev/testing/mpeg4';
 import { newRider } from '../../../dev/testing/riders';
 import { lineSamples, press, rideUnderway } from '../../../dev/testing/rides';
-import { gpxOf, gpxTrack, importGpx } from '../../../dev/testing/routes';
+import { gpxOf, gpxTrack, importRoute } from '../../../dev/testing/routes';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { declaredRoutes } from '../declaredRoutes';
@@ -165,7 +165,7 @@ const uploadVoice = (rider, bytes) => upload(rider, bytes, { kind: 'voice' });
 const GPX = Buffer.from(gpxOf(gpxTrack([at(0, 0), at(500, 0), at(1000, 0)])));
 
 test.each([
-  ['GPX file', GPX, importGpx],
+  ['GPX file', GPX, importRoute],
   ['PNG', await picture().png().toBuffer(), upload],
   ['WebP', await picture().webp().toBuffer(), upload],
   ['JPEG', await picture().jpeg().toBuffer(), upload],

@@ -29,6 +29,7 @@ const CHANGED_COLUMNS = {
   attendees: ['rsvp'],
   departures: ['ride_ids'],
   rides: ['organizer_id'],
+  routes: ['gain_m'],
   sos_alerts: ['announced', 'alerted_ids'],
 };
 const DROPPED_TABLES = ['job_turns'];

@@ -28,7 +28,7 @@ export interface MapTables {
     /** Null for a route that was saved before these were worked out. */
     stretches: OptionalJson<RoadStretch[] | null>;
     distanceM: number;
-    gainM: number;
+    gainM: number | null;
     riderCount: Generated<number>;
     createdAt: Generated<Date>;
     /** A deleted route leaves the library but stays for its rides. */

@@ -140,5 +140,8 @@ export interface RideTables {
     visibleLines: OptionalJson<string[]>;
     /** Rises as each working out of the totals begins, so the latest wins. */
     revision: Generated<number>;
+    /** The time that files have filled. A phone's late upload adds nothing to it. */
+    importedFrom: Date | null;
+    importedTo: Date | null;
   };
 }

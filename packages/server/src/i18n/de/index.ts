@@ -1,5 +1,6 @@
 import type { German } from '../languages';
 import { accountPage } from './accountPage';
+import { course } from './course';
 import { errorPage } from './errorPage';
 import { followPage } from './followPage';
 import { invitePage } from './invitePage';
@@ -13,6 +14,7 @@ import { sosPage } from './sosPage';
 
 export const de: German = {
   accountPage,
+  course,
   errorPage,
   followPage,
   invitePage,

@@ -4,6 +4,7 @@ export const names: German['names'] = {
   firstChannel: 'allgemein',
   formerRider: 'Ehemaliges Mitglied',
   ride: 'Gruppenfahrt',
+  importedRide: 'Importierte Fahrt',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

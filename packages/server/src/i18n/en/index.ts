@@ -1,4 +1,5 @@
 import { accountPage } from './accountPage';
+import { course } from './course';
 import { errorPage } from './errorPage';
 import { followPage } from './followPage';
 import { invitePage } from './invitePage';
@@ -12,6 +13,7 @@ import { sosPage } from './sosPage';
 
 export const en = {
   accountPage,
+  course,
   errorPage,
   followPage,
   invitePage,

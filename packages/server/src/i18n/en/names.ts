@@ -3,6 +3,7 @@ export const names = {
   firstChannel: 'general',
   formerRider: 'Former rider',
   ride: 'Group ride',
+  importedRide: 'Imported ride',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -4,6 +4,7 @@ export const names: Spanish['names'] = {
   firstChannel: 'general',
   formerRider: 'Antiguo miembro',
   ride: 'Salida en grupo',
+  importedRide: 'Salida importada',
   stops: {
     cafe: 'Cafetería',
     restaurant: 'Restaurante',

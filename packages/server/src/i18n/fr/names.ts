@@ -4,6 +4,7 @@ export const names: French['names'] = {
   firstChannel: 'général',
   formerRider: 'Ancien membre',
   ride: 'Sortie en groupe',
+  importedRide: 'Sortie importée',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

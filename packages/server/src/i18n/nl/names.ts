@@ -4,6 +4,7 @@ export const names: Dutch['names'] = {
   firstChannel: 'algemeen',
   formerRider: 'Oud-lid',
   ride: 'Groepsrit',
+  importedRide: 'Geïmporteerde rit',
   stops: {
     cafe: 'Café',
     restaurant: 'Restaurant',

@@ -1,5 +1,5 @@
 import type { Area } from '..';
-import { gpxRoutes } from './gpx';
+import { fileRoutes } from './files';
 import { placeRoutes } from './places';
 import { regionRoutes } from './region';
 import { routeRoutes } from './routes';
@@ -11,7 +11,7 @@ export const mapArea: Area = {
   signedIn: [
     regionRoutes,
     routeRoutes,
-    gpxRoutes,
+    fileRoutes,
     placeRoutes,
     stopRoutes,
     wayRoutes,

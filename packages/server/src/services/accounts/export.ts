@@ -7,9 +7,9 @@ import type { Context } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import { streamUnzipped } from '../../helpers/gzipped';
 import { streamZip, type ZipEntry } from '../../helpers/zip';
+import { exportRoute } from '../files/exportRoute';
 import { mediaFolder } from '../media/files';
 import { getSubscription } from '../plans/subscriptions';
-import { exportRoute } from '../routes/exportRoute';
 import { trackAsGpx } from '../tracks/tracks';
 import { ownRecords } from './ownRecords';
 import { listPasskeys } from './passkeys';
@@ -53,7 +53,7 @@ async function routeFiles(
     jsonFile('routes', async () => routes),
     ...routes.map(({ id }) => ({
       name: `routes/${id}.gpx`,
-      read: () => exportRoute(context, userId, id).then(streamUnzipped),
+      read: () => exportRoute(context, userId, id, 'gpx').then(streamUnzipped),
     })),
   ];
 }

@@ -34,7 +34,7 @@ export interface Footprint {
 }
 
 export function footprintOf(
-  { polyline, gainM = 0, stretches }: Partial<RoutePlan> & { polyline: string },
+  { polyline, gainM, stretches }: Partial<RoutePlan> & { polyline: string },
   gridOrigin: LatLng
 ): Footprint {
   const points = readGivenLine({ polyline });
@@ -55,7 +55,7 @@ export function footprintOf(
     steps.push({ point, alongM, square });
   }
   const { mainRoad: mainRoadM, rough: roughM } = roadMixOf(stretches);
-  const tally = { distanceM, gainM, mainRoadM, roughM, repeatedM };
+  const tally = { distanceM, gainM: gainM ?? 0, mainRoadM, roughM, repeatedM };
   return { steps, squares, tally, overlaps: new Map() };
 }
 

@@ -48,9 +48,10 @@ async function lockRoute(
 
 /** Empty if nothing moves, since a newer map could give another line. */
 function newShapeOf(before: Route, changes: RouteChanges): RouteChanges {
-  const { polyline, elevations, roads = before.roads } = changes;
+  const { polyline, elevations, notes, steps, roads = before.roads } = changes;
   const { waypoints = polyline ? [] : before.waypoints } = changes;
-  if (waypoints.length === 0) return { polyline, elevations, roads };
+  if (waypoints.length === 0)
+    return { polyline, elevations, notes, steps, roads };
   const isSame =
     roads === before.roads && isDeepStrictEqual(waypoints, before.waypoints);
   return isSame ? {} : { waypoints, roads };

@@ -1,10 +1,7 @@
 // Writes a line as a GPX 1.1 file, the form that bike computers read.
 
 import type { LatLng } from '@softpedal/shared';
-import escapeMarkup from 'escape-html';
-
-// XML cannot hold these, even escaped.
-const NOT_IN_XML = /[\p{Cc}\uFFFE\uFFFF]/gu;
+import { element, fileNameOf } from '../files/write/text';
 
 interface GpxTrackPoint extends LatLng {
   ele?: number;
@@ -23,12 +20,6 @@ export interface GpxContent {
 export interface GpxFile {
   fileName: string;
   gpx: string;
-}
-
-function element(tag: string, value: string | undefined): string {
-  if (value === undefined) return '';
-  const text = escapeMarkup(value.replace(NOT_IN_XML, ' '));
-  return `<${tag}>${text}</${tag}>`;
 }
 
 function point(tag: string, { lat, lng }: LatLng, content: string): string {
@@ -66,6 +57,5 @@ export function toGpxFile({ name, segments, stops = [] }: GpxContent): GpxFile {
     '</trk>',
     '</gpx>\n',
   ].join('\n');
-  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['softpedal'];
-  return { fileName: `${words.join('-')}.gpx`, gpx };
+  return { fileName: fileNameOf(name, 'gpx'), gpx };
 }

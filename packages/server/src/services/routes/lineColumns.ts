@@ -4,10 +4,6 @@
 import {
   decodeLine,
   DEFAULT_ROADS,
-  distancesAlong,
-  encodeLine,
-  pointAlong,
-  simplifyLine,
   type RoadChoice,
   type RouteChanges,
   type RoutePlan,
@@ -17,23 +13,12 @@ import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import { planRoute } from './planRoute';
-
-const THUMBNAIL_SAMPLES = 400;
+import { thumbnailOf } from './thumbnail';
 
 export type LineColumns = Pick<
   Insertable<Tables['routes']>,
   Exclude<keyof RoutePlan, 'estSeconds'> | 'roads' | 'waypoints' | 'thumbnail'
 >;
-
-function thumbnailOf({ polyline, distanceM }: RoutePlan): string {
-  const points = decodeLine(polyline);
-  const distances = distancesAlong(points);
-  const gapM = distanceM / THUMBNAIL_SAMPLES;
-  const samples = Array.from({ length: THUMBNAIL_SAMPLES + 1 }, (_, index) =>
-    pointAlong(points, distances, index * gapM)
-  );
-  return encodeLine(simplifyLine(samples, gapM));
-}
 
 function toColumns(
   plan: RoutePlan,
@@ -44,7 +29,7 @@ function toColumns(
     roads,
     waypoints: JSON.stringify(waypoints),
     polyline: plan.polyline,
-    thumbnail: thumbnailOf(plan),
+    thumbnail: thumbnailOf(decodeLine(plan.polyline)),
     elevations: JSON.stringify(plan.elevations),
     steps: JSON.stringify(plan.steps),
     notes: JSON.stringify(plan.notes),
@@ -58,13 +43,20 @@ function toColumns(
 export async function lineColumns(
   context: Context,
   userId: string,
-  { waypoints, roads = DEFAULT_ROADS, polyline, elevations }: RouteChanges
+  {
+    waypoints,
+    roads = DEFAULT_ROADS,
+    polyline,
+    elevations,
+    notes,
+    steps,
+  }: RouteChanges
 ): Promise<LineColumns | null> {
   if (waypoints?.length) {
     const plan = await planRoute(context, userId, { waypoints, roads });
     return toColumns(plan, waypoints, roads);
   }
   if (!polyline) return null;
-  const line = { polyline, elevations };
+  const line = { polyline, elevations, notes, steps };
   return toColumns(await context.maps.describeLine(line, userId), [], roads);
 }

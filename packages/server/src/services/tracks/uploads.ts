@@ -1,40 +1,23 @@
 // Takes a batch of a rider's own samples, however late it comes. Most batches
 // hold only what the socket has stored already, and cost one query.
 
-import {
-  DAY_MS,
-  HOUR_MS,
-  isInsideZone,
-  isRecordingPhase,
-  LIMITS,
-  thinSamples,
-  type Sample,
-} from '@softpedal/shared';
+import { isInsideZone, isRecordingPhase, type Sample } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { ApiError, notFound } from '../../helpers/errors';
+import { notFound } from '../../helpers/errors';
+import { withoutImportedTimes } from '../files/rides/importedTimes';
 import { FIXES_FOR_MARKER } from '../live/markers';
 import type { AttendeeRow } from '../rides/attendees';
 import { openRecording } from '../rides/riding/recordings';
 import { listZones } from '../safety/zones';
 import { storeSamples, type TrackKey } from './samples';
+import { refuseLongTrack, STRAY_MS, withBelievableTimes } from './times';
 import { storeTrackTotals } from './totals';
-
-/** A fix dated this far from the rest of its batch had a wrong clock. */
-const STRAY_MS = 30 * DAY_MS;
 
 type Recording = TrackKey & Pick<AttendeeRow, 'phase' | 'restartedAt'>;
 
 /** For the time of each stored sample, whether it is hidden. */
 type StoredTimes = Partial<Record<number, boolean>>;
-
-function withBelievableTimes(samples: Sample[], now: Date): Sample[] {
-  const sorted = thinSamples(samples).filter(
-    ({ t }) => t <= now.getTime() + HOUR_MS
-  );
-  const middle = sorted[Math.floor(sorted.length / 2)]?.t ?? 0;
-  return sorted.filter(({ t }) => Math.abs(t - middle) < STRAY_MS);
-}
 
 /** It reads no more samples than the batch has. One that it misses is stored again. */
 async function findRecording(
@@ -89,13 +72,7 @@ async function refuseIfTooLong(
   const times = [first, last, ...samples.map(({ t }) => t)].filter(
     t => t !== null
   );
-  if (Math.max(...times) - Math.min(...times) > LIMITS.trackHours * HOUR_MS) {
-    throw new ApiError(
-      'track_too_long',
-      `A track lasts at most ${LIMITS.trackHours} hours.`,
-      { hours: LIMITS.trackHours }
-    );
-  }
+  refuseLongTrack(Math.max(...times) - Math.min(...times));
 }
 
 /** Gives the rider's phase as it is once the samples are stored. */
@@ -107,7 +84,8 @@ async function addSamples(
   const { rideId, userId } = recording;
   const heardAt = context.clock.now();
   const zones = await listZones(context, userId);
-  const samples = given.map(sample => ({
+  const unimported = await withoutImportedTimes(context, userId, given);
+  const samples = unimported.map(sample => ({
     ...sample,
     hidden: sample.hidden || isInsideZone(sample, zones),
   }));

@@ -128,9 +128,9 @@ test('a new route replaces unsaved work only if the rider agrees', async () => {
 
 test('a GPX file past the limit is refused unread', async () => {
   const readBytes = jest.fn();
-  await openLibrary(withFile({ sizeBytes: LIMITS.gpxBytes + 1, readBytes }));
+  await openLibrary(withFile({ sizeBytes: LIMITS.fileBytes + 1, readBytes }));
   await press('Import a GPX file');
-  await screen.findByText('A GPX file can be up to 25 MB.');
+  await screen.findByText('A file can be up to 25 MB.');
   expect(readBytes).not.toHaveBeenCalled();
 });
 

@@ -7,8 +7,8 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
 import {
-  exportGpx,
-  importGpx,
+  exportRoute,
+  importRoute,
   savedRoute,
 } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -24,7 +24,7 @@ const errorOf = (value, expected) => Math.abs(value / expected - 1);
 
 async function importFile(name) {
   const file = await readFile(path.join(REAL_DATA_DIR, 'gpx', `${name}.gpx`));
-  return (await importGpx(rider, file)).body;
+  return (await importRoute(rider, file)).body;
 }
 
 describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
@@ -136,7 +136,7 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
 
   test('the island’s loop is the same after an export and an import', async () => {
     const plan = await importFile('round-the-island');
-    const file = await exportGpx(rider, (await savedRoute(rider, plan)).id);
-    expect((await importGpx(rider, file.body)).body).toEqual(plan);
+    const file = await exportRoute(rider, (await savedRoute(rider, plan)).id);
+    expect((await importRoute(rider, file.body)).body).toEqual(plan);
   });
 });

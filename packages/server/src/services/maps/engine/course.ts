@@ -15,6 +15,7 @@ import { ApiError } from '../../../helpers/errors';
 import { cuesAlong } from './cues/cuesAlong';
 import { toSteps } from './cues/steps';
 import type { RiddenEdge } from './edges';
+import { metresRidden, splitAtGaps } from './gaps';
 import {
   mergeStretches,
   stretchesOf,
@@ -87,15 +88,23 @@ export function toPlan(course: Course, heights: Heights): RoutePlan {
   const elevations = fillGaps(onGround, distances).map(
     height => Math.round(height * 10) / 10
   );
-  const distanceM = Math.round(distances.at(-1) ?? 0);
-  const gainM = totalClimb(elevations);
+  const gaps = stretches.filter(({ kind }) => kind === 'gap');
+  const lineM = distances.at(-1) ?? 0;
+  const distanceM = metresRidden({ fromM: 0, toM: lineM }, gaps);
+  const climbs = splitAtGaps(elevations, distances, gaps).map(totalClimb);
+  const hasHeights = heights.some(height => height !== null);
+  const gainM = hasHeights ? climbs.reduce((sum, climb) => sum + climb) : null;
+  const steps = toSteps(course.cues, Math.round(lineM)).map(step => {
+    const span = { fromM: step.alongM, toM: step.alongM + step.distanceM };
+    return { ...step, distanceM: metresRidden(span, gaps) };
+  });
   return {
     polyline: encodeLine(course.points),
     elevations,
     distanceM,
     gainM,
     estSeconds: estimateSeconds({ distanceM, gainM }),
-    steps: toSteps(course.cues, distanceM),
+    steps,
     notes: toNotes(stretches),
     stretches: toRoadStretches(stretches),
   };

@@ -20,7 +20,14 @@ export interface Stretch<Kind = StretchKind> extends Span {
   kind: Kind;
 }
 
-const NOTED = ['ferry', 'steps', 'unpaved', 'cobbles', 'mainRoad'] as const;
+const NOTED = [
+  'ferry',
+  'steps',
+  'unpaved',
+  'cobbles',
+  'mainRoad',
+  'gap',
+] as const;
 
 const ROAD_KIND: Partial<Record<StretchKind, RoadKind>> = {
   lane: 'lane',

@@ -1,0 +1,63 @@
+// Joins pieces into the one line of a route, with a gap where they lie apart.
+
+import {
+  encodeLine,
+  LIMITS,
+  metresBetween,
+  type RouteNote,
+} from '@softpedal/shared';
+import { lengthOf, refuseIfTooLong } from '../maps/engine/course';
+import { JOIN_WITHIN_M } from '../maps/engine/gaps';
+import type { GivenLine } from '../maps/engine/givenLine';
+import { roundToPolyline, thin } from '../maps/engine/points';
+import { areWithin } from './orderPieces';
+import type { Piece } from './read/contents';
+
+function joinClosePieces(pieces: Piece[]): Piece[] {
+  const joined: Piece[][] = [];
+  for (const piece of pieces) {
+    const run = joined.at(-1);
+    const end = run?.at(-1)?.at(-1);
+    if (run && areWithin(JOIN_WITHIN_M, end, piece[0])) run.push(piece);
+    else joined.push([piece]);
+  }
+  return joined.map(run => run.flat());
+}
+
+function gapsBetween(pieces: Piece[]): RouteNote[] {
+  const gaps: RouteNote[] = [];
+  let alongM = 0;
+  for (const [index, piece] of pieces.entries()) {
+    const from = piece.at(-1);
+    const to = pieces[index + 1]?.[0];
+    if (!from || !to) break;
+    alongM += lengthOf(piece);
+    gaps.push({ kind: 'gap', alongM, distanceM: metresBetween(from, to) });
+    alongM += metresBetween(from, to);
+  }
+  return gaps;
+}
+
+/** Its polyline is empty if the pieces lead nowhere. */
+export function lineFromPieces(given: Piece[]): GivenLine {
+  const rounded = given.map(piece =>
+    piece.map(point => ({ ele: point.ele, ...roundToPolyline(point) }))
+  );
+  const whole = joinClosePieces(rounded).filter(piece => lengthOf(piece) > 0);
+  const all = whole.flat();
+  const lengthM = lengthOf(all);
+  refuseIfTooLong(lengthM);
+
+  // Thinning keeps both ends of each piece as well.
+  const spacingM = lengthM / (LIMITS.linePoints - 2 * whole.length);
+  const pieces =
+    all.length > LIMITS.linePoints
+      ? whole.map(piece => thin(piece, spacingM))
+      : whole;
+  const points = pieces.flat();
+  return {
+    polyline: encodeLine(points),
+    elevations: points.map(({ ele }) => ele ?? null),
+    notes: gapsBetween(pieces),
+  };
+}

@@ -1,0 +1,40 @@
+// Turns a file's recording into samples, as a phone would have sent them.
+
+import { kmhBetween, type Sample } from '@softpedal/shared';
+import { withBelievableTimes } from '../../tracks/times';
+import { withoutFalseZeros } from '../cleanPiece';
+import { toSpeedKmh, type FileLine } from '../read/contents';
+
+function roundTo(decimals: number, value: number): number {
+  return Math.round(value * 10 ** decimals) / 10 ** decimals;
+}
+
+/** In order of time, one a second at most. Empty unless the lines were ridden. */
+export function samplesOf(lines: FileLine[], now: Date): Sample[] {
+  const samples: Sample[] = [];
+  const pieces = lines.flatMap(line => line.pieces).map(withoutFalseZeros);
+  for (const [segment, piece] of pieces.entries()) {
+    let previous: Sample | undefined;
+    for (const { t, lat, lng, ele, powerW, speedKmh } of piece) {
+      if (!t) continue;
+      const sinceLastKmh = previous && kmhBetween(previous, { t, lat, lng });
+      const kmh = speedKmh ?? toSpeedKmh(sinceLastKmh) ?? 0;
+      previous = {
+        t,
+        lat: roundTo(7, lat),
+        lng: roundTo(7, lng),
+        ele: ele && roundTo(1, ele),
+        speedKmh: roundTo(1, kmh),
+        powerW,
+        segment,
+        hidden: false,
+      };
+      samples.push(previous);
+    }
+  }
+  // Planners date a course's points from the moment of its export on.
+  const ridden = withBelievableTimes(samples, now).filter(
+    ({ t }) => t <= now.getTime()
+  );
+  return ridden.length > 1 ? ridden : [];
+}
