@@ -97,7 +97,7 @@ function callsOfNextTurn(
   return [{ ...early, call: { ...turn, inM, isReminder: false }, covers }];
 }
 
-/** None while I stand, nor from the first fix that lies off the line. */
+/** None while I stand or go back, nor from the first fix that lies off the line. */
 export function turnOccasions(
   { guide, guidance }: Scene,
   wasSaid: WasSaid
@@ -106,7 +106,7 @@ export function turnOccasions(
   const followed = detour ? detour.followed : route;
   const isRolling = motion && motion.speedKmh > 0 && !motion.rest;
   if (!isRolling || followed?.progress.strayFixes !== 0) return [];
-  if (guidance?.kind !== 'onLine') return [];
+  if (guidance?.kind !== 'onLine' || followed.progress.turnedBack) return [];
   const { line } = followed;
   const next = guidance.cues.find(({ isReached }) => !isReached);
   const isWayOut = next && line.stops.some(stop => isWayOutOf(stop, next.step));

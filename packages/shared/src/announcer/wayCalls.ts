@@ -29,7 +29,7 @@ function warningsOf(guide: Guide, guidance: Guidance): Occasion[] {
     }
     case 'wrongWay': {
       if ((route?.match?.followedM ?? 0) < UNDER_WAY_M) return [];
-      const key = `wrongWay ${route?.progress.wrongWaySince}`;
+      const key = `wrongWay ${route?.progress.turnedBack?.t}`;
       return [{ call: { kind: 'wrongWay' }, key }];
     }
     case 'pointer': {

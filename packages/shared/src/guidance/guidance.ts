@@ -14,7 +14,7 @@ import {
 import { ARRIVED_WITHIN_M } from './matching';
 import { hasLostGps, type Motion } from './motion';
 import type { PreparedRoute } from './preparedRoute';
-import { stopAt } from './routeProgress';
+import { isWrongWay, stopAt } from './routeProgress';
 import { leadsBack } from './wayBack';
 
 const MAX_CUES = 5;
@@ -93,7 +93,7 @@ function alongRoute(
     if (step) return { kind: 'atStop', name: step.stop?.name ?? '' };
     return { kind: 'offRoute' };
   }
-  if (progress.wrongWaySince !== null) return { kind: 'wrongWay' };
+  if (isWrongWay(progress)) return { kind: 'wrongWay' };
   const cues = cuesAhead(line, match.alongM, progress.furthestM);
   return { kind: 'onLine', remainingM, cues };
 }
@@ -125,7 +125,7 @@ function alongDetour(
   const { line, match, progress } = followed;
   const facesAway =
     match.alongM < TURNED_ROUND_M && leadsBack(line, motion.heading);
-  if (facesAway || progress.wrongWaySince !== null) {
+  if (facesAway || isWrongWay(progress)) {
     return { kind: 'turnRound' };
   }
   const remainingM = line.lengthM - match.alongM;

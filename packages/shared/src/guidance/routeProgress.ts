@@ -11,6 +11,7 @@ const BACK_ON_WITHIN_M = 30;
 /** Slipping back by less than this is noise, and brings no old cue back. */
 const TURNED_BACK_M = 70;
 const TURNED_FORWARD_M = 30;
+const WRONG_WAY_M = 40;
 /** A café's door, garden and bike rack lie within this of its place on the line. */
 export const AT_STOP_M = 150;
 
@@ -21,7 +22,8 @@ export interface RouteProgress {
   strayFixes: number;
   /** The times here are those of fixes. */
   offRouteSince: number | null;
-  wrongWaySince: number | null;
+  /** Where the rider first seemed to be going against the line. */
+  turnedBack: { t: number; alongM: number } | null;
   lastAbsence: { since: number; until: number } | null;
 }
 
@@ -30,26 +32,26 @@ export const NO_ROUTE_PROGRESS: RouteProgress = {
   lastM: null,
   strayFixes: 0,
   offRouteSince: null,
-  wrongWaySince: null,
+  turnedBack: null,
   lastAbsence: null,
 };
 
 /** It takes two fixes in a row, since one can be a long way out. */
 function directionAfter(
-  { furthestM, lastM, wrongWaySince }: RouteProgress,
+  { furthestM, lastM, turnedBack }: RouteProgress,
   alongM: number,
   t: number
-): Pick<RouteProgress, 'furthestM' | 'wrongWaySince'> {
+): Pick<RouteProgress, 'furthestM' | 'turnedBack'> {
   const atLeastM = Math.min(alongM, lastM ?? alongM);
   const atMostM = Math.max(alongM, lastM ?? alongM);
-  if (wrongWaySince === null) {
+  if (turnedBack === null) {
     return furthestM - atMostM > TURNED_BACK_M
-      ? { furthestM: alongM, wrongWaySince: t }
-      : { furthestM: Math.max(furthestM, atLeastM), wrongWaySince };
+      ? { furthestM: alongM, turnedBack: { t, alongM } }
+      : { furthestM: Math.max(furthestM, atLeastM), turnedBack };
   }
   return atLeastM - furthestM > TURNED_FORWARD_M
-    ? { furthestM: alongM, wrongWaySince: null }
-    : { furthestM: Math.min(furthestM, atMostM), wrongWaySince };
+    ? { furthestM: alongM, turnedBack: null }
+    : { furthestM: Math.min(furthestM, atMostM), turnedBack };
 }
 
 export function updateRouteProgress(
@@ -67,13 +69,18 @@ export function updateRouteProgress(
   const isBackOn = since !== null && offM <= BACK_ON_WITHIN_M;
   return {
     ...(hasSkipped
-      ? { furthestM: alongM, wrongWaySince: null }
+      ? { furthestM: alongM, turnedBack: null }
       : directionAfter(progress, alongM, t)),
     lastM: alongM,
     strayFixes: 0,
     offRouteSince: isBackOn ? null : since,
     lastAbsence: isBackOn ? { since, until: t } : progress.lastAbsence,
   };
+}
+
+/** On a tight loop the match can jump back once, so the rider must keep going back. */
+export function isWrongWay({ turnedBack, furthestM }: RouteProgress): boolean {
+  return turnedBack !== null && turnedBack.alongM - furthestM > WRONG_WAY_M;
 }
 
 /** The planned stop that a point belongs to. Being there is not being off route. */

@@ -93,7 +93,7 @@ function answerOf(
 
   const isOnRoute = routeM !== null && progress.offRouteSince === null;
   const isFacing = isOnRoute
-    ? progress.wrongWaySince === null
+    ? progress.turnedBack === null
     : isClosingIn(rider, point);
   const hasMovedOn = toGoM > ERRAND_M || (routeM === null && !isFacing);
   if (hasVisited && hasMovedOn) return 'passed';

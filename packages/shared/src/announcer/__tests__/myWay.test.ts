@@ -150,6 +150,14 @@ test.each([100, -100])(
   }
 );
 
+test('a position that is corrected back along the road is not the wrong way', () => {
+  const rider = listenFrom(100);
+  rider.rideTo(1000);
+  for (let alongM = 900; alongM < 1000; alongM += 7)
+    rider.fixAt(CAFE_LOOP.at(alongM));
+  expect(rider.calls).toEqual([]);
+});
+
 test('turning back along the route is said once, with none of its turns', () => {
   const rider = listenFrom(3100);
   rider.rideTo(4500);

@@ -52,7 +52,7 @@ test("it is spoken in the rider's language and units", async () => {
 
 test('the stored route is spoken after a relaunch with no signal', async () => {
   const before = await phoneInPocket();
-  before.world.set({ airplaneMode: true });
+  before.world.set({ airplaneMode: true, screenOn: true });
   const phone = await before.relaunch();
   await ride(phone, ROAD, 45);
   expect(spoken(phone)).toContain('Turn left');

@@ -39,6 +39,15 @@ test('a choice made with no signal shows at once', async () => {
   );
 });
 
+test('Test sound plays a tone and speaks', async () => {
+  const { world } = await openSettings();
+  await press(/^Test sound/);
+  expect(world.get()).toMatchObject({
+    tones: [{ tone: 'groupNews' }],
+    spoken: [{ language: 'en' }],
+  });
+});
+
 test('a choice made with no signal reaches the account later', async () => {
   const { server, world, clock } = await chooseMilesOffline();
   server.on('PATCH /me', { ...MAYA, units: 'mi' });

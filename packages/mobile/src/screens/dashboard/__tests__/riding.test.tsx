@@ -52,9 +52,9 @@ test('with no signal it does not claim that nobody else has started', async () =
   expect(screen.getByText(/once you have a signal/)).toBeOnTheScreen();
 });
 
-test('off the route, the way to it takes the place of the turn', async () => {
+test('off the route, the way back takes the place of the turn', async () => {
   await rideEast(await showDashboard());
-  expect(screen.getByText(/^The route · /)).toBeOnTheScreen();
+  expect(screen.getByText('Turn around')).toBeOnTheScreen();
   expect(screen.queryByText('Turn left onto Mill Lane')).toBeNull();
 });
 
