@@ -7,22 +7,19 @@ import {
   indexAlong,
   metresBetween,
   pointAlong,
-  turnsOf,
   type Loop,
   type Poi,
   type RoutePlan,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
-import { cutSpur } from '../maps/engine/spurs';
 import { toRoutingPoints } from '../routes/planRoute';
 import type { StopRow } from '../stops/stops';
 import { appealOf, stopAt } from './cafes';
+import { withoutExcursions } from './excursions';
 import { footprintOf } from './footprint';
 import { takesFerry } from './links';
 import { shapeScore, type Sketch } from './sketchLoops';
 import { goesRound, loopScore, type Wish } from './wish';
-
-const AT_WAYPOINT_M = 50;
 
 export interface PlannedLoop extends Sketch {
   loop: RoutePlan & Pick<Loop, 'waypoints' | 'stop'>;
@@ -39,25 +36,6 @@ function stopOn(plan: RoutePlan, cafe: StopRow, wish: Wish): Poi | null {
   const stop = stopAt(cafe, { distanceM: alongM, gainM }, plan.distanceM, wish);
   const offRouteM = metresBetween(cafe, pointAlong(line, distances, alongM));
   return stop && { ...stop, alongM, offRouteM: Math.round(offRouteM) };
-}
-
-/** Moves each waypoint at which the riders would turn round to the foot of its spur. */
-function withoutUTurns(sketch: Sketch, plan: RoutePlan): Sketch {
-  const line = decodeLine(plan.polyline);
-  const distances = distancesAlong(line);
-  const tips = plan.steps
-    .flatMap(turnsOf)
-    .filter(({ manoeuvre }) => manoeuvre === 'uTurn')
-    .map(({ alongM }) => indexAlong(distances, alongM + 1));
-  const waypoints = sketch.waypoints.map(waypoint => {
-    const tip = tips.find(
-      index => metresBetween(waypoint, line[index] ?? waypoint) < AT_WAYPOINT_M
-    );
-    if (tip === undefined || waypoint.poiId) return waypoint;
-    const { leaving } = cutSpur(line.slice(0, tip + 1), line.slice(tip));
-    return leaving[0] ?? waypoint;
-  });
-  return { ...sketch, waypoints };
 }
 
 function judge(
@@ -111,9 +89,13 @@ export async function planSketches(
   wish: Wish
 ): Promise<PlannedLoop[]> {
   const firstTries = await plansOf(context, sketches, wish);
-  const mended = firstTries.map(([sketch, plan]) =>
-    withoutUTurns(sketch, plan)
-  );
+  const mended = firstTries.map(([sketch, plan]) => ({
+    ...sketch,
+    waypoints: withoutExcursions(
+      sketch.waypoints,
+      footprintOf(plan, wish.start).steps
+    ),
+  }));
   // The engine remembers its legs, so only those beside a moved waypoint cost time.
   const planned = await plansOf(context, mended, wish);
   return planned.flatMap(([sketch, plan]) => judge(sketch, plan, wish) ?? []);

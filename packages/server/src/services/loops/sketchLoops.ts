@@ -12,6 +12,7 @@ import {
   extendTour,
   jointsBetween,
   roundnessOf,
+  visitsTo,
   type Joint,
   type Tour,
 } from './tours';
@@ -24,7 +25,7 @@ import {
 } from './wish';
 
 const TOURS_A_CORNER = 24;
-const MOST_SKETCHES = 500;
+const SKETCHES_A_CAFE = 50;
 const ROUNDNESS_WEIGHT = 0.4;
 /** A tour that cannot get home within this many times the length is given up. */
 const LONGEST = 1.1;
@@ -40,6 +41,8 @@ export interface Sketch {
   score: number;
 }
 
+type ScoredTour = Tour & { score: number };
+
 export function shapeScore(
   start: Corner,
   corners: Waypoint[],
@@ -48,8 +51,25 @@ export function shapeScore(
   return -ROUNDNESS_WEIGHT * roundnessOf(start, corners, lengthM);
 }
 
+function bestOfEach(
+  tours: ScoredTour[],
+  groupOf: (tour: Tour) => unknown,
+  count: number
+): ScoredTour[] {
+  const counts = new Map<unknown, number>();
+  return tours
+    .sort((a, b) => a.score - b.score)
+    .filter(tour => {
+      const group = groupOf(tour);
+      const better = counts.get(group) ?? 0;
+      counts.set(group, better + 1);
+      return better < count;
+    });
+}
+
 function mayTake(tour: Tour, { next, cafe }: Joint, aimM: number): boolean {
-  if (tour.links.some(link => link.to === next.to)) return false;
+  // From a headland or up a valley, the way home has to pass a corner again.
+  if (visitsTo(next.to, tour) > 1) return false;
   if (!cafe) return true;
   const share = tour.tally.distanceM / aimM;
   return !tour.stop && share >= STOP_SHARE.from && share <= STOP_SHARE.to;
@@ -62,39 +82,36 @@ function bestToEachCorner(tours: Tour[], start: Corner, wish: Wish): Tour[] {
     const leastM = tally.distanceM + metresBetween(last.to, start);
     const missedStop =
       wish.withStop && !stop && tally.distanceM > STOP_SHARE.to * aimM;
-    if (missedStop || leastM > LONGEST * aimM) return [];
+    if (missedStop || !goesRound(tally) || leastM > LONGEST * aimM) return [];
     const score =
       roadsScore(tally, wish) +
       shapeScore(start, [...waypoints, last.to], leastM);
-    return [{ tour, score }];
+    return [{ ...tour, score }];
   });
   // A stop costs a little, so tours that have made it compete among themselves.
-  const before = new Map<Corner, number>();
-  const after = new Map<Corner, number>();
-  return scored
-    .sort((a, b) => a.score - b.score)
-    .map(({ tour }) => tour)
-    .filter(({ last, stop }) => {
-      const counts = stop ? after : before;
-      const count = counts.get(last.to) ?? 0;
-      counts.set(last.to, count + 1);
-      return count < TOURS_A_CORNER;
-    });
+  return [true, false].flatMap(hasStopped =>
+    bestOfEach(
+      scored.filter(({ stop }) => Boolean(stop) === hasStopped),
+      ({ last }) => last.to,
+      TOURS_A_CORNER
+    )
+  );
 }
 
 /** Reading a café's hours is slow, so only the best tours get that far. */
 function toSketches(tours: Tour[], start: Corner, wish: Wish): Sketch[] {
-  return tours
+  const scored = tours
     .filter(({ tally, stop }) => goesRound(tally) && (stop || !wish.withStop))
     .map(tour => ({
       ...tour,
       score:
         loopScore(tour.tally, wish) +
         shapeScore(start, tour.waypoints, tour.tally.distanceM),
-    }))
-    .sort((a, b) => a.score - b.score)
-    .slice(0, MOST_SKETCHES)
-    .flatMap(({ links, waypoints, tally, stop, score }): Sketch[] => {
+    }));
+  const halfwayOf = ({ stop, links }: Tour): unknown =>
+    stop?.cafe ?? links[Math.floor(links.length / 2)]?.from;
+  return bestOfEach(scored, halfwayOf, SKETCHES_A_CAFE).flatMap(
+    ({ links, waypoints, tally, stop, score }): Sketch[] => {
       const footprints = links.map(link => link.footprint);
       const sketch = { waypoints, footprints, tally, score };
       if (!stop) return [sketch];
@@ -104,7 +121,8 @@ function toSketches(tours: Tour[], start: Corner, wish: Wish): Sketch[] {
       return [
         { ...sketch, cafe, score: score - appealOf(cafe, visit.opening.state) },
       ];
-    });
+    }
+  );
 }
 
 export function sketchLoops(

@@ -9,6 +9,8 @@ import type { Tally } from './wish';
 
 /** Less of a link than this is not worth a waypoint at each end. */
 const SHORTEST_PART_M = 200;
+/** Passing a corner again is as dull as riding this far twice. */
+const SECOND_VISIT_M = 1500;
 
 /** How a tour gets from one link onto the next. */
 export interface Joint {
@@ -80,6 +82,10 @@ export function beginTour(link: Link): Tour {
   };
 }
 
+export function visitsTo(corner: LatLng, { links }: Tour): number {
+  return links.filter(link => link.to === corner).length;
+}
+
 /** Null if cutting the corner would leave nothing of the last link. */
 export function extendTour(tour: Tour, joint: Joint): Tour | null {
   const { next, cafe, cutBeforeM, cutNextM } = joint;
@@ -89,6 +95,7 @@ export function extendTour(tour: Tour, joint: Joint): Tour | null {
   const tally = withPartOf(ridden, next, lastM);
   const earlier = tour.links.slice(0, -1).map(link => link.footprint);
   tally.repeatedM += joint.repeatedM + sharedM(next.footprint, earlier);
+  tally.repeatedM += SECOND_VISIT_M * visitsTo(next.to, tour);
   return {
     links: [...tour.links, next],
     last: next,

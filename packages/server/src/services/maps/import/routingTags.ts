@@ -23,14 +23,15 @@ function withBicycleAccess(tags: Tags): Tags {
   if (bicycle === 'private') return { ...tags, bicycle: 'no' };
   const isForOthers = (key: string): boolean =>
     CAR_KEYS.test(key) || (GENERAL_KEYS.test(key) && ALLOWED.test(bicycle));
-  // Valhalla takes every driveway to be private.
-  const isOpenDrive = tags.service !== undefined && ALLOWED.test(bicycle);
   return Object.keys(tags)
     .filter(key => isForOthers(key) && RESTRICTED.test(tags[key] ?? ''))
-    .reduce(
-      (opened, key) => ({ ...opened, [key]: 'yes' }),
-      isOpenDrive ? { ...tags, service: 'public' } : tags
-    );
+    .reduce((opened, key) => ({ ...opened, [key]: 'yes' }), tags);
+}
+
+/** Valhalla takes every driveway to be private, whatever its other tags say. */
+function withOpenDrive(tags: Tags): Tags {
+  const isOpen = tags.service && ALLOWED.test(tags.bicycle ?? '');
+  return isOpen ? { ...tags, service: 'public' } : tags;
 }
 
 /** Makes Valhalla's `paved_rough` mean cobbles, setts included, and nothing else. */
@@ -44,7 +45,7 @@ function withCobblesApart(tags: Tags): Tags {
 }
 
 function forDirect(tags: Tags): Tags {
-  return withCobblesApart(withBicycleAccess(tags));
+  return withCobblesApart(withOpenDrive(withBicycleAccess(tags)));
 }
 
 function isRough({ highway = '', surface, bicycle }: Tags): boolean {
