@@ -13,6 +13,7 @@ export type UploadKind =
   | 'message'
   | 'reaction'
   | 'photo'
+  | 'album'
   | 'voice'
   | 'post'
   | 'profile'

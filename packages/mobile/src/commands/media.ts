@@ -1,6 +1,11 @@
 // The commands for photos and voice notes, and for posts to a group's feed.
 
-import { newPost, type MediaKind, type NewPost } from '@softpedal/shared';
+import {
+  mediaPath,
+  newPost,
+  type MediaKind,
+  type NewPost,
+} from '@softpedal/shared';
 import { defineCommand, type KeptFile } from './definition';
 
 export interface MediaToUpload {
@@ -25,6 +30,24 @@ export const mediaCommands = {
     shownAs: ({ kind }) => kind,
     id: ({ mediaId }) => mediaId,
     refreshes: () => ['media', 'account'],
+  }),
+
+  setInAlbum: defineCommand<{
+    rideId: string;
+    mediaId: string;
+    inAlbum: boolean;
+  }>({
+    request: ({ mediaId, inAlbum }) => ({
+      method: 'PATCH',
+      url: mediaPath(mediaId),
+      body: { inAlbum },
+    }),
+    queue: ({ mediaId }) => `album:${mediaId}`,
+    shownAs: () => 'album',
+    waitsFor: ({ mediaId }) => [mediaId],
+    refreshes: () => ['media'],
+    needlessAfter: ['not_found'],
+    replacesUnsent: true,
   }),
 
   createPost: defineCommand<{ groupId: string; post: NewPost }>({

@@ -45,12 +45,18 @@ export function effortOf(gradient: number): Effort {
   return gradient >= GRADIENT_FROM.hard ? 'hard' : 'easy';
 }
 
+export function heightRange(
+  heights: number[]
+): Pick<Profile, 'lowM' | 'highM' | 'topM'> {
+  const lowM = heights.reduce((low, height) => Math.min(low, height));
+  const highM = heights.reduce((high, height) => Math.max(high, height));
+  return { lowM, highM, topM: Math.max(highM, lowM + SMALLEST_RANGE_M) };
+}
+
 export function profileOf(line: LatLng[], heights: number[]): Profile {
   const distances = distancesAlong(line);
   const lengthM = distances.at(-1) ?? 0;
-  const lowM = heights.reduce((low, height) => Math.min(low, height));
-  const highM = heights.reduce((high, height) => Math.max(high, height));
-  const topM = Math.max(highM, lowM + SMALLEST_RANGE_M);
+  const { lowM, highM, topM } = heightRange(heights);
   const start = pointAlong(line, distances, 0);
   const reachM = Math.max(lengthM / INTERVALS, SHORTEST_SLOPE_M) / 2;
 

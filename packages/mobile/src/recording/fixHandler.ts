@@ -38,6 +38,7 @@ export function createFixHandler(
       ele: fix.ele && rounded(fix.ele, 1),
       accuracyM: Math.round(fix.accuracyM),
       segment: selectRecording(state)?.segment,
+      carried: selectReadings(state).carried || undefined,
     };
   }
 

@@ -6,7 +6,7 @@ import type { i18n } from 'i18next';
 import type { LocalNotification } from '../device/notifications';
 import type { Recording } from '../store/recording';
 
-type Reminder = StopReminder | 'resume';
+type Reminder = StopReminder | 'resume' | 'carried';
 
 export function reminderId(reminder: Reminder): string {
   return `reminder-${reminder}`;

@@ -3,6 +3,7 @@
 
 import {
   addToTotals,
+  isCarriedNow,
   LIMITS,
   NEW_RUNNING_TOTALS,
   totalsSoFar,
@@ -43,7 +44,12 @@ export function openSampleLog(
   function count(samples: Sample[]): void {
     for (const sample of samples)
       running = addToTotals(running, sample, clock.now());
-    store.dispatch(readingsChanged({ totals: totalsSoFar(running) }));
+    store.dispatch(
+      readingsChanged({
+        totals: totalsSoFar(running),
+        carried: isCarriedNow(running),
+      })
+    );
   }
 
   // The entry is saved first. A kill in between sends a batch twice, not never.

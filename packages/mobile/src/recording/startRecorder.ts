@@ -28,6 +28,7 @@ import {
   type RideToRecord,
   type SoloRoute,
 } from './beginRecording';
+import { askToFinishWhenCarried } from './carriedReminder';
 import { closingNotice, signInNotice } from './reminders';
 import { forgetOldTracks } from './storedTracks';
 import { startTracking, type Tracking } from './tracking';
@@ -123,6 +124,7 @@ export function startRecorder(client: Client): Recorder {
   void inTurn(() => client.ready);
   checkRecording();
   clock.every(MINUTE_MS, checkRecording);
+  askToFinishWhenCarried(client);
   client.listen({
     actionCreator: accountForgotten,
     effect() {

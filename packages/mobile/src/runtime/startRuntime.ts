@@ -14,6 +14,7 @@ import { startGuide, type RideGuide } from './guidance/startGuide';
 import { serveDashboard } from './live/serveDashboard';
 import { startLiveRides } from './live/startLiveRides';
 import { patchCachedRides } from './patchCachedRides';
+import { patchCachedMedia } from './patchCachedMedia';
 import { pruneFiles } from './pruneFiles';
 import { forgetDeletedAccount } from './session';
 import { retrySignOuts } from './signOuts';
@@ -47,6 +48,7 @@ export function startRuntime(device: Device): Runtime {
   };
 
   syncQueries(runtime);
+  patchCachedMedia(runtime);
   syncAccount(runtime);
   syncSafety(runtime);
   syncRides(runtime);

@@ -18,6 +18,8 @@ export type GroupScope = GroupListQuery['scope'];
 interface GroupSearch {
   scope: GroupScope;
   q?: string;
+  /** Only those that this rider is in too. */
+  sharedWith?: string;
 }
 
 interface MemberSearch {
@@ -46,7 +48,9 @@ const groupsApi = api.injectEndpoints({
         url: '/groups',
         params: { ...queryArg, cursor: pageParam },
         offlineCopy:
-          pageParam || queryArg.q ? undefined : `groups-${queryArg.scope}`,
+          pageParam || queryArg.q || queryArg.sharedWith
+            ? undefined
+            : `groups-${queryArg.scope}`,
       }),
       providesTags: ['groups'],
     }),

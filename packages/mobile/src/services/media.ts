@@ -1,9 +1,15 @@
-// The rider's own photos and voice notes. Uploads go through the outbox.
+// The rider's own photos and voice notes, and a ride's album. Uploading and
+// sharing go through the outbox.
 
-import { mediaPath, type Media, type Page } from '@softpedal/shared';
-import { api, BY_CURSOR, type Cursor } from './api';
+import {
+  mediaPath,
+  type AlbumPhoto,
+  type Media,
+  type Page,
+} from '@softpedal/shared';
+import { api, BY_CURSOR, tagsOf, type Cursor } from './api';
 
-const mediaApi = api.injectEndpoints({
+export const mediaApi = api.injectEndpoints({
   endpoints: build => ({
     listMedia: build.infiniteQuery<Page<Media>, { rideId?: string }, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
@@ -14,6 +20,18 @@ const mediaApi = api.injectEndpoints({
       }),
       providesTags: ['media'],
     }),
+    listAlbum: build.infiniteQuery<Page<AlbumPhoto>, string, Cursor>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg: rideId, pageParam }) => ({
+        url: `/rides/${rideId}/album`,
+        params: { cursor: pageParam },
+        offlineCopy: pageParam ? undefined : `album-${rideId}`,
+      }),
+      providesTags: (_album, _error, rideId) => [
+        'follows',
+        ...tagsOf('media', [rideId]),
+      ],
+    }),
     deleteMedia: build.mutation<void, string>({
       query: id => ({ method: 'DELETE', url: mediaPath(id) }),
       invalidatesTags: ['account', 'media', 'posts'],
@@ -21,4 +39,8 @@ const mediaApi = api.injectEndpoints({
   }),
 });
 
-export const { useDeleteMediaMutation, useListMediaInfiniteQuery } = mediaApi;
+export const {
+  useDeleteMediaMutation,
+  useListAlbumInfiniteQuery,
+  useListMediaInfiniteQuery,
+} = mediaApi;

@@ -14,6 +14,8 @@ export interface ReadingsState {
   totals: TotalsSoFar;
   /** The rider has stood still for three minutes. */
   stopped: boolean;
+  /** The rider seems to be in a car or a train. */
+  carried: boolean;
   /** Short of `always`, the ride is tracked only while the screen is on. */
   permission: LocationPermission;
 }
@@ -23,6 +25,7 @@ const initialState: ReadingsState = {
   speedKmh: 0,
   totals: { distanceM: 0, movingSeconds: 0, elapsedSeconds: 0 },
   stopped: false,
+  carried: false,
   permission: 'always',
 };
 

@@ -34,6 +34,8 @@ export const TASKS = {
     (await import('../services/files/rides/recordingTasks')).storeRecording,
   storeVoiceNote: async () =>
     (await import('../services/media/voiceNotes')).storeVoiceNote,
+  trackAsLine: async () =>
+    (await import('../services/tracks/trackFiles')).trackAsLine,
   viewAsGpx: async () =>
     (await import('../services/tracks/trackFiles')).viewAsGpx,
   viewAsJson: async () =>

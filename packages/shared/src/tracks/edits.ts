@@ -17,15 +17,26 @@ import type {
   TrackEdits,
 } from './contracts';
 import { RIDDEN_OFF_M } from './fixCluster';
+import { kmhBetween } from './fixes';
 
-/** A rider who parks and presses Finish does not wait a minute first. */
 const PARKED_AFTER_MS = 20 * SECOND_MS;
+const TOWN_DRIVING_KMH = 35;
+
+/** Finish is often pressed in the car, with no stop of a minute before it. */
+function endsInVehicle({ journeys, arrival, last }: CarriedWatch): boolean {
+  const lastFast = journeys.at(-1)?.to ?? last;
+  return (
+    last.t - arrival.t >= PARKED_AFTER_MS ||
+    lastFast === last ||
+    kmhBetween(lastFast, last) > TOWN_DRIVING_KMH
+  );
+}
 
 function findJourneys(clean: Sample[]): Journey<Sample>[] {
   const watch = clean.reduce<CarriedWatch | null>(watchCarried, null);
-  if (!watch) return [];
-  const endsParked = watch.last.t - watch.arrival.t >= PARKED_AFTER_MS;
-  return (endsParked ? setDown(watch) : watch).journeys;
+  const last = clean.at(-1);
+  if (!watch || !last) return [];
+  return (endsInVehicle(watch) ? setDown({ ...watch, last }) : watch).journeys;
 }
 
 /** The whole recording is judged, so a trim into a drive counts none of it. */

@@ -49,9 +49,11 @@ export async function startClubRun(
 /** Rides on from where the phone is, and then stands. */
 export async function rideFor(
   { clock, world }: TestPhone,
-  ms: number
+  ms: number,
+  changes: Partial<Journey> = {}
 ): Promise<void> {
-  world.set({ journey: northFrom(world.get().position ?? undefined) });
+  const journey = northFrom(world.get().position ?? undefined);
+  world.set({ journey: { ...journey, ...changes } });
   await clock.skip(ms);
   world.set({ journey: null });
 }

@@ -1,8 +1,9 @@
 // A row of grey tiles, each with one figure over its label.
 
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 
@@ -10,13 +11,11 @@ interface FigureTilesProps {
   figures: { label: string; value: string }[];
 }
 
-const NARROW_PHONE_WIDTH = 360;
-
 export default function FigureTiles({
   figures,
 }: FigureTilesProps): ReactElement {
   const { colors } = useAppearance();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       {figures.map(({ label, value }) => (

@@ -9,11 +9,13 @@ import AppText from './AppText';
 
 interface HeadlineCardProps {
   /** "This week" */
-  label: string;
+  label?: string;
   /** "86" */
   figure: string;
   /** "of 120 km" */
   caption?: string;
+  /** For a screen reader, where there is no label. */
+  spokenFigure?: string;
   /** Drawn on the dark ground, so in the `onFill` colours. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export default function HeadlineCard({
   label,
   figure,
   caption,
+  spokenFigure,
   children,
 }: HeadlineCardProps): ReactElement {
   const { colors } = useAppearance();
@@ -40,10 +43,12 @@ export default function HeadlineCard({
         </Svg>
       </View>
       <View>
-        <AppText variant="small" color="onFillQuiet" style={styles.label}>
-          {label}
-        </AppText>
-        <View style={styles.figures}>
+        {label !== undefined && (
+          <AppText variant="small" color="onFillQuiet" style={styles.label}>
+            {label}
+          </AppText>
+        )}
+        <View accessible aria-label={spokenFigure} style={styles.figures}>
           <AppText variant="hero" color="onFill">
             {figure}
           </AppText>

@@ -40,6 +40,7 @@ const GLYPHS: Record<UploadKind, Glyph> = {
   message: MessageCircle,
   reaction: MessageCircle,
   photo: Image,
+  album: Users,
   voice: Mic,
   post: Users,
   profile: User,

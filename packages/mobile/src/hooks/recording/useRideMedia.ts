@@ -4,7 +4,12 @@
 import type { MediaKind } from '@softpedal/shared';
 import { selectUploads, type Upload } from '../../outbox/uploads';
 import { useListMediaInfiniteQuery } from '../../services/media';
-import { selectEntries } from '../../store/outbox';
+import {
+  selectEntries,
+  selectUnsentEntries,
+  type OutboxEntry,
+} from '../../store/outbox';
+import { withUnsent } from '../../store/unsent';
 import { useAllPages } from '../useAllPages';
 import { useAppSelector } from '../useStore';
 
@@ -12,6 +17,7 @@ export interface RideMedium {
   id: string;
   kind: MediaKind;
   durationMs: number | null;
+  inAlbum: boolean;
   /** Absent once it has arrived. */
   upload?: Upload;
 }
@@ -28,8 +34,18 @@ export function hasFailed({ upload }: RideMedium): boolean {
   return upload?.entry.state === 'failed';
 }
 
+function withAlbumChange(
+  items: RideMedium[],
+  { command }: OutboxEntry
+): RideMedium[] {
+  if (command.type !== 'setInAlbum') return items;
+  const { mediaId, inAlbum } = command;
+  return items.map(item => (item.id === mediaId ? { ...item, inAlbum } : item));
+}
+
 export function useRideMedia(rideId: string): RideMedia {
   const entries = useAppSelector(selectEntries);
+  const unsent = useAppSelector(selectUnsentEntries);
   const uploads = useAppSelector(selectUploads);
   const query = useListMediaInfiniteQuery({ rideId });
   const { error, isFetching } = query;
@@ -42,8 +58,11 @@ export function useRideMedia(rideId: string): RideMedia {
     if (state === 'done' && isListFresh) return [];
     if (listed.some(item => item.id === id)) return [];
     const upload = uploads.find(({ key }) => key === id);
-    return [{ id, kind: command.kind, durationMs: null, upload }];
+    return [
+      { id, kind: command.kind, durationMs: null, inAlbum: false, upload },
+    ];
   });
 
-  return { ...query, error, items: [...listed, ...local] };
+  const items = withUnsent([...listed, ...local], unsent, withAlbumChange);
+  return { ...query, error, items };
 }

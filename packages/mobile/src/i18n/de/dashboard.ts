@@ -65,6 +65,8 @@ export const dashboard: German['dashboard'] = {
     paused: 'Pausiert. Es wird nichts aufgezeichnet.',
     movingWhilePaused: 'Du fährst, aber deine Fahrt ist noch pausiert.',
     noFix: 'Warten auf GPS…',
+    carried:
+      'Im Auto oder Zug? So lange sieht dich niemand. Beende die Fahrt, wenn sie vorbei ist.',
     locationRefused: 'Der Standort ist aus, darum wird nichts aufgezeichnet.',
     screenOnOnly: 'Aufzeichnung nur bei eingeschaltetem Display.',
     storageFull:

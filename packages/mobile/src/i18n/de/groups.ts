@@ -204,9 +204,6 @@ export const groups: German['groups'] = {
     moreStorage: 'Mehr Speicher holen',
     sharesRide: 'Deine Fahrt erscheint hier, sobald sie gesendet ist.',
     noTrack: '{{title}}: Der Track ist nicht verfügbar.',
-    distance: 'Distanz',
-    climb: 'Anstieg',
-    time: 'Fahrzeit',
   },
   post: {
     title: 'Neuer Beitrag',

@@ -64,6 +64,10 @@ export const recording: German['recording'] = {
   },
   reminders: {
     noGps: 'Kein GPS, darum wird nichts aufgezeichnet.',
+    carried: {
+      title: 'Fahrt beenden?',
+      body: 'Du bist wohl im Auto oder Zug. Das zählt nicht, und niemand sieht, wo du bist.',
+    },
     pause: { title: 'Fahrt pausieren?', body: 'Du stehst seit 3 Minuten.' },
     finish: { title: 'Fahrt beenden?', body: 'Du stehst seit 15 Minuten.' },
     resume: {
@@ -104,6 +108,7 @@ export const recording: German['recording'] = {
       signal: 'Meldung an die Gruppe',
       message: 'Nachricht',
       reaction: 'Reaktion',
+      album: 'Änderung am Album',
       photo: 'Foto',
       voice: 'Sprachnotiz',
       post: 'Gruppenbeitrag',
@@ -121,7 +126,6 @@ export const recording: German['recording'] = {
     distance: 'Distanz',
     climb: 'Anstieg',
     moving: 'Fahrzeit',
-    elapsed: 'Gesamtzeit',
     startPin: 'Anfang des Tracks',
     endPin: 'Ende des Tracks',
     noTrack: 'Zu dieser Fahrt gibt es keinen Track.',
@@ -134,10 +138,6 @@ export const recording: German['recording'] = {
     exportGpx: 'GPX exportieren',
     needsUpload: 'Das geht, sobald der Track hochgeladen ist.',
     details: 'Details zur Fahrt',
-    delete: 'Fahrt löschen',
-    deleteTitle: 'Diese Fahrt löschen?',
-    deleteMessage:
-      'Ihr Track, ihre Fotos und Sprachnotizen werden endgültig gelöscht.',
     media: 'Fotos und Sprachnotizen',
     noMedia: 'Zu dieser Fahrt gibt es noch keine.',
     deleteMedium: {

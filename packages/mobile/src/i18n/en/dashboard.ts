@@ -63,6 +63,8 @@ export const dashboard = {
     paused: 'Paused. Nothing is being recorded.',
     movingWhilePaused: 'You are moving, and your ride is still paused.',
     noFix: 'Waiting for GPS…',
+    carried:
+      'In a car or train? Nobody sees you meanwhile. Finish if your ride is over.',
     locationRefused: 'Location is off, so nothing is being recorded.',
     screenOnOnly: 'Tracked only while the screen is on.',
     storageFull:

@@ -197,9 +197,6 @@ export const groups = {
     moreStorage: 'Get more storage',
     sharesRide: 'Your ride appears here once it is sent.',
     noTrack: '{{title}}: the track is not available.',
-    distance: 'Distance',
-    climb: 'Climb',
-    time: 'Moving time',
   },
   post: {
     title: 'New post',

@@ -20,6 +20,7 @@ import { sensors } from './sensors';
 import { signals } from './signals';
 import { signIn } from './signIn';
 import { stops } from './stops';
+import { tracks } from './tracks';
 import { voice } from './voice';
 
 export const en = {
@@ -45,6 +46,7 @@ export const en = {
   signals,
   signIn,
   stops,
+  tracks,
   voice,
   units,
   validation,

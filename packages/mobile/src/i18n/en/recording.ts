@@ -62,6 +62,10 @@ export const recording = {
   },
   reminders: {
     noGps: 'No GPS, so nothing is being recorded.',
+    carried: {
+      title: 'Finish your ride?',
+      body: 'You seem to be in a car or train. That is not counted, and nobody sees where you are.',
+    },
     pause: {
       title: 'Pause your ride?',
       body: 'You have not moved for 3 minutes.',
@@ -106,6 +110,7 @@ export const recording = {
       signal: 'Signal to the group',
       message: 'Message',
       reaction: 'Reaction',
+      album: 'Change to an album',
       photo: 'Photo',
       voice: 'Voice note',
       post: 'Group post',
@@ -122,8 +127,7 @@ export const recording = {
     name: 'Ride name',
     distance: 'Distance',
     climb: 'Climb',
-    moving: 'Moving time',
-    elapsed: 'Elapsed time',
+    moving: 'Moving',
     startPin: 'Start of the track',
     endPin: 'End of the track',
     noTrack: 'There is no track to show for this ride.',
@@ -136,9 +140,6 @@ export const recording = {
     exportGpx: 'Export GPX',
     needsUpload: 'This works once the track has been uploaded.',
     details: 'Ride details',
-    delete: 'Delete ride',
-    deleteTitle: 'Delete this ride?',
-    deleteMessage: 'Its track, photos and voice notes are deleted for good.',
     media: 'Photos and voice notes',
     noMedia: 'None on this ride yet.',
     deleteMedium: {

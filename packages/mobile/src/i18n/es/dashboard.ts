@@ -65,6 +65,8 @@ export const dashboard: Spanish['dashboard'] = {
     paused: 'En pausa. No se está grabando nada.',
     movingWhilePaused: 'Te estás moviendo, pero la salida sigue en pausa.',
     noFix: 'Esperando al GPS…',
+    carried:
+      '¿En coche o en tren? Mientras tanto nadie te ve. Termina si tu salida ha acabado.',
     locationRefused: 'La ubicación está desactivada y no se graba nada.',
     screenOnOnly: 'Solo se graba con la pantalla encendida.',
     storageFull:

@@ -208,9 +208,6 @@ export const groups: Spanish['groups'] = {
     moreStorage: 'Conseguir más espacio',
     sharesRide: 'Tu salida aparecerá aquí cuando se envíe.',
     noTrack: '{{title}}: el track no está disponible.',
-    distance: 'Distancia',
-    climb: 'Desnivel',
-    time: 'Rodando',
   },
   post: {
     title: 'Nueva publicación',

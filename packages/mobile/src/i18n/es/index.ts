@@ -21,6 +21,7 @@ import { sensors } from './sensors';
 import { signals } from './signals';
 import { signIn } from './signIn';
 import { stops } from './stops';
+import { tracks } from './tracks';
 import { voice } from './voice';
 
 export const es: Spanish = {
@@ -46,6 +47,7 @@ export const es: Spanish = {
   signals,
   signIn,
   stops,
+  tracks,
   voice,
   units,
   validation,

@@ -67,6 +67,10 @@ export const recording: Spanish['recording'] = {
   },
   reminders: {
     noGps: 'Sin GPS, así que no se graba nada.',
+    carried: {
+      title: '¿Terminar la salida?',
+      body: 'Parece que vas en coche o en tren. Eso no cuenta, y nadie ve dónde estás.',
+    },
     pause: {
       title: '¿Pausar la salida?',
       body: 'Llevas 3 minutos sin moverte.',
@@ -113,6 +117,7 @@ export const recording: Spanish['recording'] = {
       signal: 'Aviso al grupo',
       message: 'Mensaje',
       reaction: 'Reacción',
+      album: 'Cambio en un álbum',
       photo: 'Foto',
       voice: 'Nota de voz',
       post: 'Publicación',
@@ -130,7 +135,6 @@ export const recording: Spanish['recording'] = {
     distance: 'Distancia',
     climb: 'Desnivel',
     moving: 'Rodando',
-    elapsed: 'Tiempo total',
     startPin: 'Inicio del track',
     endPin: 'Final del track',
     noTrack: 'Esta salida no tiene ningún track que mostrar.',
@@ -143,10 +147,6 @@ export const recording: Spanish['recording'] = {
     exportGpx: 'Exportar GPX',
     needsUpload: 'Podrás hacerlo cuando se haya enviado el track.',
     details: 'Detalles de la salida',
-    delete: 'Eliminar salida',
-    deleteTitle: '¿Eliminar esta salida?',
-    deleteMessage:
-      'Su track, sus fotos y sus notas de voz se eliminan para siempre.',
     media: 'Fotos y notas de voz',
     noMedia: 'Aún no hay ninguna en esta salida.',
     deleteMedium: {

@@ -67,6 +67,8 @@ export const dashboard: French['dashboard'] = {
     paused: 'En pause. Rien n’est enregistré.',
     movingWhilePaused: 'Vous roulez, mais la sortie est toujours en pause.',
     noFix: 'En attente du GPS…',
+    carried:
+      'En voiture ou en train\u00a0? Personne ne vous voit. Terminez si votre sortie est finie.',
     locationRefused:
       'La localisation est désactivée\u00a0: rien n’est enregistré.',
     screenOnOnly: 'Suivi uniquement quand l’écran est allumé.',

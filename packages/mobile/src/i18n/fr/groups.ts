@@ -212,9 +212,6 @@ export const groups: French['groups'] = {
     moreStorage: 'Obtenir plus d’espace',
     sharesRide: 'Votre sortie apparaîtra ici une fois envoyée.',
     noTrack: '{{title}}\u00a0: la trace n’est pas disponible.',
-    distance: 'Distance',
-    climb: 'Dénivelé',
-    time: 'En selle',
   },
   post: {
     title: 'Nouvelle publication',

@@ -69,6 +69,10 @@ export const recording: French['recording'] = {
   },
   reminders: {
     noGps: 'Pas de GPS\u00a0: rien n’est enregistré.',
+    carried: {
+      title: 'Terminer la sortie\u00a0?',
+      body: 'Vous semblez être en voiture ou en train. Cela ne compte pas, et personne ne voit où vous êtes.',
+    },
     pause: {
       title: 'Mettre la sortie en pause\u00a0?',
       body: 'Vous n’avez pas bougé depuis 3 minutes.',
@@ -115,6 +119,7 @@ export const recording: French['recording'] = {
       signal: 'Signal au groupe',
       message: 'Message',
       reaction: 'Réaction',
+      album: 'Modification d’un album',
       photo: 'Photo',
       voice: 'Note vocale',
       post: 'Publication',
@@ -132,7 +137,6 @@ export const recording: French['recording'] = {
     distance: 'Distance',
     climb: 'Dénivelé',
     moving: 'En selle',
-    elapsed: 'Durée totale',
     startPin: 'Début de la trace',
     endPin: 'Fin de la trace',
     noTrack: 'Il n’y a pas de trace à afficher pour cette sortie.',
@@ -146,10 +150,6 @@ export const recording: French['recording'] = {
     exportGpx: 'Exporter en GPX',
     needsUpload: 'Ce sera possible une fois la trace envoyée.',
     details: 'Détails de la sortie',
-    delete: 'Supprimer la sortie',
-    deleteTitle: 'Supprimer cette sortie\u00a0?',
-    deleteMessage:
-      'Sa trace, ses photos et ses notes vocales seront définitivement supprimées.',
     media: 'Photos et notes vocales',
     noMedia: 'Aucune pour cette sortie.',
     deleteMedium: {

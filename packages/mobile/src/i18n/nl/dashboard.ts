@@ -65,6 +65,8 @@ export const dashboard: Dutch['dashboard'] = {
     paused: 'Gepauzeerd. Er wordt niets opgenomen.',
     movingWhilePaused: 'Je fietst, maar je rit staat nog op pauze.',
     noFix: 'Wachten op gps…',
+    carried:
+      'In een auto of trein? Zolang ziet niemand je. Beëindig je rit als je klaar bent.',
     locationRefused: 'Locatie staat uit, dus er wordt niets opgenomen.',
     screenOnOnly: 'Er wordt alleen opgenomen met het scherm aan.',
     storageFull:

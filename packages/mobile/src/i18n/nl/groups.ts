@@ -206,9 +206,6 @@ export const groups: Dutch['groups'] = {
     moreStorage: 'Meer opslag nemen',
     sharesRide: 'Je rit verschijnt hier zodra die is verstuurd.',
     noTrack: '{{title}}: de track is niet beschikbaar.',
-    distance: 'Afstand',
-    climb: 'Stijging',
-    time: 'Rijtijd',
   },
   post: {
     title: 'Nieuwe post',

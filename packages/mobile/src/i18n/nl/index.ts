@@ -21,6 +21,7 @@ import { sensors } from './sensors';
 import { signals } from './signals';
 import { signIn } from './signIn';
 import { stops } from './stops';
+import { tracks } from './tracks';
 import { voice } from './voice';
 
 export const nl: Dutch = {
@@ -46,6 +47,7 @@ export const nl: Dutch = {
   signals,
   signIn,
   stops,
+  tracks,
   voice,
   units,
   validation,

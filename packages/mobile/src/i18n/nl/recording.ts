@@ -64,6 +64,10 @@ export const recording: Dutch['recording'] = {
   },
   reminders: {
     noGps: 'Geen gps, dus er wordt niets opgenomen.',
+    carried: {
+      title: 'Je rit beëindigen?',
+      body: 'Je lijkt in een auto of trein te zitten. Dat telt niet mee, en niemand ziet waar je bent.',
+    },
     pause: { title: 'Je rit pauzeren?', body: 'Je staat al 3 minuten stil.' },
     finish: {
       title: 'Je rit beëindigen?',
@@ -105,6 +109,7 @@ export const recording: Dutch['recording'] = {
       signal: 'Melding aan de groep',
       message: 'Bericht',
       reaction: 'Reactie',
+      album: 'Wijziging in een album',
       photo: 'Foto',
       voice: 'Spraakmemo',
       post: 'Groepspost',
@@ -122,7 +127,6 @@ export const recording: Dutch['recording'] = {
     distance: 'Afstand',
     climb: 'Stijging',
     moving: 'Rijtijd',
-    elapsed: 'Totale tijd',
     startPin: 'Begin van de track',
     endPin: 'Einde van de track',
     noTrack: 'Er is geen track van deze rit.',
@@ -135,10 +139,6 @@ export const recording: Dutch['recording'] = {
     exportGpx: 'GPX exporteren',
     needsUpload: 'Dit kan zodra de track is geüpload.',
     details: 'Ritdetails',
-    delete: 'Rit verwijderen',
-    deleteTitle: 'Deze rit verwijderen?',
-    deleteMessage:
-      'De track, foto’s en spraakmemo’s worden definitief verwijderd.',
     media: 'Foto’s en spraakmemo’s',
     noMedia: 'Nog geen bij deze rit.',
     deleteMedium: {

@@ -1,6 +1,7 @@
 // The screens for what has been recorded.
 
 import RideSummaryScreen from '../../screens/recording/RideSummaryScreen';
+import TrimTrackScreen from '../../screens/recording/TrimTrackScreen';
 import UploadsScreen from '../../screens/recording/UploadsScreen';
 import { Stack } from '../stack';
 
@@ -15,12 +16,15 @@ export type RecordingParams = {
     title?: string;
     riderName?: string;
   };
+  /** With the trim as it is saved. */
+  TrimTrack: { rideId: string; fromT: number | null; toT: number | null };
   Uploads: undefined;
 };
 
 export const recordingScreens = (
   <>
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+    <Stack.Screen name="TrimTrack" component={TrimTrackScreen} />
     <Stack.Screen name="Uploads" component={UploadsScreen} />
   </>
 );

@@ -2,12 +2,14 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import MapLayout from '../../components/map/MapLayout';
-import OwnSummary from '../../components/recording/OwnSummary';
-import TrackFigures from '../../components/recording/TrackFigures';
-import TrackMap from '../../components/recording/TrackMap';
+import OwnSummary from '../../components/summary/OwnSummary';
+import TrackFigures from '../../components/summary/TrackFigures';
+import TrackMap from '../../components/summary/TrackMap';
+import TrackTimes from '../../components/summary/TrackTimes';
 import { useTrack } from '../../hooks/recording/useTrack';
 import { useMe } from '../../hooks/useMe';
 import { useAppSelector } from '../../hooks/useStore';
@@ -42,10 +44,13 @@ export default function RideSummaryScreen({
             sheetShare={0.45}
             map={<TrackMap samples={track.samples} />}
           >
-            <AppText role="heading" variant="heading">
-              {title ?? t('recording.summary.sharedRide')}
-            </AppText>
-            <TrackFigures track={track} riderName={riderName} />
+            <View>
+              <AppText role="heading" variant="heading">
+                {title ?? t('recording.summary.sharedRide')}
+              </AppText>
+              <TrackTimes samples={track.samples} riderName={riderName} />
+            </View>
+            <TrackFigures track={track} />
           </MapLayout>
         )
       }

@@ -7,6 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import InCommon from '../../components/groups/InCommon';
 import ReportContentSheet from '../../components/groups/ReportContentSheet';
 import RoundButton from '../../components/controls/RoundButton';
 import LoadedScreen from '../../components/layout/LoadedScreen';
@@ -56,7 +57,10 @@ function OtherRider({ rider }: { rider: RiderProfile }): ReactElement {
           }}
         />
       ) : (
-        <RiderRelationship rider={rider} actions={actions} />
+        <>
+          <RiderRelationship rider={rider} actions={actions} />
+          <InCommon userId={rider.id} />
+        </>
       )}
       {sheet === 'menu' && (
         <MenuSheet

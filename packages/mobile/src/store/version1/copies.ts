@@ -4,6 +4,7 @@
 
 import type { Page } from '@softpedal/shared';
 import { upgradeChatHistory, upgradeThread } from './chat';
+import { upgradeMedia } from './media';
 import { upgradeRide, upgradeRideSummary } from './rides';
 import { upgradePoi, upgradeRoute, upgradeRouteSummary } from './routes';
 
@@ -17,6 +18,7 @@ function eachItem<Old, New>(
 const UPGRADES: [string, (old: never) => unknown][] = [
   ['chat-', upgradeChatHistory],
   ['group-channels-', eachItem(upgradeThread)],
+  ['media-', eachItem(upgradeMedia)],
   ['ride-', upgradeRide],
   ['rides-', eachItem(upgradeRideSummary)],
   ['route-', upgradeRoute],

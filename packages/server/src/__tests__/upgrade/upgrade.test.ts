@@ -126,6 +126,16 @@ test('a leaver finds their recording under Past', async () => {
   ]);
 });
 
+test('a stored track opens whole, with nothing left out of its distance', async () => {
+  const path = `/rides/${rideTitled('Ridden by a leaver').id}/tracks/${cat.id}`;
+  expect((await cat.api.get(path).expect(200)).body).toMatchObject({
+    distanceM: 400,
+    fromT: null,
+    toT: null,
+    countsCarried: true,
+  });
+});
+
 test("a leaver who comes back can answer the group's rides", async () => {
   await joinGroup(cat, { inviteCode: before.group_invites[0].code });
   expect((await joinRide(cat, rideTitled('Coming'))).myRsvp).toBe('going');

@@ -16,7 +16,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   shared: {
     title: 'Was andere sehen',
-    text: 'Andere können deinen Namen und dein Foto finden und dir schreiben, sehen aber nie deine E-Mail-Adresse. Fahrten, Routen, Nachrichten und Beiträge sehen die, für die du sie bestimmst. Du kannst jede Person blockieren oder melden.',
+    text: 'Andere können deinen Namen und dein Foto finden und dir schreiben, sehen aber nie deine E-Mail-Adresse. Fahrten, Routen, Nachrichten und Beiträge sehen die, für die du sie bestimmst. Du kannst jede Person blockieren oder melden. Ein Foto, das du mit den Mitfahrern einer Fahrt teilst, sehen alle, die mitgefahren sind.',
   },
   links: {
     title: 'Links, die kein Konto brauchen',

@@ -14,7 +14,7 @@ export const privacyPage = {
   },
   shared: {
     title: 'What other riders see',
-    text: 'Riders can find your name and photo and write to you, but never see your e-mail address. Rides, routes, messages and posts are seen by those you choose for them. You can block or report anyone.',
+    text: 'Riders can find your name and photo and write to you, but never see your e-mail address. Rides, routes, messages and posts are seen by those you choose for them. You can block or report anyone. A photo that you share with a ride’s riders is seen by everyone who rode it.',
   },
   links: {
     title: 'Links that need no account',

@@ -16,7 +16,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   shared: {
     title: 'Qué ven los demás',
-    text: 'Otros ciclistas pueden encontrar tu nombre y tu foto y escribirte, pero nunca ven tu correo. Las salidas, rutas, mensajes y publicaciones los ven quienes tú eliges. Puedes bloquear o denunciar a cualquiera.',
+    text: 'Otros ciclistas pueden encontrar tu nombre y tu foto y escribirte, pero nunca ven tu correo. Las salidas, rutas, mensajes y publicaciones los ven quienes tú eliges. Puedes bloquear o denunciar a cualquiera. Una foto que compartes con una salida la ven todos los que la hicieron.',
   },
   links: {
     title: 'Enlaces que no piden cuenta',

@@ -16,7 +16,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   shared: {
     title: 'Ce que voient les autres',
-    text: 'Les cyclistes peuvent trouver votre nom et votre photo et vous écrire, mais ne voient jamais votre adresse e-mail. Les sorties, parcours, messages et publications sont vus par ceux que vous choisissez. Vous pouvez bloquer ou signaler n’importe qui.',
+    text: 'Les cyclistes peuvent trouver votre nom et votre photo et vous écrire, mais ne voient jamais votre adresse e-mail. Les sorties, parcours, messages et publications sont vus par ceux que vous choisissez. Vous pouvez bloquer ou signaler n’importe qui. Une photo partagée aux participants d’une sortie est visible de tous ceux qui l’ont faite.',
   },
   links: {
     title: 'Les liens sans compte',

@@ -16,7 +16,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   shared: {
     title: 'Wat anderen zien',
-    text: 'Fietsers kunnen je naam en foto vinden en je schrijven, maar zien nooit je e-mailadres. Ritten, routes, berichten en posts zijn zichtbaar voor wie jij kiest. Je kunt iedereen blokkeren of melden.',
+    text: 'Fietsers kunnen je naam en foto vinden en je schrijven, maar zien nooit je e-mailadres. Ritten, routes, berichten en posts zijn zichtbaar voor wie jij kiest. Je kunt iedereen blokkeren of melden. Een foto die je met de meefietsers van een rit deelt, ziet iedereen die meereed.',
   },
   links: {
     title: 'Links zonder account',

@@ -13,7 +13,11 @@ import { sendGzipped } from '../../helpers/gzipped';
 import { takeTurn } from '../../middleware/takeTurn';
 import { deleteTrack, editTrack } from '../../services/tracks/changeTrack';
 import type { TrackKey } from '../../services/tracks/samples';
-import { trackAsGpx, trackAsJson } from '../../services/tracks/tracks';
+import {
+  trackAsGpx,
+  trackAsJson,
+  trackAsRoute,
+} from '../../services/tracks/tracks';
 import { uploadSamples } from '../../services/tracks/uploads';
 import { riderParams } from './attendees';
 
@@ -66,6 +70,14 @@ export function trackRoutes(context: Context): Router {
       const { id, riderId } = riderParams.parse(request.params);
       const file = await trackAsGpx(context, request.userId, id, riderId);
       sendGzipped(response.attachment(file.fileName), file);
+    }
+  );
+
+  router.get(
+    '/rides/:id/tracks/:riderId/route',
+    takeTurn,
+    async ({ userId, params }, response) => {
+      response.json(await trackAsRoute(context, userId, keyIn(params)));
     }
   );
 

@@ -1,6 +1,7 @@
-// Writes a track out as JSON or GPX. These are tasks for a worker.
+// Writes a track out as JSON, GPX or a route's line. These are tasks for a worker.
 
 import {
+  distancesRidden,
   riddenSamples,
   trackFigures,
   trackLines,
@@ -18,6 +19,8 @@ import {
   type Gzipped,
   type GzippedFile,
 } from '../../helpers/gzipped';
+import { lineFromPieces } from '../files/lineFromPieces';
+import type { GivenLine } from '../maps/engine/givenLine';
 import { heightsAt } from '../maps/terrain';
 import { toGpxFile } from '../routes/gpxFile';
 import { listZones } from '../safety/zones';
@@ -30,13 +33,19 @@ export interface TrackView extends TrackKey {
 }
 
 /** What was ridden, outside the owner's zones. */
-async function sharedSamples(
+async function showableSamples(
+  context: TaskContext,
+  key: TrackKey
+): Promise<Sample[]> {
+  const ridden = riddenSamples(await loadTrack(context, key));
+  return visibleSamples(ridden, await listZones(context, key.userId));
+}
+
+async function samplesInView(
   context: TaskContext,
   view: TrackView
 ): Promise<Sample[]> {
-  const ridden = riddenSamples(await loadTrack(context, view));
-  const zones = await listZones(context, view.userId);
-  return visibleSamples(ridden, zones).map(sample => ({
+  return (await showableSamples(context, view)).map(sample => ({
     ...sample,
     powerW: view.scope.power ? sample.powerW : undefined,
     carried: undefined,
@@ -65,7 +74,7 @@ export async function viewAsJson(
   view: TrackView
 ): Promise<Gzipped> {
   const { rideId, userId, scope } = view;
-  const samples = await sharedSamples(context, view);
+  const samples = await samplesInView(context, view);
   const track = {
     rideId,
     userId,
@@ -83,9 +92,21 @@ export async function viewAsGpx(
   context: TaskContext,
   { name, ...view }: TrackView & { name: string }
 ): Promise<GzippedFile> {
-  const samples = await sharedSamples(context, view);
+  const samples = await samplesInView(context, view);
   const { fileName, gpx } = toGpxFile({ name, segments: trackLines(samples) });
   return { fileName, ...toGzipped(gpx) };
+}
+
+/** Only where the rider moved on, since a fix wanders about during a stop. */
+export async function trackAsLine(
+  context: TaskContext,
+  key: TrackKey
+): Promise<GivenLine> {
+  const pieces = trackLines(await showableSamples(context, key)).map(line => {
+    const distances = distancesRidden(line);
+    return line.filter((_, index) => distances[index] !== distances[index - 1]);
+  });
+  return lineFromPieces(pieces);
 }
 
 /** The whole recording, bad fixes included, for its owner's export. */

@@ -1,7 +1,11 @@
 // A track is its owner's alone until they share it to a group. Its members
 // then see the part outside the owner's zones, within their scope.
 
-import { RECORDING_PHASES, type Scope } from '@softpedal/shared';
+import {
+  RECORDING_PHASES,
+  type RoutePlan,
+  type Scope,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { ApiError, notFound } from '../../helpers/errors';
@@ -102,4 +106,15 @@ export async function trackAsGpx(
     .executeTakeFirstOrThrow(() => notFound('ride'));
   const view = { rideId, userId, scope, name };
   return context.workers.run('viewAsGpx', view, viewerId);
+}
+
+/** Nothing is saved. Others may come to see a route, so zones are left out. */
+export async function trackAsRoute(
+  context: Context,
+  userId: string,
+  key: TrackKey
+): Promise<RoutePlan> {
+  await requireOwnTrack(context, userId, key);
+  const line = await context.workers.run('trackAsLine', key, userId);
+  return context.maps.describeLine(line, userId);
 }

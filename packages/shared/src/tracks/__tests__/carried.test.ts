@@ -116,6 +116,11 @@ test('a drive is left out to its end when the rider parks and finishes at once',
   expect(riddenM(travel([bike(5), car(5), town(3), stop(0.5)]))).toBe(2000);
 });
 
+test('a drive is left out to its end when Finish is pressed at town speed', () => {
+  const legs = [bike(5), car(5), { kmh: 45, minutes: 2 }];
+  expect(riddenM(travel(legs))).toBe(2000);
+});
+
 test('a noisy fix every second does not make a bike a car', () => {
   const samples = range(0, 1800)
     .map(second => p(second / 5, { ele: 100 }))

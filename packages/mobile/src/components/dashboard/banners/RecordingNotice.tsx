@@ -1,5 +1,6 @@
 // Says so when the ride is not being recorded in full, the gravest cause first.
 
+import Car from 'lucide-react-native/icons/car';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -7,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectShouldFinish } from '../../../recording/carriedReminder';
 import { selectReadings } from '../../../store/readings';
 import { selectRecording } from '../../../store/recording';
 import type { RootState } from '../../../store/reducer';
@@ -18,6 +20,7 @@ const LOOKS = {
   movingWhilePaused: { tone: 'danger', glyph: Pause },
   paused: { tone: 'warning', glyph: Pause },
   noFix: { tone: 'warning', glyph: LocateOff },
+  carried: { tone: 'warning', glyph: Car },
   screenOnOnly: { tone: 'quiet', glyph: Smartphone },
 } as const;
 
@@ -29,6 +32,7 @@ function selectCause(state: RootState): keyof typeof LOOKS | null {
   if (recording.askedToResume) return 'movingWhilePaused';
   if (recording.phase === 'paused') return 'paused';
   if (!fix) return 'noFix';
+  if (selectShouldFinish(state)) return 'carried';
   const tracksHidden =
     permission === 'always' || selectIsInSos(state, recording.rideId);
   return tracksHidden ? null : 'screenOnOnly';

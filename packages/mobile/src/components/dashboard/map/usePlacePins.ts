@@ -1,11 +1,8 @@
 // The ride's places as pins: the meeting point, planned stops and regroup points.
 
-import { pointAlong } from '@softpedal/shared';
-import Coffee from 'lucide-react-native/icons/coffee';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { cueText } from '../../../helpers/cues';
 import { meetingPointOf } from '../../../helpers/rides';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -13,6 +10,7 @@ import { selectRegroupPoints } from '../../../outbox/regroupPoints';
 import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
 import { selectLiveView } from '../../../store/live';
 import type { Pin } from '../../map/MapCanvas';
+import { plannedStopPins } from '../../map/plannedStopPins';
 
 export function usePlacePins(
   rideId: string,
@@ -36,15 +34,7 @@ export function usePlacePins(
       accessibilityLabel: t('rides.meeting.title'),
     });
   }
-  route?.stops.forEach(stop =>
-    pins.push({
-      id: `stop-${stop.alongM}`,
-      position: pointAlong(route.points, route.distances, stop.alongM),
-      fill: 'coffeeFill',
-      glyph: Coffee,
-      accessibilityLabel: cueText(t, stop),
-    })
-  );
+  if (route) pins.push(...plannedStopPins(t, route));
   for (const point of points) {
     const call = rollCalls.find(one => one.point.id === point.id);
     pins.push({

@@ -1,4 +1,4 @@
-// The look of a post: who and when, the caption, and the photos.
+// The look of a post: who and when, the photos, and then the caption.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Post, Rider } from '@softpedal/shared';
@@ -17,7 +17,7 @@ interface PostCardProps {
   /** Under the author's name. */
   status: string;
   control: ReactNode;
-  /** Between the caption and the photos. */
+  /** Under the caption. */
   children: ReactNode;
 }
 
@@ -49,9 +49,9 @@ export default function PostCard({
         </Touchable>
         {control}
       </View>
+      {mediaIds.length > 0 && <PhotoMosaic mediaIds={mediaIds} />}
       {caption !== '' && <AppText selectable>{caption}</AppText>}
       {children}
-      {mediaIds.length > 0 && <PhotoMosaic mediaIds={mediaIds} />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ import RoundButton from '../../controls/RoundButton';
 import MenuSheet from '../../layout/MenuSheet';
 import ReportContentSheet from '../ReportContentSheet';
 import PostCard from './PostCard';
-import SharedRideTile from './SharedRideTile';
+import PostedRide from './PostedRide';
 
 interface SentPostProps {
   post: Post;
@@ -33,7 +33,7 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
   const isMine = useMe().id === post.authorId;
   const [deletePost] = useDeletePostMutation();
   const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
-  const { id, author, createdAt, ride, rideId } = post;
+  const { id, author, createdAt } = post;
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -61,9 +61,7 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
         />
       }
     >
-      {ride && rideId !== null && (
-        <SharedRideTile rideId={rideId} ride={ride} rider={author} />
-      )}
+      <PostedRide post={post} />
       {sheet === 'menu' && (
         <MenuSheet
           title={t('groups.feed.by', { name: author.displayName })}

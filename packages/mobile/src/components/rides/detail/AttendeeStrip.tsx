@@ -5,13 +5,12 @@ import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppearance } from '../../../context/AppearanceContext';
 import { joinFacts } from '../../../helpers/facts';
 import { isOver } from '../../../helpers/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
-import { radius, spacing, target } from '../../../theme/tokens';
+import { spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
-import Avatar from '../../basics/Avatar';
+import Faces from '../../basics/Faces';
 import Button from '../../controls/Button';
 import Touchable from '../../controls/Touchable';
 
@@ -20,13 +19,11 @@ interface AttendeeStripProps {
 }
 
 const MAX_FACES = 4;
-const OVERLAP = 8;
 
 export default function AttendeeStrip({
   ride,
 }: AttendeeStripProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppearance();
   const navigation = useNavigation();
   const may = useRidePermissions(ride);
   const going = ride.attendees.filter(({ rsvp }) => rsvp === 'going');
@@ -50,16 +47,7 @@ export default function AttendeeStrip({
         onPress={() => navigation.navigate('Attendees', { rideId: ride.id })}
         style={[styles.row, styles.fill]}
       >
-        <View style={styles.faces}>
-          {going.slice(0, MAX_FACES).map(rider => (
-            <View
-              key={rider.userId}
-              style={[styles.face, { borderColor: colors.ground }]}
-            >
-              <Avatar {...rider} id={rider.userId} size={32} />
-            </View>
-          ))}
-        </View>
+        <Faces riders={going.slice(0, MAX_FACES)} />
         <AppText variant="small" color="quiet" style={styles.fill}>
           {label}
         </AppText>
@@ -83,6 +71,4 @@ const styles = StyleSheet.create({
     minHeight: target.thumb,
   },
   fill: { flex: 1 },
-  faces: { flexDirection: 'row', paddingRight: OVERLAP },
-  face: { marginRight: -OVERLAP, borderWidth: 2, borderRadius: radius.round },
 });

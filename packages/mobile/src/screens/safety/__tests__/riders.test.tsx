@@ -1,6 +1,11 @@
 import { asSinglePage } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
+import {
+  sampleGroup,
+  samplePost,
+} from '../../../../dev/testing/records/groups';
+import { RIDE_ID } from '../../../../dev/testing/records/rides';
 import { sampleProfile } from '../../../../dev/testing/records/safety';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
 import {
@@ -11,6 +16,14 @@ import {
 
 const TOM = sampleProfile();
 
+const POSTED = samplePost({
+  rideId: RIDE_ID,
+  ride: {
+    title: 'Mill loop',
+    track: { distanceM: 400, movingSeconds: 60, gainM: null, lines: [] },
+  },
+});
+
 async function open(path, standing = {}) {
   const phone = await startSignedInPhone();
   const tom = { ...TOM, ...standing };
@@ -18,6 +31,10 @@ async function open(path, standing = {}) {
   phone.server.on(/^(POST|PUT|PATCH|DELETE) \/(follow|blocks)/, {});
   phone.server.on('GET /riders', asSinglePage([tom]));
   phone.server.on(`GET /riders/${TOM.id}`, tom);
+  phone.server.on(`GET /riders/${TOM.id}/posts`, asSinglePage([POSTED]));
+  phone.server.on('GET /groups', ({ params }) =>
+    asSinglePage(params.sharedWith === TOM.id ? [sampleGroup()] : [])
+  );
   if (tom.theirFollow === 'requested')
     phone.server.on('GET /followers/requests', asSinglePage([tom]));
   await showApp(phone, `softpedal://${path}`);
@@ -101,4 +118,10 @@ test('what a former follower was denied can be found and lifted', async () => {
   expect(
     phone.server.callsTo(`DELETE /followers/${TOM.id}/scope`)
   ).toHaveLength(1);
+});
+
+test("a rider's page shows our groups, and the rides they posted there", async () => {
+  await open(`r/${TOM.id}`);
+  expect(await screen.findByText('Harbour Wheelers')).toBeOnTheScreen();
+  expect(await screen.findByText('Mill loop')).toBeOnTheScreen();
 });

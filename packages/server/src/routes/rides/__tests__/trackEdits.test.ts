@@ -1,3 +1,4 @@
+import { decodeLine, metresBetween } from '@softpedal/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { travel } from '../../../../../shared/dev/travel';
 import { newGroup, newPost } from '../../../../dev/testing/groups';
@@ -8,7 +9,7 @@ import {
   rideUnderway,
   uploadSamples,
 } from '../../../../dev/testing/rides';
-import { raiseSos } from '../../../../dev/testing/safety';
+import { addZone, raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const NOON = new Date('2027-01-06T12:00:00Z');
@@ -151,6 +152,19 @@ describe("deleting my track of another's ride", () => {
     await press(rider, ride, 'start');
     await raiseSos(rider, ride.id);
     expect((await remove()).body.error.code).toBe('ride_in_sos');
+  });
+});
+
+describe('a route from my track', () => {
+  test('is what I rode', async () => {
+    const { distanceM } = await read(rider, `${path}/route`);
+    expect(distanceM).toBeCloseTo(10_000, -1);
+  });
+
+  test('begins outside my zone', async () => {
+    await addZone(rider, SAMPLES[0], 310);
+    const [start] = decodeLine((await read(rider, `${path}/route`)).polyline);
+    expect(metresBetween(SAMPLES[0], start)).toBeGreaterThan(310);
   });
 });
 

@@ -1,13 +1,15 @@
 // The summary of a ride that the rider rode themselves.
 
-import type { Ride } from '@softpedal/shared';
+import { riddenSamples, type Ride } from '@softpedal/shared';
 import Shield from 'lucide-react-native/icons/shield';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasFailed, useRideMedia } from '../../hooks/recording/useRideMedia';
 import { useSummaryForm } from '../../hooks/recording/useSummaryForm';
+import { useTrackActions } from '../../hooks/recording/useTrackActions';
 import { useManagesRide } from '../../hooks/rides/useRidePermissions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTrackUpload } from '../../outbox/uploads';
 import type { TrackContent } from '../../recording/storedTracks';
@@ -19,13 +21,16 @@ import ShareToGroupSheet from '../groups/ShareToGroupSheet';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';
 import MapLayout from '../map/MapLayout';
+import UploadBadge from '../recording/UploadBadge';
+import UploadRow from '../recording/UploadRow';
 import Notice from '../states/Notice';
-import RideMediaSection from './RideMediaSection';
+import Companions from './Companions';
+import RideMediaSection from './media/RideMediaSection';
 import SummaryMenu from './SummaryMenu';
+import TrackEditRows from './TrackEditRows';
 import TrackFigures from './TrackFigures';
 import TrackMap from './TrackMap';
-import UploadBadge from './UploadBadge';
-import UploadRow from './UploadRow';
+import TrackTimes from './TrackTimes';
 
 interface OwnSummaryProps {
   rideId: string;
@@ -43,6 +48,7 @@ export default function OwnSummary({
 }: OwnSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isMine = useManagesRide(ride);
+  const isNarrow = useIsNarrow();
   const media = useRideMedia(rideId);
   const upload = useAppSelector(state => selectTrackUpload(state, rideId));
   const [isSharing, setIsSharing] = useState(false);
@@ -53,19 +59,26 @@ export default function OwnSummary({
   const canRename = known?.solo && (!ride || isMine);
   const isPastLimit = ride?.saved === false && isMine;
   const form = useSummaryForm(rideId, title, isPastLimit);
+  const actions = useTrackActions({
+    rideId,
+    title,
+    edits: track,
+    onDeleted: form.leave,
+  });
+  const ridden = useMemo(() => riddenSamples(track), [track]);
   const photos = media.items.filter(({ kind }) => kind === 'photo');
 
   return (
     <>
       <MapLayout
-        sheetShare={0.6}
-        map={<TrackMap samples={track.samples} />}
+        sheetShare={isNarrow ? 0.6 : 0.68}
+        map={<TrackMap samples={ridden} routeId={ride?.routeId} />}
         header={
           <SummaryMenu
-            rideId={rideId}
             title={title}
             ride={ride}
-            onDeleted={form.leave}
+            isUploading={upload !== undefined}
+            actions={actions}
           />
         }
         footer={
@@ -93,39 +106,47 @@ export default function OwnSummary({
             </AppText>
           </View>
         )}
-        {canRename ? (
-          <FormField
-            control={form.control}
-            name="title"
-            label={t('recording.summary.name')}
-            returnKeyType="done"
-            selectTextOnFocus
-          />
-        ) : (
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-        )}
-        <TrackFigures
-          track={track}
-          trailing={
-            stored && (
+        <View style={canRename && styles.named}>
+          {canRename ? (
+            <FormField
+              control={form.control}
+              name="title"
+              label={t('recording.summary.name')}
+              returnKeyType="done"
+              selectTextOnFocus
+            />
+          ) : (
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          )}
+          <TrackTimes samples={ridden}>
+            {stored && (
               <>
                 <AppText variant="small" color="quiet">
                   {t('recording.uploads.kinds.track')}
                 </AppText>
                 <UploadBadge upload={upload} />
               </>
-            )
-          }
-        />
-        {track.samples.some(({ hidden }) => hidden) && (
+            )}
+          </TrackTimes>
+        </View>
+        <TrackFigures track={track} />
+        <View style={styles.rows}>
+          <TrackEditRows track={track} actions={actions} />
+          {ride && <Companions ride={ride} />}
+        </View>
+        {ridden.some(({ hidden }) => hidden) && (
           <Notice glyph={Shield} message={t('recording.summary.hiddenPart')} />
         )}
         {upload?.entry.state === 'failed' && (
           <UploadRow kind="track" upload={upload} />
         )}
-        <RideMediaSection rideId={rideId} media={media} />
+        <RideMediaSection
+          rideId={rideId}
+          media={media}
+          hasAlbum={known?.solo === false && (!ride || ride.myRsvp === 'going')}
+        />
       </MapLayout>
       {isSharing && (
         <ShareToGroupSheet
@@ -142,5 +163,8 @@ export default function OwnSummary({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  named: { gap: spacing.s },
+  // Rows bring their own space, and there may be none.
+  rows: { marginVertical: -spacing.m / 2 },
   stretchy: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,13 +3,13 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../context/RuntimeContext';
-import type { RideMedium } from '../../hooks/recording/useRideMedia';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
-import { uploadStateOf } from '../../outbox/uploads';
-import { useDeleteMediaMutation } from '../../services/media';
-import RoundButton from '../controls/RoundButton';
+import { useRuntime } from '../../../context/RuntimeContext';
+import type { RideMedium } from '../../../hooks/recording/useRideMedia';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { uploadStateOf } from '../../../outbox/uploads';
+import { useDeleteMediaMutation } from '../../../services/media';
+import RoundButton from '../../controls/RoundButton';
 
 interface DeleteMediumButtonProps {
   medium: RideMedium;
