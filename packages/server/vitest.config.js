@@ -7,5 +7,7 @@ export default defineConfig({
     hookTimeout: 180_000,
     // Each file runs a server, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    // Loading the server's modules anew for each file would take longer than its tests.
+    isolate: false,
   },
 });

@@ -33,7 +33,7 @@ export default function Composer({ thread }: ComposerProps): ReactElement {
     dispatch(draftEdited({ channelId, text }));
   }
   function sendDraft(): void {
-    send({ type: 'text', body: draft });
+    void send({ type: 'text', body: draft });
     setDraft('');
   }
 

@@ -54,7 +54,7 @@ export default function SendLocationScreen({
 
   async function share(): Promise<void> {
     if (!spot || !(await mayShow([spot]))) return;
-    send({ type: 'location', lat: spot.lat, lng: spot.lng, body });
+    void send({ type: 'location', lat: spot.lat, lng: spot.lng, body });
     leave();
   }
 

@@ -148,12 +148,12 @@ test.each([[2 ** 31], [-1], ['\0'], ['2199-12-31T23:59:59-23:59']])(
 test('odd numbers in frames still leave a ride that can be finished', async () => {
   const rider = await newRider(server);
   const ride = await rideUnderway(rider);
-  const line = lineSamples(ODD_NUMBERS.length);
-  for (const [index, odd] of ODD_NUMBERS.entries()) {
+  const fields = ['t', 'lat', 'lng', 'speedKmh', 'powerW', 'ele', 'accuracyM'];
+  const line = lineSamples(ODD_NUMBERS.length * fields.length);
+  for (const odd of ODD_NUMBERS) {
     const phone = await connect(server, rider);
-    const good = { ...line[index], powerW: 1, ele: 1, accuracyM: 1 };
-    for (const [offset, sample] of spoil(good, odd).entries()) {
-      sample.t += offset;
+    for (const field of fields) {
+      const sample = { ...line.shift(), [field]: odd };
       phone.send({ type: 'location', rideId: ride.id, sample });
     }
     await phone.roundTrip();

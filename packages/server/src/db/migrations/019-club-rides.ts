@@ -99,5 +99,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       add constraint barred_has_no_answer check (not barred or rsvp is null),
       add constraint waiting_has_order
         check ((waiting_order is null) = (rsvp is distinct from 'waitlisted'));
+
+    create or replace trigger announce_privacy
+      after update of rsvp, role, sos_active on attendees
+      for each row
+      when (old.rsvp = 'going' and (
+        (new.rsvp, new.role) is distinct from (old.rsvp, old.role) or old.sos_active
+      ))
+      execute function announce_privacy('user_id');
   `.execute(db);
 }

@@ -27,7 +27,7 @@ test('the handshake does not echo the token', () => {
 
 test("signing out closes that session's socket and no other", async () => {
   const tablet = await connect(server, await signIn(server, rider.email));
-  await endSession(server.context, rider.refreshToken);
+  await endSession(server.context, { refreshToken: rider.refreshToken });
   expect(await phone.closed).toBe(1008);
   await tablet.roundTrip();
 });

@@ -112,7 +112,12 @@ test("Apple's association file names the app for passkeys and links", async () =
     '/.well-known/apple-app-site-association'
   );
   const apps = ['ABCDE12345.app.softpedal'];
-  const components = [{ '/': '/join/*' }, { '/': '/sos/*' }, { '/': '/r/*' }];
+  const components = [
+    { '/': '/join/*' },
+    { '/': '/sos/*' },
+    { '/': '/r/*' },
+    { '/': '/go/*' },
+  ];
   expect(body).toEqual({
     webcredentials: { apps },
     applinks: { details: [{ appIDs: apps, components }] },
