@@ -25,6 +25,8 @@ const repeat = (times: number, ...notes: Note[]): Note[] =>
 
 /** Time for music to duck, and for a Bluetooth earpiece to wake. */
 const LEAD_IN = rest(100);
+/** On iOS the player reports its end up to this much early, and is then stopped. */
+const LEAD_OUT = rest(100);
 
 const TUNES: Record<Tone, Note[]> = {
   // A two-note siren.
@@ -56,7 +58,8 @@ function samplesOf({ hz, ms }: Note): number[] {
 }
 
 for (const tone of TONES) {
-  const samples = Int16Array.from([LEAD_IN, ...TUNES[tone]].flatMap(samplesOf));
+  const notes = [LEAD_IN, ...TUNES[tone], LEAD_OUT];
+  const samples = Int16Array.from(notes.flatMap(samplesOf));
   const bytes = await toWav(samples, SAMPLES_PER_SECOND).arrayBuffer();
   for (const relative of FOLDERS) {
     const folder = path.resolve(import.meta.dirname, relative);
