@@ -85,6 +85,17 @@ describe('a notification', () => {
     ]);
   });
 
+  test.each([
+    ['acknowledged on screen', true, 1],
+    ['left for the server to mail while the app is hidden', false, 0],
+  ])('that the phone may not show is %s', async (_, screenOn, calls) => {
+    phone.world.set({ grantsPermissions: false, screenOn });
+    await notify(phone, NEWS);
+    expect(phone.server.callsTo('POST /notifications/taken')).toHaveLength(
+      calls
+    );
+  });
+
   test('is not shown again when it is repeated after a relaunch', async () => {
     await notify(phone, NEWS);
     phone.world.set({ shown: [] });

@@ -24,6 +24,7 @@ import {
   notificationTaken,
   selectNotifications,
 } from '../../store/notifications';
+import { selectRecordedRideId } from '../../store/recording';
 
 const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   sos: 'sos',
@@ -73,6 +74,19 @@ export function showArrivals({ device, http, listen, store }: Core): void {
       .catch(device.log.errorIn('acknowledge notifications'))
   );
 
+  let isVisible = false;
+  device.display.watchVisible(visible => (isVisible = visible));
+
+  /** Otherwise the server must still mail it, and not count this rider as alerted. */
+  async function canReachRider({
+    kind,
+    rideId,
+  }: PushPayload): Promise<boolean> {
+    const soundsAlarm =
+      kind === 'sos' && rideId === selectRecordedRideId(store.getState());
+    return isVisible || soundsAlarm || notifications.isAllowed();
+  }
+
   function withdrawOutdatedSos(
     riderId: string | undefined,
     isOn: boolean
@@ -114,7 +128,7 @@ export function showArrivals({ device, http, listen, store }: Core): void {
     actionCreator: notificationArrived,
     async effect({ payload }) {
       await showOnce(payload);
-      await acknowledge(payload.id);
+      if (await canReachRider(payload)) await acknowledge(payload.id);
     },
   });
   listen({
