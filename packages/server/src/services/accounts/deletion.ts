@@ -12,6 +12,7 @@ import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
 import { announcePlans } from '../rides/news';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
+import { withdrawEverySos } from '../safety/sos';
 import { noteDeletion } from './deletedAccounts';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 
@@ -96,6 +97,8 @@ export async function deleteAccount(
   context: Context,
   userId: string
 ): Promise<void> {
+  // First, since a ride with an open SOS cannot be deleted.
+  await withdrawEverySos(context, userId);
   await deleteUnjoinedRides(context, userId);
   const { sessionIds, rideIds, acquaintanceIds, files } =
     await inLongTransaction(context, transaction =>

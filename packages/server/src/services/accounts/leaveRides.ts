@@ -15,13 +15,6 @@ export async function deleteUnjoinedRides(
   context: Context,
   userId: string
 ): Promise<void> {
-  // Their own SOS goes with the account, and must not hold a ride back.
-  await context.db
-    .updateTable('attendees')
-    .set({ sosActive: false })
-    .where('userId', '=', userId)
-    .where('sosActive', '=', true)
-    .execute();
   const unjoined = await context.db
     .selectFrom('rides')
     .select('id')

@@ -9,21 +9,21 @@ import { lockRides } from '../rides/locks';
 import { handOver } from '../rides/planning/handOver';
 import { dropSeriesRoles, lockSeries } from '../rides/series/series';
 
-/** Of the rides that they organize, only those made for the group stay its. */
+/** Their private and solo rides only borrowed the group's bands. */
 async function takeOwnRidesAlong(
   { db }: Context,
   userId: string,
   groupId: string
 ): Promise<void> {
-  const isOwn = sql`group_id = ${groupId} and organizer_id = ${userId} and not inherited`;
+  const isOwn = sql`group_id = ${groupId} and organizer_id = ${userId}`;
   await sql`
     with own_series as (
-      update series set group_id = null where ${isOwn} and visibility <> 'group'
+      update series set group_id = null where ${isOwn} and visibility = 'private'
     )
     update rides
     set group_id = null,
       visibility = case visibility when 'public' then 'public' else 'private' end
-    where ${isOwn} and (solo or visibility <> 'group')
+    where ${isOwn} and (solo or visibility = 'private')
   `.execute(db);
 }
 

@@ -2,7 +2,7 @@
 
 import { sql } from 'kysely';
 import type { Context, OperatorContext } from '../../context';
-import { inTransaction } from '../../db/database';
+import { inLongTransaction, inTransaction } from '../../db/database';
 import { announceChange } from '../announce';
 import { lockGroup } from '../groups/access';
 import { announceMembership, memberIdsOf } from '../groups/announceToGroup';
@@ -40,7 +40,7 @@ export async function removeGroup(
   groupId: string
 ): Promise<void> {
   const memberIds = await memberIdsOf(context, groupId);
-  await inTransaction(context, async transaction => {
+  await inLongTransaction(context, async transaction => {
     await lockGroup(transaction, groupId);
     await dissolveGroup(transaction, groupId);
   });

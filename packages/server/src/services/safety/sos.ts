@@ -11,6 +11,7 @@ import { clampPressTime } from '../rides/pressTime';
 import {
   getSos,
   lockAlert,
+  openAlerts,
   setActive,
   updateAlert,
   type Alert,
@@ -18,7 +19,7 @@ import {
 } from './sosAlerts';
 import { prepareLinks, resetLinks } from './sosLinks';
 import { announceSos, notifyOfSos, tellNewContacts } from './sosNews';
-import { forgetRecipients } from './sosRecipients';
+import { fellowRiderIds, forgetRecipients } from './sosRecipients';
 
 /**
  * From a rider's second SOS on a ride, each alarm is followed by this much quiet.
@@ -99,4 +100,17 @@ export async function clearSos(
   });
   await announceSos(context, toldIds, { ...rider, active: false });
   return getSos(context, rider);
+}
+
+/** For an account that is being deleted. No notice says that its rider is OK. */
+export async function withdrawEverySos(
+  context: Context,
+  userId: string
+): Promise<void> {
+  for (const { rideId } of await openAlerts(context, userId)) {
+    const rider = { rideId, userId };
+    await setActive(context, rider, false);
+    const fellowIds = await fellowRiderIds(context, rider);
+    await announceSos(context, fellowIds, { ...rider, active: false });
+  }
 }

@@ -82,14 +82,14 @@ export async function updateAlert(
 
 export async function setActive(
   context: Context,
-  alert: Alert,
+  rider: RiderOnRide,
   sosActive: boolean
 ): Promise<void> {
   await context.db
     .updateTable('attendees')
     .set({ sosActive })
-    .where('rideId', '=', alert.rideId)
-    .where('userId', '=', alert.userId)
+    .where('rideId', '=', rider.rideId)
+    .where('userId', '=', rider.userId)
     .execute();
 }
 

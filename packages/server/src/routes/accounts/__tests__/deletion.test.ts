@@ -168,6 +168,18 @@ test('an account can be deleted during its own SOS', async () => {
   expect(await tablesHolding(leaver.id)).toEqual([]);
 });
 
+test("a deleted account's SOS leaves the other riders' phones", async () => {
+  const [leaver, friend] = [await newRider(server), await newRider(server)];
+  const ride = await joinRide(friend, await newRide(leaver));
+  await raiseSos(leaver, ride.id);
+  const friends = await connect(server, friend);
+  await deleteAccount(leaver);
+  expect(await friends.waitFor('sos')).toMatchObject({
+    userId: leaver.id,
+    active: false,
+  });
+});
+
 // A conversation stores its two riders in the order of their ids.
 describe.each([
   ['first', 1],

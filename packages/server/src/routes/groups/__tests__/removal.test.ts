@@ -140,8 +140,11 @@ test("a club ride passes to the group's owner when its organizer goes", async ()
   expect(body).toMatchObject({ organizerId: ana.id, myRsvp: null });
 });
 
-test("a leaver keeps their own public ride, without the group's name", async () => {
-  const { id } = await newRide(ben, { groupId: group.id });
+test("a leaver keeps their own private ride, without the group's name", async () => {
+  const { id } = await newRide(ben, {
+    visibility: 'private',
+    groupId: group.id,
+  });
   await leaveGroup(ben, group);
   const { body } = await ben.api.get(`/rides/${id}`);
   expect(body).toMatchObject({ organizerId: ben.id, groupId: null });

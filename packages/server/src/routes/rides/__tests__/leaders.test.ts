@@ -6,6 +6,7 @@ import { textsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   changeAttendee,
+  changeRide,
   declineRide,
   inDays,
   inviteToRide,
@@ -139,6 +140,15 @@ describe.each([
     });
   });
 
+  test('the group keeps its public ride', async () => {
+    const ride = await clubRide(ben, { visibility: 'public' });
+    await leave();
+    expect(await rideSeenBy(ana, ride)).toMatchObject({
+      organizerId: ana.id,
+      groupId: group.id,
+    });
+  });
+
   test('the heir is told once of a whole series', async () => {
     await clubRide(ben, { repeat: { everyWeeks: 1 } });
     await leave();
@@ -189,6 +199,13 @@ describe('Everyone home', () => {
     const ride = await joinRide(ben, await rideUnderway(ana));
     await tickOffBen(ana, ride);
     await press(ben, ride, 'start');
+    expect((await bensCheck(ride)).tick).toBeNull();
+  });
+
+  test('forgets a tick when the ride gets a new date', async () => {
+    const ride = await joinRide(ben, await clubRide(ana));
+    await tickOffBen(ana, ride);
+    await changeRide(ana, ride, { startsAt: inDays(7) });
     expect((await bensCheck(ride)).tick).toBeNull();
   });
 

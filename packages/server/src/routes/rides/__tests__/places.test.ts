@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { newChatClub } from '../../../../dev/testing/chat';
 import { joinGroup, leaveGroup } from '../../../../dev/testing/groups';
@@ -151,6 +152,20 @@ describe('with a full fast group and a social one', () => {
     await press(ben, social, 'start');
     await declineRide(ana, fast);
     expect(await bensAnswers()).toEqual([null, 'going']);
+  });
+
+  test('a Start that arrives late does not undo a move to the other group', async () => {
+    await changeRide(ana, fast, { maxRiders: null });
+    await press(ben, social, 'start');
+    await press(ben, fast, 'start', new Date(Date.now() - MINUTE_MS));
+    expect(await bensAnswers()).toEqual([null, 'going']);
+  });
+
+  test('a later Start moves a rider to that group', async () => {
+    await changeRide(ana, fast, { maxRiders: null });
+    await press(ben, social, 'start', new Date(Date.now() - MINUTE_MS));
+    await press(ben, fast, 'start');
+    expect(await bensAnswers()).toEqual(['going', null]);
   });
 
   test('they count as one of the hundred rides', async () => {

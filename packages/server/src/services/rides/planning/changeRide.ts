@@ -9,6 +9,7 @@ import { rebalanceEvent } from '../attendance/places';
 import { dropDeclinedOutsiders } from '../attendance/removal';
 import { updatePlaces } from '../attendance/writer';
 import { attendeeIds } from '../attendees';
+import { clearHomeTicks } from '../riding/everyoneHome';
 import { resetRecordings } from '../riding/recordings';
 import { clearSignals } from '../riding/signals';
 import { checkPlan, hasSameAudience } from './plan';
@@ -79,6 +80,7 @@ export async function changeRide(
   if (startsAfresh) {
     await resetRecordings(transaction, rideId, goingIds);
     await clearSignals(transaction, rideId);
+    await clearHomeTicks(transaction, rideId);
   }
   if (!hasSameAudience(before, ride)) {
     await dropDeclinedOutsiders(transaction, rideId);

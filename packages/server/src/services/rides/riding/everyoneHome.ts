@@ -131,3 +131,16 @@ export async function tickOff(
   const leaderIds = await leaderAndOrganizerIds(context, ride);
   await announceChange(context, leaderIds, 'rides');
 }
+
+/** A tick says nothing of who comes at the ride's new time. */
+export async function clearHomeTicks(
+  { db }: Context,
+  rideId: string
+): Promise<void> {
+  await db
+    .updateTable('attendees')
+    .set({ homeTick: null })
+    .where('rideId', '=', rideId)
+    .where('homeTick', 'is not', null)
+    .execute();
+}

@@ -108,7 +108,7 @@ async function applyPress(
   const heardAt = transaction.clock.now();
   await writePhase(transaction, rider, { phase, phaseAt, heardAt });
   if (press === 'start') {
-    await joinByStarting(transaction, ride, rider);
+    await joinByStarting(transaction, ride, rider, phaseAt);
     await countRouteRider(transaction, ride, userId);
     await notifyOfStart(transaction, ride, userId);
   }

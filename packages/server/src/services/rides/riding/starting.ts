@@ -36,6 +36,24 @@ async function askForPlace(
   await notifyFromRider(transaction, ride, leaderIds, news, userId);
 }
 
+/** A phone uploads each ride's presses apart, so a Start can be overtaken. */
+async function hasChangedGroupSince(
+  { db }: Context,
+  { eventId }: RideRow,
+  userId: string,
+  pressedAt: Date
+): Promise<boolean> {
+  const laterPress = await db
+    .selectFrom('rides')
+    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
+    .select('rides.id')
+    .where(row => row.and({ eventId, userId, rsvp: 'going' }))
+    .where('phase', '!=', 'waiting')
+    .where('phaseAt', '>', pressedAt)
+    .executeTakeFirst();
+  return laterPress !== undefined;
+}
+
 /**
  * Start also means "going". A rider who cannot have a place records without
  * one. `rider` is as they were before the press.
@@ -43,10 +61,12 @@ async function askForPlace(
 export async function joinByStarting(
   transaction: Context,
   ride: RideRow,
-  rider: AttendeeRow
+  rider: AttendeeRow,
+  pressedAt: Date
 ): Promise<void> {
   const { rideId, userId } = rider;
   if (rider.rsvp === 'going') return stopWaiting(transaction, ride, userId);
+  if (await hasChangedGroupSince(transaction, ride, userId, pressedAt)) return;
   const access = await findRideAccess(transaction, userId, rideId);
   const fits = await fitsRiderLimit(transaction, ride, [userId]);
   if (!access?.may.join || !fits) return;

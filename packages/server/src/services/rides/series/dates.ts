@@ -16,6 +16,7 @@ import { announcePlans, notifyOfRide } from '../news';
 import { hasSameAudience, planOf } from '../planning/plan';
 import {
   lockSeries,
+  occurrenceAround,
   seriesRoles,
   startOfOccurrence,
   updateSeries,
@@ -113,7 +114,11 @@ export async function makeDueDates(
 ): Promise<string[]> {
   const now = transaction.clock.now();
   const rideIds: string[] = [];
-  let { nextOccurrence } = series;
+  // A series may begin years ago, and stepping through those weeks is slow.
+  let nextOccurrence = Math.max(
+    series.nextOccurrence,
+    occurrenceAround(series, now)
+  );
   for (; isDue(series, nextOccurrence, now); nextOccurrence++) {
     if (startOfOccurrence(series, nextOccurrence) <= now) continue;
     const ride = await makeDate(transaction, series, nextOccurrence);

@@ -1,7 +1,7 @@
 // A series: the plan and the leaders from which a repeating ride's dates are made.
 
 import { TZDate } from '@date-fns/tz';
-import { managesRide, type RideRole } from '@softpedal/shared';
+import { DAY_MS, managesRide, type RideRole } from '@softpedal/shared';
 import { addWeeks } from 'date-fns/addWeeks';
 import {
   sql,
@@ -23,6 +23,12 @@ export function startOfOccurrence(series: SeriesRow, occurrence: number): Date {
   return new Date(
     addWeeks(new TZDate(series.startsAt, series.timeZone), weeks)
   );
+}
+
+/** Every occurrence before the one that it gives is past. */
+export function occurrenceAround(series: SeriesRow, at: Date): number {
+  const days = (at.getTime() - series.startsAt.getTime()) / DAY_MS;
+  return series.occurrence + Math.floor(days / (7 * series.everyWeeks));
 }
 
 export function lockSeries(
