@@ -1,9 +1,10 @@
-// Whether the screen is too narrow for a row of large figures.
+// Whether a line has little room, on a small phone or with large text.
 
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_PHONE_WIDTH = 360;
+const ROOMY_WIDTH = 360;
 
 export function useIsNarrow(): boolean {
-  return useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < ROOMY_WIDTH;
 }

@@ -8,7 +8,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { itemsOf } from '../../services/query';
 import { useListRidesInfiniteQuery } from '../../services/rides';
 import { spacing } from '../../theme/tokens';
@@ -36,13 +37,10 @@ const PAGES = {
   goals: GoalsTab,
 };
 
-/** On a narrower phone the badge would leave the name no room. */
-const BADGE_FROM_WIDTH = 360;
-
 export default function MemberView({ group }: MemberViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [tab, setTab] = useState<GroupTab | null>(null);
   const { id: groupId, name, memberCount: count } = group;
   const isAdmin = group.myRole === 'admin';
@@ -62,9 +60,7 @@ export default function MemberView({ group }: MemberViewProps): ReactElement {
       scrolls={false}
       title={
         <View style={styles.heading}>
-          {width >= BADGE_FROM_WIDTH && (
-            <Avatar id={groupId} displayName={name} />
-          )}
+          {!isNarrow && <Avatar id={groupId} displayName={name} />}
           <View style={styles.words}>
             <AppText role="heading" variant="strong" numberOfLines={2}>
               {name}

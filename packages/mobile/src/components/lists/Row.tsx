@@ -22,6 +22,8 @@ export interface RowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Part of the row, such as a badge. */
   trailing?: ReactNode;
+  /** Under the words. */
+  below?: ReactNode;
   /** Pressed apart from the row, such as a button or a switch. */
   control?: ReactNode;
   chevron?: boolean;
@@ -36,6 +38,7 @@ export default function Row({
   glyph,
   leading,
   trailing,
+  below,
   control,
   chevron,
   onPress,
@@ -57,6 +60,7 @@ export default function Row({
             {detail}
           </AppText>
         )}
+        {Boolean(below) && <View style={styles.below}>{below}</View>}
       </View>
       {trailing}
       {chevron && <Icon glyph={ChevronRight} color="quiet" size={18} />}
@@ -98,4 +102,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   words: { flex: 1 },
+  below: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

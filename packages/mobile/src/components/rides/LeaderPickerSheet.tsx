@@ -18,8 +18,8 @@ import FailureNotice from '../states/FailureNotice';
 import Spinner from '../states/Spinner';
 
 interface LeaderPickerProps {
-  /** Those who lead already. */
-  takenIds: string[];
+  /** Those who have a role already, or cannot go. */
+  excludedIds: string[];
   onPick(rider: Rider): void;
   /** With this, "Nobody yet" is on offer too. */
   onPickNobody?(): void;
@@ -27,7 +27,7 @@ interface LeaderPickerProps {
 }
 
 function Candidates({
-  takenIds,
+  excludedIds,
   onPick,
   onPickNobody,
   onClose,
@@ -43,7 +43,7 @@ function Candidates({
   const candidates = [
     ...(search === '' ? [me] : []),
     ...lists.flatMap(({ riders }) => riders),
-  ].filter(({ id }) => !takenIds.includes(id));
+  ].filter(({ id }) => !excludedIds.includes(id));
 
   return (
     <>

@@ -8,8 +8,7 @@ import { joinFacts } from '../../helpers/facts';
 import { leadersText } from '../../helpers/paceGroups';
 import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
 import { useFormat } from '../../hooks/useFormat';
-import Badge from '../basics/Badge';
-import Row from '../lists/Row';
+import BadgedRow from '../lists/BadgedRow';
 import LeaderFace from './LeaderFace';
 import { paceGroupBadge } from './rideBadges';
 
@@ -29,16 +28,17 @@ export default function PaceGroupRow({
   const { id: rideId, pace, route, goingCount: count } = group;
   const badge = paceGroupBadge(t, group);
   return (
-    <Row
+    <BadgedRow
       leading={<LeaderFace group={group} />}
       title={name}
       aside={pace && paceLabel({ ...pace, name: '' }).trim()}
       detail={joinFacts([
-        route && format.wholeDistance(route.distanceM),
+        route
+          ? format.wholeDistance(route.distanceM)
+          : t('rides.going', { count }),
         leadersText(t, group).front,
-        t('rides.going', { count }),
       ])}
-      trailing={badge && <Badge {...badge} />}
+      badge={badge}
       chevron={!badge}
       onPress={() => navigation.navigate('Ride', { rideId })}
     />

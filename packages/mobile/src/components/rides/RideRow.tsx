@@ -12,8 +12,7 @@ import { paceGroupName } from '../../helpers/paceGroups';
 import { hasPlan, isOver } from '../../helpers/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
-import Badge from '../basics/Badge';
-import Row from '../lists/Row';
+import BadgedRow from '../lists/BadgedRow';
 import DateTile from './DateTile';
 import { rideBadge } from './rideBadges';
 import RidePicture from './RidePicture';
@@ -68,7 +67,7 @@ export default function RideRow({
 
   const facts = isEvent && !isMine ? eventFacts() : rideFacts();
   return (
-    <Row
+    <BadgedRow
       title={ride.title}
       detail={`${when}\n${facts}`.trim()}
       leading={
@@ -81,7 +80,7 @@ export default function RideRow({
           />
         )
       }
-      trailing={badge && <Badge {...badge} />}
+      badge={badge}
       onPress={onPress ?? open}
     />
   );

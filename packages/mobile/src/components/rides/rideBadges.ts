@@ -11,7 +11,7 @@ interface RideBadge {
   tone: Tone;
 }
 
-export const STANDING_TONES = {
+const STANDING_TONES = {
   cancelled: 'danger',
   notSaved: 'warning',
   underWay: 'warning',

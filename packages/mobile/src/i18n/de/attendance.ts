@@ -6,6 +6,8 @@ export const attendance: German['attendance'] = {
     waitlisted: 'Auf die Warteliste',
   },
   full: 'Voll',
+  noPlaceYet:
+    'Du stehst auf der Warteliste und siehst die Gruppe erst, wenn du einen Platz bekommst.',
   places_one: '{{count}} Platz',
   places_other: '{{count}} Plätze',
   waiting_one: '{{count}} wartet',

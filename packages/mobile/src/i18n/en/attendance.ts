@@ -4,6 +4,8 @@ export const attendance = {
     waitlisted: 'Join waiting list',
   },
   full: 'Full',
+  noPlaceYet:
+    'You are on the waiting list, so you cannot see the group until you get a place.',
   places_one: '{{count}} place',
   places_other: '{{count}} places',
   waiting_one: '{{count}} waiting',

@@ -6,6 +6,8 @@ export const attendance: Spanish['attendance'] = {
     waitlisted: 'Esperar plaza',
   },
   full: 'Completa',
+  noPlaceYet:
+    'Estás en la lista de espera: no verás al grupo hasta que tengas plaza.',
   places_one: '{{count}} plaza',
   places_many: '{{count}} plazas',
   places_other: '{{count}} plazas',

@@ -6,6 +6,8 @@ export const attendance: French['attendance'] = {
     waitlisted: 'Attendre une place',
   },
   full: 'Complet',
+  noPlaceYet:
+    'Vous êtes sur la liste d’attente\u00a0: vous verrez le groupe quand vous aurez une place.',
   places_one: '{{count}} place',
   places_many: '{{count}} places',
   places_other: '{{count}} places',

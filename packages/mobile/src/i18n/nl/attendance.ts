@@ -6,6 +6,8 @@ export const attendance: Dutch['attendance'] = {
     waitlisted: 'Op de wachtlijst',
   },
   full: 'Vol',
+  noPlaceYet:
+    'Je staat op de wachtlijst en ziet de groep pas als je een plek krijgt.',
   places_one: '{{count}} plek',
   places_other: '{{count}} plekken',
   waiting_one: '{{count}} wacht',

@@ -38,6 +38,8 @@ function Attendees({ ride }: AttendeesProps): ReactElement {
   const save = (change: RoleChange, following = false): Promise<boolean> =>
     attempt(changeAttendee({ ...change, id: ride.id, following }).unwrap());
   const changeRole = ride.seriesId ? setPending : save;
+  const leaders = [ride, ...ride.paceGroups].flatMap(group => group.leaders);
+  const declined = ride.attendees.filter(({ rsvp }) => rsvp === 'declined');
 
   return (
     <Screen
@@ -58,9 +60,7 @@ function Attendees({ ride }: AttendeesProps): ReactElement {
       <AttendeeList ride={ride} onRoleChange={changeRole} />
       {isPicking && (
         <LeaderPickerSheet
-          takenIds={[ride, ...ride.paceGroups].flatMap(group =>
-            group.leaders.map(({ userId }) => userId)
-          )}
+          excludedIds={[...leaders, ...declined].map(({ userId }) => userId)}
           onPick={({ id }) => changeRole({ userId: id, role: 'leader' })}
           onClose={() => setIsPicking(false)}
         />

@@ -6,12 +6,8 @@ import type { ReactElement } from 'react';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import RideEditor from '../../components/rides/editor/RideEditor';
 import { useDevice } from '../../context/RuntimeContext';
-import {
-  againRideForm,
-  blankRideForm,
-  meetingOf,
-  rideFormOf,
-} from '../../helpers/rideForm';
+import { againRideForm } from '../../helpers/rideAgain';
+import { blankRideForm, meetingOf, rideFormOf } from '../../helpers/rideForm';
 import { useMyGroups } from '../../hooks/rides/useMyGroups';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';

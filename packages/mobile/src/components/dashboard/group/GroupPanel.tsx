@@ -73,6 +73,7 @@ export default function GroupPanel({
   );
 
   function whyEmpty(): string {
+    if (ride?.myRsvp === 'waitlisted') return t('attendance.noPlaceYet');
     if (!isRiding && ride?.myRsvp !== 'going') return t('dashboard.notGoing');
     return t(isOffline ? 'dashboard.needsSignal' : 'dashboard.nobodyElse');
   }

@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { isAccountedFor, type HomeCheck } from '@softpedal/shared';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
 import Phone from 'lucide-react-native/icons/phone';
@@ -77,7 +77,7 @@ export default function HomeCheckRow({
         control={
           needsTick && (
             <RoundButton
-              glyph={Check}
+              glyph={Circle}
               label={t('rides.home.tickOff', { name })}
               onPress={() => setTick('home')}
             />

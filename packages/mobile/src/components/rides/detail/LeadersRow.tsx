@@ -9,9 +9,8 @@ import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';
 import { useChangeAttendeeMutation } from '../../../services/rides';
-import Badge from '../../basics/Badge';
 import Button from '../../controls/Button';
-import Row from '../../lists/Row';
+import BadgedRow from '../../lists/BadgedRow';
 import LeaderFace from '../LeaderFace';
 import { placesBadge } from '../rideBadges';
 
@@ -38,11 +37,11 @@ export default function LeadersRow({
     );
 
   return (
-    <Row
+    <BadgedRow
       leading={<LeaderFace group={ride} />}
       title={front || t('attendance.needsLeader')}
       detail={back}
-      trailing={places && <Badge {...places} />}
+      badge={places}
       control={
         may.volunteer && (
           <Button

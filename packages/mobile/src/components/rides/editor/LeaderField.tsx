@@ -34,7 +34,7 @@ export default function LeaderField({ index }: LeaderFieldProps): ReactElement {
       />
       {isPicking && (
         <LeaderPickerSheet
-          takenIds={getValues('paceGroups').flatMap(
+          excludedIds={getValues('paceGroups').flatMap(
             group => group.leader?.id ?? []
           )}
           onPick={onChange}

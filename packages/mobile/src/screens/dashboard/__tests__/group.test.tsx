@@ -177,3 +177,10 @@ test('an SOS with no position says so', async () => {
   expect(screen.getByText(/Their position is hidden/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Directions to Tom Baker')).toBeNull();
 });
+
+test('a rider who started from the waiting list is told why nobody shows', async () => {
+  await showApp(await phoneOnRide({ myRsvp: 'waitlisted' }), LIVE_LINK);
+  expect(
+    await screen.findByText(/^You are on the waiting list/)
+  ).toBeOnTheScreen();
+});
