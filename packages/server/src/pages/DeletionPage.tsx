@@ -7,8 +7,9 @@ import Contact from './parts/Contact';
 import Page from './parts/Page';
 
 export interface DeletionStep {
-  stage: 'askEmail' | 'askCode' | 'deleted';
+  stage: 'askEmail' | 'askCode' | 'askAboutSos' | 'deleted';
   email: string;
+  code?: string;
   problem?: 'email' | 'code' | 'tooManyTries' | 'mail';
 }
 
@@ -64,12 +65,31 @@ function AskCode(step: DeletionStep): ReactElement {
   );
 }
 
+function AskAboutSos({ email, code }: DeletionStep): ReactElement {
+  const { t } = usePage();
+  return (
+    <form method="post">
+      <input name="email" type="hidden" value={email} />
+      <input name="code" type="hidden" value={code} />
+      <input name="endsSos" type="hidden" value="yes" />
+      <h2 role="alert">{t('accountPage.sosTitle')}</h2>
+      <p>{t('accountPage.sos')}</p>
+      <button className="button destructive">{t('accountPage.confirm')}</button>
+    </form>
+  );
+}
+
 function Deleted({ email }: DeletionStep): ReactElement {
   const { t } = usePage();
   return <p>{t('accountPage.deleted', { email })}</p>;
 }
 
-const STAGES = { askEmail: AskEmail, askCode: AskCode, deleted: Deleted };
+const STAGES = {
+  askEmail: AskEmail,
+  askCode: AskCode,
+  askAboutSos: AskAboutSos,
+  deleted: Deleted,
+};
 
 export default function DeletionPage(step: DeletionStep): ReactElement {
   const { t } = usePage();

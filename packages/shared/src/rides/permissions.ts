@@ -59,6 +59,7 @@ export function ridePermissions(
   const isOver = OVER_STATES.includes(state);
   const join = !solo && !isOver;
   const isGoing = myRsvp === 'going';
+  const isInterested = myRsvp !== null && INTERESTED_RSVPS.includes(myRsvp);
   const othersLeftEarly =
     UNDERWAY_STATES.includes(state) && !ride.leaderStarted && nowMs < startMs;
   const isLatecomer =
@@ -73,7 +74,7 @@ export function ridePermissions(
     volunteer:
       join && ride.needsLeader && (manage || ride.myGroupRole !== null),
     start: !isOver || isLatecomer,
-    chat: !solo && myRsvp !== null && INTERESTED_RSVPS.includes(myRsvp),
+    chat: !solo && (isInterested || ride.organizerId === userId),
     watch: isGoing,
   };
 }

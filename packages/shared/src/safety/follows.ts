@@ -29,8 +29,15 @@ export interface RiderProfile extends Rider {
   blocked: boolean;
 }
 
-/** Fewer letters find only friends and fellow members. */
-export const STRANGER_SEARCH_LETTERS = 3;
+const STRANGER_SEARCH_LETTERS = 3;
+
+/** Shorter words find only friends and fellow members. */
+export function findsStrangers(typed: string): boolean {
+  return typed
+    .split(/\s+/)
+    .map(word => word.match(/[\p{L}\p{N}]/gu) ?? [])
+    .some(letters => letters.length >= STRANGER_SEARCH_LETTERS);
+}
 
 /** Every list of riders can be narrowed by name. */
 export const riderListQuery = pageQuery.extend({

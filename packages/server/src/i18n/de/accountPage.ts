@@ -14,12 +14,13 @@ export const accountPage: German['accountPage'] = {
   sendCode: 'Code senden',
   code: 'Der sechsstellige Code, den wir an {{email}} geschickt haben',
   confirm: 'Mein Konto endgültig löschen',
+  sosTitle: 'Dein SOS ist noch aktiv',
+  sos: 'Noch ist nichts gelöscht. Wenn du dein Konto löschst, endet dein SOS ohne Entwarnung, und die Links deiner Kontakte funktionieren nicht mehr. Damit es aktiv bleibt, schließ diese Seite.',
   deleted: 'Für {{email}} gibt es kein Konto mehr.',
   problem: {
     email: 'Das ist keine E-Mail-Adresse.',
     code: 'Der Code ist falsch oder abgelaufen.',
-    tooManyTries:
-      'Zu viele Versuche. Versuch es in einer Viertelstunde wieder.',
+    tooManyTries: 'Zu viele Versuche. Versuch es später wieder.',
     mail: 'Die E-Mail ließ sich nicht senden. Versuch es gleich noch einmal.',
   },
   help: 'Hilfe bekommst du unter',

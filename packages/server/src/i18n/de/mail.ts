@@ -2,8 +2,13 @@ import type { German } from '../languages';
 
 export const mail: German['mail'] = {
   codeSubject: '{{code}} ist dein Softpedal-Code',
-  codeBody:
-    'Gib diesen Code in Softpedal ein, um dich anzumelden:\n\n{{code}}\n\nEr gilt einmal und zehn Minuten lang. Wenn du ihn nicht angefordert hast, kannst du diese Nachricht ignorieren.',
+  codeFor: {
+    signIn: 'Gib diesen Code in Softpedal ein, um dich anzumelden:',
+    deletion:
+      'Gib diesen Code auf der Webseite ein, um dein Softpedal-Konto endgültig zu löschen:',
+  },
+  codeTerms:
+    'Er gilt einmal und zehn Minuten lang. Wenn du ihn nicht angefordert hast, kannst du diese Nachricht ignorieren.',
   news: {
     cancelled: 'Abgesagt: „{{title}}“',
     changed: 'Geändert: „{{title}}“',

@@ -1,7 +1,12 @@
 export const mail = {
   codeSubject: '{{code}} is your Softpedal code',
-  codeBody:
-    'Enter this code in Softpedal to sign in:\n\n{{code}}\n\nIt works once, for ten minutes. If you did not ask for it, you can ignore this message.',
+  codeFor: {
+    signIn: 'Enter this code in Softpedal to sign in:',
+    deletion:
+      'Enter this code on the web page to delete your Softpedal account for good:',
+  },
+  codeTerms:
+    'It works once, for ten minutes. If you did not ask for it, you can ignore this message.',
   news: {
     cancelled: 'Cancelled: “{{title}}”',
     changed: 'Changed: “{{title}}”',

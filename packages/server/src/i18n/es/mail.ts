@@ -2,8 +2,13 @@ import type { Spanish } from '../languages';
 
 export const mail: Spanish['mail'] = {
   codeSubject: '{{code}} es tu código de Softpedal',
-  codeBody:
-    'Escribe este código en Softpedal para iniciar sesión:\n\n{{code}}\n\nSirve una sola vez, durante diez minutos. Si no lo has pedido, puedes ignorar este mensaje.',
+  codeFor: {
+    signIn: 'Escribe este código en Softpedal para iniciar sesión:',
+    deletion:
+      'Escribe este código en la página web para eliminar tu cuenta de Softpedal para siempre:',
+  },
+  codeTerms:
+    'Sirve una sola vez, durante diez minutos. Si no lo has pedido, puedes ignorar este mensaje.',
   news: {
     cancelled: 'Cancelada: «{{title}}»',
     changed: 'Cambio: «{{title}}»',

@@ -2,8 +2,13 @@ import type { French } from '../languages';
 
 export const mail: French['mail'] = {
   codeSubject: '{{code}} est votre code Softpedal',
-  codeBody:
-    'Saisissez ce code dans Softpedal pour vous connecter\u00a0:\n\n{{code}}\n\nIl ne sert qu’une fois et reste valable dix minutes. Si vous ne l’avez pas demandé, ignorez ce message.',
+  codeFor: {
+    signIn: 'Saisissez ce code dans Softpedal pour vous connecter\u00a0:',
+    deletion:
+      'Saisissez ce code sur la page web pour supprimer définitivement votre compte Softpedal\u00a0:',
+  },
+  codeTerms:
+    'Il ne sert qu’une fois et reste valable dix minutes. Si vous ne l’avez pas demandé, ignorez ce message.',
   news: {
     cancelled: 'Annulée\u00a0: «\u00a0{{title}}\u00a0»',
     changed: 'Modifiée\u00a0: «\u00a0{{title}}\u00a0»',

@@ -2,8 +2,13 @@ import type { Dutch } from '../languages';
 
 export const mail: Dutch['mail'] = {
   codeSubject: '{{code}} is je Softpedal-code',
-  codeBody:
-    'Vul deze code in Softpedal in om in te loggen:\n\n{{code}}\n\nDe code werkt één keer en is tien minuten geldig. Heb je er niet om gevraagd, dan kun je dit bericht negeren.',
+  codeFor: {
+    signIn: 'Vul deze code in Softpedal in om in te loggen:',
+    deletion:
+      'Vul deze code op de webpagina in om je Softpedal-account voorgoed te verwijderen:',
+  },
+  codeTerms:
+    'De code werkt één keer en is tien minuten geldig. Heb je er niet om gevraagd, dan kun je dit bericht negeren.',
   news: {
     cancelled: 'Afgelast: ‘{{title}}’',
     changed: 'Gewijzigd: ‘{{title}}’',

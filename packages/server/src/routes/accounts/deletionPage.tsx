@@ -1,4 +1,5 @@
-// Deleting an account from a browser: first the address, then the mailed code.
+// Deleting an account from a browser: first the address, then the mailed code,
+// and one more question if the rider has an SOS on.
 
 import {
   codeRequest,
@@ -19,6 +20,7 @@ import {
   sendCode,
 } from '../../services/accounts/signInCodes';
 import { findUserId } from '../../services/accounts/users';
+import { openAlerts } from '../../services/safety/sosAlerts';
 
 type Problem = DeletionStep['problem'];
 
@@ -28,7 +30,11 @@ const PROBLEMS: Partial<Record<ErrorCode, Problem>> = {
   mail_unavailable: 'mail',
 };
 
-const typedForm = z.object({ email: z.string(), code: z.string().optional() });
+const typedForm = z.object({
+  email: z.string(),
+  code: z.string().optional(),
+  endsSos: z.literal('yes').optional(),
+});
 
 function problemIn(error: unknown, field: 'email' | 'code'): Problem {
   if (error instanceof ZodError) return field;
@@ -47,7 +53,7 @@ async function takeEmail(
       email,
       language: pageLanguage(request),
     });
-    await sendCode(context, asked, request.ip ?? '');
+    await sendCode(context, asked, request.ip ?? '', 'deletion');
     return { stage: 'askCode', email };
   } catch (error) {
     return { stage: 'askEmail', email, problem: problemIn(error, 'email') };
@@ -57,14 +63,16 @@ async function takeEmail(
 async function takeCode(
   context: Context,
   { ip = '' }: Request,
-  email: string,
-  code: string
+  { email, code, endsSos }: z.infer<typeof typedForm>
 ): Promise<DeletionStep> {
   try {
     const guess = verifyRequest.parse({ email, code });
     await checkCode(context, guess, ip);
-    await redeemCode(context, guess.email, ip);
     const userId = await findUserId(context, guess.email);
+    const alerts = userId ? await openAlerts(context, userId) : [];
+    if (alerts.length > 0 && !endsSos)
+      return { stage: 'askAboutSos', email, code };
+    await redeemCode(context, guess.email, ip);
     if (userId) await deleteAccount(context, userId);
     return { stage: 'deleted', email };
   } catch (error) {
@@ -81,10 +89,10 @@ export function deletionPageRoutes(context: Context): Router {
   });
 
   router.post(path, urlencoded(), async (request, response) => {
-    const { email, code } = typedForm.parse(request.body);
-    const step = code
-      ? await takeCode(context, request, email, code)
-      : await takeEmail(context, request, email);
+    const form = typedForm.parse(request.body);
+    const step = form.code
+      ? await takeCode(context, request, form)
+      : await takeEmail(context, request, form.email);
     sendPage(context, response, <DeletionPage {...step} />);
   });
 

@@ -37,7 +37,8 @@ function wrongCode(): ApiError {
 export async function sendCode(
   context: Context,
   { email, language = 'en' }: CodeRequest,
-  ipAddress: string
+  ipAddress: string,
+  purpose: 'signIn' | 'deletion' = 'signIn'
 ): Promise<void> {
   await countCode(context, email, ipAddress);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -48,7 +49,9 @@ export async function sendCode(
     await sendMail(context, {
       to: email,
       subject: t('mail.codeSubject', { code }),
-      text: t('mail.codeBody', { code }),
+      text: [t(`mail.codeFor.${purpose}`), code, t('mail.codeTerms')].join(
+        '\n\n'
+      ),
     });
   } catch (error) {
     await uncountCode(context, email, ipAddress);

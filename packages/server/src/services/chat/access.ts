@@ -24,6 +24,10 @@ export function channelIdsOf(userId: string): RawBuilder<string> {
     join channels theirs using (ride_id)
     where attendees.user_id = ${userId} and ${isOnRide}
     union all
+    select theirs.id from rides
+    join channels theirs on theirs.ride_id = rides.id
+    where rides.organizer_id = ${userId}
+    union all
     select theirs.id from channels theirs
     where theirs.first_user_id = ${userId} or theirs.second_user_id = ${userId}
   )`;
@@ -36,6 +40,12 @@ export const channelMembers = sql<{ userId: string; joinedAt: Date }>`(
   union all
   select user_id, timestamptz 'epoch' from attendees
   where attendees.ride_id = channels.ride_id and ${isOnRide}
+  union all
+  select organizer_id, timestamptz 'epoch' from rides
+  where rides.id = channels.ride_id and organizer_id is not null and not exists (
+    select from attendees
+    where attendees.ride_id = rides.id and user_id = organizer_id and ${isOnRide}
+  )
   union all
   select channels.first_user_id, timestamptz 'epoch'
   where channels.first_user_id is not null

@@ -58,7 +58,7 @@ export async function openDirectChannel(
   return getChannel(context, userId, id);
 }
 
-/** It is for those who are going or invited, not all who can see the ride. */
+/** It is for its organizer and those going or invited, not all who can see it. */
 export async function openRideChannel(
   context: Context,
   userId: string,

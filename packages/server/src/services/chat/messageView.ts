@@ -15,6 +15,7 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { riderIn } from '../accounts/riders';
 import { rideVisibleTo } from '../rides/access';
+import { rideTitleFor } from '../rides/titles';
 import { blockedEitherWay } from '../safety/blocks';
 
 /** A rider's id, or a column that holds one. */
@@ -44,7 +45,7 @@ export function notHiddenFrom(viewer: Viewer): RawBuilder<boolean> {
 export function rideCardFor(viewer: Viewer): RawBuilder<RideCard | null> {
   return sql<RideCard | null>`case when messages.ride_id is not null then (
     select jsonb_build_object(
-      'id', rides.id, 'title', rides.title, 'startsAt', rides.starts_at,
+      'id', rides.id, 'title', ${rideTitleFor(viewer)}, 'startsAt', rides.starts_at,
       'timeZone', rides.time_zone, 'state', rides.state, 'myRsvp', mine.rsvp,
       'distanceM', routes.distance_m, 'thumbnail', routes.thumbnail
     )

@@ -11,6 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { translator } from '../../i18n';
 import { riderIn } from '../accounts/riders';
+import { rideTitleFor } from '../rides/titles';
 import { notHiddenFrom } from './messageView';
 
 type ThreadRow = Omit<Thread, 'activeAt'> & {
@@ -113,7 +114,7 @@ export async function describeThreads(
   const { rows } = await sql<ThreadRow>`
     select channels.id, channels.kind, channels.group_id, channels.ride_id,
       channels.last_seq, channels.delivered_seq, channels.active_at,
-      coalesce(rides.title, channels.name) as name,
+      coalesce(${rideTitleFor(userId)}, channels.name) as name,
       groups.name as group_name,
       ${riderIn('peer.id')} as peer,
       coalesce(mark.muted, false) as muted,

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { riderIn } from '../accounts/riders';
+import { rideTitleFor } from '../rides/titles';
 import { blockedEitherWay } from '../safety/blocks';
 import { requireMember } from './access';
 import { scopeOnPostedTrack } from './postedTrack';
@@ -46,8 +47,9 @@ async function findPosts(
     .select([
       riderIn('posts.authorId').as('author'),
       postMediaIds.as('mediaIds'),
+      rideTitleFor(userId).$castTo<string | null>().as('title'),
     ])
-    .select(['title', visibleTrack.as('track'), 'status', 'scope'])
+    .select([visibleTrack.as('track'), 'status', 'scope'])
     .where(post => post.and([...conditions, hasContent]))
     .where(post => post.not(blockedEitherWay(userId, post.ref('authorId'))))
     .orderBy('posts.createdAt', 'desc')

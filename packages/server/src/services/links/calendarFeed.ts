@@ -9,14 +9,13 @@ import {
 } from '@softpedal/shared';
 import { addSeconds } from 'date-fns/addSeconds';
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { notFound } from '../../helpers/errors';
 import { translator } from '../../i18n';
 import { createFormat } from '../../i18n/format';
 import type { RideRow } from '../rides/access';
-import { blockedEitherWay } from '../safety/blocks';
+import { rideTitleFor } from '../rides/titles';
 
 const KEEP_PAST_MS = 90 * DAY_MS;
 const MOST_RIDES = 500;
@@ -26,7 +25,7 @@ const REFRESH_SECONDS = 3600;
 type Reader = Pick<User, 'id' | 'language' | 'units' | 'timeZone'>;
 
 interface FeedRide extends RideRow {
-  hidesTitle: boolean;
+  shownTitle: string;
   distanceM: number | null;
   gainM: number | null;
 }
@@ -41,7 +40,7 @@ function listRides(
     .leftJoin('routes', 'routes.id', 'routeId')
     .selectAll('rides')
     .select(['distanceM', 'gainM'])
-    .select(blockedEitherWay(userId, sql.ref('titledBy')).as('hidesTitle'))
+    .select(rideTitleFor(userId).as('shownTitle'))
     .where(row => row.and({ userId, rsvp: 'going', solo: false }))
     .where('startsAt', '>', fromNow(clock, -KEEP_PAST_MS))
     .orderBy('startsAt')
@@ -59,7 +58,7 @@ function secondsOf({ distanceM, gainM, paceBand }: FeedRide): number {
 
 function toEvent(ride: FeedRide, reader: Reader): ICalEventData {
   const t = translator(reader.language);
-  const title = ride.hidesTitle ? t('names.ride') : ride.title;
+  const title = ride.shownTitle;
   const isCancelled = ride.state === 'cancelled';
   const figures = createFormat(reader.language, reader).route(ride);
   return {

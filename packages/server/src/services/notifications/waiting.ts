@@ -71,13 +71,21 @@ const isNoStaleReminder = sql<boolean>`(
   or (rides.starts_at = waiting.expires_at and rides.state <> 'cancelled')
 )`;
 
+const isNoLostPlace = sql<boolean>`(
+  waiting.payload->>'kind' <> 'placeGiven' or exists (
+    select from attendees
+    where attendees.ride_id = waiting.ride_id
+      and attendees.user_id = waiting.user_id and rsvp = 'going'
+  )
+)`;
+
 const causedBy = sql`(waiting.payload->>'riderId')::uuid`;
 
 /** Access is checked now, since it may have ended while they waited. */
 function isStillFor(userId: string, now: Date): RawBuilder<boolean> {
   return sql<boolean>`(
     waiting.user_id = ${userId} and waiting.expires_at > ${now}
-    and ${mayHearOfRide(userId)} and not ${blockedEitherWay(userId, causedBy)}
+    and ${mayHearOfRide(userId)} and ${isNoLostPlace} and not ${blockedEitherWay(userId, causedBy)}
   )`;
 }
 

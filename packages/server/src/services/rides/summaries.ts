@@ -8,7 +8,6 @@ import {
   type RideSummary,
 } from '@softpedal/shared';
 import type { Context } from '../../context';
-import { translator } from '../../i18n';
 import { seesMeetingPoint } from './access';
 import { loadSummaryRows, type SummaryRow } from './summaryRows';
 
@@ -46,10 +45,6 @@ function paceGroupsOf(eventId: string, rows: SummaryRow[]): PaceGroup[] {
   return groups.length > 1 ? groups : [];
 }
 
-function titleOf({ title, hidesTitle, language }: SummaryRow): string {
-  return hidesTitle ? translator(language)('names.ride') : title;
-}
-
 function toSummary(
   row: SummaryRow,
   paceGroups: PaceGroup[],
@@ -65,7 +60,7 @@ function toSummary(
     organizerId: row.organizerId,
     groupId: row.groupName === null ? null : row.groupId,
     groupName: row.groupName,
-    title: titleOf(row),
+    title: row.shownTitle,
     notes: row.notes,
     timeZone: row.timeZone,
     meetLat: showsMeeting ? row.meetLat : null,
@@ -91,7 +86,7 @@ function toTrackOnly(row: SummaryRow, startedAt: Date): RideSummary {
   return {
     id: row.id,
     eventId: row.eventId,
-    title: titleOf(row),
+    title: row.shownTitle,
     startsAt: startedAt.toISOString(),
     timeZone: row.timeZone,
     myDistanceM: row.myDistanceM,

@@ -1,6 +1,6 @@
 // The one query behind a ride's summary.
 
-import type { Language, RideLeader, RouteOutline } from '@softpedal/shared';
+import type { RideLeader, RouteOutline } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { photoUrl } from '../accounts/riders';
@@ -11,11 +11,11 @@ import {
   type CallerFacts,
   type RideRow,
 } from './access';
+import { rideTitleFor } from './titles';
 
 export interface SummaryRow extends RideRow {
   isVisible: boolean;
-  hidesTitle: boolean;
-  language: Language;
+  shownTitle: string;
   facts: CallerFacts;
   /** Null also where the caller may not know the group. */
   groupName: string | null;
@@ -52,8 +52,7 @@ export async function loadSummaryRows(
   const { rows } = await sql<SummaryRow>`
     select rides.*, counts.*,
       ${rideVisibleTo(userId)} as is_visible,
-      ${blockedEitherWay(userId, sql.ref('rides.titledBy'))} as hides_title,
-      (select language from users where id = ${userId}),
+      ${rideTitleFor(userId)} as shown_title,
       ${factsFor(userId)} as facts,
       (
         select name from groups

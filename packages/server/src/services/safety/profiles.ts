@@ -4,7 +4,7 @@
 import {
   idField,
   storableText,
-  STRANGER_SEARCH_LETTERS,
+  findsStrangers,
   asSinglePage,
   type FollowStatus,
   type Page,
@@ -108,13 +108,6 @@ export async function getProfile(
   return items[0];
 }
 
-function hasLongWord(typed: string): boolean {
-  return typed
-    .split(/\s+/)
-    .map(word => word.match(/[\p{L}\p{N}]/gu) ?? [])
-    .some(letters => letters.length >= STRANGER_SEARCH_LETTERS);
-}
-
 /**
  * There is no directory of all riders: finding a stranger takes three letters
  * of their name, or all of a shorter one.
@@ -131,7 +124,7 @@ export async function searchRiders(
   )`;
   const isFindable = sql`
     id <> ${viewerId} and theirs.status is distinct from 'blocked'
-    and ${hasLongWord(query.q) ? sql`true` : isKnown}`;
+    and ${findsStrangers(query.q) ? sql`true` : isKnown}`;
   return pageOfProfiles(context, viewerId, isFindable, query);
 }
 

@@ -63,3 +63,7 @@ test('a waiting rider may chat, and not watch', () => {
     watch: false,
   });
 });
+
+test('an organizer who is not riding may chat', () => {
+  expect(may({ organizerId: 'me', myRsvp: 'declined' }).chat).toBe(true);
+});

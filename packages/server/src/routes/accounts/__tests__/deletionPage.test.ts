@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { newRider, visitor } from '../../../../dev/testing/riders';
+import { rideUnderway } from '../../../../dev/testing/rides';
+import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -16,6 +18,34 @@ test('the mailed code deletes the account', async () => {
   const { api, email } = await newRider(server);
   await submit({ email });
   await submit({ email, code: server.mail.codeFor(email) });
+  await api.get('/me').expect(401);
+});
+
+test('the mail says what its code will do', async () => {
+  await submit({ email: (await newRider(server)).email });
+  expect(server.mail.inbox.at(-1).text).toContain(
+    'to delete your Softpedal account'
+  );
+});
+
+async function riderInSos() {
+  const rider = await newRider(server);
+  await raiseSos(rider, (await rideUnderway(rider)).id);
+  const { api, email } = rider;
+  await submit({ email });
+  return { api, form: { email, code: server.mail.codeFor(email) } };
+}
+
+test('an open SOS is named before anything is deleted', async () => {
+  const { api, form } = await riderInSos();
+  expect((await submit(form)).text).toContain('Your SOS is still on');
+  await api.get('/me').expect(200);
+});
+
+test('a rider who has been told of their SOS can go on', async () => {
+  const { api, form } = await riderInSos();
+  await submit(form);
+  await submit({ ...form, endsSos: 'yes' });
   await api.get('/me').expect(401);
 });
 

@@ -16,7 +16,7 @@ import { removeMember } from '../../../../dev/testing/groups';
 import { newPhoto } from '../../../../dev/testing/media';
 import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
-import { joinRide, newRide } from '../../../../dev/testing/rides';
+import { declineRide, joinRide, newRide } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -116,6 +116,38 @@ test('declining a ride ends access to its conversation', async () => {
   const channel = await openRideChat(club.ben, ride);
   await club.ben.api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'declined' });
   await postMessage(club.ben, channel).expect(404);
+});
+
+test("an organizer who is not riding stays in the ride's conversation", async () => {
+  const ride = await newRide(club.ana);
+  await joinRide(club.ben, ride);
+  await declineRide(club.ana, ride);
+  await say(club.ben, await openRideChat(club.ben, ride), 'Is it still on?');
+  const [thread] = await threadsOf(club.ana);
+  expect(await messagesIn(club.ana, thread)).toMatchObject([
+    { body: 'Is it still on?' },
+  ]);
+});
+
+async function rideChatAfterBlockingItsOrganizer() {
+  const { ana, ben, cat } = await newChatClub(server);
+  const ride = await newRide(ben, { title: 'Rude words' });
+  await joinRide(ana, ride);
+  await joinRide(cat, ride);
+  const channel = await openRideChat(cat, ride);
+  await block(ana, ben);
+  await say(cat, channel, { type: 'rideInvite', rideId: ride.id });
+  return { ana, channel };
+}
+
+test("a blocked rider's ride title does not name a conversation", async () => {
+  const { ana } = await rideChatAfterBlockingItsOrganizer();
+  expect((await threadsOf(ana))[0].name).toBe('Group ride');
+});
+
+test("a blocked rider's ride title is not on an invite card", async () => {
+  const { ana, channel } = await rideChatAfterBlockingItsOrganizer();
+  expect((await messagesIn(ana, channel))[0].ride.title).toBe('Group ride');
 });
 
 test('a rider cannot write to someone whom they have blocked', async () => {

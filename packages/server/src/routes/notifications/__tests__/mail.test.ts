@@ -3,7 +3,12 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { openRideChat, say } from '../../../../dev/testing/chat';
 import { takeNotifications } from '../../../../dev/testing/notices';
 import { newRider, visitor } from '../../../../dev/testing/riders';
-import { joinRide, newRide, press } from '../../../../dev/testing/rides';
+import {
+  declineRide,
+  joinRide,
+  newRide,
+  press,
+} from '../../../../dev/testing/rides';
 import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { mailUntakenNotices } from '../../../services/notifications/noticeMail';
@@ -76,6 +81,13 @@ test('a place off the waiting list is mailed', async () => {
   expect(await mailAfter(10)).toMatchObject([
     { subject: 'You have a place: “Café loop”' },
   ]);
+});
+
+test('a place that has been lost again is not mailed', async () => {
+  await planRide({ maxRiders: 1 });
+  await change({ maxRiders: 2 });
+  await declineRide(ben, ride);
+  expect(await mailAfter(10)).toEqual([]);
 });
 
 test('a move and a cancellation go in one mail, in order', async () => {

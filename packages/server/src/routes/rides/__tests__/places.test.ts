@@ -20,6 +20,7 @@ import {
   uploadSamples,
   useUpRides,
 } from '../../../../dev/testing/rides';
+import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -221,4 +222,16 @@ test('an invitation to one group of a private event opens the other', async () =
   });
   await inviteToRide(ana, ride, ben);
   expect((await joinRide(ben, other)).myRsvp).toBe('going');
+});
+
+test('choosing another pace group cannot take an SOS off its ride', async () => {
+  const { ana, ben } = await newChatClub(server);
+  const other = { id: randomUUID() };
+  const ride = await newRide(ana, { otherGroups: [other] });
+  await joinRide(ben, ride);
+  await raiseSos(ben, ride.id);
+  const { body } = await ben.api
+    .put(`/rides/${other.id}/rsvp`)
+    .send({ rsvp: 'going' });
+  expect(body.error.code).toBe('ride_in_sos');
 });

@@ -1,7 +1,7 @@
 // A rider's own answer to a ride.
 
 import {
-  RECORDING_PHASES,
+  isRecordingPhase,
   type Ride,
   type RsvpRequest,
 } from '@softpedal/shared';
@@ -21,23 +21,25 @@ import {
 } from './places';
 import { updatePlaces, writeAnswer } from './writer';
 
-/** Moving them would take them off the live map of the group they are with. */
+/** Moving them would take them, and any SOS, from the group they are with. */
 export async function refuseIfOutWithOthers(
   { db }: Context,
   ride: RideRow,
   userId: string
 ): Promise<void> {
-  const recording = await db
+  const elsewhere = await db
     .selectFrom('rides')
     .innerJoin('attendees', 'attendees.rideId', 'rides.id')
-    .select('rides.id')
+    .select(['phase', 'sosActive'])
     .where('eventId', '=', ride.eventId)
     .where('rides.id', '!=', ride.id)
     .where('userId', '=', userId)
     .where('rsvp', '=', 'going')
-    .where('phase', 'in', RECORDING_PHASES)
     .executeTakeFirst();
-  if (recording) {
+  if (elsewhere?.sosActive) {
+    throw new ApiError('ride_in_sos', 'In SOS with another pace group.');
+  }
+  if (elsewhere && isRecordingPhase(elsewhere.phase)) {
     throw new ApiError('ride_started', 'Still out with another pace group.');
   }
 }
