@@ -1,12 +1,11 @@
 // My signal to the group goes through the outbox, and shows on this phone at once.
 
-import { createSelector } from '@reduxjs/toolkit';
 import type { Signal } from '@softpedal/shared';
 import { selectRide } from '../services/liveRides';
-import { hasType, type OutboxEntry } from '../store/outbox';
+import { hasType, selectUnsentEntries } from '../store/outbox';
 import { selectRecording } from '../store/recording';
 import type { RootState } from '../store/reducer';
-import { selectWaitingEntries } from '../store/unsent';
+import { refusalsOf } from '../store/unsent';
 import type { Client } from './client';
 
 /** Null takes it back. It waits for my Start, which may be what gives me a place. */
@@ -21,27 +20,41 @@ export function queueSignal(
   return outbox.add({ type: 'setSignal', rideId, signal, at }, { waitsFor });
 }
 
-const selectWaitingSignals = createSelector([selectWaitingEntries], entries =>
-  entries.filter(hasType('setSignal'))
-);
-
-export function selectUnsentSignal(
-  state: RootState,
-  rideId: string
-): OutboxEntry<'setSignal'> | undefined {
-  return selectWaitingSignals(state)
-    .filter(({ command }) => command.rideId === rideId)
-    .at(-1);
+export interface SignalStatus {
+  signal: Signal;
+  delivery: 'sent' | 'unsent' | 'refused' | 'takingBack';
 }
 
+/** What I have signalled, and whether the group has it. Null if nothing. */
+export function selectSignalStatus(
+  state: RootState,
+  rideId: string
+): SignalStatus | null {
+  const stored = selectRide(state, rideId)?.attendees.find(
+    ({ userId }) => userId === state.account.user?.id
+  )?.signal;
+  const unsent = selectUnsentEntries(state);
+  const press = unsent
+    .filter(hasType('setSignal'))
+    .find(({ command }) => command.rideId === rideId);
+  const isWaiting = press && refusalsOf(press, unsent).length === 0;
+
+  if (press?.command.signal)
+    return {
+      signal: press.command.signal,
+      delivery: isWaiting ? 'unsent' : 'refused',
+    };
+  return stored
+    ? { signal: stored, delivery: isWaiting ? 'takingBack' : 'sent' }
+    : null;
+}
+
+/** My signal as it is once what waits has arrived. */
 export function selectMySignal(
   state: RootState,
   rideId: string
 ): Signal | null {
-  const unsent = selectUnsentSignal(state, rideId);
-  if (unsent) return unsent.command.signal;
-  const me = selectRide(state, rideId)?.attendees.find(
-    ({ userId }) => userId === state.account.user?.id
-  );
-  return me?.signal ?? null;
+  const status = selectSignalStatus(state, rideId);
+  const stands = status?.delivery === 'sent' || status?.delivery === 'unsent';
+  return stands ? status.signal : null;
 }

@@ -23,11 +23,12 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
     async effect({ payload: { entry, answer } }) {
       const wasHeldUp =
         entry.failure || device.clock.now() - entry.queuedAt >= TEXT_WAIT_MS;
-      if (!wasHeldUp) return;
+      // It may have been ended on another phone meanwhile.
+      if (!wasHeldUp || !answer.active) return;
       await device.notifications.show({
         id: ARRIVAL_NOTIFICATION,
         channel: 'ride',
-        title: i18n.t('safety.sos.sent'),
+        title: i18n.t('safety.sos.arrived'),
         body:
           answer.links.length > 0
             ? i18n.t('safety.sos.linksReady')

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useNotificationPermission } from '../../hooks/account/useNotificationPermission';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUploads } from '../../outbox/uploads';
+import { selectRecording } from '../../store/recording';
 import { selectPairedSensors } from '../../store/sensors';
 import SectionHeader from '../basics/SectionHeader';
 import Row from '../lists/Row';
@@ -21,6 +22,7 @@ export default function PhoneSettings(): ReactElement {
   const navigation = useNavigation();
   const sensors = useAppSelector(selectPairedSensors);
   const uploads = useAppSelector(selectUploads);
+  const isRiding = useAppSelector(state => selectRecording(state) !== null);
   const { isOff } = useNotificationPermission();
   return (
     <View>
@@ -44,7 +46,11 @@ export default function PhoneSettings(): ReactElement {
         chevron
         glyph={CloudUpload}
         title={t('account.settings.uploads')}
-        detail={t('account.settings.uploadCount', { count: uploads.length })}
+        detail={
+          isRiding && uploads.length === 0
+            ? t('account.settings.uploadsWhileRiding')
+            : t('account.settings.uploadCount', { count: uploads.length })
+        }
         onPress={() => navigation.navigate('Uploads')}
       />
     </View>

@@ -15,6 +15,7 @@ import { selectSettings } from '../../store/account';
 import { selectContacts, selectZones } from '../../store/safety';
 import SectionHeader from '../basics/SectionHeader';
 import Row from '../lists/Row';
+import UnsentChanges from '../safety/UnsentChanges';
 import ChoiceSetting from './ChoiceSetting';
 import LeaderContactsSetting from './LeaderContactsSetting';
 
@@ -30,6 +31,7 @@ export default function SafetySettings(): ReactElement {
   return (
     <View>
       <SectionHeader title={t('account.settings.safety')} />
+      <UnsentChanges kind="settings" />
       <ChoiceSetting
         glyph={RadioTower}
         title={t('account.sharing.title')}

@@ -17,6 +17,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { gutter, spacing } from '../../theme/tokens';
 import Badge from '../basics/Badge';
 import RoundButton from '../controls/RoundButton';
+import SosBanners from '../safety/SosBanners';
 import PhotoPage from './PhotoPage';
 
 interface PhotoViewerProps {
@@ -87,12 +88,19 @@ export default function PhotoViewer({
             setPage(Math.round(nativeEvent.contentOffset.x / width))
           }
         />
-        <View style={[styles.bar, { top: top + spacing.s }]}>
-          <RoundButton glyph={X} label={t('common.close')} onPress={onClose} />
-          {mediaIds.length > 1 && (
-            <Badge tone="quiet" label={labelAt(shownIndex)} />
-          )}
-          {shownId !== undefined && actions?.(shownId)}
+        <View style={[styles.top, { top: top + spacing.s }]}>
+          <View style={styles.bar}>
+            <RoundButton
+              glyph={X}
+              label={t('common.close')}
+              onPress={onClose}
+            />
+            {mediaIds.length > 1 && (
+              <Badge tone="quiet" label={labelAt(shownIndex)} />
+            )}
+            {shownId !== undefined && actions?.(shownId)}
+          </View>
+          <SosBanners onOpen={onClose} />
         </View>
       </GestureHandlerRootView>
     </Modal>
@@ -101,10 +109,14 @@ export default function PhotoViewer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: {
+  top: {
     position: 'absolute',
     left: gutter,
     right: gutter,
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

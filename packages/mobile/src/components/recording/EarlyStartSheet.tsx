@@ -43,7 +43,7 @@ export default function EarlyStartSheet({
         label={t('attendance.early.startNow')}
         onPress={onStart}
       />
-      <Audience />
+      <Audience ride={ride} />
     </Sheet>
   );
 }

@@ -73,7 +73,9 @@ export default function StartButton({
           }}
         />
       )}
-      {!recording && !flow.isRefused && ride && !isEarly && <Audience />}
+      {!recording && !flow.isRefused && ride && !isEarly && (
+        <Audience ride={ride} />
+      )}
       <View style={styles.row}>
         {beside}
         {backToRide && isThisRide ? (

@@ -6,15 +6,15 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIsSignedIn } from '../../store/account';
 import { selectSosAlerts } from '../../store/sosAlerts';
 import OthersSos from './OthersSos';
-import SosPanel from './SosPanel';
+import SosPanel, { type SosPanelProps } from './SosPanel';
 
-export default function SosBanners(): ReactElement | null {
+export default function SosBanners(props: SosPanelProps): ReactElement | null {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const alerts = useAppSelector(selectSosAlerts);
   if (!useIsFocused() || !isSignedIn) return null;
   return (
     <>
-      <SosPanel />
+      <SosPanel {...props} />
       <OthersSos alerts={alerts} />
     </>
   );

@@ -17,11 +17,16 @@ import SosBanner from './SosBanner';
 import SosSheet from './SosSheet';
 import { sosHeadline, sosReach } from './sosStatus';
 
-function OwnSos({ sos }: { sos: MySos }): ReactElement {
+export interface SosPanelProps {
+  /** Called in place of opening the sheet, which a modal would cover. */
+  onOpen?(): void;
+}
+
+function OwnSos({ sos, onOpen }: SosPanelProps & { sos: MySos }): ReactElement {
   const { t } = useTranslation();
   const { askToClear } = useSosActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = (): void => setIsSheetOpen(true);
+  const openSheet = onOpen ?? ((): void => setIsSheetOpen(true));
   const recording = useAppSelector(selectRecording);
   const { rideId, receipt } = sos;
   const isEarlier = receipt && recording && recording.rideId !== rideId;
@@ -50,11 +55,13 @@ function OwnSos({ sos }: { sos: MySos }): ReactElement {
   );
 }
 
-export default function SosPanel(): ReactElement | null {
+export default function SosPanel({
+  onOpen,
+}: SosPanelProps): ReactElement | null {
   const { t } = useTranslation();
   const sos = useAppSelector(selectMySos);
   const isClearing = useAppSelector(selectIsClearingSos);
-  if (sos) return <OwnSos sos={sos} />;
+  if (sos) return <OwnSos sos={sos} onOpen={onOpen} />;
   if (!isClearing) return null;
   return (
     <Notice

@@ -15,7 +15,7 @@ import Badge from '../basics/Badge';
 import RoundButton from '../controls/RoundButton';
 import SwipeRow from '../lists/SwipeRow';
 import Notice from '../states/Notice';
-import RefusedChanges from './RefusedChanges';
+import UnsentChanges from './UnsentChanges';
 
 interface ZoneListProps {
   zones: NewZone[];
@@ -58,7 +58,7 @@ export default function ZoneList({
       <AppText variant="small" color="quiet">
         {t('safety.zones.intro')}
       </AppText>
-      <RefusedChanges kind="zone" />
+      <UnsentChanges kind="zone" />
       {zones.length === 0 ? (
         <Notice
           tone="accent"

@@ -8,17 +8,23 @@ import { selectUnsentReceipt } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
 import { selectRecording } from '../../store/recording';
 import type { RootState } from '../../store/reducer';
-import { selectMySos } from '../../store/safety';
+import { selectIsClearingSos, selectMySos } from '../../store/safety';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 
-type SignOutRisk = 'sos' | 'riding' | 'unsent' | 'receipt' | 'plain';
+type SignOutRisk =
+  'sos' | 'unsentSos' | 'unsentOk' | 'riding' | 'unsent' | 'receipt' | 'plain';
 
-function signOutRiskOf(state: RootState): SignOutRisk {
-  if (selectMySos(state)) return 'sos';
-  if (selectRecording(state)) return 'riding';
-  if (selectUnsentEntries(state).length > 0) return 'unsent';
-  return selectUnsentReceipt(state) ? 'receipt' : 'plain';
+/** The gravest first. */
+function signOutRisksOf(state: RootState): SignOutRisk[] {
+  const risks: SignOutRisk[] = [];
+  const sos = selectMySos(state);
+  if (sos) risks.push(sos.receipt ? 'sos' : 'unsentSos');
+  if (selectIsClearingSos(state)) risks.push('unsentOk');
+  if (selectRecording(state)) risks.push('riding');
+  if (selectUnsentEntries(state).length > 0) risks.push('unsent');
+  if (selectUnsentReceipt(state)) risks.push('receipt');
+  return risks;
 }
 
 export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
@@ -28,22 +34,30 @@ export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
   const confirm = useConfirm();
   const [isBusy, setIsBusy] = useState(false);
 
-  function accepts(stake: SignOutRisk): Promise<boolean> {
+  function accepts(risk: SignOutRisk): Promise<boolean> {
     return confirm({
-      title: t(`account.signOut.${stake}.title`),
-      message: t(`account.signOut.${stake}.message`),
-      confirmLabel: t(`account.signOut.${stake}.confirm`),
+      title: t(`account.signOut.${risk}.title`),
+      message: t(`account.signOut.${risk}.message`),
+      confirmLabel: t(`account.signOut.${risk}.confirm`),
     });
   }
 
   async function askAndLeave(): Promise<void> {
-    const { getState } = runtime.store;
-    if (!(await accepts(signOutRiskOf(getState())))) return;
-    if (selectRecording(getState())) {
-      await runtime.recorder.finish();
-      await waitForUploads(runtime);
-      const left = signOutRiskOf(getState());
-      if (left !== 'plain' && !(await accepts(left))) return;
+    const accepted = new Set<SignOutRisk>();
+    const nextRisk = (): SignOutRisk | undefined =>
+      signOutRisksOf(runtime.store.getState()).find(
+        risk => !accepted.has(risk)
+      );
+
+    let risk: SignOutRisk | undefined = nextRisk() ?? 'plain';
+    while (risk) {
+      if (!(await accepts(risk))) return;
+      if (risk === 'riding') {
+        await runtime.recorder.finish();
+        await waitForUploads(runtime);
+      }
+      accepted.add(risk);
+      risk = nextRisk();
     }
     await leaveAccount(runtime);
   }

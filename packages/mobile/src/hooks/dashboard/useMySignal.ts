@@ -1,18 +1,20 @@
 // My signal on one ride, and whether the server has it yet.
 
 import type { Signal } from '@softpedal/shared';
+import { shallowEqual } from 'react-redux';
 import { useRuntime } from '../../context/RuntimeContext';
 import {
   queueSignal,
   selectMySignal,
-  selectUnsentSignal,
+  selectSignalStatus,
+  type SignalStatus,
 } from '../../outbox/signals';
 import { useAttempt } from '../useAttempt';
 import { useAppSelector } from '../useStore';
 
 interface MySignal {
   signal: Signal | null;
-  delivery: 'sent' | 'unsent';
+  status: SignalStatus | null;
   /** Null takes it back. */
   send(signal: Signal | null): void;
 }
@@ -22,8 +24,9 @@ export function useMySignal(rideId: string): MySignal {
   const attempt = useAttempt();
   return {
     signal: useAppSelector(state => selectMySignal(state, rideId)),
-    delivery: useAppSelector(state =>
-      selectUnsentSignal(state, rideId) ? 'unsent' : 'sent'
+    status: useAppSelector(
+      state => selectSignalStatus(state, rideId),
+      shallowEqual
     ),
     send: signal => void attempt(queueSignal(runtime, rideId, signal)),
   };

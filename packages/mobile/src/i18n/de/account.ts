@@ -20,6 +20,8 @@ export const account: German['account'] = {
     sensorCount_one: '{{count}} Sensor gekoppelt',
     sensorCount_other: '{{count}} Sensoren gekoppelt',
     uploads: 'Uploads',
+    uploadsWhileRiding:
+      'Der Rest deiner Fahrt wird nach dem Beenden hochgeladen',
     uploadCount_zero: 'Alles ist hochgeladen',
     uploadCount_one: '{{count}} noch nicht gesendet',
     uploadCount_other: '{{count}} noch nicht gesendet',
@@ -40,7 +42,7 @@ export const account: German['account'] = {
   sharing: {
     title: 'Live-Freigabe',
     intro:
-      'Solange du kein SOS sendest, sieht dich nur, wer auf derselben Fahrt ist. In einer Schutzzone sieht dich niemand.',
+      'Solange du kein SOS und keinen Link sendest, sieht dich nur, wer auf derselben Fahrt ist. In einer Schutzzone sieht dich niemand.',
     everyone: {
       name: 'Alle auf der Fahrt',
       meaning:
@@ -256,6 +258,18 @@ export const account: German['account'] = {
       title: 'Dein SOS ist noch aktiv',
       message:
         'Das Abmelden beendet es nicht, und die Alarmierten sehen nicht mehr, wo du bist.',
+      confirm: 'Trotzdem abmelden',
+    },
+    unsentSos: {
+      title: 'Dein SOS ist noch nicht raus',
+      message:
+        'Wenn du dich jetzt abmeldest, versucht dieses Handy nicht mehr, es zu senden.',
+      confirm: 'Trotzdem abmelden',
+    },
+    unsentOk: {
+      title: 'Deine Entwarnung ist noch nicht raus',
+      message:
+        'Wenn du dich jetzt abmeldest, bleibt dein SOS für alle Alarmierten aktiv.',
       confirm: 'Trotzdem abmelden',
     },
     riding: {

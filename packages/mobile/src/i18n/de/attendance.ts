@@ -13,6 +13,11 @@ export const attendance: German['attendance'] = {
   waiting_one: '{{count}} wartet',
   waiting_other: '{{count}} warten',
   goingOf: '{{going}} von {{places}} dabei',
+  noPlace:
+    'Du hast keinen Platz auf dieser Fahrt, deshalb seht ihr euch nicht. Deine Aufzeichnung läuft weiter.',
+  startWhenFull:
+    'Die Fahrt ist voll. Die anderen sehen dich erst, wenn du einen Platz hast.',
+  nobodyNew: 'Es wurde niemand Neues eingeladen.',
   myPosition: 'Du bist Nummer {{position}} auf der Warteliste.',
   placeElsewhere: 'Du fährst mit {{name}}. Ein Platz hier ersetzt den dort.',
   stillComing: 'Neuer Termin: {{when}}. Bist du noch dabei?',

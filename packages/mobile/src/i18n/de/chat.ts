@@ -31,7 +31,7 @@ export const chat: German['chat'] = {
     mute: 'Stummschalten',
     unmute: 'Stummschaltung aufheben',
     muted: 'Stummgeschaltet. Ein SOS erreicht dich trotzdem.',
-    unmuted: 'Du erfährst wieder von neuen Nachrichten.',
+    unmuted: 'Nicht mehr stummgeschaltet.',
     newMessages: 'Neue Nachrichten',
     toLatest: 'Zur neuesten Nachricht',
   },

@@ -2,6 +2,8 @@ import type { German } from '../languages';
 
 export const safety: German['safety'] = {
   refused: 'Eine Änderung wurde nicht gespeichert: {{reason}}',
+  heldUp:
+    'Eine Änderung ist bisher nur auf diesem Handy. Bis zum Hochladen sehen andere dasselbe wie vorher.',
   dismiss: 'Schließen',
   profile: {
     title: 'Profil',
@@ -32,6 +34,9 @@ export const safety: German['safety'] = {
     start: 'Mit wem fährst du?',
     startHint:
       'Gib einen Namen ein oder lass dir den Link zum Profil schicken.',
+    short: 'Tipp weiter',
+    shortHint:
+      'Wer weder Freund noch in einer deiner Gruppen ist, wird erst ab drei Buchstaben des Namens gefunden.',
     none: 'Niemanden gefunden',
     noneHint:
       'Prüfe die Schreibweise oder lass dir den Link zum Profil schicken.',
@@ -183,6 +188,7 @@ export const safety: German['safety'] = {
       'Auf der Fahrt hat es noch niemand gesehen. Vielleicht sind ihre Apps geschlossen.',
     unreached_one: '{{count}} weitere hat es noch nicht erreicht.',
     unreached_other: '{{count}} weitere hat es noch nicht erreicht.',
+    arrived: 'Dein SOS ist jetzt aktiv',
     seeReach: 'Öffne Softpedal, um zu sehen, wer alarmiert wurde.',
     sharedOpened: 'Ein Kontakt hat den Link um {{time}} geöffnet',
     linksOpened_one: '{{count}} Kontakt hat deinen Link geöffnet.',
@@ -222,6 +228,9 @@ export const safety: German['safety'] = {
     clearing:
       'Dein „Alles OK“ ist noch nicht gesendet. Wir versuchen es weiter.',
     stillOn: 'Dein SOS ist noch aktiv',
+    leaveRide:
+      'Damit verlässt du die Fahrt, und dort sieht niemand mehr dein SOS oder wo du bist. Die Links deiner Kontakte funktionieren weiter.',
+    leaveAnyway: 'Trotzdem verlassen',
     deleteAccount:
       'Wenn du dein Konto löschst, endet es ohne Entwarnung. Die Links deiner Kontakte funktionieren nicht mehr, und das lässt sich nicht rückgängig machen.',
     endsSharedLink:

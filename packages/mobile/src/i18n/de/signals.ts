@@ -5,6 +5,8 @@ export const signals: German['signals'] = {
   title: 'Der Gruppe sagen',
   sent: 'Für alle auf der Fahrt sichtbar.',
   unsent: 'Noch nicht gesendet. Wird weiter versucht.',
+  refused: 'Nicht gesendet. Niemand auf der Fahrt sieht es.',
+  takingBack: 'Noch nicht zurückgenommen. Wird weiter versucht.',
   clear: 'Zurücknehmen',
   with: 'mit {{names}}',
   lateHint: 'Gib der Leitung Bescheid',

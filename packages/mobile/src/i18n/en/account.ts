@@ -18,6 +18,7 @@ export const account = {
     sensorCount_one: '{{count}} sensor paired',
     sensorCount_other: '{{count}} sensors paired',
     uploads: 'Uploads',
+    uploadsWhileRiding: 'The rest of your ride uploads when you finish',
     uploadCount_zero: 'Everything is uploaded',
     uploadCount_one: '{{count}} not sent yet',
     uploadCount_other: '{{count}} not sent yet',
@@ -38,7 +39,7 @@ export const account = {
   sharing: {
     title: 'Live sharing',
     intro:
-      'Unless you send an SOS, only riders on the same ride can see you. Nobody does inside a security zone.',
+      'Unless you send an SOS or a follow-me link, only riders on the same ride can see you. Nobody does inside a security zone.',
     everyone: {
       name: 'Everyone on the ride',
       meaning:
@@ -246,6 +247,17 @@ export const account = {
       title: 'Your SOS is still on',
       message:
         'Signing out does not end it, and those who were alerted stop seeing where you are.',
+      confirm: 'Sign out anyway',
+    },
+    unsentSos: {
+      title: 'Your SOS has not gone out',
+      message: 'If you sign out now, this phone stops trying to send it.',
+      confirm: 'Sign out anyway',
+    },
+    unsentOk: {
+      title: 'Your “I’m OK” has not gone out',
+      message:
+        'If you sign out now, your SOS stays on for everyone who was alerted.',
       confirm: 'Sign out anyway',
     },
     riding: {

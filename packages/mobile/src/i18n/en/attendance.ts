@@ -11,6 +11,11 @@ export const attendance = {
   waiting_one: '{{count}} waiting',
   waiting_other: '{{count}} waiting',
   goingOf: '{{going}} of {{places}} going',
+  noPlace:
+    'You have no place on this ride, so you and its riders do not see each other. Your recording goes on.',
+  startWhenFull:
+    'This ride is full. Its riders see you only once you have a place.',
+  nobodyNew: 'Nobody new was invited.',
   myPosition: 'You are number {{position}} on the waiting list.',
   placeElsewhere:
     'You are going with {{name}}. A place here replaces that one.',

@@ -28,7 +28,7 @@ export const chat = {
     mute: 'Mute',
     unmute: 'Unmute',
     muted: 'Muted. An SOS still reaches you.',
-    unmuted: 'You will be notified of new messages.',
+    unmuted: 'No longer muted.',
     newMessages: 'New messages',
     toLatest: 'Go to the latest message',
   },

@@ -1,5 +1,7 @@
 export const safety = {
   refused: 'A change was not saved: {{reason}}',
+  heldUp:
+    'A change is only on this phone so far. Until it uploads, others can see what they could before.',
   dismiss: 'Dismiss',
   profile: {
     title: 'Profile',
@@ -29,6 +31,9 @@ export const safety = {
     search: 'Search by name',
     start: 'Who do you ride with?',
     startHint: 'Type a name, or ask them for the link to their profile.',
+    short: 'Keep typing',
+    shortHint:
+      'It takes three letters of a name to find someone who is not a friend or in a group of yours.',
     none: 'No riders found',
     noneHint: 'Check the spelling, or ask them for the link to their profile.',
   },
@@ -174,6 +179,7 @@ export const safety = {
     noRiderYet: 'Not seen yet by anyone on the ride. Their apps may be closed.',
     unreached_one: 'It has not reached {{count}} more yet.',
     unreached_other: 'It has not reached {{count}} more yet.',
+    arrived: 'Your SOS is now on',
     seeReach: 'Open Softpedal to see who has been alerted.',
     sharedOpened: 'A contact opened the link at {{time}}',
     linksOpened_one: '{{count}} contact opened your link.',
@@ -210,6 +216,9 @@ export const safety = {
     clearConfirm: 'End SOS',
     clearing: 'Your “I’m OK” has not gone out yet. Still trying.',
     stillOn: 'Your SOS is still on',
+    leaveRide:
+      'This takes you off its ride, whose riders then no longer see your SOS or where you are. Your contacts’ links go on working.',
+    leaveAnyway: 'Leave anyway',
     deleteAccount:
       'Deleting your account ends it without telling anyone that you are OK. Your contacts’ links stop working, and this cannot be undone.',
     endsSharedLink:

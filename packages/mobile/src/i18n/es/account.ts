@@ -23,6 +23,7 @@ export const account: Spanish['account'] = {
     sensorCount_many: '{{count}} de sensores vinculados',
     sensorCount_other: '{{count}} sensores vinculados',
     uploads: 'Envíos',
+    uploadsWhileRiding: 'El resto de tu salida se envía cuando termines',
     uploadCount_zero: 'Todo está enviado',
     uploadCount_one: '{{count}} sin enviar',
     uploadCount_many: '{{count}} sin enviar',
@@ -44,7 +45,7 @@ export const account: Spanish['account'] = {
   sharing: {
     title: 'Compartir en directo',
     intro:
-      'Salvo que envíes un SOS, solo te ven los ciclistas de la misma salida. En una zona protegida no te ve nadie.',
+      'Salvo que envíes un SOS o un enlace, solo te ven los ciclistas de la misma salida. En una zona protegida no te ve nadie.',
     everyone: {
       name: 'Todos los de la salida',
       meaning:
@@ -257,6 +258,18 @@ export const account: Spanish['account'] = {
       title: 'Tu SOS sigue activo',
       message:
         'Cerrar sesión no lo termina, y quienes recibieron la alerta dejarán de ver dónde estás.',
+      confirm: 'Cerrar sesión de todos modos',
+    },
+    unsentSos: {
+      title: 'Tu SOS aún no ha salido',
+      message:
+        'Si cierras sesión ahora, este móvil dejará de intentar enviarlo.',
+      confirm: 'Cerrar sesión de todos modos',
+    },
+    unsentOk: {
+      title: 'Tu «Estoy bien» aún no ha salido',
+      message:
+        'Si cierras sesión ahora, tu SOS sigue activo para quienes recibieron la alerta.',
       confirm: 'Cerrar sesión de todos modos',
     },
     riding: {

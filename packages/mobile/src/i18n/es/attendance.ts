@@ -15,6 +15,10 @@ export const attendance: Spanish['attendance'] = {
   waiting_many: '{{count}} en espera',
   waiting_other: '{{count}} en espera',
   goingOf: 'Apuntados: {{going}} de {{places}}',
+  noPlace:
+    'No tienes plaza en esta salida, así que no os veis. Tu grabación continúa.',
+  startWhenFull: 'La salida está completa. Solo te verán cuando tengas plaza.',
+  nobodyNew: 'No se ha invitado a nadie nuevo.',
   myPosition: 'Tienes el número {{position}} en la lista de espera.',
   placeElsewhere: 'Vas con {{name}}. Una plaza aquí sustituye a aquella.',
   stillComing: 'Nueva fecha: {{when}}. ¿Sigues viniendo?',

@@ -33,7 +33,7 @@ export const chat: Spanish['chat'] = {
     mute: 'Silenciar',
     unmute: 'Dejar de silenciar',
     muted: 'Silenciado. Un SOS te llegará igualmente.',
-    unmuted: 'Te avisaremos de los mensajes nuevos.',
+    unmuted: 'Ya no está silenciado.',
     newMessages: 'Mensajes nuevos',
     toLatest: 'Ir al último mensaje',
   },

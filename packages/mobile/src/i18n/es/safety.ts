@@ -2,6 +2,8 @@ import type { Spanish } from '../languages';
 
 export const safety: Spanish['safety'] = {
   refused: 'No se ha guardado un cambio: {{reason}}',
+  heldUp:
+    'Un cambio solo está en este móvil por ahora. Hasta que se suba, los demás ven lo mismo que antes.',
   dismiss: 'Cerrar',
   profile: {
     title: 'Perfil',
@@ -31,6 +33,9 @@ export const safety: Spanish['safety'] = {
     search: 'Buscar por nombre',
     start: '¿Con quién ruedas?',
     startHint: 'Escribe un nombre, o pídele el enlace de su perfil.',
+    short: 'Sigue escribiendo',
+    shortHint:
+      'Hacen falta tres letras del nombre para encontrar a quien no es tu amigo ni está en tus grupos.',
     none: 'No se ha encontrado a nadie',
     noneHint: 'Revisa cómo lo has escrito, o pídele el enlace de su perfil.',
   },
@@ -181,6 +186,7 @@ export const safety: Spanish['safety'] = {
     unreached_one: 'Aún no ha llegado a {{count}} más.',
     unreached_many: 'Aún no ha llegado a {{count}} más.',
     unreached_other: 'Aún no ha llegado a {{count}} más.',
+    arrived: 'Tu SOS ya está activo',
     seeReach: 'Abre Softpedal para ver a quién se ha avisado.',
     sharedOpened: 'Un contacto abrió el enlace a las {{time}}',
     linksOpened_one: '{{count}} contacto ha abierto tu enlace.',
@@ -220,6 +226,9 @@ export const safety: Spanish['safety'] = {
     clearConfirm: 'Terminar SOS',
     clearing: 'Tu «Estoy bien» aún no ha salido. Seguimos intentándolo.',
     stillOn: 'Tu SOS sigue activo',
+    leaveRide:
+      'Con esto dejas la salida, y sus ciclistas ya no verán tu SOS ni dónde estás. Los enlaces de tus contactos siguen funcionando.',
+    leaveAnyway: 'Salir de todos modos',
     deleteAccount:
       'Si eliminas tu cuenta, termina sin avisar a nadie de que estás bien. Los enlaces de tus contactos dejan de funcionar, y no se puede deshacer.',
     endsSharedLink:

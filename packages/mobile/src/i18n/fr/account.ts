@@ -23,6 +23,8 @@ export const account: French['account'] = {
     sensorCount_many: '{{count}} de capteurs associés',
     sensorCount_other: '{{count}} capteurs associés',
     uploads: 'Envois',
+    uploadsWhileRiding:
+      'Le reste de votre sortie partira quand vous la terminerez',
     uploadCount_zero: 'Tout est envoyé',
     uploadCount_one: '{{count}} en attente',
     uploadCount_many: '{{count}} en attente',
@@ -44,7 +46,7 @@ export const account: French['account'] = {
   sharing: {
     title: 'Partage en direct',
     intro:
-      'Sauf en cas de SOS, seuls les cyclistes de la même sortie vous voient. Dans une zone protégée, personne ne vous voit.',
+      'Sauf si vous envoyez un SOS ou un lien, seuls les cyclistes de la même sortie vous voient. Dans une zone protégée, personne ne vous voit.',
     everyone: {
       name: 'Tous les participants',
       meaning:
@@ -263,6 +265,18 @@ export const account: French['account'] = {
       title: 'Votre SOS est toujours actif',
       message:
         'La déconnexion n’y met pas fin, et les personnes alertées ne verront plus où vous êtes.',
+      confirm: 'Se déconnecter quand même',
+    },
+    unsentSos: {
+      title: 'Votre SOS n’est pas parti',
+      message:
+        'Si vous vous déconnectez maintenant, ce téléphone n’essaiera plus de l’envoyer.',
+      confirm: 'Se déconnecter quand même',
+    },
+    unsentOk: {
+      title: 'La fin de votre SOS n’est pas partie',
+      message:
+        'Si vous vous déconnectez maintenant, votre SOS reste actif pour les personnes alertées.',
       confirm: 'Se déconnecter quand même',
     },
     riding: {

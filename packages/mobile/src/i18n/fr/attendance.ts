@@ -15,6 +15,11 @@ export const attendance: French['attendance'] = {
   waiting_many: '{{count}} en attente',
   waiting_other: '{{count}} en attente',
   goingOf: 'Inscrits\u00a0: {{going}} sur {{places}}',
+  noPlace:
+    'Vous n’avez pas de place sur cette sortie\u00a0: le groupe et vous ne vous voyez pas. Votre enregistrement continue.',
+  startWhenFull:
+    'La sortie est complète. On ne vous y verra qu’une fois que vous aurez une place.',
+  nobodyNew: 'Aucune nouvelle personne n’a été invitée.',
   myPosition: 'Vous êtes numéro {{position}} sur la liste d’attente.',
   placeElsewhere: 'Vous roulez avec {{name}}. Une place ici remplace l’autre.',
   stillComing: 'Nouvelle date\u00a0: {{when}}. Vous venez toujours\u00a0?',

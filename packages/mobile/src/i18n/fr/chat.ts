@@ -33,7 +33,7 @@ export const chat: French['chat'] = {
     mute: 'Mettre en sourdine',
     unmute: 'Réactiver les notifications',
     muted: 'En sourdine. Un SOS vous parviendra quand même.',
-    unmuted: 'Les nouveaux messages vous seront signalés.',
+    unmuted: 'La sourdine est levée.',
     newMessages: 'Nouveaux messages',
     toLatest: 'Aller au dernier message',
   },

@@ -2,6 +2,8 @@ import type { French } from '../languages';
 
 export const safety: French['safety'] = {
   refused: 'Une modification n’a pas été enregistrée\u00a0: {{reason}}',
+  heldUp:
+    'Une modification n’est encore que sur ce téléphone. Jusqu’à son envoi, les autres voient la même chose qu’avant.',
   dismiss: 'Fermer',
   profile: {
     title: 'Profil',
@@ -31,6 +33,9 @@ export const safety: French['safety'] = {
     search: 'Rechercher par nom',
     start: 'Avec qui roulez-vous\u00a0?',
     startHint: 'Saisissez un nom, ou demandez-lui le lien de son profil.',
+    short: 'Continuez à taper',
+    shortHint:
+      'Il faut trois lettres du nom pour trouver quelqu’un qui n’est ni un ami ni membre de vos groupes.',
     none: 'Aucun cycliste trouvé',
     noneHint: 'Vérifiez l’orthographe, ou demandez-lui le lien de son profil.',
   },
@@ -187,6 +192,7 @@ export const safety: French['safety'] = {
     unreached_one: '{{count}} autre ne l’a pas encore reçu.',
     unreached_many: '{{count}} d’autres ne l’ont pas encore reçu.',
     unreached_other: '{{count}} autres ne l’ont pas encore reçu.',
+    arrived: 'Votre SOS est maintenant actif',
     seeReach: 'Ouvrez Softpedal pour voir qui a été alerté.',
     sharedOpened: 'Un contact a ouvert le lien à {{time}}',
     linksOpened_one: '{{count}} contact a ouvert votre lien.',
@@ -228,6 +234,9 @@ export const safety: French['safety'] = {
     clearing:
       'Votre «\u00a0Tout va bien\u00a0» n’est pas encore parti. Nous réessayons.',
     stillOn: 'Votre SOS est toujours actif',
+    leaveRide:
+      'Vous quittez ainsi la sortie, dont les cyclistes ne verront plus ni votre SOS ni votre position. Les liens de vos contacts restent actifs.',
+    leaveAnyway: 'Quitter quand même',
     deleteAccount:
       'Supprimer votre compte y met fin sans dire à personne que vous allez bien. Les liens de vos contacts cessent de fonctionner, et c’est irréversible.',
     endsSharedLink:

@@ -5,6 +5,8 @@ export const signals: French['signals'] = {
   title: 'Prévenir le groupe',
   sent: 'Toute la sortie peut le voir.',
   unsent: 'Pas encore envoyé. Nouvel essai en cours.',
+  refused: 'Non envoyé. Personne sur la sortie ne le voit.',
+  takingBack: 'Pas encore retiré. Nouvel essai en cours.',
   clear: 'Retirer',
   with: 'avec {{names}}',
   lateHint: 'Prévenez les responsables',

@@ -20,6 +20,7 @@ export const account: Dutch['account'] = {
     sensorCount_one: '{{count}} sensor gekoppeld',
     sensorCount_other: '{{count}} sensoren gekoppeld',
     uploads: 'Uploads',
+    uploadsWhileRiding: 'De rest van je rit wordt geüpload als je klaar bent',
     uploadCount_zero: 'Alles is geüpload',
     uploadCount_one: '{{count}} nog niet verstuurd',
     uploadCount_other: '{{count}} nog niet verstuurd',
@@ -40,7 +41,7 @@ export const account: Dutch['account'] = {
   sharing: {
     title: 'Live delen',
     intro:
-      'Tenzij je een SOS stuurt, zien alleen fietsers op dezelfde rit je. In een privézone ziet niemand je.',
+      'Tenzij je een SOS of een link stuurt, zien alleen fietsers op dezelfde rit je. In een privézone ziet niemand je.',
     everyone: {
       name: 'Iedereen op de rit',
       meaning:
@@ -252,6 +253,18 @@ export const account: Dutch['account'] = {
       title: 'Je SOS staat nog aan',
       message:
         'Uitloggen beëindigt je SOS niet, en wie gealarmeerd is, ziet niet meer waar je bent.',
+      confirm: 'Toch uitloggen',
+    },
+    unsentSos: {
+      title: 'Je SOS is nog niet verstuurd',
+      message:
+        'Als je nu uitlogt, probeert deze telefoon het niet meer te versturen.',
+      confirm: 'Toch uitloggen',
+    },
+    unsentOk: {
+      title: 'Het einde van je SOS is nog niet verstuurd',
+      message:
+        'Als je nu uitlogt, blijft je SOS aan voor iedereen die gealarmeerd is.',
       confirm: 'Toch uitloggen',
     },
     riding: {

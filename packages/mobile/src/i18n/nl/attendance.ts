@@ -13,6 +13,11 @@ export const attendance: Dutch['attendance'] = {
   waiting_one: '{{count}} wacht',
   waiting_other: '{{count}} wachten',
   goingOf: '{{going}} van {{places}} bezet',
+  noPlace:
+    'Je hebt geen plek op deze rit, dus jullie zien elkaar niet. Je opname loopt door.',
+  startWhenFull:
+    'Deze rit is vol. De anderen zien je pas als je een plek hebt.',
+  nobodyNew: 'Er is niemand nieuw uitgenodigd.',
   myPosition: 'Je bent nummer {{position}} op de wachtlijst.',
   placeElsewhere: 'Je rijdt mee met {{name}}. Een plek hier vervangt die plek.',
   stillComing: 'Nieuwe datum: {{when}}. Ga je nog mee?',

@@ -31,7 +31,7 @@ export const chat: Dutch['chat'] = {
     mute: 'Dempen',
     unmute: 'Dempen opheffen',
     muted: 'Gedempt. Een SOS bereikt je nog wel.',
-    unmuted: 'Je krijgt een melding bij nieuwe berichten.',
+    unmuted: 'Niet meer gedempt.',
     newMessages: 'Nieuwe berichten',
     toLatest: 'Naar het nieuwste bericht',
   },

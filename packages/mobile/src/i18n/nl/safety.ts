@@ -2,6 +2,8 @@ import type { Dutch } from '../languages';
 
 export const safety: Dutch['safety'] = {
   refused: 'Een wijziging is niet opgeslagen: {{reason}}',
+  heldUp:
+    'Een wijziging staat nog alleen op deze telefoon. Tot de upload zien anderen hetzelfde als eerst.',
   dismiss: 'Sluiten',
   profile: {
     title: 'Profiel',
@@ -31,6 +33,9 @@ export const safety: Dutch['safety'] = {
     search: 'Zoeken op naam',
     start: 'Met wie fiets je?',
     startHint: 'Typ een naam, of vraag om de link naar het profiel.',
+    short: 'Typ verder',
+    shortHint:
+      'Wie geen vriend is en niet in een van je groepen zit, vind je pas met drie letters van de naam.',
     none: 'Geen fietsers gevonden',
     noneHint: 'Controleer de spelling, of vraag om de link naar het profiel.',
   },
@@ -180,6 +185,7 @@ export const safety: Dutch['safety'] = {
       'Niemand op de rit heeft het al gezien. Misschien is hun app gesloten.',
     unreached_one: '{{count}} ander heeft het nog niet ontvangen.',
     unreached_other: '{{count}} anderen hebben het nog niet ontvangen.',
+    arrived: 'Je SOS staat nu aan',
     seeReach: 'Open Softpedal om te zien wie is gewaarschuwd.',
     sharedOpened: 'Een contact opende de link om {{time}}',
     linksOpened_one: '{{count}} contact heeft je link geopend.',
@@ -216,6 +222,9 @@ export const safety: Dutch['safety'] = {
     clearConfirm: 'SOS beëindigen',
     clearing: 'Je ‘Alles oké’ is nog niet verstuurd. We blijven het proberen.',
     stillOn: 'Je SOS staat nog aan',
+    leaveRide:
+      'Hiermee verlaat je de rit, en ziet niemand daar nog je SOS of waar je bent. De links van je contacten blijven werken.',
+    leaveAnyway: 'Toch verlaten',
     deleteAccount:
       'Als je je account verwijdert, stopt het zonder dat iemand hoort dat alles oké is. De links van je contacten werken niet meer, en dit kan niet ongedaan worden gemaakt.',
     endsSharedLink:

@@ -5,6 +5,8 @@ export const signals: Dutch['signals'] = {
   title: 'Zeg het de groep',
   sent: 'Iedereen op de rit kan dit zien.',
   unsent: 'Nog niet verstuurd. We blijven het proberen.',
+  refused: 'Niet verstuurd. Niemand op de rit ziet het.',
+  takingBack: 'Nog niet ingetrokken. We blijven het proberen.',
   clear: 'Intrekken',
   with: 'met {{names}}',
   lateHint: 'Laat het de leiders weten',

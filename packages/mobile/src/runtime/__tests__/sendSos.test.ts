@@ -102,7 +102,9 @@ describe('an SOS pressed with no signal', () => {
     const phone = await pressWithNoSignal();
     await phone.clock.skip(MINUTE_MS);
     await setSignal(phone, true);
-    expect(phone.world.get().shown).toMatchObject([{ title: 'SOS sent' }]);
+    expect(phone.world.get().shown).toMatchObject([
+      { title: 'Your SOS is now on' },
+    ]);
   });
 
   test('alarms nobody if the rider is OK before it leaves', async () => {

@@ -1,6 +1,6 @@
 // Picks the rider for a direct conversation: a friend, or anyone by name.
 
-import { LIMITS } from '@softpedal/shared';
+import { findsStrangers, LIMITS } from '@softpedal/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,10 @@ export default function NewMessageScreen({
   const riders = useListRidersInfiniteQuery(
     q ? { list: 'everyone', q } : { list: 'friends' }
   );
+  const whyEmpty =
+    q && !findsStrangers(q)
+      ? { title: t('safety.find.short'), message: t('safety.find.shortHint') }
+      : { title: t(q ? 'chat.people.nobody' : 'chat.people.noFriends') };
   return (
     <Screen scrolls={false} title={t('chat.threads.new')}>
       <PagedList
@@ -45,12 +49,7 @@ export default function NewMessageScreen({
             onChangeText={setText}
           />
         }
-        empty={
-          <EmptyState
-            glyph={Search}
-            title={t(q ? 'chat.people.nobody' : 'chat.people.noFriends')}
-          />
-        }
+        empty={<EmptyState glyph={Search} {...whyEmpty} />}
       />
     </Screen>
   );

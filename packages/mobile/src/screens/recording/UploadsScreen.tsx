@@ -21,6 +21,7 @@ import {
   selectUploads,
   type Upload,
 } from '../../outbox/uploads';
+import { selectRecording } from '../../store/recording';
 
 export default function UploadsScreen({
   navigation,
@@ -30,6 +31,7 @@ export default function UploadsScreen({
   const unsent = useAppSelector(selectUploads);
   const done = useAppSelector(selectDoneUploads);
   const privacyChangeFailed = useAppSelector(selectPrivacyChangeFailed);
+  const isRiding = useAppSelector(state => selectRecording(state) !== null);
   const tracks = useAppSelector(state => state.recording.finished);
 
   function rowOf(upload: Upload): ReactElement {
@@ -63,7 +65,11 @@ export default function UploadsScreen({
       ) : (
         <EmptyState
           glyph={CloudCheck}
-          title={t('recording.uploads.emptyTitle')}
+          title={t(
+            isRiding
+              ? 'account.settings.uploadsWhileRiding'
+              : 'recording.uploads.emptyTitle'
+          )}
           message={t('recording.uploads.emptyMessage')}
         />
       )}

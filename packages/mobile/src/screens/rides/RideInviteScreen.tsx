@@ -2,17 +2,23 @@
 // one it hands the choice back to the editor.
 
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { Ride } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import InviteeList from '../../components/rides/InviteeList';
 import { countInvitees, NOBODY } from '../../helpers/rides';
+import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLeave } from '../../hooks/useLeave';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery, useInviteToRideMutation } from '../../services/rides';
+
+function countInvited(ride?: Ride): number {
+  return ride?.attendees.filter(({ rsvp }) => rsvp === 'invited').length ?? 0;
+}
 
 export default function RideInviteScreen({
   navigation,
@@ -26,10 +32,17 @@ export default function RideInviteScreen({
   const [invitees, setInvitees] = useState(route.params.invitees ?? NOBODY);
   const ride = useGetRideQuery(rideId ?? skipToken).currentData;
   const [inviteToRide, { isLoading }] = useInviteToRideMutation();
+  const manages = useManagesRide(ride);
+  // A leader may ask again someone who has declined.
+  const answered = ride?.attendees.filter(
+    ({ rsvp }) => !manages || rsvp !== 'declined'
+  );
 
   async function send(id: string): Promise<void> {
-    if (!(await attempt(inviteToRide({ ...invitees, id }).unwrap()))) return;
-    toast(t('rides.invite.sent'));
+    const after = await inviteToRide({ ...invitees, id }).unwrap();
+    // Others are not always shown who is invited.
+    const addedNobody = manages && countInvited(after) === countInvited(ride);
+    toast(t(addedNobody ? 'attendance.nobodyNew' : 'rides.invite.sent'));
     leave();
   }
 
@@ -43,7 +56,7 @@ export default function RideInviteScreen({
             label={t('rides.invite.send')}
             disabled={countInvitees(invitees) === 0}
             busy={isLoading}
-            onPress={() => send(rideId)}
+            onPress={() => attempt(send(rideId))}
           />
         ) : (
           <Button
@@ -57,7 +70,7 @@ export default function RideInviteScreen({
     >
       <InviteeList
         chosen={invitees}
-        attendees={ride?.attendees ?? []}
+        attendees={answered ?? []}
         onChange={setInvitees}
       />
     </Screen>

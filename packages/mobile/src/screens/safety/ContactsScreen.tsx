@@ -12,7 +12,7 @@ import Badge from '../../components/basics/Badge';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import Row from '../../components/lists/Row';
-import RefusedChanges from '../../components/safety/RefusedChanges';
+import UnsentChanges from '../../components/safety/UnsentChanges';
 import EmptyState from '../../components/states/EmptyState';
 import Loaded from '../../components/states/Loaded';
 import Notice from '../../components/states/Notice';
@@ -89,7 +89,7 @@ export default function ContactsScreen({
 
   return (
     <Screen title={t('safety.contacts.title')} footer={footer}>
-      <RefusedChanges kind="contact" />
+      <UnsentChanges kind="contact" />
       <Loaded query={{ ...query, currentData: contacts }}>
         {loaded => (
           <ContactList

@@ -1,6 +1,6 @@
 // Finds other riders by name.
 
-import { LIMITS } from '@softpedal/shared';
+import { findsStrangers, LIMITS } from '@softpedal/shared';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export default function FindRidersScreen(): ReactElement {
     { list: 'everyone', q },
     { skip: !q }
   );
-  const emptyState = (kind: 'start' | 'none'): ReactElement => (
+  const emptyState = (kind: 'start' | 'short' | 'none'): ReactElement => (
     <EmptyState
       glyph={UserSearch}
       title={t(`safety.find.${kind}`)}
@@ -47,7 +47,7 @@ export default function FindRidersScreen(): ReactElement {
           query={query}
           keyOf={rider => rider.id}
           renderItem={rider => <RiderRow rider={rider} />}
-          empty={emptyState('none')}
+          empty={emptyState(findsStrangers(q) ? 'none' : 'short')}
         />
       ) : (
         emptyState('start')

@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 import SosPanel from '../../safety/SosPanel';
 import OfflineNotice from '../../states/OfflineNotice';
+import NoPlaceNotice from './NoPlaceNotice';
 import RecordingNotice from './RecordingNotice';
 import RefusedUploadNotice from './RefusedUploadNotice';
 import SosAlerts from './SosAlerts';
@@ -24,6 +25,7 @@ export default function Banners({
       <SosPanel />
       <SosAlerts rideId={rideId} onShowRider={onShowRider} />
       {isRiding && <RecordingNotice />}
+      <NoPlaceNotice rideId={rideId} />
       <OfflineNotice savesLocally />
       <RefusedUploadNotice rideId={rideId} />
       {isRiding && <SoundNotice />}

@@ -7,6 +7,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useHasNoPlace } from '../../../hooks/dashboard/useHasNoPlace';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useWatching } from '../../../hooks/dashboard/useWatching';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -60,6 +61,7 @@ export default function GroupPanel({
   const riderOf = useRiders(rideId);
   const ride = useAppSelector(state => selectRide(state, rideId));
   const isOffline = useAppSelector(selectIsOffline);
+  const hasNoPlace = useHasNoPlace(rideId);
   const { mustStart, watcherNames } = useWatching(rideId);
   const userIds = useAppSelector(
     state => selectListedIds(state, rideId, mustStart),
@@ -74,7 +76,8 @@ export default function GroupPanel({
 
   function whyEmpty(): string {
     if (ride?.myRsvp === 'waitlisted') return t('attendance.noPlaceYet');
-    if (!isRiding && ride?.myRsvp !== 'going') return t('dashboard.notGoing');
+    if (isRiding ? hasNoPlace : ride?.myRsvp !== 'going')
+      return t('dashboard.notGoing');
     return t(isOffline ? 'dashboard.needsSignal' : 'dashboard.nobodyElse');
   }
 

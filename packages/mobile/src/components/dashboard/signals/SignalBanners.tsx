@@ -27,8 +27,9 @@ function MyBanner({
   rideId,
 }: Pick<SignalBannersProps, 'rideId'>): ReactElement | null {
   const { t } = useTranslation();
-  const { signal, delivery, send } = useMySignal(rideId);
-  if (!signal) return null;
+  const { status, send } = useMySignal(rideId);
+  if (!status) return null;
+  const { signal, delivery } = status;
   return (
     <View style={styles.row}>
       <Banner

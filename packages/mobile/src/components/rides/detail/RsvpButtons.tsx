@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { expectedRsvp } from '../../../helpers/rides';
+import { useMayLeaveRide } from '../../../hooks/safety/useMayLeaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useMe } from '../../../hooks/useMe';
@@ -34,6 +35,7 @@ export default function RsvpButtons({
   const { t } = useTranslation();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const mayLeaveRide = useMayLeaveRide();
   const me = useMe();
   const [answerRide] = useAnswerRideMutation();
   const yes = expectedRsvp(ride, 'going') === 'going' ? 'going' : 'waitlisted';
@@ -53,6 +55,7 @@ export default function RsvpButtons({
   }
 
   async function answer(rsvp: RsvpRequest['rsvp']): Promise<void> {
+    if (rsvp === 'declined' && !(await mayLeaveRide(ride.id))) return;
     const endsRole = rsvp === 'going' ? hasRoleElsewhere : ride.myRole !== null;
     if (endsRole && !(await mayEndRole())) return;
     await attempt(answerRide({ id: ride.id, rsvp }).unwrap());

@@ -21,7 +21,7 @@ export default function RunningLate({
   const { t } = useTranslation();
   const { clock } = useDevice();
   const me = useMe();
-  const { signal, delivery, send } = useMySignal(ride.id);
+  const { signal, status, send } = useMySignal(ride.id);
   if (isOver(ride) || isEarly(clock.now(), Date.parse(ride.startsAt)))
     return null;
 
@@ -32,7 +32,6 @@ export default function RunningLate({
     .filter(rider => rider.signal === 'late' && rider.userId !== me.id)
     .map(rider => rider.displayName)
     .join(', ');
-  const amLate = signal === 'late';
   return (
     <>
       {names !== '' && (
@@ -46,8 +45,12 @@ export default function RunningLate({
         <SwitchRow
           glyph={Clock}
           title={t('dashboard.status.late')}
-          detail={t(amLate ? `signals.${delivery}` : 'signals.lateHint')}
-          value={amLate}
+          detail={t(
+            status?.signal === 'late'
+              ? `signals.${status.delivery}`
+              : 'signals.lateHint'
+          )}
+          value={signal === 'late'}
           onChange={isLate => send(isLate ? 'late' : null)}
         />
       )}

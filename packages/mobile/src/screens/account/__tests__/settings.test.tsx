@@ -5,6 +5,10 @@ import {
   CLUB_RUN,
   startClubRun,
 } from '../../../../dev/testing/records/recording';
+import {
+  safetyServer,
+  sampleSos,
+} from '../../../../dev/testing/records/safety';
 import { press, showApp, type } from '../../../../dev/testing/showApp';
 import {
   MAYA,
@@ -37,6 +41,29 @@ test('a choice made with no signal shows at once', async () => {
   expect(screen.getByRole('button', { name: /^Units/ })).toHaveTextContent(
     /Miles/
   );
+});
+
+async function shareWithNobody({ clock }) {
+  await press(/^Live sharing/);
+  await press(/^Nobody/, 'radio');
+  await act(() => clock.skip(0));
+}
+
+test('a sharing choice made with no signal says that it does not apply yet', async () => {
+  await shareWithNobody(await openSettings(null, { airplaneMode: true }));
+  expect(screen.getByText(/^A change is only on this phone/)).toBeOnTheScreen();
+});
+
+test('a sharing choice that is refused says so', async () => {
+  const phone = await openSettings();
+  phone.server.on('PATCH /me/settings', new Refusal('invalid_input'));
+  await shareWithNobody(phone);
+  expect(screen.getByText(/^A change was not saved/)).toBeOnTheScreen();
+});
+
+test('mid-ride it does not say that everything is uploaded', async () => {
+  await openSettings(await startClubRun());
+  expect(screen.getByText(/^The rest of your ride/)).toBeOnTheScreen();
 });
 
 test('Test sound plays a tone and speaks', async () => {
@@ -175,14 +202,28 @@ describe('signing out', () => {
     expect(phone.disk.tokens).toEqual(TOKENS);
   });
 
-  test('warns that an SOS stays on', async () => {
+  test('warns that an SOS which has not gone out is given up', async () => {
     const phone = await startClubRun();
     phone.world.set({ airplaneMode: true });
     await queueSos(phone.runtime, CLUB_RUN.id);
     await openSettings(phone);
     phone.runtime.device.dialogs.confirm.mockResolvedValue(false);
     await press('Sign out');
-    expect(questionsOn(phone)).toEqual(['Your SOS is still on']);
+    expect(questionsOn(phone)).toEqual(['Your SOS has not gone out']);
+  });
+
+  test('during an SOS still warns that the ride would be lost', async () => {
+    const server = safetyServer({ sos: [sampleSos(CLUB_RUN.id)] });
+    const phone = await openSettings(await startClubRun({ server }), {
+      airplaneMode: true,
+    });
+    await press('Sign out');
+    await screen.findByText('Send code');
+    expect(questionsOn(phone)).toEqual([
+      'Your SOS is still on',
+      'You are recording a ride',
+      'Some things are not uploaded yet',
+    ]);
   });
 
   test('mid-ride first finishes the ride on the server', async () => {

@@ -10,7 +10,7 @@ import {
 } from '../../../../dev/testing/records/chat';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
 import { sampleRide } from '../../../../dev/testing/records/rides';
-import { press, showApp, type } from '../../../../dev/testing/showApp';
+import { openTab, press, showApp, type } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 
 const LINK = `softpedal://chat/${CHANNEL_ID}`;
@@ -311,4 +311,14 @@ test('a private ride is not sent to a channel unless I agree to invite them all'
   await press(/Hill reps/);
 
   expect(server.callsTo(SEND)).toEqual([]);
+});
+
+test('two letters that find nobody do not say that no rider has the name', async () => {
+  const phone = await startSignedInPhone({ server: chatServer([QUESTION]) });
+  phone.server.on('GET /riders', asSinglePage([]));
+  await showApp(phone);
+  await openTab('Chat');
+  await press('New message');
+  await type('Search riders by name', 'to');
+  expect(await screen.findByText('Keep typing')).toBeOnTheScreen();
 });

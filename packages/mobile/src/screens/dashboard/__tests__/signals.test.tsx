@@ -1,5 +1,6 @@
 import { asSinglePage, encodeLine } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
 import { sampleChannel } from '../../../../dev/testing/records/chat';
 import {
   ANA,
@@ -49,6 +50,22 @@ describe('a signal', () => {
     expect(screen.getByText(/^Not sent yet/)).toBeOnTheScreen();
   });
 
+  test('says so when it is refused', async () => {
+    const { server } = await showGroup();
+    server.on(`PUT /rides/${RIDE_ID}/signal`, new Refusal('forbidden'));
+    await press('Signal');
+    await press('Wait for me');
+    expect(await screen.findByText(/^Not sent. Nobody/)).toBeOnTheScreen();
+  });
+
+  test('that is taken back with no signal stays until that has arrived', async () => {
+    const attendees = [{ ...sampleAttendee(MAYA), signal: 'mechanical' }];
+    const { world } = await showGroup([], { attendees });
+    await act(async () => world.set({ airplaneMode: true }));
+    await press('Take it back');
+    expect(screen.getByText(/^Not taken back yet/)).toBeOnTheScreen();
+  });
+
   test('ends by itself once I ride with the group again', async () => {
     const phone = await phoneOnRide();
     const polyline = encodeLine([onRoad(5000), onRoad(9000)]);
@@ -78,6 +95,32 @@ describe('a signal', () => {
     const late = await screen.findByLabelText('Running late');
     await act(async () => fireEvent(late, 'valueChange', true));
     expect(sentSignals(phone)).toEqual(['late']);
+  });
+});
+
+describe('a rider with no place', () => {
+  test('is not promised before Start that the others will see them', async () => {
+    const full = {
+      organizerId: TOM.id,
+      myRole: null,
+      myGroupRole: null,
+      myRsvp: 'waitlisted',
+      maxRiders: 1,
+    };
+    const phone = await phoneAtRoadside({
+      ...full,
+      startsAt: LONG_AGO,
+      routeId: null,
+    });
+    await showApp(phone, `softpedal://rides/${RIDE_ID}`);
+    expect(await screen.findByText(/^This ride is full/)).toBeOnTheScreen();
+  });
+
+  test('reads on the dashboard that nobody sees them', async () => {
+    await showGroup([], { myRsvp: 'waitlisted' });
+    expect(
+      screen.getByText(/^You have no place on this ride/)
+    ).toBeOnTheScreen();
   });
 });
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
   RIDE_ID,
+  sampleAttendee,
   sampleRide,
   TOM,
 } from '../../../../dev/testing/records/rides';
@@ -162,3 +163,23 @@ describe('Everyone home', () => {
     ]);
   });
 });
+
+test.each([
+  ['invited', 'Invitations sent'],
+  ['declined', 'Nobody new was invited.'],
+])(
+  'asking a rider who declined, and who then is %s, says "%s"',
+  async (rsvp, words) => {
+    const withTom = answer => ({
+      attendees: [{ ...sampleAttendee(TOM), rsvp: answer }],
+    });
+    await openRide(withTom('declined'), {
+      'GET /friends': asSinglePage([TOM]),
+      [`POST ${PATH}/invitations`]: sampleRide(withTom(rsvp)),
+    });
+    await press('Invite');
+    await press('Tom Baker', 'checkbox');
+    await press('Send invitations');
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  }
+);

@@ -1,5 +1,7 @@
 import { asSinglePage } from '@softpedal/shared';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { GROUP_ID, samplePost } from '../../../../dev/testing/records/groups';
 import {
   LIVE_LINK,
   phoneAtRoadside,
@@ -11,6 +13,7 @@ import {
 import {
   RIDE_ID,
   sampleAttendee,
+  sampleRide,
   TOM,
 } from '../../../../dev/testing/records/rides';
 import {
@@ -18,6 +21,7 @@ import {
   sampleSos,
 } from '../../../../dev/testing/records/safety';
 import { press, showApp } from '../../../../dev/testing/showApp';
+import { AS_MEMBER, showGroup } from '../../../../dev/testing/showGroup';
 import { MAYA } from '../../../../dev/testing/testPhone';
 import { sendSos } from '../../../runtime/sendSos';
 import { selectRecording } from '../../../store/recording';
@@ -30,6 +34,21 @@ const RIDE_PAGE = `softpedal://rides/${RIDE_ID}`;
 const lastQuestion = ({ runtime }) =>
   runtime.device.dialogs.confirm.mock.lastCall[0];
 
+async function announceSos({ server, clock }, route, sos) {
+  server.on(route, asSinglePage([sos]));
+  await act(async () => {
+    server.sockets.broadcast({ type: 'changed', topics: ['sos'] });
+    await clock.skip(0);
+  });
+}
+
+function hearOfTomsSos(phone) {
+  const { id: userId, displayName } = TOM;
+  const alertedAt = new Date(phone.clock.now()).toISOString();
+  const alert = { rideId: RIDE_ID, userId, displayName, alertedAt };
+  return announceSos(phone, 'GET /me/sos-alerts', alert);
+}
+
 describe("another rider's SOS", () => {
   async function hearOfSosOn(link?) {
     const attendees = [
@@ -38,16 +57,7 @@ describe("another rider's SOS", () => {
     ];
     const phone = await phoneAtRoadside({ attendees });
     await showApp(phone, link);
-    const { id: userId, displayName } = TOM;
-    const alertedAt = new Date(phone.clock.now()).toISOString();
-    phone.server.on(
-      'GET /me/sos-alerts',
-      asSinglePage([{ rideId: RIDE_ID, userId, displayName, alertedAt }])
-    );
-    await act(async () => {
-      phone.server.sockets.broadcast({ type: 'changed', topics: ['sos'] });
-      await phone.clock.skip(0);
-    });
+    await hearOfTomsSos(phone);
     return phone;
   }
 
@@ -58,6 +68,15 @@ describe("another rider's SOS", () => {
   ])('shows on %s', async (_, link) => {
     await hearOfSosOn(link);
     expect(await screen.findByText('SOS from Tom Baker')).toBeOnTheScreen();
+  });
+
+  test('shows over a photo that fills the screen', async () => {
+    const posts = [samplePost({ mediaIds: ['photo'] })];
+    const phone = await showGroup({}, { posts });
+    await press('Photo 1 of 1');
+    await hearOfTomsSos(phone);
+    const viewer = within(screen.UNSAFE_getByType(Modal));
+    expect(await viewer.findByText('SOS from Tom Baker')).toBeOnTheScreen();
   });
 
   test('counts as opened once its banner is tapped', async () => {
@@ -125,6 +144,35 @@ describe('my own SOS', () => {
     await press('Finish');
     await screen.findByText(/would arrive without your position/);
     expect(screen.queryByText('Finish, and leave SOS on')).toBeNull();
+  });
+
+  async function showGroupWithSos(visibility) {
+    const phone = await showGroup(AS_MEMBER);
+    phone.server.on(
+      `GET /rides/${RIDE_ID}`,
+      sampleRide({ groupId: GROUP_ID, visibility })
+    );
+    phone.runtime.device.dialogs.confirm.mockResolvedValue(false);
+    await announceSos(phone, 'GET /me/sos', sampleSos(RIDE_ID));
+    return phone;
+  }
+
+  test.each([
+    ['group', /^Your SOS is still on/],
+    ['public', /^Leave /],
+  ])('on a %s ride has leaving its group ask %s', async (visibility, title) => {
+    const phone = await showGroupWithSos(visibility);
+    await press('About this group');
+    await act(() => phone.clock.skip(0));
+    await press('Leave group');
+    expect(lastQuestion(phone).title).toMatch(title);
+  });
+
+  test('is named before its ride is declined', async () => {
+    const phone = await showGroupWithSos('public');
+    await act(async () => phone.world.openLink(RIDE_PAGE));
+    await press("Can't go", 'radio');
+    expect(lastQuestion(phone).title).toBe('Your SOS is still on');
   });
 
   test('is named before the account is deleted', async () => {

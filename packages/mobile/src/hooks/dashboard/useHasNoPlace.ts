@@ -1,0 +1,16 @@
+// Whether I am recording a ride that was full, or that I have been taken off.
+
+import { toFailure } from '../../helpers/failure';
+import { useGetRideQuery } from '../../services/rides';
+import { selectRecording } from '../../store/recording';
+import { useAppSelector } from '../useStore';
+
+export function useHasNoPlace(rideId: string): boolean {
+  const { currentData: ride, error } = useGetRideQuery(rideId);
+  const isRecordingWithOthers = useAppSelector(state => {
+    const recording = selectRecording(state);
+    return recording?.rideId === rideId && !recording.solo;
+  });
+  const isTakenOff = ride?.trackOnly || toFailure(error).code === 'not_found';
+  return isRecordingWithOthers && (isTakenOff || ride?.myRsvp === 'waitlisted');
+}
