@@ -68,7 +68,7 @@ test('a GPX file is saved with its own line', async () => {
   await phone.openTab('Routes');
 
   const picker = phone.page.waitForEvent('filechooser');
-  await phone.press('Import a GPX file');
+  await phone.press('Import a file');
   await (
     await picker
   ).setFiles({

@@ -25,6 +25,7 @@ import { recordingScreens } from './areas/recording';
 import { rideScreens } from './areas/rides';
 import { routeScreens } from './areas/routes';
 import { safetyScreens, screensWithNoAccount } from './areas/safety';
+import ImportProvider from './ImportProvider';
 import { invitationIn } from './links';
 import { Stack } from './stack';
 import Tabs from './Tabs';
@@ -75,42 +76,44 @@ export default function Navigation(): ReactElement | null {
       onReady={() => setIsMounted(true)}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          orientation: 'portrait_up',
-          // Otherwise iOS takes a drag along a slider or a chart for a swipe back.
-          fullScreenGestureEnabled: false,
-        }}
-      >
-        {!isSignedIn && (
-          <>
-            <Stack.Screen name="Email" component={EmailScreen} />
-            <Stack.Screen name="Code">
-              {props => (
-                <CodeScreen {...props} invitation={invitationIn(waiting)} />
-              )}
-            </Stack.Screen>
-          </>
-        )}
-        {isSignedIn && !hasProfile && (
-          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-        )}
-        {isSignedIn && hasProfile && (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {accountScreens}
-            {chatScreens}
-            {groupScreens}
-            {dashboardScreens}
-            {recordingScreens}
-            {rideScreens}
-            {routeScreens}
-            {safetyScreens}
-          </>
-        )}
-        {screensWithNoAccount}
-      </Stack.Navigator>
+      <ImportProvider isReady={isMounted && isSignedIn && hasProfile}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            orientation: 'portrait_up',
+            // Otherwise iOS takes a drag along a slider or a chart for a swipe back.
+            fullScreenGestureEnabled: false,
+          }}
+        >
+          {!isSignedIn && (
+            <>
+              <Stack.Screen name="Email" component={EmailScreen} />
+              <Stack.Screen name="Code">
+                {props => (
+                  <CodeScreen {...props} invitation={invitationIn(waiting)} />
+                )}
+              </Stack.Screen>
+            </>
+          )}
+          {isSignedIn && !hasProfile && (
+            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          )}
+          {isSignedIn && hasProfile && (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              {accountScreens}
+              {chatScreens}
+              {groupScreens}
+              {dashboardScreens}
+              {recordingScreens}
+              {rideScreens}
+              {routeScreens}
+              {safetyScreens}
+            </>
+          )}
+          {screensWithNoAccount}
+        </Stack.Navigator>
+      </ImportProvider>
       <PortalHost name={SHEET_HOST} />
       <Toast />
     </NavigationContainer>

@@ -1,4 +1,4 @@
-// Routes: the library, planning a line, and reading one from a GPX file.
+// Routes: the library, planning a line, and finding loops.
 
 import {
   MINUTE_MS,
@@ -18,7 +18,7 @@ import { api, BY_CURSOR, type Cursor } from './api';
 export type RouteSearch = Partial<Omit<RouteListQuery, 'cursor'>>;
 
 /** The longest routes and the largest files take more than an ordinary call. */
-const SLOW = { timeout: 3 * MINUTE_MS };
+export const SLOW = { timeout: 3 * MINUTE_MS };
 
 export const routesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -47,16 +47,6 @@ export const routesApi = api.injectEndpoints({
       }),
       // The tag makes a failed plan try again when the signal returns.
       providesTags: (_plan, error) => (error ? ['routes'] : []),
-    }),
-    importGpx: build.mutation<RoutePlan, Uint8Array>({
-      query: bytes => ({
-        ...SLOW,
-        method: 'POST',
-        url: '/routes/import',
-        headers: { 'Content-Type': 'application/gpx+xml' },
-        // Given a view, axios would send the whole buffer behind it.
-        data: new Uint8Array(bytes).buffer,
-      }),
     }),
     findLoops: build.query<Page<Loop>, LoopRequest>({
       query: data => ({ ...SLOW, method: 'POST', url: '/routes/loops', data }),
@@ -88,7 +78,6 @@ export const {
   useDeleteRouteMutation,
   useFindLoopsQuery,
   useGetRouteQuery,
-  useImportGpxMutation,
   useLazyGetRouteQuery,
   useListRoutesInfiniteQuery,
   usePlanRouteQuery,

@@ -4,6 +4,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   DEFAULT_ROADS,
+  type ImportedRoute,
   type RoadChoice,
   type Route,
   type RoutePlan,
@@ -24,7 +25,7 @@ export interface RouteDraftState extends RouteDescription {
   sourceId: string | null;
   waypoints: Waypoint[];
   roads: RoadChoice;
-  /** A GPX file's line, which is the route while there are no waypoints. */
+  /** A file's line, which is the route while there are no waypoints. */
   imported: RoutePlan | null;
   /** What Undo goes back to, latest last. */
   past: Waypoint[][];
@@ -101,6 +102,16 @@ export function draftFrom(route: Route, id: string): DraftStart {
     imported: route.waypoints.length === 0 ? route : null,
     isChanged: isCopy,
   };
+}
+
+export function draftFromFile(
+  route: ImportedRoute,
+  id: string,
+  name: string
+): DraftStart {
+  const { waypoints, roads = DEFAULT_ROADS } = route;
+  const shape = waypoints ? { waypoints, roads } : { imported: route };
+  return { id, name, ...shape, isChanged: true };
 }
 
 export function selectDraft(state: RootState): RouteDraftState {

@@ -10,7 +10,7 @@ import {
 } from '../geometry/distance';
 import { decodeLine, distancesAlong } from '../geometry/lines';
 import { projectOnto } from '../geometry/projection';
-import type { RoutePlan, RouteStep } from '../routes/contracts';
+import type { RouteNote, RoutePlan, RouteStep } from '../routes/contracts';
 
 const ON_ROUTE_M = 50;
 const LONGEST_PIECE_M = 200;
@@ -33,6 +33,7 @@ export interface PreparedRoute {
   distances: number[];
   lengthM: number;
   steps: RouteStep[];
+  notes?: RouteNote[];
   /** The steps that are planned stops. */
   stops: RouteStep[];
   /** The pieces that come within 50 m of each cell of a grid, in riding order. */
@@ -95,7 +96,9 @@ function cellsSpanned(
 export function prepareRoute({
   polyline,
   steps,
-}: Pick<RoutePlan, 'polyline' | 'steps'>): PreparedRoute {
+  notes,
+}: Pick<RoutePlan, 'polyline' | 'steps'> &
+  Pick<PreparedRoute, 'notes'>): PreparedRoute {
   const points = decodeLine(polyline);
   const distances = distancesAlong(points);
   const cells = new Map<number, Piece[]>();
@@ -115,7 +118,7 @@ export function prepareRoute({
   }
   const stops = steps.filter(step => step.manoeuvre === 'stop');
   const lengthM = distances.at(-1) ?? 0;
-  return { points, distances, lengthM, steps, stops, cells };
+  return { points, distances, lengthM, steps, notes, stops, cells };
 }
 
 /** Each time that the route passes within 50 m of the point, in riding order. */

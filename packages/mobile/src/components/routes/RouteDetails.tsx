@@ -12,6 +12,7 @@ import RouteNotes from './RouteNotes';
 
 interface RouteDetailsProps {
   plan: RoutePlan;
+  belowFigures?: ReactNode;
   line: LatLng[];
   stops: ReactNode;
 }
@@ -20,6 +21,7 @@ const LISTS = ['stops', 'turns'] as const;
 
 export default function RouteDetails({
   plan,
+  belowFigures,
   line,
   stops,
 }: RouteDetailsProps): ReactElement {
@@ -29,7 +31,10 @@ export default function RouteDetails({
     <>
       <RouteFigures route={plan} />
       <RoadMixBar hasLegend plan={plan} />
-      <Elevation line={line} heights={plan.elevations} />
+      {belowFigures}
+      {plan.gainM !== null && (
+        <Elevation line={line} heights={plan.elevations} />
+      )}
       <RouteNotes notes={plan.notes} />
       <Segmented<typeof list>
         options={LISTS.map(value => ({

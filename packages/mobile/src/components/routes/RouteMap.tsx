@@ -5,6 +5,7 @@ import {
   pointAlong,
   type LatLng,
   type RoadStretch,
+  type RouteNote,
 } from '@softpedal/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
@@ -23,6 +24,7 @@ interface RouteMapProps extends Omit<
   /** Empty while there is no route. */
   line: LatLng[];
   stretches: RoadStretch[] | undefined;
+  notes: RouteNote[] | undefined;
   /** The line is grey while another is being planned. */
   isOutdated?: boolean;
   /** False where waypoints mark the start and the finish. */
@@ -37,6 +39,7 @@ const ENDS = [
 export default function RouteMap({
   line,
   stretches,
+  notes,
   isOutdated,
   marksEnds = true,
   pins = [],
@@ -46,7 +49,7 @@ export default function RouteMap({
   const format = useFormat();
   const alongM = useRouteCursor();
   const distances = useMemo(() => distancesAlong(line), [line]);
-  const { lines, arrows } = useRouteDrawing(line, stretches);
+  const { lines, arrows } = useRouteDrawing(line, stretches, notes);
   if (line.length === 0) return <MapCanvas {...map} pins={pins} />;
 
   const ends = ENDS.map(({ id, index, glyph }): Pin => ({

@@ -1,10 +1,11 @@
-// Warnings of ferries, steps, rough going and main roads: one line for each kind.
+// Warnings of gaps, ferries, steps, rough going and main roads: a line for each.
 
 import type { RouteNote } from '@softpedal/shared';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Ship from 'lucide-react-native/icons/ship';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markText } from '../../helpers/stops';
@@ -16,6 +17,7 @@ interface RouteNotesProps {
 }
 
 const KINDS = [
+  { kind: 'gap', glyph: Unlink },
   { kind: 'ferry', glyph: Ship },
   { kind: 'steps', glyph: Footprints },
   { kind: 'unpaved', glyph: TriangleAlert },

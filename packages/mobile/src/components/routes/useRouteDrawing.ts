@@ -8,12 +8,14 @@ import {
   pointAlong,
   type LatLng,
   type RoadStretch,
+  type RouteNote,
 } from '@softpedal/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROAD_COLORS } from '../../helpers/roadKinds';
 import type { Line, Pin } from '../map/MapCanvas';
+import { routeLines } from './routeLines';
 
 /** Uneven, so that out and back on one road no two arrows cover each other. */
 const ARROW_SHARES = [0.08, 0.28, 0.44, 0.63, 0.83];
@@ -25,9 +27,17 @@ interface RouteDrawing {
   arrows: Pin[];
 }
 
+function isInGap(placeM: number, notes: RouteNote[] = []): boolean {
+  return notes.some(
+    ({ kind, alongM, distanceM }) =>
+      kind === 'gap' && placeM > alongM && placeM < alongM + distanceM
+  );
+}
+
 export function useRouteDrawing(
   line: LatLng[],
-  stretches?: RoadStretch[]
+  stretches?: RoadStretch[],
+  notes?: RouteNote[]
 ): RouteDrawing {
   const { t } = useTranslation();
   return useMemo(() => {
@@ -65,8 +75,13 @@ export function useRouteDrawing(
     // The whole line has the colour of a lane, and the rest is drawn over it.
     const others = (stretches ?? []).filter(({ kind }) => kind !== 'lane');
     return {
-      lines: [{ id: 'route', points: line }, ...others.map(toLine)],
-      arrows: ARROW_SHARES.map(toArrow),
+      lines: [
+        ...routeLines({ points: line, distances, notes }),
+        ...others.map(toLine),
+      ],
+      arrows: ARROW_SHARES.filter(
+        share => !isInGap(share * lengthM, notes)
+      ).map(toArrow),
     };
-  }, [line, stretches, t]);
+  }, [line, notes, stretches, t]);
 }

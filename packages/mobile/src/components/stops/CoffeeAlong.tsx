@@ -73,6 +73,7 @@ export default function CoffeeAlong({
           camera={route ? onRoute : home}
           line={line}
           stretches={route?.stretches}
+          notes={route?.notes}
           pins={stopPins(t, stops, open)}
         />
       }

@@ -12,8 +12,6 @@ export const routes: German['routes'] = {
   choose: 'Route wählen',
   showMore: 'Mehr zeigen',
   build: 'Route planen',
-  importGpx: 'GPX-Datei importieren',
-  importing: 'Die Datei wird gelesen…',
   ends: { start: 'Start', finish: 'Ziel' },
   arrow: 'Fahrtrichtung',
   roads: { quiet: 'Ruhig', direct: 'Direkt' },
@@ -29,7 +27,8 @@ export const routes: German['routes'] = {
   empty: {
     mine: {
       title: 'Noch keine Routen',
-      message: 'Plane eine auf der Karte oder importiere eine GPX-Datei.',
+      message:
+        'Plane eine auf der Karte oder importiere eine FIT-, TCX- oder GPX-Datei.',
     },
     community: {
       title: 'Noch keine Community-Routen',
@@ -92,7 +91,7 @@ export const routes: German['routes'] = {
     reshape: 'Umplanen',
     reshapeTitle: 'Diese Route umplanen?',
     reshapeMessage:
-      'Ihre Linie stammt aus einer GPX-Datei. Sie wird über Wegpunkte neu geplant und kann stellenweise abweichen. Du kannst das rückgängig machen.',
+      'Ihre Linie stammt aus einer Datei. Sie wird über Wegpunkte neu geplant und kann stellenweise abweichen. Du kannst das rückgängig machen.',
   },
   save: {
     title: 'Route speichern',
@@ -124,6 +123,9 @@ export const routes: German['routes'] = {
     from: 'Ab {{percent}}\u00a0%',
   },
   notes: {
+    gap_one: 'Eine Lücke von {{distance}} bei {{mark}}, die nicht mitzählt.',
+    gap_other:
+      '{{count}} Lücken von zusammen {{distance}}, die nicht mitzählen. Die erste bei {{mark}}.',
     cobbles_one: '{{distance}} Kopfsteinpflaster, ab {{mark}}.',
     cobbles_other:
       '{{distance}} Kopfsteinpflaster in {{count}} Abschnitten, der erste bei {{mark}}.',

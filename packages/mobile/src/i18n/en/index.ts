@@ -6,6 +6,7 @@ import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
 import { detours } from './detours';
 import { errors } from './errors';
+import { files } from './files';
 import { home } from './home';
 import { links } from './links';
 import { media } from './media';
@@ -32,6 +33,7 @@ export const en = {
   dashboard,
   detours,
   errors,
+  files,
   home,
   links,
   media,

@@ -10,8 +10,6 @@ export const routes = {
   choose: 'Choose a route',
   showMore: 'Show more',
   build: 'Build a route',
-  importGpx: 'Import a GPX file',
-  importing: 'Reading the file…',
   ends: { start: 'Start', finish: 'Finish' },
   arrow: 'Direction of the route',
   roads: { quiet: 'Quiet', direct: 'Direct' },
@@ -27,7 +25,7 @@ export const routes = {
   empty: {
     mine: {
       title: 'No routes yet',
-      message: 'Tap one out on the map, or import a GPX file.',
+      message: 'Tap one out on the map, or import a FIT, TCX or GPX file.',
     },
     community: {
       title: 'No community routes yet',
@@ -90,7 +88,7 @@ export const routes = {
     reshape: 'Reshape',
     reshapeTitle: 'Reshape this route?',
     reshapeMessage:
-      'Its line came from a GPX file. It will be planned again through waypoints, and may differ in places. You can undo this.',
+      'Its line came from a file. It will be planned again through waypoints, and may differ in places. You can undo this.',
   },
   save: {
     title: 'Save route',
@@ -122,6 +120,9 @@ export const routes = {
     from: 'From {{percent}}%',
   },
   notes: {
+    gap_one: 'A gap of {{distance}} at {{mark}}, which is not counted.',
+    gap_other:
+      '{{count}} gaps of {{distance}} in all, which are not counted. The first is at {{mark}}.',
     cobbles_one: '{{distance}} of cobbles, from {{mark}}.',
     cobbles_other:
       '{{distance}} of cobbles in {{count}} stretches, the first at {{mark}}.',

@@ -7,6 +7,7 @@ import { common, units, validation } from './common';
 import { dashboard } from './dashboard';
 import { detours } from './detours';
 import { errors } from './errors';
+import { files } from './files';
 import { home } from './home';
 import { links } from './links';
 import { media } from './media';
@@ -33,6 +34,7 @@ export const es: Spanish = {
   dashboard,
   detours,
   errors,
+  files,
   home,
   links,
   media,

@@ -13,8 +13,6 @@ export const routes: Spanish['routes'] = {
   choose: 'Elegir una ruta',
   showMore: 'Ver más',
   build: 'Crear una ruta',
-  importGpx: 'Importar un archivo GPX',
-  importing: 'Leyendo el archivo…',
   ends: { start: 'Inicio', finish: 'Final' },
   arrow: 'Sentido de la ruta',
   roads: { quiet: 'Tranquila', direct: 'Directa' },
@@ -34,7 +32,7 @@ export const routes: Spanish['routes'] = {
   empty: {
     mine: {
       title: 'Aún no hay rutas',
-      message: 'Traza una en el mapa, o importa un archivo GPX.',
+      message: 'Traza una en el mapa, o importa un archivo FIT, TCX o GPX.',
     },
     community: {
       title: 'Aún no hay rutas de la comunidad',
@@ -98,7 +96,7 @@ export const routes: Spanish['routes'] = {
     reshape: 'Retrazar',
     reshapeTitle: '¿Volver a trazar esta ruta?',
     reshapeMessage:
-      'Su trazado viene de un archivo GPX. Se calculará de nuevo con puntos de paso y puede variar en algunos tramos. Puedes deshacerlo.',
+      'Su trazado viene de un archivo. Se calculará de nuevo con puntos de paso y puede variar en algunos tramos. Puedes deshacerlo.',
   },
   save: {
     title: 'Guardar ruta',
@@ -130,6 +128,11 @@ export const routes: Spanish['routes'] = {
     from: 'Desde {{percent}}\u00a0%',
   },
   notes: {
+    gap_one: 'Un salto de {{distance}} en {{mark}}, que no cuenta.',
+    gap_many:
+      '{{count}} de saltos de {{distance}} en total, que no cuentan. El primero en {{mark}}.',
+    gap_other:
+      '{{count}} saltos de {{distance}} en total, que no cuentan. El primero en {{mark}}.',
     cobbles_one: '{{distance}} de adoquines, desde {{mark}}.',
     cobbles_many:
       '{{distance}} de adoquines en {{count}} de tramos, el primero en {{mark}}.',

@@ -13,8 +13,6 @@ export const routes: French['routes'] = {
   choose: 'Choisir un parcours',
   showMore: 'Voir plus',
   build: 'Tracer un parcours',
-  importGpx: 'Importer un fichier GPX',
-  importing: 'Lecture du fichier…',
   ends: { start: 'Départ', finish: 'Arrivée' },
   arrow: 'Sens du parcours',
   roads: { quiet: 'Calme', direct: 'Direct' },
@@ -34,7 +32,8 @@ export const routes: French['routes'] = {
   empty: {
     mine: {
       title: 'Aucun parcours',
-      message: 'Tracez-en un sur la carte, ou importez un fichier GPX.',
+      message:
+        'Tracez-en un sur la carte, ou importez un fichier FIT, TCX ou GPX.',
     },
     community: {
       title: 'Aucun parcours partagé',
@@ -97,7 +96,7 @@ export const routes: French['routes'] = {
     reshape: 'Retracer',
     reshapeTitle: 'Retracer ce parcours\u00a0?',
     reshapeMessage:
-      'Son tracé vient d’un fichier GPX. Il sera recalculé par des points de passage et pourra différer par endroits. Vous pourrez annuler.',
+      'Son tracé vient d’un fichier. Il sera recalculé par des points de passage et pourra différer par endroits. Vous pourrez annuler.',
   },
   save: {
     title: 'Enregistrer le parcours',
@@ -129,6 +128,11 @@ export const routes: French['routes'] = {
     from: 'Dès {{percent}}\u00a0%',
   },
   notes: {
+    gap_one: 'Une coupure de {{distance}} au {{mark}}, qui n’est pas comptée.',
+    gap_many:
+      '{{count}} de coupures de {{distance}} en tout, non comptées. La première au {{mark}}.',
+    gap_other:
+      '{{count}} coupures de {{distance}} en tout, non comptées. La première au {{mark}}.',
     cobbles_one: '{{distance}} de pavés, à partir du {{mark}}.',
     cobbles_many:
       '{{distance}} de pavés en {{count}} de tronçons, le premier au {{mark}}.',

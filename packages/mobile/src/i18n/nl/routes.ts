@@ -12,8 +12,6 @@ export const routes: Dutch['routes'] = {
   choose: 'Route kiezen',
   showMore: 'Meer tonen',
   build: 'Route maken',
-  importGpx: 'GPX-bestand importeren',
-  importing: 'Het bestand wordt gelezen…',
   ends: { start: 'Start', finish: 'Finish' },
   arrow: 'Rijrichting',
   roads: { quiet: 'Rustig', direct: 'Direct' },
@@ -29,7 +27,8 @@ export const routes: Dutch['routes'] = {
   empty: {
     mine: {
       title: 'Nog geen routes',
-      message: 'Teken er een op de kaart, of importeer een GPX-bestand.',
+      message:
+        'Teken er een op de kaart, of importeer een FIT-, TCX- of GPX-bestand.',
     },
     community: {
       title: 'Nog geen communityroutes',
@@ -92,7 +91,7 @@ export const routes: Dutch['routes'] = {
     reshape: 'Herplannen',
     reshapeTitle: 'Deze route herplannen?',
     reshapeMessage:
-      'De lijn komt uit een GPX-bestand. Hij wordt opnieuw gepland via routepunten en kan hier en daar afwijken. Je kunt dit ongedaan maken.',
+      'De lijn komt uit een bestand. Hij wordt opnieuw gepland via routepunten en kan hier en daar afwijken. Je kunt dit ongedaan maken.',
   },
   save: {
     title: 'Route opslaan',
@@ -124,6 +123,9 @@ export const routes: Dutch['routes'] = {
     from: 'Vanaf {{percent}}%',
   },
   notes: {
+    gap_one: 'Een gat van {{distance}} bij {{mark}}, dat niet meetelt.',
+    gap_other:
+      '{{count}} gaten van samen {{distance}}, die niet meetellen. Het eerste bij {{mark}}.',
     cobbles_one: '{{distance}} kasseien, vanaf {{mark}}.',
     cobbles_other:
       '{{distance}} kasseien in {{count}} stukken, het eerste bij {{mark}}.',

@@ -1,6 +1,7 @@
 // The Rides tab: mine, those I am invited to, and public ones nearby.
 
 import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +13,14 @@ import MyRides from '../../components/rides/MyRides';
 import NearbyRides from '../../components/rides/NearbyRides';
 import { RIDE_TABS, type RideTab } from '../../components/rides/NoRides';
 import RideList from '../../components/rides/RideList';
+import { useImport } from '../../context/ImportContext';
 import { INVITED } from '../../services/rides';
 import { gutter, spacing } from '../../theme/tokens';
 
 export default function RidesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { pickFile } = useImport();
   const [tab, setTab] = useState<RideTab>('mine');
 
   return (
@@ -25,12 +28,19 @@ export default function RidesScreen(): ReactElement {
       title={t('common.tabs.rides')}
       scrolls={false}
       actions={
-        <RoundButton
-          look="primary"
-          glyph={Plus}
-          label={t('rides.editor.new')}
-          onPress={() => navigation.navigate('RideEditor', {})}
-        />
+        <View style={styles.actions}>
+          <RoundButton
+            glyph={FileUp}
+            label={t('files.import')}
+            onPress={pickFile}
+          />
+          <RoundButton
+            look="primary"
+            glyph={Plus}
+            label={t('rides.editor.new')}
+            onPress={() => navigation.navigate('RideEditor', {})}
+          />
+        </View>
       }
     >
       <View style={styles.tabs}>
@@ -51,5 +61,6 @@ export default function RidesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.s },
   tabs: { paddingHorizontal: gutter, paddingVertical: spacing.xs },
 });

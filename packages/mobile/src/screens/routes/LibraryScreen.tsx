@@ -23,12 +23,12 @@ import ScopeSwitch, {
 } from '../../components/routes/ScopeSwitch';
 import EmptyState from '../../components/states/EmptyState';
 import Notice from '../../components/states/Notice';
+import { useImport } from '../../context/ImportContext';
 import {
   filterQuery,
   filtersText,
   NO_FILTERS,
 } from '../../helpers/routeFilters';
-import { useGpxImport } from '../../hooks/routes/useGpxImport';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useFormat } from '../../hooks/useFormat';
 import { useListRoutesInfiniteQuery } from '../../services/routes';
@@ -41,7 +41,7 @@ export default function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const openBuilder = useOpenBuilder();
-  const { importGpx, isImporting } = useGpxImport();
+  const { pickFile } = useImport();
   const [scope, setScope] = useState<RouteScope>('mine');
   const [sort, setSort] = useState<(typeof SORTS)[number]>('newest');
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -91,7 +91,6 @@ export default function LibraryScreen(): ReactElement {
       {filtered !== '' && (
         <Notice glyph={SlidersHorizontal} message={filtered} action={clear} />
       )}
-      {isImporting && <Notice glyph={FileUp} message={t('routes.importing')} />}
       <DraftNotice />
     </View>
   );
@@ -114,9 +113,8 @@ export default function LibraryScreen(): ReactElement {
         <View style={styles.row}>
           <RoundButton
             glyph={FileUp}
-            label={t('routes.importGpx')}
-            disabled={isImporting}
-            onPress={importGpx}
+            label={t('files.import')}
+            onPress={pickFile}
           />
           <RoundButton look="primary" glyph={Plus} {...build} />
         </View>

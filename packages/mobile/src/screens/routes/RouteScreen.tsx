@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
+import SendToComputerRow from '../../components/files/SendToComputerRow';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import MapLayout from '../../components/map/MapLayout';
 import StartButton from '../../components/recording/StartButton';
@@ -57,6 +58,7 @@ export default function RouteScreen({
                 camera={camera}
                 line={line}
                 stretches={route.stretches}
+                notes={route.notes}
                 pins={pins}
               />
             }
@@ -88,6 +90,7 @@ export default function RouteScreen({
             <DraftNotice routeId={routeId} />
             <RouteDetails
               plan={route}
+              belowFigures={<SendToComputerRow route={route} />}
               line={line}
               stops={
                 <>

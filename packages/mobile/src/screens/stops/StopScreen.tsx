@@ -55,6 +55,7 @@ export default function StopScreen({
               camera={camera}
               line={line}
               stretches={route?.stretches}
+              notes={route?.notes}
               pins={stopPins(t, [stop])}
             />
           }

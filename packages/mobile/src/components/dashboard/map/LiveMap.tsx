@@ -3,7 +3,7 @@
 import type { LatLng } from '@softpedal/shared';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { uncoverPins } from '../../../helpers/uncoverPins';
 import {
@@ -18,6 +18,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
 import { selectGuideView } from '../../../store/live';
 import MapCanvas, { type Line } from '../../map/MapCanvas';
+import { routeLines } from '../../routes/routeLines';
 import { PIN_SIZE } from '../../map/PinDisc';
 import { usePlacePins } from './usePlacePins';
 import { useRiderPins } from './useRiderPins';
@@ -78,7 +79,8 @@ export default function LiveMap({
     color: 'quiet',
     width: 3,
   }));
-  if (route) lines.push({ id: 'route', points: route.points });
+  const planned = useMemo(() => (route ? routeLines(route) : []), [route]);
+  lines.push(...planned);
   if (detour?.points) {
     lines.push({ id: 'detour', points: detour.points, color: 'warning' });
   }

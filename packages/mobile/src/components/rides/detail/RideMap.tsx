@@ -27,7 +27,11 @@ export default function RideMap({
 }: RideMapProps): ReactElement {
   const { t } = useTranslation();
   const points = useLine(route?.polyline ?? ride.route?.thumbnail);
-  const { lines, arrows } = useRouteDrawing(points, route?.stretches);
+  const { lines, arrows } = useRouteDrawing(
+    points,
+    route?.stretches,
+    route?.notes
+  );
   const meeting = meetingPointOf(ride);
   const camera = useRideCamera(ride);
 

@@ -22,6 +22,7 @@ import { useListStopsQuery } from '../../../services/stops';
 import { selectRecording, selectUnsentTracks } from '../../../store/recording';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
+import SendToComputerRow from '../../files/SendToComputerRow';
 import CalendarRow from '../../links/CalendarRow';
 import RideLinkButton from '../../links/RideLinkButton';
 import MapLayout from '../../map/MapLayout';
@@ -133,6 +134,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
             onPress={() => openStop(stop)}
           />
         ))}
+        {ride.route && <SendToComputerRow route={ride.route} />}
         {ride.myRsvp === 'going' && !isOver(ride) && <CalendarRow />}
         <RideLinks ride={ride} />
       </View>

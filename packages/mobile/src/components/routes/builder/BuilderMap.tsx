@@ -110,6 +110,7 @@ export default function BuilderMap({
         camera={camera}
         line={line}
         stretches={plan?.stretches}
+        notes={plan?.notes}
         isOutdated={!isCurrent}
         marksEnds={waypoints.length === 0}
         pins={[...stopPins(t, passedBy, onOpenStop), ...waypointPins]}

@@ -1,4 +1,4 @@
-import { LIMITS, asSinglePage } from '@softpedal/shared';
+import { asSinglePage } from '@softpedal/shared';
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { TOM } from '../../../../dev/testing/records/rides';
@@ -24,11 +24,6 @@ async function openLibrary(options = {}) {
   await showApp(phone);
   await openTab('Routes');
   return phone;
-}
-
-function withFile(file) {
-  const pick = async () => ({ name: 'Club run.gpx', sizeBytes: 3, ...file });
-  return { device: { documents: { pick } } };
 }
 
 async function chooseFromMenu(item) {
@@ -107,9 +102,11 @@ test('deleting a route goes back to the library', async () => {
   expect(server.callsTo(`DELETE /routes/${ROUTE_ID}`)).toHaveLength(1);
 });
 
-test('Export hands a GPX file with the name of the route to the share sheet', async () => {
+test('a route goes to the share sheet as a file with its name', async () => {
   const { world } = await openLibrary();
-  await chooseFromMenu('Export GPX');
+  await press(/Mill and hill/);
+  await press(/^Send to bike computer/);
+  await press(/^GPX track/);
   expect(world.get().handovers).toEqual([
     { to: 'share', text: 'exports/Mill-and-hill.gpx' },
   ]);
@@ -124,32 +121,4 @@ test('a new route replaces unsaved work only if the rider agrees', async () => {
   await press('Back');
   await press('Build a route');
   expect(waypointsOn(phone)).toEqual([HILL]);
-});
-
-test('a GPX file past the limit is refused unread', async () => {
-  const readBytes = jest.fn();
-  await openLibrary(withFile({ sizeBytes: LIMITS.fileBytes + 1, readBytes }));
-  await press('Import a GPX file');
-  await screen.findByText('A file can be up to 25 MB.');
-  expect(readBytes).not.toHaveBeenCalled();
-});
-
-test("only the file's own bytes are sent, even from a larger buffer", async () => {
-  const readBytes = async () => Uint8Array.of(9, 1, 2, 3, 9).subarray(1, 4);
-  const { server } = await openLibrary(withFile({ readBytes }));
-  await press('Import a GPX file');
-  const [{ body }] = server.callsTo('POST /routes/import');
-  expect([...new Uint8Array(body)]).toEqual([1, 2, 3]);
-});
-
-test('a refused GPX file names the cause', async () => {
-  const { server } = await openLibrary(
-    withFile({ readBytes: async () => Uint8Array.of(1) })
-  );
-  server.on(
-    'POST /routes/import',
-    new Refusal('gpx_separate_routes', { count: 2 })
-  );
-  await press('Import a GPX file');
-  expect(await screen.findByText(/holds 2 separate routes/)).toBeOnTheScreen();
 });

@@ -1,0 +1,31 @@
+import type { German } from '../languages';
+
+export const files: German['files'] = {
+  import: 'Datei importieren',
+  reading: 'Die Datei wird gelesen…',
+  pickAnother: 'Andere Datei wählen',
+  ridden: 'Gefahren: {{date}}, {{time}}',
+  rideHint:
+    'Als Fahrt zählt sie in der Woche, in der du gefahren bist. Was auch dein Handy aufgezeichnet hat, zählt einmal.',
+  addAsRide: 'Als Fahrt hinzufügen',
+  useAsRoute: 'Als Route verwenden',
+  parts: {
+    message: 'Diese Datei enthält mehrere getrennte Routen.',
+    unnamed: 'Route {{number}}',
+    all: 'Zu einer Route verbinden',
+  },
+  send: {
+    title: 'An Radcomputer senden',
+    detail: 'Garmin, Wahoo, Karoo und andere',
+    hint: 'Wähle danach die App deines Radcomputers. Sie überträgt die Route beim nächsten Abgleich.',
+    fit: {
+      title: 'FIT-Strecke',
+      detail: 'Mit Abbiegehinweisen und Stopps. Passt für die meisten Geräte',
+    },
+    tcx: {
+      title: 'TCX-Strecke',
+      detail: 'Mit Abbiegehinweisen und Stopps, für ältere Geräte',
+    },
+    gpx: { title: 'GPX-Track', detail: 'Nur Linie und Stopps, für jede App' },
+  },
+};

@@ -1,0 +1,34 @@
+import type { French } from '../languages';
+
+export const files: French['files'] = {
+  import: 'Importer un fichier',
+  reading: 'Lecture du fichier…',
+  pickAnother: 'Choisir un autre fichier',
+  ridden: 'Effectuée\u00a0: {{date}}, {{time}}',
+  rideHint:
+    'Comme sortie, elle compte dans la semaine où vous l’avez faite. Ce que votre téléphone a aussi enregistré ne compte qu’une fois.',
+  addAsRide: 'Ajouter comme sortie',
+  useAsRoute: 'Utiliser comme parcours',
+  parts: {
+    message: 'Ce fichier contient plusieurs parcours distincts.',
+    unnamed: 'Parcours {{number}}',
+    all: 'Les réunir en un parcours',
+  },
+  send: {
+    title: 'Envoyer au compteur GPS',
+    detail: 'Garmin, Wahoo, Karoo et autres',
+    hint: 'Choisissez ensuite l’app de votre compteur. Elle lui transmet le parcours à la prochaine synchronisation.',
+    fit: {
+      title: 'Parcours FIT',
+      detail: 'Avec virages et haltes. Idéal pour la plupart des appareils',
+    },
+    tcx: {
+      title: 'Parcours TCX',
+      detail: 'Avec virages et haltes, pour les anciens appareils',
+    },
+    gpx: {
+      title: 'Trace GPX',
+      detail: 'Tracé et haltes seulement, pour toute app',
+    },
+  },
+};
