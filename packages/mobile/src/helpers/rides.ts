@@ -7,11 +7,9 @@ import {
   type InvitationRequest,
   type LatLng,
   type PaceGroup,
-  type Poi,
   type RideSummary,
   type Rsvp,
   type RsvpRequest,
-  type Waypoint,
 } from '@softpedal/shared';
 
 export function isOver({ state }: PaceGroup): boolean {
@@ -62,20 +60,6 @@ export function expectedRsvp(
   const isFull = freePlaces(ride) === 0;
   const mustWait = answer === 'going' && ride.myRsvp !== 'going' && isFull;
   return mustWait ? 'waitlisted' : answer;
-}
-
-export interface RideStops {
-  stops: Poi[];
-  /** False when the route calls at none, and the best one is only suggested. */
-  arePlanned: boolean;
-}
-
-export function stopsOfRide(along: Poi[], waypoints: Waypoint[]): RideStops {
-  const plannedIds = new Set(waypoints.slice(1).map(({ poiId }) => poiId));
-  const planned = along.filter(stop => plannedIds.has(stop.id));
-  if (planned.length > 0) return { stops: planned, arePlanned: true };
-  const best = along.filter(stop => stop.recommendation?.rank === 1);
-  return { stops: best, arePlanned: false };
 }
 
 export const NOBODY: InvitationRequest = { userIds: [], groupIds: [] };

@@ -4,12 +4,17 @@ import type { Poi } from '@softpedal/shared';
 
 const STRETCHES = 12;
 
-const isFavoured = ({ recommendation, savedBy }: Poi): boolean =>
-  Boolean(recommendation ?? savedBy);
+const isFavoured = ({
+  planned,
+  recommendation,
+  savedBy,
+  notes,
+}: Poi): boolean =>
+  [planned, recommendation, savedBy, notes.length].some(Boolean);
 const detourOf = ({ offRouteM = 0 }: Poi): number => offRouteM;
 const markOf = ({ alongM = 0 }: Poi): number => alongM;
 
-/** Recommended and saved stops, and between them those nearest to the road. */
+/** Every favoured stop, and between them those nearest to the road. */
 export function spacedStops(stops: Poi[]): Poi[] {
   if (stops.length <= STRETCHES) return stops;
   const gapM = (stops.at(-1)?.alongM ?? 0) / STRETCHES;

@@ -15,6 +15,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ColorName } from '../theme/tokens';
+import type { Tone } from '../theme/tones';
 import { joinFacts } from './facts';
 import type { Format } from './format';
 
@@ -34,16 +35,23 @@ export type StopFilter = (typeof STOP_FILTERS)[number];
 
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 const ON_ROUTE_M = 25;
+const STATE_TONES = {
+  open: 'good',
+  closed: 'danger',
+  unknown: 'quiet',
+} as const;
 
 export interface StopFlag {
   label: string;
-  tone: 'good' | 'warning' | 'danger';
+  tone: Tone;
 }
 
+/** A route's own stops pass every filter. */
 export function filterStops(stops: Poi[], filter: StopFilter): Poi[] {
   if (filter === 'all') return stops;
-  return stops.filter(({ category, savedBy }) =>
-    filter === 'saved' ? savedBy : category === filter
+  return stops.filter(
+    ({ category, planned, savedBy }) =>
+      planned || (filter === 'saved' ? savedBy : category === filter)
   );
 }
 
@@ -81,39 +89,70 @@ export function whereText(
   return joinFacts([format.distance(distanceM), street]);
 }
 
+/** "10:10 to 10:40", or one time where there is no climb on the way. */
+export function windowText(
+  t: TFunction,
+  format: Format,
+  { at, latestAt, timeZone }: Opening
+): string {
+  const from = format.time(at, timeZone);
+  const to = format.time(latestAt, timeZone);
+  return from === to ? from : t('stops.window', { from, to });
+}
+
 /** "Open until 16:00", "Opens Sunday 10:00" or "Hours unknown". */
 export function hoursText(
   t: TFunction,
   format: Format,
   { state, at, changesAt, timeZone }: Opening
 ): string {
-  if (state === 'unknown' || !changesAt) return t(`stops.states.${state}`);
+  if (state === 'unknown') return t('stops.states.unknown');
+  const atFirst = state === 'open' || state === 'closing' ? 'open' : 'closed';
+  if (!changesAt) return t(`stops.states.${atFirst}`);
   const isSameDay =
     format.day(at, timeZone) === format.day(changesAt, timeZone);
-  return t(`stops.${isSameDay ? 'untilTime' : 'untilDay'}.${state}`, {
+  return t(`stops.${isSameDay ? 'untilTime' : 'untilDay'}.${atFirst}`, {
     day: format.weekday(changesAt, timeZone),
     time: format.time(changesAt, timeZone),
   });
 }
 
-/** The one thing to know about a stop at a glance, if there is one. */
+/** How the riders will find the door, in a word or two. */
+export function openingFlag(
+  t: TFunction,
+  format: Format,
+  { state, latestAt, changesAt, timeZone }: Opening
+): StopFlag {
+  if (state === 'opening' || state === 'closing') {
+    const time = format.time(changesAt ?? latestAt, timeZone);
+    return { tone: 'warning', label: t(`stops.changes.${state}`, { time }) };
+  }
+  const leftMs = changesAt
+    ? Date.parse(changesAt) - Date.parse(latestAt)
+    : Infinity;
+  if (state === 'open' && leftMs < CLOSING_SOON_MS)
+    return { tone: 'warning', label: t('stops.closingSoon') };
+  return { tone: STATE_TONES[state], label: t(`stops.states.${state}`) };
+}
+
+export function plannedFlag(t: TFunction, { planned }: Poi): StopFlag | null {
+  return planned ? { tone: 'accent', label: t('stops.planned') } : null;
+}
+
+/** The one thing to know about a stop in a list, if there is one. */
 export function stopFlag(
   t: TFunction,
   format: Format,
-  { alongM, opening, recommendation }: Poi
+  stop: Poi
 ): StopFlag | null {
-  const { state, at, changesAt, timeZone } = opening;
-  if (state === 'closed') {
-    const label =
-      alongM === undefined
-        ? t('stops.states.closed')
-        : t('stops.closedAt', { time: format.time(at, timeZone) });
-    return { tone: 'danger', label };
+  const { alongM, opening, planned, recommendation } = stop;
+  const flag = openingFlag(t, format, opening);
+  if (opening.state === 'closed' && alongM !== undefined) {
+    const time = format.time(opening.at, opening.timeZone);
+    return { ...flag, label: t('stops.closedAt', { time }) };
   }
-  const leftMs = changesAt ? Date.parse(changesAt) - Date.parse(at) : Infinity;
-  if (state === 'open' && leftMs < CLOSING_SOON_MS)
-    return { tone: 'warning', label: t('stops.closingSoon') };
-  if (!recommendation) return null;
+  if (flag.tone === 'danger' || flag.tone === 'warning') return flag;
+  if (planned || !recommendation) return plannedFlag(t, stop);
   const label = t(recommendation.rank === 1 ? 'stops.best' : 'stops.good');
   return { tone: 'good', label };
 }
@@ -121,7 +160,7 @@ export function stopFlag(
 /** Why a stop is recommended. Empty when it is not. */
 export function reasonsText(
   t: TFunction,
-  { recommendation, savedCount }: Poi
+  { recommendation, savedCount, notes }: Poi
 ): string {
   const reasons = recommendation?.reasons ?? [];
   // Its hours stand beside this, so being open is named only as the sole reason.
@@ -130,6 +169,11 @@ export function reasonsText(
       ? reasons.filter(reason => reason !== 'openOnArrival')
       : reasons;
   return joinFacts(
-    named.map(reason => t(`stops.reasons.${reason}`, { count: savedCount }))
+    named.map(reason =>
+      t(`stops.reasons.${reason}`, {
+        count: savedCount,
+        group: notes[0]?.groupName,
+      })
+    )
   );
 }

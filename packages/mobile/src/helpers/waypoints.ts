@@ -4,6 +4,7 @@
 import {
   decodeLine,
   distancesAlong,
+  plannedStopsOf,
   pointAlong,
   waypointIndexFor,
   type LatLng,
@@ -88,8 +89,12 @@ export function reverseWaypoints(waypoints: Waypoint[]): Waypoint[] {
   return [...waypoints].reverse();
 }
 
-/** Waypoints at even steps along an imported line, but none out on a ferry. */
-export function traceWaypoints({ polyline, notes }: RoutePlan): Waypoint[] {
+/** An imported line's stops, and waypoints at even steps but not out on a ferry. */
+export function traceWaypoints({
+  polyline,
+  notes,
+  steps,
+}: RoutePlan): Waypoint[] {
   const line = decodeLine(polyline);
   const distances = distancesAlong(line);
   const lengthM = distances.at(-1) ?? 0;
@@ -99,11 +104,14 @@ export function traceWaypoints({ polyline, notes }: RoutePlan): Waypoint[] {
       ({ kind, alongM, distanceM }) =>
         kind === 'ferry' && atM > alongM && atM < alongM + distanceM
     );
-  const onTheWay = Array.from(
-    { length: legs },
-    (_, leg) => (lengthM * leg) / legs
-  )
+  const marks = Array.from({ length: legs }, (_, leg) => (lengthM * leg) / legs)
     .filter(atM => !isAfloat(atM))
-    .map(atM => pointAlong(line, distances, atM));
+    .map(alongM => ({ alongM }));
+  const onTheWay = [...marks, ...plannedStopsOf(steps)]
+    .sort((a, b) => a.alongM - b.alongM)
+    .map(({ alongM, ...stop }) => ({
+      ...pointAlong(line, distances, alongM),
+      ...stop,
+    }));
   return [...onTheWay, ...line.slice(-1)];
 }

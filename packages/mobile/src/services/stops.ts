@@ -1,4 +1,4 @@
-// Cafés and other stops: lists of them, their hours, and saving them.
+// Cafés and other stops: lists of them, their hours, saving them, and groups' notes.
 
 import type {
   Page,
@@ -6,6 +6,8 @@ import type {
   PoiDetail,
   StopDetailQuery,
   StopListQuery,
+  StopNoteFields,
+  StopNoteParams,
   StopsAlongRequest,
 } from '@softpedal/shared';
 import { api, tagsOf } from './api';
@@ -44,12 +46,29 @@ export const stopsApi = api.injectEndpoints({
       }),
       invalidatesTags: ['stops'],
     }),
+    saveStopNote: build.mutation<unknown, StopNoteParams & StopNoteFields>({
+      query: ({ id, groupId, ...data }) => ({
+        method: 'PUT',
+        url: `/pois/${id}/notes/${groupId}`,
+        data,
+      }),
+      invalidatesTags: ['stops'],
+    }),
+    deleteStopNote: build.mutation<void, StopNoteParams>({
+      query: ({ id, groupId }) => ({
+        method: 'DELETE',
+        url: `/pois/${id}/notes/${groupId}`,
+      }),
+      invalidatesTags: ['stops'],
+    }),
   }),
 });
 
 export const {
+  useDeleteStopNoteMutation,
   useGetStopQuery,
   useListStopsAlongQuery,
   useListStopsQuery,
+  useSaveStopNoteMutation,
   useSetStopSavedMutation,
 } = stopsApi;

@@ -16,6 +16,7 @@ import type { RootState } from './reducer';
 export interface RouteDescription {
   name: string;
   visibility: RouteVisibility;
+  groupId?: string | null;
 }
 
 export interface RouteDraftState extends RouteDescription {
@@ -32,6 +33,8 @@ export interface RouteDraftState extends RouteDescription {
   isChanged: boolean;
   /** Of a loop that was found for a ride. Saving then leads on to that ride. */
   rideStartsAt?: string;
+  /** The ride that it is being changed for, which takes it once it is saved. */
+  rideId?: string;
 }
 
 export type DraftStart = Partial<RouteDraftState> & { id: string };
@@ -63,6 +66,13 @@ export const routeDraftSlice = createSlice({
       draft.waypoints = payload;
       draft.isChanged = true;
     },
+    importedStopsChanged(draft, { payload }: PayloadAction<RoutePlan>) {
+      draft.imported = payload;
+      draft.isChanged = true;
+    },
+    rideChosen(draft, { payload }: PayloadAction<string>) {
+      draft.rideId = payload;
+    },
     roadsChosen(draft, { payload }: PayloadAction<RoadChoice>) {
       draft.roads = payload;
       draft.isChanged = true;
@@ -85,6 +95,8 @@ export const {
   draftClosed,
   draftDescribed,
   draftStarted,
+  importedStopsChanged,
+  rideChosen,
   roadsChosen,
   waypointsChanged,
 } = routeDraftSlice.actions;
@@ -97,6 +109,7 @@ export function draftFrom(route: Route, id: string): DraftStart {
     sourceId: route.id,
     name: route.name,
     visibility: isCopy ? 'private' : route.visibility,
+    groupId: route.group?.id,
     waypoints: route.waypoints,
     roads: route.roads,
     imported: route.waypoints.length === 0 ? route : null,

@@ -30,6 +30,7 @@ import * as signals from './migrations/023-signals';
 import * as deletions from './migrations/024-deletions';
 import * as trackEdits from './migrations/025-track-edits';
 import * as files from './migrations/026-files';
+import * as groupStops from './migrations/027-group-stops';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -58,6 +59,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '024-deletions': deletions,
   '025-track-edits': trackEdits,
   '026-files': files,
+  '027-group-stops': groupStops,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -17,6 +17,8 @@ export const TASKS = {
     (await import('../services/loops/findLoops')).findLoops,
   findStopsAlong: async () =>
     (await import('../services/stops/along')).findStopsAlong,
+  addStopsToLine: async () =>
+    (await import('../services/routes/lineStops')).addStopsToLine,
   hideTrackInZones: async () =>
     (await import('../services/tracks/rehide')).hideTrackInZones,
   ownTrackAsJson: async () =>

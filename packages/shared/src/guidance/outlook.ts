@@ -1,13 +1,12 @@
 // What is left of a ride: the distance, the next stop, and when it will end.
 
-import { averageKmh, type SpeedRange } from '../routes/estimate';
+import { averageKmh, STOP_SECONDS, type SpeedRange } from '../routes/estimate';
 import type { RouteStep } from '../routes/contracts';
 import { isOnLine, type Guide } from './guide';
 import type { Ridden } from './motion';
 import type { PreparedRoute } from './preparedRoute';
 import { AT_STOP_M } from './routeProgress';
 
-const STOP_SECONDS = 30 * 60;
 /** Any less says more of the way out of town than of the ride. */
 const ENOUGH_FOR_PACE_M = 3000;
 

@@ -133,7 +133,7 @@ export interface RoutePlan extends RouteFigures {
   stretches?: RoadStretch[];
 }
 
-const ROUTE_VISIBILITIES = ['public', 'private'] as const;
+const ROUTE_VISIBILITIES = ['public', 'group', 'private'] as const;
 export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
 export const heightField = z.number().min(-500).max(9000);
@@ -152,6 +152,8 @@ export const newRoute = z.object({
   id: idField,
   name: nameField,
   visibility: z.enum(ROUTE_VISIBILITIES),
+  /** With visibility `group`: the one of the owner's groups that shares it. */
+  groupId: idField.nullish(),
   waypoints: z
     .array(waypoint)
     .max(LIMITS.waypoints)
@@ -181,6 +183,8 @@ export const newRoute = z.object({
   steps: z
     .array(givenTurn.extend({ followedBy: givenTurn.optional() }))
     .optional(),
+  /** With a `polyline`: the stops that it calls at. */
+  stopIds: z.array(idField).max(LIMITS.waypoints).optional(),
 });
 export type NewRoute = z.infer<typeof newRoute>;
 
@@ -188,7 +192,7 @@ export const routeChanges = newRoute.omit({ id: true }).partial();
 export type RouteChanges = z.infer<typeof routeChanges>;
 
 export const routeListQuery = pageQuery.extend({
-  scope: z.enum(['mine', 'community']).default('mine'),
+  scope: z.enum(['mine', 'groups', 'community']).default('mine'),
   sort: z.enum(['newest', 'distance', 'popularity']).default('newest'),
   minDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
   maxDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
@@ -210,6 +214,8 @@ export interface RouteSummary extends RouteOutline {
   /** Null once the owner's account is gone and only a ride keeps the route. */
   owner: Rider | null;
   visibility: RouteVisibility;
+  /** The group that it is shared with, told only to its members. */
+  group: { id: string; name: string } | null;
   riderCount: number;
   createdAt: string;
 }
@@ -218,4 +224,8 @@ export interface Route extends RouteSummary, RoutePlan {
   /** Empty for an imported line. */
   waypoints: Waypoint[];
   roads: RoadChoice;
+  /** It has left the library, and only rides keep it. Nobody can change it. */
+  deleted: boolean;
+  /** Whether the caller has planned a ride on it that others may see. */
+  onMyRides: boolean;
 }

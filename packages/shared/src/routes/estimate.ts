@@ -2,6 +2,8 @@
 
 const DEFAULT_KMH = 20;
 const SECONDS_PER_METRE_CLIMBED = 6;
+/** What each planned stop is taken to last. */
+export const STOP_SECONDS = 30 * 60;
 
 export interface SpeedRange {
   minKmh: number;

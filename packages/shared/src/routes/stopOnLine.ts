@@ -38,6 +38,45 @@ export function nearestSpot(
     );
 }
 
+/** Reads a running total, such as of distance or climb, at a spot's position. */
+export function totalAt(totals: number[], position: number): number {
+  const from = totals[Math.floor(position)] ?? 0;
+  const to = totals[Math.ceil(position)] ?? from;
+  return Math.round(from + (to - from) * (position % 1));
+}
+
+interface Placing {
+  errorM: number;
+  position: number;
+  /** That of the waypoint before. */
+  earlier?: Placing;
+}
+
+/**
+ * The position of each waypoint but the first and last. A line may pass one more
+ * than once, so they are placed together, in order and as near the line as can be.
+ */
+export function viaPositions(line: LatLng[], waypoints: LatLng[]): number[] {
+  // For each segment, the best placing that ends by there.
+  let placings: Placing[] = line.map(() => ({ errorM: 0, position: 0 }));
+  for (const waypoint of waypoints.slice(1, -1)) {
+    let best: Placing = { errorM: Infinity, position: 0 };
+    placings = placings.map((earlier, index) => {
+      const { position, offLineM } = spotOnSegment(line, index, waypoint);
+      const errorM = earlier.errorM + offLineM;
+      if (position >= earlier.position && errorM < best.errorM - TIE_M) {
+        best = { errorM, position, earlier };
+      }
+      return best;
+    });
+  }
+  const positions: number[] = [];
+  for (let last = placings.at(-1); last?.earlier; last = last.earlier) {
+    positions.unshift(last.position);
+  }
+  return positions;
+}
+
 /**
  * The index at which "Add as waypoint" inserts a point: into the leg whose part
  * of the line passes nearest. Before there is a leg, at the end.
@@ -49,24 +88,7 @@ export function waypointIndexFor(
 ): number {
   if (waypoints.length < 2) return waypoints.length;
   const path = line.length < 2 ? waypoints : line;
-  const stop = nearestSpot(path, point);
-
-  // A line may pass a waypoint more than once, so they are placed together, in
-  // order and as near the line as can be. For each segment this holds the best
-  // placing that ends by there, and how many waypoints it puts before the point.
-  const start = { errorM: 0, position: 0, before: 1 };
-  let placings = path.map(() => start);
-  for (const waypoint of waypoints.slice(1, -1)) {
-    let best = { ...start, errorM: Infinity };
-    placings = placings.map((soFar, index) => {
-      const { position, offLineM } = spotOnSegment(path, index, waypoint);
-      const errorM = soFar.errorM + offLineM;
-      if (position >= soFar.position && errorM < best.errorM - TIE_M) {
-        const before = soFar.before + (position <= stop.position ? 1 : 0);
-        best = { errorM, position, before };
-      }
-      return best;
-    });
-  }
-  return placings[path.length - 1]?.before ?? 1;
+  const { position } = nearestSpot(path, point);
+  const passed = viaPositions(path, waypoints).filter(via => via <= position);
+  return 1 + passed.length;
 }

@@ -7,10 +7,11 @@ import {
   latField,
   lngField,
   textField,
-  timeZoneField,
 } from '../common/fields';
+import { LIMITS } from '../common/limits';
 import type { LatLng } from '../geometry/distance';
 import { newRoute } from './contracts';
+import type { StopNote } from './stopNotes';
 
 export * from './stopOnLine';
 
@@ -23,7 +24,8 @@ export const POI_CATEGORIES = [
 ] as const;
 export type PoiCategory = (typeof POI_CATEGORIES)[number];
 
-export const SEARCH_CHARACTERS = 200;
+/** Room for a pasted link to a map. */
+export const SEARCH_CHARACTERS = 600;
 
 const queryNumber = z.string().trim().min(1).transform(Number);
 const speedField = z.number().min(1).max(100);
@@ -38,14 +40,13 @@ export function optionalPoint({ lat, lng }: Partial<LatLng>): LatLng | null {
 }
 
 /**
- * A ride gives the start, zone and speed, and each can also be given by itself.
- * With neither, the rider sets off now, in their own zone, at 20 km/h.
+ * A ride gives the start and the speed, and each can also be given by itself.
+ * With neither, the rider sets off now, at 20 km/h.
  */
 export const stopOptions = z.object({
   category: z.enum(POI_CATEGORIES).optional(),
   rideId: idField.optional(),
   startsAt: dateTimeField.optional(),
-  timeZone: timeZoneField.optional(),
   speedKmh: speedField.optional(),
 });
 export type StopOptions = z.infer<typeof stopOptions>;
@@ -67,26 +68,37 @@ export type StopListQuery = z.infer<typeof stopListQuery>;
 export const stopsAlongRequest = stopOptions.extend({
   polyline: newRoute.shape.polyline.unwrap(),
   elevations: newRoute.shape.elevations,
+  /** From its plan's steps. */
+  plannedStops: z
+    .array(
+      z.object({ poiId: idField, alongM: z.number().min(0).max(LIMITS.routeM) })
+    )
+    .max(LIMITS.waypoints)
+    .optional(),
 });
 export type StopsAlongRequest = z.infer<typeof stopsAlongRequest>;
 
-/** Pass a listed stop's `opening.at` and zone to see the week of the visit. */
-export const stopDetailQuery = z.object({
-  at: dateTimeField.optional(),
-  timeZone: timeZoneField.optional(),
-});
+/** Pass a listed stop's `opening.at` to see the week of the visit. */
+export const stopDetailQuery = z.object({ at: dateTimeField.optional() });
 export type StopDetailQuery = z.infer<typeof stopDetailQuery>;
 
 export type StopReason =
-  'openOnArrival' | 'shortDetour' | 'savedByRiders' | 'nearMiddle';
+  | 'openOnArrival'
+  | 'shortDetour'
+  | 'knownToGroup'
+  | 'savedByRiders'
+  | 'nearMiddle';
 
-/** Whether a stop is open at one moment: the group's arrival, or else now. */
+/** Whether a stop is open when the riders arrive. On no route, that is now. */
 export interface Opening {
+  /** They arrive between these two. */
   at: string;
-  /** The zone that the hours were read in, and to show these times in. */
+  latestAt: string;
+  /** The stop's own zone, to show these times in. */
   timeZone: string;
-  state: 'open' | 'closed' | 'unknown';
-  /** When it next opens or closes, if that is within a week. */
+  /** Open or closed throughout that window, or opening or closing within it. */
+  state: 'open' | 'closed' | 'opening' | 'closing' | 'unknown';
+  /** When it next opens or closes after `at`, if that is within a week. */
   changesAt: string | null;
 }
 
@@ -103,10 +115,16 @@ export interface Poi extends LatLng {
   savedBy: string | null;
   /** Counts the caller too. */
   savedCount: number;
+  /** Those of the caller's groups, the newest first. */
+  notes: StopNote[];
+  /** False for a kiosk or a shop's counter, or where a note gives too few seats. */
+  suitsGroup: boolean;
   opening: Opening;
   /** Present for stops along a route. */
   alongM?: number;
   offRouteM?: number;
+  /** Whether the route calls at it. */
+  planned?: boolean;
   /** Present for stops near a point: the straight distance from it. */
   distanceM?: number;
   /** Present for recommended stops; rank 1 is the best. */
@@ -144,7 +162,9 @@ export type PlaceKind =
 
 export interface Place extends LatLng {
   label: string;
-  kind: PlaceKind;
+  kind: PlaceKind | 'coordinates';
+  /** Present for a stop. */
+  poiId?: string;
 }
 
 export interface PointLabel {

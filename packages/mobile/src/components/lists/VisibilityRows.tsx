@@ -2,7 +2,7 @@
 
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import ChoiceRow from './ChoiceRow';
 
@@ -14,15 +14,19 @@ const CHOICES = [
 type Visibility = (typeof CHOICES)[number]['visibility'];
 
 interface VisibilityRowsProps {
-  value: Visibility;
+  /** Null while one of the further choices is chosen. */
+  value: Visibility | null;
   wordsFor(visibility: Visibility): { title: string; detail: string };
   onChange(visibility: Visibility): void;
+  /** Further choices. */
+  children?: ReactNode;
 }
 
 export default function VisibilityRows({
   value,
   wordsFor,
   onChange,
+  children,
 }: VisibilityRowsProps): ReactElement {
   return (
     <View role="radiogroup">
@@ -35,6 +39,7 @@ export default function VisibilityRows({
           onPress={() => onChange(visibility)}
         />
       ))}
+      {children}
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { cueText } from '../../helpers/cues';
 import { markText } from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
 import Row from '../lists/Row';
-import Notice from '../states/Notice';
 import GrowingList from './GrowingList';
 
 interface CueListProps {
@@ -36,7 +35,6 @@ export default function CueList({ steps }: CueListProps): ReactElement {
       : mark;
   }
 
-  if (steps.length === 0) return <Notice message={t('routes.lists.noTurns')} />;
   return (
     <GrowingList items={steps}>
       {(step, index) => (

@@ -1,9 +1,10 @@
 // What the builder and a route's page both tell about a line.
 
-import type { LatLng, RoutePlan } from '@softpedal/shared';
+import type { LatLng, Manoeuvre, RoutePlan } from '@softpedal/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Segmented from '../controls/Segmented';
+import Notice from '../states/Notice';
 import CueList from './CueList';
 import Elevation from './elevation/Elevation';
 import RoadMixBar from './RoadMixBar';
@@ -18,6 +19,16 @@ interface RouteDetailsProps {
 }
 
 const LISTS = ['stops', 'turns'] as const;
+
+/** Every line has these steps, wherever on earth it lies. */
+const NOT_TURNS: Manoeuvre[] = ['start', 'stop', 'arrive'];
+
+function isOffMap({ steps, stretches }: RoutePlan): boolean {
+  return (
+    !stretches?.length &&
+    steps.every(step => NOT_TURNS.includes(step.manoeuvre) && !step.roadName)
+  );
+}
 
 export default function RouteDetails({
   plan,
@@ -36,6 +47,7 @@ export default function RouteDetails({
         <Elevation line={line} heights={plan.elevations} />
       )}
       <RouteNotes notes={plan.notes} />
+      {isOffMap(plan) && <Notice message={t('routes.lists.noTurns')} />}
       <Segmented<typeof list>
         options={LISTS.map(value => ({
           value,

@@ -4,8 +4,9 @@ import type { Route } from '@softpedal/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
@@ -18,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
 import ReportMenu from '../groups/ReportMenu';
+import DescribeRouteSheet from './DescribeRouteSheet';
 
 interface RouteMenuProps {
   route: Route;
@@ -34,6 +36,8 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   const [deleteRoute] = useDeleteRouteMutation();
   const isInBuilder = useAppSelector(selectDraft).id === route.id;
   const isMine = useMe().id === route.ownerId;
+  const mayChange = isMine && !route.deleted;
+  const [isDescribing, setIsDescribing] = useState(false);
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -47,33 +51,46 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   }
 
   return (
-    <ReportMenu
-      target={!isMine && { kind: 'route', targetId: route.id }}
-      look="floating"
-      title={route.name}
-      items={[
-        isMine && {
-          label: t('routes.page.edit'),
-          glyph: Pencil,
-          onPress: () => openBuilder(draftFrom(route, route.id)),
-        },
-        {
-          label: t('routes.page.copy'),
-          glyph: Copy,
-          onPress: () => openBuilder(draftFrom(route, uuid())),
-        },
-        {
-          label: t('routes.page.export'),
-          glyph: Share,
-          onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
-        },
-        isMine && {
-          label: t('routes.page.delete'),
-          glyph: Trash,
-          destructive: true,
-          onPress: remove,
-        },
-      ]}
-    />
+    <>
+      <ReportMenu
+        target={!isMine && { kind: 'route', targetId: route.id }}
+        look="floating"
+        title={route.name}
+        items={[
+          mayChange && {
+            label: t('routes.page.edit'),
+            glyph: Pencil,
+            onPress: () => openBuilder(draftFrom(route, route.id)),
+          },
+          mayChange && {
+            label: t('routes.page.describe'),
+            glyph: Tag,
+            onPress: () => setIsDescribing(true),
+          },
+          {
+            label: t('routes.page.copy'),
+            glyph: Copy,
+            onPress: () => openBuilder(draftFrom(route, uuid())),
+          },
+          {
+            label: t('routes.page.export'),
+            glyph: Share,
+            onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
+          },
+          mayChange && {
+            label: t('routes.page.delete'),
+            glyph: Trash,
+            destructive: true,
+            onPress: remove,
+          },
+        ]}
+      />
+      {isDescribing && (
+        <DescribeRouteSheet
+          route={route}
+          onClose={() => setIsDescribing(false)}
+        />
+      )}
+    </>
   );
 }

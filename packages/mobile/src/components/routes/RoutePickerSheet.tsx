@@ -1,4 +1,4 @@
-// A sheet for choosing one of my routes or the community's. It closes on a choice.
+// A sheet for choosing a route from the library. It closes on a choice.
 
 import type { RouteSummary } from '@softpedal/shared';
 import Check from 'lucide-react-native/icons/check';

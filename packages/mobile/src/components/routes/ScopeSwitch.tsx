@@ -1,4 +1,4 @@
-// The choice between my routes and the community's.
+// The choice between my routes, my groups' and the community's.
 
 import type { RouteListQuery } from '@softpedal/shared';
 import type { ReactElement } from 'react';
@@ -16,6 +16,7 @@ export default function ScopeSwitch(
       {...choice}
       options={[
         { value: 'mine', label: t('routes.scopes.mine') },
+        { value: 'groups', label: t('common.tabs.groups') },
         { value: 'community', label: t('routes.scopes.community') },
       ]}
     />

@@ -17,7 +17,7 @@ interface StopListProps {
   onOpen(stop: Poi): void;
 }
 
-/** Past this many, a recommended stop would be lost in the list. */
+/** Past this many, a planned or recommended stop would be lost in the list. */
 const SHORT_LIST = 5;
 
 const rankOf = (stop: Poi): number => stop.recommendation?.rank ?? 0;
@@ -29,7 +29,10 @@ export default function StopList({
   onOpen,
 }: StopListProps): ReactElement {
   const { t } = useTranslation();
-  const best = stops.filter(rankOf).sort((a, b) => rankOf(a) - rankOf(b));
+  const planned = stops.filter(stop => stop.planned);
+  const best = stops
+    .filter(stop => rankOf(stop) && !stop.planned)
+    .sort((a, b) => rankOf(a) - rankOf(b));
   const rowOf = (stop: Poi): ReactElement => (
     <StopRow key={stop.id} stop={stop} onPress={() => onOpen(stop)} />
   );
@@ -43,9 +46,12 @@ export default function StopList({
       ListHeaderComponent={
         <View>
           {header}
-          {best.length > 0 && stops.length > SHORT_LIST && (
+          {planned.length + best.length > 0 && stops.length > SHORT_LIST && (
             <>
-              <SectionHeader title={t('stops.recommended')} />
+              {planned.map(rowOf)}
+              {best.length > 0 && (
+                <SectionHeader title={t('stops.recommended')} />
+              )}
               {best.map(rowOf)}
               <SectionHeader
                 title={t('stops.count', { count: stops.length })}

@@ -7,11 +7,13 @@ import { useWindowDimensions } from 'react-native';
 import { joinFacts } from '../../helpers/facts';
 import {
   hoursText,
+  plannedFlag,
   reasonsText,
   STOP_LOOKS,
   stopFlag,
   stopName,
   whereText,
+  windowText,
 } from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
@@ -39,14 +41,17 @@ export default function StopRow({
   const visit = joinFacts([
     alongM !== undefined &&
       opening.state !== 'closed' &&
-      t('stops.arrive', { time: format.time(opening.at, opening.timeZone) }),
+      t('stops.arrive', { time: windowText(t, format, opening) }),
     hoursText(t, format, opening),
   ]);
   const lines = [whereText(t, format, stop), showsHours && visit];
 
-  const flag = showsHours ? stopFlag(t, format, stop) : null;
+  const flag = showsHours ? stopFlag(t, format, stop) : plannedFlag(t, stop);
   const hasBadge = width / fontScale >= WIDTH_FOR_BADGE;
-  const remark = joinFacts([!hasBadge && flag?.label, reasonsText(t, stop)]);
+  const remark = joinFacts([
+    !hasBadge && flag?.label,
+    flag?.tone === 'good' && reasonsText(t, stop),
+  ]);
 
   return (
     <Row

@@ -6,25 +6,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinFacts } from '../../helpers/facts';
-import { hoursText, stopFlag, stopName, whereText } from '../../helpers/stops';
+import {
+  hoursText,
+  openingFlag,
+  stopName,
+  whereText,
+  windowText,
+} from '../../helpers/stops';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
 import Notice from '../states/Notice';
 
 interface StopSummaryProps {
   stop: Poi;
-  /** The stop as a ride passes it. Then `opening` is for that arrival. */
-  arrival?: Poi;
 }
 
-export default function StopSummary({
-  stop,
-  arrival,
-}: StopSummaryProps): ReactElement {
+export default function StopSummary({ stop }: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { category, address, savedCount, opening } = stop;
   const { state, at, changesAt, timeZone } = opening;
+  const isOnRoute = stop.alongM !== undefined;
 
   const facts = [
     t(`stops.kinds.${category}`),
@@ -32,13 +34,17 @@ export default function StopSummary({
     savedCount > 0 && t('stops.reasons.savedByRiders', { count: savedCount }),
   ];
   const visit = [
-    t(`stops.page.${arrival ? 'onArrival' : 'now'}.${state}`, {
-      day: format.day(at, timeZone),
-      time: format.time(at, timeZone),
-    }),
-    state !== 'unknown' && changesAt && hoursText(t, format, opening),
+    t(
+      isOnRoute || state === 'opening' || state === 'closing'
+        ? `stops.page.onArrival.${state}`
+        : `stops.page.now.${state}`,
+      {
+        day: format.day(at, timeZone),
+        time: windowText(t, format, opening),
+      }
+    ),
+    changesAt && hoursText(t, format, opening),
   ];
-  const plainTone = state === 'open' ? 'good' : 'quiet';
 
   return (
     <>
@@ -49,15 +55,18 @@ export default function StopSummary({
         <AppText variant="small" color="quiet">
           {joinFacts(facts)}
         </AppText>
-        {arrival && (
+        {isOnRoute && (
           <AppText variant="small" color="quiet">
-            {whereText(t, format, arrival)}
+            {joinFacts([
+              stop.planned && t('stops.planned'),
+              whereText(t, format, stop),
+            ])}
           </AppText>
         )}
       </View>
       <Notice
         glyph={Clock}
-        tone={stopFlag(t, format, stop)?.tone ?? plainTone}
+        tone={openingFlag(t, format, opening).tone}
         message={visit.filter(Boolean).join('\n')}
       />
     </>

@@ -22,8 +22,8 @@ export default function WeekHours({ week }: WeekHoursProps): ReactElement {
 
   function spansText({ spans }: DayHours): string {
     const texts = spans.map(({ fromMinute, toMinute, isCertain }) => {
-      if (isCertain && toMinute - fromMinute === 24 * 60)
-        return t('stops.page.allDay');
+      if (toMinute - fromMinute === 24 * 60)
+        return t(isCertain ? 'stops.page.allDay' : 'stops.states.unknown');
       return t(isCertain ? 'stops.page.span' : 'stops.page.unsureSpan', {
         from: format.time(fromMinute * MINUTE_MS, AS_WRITTEN),
         to: format.time(toMinute * MINUTE_MS, AS_WRITTEN),

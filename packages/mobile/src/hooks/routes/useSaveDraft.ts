@@ -1,9 +1,14 @@
 // Saves the route in the builder, as a new route or over the one it edits.
 
-import type { NewRoute, RoutePlan } from '@softpedal/shared';
+import {
+  plannedStopsOf,
+  type NewRoute,
+  type RoutePlan,
+} from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { toFailure } from '../../helpers/failure';
+import { useChangeRideMutation } from '../../services/rides';
 import {
   useChangeRouteMutation,
   useCreateRouteMutation,
@@ -15,23 +20,31 @@ import {
 } from '../../store/routeDraft';
 import { useAppSelector } from '../useStore';
 
+function stopIdsOf({ steps }: RoutePlan): string[] {
+  return plannedStopsOf(steps).map(({ poiId }) => poiId);
+}
+
 /** Gives the id that the route was saved under. */
 export function useSaveDraft(): (
   description: RouteDescription,
   plan: RoutePlan
 ) => Promise<string> {
   const { store } = useRuntime();
-  const { id, sourceId, waypoints, roads } = useAppSelector(selectDraft);
+  const { id, sourceId, waypoints, roads, imported, rideId } =
+    useAppSelector(selectDraft);
   const [createRoute] = useCreateRouteMutation();
   const [changeRoute] = useChangeRouteMutation();
+  const [changeRide] = useChangeRideMutation();
 
-  async function create(route: NewRoute, polyline: string): Promise<string> {
+  async function create(route: NewRoute, plan: RoutePlan): Promise<string> {
     const saved = await createRoute(route).unwrap();
     // If an earlier try arrived unanswered, the server still holds that one.
     const isAsSent =
       saved.name === route.name &&
       saved.visibility === route.visibility &&
-      saved.polyline === polyline;
+      (!saved.group || saved.group.id === route.groupId) &&
+      saved.polyline === plan.polyline &&
+      stopIdsOf(saved).join() === stopIdsOf(plan).join();
     if (!isAsSent) await changeRoute(route).unwrap();
     return route.id;
   }
@@ -47,18 +60,25 @@ export function useSaveDraft(): (
     }
   }
 
-  return async (description, { polyline, elevations, notes, steps }) => {
+  return async (description, plan) => {
+    const { polyline, elevations, notes, steps } = plan;
     const shape =
       waypoints.length > 0
         ? { waypoints }
-        : { polyline, elevations, notes, steps };
+        : { polyline, elevations, notes, steps, stopIds: stopIdsOf(plan) };
     const route = { id, roads, ...description, ...shape };
     const savedId = await (id === sourceId
       ? change(route)
-      : create(route, polyline));
+      : create(route, plan));
+    if (rideId) await changeRide({ id: rideId, routeId: savedId }).unwrap();
     // What the rider did during a slow save is still unsaved.
     const now = selectDraft(store.getState());
-    if (now.id === id && now.waypoints === waypoints && now.roads === roads)
+    if (
+      now.id === id &&
+      now.waypoints === waypoints &&
+      now.roads === roads &&
+      now.imported === imported
+    )
       store.dispatch(draftClosed());
     return savedId;
   };

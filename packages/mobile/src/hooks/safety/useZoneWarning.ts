@@ -7,13 +7,16 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { selectZones } from '../../store/safety';
 import { useConfirm } from '../useConfirm';
 
-/** Takes one point or a line, and says whether to go on. */
-export function useZoneWarning(): (points: LatLng[]) => Promise<boolean> {
+/** Takes one point, or a line and any places beside it, and says whether to go on. */
+export function useZoneWarning(): (
+  points: LatLng[],
+  beside?: LatLng[]
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { store } = useRuntime();
   const confirm = useConfirm();
   return useCallback(
-    async points => {
+    async (points, beside = []) => {
       const zones = selectZones(store.getState());
       const confirmLabel = t('safety.warning.confirm');
       if (!zones)
@@ -23,7 +26,11 @@ export function useZoneWarning(): (points: LatLng[]) => Promise<boolean> {
           confirmLabel,
         });
 
-      const touched = zones.find(zone => touchesZone(points, [zone]));
+      const touched = zones.find(
+        zone =>
+          touchesZone(points, [zone]) ||
+          beside.some(place => touchesZone([place], [zone]))
+      );
       if (!touched) return true;
       const shape = points.length === 1 ? 'point' : 'line';
       return confirm({

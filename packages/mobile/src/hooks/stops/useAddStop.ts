@@ -1,5 +1,5 @@
 // "Add as waypoint": puts a stop into a route's nearest leg, and opens the builder
-// to show the result. Someone else's route is copied first.
+// to show the result. A route that I cannot change is copied first.
 
 import { useNavigation } from '@react-navigation/native';
 import { decodeLine, type LatLng, type Poi } from '@softpedal/shared';
@@ -10,15 +10,17 @@ import { insertStop } from '../../helpers/waypoints';
 import { routesApi, useLazyGetRouteQuery } from '../../services/routes';
 import {
   draftFrom,
+  rideChosen,
   selectDraft,
   selectUnsavedDraft,
 } from '../../store/routeDraft';
-import { useEditWaypoints } from '../routes/useEditWaypoints';
+import { useEditStops } from '../routes/useEditStops';
 import { useStartDraft } from '../routes/useOpenBuilder';
 import { useAttempt } from '../useAttempt';
 import { useMe } from '../useMe';
 
-export type StopTarget = 'draft' | 'new' | { routeId: string };
+/** With `rideId`, that ride takes the route once it is saved. */
+export type StopTarget = 'draft' | 'new' | { routeId: string; rideId?: string };
 
 interface AddStop {
   isAdding: boolean;
@@ -30,7 +32,7 @@ export function useAddStop(stop: Poi): AddStop {
   const { store } = useRuntime();
   const me = useMe();
   const attempt = useAttempt();
-  const edit = useEditWaypoints();
+  const editStops = useEditStops();
   const startDraft = useStartDraft();
   const [getRoute] = useLazyGetRouteQuery();
   const [planRoute] = routesApi.useLazyPlanRouteQuery();
@@ -42,9 +44,8 @@ export function useAddStop(stop: Poi): AddStop {
     const { routeId } = target;
     if (selectUnsavedDraft(store.getState())?.sourceId === routeId) return true;
     const route = await getRoute(routeId).unwrap();
-    return startDraft(
-      draftFrom(route, route.ownerId === me.id ? routeId : uuid())
-    );
+    const isMine = route.ownerId === me.id && !route.deleted;
+    return startDraft(draftFrom(route, isMine ? routeId : uuid()));
   }
 
   async function lineOfDraft(): Promise<LatLng[]> {
@@ -58,8 +59,10 @@ export function useAddStop(stop: Poi): AddStop {
 
   async function add(target: StopTarget): Promise<void> {
     if (!(await bringToBuilder(target))) return;
+    if (typeof target === 'object' && target.rideId)
+      store.dispatch(rideChosen(target.rideId));
     const line = await lineOfDraft();
-    if (await edit(before => insertStop(before, line, stop)))
+    if (await editStops.add(stop, before => insertStop(before, line, stop)))
       navigation.navigate('RouteBuilder', undefined, { pop: true });
   }
 

@@ -3,12 +3,16 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RideSummary } from '@softpedal/shared';
+import { toFailure } from '../../helpers/failure';
 import {
   GOING,
   useGetRideQuery,
   useListRidesInfiniteQuery,
 } from '../../services/rides';
-import { useListRoutesInfiniteQuery } from '../../services/routes';
+import {
+  useGetRouteQuery,
+  useListRoutesInfiniteQuery,
+} from '../../services/routes';
 
 export interface OutingChoice {
   routeId?: string;
@@ -25,7 +29,12 @@ export interface Outing {
   isLoading: boolean;
 }
 
-export function useOuting(choice: OutingChoice): Outing {
+function useIsDeleted(routeId: string | undefined): boolean {
+  const { currentData, error } = useGetRouteQuery(routeId ?? skipToken);
+  return toFailure(error).code === 'not_found' || Boolean(currentData?.deleted);
+}
+
+export function useOuting(chosen: OutingChoice): Outing {
   const myRides = useListRidesInfiniteQuery(GOING);
   const myRoutes = useListRoutesInfiniteQuery({
     scope: 'mine',
@@ -34,6 +43,11 @@ export function useOuting(choice: OutingChoice): Outing {
   const rides =
     myRides.data?.pages[0]?.items.filter(ride => ride.routeId) ?? [];
   const newestRoute = myRoutes.data?.pages[0]?.items[0];
+
+  const isGone =
+    useIsDeleted(chosen.rideId ? undefined : chosen.routeId) &&
+    rides.every(({ routeId }) => routeId !== chosen.routeId);
+  const choice = isGone ? {} : chosen;
 
   const nextRide = rides.find(
     ({ routeId }) => !choice.routeId || routeId === choice.routeId

@@ -51,8 +51,6 @@ export const rides: German['rides'] = {
   youRode: 'Du bist {{distance}} gefahren.',
   mySummary: 'Übersicht',
   chat: 'Chat',
-  arrival: '{{mark}} · Ankunft gegen {{time}}',
-  suggestedStop: 'Vorschlag für die Pause',
   links: {
     route: 'Anstiege und Abbiegehinweise',
     stops: 'Stopps unterwegs',

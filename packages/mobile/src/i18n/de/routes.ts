@@ -30,6 +30,11 @@ export const routes: German['routes'] = {
       message:
         'Plane eine auf der Karte oder importiere eine FIT-, TCX- oder GPX-Datei.',
     },
+    groups: {
+      title: 'Noch keine Gruppenrouten',
+      message:
+        'Hier erscheinen Routen, die Mitglieder mit deinen Gruppen teilen.',
+    },
     community: {
       title: 'Noch keine Community-Routen',
       message: 'Hier erscheinen Routen, die jemand öffentlich speichert.',
@@ -57,6 +62,7 @@ export const routes: German['routes'] = {
       street: 'Straße',
       station: 'Bahnhof',
       stop: 'Stopp',
+      coordinates: 'Koordinaten',
       landmark: 'Sehenswürdigkeit',
       address: 'Adresse',
     },
@@ -98,12 +104,15 @@ export const routes: German['routes'] = {
     name: 'Name',
     private: 'Nur du und alle, die eine Fahrt mit dieser Route sehen können',
     public: 'Alle finden sie unter „Community“',
+    group: 'Die Mitglieder finden sie und können Fahrten darauf planen',
+    doneForRide: 'Gespeichert. Die Fahrt folgt jetzt dieser Route.',
     done: 'In deinen Routen gespeichert',
   },
   page: {
     planRide: 'Fahrt planen',
     openingTimes: 'Sieh, was bei deiner Ankunft offen hat',
     edit: 'Route bearbeiten',
+    describe: 'Name und Freigabe',
     copy: 'Kopie erstellen',
     export: 'GPX exportieren',
     delete: 'Route löschen',

@@ -20,6 +20,11 @@ export const stops: German['stops'] = {
   onRoute: 'an der Route',
   offRoute: '{{distance}} abseits',
   arrive: 'Ankunft {{time}}',
+  window: '{{from}} bis {{to}}',
+  markAndArrival: '{{mark}} · Ankunft {{time}}',
+  planned: 'Geplant',
+  suggested: 'Vorschlag für die Pause',
+  changes: { opening: 'Öffnet {{time}}', closing: 'Schließt {{time}}' },
   states: { open: 'Geöffnet', closed: 'Geschlossen', unknown: 'Zeiten unklar' },
   untilTime: { open: 'Offen bis {{time}}', closed: 'Öffnet {{time}}' },
   untilDay: {
@@ -33,6 +38,7 @@ export const stops: German['stops'] = {
   reasons: {
     openOnArrival: 'Bei Ankunft geöffnet',
     shortDetour: 'Kurzer Umweg',
+    knownToGroup: 'Bekannt bei {{group}}',
     savedByRiders_one: 'Von {{count}} Person gemerkt',
     savedByRiders_other: 'Von {{count}} Personen gemerkt',
     nearMiddle: 'Etwa auf halber Strecke',
@@ -64,10 +70,13 @@ export const stops: German['stops'] = {
       unknown: 'Öffnungszeiten unbekannt',
     },
     onArrival: {
-      open: 'Geöffnet, wenn du ankommst: {{day}} um {{time}}',
-      closed: 'Geschlossen, wenn du ankommst: {{day}} um {{time}}',
-      unknown:
-        'Du kommst am {{day}} um {{time}} an. Die Öffnungszeiten sind unbekannt.',
+      open: 'Geöffnet, wenn du ankommst: {{day}}, {{time}}',
+      closed: 'Geschlossen, wenn du ankommst: {{day}}, {{time}}',
+      opening:
+        'Vielleicht noch geschlossen, wenn du ankommst: {{day}}, {{time}}',
+      closing:
+        'Vielleicht schon geschlossen, wenn du ankommst: {{day}}, {{time}}',
+      unknown: 'Ankunft {{day}}, {{time}}. Die Öffnungszeiten sind unbekannt.',
     },
     hours: 'Öffnungszeiten',
     span: '{{from}} – {{to}}',
@@ -76,6 +85,21 @@ export const stops: German['stops'] = {
     saved: 'Gemerkt',
     call: 'Anrufen',
     openMaps: 'In Karten öffnen',
+  },
+  notes: {
+    add: 'Notiz für deine Gruppe',
+    addDetail: 'Zeiten, Telefon, Plätze und Tipps',
+    roomFor: 'Platz für {{seats}}',
+    audience: 'Mitglieder von {{group}} können das sehen und ändern.',
+    remark: 'Gut zu wissen',
+    seats: 'Platz für wie viele Personen',
+    hoursHint: 'Wo du es nicht weißt, gelten die Zeiten der Karte.',
+    days: { unknown: 'Unklar', closed: 'Zu', open: 'Offen' },
+    from: 'Öffnet am {{day}} um',
+    to: 'Schließt am {{day}} um',
+    delete: 'Notiz löschen',
+    deleteTitle: 'Diese Notiz löschen?',
+    deleteMessage: 'Sie wird für die ganze Gruppe gelöscht.',
   },
   add: {
     title: 'Als Wegpunkt hinzufügen',

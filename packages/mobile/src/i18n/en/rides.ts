@@ -49,8 +49,6 @@ export const rides = {
   youRode: 'You rode {{distance}}.',
   mySummary: 'My summary',
   chat: 'Chat',
-  arrival: '{{mark}} · arrive about {{time}}',
-  suggestedStop: 'Suggested stop',
   links: {
     route: 'Climbs and turns',
     stops: 'Stops along the way',

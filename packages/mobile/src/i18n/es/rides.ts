@@ -54,8 +54,6 @@ export const rides: Spanish['rides'] = {
   youRode: 'Has rodado {{distance}}.',
   mySummary: 'Mi resumen',
   chat: 'Chat',
-  arrival: '{{mark}} · llegada hacia las {{time}}',
-  suggestedStop: 'Parada sugerida',
   links: {
     route: 'Subidas y giros',
     stops: 'Paradas por el camino',

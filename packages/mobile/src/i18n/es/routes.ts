@@ -34,6 +34,11 @@ export const routes: Spanish['routes'] = {
       title: 'Aún no hay rutas',
       message: 'Traza una en el mapa, o importa un archivo FIT, TCX o GPX.',
     },
+    groups: {
+      title: 'Aún no hay rutas de grupo',
+      message:
+        'Aquí aparecen las rutas que los miembros comparten con tus grupos.',
+    },
     community: {
       title: 'Aún no hay rutas de la comunidad',
       message: 'Aquí aparecen las rutas que se guardan como públicas.',
@@ -62,6 +67,7 @@ export const routes: Spanish['routes'] = {
       street: 'Calle',
       station: 'Estación',
       stop: 'Parada',
+      coordinates: 'Coordenadas',
       landmark: 'Lugar de interés',
       address: 'Dirección',
     },
@@ -103,12 +109,15 @@ export const routes: Spanish['routes'] = {
     name: 'Nombre',
     private: 'Solo tú y quienes puedan ver una salida que la use',
     public: 'Cualquiera puede encontrarla en «Comunidad»',
+    group: 'Sus miembros pueden encontrarla y planear salidas con ella',
+    doneForRide: 'Guardada. La salida sigue ahora esta ruta.',
     done: 'Guardada en tus rutas',
   },
   page: {
     planRide: 'Planear salida',
     openingTimes: 'Mira qué está abierto cuando llegas',
     edit: 'Editar ruta',
+    describe: 'Nombre y visibilidad',
     copy: 'Crear una copia',
     export: 'Exportar GPX',
     delete: 'Eliminar ruta',

@@ -20,6 +20,11 @@ export const stops: Spanish['stops'] = {
   onRoute: 'en la ruta',
   offRoute: 'a {{distance}} de la ruta',
   arrive: 'Llegada {{time}}',
+  window: '{{from}}–{{to}}',
+  markAndArrival: '{{mark}} · llegada {{time}}',
+  planned: 'Prevista',
+  suggested: 'Parada sugerida',
+  changes: { opening: 'Abre {{time}}', closing: 'Cierra {{time}}' },
   states: { open: 'Abierto', closed: 'Cerrado', unknown: 'Sin horario' },
   untilTime: { open: 'Cierra a las {{time}}', closed: 'Abre a las {{time}}' },
   untilDay: {
@@ -33,6 +38,7 @@ export const stops: Spanish['stops'] = {
   reasons: {
     openOnArrival: 'Abierto al llegar',
     shortDetour: 'Desvío corto',
+    knownToGroup: 'Conocida en {{group}}',
     savedByRiders_one: 'Guardada por {{count}} ciclista',
     savedByRiders_many: 'Guardada por {{count}} de ciclistas',
     savedByRiders_other: 'Guardada por {{count}} ciclistas',
@@ -65,10 +71,12 @@ export const stops: Spanish['stops'] = {
       unknown: 'Horario desconocido',
     },
     onArrival: {
-      open: 'Abierto cuando llegas, el {{day}} a las {{time}}',
-      closed: 'Cerrado cuando llegas, el {{day}} a las {{time}}',
-      unknown:
-        'Llegas el {{day}} a las {{time}}, pero no se conoce su horario.',
+      open: 'Abierto cuando llegas: {{day}}, {{time}}',
+      closed: 'Cerrado cuando llegas: {{day}}, {{time}}',
+      opening:
+        'Puede que aún no haya abierto cuando llegues: {{day}}, {{time}}',
+      closing: 'Puede que ya haya cerrado cuando llegues: {{day}}, {{time}}',
+      unknown: 'Llegada: {{day}}, {{time}}. No se conoce su horario.',
     },
     hours: 'Horario',
     span: '{{from}} – {{to}}',
@@ -77,6 +85,21 @@ export const stops: Spanish['stops'] = {
     saved: 'Guardada',
     call: 'Llamar',
     openMaps: 'Abrir en Mapas',
+  },
+  notes: {
+    add: 'Añade lo que sabe tu grupo',
+    addDetail: 'Horario, teléfono, plazas y consejos',
+    roomFor: 'Sitio para {{seats}}',
+    audience: 'Los miembros de {{group}} pueden verlo y cambiarlo.',
+    remark: 'Conviene saber',
+    seats: 'Sitio para cuántos ciclistas',
+    hoursHint: 'Donde no lo sepas, vale el horario del mapa.',
+    days: { unknown: 'No sé', closed: 'Cerrado', open: 'Abierto' },
+    from: 'El {{day}} abre a las',
+    to: 'El {{day}} cierra a las',
+    delete: 'Eliminar nota',
+    deleteTitle: '¿Eliminar esta nota?',
+    deleteMessage: 'Se elimina para todo el grupo.',
   },
   add: {
     title: 'Añadir como punto de paso',

@@ -54,8 +54,6 @@ export const rides: French['rides'] = {
   youRode: 'Vous avez roulé {{distance}}.',
   mySummary: 'Mon résumé',
   chat: 'Chat',
-  arrival: '{{mark}} · arrivée vers {{time}}',
-  suggestedStop: 'Arrêt suggéré',
   links: {
     route: 'Côtes et virages',
     stops: 'Haltes en chemin',

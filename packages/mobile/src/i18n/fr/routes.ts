@@ -35,6 +35,11 @@ export const routes: French['routes'] = {
       message:
         'Tracez-en un sur la carte, ou importez un fichier FIT, TCX ou GPX.',
     },
+    groups: {
+      title: 'Aucun parcours de groupe',
+      message:
+        'Les parcours que les membres partagent avec vos groupes apparaissent ici.',
+    },
     community: {
       title: 'Aucun parcours partagé',
       message: 'Les parcours enregistrés comme publics apparaissent ici.',
@@ -62,6 +67,7 @@ export const routes: French['routes'] = {
       street: 'Rue',
       station: 'Gare',
       stop: 'Halte',
+      coordinates: 'Coordonnées',
       landmark: 'Lieu d’intérêt',
       address: 'Adresse',
     },
@@ -103,12 +109,15 @@ export const routes: French['routes'] = {
     name: 'Nom',
     private: 'Vous, et les cyclistes qui voient une sortie qui l’emprunte',
     public: 'Tout le monde peut le trouver dans «\u00a0Communauté\u00a0»',
+    group: 'Ses membres peuvent le trouver et y planifier des sorties',
+    doneForRide: 'Enregistré. La sortie suit désormais ce parcours.',
     done: 'Enregistré dans vos parcours',
   },
   page: {
     planRide: 'Planifier une sortie',
     openingTimes: 'Voir ce qui est ouvert à votre arrivée',
     edit: 'Modifier le parcours',
+    describe: 'Nom et partage',
     copy: 'Créer une copie',
     export: 'Exporter en GPX',
     delete: 'Supprimer le parcours',

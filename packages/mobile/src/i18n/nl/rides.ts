@@ -47,8 +47,6 @@ export const rides: Dutch['rides'] = {
   youRode: 'Je reed {{distance}}.',
   mySummary: 'Mijn overzicht',
   chat: 'Chat',
-  arrival: '{{mark}} · aankomst rond {{time}}',
-  suggestedStop: 'Tip voor een pauze',
   links: {
     route: 'Klimmen en afslagen',
     stops: 'Stops onderweg',

@@ -30,6 +30,10 @@ export const routes: Dutch['routes'] = {
       message:
         'Teken er een op de kaart, of importeer een FIT-, TCX- of GPX-bestand.',
     },
+    groups: {
+      title: 'Nog geen groepsroutes',
+      message: 'Hier staan routes die leden met je groepen delen.',
+    },
     community: {
       title: 'Nog geen communityroutes',
       message: 'Hier staan routes die fietsers openbaar opslaan.',
@@ -57,6 +61,7 @@ export const routes: Dutch['routes'] = {
       street: 'Straat',
       station: 'Station',
       stop: 'Stop',
+      coordinates: 'Coördinaten',
       landmark: 'Bezienswaardigheid',
       address: 'Adres',
     },
@@ -98,12 +103,15 @@ export const routes: Dutch['routes'] = {
     name: 'Naam',
     private: 'Alleen jij, en wie een rit met deze route kan zien',
     public: 'Iedereen kan hem vinden bij ‘Community’',
+    group: 'De leden kunnen hem vinden en er ritten op plannen',
+    doneForRide: 'Opgeslagen. De rit volgt nu deze route.',
     done: 'Opgeslagen bij je routes',
   },
   page: {
     planRide: 'Rit plannen',
     openingTimes: 'Kijk wat open is als je aankomt',
     edit: 'Route bewerken',
+    describe: 'Naam en delen',
     copy: 'Kopie maken',
     export: 'GPX exporteren',
     delete: 'Route verwijderen',

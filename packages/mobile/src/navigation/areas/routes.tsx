@@ -3,6 +3,7 @@
 import BuilderScreen from '../../screens/routes/BuilderScreen';
 import FindLoopScreen from '../../screens/routes/FindLoopScreen';
 import RouteScreen from '../../screens/routes/RouteScreen';
+import StopNoteScreen from '../../screens/stops/StopNoteScreen';
 import StopScreen from '../../screens/stops/StopScreen';
 import { Stack } from '../stack';
 
@@ -17,6 +18,7 @@ export type RouteParams = {
     rideId?: string;
     fromBuilder?: true;
   };
+  StopNote: { poiId: string; groupId: string };
 };
 
 export const routeScreens = (
@@ -25,5 +27,6 @@ export const routeScreens = (
     <Stack.Screen name="RouteBuilder" component={BuilderScreen} />
     <Stack.Screen name="FindLoop" component={FindLoopScreen} />
     <Stack.Screen name="Stop" component={StopScreen} />
+    <Stack.Screen name="StopNote" component={StopNoteScreen} />
   </>
 );

@@ -1,7 +1,12 @@
 // The route builder. It works on the draft in the store, so leaving loses nothing.
 
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Place, Poi } from '@softpedal/shared';
+import {
+  plannedStopsOf,
+  type Place,
+  type Poi,
+  type Waypoint,
+} from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LocateButton from '../../components/map/LocateButton';
@@ -21,6 +26,7 @@ import { filterStops, type StopFilter } from '../../helpers/stops';
 import { addWaypoint } from '../../helpers/waypoints';
 import { useBuilderCamera } from '../../hooks/routes/useBuilderCamera';
 import { useDraftPlan } from '../../hooks/routes/useDraftPlan';
+import { useEditStops } from '../../hooks/routes/useEditStops';
 import { useEditWaypoints } from '../../hooks/routes/useEditWaypoints';
 import { useMyPosition } from '../../hooks/useMyPosition';
 import { useAppSelector } from '../../hooks/useStore';
@@ -33,6 +39,7 @@ export default function BuilderScreen({
   navigation,
 }: ScreenProps<'RouteBuilder'>): ReactElement {
   const edit = useEditWaypoints();
+  const editStops = useEditStops();
   const { position } = useMyPosition();
   const { waypoints } = useAppSelector(selectDraft);
   const draftPlan = useDraftPlan();
@@ -41,7 +48,9 @@ export default function BuilderScreen({
 
   const [filter, setFilter] = useState<StopFilter>('cafe');
   const stopsQuery = useListStopsAlongQuery(
-    plan ? { polyline: plan.polyline } : skipToken
+    plan
+      ? { polyline: plan.polyline, plannedStops: plannedStopsOf(plan.steps) }
+      : skipToken
   );
   // The last line's stops stay until the new ones come, so the list holds still.
   const stops = plan ? stopsQuery.data : undefined;
@@ -50,8 +59,12 @@ export default function BuilderScreen({
     navigation.navigate('Stop', { poiId: id, fromBuilder: true });
   }
 
-  function addPlace({ lat, lng }: Place): void {
-    void edit(before => addWaypoint(before, line, { lat, lng }));
+  function addPlace({ lat, lng, poiId, label }: Place): void {
+    const [name = ''] = label.split(', ');
+    const append = (before: Waypoint[]): Waypoint[] =>
+      addWaypoint(before, line, { lat, lng, poiId });
+    if (poiId) void editStops.add({ id: poiId, name, lat, lng }, append);
+    else void edit(append);
     view.showAll();
   }
 

@@ -100,12 +100,14 @@ export default function RouteScreen({
                     onFilter={setFilter}
                     onOpen={openStop}
                   />
-                  <Button
-                    look="secondary"
-                    glyph={Clock}
-                    label={t('routes.page.openingTimes')}
-                    onPress={openCoffee}
-                  />
+                  {!route.deleted && (
+                    <Button
+                      look="secondary"
+                      glyph={Clock}
+                      label={t('routes.page.openingTimes')}
+                      onPress={openCoffee}
+                    />
+                  )}
                 </>
               }
             />

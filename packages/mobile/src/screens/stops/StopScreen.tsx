@@ -10,43 +10,47 @@ import MapLayout from '../../components/map/MapLayout';
 import RouteMap from '../../components/routes/RouteMap';
 import AddStopButton from '../../components/stops/AddStopButton';
 import StopActions from '../../components/stops/StopActions';
+import StopNotes from '../../components/stops/StopNotes';
 import { stopPins } from '../../components/stops/stopPins';
 import StopSummary from '../../components/stops/StopSummary';
 import WeekHours from '../../components/stops/WeekHours';
 import { useDevice } from '../../context/RuntimeContext';
 import { streetCamera } from '../../device/mapCameras';
+import { isOver } from '../../helpers/rides';
 import { stopName } from '../../helpers/stops';
+import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useLine } from '../../hooks/routes/useLine';
+import type { StopTarget } from '../../hooks/stops/useAddStop';
+import { useStopVisit } from '../../hooks/stops/useStopVisit';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/types';
+import { useGetRideQuery } from '../../services/rides';
 import { useGetRouteQuery } from '../../services/routes';
-import { useGetStopQuery, useListStopsQuery } from '../../services/stops';
 
 export default function StopScreen({
   route: { params },
 }: ScreenProps<'Stop'>): ReactElement {
-  const { poiId, routeId, rideId, fromBuilder } = params;
+  const { poiId, rideId, fromBuilder } = params;
   const { t } = useTranslation();
   const { links } = useDevice();
   const attempt = useAttempt();
+  const { currentData: ride, isLoading } = useGetRideQuery(rideId ?? skipToken);
+  const managesRide = useManagesRide(ride);
+  const routeId = ride?.routeId ?? params.routeId;
   const route = useGetRouteQuery(routeId ?? skipToken).data;
   const line = useLine(route?.polyline);
-
-  // The ride's list of stops says when the group gets here.
-  const onRide = useListStopsQuery(rideId ? { rideId } : skipToken);
-  const arrival = onRide.data?.find(({ id }) => id === poiId);
-  const { at, timeZone } = arrival?.opening ?? {};
-  const query = useGetStopQuery({ id: poiId, at, timeZone });
-  // With no signal, that list is all the phone knows.
-  const currentData =
-    query.currentData ?? (arrival && { ...arrival, week: null });
-
-  const { lat = 0, lng = 0 } = currentData ?? {};
+  const query = useStopVisit(poiId, params);
+  const { lat = 0, lng = 0, planned } = query.currentData ?? {};
   const camera = useMemo(() => streetCamera({ lat, lng }), [lat, lng]);
-  const chosenRoute = routeId ? { routeId } : null;
+
+  function knownTarget(): StopTarget | null {
+    if (fromBuilder) return 'draft';
+    const isRideFixed = rideId && (!ride || !managesRide || isOver(ride));
+    return routeId && !planned && !isRideFixed ? { routeId, rideId } : null;
+  }
 
   return (
-    <LoadedScreen query={{ ...query, currentData }}>
+    <LoadedScreen query={query}>
       {stop => (
         <MapLayout
           sheetShare={0.64}
@@ -68,14 +72,12 @@ export default function StopScreen({
             />
           }
           footer={
-            <AddStopButton
-              stop={stop}
-              target={fromBuilder ? 'draft' : chosenRoute}
-            />
+            !isLoading && <AddStopButton stop={stop} target={knownTarget()} />
           }
         >
-          <StopSummary stop={stop} arrival={arrival} />
+          <StopSummary stop={stop} />
           <StopActions stop={stop} />
+          <StopNotes stop={stop} />
           {stop.week && <WeekHours week={stop.week} />}
         </MapLayout>
       )}

@@ -2,6 +2,7 @@
 // fields.
 
 import type {
+  Opening,
   Poi,
   Route,
   RouteOutline,
@@ -26,7 +27,7 @@ type RouteSummaryV1 = Pick<
   RouteOutlineV1;
 
 export function upgradeRouteSummary(old: RouteSummaryV1): RouteSummary {
-  return { ...old, ...upgradeRouteOutline(old) };
+  return { ...old, ...upgradeRouteOutline(old), group: null };
 }
 
 type RoutePlanV1 = Pick<
@@ -52,6 +53,9 @@ export function upgradeRoute(old: RouteV1): Route {
     ...upgradeRouteSummary(old),
     ...upgradeRoutePlan(old),
     roads: 'direct',
+    deleted: false,
+    // Not known, and this way a zone on it is asked about.
+    onMyRides: true,
   };
 }
 
@@ -80,11 +84,11 @@ type PoiV1 = Pick<
   | 'phone'
   | 'savedBy'
   | 'savedCount'
-  | 'opening'
   | 'alongM'
   | 'offRouteM'
->;
+> & { opening: Pick<Opening, 'at' | 'timeZone' | 'state' | 'changesAt'> };
 
 export function upgradePoi(old: PoiV1): Poi {
-  return old;
+  const opening = { ...old.opening, latestAt: old.opening.at };
+  return { ...old, opening, notes: [], suitsGroup: true };
 }

@@ -68,7 +68,7 @@ function fieldsByRoute(me, other) {
     paceBands,
   };
   const contact = { id, name, phone: '07700 900123', notifyOnSos: true };
-  const outing = { category: 'cafe', startsAt: now, timeZone, speedKmh: 20 };
+  const outing = { category: 'cafe', startsAt: now, speedKmh: 20 };
   const sample = {
     ...lineSamples(1)[0],
     ...point,
@@ -109,7 +109,7 @@ function fieldsByRoute(me, other) {
     'get /places': { q: name, ...point },
     'get /places/label': point,
     'get /pois': { ...outing, ...point, saved: false },
-    'get /pois/:id': { at: now, timeZone },
+    'get /pois/:id': { at: now },
     'get /riders': search,
     'get /riders/:userId/posts': page,
     'get /rides/:id/album': page,
@@ -194,6 +194,12 @@ function fieldsByRoute(me, other) {
     'put /rides/:id/signal': { signal: 'wait', at: now },
     'put /me/push-token': { token: name },
     'put /messages/:id/reaction': { emoji: '👍' },
+    'put /pois/:id/notes/:groupId': {
+      hours: { Sa: { from: '09:00', to: '16:00' } },
+      phone: contact.phone,
+      seats: 12,
+      remark: name,
+    },
     'put /rides/:id/home/:riderId': { tick: 'home' },
     'put /rides/:id/rsvp': { rsvp: 'going' },
     'put /sensors/:id': { kind: 'radar', deviceId: name, name, lastSeen: now },

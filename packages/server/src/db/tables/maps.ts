@@ -18,6 +18,8 @@ export interface MapTables {
     ownerId: string | null;
     name: string;
     visibility: RouteVisibility;
+    /** Set while the visibility is `group`. */
+    groupId: string | null;
     waypoints: Json<Waypoint[]>;
     roads: Generated<RoadChoice>;
     polyline: string;

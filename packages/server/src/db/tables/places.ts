@@ -1,4 +1,10 @@
-import type { PlaceKind, PoiCategory, RoadClass } from '@softpedal/shared';
+import type {
+  NotedHours,
+  PlaceKind,
+  PoiCategory,
+  RoadClass,
+} from '@softpedal/shared';
+import type { Json } from './columns';
 
 export interface PlaceTables {
   pois: {
@@ -12,10 +18,24 @@ export interface PlaceTables {
     phone: string | null;
     /** In OpenStreetMap's `opening_hours` notation. */
     hours: string | null;
-    /** False for a stop that the last import lacked, kept for who saved it. */
+    /** Such as BY for Bavaria. Only where the hours speak of holidays. */
+    stateCode: string | null;
+    /** A kiosk, or a shop that also sells coffee. */
+    isCounter: boolean;
+    /** False for a stop that the last import lacked, kept for those who use it. */
     onMap: boolean;
   };
   savedPois: { userId: string; poiId: string };
+  stopNotes: {
+    poiId: string;
+    groupId: string;
+    hours: Json<NotedHours>;
+    phone: string | null;
+    seats: number | null;
+    remark: string;
+    authorId: string | null;
+    updatedAt: Date;
+  };
   streets: {
     name: string | null;
     town: string | null;

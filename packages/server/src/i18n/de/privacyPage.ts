@@ -8,7 +8,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   stored: {
     title: 'Was gespeichert wird',
-    text: 'Dein Konto: E-Mail-Adresse, Name, Foto, Sprache, Zeitzone, Einstellungen, Ziele, Passkeys, gekoppelte Sensoren, dein Tarif samt Kaufbeleg und deine Telefonnummer, wenn du sie angibst.\n\nDein Fahren: Fahrten und deine Antworten darauf, Routen, gemerkte Stopps, SOS-Alarme und Tracks mit Standort, Zeit, Tempo, Höhe und Leistung. Auch Standorte in deinen Schutzzonen werden gespeichert, ebenso die Zonen.\n\nAndere Menschen: deine Gruppen, wem du folgst und wen du blockierst, Nachrichten, Beiträge, Fotos, Sprachnotizen und Meldungen sowie Namen und Nummern deiner Notfallkontakte. Fotos verlieren ihre Metadaten.',
+    text: 'Dein Konto: E-Mail-Adresse, Name, Foto, Sprache, Zeitzone, Einstellungen, Ziele, Passkeys, gekoppelte Sensoren, dein Tarif samt Kaufbeleg und deine Telefonnummer, wenn du sie angibst.\n\nDein Fahren: Fahrten und deine Antworten darauf, Routen, gemerkte Stopps, Notizen zu Stopps, SOS-Alarme und Tracks mit Standort, Zeit, Tempo, Höhe und Leistung. Auch Standorte in deinen Schutzzonen werden gespeichert, ebenso die Zonen.\n\nAndere Menschen: deine Gruppen, wem du folgst und wen du blockierst, Nachrichten, Beiträge, Fotos, Sprachnotizen und Meldungen sowie Namen und Nummern deiner Notfallkontakte. Fotos verlieren ihre Metadaten.',
   },
   positions: {
     title: 'Wer sieht, wo du bist',
@@ -36,7 +36,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   choices: {
     title: 'Deine Möglichkeiten',
-    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Danach bleiben veröffentlichte Routen, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten. Ebenso eine codierte Kennung des Kontos, durch die deine Handys von der Löschung erfahren.',
+    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Danach bleiben veröffentlichte Routen, Notizen zu Stopps, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten. Ebenso eine codierte Kennung des Kontos, durch die deine Handys von der Löschung erfahren.',
   },
   contact: 'Bei Fragen zu deinen Daten schreib an',
 };

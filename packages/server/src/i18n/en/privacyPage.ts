@@ -6,7 +6,7 @@ export const privacyPage = {
   },
   stored: {
     title: 'What is stored',
-    text: 'Your account: e-mail address, name, photo, language, time zone, settings, goals, passkeys, paired sensors, your plan with its receipt, and your phone number if you add one.\n\nYour riding: rides and your answers to them, routes, saved stops, SOS alerts, and tracks with position, time, speed, height and power. Positions inside your security zones are stored too, as are the zones.\n\nOther people: your groups, follows, blocks, messages, posts, photos, voice notes and reports, and the names and numbers of your emergency contacts. Photos lose their metadata.',
+    text: 'Your account: e-mail address, name, photo, language, time zone, settings, goals, passkeys, paired sensors, your plan with its receipt, and your phone number if you add one.\n\nYour riding: rides and your answers to them, routes, saved stops, notes on stops, SOS alerts, and tracks with position, time, speed, height and power. Positions inside your security zones are stored too, as are the zones.\n\nOther people: your groups, follows, blocks, messages, posts, photos, voice notes and reports, and the names and numbers of your emergency contacts. Photos lose their metadata.',
   },
   positions: {
     title: 'Who sees where you are',
@@ -34,7 +34,7 @@ export const privacyPage = {
   },
   choices: {
     title: 'Your choices',
-    text: 'In the app’s Settings you can change your details and sharing, export your data and delete your account. After deletion, routes that you published, rides that others joined and reports that you made stay without your name. So does a coded form of the account’s number, by which your phones learn that it is gone.',
+    text: 'In the app’s Settings you can change your details and sharing, export your data and delete your account. After deletion, routes that you published, notes on stops, rides that others joined and reports that you made stay without your name. So does a coded form of the account’s number, by which your phones learn that it is gone.',
   },
   contact: 'For questions about your data, write to',
 };

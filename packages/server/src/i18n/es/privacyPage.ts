@@ -8,7 +8,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   stored: {
     title: 'Qué se guarda',
-    text: 'Tu cuenta: correo, nombre, foto, idioma, zona horaria, ajustes, objetivos, llaves de acceso, sensores vinculados, tu plan con su recibo y tu teléfono, si lo añades.\n\nTus salidas: las salidas y tus respuestas, rutas, paradas guardadas, alertas SOS y tracks con ubicación, hora, velocidad, altitud y potencia. También se guardan tus zonas protegidas y las ubicaciones dentro de ellas.\n\nOtras personas: tus grupos, a quién sigues y bloqueas, mensajes, publicaciones, fotos, notas de voz y denuncias, y los nombres y números de tus contactos de emergencia. Las fotos pierden sus metadatos.',
+    text: 'Tu cuenta: correo, nombre, foto, idioma, zona horaria, ajustes, objetivos, llaves de acceso, sensores vinculados, tu plan con su recibo y tu teléfono, si lo añades.\n\nTus salidas: las salidas y tus respuestas, rutas, paradas guardadas, notas sobre paradas, alertas SOS y tracks con ubicación, hora, velocidad, altitud y potencia. También se guardan tus zonas protegidas y las ubicaciones dentro de ellas.\n\nOtras personas: tus grupos, a quién sigues y bloqueas, mensajes, publicaciones, fotos, notas de voz y denuncias, y los nombres y números de tus contactos de emergencia. Las fotos pierden sus metadatos.',
   },
   positions: {
     title: 'Quién ve dónde estás',
@@ -36,7 +36,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   choices: {
     title: 'Tus opciones',
-    text: 'En los Ajustes de la app puedes cambiar tus datos y lo que compartes, exportar tus datos y eliminar tu cuenta. Después, las rutas que publicaste, las salidas a las que se apuntaron otros y tus denuncias se conservan sin tu nombre. También un identificador codificado de la cuenta, por el que tus móviles saben que ya no existe.',
+    text: 'En los Ajustes de la app puedes cambiar tus datos y lo que compartes, exportar tus datos y eliminar tu cuenta. Después, las rutas que publicaste, las notas sobre paradas, las salidas a las que se apuntaron otros y tus denuncias se conservan sin tu nombre. También un identificador codificado de la cuenta, por el que tus móviles saben que ya no existe.',
   },
   contact: 'Si tienes preguntas sobre tus datos, escribe a',
 };

@@ -8,7 +8,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   stored: {
     title: 'Ce qui est enregistré',
-    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, clés d’accès, capteurs associés, votre formule avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, arrêts enregistrés, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées.\n\nLes autres\u00a0: vos groupes, abonnements, blocages, messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
+    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, clés d’accès, capteurs associés, votre formule avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, arrêts enregistrés, notes sur les arrêts, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées.\n\nLes autres\u00a0: vos groupes, abonnements, blocages, messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
   },
   positions: {
     title: 'Qui voit où vous êtes',
@@ -36,7 +36,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   choices: {
     title: 'Vos choix',
-    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Ensuite, vos parcours publiés, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom. Reste aussi un identifiant codé du compte, par lequel vos téléphones apprennent sa suppression.',
+    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Ensuite, vos parcours publiés, vos notes sur les arrêts, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom. Reste aussi un identifiant codé du compte, par lequel vos téléphones apprennent sa suppression.',
   },
   contact: 'Pour toute question sur vos données, écrivez à',
 };

@@ -8,7 +8,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   stored: {
     title: 'Wat wordt opgeslagen',
-    text: 'Je account: e-mailadres, naam, foto, taal, tijdzone, instellingen, doelen, passkeys, gekoppelde sensoren, je abonnement met aankoopbewijs, en je telefoonnummer als je dat invult.\n\nJe fietsen: ritten en je antwoorden daarop, routes, bewaarde stops, SOS-meldingen, en tracks met locatie, tijd, snelheid, hoogte en vermogen. Ook je privézones en de locaties daarbinnen worden opgeslagen.\n\nAndere mensen: je groepen, wie je volgt en blokkeert, berichten, posts, foto’s, spraakmemo’s en wat je meldt, en de namen en nummers van je noodcontacten. Foto’s verliezen hun metadata.',
+    text: 'Je account: e-mailadres, naam, foto, taal, tijdzone, instellingen, doelen, passkeys, gekoppelde sensoren, je abonnement met aankoopbewijs, en je telefoonnummer als je dat invult.\n\nJe fietsen: ritten en je antwoorden daarop, routes, bewaarde stops, notities over stops, SOS-meldingen, en tracks met locatie, tijd, snelheid, hoogte en vermogen. Ook je privézones en de locaties daarbinnen worden opgeslagen.\n\nAndere mensen: je groepen, wie je volgt en blokkeert, berichten, posts, foto’s, spraakmemo’s en wat je meldt, en de namen en nummers van je noodcontacten. Foto’s verliezen hun metadata.',
   },
   positions: {
     title: 'Wie ziet waar je bent',
@@ -36,7 +36,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   choices: {
     title: 'Jouw keuzes',
-    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Daarna blijven gepubliceerde routes, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam. Ook blijft een gecodeerd nummer van het account, waardoor je telefoons weten dat het weg is.',
+    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Daarna blijven gepubliceerde routes, notities over stops, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam. Ook blijft een gecodeerd nummer van het account, waardoor je telefoons weten dat het weg is.',
   },
   contact: 'Vragen over je gegevens? Mail naar',
 };

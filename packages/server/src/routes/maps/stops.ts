@@ -1,9 +1,11 @@
-// Cafés and other stops: lists of them, their hours, and saving them.
+// Cafés and other stops: lists of them, their hours, saving them, and groups' notes.
 
 import {
   idParams,
   stopDetailQuery,
   stopListQuery,
+  stopNoteFields,
+  stopNoteParams,
   stopsAlongRequest,
   asSinglePage,
 } from '@softpedal/shared';
@@ -11,6 +13,7 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { takeTurn } from '../../middleware/takeTurn';
 import { listStops, listStopsAlongLine } from '../../services/stops/lists';
+import { deleteNote, saveNote } from '../../services/stops/notes';
 import { getStop, saveStop, unsaveStop } from '../../services/stops/stops';
 
 export function stopRoutes(context: Context): Router {
@@ -42,6 +45,23 @@ export function stopRoutes(context: Context): Router {
     await unsaveStop(context, userId, idParams.parse(params).id);
     response.sendStatus(204);
   });
+
+  router.put(
+    '/pois/:id/notes/:groupId',
+    async ({ userId, params, body }, response) => {
+      const note = stopNoteParams.parse(params);
+      await saveNote(context, userId, note, stopNoteFields.parse(body));
+      response.json(await getStop(context, userId, note.id));
+    }
+  );
+
+  router.delete(
+    '/pois/:id/notes/:groupId',
+    async ({ userId, params }, response) => {
+      await deleteNote(context, userId, stopNoteParams.parse(params));
+      response.sendStatus(204);
+    }
+  );
 
   return router;
 }

@@ -72,6 +72,10 @@ function groupQueries(db: Database, userId: string): Queries {
       .selectFrom('pastMemberships')
       .select(['groupId', 'joinedAt', 'leftAt'])
       .where('userId', '=', userId),
+    'stop-notes': db
+      .selectFrom('stopNotes')
+      .selectAll()
+      .where('authorId', '=', userId),
     posts: db.selectFrom('posts').selectAll().where('authorId', '=', userId),
     'post-media': db
       .selectFrom('postMedia')

@@ -51,6 +51,15 @@ export async function announceMembership(
   userIds: string[]
 ): Promise<void> {
   await announcePrivacyChange(context, ...userIds);
-  await announceChange(context, userIds, 'groups', 'posts', 'rides', 'threads');
+  await announceChange(
+    context,
+    userIds,
+    'groups',
+    'posts',
+    'rides',
+    'routes',
+    'stops',
+    'threads'
+  );
   await announceToGroup(context, groupId, 'groups', 'rides');
 }

@@ -14,6 +14,7 @@ import { translator } from '../../i18n';
 import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
 import { lockRiders } from '../safety/lockRiders';
+import { withdrawRoutes } from '../routes/sharing';
 import { lockGroup, requireAdmin } from './access';
 import {
   announceMembership,
@@ -122,6 +123,7 @@ export async function dissolveGroup(
     .where('groupId', '=', groupId)
     .where('visibility', '=', 'group')
     .execute();
+  await withdrawRoutes({ db }, { groupId });
   await db.deleteFrom('groups').where('id', '=', groupId).execute();
 }
 

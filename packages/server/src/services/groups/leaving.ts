@@ -3,6 +3,7 @@
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceRides } from '../rides/news';
+import { withdrawRoutes } from '../routes/sharing';
 import { lockGroup, lockMember, requireMember } from './access';
 import { announceMembership, memberIdsOf } from './announceToGroup';
 import { leaveGroupRides } from './groupRides';
@@ -15,6 +16,7 @@ async function endMembership(
   groupId: string
 ): Promise<void> {
   await stepDown(context, userId, groupId);
+  await withdrawRoutes(context, { groupId, ownerId: userId });
   const { joinedAt } = await context.db
     .deleteFrom('memberships')
     .where('groupId', '=', groupId)

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { TaskContext } from '../../context';
 import { liesAround } from '../places/spatial';
 import { arrivalAfter } from '../stops/outing';
+import { mayBeOpenForBreak } from '../stops/recommend';
 import { selectStops, toPoi, type StopRow } from '../stops/stops';
 import type { Tally, Wish } from './wish';
 
@@ -15,11 +16,14 @@ type Ridden = Pick<Tally, 'distanceM' | 'gainM'>;
 
 /** What a café takes off its loop's score. Each 0.1 outweighs 5% of main road. */
 export function appealOf(
-  { name, savedCount }: StopRow,
+  { name, savedCount, notes }: StopRow,
   state: Opening['state']
 ): number {
   return (
-    (state === 'open' ? 0.2 : 0) + (savedCount ? 0.1 : 0) + (name ? 0.1 : 0)
+    (state === 'open' ? 0.2 : 0) +
+    (notes.length > 0 ? 0.3 : 0) +
+    (savedCount ? 0.1 : 0) +
+    (name ? 0.1 : 0)
   );
 }
 
@@ -32,8 +36,8 @@ export function stopAt(
 ): Poi | null {
   const share = ridden.distanceM / loopM;
   if (share < HALFWAY.from || share > HALFWAY.to) return null;
-  const stop = toPoi(cafe, arrivalAfter(outing, ridden), outing.timeZone);
-  return stop.opening.state === 'closed' ? null : stop;
+  const stop = toPoi(cafe, arrivalAfter(outing, ridden));
+  return stop.suitsGroup && mayBeOpenForBreak(stop.opening) ? stop : null;
 }
 
 export function mayBeOpen(cafe: StopRow, wish: Wish): boolean {

@@ -7,6 +7,7 @@ import { PlaceRows } from './extract/placeRows';
 import { readFeatures } from './extract/readFeatures';
 import { toStopRow, toStreetRow } from './extract/rows';
 import type { Survey } from './extract/survey';
+import { stopCategoryOf } from './extract/tags';
 import { storeRows, type FeatureRows } from './storeRows';
 
 const ROWS_PER_LOG_LINE = 25_000;
@@ -20,9 +21,9 @@ async function* readRows(survey: Survey): AsyncGenerator<FeatureRows> {
   for await (const features of readFeatures(survey.pbfPath)) {
     const rows: FeatureRows = { stops: [], streets: [], places: [] };
     for (const feature of features) {
-      const stop = toStopRow(feature, survey);
+      const category = stopCategoryOf(feature.tags);
       const street = toStreetRow(feature, survey);
-      if (stop) rows.stops.push(stop);
+      if (category) rows.stops.push(await toStopRow(feature, category, survey));
       if (street) rows.streets.push(street);
       rows.places.push(...placeRows.add(feature));
     }
@@ -89,13 +90,20 @@ export async function loadFeatures(
   `.execute(db);
 }
 
-/** Call it last in the transaction: from then on, saving a stop has to wait. */
+/**
+ * Keeps those that are saved, noted or on a route. Call it last in the
+ * transaction: from then on, saving a stop has to wait.
+ */
 export async function dropStopsOffMap(db: Database): Promise<void> {
   // Nobody may save a stop between our finding it unsaved and deleting it.
   await sql`
-    lock table saved_pois in share mode;
+    lock table saved_pois, stop_notes in share mode;
     delete from pois
     where not on_map
-      and not exists (select from saved_pois where poi_id = pois.id);
+      and not exists (select from saved_pois where poi_id = pois.id)
+      and not exists (select from stop_notes where poi_id = pois.id)
+      and to_jsonb(id) not in (
+        select jsonb_path_query(waypoints || steps, 'strict $.**.poiId') from routes
+      );
   `.execute(db);
 }

@@ -9,11 +9,17 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { BaseContext } from '../../context';
 import type { Database } from '../../db/database';
+import { coordinatesIn } from './coordinates';
+import { labelAt } from './label';
 import { metresFrom } from './spatial';
+import { splitWords } from './splitWords';
 import { toTerms, type Term } from './terms';
+import { toWords } from './words';
 
 const MAX_RESULTS = 10;
 const SAME_PLACE_M = 500;
+/** Read as words, a link or half of a position would find some far street. */
+const NO_ADDRESS = /^https?:|^[\d.,]+°/i;
 
 const COST = {
   /** Such as the name of the next town. */
@@ -107,22 +113,31 @@ function isNamedInFull(terms: Term[]): Condition {
     and ${countIn('words', terms)} >= ${Math.ceil(terms.length / 3)}`;
 }
 
-function findCheapest(
+/** A stop is in both tables, at the same point. */
+const POI_ID = sql<string | null>`(
+  select id from pois
+  where places.kind = 'stop' and on_map and starts_with(places.label, pois.name)
+    and point(pois.lng, pois.lat) ~= point(places.lng, places.lat)
+  limit 1
+)`;
+
+async function findCheapest(
   db: Database,
   terms: Term[],
   near: LatLng | null,
   condition: Condition
 ): Promise<Place[]> {
   const typed = terms.map(term => term.typed);
-  return db
+  const rows = await db
     .selectFrom('places')
-    .select(['label', 'kind', 'lat', 'lng'])
+    .select(['label', 'kind', 'lat', 'lng', POI_ID.as('poiId')])
     .where(condition)
     .where(is => is('houseNumber', 'is', null).or('houseNumber', 'in', typed))
     .orderBy(costOf(terms, near))
     .orderBy('label')
     .limit(MAX_RESULTS * 3)
     .execute();
+  return rows.map(row => ({ ...row, poiId: row.poiId ?? undefined }));
 }
 
 /** The map often has one place twice, as a point and as a building. */
@@ -134,16 +149,39 @@ function withoutRepeats(places: Place[]): Place[] {
   );
 }
 
+async function findByWords(
+  db: Database,
+  words: string[],
+  near: LatLng | null
+): Promise<Place[]> {
+  const terms = await toTerms(db, words);
+  const places = await findCheapest(db, terms, near, hasEveryTerm(terms));
+  if (places.length > 0) return places;
+
+  const spaced = await splitWords(db, words);
+  if (spaced.length > words.length) {
+    const parts = await toTerms(db, spaced);
+    const found = await findCheapest(db, parts, near, hasEveryTerm(parts));
+    if (found.length > 0) return found;
+  }
+  return terms.length > 1
+    ? findCheapest(db, terms, near, isNamedInFull(terms))
+    : [];
+}
+
 export async function searchPlaces(
-  { db }: Pick<BaseContext, 'db'>,
+  context: Pick<BaseContext, 'db'>,
   search: string,
   near: LatLng | null
 ): Promise<Place[]> {
-  const terms = await toTerms(db, search);
-  if (terms.length === 0) return [];
-  let places = await findCheapest(db, terms, near, hasEveryTerm(terms));
-  if (places.length === 0 && terms.length > 1) {
-    places = await findCheapest(db, terms, near, isNamedInFull(terms));
+  const point = coordinatesIn(search);
+  if (point) {
+    const label =
+      (await labelAt(context, point)) ?? `${point.lat} ${point.lng}`;
+    return [{ ...point, label, kind: 'coordinates' }];
   }
+  const words = toWords(search);
+  if (words.length === 0 || NO_ADDRESS.test(search)) return [];
+  const places = await findByWords(context.db, words, near);
   return withoutRepeats(places).slice(0, MAX_RESULTS);
 }

@@ -44,7 +44,8 @@ export async function storeRows(
       on conflict (id) do update set
         name = excluded.name, category = excluded.category,
         lat = excluded.lat, lng = excluded.lng, address = excluded.address,
-        phone = excluded.phone, hours = excluded.hours, on_map = true
+        phone = excluded.phone, hours = excluded.hours, on_map = true,
+        state_code = excluded.state_code, is_counter = excluded.is_counter
     ), roads as (${insertInto('streets', streets)})
     ${insertInto('places', places)}
   `.execute(db);

@@ -107,12 +107,34 @@ async function findLookalikes(
   return rows.map(row => row.word);
 }
 
-export async function toTerms(db: Database, search: string): Promise<Term[]> {
-  const words = toWords(search).slice(0, MAX_WORDS);
-  const lookalikes = await findLookalikes(db, words.filter(mayHaveTypo));
+/** People shorten "Isle of Wight" to "IOW", and every place has the long form. */
+async function regionWordsByInitials(
+  db: Database
+): Promise<Map<string, string[]>> {
+  const regions = await db.selectFrom('region').select('name').execute();
+  return new Map(
+    regions
+      .map(({ name }) => toWords(name))
+      .filter(words => words.length > 1)
+      .map(words => [words.map(word => word[0]).join(''), words])
+  );
+}
+
+export async function toTerms(
+  db: Database,
+  typedWords: string[]
+): Promise<Term[]> {
+  const words = typedWords.slice(0, MAX_WORDS);
+  const [lookalikes, regionWords] = await Promise.all([
+    findLookalikes(db, words.filter(mayHaveTypo)),
+    regionWordsByInitials(db),
+  ]);
   return words.map((typed, index) => ({
     typed,
-    spellings: spellingsOf(typed, words[index - 1], words[index + 1]),
+    spellings: [
+      ...spellingsOf(typed, words[index - 1], words[index + 1]),
+      ...(regionWords.get(typed) ?? []),
+    ],
     beginnings: words[index + 1] ? [] : beginningsOf(typed, words[index - 1]),
     corrections: lookalikes.filter(word => isTypoOf(typed, word)),
   }));

@@ -12,11 +12,22 @@ export function routeIsPublicTo(userId: string): RawBuilder<boolean> {
   )`;
 }
 
+export function routeIsOfGroupOf(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    routes.group_id in (select group_id from memberships where user_id = ${userId})
+    and not ${blockedEitherWay(userId, sql.ref('routes.ownerId'))}
+  )`;
+}
+
+function routeIsSharedWith(userId: string): RawBuilder<boolean> {
+  return sql`(${routeIsPublicTo(userId)} or ${routeIsOfGroupOf(userId)})`;
+}
+
 export function routeVisibleTo(userId: string): RawBuilder<boolean> {
   return sql<boolean>`(
     (
       routes.deleted_at is null
-      and (routes.owner_id = ${userId} or ${routeIsPublicTo(userId)})
+      and (routes.owner_id = ${userId} or ${routeIsSharedWith(userId)})
     )
     or exists (
       select from rides
@@ -39,7 +50,7 @@ export async function mayPlanOnRoute(
     .where(
       sql<boolean>`(
         routes.owner_id = ${userId}
-        or (routes.deleted_at is null and ${routeIsPublicTo(userId)})
+        or (routes.deleted_at is null and ${routeIsSharedWith(userId)})
       )`
     )
     .executeTakeFirst();

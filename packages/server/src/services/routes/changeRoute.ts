@@ -6,15 +6,15 @@ import type { Route, RouteChanges } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { ApiError, notFound } from '../../helpers/errors';
-import { announceChange } from '../announce';
 import type { RideRow } from '../rides/access';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
 import {
   announceToRiders,
+  followNewLine,
   moveRidesToRouteCopy,
-  notifyOfNewLine,
 } from './ridesOnRoute';
+import { announceRoute, checkAudience } from './sharing';
 
 async function getOwnRoute(
   context: Context,
@@ -30,10 +30,15 @@ async function getOwnRoute(
 async function lockRoute(
   { db }: Context,
   routeId: string
-): Promise<Pick<Route, 'polyline' | 'visibility'> & { rides: RideRow[] }> {
+): Promise<{
+  name: string;
+  polyline: string;
+  groupId: string | null;
+  rides: RideRow[];
+}> {
   const route = await db
     .selectFrom('routes')
-    .select(['polyline', 'visibility'])
+    .select(['name', 'polyline', 'groupId'])
     .where('id', '=', routeId)
     .where('deletedAt', 'is', null)
     .forUpdate()
@@ -48,10 +53,9 @@ async function lockRoute(
 
 /** Empty if nothing moves, since a newer map could give another line. */
 function newShapeOf(before: Route, changes: RouteChanges): RouteChanges {
-  const { polyline, elevations, notes, steps, roads = before.roads } = changes;
+  const { polyline, roads = before.roads } = changes;
   const { waypoints = polyline ? [] : before.waypoints } = changes;
-  if (waypoints.length === 0)
-    return { polyline, elevations, notes, steps, roads };
+  if (waypoints.length === 0) return { ...changes, roads };
   const isSame =
     roads === before.roads && isDeepStrictEqual(waypoints, before.waypoints);
   return isSame ? {} : { waypoints, roads };
@@ -67,28 +71,48 @@ export async function updateRoute(
   const line = await lineColumns(context, userId, newShapeOf(before, changes));
 
   const rides = await inTransaction(context, async transaction => {
+    const audience = await checkAudience(transaction, userId, {
+      visibility: changes.visibility ?? before.visibility,
+      groupId: changes.groupId ?? before.group?.id,
+    });
     const { rides, ...route } = await lockRoute(transaction, routeId);
-    const { name, visibility = route.visibility } = changes;
     const lineChanges = line !== null && line.polyline !== route.polyline;
+    const isWithdrawn =
+      audience.visibility === 'private' ||
+      (audience.visibility === 'group' && audience.groupId !== route.groupId);
     const keepsOld = ({ organizerId, state }: RideRow): boolean =>
       organizerId === userId
         ? lineChanges && state !== 'planned'
-        : lineChanges || visibility === 'private';
+        : lineChanges || isWithdrawn;
 
-    await moveRidesToRouteCopy(transaction, routeId, rides.filter(keepsOld));
+    await moveRidesToRouteCopy(
+      transaction,
+      userId,
+      routeId,
+      rides.filter(keepsOld)
+    );
+    const namesAudience = changes.visibility ?? changes.groupId;
     await transaction.db
       .updateTable('routes')
-      .set({ name, visibility, ...line })
+      .set({
+        name: changes.name ?? route.name,
+        ...(namesAudience && audience),
+        ...line,
+      })
       .where('id', '=', routeId)
       .execute();
-    const rerouted = rides.filter(ride => lineChanges && !keepsOld(ride));
-    await notifyOfNewLine(transaction, userId, rerouted);
+    if (lineChanges) {
+      const change = { routeId, from: route.polyline, to: line.polyline };
+      const following = rides.filter(ride => !keepsOld(ride));
+      await followNewLine(transaction, userId, change, following);
+    }
     return rides;
   });
 
-  await announceChange(context, [userId], 'routes');
+  const route = await getRoute(context, userId, routeId);
+  await announceRoute(context, userId, before.group?.id, route.group?.id);
   await announceToRiders(context, rides);
-  return getRoute(context, userId, routeId);
+  return route;
 }
 
 /** A route that rides use leaves the library, and stays for them. */
@@ -97,7 +121,7 @@ export async function deleteRoute(
   userId: string,
   routeId: string
 ): Promise<void> {
-  await getOwnRoute(context, userId, routeId);
+  const { group } = await getOwnRoute(context, userId, routeId);
   await inTransaction(context, async transaction => {
     const { db, clock } = transaction;
     const { rides } = await lockRoute(transaction, routeId);
@@ -111,5 +135,5 @@ export async function deleteRoute(
       .where('id', '=', routeId)
       .execute();
   });
-  await announceChange(context, [userId], 'routes');
+  await announceRoute(context, userId, group?.id);
 }

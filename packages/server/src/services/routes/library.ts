@@ -1,4 +1,4 @@
-// Reads saved routes: one, a rider's own, or the community's.
+// Reads saved routes: one, a rider's own, their groups' or the community's.
 
 import {
   estimateSeconds,
@@ -9,13 +9,13 @@ import {
   type RouteListQuery,
   type RouteSummary,
 } from '@softpedal/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { dateKey, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { riderIn } from '../accounts/riders';
-import { routeIsPublicTo, routeVisibleTo } from './access';
+import { routeIsOfGroupOf, routeIsPublicTo, routeVisibleTo } from './access';
 
 const SUMMARY = [
   'id',
@@ -29,6 +29,13 @@ const SUMMARY = [
   'createdAt',
   riderIn('routes.ownerId').$castTo<Rider | null>().as('owner'),
 ] as const;
+
+const SCOPES = {
+  mine: (userId: string): RawBuilder<boolean> =>
+    sql`routes.owner_id = ${userId}`,
+  groups: routeIsOfGroupOf,
+  community: routeIsPublicTo,
+};
 
 const SORTS = {
   newest: { column: 'createdAt', direction: 'desc', key: dateKey },
@@ -46,6 +53,25 @@ const FILTERS = [
 type SummaryRow = Omit<RouteSummary, 'estSeconds' | 'createdAt'> & {
   createdAt: Date;
 };
+
+function groupSeenBy(userId: string): RawBuilder<RouteSummary['group']> {
+  return sql`(
+    select json_build_object('id', groups.id, 'name', groups.name)
+    from groups join memberships own on own.group_id = groups.id
+    where groups.id = routes.group_id and own.user_id = ${userId}
+  )`;
+}
+
+function isOnRidesOf(userId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from rides
+    where route_id = routes.id and organizer_id = ${userId}
+      and state = 'planned' and rides.deleted_at is null
+    union all
+    select from series
+    where route_id = routes.id and organizer_id = ${userId} and status <> 'ended'
+  )`;
+}
 
 function toSummary(row: SummaryRow): RouteSummary {
   return {
@@ -65,6 +91,11 @@ export async function getRoute(
     .select(SUMMARY)
     .select(['waypoints', 'roads', 'polyline', 'elevations'])
     .select(['steps', 'notes', 'stretches'])
+    .select([
+      groupSeenBy(userId).as('group'),
+      isOnRidesOf(userId).as('onMyRides'),
+      sql<boolean>`deleted_at is not null`.as('deleted'),
+    ])
     .where('id', '=', routeId)
     .where(routeVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('route'));
@@ -80,15 +111,13 @@ export async function listRoutes(
   let query = db
     .selectFrom('routes')
     .select(SUMMARY)
+    .select(groupSeenBy(userId).as('group'))
     .where('deletedAt', 'is', null)
+    .where(SCOPES[asked.scope](userId))
     .orderBy(column, direction)
     .orderBy('id', direction)
     .limit(PAGE_LIMIT);
 
-  query =
-    asked.scope === 'mine'
-      ? query.where('ownerId', '=', userId)
-      : query.where(routeIsPublicTo(userId));
   for (const [figure, comparison, filter] of FILTERS) {
     const bound = asked[filter];
     if (bound !== undefined) query = query.where(figure, comparison, bound);

@@ -50,6 +50,7 @@ export async function lineColumns(
     elevations,
     notes,
     steps,
+    stopIds,
   }: RouteChanges
 ): Promise<LineColumns | null> {
   if (waypoints?.length) {
@@ -58,5 +59,9 @@ export async function lineColumns(
   }
   if (!polyline) return null;
   const line = { polyline, elevations, notes, steps };
-  return toColumns(await context.maps.describeLine(line, userId), [], roads);
+  const plan = await context.maps.describeLine(line, userId);
+  const withStops = stopIds?.length
+    ? await context.workers.run('addStopsToLine', { plan, stopIds }, userId)
+    : plan;
+  return toColumns(withStops, [], roads);
 }

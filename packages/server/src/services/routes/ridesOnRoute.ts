@@ -1,11 +1,16 @@
 // What a change to a route does to the rides that use it.
 
 import { randomUUID } from 'node:crypto';
-import { INTERESTED_RSVPS } from '@softpedal/shared';
+import { decodeLine, INTERESTED_RSVPS, metresBetween } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { announceChange } from '../announce';
+import { boundsAround, toBox } from '../places/bounds';
+import { labelAt } from '../places/label';
 import type { RideRow } from '../rides/access';
-import { notifyOfPlans } from '../rides/planning/planNotices';
+import { notifyOfPlans, type PlanNotice } from '../rides/planning/planNotices';
+
+const AT_START_M = 150;
 
 const COPIED = [
   'ownerId',
@@ -24,9 +29,10 @@ const COPIED = [
   'createdAt',
 ] as const;
 
-/** Moves rides to a copy of the route, which only they lead to. */
+/** Moves rides, and others' series, to a copy of the route that only they lead to. */
 export async function moveRidesToRouteCopy(
   { db, clock }: Context,
+  ownerId: string,
   routeId: string,
   rides: RideRow[]
 ): Promise<void> {
@@ -48,6 +54,12 @@ export async function moveRidesToRouteCopy(
     )
     .execute();
   await db
+    .updateTable('series')
+    .set({ routeId: copyId })
+    .where('routeId', '=', routeId)
+    .where('organizerId', '!=', ownerId)
+    .execute();
+  await db
     .updateTable('rides')
     .set({ routeId: copyId })
     .where(
@@ -58,14 +70,53 @@ export async function moveRidesToRouteCopy(
     .execute();
 }
 
-export function notifyOfNewLine(
+interface LineChange {
+  routeId: string;
+  from: string;
+  to: string;
+}
+
+/** Those who met at the old start now meet at the new. Gives the rides that do. */
+async function moveMeetingPoints(
   transaction: Context,
-  userId: string,
+  ownerId: string,
+  { routeId, from, to }: LineChange
+): Promise<RideRow[]> {
+  const [[oldStart], [start]] = [decodeLine(from), decodeLine(to)];
+  if (!oldStart || !start || metresBetween(oldStart, start) <= AT_START_M)
+    return [];
+
+  const meeting = {
+    meetLat: start.lat,
+    meetLng: start.lng,
+    meetLabel: (await labelAt(transaction, start)) ?? '',
+  };
+  const around = toBox(boundsAround([oldStart], AT_START_M));
+  const metAtStart = sql<boolean>`route_id = ${routeId} and organizer_id = ${ownerId}
+    and point(meet_lng, meet_lat) <@ ${around}::box`;
+  const { db } = transaction;
+  await db.updateTable('series').set(meeting).where(metAtStart).execute();
+  return db
+    .updateTable('rides')
+    .set(meeting)
+    .where(metAtStart)
+    .returningAll()
+    .execute();
+}
+
+/** For the rides that are still on the route once its line has changed. */
+export async function followNewLine(
+  transaction: Context,
+  ownerId: string,
+  change: LineChange,
   rides: RideRow[]
 ): Promise<void> {
-  const news = { kind: 'rideChanged', newRoute: true } as const;
-  const notices = rides.map(ride => ({ ride, news }));
-  return notifyOfPlans(transaction, notices, userId);
+  const moved = await moveMeetingPoints(transaction, ownerId, change);
+  const notices = rides.map((ride): PlanNotice => {
+    const meetLabel = moved.find(({ id }) => id === ride.id)?.meetLabel;
+    return { ride, news: { kind: 'rideChanged', newRoute: true, meetLabel } };
+  });
+  await notifyOfPlans(transaction, notices, ownerId);
 }
 
 export async function announceToRiders(

@@ -4,17 +4,17 @@ import type { NewRoute, Route } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { idTaken, invalidField } from '../../helpers/errors';
-import { announceChange } from '../announce';
 import { fitsAllowance, tierLimit } from '../plans/quota';
 import { getRoute } from './library';
 import { lineColumns } from './lineColumns';
+import { announceRoute, checkAudience } from './sharing';
 
 export async function saveRoute(
   context: Context,
   userId: string,
   request: NewRoute
 ): Promise<Route> {
-  const { id, name, visibility } = request;
+  const { id, name } = request;
   const line = await lineColumns(context, userId, request);
   if (!line) {
     throw invalidField('waypoints', 'give these or a polyline');
@@ -29,7 +29,7 @@ export async function saveRoute(
         id,
         ownerId: userId,
         name,
-        visibility,
+        ...(await checkAudience(transaction, userId, request)),
         createdAt: clock.now(),
         ...line,
       })
@@ -45,6 +45,7 @@ export async function saveRoute(
       .where('deletedAt', 'is', null)
       .executeTakeFirstOrThrow(() => idTaken('route'));
   });
-  await announceChange(context, [userId], 'routes');
-  return getRoute(context, userId, id);
+  const route = await getRoute(context, userId, id);
+  await announceRoute(context, userId, route.group?.id);
+  return route;
 }

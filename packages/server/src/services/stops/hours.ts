@@ -1,52 +1,43 @@
-// Reads OpenStreetMap's opening hours in a given time zone. Hours that cannot
-// be read are unknown.
+// Says when a stop is open, by its own clocks.
 
-import { TZDate } from '@date-fns/tz';
-import { feature, iso1A2Code } from '@rapideditor/country-coder';
-import type { DayHours, LatLng, Opening } from '@softpedal/shared';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import timeZoneAt from '@photostructure/tz-lookup';
+import type { DayHours, Opening } from '@softpedal/shared';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { transpose } from 'date-fns/transpose';
-import { LRUCache } from 'lru-cache';
-import OpeningHours, { type nominatim_object } from 'opening_hours';
+import type OpeningHours from 'opening_hours';
+import { parseHours, type StopHours } from './parseHours';
 
 const DAYS_AHEAD = 7;
 const MINUTES_PER_DAY = 24 * 60;
 
-// The library would work out the sun's times for the server's zone.
-const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/i;
-
-interface StopHours extends LatLng {
-  hours: string | null;
+export interface ArrivalWindow {
+  earliest: Date;
+  latest: Date;
 }
 
-const parsed = new LRUCache<string, OpeningHours | false>({ max: 2000 });
+type Verdict = Pick<Opening, 'state' | 'changesAt'>;
 
-/** Says whose public holidays apply: England's are not Scotland's. */
-function jurisdictionOf({ lat, lng }: LatLng): nominatim_object {
-  const territory = feature([lng, lat], { level: 'territory' });
-  const address = {
-    country_code: iso1A2Code([lng, lat])?.toLowerCase() ?? '',
-    state: territory?.properties.nameEn ?? '',
-  };
-  return { lat, lon: lng, address };
+const UNKNOWN: Verdict = { state: 'unknown', changesAt: null };
+
+export function exactlyAt(moment: Date): ArrivalWindow {
+  return { earliest: moment, latest: moment };
 }
 
-/** The library throws on some hours as it parses, and on others when asked. */
 function ask<Answer>(
   stop: StopHours,
+  at: Date,
+  timeZone: string,
   question: (hours: OpeningHours) => Answer
 ): Answer | null {
-  if (!stop.hours || FOLLOWS_THE_SUN.test(stop.hours)) return null;
-  const key = `${stop.lat} ${stop.lng} ${stop.hours}`;
+  if (!stop.hours && !stop.notedHours) return null;
+  const minutesAhead = tzOffset(timeZone, at) + at.getTimezoneOffset();
   try {
-    const hours =
-      parsed.get(key) ?? new OpeningHours(stop.hours, jurisdictionOf(stop));
-    parsed.set(key, hours);
-    return hours ? question(hours) : null;
+    return question(parseHours(stop, minutesAhead));
   } catch {
-    parsed.set(key, false);
+    // The library throws where it cannot tell, as of a year's school holidays.
     return null;
   }
 }
@@ -69,31 +60,43 @@ function toInstant(clockTime: Date, timeZone: string): Date {
   return new Date(zoned.getTime());
 }
 
-export function openingAt(
-  stop: StopHours,
-  at: Date,
+function verdictOn(
+  hours: OpeningHours,
+  { earliest, latest }: ArrivalWindow,
   timeZone: string
-): Opening {
-  const known = ask(stop, hours => {
-    const clockTime = toClockTime(at, timeZone);
-    const state = hours.getStateString(clockTime, true);
-    if (state === 'unknown') return null;
-    const limit = addDays(clockTime, DAYS_AHEAD);
-    // The library also stops where only a comment changes, as from breakfast to lunch.
-    const changes = hours.getIterator(clockTime);
-    while (changes.advance(limit)) {
-      if (changes.getStateString(undefined, true) === state) continue;
-      const changesAt = toInstant(changes.getDate(), timeZone).toISOString();
-      return { state, changesAt };
+): Verdict {
+  const from = toClockTime(earliest, timeZone);
+  const changes = hours.getIterator(from);
+  if (changes.getUnknown()) return UNKNOWN;
+  const isOpen = changes.getState();
+  const state = isOpen ? 'open' : 'closed';
+
+  // The library also stops where only a comment changes, as from breakfast to lunch.
+  while (changes.advance(addDays(from, DAYS_AHEAD))) {
+    const change = toInstant(changes.getDate(), timeZone);
+    const changesAt = change.toISOString();
+    if (changes.getState() !== isOpen) {
+      if (change > latest) return { state, changesAt };
+      return { state: isOpen ? 'closing' : 'opening', changesAt };
     }
-    return { state };
-  });
+    if (changes.getUnknown()) {
+      return change > latest ? { state, changesAt: null } : UNKNOWN;
+    }
+  }
+  return { state, changesAt: null };
+}
+
+export function openingOn(stop: StopHours, arrival: ArrivalWindow): Opening {
+  const { earliest, latest } = arrival;
+  const timeZone = timeZoneAt(stop.lat, stop.lng);
+  const verdict = ask(stop, earliest, timeZone, hours =>
+    verdictOn(hours, arrival, timeZone)
+  );
   return {
-    at: at.toISOString(),
+    at: earliest.toISOString(),
+    latestAt: latest.toISOString(),
     timeZone,
-    state: 'unknown',
-    changesAt: null,
-    ...known,
+    ...(verdict ?? UNKNOWN),
   };
 }
 
@@ -119,12 +122,9 @@ function saysNothing({ spans: [span] }: DayHours): boolean {
   );
 }
 
-export function weekFrom(
-  stop: StopHours,
-  at: Date,
-  timeZone: string
-): DayHours[] | null {
-  return ask(stop, hours => {
+export function weekFrom(stop: StopHours, at: Date): DayHours[] | null {
+  const timeZone = timeZoneAt(stop.lat, stop.lng);
+  return ask(stop, at, timeZone, hours => {
     const firstDay = startOfDay(toClockTime(at, timeZone));
     const week = Array.from({ length: DAYS_AHEAD }, (_, index) =>
       hoursOfDay(hours, addDays(firstDay, index))

@@ -3,6 +3,7 @@
 import {
   metresBetween,
   optionalPoint,
+  plannedStopsOf,
   type LatLng,
   type Poi,
   type StopListQuery,
@@ -13,6 +14,7 @@ import { ApiError, notFound } from '../../helpers/errors';
 import { liesAround, metresFrom } from '../places/spatial';
 import { routeVisibleTo } from '../routes/access';
 import type { Line } from './along';
+import { exactlyAt } from './hours';
 import { planOuting, type Outing } from './outing';
 import { withRecommendations } from './recommend';
 import { selectListed, toPoi, type StopSelection } from './stops';
@@ -20,27 +22,28 @@ import { selectListed, toPoi, type StopSelection } from './stops';
 const NEARBY_M = 25_000;
 const MAX_NEARBY = 50;
 
-function lineOfRoute(
+async function lineOfRoute(
   { db }: Context,
   userId: string,
   routeId: string
 ): Promise<Line> {
-  return db
+  const { steps, ...line } = await db
     .selectFrom('routes')
-    .select(['polyline', 'elevations'])
+    .select(['polyline', 'elevations', 'waypoints', 'steps'])
     .where('id', '=', routeId)
     .where(routeVisibleTo(userId))
     .executeTakeFirstOrThrow(() => notFound('route'));
+  return { ...line, plannedStops: plannedStopsOf(steps) };
 }
 
 async function nearestFirst(
   selection: StopSelection,
   point: LatLng,
-  { startsAt, timeZone }: Outing
+  { startsAt, riderCount }: Outing
 ): Promise<Poi[]> {
   const rows = await selection.orderBy(metresFrom(point)).execute();
   return rows.map(row => ({
-    ...toPoi(row, startsAt, timeZone),
+    ...toPoi(row, exactlyAt(startsAt), riderCount),
     distanceM: Math.round(metresBetween(point, row)),
   }));
 }
@@ -64,7 +67,7 @@ export async function listStops(
   if (query.saved) {
     if (point) return nearestFirst(selection, point, outing);
     const rows = await selection.orderBy('name').execute();
-    return rows.map(row => toPoi(row, outing.startsAt, outing.timeZone));
+    return rows.map(row => toPoi(row, exactlyAt(outing.startsAt)));
   }
   if (!point) {
     throw new ApiError(
@@ -79,10 +82,10 @@ export async function listStops(
 export async function listStopsAlongLine(
   context: Context,
   userId: string,
-  { polyline, elevations, ...options }: StopsAlongRequest
+  { polyline, elevations, plannedStops, ...options }: StopsAlongRequest
 ): Promise<Poi[]> {
   const outing = await planOuting(context, userId, options);
-  const line = { polyline, elevations };
+  const line = { polyline, elevations, plannedStops };
   const search = { userId, filter: options, line, outing };
   return context.workers.run('findStopsAlong', search, userId);
 }

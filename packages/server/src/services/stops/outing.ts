@@ -1,55 +1,58 @@
-// When the riders set off, how fast they go and whose clocks they read.
+// When the riders set off, how fast they go, and so when they arrive.
 
 import {
   averageKmh,
   estimateSeconds,
-  SECOND_MS,
+  STOP_SECONDS,
+  UNDERWAY_STATES,
   type LatLng,
   type StopOptions,
 } from '@softpedal/shared';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
-import { notFound } from '../../helpers/errors';
 import { findVisibleRide, seesMeetingPoint } from '../rides/access';
+import { attendeeIds } from '../rides/attendees';
+import type { ArrivalWindow } from './hours';
 
 export interface Outing {
   startsAt: Date;
-  timeZone: string;
   speedKmh: number;
+  riderCount: number;
   routeId: string | null;
   meetingPoint: LatLng | null;
+  /** Set once riders are out on it. */
+  underwayRideId: string | null;
 }
 
-/** When the riders get to a place that lies this far along their way. */
+interface Way {
+  distanceM: number;
+  gainM: number;
+  /** The planned stops on the way there. */
+  stopCount?: number;
+}
+
+/** A band's speed may already allow for hills, so the climb may cost no time. */
 export function arrivalAfter(
-  { startsAt, speedKmh }: Outing,
-  ridden: { distanceM: number; gainM: number }
-): Date {
-  const seconds = estimateSeconds(ridden, speedKmh);
-  return new Date(startsAt.getTime() + seconds * SECOND_MS);
-}
-
-export async function timeZoneOf(
-  { db }: Context,
-  userId: string
-): Promise<string> {
-  const user = await db
-    .selectFrom('users')
-    .select('timeZone')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('rider'));
-  return user.timeZone;
-}
-
-async function outingFromNow(
-  context: Context,
-  userId: string
-): Promise<Outing> {
+  { startsAt, speedKmh }: Pick<Outing, 'startsAt' | 'speedKmh'>,
+  { distanceM, gainM, stopCount = 0 }: Way
+): ArrivalWindow {
+  const rested = addSeconds(startsAt, stopCount * STOP_SECONDS);
+  const leastSeconds = estimateSeconds({ distanceM, gainM: 0 }, speedKmh);
+  const mostSeconds = estimateSeconds({ distanceM, gainM }, speedKmh);
   return {
-    startsAt: context.clock.now(),
-    timeZone: await timeZoneOf(context, userId),
+    earliest: addSeconds(rested, leastSeconds),
+    latest: addSeconds(rested, mostSeconds),
+  };
+}
+
+function outingFromNow({ clock }: Context): Outing {
+  return {
+    startsAt: clock.now(),
     speedKmh: averageKmh(),
+    riderCount: 1,
     routeId: null,
     meetingPoint: null,
+    underwayRideId: null,
   };
 }
 
@@ -59,29 +62,30 @@ async function outingOfRide(
   rideId: string
 ): Promise<Outing> {
   const ride = await findVisibleRide(context, userId, rideId);
+  const goingIds = await attendeeIds(context, rideId, ['going']);
   return {
     startsAt: ride.startsAt,
-    timeZone: ride.timeZone,
     speedKmh: averageKmh(ride.paceBand),
+    riderCount: goingIds.length,
     routeId: ride.routeId,
     meetingPoint: seesMeetingPoint(ride, userId)
       ? { lat: ride.meetLat, lng: ride.meetLng }
       : null,
+    underwayRideId: UNDERWAY_STATES.includes(ride.state) ? rideId : null,
   };
 }
 
 export async function planOuting(
   context: Context,
   userId: string,
-  { rideId, startsAt, timeZone, speedKmh }: StopOptions
+  { rideId, startsAt, speedKmh }: StopOptions
 ): Promise<Outing> {
   const outing = rideId
     ? await outingOfRide(context, userId, rideId)
-    : await outingFromNow(context, userId);
+    : outingFromNow(context);
   return {
     ...outing,
     startsAt: startsAt ? new Date(startsAt) : outing.startsAt,
-    timeZone: timeZone ?? outing.timeZone,
     speedKmh: speedKmh ?? outing.speedKmh,
   };
 }

@@ -2,6 +2,7 @@
 
 import {
   MINUTE_MS,
+  type Opening,
   type Poi,
   type PoiCategory,
   type StopReason,
@@ -16,6 +17,7 @@ const SHORTEST_BREAK_MS = 20 * MINUTE_MS;
 
 const REASON_POINTS: Record<StopReason, number> = {
   openOnArrival: 4,
+  knownToGroup: 4,
   nearMiddle: 3,
   savedByRiders: 3,
   shortDetour: 1,
@@ -28,12 +30,23 @@ const CATEGORY_POINTS: Partial<Record<PoiCategory, number>> = {
   rest: 1,
 };
 
-function allowsBreak({ category, opening }: Poi): boolean {
-  const { state, at, changesAt } = opening;
-  const isClosing =
-    changesAt !== null &&
-    Date.parse(changesAt) - Date.parse(at) < SHORTEST_BREAK_MS;
-  return category in CATEGORY_POINTS && state !== 'closed' && !isClosing;
+/** However early or late in their window the riders come. */
+export function mayBeOpenForBreak({
+  state,
+  latestAt,
+  changesAt,
+}: Opening): boolean {
+  if (state !== 'open') return state === 'unknown';
+  return (
+    changesAt === null ||
+    Date.parse(changesAt) - Date.parse(latestAt) >= SHORTEST_BREAK_MS
+  );
+}
+
+function allowsBreak({ category, suitsGroup, opening }: Poi): boolean {
+  return (
+    category in CATEGORY_POINTS && suitsGroup && mayBeOpenForBreak(opening)
+  );
 }
 
 function reasonsFor(stop: Poi, routeM: number): StopReason[] {
@@ -47,6 +60,7 @@ function reasonsFor(stop: Poi, routeM: number): StopReason[] {
   const reasons: StopReason[] = [];
   if (opening.state === 'open') reasons.push('openOnArrival');
   if (offRouteM <= SHORT_DETOUR_M) reasons.push('shortDetour');
+  if (stop.notes.length > 0) reasons.push('knownToGroup');
   if (savedCount > (savedBy ? 1 : 0)) reasons.push('savedByRiders');
   if (alongM > routeM * MIDDLE.from && alongM < routeM * MIDDLE.to) {
     reasons.push('nearMiddle');

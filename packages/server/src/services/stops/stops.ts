@@ -5,6 +5,7 @@ import type {
   PoiDetail,
   StopDetailQuery,
   StopListQuery,
+  StopNote,
 } from '@softpedal/shared';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
@@ -12,12 +13,14 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { openingAt, weekFrom } from './hours';
-import { timeZoneOf } from './outing';
+import { exactlyAt, openingOn, weekFrom, type ArrivalWindow } from './hours';
+import { hoursIn, notesFor } from './notes';
+import type { StopHours } from './parseHours';
 
 export type StopRow = Tables['pois'] & {
   savedBy: string | null;
   savedCount: number | null;
+  notes: StopNote[];
 };
 
 export type StopSelection = SelectQueryBuilder<Tables, 'pois', StopRow>;
@@ -31,33 +34,49 @@ export function selectStops(db: Database, userId: string): StopSelection {
       return [
         saves.select('userId').where('userId', '=', userId).as('savedBy'),
         saves.select(fn.countAll<number>().as('count')).as('savedCount'),
+        notesFor(userId).as('notes'),
       ];
     });
 }
 
 export type StopFilter = Pick<StopListQuery, 'category' | 'saved'>;
 
-/** A stop that has left the map is listed only for those who saved it. */
+/** A stop that has left the map is listed only where it is saved or planned. */
 export function selectListed(
   db: Database,
   userId: string,
-  { category, saved }: StopFilter
+  { category, saved }: StopFilter,
+  plannedIds: string[] = []
 ): StopSelection {
   const isSaved = sql<boolean>`id in (
     select poi_id from saved_pois where user_id = ${userId}
   )`;
   const stops = selectStops(db, userId).where(
-    saved ? isSaved : sql<boolean>`(on_map or ${isSaved})`
+    saved
+      ? isSaved
+      : sql<boolean>`(on_map or ${isSaved} or id = any(${plannedIds}))`
   );
   return category ? stops.where('category', '=', category) : stops;
 }
 
-export function toPoi(row: StopRow, at: Date, timeZone: string): Poi {
-  const { hours, onMap, savedCount, ...stop } = row;
+function hoursOf(row: StopRow): StopHours {
+  return { ...row, notedHours: hoursIn(row.notes) };
+}
+
+/** The stop as so many riders will find it. Notes outrank the map. */
+export function toPoi(
+  row: StopRow,
+  arrival: ArrivalWindow,
+  riderCount = 1
+): Poi {
+  const { hours, stateCode, isCounter, onMap, savedCount, ...stop } = row;
+  const seats = row.notes.find(note => note.seats)?.seats;
   return {
     ...stop,
+    phone: row.notes.find(note => note.phone)?.phone ?? row.phone,
+    suitsGroup: seats ? seats >= riderCount : !isCounter,
     savedCount: savedCount ?? 0,
-    opening: openingAt(row, at, timeZone),
+    opening: openingOn(hoursOf(row), arrival),
   };
 }
 
@@ -72,8 +91,7 @@ export async function getStop(
     .executeTakeFirst();
   if (!row) throw notFound('stop');
   const at = query.at ? new Date(query.at) : context.clock.now();
-  const timeZone = query.timeZone ?? (await timeZoneOf(context, userId));
-  return { ...toPoi(row, at, timeZone), week: weekFrom(row, at, timeZone) };
+  return { ...toPoi(row, exactlyAt(at)), week: weekFrom(hoursOf(row), at) };
 }
 
 export async function saveStop(

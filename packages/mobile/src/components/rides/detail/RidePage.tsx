@@ -2,23 +2,18 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Poi, Ride } from '@softpedal/shared';
+import type { Ride } from '@softpedal/shared';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  isOver,
-  isUnderWay,
-  meetingPointOf,
-  stopsOfRide,
-} from '../../../helpers/rides';
+import { isOver, isUnderWay, meetingPointOf } from '../../../helpers/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
+import { useRideStops } from '../../../hooks/stops/useRideStops';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useGetRouteQuery } from '../../../services/routes';
-import { useListStopsQuery } from '../../../services/stops';
 import { selectRecording, selectUnsentTracks } from '../../../store/recording';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
@@ -28,7 +23,7 @@ import RideLinkButton from '../../links/RideLinkButton';
 import MapLayout from '../../map/MapLayout';
 import RouteFigures from '../../routes/RouteFigures';
 import Notice from '../../states/Notice';
-import ArrivalRow from './ArrivalRow';
+import RideStopRow from '../../stops/RideStopRow';
 import AttendeeStrip from './AttendeeStrip';
 import EveryoneHome from './EveryoneHome';
 import LeadersRow from './LeadersRow';
@@ -57,21 +52,13 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
     selectUnsentTracks(state).some(track => track.rideId === rideId)
   );
   const route = useGetRouteQuery(routeId ?? skipToken).currentData;
-  const along = useListStopsQuery(routeId ? { rideId } : skipToken).currentData;
-  const { stops, arePlanned } = stopsOfRide(
-    route && along && !isOver(ride) ? along : [],
-    route?.waypoints ?? []
-  );
+  const { stops, openStop } = useRideStops(ride);
   const meeting = meetingPointOf(ride);
   const hasBegun = isUnderWay(ride) || ride.state === 'finished';
   const watchLive = {
     label: t('rides.watchLive'),
     onPress: () => navigation.navigate('Dashboard', { rideId }, { pop: true }),
   };
-
-  function openStop({ id: poiId }: Poi): void {
-    navigation.navigate('Stop', { poiId, rideId, routeId: route?.id });
-  }
 
   return (
     <MapLayout
@@ -127,10 +114,9 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
       {!isRecording && <RunningLate ride={ride} />}
       <View>
         {stops.map(stop => (
-          <ArrivalRow
+          <RideStopRow
             key={stop.id}
             stop={stop}
-            isPlanned={arePlanned}
             onPress={() => openStop(stop)}
           />
         ))}

@@ -2,20 +2,24 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { RoutePlan } from '@softpedal/shared';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { DraftPlan } from '../../../hooks/routes/useDraftPlan';
+import { useMayShowDraft } from '../../../hooks/routes/useMayShowDraft';
 import { useSaveDraft } from '../../../hooks/routes/useSaveDraft';
-import { useZoneWarning } from '../../../hooks/safety/useZoneWarning';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useLeave } from '../../../hooks/useLeave';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
-import { selectDraft, type RouteDescription } from '../../../store/routeDraft';
+import {
+  draftDescribed,
+  selectDraft,
+  type RouteDescription,
+} from '../../../store/routeDraft';
 import Button from '../../controls/Button';
 import Sheet from '../../layout/Sheet';
-import SaveRouteForm from './SaveRouteForm';
+import RouteForm from '../RouteForm';
 
 interface SaveRouteProps {
   draftPlan: DraftPlan;
@@ -26,20 +30,31 @@ export default function SaveRoute({
 }: SaveRouteProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rideStartsAt: startsAt } = useAppSelector(selectDraft);
+  const dispatch = useAppDispatch();
+  const {
+    name,
+    visibility,
+    groupId,
+    rideId,
+    rideStartsAt: startsAt,
+  } = useAppSelector(selectDraft);
   const leave = useLeave();
   const attempt = useAttempt();
   const toast = useToast();
-  const mayShow = useZoneWarning();
+  const mayShow = useMayShowDraft();
   const saveDraft = useSaveDraft();
   const [isOpen, setIsOpen] = useState(false);
+  const keepTyped = useCallback(
+    (typed: RouteDescription) => dispatch(draftDescribed(typed)),
+    [dispatch]
+  );
 
   async function saveAndLeave(
     description: RouteDescription,
     planned: RoutePlan
   ): Promise<void> {
     const routeId = await saveDraft(description, planned);
-    toast(t('routes.save.done'));
+    toast(t(rideId ? 'routes.save.doneForRide' : 'routes.save.done'));
     if (!startsAt || !navigation.isFocused()) return leave();
     navigation.navigate('Tabs', { screen: 'Routes' }, { pop: true });
     navigation.navigate('RideEditor', { routeId, startsAt });
@@ -47,8 +62,7 @@ export default function SaveRoute({
 
   async function save(description: RouteDescription): Promise<void> {
     Keyboard.dismiss();
-    const isPublic = description.visibility === 'public';
-    if (!plan || (isPublic && !(await mayShow(line)))) return;
+    if (!plan || !(await mayShow(description.visibility, line))) return;
     await attempt(saveAndLeave(description, plan));
   }
 
@@ -62,7 +76,11 @@ export default function SaveRoute({
       />
       {isOpen && (
         <Sheet title={t('routes.save.title')} onClose={() => setIsOpen(false)}>
-          <SaveRouteForm onSave={save} />
+          <RouteForm
+            initial={{ name, visibility, groupId }}
+            onChange={keepTyped}
+            onSave={save}
+          />
         </Sheet>
       )}
     </>

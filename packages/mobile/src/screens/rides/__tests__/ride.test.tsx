@@ -30,11 +30,14 @@ async function openRide(changes = {}, answers = {}) {
   return phone;
 }
 
-function openRideWithCafe(opening) {
+function openRideWithCafe(opening, changes = { planned: true }) {
   const route = sampleRoute({
     waypoints: [SQUARE, { ...MILL, poiId: STOP_ID }],
   });
-  const stop = sampleStop({ opening: { ...sampleStop().opening, ...opening } });
+  const stop = sampleStop({
+    ...changes,
+    opening: { ...sampleStop().opening, ...opening },
+  });
   return openRide(
     { route, routeId: route.id },
     { [`GET /routes/${route.id}`]: route, 'GET /pois': asSinglePage([stop]) }
@@ -42,10 +45,15 @@ function openRideWithCafe(opening) {
 }
 
 test('the café stop says when the group arrives', async () => {
-  await openRideWithCafe({ state: 'open' });
+  await openRideWithCafe({ latestAt: '2027-01-09T10:05:00Z' });
   expect(
-    await screen.findByText(/^km\s5\.6 · arrive about 09:35$/)
+    await screen.findByText(/^km\s6 · arrive 09:35 to 10:05$/)
   ).toBeOnTheScreen();
+});
+
+test('with no planned stop, the best one is suggested', async () => {
+  await openRideWithCafe({}, { recommendation: { rank: 1, reasons: [] } });
+  expect(await screen.findByText(/^Suggested stop/)).toBeOnTheScreen();
 });
 
 test('a café that is closed on arrival is flagged', async () => {

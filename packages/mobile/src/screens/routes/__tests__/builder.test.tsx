@@ -1,6 +1,7 @@
 import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
+import { sampleGroup } from '../../../../dev/testing/records/groups';
 import {
   HILL,
   MILL,
@@ -183,4 +184,30 @@ test('a few metres of main road are not shown as none', async () => {
   server.on('POST /routes/plan', { ...planThrough([SQUARE, MILL]), stretches });
   await tapMap(SQUARE, MILL);
   expect(await screen.findByText('<1% main roads')).toBeOnTheScreen();
+});
+
+test('a café that is picked by search is a stop of the route', async () => {
+  const phone = await openBuilder();
+  const place = {
+    ...MILL,
+    label: 'The Old Forge',
+    kind: 'stop',
+    poiId: STOP_ID,
+  };
+  phone.server.on('GET /places', asSinglePage([place]));
+  await type('Search a place', 'forge');
+  await press('The Old Forge');
+  expect(waypointsOn(phone)).toEqual([{ ...MILL, poiId: STOP_ID }]);
+});
+
+test('a route can be shared with one of my groups', async () => {
+  const { server } = await openBuilder();
+  const group = sampleGroup();
+  server.on('GET /groups', asSinglePage([group]));
+  await tapMap(SQUARE, MILL);
+  await saveAs('Club run', new RegExp(group.name));
+  expect(server.callsTo('POST /routes')[0].body).toMatchObject({
+    visibility: 'group',
+    groupId: group.id,
+  });
 });

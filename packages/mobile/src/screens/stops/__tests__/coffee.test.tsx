@@ -1,7 +1,12 @@
 import { asSinglePage } from '@softpedal/shared';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
-import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
+import { sampleGroup } from '../../../../dev/testing/records/groups';
+import {
+  RIDE_ID,
+  sampleRide,
+  TOM,
+} from '../../../../dev/testing/records/rides';
 import {
   HILL,
   MILL,
@@ -15,13 +20,14 @@ import {
   startPlanningPhone,
   waypointsOn,
 } from '../../../../dev/testing/routeBuilder';
-import { openTab, press, showApp } from '../../../../dev/testing/showApp';
+import { openTab, press, showApp, type } from '../../../../dev/testing/showApp';
 
 async function openCoffee(stopChanges = {}, options = {}) {
   const phone = await startPlanningPhone(options);
   const stop = sampleStop(stopChanges);
   const ride = sampleRide({ routeId: ROUTE_ID, route: sampleRoute() });
   phone.server.on('GET /rides', asSinglePage([ride]));
+  phone.server.on(new RegExp(` /rides/${RIDE_ID}$`), ride);
   phone.server.on('GET /pois', asSinglePage([stop]));
   phone.server.on(`GET /pois/${STOP_ID}`, stop);
   await showApp(phone);
@@ -45,11 +51,12 @@ test('leaving now keeps the route and drops the ride', async () => {
   expect(lastSearch(phone)).toEqual({ routeId: ROUTE_ID });
 });
 
-test("arriving after closing time is warned of, in the ride's time zone", async () => {
+test("arriving after closing time is warned of, by the stop's own clocks", async () => {
   await openCoffee({
     opening: {
       state: 'closed',
       at: '2027-01-08T22:10:00Z',
+      latestAt: '2027-01-08T22:10:00Z',
       timeZone: 'Pacific/Auckland',
       changesAt: null,
     },
@@ -143,4 +150,96 @@ test('a stop near me can be added to a route that I pick', async () => {
     MILL,
     HILL,
   ]);
+});
+
+test('a café that is open now but closed on arrival says closed on its page', async () => {
+  const opening = { ...sampleStop().opening, state: 'closed' };
+  const { server } = await openCoffee({ opening });
+  server.on(`GET /pois/${STOP_ID}`, sampleStop());
+  await press('Sat 9 Jan, 09:00');
+  await press('Leaving now', 'radio');
+  await press(/The Old Forge/);
+  expect(await screen.findByText(/^Closed when you arrive/)).toBeOnTheScreen();
+});
+
+test('a café that closes within the arrival window says when', async () => {
+  await openCoffee({
+    opening: {
+      ...sampleStop().opening,
+      state: 'closing',
+      latestAt: '2027-01-09T10:15:00Z',
+      changesAt: '2027-01-09T10:00:00Z',
+    },
+  });
+  expect(
+    screen.getByText(/Arrive 09:35 to 10:15 · Open until 10:00/)
+  ).toBeOnTheScreen();
+});
+
+test('a planned stop is listed whatever the filter', async () => {
+  await openCoffee({ planned: true });
+  await press('Water', 'radio');
+  expect(screen.getByText('The Old Forge')).toBeOnTheScreen();
+});
+
+test.each([
+  ["someone else's route", { ownerId: TOM.id, owner: TOM }],
+  ['a deleted route', { deleted: true }],
+])(
+  'a stop added to a ride on %s puts the ride on a private copy',
+  async (_, changes) => {
+    const { server } = await openCoffee();
+    server.on(
+      `GET /routes/${ROUTE_ID}`,
+      sampleRoute({ visibility: 'public', ...changes })
+    );
+    server.on(/^PATCH \/routes\//, {});
+    await press(/The Old Forge/);
+    await press('Add as waypoint');
+    await press('Save route');
+    await press('Save');
+    await screen.findByText(/The ride now takes this route/);
+    const [{ body: copy }] = server.callsTo('POST /routes');
+    expect(copy.visibility).toBe('private');
+    expect(server.callsTo(`PATCH /rides/${RIDE_ID}`)[0].body).toEqual({
+      routeId: copy.id,
+    });
+  }
+);
+
+test('a route that was deleted is let go of', async () => {
+  const phone = await startPlanningPhone();
+  await showApp(phone);
+  await openTab('Routes');
+  await press(/Mill and hill/);
+  await press('See what is open when you arrive');
+  await openTab('Routes');
+  await press(/Mill and hill/);
+  await press('More');
+  phone.server.on('GET /routes', asSinglePage([]));
+  phone.server.on(`GET /routes/${ROUTE_ID}`, new Refusal('not_found'));
+  await press('Delete route');
+  await openTab('Coffee');
+  expect(await screen.findByText(/^Choose a route to see/)).toBeOnTheScreen();
+});
+
+test('a note for my group takes its room and a day of hours', async () => {
+  const { server } = await openCoffee();
+  const group = sampleGroup();
+  const call = `PUT /pois/${STOP_ID}/notes/${group.id}`;
+  server.on('GET /groups', asSinglePage([group]));
+  server.on(call, {});
+  await press(/The Old Forge/);
+  await press(/Add what your group knows/);
+  await type('Room for how many riders', ' 20');
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Open' })[5])
+  );
+  await press('Save');
+  expect(server.callsTo(call)[0].body).toEqual({
+    hours: { Sa: { from: '09:00', to: '16:00' } },
+    phone: null,
+    seats: 20,
+    remark: '',
+  });
 });

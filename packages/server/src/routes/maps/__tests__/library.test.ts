@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { leaveGroup, newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
+import { newRide } from '../../../../dev/testing/rides';
 import { routeRequest, savedRoute } from '../../../../dev/testing/routes';
 import { block } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -160,3 +162,57 @@ test.each([
     expect(routes).toEqual(routes.toSorted((a, b) => rank(a) - rank(b)));
   }
 );
+
+describe('a route shared with a group', () => {
+  let owner, member, stranger, group, route;
+  beforeEach(async () => {
+    [owner, member, stranger] = await Promise.all([
+      newRider(server),
+      newRider(server),
+      newRider(server),
+    ]);
+    group = await newGroup(member, [owner]);
+    route = await savedRoute(owner, { visibility: 'group', groupId: group.id });
+  });
+
+  test('is listed for its members', async () => {
+    expect(await listed(member, { scope: 'groups' })).toMatchObject([
+      { id: route.id, group: { name: group.name } },
+    ]);
+  });
+
+  test('is hidden from everyone else', async () => {
+    expect(await communityIds(stranger)).not.toContain(route.id);
+    await stranger.api.get(`/routes/${route.id}`).expect(404);
+  });
+
+  test('takes a member’s ride, whose guests are not told of the group', async () => {
+    await newRide(member, { routeId: route.id });
+    const { body } = await stranger.api.get(`/routes/${route.id}`).expect(200);
+    expect(body.group).toBeNull();
+  });
+
+  test('stays shared when it is renamed', async () => {
+    await owner.api
+      .patch(`/routes/${route.id}`)
+      .send({ name: 'Hilly' })
+      .expect(200);
+    await member.api.get(`/routes/${route.id}`).expect(200);
+  });
+
+  test('is private again once its owner leaves', async () => {
+    await leaveGroup(owner, group);
+    await member.api.get(`/routes/${route.id}`).expect(404);
+  });
+
+  test('is private again once the group is deleted', async () => {
+    await member.api.delete(`/groups/${group.id}`).expect(204);
+    expect(await listed(owner)).toMatchObject([{ visibility: 'private' }]);
+  });
+
+  test('cannot come from outside the group', async () => {
+    await save(stranger, { visibility: 'group', groupId: group.id }).expect(
+      404
+    );
+  });
+});

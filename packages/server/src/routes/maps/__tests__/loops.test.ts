@@ -2,6 +2,7 @@ import { decodeLine, roadMixOf } from '@softpedal/shared';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { cityCrossing, importSampleCity } from '../../../../dev/sampleCity';
 import { importSampleRegion, samplePlace } from '../../../../dev/sampleRegion';
+import { newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -109,6 +110,16 @@ test('at night no closed café is chosen', async () => {
   expect(
     new Set(loops.map(loop => loop.stop?.opening.state ?? 'unknown'))
   ).toEqual(new Set(['unknown']));
+});
+
+test('a café that my group knows is preferred', async () => {
+  const loops = await find();
+  const { stop } = loops.find(loop => loop.stop.id !== loops[0].stop.id);
+  const path = `/pois/${stop.id}/notes/${(await newGroup(rider)).id}`;
+  await rider.api.put(path).send({ seats: 20 }).expect(200);
+  const [best] = await find();
+  await rider.api.delete(path).expect(204);
+  expect(best.stop.id).toBe(stop.id);
 });
 
 test('a loop can be had without a café', async () => {

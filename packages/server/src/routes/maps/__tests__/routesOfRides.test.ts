@@ -2,7 +2,12 @@ import { encodeLine } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { allPushes } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
-import { joinRide, newRide, press } from '../../../../dev/testing/rides';
+import {
+  joinRide,
+  newRide,
+  press,
+  rideSeenBy,
+} from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -39,7 +44,11 @@ test('a deleted route leaves the library but stays for its ride', async () => {
   const ride = await rideBy(other);
   await owner.api.delete(`/routes/${route.id}`).expect(204);
   expect((await owner.api.get('/routes')).body.items).toEqual([]);
-  expect(await routeSeenOn(ride)).toEqual(route);
+  expect(await routeSeenOn(ride)).toEqual({
+    ...route,
+    deleted: true,
+    onMyRides: true,
+  });
 });
 
 test('the owner’s planned ride follows a new line', async () => {
@@ -88,4 +97,37 @@ test('the copy that a ride keeps is not in the owner’s library', async () => {
   await rideBy(other);
   await edit({ polyline: NEW_LINE });
   expect((await owner.api.get('/routes')).body.items).toHaveLength(1);
+});
+
+test('a ride that met at the start meets at the new start', async () => {
+  const ride = await newRide(owner, {
+    routeId: route.id,
+    meetLat: 50,
+    meetLng: 8,
+  });
+  await edit({ polyline: NEW_LINE });
+  expect(await rideSeenBy(owner, ride)).toMatchObject({
+    meetLat: 51,
+    meetLng: 9,
+  });
+});
+
+test('a ride that met elsewhere keeps its meeting point', async () => {
+  const ride = await rideBy(owner);
+  await edit({ polyline: NEW_LINE });
+  expect((await rideSeenBy(owner, ride)).meetLat).toBe(ride.meetLat);
+});
+
+test('someone else’s weekly ride does not follow a new line on later dates', async () => {
+  const ride = await newRide(other, {
+    routeId: route.id,
+    repeat: { everyWeeks: 1 },
+  });
+  await edit({ polyline: NEW_LINE });
+  const series = await server.context.db
+    .selectFrom('series')
+    .select('routeId')
+    .where('id', '=', ride.seriesId)
+    .executeTakeFirstOrThrow();
+  expect(series.routeId).toBe((await routeSeenOn(ride)).id);
 });

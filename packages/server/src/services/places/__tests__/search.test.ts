@@ -35,6 +35,10 @@ await loadTinyFeatures(server.context, map => {
   map.node([300, 20], { ...onMillRoad, 'addr:housenumber': '52' });
   map.building([400, 20], { ...onMillRoad, 'addr:housename': 'Rose Cottage' });
   map.node([9100, 30], { amenity: 'cafe', name: 'Crème & Crank' });
+  map.node([9000, 600], {
+    'addr:housename': 'Arndale',
+    'addr:city': 'Ashcombe',
+  });
   map.node([9200, 400], { railway: 'station', name: 'Foxhill' });
 });
 
@@ -67,6 +71,8 @@ test.each([
   ['a spaced postcode', 'AB1 2CD', 'AB1 2CD, Ashcombe'],
   ['an unspaced postcode', 'ab12cd', 'AB1 2CD, Ashcombe'],
   ['a space in a name', 'fox hill', 'Foxhill'],
+  ['a missing space', 'RoseCottage', 'Rose Cottage, Mill Road, Ashcombe'],
+  ['two missing spaces', 'stmarysstreet', "St. Mary's Street, Ashcombe"],
   ['a dropped letter', 'ashcome', 'Ashcombe'],
   ['swapped letters', 'rsoe cottage', 'Rose Cottage, Mill Road, Ashcombe'],
   ['two typos in a long word', 'muehlenstrase', 'Mühlenstraße, Ashcombe'],
@@ -98,12 +104,16 @@ test('streets of one name are listed once a town, nearest first', async () => {
   ]);
 });
 
-test.each(['', '  ', 'xyzzy', "') | !(:* \\", '%_'])(
-  '%j finds nothing',
-  async typed => {
-    expect(await search(typed)).toEqual([]);
-  }
-);
+test.each([
+  '',
+  '  ',
+  'xyzzy',
+  "') | !(:* \\",
+  '%_',
+  'https://maps.example/Foxhill',
+])('%j finds nothing', async typed => {
+  expect(await search(typed)).toEqual([]);
+});
 
 test('a point beside a house takes its address', async () => {
   expect(await labelAt(105, 5)).toBe('5 Mill Road, Ashcombe');
@@ -126,4 +136,33 @@ test('the roads around a point come with class, name and line', async () => {
   expect(await roadsAround(server.context, at(200, 900), 100)).toMatchObject([
     { name: "St. Mary's Street", roadClass: 'street', points: { length: 2 } },
   ]);
+});
+
+test.each([
+  '50.7003, -1.2945',
+  '(50.7003, −1.2945)',
+  '50,7003; -1,2945',
+  '50.7003° N, 1.2945° W',
+  'N50 42.018 W1 17.670',
+  `50°42'01.1"N 1°17'40.2"W`,
+  'geo:50.7003,-1.2945',
+  'https://www.google.com/maps/@50.7003,-1.2945,17z',
+  'https://www.google.com/maps/place/Quay/@50.71,-1.28,15z/data=!3d50.7003!4d-1.2945',
+  'https://maps.google.com/?q=50.7003%2C-1.2945',
+  'https://maps.apple.com/?ll=50.7003,-1.2945',
+  'https://www.openstreetmap.org/?mlat=50.7003&mlon=-1.2945#map=17/50.71/-1.28',
+  'SOS from Maya: I need help on my bike ride.\nMy position at 10:42: 50.70030, -1.29450',
+])('%j is read as a position', async typed => {
+  expect(await search(typed)).toMatchObject([
+    { lat: expect.closeTo(50.7003, 4), lng: expect.closeTo(-1.2945, 4) },
+  ]);
+});
+
+test('a café that is found says which stop it is', async () => {
+  const [{ poiId }] = await search('creme and crank');
+  expect((await api.get(`/pois/${poiId}`)).body.name).toBe('Crème & Crank');
+});
+
+test('a house in a village is labelled with it, not with its post town', async () => {
+  expect(await labelAt(9000, 600)).toBe('Arndale, Foxhill');
 });

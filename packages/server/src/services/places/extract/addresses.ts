@@ -14,7 +14,13 @@ export interface Address {
 
 export function addressOf(tags: Tags, nearest: Locality): Address {
   const street = tags['addr:street'] ?? tags['addr:place'];
-  const towns = [tags['addr:village'], tags['addr:town'], tags['addr:city']];
+  // In a village, an address's city is often only where its post is sorted.
+  const towns = [
+    tags['addr:village'],
+    tags['addr:suburb'] === nearest.town ? nearest.town : nearest.village,
+    tags['addr:town'],
+    tags['addr:city'],
+  ];
   return {
     line: [tags['addr:housenumber'], street].filter(Boolean).join(' '),
     town: towns.find(Boolean) ?? nearest.town,

@@ -1,24 +1,27 @@
 // Turns features into rows of the stops and streets tables.
 
-import { encodeLine } from '@softpedal/shared';
+import { encodeLine, type PoiCategory } from '@softpedal/shared';
 import { v5 as uuidFromName } from 'uuid';
 import type { Tables } from '../../../db/tables';
 import { boundsOf, centreOf, toBox } from '../bounds';
 import { joinLabel } from '../words';
 import { addressOf } from './addresses';
 import type { Feature } from './readFeatures';
+import { stateCodeAt } from './states';
 import type { Survey } from './survey';
-import { phoneOf, roadClassOf, stopCategoryOf } from './tags';
+import { isCounter, phoneOf, roadClassOf } from './tags';
 
-export function toStopRow(
+const HOLIDAYS = /\b(PH|SH)\b/i;
+
+export async function toStopRow(
   { type, id, tags, points }: Feature,
+  category: PoiCategory,
   { findTown }: Survey
-): Tables['pois'] | null {
-  const category = stopCategoryOf(tags);
-  if (!category) return null;
+): Promise<Tables['pois']> {
   const sourceId = `${type}/${id}`;
   const centre = centreOf(boundsOf(points));
   const { line, town } = addressOf(tags, findTown(centre));
+  const hours = tags.opening_hours ?? null;
   return {
     // The same in every import, so that saved stops and waypoints still match.
     id: uuidFromName(`osm:${sourceId}`, uuidFromName.URL),
@@ -28,7 +31,9 @@ export function toStopRow(
     ...centre,
     address: joinLabel(line, town),
     phone: phoneOf(tags),
-    hours: tags.opening_hours ?? null,
+    hours,
+    stateCode: hours?.match(HOLIDAYS) ? await stateCodeAt(centre) : null,
+    isCounter: isCounter(tags),
     onMap: true,
   };
 }

@@ -52,6 +52,10 @@ const SORT_RULES: Rule<string>[] = [
   ['shop', /^bicycle$/, 'bike shop'],
 ];
 
+// Mappers tag these as cafés, and often only the name tells.
+const COUNTER_NAME =
+  /\b(newsagents?|post office|kiosk|kiosque|quiosco|tabac|imbiss|take.?away|ice.?cream)\b/i;
+
 function meaningOf<Meaning>(
   rules: Rule<Meaning>[],
   tags: Tags
@@ -67,6 +71,15 @@ export function stopCategoryOf(tags: Tags): PoiCategory | null {
   if (tags.access === 'private' || tags.access === 'no') return null;
   const category = meaningOf(STOP_RULES, tags);
   return category === 'water' && tags.drinking_water === 'no' ? null : category;
+}
+
+/** Whether it sells coffee or food, but is no place for a group to sit down. */
+export function isCounter({ name = '', shop, takeaway }: Tags): boolean {
+  return (
+    takeaway === 'only' ||
+    /^(kiosk|newsagent|convenience|tobacco)$/.test(shop ?? '') ||
+    COUNTER_NAME.test(name)
+  );
 }
 
 export function roadClassOf(tags: Tags): RoadClass | null {

@@ -20,23 +20,27 @@ export interface Locality {
   town: string | undefined;
   /** Tells two towns of one name apart. */
   townId: number | undefined;
+  /** Set when the town is a village, and the point lies within it. */
+  village: string | undefined;
   /** Every settlement that someone might say the point is in. */
   nearby: string[];
 }
 
 export type TownFinder = (point: LatLng) => Locality;
 
+type Sort = (typeof SORTS)[number];
+
 type NearestFinder = (
   from: Offset
-) => { id: number; name: string; isTown: boolean; radii: number } | null;
+) => (Sort & { id: number; name: string; radii: number }) | null;
 
 function indexSettlements(
-  { place, radiusM, isTown }: (typeof SORTS)[number],
+  sort: Sort,
   areas: Feature[],
   origin: LatLng
 ): NearestFinder {
   const settlements = areas
-    .filter(({ tags }) => tags.place === place)
+    .filter(({ tags }) => tags.place === sort.place)
     .map(({ id, tags, points }) => ({
       id,
       name: tags.name ?? '',
@@ -51,8 +55,8 @@ function indexSettlements(
     const nearest = settlements[index.neighbors(eastM, northM, 1)[0] ?? 0];
     if (!nearest) return null;
     const { id, name, at } = nearest;
-    const radii = Math.hypot(at.eastM - eastM, at.northM - northM) / radiusM;
-    return { id, name, isTown, radii };
+    const distanceM = Math.hypot(at.eastM - eastM, at.northM - northM);
+    return { ...sort, id, name, radii: distanceM / sort.radiusM };
   };
 }
 
@@ -69,6 +73,8 @@ export function createTownFinder(areas: Feature[], origin: LatLng): TownFinder {
     return {
       town: town?.name,
       townId: town?.id,
+      village:
+        town?.place === 'village' && town.radii <= 1 ? town.name : undefined,
       nearby: found
         .filter(({ radii }) => radii <= NEARBY_RADII)
         .map(({ name }) => name),

@@ -5,9 +5,10 @@ import { loadTinyFeatures } from '../../../../dev/testing/features';
 import { newGroup } from '../../../../dev/testing/groups';
 import { at } from '../../../../dev/testing/maps';
 import { newRider } from '../../../../dev/testing/riders';
-import { newRide } from '../../../../dev/testing/rides';
+import { newRide, press, uploadSamples } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { arrivalAfter } from '../outing';
 
 const server = await startTestServer();
 const maya = await newRider(server);
@@ -42,8 +43,7 @@ const route = await savedRoute(maya, { polyline });
 async function along(fields = {}): Promise<Poi[]> {
   const request = {
     polyline,
-    startsAt: '2027-01-09T10:00:00Z',
-    timeZone: 'Europe/London',
+    startsAt: '2027-01-09T10:00:00+01:00',
     ...fields,
   };
   return (await maya.api.post('/pois/along').send(request).expect(200)).body
@@ -57,8 +57,13 @@ async function list(query: object): Promise<Poi[]> {
 const named = (stops: Poi[], name: string) =>
   stops.find(stop => stop.name === name)!;
 const names = (stops: Poi[]) => stops.map(stop => stop.name);
-const arrivalUtc = ({ opening }: Poi) =>
-  new Date(Date.parse(opening.at) + 30_000).toISOString().slice(11, 16);
+const windowOf = ({ opening: { at, latestAt, timeZone } }: Poi) =>
+  [at, latestAt].map(moment =>
+    new Date(Date.parse(moment) + 30_000).toLocaleTimeString('en-GB', {
+      timeZone,
+      timeStyle: 'short',
+    })
+  );
 
 test('stops within 500 m of a route are listed in riding order', async () => {
   expect(names(await list({ routeId: route.id }))).toEqual([
@@ -82,22 +87,23 @@ test('a category narrows the list', async () => {
 
 test('arriving at 11:10 at a café that closes at 11:00 is warned of', async () => {
   const stop = named(
-    await along({ startsAt: '2027-01-09T10:40:00Z' }),
+    await along({ startsAt: '2027-01-09T10:40:00+01:00' }),
     'Halfway'
   );
-  expect(arrivalUtc(stop)).toBe('11:10');
+  expect(windowOf(stop)).toEqual(['11:10', '11:10']);
   expect(stop.opening.state).toBe('closed');
   expect(stop.recommendation).toBeUndefined();
 });
 
-test('only the climb before a stop delays the arrival', async () => {
+test('only the climb before a stop widens its window', async () => {
   const elevations = everyKm.map((_, km) => km * 20);
-  expect(arrivalUtc(named(await along({ elevations }), 'Halfway'))).toBe(
-    '10:50'
-  );
+  expect(windowOf(named(await along({ elevations }), 'Halfway'))).toEqual([
+    '10:30',
+    '10:50',
+  ]);
 });
 
-test('a ride gives the route, the start, the pace and the time zone', async () => {
+test('a ride gives the route, the start and the pace, but not the clocks', async () => {
   const group = await newGroup(maya);
   const paceBands = [{ name: 'Fast', minKmh: 28, maxKmh: 32 }];
   await maya.api.patch(`/groups/${group.id}`).send({ paceBands }).expect(200);
@@ -105,11 +111,11 @@ test('a ride gives the route, the start, the pace and the time zone', async () =
     routeId: route.id,
     groupId: group.id,
     paceBand: 'Fast',
-    startsAt: `${new Date().getFullYear() + 1}-01-09T10:00:00+13:00`,
+    startsAt: `${new Date().getFullYear() + 1}-01-09T10:00:00+01:00`,
     timeZone: 'Pacific/Auckland',
   });
   const stop = named(await list({ rideId: ride.id }), 'Halfway');
-  expect(arrivalUtc(stop)).toBe('21:20');
+  expect(windowOf(stop)).toEqual(['10:20', '10:20']);
   expect(stop.opening.state).toBe('open');
 });
 
@@ -173,4 +179,79 @@ test.each([
 ])('a line with %s is refused', async (_, request, code) => {
   const { body } = await maya.api.post('/pois/along').send(request);
   expect(body.error.code).toBe(code);
+});
+
+test('from 09:00 at 24 km/h, km 48 after 600 m of climb is 11:00 to 12:00', () => {
+  const outing = { startsAt: new Date('2027-01-09T09:00Z'), speedKmh: 24 };
+  expect(arrivalAfter(outing, { distanceM: 48_000, gainM: 600 })).toEqual({
+    earliest: new Date('2027-01-09T11:00Z'),
+    latest: new Date('2027-01-09T12:00Z'),
+  });
+});
+
+test('a planned stop adds 30 minutes to those after it alone', async () => {
+  const { id: poiId, alongM } = named(await along(), 'Early Bird');
+  const stops = await along({ plannedStops: [{ poiId, alongM }] });
+  expect(windowOf(named(stops, 'Early Bird'))[0]).toBe('10:06');
+  expect(windowOf(named(stops, 'Halfway'))[0]).toBe('11:00');
+});
+
+test('a rider who is out arrives by the pace ridden so far', async () => {
+  const ride = await newRide(maya, { routeId: route.id });
+  const startedAt = Date.now() - 8 * 60_000;
+  await press(maya, ride, 'start', new Date(startedAt));
+  const fourKmAt30 = Array.from({ length: 97 }, (_, index) => ({
+    ...at((index * 4000) / 96, 0),
+    t: startedAt + index * 5000,
+    speedKmh: 30,
+  }));
+  await uploadSamples(maya, ride, fourKmAt30);
+  const { opening } = named(await list({ rideId: ride.id }), 'Halfway');
+  expect((Date.parse(opening.at) - Date.now()) / 60_000).toBeCloseTo(12, 0);
+});
+
+const outAndBack = encodeLine([at(0, 0), at(20_000, 0), at(0, 0)]);
+
+test('a stop that is passed twice is on the pass where it was planned', async () => {
+  const { id: poiId } = named(await along(), 'Early Bird');
+  const stops = await along({
+    polyline: outAndBack,
+    plannedStops: [{ poiId, alongM: 38_000 }],
+  });
+  expect(stops.at(-1)).toMatchObject({
+    id: poiId,
+    alongM: 38_000,
+    planned: true,
+  });
+});
+
+test('so it is on a route of release 1.0, which has only its waypoints', async () => {
+  const { id: poiId, lat, lng } = named(await along(), 'Early Bird');
+  const { id } = await savedRoute(maya, { polyline: outAndBack });
+  const waypoints = [at(0, 0), at(20_000, 0), { lat, lng, poiId }, at(0, 0)];
+  await server.context.db
+    .updateTable('routes')
+    .set({ waypoints: JSON.stringify(waypoints) })
+    .where('id', '=', id)
+    .execute();
+  expect(named(await list({ routeId: id }), 'Early Bird')).toMatchObject({
+    alongM: expect.closeTo(38_000, -2),
+    planned: true,
+  });
+});
+
+test('an imported line takes a stop and keeps its shape', async () => {
+  const stopIds = [named(await along(), 'Mystery').id];
+  const saved = await savedRoute(maya, { polyline, stopIds });
+  const stops = await list({ routeId: saved.id });
+  expect(saved.polyline).toBe(polyline);
+  expect(names(stops.filter(stop => stop.planned))).toEqual(['Mystery']);
+});
+
+test('an imported line refuses a stop that it does not pass', async () => {
+  const stopIds = [named(await list(at(0, 0)), 'Too Far').id];
+  await maya.api
+    .patch(`/routes/${route.id}`)
+    .send({ polyline, stopIds })
+    .expect(400);
 });

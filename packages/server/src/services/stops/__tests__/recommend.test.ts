@@ -6,6 +6,8 @@ const openCafeAt = alongM => ({
   alongM,
   offRouteM: 20,
   savedCount: 0,
+  notes: [],
+  suitsGroup: true,
   opening: { state: 'open', at: '2027-01-09T09:00:00Z', changesAt: null },
 });
 

@@ -41,7 +41,7 @@ test('a list needs a route, a point or the saved stops', async () => {
 test("a stop's page has the hours from the day of the visit", async () => {
   const { body } = await api
     .get(`/pois/${east.id}`)
-    .query({ at: '2027-01-08T23:30:00Z', timeZone: 'Europe/Berlin' })
+    .query({ at: '2027-01-08T23:30:00Z' })
     .expect(200);
   expect(body.week[0]).toEqual({
     date: '2027-01-09',
