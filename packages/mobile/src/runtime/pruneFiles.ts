@@ -3,7 +3,7 @@
 
 import { DAY_MS } from '@softpedal/shared';
 import type { Core } from '../services/core';
-import { COPIES_FOLDER } from '../services/offlineCopies';
+import { COPIES_FOLDER } from '../services/transport/offlineCopies';
 import { hasType, selectUnsentEntries } from '../store/outbox';
 
 const KEPT_FOR_MS = 60 * DAY_MS;

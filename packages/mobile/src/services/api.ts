@@ -2,7 +2,7 @@
 
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { TOPICS, type Page, type Topic } from '@softpedal/shared';
-import { baseQuery } from './baseQuery';
+import { baseQuery } from './transport/baseQuery';
 
 export const api = createApi({
   baseQuery,

@@ -11,8 +11,8 @@ import type { i18n } from 'i18next';
 import type { Device } from '../device';
 import type { Format } from '../helpers/format';
 import type { RootState } from '../store/reducer';
-import type { ApiParts } from './baseQuery';
-import type { Http } from './http';
+import type { ApiParts } from './transport/baseQuery';
+import type { Http } from './transport/http';
 
 export type AppDispatch = ThunkDispatch<RootState, ApiParts, UnknownAction>;
 

@@ -2,7 +2,7 @@
 // they are taken, and other riders' once they have been downloaded.
 
 import type { MediaKind } from '@softpedal/shared';
-import type { ApiParts } from './baseQuery';
+import type { ApiParts } from './transport/baseQuery';
 
 export type MediaVariant = MediaKind | 'thumbnail';
 

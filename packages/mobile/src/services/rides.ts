@@ -17,7 +17,7 @@ import {
   type RideSummary,
   type RsvpRequest,
 } from '@softpedal/shared';
-import { expectedRsvp } from '../helpers/rides';
+import { expectedRsvp } from '../helpers/rides/rides';
 import { api, BY_CURSOR, tagsOf, type Cursor, type Tag } from './api';
 
 export type RideSearch = Omit<RideListQuery, 'cursor'>;

@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@softpedal/shared';
 import supertest, { type Agent } from 'supertest';
-import { startSession } from '../../src/services/accounts/sessions';
+import { startSession } from '../../src/services/signIn/sessions';
 import {
   findOrCreateUser,
   updateUser,

@@ -7,7 +7,7 @@ import type {
   SharedTrack,
   Track,
 } from '@softpedal/shared';
-import type { RiderOnRide } from '../../src/services/safety/sosAlerts';
+import type { RiderOnRide } from '../../src/services/sos/sosAlerts';
 import type { TestRider } from './riders';
 import type { TestSocket } from './sockets';
 

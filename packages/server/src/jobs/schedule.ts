@@ -2,7 +2,7 @@
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@softpedal/shared';
 import type { Context } from '../context';
-import { removeExpired } from '../services/accounts/expiry';
+import { removeExpired } from '../services/signIn/expiry';
 import { sweepIncomingFiles, sweepLooseFiles } from '../services/media/removal';
 import { mailOverdueReports } from '../services/moderation/reportMail';
 import { mailUntakenNotices } from '../services/notifications/noticeMail';

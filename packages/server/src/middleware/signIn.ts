@@ -2,7 +2,7 @@
 
 import type { RequestHandler } from 'express';
 import type { Context } from '../context';
-import { checkAccessToken } from '../services/accounts/sessions';
+import { checkAccessToken } from '../services/signIn/sessions';
 
 declare module 'express-serve-static-core' {
   interface Request {

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
-import { usePhoto } from '../../hooks/usePhoto';
+import { usePhoto } from '../../hooks/media/usePhoto';
 import { useAppSelector } from '../../hooks/useStore';
 import { queueMedia } from '../../outbox/queueMedia';
 import { selectPhotoRefusal } from '../../store/account';

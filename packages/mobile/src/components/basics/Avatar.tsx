@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { initials } from '../../helpers/names';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
 import { avatarFills, radius, target } from '../../theme/tokens';
 import AppText from './AppText';
 

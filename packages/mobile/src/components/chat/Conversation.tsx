@@ -15,10 +15,10 @@ import EmptyState from '../states/EmptyState';
 import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
 import Notice from '../states/Notice';
-import Composer from './Composer';
+import Composer from './composer/Composer';
 import MessageList from './MessageList';
 import PinnedBar from './PinnedBar';
-import ReplyBar from './ReplyBar';
+import ReplyBar from './composer/ReplyBar';
 
 interface ConversationProps {
   thread: Thread;

@@ -21,8 +21,8 @@ import RoundButton from '../controls/RoundButton';
 import PhotoViewer from '../media/PhotoViewer';
 import FailureNotice from '../states/FailureNotice';
 import Spinner from '../states/Spinner';
-import MessageRow from './MessageRow';
-import MessageSheet from './MessageSheet';
+import MessageRow from './message/MessageRow';
+import MessageSheet from './message/MessageSheet';
 
 interface MessageListProps {
   thread: Thread;

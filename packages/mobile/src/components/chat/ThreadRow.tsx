@@ -16,7 +16,7 @@ import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
 import IconDisc from '../basics/IconDisc';
 import Touchable from '../controls/Touchable';
-import DeliveryMark from './DeliveryMark';
+import DeliveryMark from './message/DeliveryMark';
 import ThreadAvatar from './ThreadAvatar';
 
 interface ThreadRowProps {

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useShareFile } from '../../hooks/useShareFile';
+import { useShareFile } from '../../hooks/files/useShareFile';
 import AppText from '../basics/AppText';
 import Sheet from '../layout/Sheet';
 import Row from '../lists/Row';

@@ -13,7 +13,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useBottomInset, useIsTab } from '../../hooks/useBottomInset';
 import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
-import SosBanners from '../safety/SosBanners';
+import SosBanners from '../sos/SosBanners';
 import OfflineNotice from '../states/OfflineNotice';
 import GoBack from './GoBack';
 

@@ -4,7 +4,7 @@ import type { LatLng } from '@softpedal/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMyPosition } from '../../hooks/useMyPosition';
+import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useToast } from '../../hooks/useToast';
 import RoundButton from '../controls/RoundButton';
 

@@ -12,7 +12,7 @@ import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import GoBack from '../layout/GoBack';
 import { useSheetLook } from '../layout/useSheetLook';
-import SosBanners from '../safety/SosBanners';
+import SosBanners from '../sos/SosBanners';
 import OfflineNotice from '../states/OfflineNotice';
 import { MapPaddingContext } from './MapCanvas';
 

@@ -3,7 +3,7 @@
 import { pointAlong, type PreparedRoute } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { cueText } from '../../helpers/cues';
+import { cueText } from '../../helpers/routes/cues';
 import type { Pin } from './MapCanvas';
 
 export function plannedStopPins(t: TFunction, route: PreparedRoute): Pin[] {

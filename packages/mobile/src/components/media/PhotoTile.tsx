@@ -11,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
 import { radius } from '../../theme/tokens';
 import Icon from '../basics/Icon';
 import Touchable from '../controls/Touchable';

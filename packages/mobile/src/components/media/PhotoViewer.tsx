@@ -17,7 +17,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { gutter, spacing } from '../../theme/tokens';
 import Badge from '../basics/Badge';
 import RoundButton from '../controls/RoundButton';
-import SosBanners from '../safety/SosBanners';
+import SosBanners from '../sos/SosBanners';
 import PhotoPage from './PhotoPage';
 
 interface PhotoViewerProps {

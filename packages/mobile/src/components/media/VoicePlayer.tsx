@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { usePlayback } from '../../hooks/chat/usePlayback';
 import { useFormat } from '../../hooks/useFormat';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
 import { radius, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';

@@ -5,7 +5,7 @@ import type { RideSummary } from '@softpedal/shared';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { expectedRsvp } from '../../helpers/rides';
+import { expectedRsvp } from '../../helpers/rides/rides';
 import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPrivacyChangeFailed } from '../../outbox/positionHold';

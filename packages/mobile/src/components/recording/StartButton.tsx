@@ -9,7 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { isFarAhead } from '../../helpers/rides';
+import { isFarAhead } from '../../helpers/rides/rides';
 import { useStartFlow } from '../../hooks/recording/useStartFlow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { SoloRoute } from '../../recording/beginRecording';

@@ -3,7 +3,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMyPosition } from '../../hooks/useMyPosition';
+import { useMyPosition } from '../../hooks/map/useMyPosition';
 import EmptyState from '../states/EmptyState';
 import Spinner from '../states/Spinner';
 import RideList from './RideList';

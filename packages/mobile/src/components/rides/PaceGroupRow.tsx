@@ -5,7 +5,7 @@ import type { PaceGroup } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../helpers/facts';
-import { leadersText } from '../../helpers/paceGroups';
+import { leadersText } from '../../helpers/rides/paceGroups';
 import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
 import { useFormat } from '../../hooks/useFormat';
 import BadgedRow from '../lists/BadgedRow';

@@ -8,8 +8,8 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { paceGroupName } from '../../helpers/paceGroups';
-import type { ScopeQuestions } from '../../helpers/rideEdits';
+import { paceGroupName } from '../../helpers/rides/paceGroups';
+import type { ScopeQuestions } from '../../helpers/rides/rideEdits';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';
 import FormField from '../controls/FormField';

@@ -3,7 +3,7 @@
 import type { PaceGroup, RideSummary } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import { joinFacts } from '../../helpers/facts';
-import { freePlaces, isOver, isUnderWay } from '../../helpers/rides';
+import { freePlaces, isOver, isUnderWay } from '../../helpers/rides/rides';
 import type { Tone } from '../../theme/tones';
 
 interface RideBadge {

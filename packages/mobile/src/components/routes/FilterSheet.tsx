@@ -8,7 +8,7 @@ import {
   RANGES,
   rangeText,
   type RouteFilters,
-} from '../../helpers/routeFilters';
+} from '../../helpers/routes/routeFilters';
 import { useFormat } from '../../hooks/useFormat';
 import SectionHeader from '../basics/SectionHeader';
 import Button from '../controls/Button';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { ROAD_COLORS, roadShareText } from '../../helpers/roadKinds';
+import { ROAD_COLORS, roadShareText } from '../../helpers/routes/roadKinds';
 import { radius, spacing } from '../../theme/tokens';
 import Legend from './Legend';
 

@@ -12,7 +12,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouteCursor } from '../../context/RouteCursorContext';
-import { markText } from '../../helpers/stops';
+import { markText } from '../../helpers/routes/stops';
 import { useFormat } from '../../hooks/useFormat';
 import MapCanvas, { type Pin } from '../map/MapCanvas';
 import { useRouteDrawing } from './useRouteDrawing';

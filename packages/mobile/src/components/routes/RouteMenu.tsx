@@ -14,7 +14,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
-import { useShareGpx } from '../../hooks/useShareGpx';
+import { useShareGpx } from '../../hooks/files/useShareGpx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';

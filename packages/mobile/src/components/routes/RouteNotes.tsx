@@ -8,7 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { markText } from '../../helpers/stops';
+import { markText } from '../../helpers/routes/stops';
 import { useFormat } from '../../hooks/useFormat';
 import Notice from '../states/Notice';
 

@@ -13,7 +13,7 @@ import {
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROAD_COLORS } from '../../helpers/roadKinds';
+import { ROAD_COLORS } from '../../helpers/routes/roadKinds';
 import type { Line, Pin } from '../map/MapCanvas';
 import { routeLines } from './routeLines';
 

@@ -13,7 +13,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapCamera } from '../../device/map';
 import type { ZoneDraft } from '../../hooks/safety/useZoneDraft';
-import { useHomeCamera } from '../../hooks/useHomeCamera';
+import { useHomeCamera } from '../../hooks/map/useHomeCamera';
 import MapCanvas, { type Pin } from '../map/MapCanvas';
 
 function around(circles: Circle[]): MapCamera | null {

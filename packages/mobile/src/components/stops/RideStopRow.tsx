@@ -9,7 +9,7 @@ import {
   STOP_LOOKS,
   stopName,
   windowText,
-} from '../../helpers/stops';
+} from '../../helpers/routes/stops';
 import { useFormat } from '../../hooks/useFormat';
 import Badge from '../basics/Badge';
 import Row from '../lists/Row';

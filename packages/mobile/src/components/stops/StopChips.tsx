@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STOP_FILTERS, type StopFilter } from '../../helpers/stops';
+import { STOP_FILTERS, type StopFilter } from '../../helpers/routes/stops';
 import Chips from '../controls/Chips';
 import type { ChoiceProps } from '../controls/Segmented';
 

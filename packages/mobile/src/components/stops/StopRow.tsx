@@ -14,7 +14,7 @@ import {
   stopName,
   whereText,
   windowText,
-} from '../../helpers/stops';
+} from '../../helpers/routes/stops';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';

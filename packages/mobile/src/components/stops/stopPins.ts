@@ -2,8 +2,8 @@
 
 import type { Poi } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
-import { spacedStops } from '../../helpers/spacedStops';
-import { STOP_LOOKS, stopName } from '../../helpers/stops';
+import { spacedStops } from '../../helpers/routes/spacedStops';
+import { STOP_LOOKS, stopName } from '../../helpers/routes/stops';
 import type { Pin } from '../map/MapCanvas';
 
 /** Later pins lie on top. */

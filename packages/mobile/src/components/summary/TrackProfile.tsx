@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppearance } from '../../context/AppearanceContext';
-import { heightRange } from '../../helpers/elevation';
+import { heightRange } from '../../helpers/routes/elevation';
 import { useFormat } from '../../hooks/useFormat';
 
 interface TrackProfileProps {

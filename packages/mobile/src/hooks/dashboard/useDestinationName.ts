@@ -2,7 +2,7 @@
 
 import type { Destination } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
-import { destinationName } from '../../helpers/destinations';
+import { destinationName } from '../../helpers/dashboard/destinations';
 import { useRiders } from './useRiders';
 
 export function useDestinationName(

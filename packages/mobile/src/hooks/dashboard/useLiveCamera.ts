@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { MapCamera } from '../../device/map';
 import { selectPreparedRoute } from '../../services/liveRides';
 import { selectGuideView, selectLiveView } from '../../store/live';
-import { useHomeCamera } from '../useHomeCamera';
+import { useHomeCamera } from '../map/useHomeCamera';
 import { useAppSelector } from '../useStore';
 
 /** Shows about half a minute of road ahead. */

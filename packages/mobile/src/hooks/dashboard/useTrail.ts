@@ -3,7 +3,11 @@
 import type { LatLng, Sample } from '@softpedal/shared';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
-import { extendTrail, NO_TRAIL, type Trail } from '../../helpers/trail';
+import {
+  extendTrail,
+  NO_TRAIL,
+  type Trail,
+} from '../../helpers/dashboard/trail';
 import { readBatches } from '../../outbox/sampleFiles';
 import { selectFix } from '../../store/readings';
 import { selectRecording } from '../../store/recording';

@@ -5,7 +5,7 @@ import type { RideSummary } from '@softpedal/shared';
 import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { LocationPermission } from '../../device/location';
-import { isFarAhead } from '../../helpers/rides';
+import { isFarAhead } from '../../helpers/rides/rides';
 import type { SoloRoute } from '../../recording/beginRecording';
 import { shouldOfferZone } from '../../recording/zoneOffer';
 import { permissionsAsked } from '../../store/recording';

@@ -19,7 +19,7 @@ import { useOpenBuilder } from '../routes/useOpenBuilder';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 import { useMe } from '../useMe';
-import { useShareGpx } from '../useShareGpx';
+import { useShareGpx } from '../files/useShareGpx';
 import { useToast } from '../useToast';
 
 interface OwnTrack {

@@ -2,7 +2,7 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng, Route } from '@softpedal/shared';
-import type { Meeting } from '../../helpers/rideForm';
+import type { Meeting } from '../../helpers/rides/rideForm';
 import { useGetPointLabelQuery } from '../../services/places';
 import type { Query } from '../../services/query';
 import { useGetRouteQuery } from '../../services/routes';

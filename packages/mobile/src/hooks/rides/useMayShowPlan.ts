@@ -1,7 +1,7 @@
 // Asks before a ride shows others a route or a meeting point inside my zones.
 
 import { decodeLine, type LatLng } from '@softpedal/shared';
-import type { RideForm } from '../../helpers/rideForm';
+import type { RideForm } from '../../helpers/rides/rideForm';
 import { useLazyGetRouteQuery } from '../../services/routes';
 import { useZoneWarning } from '../safety/useZoneWarning';
 

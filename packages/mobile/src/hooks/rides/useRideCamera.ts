@@ -4,7 +4,7 @@ import { decodeLine, type RideSummary } from '@softpedal/shared';
 import { useMemo } from 'react';
 import type { MapCamera } from '../../device/map';
 import { streetCamera } from '../../device/mapCameras';
-import { meetingPointOf } from '../../helpers/rides';
+import { meetingPointOf } from '../../helpers/rides/rides';
 
 export function useRideCamera(ride: RideSummary): MapCamera | null {
   const shape = ride.route?.thumbnail;

@@ -2,7 +2,7 @@
 
 import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { RideForm } from '../../helpers/rideForm';
+import type { RideForm } from '../../helpers/rides/rideForm';
 
 /** The name is empty with no route, and undefined while the route loads. */
 export function useRouteTitle(

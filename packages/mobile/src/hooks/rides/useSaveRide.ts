@@ -9,13 +9,13 @@ import type {
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
-import { managesEvent } from '../../helpers/paceGroups';
+import { managesEvent } from '../../helpers/rides/paceGroups';
 import {
   hasFields,
   type RideEdits,
   type RidePlan,
-} from '../../helpers/rideEdits';
-import { countInvitees } from '../../helpers/rides';
+} from '../../helpers/rides/rideEdits';
+import { countInvitees } from '../../helpers/rides/rides';
 import {
   useAddPaceGroupMutation,
   useChangeRideMutation,

@@ -5,7 +5,7 @@ import type { LatLng } from '@softpedal/shared';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../device/map';
 import { townCamera } from '../../device/mapCameras';
-import { useHomeCamera } from '../useHomeCamera';
+import { useHomeCamera } from '../map/useHomeCamera';
 
 interface BuilderCamera {
   camera: MapCamera | null;

@@ -3,7 +3,7 @@
 
 import { withoutStop, withStop, type Poi } from '@softpedal/shared';
 import { useRuntime } from '../../context/RuntimeContext';
-import { removeWaypoint } from '../../helpers/waypoints';
+import { removeWaypoint } from '../../helpers/routes/waypoints';
 import {
   importedStopsChanged,
   selectImportedLine,

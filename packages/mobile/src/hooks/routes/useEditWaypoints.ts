@@ -3,7 +3,7 @@
 import { LIMITS, type Waypoint } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { traceWaypoints } from '../../helpers/waypoints';
+import { traceWaypoints } from '../../helpers/routes/waypoints';
 import {
   selectDraft,
   selectImportedLine,

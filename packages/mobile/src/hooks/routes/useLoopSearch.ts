@@ -4,10 +4,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { MOST_SEEN_LOOPS, type LatLng, type Loop } from '@softpedal/shared';
 import { useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
-import { usualLoop, type LoopOptions } from '../../helpers/loops';
+import { usualLoop, type LoopOptions } from '../../helpers/routes/loops';
 import { useFindLoopsQuery } from '../../services/routes';
 import { useFormat } from '../useFormat';
-import { useMyPosition } from '../useMyPosition';
+import { useMyPosition } from '../map/useMyPosition';
 
 export interface LoopSearch {
   /** Null until the phone or the rider says where. */

@@ -6,7 +6,7 @@ import { decodeLine, type LatLng, type Poi } from '@softpedal/shared';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
-import { insertStop } from '../../helpers/waypoints';
+import { insertStop } from '../../helpers/routes/waypoints';
 import { routesApi, useLazyGetRouteQuery } from '../../services/routes';
 import {
   draftFrom,

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Poi, RideSummary } from '@softpedal/shared';
-import { isOver } from '../../helpers/rides';
+import { isOver } from '../../helpers/rides/rides';
 import { useListStopsQuery } from '../../services/stops';
 
 export interface RideStops {

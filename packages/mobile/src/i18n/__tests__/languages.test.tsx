@@ -7,7 +7,7 @@ import {
 } from '../../../../shared/dev/wordingOutline';
 import { press, showApp } from '../../../dev/testing/showApp';
 import { startPhone, startSignedInPhone } from '../../../dev/testing/testPhone';
-import { cueText } from '../../helpers/cues';
+import { cueText } from '../../helpers/routes/cues';
 import { en } from '../en';
 
 async function showAppOnPhoneIn(...languageTags) {

@@ -1,7 +1,7 @@
 // The screens for planning rides, and those that open from Home.
 
 import type { InvitationRequest } from '@softpedal/shared';
-import type { Meeting } from '../../helpers/rideForm';
+import type { Meeting } from '../../helpers/rides/rideForm';
 import ProgressScreen from '../../screens/home/ProgressScreen';
 import UpcomingRidesScreen from '../../screens/home/UpcomingRidesScreen';
 import AttendeesScreen from '../../screens/rides/AttendeesScreen';

@@ -10,7 +10,11 @@ import {
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Core } from '../../services/core';
 import { mediaFileName } from '../../services/mediaFiles';
-import { forgetCopy, keepCopy, readCopy } from '../../services/offlineCopies';
+import {
+  forgetCopy,
+  keepCopy,
+  readCopy,
+} from '../../services/transport/offlineCopies';
 import {
   historyDropped,
   historyRestored,

@@ -7,7 +7,7 @@ import {
   rideReminderId,
   type RideSummary,
 } from '@softpedal/shared';
-import { isOver } from '../../helpers/rides';
+import { isOver } from '../../helpers/rides/rides';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Core } from '../../services/core';
 import { GOING, ridesApi } from '../../services/rides';

@@ -2,7 +2,7 @@
 
 import { isSpoken, type Call, type VoiceLevel } from '@softpedal/shared';
 import type { SoundResult, Tone } from '../../device/sound';
-import { callText } from '../../helpers/callText';
+import { callText } from '../../helpers/dashboard/callText';
 import { shortName } from '../../helpers/names';
 import type { Core } from '../../services/core';
 import { selectRide } from '../../services/liveRides';

@@ -3,9 +3,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Checkout from '../../components/account/Checkout';
-import LimitNotice from '../../components/account/LimitNotice';
-import PlanComparison from '../../components/account/PlanComparison';
+import Checkout from '../../components/account/plan/Checkout';
+import LimitNotice from '../../components/account/plan/LimitNotice';
+import PlanComparison from '../../components/account/plan/PlanComparison';
 import PrivacyLink from '../../components/account/PrivacyLink';
 import AppText from '../../components/basics/AppText';
 import Screen from '../../components/layout/Screen';

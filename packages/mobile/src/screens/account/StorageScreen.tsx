@@ -3,8 +3,8 @@
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import StoredMediaRow from '../../components/account/StoredMediaRow';
-import UsageBar from '../../components/account/UsageBar';
+import StoredMediaRow from '../../components/account/plan/StoredMediaRow';
+import UsageBar from '../../components/account/plan/UsageBar';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import EmptyState from '../../components/states/EmptyState';

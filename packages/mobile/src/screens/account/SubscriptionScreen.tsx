@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import UsageBar from '../../components/account/UsageBar';
+import UsageBar from '../../components/account/plan/UsageBar';
 import AppText from '../../components/basics/AppText';
 import HeadlineCard from '../../components/basics/HeadlineCard';
 import SectionHeader from '../../components/basics/SectionHeader';

@@ -5,7 +5,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Dashboard from '../../components/dashboard/Dashboard';
 import LoadedScreen from '../../components/layout/LoadedScreen';
-import FinishInSosSheet from '../../components/safety/FinishInSosSheet';
+import FinishInSosSheet from '../../components/sos/FinishInSosSheet';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';

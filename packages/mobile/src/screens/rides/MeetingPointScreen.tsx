@@ -20,8 +20,8 @@ import { meetingPin } from '../../components/rides/meetingPin';
 import PlaceSearch from '../../components/routes/PlaceSearch';
 import { streetCamera } from '../../device/mapCameras';
 import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
-import { useHomeCamera } from '../../hooks/useHomeCamera';
-import { useMyPosition } from '../../hooks/useMyPosition';
+import { useHomeCamera } from '../../hooks/map/useHomeCamera';
+import { useMyPosition } from '../../hooks/map/useMyPosition';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetPointLabelQuery } from '../../services/places';
 

@@ -6,8 +6,12 @@ import type { ReactElement } from 'react';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import RideEditor from '../../components/rides/editor/RideEditor';
 import { useDevice } from '../../context/RuntimeContext';
-import { againRideForm } from '../../helpers/rideAgain';
-import { blankRideForm, meetingOf, rideFormOf } from '../../helpers/rideForm';
+import { againRideForm } from '../../helpers/rides/rideAgain';
+import {
+  blankRideForm,
+  meetingOf,
+  rideFormOf,
+} from '../../helpers/rides/rideForm';
 import { useMyGroups } from '../../hooks/rides/useMyGroups';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import InviteeList from '../../components/rides/InviteeList';
-import { countInvitees, NOBODY } from '../../helpers/rides';
+import { countInvitees, NOBODY } from '../../helpers/rides/rides';
 import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLeave } from '../../hooks/useLeave';

@@ -8,8 +8,8 @@ import Screen from '../../components/layout/Screen';
 import StartButton from '../../components/recording/StartButton';
 import RideHeading from '../../components/rides/detail/RideHeading';
 import RidePage from '../../components/rides/detail/RidePage';
-import { previewOfSibling } from '../../helpers/paceGroups';
-import { hasPlan, isOver } from '../../helpers/rides';
+import { previewOfSibling } from '../../helpers/rides/paceGroups';
+import { hasPlan, isOver } from '../../helpers/rides/rides';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';
 

@@ -14,7 +14,7 @@ import LoopChips from '../../components/routes/loops/LoopChips';
 import LoopList from '../../components/routes/loops/LoopList';
 import LoopMap from '../../components/routes/loops/LoopMap';
 import PlaceSearch from '../../components/routes/PlaceSearch';
-import { loopName } from '../../helpers/loops';
+import { loopName } from '../../helpers/routes/loops';
 import { useLoopSearch } from '../../hooks/routes/useLoopSearch';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { spacing } from '../../theme/tokens';

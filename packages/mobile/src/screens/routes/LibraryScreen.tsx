@@ -28,7 +28,7 @@ import {
   filterQuery,
   filtersText,
   NO_FILTERS,
-} from '../../helpers/routeFilters';
+} from '../../helpers/routes/routeFilters';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useFormat } from '../../hooks/useFormat';
 import { useListRoutesInfiniteQuery } from '../../services/routes';

@@ -18,7 +18,7 @@ import RouteMenu from '../../components/routes/RouteMenu';
 import { stopPins } from '../../components/stops/stopPins';
 import StopsAlong from '../../components/stops/StopsAlong';
 import { RouteCursorProvider } from '../../context/RouteCursorContext';
-import { filterStops, type StopFilter } from '../../helpers/stops';
+import { filterStops, type StopFilter } from '../../helpers/routes/stops';
 import { useLine } from '../../hooks/routes/useLine';
 import { useRouteByline } from '../../hooks/routes/useRouteByline';
 import type { ScreenProps } from '../../navigation/types';

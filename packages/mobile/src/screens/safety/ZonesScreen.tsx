@@ -13,7 +13,7 @@ import ZoneFields from '../../components/safety/ZoneFields';
 import ZoneList from '../../components/safety/ZoneList';
 import ZoneMap from '../../components/safety/ZoneMap';
 import { useZoneDraft } from '../../hooks/safety/useZoneDraft';
-import { useMyPosition } from '../../hooks/useMyPosition';
+import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';

@@ -8,7 +8,7 @@ import Segmented from '../../components/controls/Segmented';
 import CoffeeAlong from '../../components/stops/CoffeeAlong';
 import CoffeeNearby from '../../components/stops/CoffeeNearby';
 import StopChips from '../../components/stops/StopChips';
-import type { StopFilter } from '../../helpers/stops';
+import type { StopFilter } from '../../helpers/routes/stops';
 import { useOuting, type OutingChoice } from '../../hooks/stops/useOuting';
 import type { TabParams } from '../../navigation/types';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';

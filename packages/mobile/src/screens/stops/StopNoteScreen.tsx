@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import LoadedScreen from '../../components/layout/LoadedScreen';
-import StopNoteEditor from '../../components/stops/StopNoteEditor';
+import StopNoteEditor from '../../components/stops/notes/StopNoteEditor';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetStopQuery } from '../../services/stops';
 

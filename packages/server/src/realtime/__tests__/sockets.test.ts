@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { newRider, signIn } from '../../../dev/testing/riders';
 import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
-import { endSession } from '../../services/accounts/sessions';
+import { endSession } from '../../services/signIn/sessions';
 import { sendFrame } from '../../services/announce';
 
 const server = await startTestServer();

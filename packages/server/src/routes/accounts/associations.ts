@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import {
   androidAssociation,
   appleAssociation,
-} from '../../services/accounts/relyingParty';
+} from '../../services/signIn/relyingParty';
 
 export function associationRoutes({ settings }: Context): Router {
   const router = Router();

@@ -18,9 +18,9 @@ import {
   checkCode,
   redeemCode,
   sendCode,
-} from '../../services/accounts/signInCodes';
+} from '../../services/signIn/signInCodes';
 import { findUserId } from '../../services/accounts/users';
-import { openAlerts } from '../../services/safety/sosAlerts';
+import { openAlerts } from '../../services/sos/sosAlerts';
 
 type Problem = DeletionStep['problem'];
 

@@ -13,11 +13,11 @@ import {
   listPasskeys,
   offerNewPasskey,
   removePasskey,
-} from '../../services/accounts/passkeys';
+} from '../../services/signIn/passkeys';
 import {
   offerPasskeySignIn,
   signInWithPasskey,
-} from '../../services/accounts/passkeySignIn';
+} from '../../services/signIn/passkeySignIn';
 
 export function passkeySignInRoutes(context: Context): Router {
   const router = Router();

@@ -8,9 +8,9 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { signInWithCode } from '../../services/accounts/codeSignIn';
-import { endSession, refreshSession } from '../../services/accounts/sessions';
-import { sendCode } from '../../services/accounts/signInCodes';
+import { signInWithCode } from '../../services/signIn/codeSignIn';
+import { endSession, refreshSession } from '../../services/signIn/sessions';
+import { sendCode } from '../../services/signIn/signInCodes';
 
 export function signInRoutes(context: Context): Router {
   const router = Router();

@@ -10,7 +10,7 @@ import ProfilePage from '../../pages/ProfilePage';
 import { sendPage } from '../../pages/sendPage';
 import SosPage, { DeadSosPage } from '../../pages/SosPage';
 import { roadsAround } from '../../services/places/roads';
-import { viewSos } from '../../services/safety/sosView';
+import { viewSos } from '../../services/sos/sosView';
 
 export function linkRoutes(context: Context): Router {
   const router = Router();

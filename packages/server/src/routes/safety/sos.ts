@@ -5,13 +5,13 @@ import { json, Router, type Request } from 'express';
 import type { Context } from '../../context';
 import { requireSignIn } from '../../middleware/signIn';
 import { takeSosTurn } from '../../middleware/takeTurn';
-import { clearSos, raiseSos } from '../../services/safety/sos';
+import { clearSos, raiseSos } from '../../services/sos/sos';
 import {
   getSos,
   listOpenSos,
   type RiderOnRide,
-} from '../../services/safety/sosAlerts';
-import { listSosAlerts } from '../../services/safety/sosRecipients';
+} from '../../services/sos/sosAlerts';
+import { listSosAlerts } from '../../services/sos/sosRecipients';
 
 function riderOnRide({ userId, params }: Request): RiderOnRide {
   return { userId, rideId: idParams.parse(params).id };

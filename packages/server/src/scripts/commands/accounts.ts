@@ -7,7 +7,7 @@ import { fromNow } from '../../helpers/clock';
 import { OperatorError } from '../../helpers/errors';
 import { localDate } from '../../helpers/weeks';
 import { deleteAccount } from '../../services/accounts/deletion';
-import { inviteAddress } from '../../services/accounts/signUp';
+import { inviteAddress } from '../../services/signIn/signUp';
 import {
   restoreAccount,
   suspendAccount,

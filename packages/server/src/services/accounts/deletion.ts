@@ -12,7 +12,7 @@ import { removeLooseFiles } from '../media/files';
 import { lockAccount } from '../plans/quota';
 import { announcePlans } from '../rides/news';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
-import { withdrawEverySos } from '../safety/sos';
+import { withdrawEverySos } from '../sos/sos';
 import { noteDeletion } from './deletedAccounts';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
 

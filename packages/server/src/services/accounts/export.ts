@@ -12,7 +12,7 @@ import { mediaFolder } from '../media/files';
 import { getSubscription } from '../plans/subscriptions';
 import { trackAsGpx } from '../tracks/tracks';
 import { ownRecords } from './ownRecords';
-import { listPasskeys } from './passkeys';
+import { listPasskeys } from '../signIn/passkeys';
 import { listSensors } from './sensors';
 import { getSettings } from './settings';
 import { getUser } from './users';

@@ -15,7 +15,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
-import { isOffRide } from '../safety/sosAlerts';
+import { isOffRide } from '../sos/sosAlerts';
 
 interface FollowRow {
   status: Tables['follows']['status'];

@@ -6,7 +6,7 @@ import type { Selectable } from 'kysely';
 import type { BaseContext } from '../../context';
 import type { Tables } from '../../db/tables';
 import { translator } from '../../i18n';
-import { sosLinkUrl } from '../safety/sosLinks';
+import { sosLinkUrl } from '../sos/sosLinks';
 import type { PushGateway } from './pushGateway';
 import { recipientsByLanguage } from './recipients';
 import { keepWaiting } from './waiting';

@@ -12,7 +12,7 @@ import { channelVisibleTo } from '../chat/access';
 import { notHiddenFrom } from '../chat/messageView';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
-import { markSosTaken } from '../safety/sosRecipients';
+import { markSosTaken } from '../sos/sosRecipients';
 import { expiryOf, isSosNotice, mailTimeOf, referencesOf } from './notices';
 
 export async function keepWaiting(

@@ -12,8 +12,8 @@ import { inTransaction } from '../../db/database';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { addToList, removeFromList, type LimitedList } from './limitedLists';
-import { endLinksOf } from './sosLinks';
-import { tellNewContacts } from './sosNews';
+import { endLinksOf } from '../sos/sosLinks';
+import { tellNewContacts } from '../sos/sosNews';
 
 const CONTACTS: LimitedList = {
   table: 'contacts',

@@ -1,7 +1,7 @@
 // Whatever is wrong, under the dashboard's header, the gravest first.
 
 import type { ReactElement } from 'react';
-import SosPanel from '../../safety/SosPanel';
+import SosPanel from '../../sos/SosPanel';
 import OfflineNotice from '../../states/OfflineNotice';
 import NoPlaceNotice from './NoPlaceNotice';
 import RecordingNotice from './RecordingNotice';

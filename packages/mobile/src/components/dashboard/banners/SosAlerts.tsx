@@ -16,14 +16,14 @@ import { joinFacts } from '../../../helpers/facts';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';
-import { useMyPosition } from '../../../hooks/useMyPosition';
+import { useMyPosition } from '../../../hooks/map/useMyPosition';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView, selectRiderCards } from '../../../store/live';
 import { selectSosAlerts, sosOpened } from '../../../store/sosAlerts';
 import { spacing, target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import Touchable from '../../controls/Touchable';
-import OthersSos from '../../safety/OthersSos';
+import OthersSos from '../../sos/OthersSos';
 import Banner from './Banner';
 
 interface SosAlertsProps {

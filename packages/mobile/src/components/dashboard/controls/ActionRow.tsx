@@ -13,7 +13,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsPaused } from '../../../store/recording';
 import { spacing } from '../../../theme/tokens';
-import SosButton from '../../safety/SosButton';
+import SosButton from '../../sos/SosButton';
 import ActionTile from './ActionTile';
 import TurnsSheet from './TurnsSheet';
 

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isOver } from '../../../helpers/rides';
+import { isOver } from '../../../helpers/rides/rides';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRide } from '../../../services/liveRides';
 import { spacing } from '../../../theme/tokens';

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { unreadIn } from '../../../helpers/chat';
 import { useKeepMedia } from '../../../hooks/dashboard/useKeepMedia';
-import { usePhoto } from '../../../hooks/usePhoto';
+import { usePhoto } from '../../../hooks/media/usePhoto';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectThreads } from '../../../services/chat';
 import { selectRide } from '../../../services/liveRides';

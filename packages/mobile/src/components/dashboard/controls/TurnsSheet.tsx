@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CUE_GLYPHS } from '../../../helpers/cueGlyphs';
-import { cueText } from '../../../helpers/cues';
+import { CUE_GLYPHS } from '../../../helpers/routes/cueGlyphs';
+import { cueText } from '../../../helpers/routes/cues';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';

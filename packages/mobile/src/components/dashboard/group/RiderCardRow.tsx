@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { FACT_SEPARATOR } from '../../../helpers/facts';
-import { riderFacts } from '../../../helpers/riderFacts';
+import { riderFacts } from '../../../helpers/dashboard/riderFacts';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import type { RiderOnRide } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';

@@ -13,7 +13,7 @@ import {
 } from '../../../hooks/dashboard/useLiveCamera';
 import { useDestinationName } from '../../../hooks/dashboard/useDestinationName';
 import { useTrail } from '../../../hooks/dashboard/useTrail';
-import { useMyPosition } from '../../../hooks/useMyPosition';
+import { useMyPosition } from '../../../hooks/map/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
 import { selectGuideView } from '../../../store/live';

@@ -3,7 +3,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { meetingPointOf } from '../../../helpers/rides';
+import { meetingPointOf } from '../../../helpers/rides/rides';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRegroupPoints } from '../../../outbox/regroupPoints';

@@ -8,7 +8,7 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { PhotoSource, TemporaryFile } from '../../../device/media';
-import { usePhoto } from '../../../hooks/usePhoto';
+import { usePhoto } from '../../../hooks/media/usePhoto';
 import { radius, spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import RoundButton from '../../controls/RoundButton';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../helpers/facts';
-import { isOver } from '../../../helpers/rides';
+import { isOver } from '../../../helpers/rides/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leadersText } from '../../../helpers/paceGroups';
+import { leadersText } from '../../../helpers/rides/paceGroups';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';

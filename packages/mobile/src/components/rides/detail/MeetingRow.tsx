@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
-import { useMyPosition } from '../../../hooks/useMyPosition';
+import { useMyPosition } from '../../../hooks/map/useMyPosition';
 import Icon from '../../basics/Icon';
 import Row from '../../lists/Row';
 

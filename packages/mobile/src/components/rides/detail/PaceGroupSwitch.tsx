@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { paceGroupName } from '../../../helpers/paceGroups';
+import { paceGroupName } from '../../../helpers/rides/paceGroups';
 import type { ScreenProps } from '../../../navigation/types';
 import Chips from '../../controls/Chips';
 import Segmented from '../../controls/Segmented';

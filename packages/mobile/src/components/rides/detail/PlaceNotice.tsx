@@ -4,8 +4,8 @@ import type { Ride } from '@softpedal/shared';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { paceGroupName } from '../../../helpers/paceGroups';
-import { isOver } from '../../../helpers/rides';
+import { paceGroupName } from '../../../helpers/rides/paceGroups';
+import { isOver } from '../../../helpers/rides/rides';
 import Notice from '../../states/Notice';
 
 interface PlaceNoticeProps {

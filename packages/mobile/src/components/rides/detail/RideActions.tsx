@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
-import { isFarAhead } from '../../../helpers/rides';
+import { isFarAhead } from '../../../helpers/rides/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../helpers/facts';
-import { repeatOf } from '../../../helpers/rides';
+import { repeatOf } from '../../../helpers/rides/rides';
 import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
 import { useRideTime } from '../../../hooks/rides/useRideTime';
 import { spacing } from '../../../theme/tokens';

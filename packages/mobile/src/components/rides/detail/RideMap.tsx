@@ -3,7 +3,7 @@
 import type { Poi, Ride, Route } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { meetingPointOf } from '../../../helpers/rides';
+import { meetingPointOf } from '../../../helpers/rides/rides';
 import { useRideCamera } from '../../../hooks/rides/useRideCamera';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';

@@ -8,7 +8,11 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isOver, isUnderWay, meetingPointOf } from '../../../helpers/rides';
+import {
+  isOver,
+  isUnderWay,
+  meetingPointOf,
+} from '../../../helpers/rides/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useRideStops } from '../../../hooks/stops/useRideStops';
 import { useFormat } from '../../../hooks/useFormat';

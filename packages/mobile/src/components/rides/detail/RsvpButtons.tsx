@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { expectedRsvp } from '../../../helpers/rides';
+import { expectedRsvp } from '../../../helpers/rides/rides';
 import { useMayLeaveRide } from '../../../hooks/safety/useMayLeaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
-import { isOver } from '../../../helpers/rides';
+import { isOver } from '../../../helpers/rides/rides';
 import { useMySignal } from '../../../hooks/dashboard/useMySignal';
 import { useMe } from '../../../hooks/useMe';
 import SwitchRow from '../../lists/SwitchRow';

@@ -4,7 +4,7 @@ import { RIDE_VISIBILITIES, type RideVisibility } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { GroupChoice, RideForm } from '../../../helpers/rideForm';
+import type { GroupChoice, RideForm } from '../../../helpers/rides/rideForm';
 import Chips from '../../controls/Chips';
 import Segmented from '../../controls/Segmented';
 import FieldGroup from './FieldGroup';

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RideForm } from '../../../helpers/rideForm';
+import type { RideForm } from '../../../helpers/rides/rideForm';
 import Avatar from '../../basics/Avatar';
 import IconDisc from '../../basics/IconDisc';
 import Row from '../../lists/Row';

@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Meeting } from '../../../helpers/rideForm';
+import type { Meeting } from '../../../helpers/rides/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
 import Row from '../../lists/Row';

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RideForm } from '../../../helpers/rideForm';
+import type { RideForm } from '../../../helpers/rides/rideForm';
 import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
 import Chips from '../../controls/Chips';
 import FormField from '../../controls/FormField';

@@ -9,12 +9,12 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
-import { paceGroupName } from '../../../helpers/paceGroups';
+import { paceGroupName } from '../../../helpers/rides/paceGroups';
 import {
   blankPaceGroup,
   type PaceGroupForm,
   type RideForm,
-} from '../../../helpers/rideForm';
+} from '../../../helpers/rides/rideForm';
 import { gutter, radius, spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';

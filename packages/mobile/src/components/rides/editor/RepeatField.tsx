@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RideForm } from '../../../helpers/rideForm';
-import { REPEATS, type Repeat } from '../../../helpers/rides';
+import type { RideForm } from '../../../helpers/rides/rideForm';
+import { REPEATS, type Repeat } from '../../../helpers/rides/rides';
 import Segmented from '../../controls/Segmented';
 import FieldGroup from './FieldGroup';
 

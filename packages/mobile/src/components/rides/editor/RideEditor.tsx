@@ -14,8 +14,8 @@ import {
   rideFormSchema,
   type Meeting,
   type RideForm,
-} from '../../../helpers/rideForm';
-import { countInvitees, NOBODY } from '../../../helpers/rides';
+} from '../../../helpers/rides/rideForm';
+import { countInvitees, NOBODY } from '../../../helpers/rides/rides';
 import { useChosenRoute } from '../../../hooks/rides/useChosenRoute';
 import { useMyGroups } from '../../../hooks/rides/useMyGroups';
 import { useRouteTitle } from '../../../hooks/rides/useRouteTitle';

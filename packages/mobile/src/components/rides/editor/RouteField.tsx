@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { RideForm } from '../../../helpers/rideForm';
+import type { RideForm } from '../../../helpers/rides/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGetRouteQuery } from '../../../services/routes';
 import { target } from '../../../theme/tokens';

@@ -9,9 +9,9 @@ import {
   rideEditsOf,
   ridePlanOf,
   type RideEdits,
-} from '../../../helpers/rideEdits';
-import type { Meeting, RideForm } from '../../../helpers/rideForm';
-import { countInvitees } from '../../../helpers/rides';
+} from '../../../helpers/rides/rideEdits';
+import type { Meeting, RideForm } from '../../../helpers/rides/rideForm';
+import { countInvitees } from '../../../helpers/rides/rides';
 import { useMayShowPlan } from '../../../hooks/rides/useMayShowPlan';
 import { useSaveRide } from '../../../hooks/rides/useSaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';

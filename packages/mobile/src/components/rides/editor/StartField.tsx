@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RideForm } from '../../../helpers/rideForm';
+import type { RideForm } from '../../../helpers/rides/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
 import DateTimeFields from '../../controls/DateTimeFields';
 import FieldGroup from './FieldGroup';

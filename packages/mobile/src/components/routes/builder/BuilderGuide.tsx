@@ -4,7 +4,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeWaypoint } from '../../../helpers/waypoints';
+import { removeWaypoint } from '../../../helpers/routes/waypoints';
 import type { DraftPlan } from '../../../hooks/routes/useDraftPlan';
 import { useEditWaypoints } from '../../../hooks/routes/useEditWaypoints';
 import { useFailureText } from '../../../hooks/useFailureText';

@@ -9,7 +9,7 @@ import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { MapCamera } from '../../../device/map';
-import { STOP_LOOKS, stopName } from '../../../helpers/stops';
+import { STOP_LOOKS, stopName } from '../../../helpers/routes/stops';
 import {
   addWaypoint,
   closeLoop,
@@ -18,7 +18,7 @@ import {
   moveWaypoint,
   openLoop,
   removeWaypoint,
-} from '../../../helpers/waypoints';
+} from '../../../helpers/routes/waypoints';
 import type { DraftPlan } from '../../../hooks/routes/useDraftPlan';
 import {
   useEditWaypoints,

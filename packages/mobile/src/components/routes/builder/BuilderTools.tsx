@@ -12,7 +12,7 @@ import {
   isLoop,
   openLoop,
   reverseWaypoints,
-} from '../../../helpers/waypoints';
+} from '../../../helpers/routes/waypoints';
 import { useEditWaypoints } from '../../../hooks/routes/useEditWaypoints';
 import { useDiscardDraft } from '../../../hooks/routes/useOpenBuilder';
 import { useLeave } from '../../../hooks/useLeave';

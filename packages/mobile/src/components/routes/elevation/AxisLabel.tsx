@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextAnchor } from 'react-native-svg';
 import { useAppearance } from '../../../context/AppearanceContext';
-import type { CanvasPoint } from '../../../helpers/elevationShapes';
+import type { CanvasPoint } from '../../../helpers/routes/elevationShapes';
 import { typeScale } from '../../../theme/tokens';
 
 interface AxisLabelProps extends CanvasPoint {

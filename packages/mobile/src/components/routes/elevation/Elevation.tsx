@@ -4,7 +4,7 @@ import type { LatLng } from '@softpedal/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { profileOf } from '../../../helpers/elevation';
+import { profileOf } from '../../../helpers/routes/elevation';
 import { spacing } from '../../../theme/tokens';
 import SectionHeader from '../../basics/SectionHeader';
 import Segmented from '../../controls/Segmented';

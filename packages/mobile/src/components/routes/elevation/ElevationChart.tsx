@@ -7,8 +7,8 @@ import {
   usePointAt,
   useRouteCursor,
 } from '../../../context/RouteCursorContext';
-import { sampleIndexAt, type Profile } from '../../../helpers/elevation';
-import { markText } from '../../../helpers/stops';
+import { sampleIndexAt, type Profile } from '../../../helpers/routes/elevation';
+import { markText } from '../../../helpers/routes/stops';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';

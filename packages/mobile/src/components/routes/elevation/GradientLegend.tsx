@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EFFORTS, GRADIENT_FROM } from '../../../helpers/elevation';
+import { EFFORTS, GRADIENT_FROM } from '../../../helpers/routes/elevation';
 import Legend from '../Legend';
 import { EFFORT_LOOKS } from './Walls';
 

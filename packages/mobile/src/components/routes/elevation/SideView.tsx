@@ -3,8 +3,8 @@
 import { useMemo, type ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useAppearance } from '../../../context/AppearanceContext';
-import { axisMarks, type Profile } from '../../../helpers/elevation';
-import { sideOn, type Canvas } from '../../../helpers/elevationShapes';
+import { axisMarks, type Profile } from '../../../helpers/routes/elevation';
+import { sideOn, type Canvas } from '../../../helpers/routes/elevationShapes';
 import { METRES_PER_UNIT } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
 import AxisLabel from './AxisLabel';

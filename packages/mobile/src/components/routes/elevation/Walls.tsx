@@ -4,11 +4,11 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { useAppearance } from '../../../context/AppearanceContext';
-import { EFFORTS } from '../../../helpers/elevation';
+import { EFFORTS } from '../../../helpers/routes/elevation';
 import {
   wallPaths,
   type ProfileColumn,
-} from '../../../helpers/elevationShapes';
+} from '../../../helpers/routes/elevationShapes';
 
 export const EFFORT_LOOKS = {
   easy: { color: 'accent', opacity: 0.18 },

@@ -4,7 +4,7 @@ import { HILLS } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { loopLengthsM, type LoopOptions } from '../../../helpers/loops';
+import { loopLengthsM, type LoopOptions } from '../../../helpers/routes/loops';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useLine } from '../../../hooks/routes/useLine';
 import type { LoopSearch } from '../../../hooks/routes/useLoopSearch';
-import { useRegionCamera } from '../../../hooks/useHomeCamera';
+import { useRegionCamera } from '../../../hooks/map/useHomeCamera';
 import MapCanvas, { type Line, type Pin } from '../../map/MapCanvas';
 import { stopPins } from '../../stops/stopPins';
 import { useRouteDrawing } from '../useRouteDrawing';

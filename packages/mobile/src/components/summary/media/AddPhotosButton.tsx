@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../context/RuntimeContext';
 import type { PhotoSource } from '../../../device/media';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { usePhotos } from '../../../hooks/usePhoto';
+import { usePhotos } from '../../../hooks/media/usePhoto';
 import { queueMedia } from '../../../outbox/queueMedia';
 import Button from '../../controls/Button';
 import MenuSheet from '../../layout/MenuSheet';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { removeExpired } from '../../../services/accounts/expiry';
+import { removeExpired } from '../../../services/signIn/expiry';
 
 const server = await startTestServer();
 const TABLES = ['signInCodes', 'sessions', 'passkeyChallenges', 'rateLimits'];

@@ -8,7 +8,7 @@ import {
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
-import { notifyOfLeavingInSos } from '../../safety/sosNews';
+import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
-import { notifyOfLeavingInSos } from '../../safety/sosNews';
+import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { isOver, requireManager, rideOpenTo, type RideRow } from '../access';
 import { findAttendee } from '../attendees';
 import { lockRides, lockVisibleRide } from '../locks';
