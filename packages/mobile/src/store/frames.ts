@@ -20,7 +20,7 @@ export const messagesDelivered =
   createAction<Frame<'delivered'>>('frame/delivered');
 export const notificationArrived =
   createAction<PushPayload>('frame/notification');
-export const pingAnswered = createAction('frame/pong');
+const pingAnswered = createAction('frame/pong');
 
 export function isFrame({ type }: Action): boolean {
   return type.startsWith('frame/');

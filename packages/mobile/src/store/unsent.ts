@@ -29,7 +29,7 @@ export function refusalsOf(
 }
 
 /** What will arrive without the rider doing anything. */
-export function waitingEntries(unsent: OutboxEntry[]): OutboxEntry[] {
+function waitingEntries(unsent: OutboxEntry[]): OutboxEntry[] {
   const noneIsRefused = unsent.every(({ state }) => state !== 'failed');
   return unsent.filter(
     entry => noneIsRefused || refusalsOf(entry, unsent).length === 0

@@ -26,7 +26,7 @@ export type LinkName = keyof typeof LINKS;
 const LINK_NAMES = Object.keys(LINKS) as LinkName[];
 const PARAMETER = /:\w+/;
 
-export function linkPath(name: LinkName, value = ''): string {
+function linkPath(name: LinkName, value = ''): string {
   return LINKS[name].path.replace(PARAMETER, encodeURIComponent(value));
 }
 

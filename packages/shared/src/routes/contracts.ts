@@ -46,7 +46,7 @@ export const planRequest = z.object({
 });
 export type PlanRequest = z.infer<typeof planRequest>;
 
-export const MANOEUVRES = [
+const MANOEUVRES = [
   'start',
   'straight',
   'slightLeft',
@@ -136,7 +136,7 @@ export interface RoutePlan extends RouteFigures {
 const ROUTE_VISIBILITIES = ['public', 'group', 'private'] as const;
 export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
-export const heightField = z.number().min(-500).max(9000);
+const heightField = z.number().min(-500).max(9000);
 
 const metresField = z.number().min(0).max(LIMITS.routeM);
 

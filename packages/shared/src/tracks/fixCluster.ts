@@ -6,7 +6,7 @@ import { metresBetween, pointBetween, type LatLng } from '../geometry/distance';
 import type { TimedPoint } from './fixes';
 
 export const SLOWEST_MOVING_KMH = 2;
-export const FIX_CLUSTER_RADIUS_M = 50;
+const FIX_CLUSTER_RADIUS_M = 50;
 /** Further than a stroll around the place of a stop. */
 export const RIDDEN_OFF_M = 2 * FIX_CLUSTER_RADIUS_M;
 /** A rider at any usual pace is through a cluster within this time. */
