@@ -20,7 +20,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on stop_notes (group_id);
     create index on stop_notes (author_id);
 
-    alter table routes add group_id uuid references groups on delete set null;
+    alter table routes
+      add group_id uuid references groups on delete set null,
+      add original_id uuid references routes on delete set null;
     create index on routes (group_id) where group_id is not null;
+    create index on routes (original_id) where original_id is not null;
   `.execute(db);
 }

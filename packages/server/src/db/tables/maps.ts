@@ -35,5 +35,7 @@ export interface MapTables {
     createdAt: Generated<Date>;
     /** A deleted route leaves the library but stays for its rides. */
     deletedAt: Date | null;
+    /** Set on the copy that rides keep when their route changes. */
+    originalId: string | null;
   };
 }

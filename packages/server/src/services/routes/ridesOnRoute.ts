@@ -40,13 +40,14 @@ export async function moveRidesToRouteCopy(
   const copyId = randomUUID();
   await db
     .insertInto('routes')
-    .columns([...COPIED, 'id', 'visibility', 'deletedAt'])
+    .columns([...COPIED, 'id', 'originalId', 'visibility', 'deletedAt'])
     .expression(
       db
         .selectFrom('routes')
         .select(COPIED)
         .select(({ val }) => [
           val(copyId).as('id'),
+          'id as originalId',
           val('private').as('visibility'),
           val(clock.now()).as('deletedAt'),
         ])

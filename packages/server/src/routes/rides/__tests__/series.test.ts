@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@softpedal/shared';
+import { DAY_MS, encodeLine } from '@softpedal/shared';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { newChatClub } from '../../../../dev/testing/chat';
 import { leaveGroup } from '../../../../dev/testing/groups';
@@ -23,6 +23,10 @@ let now = new Date();
 const clock = { now: () => now };
 const server = await startTestServer({ clock });
 const { db, settings } = server.context;
+const OTHER_LINE = encodeLine([
+  { lat: 51, lng: 9 },
+  { lat: 51.2, lng: 9 },
+]);
 
 let ana, ben, cat, group;
 beforeEach(async () => {
@@ -261,4 +265,21 @@ test('a route that was made private is on no new date', async () => {
     true,
     false,
   ]);
+});
+
+test('a new date keeps the line that someone else’s route had', async () => {
+  const route = await savedRoute(ben, { visibility: 'public' });
+  await saturdays({ routeId: route.id });
+  await ben.api.patch(`/routes/${route.id}`).send({ polyline: OTHER_LINE });
+  await skipWeeks(1);
+  expect((await comingRides()).at(-1).route.distanceM).toBe(route.distanceM);
+});
+
+test('that old line is on no new date once the route is private', async () => {
+  const route = await savedRoute(ben, { visibility: 'public' });
+  await saturdays({ routeId: route.id });
+  await ben.api.patch(`/routes/${route.id}`).send({ polyline: OTHER_LINE });
+  await ben.api.patch(`/routes/${route.id}`).send({ visibility: 'private' });
+  await skipWeeks(1);
+  expect((await comingRides()).at(-1).route).toBeNull();
 });

@@ -30,19 +30,19 @@ function isDue(series: SeriesRow, occurrence: number, now: Date): boolean {
   return freedBy < 0 || startOfOccurrence(series, freedBy) <= now;
 }
 
-/** A route that its owner has made private is put on no further ride. */
+/** A route that its owner has made private is put on no further ride, nor is a copy of it. */
 async function routeForNewDate(
   transaction: Context,
-  { id: seriesId, organizerId, routeId }: SeriesRow
+  { organizerId, routeId }: SeriesRow
 ): Promise<string | null> {
   if (!routeId) return null;
-  const dateOnRoute = await transaction.db
-    .selectFrom('rides')
-    .select('id')
-    .where(ride => ride.and({ seriesId, routeId }))
+  const route = await transaction.db
+    .selectFrom('routes')
+    .select('originalId')
+    .where('id', '=', routeId)
     .executeTakeFirst();
-  const isAllowed =
-    dateOnRoute || (await mayPlanOnRoute(transaction, organizerId, routeId));
+  const originalId = route?.originalId ?? routeId;
+  const isAllowed = await mayPlanOnRoute(transaction, organizerId, originalId);
   return isAllowed ? routeId : null;
 }
 
