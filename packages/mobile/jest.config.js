@@ -17,6 +17,15 @@ const SHIPPED_AS_SOURCE = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: './dev/testing/resolver.js',
+  // Looking up a global is slow inside Jest's sandbox.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Math',
+    'Number',
+    'Object',
+  ],
   setupFilesAfterEnv: ['./dev/testing/setup.js'],
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '/dev/native/'],

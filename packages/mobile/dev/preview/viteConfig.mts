@@ -3,7 +3,12 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type { InlineConfig, Plugin } from 'vite';
+import {
+  createLogger,
+  type InlineConfig,
+  type Logger,
+  type Plugin,
+} from 'vite';
 
 export const PREVIEW_PATH = '/preview/';
 
@@ -45,6 +50,18 @@ const worklets: Plugin = {
   },
 };
 
+/** Closing a page resets its socket, which the proxy would report as an error. */
+function loggerWithoutResets(): Logger {
+  const logger = createLogger('error');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message))
+        logger.error(message, options);
+    },
+  };
+}
+
 export interface PreviewAddresses {
   port: number;
   serverUrl: string;
@@ -77,6 +94,7 @@ export function previewConfig({
     base: PREVIEW_PATH,
     cacheDir: path.resolve(import.meta.dirname, '../../node_modules/.vite'),
     logLevel: 'error',
+    customLogger: loggerWithoutResets(),
     define,
     plugins: [react(), worklets],
     resolve: {

@@ -7,6 +7,17 @@ require('react-native-reanimated').setUpTests();
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The whole app runs, so lists and background work also render between a
+// test's steps, as they do on a phone.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// React takes a stack trace for each element and the time for each render.
+// Jest would keep a hundred frames of the one, and every call of the other.
+Error.stackTraceLimit = 8;
+performance.now = Date.now;
+
 // The cache keeps unused answers on minute-long timers, which would hold Jest open.
 const timers = [];
 const setRealTimeout = global.setTimeout;
