@@ -86,6 +86,7 @@ test('an invite to a private ride is answered in the conversation', async () => 
   const ride = await newRide(ana, { visibility: 'private' });
   await attach(anas, 'Ride invite');
   await button(anas, ride.title).click();
+  await anas.press('Invite everyone');
 
   await toms.press("I'm going");
 

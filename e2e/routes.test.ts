@@ -17,12 +17,12 @@ const LOOP = ['Port Merrow', 'Cobley', 'Orrin', 'Highmere', 'Port Merrow'].map(
   samplePlace
 );
 
-async function saveAs(phone, name) {
+async function saveAs(phone, name, toast = 'Saved to your routes') {
   await phone.press('Save route');
   await phone.type('Name', name);
   await phone.screenshot('route-save');
   await phone.press('Save');
-  await phone.sees('Saved to your routes');
+  await phone.sees(toast);
 }
 
 async function newestRouteOf({ api }) {
@@ -125,7 +125,7 @@ test("the best stop of a ride is added to the ride's route from the Coffee tab",
   await phone.press('Add as waypoint');
   await phone.sees('Elevation');
   await phone.screenshot('builder');
-  await saveAs(phone, 'Café loop');
+  await saveAs(phone, 'Café loop', /The ride now takes this route/);
 
   const { waypoints } = await newestRouteOf(maya);
   expect(waypoints.slice(1, -1).map(({ poiId }) => poiId)).toContain(best.id);

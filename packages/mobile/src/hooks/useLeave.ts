@@ -5,6 +5,7 @@ import {
   CommonActions,
   StackActions,
   useNavigation,
+  useRoute,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { Destination } from '../navigation/links';
@@ -14,13 +15,16 @@ export type Leave = (next?: Destination) => void;
 
 export function useLeave(): Leave {
   const navigation = useNavigation();
+  const { key } = useRoute();
   return useCallback(
     next => {
+      const stack = navigation.getState();
+      if (!stack?.routes.some(route => route.key === key)) return;
       const action = next
         ? StackActions.replace(next.name, next.params)
         : CommonActions.goBack();
-      navigation.dispatch(stack => ({ ...action, target: stack.key }));
+      navigation.dispatch({ ...action, target: stack.key });
     },
-    [navigation]
+    [navigation, key]
   );
 }

@@ -12,6 +12,7 @@ import {
   lineSamples,
   ridePlan,
   rideUnderway,
+  uploadSamples,
 } from '../../../dev/testing/rides';
 import { savedRoute } from '../../../dev/testing/routes';
 import {
@@ -217,8 +218,10 @@ export async function goodPath(pattern, me, other) {
   const record = pattern.includes(':id')
     ? await RECORDS[resource]?.(me, other)
     : null;
+  const isTrack = pattern.includes('/tracks/');
+  if (isTrack) await uploadSamples(me, record, lineSamples());
   return pattern
     .replace(':id', record?.id ?? randomUUID())
     .replace(':token', newLinkToken())
-    .replace(/:\w+/, pattern.includes('/tracks/') ? me.id : other.id);
+    .replace(/:\w+/, isTrack ? me.id : other.id);
 }

@@ -55,7 +55,7 @@ test('a crash refuses the task in progress, and the next one is done', async () 
 
 test('a fault in a task keeps its code', async () => {
   await expect(
-    server.context.workers.run('readRouteFile', '/no/such/file', ANA)
+    server.context.workers.run('readRouteFile', { file: '/no/such/file' }, ANA)
   ).rejects.toMatchObject({ code: 'ENOENT' });
 });
 

@@ -88,7 +88,7 @@ describe('what is open', () => {
     return server.calls.map(call => call.route);
   }
 
-  const invite = chatApi.endpoints.getInviteMessage.initiate('invite');
+  const invite = chatApi.endpoints.getMessage.initiate('invite');
 
   test('is fetched again when its ride changes', async () => {
     const phone = await phoneShowing(ride, invite);

@@ -142,7 +142,7 @@ test('Finish does nothing unless it is confirmed', async () => {
 test('Finish leads to the summary', async () => {
   await showDashboard();
   await press('Finish');
-  expect(await screen.findByText('Elapsed time')).toBeOnTheScreen();
+  expect(await screen.findByText('Share to group')).toBeOnTheScreen();
 });
 
 test('a paused ride lets the screen sleep', async () => {

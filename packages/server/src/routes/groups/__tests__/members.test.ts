@@ -179,7 +179,14 @@ test("a removed rider's open app is told to drop what it holds", async () => {
   const { topics } = await phone.waitFor('changed', frame =>
     frame.topics.includes('posts')
   );
-  expect(topics).toEqual(['groups', 'posts', 'rides', 'threads']);
+  expect(topics.toSorted()).toEqual([
+    'groups',
+    'posts',
+    'rides',
+    'routes',
+    'stops',
+    'threads',
+  ]);
 });
 
 test('leaving every group makes the longest-standing member its owner', async () => {
