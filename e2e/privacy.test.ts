@@ -103,7 +103,7 @@ test('a follower accepted with location off sees no position until it is turned 
 
   await bothStart();
   // Her speed shows that her samples are coming through.
-  await tomsPhone.sees(/^Not sharing · 0\.0\skm\/h$/);
+  await tomsPhone.sees(/^Not sharing · 0\.0\skm\/h · Leader$/);
   expect(await tomsPhone.marker(/Maya Reed/).count()).toBe(0);
 
   await mayasPhone.openLink(`softpedal://r/${tom.id}`);
