@@ -35,7 +35,7 @@ await runMain(async () => {
   const { PREVIEW_PORT = '5173', METRO_PORT = '8081' } = environment;
   const origin = `http://localhost:${PREVIEW_PORT}`;
 
-  const { server, tools } = await startDevServer({
+  const server = await startDevServer({
     PUBLIC_URL: origin,
     ...environment,
   });
@@ -43,7 +43,7 @@ await runMain(async () => {
     previewConfig({
       port: Number(PREVIEW_PORT),
       serverUrl: server.url,
-      devToolsUrl: tools.url,
+      devToolsUrl: server.toolsUrl,
     })
   );
   await preview.listen().catch((error: Error) => {
@@ -52,10 +52,7 @@ await runMain(async () => {
   const metro = startMetro(METRO_PORT);
   process.on('exit', () => metro.kill());
 
-  stopOnSignal(async () => {
-    tools.stop();
-    await server.stop();
-  });
+  stopOnSignal(server.stop);
 
   console.log(`
 Softpedal is running.
@@ -64,7 +61,7 @@ Softpedal is running.
   Server   ${server.url}
   Metro    http://localhost:${METRO_PORT}
 
-Open the preview and pick a demo rider in the panel, or sign in with any
+Open the preview and sign in as Maya Reed in the panel, or in the app with any
 address: its code appears in the panel and here. Ctrl-C stops everything.
 `);
 });

@@ -6,13 +6,19 @@ import { currentRegion } from '../src/services/maps/region';
 import { createDatabaseIfMissing } from './databases';
 import { seedDemo } from './demo/seedDemo';
 import { importSampleRegion } from './sampleRegion';
-import { startStandInServer, type StandInServer } from './standInServer';
-import { startDevTools, type DevTools } from './tools';
-import { demoTools } from './tools/demoTools';
+import { startStandInServer } from './standInServer';
+import { startDevTools } from './tools';
+import { createDemoTools } from './tools/demoTools';
+
+export interface DevServer {
+  url: string;
+  toolsUrl: string;
+  stop(): Promise<void>;
+}
 
 export async function startDevServer(
   environment: Record<string, string | undefined>
-): Promise<{ server: StandInServer; tools: DevTools }> {
+): Promise<DevServer> {
   const { DATABASE_URL, DATA_DIR } = readStorageSettings();
   await createDatabaseIfMissing(DATABASE_URL);
   await mkdir(DATA_DIR, { recursive: true });
@@ -27,9 +33,24 @@ export async function startDevServer(
     region = await importSampleRegion(server.context);
   }
   console.log(`Gathering the demo club on ${region.name}…`);
-  const nextRide = await seedDemo(server);
+  // Anyone can change the club through the app, and the server must still start.
+  const loop = await seedDemo(server).catch(error => {
+    console.warn(
+      'The demo is incomplete. A new database brings it back.',
+      error
+    );
+    return null;
+  });
+  const demo = createDemoTools(server, loop);
+  const tools = await startDevTools(server, demo.router);
+
   return {
-    server,
-    tools: await startDevTools(server, demoTools(server, nextRide)),
+    url: server.url,
+    toolsUrl: tools.url,
+    async stop() {
+      tools.stop();
+      await demo.bringHome();
+      await server.stop();
+    },
   };
 }

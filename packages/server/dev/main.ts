@@ -5,10 +5,7 @@ import { runMain, stopOnSignal } from '../src/helpers/process';
 import { startDevServer } from './devServer';
 
 await runMain(async () => {
-  const { server, tools } = await startDevServer(readEnvironment());
-  stopOnSignal(async () => {
-    tools.stop();
-    await server.stop();
-  });
+  const server = await startDevServer(readEnvironment());
+  stopOnSignal(server.stop);
   console.log(`The server is at ${server.url}. Sign-in codes appear here.`);
 });

@@ -1,6 +1,6 @@
 // Calls to the dev server's tools, which the release server does not have.
 
-import type { Ride, RoadClass } from '@softpedal/shared';
+import type { RoadClass, Route } from '@softpedal/shared';
 import axios from 'axios';
 
 export interface Shape {
@@ -15,8 +15,9 @@ export interface Mail {
 }
 
 export interface Demo {
-  riders: { name: string; email: string }[];
-  ride: Ride | null;
+  riders: { name: string; email: string; role: string }[];
+  /** Null when the demo club could not be made. */
+  loop: Route | null;
 }
 
 export const devTools = axios.create({ baseURL: '/dev-tools' });

@@ -117,7 +117,7 @@ export function previewConfig({
         moduleTypes,
       },
     },
-    server: listening,
+    server: { ...listening, warmup: { clientFiles: ['./phone.ts'] } },
     preview: listening,
   };
 }

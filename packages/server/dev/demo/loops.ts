@@ -1,70 +1,50 @@
-// Café loops for the demo club, found in whichever region is imported.
+// The demo club's café loops, from the loop finder, in whichever region is imported.
 
 import {
   metresBetween,
   moveBy,
   type LatLng,
-  type Offset,
+  type Loop,
+  type LoopRequest,
   type Region,
   type Route,
-  type Waypoint,
 } from '@softpedal/shared';
 import type { StandInServer } from '../standInServer';
 import type { TestRider } from '../testing/riders';
 import { demoId } from './riders';
 
-export interface Loop {
-  name: string;
-  /** From the middle of the region. The loop calls at the café nearest each. */
-  corners: Offset[];
-}
+/** On the sample island, that is in its town. */
+const NORTH_OF_THE_MIDDLE = { eastM: 0, northM: 3500 };
 
-export const CAFE_LOOP: Loop = {
-  name: 'Café loop',
-  corners: [
-    { eastM: 0, northM: 3500 },
-    { eastM: -8000, northM: 500 },
-    { eastM: -5000, northM: -4000 },
-    { eastM: 500, northM: -5000 },
-  ],
-};
-
-export const SHORT_LOOP: Loop = {
-  name: 'Short way round',
-  corners: [
-    { eastM: 0, northM: 3500 },
-    { eastM: 4700, northM: -900 },
-    { eastM: 500, northM: -800 },
-  ],
-};
-
-/** Null where the region has too few cafés, or no road between them. */
-export async function saveLoop(
+/** The club meets at a café. */
+export async function findMeetingPoint(
   { context }: StandInServer,
-  { api }: TestRider,
-  { name, corners }: Loop
-): Promise<Route | null> {
-  const region: Region = (await api.get('/region')).body;
+  { centre }: Region
+): Promise<LatLng> {
+  const near = moveBy(centre, NORTH_OF_THE_MIDDLE);
   const cafes = await context.db
     .selectFrom('pois')
-    .select(['id as poiId', 'lat', 'lng'])
+    .select(['lat', 'lng'])
     .where('category', '=', 'cafe')
     .where('onMap', '=', true)
     .execute();
-  const nearestCafe = (point: LatLng): Waypoint | undefined =>
-    cafes.toSorted(
-      (one, other) => metresBetween(point, one) - metresBetween(point, other)
-    )[0];
+  cafes.sort((a, b) => metresBetween(near, a) - metresBetween(near, b));
+  return cafes[0] ?? centre;
+}
 
-  const [first, ...stops] = corners.map(corner =>
-    nearestCafe(moveBy(region.centre, corner))
-  );
-  const start = { ...first, poiId: undefined };
-  const saved = await api.post('/routes').send({
-    id: demoId(region.name, name),
-    name,
-    visibility: 'public',
-    waypoints: [start, ...stops, start],
-  });
-  return saved.ok ? saved.body : null;
+/** Saves the best loop, unless an earlier start has. */
+export async function saveLoop(
+  { api }: TestRider,
+  wish: Pick<LoopRequest, 'start' | 'distanceM' | 'startsAt'>
+): Promise<Route> {
+  const id = demoId(JSON.stringify(wish.start), `${wish.distanceM}`);
+  const saved = await api.get(`/routes/${id}`);
+  if (saved.ok) return saved.body;
+
+  const found = await api.post('/routes/loops').send(wish).expect(200);
+  const [loop]: Loop[] = found.body.items;
+  if (!loop) throw new Error('No loop was found from the meeting point.');
+  const { name, waypoints } = loop;
+  const route = { id, name, waypoints, visibility: 'public' };
+  return (await api.post('/routes').send(route).expect(201)).body;
 }

@@ -1,5 +1,4 @@
-// Sends the demo riders along a ride's route, through the real API and socket:
-// a bunch, two who are a minute down, and one who punctures.
+// Sends the demo riders out on a ride, through the real API and socket.
 
 import { once } from 'node:events';
 import {
@@ -8,93 +7,137 @@ import {
   type Ride,
   type Route,
 } from '@softpedal/shared';
+import type { Agent } from 'supertest';
 import { WebSocket } from 'ws';
 import type { StandInServer } from '../standInServer';
-import { DEMO_NAMES, signInDemoRiders, type DemoName } from './riders';
-import { CLUB_KMH, metresPerSample, samplerFor } from './rides';
-
-const WHEEL_TO_WHEEL_M = 3;
-const DROPPED_BY_M: Partial<Record<DemoName, number>> = {
-  noor: 400,
-  ewan: 400,
-};
-const PUNCTURES_AFTER_M: Partial<Record<DemoName, number>> = { tom: 150 };
-const SLOWER_BY = 0.4;
+import { signIn } from '../testing/riders';
+import { changeAttendee, joinRide, press } from '../testing/rides';
+import { createBunch, type BunchRider } from './bunch';
+import {
+  BACK_MARKER,
+  DEMO_NAMES,
+  demoEmail,
+  signInDemoRiders,
+  type DemoName,
+} from './riders';
+import { planRide } from './rides';
 
 export interface OutingPlan {
-  ride: Pick<Ride, 'id'>;
-  route: Pick<Route, 'polyline' | 'distanceM'>;
+  rideId: string;
+  polyline: string;
   fromM: number;
   /** The rider on the preview's phone, who rides for themselves. */
   withoutUserId?: string;
 }
 
-function metresRidden(name: DemoName, frontM: number): number {
-  const lostM = Math.min(DROPPED_BY_M[name] ?? 0, frontM * SLOWER_BY);
-  const riddenM = frontM - lostM - DEMO_NAMES.indexOf(name) * WHEEL_TO_WHEEL_M;
-  return Math.min(riddenM, PUNCTURES_AFTER_M[name] ?? Infinity);
-}
-
 export interface Outing {
+  /** It befalls the last rider who is still riding. */
+  cause(mishap: 'puncture' | 'wrongTurn' | 'sos'): Promise<void>;
+  endMishaps(): Promise<void>;
   skipTime(ms: number): void;
   /** The end of the route also does this. */
   bringHome(): Promise<void>;
 }
 
+/** A ride that leaves now, so that the Saturday stays as it was planned. */
+export async function planOuting(
+  server: StandInServer,
+  loop: Route
+): Promise<Ride> {
+  const riders = await signInDemoRiders(server);
+  const ride = await planRide(riders.maya, loop, {
+    title: 'Café run',
+    startsAt: server.context.clock.now().toISOString(),
+    paceBand: 'Steady',
+  });
+  await joinRide(riders[BACK_MARKER], ride);
+  return changeAttendee(riders.maya, ride, riders[BACK_MARKER], {
+    role: 'backMarker',
+  });
+}
+
 export async function sendClubOut(
   server: StandInServer,
-  { ride, route, fromM, withoutUserId }: OutingPlan
+  { rideId, polyline, fromM, withoutUserId }: OutingPlan
 ): Promise<Outing> {
-  const riders = await signInDemoRiders(server);
+  const accounts = await signInDemoRiders(server);
+  const names = DEMO_NAMES.filter(name => accounts[name].id !== withoutUserId);
   const sockets = new Map<DemoName, WebSocket>();
-  for (const name of DEMO_NAMES) {
-    const { id, api, accessToken } = riders[name];
-    if (id === withoutUserId) continue;
-    await api.post(`/rides/${ride.id}/start`).expect(200);
-    const socket = new WebSocket(`${server.url}/ws`, ['bearer', accessToken]);
+  for (const name of names) {
+    await press(accounts[name], { id: rideId }, 'start');
+    const protocols = ['bearer', accounts[name].accessToken];
+    const socket = new WebSocket(`${server.url}/ws`, protocols);
     await once(socket, 'open');
     sockets.set(name, socket);
   }
 
-  const sampleAt = samplerFor(route);
-  const stepM = metresPerSample(CLUB_KMH);
-  let frontM = 0;
+  const bunch = createBunch(names, polyline, fromM);
+  const path = `/rides/${rideId}`;
   let skippedMs = 0;
 
+  /** The token that the rider set out with may have run out by now. */
+  async function apiOf({ name }: BunchRider): Promise<Agent> {
+    return (await signIn(server, demoEmail(name))).api;
+  }
+
   function report(): void {
-    for (const [name, socket] of sockets) {
-      const riddenM = metresRidden(name, frontM);
-      const speedKmh =
-        (CLUB_KMH * (metresRidden(name, frontM + stepM) - riddenM)) / stepM;
-      const frame: LocationUpdate = {
-        type: 'location',
-        rideId: ride.id,
-        sample: sampleAt(Date.now() + skippedMs, fromM + riddenM, speedKmh),
+    for (const rider of bunch.riders) {
+      const sample = {
+        ...bunch.positionOf(rider),
+        t: Date.now() + skippedMs,
+        speedKmh: rider.speedKmh,
+        hidden: false,
       };
-      socket.send(JSON.stringify(frame));
+      const frame: LocationUpdate = { type: 'location', rideId, sample };
+      sockets.get(rider.name)?.send(JSON.stringify(frame));
     }
-    frontM += stepM;
-    if (fromM + frontM > route.distanceM) bringHome();
+  }
+
+  async function endMishaps(): Promise<void> {
+    for (const rider of bunch.riders) {
+      if (rider.doing === 'riding') continue;
+      rider.doing = 'riding';
+      const api = await apiOf(rider);
+      await api.put(`${path}/signal`).send({ signal: null });
+      await api.post(`${path}/sos/clear`);
+    }
   }
 
   async function bringHome(): Promise<void> {
     clearInterval(timer);
-    // The tokens that they set out with may have run out by now.
-    const signedInAgain = await signInDemoRiders(server);
-    for (const [name, socket] of sockets) {
-      socket.close();
-      await signedInAgain[name].api.post(`/rides/${ride.id}/finish`);
+    await endMishaps();
+    for (const rider of bunch.riders.splice(0)) {
+      sockets.get(rider.name)?.close();
+      await (await apiOf(rider)).post(`${path}/finish`);
     }
-    sockets.clear();
   }
 
-  const timer = setInterval(report, SAMPLE_INTERVAL_MS);
+  const timer = setInterval(() => {
+    bunch.advance(SAMPLE_INTERVAL_MS);
+    report();
+    if (bunch.hasArrived()) bringHome().catch(console.error);
+  }, SAMPLE_INTERVAL_MS);
   report();
+
   return {
+    endMishaps,
     bringHome,
+    async cause(mishap) {
+      const riding = bunch.riders.filter(({ doing }) => doing === 'riding');
+      const backMarker = riding.find(({ name }) => name === BACK_MARKER);
+      const rider = riding.findLast(one => one !== backMarker);
+      if (!rider) return;
+      rider.doing = mishap === 'wrongTurn' ? 'straying' : 'standing';
+      const api = await apiOf(rider);
+      if (mishap === 'sos') await api.post(`${path}/sos`).expect(200);
+      if (mishap === 'puncture') {
+        if (backMarker) backMarker.doing = 'standing';
+        await api.put(`${path}/signal`).send({ signal: 'mechanical' });
+      }
+    },
     skipTime(ms) {
       skippedMs += ms;
-      frontM += (stepM * ms) / SAMPLE_INTERVAL_MS;
+      bunch.advance(ms);
     },
   };
 }

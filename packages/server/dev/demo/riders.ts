@@ -15,14 +15,15 @@ export const DEMO_RIDERS = {
   ines: 'Inés Ortega',
   felix: 'Felix Brandt',
   noor: 'Noor Haddad',
-  ewan: 'Ewan Reid',
   tom: 'Tom Baker',
+  ewan: 'Ewan Reid',
 } as const;
 
 export type DemoName = keyof typeof DEMO_RIDERS;
 export type DemoRiders = Record<DemoName, TestRider>;
 
 export const DEMO_NAMES = Object.keys(DEMO_RIDERS) as DemoName[];
+export const BACK_MARKER: DemoName = 'ewan';
 
 export const demoEmail = (name: DemoName): string =>
   `${name}@softpedal.example`;

@@ -1,4 +1,4 @@
-// The demo club's rides: planned ones, and one that has been ridden.
+// Plans a ride for the demo club, and rides one from start to finish.
 
 import {
   decodeLine,
@@ -10,58 +10,32 @@ import {
   type NewRide,
   type Ride,
   type Route,
-  type Sample,
 } from '@softpedal/shared';
 import type { TestRider } from '../testing/riders';
-import { press, uploadSamples } from '../testing/rides';
+import { newRide, press, uploadSamples } from '../testing/rides';
 import { CLUB_ID } from './club';
-import { demoId } from './riders';
 
 export const CLUB_KMH = 24;
 
-/** Gives the sample of a rider who is `alongM` into the route. */
-export function samplerFor({
-  polyline,
-}: Pick<Route, 'polyline'>): (
-  t: number,
-  alongM: number,
-  speedKmh: number
-) => Sample {
-  const points = decodeLine(polyline);
-  const distances = distancesAlong(points);
-  return (t, alongM, speedKmh) => ({
-    ...pointAlong(points, distances, alongM),
-    t,
-    speedKmh,
-    hidden: false,
-  });
-}
+export const metresIn = (ms: number, speedKmh: number): number =>
+  (speedKmh / 3.6) * (ms / SECOND_MS);
 
-export const metresPerSample = (speedKmh: number): number =>
-  (speedKmh / 3.6) * (SAMPLE_INTERVAL_MS / SECOND_MS);
-
-/** Null when someone has changed the club so that it no longer fits. */
+/** It meets where the route begins. */
 export async function planRide(
-  { api }: TestRider,
+  organizer: TestRider,
   route: Route,
-  startsAt: Date,
-  fields: Pick<NewRide, 'title'> & Partial<NewRide>
-): Promise<Ride | null> {
-  const { lat, lng } = samplerFor(route)(0, 0, 0);
-  const { label } = (await api.get('/places/label').query({ lat, lng })).body;
-  const planned = await api.post('/rides').send({
-    id: demoId(route.id, fields.title, startsAt.toISOString()),
-    startsAt,
-    visibility: 'public',
+  fields: Partial<NewRide>
+): Promise<Ride> {
+  const [start] = decodeLine(route.polyline);
+  const place = await organizer.api.get('/places/label').query({ ...start });
+  return newRide(organizer, {
     groupId: CLUB_ID,
-    paceBand: 'Steady',
     routeId: route.id,
-    meetLat: lat,
-    meetLng: lng,
-    meetLabel: label ?? '',
+    meetLat: start?.lat,
+    meetLng: start?.lng,
+    meetLabel: place.body.label ?? '',
     ...fields,
   });
-  return planned.ok ? planned.body : null;
 }
 
 export async function rideWholeRoute(
@@ -69,13 +43,18 @@ export async function rideWholeRoute(
   ride: Ride,
   route: Route
 ): Promise<void> {
-  const sampleAt = samplerFor(route);
-  const stepM = metresPerSample(CLUB_KMH);
+  const points = decodeLine(route.polyline);
+  const distances = distancesAlong(points);
+  const stepM = metresIn(SAMPLE_INTERVAL_MS, CLUB_KMH);
   const timeOf = (step: number): number =>
     Date.parse(ride.startsAt) + step * SAMPLE_INTERVAL_MS;
   const samples = Array.from(
     { length: Math.ceil(route.distanceM / stepM) },
-    (_, step) => sampleAt(timeOf(step), step * stepM, CLUB_KMH)
+    (_, step) => ({
+      ...pointAlong(points, distances, step * stepM),
+      t: timeOf(step),
+      speedKmh: CLUB_KMH,
+    })
   );
 
   await press(rider, ride, 'start', new Date(timeOf(0)));

@@ -17,7 +17,7 @@ export default function Heard({ world }: HeardProps): ReactElement {
   ].sort((a, b) => a.atMs - b.atMs);
   return (
     <section>
-      <h2>Voice and tones</h2>
+      <h2>What the phone says</h2>
       {lines.length === 0 && <p>Nothing has been said yet.</p>}
       {lines.slice(NEWEST).map(({ atMs, text }, index) => (
         <p key={index}>

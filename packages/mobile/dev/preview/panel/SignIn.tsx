@@ -26,31 +26,32 @@ export default function SignIn({ phone, demo }: SignInProps): ReactElement {
     await axios.post('/auth/code', { email });
     const code = (await fetchMail()).at(-1)?.text.match(/\d{6}/)?.[0];
     const { data } = await axios.post('/auth/verify', { email, code });
+    // A regular answered the question about location long ago.
+    phone.world.set({ locationPermission: phone.world.get().locationAnswer });
     await phone.signIn(data);
   }
 
   return (
-    <>
-      <section>
-        <h2>Sign in as a demo rider</h2>
-        {demo.riders.map(({ name, email }) => (
-          <button key={email} title={email} onClick={() => signInAs(email)}>
-            {name}
-          </button>
-        ))}
-      </section>
-      <section>
-        <h2>Caught mail</h2>
-        {latest ? (
-          <p>
-            <strong>{latest.subject}</strong>
-            <br />
-            to {latest.to}
-          </p>
-        ) : (
-          <p>Sign in with any address, and its code appears here.</p>
-        )}
-      </section>
-    </>
+    <section>
+      <h2>Sign in</h2>
+      {demo.riders.map(({ name, email, role }) => (
+        <button key={email} title={email} onClick={() => signInAs(email)}>
+          <strong>{name}</strong>
+          <br />
+          {role}
+        </button>
+      ))}
+      {latest ? (
+        <p>
+          Mail to {latest.to}: <strong>{latest.subject}</strong>
+        </p>
+      ) : (
+        <p>Or use any address in the app. Its code appears here.</p>
+      )}
+      <p>
+        The club’s Saturday and feed are under <strong>Groups</strong>, and{' '}
+        <strong>Routes</strong> will find you a café loop.
+      </p>
+    </section>
   );
 }

@@ -6,6 +6,7 @@ import { fetchDemo } from '../devTools';
 import type { PreviewPhone } from '../phone';
 import Conditions from './Conditions';
 import Heard from './Heard';
+import LiveRide from './LiveRide';
 import Outputs from './Outputs';
 import Riding from './Riding';
 import SignIn from './SignIn';
@@ -35,7 +36,9 @@ function Preview(): ReactElement {
       {phone && (
         <aside>
           <SignIn phone={phone} demo={demo} />
-          <Riding phone={phone} demo={demo} />
+          {demo.loop && <LiveRide phone={phone} loop={demo.loop} />}
+          <Heard world={phone.world} />
+          {demo.loop && <Riding phone={phone} loop={demo.loop} />}
           <Conditions world={phone.world} />
           <section>
             <h2>Phone</h2>
@@ -50,7 +53,6 @@ function Preview(): ReactElement {
               Relaunch the app
             </button>
           </section>
-          <Heard world={phone.world} />
           <Outputs world={phone.world} />
         </aside>
       )}

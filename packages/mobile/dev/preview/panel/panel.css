@@ -58,6 +58,14 @@ select {
   font: inherit;
   cursor: pointer;
 }
+button:active,
+button:disabled {
+  opacity: 0.5;
+}
+button.main {
+  background: #0761e0;
+  color: #fff;
+}
 button.wide {
   width: 100%;
   text-align: left;
