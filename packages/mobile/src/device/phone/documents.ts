@@ -10,6 +10,7 @@ import {
 import { LIMITS } from '@softpedal/shared';
 import { toByteArray } from 'base64-js';
 import type { Documents, PickedDocument } from '../media';
+import { removePath } from './files';
 import type { Mailbox } from './mailbox';
 import { isAndroid } from './permissions';
 
@@ -45,13 +46,15 @@ async function open(file: OutsideFile): Promise<PickedDocument> {
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURIComponent(copy.localUri);
-  const { size } = await stat(path);
-  if (size > LIMITS.fileBytes) return tooLarge(name, size);
-  return {
-    name,
-    sizeBytes: size,
-    readBytes: async () => toByteArray(await readFile(path, 'base64')),
-  };
+  try {
+    const { size } = await stat(path);
+    if (size > LIMITS.fileBytes) return tooLarge(name, size);
+    const bytes = toByteArray(await readFile(path, 'base64'));
+    return { name, sizeBytes: size, readBytes: async () => bytes };
+  } finally {
+    // The library never clears its copies, and a track shows where a rider lives.
+    await removePath(path);
+  }
 }
 
 /** ReceivedFiles.kt adds the fragment. */

@@ -59,6 +59,12 @@ describe.each([
   });
 });
 
+test('no copy of an opened file stays on the phone', async () => {
+  const [received] = await heardBy(launch('ios', IOS_FILE).documents.onReceive);
+  await received.open();
+  expect(mockDisk.size).toBe(0);
+});
+
 test('a huge file is neither copied nor read', async () => {
   const { documents } = launch('android', 'content://mail/8#900000000%3Aa.mp4');
   const [received] = await heardBy(documents.onReceive);
