@@ -1,6 +1,10 @@
 // Sends a FIT, TCX or GPX file to the server, to be read as a route or a ride.
 
-import type { ImportedRoute, ImportQuery, Ride } from '@softpedal/shared';
+import type {
+  ImportedRide,
+  ImportedRoute,
+  ImportQuery,
+} from '@softpedal/shared';
 import type { AxiosRequestConfig } from 'axios';
 import { api } from './api';
 import { SLOW } from './routes';
@@ -26,7 +30,7 @@ const filesApi = api.injectEndpoints({
     importRoute: build.mutation<ImportedRoute, FileUpload>({
       query: file => upload('/routes/import', file),
     }),
-    importRide: build.mutation<Ride, FileUpload>({
+    importRide: build.mutation<ImportedRide, FileUpload>({
       query: file => upload('/rides/import', file),
       invalidatesTags: ['rides', 'tracks'],
     }),

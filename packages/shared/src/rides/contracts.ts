@@ -105,6 +105,8 @@ export interface RideSummary extends PaceGroup {
   askedAgain: boolean;
   /** The length of the caller's own track, or null when they have none. */
   myDistanceM: number | null;
+  /** That track's shape outside their zones, as encoded lines. */
+  myTrackLines?: string[];
   /** The caller has lost the ride and kept their track, so the plan is blank. */
   trackOnly: boolean;
 }

@@ -1,6 +1,7 @@
 // Files to and from bike computers and other apps.
 
 import { z } from 'zod';
+import type { Ride } from '../rides/contracts';
 import type { RoadChoice, RoutePlan, Waypoint } from './contracts';
 
 export const FILE_FORMATS = ['fit', 'tcx', 'gpx'] as const;
@@ -33,4 +34,10 @@ export interface ImportedRoute extends RoutePlan {
   roads?: RoadChoice;
   /** When the file's ride began, if it holds one that `/rides/import` takes. */
   riddenAt?: string;
+}
+
+/** The ride that now holds a file's recording. */
+export interface ImportedRide extends Ride {
+  /** The rider had most of it already, from their phone or from a file. */
+  isDuplicate: boolean;
 }

@@ -11,6 +11,7 @@ import { useLine } from '../../hooks/routes/useLine';
 import { useStartDraft } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
+import { useToast } from '../../hooks/useToast';
 import { useImportRideMutation, type FileUpload } from '../../services/files';
 import { draftFromFile } from '../../store/routeDraft';
 import AppText from '../basics/AppText';
@@ -40,11 +41,20 @@ export default function ImportPreview({
   const navigation = useNavigation();
   const format = useFormat();
   const attempt = useAttempt();
+  const toast = useToast();
   const startDraft = useStartDraft();
   const [importRide, { isLoading }] = useImportRideMutation();
   const line = useLine(route.polyline);
   const camera = useMemo(() => ({ fit: line }), [line]);
   const { riddenAt, notes, name = nameInFileName(fileName) } = route;
+  const ridden =
+    riddenAt &&
+    t('files.ridden', {
+      date: format.date(riddenAt),
+      time: format.time(riddenAt),
+    });
+  // A device names its files by number, so the day says more.
+  const [title, subtitle] = [route.name, ridden, fileName].filter(Boolean);
 
   async function openInBuilder(): Promise<void> {
     if (await startDraft(draftFromFile(route, uuid(), name)))
@@ -52,7 +62,8 @@ export default function ImportPreview({
   }
 
   async function addAsRide(): Promise<void> {
-    const { id: rideId } = await importRide(upload).unwrap();
+    const { id: rideId, isDuplicate } = await importRide(upload).unwrap();
+    toast(t(isDuplicate ? 'files.duplicate' : 'files.added'));
     if (navigation.isFocused())
       navigation.dispatch(StackActions.replace('RideSummary', { rideId }));
   }
@@ -92,17 +103,12 @@ export default function ImportPreview({
       }
     >
       <View>
-        <AppText role="heading" variant="heading">
-          {name}
+        <AppText role="heading" variant="heading" numberOfLines={2}>
+          {title}
         </AppText>
-        {riddenAt && (
-          <AppText variant="small" color="quiet">
-            {t('files.ridden', {
-              date: format.date(riddenAt),
-              time: format.time(riddenAt),
-            })}
-          </AppText>
-        )}
+        <AppText variant="small" color="quiet" numberOfLines={1}>
+          {subtitle}
+        </AppText>
       </View>
       <FigureTiles
         figures={[

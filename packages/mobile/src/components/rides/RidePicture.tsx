@@ -1,4 +1,4 @@
-// The square at the head of a ride's row: its route, or else an icon.
+// The square at the head of a ride's row: its route or track, or else an icon.
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import Icon, { type Glyph } from '../basics/Icon';
 import LineThumbnail from '../basics/LineThumbnail';
 
 interface RidePictureProps {
-  thumbnail?: string;
+  thumbnail?: string | string[];
   glyph: Glyph;
 }
 

@@ -35,7 +35,7 @@ export default function RideRow({
   const navigation = useNavigation();
   const when = useRideTime(ride);
   const badge = rideBadge(t, ride);
-  const { route, paceGroups, myRsvp } = ride;
+  const { route, paceGroups, myRsvp, myTrackLines } = ride;
   const riddenM = isOver(ride) ? ride.myDistanceM : null;
   const isEvent = paceGroups.length > 0;
   const isMine =
@@ -75,7 +75,7 @@ export default function RideRow({
           <DateTile ride={ride} />
         ) : (
           <RidePicture
-            thumbnail={route?.thumbnail}
+            thumbnail={myTrackLines?.length ? myTrackLines : route?.thumbnail}
             glyph={ride.solo ? Bike : MapPin}
           />
         )

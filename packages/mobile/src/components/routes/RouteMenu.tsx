@@ -14,7 +14,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
-import { useShareGpx } from '../../hooks/files/useShareGpx';
+import { useShareFile } from '../../hooks/files/useShareFile';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
@@ -32,7 +32,7 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const openBuilder = useOpenBuilder();
-  const shareGpx = useShareGpx();
+  const shareFile = useShareFile();
   const [deleteRoute] = useDeleteRouteMutation();
   const isInBuilder = useAppSelector(selectDraft).id === route.id;
   const isMine = useMe().id === route.ownerId;
@@ -75,7 +75,7 @@ export default function RouteMenu({ route }: RouteMenuProps): ReactElement {
           {
             label: t('routes.page.export'),
             glyph: Share,
-            onPress: () => shareGpx(`/routes/${route.id}/gpx`, route.name),
+            onPress: () => shareFile(`/routes/${route.id}`, route.name, 'gpx'),
           },
           mayChange && {
             label: t('routes.page.delete'),

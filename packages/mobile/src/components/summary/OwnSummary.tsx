@@ -93,7 +93,7 @@ export default function OwnSummary({
               label={t('common.save')}
               busy={form.isSaving}
               onPress={form.save}
-              style={styles.stretchy}
+              style={styles.save}
             />
           </View>
         }
@@ -166,5 +166,6 @@ const styles = StyleSheet.create({
   named: { gap: spacing.s },
   // Rows bring their own space, and there may be none.
   rows: { marginVertical: -spacing.m / 2 },
+  save: { flexGrow: 2 },
   stretchy: { flexGrow: 1, flexShrink: 1 },
 });

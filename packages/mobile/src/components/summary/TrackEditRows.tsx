@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useCarriedParts } from '../../hooks/recording/useCarriedParts';
 import type { TrackActions } from '../../hooks/recording/useTrackActions';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import Button from '../controls/Button';
 import Row from '../lists/Row';
 
@@ -25,6 +26,7 @@ export default function TrackEditRows({
 }: TrackEditRowsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const parts = useCarriedParts(carried);
   const fate = countsCarried ? 'counted' : 'leftOut';
   return (
@@ -32,7 +34,7 @@ export default function TrackEditRows({
       {parts.map(part => (
         <Row
           key={part.kind}
-          glyph={GLYPHS[part.kind]}
+          glyph={isNarrow ? undefined : GLYPHS[part.kind]}
           title={part.what}
           detail={t(`tracks.carried.${fate}`, {
             time: format.time(part.fromT),
@@ -48,7 +50,7 @@ export default function TrackEditRows({
       ))}
       {(fromT !== null || toT !== null) && (
         <Row
-          glyph={Scissors}
+          glyph={isNarrow ? undefined : Scissors}
           title={t('tracks.trim.done')}
           onPress={actions.trim}
           control={

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../helpers/facts';
+import { useRideDay } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
@@ -23,6 +24,7 @@ export default function TrackTimes({
 }: TrackTimesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const rideDay = useRideDay();
   const [first, last] = [samples[0], samples.at(-1)];
   const times =
     first &&
@@ -31,7 +33,7 @@ export default function TrackTimes({
   return (
     <View style={styles.line}>
       <AppText variant="small" color="quiet" style={styles.facts}>
-        {joinFacts([riderName, first && format.day(first.t), times])}
+        {joinFacts([riderName, first && rideDay(first.t), times])}
       </AppText>
       {children}
     </View>

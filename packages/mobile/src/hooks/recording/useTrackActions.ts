@@ -19,7 +19,7 @@ import { useOpenBuilder } from '../routes/useOpenBuilder';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 import { useMe } from '../useMe';
-import { useShareGpx } from '../files/useShareGpx';
+import { useShareFile } from '../files/useShareFile';
 import { useToast } from '../useToast';
 
 interface OwnTrack {
@@ -51,7 +51,7 @@ export function useTrackActions({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const openBuilder = useOpenBuilder();
-  const shareGpx = useShareGpx();
+  const shareFile = useShareFile();
   const toast = useToast();
   const key = { rideId, userId: useMe().id };
   const [deleteRide] = useDeleteRideMutation();
@@ -92,7 +92,7 @@ export function useTrackActions({
     ),
     undoTrim: () => attempt(editTrack({ ...key, ...UNTRIMMED }).unwrap()),
     makeRoute: onceUploaded(() => attempt(makeRoute())),
-    exportGpx: onceUploaded(() => shareGpx(`${trackPath(key)}/gpx`, title)),
+    exportGpx: onceUploaded(() => shareFile(trackPath(key), title, 'gpx')),
     deleteTrack: () => remove('track', () => deleteTrack(key).unwrap()),
     deleteRide: () => remove('ride', () => deleteRide(rideId).unwrap()),
   };

@@ -6,8 +6,10 @@ export const files: German['files'] = {
   pickAnother: 'Andere Datei wählen',
   ridden: 'Gefahren: {{date}}, {{time}}',
   rideHint:
-    'Als Fahrt zählt sie in der Woche, in der du gefahren bist. Was auch dein Handy aufgezeichnet hat, zählt einmal.',
+    'Als Fahrt zählt sie einmal, in der Woche, in der du gefahren bist, auch wenn dein Handy sie aufgezeichnet hat. Strecken mit Auto oder Zug zählen nicht.',
   addAsRide: 'Als Fahrt hinzufügen',
+  added: 'Fahrt hinzugefügt',
+  duplicate: 'Diese Fahrt hattest du schon. Sie zählt einmal.',
   useAsRoute: 'Als Route verwenden',
   parts: {
     message: 'Diese Datei enthält mehrere getrennte Routen.',

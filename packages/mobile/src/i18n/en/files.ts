@@ -4,8 +4,10 @@ export const files = {
   pickAnother: 'Choose another file',
   ridden: 'Ridden {{date}}, {{time}}',
   rideHint:
-    'As a ride it counts in the week you rode it. If your phone recorded it as well, it counts only once.',
+    'As a ride it counts once, in the week you rode it, even if your phone recorded it too. Stretches by car or train are left out.',
   addAsRide: 'Add as a ride',
+  added: 'Ride added',
+  duplicate: 'You already had this ride. It counts once.',
   useAsRoute: 'Use as a route',
   parts: {
     message: 'This file holds several separate routes.',

@@ -6,8 +6,10 @@ export const files: Spanish['files'] = {
   pickAnother: 'Elegir otro archivo',
   ridden: 'Realizada: {{date}}, {{time}}',
   rideHint:
-    'Como salida cuenta en la semana en que la hiciste. Lo que también grabó tu móvil cuenta una vez.',
+    'Como salida cuenta una vez, en la semana en que la hiciste, aunque también la grabara tu móvil. Los tramos en coche o tren no cuentan.',
   addAsRide: 'Añadir como salida',
+  added: 'Salida añadida',
+  duplicate: 'Ya tenías esta salida. Cuenta una vez.',
   useAsRoute: 'Usar como ruta',
   parts: {
     message: 'Este archivo contiene varias rutas distintas.',

@@ -6,8 +6,10 @@ export const files: French['files'] = {
   pickAnother: 'Choisir un autre fichier',
   ridden: 'Effectuée\u00a0: {{date}}, {{time}}',
   rideHint:
-    'Comme sortie, elle compte dans la semaine où vous l’avez faite. Ce que votre téléphone a aussi enregistré ne compte qu’une fois.',
+    'Comme sortie, elle compte une fois, dans la semaine où vous l’avez faite, même si votre téléphone l’a aussi enregistrée. Les trajets en voiture ou en train sont exclus.',
   addAsRide: 'Ajouter comme sortie',
+  added: 'Sortie ajoutée',
+  duplicate: 'Vous aviez déjà cette sortie. Elle compte une fois.',
   useAsRoute: 'Utiliser comme parcours',
   parts: {
     message: 'Ce fichier contient plusieurs parcours distincts.',

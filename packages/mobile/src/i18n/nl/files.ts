@@ -6,8 +6,10 @@ export const files: Dutch['files'] = {
   pickAnother: 'Ander bestand kiezen',
   ridden: 'Gereden: {{date}}, {{time}}',
   rideHint:
-    'Als rit telt hij mee in de week waarin je hem reed. Wat je telefoon ook opnam, telt één keer.',
+    'Als rit telt hij één keer, in de week waarin je hem reed, ook als je telefoon hem opnam. Stukken met auto of trein tellen niet mee.',
   addAsRide: 'Toevoegen als rit',
+  added: 'Rit toegevoegd',
+  duplicate: 'Deze rit had je al. Hij telt één keer.',
   useAsRoute: 'Gebruiken als route',
   parts: {
     message: 'Dit bestand bevat meerdere losse routes.',

@@ -28,6 +28,7 @@ function savedTracksSince(
     ])
     .where('tracks.userId', '=', userId)
     .where('tracks.startedAt', '>=', since)
+    .where('tracks.distanceM', '>', 0)
     .where('rides.saved', '=', true)
     .execute();
 }

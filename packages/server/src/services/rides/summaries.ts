@@ -77,6 +77,7 @@ function toSummary(
     myWaitingPosition: row.myWaitingPosition,
     askedAgain: row.askedAgain,
     myDistanceM: row.myDistanceM,
+    myTrackLines: row.myTrackLines ?? undefined,
     trackOnly: false,
   };
 }
@@ -90,6 +91,7 @@ function toTrackOnly(row: SummaryRow, startedAt: Date): RideSummary {
     startsAt: startedAt.toISOString(),
     timeZone: row.timeZone,
     myDistanceM: row.myDistanceM,
+    myTrackLines: row.myTrackLines ?? undefined,
     trackOnly: true,
     state: 'finished',
     visibility: 'private',

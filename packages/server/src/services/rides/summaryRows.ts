@@ -27,6 +27,7 @@ export interface SummaryRow extends RideRow {
   myWaitingPosition: number | null;
   askedAgain: boolean;
   myDistanceM: number | null;
+  myTrackLines: string[] | null;
   myStartedAt: Date | null;
 }
 
@@ -71,6 +72,7 @@ export async function loadSummaryRows(
       (select every_weeks from series where id = rides.series_id and status <> 'ended'),
       mine.asked_again is true as asked_again,
       tracks.distance_m as my_distance_m,
+      tracks.visible_lines as my_track_lines,
       tracks.started_at as my_started_at
     from rides
     left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}

@@ -15,6 +15,7 @@ import { joinFacts } from '../../../helpers/facts';
 import { useCarriedParts } from '../../../hooks/recording/useCarriedParts';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useEditTrackMutation } from '../../../services/tracks';
 import AppText from '../../basics/AppText';
@@ -37,6 +38,7 @@ export default function TrimEditor({
   const { t } = useTranslation();
   const attempt = useAttempt();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const carriedParts = useCarriedParts(track.carried);
   const [editTrack, { isLoading }] = useEditTrackMutation();
   const [edits, setEdits] = useState(saved);
@@ -89,6 +91,7 @@ export default function TrimEditor({
 
   return (
     <MapLayout
+      sheetShare={isNarrow ? 0.56 : 0.5}
       map={
         <TrimMap
           samples={samples}
@@ -105,16 +108,11 @@ export default function TrimEditor({
         />
       }
     >
-      <View>
-        <AppText role="heading" variant="heading">
-          {keepsNothing
-            ? t('tracks.trim.keepsNothing')
-            : t('tracks.trim.keeps', { distance: format.distance(keptM) })}
-        </AppText>
-        <AppText variant="small" color="quiet">
-          {t('tracks.trim.canUndo')}
-        </AppText>
-      </View>
+      <AppText role="heading" variant="heading">
+        {keepsNothing
+          ? t('tracks.trim.keepsNothing')
+          : t('tracks.trim.keeps', { distance: format.distance(keptM) })}
+      </AppText>
       <View>
         {canTrim && sliderFor('fromT')}
         {canTrim && sliderFor('toT')}
@@ -127,6 +125,9 @@ export default function TrimEditor({
           />
         )}
       </View>
+      <AppText variant="small" color="quiet">
+        {t('tracks.trim.canUndo')}
+      </AppText>
     </MapLayout>
   );
 }

@@ -73,6 +73,13 @@ test('a recording added as a ride leads to its summary', async () => {
   expect(server.callsTo(`GET /rides/${RIDE_ID}`)).not.toEqual([]);
 });
 
+test('a recording that the rider had already is said to count once', async () => {
+  const { server } = await openFile(RECORDING);
+  server.on('POST /rides/import', { ...sampleRide(), isDuplicate: true });
+  await press('Add as a ride');
+  expect(await screen.findByText(/already had this ride/)).toBeOnTheScreen();
+});
+
 test('a file that launched the app is opened once the app is up', async () => {
   const phone = await startPlanningPhone();
   phone.server.on('POST /routes/import', RECORDING);

@@ -31,7 +31,7 @@ const SAMPLES = travel(
 );
 
 /** Maya's summary of a ride that Tom organized. */
-async function openSummary(saved = {}) {
+async function openSummary(saved = {}, samples = SAMPLES) {
   const server = recordingServer();
   const edits = { ...UNEDITED, ...saved };
   const photo = { id: 'mine', kind: 'photo', inAlbum: false };
@@ -43,7 +43,7 @@ async function openSummary(saved = {}) {
     sampleRide({ organizerId: TOM.id, myRole: null, routeId: null, attendees })
   );
   server.on(`GET ${TRACK}`, ({ params }) => {
-    const track = applyEdits(SAMPLES, {
+    const track = applyEdits(samples, {
       ...edits,
       ...(params.whole && UNTRIMMED),
     });
@@ -80,6 +80,12 @@ test('it gives the figures of the ride, without the drive home', async () => {
   ])
     expect(screen.getByLabelText(figure)).toBeOnTheScreen();
   expect(screen.getByText('30.0 km by car or train')).toBeOnTheScreen();
+});
+
+test('a ride of long ago is dated with its year', async () => {
+  const t = Date.parse('2020-03-06T12:00Z');
+  await openSummary({}, travel([{ kmh: 24, minutes: 5 }], { t }));
+  expect(screen.getByText(/2020/)).toBeOnTheScreen();
 });
 
 test('the drive can be counted after all', async () => {

@@ -200,7 +200,18 @@ test('a file fills in the rest of a ride on which the phone died', async () => {
 test('a phone’s recording that arrives after the file does not count as well', async () => {
   await imported(FIT);
   await recordOnPhone(RIDE);
-  expect((await lastWeek()).distanceM).toBe(2002);
+  expect(await lastWeek()).toMatchObject({ rides: 1, distanceM: 2002 });
+});
+
+test('only a second import is called a duplicate', async () => {
+  expect((await imported(FIT)).isDuplicate).toBe(false);
+  expect((await imported(FIT)).isDuplicate).toBe(true);
+});
+
+test('a recording joins its group ride, not the solo ride that led there', async () => {
+  const ride = await pastGroupRide();
+  await recordOnPhone(RIDE.slice(0, 5));
+  expect((await imported(FIT)).id).toBe(ride.id);
 });
 
 test('a recording joins the ride that I was going on at that time and place', async () => {

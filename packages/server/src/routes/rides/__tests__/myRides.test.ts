@@ -1,3 +1,4 @@
+import { encodeLine } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import {
   leaveGroup,
@@ -51,6 +52,16 @@ test('a past ride says how far I rode', async () => {
   await riddenRide(rider);
   expect(await ridesListedFor(rider, { when: 'past' })).toMatchObject([
     { myDistanceM: 400 },
+  ]);
+});
+
+test('a past ride has the shape of my track', async () => {
+  const { myTrackLines } = await riddenRide(await newRider(server));
+  expect(myTrackLines).toEqual([
+    encodeLine([
+      { lat: 50, lng: 8 },
+      { lat: 50.0036, lng: 8 },
+    ]),
   ]);
 });
 

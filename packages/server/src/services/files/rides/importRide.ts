@@ -2,7 +2,7 @@
 // Finish when it ends.
 
 import { randomUUID } from 'node:crypto';
-import type { Ride } from '@softpedal/shared';
+import type { ImportedRide } from '@softpedal/shared';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { translator } from '../../../i18n';
@@ -71,7 +71,7 @@ export async function importRide(
   context: Context,
   userId: string,
   upload: FileToImport
-): Promise<Ride> {
+): Promise<ImportedRide> {
   const { workers, liveWriter } = context;
   await liveWriter.flush();
   const recording = await workers.run(
@@ -92,5 +92,6 @@ export async function importRide(
   );
   if (finish) await completePhase(context, finish);
   else await storeTrackTotals(context, key);
-  return getRide(context, userId, rideId);
+  const ride = await getRide(context, userId, rideId);
+  return { ...ride, isDuplicate: recording.isDuplicate };
 }

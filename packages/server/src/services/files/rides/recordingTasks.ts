@@ -21,6 +21,7 @@ export interface RecordingInFile extends TimeSpan {
   name?: string;
   /** The rider's ride that it belongs to, if they have one. */
   rideId?: string;
+  isDuplicate: boolean;
 }
 
 export async function readRecording(
@@ -42,13 +43,20 @@ export async function readRecording(
   await writeFile(file, JSON.stringify(samples));
 
   const recorded = await findRecordedSpans(context, userId, span);
-  const [longest] = recorded.sort(
+  const isDuplicate =
+    samplesOutside(recorded, samples, 0).length < samples.length / 2;
+  // The phone may have recorded only the way to a group ride, and a little more.
+  const groupRideId = isDuplicate
+    ? undefined
+    : await findGroupRide(context, userId, samples);
+  const [longest] = recorded.toSorted(
     (a, b) => b.toT - b.fromT - (a.toT - a.fromT)
   );
   return {
     ...span,
     name: lines[0]?.name ?? contents.name,
-    rideId: longest?.rideId ?? (await findGroupRide(context, userId, samples)),
+    rideId: groupRideId ?? longest?.rideId,
+    isDuplicate,
   };
 }
 
