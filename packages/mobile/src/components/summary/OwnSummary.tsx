@@ -87,7 +87,7 @@ export default function OwnSummary({
               look="secondary"
               label={t('recording.summary.share')}
               onPress={() => setIsSharing(true)}
-              style={styles.stretchy}
+              style={styles.share}
             />
             <Button
               label={t('common.save')}
@@ -166,6 +166,7 @@ const styles = StyleSheet.create({
   named: { gap: spacing.s },
   // Rows bring their own space, and there may be none.
   rows: { marginVertical: -spacing.m / 2 },
-  save: { flexGrow: 2 },
+  share: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.s },
+  save: { flexGrow: 2, paddingHorizontal: spacing.s },
   stretchy: { flexGrow: 1, flexShrink: 1 },
 });
