@@ -60,6 +60,7 @@ function asMessage(
     sentAt: new Date(queuedAt).toISOString(),
     ...command.message,
     ...command.preview,
+    replyToId: command.message.replyToId ?? null,
   };
 }
 

@@ -43,7 +43,7 @@ export default function ConversationTitle({
           {threadTitle(thread)}
         </AppText>
         {detail !== null && (
-          <AppText variant="small" color="quiet" numberOfLines={1}>
+          <AppText variant="tiny" color="quiet" numberOfLines={1}>
             {detail}
           </AppText>
         )}

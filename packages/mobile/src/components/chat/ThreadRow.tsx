@@ -11,6 +11,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { threadTitle } from '../../helpers/chat';
 import { FACT_SEPARATOR } from '../../helpers/facts';
 import { useThreadGlance } from '../../hooks/chat/useThreadGlance';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
@@ -34,6 +35,7 @@ export default function ThreadRow({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { id, muted } = thread;
   const title = insideGroup ? thread.name : threadTitle(thread);
   const groupName = insideGroup ? null : thread.groupName;
@@ -70,7 +72,7 @@ export default function ThreadRow({
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={1} style={styles.fill}>
             {title}
-            {groupName !== null && (
+            {groupName !== null && !isNarrow && (
               <AppText variant="small" color="quiet">
                 {FACT_SEPARATOR + groupName}
               </AppText>
@@ -80,6 +82,11 @@ export default function ThreadRow({
             {when}
           </AppText>
         </View>
+        {groupName !== null && isNarrow && (
+          <AppText variant="small" color="quiet" numberOfLines={1}>
+            {groupName}
+          </AppText>
+        )}
         <View style={styles.line}>
           {delivery && <DeliveryMark delivery={delivery} />}
           <AppText

@@ -48,5 +48,5 @@ export default function RequestButtons({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: spacing.s },
-  button: { flex: 1, minHeight: target.thumb },
+  button: { flex: 1, minHeight: target.thumb, paddingHorizontal: spacing.xs },
 });

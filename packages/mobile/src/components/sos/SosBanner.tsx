@@ -4,6 +4,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radius, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
@@ -17,6 +18,9 @@ interface SosBannerProps {
   action?: Action;
 }
 
+/** The banner does not scroll away, so it must leave room for the screen. */
+const MAX_TEXT_SCALE = 1.15;
+
 export default function SosBanner({
   title,
   message,
@@ -24,15 +28,25 @@ export default function SosBanner({
   action,
 }: SosBannerProps): ReactElement {
   const { colors } = useAppearance();
+  const isCramped = useIsNarrow() && action !== undefined;
   return (
     <View style={[styles.banner, { backgroundColor: colors.dangerFill }]}>
       <Touchable aria-live="assertive" onPress={onPress} style={styles.status}>
-        <Icon glyph={Siren} color="onFill" size={24} />
+        {!isCramped && <Icon glyph={Siren} color="onFill" size={24} />}
         <View style={styles.words}>
-          <AppText variant="strong" color="onFill" numberOfLines={3}>
+          <AppText
+            variant="strong"
+            color="onFill"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {title}
           </AppText>
-          <AppText variant="small" color="onFill">
+          <AppText
+            variant="small"
+            color="onFill"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {message}
           </AppText>
         </View>

@@ -59,12 +59,6 @@ export default function SosSheet({
           message={t('safety.sos.noContacts')}
         />
       )}
-      <View>
-        <EmergencyCallRow />
-        {contacts?.map(contact => (
-          <SosContactRow key={contact.id} contact={contact} receipt={receipt} />
-        ))}
-      </View>
       {toAlert.length > 0 && (
         <Button
           glyph={MessageSquare}
@@ -73,6 +67,12 @@ export default function SosSheet({
           style={styles.button}
         />
       )}
+      <View>
+        <EmergencyCallRow />
+        {contacts?.map(contact => (
+          <SosContactRow key={contact.id} contact={contact} receipt={receipt} />
+        ))}
+      </View>
       {/* The words lie over the SOS button, so pressing it again ends nothing. */}
       <View style={styles.ending}>
         <Button

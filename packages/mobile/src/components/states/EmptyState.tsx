@@ -12,7 +12,7 @@ interface EmptyStateProps {
   glyph: Glyph;
   title: string;
   message?: string;
-  action?: Action;
+  action?: Action & { look?: 'secondary' };
 }
 
 export default function EmptyState({

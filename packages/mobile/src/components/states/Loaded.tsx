@@ -29,7 +29,11 @@ export default function Loaded<Data>({
         toFailure(query.error).code === 'unreachable' ? CloudOff : CircleAlert
       }
       title={failureText(query.error)}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
+      action={{
+        look: 'secondary',
+        label: t('common.retry'),
+        onPress: query.refetch,
+      }}
     />
   );
 }

@@ -44,11 +44,14 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    // A long action goes under the words, where it does not squeeze them.
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.s,
+    justifyContent: 'flex-end',
+    columnGap: spacing.s,
     paddingHorizontal: spacing.m,
     borderRadius: radius.m,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '45%' },
+  message: { flexGrow: 1, flexBasis: '45%', paddingVertical: 10 },
+  action: { maxWidth: '100%' },
 });

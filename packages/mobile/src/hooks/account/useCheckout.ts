@@ -7,18 +7,25 @@ import {
   restorePurchase,
   type PurchaseOutcome,
 } from '../../runtime/purchases';
+import { selectUnsentReceipt } from '../../store/account';
+import { useAppSelector } from '../useStore';
+import { useStorePlans, type StorePlans } from './useStorePlans';
 
 type Step = 'buying' | 'restoring';
 
-interface Checkout {
+export interface CheckoutState extends StorePlans {
+  /** The store has given a receipt, which the server has not confirmed yet. */
+  hasPaid: boolean;
   step: Step | null;
   outcome: PurchaseOutcome | null;
   buy(planId: string): void;
   restore(): void;
 }
 
-export function useCheckout(onActive: () => void): Checkout {
+export function useCheckout(onActive: () => void): CheckoutState {
   const runtime = useRuntime();
+  const storePlans = useStorePlans();
+  const hasPaid = useAppSelector(selectUnsentReceipt) !== null;
   const [step, setStep] = useState<Step | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
 
@@ -35,6 +42,8 @@ export function useCheckout(onActive: () => void): Checkout {
   }
 
   return {
+    ...storePlans,
+    hasPaid,
     step,
     outcome,
     buy: planId => follow('buying', buyPlan(runtime, planId)),

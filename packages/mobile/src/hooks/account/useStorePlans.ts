@@ -6,7 +6,12 @@ import type { StorePlan } from '../../device/billing';
 
 type Plans = StorePlan[] | 'loading' | 'unreachable';
 
-export function useStorePlans(): { plans: Plans; reload(): void } {
+export interface StorePlans {
+  plans: Plans;
+  reload(): void;
+}
+
+export function useStorePlans(): StorePlans {
   const { billing } = useDevice();
   const [plans, setPlans] = useState<Plans>('loading');
   const reload = useCallback(() => {

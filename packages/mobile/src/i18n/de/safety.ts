@@ -195,7 +195,7 @@ export const safety: German['safety'] = {
     linksOpened_other: '{{count}} Kontakte haben deinen Link geöffnet.',
     linksReady:
       'Öffne Softpedal, um deinen Kontakten den Live-Link per SMS zu schicken.',
-    reachOut: 'Tippe, um per Anruf oder SMS Hilfe zu holen.',
+    reachOut: 'Tippe für Anruf oder SMS.',
     noContacts:
       'Du hast keine Notfallkontakte, darum bekommt niemand einen Link.',
     noPosition: {

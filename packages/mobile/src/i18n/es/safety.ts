@@ -194,7 +194,7 @@ export const safety: Spanish['safety'] = {
     linksOpened_other: '{{count}} contactos han abierto tu enlace.',
     linksReady:
       'Abre Softpedal para enviar por SMS el enlace en directo a tus contactos.',
-    reachOut: 'Toca para pedir ayuda por llamada o SMS.',
+    reachOut: 'Toca para llamar o escribir.',
     noContacts:
       'No tienes contactos de emergencia, así que nadie recibe un enlace.',
     noPosition: {

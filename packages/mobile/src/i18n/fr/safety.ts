@@ -200,7 +200,7 @@ export const safety: French['safety'] = {
     linksOpened_other: '{{count}} contacts ont ouvert votre lien.',
     linksReady:
       'Ouvrez Softpedal pour envoyer le lien de suivi à vos contacts par SMS.',
-    reachOut: 'Touchez pour demander de l’aide par appel ou SMS.',
+    reachOut: 'Touchez pour appeler ou écrire.',
     noContacts:
       'Vous n’avez aucun contact d’urgence\u00a0: personne ne reçoit de lien.',
     noPosition: {

@@ -8,8 +8,11 @@ import LimitNotice from '../../components/account/plan/LimitNotice';
 import PlanComparison from '../../components/account/plan/PlanComparison';
 import PrivacyLink from '../../components/account/PrivacyLink';
 import AppText from '../../components/basics/AppText';
+import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
+import { useCheckout } from '../../hooks/account/useCheckout';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -22,25 +25,47 @@ export default function PaywallScreen({
   const { tier } = useMe();
   const leave = useLeave();
   const toast = useToast();
-
-  function leaveWithPlus(): void {
+  const isNarrow = useIsNarrow();
+  const checkout = useCheckout(() => {
     toast(t('account.purchase.active'));
     leave();
-  }
+  });
+  const { plans, step, restore } = checkout;
+  const isOnSale = tier === 'free' && Array.isArray(plans) && plans.length > 0;
 
   return (
-    <Screen title={t('account.paywall.title')}>
+    <Screen
+      title={t('account.paywall.title')}
+      footer={
+        tier === 'free' ? (
+          <Checkout checkout={checkout} />
+        ) : (
+          <Notice
+            tone="good"
+            glyph={BadgeCheck}
+            message={t('account.paywall.alreadyPlus')}
+          />
+        )
+      }
+    >
       {params?.allowance && <LimitNotice allowance={params.allowance} />}
-      <AppText variant="title">{t('account.paywall.intro')}</AppText>
+      <AppText variant={isNarrow ? 'heading' : 'title'}>
+        {t('account.paywall.intro')}
+      </AppText>
       <PlanComparison />
-      {tier === 'free' ? (
-        <Checkout onActive={leaveWithPlus} />
-      ) : (
-        <Notice
-          tone="good"
-          glyph={BadgeCheck}
-          message={t('account.paywall.alreadyPlus')}
-        />
+      {isOnSale && (
+        <>
+          <AppText variant="small" color="quiet" centered>
+            {t('account.paywall.terms')}
+          </AppText>
+          <Button
+            look="text"
+            label={t('account.paywall.restore')}
+            busy={step === 'restoring'}
+            disabled={step !== null}
+            onPress={restore}
+          />
+        </>
       )}
       <PrivacyLink />
     </Screen>

@@ -24,14 +24,16 @@ export default function SubscriptionScreen({
 }: ScreenProps<'Subscription'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isFree = useMe().tier === 'free';
+  const me = useMe();
   const query = useGetSubscriptionQuery();
+  const subscription = query.currentData;
+  const { tier } = subscription ?? me;
 
   return (
     <Screen
       title={t('account.subscription.title')}
       footer={
-        isFree && (
+        tier === 'free' && (
           <Button
             label={t('account.subscription.getPlus')}
             onPress={() => navigation.navigate('Paywall')}
@@ -39,47 +41,43 @@ export default function SubscriptionScreen({
         )
       }
     >
-      <Loaded query={query}>
-        {subscription => {
-          const { tier, source, renewsAt, usage } = subscription;
-          const planStatus = planStatusOf(subscription);
-          return (
-            <>
-              <HeadlineCard
-                label={t('account.subscription.yourPlan')}
-                figure={t(`account.tiers.${tier}`)}
-              >
-                <AppText color="onFillQuiet">
-                  {t(`account.subscription.standing.${planStatus}`, {
-                    date: renewsAt && format.date(renewsAt),
-                  })}
-                </AppText>
-              </HeadlineCard>
-              {tier === 'plus' && source === 'store' && (
-                <Notice message={t('account.subscription.manage')} />
-              )}
-              <View>
-                <SectionHeader title={t('account.subscription.usage')} />
-                {ALLOWANCES.map(allowance => (
-                  <UsageBar
-                    key={allowance}
-                    tier={tier}
-                    allowance={allowance}
-                    amount={usage[allowance]}
-                  />
-                ))}
-                <Row
-                  chevron
-                  glyph={Images}
-                  title={t('account.storage.title')}
-                  detail={t('account.storage.detail')}
-                  onPress={() => navigation.navigate('Storage')}
-                />
-              </View>
-            </>
-          );
-        }}
-      </Loaded>
+      <HeadlineCard
+        label={t('account.subscription.yourPlan')}
+        figure={t(`account.tiers.${tier}`)}
+      >
+        {subscription && (
+          <AppText color="onFillQuiet">
+            {t(`account.subscription.standing.${planStatusOf(subscription)}`, {
+              date: subscription.renewsAt && format.date(subscription.renewsAt),
+            })}
+          </AppText>
+        )}
+      </HeadlineCard>
+      {tier === 'plus' && subscription?.source === 'store' && (
+        <Notice message={t('account.subscription.manage')} />
+      )}
+      <View>
+        <SectionHeader title={t('account.subscription.usage')} />
+        <Loaded query={query}>
+          {({ usage }) =>
+            ALLOWANCES.map(allowance => (
+              <UsageBar
+                key={allowance}
+                tier={tier}
+                allowance={allowance}
+                amount={usage[allowance]}
+              />
+            ))
+          }
+        </Loaded>
+        <Row
+          chevron
+          glyph={Images}
+          title={t('account.storage.title')}
+          detail={t('account.storage.detail')}
+          onPress={() => navigation.navigate('Storage')}
+        />
+      </View>
     </Screen>
   );
 }

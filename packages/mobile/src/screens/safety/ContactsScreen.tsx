@@ -8,10 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Avatar from '../../components/basics/Avatar';
-import Badge from '../../components/basics/Badge';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
-import Row from '../../components/lists/Row';
+import BadgedRow from '../../components/lists/BadgedRow';
 import UnsentChanges from '../../components/safety/UnsentChanges';
 import EmptyState from '../../components/states/EmptyState';
 import Loaded from '../../components/states/Loaded';
@@ -45,20 +44,15 @@ function ContactList({ contacts, onOpen }: ContactListProps): ReactElement {
       )}
       <View>
         {contacts.map(({ id, name, phone, notifyOnSos }) => (
-          <Row
+          <BadgedRow
             key={id}
             title={name}
             detail={phone}
             leading={<Avatar id={id} displayName={name} />}
-            trailing={
-              <Badge
-                tone={notifyOnSos ? 'good' : 'quiet'}
-                label={t(
-                  notifyOnSos
-                    ? 'safety.contacts.alerted'
-                    : 'safety.contacts.notAlerted'
-                )}
-              />
+            badge={
+              notifyOnSos
+                ? { tone: 'good', label: t('safety.contacts.alerted') }
+                : { tone: 'quiet', label: t('safety.contacts.notAlerted') }
             }
             onPress={() => onOpen(id)}
           />

@@ -1,27 +1,21 @@
-// The foot of the Paywall: the store's prices and its buttons, or why there are none.
+// The foot of the Paywall: the store's prices and Subscribe, or why there are none.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StorePlan } from '../../../device/billing';
-import { useCheckout } from '../../../hooks/account/useCheckout';
-import { useStorePlans } from '../../../hooks/account/useStorePlans';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectUnsentReceipt } from '../../../store/account';
-import AppText from '../../basics/AppText';
+import type { CheckoutState } from '../../../hooks/account/useCheckout';
 import Button from '../../controls/Button';
 import Notice from '../../states/Notice';
 import Spinner from '../../states/Spinner';
 import PlanChoice from './PlanChoice';
 
 interface CheckoutProps {
-  onActive(): void;
+  checkout: CheckoutState;
 }
 
-export default function Checkout({ onActive }: CheckoutProps): ReactElement {
+export default function Checkout({ checkout }: CheckoutProps): ReactElement {
   const { t } = useTranslation();
-  const { plans, reload } = useStorePlans();
-  const { step, outcome, buy, restore } = useCheckout(onActive);
-  const hasPaid = useAppSelector(selectUnsentReceipt) !== null;
+  const { plans, reload, hasPaid, step, outcome, buy } = checkout;
   const [picked, setPicked] = useState<StorePlan>();
 
   if (hasPaid && !step)
@@ -52,16 +46,6 @@ export default function Checkout({ onActive }: CheckoutProps): ReactElement {
         busy={step === 'buying'}
         disabled={step !== null}
         onPress={() => buy(plan.id)}
-      />
-      <AppText variant="small" color="quiet" centered>
-        {t('account.paywall.terms')}
-      </AppText>
-      <Button
-        look="text"
-        label={t('account.paywall.restore')}
-        busy={step === 'restoring'}
-        disabled={step !== null}
-        onPress={restore}
       />
     </>
   );

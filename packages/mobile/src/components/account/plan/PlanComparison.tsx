@@ -45,7 +45,7 @@ export default function PlanComparison(): ReactElement {
         <View style={styles.feature} />
         {COLUMNS.map(({ tier, ink }) => (
           <View key={tier} style={styles[tier]}>
-            <AppText variant="strong" color={ink}>
+            <AppText variant="label" color={ink}>
               {t(`account.tiers.${tier}`)}
             </AppText>
           </View>
@@ -79,7 +79,7 @@ export default function PlanComparison(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingHorizontal: spacing.l, borderRadius: radius.l },
+  table: { paddingHorizontal: spacing.m, borderRadius: radius.l },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.m,
   },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  feature: { flex: 9 },
+  feature: { flex: 10 },
   free: { flex: 4, alignItems: 'center' },
   plus: { flex: 6, alignItems: 'center' },
 });

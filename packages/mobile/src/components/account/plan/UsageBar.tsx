@@ -59,6 +59,11 @@ export default function UsageBar({
 
 const styles = StyleSheet.create({
   frame: { gap: spacing.s, paddingVertical: spacing.m },
-  words: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
-  name: { flex: 1 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.m,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { draftEdited, selectReplyToId } from '../../../store/chat';
 import { spacing } from '../../../theme/tokens';
@@ -20,11 +21,12 @@ export default function ReplyBar({
   onGoTo,
 }: ReplyBarProps): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useAppearance();
   const dispatch = useAppDispatch();
   const replyToId = useAppSelector(state => selectReplyToId(state, channelId));
   if (!replyToId) return null;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { borderColor: colors.hairline }]}>
       <View style={styles.quote}>
         <Quote channelId={channelId} messageId={replyToId} onGoTo={onGoTo} />
       </View>
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.l,
     paddingRight: spacing.m,
     paddingTop: spacing.s,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
   quote: { flex: 1 },
 });

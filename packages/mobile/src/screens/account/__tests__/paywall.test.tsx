@@ -36,6 +36,16 @@ test('the subscription sets usage against the limits', async () => {
   expect(await screen.findByText('250 MB of 1 GB')).toBeOnTheScreen();
 });
 
+test('with no signal the subscription still names the plan', async () => {
+  const phone = await startSignedInPhone();
+  phone.world.set({ airplaneMode: true });
+  await showApp(phone);
+  await press('Settings');
+  await press(/^Subscription/);
+  await screen.findByText("Can't connect");
+  expect(screen.getByText('Your plan')).toBeOnTheScreen();
+});
+
 test('buying Plus returns to the screen that opened the Paywall', async () => {
   await subscribeWhile({});
   expect(await screen.findByText('Renews on 6 Feb 2027.')).toBeOnTheScreen();

@@ -264,6 +264,14 @@ test('a message written with no signal keeps the time of its writing', async () 
   expect(server.callsTo(SEND)).toMatchObject([{ body: { writtenAt } }]);
 });
 
+test('a plain message that waits does not show as a reply', async () => {
+  const { world } = await openConversation();
+  await act(async () => world.set({ airplaneMode: true }));
+  await send('Puncture');
+  await screen.findByText('Puncture');
+  expect(screen.queryByText(/^Reply to/)).toBeNull();
+});
+
 test('only the next message is the reply', async () => {
   const { server } = await openConversation();
   await press('Usual loop?');
