@@ -7,8 +7,11 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { queueRideChanges } from '../../outbox/rideEvents';
+import { selectTrackUpload } from '../../outbox/uploads';
 import { useSaveRideMutation } from '../../services/rides';
+import { selectIsOffline } from '../../store/connection';
 import { trackRenamed } from '../../store/recording';
+import type { RootState } from '../../store/reducer';
 import { useAttempt } from '../useAttempt';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useToast } from '../useToast';
@@ -20,6 +23,12 @@ interface SummaryForm {
   isSaving: boolean;
   save(): void;
   leave(): void;
+}
+
+function selectIsHeldUp(state: RootState, rideId: string): boolean {
+  const upload = selectTrackUpload(state, rideId);
+  if (!upload) return false;
+  return selectIsOffline(state) || Boolean(upload.entry.failure);
 }
 
 export function useSummaryForm(
@@ -44,7 +53,8 @@ export function useSummaryForm(
       await queueRideChanges(outbox, rideId, { title });
     }
     if (isPastLimit && !(await attempt(saveRide(rideId).unwrap()))) return;
-    toast(t('recording.summary.saved'));
+    const isHeldUp = selectIsHeldUp(store.getState(), rideId);
+    toast(t(`recording.summary.${isHeldUp ? 'savedLocally' : 'saved'}`));
     leave();
   });
 

@@ -296,9 +296,9 @@ export const account: German['account'] = {
     warning: 'Das gilt sofort und lässt sich nicht rückgängig machen.',
     removedTitle: 'Was gelöscht wird',
     removed:
-      'Dein Profil, deine E-Mail-Adresse, Passkeys, Einstellungen, Tracks, Solofahrten, privaten Routen, Schutzzonen, Notfallkontakte, Nachrichten, Beiträge, Fotos und Sprachnotizen.',
+      'Dein Profil, deine E-Mail-Adresse, Passkeys, Einstellungen, Tracks, Solofahrten, nicht öffentlichen Routen, Schutzzonen, Notfallkontakte, Nachrichten, Beiträge, Fotos und Sprachnotizen.',
     keptTitle: 'Was bleibt',
-    kept: 'Routen, die du veröffentlicht hast, und Fahrten, bei denen andere dabei sind, bleiben ihnen ohne deinen Namen erhalten.',
+    kept: 'Routen, die du veröffentlicht hast, und Fahrten, bei denen andere dabei sind, bleiben ihnen ohne deinen Namen erhalten. Ebenso deine Notizen zu Stopps.',
     subscription:
       'Ein Plus-Abo läuft weiter, bis du es in deinem App-Store kündigst.',
     action: 'Konto endgültig löschen',

@@ -134,6 +134,7 @@ export const recording: German['recording'] = {
     pastLimit:
       'Dein Tarif war beim Start dieser Fahrt ausgeschöpft. Solange sie nicht gespeichert ist, zählt sie nicht für deine Ziele.',
     saved: 'Fahrt gespeichert',
+    savedLocally: 'Auf diesem Handy gespeichert, noch nicht hochgeladen',
     share: 'Mit Gruppe teilen',
     exportGpx: 'GPX exportieren',
     needsUpload: 'Das geht, sobald der Track hochgeladen ist.',

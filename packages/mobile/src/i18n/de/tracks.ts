@@ -29,7 +29,7 @@ export const tracks: German['tracks'] = {
       label: 'Fahrt löschen',
       question: 'Diese Fahrt löschen?',
       warning:
-        'Ihr Track, ihre Fotos und Sprachnotizen werden endgültig gelöscht.',
+        'Ihr Track, ihre Fotos und Sprachnotizen werden endgültig gelöscht, ebenso deine Beiträge dazu.',
     },
     track: {
       label: 'Meinen Track löschen',

@@ -283,9 +283,9 @@ export const account = {
     warning: 'This takes effect at once and cannot be undone.',
     removedTitle: 'What is removed',
     removed:
-      'Your profile, e-mail address, passkeys, settings, tracks, solo rides, private routes, security zones, emergency contacts, messages, posts, photos and voice notes.',
+      'Your profile, e-mail address, passkeys, settings, tracks, solo rides, routes that are not public, security zones, emergency contacts, messages, posts, photos and voice notes.',
     keptTitle: 'What stays',
-    kept: 'Routes that you published, and rides that others joined, stay for those riders without your name.',
+    kept: 'Routes that you published, and rides that others joined, stay for those riders without your name. So do your notes on stops.',
     subscription:
       'A Plus subscription runs until you cancel it in your app store.',
     action: 'Delete my account for good',

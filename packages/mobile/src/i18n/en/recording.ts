@@ -136,6 +136,7 @@ export const recording = {
     pastLimit:
       'Your plan was full when this ride began. Until it is saved, it does not count towards your goals.',
     saved: 'Ride saved',
+    savedLocally: 'Saved on this phone, and not uploaded yet',
     share: 'Share to group',
     exportGpx: 'Export GPX',
     needsUpload: 'This works once the track has been uploaded.',

@@ -26,7 +26,8 @@ export const tracks = {
     ride: {
       label: 'Delete ride',
       question: 'Delete this ride?',
-      warning: 'Its track, photos and voice notes are deleted for good.',
+      warning:
+        'Its track, photos and voice notes are deleted for good, and so are your posts of it.',
     },
     track: {
       label: 'Delete my track',

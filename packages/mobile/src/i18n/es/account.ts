@@ -295,9 +295,9 @@ export const account: Spanish['account'] = {
     warning: 'Es inmediato y no se puede deshacer.',
     removedTitle: 'Qué se elimina',
     removed:
-      'Tu perfil, dirección de correo, llaves de acceso, ajustes, tracks, salidas en solitario, rutas privadas, zonas protegidas, contactos de emergencia, mensajes, publicaciones, fotos y notas de voz.',
+      'Tu perfil, dirección de correo, llaves de acceso, ajustes, tracks, salidas en solitario, rutas no públicas, zonas protegidas, contactos de emergencia, mensajes, publicaciones, fotos y notas de voz.',
     keptTitle: 'Qué se conserva',
-    kept: 'Las rutas que publicaste y las salidas a las que se apuntaron otros se conservan para ellos, sin tu nombre.',
+    kept: 'Las rutas que publicaste y las salidas a las que se apuntaron otros se conservan para ellos, sin tu nombre. También tus notas sobre paradas.',
     subscription:
       'La suscripción a Plus sigue hasta que la canceles en tu tienda de apps.',
     action: 'Eliminar para siempre',

@@ -143,6 +143,7 @@ export const recording: Spanish['recording'] = {
     pastLimit:
       'Tu plan estaba lleno al empezar esta salida. Hasta que se guarde, no cuenta para tus objetivos.',
     saved: 'Salida guardada',
+    savedLocally: 'Guardada en este teléfono, aún sin subir',
     share: 'Compartir en grupo',
     exportGpx: 'Exportar GPX',
     needsUpload: 'Podrás hacerlo cuando se haya enviado el track.',

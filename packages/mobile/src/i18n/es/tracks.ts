@@ -29,7 +29,7 @@ export const tracks: Spanish['tracks'] = {
       label: 'Eliminar salida',
       question: '¿Eliminar esta salida?',
       warning:
-        'Su track, sus fotos y sus notas de voz se eliminan para siempre.',
+        'Su track, sus fotos y sus notas de voz se eliminan para siempre, y también tus publicaciones sobre ella.',
     },
     track: {
       label: 'Eliminar mi track',

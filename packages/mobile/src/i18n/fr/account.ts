@@ -302,9 +302,9 @@ export const account: French['account'] = {
     warning: 'C’est immédiat et irréversible.',
     removedTitle: 'Ce qui est supprimé',
     removed:
-      'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours privés, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
+      'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours non publics, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
     keptTitle: 'Ce qui reste',
-    kept: 'Les parcours que vous avez publiés et les sorties que d’autres ont rejointes restent à leur disposition, sans votre nom.',
+    kept: 'Les parcours que vous avez publiés et les sorties que d’autres ont rejointes restent à leur disposition, sans votre nom. Vos notes sur les arrêts aussi.',
     subscription:
       'Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
     action: 'Supprimer définitivement',

@@ -146,6 +146,7 @@ export const recording: French['recording'] = {
     pastLimit:
       'Votre forfait était plein au départ de cette sortie. Tant qu’elle n’est pas enregistrée, elle ne compte pas pour vos objectifs.',
     saved: 'Sortie enregistrée',
+    savedLocally: 'Enregistrée sur ce téléphone, pas encore envoyée',
     share: 'Partager au groupe',
     exportGpx: 'Exporter en GPX',
     needsUpload: 'Ce sera possible une fois la trace envoyée.',

@@ -29,7 +29,7 @@ export const tracks: French['tracks'] = {
       label: 'Supprimer la sortie',
       question: 'Supprimer cette sortie\u00a0?',
       warning:
-        'Sa trace, ses photos et ses notes vocales seront définitivement supprimées.',
+        'Sa trace, ses photos et ses notes vocales seront définitivement supprimées, ainsi que vos publications à son sujet.',
     },
     track: {
       label: 'Supprimer ma trace',

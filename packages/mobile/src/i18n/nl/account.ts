@@ -289,9 +289,9 @@ export const account: Dutch['account'] = {
     warning: 'Dit gaat meteen in en kan niet ongedaan worden gemaakt.',
     removedTitle: 'Wat wordt verwijderd',
     removed:
-      'Je profiel, e-mailadres, passkeys, instellingen, tracks, soloritten, privéroutes, privézones, noodcontacten, berichten, posts, foto’s en spraakmemo’s.',
+      'Je profiel, e-mailadres, passkeys, instellingen, tracks, soloritten, niet-openbare routes, privézones, noodcontacten, berichten, posts, foto’s en spraakmemo’s.',
     keptTitle: 'Wat blijft',
-    kept: 'Routes die je hebt gepubliceerd en ritten waar anderen aan meedoen, blijven voor hen bestaan zonder je naam.',
+    kept: 'Routes die je hebt gepubliceerd en ritten waar anderen aan meedoen, blijven voor hen bestaan zonder je naam. Je notities over stops ook.',
     subscription:
       'Een Plus-abonnement loopt door tot je het opzegt in je appstore.',
     action: 'Definitief verwijderen',

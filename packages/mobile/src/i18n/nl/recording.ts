@@ -135,6 +135,7 @@ export const recording: Dutch['recording'] = {
     pastLimit:
       'Je abonnement was vol bij de start van deze rit. Zolang die niet is opgeslagen, telt hij niet mee voor je doelen.',
     saved: 'Rit opgeslagen',
+    savedLocally: 'Opgeslagen op deze telefoon, nog niet geüpload',
     share: 'Delen met groep',
     exportGpx: 'GPX exporteren',
     needsUpload: 'Dit kan zodra de track is geüpload.',

@@ -28,7 +28,8 @@ export const tracks: Dutch['tracks'] = {
     ride: {
       label: 'Rit verwijderen',
       question: 'Deze rit verwijderen?',
-      warning: 'De track, foto’s en spraakmemo’s worden definitief verwijderd.',
+      warning:
+        'De track, foto’s en spraakmemo’s worden definitief verwijderd, net als je posts erover.',
     },
     track: {
       label: 'Mijn track verwijderen',

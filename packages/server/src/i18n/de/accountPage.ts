@@ -6,9 +6,9 @@ export const accountPage: German['accountPage'] = {
     'Öffne in der App unter „Start“ die Einstellungen und wähle „Mein Konto löschen“. Das gilt sofort und lässt sich nicht rückgängig machen. Für eine Kopie wähle vorher „Meine Daten exportieren“.',
   removedTitle: 'Was gelöscht wird',
   removed:
-    'Dein Profil, deine E-Mail-Adresse, Passkeys, Einstellungen, Tracks, Solofahrten, privaten Routen, Schutzzonen, Notfallkontakte, Nachrichten, Beiträge, Fotos und Sprachnotizen.',
+    'Dein Profil, deine E-Mail-Adresse, Passkeys, Einstellungen, Tracks, Solofahrten, nicht öffentlichen Routen, Schutzzonen, Notfallkontakte, Nachrichten, Beiträge, Fotos und Sprachnotizen.',
   keptTitle: 'Was bleibt',
-  kept: 'Routen, die du veröffentlicht hast, und Fahrten, bei denen andere dabei sind, bleiben ihnen samt Route ohne deinen Namen erhalten. Eine Fahrt, die du angekündigt hast und bei der niemand dabei ist, wird abgesagt und nach 90 Tagen gelöscht. Ein Plus-Abo läuft weiter, bis du es in deinem App-Store kündigst.',
+  kept: 'Routen, die du veröffentlicht hast, und Fahrten, bei denen andere dabei sind, bleiben ihnen samt Route ohne deinen Namen erhalten. Ebenso deine Notizen zu Stopps. Eine Fahrt, die du angekündigt hast und bei der niemand dabei ist, wird abgesagt und nach 90 Tagen gelöscht. Ein Plus-Abo läuft weiter, bis du es in deinem App-Store kündigst.',
   noAppTitle: 'Du hast die App nicht mehr?',
   email: 'Die E-Mail-Adresse, mit der du dich anmeldest',
   sendCode: 'Code senden',

@@ -8,7 +8,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   stored: {
     title: 'Was gespeichert wird',
-    text: 'Dein Konto: E-Mail-Adresse, Name, Foto, Sprache, Zeitzone, Einstellungen, Ziele, Passkeys, gekoppelte Sensoren, dein Tarif samt Kaufbeleg und deine Telefonnummer, wenn du sie angibst.\n\nDein Fahren: Fahrten und deine Antworten darauf, Routen, gemerkte Stopps, Notizen zu Stopps, SOS-Alarme und Tracks mit Standort, Zeit, Tempo, Höhe und Leistung. Auch Standorte in deinen Schutzzonen werden gespeichert, ebenso die Zonen.\n\nAndere Menschen: deine Gruppen, wem du folgst und wen du blockierst, Nachrichten, Beiträge, Fotos, Sprachnotizen und Meldungen sowie Namen und Nummern deiner Notfallkontakte. Fotos verlieren ihre Metadaten.',
+    text: 'Dein Konto: E-Mail-Adresse, Name, Foto, Sprache, Zeitzone, Einstellungen, Ziele, Anmeldungen samt Kennung für Mitteilungen, Passkeys, gekoppelte Sensoren, dein Tarif samt Kaufbeleg und deine Telefonnummer, wenn du sie angibst.\n\nDein Fahren: Fahrten und deine Antworten darauf, Routen, gemerkte Stopps, Notizen zu Stopps, SOS-Alarme und Tracks mit Standort, Zeit, Tempo, Höhe und Leistung. Auch Standorte in deinen Schutzzonen werden gespeichert, ebenso die Zonen. Was du von einem Track abschneidest und Strecken mit Auto oder Zug bleiben, bis du den Track löschst. Von einer importierten Datei bleibt nur die Fahrt oder Route.\n\nAndere Menschen: deine Gruppen, wem du folgst und wen du blockierst, Nachrichten, Beiträge, Fotos, Sprachnotizen und Meldungen sowie Namen und Nummern deiner Notfallkontakte. Fotos verlieren ihre Metadaten.',
   },
   positions: {
     title: 'Wer sieht, wo du bist',
@@ -20,7 +20,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   links: {
     title: 'Links, die kein Konto brauchen',
-    text: 'Wer einen solchen Link hat, kann ihn öffnen. Ein SOS-Link und ein Live-Link zeigen deinen Namen und, außerhalb deiner Zonen, deinen Standort. Der Link zu einer Fahrt zeigt ihren Plan und keine Personen. Dein Kalender-Link nennt die Fahrten, bei denen du dabei bist. Du kannst deine Links zurückziehen, und ein SOS-Link endet, wenn du seinen Kontakt entfernst.',
+    text: 'Wer einen solchen Link hat, kann ihn öffnen. Ein SOS-Link und ein Live-Link zeigen deinen Namen und, außerhalb deiner Zonen, deinen Standort. Ein Live-Link sagt auch, wann du zurück sein solltest. Der Link zu einer Fahrt zeigt ihren Plan und keine Personen, die Einladung einer Gruppe deren Namen, Beschreibung und Größe. Dein Kalender-Link nennt die Fahrten, bei denen du dabei bist, und die der letzten 90 Tage, samt Treffpunkt. Du kannst deine Links zurückziehen, und ein SOS-Link endet 24 Stunden nach der Fahrt oder wenn du seinen Kontakt entfernst.',
   },
   thirdParties: {
     title: 'Wer sonst Daten erhält',
@@ -28,11 +28,11 @@ export const privacyPage: German['privacyPage'] = {
   },
   phone: {
     title: 'Auf deinem Handy',
-    text: 'Die App behält Kopien für unterwegs, alles, was noch hochzuladen ist, und ein kurzes Fehlerprotokoll, das nur gesendet wird, wenn du es an eine Support-Nachricht anhängst.',
+    text: 'Die App behält Kopien für unterwegs, alles, was noch hochzuladen ist, und ein kurzes Fehlerprotokoll, das nur gesendet wird, wenn du es an eine Support-Nachricht anhängst. Es nennt, was wann fehlschlug, ohne Standorte oder Nachrichten. Eine Support-Nachricht geht per E-Mail an den Betreiber, mit deiner Adresse, Kontokennung, deinem Tarif und deiner Sprache.',
   },
   kept: {
     title: 'Wie lange es bleibt',
-    text: 'Deine Daten bleiben, bis du sie oder dein Konto löschst. Mitteilungen bleiben etwa eine Woche, eine Anmeldung 180 Tage nach der letzten Nutzung. Gegen Missbrauch bleiben codierte Formen von IP- und E-Mail-Adressen etwa einen Tag. Das Protokoll des Servers enthält keine Namen, Adressen oder Standorte. Eine Meldung behält eine Kopie des gemeldeten Texts, bis sie erledigt ist, und geht per E-Mail an den Betreiber. Dessen Sicherungen können Gelöschtes noch enthalten.',
+    text: 'Deine Daten bleiben, bis du sie oder dein Konto löschst. Der Plan einer gelöschten Fahrt, die andere gefahren sein könnten, bleibt 90 Tage oder solange jemand einen Track davon hat. Eine gelöschte Route bleibt, solange eine Fahrt sie nutzt. Mitteilungen bleiben etwa eine Woche, eine Anmeldung 180 Tage nach der letzten Nutzung. Gegen Missbrauch bleiben codierte Formen von IP- und E-Mail-Adressen etwa einen Tag. Das Protokoll des Servers enthält keine Namen, Adressen oder Standorte. Eine Meldung behält eine Kopie des gemeldeten Texts, bis sie erledigt ist, und geht per E-Mail an den Betreiber. Dessen Sicherungen können Gelöschtes noch enthalten.',
   },
   choices: {
     title: 'Deine Möglichkeiten',

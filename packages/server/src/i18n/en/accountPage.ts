@@ -4,9 +4,9 @@ export const accountPage = {
     'In the app, open Settings from Home and choose “Delete my account”. It takes effect at once and cannot be undone. To keep a copy, choose “Export my data” first.',
   removedTitle: 'What is removed',
   removed:
-    'Your profile, e-mail address, passkeys, settings, tracks, solo rides, private routes, security zones, emergency contacts, messages, posts, photos and voice notes.',
+    'Your profile, e-mail address, passkeys, settings, tracks, solo rides, routes that are not public, security zones, emergency contacts, messages, posts, photos and voice notes.',
   keptTitle: 'What stays',
-  kept: 'Routes that you published, and rides that others joined along with their routes, stay for those riders without your name. A ride that you announced and nobody joined is cancelled, and erased after 90 days. A Plus subscription runs until you cancel it in your app store.',
+  kept: 'Routes that you published, and rides that others joined along with their routes, stay for those riders without your name. So do your notes on stops. A ride that you announced and nobody joined is cancelled, and erased after 90 days. A Plus subscription runs until you cancel it in your app store.',
   noAppTitle: 'No longer have the app?',
   email: 'The e-mail address that you sign in with',
   sendCode: 'Send me a code',

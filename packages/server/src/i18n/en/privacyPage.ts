@@ -6,7 +6,7 @@ export const privacyPage = {
   },
   stored: {
     title: 'What is stored',
-    text: 'Your account: e-mail address, name, photo, language, time zone, settings, goals, passkeys, paired sensors, your plan with its receipt, and your phone number if you add one.\n\nYour riding: rides and your answers to them, routes, saved stops, notes on stops, SOS alerts, and tracks with position, time, speed, height and power. Positions inside your security zones are stored too, as are the zones.\n\nOther people: your groups, follows, blocks, messages, posts, photos, voice notes and reports, and the names and numbers of your emergency contacts. Photos lose their metadata.',
+    text: 'Your account: e-mail address, name, photo, language, time zone, settings, goals, sign-ins with their notification tokens, passkeys, paired sensors, your plan with its receipt, and your phone number if you add one.\n\nYour riding: rides and your answers to them, routes, saved stops, notes on stops, SOS alerts, and tracks with position, time, speed, height and power. Positions inside your security zones are stored too, as are the zones. So is what you trim off a track, and a stretch by car or train, until you delete the track. Of an imported file, only the ride or route is kept.\n\nOther people: your groups, follows, blocks, messages, posts, photos, voice notes and reports, and the names and numbers of your emergency contacts. Photos lose their metadata.',
   },
   positions: {
     title: 'Who sees where you are',
@@ -18,7 +18,7 @@ export const privacyPage = {
   },
   links: {
     title: 'Links that need no account',
-    text: 'Anyone who has such a link can open it. An SOS link and a follow-me link show your name and, outside your zones, your position. A ride link shows the ride’s plan and no riders. Your calendar link lists the rides that you are going on. You can withdraw your links, and an SOS link ends when you remove its contact.',
+    text: 'Anyone who has such a link can open it. An SOS link and a follow-me link show your name and, outside your zones, your position. A follow-me link also says when you should be back. A ride link shows the ride’s plan and no riders, and a group’s invite its name, description and size. Your calendar link lists the rides that you are going on, and those of the last 90 days, with their meeting points. You can withdraw your links, and an SOS link ends 24 hours after the ride, or when you remove its contact.',
   },
   thirdParties: {
     title: 'Who else gets data',
@@ -26,11 +26,11 @@ export const privacyPage = {
   },
   phone: {
     title: 'On your phone',
-    text: 'The app keeps copies for use offline, whatever waits to upload, and a short log of faults that is sent only if you attach it to a support message.',
+    text: 'The app keeps copies for use offline, whatever waits to upload, and a short log of faults that is sent only if you attach it to a support message. It says what failed and when, with no positions or messages. A support message goes to the operator by e-mail, with your address, account number, plan and language.',
   },
   kept: {
     title: 'How long it is kept',
-    text: 'Your data stays until you delete it or your account. Notifications are kept for about a week, and a sign-in for 180 days after its last use. Against abuse, coded forms of IP and e-mail addresses are kept for about a day. The server’s log holds no names, addresses or positions. A report keeps a copy of the reported text until it is closed, and the operator gets it by e-mail. The operator’s backups may still hold what you have deleted.',
+    text: 'Your data stays until you delete it or your account. The plan of a deleted ride that others could have ridden stays for 90 days, or for as long as anyone has a track of it. A deleted route stays while a ride uses it. Notifications are kept for about a week, and a sign-in for 180 days after its last use. Against abuse, coded forms of IP and e-mail addresses are kept for about a day. The server’s log holds no names, addresses or positions. A report keeps a copy of the reported text until it is closed, and the operator gets it by e-mail. The operator’s backups may still hold what you have deleted.',
   },
   choices: {
     title: 'Your choices',

@@ -6,9 +6,9 @@ export const accountPage: Spanish['accountPage'] = {
     'En la app, abre Ajustes desde Inicio y elige «Eliminar mi cuenta». Es inmediato y no se puede deshacer. Para quedarte con una copia, elige antes «Exportar mis datos».',
   removedTitle: 'Qué se elimina',
   removed:
-    'Tu perfil, dirección de correo, llaves de acceso, ajustes, tracks, salidas en solitario, rutas privadas, zonas protegidas, contactos de emergencia, mensajes, publicaciones, fotos y notas de voz.',
+    'Tu perfil, dirección de correo, llaves de acceso, ajustes, tracks, salidas en solitario, rutas no públicas, zonas protegidas, contactos de emergencia, mensajes, publicaciones, fotos y notas de voz.',
   keptTitle: 'Qué se conserva',
-  kept: 'Las rutas que publicaste, y las salidas a las que se apuntaron otros junto con sus rutas, se conservan para ellos sin tu nombre. Una salida que anunciaste y a la que nadie se apuntó se cancela, y se borra a los 90 días. La suscripción a Plus sigue hasta que la canceles en tu tienda de apps.',
+  kept: 'Las rutas que publicaste, y las salidas a las que se apuntaron otros junto con sus rutas, se conservan para ellos sin tu nombre. También tus notas sobre paradas. Una salida que anunciaste y a la que nadie se apuntó se cancela, y se borra a los 90 días. La suscripción a Plus sigue hasta que la canceles en tu tienda de apps.',
   noAppTitle: '¿Ya no tienes la app?',
   email: 'El correo con el que inicias sesión',
   sendCode: 'Enviarme un código',

@@ -8,7 +8,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   stored: {
     title: 'Qué se guarda',
-    text: 'Tu cuenta: correo, nombre, foto, idioma, zona horaria, ajustes, objetivos, llaves de acceso, sensores vinculados, tu plan con su recibo y tu teléfono, si lo añades.\n\nTus salidas: las salidas y tus respuestas, rutas, paradas guardadas, notas sobre paradas, alertas SOS y tracks con ubicación, hora, velocidad, altitud y potencia. También se guardan tus zonas protegidas y las ubicaciones dentro de ellas.\n\nOtras personas: tus grupos, a quién sigues y bloqueas, mensajes, publicaciones, fotos, notas de voz y denuncias, y los nombres y números de tus contactos de emergencia. Las fotos pierden sus metadatos.',
+    text: 'Tu cuenta: correo, nombre, foto, idioma, zona horaria, ajustes, objetivos, sesiones con su identificador de notificaciones, llaves de acceso, sensores vinculados, tu plan con su recibo y tu teléfono, si lo añades.\n\nTus salidas: las salidas y tus respuestas, rutas, paradas guardadas, notas sobre paradas, alertas SOS y tracks con ubicación, hora, velocidad, altitud y potencia. También se guardan tus zonas protegidas y las ubicaciones dentro de ellas. Lo que recortas de un track y los tramos en coche o tren se conservan hasta que eliminas el track. De un archivo importado solo se guarda la salida o la ruta.\n\nOtras personas: tus grupos, a quién sigues y bloqueas, mensajes, publicaciones, fotos, notas de voz y denuncias, y los nombres y números de tus contactos de emergencia. Las fotos pierden sus metadatos.',
   },
   positions: {
     title: 'Quién ve dónde estás',
@@ -20,7 +20,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   links: {
     title: 'Enlaces que no piden cuenta',
-    text: 'Cualquiera que tenga uno puede abrirlo. Un enlace SOS y un enlace de seguimiento muestran tu nombre y, fuera de tus zonas, tu ubicación. El enlace de una salida muestra su plan y a ningún ciclista. Tu enlace de calendario lista las salidas a las que vas. Puedes retirar tus enlaces, y un enlace SOS termina cuando eliminas su contacto.',
+    text: 'Cualquiera que tenga uno puede abrirlo. Un enlace SOS y un enlace de seguimiento muestran tu nombre y, fuera de tus zonas, tu ubicación. El de seguimiento dice también cuándo deberías volver. El enlace de una salida muestra su plan y a ningún ciclista, y la invitación de un grupo, su nombre, descripción y tamaño. Tu enlace de calendario lista las salidas a las que vas, y las de los últimos 90 días, con su punto de encuentro. Puedes retirar tus enlaces, y un enlace SOS termina 24 horas después de la salida, o cuando eliminas su contacto.',
   },
   thirdParties: {
     title: 'Quién más recibe datos',
@@ -28,11 +28,11 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   phone: {
     title: 'En tu móvil',
-    text: 'La app guarda copias para usarla sin conexión, lo que falta por subir y un breve registro de fallos que solo se envía si lo adjuntas a un mensaje de soporte.',
+    text: 'La app guarda copias para usarla sin conexión, lo que falta por subir y un breve registro de fallos que solo se envía si lo adjuntas a un mensaje de soporte. Dice qué falló y cuándo, sin ubicaciones ni mensajes. Un mensaje de soporte llega al operador por correo, con tu dirección, número de cuenta, plan e idioma.',
   },
   kept: {
     title: 'Cuánto tiempo se guarda',
-    text: 'Tus datos se conservan hasta que los borras o eliminas tu cuenta. Las notificaciones se guardan cerca de una semana, y una sesión, 180 días desde su último uso. Contra los abusos, se guardan cerca de un día formas codificadas de las direcciones IP y de correo. El registro del servidor no contiene nombres, direcciones ni ubicaciones. Una denuncia conserva una copia del texto denunciado hasta que se cierra, y el operador la recibe por correo. Sus copias de seguridad pueden contener aún lo que has borrado.',
+    text: 'Tus datos se conservan hasta que los borras o eliminas tu cuenta. El plan de una salida eliminada que otros pudieron hacer se conserva 90 días, o mientras alguien tenga un track de ella. Una ruta eliminada se conserva mientras una salida la use. Las notificaciones se guardan cerca de una semana, y una sesión, 180 días desde su último uso. Contra los abusos, se guardan cerca de un día formas codificadas de las direcciones IP y de correo. El registro del servidor no contiene nombres, direcciones ni ubicaciones. Una denuncia conserva una copia del texto denunciado hasta que se cierra, y el operador la recibe por correo. Sus copias de seguridad pueden contener aún lo que has borrado.',
   },
   choices: {
     title: 'Tus opciones',

@@ -6,9 +6,9 @@ export const accountPage: French['accountPage'] = {
     'Dans l’application, ouvrez Réglages depuis l’accueil et choisissez «\u00a0Supprimer mon compte\u00a0». C’est immédiat et irréversible. Pour garder une copie, choisissez d’abord «\u00a0Exporter mes données\u00a0».',
   removedTitle: 'Ce qui est supprimé',
   removed:
-    'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours privés, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
+    'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours non publics, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
   keptTitle: 'Ce qui reste',
-  kept: 'Les parcours que vous avez publiés, et les sorties que d’autres ont rejointes avec leur parcours, restent à leur disposition sans votre nom. Une sortie que vous avez annoncée et que personne n’a rejointe est annulée, puis effacée après 90 jours. Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
+  kept: 'Les parcours que vous avez publiés, et les sorties que d’autres ont rejointes avec leur parcours, restent à leur disposition sans votre nom. Vos notes sur les arrêts aussi. Une sortie que vous avez annoncée et que personne n’a rejointe est annulée, puis effacée après 90 jours. Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
   noAppTitle: 'Vous n’avez plus l’application\u00a0?',
   email: 'L’adresse e-mail avec laquelle vous vous connectez',
   sendCode: 'M’envoyer un code',

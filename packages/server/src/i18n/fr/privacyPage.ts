@@ -8,7 +8,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   stored: {
     title: 'Ce qui est enregistré',
-    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, clés d’accès, capteurs associés, votre formule avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, arrêts enregistrés, notes sur les arrêts, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées.\n\nLes autres\u00a0: vos groupes, abonnements, blocages, messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
+    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, connexions et leurs jetons de notification, clés d’accès, capteurs associés, votre formule avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, arrêts enregistrés, notes sur les arrêts, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées. Ce que vous coupez d’une trace et les trajets en voiture ou en train restent jusqu’à la suppression de la trace. D’un fichier importé, seuls la sortie ou le parcours sont gardés.\n\nLes autres\u00a0: vos groupes, abonnements, blocages, messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
   },
   positions: {
     title: 'Qui voit où vous êtes',
@@ -20,7 +20,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   links: {
     title: 'Les liens sans compte',
-    text: 'Quiconque a un tel lien peut l’ouvrir. Un lien SOS et un lien de suivi montrent votre nom et, hors de vos zones, votre position. Le lien d’une sortie montre son programme et aucun participant. Votre lien de calendrier liste les sorties auxquelles vous participez. Vous pouvez retirer vos liens, et un lien SOS prend fin quand vous supprimez son contact.',
+    text: 'Quiconque a un tel lien peut l’ouvrir. Un lien SOS et un lien de suivi montrent votre nom et, hors de vos zones, votre position. Un lien de suivi indique aussi votre retour prévu. Le lien d’une sortie montre son programme et aucun participant, et l’invitation d’un groupe son nom, sa description et sa taille. Votre lien de calendrier liste les sorties auxquelles vous participez, et celles des 90 derniers jours, avec leur lieu de rendez-vous. Vous pouvez retirer vos liens, et un lien SOS prend fin 24 heures après la sortie, ou quand vous supprimez son contact.',
   },
   thirdParties: {
     title: 'Qui d’autre reçoit des données',
@@ -28,11 +28,11 @@ export const privacyPage: French['privacyPage'] = {
   },
   phone: {
     title: 'Sur votre téléphone',
-    text: 'L’application garde des copies pour l’usage hors ligne, ce qui reste à envoyer, et un court journal d’erreurs, transmis seulement si vous le joignez à un message à l’assistance.',
+    text: 'L’application garde des copies pour l’usage hors ligne, ce qui reste à envoyer, et un court journal d’erreurs, transmis seulement si vous le joignez à un message à l’assistance. Il dit ce qui a échoué et quand, sans positions ni messages. Un message à l’assistance parvient à l’exploitant par e-mail, avec votre adresse, numéro de compte, formule et langue.',
   },
   kept: {
     title: 'Durée de conservation',
-    text: 'Vos données restent jusqu’à leur suppression ou celle de votre compte. Les notifications sont gardées environ une semaine, et une connexion 180 jours après son dernier usage. Contre les abus, des formes codées des adresses IP et e-mail sont gardées environ un jour. Le journal du serveur ne contient ni noms, ni adresses, ni positions. Un signalement garde une copie du texte signalé jusqu’à sa clôture, et l’exploitant le reçoit par e-mail. Ses sauvegardes peuvent encore contenir ce que vous avez supprimé.',
+    text: 'Vos données restent jusqu’à leur suppression ou celle de votre compte. Le programme d’une sortie supprimée que d’autres ont pu faire reste 90 jours, ou tant que quelqu’un en a une trace. Un parcours supprimé reste tant qu’une sortie l’utilise. Les notifications sont gardées environ une semaine, et une connexion 180 jours après son dernier usage. Contre les abus, des formes codées des adresses IP et e-mail sont gardées environ un jour. Le journal du serveur ne contient ni noms, ni adresses, ni positions. Un signalement garde une copie du texte signalé jusqu’à sa clôture, et l’exploitant le reçoit par e-mail. Ses sauvegardes peuvent encore contenir ce que vous avez supprimé.',
   },
   choices: {
     title: 'Vos choix',

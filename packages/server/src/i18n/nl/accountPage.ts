@@ -6,9 +6,9 @@ export const accountPage: Dutch['accountPage'] = {
     'Open in de app Instellingen vanaf Home en kies ‘Mijn account verwijderen’. Dit gaat meteen in en kan niet ongedaan worden gemaakt. Wil je een kopie, kies dan eerst ‘Mijn gegevens exporteren’.',
   removedTitle: 'Wat wordt verwijderd',
   removed:
-    'Je profiel, e-mailadres, passkeys, instellingen, tracks, soloritten, privéroutes, privézones, noodcontacten, berichten, posts, foto’s en spraakmemo’s.',
+    'Je profiel, e-mailadres, passkeys, instellingen, tracks, soloritten, niet-openbare routes, privézones, noodcontacten, berichten, posts, foto’s en spraakmemo’s.',
   keptTitle: 'Wat blijft',
-  kept: 'Routes die je hebt gepubliceerd, en ritten waar anderen aan meedoen met hun routes, blijven voor hen bestaan zonder je naam. Een rit die je hebt aangekondigd en waar niemand aan meedoet, wordt afgelast en na 90 dagen gewist. Een Plus-abonnement loopt door tot je het opzegt in je appstore.',
+  kept: 'Routes die je hebt gepubliceerd, en ritten waar anderen aan meedoen met hun routes, blijven voor hen bestaan zonder je naam. Je notities over stops ook. Een rit die je hebt aangekondigd en waar niemand aan meedoet, wordt afgelast en na 90 dagen gewist. Een Plus-abonnement loopt door tot je het opzegt in je appstore.',
   noAppTitle: 'Heb je de app niet meer?',
   email: 'Het e-mailadres waarmee je inlogt',
   sendCode: 'Stuur me een code',

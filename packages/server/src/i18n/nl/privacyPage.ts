@@ -8,7 +8,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   stored: {
     title: 'Wat wordt opgeslagen',
-    text: 'Je account: e-mailadres, naam, foto, taal, tijdzone, instellingen, doelen, passkeys, gekoppelde sensoren, je abonnement met aankoopbewijs, en je telefoonnummer als je dat invult.\n\nJe fietsen: ritten en je antwoorden daarop, routes, bewaarde stops, notities over stops, SOS-meldingen, en tracks met locatie, tijd, snelheid, hoogte en vermogen. Ook je privézones en de locaties daarbinnen worden opgeslagen.\n\nAndere mensen: je groepen, wie je volgt en blokkeert, berichten, posts, foto’s, spraakmemo’s en wat je meldt, en de namen en nummers van je noodcontacten. Foto’s verliezen hun metadata.',
+    text: 'Je account: e-mailadres, naam, foto, taal, tijdzone, instellingen, doelen, logins met hun token voor meldingen, passkeys, gekoppelde sensoren, je abonnement met aankoopbewijs, en je telefoonnummer als je dat invult.\n\nJe fietsen: ritten en je antwoorden daarop, routes, bewaarde stops, notities over stops, SOS-meldingen, en tracks met locatie, tijd, snelheid, hoogte en vermogen. Ook je privézones en de locaties daarbinnen worden opgeslagen. Wat je van een track afknipt en stukken per auto of trein blijven tot je de track verwijdert. Van een geïmporteerd bestand blijft alleen de rit of route.\n\nAndere mensen: je groepen, wie je volgt en blokkeert, berichten, posts, foto’s, spraakmemo’s en wat je meldt, en de namen en nummers van je noodcontacten. Foto’s verliezen hun metadata.',
   },
   positions: {
     title: 'Wie ziet waar je bent',
@@ -20,7 +20,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   links: {
     title: 'Links zonder account',
-    text: 'Iedereen die zo’n link heeft, kan hem openen. Een SOS-link en een volglink tonen je naam en, buiten je zones, je locatie. De link van een rit toont het plan en geen fietsers. Je agendalink noemt de ritten waar je aan meedoet. Je kunt je links intrekken, en een SOS-link stopt als je het contact verwijdert.',
+    text: 'Iedereen die zo’n link heeft, kan hem openen. Een SOS-link en een volglink tonen je naam en, buiten je zones, je locatie. Een volglink zegt ook wanneer je terug zou moeten zijn. De link van een rit toont het plan en geen fietsers, en de uitnodiging van een groep de naam, beschrijving en grootte. Je agendalink noemt de ritten waar je aan meedoet, en die van de laatste 90 dagen, met hun verzamelpunt. Je kunt je links intrekken, en een SOS-link stopt 24 uur na de rit, of als je het contact verwijdert.',
   },
   thirdParties: {
     title: 'Wie nog meer gegevens krijgt',
@@ -28,11 +28,11 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   phone: {
     title: 'Op je telefoon',
-    text: 'De app bewaart kopieën voor offline gebruik, wat nog geüpload moet worden, en een kort foutenlogboek dat alleen wordt verstuurd als je het bij een supportbericht voegt.',
+    text: 'De app bewaart kopieën voor offline gebruik, wat nog geüpload moet worden, en een kort foutenlogboek dat alleen wordt verstuurd als je het bij een supportbericht voegt. Daarin staat wat er wanneer misging, zonder locaties of berichten. Een supportbericht gaat per e-mail naar de serverbeheerder, met je adres, accountnummer, abonnement en taal.',
   },
   kept: {
     title: 'Hoe lang het blijft',
-    text: 'Je gegevens blijven tot je ze of je account verwijdert. Meldingen van de app blijven ongeveer een week, en een login 180 dagen na het laatste gebruik. Tegen misbruik blijven gecodeerde vormen van IP- en e-mailadressen ongeveer een dag bewaard. Het logboek van de server bevat geen namen, adressen of locaties. Een misbruikmelding bewaart een kopie van de gemelde tekst tot ze is afgehandeld, en gaat per e-mail naar de serverbeheerder. Diens back-ups kunnen nog bevatten wat je hebt verwijderd.',
+    text: 'Je gegevens blijven tot je ze of je account verwijdert. Het plan van een verwijderde rit die anderen gereden kunnen hebben blijft 90 dagen, of zolang iemand er een track van heeft. Een verwijderde route blijft zolang een rit die gebruikt. Meldingen van de app blijven ongeveer een week, en een login 180 dagen na het laatste gebruik. Tegen misbruik blijven gecodeerde vormen van IP- en e-mailadressen ongeveer een dag bewaard. Het logboek van de server bevat geen namen, adressen of locaties. Een misbruikmelding bewaart een kopie van de gemelde tekst tot ze is afgehandeld, en gaat per e-mail naar de serverbeheerder. Diens back-ups kunnen nog bevatten wat je hebt verwijderd.',
   },
   choices: {
     title: 'Jouw keuzes',

@@ -41,18 +41,18 @@ export default function PlanChoice({
               { borderColor: isChosen ? colors.accent : colors.hairline },
             ]}
           >
-            <View style={styles.heading}>
-              <AppText variant="strong" style={styles.period}>
-                {t(`account.paywall.period.${period}`)}
+            <AppText variant="strong">
+              {t(`account.paywall.period.${period}`)}
+            </AppText>
+            <View style={styles.line}>
+              <AppText variant="small" color="quiet" style={styles.price}>
+                {t(`account.paywall.price.${period}`, { price })}
               </AppText>
               <Icon
                 glyph={isChosen ? CircleCheck : Circle}
                 color={isChosen ? 'accent' : 'quiet'}
               />
             </View>
-            <AppText variant="small" color="quiet">
-              {t(`account.paywall.price.${period}`, { price })}
-            </AppText>
           </Touchable>
         );
       })}
@@ -63,6 +63,6 @@ export default function PlanChoice({
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.s },
   tile: { flex: 1, padding: spacing.m, borderRadius: radius.l, borderWidth: 2 },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  period: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  price: { flex: 1 },
 });

@@ -117,7 +117,7 @@ export default function GroupPanel({
               {whyEmpty()}
             </AppText>
           )}
-          {isRiding && watcherNames !== '' && (
+          {isRiding && !hasNoPlace && watcherNames !== '' && (
             <Notice
               glyph={Eye}
               message={t('dashboard.onlyWatching', { names: watcherNames })}

@@ -9,6 +9,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { stopName } from '../../../helpers/routes/stops';
+import { editedFields } from '../../../helpers/editedFields';
 import { useMyGroups } from '../../../hooks/rides/useMyGroups';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -60,10 +61,13 @@ export default function StopNoteEditor({
     },
   });
   const hours = useController({ control, name: 'hours' }).field;
-  const leave = useLeaveGuard(formState.isDirty);
+  const { dirtyFields, isDirty } = formState;
+  const leave = useLeaveGuard(isDirty);
   const key = { id: stop.id, groupId };
 
-  const save = handleSubmit(async fields => {
+  const save = handleSubmit(async values => {
+    const edited = editedFields(values, dirtyFields);
+    const fields = stopNoteFields.parse({ ...saved, ...edited });
     if (await attempt(saveNote({ ...key, ...fields }).unwrap())) leave();
   });
 

@@ -166,6 +166,11 @@ describe('the dashboard', () => {
     expect(screen.getByText(/can watch: Ana Kovac$/)).toBeOnTheScreen();
   });
 
+  test('does not tell a rider with no place that others can watch', async () => {
+    await showGroup([], { attendees, myRsvp: 'waitlisted' });
+    expect(screen.queryByText(/can watch/)).toBeNull();
+  });
+
   test('asks a stranger who stays behind to start', async () => {
     const ride = { attendees, startsAt: LONG_AGO, strangerToIds: [TOM.id] };
     await showApp(await phoneAtRoadside(ride), LIVE_LINK);

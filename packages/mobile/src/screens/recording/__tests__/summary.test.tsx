@@ -42,6 +42,15 @@ test('a name given with no signal reaches the server later', async () => {
   });
 });
 
+test.each([
+  ['with a signal', false, 'Ride saved'],
+  ['with no signal', true, 'Saved on this phone, and not uploaded yet'],
+])('Save %s says where the ride is', async (_when, airplaneMode, words) => {
+  await openSummary({ airplaneMode });
+  await press('Save');
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
 test('a ride past the limit is marked, and its Save opens the Paywall', async () => {
   const { id, server } = await openSummary({ saved: false });
   server.on(

@@ -243,3 +243,35 @@ test('a note for my group takes its room and a day of hours', async () => {
     remark: '',
   });
 });
+
+test('saving a note keeps what another member has changed meanwhile', async () => {
+  const group = sampleGroup();
+  const note = {
+    groupId: group.id,
+    groupName: group.name,
+    hours: {},
+    phone: null,
+    seats: 8,
+    remark: 'Good cake',
+    author: TOM,
+    updatedAt: '2027-01-02T09:00:00Z',
+  };
+  const { clock, server } = await openCoffee({ notes: [note] });
+  const call = `PUT /pois/${STOP_ID}/notes/${group.id}`;
+  server.on(call, {});
+  await press(/The Old Forge/);
+  await press(/Good cake/);
+  await type('Room for how many riders', '20');
+
+  const notes = [{ ...note, remark: 'Cash only' }];
+  server.on(`GET /pois/${STOP_ID}`, sampleStop({ notes }));
+  await act(async () => {
+    server.sockets.broadcast({ type: 'changed', topics: ['stops'] });
+    await clock.skip(3000);
+  });
+  await press('Save');
+
+  expect(server.callsTo(call)).toMatchObject([
+    { body: { seats: 20, remark: 'Cash only' } },
+  ]);
+});
