@@ -39,9 +39,9 @@ export function createFormat(
   const fromKm = (km: number): number => (km * METRES.kilometer) / METRES[long];
 
   return {
-    time: at => at.toLocaleString(language, clock),
+    time: at => at.toLocaleString(t('dateLocale'), clock),
     dayAndTime: at =>
-      at.toLocaleString(language, {
+      at.toLocaleString(t('dateLocale'), {
         ...clock,
         weekday: 'long',
         day: 'numeric',

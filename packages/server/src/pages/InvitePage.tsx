@@ -17,7 +17,13 @@ export default function InvitePage({ invite }: InvitePageProps): ReactElement {
   const members = t('invitePage.members', { count: invite.memberCount });
   const expiry = t('invitePage.expires', {
     date: new Date(invite.expiresAt),
-    formatParams: { date: { dateStyle: 'long', timeZone: invite.timeZone } },
+    formatParams: {
+      date: {
+        locale: t('dateLocale'),
+        dateStyle: 'long',
+        timeZone: invite.timeZone,
+      },
+    },
   });
   const head = (
     <>

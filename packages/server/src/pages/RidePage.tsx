@@ -92,6 +92,9 @@ export default function RidePage({
           {ride.reason}
         </p>
       )}
+      {isOpen && ride.reason && (
+        <p className="tile">{t('ridePage.changed', { reason: ride.reason })}</p>
+      )}
       {ride.state === 'finished' && (
         <p className="tile">{t('ridePage.isOver')}</p>
       )}

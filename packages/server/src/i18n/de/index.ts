@@ -13,6 +13,7 @@ import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const de: German = {
+  dateLocale: 'de',
   accountPage,
   course,
   errorPage,

@@ -1,7 +1,6 @@
 import type { German } from '../languages';
 
 export const rideNotices: German['rideNotices'] = {
-  dateLocale: 'de',
   colon: ':',
   moved: 'Verschoben auf {{when}} Uhr',
   backOn: 'Findet jetzt am {{when}} Uhr statt',

@@ -10,6 +10,7 @@ export const ridePage: German['ridePage'] = {
   cancelled: 'Abgesagt',
   cancelledTitle: 'Abgesagt: {{title}}',
   isCancelled: 'Diese Fahrt ist abgesagt.',
+  changed: 'Der Plan hat sich geändert: {{reason}}',
   isOver: 'Diese Fahrt ist vorbei.',
   answer: 'In Softpedal antworten',
   noApp:

@@ -12,6 +12,7 @@ import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const en = {
+  dateLocale: 'en-GB',
   accountPage,
   course,
   errorPage,

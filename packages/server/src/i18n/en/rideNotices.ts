@@ -1,5 +1,4 @@
 export const rideNotices = {
-  dateLocale: 'en-GB',
   colon: ':',
   moved: 'Moved to {{when}}',
   backOn: 'Back on for {{when}}',

@@ -8,6 +8,7 @@ export const ridePage = {
   cancelled: 'Cancelled',
   cancelledTitle: 'Cancelled: {{title}}',
   isCancelled: 'This ride is cancelled.',
+  changed: 'The plan has changed: {{reason}}',
   isOver: 'This ride is over.',
   answer: 'Answer in Softpedal',
   noApp:

@@ -13,6 +13,7 @@ import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const es: Spanish = {
+  dateLocale: 'es',
   accountPage,
   course,
   errorPage,

@@ -1,7 +1,6 @@
 import type { Spanish } from '../languages';
 
 export const rideNotices: Spanish['rideNotices'] = {
-  dateLocale: 'es',
   colon: ':',
   moved: 'Pasa al {{when}}',
   backOn: 'Se hará el {{when}}',

@@ -11,6 +11,7 @@ export const ridePage: Spanish['ridePage'] = {
   cancelled: 'Cancelada',
   cancelledTitle: 'Cancelada: {{title}}',
   isCancelled: 'Esta salida se ha cancelado.',
+  changed: 'El plan ha cambiado: {{reason}}',
   isOver: 'Esta salida ha terminado.',
   answer: 'Responder en Softpedal',
   noApp:

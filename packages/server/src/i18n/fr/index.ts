@@ -13,6 +13,7 @@ import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const fr: French = {
+  dateLocale: 'fr',
   accountPage,
   course,
   errorPage,

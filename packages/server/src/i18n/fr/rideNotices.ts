@@ -1,7 +1,6 @@
 import type { French } from '../languages';
 
 export const rideNotices: French['rideNotices'] = {
-  dateLocale: 'fr',
   colon: '\u00a0:',
   moved: 'Déplacée au {{when}}',
   backOn: 'Reprogrammée le {{when}}',

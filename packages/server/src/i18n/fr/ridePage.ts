@@ -11,6 +11,7 @@ export const ridePage: French['ridePage'] = {
   cancelled: 'Annulée',
   cancelledTitle: 'Annulée\u00a0: {{title}}',
   isCancelled: 'Cette sortie est annulée.',
+  changed: 'Le programme a changé\u00a0: {{reason}}',
   isOver: 'Cette sortie est terminée.',
   answer: 'Répondre dans Softpedal',
   noApp:

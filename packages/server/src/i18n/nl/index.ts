@@ -13,6 +13,7 @@ import { ridePage } from './ridePage';
 import { sosPage } from './sosPage';
 
 export const nl: Dutch = {
+  dateLocale: 'nl',
   accountPage,
   course,
   errorPage,

@@ -1,7 +1,6 @@
 import type { Dutch } from '../languages';
 
 export const rideNotices: Dutch['rideNotices'] = {
-  dateLocale: 'nl',
   colon: ':',
   moved: 'Verplaatst naar {{when}}',
   backOn: 'Gaat toch door op {{when}}',

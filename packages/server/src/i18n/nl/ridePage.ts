@@ -10,6 +10,7 @@ export const ridePage: Dutch['ridePage'] = {
   cancelled: 'Afgelast',
   cancelledTitle: 'Afgelast: {{title}}',
   isCancelled: 'Deze rit is afgelast.',
+  changed: 'Het plan is gewijzigd: {{reason}}',
   isOver: 'Deze rit is voorbij.',
   answer: 'Antwoorden in Softpedal',
   noApp:

@@ -58,8 +58,11 @@ function secondsOf({ distanceM, gainM, paceBand }: FeedRide): number {
 
 function toEvent(ride: FeedRide, reader: Reader): ICalEventData {
   const t = translator(reader.language);
-  const title = ride.shownTitle;
+  const { shownTitle, paceBand, reason } = ride;
+  const title = paceBand ? `${shownTitle} · ${paceBand.name}` : shownTitle;
   const isCancelled = ride.state === 'cancelled';
+  const why =
+    reason && !isCancelled ? t('ridePage.changed', { reason }) : reason;
   const figures = createFormat(reader.language, reader).route(ride);
   return {
     id: ride.id,
@@ -69,9 +72,7 @@ function toEvent(ride: FeedRide, reader: Reader): ICalEventData {
     status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     // Some calendars ignore the status of an event that they subscribe to.
     summary: isCancelled ? t('ridePage.cancelledTitle', { title }) : title,
-    description: [ride.reason, figures, ride.notes]
-      .filter(Boolean)
-      .join('\n\n'),
+    description: [why, figures, ride.notes].filter(Boolean).join('\n\n'),
     location: {
       title: ride.meetLabel || `${ride.meetLat}, ${ride.meetLng}`,
       geo: { lat: ride.meetLat, lon: ride.meetLng },

@@ -1,6 +1,11 @@
 // What a ride's link shows to anyone: the plan, and nobody's name.
 
-import { DAY_MS, type PaceBand, type Units } from '@softpedal/shared';
+import {
+  DAY_MS,
+  OVER_STATES,
+  type PaceBand,
+  type Units,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../helpers/clock';
@@ -43,18 +48,25 @@ export interface LinkedRide extends Pick<
   units: Units;
 }
 
+/** If the linked pace group is over, another that is still on takes its place. */
 export function findLinkedRide(
   { db, clock }: Context,
   token: string
 ): Promise<LinkedRide> {
   const units = sql<Units>`coalesce((select units from users where id = organizer_id), 'km')`;
-  return db
+  const link = db
     .selectFrom('rideLinks')
     .innerJoin('rides', 'rides.id', 'rideId')
-    .select([...PLAN_FIELDS, units.as('units')])
+    .select(['rideId', 'eventId as linkedEventId'])
     .where('token', '=', token)
+    .where('deletedAt', 'is', null);
+  return db
+    .selectFrom(link.as('link'))
+    .innerJoin('rides', 'eventId', 'linkedEventId')
+    .select([...PLAN_FIELDS, units.as('units')])
     .where('deletedAt', 'is', null)
     .where('startsAt', '>', fromNow(clock, -LIFE_AFTER_START_MS))
+    .orderBy(sql`state = any(${OVER_STATES}), id <> ride_id, id`)
     .executeTakeFirstOrThrow(() => notFound('link'));
 }
 

@@ -9,7 +9,7 @@ type ChangeNotice = Extract<RideNotice, { kind: 'rideChanged' }>;
 const RHYTHMS = ['once', 'weekly', 'fortnightly'] as const;
 
 function dayAndTime({ startsAt, timeZone }: RideNotice, t: Translate): string {
-  return new Date(startsAt).toLocaleString(t('rideNotices.dateLocale'), {
+  return new Date(startsAt).toLocaleString(t('dateLocale'), {
     weekday: 'short',
     day: 'numeric',
     month: 'short',
@@ -73,7 +73,11 @@ export function wordRideNews(
       return t('rideNotices.rideReminder', {
         startsAt: new Date(notice.startsAt),
         formatParams: {
-          startsAt: { timeStyle: 'short', timeZone: notice.timeZone },
+          startsAt: {
+            locale: t('dateLocale'),
+            timeStyle: 'short',
+            timeZone: notice.timeZone,
+          },
         },
       });
     default:

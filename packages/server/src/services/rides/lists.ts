@@ -125,7 +125,9 @@ function isListed(
       )}`;
     case 'group':
       if (!groupId) throw invalidField('groupId', 'required');
-      return sql`${isOnOffer} and group_id = ${groupId}`;
+      // A regular who never answers must still learn that a date is off.
+      return sql`${when === 'upcoming' ? isInTime : isOnOffer}
+        and group_id = ${groupId} and deleted_at is null`;
     case 'nearby':
       return sql`${isOnOffer} and ${isNearby(clock, query)}`;
   }

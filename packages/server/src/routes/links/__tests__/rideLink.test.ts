@@ -1,10 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@softpedal/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
 import { makeLink } from '../../../../dev/testing/links';
 import { newRider, visitor } from '../../../../dev/testing/riders';
-import { joinRide, newRide } from '../../../../dev/testing/rides';
+import {
+  changeRide,
+  inDays,
+  joinRide,
+  newRide,
+  press,
+} from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -39,7 +46,7 @@ test('the page shows anyone when, where and how far', async () => {
   });
   const { text } = await open(path).expect(200);
   expect(text).toMatch(
-    /<h1>Sunday loop.*July 3.*09:00.*Market square.*11 km.*11 places left/
+    /<h1>Sunday loop.*3 July.*09:00.*Market square.*11 km.*11 places left/
   );
 });
 
@@ -59,6 +66,19 @@ test('the page says that a ride is off, and why', async () => {
   const { id, path } = await linkedRide();
   await leader.api.post(`/rides/${id}/cancel`).send({ reason: 'Ice' });
   await open(path).expect(200, /This ride is cancelled.*Ice/);
+});
+
+test('the page says why a ride was moved', async () => {
+  const ride = await linkedRide();
+  await changeRide(leader, ride, { startsAt: inDays(2), reason: 'Ice' });
+  await open(ride.path).expect(200, /The plan has changed: Ice/);
+});
+
+test('the link of a cancelled pace group leads to one that is still on', async () => {
+  const other = { id: randomUUID() };
+  const ride = await linkedRide({ otherGroups: [other] });
+  await press(leader, ride, 'cancel');
+  expect((await guest.api.post(ride.accept)).body).toMatchObject(other);
 });
 
 test('a title and notes stay text in the page', async () => {

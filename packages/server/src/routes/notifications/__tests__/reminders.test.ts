@@ -50,8 +50,8 @@ test("it gives the ride's local time, as each rider's language writes it", async
   const { organizer, rider } = await plannedRide();
   await rider.api.patch('/me').send({ language: 'de' });
   await runJobAt(-60);
-  expect((await remindersTo(organizer))[0].body).toMatch(/7:00\sAM/);
-  expect((await remindersTo(rider))[0].body).toContain('07:00');
+  expect((await remindersTo(organizer))[0].body).toBe('Starts at 07:00.');
+  expect((await remindersTo(rider))[0].body).toBe('Start um 07:00 Uhr.');
 });
 
 test('a reminder that was missed while the server was down goes out late', async () => {

@@ -59,6 +59,16 @@ test("a group's rides are listed for its members alone", async () => {
   expect(await listedIds(await newRider(server), query)).toEqual([]);
 });
 
+test("a cancelled ride stays in its group's list until its day", async () => {
+  const [admin, member] = [await newRider(server), await newRider(server)];
+  const { id: groupId } = await newGroup(admin, [member]);
+  const ride = await newRide(admin, { visibility: 'group', groupId });
+  await press(admin, ride, 'cancel');
+  expect(await listedIds(member, { scope: 'group', groupId })).toEqual([
+    ride.id,
+  ]);
+});
+
 test('a finished ride moves from upcoming to past', async () => {
   const rider = await newRider(server);
   const ride = await rideUnderway(rider);

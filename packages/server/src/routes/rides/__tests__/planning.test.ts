@@ -227,6 +227,12 @@ test('a rider is asked again until they answer', async () => {
   expect((await joinRide(guest, ride)).askedAgain).toBe(false);
 });
 
+test('a rider who starts is asked no more', async () => {
+  const { organizer, guest, ride } = await saturdayRide();
+  await changeRide(organizer, ride, { startsAt: '2055-01-10T09:00:00Z' });
+  expect((await press(guest, ride, 'start')).askedAgain).toBe(false);
+});
+
 test('a new meeting point is named', async () => {
   const { organizer, guest, ride } = await saturdayRide();
   await changeRide(organizer, ride, { meetLat: 51, meetLabel: 'The mill' });

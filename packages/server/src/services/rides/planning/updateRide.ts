@@ -1,9 +1,12 @@
 // Edits a ride, and on request its later dates and the other pace groups too.
 
+import { TZDate } from '@date-fns/tz';
 import type { PlanChanges, Ride, RideChanges } from '@softpedal/shared';
+import { set } from 'date-fns';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
+import { localDate } from '../../../helpers/weeks';
 import { lockAccount } from '../../plans/quota';
 import {
   findRideAccess,
@@ -26,6 +29,14 @@ import {
 } from './planNotices';
 import { lockManagedGroups, type RideDates } from './scope';
 
+/** The day of `day` at the time of `time`, by the clock of that zone. */
+function atTimeOf(day: Date, time: Date, timeZone: string): Date {
+  const clock = new TZDate(time, timeZone);
+  const timeOfDay = { hours: clock.getHours(), minutes: clock.getMinutes() };
+  return new Date(set(new TZDate(day, timeZone), timeOfDay));
+}
+
+/** A new time alone leaves each date on its day, since one may have been moved. */
 async function changeDates(
   transaction: Context,
   { ride, laterRides, series }: RideDates,
@@ -34,11 +45,21 @@ async function changeDates(
   if (!series) return changeRide(transaction, ride, edit);
   const { userId, changes, startsAt } = edit;
   const moves = startsAt.getTime() !== ride.startsAt.getTime();
+  const { timeZone, occurrence } = ride;
+  const keepsDays =
+    localDate(startsAt, timeZone) === localDate(ride.startsAt, timeZone);
+  const seriesStart = keepsDays
+    ? atTimeOf(startOfOccurrence(series, occurrence), startsAt, timeZone)
+    : startsAt;
   const updated = await updateSeries(transaction, series.id, {
     ...changes,
     ...(await checkPlan(transaction, userId, changes, series)),
-    ...(moves && { startsAt, occurrence: ride.occurrence }),
+    ...(moves && { startsAt: seriesStart, occurrence }),
   });
+  const newStartOf = (later: RideRow): Date =>
+    keepsDays
+      ? atTimeOf(later.startsAt, startsAt, timeZone)
+      : startOfOccurrence(updated, later.occurrence);
 
   const forAll = { ...edit, following: true };
   const notices = await changeRide(transaction, ride, forAll);
@@ -46,9 +67,7 @@ async function changeDates(
     const laterNotices = await changeRide(transaction, later, {
       ...forAll,
       revives: false,
-      startsAt: moves
-        ? startOfOccurrence(updated, later.occurrence)
-        : later.startsAt,
+      startsAt: moves ? newStartOf(later) : later.startsAt,
     });
     notices.push(...laterNotices);
   }

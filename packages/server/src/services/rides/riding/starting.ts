@@ -11,7 +11,7 @@ import {
   hasFreePlace,
   rebalanceEvent,
 } from '../attendance/places';
-import { stopWaiting, writeAnswer } from '../attendance/writer';
+import { stopWaiting, updatePlaces, writeAnswer } from '../attendance/writer';
 import {
   attendeeIds,
   findAttendee,
@@ -65,7 +65,10 @@ export async function joinByStarting(
   pressedAt: Date
 ): Promise<void> {
   const { rideId, userId } = rider;
-  if (rider.rsvp === 'going') return stopWaiting(transaction, ride, userId);
+  if (rider.rsvp === 'going') {
+    await updatePlaces(transaction, [rideId], [userId], { askedAgain: false });
+    return stopWaiting(transaction, ride, userId);
+  }
   if (await hasChangedGroupSince(transaction, ride, userId, pressedAt)) return;
   const access = await findRideAccess(transaction, userId, rideId);
   const fits = await fitsRiderLimit(transaction, ride, [userId]);
