@@ -120,5 +120,6 @@ test("a group's weekly ride is set up once, fills up, moves and is cancelled", a
   await rider.press('Back');
   await rider.sees(/^Sun .*09:00 · Weekly/);
   await rider.sees(/^Sat .*09:30\s3 pace groups/);
-  expect(await rider.text(/^Sat .*09:00/).count()).toBe(0);
+  await rider.press(/Sat .*09:00.*Cancelled$/);
+  await rider.sees('This ride was cancelled.');
 });

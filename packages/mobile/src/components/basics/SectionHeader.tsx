@@ -32,9 +32,11 @@ export default function SectionHeader({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.s,
+    columnGap: spacing.s,
     minHeight: target.thumb - spacing.s,
   },
-  title: { flex: 1, textTransform: 'uppercase' },
+  title: { flexGrow: 1, flexShrink: 1, textTransform: 'uppercase' },
 });

@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radius, raisedShadow, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Touchable from './Touchable';
@@ -21,6 +22,7 @@ export default function Segmented<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppearance();
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="radiogroup"
@@ -37,6 +39,7 @@ export default function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isNarrow ? styles.fitted : styles.even,
               isChosen && [raisedShadow, { backgroundColor: colors.raised }],
             ]}
           >
@@ -55,9 +58,16 @@ export default function Segmented<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: RIM, borderRadius: radius.m },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: RIM,
+    borderRadius: radius.m,
+  },
+  even: { flex: 1 },
+  // As wide as its words need, so that none is broken in two.
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: target.thumb - 2 * RIM,
     minWidth: target.thumb,

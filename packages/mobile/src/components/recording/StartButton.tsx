@@ -9,7 +9,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { isFarAhead } from '../../helpers/rides/rides';
 import { useStartFlow } from '../../hooks/recording/useStartFlow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { SoloRoute } from '../../recording/beginRecording';
@@ -28,22 +27,24 @@ interface StartButtonProps {
   route?: SoloRoute;
   /** Shares the button's row, under the line that says who will see the rider. */
   beside?: ReactNode;
+  /** For a page whose main action is another. */
+  isQuiet?: boolean;
 }
 
 export default function StartButton({
   ride,
   route,
   beside,
+  isQuiet,
 }: StartButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { clock, links } = useDevice();
+  const { links } = useDevice();
   const navigation = useNavigation();
   const recording = useAppSelector(selectRecording);
   const flow = useStartFlow(ride, route);
   if (recording && !ride && !route) return null;
 
   const isThisRide = recording?.rideId === ride?.id;
-  const isEarly = ride !== undefined && isFarAhead(ride, clock.now());
   const backToRide = recording && {
     label: t('recording.backToRide'),
     onPress: () =>
@@ -73,7 +74,7 @@ export default function StartButton({
           }}
         />
       )}
-      {!recording && !flow.isRefused && ride && !isEarly && (
+      {!recording && !flow.isRefused && ride && !isQuiet && (
         <Audience ride={ride} />
       )}
       <View style={styles.row}>
@@ -82,13 +83,13 @@ export default function StartButton({
           <Button glyph={Navigation} style={styles.button} {...backToRide} />
         ) : (
           <Button
-            look={isEarly ? 'text' : 'primary'}
+            look={isQuiet ? 'text' : 'primary'}
             glyph={Play}
             label={t(ride ? 'recording.start' : 'recording.startSolo')}
             busy={flow.isBusy}
             disabled={flow.isRefused || recording !== null}
             onPress={flow.proceed}
-            style={styles.button}
+            style={isQuiet ? styles.quiet : styles.button}
           />
         )}
       </View>
@@ -115,4 +116,5 @@ const styles = StyleSheet.create({
   frame: { gap: spacing.s },
   row: { flexDirection: 'row', gap: spacing.m },
   button: { flex: 2 },
+  quiet: { flex: 1 },
 });

@@ -12,10 +12,12 @@ import { meetingPointOf, repeatOf } from '../../helpers/rides/rides';
 import { useRideCamera } from '../../hooks/rides/useRideCamera';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useLine } from '../../hooks/routes/useLine';
+import { useRideStops } from '../../hooks/stops/useRideStops';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Touchable from '../controls/Touchable';
 import MapCanvas from '../map/MapCanvas';
+import { stopPins } from '../stops/stopPins';
 import DateTile from './DateTile';
 import { meetingPin } from './meetingPin';
 import PaceGroupRow from './PaceGroupRow';
@@ -32,10 +34,19 @@ export default function NextRideCard({
   const navigation = useNavigation();
   const when = useRideTime(ride);
   const { paceGroups } = ride;
-  const route = [ride, ...paceGroups].find(group => group.route)?.route ?? null;
-  const camera = useRideCamera({ ...ride, route });
+  const mapped = {
+    ...ride,
+    ...[ride, ...paceGroups].find(group => group.route),
+  };
+  const { route } = mapped;
+  const camera = useRideCamera(mapped);
+  const { stops } = useRideStops(mapped);
   const points = useLine(route?.thumbnail);
   const meeting = meetingPointOf(ride);
+  const pins = [
+    ...stopPins(t, stops),
+    ...(meeting ? [meetingPin(t, meeting)] : []),
+  ];
 
   return (
     <View style={[styles.card, { borderColor: colors.hairline }]}>
@@ -47,7 +58,7 @@ export default function NextRideCard({
             interactive={false}
             camera={camera}
             lines={route ? [{ id: 'route', points, width: 3 }] : []}
-            pins={meeting ? [{ ...meetingPin(t, meeting), size: 24 }] : []}
+            pins={pins.map(pin => ({ ...pin, size: 24 }))}
           />
         </View>
         <View style={styles.date}>

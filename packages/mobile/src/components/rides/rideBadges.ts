@@ -14,6 +14,8 @@ interface RideBadge {
 const STANDING_TONES = {
   cancelled: 'danger',
   notSaved: 'warning',
+  finished: 'quiet',
+  askedAgain: 'warning',
   underWay: 'warning',
   going: 'good',
   waitlisted: 'warning',
@@ -50,7 +52,7 @@ export function paceGroupBadge(
   t: TFunction,
   group: PaceGroup
 ): RideBadge | null {
-  if (group.state === 'finished') return null;
+  if (group.state === 'finished') return standingBadge(t, 'finished');
   if (group.state === 'cancelled') return standingBadge(t, 'cancelled');
   if (isUnderWay(group)) return standingBadge(t, 'underWay');
   if (group.myRsvp) return standingBadge(t, group.myRsvp);
@@ -61,6 +63,10 @@ export function paceGroupBadge(
 
 export function rideBadge(t: TFunction, ride: RideSummary): RideBadge | null {
   if (!ride.saved && !isUnderWay(ride)) return standingBadge(t, 'notSaved');
+  // A list of past rides has no need to say so.
+  if (ride.state === 'finished') return null;
+  if (ride.askedAgain && ride.state === 'planned')
+    return standingBadge(t, 'askedAgain');
   if (ride.paceGroups.length === 0) return paceGroupBadge(t, ride);
   // One pace group's places say nothing of the whole event.
   const needsLeader = ride.paceGroups.some(group => group.needsLeader);

@@ -40,6 +40,7 @@ export default function RoutePickerSheet({
             <EmptyState
               glyph={RouteGlyph}
               title={t(`routes.empty.${scope}.title`)}
+              message={t('planning.noRoutes')}
             />
           )}
         </Loaded>

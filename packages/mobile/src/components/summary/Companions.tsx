@@ -1,10 +1,12 @@
-// Who else rode, and whether they have all finished.
+// Who else rode, and whether they have all finished. It takes a leader to
+// "Everyone home" on the ride's page.
 
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstName } from '../../helpers/names';
+import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useMe } from '../../hooks/useMe';
 import Faces from '../basics/Faces';
 import Row from '../lists/Row';
@@ -21,6 +23,7 @@ export default function Companions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const myId = useMe().id;
+  const manages = useManagesRide(ride);
   const others = ride.attendees.filter(
     ({ userId, phase }) => userId !== myId && phase !== 'waiting'
   );
@@ -41,7 +44,13 @@ export default function Companions({
           ? t('tracks.companions.allFinished')
           : t('tracks.companions.unfinished', { count: unfinished.length })
       }
-      onPress={() => navigation.navigate('Attendees', { rideId: ride.id })}
+      onPress={() =>
+        navigation.navigate(
+          manages ? 'Ride' : 'Attendees',
+          { rideId: ride.id },
+          { pop: true }
+        )
+      }
     />
   );
 }

@@ -52,6 +52,11 @@ export function leadersText(
   };
 }
 
+/** Cancelled, and so are the other pace groups of its event. */
+export function isCalledOff(ride: RideSummary): boolean {
+  return [ride, ...ride.paceGroups].every(({ state }) => state === 'cancelled');
+}
+
 /** Leading one pace group gives no say over the others. */
 export function managesEvent(ride: RideSummary, userId: string): boolean {
   return managesRide({ ...ride, myRole: null }, userId);

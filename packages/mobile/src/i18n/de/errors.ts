@@ -38,7 +38,7 @@ export const errors: German['errors'] = {
   too_many_channels: 'Lösche einen Kanal, bevor du einen weiteren anlegst.',
   removed_from_group:
     'Du wurdest aus dieser Gruppe entfernt. Bitte einen Admin um eine neue Einladung.',
-  group_owner: 'Das kann nur die Leitung der Gruppe.',
+  group_owner: 'Das kann nur der Vorsitz der Gruppe.',
   invite_unknown:
     'Diese Einladung enthält einen Tippfehler oder wurde erneuert. Prüfe sie oder bitte um eine neue.',
   invite_expired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',

@@ -117,7 +117,7 @@ export const groups: German['groups'] = {
     search: 'Mitglieder suchen',
     noMatch: 'Kein Mitglied heißt so.',
     joined: 'Dabei seit {{date}}',
-    owner: 'Leitung',
+    owner: 'Vorsitz',
     admin: 'Admin',
     manage: '{{name}} verwalten',
     promote: 'Zum Admin machen',

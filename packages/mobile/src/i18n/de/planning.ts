@@ -4,6 +4,10 @@ export const planning: German['planning'] = {
   notes: 'Hinweise',
   notesExample: 'Zum Beispiel Bitte mit Schutzblechen',
   again: 'Noch einmal fahren',
+  routeNotShared:
+    'Die Route wird nicht übernommen, weil sie nicht mit dir geteilt ist.',
+  noRoutes:
+    'Unter „Routen“ kannst du eine planen, importieren oder eine Runde finden.',
   newDate: 'Neuer Termin',
   later: 'Später',
   repeat: {

@@ -13,6 +13,8 @@ export const rides: German['rides'] = {
   standings: {
     cancelled: 'Abgesagt',
     notSaved: 'Nicht gespeichert',
+    finished: 'Beendet',
+    askedAgain: 'Noch dabei?',
     underWay: 'Läuft',
     going: 'Dabei',
     waitlisted: 'Warteliste',
@@ -47,6 +49,7 @@ export const rides: German['rides'] = {
   wasCancelled: 'Diese Fahrt wurde abgesagt.',
   hasFinished: 'Diese Fahrt ist beendet.',
   isUnderWay: 'Diese Fahrt läuft gerade.',
+  startedEarly: 'Jemand ist vorzeitig losgefahren.',
   watchLive: 'Live ansehen',
   youRode: 'Du bist {{distance}} gefahren.',
   mySummary: 'Übersicht',

@@ -2,6 +2,9 @@ export const planning = {
   notes: 'Notes',
   notesExample: 'Such as Mudguards, please',
   again: 'Ride this again',
+  routeNotShared:
+    'The route is left out, because its owner has not shared it with you.',
+  noRoutes: 'Under Routes you can build one, import one or find a loop.',
   newDate: 'New date',
   later: 'Later',
   repeat: {

@@ -11,6 +11,8 @@ export const rides = {
   standings: {
     cancelled: 'Cancelled',
     notSaved: 'Not saved',
+    finished: 'Finished',
+    askedAgain: 'Still coming?',
     underWay: 'Under way',
     going: 'Going',
     waitlisted: 'Waiting list',
@@ -45,6 +47,7 @@ export const rides = {
   wasCancelled: 'This ride was cancelled.',
   hasFinished: 'This ride has finished.',
   isUnderWay: 'This ride is under way.',
+  startedEarly: 'Someone has set out early.',
   watchLive: 'Watch live',
   youRode: 'You rode {{distance}}.',
   mySummary: 'My summary',

@@ -4,6 +4,8 @@ export const planning: Spanish['planning'] = {
   notes: 'Notas',
   notesExample: 'Por ejemplo, Traed guardabarros',
   again: 'Repetir esta salida',
+  routeNotShared: 'La ruta no se incluye porque no se ha compartido contigo.',
+  noRoutes: 'En Rutas puedes crear una, importarla o buscar una circular.',
   newDate: 'Nueva fecha',
   later: 'Más adelante',
   repeat: {

@@ -16,6 +16,8 @@ export const rides: Spanish['rides'] = {
   standings: {
     cancelled: 'Cancelada',
     notSaved: 'Sin guardar',
+    finished: 'Terminada',
+    askedAgain: '¿Aún vienes?',
     underWay: 'En marcha',
     going: 'Asiste',
     waitlisted: 'En espera',
@@ -50,6 +52,7 @@ export const rides: Spanish['rides'] = {
   wasCancelled: 'Esta salida se ha cancelado.',
   hasFinished: 'Esta salida ha terminado.',
   isUnderWay: 'Esta salida está en marcha.',
+  startedEarly: 'Alguien ha salido antes de tiempo.',
   watchLive: 'Ver en directo',
   youRode: 'Has rodado {{distance}}.',
   mySummary: 'Mi resumen',

@@ -4,6 +4,10 @@ export const planning: French['planning'] = {
   notes: 'Notes',
   notesExample: 'Par exemple Garde-boue conseillés',
   again: 'Refaire cette sortie',
+  routeNotShared:
+    'Le parcours n’est pas repris, car il n’a pas été partagé avec vous.',
+  noRoutes:
+    'Dans Parcours, vous pouvez en tracer un, en importer un ou trouver une boucle.',
   newDate: 'Nouvelle date',
   later: 'Plus tard',
   repeat: {

@@ -16,6 +16,8 @@ export const rides: French['rides'] = {
   standings: {
     cancelled: 'Annulée',
     notSaved: 'Non enregistrée',
+    finished: 'Terminée',
+    askedAgain: 'À confirmer',
     underWay: 'En cours',
     going: 'Participe',
     waitlisted: 'En attente',
@@ -50,6 +52,7 @@ export const rides: French['rides'] = {
   wasCancelled: 'Cette sortie a été annulée.',
   hasFinished: 'Cette sortie est terminée.',
   isUnderWay: 'Cette sortie est en cours.',
+  startedEarly: 'Quelqu’un est parti en avance.',
   watchLive: 'Voir le direct',
   youRode: 'Vous avez roulé {{distance}}.',
   mySummary: 'Mon résumé',

@@ -4,6 +4,9 @@ export const planning: Dutch['planning'] = {
   notes: 'Opmerkingen',
   notesExample: 'Bijvoorbeeld Graag met spatborden',
   again: 'Nog eens rijden',
+  routeNotShared: 'De route is weggelaten, omdat die niet met je is gedeeld.',
+  noRoutes:
+    'Onder Routes kun je er een maken, importeren of een rondje zoeken.',
   newDate: 'Nieuwe datum',
   later: 'Later',
   repeat: {

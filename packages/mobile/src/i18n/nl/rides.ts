@@ -13,6 +13,8 @@ export const rides: Dutch['rides'] = {
   standings: {
     cancelled: 'Afgelast',
     notSaved: 'Niet opgeslagen',
+    finished: 'Afgelopen',
+    askedAgain: 'Nog mee?',
     underWay: 'Onderweg',
     going: 'Gaat mee',
     waitlisted: 'Wachtlijst',
@@ -43,6 +45,7 @@ export const rides: Dutch['rides'] = {
   wasCancelled: 'Deze rit is afgelast.',
   hasFinished: 'Deze rit is afgelopen.',
   isUnderWay: 'Deze rit is bezig.',
+  startedEarly: 'Iemand is te vroeg vertrokken.',
   watchLive: 'Live volgen',
   youRode: 'Je reed {{distance}}.',
   mySummary: 'Mijn overzicht',

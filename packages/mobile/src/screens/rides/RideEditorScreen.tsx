@@ -52,6 +52,7 @@ export default function RideEditorScreen(
                 {...screen}
                 firstValues={againRideForm(clock.now(), me, past, groups)}
                 firstMeeting={meetingOf(past)}
+                isRouteLeftOut={past.route !== null && !past.mayReuseRoute}
               />
             )}
           </LoadedScreen>

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isCalledOff } from '../../../helpers/rides/paceGroups';
 import { useRides } from '../../../hooks/rides/useRides';
 import { itemsOf } from '../../../services/query';
 import type { RideSearch } from '../../../services/rides';
@@ -29,14 +30,17 @@ export default function RidesTab({
   const navigation = useNavigation();
   const [when, setWhen] = useState<RideSearch['when']>('upcoming');
   const query = useRides({ scope: 'group', groupId, when });
-  const [next, ...later] = when === 'upcoming' ? itemsOf(query) : [];
+  const upcoming = when === 'upcoming' ? itemsOf(query) : [];
+  const next = upcoming.find(ride => !isCalledOff(ride));
 
   function renderRide(ride: RideSummary): ReactElement {
     if (ride.id !== next?.id) return <RideRow dated ride={ride} />;
     return (
       <View style={styles.next}>
         <NextRideCard ride={ride} />
-        {later.length > 0 && <SectionHeader title={t('planning.later')} />}
+        {ride.id !== upcoming.at(-1)?.id && (
+          <SectionHeader title={t('planning.later')} />
+        )}
       </View>
     );
   }

@@ -7,6 +7,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../context/RuntimeContext';
+import { isFarAhead } from '../../../helpers/rides/rides';
 import { useManagesRide } from '../../../hooks/rides/useRidePermissions';
 import { useRideTime } from '../../../hooks/rides/useRideTime';
 import Notice from '../../states/Notice';
@@ -19,20 +21,28 @@ export default function PlanNotice({
   ride,
 }: PlanNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  const { clock } = useDevice();
   const navigation = useNavigation();
   const manages = useManagesRide(ride);
   const when = useRideTime(ride);
   const { id: rideId, state, reason, askedAgain } = ride;
   const withReason = (news: string): string =>
     reason ? `${news}\n${t('planning.reason.given', { reason })}` : news;
+  const newDate = {
+    label: t('planning.newDate'),
+    onPress: () => navigation.navigate('RideEditor', { rideId }),
+  };
 
-  if (state === 'finished')
-    return <Notice glyph={CircleCheck} message={t('rides.hasFinished')} />;
+  if (state === 'finished') {
+    return (
+      <Notice
+        glyph={CircleCheck}
+        message={t('rides.hasFinished')}
+        action={manages && isFarAhead(ride, clock.now()) ? newDate : undefined}
+      />
+    );
+  }
   if (state === 'cancelled') {
-    const newDate = {
-      label: t('planning.newDate'),
-      onPress: () => navigation.navigate('RideEditor', { rideId }),
-    };
     return (
       <Notice
         tone="danger"

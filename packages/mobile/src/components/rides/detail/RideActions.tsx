@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
 import { isFarAhead } from '../../../helpers/rides/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
-import { spacing } from '../../../theme/tokens';
+import { useMe } from '../../../hooks/useMe';
 import Button from '../../controls/Button';
 import StartButton from '../../recording/StartButton';
 import RsvpButtons from './RsvpButtons';
@@ -28,11 +28,16 @@ export default function RideActions({
   const { clock } = useDevice();
   const navigation = useNavigation();
   const may = useRidePermissions(ride);
-  const mayAnswer = may.join && !isRecording;
-  const isAnswerMain = mayAnswer && isFarAhead(ride, clock.now());
+  const me = useMe();
+  const isEarly = isFarAhead(ride, clock.now());
+  const myPhase = ride.attendees.find(({ userId }) => userId === me.id)?.phase;
+  // A rider who only tried the ride out still has it ahead of them.
+  const hasRidden =
+    myPhase === 'finished' && ride.state !== 'planned' && !isEarly;
+  const isStartMain = isRecording || (may.start && !isEarly && !hasRidden);
   const chat = may.chat && (
     <Button
-      look={isAnswerMain ? 'text' : 'secondary'}
+      look={isStartMain ? 'secondary' : 'text'}
       glyph={MessageCircle}
       label={t('rides.chat')}
       onPress={() => navigation.navigate('Conversation', { rideId: ride.id })}
@@ -42,30 +47,28 @@ export default function RideActions({
 
   return (
     <>
-      {mayAnswer && <RsvpButtons ride={ride} isMain={isAnswerMain} />}
+      {may.join && !isRecording && !hasRidden && (
+        <RsvpButtons ride={ride} isMain={isEarly} />
+      )}
+      {ride.state === 'finished' && !isStartMain && !isEarly && (
+        <Button
+          glyph={Repeat}
+          label={t('planning.again')}
+          onPress={() =>
+            navigation.navigate('RideEditor', { pastRideId: ride.id })
+          }
+        />
+      )}
       {isRecording || may.start ? (
-        <StartButton ride={ride} beside={chat} />
+        <StartButton ride={ride} beside={chat} isQuiet={!isStartMain} />
       ) : (
-        <View style={styles.row}>
-          {chat}
-          {ride.state === 'finished' && (
-            <Button
-              glyph={Repeat}
-              label={t('planning.again')}
-              onPress={() =>
-                navigation.navigate('RideEditor', { pastRideId: ride.id })
-              }
-              style={styles.again}
-            />
-          )}
-        </View>
+        chat && <View style={styles.row}>{chat}</View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.m },
+  row: { flexDirection: 'row' },
   chat: { flex: 1 },
-  again: { flex: 2 },
 });

@@ -4,6 +4,7 @@ import type { Poi, Ride, Route } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meetingPointOf } from '../../../helpers/rides/rides';
+import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useRideCamera } from '../../../hooks/rides/useRideCamera';
 import { useLine } from '../../../hooks/routes/useLine';
 import MapCanvas from '../../map/MapCanvas';
@@ -33,6 +34,8 @@ export default function RideMap({
     route?.notes
   );
   const meeting = meetingPointOf(ride);
+  // A short phone draws the route so small that its arrows would hide it.
+  const isShort = useIsShort();
   const camera = useRideCamera(ride);
 
   return (
@@ -40,7 +43,7 @@ export default function RideMap({
       camera={camera}
       lines={lines}
       pins={[
-        ...arrows,
+        ...(isShort ? [] : arrows),
         ...stopPins(t, stops, onStopPress),
         ...(meeting ? [meetingPin(t, meeting)] : []),
       ]}

@@ -8,7 +8,9 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../../context/RuntimeContext';
 import {
+  isFarAhead,
   isOver,
   isUnderWay,
   meetingPointOf,
@@ -28,6 +30,7 @@ import MapLayout from '../../map/MapLayout';
 import RouteFigures from '../../routes/RouteFigures';
 import Notice from '../../states/Notice';
 import RideStopRow from '../../stops/RideStopRow';
+import AddRouteRow from './AddRouteRow';
 import AttendeeStrip from './AttendeeStrip';
 import EveryoneHome from './EveryoneHome';
 import LeadersRow from './LeadersRow';
@@ -46,6 +49,7 @@ interface RidePageProps {
 
 export default function RidePage({ ride }: RidePageProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useDevice();
   const format = useFormat();
   const navigation = useNavigation();
   const { id: rideId, routeId, myDistanceM } = ride;
@@ -66,7 +70,7 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
 
   return (
     <MapLayout
-      sheetShare={ride.route || hasBegun ? 0.7 : 0.62}
+      sheetShare={0.7}
       map={
         <RideMap
           ride={ride}
@@ -89,7 +93,11 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
         <Notice
           tone="accent"
           glyph={Radio}
-          message={t('rides.isUnderWay')}
+          message={t(
+            isFarAhead(ride, clock.now())
+              ? 'rides.startedEarly'
+              : 'rides.isUnderWay'
+          )}
           action={may.watch ? watchLive : undefined}
         />
       )}
@@ -111,6 +119,9 @@ export default function RidePage({ ride }: RidePageProps): ReactElement {
       {ride.route && <RouteFigures route={ride.route} />}
       <View>
         {ride.notes !== '' && <AppText selectable>{ride.notes}</AppText>}
+        {may.manage && ride.state === 'planned' && !routeId && (
+          <AddRouteRow rideId={rideId} />
+        )}
         {meeting && <MeetingRow point={meeting} label={ride.meetLabel} />}
         <LeadersRow ride={ride} />
       </View>

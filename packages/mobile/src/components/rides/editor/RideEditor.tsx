@@ -24,6 +24,7 @@ import FormField from '../../controls/FormField';
 import Screen from '../../layout/Screen';
 import Row from '../../lists/Row';
 import FailureNotice from '../../states/FailureNotice';
+import Notice from '../../states/Notice';
 import AudienceFields from './AudienceFields';
 import MeetingField from './MeetingField';
 import PaceGroupsField from './PaceGroupsField';
@@ -38,12 +39,15 @@ interface RideEditorProps extends ScreenProps<'RideEditor'> {
   ride?: Ride;
   firstValues: RideForm;
   firstMeeting?: Meeting | null;
+  /** The ride that it copies has a route which I may not use. */
+  isRouteLeftOut?: boolean;
 }
 
 export default function RideEditor({
   ride,
   firstValues,
   firstMeeting,
+  isRouteLeftOut,
   navigation,
   route: { params },
 }: RideEditorProps): ReactElement {
@@ -92,6 +96,9 @@ export default function RideEditor({
         />
         <StartField timeZone={ride?.timeZone} />
         {!hasSeriesEnded && <RepeatField saved={defaultValues.repeat} />}
+        {isRouteLeftOut && !routeId && (
+          <Notice message={t('planning.routeNotShared')} />
+        )}
         <View>
           {paceGroups.length === 1 && <RouteField index={0} bands={bands} />}
           <MeetingField

@@ -47,6 +47,11 @@ test("my group's unanswered ride is listed under Mine", async () => {
   expect(screen.getByText('Saturday café loop')).toBeOnTheScreen();
 });
 
+test('a ride that has moved to another day asks whether I still come', async () => {
+  await openRides(only('mine', 'upcoming', sampleRide({ askedAgain: true })));
+  expect(await screen.findByText('Still coming?')).toBeOnTheScreen();
+});
+
 test('a solo ride past the free limit is marked', async () => {
   const ride = sampleRide({ state: 'finished', solo: true, saved: false });
   await openRides(only('mine', 'past', ride));

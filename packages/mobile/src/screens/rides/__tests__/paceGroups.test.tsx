@@ -5,6 +5,7 @@ import {
   RIDE_ID,
   sampleAttendee,
   sampleRide,
+  STARTING_NOW,
   TOM,
 } from '../../../../dev/testing/records/rides';
 import { sampleRoute } from '../../../../dev/testing/records/routes';
@@ -166,6 +167,7 @@ test('"Ride this again" plans the next such day, without a route that is not sha
     routeId: route.id,
   });
   await press('Ride this again');
+  await screen.findByText(/^The route is left out/);
   await press('Save');
   expect(await sentTo(phone, 'POST /rides')).toMatchObject({
     title: 'Saturday café loop',
@@ -175,6 +177,25 @@ test('"Ride this again" plans the next such day, without a route that is not sha
     routeId: null,
     otherGroups: [],
   });
+});
+
+test("a week's route is chosen on the ride's page, for that date alone", async () => {
+  const route = sampleRoute();
+  const phone = await openSteady();
+  phone.server.on('GET /routes', asSinglePage([route]));
+  phone.server.on(`GET /routes/${route.id}`, route);
+  await press('Add a route');
+  await press(/Mill and hill/);
+  expect(await sentTo(phone, `PATCH ${PATH}`)).toEqual({ routeId: route.id });
+});
+
+test('a rider who has just finished is offered "Ride this again"', async () => {
+  await openSteady({
+    ...STARTING_NOW,
+    state: 'finished',
+    attendees: [sampleAttendee(MAYA, { phase: 'finished' })],
+  });
+  expect(await screen.findByText('Ride this again')).toBeOnTheScreen();
 });
 
 test('a fellow member who is no friend can be invited', async () => {

@@ -102,6 +102,12 @@ test('a ride that the organizer cancels can no longer be started', async () => {
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
 });
 
+test('a ride that was finished days early is offered a new date', async () => {
+  await openRide({ state: 'finished' });
+  await press('New date');
+  expect(await screen.findByText('Edit ride')).toBeOnTheScreen();
+});
+
 test('deleting a ride returns to the tabs', async () => {
   await openRide({}, { [`DELETE ${PATH}`]: {} });
   await press('More');
