@@ -1,5 +1,5 @@
-// Tells of changes to zones, contacts or settings that the server does not have:
-// they wait for a signal, or it would not take them.
+// Tells of changes to who sees what that the server does not have: they wait
+// for a signal, or it would not take them.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -12,7 +12,7 @@ import { selectUploads } from '../../outbox/uploads';
 import Notice from '../states/Notice';
 
 interface UnsentChangesProps {
-  kind: 'zone' | 'contact' | 'settings';
+  kind: 'zone' | 'contact' | 'settings' | 'album';
 }
 
 export default function UnsentChanges({

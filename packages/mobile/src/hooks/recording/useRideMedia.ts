@@ -34,11 +34,12 @@ export function hasFailed({ upload }: RideMedium): boolean {
   return upload?.entry.state === 'failed';
 }
 
+/** A photo that is taken out counts as shared until the server has heard. */
 function withAlbumChange(
   items: RideMedium[],
   { command }: OutboxEntry
 ): RideMedium[] {
-  if (command.type !== 'setInAlbum') return items;
+  if (command.type !== 'setInAlbum' || !command.inAlbum) return items;
   const { mediaId, inAlbum } = command;
   return items.map(item => (item.id === mediaId ? { ...item, inAlbum } : item));
 }

@@ -49,9 +49,9 @@ export const tracks: German['tracks'] = {
   album: {
     title: 'Fotos von allen',
     photoBy: 'Foto von {{name}}',
-    privatePhoto: 'Foto, das nur du siehst',
-    unshared_one: '{{count}} davon siehst nur du.',
-    unshared_other: '{{count}} davon siehst nur du.',
+    privatePhoto: 'Foto, das hier nicht geteilt ist',
+    unshared_one: '{{count}} davon hast du hier nicht geteilt.',
+    unshared_other: '{{count}} davon hast du hier nicht geteilt.',
     share: 'Mit Mitfahrern teilen',
     takeOut: 'Nicht mehr teilen',
   },

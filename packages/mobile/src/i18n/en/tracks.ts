@@ -47,9 +47,9 @@ export const tracks = {
   album: {
     title: 'Everyone’s photos',
     photoBy: 'Photo by {{name}}',
-    privatePhoto: 'Photo that only you see',
-    unshared_one: 'Only you see {{count}} of these.',
-    unshared_other: 'Only you see {{count}} of these.',
+    privatePhoto: 'Photo that is not shared here',
+    unshared_one: 'You have not shared {{count}} of these here.',
+    unshared_other: 'You have not shared {{count}} of these here.',
     share: 'Share with riders',
     takeOut: 'Stop sharing',
   },

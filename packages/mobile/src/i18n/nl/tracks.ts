@@ -49,9 +49,9 @@ export const tracks: Dutch['tracks'] = {
   album: {
     title: 'Foto’s van iedereen',
     photoBy: 'Foto van {{name}}',
-    privatePhoto: 'Foto die alleen jij ziet',
-    unshared_one: 'Alleen jij ziet {{count}} hiervan.',
-    unshared_other: 'Alleen jij ziet {{count}} hiervan.',
+    privatePhoto: 'Foto die hier niet gedeeld is',
+    unshared_one: 'Je hebt er {{count}} hier niet gedeeld.',
+    unshared_other: 'Je hebt er {{count}} hier niet gedeeld.',
     share: 'Delen met meefietsers',
     takeOut: 'Niet meer delen',
   },

@@ -8,7 +8,7 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { PhotoSource, TemporaryFile } from '../../../device/media';
-import { usePhoto } from '../../../hooks/media/usePhoto';
+import { usePhotos } from '../../../hooks/media/usePhoto';
 import { radius, spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import RoundButton from '../../controls/RoundButton';
@@ -29,12 +29,12 @@ export default function ChosenPhotos({
   onChange,
 }: ChosenPhotosProps): ReactElement {
   const { t } = useTranslation();
-  const getPhoto = usePhoto();
+  const getPhotos = usePhotos(MAX_POST_PHOTOS - photos.length);
   const isFull = photos.length >= MAX_POST_PHOTOS;
 
   async function add(source: PhotoSource): Promise<void> {
-    const photo = await getPhoto(source);
-    if (photo) onChange(earlier => [...earlier, photo]);
+    const added = await getPhotos(source);
+    onChange(earlier => [...earlier, ...added]);
   }
 
   return (

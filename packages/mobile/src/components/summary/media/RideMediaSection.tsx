@@ -17,6 +17,7 @@ import SectionHeader from '../../basics/SectionHeader';
 import VoicePlayer from '../../media/VoicePlayer';
 import UploadBadge from '../../recording/UploadBadge';
 import UploadRow from '../../recording/UploadRow';
+import UnsentChanges from '../../safety/UnsentChanges';
 import FailureNotice from '../../states/FailureNotice';
 import Notice from '../../states/Notice';
 import AddPhotosButton from './AddPhotosButton';
@@ -56,6 +57,7 @@ export default function RideMediaSection({
         </AppText>
       )}
       <RidePhotos own={photos} album={album} />
+      {album && <UnsentChanges kind="album" />}
       {album && unshared.length > 0 && (
         <Notice
           glyph={Lock}

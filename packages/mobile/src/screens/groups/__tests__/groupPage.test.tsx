@@ -1,4 +1,4 @@
-import { asSinglePage } from '@softpedal/shared';
+import { asSinglePage, MAX_POST_PHOTOS } from '@softpedal/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import { POST_ID, samplePost } from '../../../../dev/testing/records/groups';
@@ -70,6 +70,16 @@ test('a post names its refused photo, and goes without it', async () => {
   expect(server.callsTo(POSTING)).toMatchObject([
     { body: { mediaIds: [accepted.body.get('id')] } },
   ]);
+});
+
+test('the library offers as many photos as a post has room for', async () => {
+  const { runtime } = await showGroup();
+  const { pickSeveral } = runtime.device.photos;
+  pickSeveral.mockResolvedValue('cancelled');
+  await press('New post');
+  await press('Camera');
+  await press('Library');
+  expect(pickSeveral).toHaveBeenCalledWith(MAX_POST_PHOTOS - 1);
 });
 
 test('the viewer opens on the photo that was pressed', async () => {

@@ -143,18 +143,29 @@ test("my track of another's ride can be deleted", async () => {
 test("the album shows the others' photos beside mine", async () => {
   await openSummary();
   expect(await screen.findByLabelText('Photo by Tom Baker')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Photo that only you see/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Photo that is not shared/)).toBeOnTheScreen();
 });
 
 test('one tap with no signal shares my photos once there is one', async () => {
   const { clock, server, world } = await openSummary();
-  await screen.findByText('Only you see 1 of these.');
+  await screen.findByText(/^You have not shared 1 /);
   await act(async () => world.set({ airplaneMode: true }));
   await press('Share with riders');
-  expect(screen.queryByText('Only you see 1 of these.')).toBeNull();
+  expect(screen.queryByText(/^You have not shared 1 /)).toBeNull();
   await act(async () => world.set({ airplaneMode: false }));
   await act(() => clock.skip(0));
   expect(server.callsTo('PATCH /media/mine')).toMatchObject([
     { body: { inAlbum: true } },
   ]);
+});
+
+test('a photo taken out with no signal is not called unshared yet', async () => {
+  const { clock, world } = await openSummary();
+  await press('Share with riders');
+  await act(() => clock.skip(0));
+  await act(async () => world.set({ airplaneMode: true }));
+  await press('Photo, Done');
+  await press('Stop sharing');
+  await screen.findByText(/^A change is only on this phone/);
+  expect(screen.queryByText(/^You have not shared/)).toBeNull();
 });
