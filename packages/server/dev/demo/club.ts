@@ -4,6 +4,9 @@ import type { Group } from '@softpedal/shared';
 import { DEMO_NAMES, DEMO_RIDERS, demoId, type DemoRiders } from './riders';
 
 export const CLUB_ID = demoId('club');
+/** The club keeps this machine's time, wherever its region lies. */
+export const CLUB_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions()
+  .timeZone;
 
 export async function foundClub(riders: DemoRiders): Promise<void> {
   const { maya, ana, jon, tom, noor } = riders;
@@ -25,10 +28,11 @@ export async function foundClub(riders: DemoRiders): Promise<void> {
     .expect(201);
   const { inviteCode }: Group = founded.body;
 
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   for (const name of DEMO_NAMES) {
     const { api } = riders[name];
-    await api.patch('/me').send({ displayName: DEMO_RIDERS[name], timeZone });
+    await api
+      .patch('/me')
+      .send({ displayName: DEMO_RIDERS[name], timeZone: CLUB_TIME_ZONE });
     await api.post('/groups/join').send({ inviteCode });
   }
 

@@ -74,6 +74,7 @@ export async function sendClubOut(
   const bunch = createBunch(names, polyline, fromM);
   const path = `/rides/${rideId}`;
   let skippedMs = 0;
+  let movedAt = Date.now();
 
   /** The token that the rider set out with may have run out by now. */
   async function apiOf({ name }: BunchRider): Promise<Agent> {
@@ -84,7 +85,7 @@ export async function sendClubOut(
     for (const rider of bunch.riders) {
       const sample = {
         ...bunch.positionOf(rider),
-        t: Date.now() + skippedMs,
+        t: movedAt,
         speedKmh: rider.speedKmh,
         hidden: false,
       };
@@ -112,11 +113,16 @@ export async function sendClubOut(
     }
   }
 
-  const timer = setInterval(() => {
-    bunch.advance(SAMPLE_INTERVAL_MS);
+  function rideOn(): void {
+    const elapsedMs = Date.now() + skippedMs - movedAt;
+    if (elapsedMs <= 0) return;
+    movedAt += elapsedMs;
+    bunch.advance(elapsedMs);
     report();
     if (bunch.hasArrived()) bringHome().catch(console.error);
-  }, SAMPLE_INTERVAL_MS);
+  }
+
+  const timer = setInterval(rideOn, SAMPLE_INTERVAL_MS);
   report();
 
   return {
@@ -137,7 +143,7 @@ export async function sendClubOut(
     },
     skipTime(ms) {
       skippedMs += ms;
-      bunch.advance(ms);
+      rideOn();
     },
   };
 }

@@ -13,7 +13,7 @@ import {
 } from '@softpedal/shared';
 import type { TestRider } from '../testing/riders';
 import { newRide, press, uploadSamples } from '../testing/rides';
-import { CLUB_ID } from './club';
+import { CLUB_ID, CLUB_TIME_ZONE } from './club';
 
 export const CLUB_KMH = 24;
 
@@ -30,6 +30,7 @@ export async function planRide(
   const place = await organizer.api.get('/places/label').query({ ...start });
   return newRide(organizer, {
     groupId: CLUB_ID,
+    timeZone: CLUB_TIME_ZONE,
     routeId: route.id,
     meetLat: start?.lat,
     meetLng: start?.lng,

@@ -1,7 +1,12 @@
 // Moves this phone, and its clock.
 
-import { decodeLine, MINUTE_MS, type Route } from '@softpedal/shared';
-import { useEffect, type ReactElement } from 'react';
+import {
+  decodeLine,
+  MINUTE_MS,
+  SAMPLE_INTERVAL_MS,
+  type Route,
+} from '@softpedal/shared';
+import { useEffect, useState, type ReactElement } from 'react';
 import { devTools } from '../devTools';
 import type { PreviewPhone } from '../phone';
 import { followDirections, rideOn, standStill, turnOff } from './steering';
@@ -13,6 +18,7 @@ interface RidingProps {
 
 export default function Riding({ phone, loop }: RidingProps): ReactElement {
   const { world, clock } = phone;
+  const [isSkipping, setIsSkipping] = useState(false);
 
   useEffect(() => followDirections(phone), [phone]);
   useEffect(() => {
@@ -20,12 +26,18 @@ export default function Riding({ phone, loop }: RidingProps): ReactElement {
     if (!world.get().journey) world.set({ position });
   }, [loop, world]);
 
+  /** In steps, so that the club keeps up and its signal is not lost. */
   async function skipTime(ms: number): Promise<void> {
-    const skippedBefore = world.get().skippedMs;
-    await clock.skip(ms);
-    await devTools.post('/outing/skip', {
-      ms: world.get().skippedMs - skippedBefore,
-    });
+    setIsSkipping(true);
+    const end = clock.now() + ms;
+    while (clock.now() < end) {
+      const skippedBefore = world.get().skippedMs;
+      await clock.skip(SAMPLE_INTERVAL_MS);
+      await devTools.post('/outing/skip', {
+        ms: world.get().skippedMs - skippedBefore,
+      });
+    }
+    setIsSkipping(false);
   }
 
   return (
@@ -35,7 +47,11 @@ export default function Riding({ phone, loop }: RidingProps): ReactElement {
       <button onClick={() => standStill(phone)}>Stand still</button>
       <button onClick={() => turnOff(phone)}>Leave the route</button>
       {[3, 15].map(minutes => (
-        <button key={minutes} onClick={() => skipTime(minutes * MINUTE_MS)}>
+        <button
+          key={minutes}
+          disabled={isSkipping}
+          onClick={() => skipTime(minutes * MINUTE_MS)}
+        >
           Skip {minutes} min
         </button>
       ))}
