@@ -28,14 +28,18 @@ function needsNoTelling({ myId }: LiveGroup, party: LocatedRider[]): boolean {
   );
 }
 
-function stopKey({ userId, motion }: LocatedRider): string {
-  return `stopped ${userId} ${motion.rest?.since ?? motion.fixedAt}`;
-}
+const stoppedAt = ({ motion }: LocatedRider): number =>
+  motion.rest?.since ?? motion.fixedAt;
+
+const stopKey = (rider: LocatedRider): string =>
+  `stopped ${rider.userId} ${stoppedAt(rider)}`;
 
 function stopOccasions(group: LiveGroup, rider: LocatedRider): Occasion[] {
   const party = partyOf(group, rider);
   if (needsNoTelling(group, party)) return [];
   const stopped = party.filter(one => one === rider || !isMoving(one));
+  // Taking a signal back does not make news of the stop that it was about.
+  if (stopped.some(one => one.signalSince > stoppedAt(one))) return [];
   // A paused phone sends no positions, so its rider may well be moving.
   const isPaused = stopped.every(({ latest }) => latest.status === 'paused');
   const call = callAbout(

@@ -134,13 +134,17 @@ async function toGroup(facts: Facts, now: number): Promise<DetourPlan | null> {
     return { destination: { kind: 'group' }, ...where, way, leadSeconds };
   }
   const [step] = stopsAhead(route, placeM);
-  return toStopOrFinish(
+  const instead = await toStopOrFinish(
     facts,
     route,
     step
       ? { kind: 'stop', name: step.stop?.name ?? '', alongM: step.alongM }
       : { kind: 'finish' }
   );
+  if (instead.way) return instead;
+  // With no ways to go by, nothing says that the group cannot be caught.
+  const target = placeOf(rider.point);
+  return { destination: { kind: 'group' }, target, rejoinM: null, way: null };
 }
 
 /** Null when my position, or the destination's, is not known. */

@@ -21,7 +21,7 @@ import { MapPaddingContext } from '../map/MapCanvas';
 import MapOverlay, { clearOfOverlay } from './MapOverlay';
 
 const HANDLE_HEIGHT = 24;
-const RESTING_SHARE = { tall: 0.35, short: 0.27 };
+const RESTING_SHARE = { tall: 0.35, short: 0.285 };
 const SIDE_PANEL = { share: 0.45, least: 320, most: 400 };
 
 export interface PanelFrame {

@@ -44,7 +44,7 @@ export const dashboard: German['dashboard'] = {
   },
   saved: { photo: 'Foto gespeichert', voice: 'Sprachnotiz gespeichert' },
   map: {
-    recentre: 'Mir folgen',
+    recentre: 'Auf mich zentrieren',
     wholeGroup: 'Ganze Gruppe zeigen',
     wholeRoute: 'Ganze Route zeigen',
     markers: {

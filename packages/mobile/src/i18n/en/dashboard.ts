@@ -42,7 +42,7 @@ export const dashboard = {
   },
   saved: { photo: 'Photo saved', voice: 'Voice note saved' },
   map: {
-    recentre: 'Follow me',
+    recentre: 'Centre on me',
     wholeGroup: 'Show the whole group',
     wholeRoute: 'Show the whole route',
     markers: {

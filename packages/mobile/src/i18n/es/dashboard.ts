@@ -44,7 +44,7 @@ export const dashboard: Spanish['dashboard'] = {
   },
   saved: { photo: 'Foto guardada', voice: 'Nota de voz guardada' },
   map: {
-    recentre: 'Seguirme',
+    recentre: 'Centrar en mí',
     wholeGroup: 'Ver todo el grupo',
     wholeRoute: 'Ver toda la ruta',
     markers: {

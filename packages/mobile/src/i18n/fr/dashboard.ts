@@ -46,7 +46,7 @@ export const dashboard: French['dashboard'] = {
   },
   saved: { photo: 'Photo enregistrée', voice: 'Note vocale enregistrée' },
   map: {
-    recentre: 'Me suivre',
+    recentre: 'Centrer sur moi',
     wholeGroup: 'Voir tout le groupe',
     wholeRoute: 'Voir tout le parcours',
     markers: {

@@ -44,7 +44,7 @@ export const dashboard: Dutch['dashboard'] = {
   },
   saved: { photo: 'Foto opgeslagen', voice: 'Spraakmemo opgeslagen' },
   map: {
-    recentre: 'Mij volgen',
+    recentre: 'Op mij centreren',
     wholeGroup: 'Hele groep tonen',
     wholeRoute: 'Hele route tonen',
     markers: {

@@ -91,6 +91,15 @@ test('everyone hears a mechanical at once, and nothing more of it', () => {
   expect(ride.labels()).toEqual(['mechanical tom']);
 });
 
+test('a mechanical that is taken back is not announced again as a stop', () => {
+  const ride = rideAs('leader');
+  ride.signal('tom', 'mechanical');
+  ride.go(60, { tom: 0, ana: 0 });
+  ride.signal('tom');
+  ride.go(20, { tom: 0, ana: 0 });
+  expect(ride.labels()).toEqual(['mechanical tom']);
+});
+
 test.each([
   [20, []],
   [40, ['split cy dee']],

@@ -137,6 +137,14 @@ test('a latecomer who cannot catch the group is offered the café', async () => 
   expect(plan.destination).toMatchObject({ kind: 'stop', name: 'The Mill' });
 });
 
+test('with no signal, a latecomer is pointed at the group', async () => {
+  const plan = await riderOn().takeMeTo(
+    { kind: 'group' },
+    { group: groupAt(2000), findWays: noWays }
+  );
+  expect(plan).toMatchObject({ destination: { kind: 'group' }, way: null });
+});
+
 test('with no route, the way leads to where the group is', async () => {
   const plan = await riderOn().takeMeTo(
     { kind: 'group' },

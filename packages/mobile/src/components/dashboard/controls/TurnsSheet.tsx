@@ -46,8 +46,8 @@ function ComingTurns({
         <Row
           key={index}
           glyph={CUE_GLYPHS[step.manoeuvre]}
-          title={cueText(t, step)}
-          trailing={<AppText variant="heading">{wording.toTurn(inM)}</AppText>}
+          title={wording.toTurn(inM)}
+          detail={<AppText>{cueText(t, step)}</AppText>}
         />
       ))}
     </View>

@@ -1,7 +1,11 @@
-// One place to be taken to. Its way is planned as the row appears, so that the
+// One place to be taken to. Its way is planned while the row shows, so that the
 // rider sees what it costs before choosing.
 
-import type { Destination, DetourPlan } from '@softpedal/shared';
+import {
+  SECOND_MS,
+  type Destination,
+  type DetourPlan,
+} from '@softpedal/shared';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Flag from 'lucide-react-native/icons/flag';
 import Route from 'lucide-react-native/icons/route';
@@ -15,7 +19,11 @@ import { useDestinationName } from '../../../hooks/dashboard/useDestinationName'
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOffline } from '../../../store/connection';
+import { selectFix } from '../../../store/readings';
 import Row from '../../lists/Row';
+
+/** The rider and the group move on while the sheet is open. */
+const REPLAN_EVERY_MS = 15 * SECOND_MS;
 
 const GLYPHS = {
   route: Route,
@@ -42,11 +50,14 @@ export default function DestinationRow({
   const format = useFormat();
   const nameOf = useDestinationName(rideId);
   const isOffline = useAppSelector(selectIsOffline);
+  const round = useAppSelector(state =>
+    Math.floor((selectFix(state)?.t ?? 0) / REPLAN_EVERY_MS)
+  );
   const [plan, setPlan] = useState<DetourPlan | null>();
 
   useEffect(() => {
     guide.plan(destination).then(setPlan, device.log.errorIn('plan a detour'));
-  }, [destination, device, guide]);
+  }, [destination, device, guide, isOffline, round]);
 
   function describe(): string {
     if (plan === undefined) return t('detours.planning');

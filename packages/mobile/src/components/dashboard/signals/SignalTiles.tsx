@@ -3,7 +3,7 @@
 import { SIGNALS } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useMySignal } from '../../../hooks/dashboard/useMySignal';
 import { radius, spacing } from '../../../theme/tokens';
@@ -23,6 +23,7 @@ export default function SignalTiles({
 }: SignalTilesProps): ReactElement {
   const { t } = useTranslation();
   const { colors, dark } = useAppearance();
+  const { width, height } = useWindowDimensions();
   const mine = useMySignal(rideId);
   const plainFill = dark ? colors.card : colors.tile;
 
@@ -41,6 +42,7 @@ export default function SignalTiles({
             }}
             style={[
               styles.tile,
+              width > height && styles.inOneRow,
               { backgroundColor: isMine ? colors.accentFill : plainFill },
             ]}
           >
@@ -64,7 +66,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.s,
     minHeight: 92,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.s,
     borderRadius: radius.l,
   },
+  inOneRow: { flexBasis: '20%' },
 });

@@ -122,7 +122,7 @@ test('a card centres the map on its rider, until I ask for myself', async () => 
   await showGroup([TOM, 4500]);
   await press('Tom Baker');
   expect(camera().center).toEqual(onRoad(4500));
-  await press('Follow me');
+  await press('Centre on me');
   expect(camera().center).toEqual(onRoad(5000));
 });
 

@@ -133,6 +133,20 @@ describe('Take me to', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the finish keeps its distance true while I ride on', async () => {
+    const { clock, world } = await showGroup();
+    await press('Signal');
+    await screen.findByText(/^15.0.km by the short way/);
+    const polyline = encodeLine([onRoad(5000), onRoad(5100)]);
+    await act(async () => {
+      world.set({ journey: { polyline, alongM: 0, speedKmh: 36 } });
+      await clock.skip(16_000);
+    });
+    expect(
+      await screen.findByText(/^14.9.km by the short way/)
+    ).toBeOnTheScreen();
+  });
+
   test('a rider draws the way, until the directions are ended', async () => {
     const { clock } = await showGroup([[TOM, 4400]]);
     const lineIds = () =>
