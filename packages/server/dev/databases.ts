@@ -20,7 +20,9 @@ async function asAdministrator(
     await client.connect();
     await work(client, decodeURIComponent(new URL(url).pathname.slice(1)));
   } catch (error) {
-    throw describeUnreachable(url, error as Error);
+    // The advice must name the setting's database, and not a scratch one.
+    const { DATABASE_URL } = readStorageSettings();
+    throw describeUnreachable(DATABASE_URL, error as Error);
   } finally {
     await client.end();
   }
