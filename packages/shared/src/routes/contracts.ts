@@ -68,6 +68,8 @@ export type Manoeuvre = (typeof MANOEUVRES)[number];
 export interface Turn {
   manoeuvre: Manoeuvre;
   roadName: string | null;
+  /** The rider is on that road already. */
+  staysOn?: boolean;
   /** Which exit of a roundabout. */
   exit?: number;
   /** Of a planned stop. The name is empty when the map gives none. */

@@ -12,9 +12,14 @@ export function midSentence(cue: string): string {
 /** "Turn left onto Mill Lane", or "Turn left" where the road has no name. */
 function turnText(
   t: TFunction,
-  { manoeuvre, roadName, exit, stop }: TurnWords
+  { manoeuvre, roadName, staysOn, exit, stop }: TurnWords
 ): string {
   const cue = manoeuvre === 'roundabout' && exit ? 'roundaboutExit' : manoeuvre;
+  if (staysOn && roadName)
+    return t('routes.stayOn', {
+      cue: t(`routes.cues.${manoeuvre}`),
+      road: roadName,
+    });
   const name = stop ? stop.name : roadName;
   const wording = name ? 'cuesOnto' : 'cues';
   return t(`routes.${wording}.${cue}`, { replace: { road: name, name, exit } });

@@ -152,11 +152,12 @@ export const routes: German['routes'] = {
   },
   lists: {
     stops: 'Stopps',
-    turns: 'Abbiegen',
+    turns: 'Abbiegungen',
     noTurns:
       'Diese Linie liegt nicht auf unserer Karte und hat darum keine Abbiegehinweise.',
     thenRide: '{{mark}} · dann {{distance}}',
   },
+  stayOn: '{{cue}}, um auf {{road}} zu bleiben',
   twoCues: '{{first}}, dann {{second}}',
   cues: {
     start: 'Losfahren',

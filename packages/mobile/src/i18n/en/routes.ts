@@ -152,6 +152,7 @@ export const routes = {
     noTurns: 'This line is not on our map, so it has no turn cues.',
     thenRide: '{{mark}} · then {{distance}}',
   },
+  stayOn: '{{cue}} to stay on {{road}}',
   twoCues: '{{first}}, then {{second}}',
   cues: {
     start: 'Set off',

@@ -173,6 +173,7 @@ export const routes: Spanish['routes'] = {
       'Este trazado no está en nuestro mapa, así que no tiene indicaciones.',
     thenRide: '{{mark}} · luego {{distance}}',
   },
+  stayOn: '{{cue}} para continuar por {{road}}',
   twoCues: '{{first}} y luego {{second}}',
   cues: {
     start: 'Sal',

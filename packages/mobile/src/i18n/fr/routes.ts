@@ -172,6 +172,7 @@ export const routes: French['routes'] = {
     noTurns: 'Ce tracé est hors de notre carte, il n’a donc pas d’indications.',
     thenRide: '{{mark}} · puis {{distance}}',
   },
+  stayOn: '{{cue}} pour rester sur {{road}}',
   twoCues: '{{first}}, puis {{second}}',
   cues: {
     start: 'Partez',

@@ -156,6 +156,7 @@ export const routes: Dutch['routes'] = {
       'Deze lijn ligt niet op onze kaart en heeft dus geen aanwijzingen.',
     thenRide: '{{mark}} · dan {{distance}}',
   },
+  stayOn: '{{cue}} om op {{road}} te blijven',
   twoCues: '{{first}}, dan {{second}}',
   cues: {
     start: 'Vertrek',

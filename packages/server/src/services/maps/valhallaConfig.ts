@@ -69,7 +69,11 @@ const SERVICE_LIMITS = {
 
 const MATCHING = {
   mode: 'bicycle',
-  customizable: ['breakage_distance'],
+  customizable: [
+    'breakage_distance',
+    'interpolation_distance',
+    'turn_penalty_factor',
+  ],
   grid: { size: 500, cache_size: 64 },
   default: {
     sigma_z: 4.07,

@@ -26,6 +26,10 @@ const { rider, plan, pointsIn } = await importCases(server, {
     ['0,-400 0 30,30 400,60', { highway: 'primary', name: 'Main Road' }],
     ['0 -20,400', LANE],
   ],
+  roadTurns: [
+    ['0,-400 0 400,60', road('Mill Lane')],
+    ['0 0,400', road('Church Road')],
+  ],
   corner: [
     ['0,-400 0 400', road('Mill Lane')],
     ['0 0,80', { highway: 'service' }],
@@ -34,6 +38,11 @@ const { rider, plan, pointsIn } = await importCases(server, {
     ['0 400', road('High Street')],
     ['400 800,100', road('London Road')],
     ['400 400,-300', { name: 'Side Street' }],
+  ],
+  numbered: [
+    ['0,-400 0', { ...road('Cedar Hill'), ref: 'B1' }],
+    ['0 -400', { ...road('High Street'), ref: 'B1' }],
+    ['0 300,-300', road('Town Road')],
   ],
   staggered: [
     ['0,-400 0', { name: 'South Lane' }],
@@ -99,6 +108,18 @@ test('a corner with only a yard beyond it is no cue', async () => {
 
 test('a mere change of name is no cue', async () => {
   expect(await cuesIn('renamed', '0 800,100')).toEqual([]);
+});
+
+test('a corner into another street is cued though both bear one number', async () => {
+  expect(await cuesIn('numbered', '0,-400 -400')).toEqual([
+    'Turn left onto High Street',
+  ]);
+});
+
+test('a cue that keeps the rider on their road says so', async () => {
+  expect(await cuesIn('roadTurns', '0,-400 400,60')).toEqual([
+    'Turn right to stay on Mill Lane',
+  ]);
 });
 
 test('two turns 50 m apart are one instruction', async () => {

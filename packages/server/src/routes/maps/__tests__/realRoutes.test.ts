@@ -111,6 +111,19 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
     ).not.toContain('uTurn');
   });
 
+  test('a turn 8 m after a waypoint is cued', async () => {
+    const waypoints = [
+      { lat: 50.6527634, lng: -1.3540855 },
+      { lat: 50.6722013, lng: -1.3025142 },
+      { lat: 50.6746147, lng: -1.2899398 },
+      { lat: 50.7003707, lng: -1.2952039 },
+    ];
+    const { body } = await rider.api.post('/routes/plan').send({ waypoints });
+    expect(body.steps.map(step => step.instruction)).toContain(
+      'Turn left onto Sandy Lane'
+    );
+  });
+
   test('a gated drive that is private only to cars is ridden', async () => {
     const waypoints = [
       { lat: 50.656584, lng: -1.254626 },

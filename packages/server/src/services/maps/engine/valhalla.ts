@@ -138,6 +138,8 @@ export function openValhalla(region: StoredRegion): Valhalla {
           ...costing,
           encoded_polyline: encodeLine(points, PRECISION),
           shape_match: 'walk_or_snap',
+          // The line is exact. Smoothing it would lose a turn near either end.
+          trace_options: { interpolation_distance: 0, turn_penalty_factor: 0 },
           filters: { action: 'include', attributes: TRACE_FIELDS },
         })
       );

@@ -3,7 +3,7 @@
 import type { Manoeuvre, Turn } from '@softpedal/shared';
 import type { RiddenEdge } from '../edges';
 import { isFerry } from '../stretches';
-import { cueAtJunction, exitsAtEndOf, turnBetween } from './junctions';
+import { cueAtJunction, exitsAtEndOf, nameOf, turnBetween } from './junctions';
 
 /** The map draws one crossing as several junctions, up to this far apart. */
 const ONE_JUNCTION_M = 15;
@@ -66,20 +66,23 @@ function passagesAlong(edges: RiddenEdge[]): Passage[] {
   return passages;
 }
 
-/** A road's name, rather than its number. */
 function roadNameOf(edges: RiddenEdge[]): string | null {
   const startM = edges[0]?.fromM ?? 0;
-  const { names = [] } =
-    edges.find(edge => edge.names && edge.fromM - startM < LINK_M) ?? {};
-  return names.find(name => !/\d/.test(name)) ?? names[0] ?? null;
+  const named = edges.find(edge => edge.names && edge.fromM - startM < LINK_M);
+  return named ? nameOf(named) : null;
 }
 
 export function cuesAlong(edges: RiddenEdge[]): Turn[] {
   const passages = passagesAlong(edges);
-  return passages.map(({ manoeuvre, alongM, exit, outIndex }, index) => ({
-    manoeuvre,
-    roadName: roadNameOf(edges.slice(outIndex, passages[index + 1]?.outIndex)),
-    exit,
-    alongM,
-  }));
+  return passages.map((passage, index) => {
+    const { manoeuvre, alongM, exit, into, outIndex } = passage;
+    const onward = edges.slice(outIndex, passages[index + 1]?.outIndex);
+    const roadName = roadNameOf(onward);
+    const staysOn =
+      isPlainTurn(passage) &&
+      manoeuvre !== 'uTurn' &&
+      roadName !== null &&
+      roadName === nameOf(into);
+    return { manoeuvre, roadName, exit, alongM, ...(staysOn && { staysOn }) };
+  });
 }

@@ -71,6 +71,11 @@ function optionsAtEndOf(into: RiddenEdge): Option[] {
     .filter(({ isOpen, rank }) => isOpen || rank >= RANK.street);
 }
 
+/** A road's name, rather than its number. */
+export function nameOf({ names = [] }: RiddenEdge): string | null {
+  return names.find(name => !/\d/.test(name)) ?? names[0] ?? null;
+}
+
 function isSameRoad(into: RiddenEdge, out: RiddenEdge): boolean {
   if (rankOf(into) !== rankOf(out)) return false;
   if (!into.names && !out.names) return into.use === out.use;
@@ -81,11 +86,14 @@ function isSameRoad(into: RiddenEdge, out: RiddenEdge): boolean {
 function isTurnInDoubt(into: RiddenEdge, out: RiddenEdge): boolean {
   const options = optionsAtEndOf(into);
   if (!isSameRoad(into, out)) return options.length > 0;
+  const leastRank = Math.min(rankOf(out), RANK.street);
+  // A road's number runs on round street corners, where no rider can see it.
+  if (nameOf(into) !== nameOf(out))
+    return options.some(({ rank }) => rank >= leastRank);
   const size = Math.abs(degreesBetween(into, out));
   return options.some(
     ({ rank, degrees }) =>
-      rank >= Math.min(rankOf(out), RANK.street) &&
-      Math.abs(degrees) < size + LOOKS_ALIKE
+      rank >= leastRank && Math.abs(degrees) < size + LOOKS_ALIKE
   );
 }
 

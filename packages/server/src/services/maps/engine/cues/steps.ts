@@ -26,10 +26,11 @@ const WORDING: Record<Manoeuvre, string> = {
 
 type Instruction = Omit<RouteStep, 'instruction' | 'distanceM'>;
 
-function wordsFor({ manoeuvre, roadName, exit, stop }: Turn): string {
+function wordsFor({ manoeuvre, roadName, staysOn, exit, stop }: Turn): string {
   const action = WORDING[manoeuvre] + (exit ? ` take exit ${exit}` : '');
   if (stop?.name) return `${action} at ${stop.name}`;
   if (!roadName || manoeuvre === 'ferry') return action;
+  if (staysOn) return `${action} to stay on ${roadName}`;
   if (manoeuvre === 'straight') return `Go straight onto ${roadName}`;
   return `${action} ${manoeuvre === 'start' ? 'on' : 'onto'} ${roadName}`;
 }
