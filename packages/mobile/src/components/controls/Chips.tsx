@@ -1,10 +1,8 @@
 // A choice between many options, as a row of pills that scrolls sideways.
 
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-import { gutter, spacing } from '../../theme/tokens';
 import Chip from './Chip';
+import ChipRow from './ChipRow';
 import type { ChoiceProps } from './Segmented';
 
 export default function Chips<Value extends string>({
@@ -13,14 +11,7 @@ export default function Chips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow role="radiogroup">
       {options.map(option => (
         <Chip
           key={option.value}
@@ -31,11 +22,6 @@ export default function Chips<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
-  row: { gap: spacing.s, paddingHorizontal: gutter },
-});

@@ -14,6 +14,8 @@ export interface RowProps extends AccessibilityProps {
   title: string;
   /** A few quiet words on the title's line. */
   aside?: string | null;
+  /** At the end of the title's line, so that the detail keeps its width. */
+  besideTitle?: ReactNode;
   /** Text, or nested AppText where a part needs its own colour. */
   detail?: ReactNode;
   color?: ColorName;
@@ -33,6 +35,7 @@ export interface RowProps extends AccessibilityProps {
 export default function Row({
   title,
   aside,
+  besideTitle,
   detail,
   color,
   glyph,
@@ -49,12 +52,20 @@ export default function Row({
     <>
       {glyph ? <IconDisc glyph={glyph} color={color} /> : leading}
       <View style={styles.words}>
-        <AppText variant="strong" color={color} numberOfLines={2}>
-          {title}
-          {Boolean(aside) && (
-            <AppText variant="small" color="quiet">{` ${aside}`}</AppText>
-          )}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="strong"
+            color={color}
+            numberOfLines={2}
+            style={styles.words}
+          >
+            {title}
+            {Boolean(aside) && (
+              <AppText variant="small" color="quiet">{` ${aside}`}</AppText>
+            )}
+          </AppText>
+          {besideTitle}
+        </View>
         {Boolean(detail) && (
           <AppText variant="small" color="quiet">
             {detail}
@@ -102,5 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   words: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   below: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

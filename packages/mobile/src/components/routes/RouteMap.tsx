@@ -55,7 +55,7 @@ export default function RouteMap({
   const ends = ENDS.map(({ id, index, glyph }): Pin => ({
     id,
     glyph,
-    fill: 'accentFill',
+    fill: 'inkFill',
     size: 26,
     position: pointAlong(line, distances, distances.at(index) ?? 0),
     accessibilityLabel: t(`routes.ends.${id}`),

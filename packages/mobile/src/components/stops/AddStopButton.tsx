@@ -30,6 +30,7 @@ export default function AddStopButton({
   return (
     <>
       <Button
+        look={stop.planned ? 'secondary' : 'primary'}
         label={t('stops.add.title')}
         busy={isAdding}
         onPress={() => (target ? addTo(target) : setSheet('targets'))}

@@ -17,6 +17,7 @@ import RouteMap from '../routes/RouteMap';
 import EmptyState from '../states/EmptyState';
 import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
+import CoffeePrompt from './CoffeePrompt';
 import OutingChooser from './OutingChooser';
 import StopList from './StopList';
 import { stopPins } from './stopPins';
@@ -60,7 +61,13 @@ export default function CoffeeAlong({
         {() => <EmptyState glyph={Coffee} title={t('stops.empty.along')} />}
       </Loaded>
     ) : (
-      <EmptyState glyph={Coffee} title={t('stops.empty.noRoute')} />
+      <CoffeePrompt
+        message={t('stops.empty.noRoute')}
+        action={{
+          label: t('loops.title'),
+          onPress: () => navigation.navigate('FindLoop'),
+        }}
+      />
     );
 
   return (
@@ -89,7 +96,7 @@ export default function CoffeeAlong({
               routeName={route?.name}
               onChoose={onChoose}
             />
-            {filterChips}
+            {Boolean(routeId) && filterChips}
             {query.currentData && (
               <FailureNotice error={query.error} onRetry={query.refetch} />
             )}

@@ -3,7 +3,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LatLng, Poi, StopListQuery } from '@softpedal/shared';
 import Coffee from 'lucide-react-native/icons/coffee';
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StopFilter } from '../../helpers/routes/stops';
@@ -16,6 +15,7 @@ import EmptyState from '../states/EmptyState';
 import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
 import type { CoffeeViewProps } from './CoffeeAlong';
+import CoffeePrompt from './CoffeePrompt';
 import StopList from './StopList';
 import { stopPins } from './stopPins';
 
@@ -75,9 +75,8 @@ export default function CoffeeNearby({
         {() => <EmptyState glyph={Coffee} title={nothing} />}
       </Loaded>
     ) : (
-      <EmptyState
-        glyph={LocateOff}
-        title={t('stops.empty.noPosition')}
+      <CoffeePrompt
+        message={t('stops.empty.noPosition')}
         action={{ label: t('stops.locate'), onPress: locate }}
       />
     );

@@ -103,6 +103,7 @@ export default function OutingChooser({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.s,
   },

@@ -29,7 +29,7 @@ export default function StopActions({
       <Button
         look="secondary"
         glyph={savedBy ? BookmarkCheck : Bookmark}
-        label={t(savedBy ? 'stops.page.saved' : 'common.save')}
+        label={t(savedBy ? 'stops.page.saved' : 'stops.page.save')}
         busy={isLoading}
         onPress={() => attempt(setSaved({ id, saved: !savedBy }).unwrap())}
         style={styles.button}

@@ -48,6 +48,9 @@ export default function StopList({
           {header}
           {planned.length + best.length > 0 && stops.length > SHORT_LIST && (
             <>
+              {planned.length > 0 && (
+                <SectionHeader title={t('stops.planned')} />
+              )}
               {planned.map(rowOf)}
               {best.length > 0 && (
                 <SectionHeader title={t('stops.recommended')} />

@@ -3,7 +3,6 @@
 import type { Poi } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { joinFacts } from '../../helpers/facts';
 import {
   hoursText,
@@ -16,6 +15,7 @@ import {
   windowText,
 } from '../../helpers/routes/stops';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';
 import Row, { type RowProps } from '../lists/Row';
@@ -26,8 +26,6 @@ interface StopRowProps extends Pick<RowProps, 'onPress' | 'control'> {
   showsHours?: boolean;
 }
 
-const WIDTH_FOR_BADGE = 360;
-
 export default function StopRow({
   stop,
   showsHours = true,
@@ -35,19 +33,20 @@ export default function StopRow({
 }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { alongM, opening } = stop;
 
-  const visit = joinFacts([
+  const times = [
     alongM !== undefined &&
       opening.state !== 'closed' &&
       t('stops.arrive', { time: windowText(t, format, opening) }),
     hoursText(t, format, opening),
-  ]);
-  const lines = [whereText(t, format, stop), showsHours && visit];
+  ];
+  const visit = isNarrow ? times : [joinFacts(times)];
+  const lines = [whereText(t, format, stop), ...(showsHours ? visit : [])];
 
   const flag = showsHours ? stopFlag(t, format, stop) : plannedFlag(t, stop);
-  const hasBadge = width / fontScale >= WIDTH_FOR_BADGE;
+  const hasBadge = !row.control && !isNarrow;
   const remark = joinFacts([
     !hasBadge && flag?.label,
     flag?.tone === 'good' && reasonsText(t, stop),
@@ -58,7 +57,7 @@ export default function StopRow({
       {...row}
       title={stopName(t, stop)}
       glyph={STOP_LOOKS[stop.category].glyph}
-      trailing={flag && hasBadge && <Badge {...flag} />}
+      besideTitle={flag && hasBadge && <Badge {...flag} />}
       detail={
         <>
           {lines.filter(Boolean).join('\n')}

@@ -160,12 +160,13 @@ export function stopFlag(
 /** Why a stop is recommended. Empty when it is not. */
 export function reasonsText(
   t: TFunction,
-  { recommendation, savedCount, notes }: Poi
+  { recommendation, savedCount, notes, alongM }: Poi
 ): string {
   const reasons = recommendation?.reasons ?? [];
-  // Its hours stand beside this, so being open is named only as the sole reason.
+  // Its hours stand beside this, so being open is named only as the sole reason
+  // for a stop on a route.
   const named =
-    reasons.length > 1
+    reasons.length > 1 || alongM === undefined
       ? reasons.filter(reason => reason !== 'openOnArrival')
       : reasons;
   return joinFacts(

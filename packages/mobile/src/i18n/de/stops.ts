@@ -58,7 +58,7 @@ export const stops: German['stops'] = {
     along: 'Keine solchen Stopps an dieser Route.',
     near: 'Keine solchen Stopps in deiner Nähe.',
     saved:
-      'Speichere einen Stopp auf seiner Seite und nutze ihn in jeder Route.',
+      'Merke dir einen Stopp auf seiner Seite und nutze ihn in jeder Route.',
     noRoute: 'Wähle eine Route, um die Stopps daran zu sehen.',
     noPosition:
       'Softpedal braucht deinen Standort, um Stopps in deiner Nähe zu finden.',
@@ -82,6 +82,7 @@ export const stops: German['stops'] = {
     span: '{{from}} – {{to}}',
     unsureSpan: 'Vielleicht {{from}} – {{to}}',
     allDay: 'Durchgehend geöffnet',
+    save: 'Merken',
     saved: 'Gemerkt',
     call: 'Anrufen',
     openMaps: 'In Karten öffnen',

@@ -72,6 +72,7 @@ export const stops = {
     span: '{{from}} – {{to}}',
     unsureSpan: 'Perhaps {{from}} – {{to}}',
     allDay: 'Open all day',
+    save: 'Save',
     saved: 'Saved',
     call: 'Call',
     openMaps: 'Open in Maps',

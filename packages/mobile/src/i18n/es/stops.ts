@@ -82,6 +82,7 @@ export const stops: Spanish['stops'] = {
     span: '{{from}} – {{to}}',
     unsureSpan: 'Quizá {{from}} – {{to}}',
     allDay: 'Abierto todo el día',
+    save: 'Guardar',
     saved: 'Guardada',
     call: 'Llamar',
     openMaps: 'Abrir en Mapas',

@@ -82,6 +82,7 @@ export const stops: French['stops'] = {
     span: '{{from}} – {{to}}',
     unsureSpan: 'Peut-être {{from}} – {{to}}',
     allDay: 'Ouvert 24\u00a0h/24',
+    save: 'Favori',
     saved: 'En favori',
     call: 'Appeler',
     openMaps: 'Voir sur une carte',

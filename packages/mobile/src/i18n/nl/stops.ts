@@ -79,6 +79,7 @@ export const stops: Dutch['stops'] = {
     span: '{{from}} – {{to}}',
     unsureSpan: 'Misschien {{from}} – {{to}}',
     allDay: 'Hele dag open',
+    save: 'Opslaan',
     saved: 'Opgeslagen',
     call: 'Bellen',
     openMaps: 'Open in Kaarten',

@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import Button from '../../components/controls/Button';
-import Chips from '../../components/controls/Chips';
+import Chip from '../../components/controls/Chip';
+import ChipRow from '../../components/controls/ChipRow';
 import RoundButton from '../../components/controls/RoundButton';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
@@ -70,24 +71,26 @@ export default function LibraryScreen(): ReactElement {
         label={t('loops.title')}
         onPress={() => navigation.navigate('FindLoop')}
       />
-      <View style={styles.row}>
-        <View style={styles.scopes}>
-          <ScopeSwitch value={scope} onChange={setScope} />
-        </View>
+      <ScopeSwitch value={scope} onChange={setScope} />
+      <ChipRow>
         <RoundButton
           glyph={SlidersHorizontal}
           label={t('routes.filters.title')}
           onPress={() => setIsFiltering(true)}
         />
-      </View>
-      <Chips<typeof sort>
-        options={SORTS.map(value => ({
-          value,
-          label: t(`routes.sorts.${value}`),
-        }))}
-        value={sort}
-        onChange={setSort}
-      />
+        <View role="radiogroup" style={styles.row}>
+          {SORTS.map(value => (
+            <Chip
+              key={value}
+              role="radio"
+              aria-checked={value === sort}
+              isDark={value === sort}
+              label={t(`routes.sorts.${value}`)}
+              onPress={() => setSort(value)}
+            />
+          ))}
+        </View>
+      </ChipRow>
       {filtered !== '' && (
         <Notice glyph={SlidersHorizontal} message={filtered} action={clear} />
       )}
@@ -146,5 +149,4 @@ export default function LibraryScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.s },
   row: { flexDirection: 'row', gap: spacing.s },
-  scopes: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 // A saved route: its line, hills, stops and turns, and the way to ride it.
 
-import type { Poi } from '@softpedal/shared';
+import { prepareRoute, type Poi } from '@softpedal/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,9 @@ import Button from '../../components/controls/Button';
 import SendToComputerRow from '../../components/files/SendToComputerRow';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import MapLayout from '../../components/map/MapLayout';
+import { plannedStopPins } from '../../components/map/plannedStopPins';
 import StartButton from '../../components/recording/StartButton';
+import CueList from '../../components/routes/CueList';
 import DraftNotice from '../../components/routes/DraftNotice';
 import RouteDetails from '../../components/routes/RouteDetails';
 import RouteMap from '../../components/routes/RouteMap';
@@ -37,7 +39,14 @@ export default function RouteScreen({
   const [filter, setFilter] = useState<StopFilter>('cafe');
   const line = useLine(query.currentData?.polyline);
   const camera = useMemo(() => ({ fit: line }), [line]);
-  const pins = stopPins(t, filterStops(stops.data ?? [], filter), openStop);
+  const prepared = useMemo(
+    () => query.currentData && prepareRoute(query.currentData),
+    [query.currentData]
+  );
+  // With no signal there is no list of stops, but the route knows its own.
+  const pins = stops.data
+    ? stopPins(t, filterStops(stops.data, filter), openStop)
+    : prepared && plannedStopPins(t, prepared);
 
   function openStop({ id }: Poi): void {
     navigation.navigate('Stop', { poiId: id, routeId });
@@ -94,6 +103,9 @@ export default function RouteScreen({
               line={line}
               stops={
                 <>
+                  {stops.isError && !stops.data && (
+                    <CueList steps={route.steps.filter(step => step.stop)} />
+                  )}
                   <StopsAlong
                     query={stops}
                     filter={filter}

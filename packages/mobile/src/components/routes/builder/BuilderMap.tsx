@@ -45,6 +45,7 @@ interface BuilderMapProps {
 
 type PinLook = Omit<Pin, 'id' | 'position'>;
 
+const STOP_PIN_SIZE = 38;
 /** So many pins of the usual size would hide the line. */
 const CROWD = { from: 8, pinSize: 24 };
 
@@ -82,9 +83,16 @@ export default function BuilderMap({
     const stop = stops.find(({ id }) => id === poiId);
     if (stop) {
       const accessibilityLabel = stopName(t, stop);
-      return { ...STOP_LOOKS[stop.category], size: 38, accessibilityLabel };
+      return {
+        ...STOP_LOOKS[stop.category],
+        size: STOP_PIN_SIZE,
+        accessibilityLabel,
+      };
     }
     const accessibilityLabel = t('routes.builder.waypoint', { number });
+    // The list of stops has yet to say which sort this is.
+    if (poiId)
+      return { ...STOP_LOOKS.cafe, size: STOP_PIN_SIZE, accessibilityLabel };
     const size = waypoints.length > CROWD.from ? CROWD.pinSize : undefined;
     return { fill: 'inkFill', size, text: String(number), accessibilityLabel };
   }

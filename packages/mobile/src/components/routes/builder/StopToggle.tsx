@@ -1,15 +1,18 @@
 // Adds a stop to the route in the builder, or takes it out again.
 
 import { plannedStopsOf, type LatLng, type Poi } from '@softpedal/shared';
+import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../helpers/routes/stops';
 import { insertStop } from '../../../helpers/routes/waypoints';
 import { useEditStops } from '../../../hooks/routes/useEditStops';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectDraft, selectImportedLine } from '../../../store/routeDraft';
 import Button from '../../controls/Button';
+import RoundButton from '../../controls/RoundButton';
 
 interface StopToggleProps {
   stop: Poi;
@@ -21,26 +24,32 @@ export default function StopToggle({
   line,
 }: StopToggleProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { add, remove } = useEditStops();
   const { waypoints } = useAppSelector(selectDraft);
   const imported = useAppSelector(selectImportedLine);
   const calls = imported ? plannedStopsOf(imported.steps) : waypoints;
   const name = stopName(t, stop);
 
-  return calls.every(({ poiId }) => poiId !== stop.id) ? (
-    <Button
-      look="text"
-      glyph={Plus}
-      label={t('common.add')}
-      spokenLabel={t('routes.builder.addStop', { name })}
-      onPress={() => add(stop, before => insertStop(before, line, stop))}
-    />
+  const isPlanned = calls.some(({ poiId }) => poiId === stop.id);
+  const action = isPlanned ? 'remove' : 'add';
+  const spokenLabel = t(`routes.builder.${action}Stop`, { name });
+  const glyph = isPlanned ? Minus : Plus;
+
+  function toggle(): Promise<boolean> {
+    if (isPlanned) return remove(stop.id);
+    return add(stop, before => insertStop(before, line, stop));
+  }
+
+  return isNarrow ? (
+    <RoundButton glyph={glyph} label={spokenLabel} onPress={toggle} />
   ) : (
     <Button
       look="text"
-      label={t('common.remove')}
-      spokenLabel={t('routes.builder.removeStop', { name })}
-      onPress={() => remove(stop.id)}
+      glyph={glyph}
+      label={t(`common.${action}`)}
+      spokenLabel={spokenLabel}
+      onPress={toggle}
     />
   );
 }

@@ -9,6 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
+import ChipRow from '../../controls/ChipRow';
 import DateTimeFields from '../../controls/DateTimeFields';
 import Sheet from '../../layout/Sheet';
 
@@ -48,24 +49,26 @@ export default function LoopChips({
   }
 
   return (
-    <View style={styles.chips}>
-      <Chip
-        isDark
-        label={format.wholeDistance(distanceM)}
-        onPress={() => setAsking('length')}
-      />
-      <Chip
-        label={t(`loops.hills.${hills}`)}
-        onPress={() => setAsking('hills')}
-      />
-      <Chip
-        label={`${format.shortWeekday(startsAt)} ${format.time(startsAt)}`}
-        onPress={() => setAsking('start')}
-      />
-      <Chip
-        label={t(withStop ? 'loops.withStop' : 'loops.withoutStop')}
-        onPress={() => onChange({ withStop: !withStop })}
-      />
+    <>
+      <ChipRow>
+        <Chip
+          isDark
+          label={format.wholeDistance(distanceM)}
+          onPress={() => setAsking('length')}
+        />
+        <Chip
+          label={t(`loops.hills.${hills}`)}
+          onPress={() => setAsking('hills')}
+        />
+        <Chip
+          label={`${format.shortWeekday(startsAt)} ${format.time(startsAt)}`}
+          onPress={() => setAsking('start')}
+        />
+        <Chip
+          label={t(withStop ? 'loops.withStop' : 'loops.withoutStop')}
+          onPress={() => onChange({ withStop: !withStop })}
+        />
+      </ChipRow>
       {asking && (
         <Sheet title={t(`loops.ask.${asking}`)} onClose={close}>
           {asking === 'length' && (
@@ -93,7 +96,7 @@ export default function LoopChips({
           )}
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { toFailure } from '../../../helpers/failure';
 import { useLine } from '../../../hooks/routes/useLine';
 import type { LoopSearch } from '../../../hooks/routes/useLoopSearch';
 import { useRegionCamera } from '../../../hooks/map/useHomeCamera';
@@ -37,6 +38,8 @@ export default function LoopMap({
     if (drawn.length > 0) return { fit: drawn.flatMap(({ points }) => points) };
     return start && { center: start, zoom: COUNTRYSIDE_ZOOM };
   }, [drawn, start]);
+
+  const isOffMap = toFailure(error).code === 'waypoint_off_map';
 
   function tap(point: LatLng): void {
     const [nearest] = drawn
@@ -72,7 +75,7 @@ export default function LoopMap({
 
   return (
     <MapCanvas
-      camera={start && !error ? onLoops : onRegion}
+      camera={start && !isOffMap ? onLoops : onRegion}
       lines={[...others, ...lines]}
       pins={pins}
       onPress={tap}

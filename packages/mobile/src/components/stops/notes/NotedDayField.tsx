@@ -70,35 +70,38 @@ export default function NotedDayField({
   }
 
   return (
-    <View style={styles.row}>
-      <AppText variant="strong" aria-label={day} style={styles.day}>
-        {format.shortWeekday(momentOf(index))}
-      </AppText>
-      <View style={styles.controls}>
-        <Segmented<(typeof STATES)[number]>
-          options={STATES.map(each => ({
-            value: each,
-            label: t(`stops.notes.days.${each}`),
-          }))}
-          value={state}
-          onChange={chosen => chosen !== state && onChange(choices[chosen])}
-        />
-        {typeof value === 'object' && (
-          <View style={styles.times}>
-            {picker(value, 'from')}
-            <AppText aria-hidden>–</AppText>
-            {picker(value, 'to')}
-          </View>
-        )}
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText variant="strong" aria-label={day} style={styles.day}>
+          {format.shortWeekday(momentOf(index))}
+        </AppText>
+        <View style={styles.states}>
+          <Segmented<(typeof STATES)[number]>
+            options={STATES.map(each => ({
+              value: each,
+              label: t(`stops.notes.days.${each}`),
+            }))}
+            value={state}
+            onChange={chosen => chosen !== state && onChange(choices[chosen])}
+          />
+        </View>
       </View>
+      {typeof value === 'object' && (
+        <View style={styles.times}>
+          {picker(value, 'from')}
+          <AppText aria-hidden>–</AppText>
+          {picker(value, 'to')}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.s },
-  day: { minWidth: 44, paddingTop: spacing.m },
-  controls: { flex: 1, gap: spacing.xs },
+  field: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  day: { minWidth: 44 },
+  states: { flex: 1 },
   times: {
     flexDirection: 'row',
     flexWrap: 'wrap',

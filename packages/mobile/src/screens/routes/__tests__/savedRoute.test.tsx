@@ -1,5 +1,6 @@
 import { asSinglePage } from '@softpedal/shared';
 import { screen } from '@testing-library/react-native';
+import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
   ROUTE_ID,
   sampleRoute,
@@ -18,13 +19,14 @@ import { serverFor } from '../../../../dev/testing/testPhone';
 const HOME = { lat: 50.2, lng: 8.2 };
 
 /** Gives what was saved over the route. The rider says no to every question. */
-async function openRoute(changes = {}) {
+async function openRoute(changes = {}, answers = {}) {
   const server = serverFor();
   const zone = { ...HOME, id: STOP_ID, name: 'Home', radiusM: 200 };
   server.on('GET /zones', asSinglePage([zone]));
   const device = { dialogs: { confirm: async () => false } };
   const phone = await startPlanningPhone({ server, device });
   server.on(`GET /routes/${ROUTE_ID}`, sampleRoute(changes));
+  for (const [call, answer] of Object.entries(answers)) server.on(call, answer);
   await showApp(phone);
   await openTab('Routes');
   await press(/Mill and hill/);
@@ -78,4 +80,11 @@ test('a line that is not on our map says so', async () => {
   }));
   await openRoute({ steps, stretches: [] });
   expect(await screen.findByText(/not on our map/)).toBeOnTheScreen();
+});
+
+test('a route shows its own stop when the list of stops cannot be had', async () => {
+  const stop = { poiId: STOP_ID, name: 'The Old Forge' };
+  const steps = [{ manoeuvre: 'stop', stop, alongM: 500, distanceM: 0 }];
+  await openRoute({ steps }, { 'GET /pois': new Refusal('server_error') });
+  expect(await screen.findByText('Stop at The Old Forge')).toBeOnTheScreen();
 });
