@@ -32,3 +32,9 @@ export function goalDecimals(goalM: number, units: Units): number {
   const tenths = Math.round((10 * goalM) / METRES_PER_UNIT[units]);
   return tenths % 10 === 0 ? 0 : 1;
 }
+
+/** Rounded down like the group's total, which it must never seem to exceed. */
+export function contributionM(km: number, units: Units): number {
+  const stepM = METRES_PER_UNIT[units];
+  return Math.floor((km * METRES_PER_UNIT.km) / stepM) * stepM;
+}

@@ -67,7 +67,7 @@ export const groups: German['groups'] = {
     title: 'Gruppe löschen',
     question: '{{name}} löschen?',
     warning:
-      'Feed und Kanäle werden für alle Mitglieder gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Feed, Kanäle und Notizen zu Stopps werden für alle Mitglieder gelöscht. Das lässt sich nicht rückgängig machen.',
     confirm: 'Löschen',
   },
   invite: {

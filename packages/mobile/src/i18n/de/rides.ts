@@ -69,7 +69,7 @@ export const rides: German['rides'] = {
   delete: {
     title: 'Diese Fahrt löschen?',
     message:
-      'Auch deine eigene Aufzeichnung wird gelöscht, samt Fotos und Sprachnotizen. Die anderen behalten ihre.',
+      'Auch deine eigene Aufzeichnung wird gelöscht, samt Fotos, Sprachnotizen und Beiträgen. Die anderen behalten ihre.',
     action: 'Fahrt löschen',
   },
   attendees: {

@@ -63,7 +63,7 @@ export const groups = {
     title: 'Delete group',
     question: 'Delete {{name}}?',
     warning:
-      'Its feed and channels are deleted for every member. This cannot be undone.',
+      'Its feed, channels and notes on stops are deleted for every member. This cannot be undone.',
     confirm: 'Delete',
   },
   invite: {

@@ -67,7 +67,7 @@ export const rides = {
   delete: {
     title: 'Delete this ride?',
     message:
-      'Your own recording of it is deleted too, with its photos and voice notes. Other riders keep theirs.',
+      'Your own recording of it is deleted too, with its photos, voice notes and posts. Other riders keep theirs.',
     action: 'Delete ride',
   },
   attendees: {

@@ -70,7 +70,7 @@ export const groups: Spanish['groups'] = {
     title: 'Eliminar grupo',
     question: '¿Eliminar {{name}}?',
     warning:
-      'Su muro y sus canales se eliminan para todos los miembros. No se puede deshacer.',
+      'Su muro, sus canales y sus notas sobre paradas se eliminan para todos los miembros. No se puede deshacer.',
     confirm: 'Eliminar',
   },
   invite: {

@@ -72,7 +72,7 @@ export const rides: Spanish['rides'] = {
   delete: {
     title: '¿Eliminar esta salida?',
     message:
-      'También se elimina tu grabación, con sus fotos y notas de voz. Los demás conservan la suya.',
+      'También se elimina tu grabación, con sus fotos, notas de voz y publicaciones. Los demás conservan la suya.',
     action: 'Eliminar salida',
   },
   attendees: {

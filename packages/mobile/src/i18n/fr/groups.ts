@@ -72,7 +72,7 @@ export const groups: French['groups'] = {
     title: 'Supprimer le groupe',
     question: 'Supprimer {{name}}\u00a0?',
     warning:
-      'Son fil et ses salons seront supprimés pour tous les membres. C’est irréversible.',
+      'Son fil, ses salons et ses notes sur les arrêts seront supprimés pour tous les membres. C’est irréversible.',
     confirm: 'Supprimer',
   },
   invite: {

@@ -72,7 +72,7 @@ export const rides: French['rides'] = {
   delete: {
     title: 'Supprimer cette sortie\u00a0?',
     message:
-      'Votre enregistrement est aussi supprimé, avec ses photos et notes vocales. Les autres gardent le leur.',
+      'Votre enregistrement est aussi supprimé, avec ses photos, notes vocales et publications. Les autres gardent le leur.',
     action: 'Supprimer la sortie',
   },
   attendees: {

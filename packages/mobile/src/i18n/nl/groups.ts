@@ -67,7 +67,7 @@ export const groups: Dutch['groups'] = {
     title: 'Groep verwijderen',
     question: '{{name}} verwijderen?',
     warning:
-      'De feed en kanalen worden voor alle leden verwijderd. Dit kan niet ongedaan worden gemaakt.',
+      'De feed, kanalen en notities over stops worden voor alle leden verwijderd. Dit kan niet ongedaan worden gemaakt.',
     confirm: 'Verwijderen',
   },
   invite: {

@@ -65,7 +65,7 @@ export const rides: Dutch['rides'] = {
   delete: {
     title: 'Deze rit verwijderen?',
     message:
-      'Je eigen opname wordt ook verwijderd, met de foto’s en spraakmemo’s. Anderen houden die van hen.',
+      'Je eigen opname wordt ook verwijderd, met de foto’s, spraakmemo’s en posts. Anderen houden die van hen.',
     action: 'Rit verwijderen',
   },
   attendees: {

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goalFigures } from '../../../helpers/goals';
+import { contributionM, goalFigures } from '../../../helpers/goals';
 import { METRES_PER_UNIT } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
 import type { GoalPage } from '../../../services/groups';
@@ -26,7 +26,7 @@ export default function GoalCard({
     goalKm * METRES_PER_UNIT.km,
     format.units
   );
-  const mine = format.wholeDistance(myKm * METRES_PER_UNIT.km);
+  const mine = format.wholeDistance(contributionM(myKm, format.units));
   return (
     <HeadlineCard
       label={t(`groups.goal.${week}.label`)}

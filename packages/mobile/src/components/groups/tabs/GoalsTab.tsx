@@ -5,7 +5,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { METRES_PER_UNIT } from '../../../helpers/units';
+import { contributionM } from '../../../helpers/goals';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useGetGroupGoalInfiniteQuery } from '../../../services/groups';
@@ -44,7 +44,7 @@ export default function GoalsTab({ group }: TabProps): ReactElement {
       leading={<Avatar {...rider} />}
       trailing={
         <AppText variant="strong">
-          {format.wholeDistance(km * METRES_PER_UNIT.km)}
+          {format.wholeDistance(contributionM(km, format.units))}
         </AppText>
       }
     />

@@ -147,6 +147,20 @@ test('the goal and each contribution show in whole miles', async () => {
   expect(screen.getByText('20 mi')).toBeOnTheScreen();
 });
 
+test("my distance does not read as more than the group's", async () => {
+  const { server } = await showGroup();
+  server.on(`GET ${GROUP_PATH}/goal`, {
+    goalKm: 10,
+    totalKm: 9.8,
+    myKm: 9.8,
+    contributions: asSinglePage([{ rider: MAYA, km: 9.8 }]),
+  });
+  await press('Goals', 'tab');
+  expect(
+    await screen.findByText('1 km to go. You rode 9 km.')
+  ).toBeOnTheScreen();
+});
+
 test('the page closes to a rider who is removed while reading it', async () => {
   const { server } = await showGroup(AS_MEMBER, { posts: [samplePost()] });
   await screen.findByText('What a morning');
