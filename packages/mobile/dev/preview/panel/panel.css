@@ -24,6 +24,9 @@ aside {
   display: grid;
   gap: 10px;
   width: 380px;
+  /* It scrolls by itself, so that the phone stays in view. */
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 section {
   display: flex;

@@ -9,6 +9,7 @@ export const signals: German['signals'] = {
   takingBack: 'Noch nicht zurückgenommen. Wird weiter versucht.',
   clear: 'Zurücknehmen',
   with: 'mit {{names}}',
+  withMany: 'mit {{number}} anderen',
   lateHint: 'Gib der Leitung Bescheid',
   othersLate: 'Kommt später: {{names}}',
 };

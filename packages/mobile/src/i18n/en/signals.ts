@@ -7,6 +7,7 @@ export const signals = {
   takingBack: 'Not taken back yet. Still trying.',
   clear: 'Take it back',
   with: 'with {{names}}',
+  withMany: 'with {{number}} others',
   lateHint: 'Let the leaders know',
   othersLate: 'Running late: {{names}}',
 };

@@ -9,6 +9,7 @@ export const signals: Spanish['signals'] = {
   takingBack: 'Aún sin retirar. Se sigue intentando.',
   clear: 'Retirar',
   with: 'con {{names}}',
+  withMany: 'con {{number}} más',
   lateHint: 'Avisa a quienes guían',
   othersLate: 'Con retraso: {{names}}',
 };

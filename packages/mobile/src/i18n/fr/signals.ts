@@ -9,6 +9,7 @@ export const signals: French['signals'] = {
   takingBack: 'Pas encore retiré. Nouvel essai en cours.',
   clear: 'Retirer',
   with: 'avec {{names}}',
+  withMany: 'avec {{number}} autres',
   lateHint: 'Prévenez les responsables',
   othersLate: 'En retard\u00a0: {{names}}',
 };

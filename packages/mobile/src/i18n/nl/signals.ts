@@ -9,6 +9,7 @@ export const signals: Dutch['signals'] = {
   takingBack: 'Nog niet ingetrokken. We blijven het proberen.',
   clear: 'Intrekken',
   with: 'met {{names}}',
+  withMany: 'met {{number}} anderen',
   lateHint: 'Laat het de leiders weten',
   othersLate: 'Komt later: {{names}}',
 };

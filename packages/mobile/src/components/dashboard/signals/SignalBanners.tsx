@@ -10,6 +10,7 @@ import { firstName } from '../../../helpers/names';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useMySignal } from '../../../hooks/dashboard/useMySignal';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
+import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLiveView, selectRiderCards } from '../../../store/live';
 import { spacing, target } from '../../../theme/tokens';
@@ -17,6 +18,8 @@ import RoundButton from '../../controls/RoundButton';
 import Touchable from '../../controls/Touchable';
 import Banner from '../banners/Banner';
 import { SIGNAL_GLYPHS } from './signalGlyphs';
+
+const MOST_NAMED = 2;
 
 interface SignalBannersProps {
   rideId: string;
@@ -53,6 +56,7 @@ function OthersBanners({
   onShowRider,
 }: SignalBannersProps): ReactElement[] {
   const { t } = useTranslation();
+  const me = useMe();
   const wording = useLiveWording();
   const riderOf = useRiders(rideId);
   const { riders } = useAppSelector(state => selectLiveView(state, rideId));
@@ -60,11 +64,21 @@ function OthersBanners({
   const nameOf = (userId: string): string =>
     firstName(riderOf(userId).displayName);
 
+  function companyOf(userIds: string[]): string {
+    if (userIds.length > MOST_NAMED) {
+      return t('signals.withMany', { number: userIds.length });
+    }
+    const names = userIds.map(nameOf).join(', ');
+    return names && t('signals.with', { names });
+  }
+
   return riders.flatMap(({ userId, signal, companionIds }) => {
     const card = cards.get(userId);
     if (!card || !asksToWait(signal)) return [];
-    const names = companionIds.map(nameOf).join(', ');
-    const isElsewhere = card.side !== 'withMe' && card.side !== 'withGroup';
+    const isElsewhere =
+      card.side !== 'withMe' &&
+      card.side !== 'withGroup' &&
+      !companionIds.includes(me.id);
     return (
       <Touchable
         key={userId}
@@ -79,7 +93,7 @@ function OthersBanners({
           title={t(`voice.riders.${signal}`, { who: nameOf(userId) })}
           message={joinFacts([
             wording.whereabouts(card),
-            isElsewhere && names && t('signals.with', { names }),
+            isElsewhere && companyOf(companionIds),
           ])}
         />
       </Touchable>

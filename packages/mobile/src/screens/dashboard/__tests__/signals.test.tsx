@@ -89,6 +89,16 @@ describe('a signal', () => {
     expect(screen.queryByText(/may need help/i)).toBeNull();
   });
 
+  test('of another rider counts a crowd that waits with them', async () => {
+    await showGroup([
+      [TOM, 3600, { signal: 'mechanical' }],
+      [ANA, 3610],
+      [{ id: 'ben' }, 3610],
+      [{ id: 'cy' }, 3610],
+    ]);
+    expect(screen.getByText(/· with 3 others$/)).toBeOnTheScreen();
+  });
+
   test('"Running late" is sent from the ride’s page before Start', async () => {
     const phone = await phoneAtRoadside({ startsAt: LONG_AGO, routeId: null });
     await showApp(phone, `softpedal://rides/${RIDE_ID}`);
