@@ -110,7 +110,7 @@ test("a group's weekly ride is set up once, fills up, moves and is cancelled", a
   await secretary.press('Cancel ride');
   await secretary.sees('This ride was cancelled.');
 
-  await openMenuOfWeek(secretary, 1);
+  await openMenuOfWeek(secretary, 2);
   await secretary.press('Edit ride');
   await pick(secretary, 'Time', '09:30');
   await secretary.press('Save');

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PaceGroup } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../context/RuntimeContext';
 import { joinFacts } from '../../helpers/facts';
 import { leadersText } from '../../helpers/rides/paceGroups';
 import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
@@ -22,11 +23,12 @@ export default function PaceGroupRow({
   name,
 }: PaceGroupRowProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useDevice();
   const format = useFormat();
   const navigation = useNavigation();
   const paceLabel = usePaceLabel();
   const { id: rideId, pace, route, goingCount: count } = group;
-  const badge = paceGroupBadge(t, group);
+  const badge = paceGroupBadge(t, group, clock.now());
   return (
     <BadgedRow
       leading={<LeaderFace group={group} />}

@@ -7,8 +7,9 @@ import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../context/RuntimeContext';
 import { joinFacts } from '../../helpers/facts';
-import { paceGroupName } from '../../helpers/rides/paceGroups';
+import { isCalledOff, paceGroupName } from '../../helpers/rides/paceGroups';
 import { hasPlan, isOver } from '../../helpers/rides/rides';
 import { useRideTime } from '../../hooks/rides/useRideTime';
 import { useFormat } from '../../hooks/useFormat';
@@ -31,10 +32,11 @@ export default function RideRow({
   onPress,
 }: RideRowProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useDevice();
   const format = useFormat();
   const navigation = useNavigation();
   const when = useRideTime(ride);
-  const badge = rideBadge(t, ride);
+  const badge = rideBadge(t, ride, clock.now());
   const { route, paceGroups, myRsvp, myTrackLines } = ride;
   const riddenM = isOver(ride) ? ride.myDistanceM : null;
   const isEvent = paceGroups.length > 0;
@@ -56,16 +58,20 @@ export default function RideRow({
       isEvent && paceGroupName(t, ride, paceGroups),
       distanceM !== undefined && format.distance(distanceM),
       hasPlan(ride) && riders(ride.goingCount),
-      distanceM === undefined && ride.meetLabel,
+      distanceM === undefined && !isEvent && ride.meetLabel,
     ]);
   }
 
   function open(): void {
     const screen = riddenM === null ? 'Ride' : 'RideSummary';
-    navigation.navigate(screen, { rideId: ride.id });
+    const leaderless = paceGroups.find(group => group.needsLeader);
+    // The row then says "Needs a leader", and leads to where one volunteers.
+    const target = leaderless && !myRsvp && !isOver(ride) ? leaderless : ride;
+    navigation.navigate(screen, { rideId: target.id });
   }
 
-  const facts = isEvent && !isMine ? eventFacts() : rideFacts();
+  const facts =
+    isEvent && (!isMine || isCalledOff(ride)) ? eventFacts() : rideFacts();
   return (
     <BadgedRow
       title={ride.title}

@@ -1,6 +1,6 @@
 // The one thing to know about a ride or a pace group, if there is one.
 
-import type { PaceGroup, RideSummary } from '@softpedal/shared';
+import { isEarly, type PaceGroup, type RideSummary } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import { joinFacts } from '../../helpers/facts';
 import { freePlaces, isOver, isUnderWay } from '../../helpers/rides/rides';
@@ -50,25 +50,32 @@ export function placesBadge(t: TFunction, group: PaceGroup): RideBadge | null {
 
 export function paceGroupBadge(
   t: TFunction,
-  group: PaceGroup
+  group: PaceGroup,
+  nowMs: number
 ): RideBadge | null {
   if (group.state === 'finished') return standingBadge(t, 'finished');
   if (group.state === 'cancelled') return standingBadge(t, 'cancelled');
-  if (isUnderWay(group)) return standingBadge(t, 'underWay');
+  // One rider trying it out days before is not the ride.
+  if (isUnderWay(group) && !isEarly(nowMs, Date.parse(group.startsAt)))
+    return standingBadge(t, 'underWay');
   if (group.myRsvp) return standingBadge(t, group.myRsvp);
   if (group.needsLeader)
     return { label: t('attendance.needsLeader'), tone: 'warning' };
   return placesBadge(t, group);
 }
 
-export function rideBadge(t: TFunction, ride: RideSummary): RideBadge | null {
+export function rideBadge(
+  t: TFunction,
+  ride: RideSummary,
+  nowMs: number
+): RideBadge | null {
   if (!ride.saved && !isUnderWay(ride)) return standingBadge(t, 'notSaved');
   // A list of past rides has no need to say so.
   if (ride.state === 'finished') return null;
   if (ride.askedAgain && ride.state === 'planned')
     return standingBadge(t, 'askedAgain');
-  if (ride.paceGroups.length === 0) return paceGroupBadge(t, ride);
+  if (ride.paceGroups.length === 0) return paceGroupBadge(t, ride, nowMs);
   // One pace group's places say nothing of the whole event.
   const needsLeader = ride.paceGroups.some(group => group.needsLeader);
-  return paceGroupBadge(t, { ...ride, needsLeader, maxRiders: null });
+  return paceGroupBadge(t, { ...ride, needsLeader, maxRiders: null }, nowMs);
 }

@@ -105,7 +105,7 @@ export const groups: German['groups'] = {
     },
   },
   join: {
-    title: 'Gruppeneinladung',
+    title: 'Einladung zur Gruppe',
     confirm: 'Gruppe beitreten',
     open: 'Gruppe öffnen',
     alreadyIn: 'Du bist schon Mitglied.',

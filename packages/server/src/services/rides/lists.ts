@@ -159,8 +159,9 @@ export async function listRides(
       left join tracks
         on ${isHistory} and tracks.ride_id = rides.id and tracks.user_id = ${userId}
       where ${isListed(context.clock, userId, query)}
-      order by item, array_position(${CLOSEST_FIRST}::text[], mine.rsvp),
-        mine.barred is true, state = 'cancelled', starts_at, rides.id
+      order by item, mine.barred is true,
+        state = 'cancelled' and mine.rsvp is distinct from 'going',
+        array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id
     )
     select id, listed_at
     from (select * from items where ${isOnPage} ${byDate} offset 0) rides

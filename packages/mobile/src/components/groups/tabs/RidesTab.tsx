@@ -84,6 +84,6 @@ export default function RidesTab({
 
 const styles = StyleSheet.create({
   header: { marginVertical: spacing.xs },
-  next: { gap: spacing.s },
+  next: { gap: spacing.s, marginTop: spacing.s },
   plan: { marginHorizontal: gutter, marginVertical: spacing.s },
 });

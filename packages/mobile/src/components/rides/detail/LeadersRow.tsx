@@ -5,6 +5,7 @@ import type { Ride } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leadersText } from '../../../helpers/rides/paceGroups';
+import { useMayEndRole } from '../../../hooks/rides/useMayEndRole';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';
@@ -26,15 +27,18 @@ export default function LeadersRow({
   const attempt = useAttempt();
   const me = useMe();
   const may = useRidePermissions(ride);
+  const mayEndRole = useMayEndRole(ride);
   const [changeAttendee, { isLoading }] = useChangeAttendeeMutation();
   const { front, back } = leadersText(t, ride);
   const places = may.volunteer ? null : placesBadge(t, ride);
   if (!front && !ride.needsLeader) return null;
 
-  const volunteer = (): Promise<boolean> =>
-    attempt(
+  async function volunteer(): Promise<void> {
+    if (!(await mayEndRole('going'))) return;
+    await attempt(
       changeAttendee({ id: ride.id, userId: me.id, role: 'leader' }).unwrap()
     );
+  }
 
   return (
     <BadgedRow

@@ -8,10 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { expectedRsvp } from '../../../helpers/rides/rides';
+import { useMayEndRole } from '../../../hooks/rides/useMayEndRole';
 import { useMayLeaveRide } from '../../../hooks/safety/useMayLeaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
-import { useMe } from '../../../hooks/useMe';
 import { useAnswerRideMutation } from '../../../services/rides';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
@@ -34,30 +33,16 @@ export default function RsvpButtons({
 }: RsvpButtonsProps): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const confirm = useConfirm();
   const mayLeaveRide = useMayLeaveRide();
-  const me = useMe();
+  const mayEndRole = useMayEndRole(ride);
   const [answerRide] = useAnswerRideMutation();
   const yes = expectedRsvp(ride, 'going') === 'going' ? 'going' : 'waitlisted';
   const saidYes = ride.myRsvp === yes && !ride.askedAgain;
   const saidNo = ride.myRsvp === 'declined';
-  const hasRoleElsewhere = ride.paceGroups.some(
-    ({ id, leaders }) =>
-      id !== ride.id && leaders.some(({ userId }) => userId === me.id)
-  );
-
-  function mayEndRole(): Promise<boolean> {
-    return confirm({
-      title: t('attendance.stepDown.title'),
-      message: t('attendance.stepDown.message'),
-      confirmLabel: t('attendance.stepDown.action'),
-    });
-  }
 
   async function answer(rsvp: RsvpRequest['rsvp']): Promise<void> {
     if (rsvp === 'declined' && !(await mayLeaveRide(ride.id))) return;
-    const endsRole = rsvp === 'going' ? hasRoleElsewhere : ride.myRole !== null;
-    if (endsRole && !(await mayEndRole())) return;
+    if (!(await mayEndRole(rsvp))) return;
     await attempt(answerRide({ id: ride.id, rsvp }).unwrap());
   }
 

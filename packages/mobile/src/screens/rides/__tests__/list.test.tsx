@@ -52,6 +52,11 @@ test('a ride that has moved to another day asks whether I still come', async () 
   expect(await screen.findByText('Still coming?')).toBeOnTheScreen();
 });
 
+test('a ride that someone tries out days early is not listed as under way', async () => {
+  await openRides(only('mine', 'upcoming', sampleRide({ state: 'active' })));
+  expect(await screen.findByText('Going')).toBeOnTheScreen();
+});
+
 test('a solo ride past the free limit is marked', async () => {
   const ride = sampleRide({ state: 'finished', solo: true, saved: false });
   await openRides(only('mine', 'past', ride));

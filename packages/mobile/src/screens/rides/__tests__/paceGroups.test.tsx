@@ -28,7 +28,7 @@ const group = sampleGroup({ paceBands: BANDS });
 const AS_MEMBER = { organizerId: TOM.id, myGroupRole: 'member', myRsvp: null };
 
 /** Opens Steady, one of the two pace groups of a weekly ride. */
-async function openSteady(changes = {}) {
+async function openSteady(changes = {}, fastChanges = {}) {
   const event = {
     visibility: 'group',
     groupId: group.id,
@@ -42,6 +42,7 @@ async function openSteady(changes = {}) {
     paceBand: 'Fast',
     pace: BANDS[2],
     myRsvp: null,
+    ...fastChanges,
   });
   const steady = sampleRide({
     ...event,
@@ -93,6 +94,18 @@ test('a leader is asked before an answer ends their role', async () => {
   runtime.device.dialogs.confirm.mockResolvedValue(false);
   await press("Can't go", 'radio');
   expect(server.callsTo(`PUT ${PATH}/rsvp`)).toEqual([]);
+});
+
+test('the leader of another pace group is asked before they volunteer', async () => {
+  const { runtime, server } = await openSteady(
+    { ...AS_MEMBER, needsLeader: true },
+    { leaders: [sampleAttendee(MAYA, { role: 'leader' })] }
+  );
+  const { confirm } = runtime.device.dialogs;
+  confirm.mockResolvedValue(false);
+  await press("I'll lead");
+  await waitFor(() => expect(confirm).toHaveBeenCalled());
+  expect(server.callsTo(`PATCH ${PATH}/attendees/${MAYA.id}`)).toEqual([]);
 });
 
 test('a leader lets a waiting rider in', async () => {

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { moveBy } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
 import {
+  declineRide,
   inDays,
   newRide,
   press,
@@ -66,6 +68,18 @@ test("a cancelled ride stays in its group's list until its day", async () => {
   await press(admin, ride, 'cancel');
   expect(await listedIds(member, { scope: 'group', groupId })).toEqual([
     ride.id,
+  ]);
+});
+
+test('an event is not listed as a cancelled pace group that I had declined', async () => {
+  const [admin, member] = [await newRider(server), await newRider(server)];
+  const { id: groupId } = await newGroup(admin, [member]);
+  const other = { id: randomUUID() };
+  const ride = await newRide(admin, { groupId, otherGroups: [other] });
+  await declineRide(member, ride);
+  await press(admin, ride, 'cancel');
+  expect(await listedIds(member, { scope: 'group', groupId })).toEqual([
+    other.id,
   ]);
 });
 
