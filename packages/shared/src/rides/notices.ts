@@ -34,6 +34,7 @@ export type RideNews =
         | 'runningLate'
         | 'removedFromRide'
         | 'rideHandedOver'
+        | 'leaderLeft'
         | 'seriesWaiting';
     };
 

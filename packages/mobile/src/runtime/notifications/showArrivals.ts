@@ -40,6 +40,7 @@ const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   removedFromRide: 'ride',
   runningLate: 'ride',
   rideHandedOver: 'ride',
+  leaderLeft: 'ride',
   roleGiven: 'ride',
   strangerJoined: 'ride',
   newGroupRide: 'club',

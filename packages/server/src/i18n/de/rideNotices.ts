@@ -17,10 +17,11 @@ export const rideNotices: German['rideNotices'] = {
     fortnightly: 'Neue Gruppenfahrt, alle zwei Wochen ab {{when}} Uhr.',
   },
   roleGiven: {
-    leader: '{{riderName}} hat dich für {{when}} Uhr als Guide eingetragen.',
+    leader: '{{riderName}} hat dich für {{when}} Uhr als Leitung eingetragen.',
     backMarker:
       '{{riderName}} hat dich für {{when}} Uhr als Schlusslicht eingetragen.',
   },
+  leaderLeft: '{{riderName}} hat die Leitung für {{when}} Uhr abgegeben.',
   placeGiven: 'Du hast einen Platz für {{when}} Uhr.',
   placeRequested:
     '{{riderName}} ist gestartet, aber die Fahrt ist voll. Trotzdem aufnehmen?',

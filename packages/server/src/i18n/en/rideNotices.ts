@@ -18,6 +18,7 @@ export const rideNotices = {
     leader: '{{riderName}} made you a leader for {{when}}.',
     backMarker: '{{riderName}} made you the back marker for {{when}}.',
   },
+  leaderLeft: '{{riderName}} is no longer leading on {{when}}.',
   placeGiven: 'You have a place for {{when}}.',
   placeRequested:
     '{{riderName}} has started, but the ride is full. Let them in?',

@@ -20,6 +20,7 @@ export const rideNotices: Spanish['rideNotices'] = {
     leader: '{{riderName}} te ha nombrado guía para el {{when}}.',
     backMarker: '{{riderName}} te ha encargado cerrar el grupo el {{when}}.',
   },
+  leaderLeft: '{{riderName}} ya no hará de guía el {{when}}.',
   placeGiven: 'Tienes plaza para el {{when}}.',
   placeRequested:
     '{{riderName}} ha empezado, pero la salida está completa. ¿Le das plaza?',

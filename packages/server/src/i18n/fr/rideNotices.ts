@@ -21,6 +21,7 @@ export const rideNotices: French['rideNotices'] = {
     leader: '{{riderName}} vous confie la conduite du groupe le {{when}}.',
     backMarker: '{{riderName}} vous confie le rôle de serre-file le {{when}}.',
   },
+  leaderLeft: '{{riderName}} ne conduira plus le groupe le {{when}}.',
   placeGiven: 'Vous avez une place pour le {{when}}.',
   placeRequested:
     '{{riderName}} a pris le départ, mais la sortie est complète. Lui donner une place\u00a0?',

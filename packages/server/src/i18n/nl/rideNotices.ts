@@ -17,9 +17,10 @@ export const rideNotices: Dutch['rideNotices'] = {
     fortnightly: 'Nieuwe groepsrit, om de week vanaf {{when}}.',
   },
   roleGiven: {
-    leader: '{{riderName}} heeft je wegkapitein gemaakt voor {{when}}.',
-    backMarker: '{{riderName}} heeft je achterrijder gemaakt voor {{when}}.',
+    leader: '{{riderName}} heeft je leider gemaakt voor {{when}}.',
+    backMarker: '{{riderName}} heeft je hekkensluiter gemaakt voor {{when}}.',
   },
+  leaderLeft: '{{riderName}} leidt de rit op {{when}} niet meer.',
   placeGiven: 'Je hebt een plek voor {{when}}.',
   placeRequested:
     '{{riderName}} is gestart, maar de rit is vol. Toch toelaten?',

@@ -23,6 +23,7 @@ const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {
   removedFromRide: null,
   runningLate: null,
   rideHandedOver: null,
+  leaderLeft: null,
   roleGiven: null,
   seriesWaiting: null,
   strangerJoined: null,

@@ -114,6 +114,20 @@ test('a ride whose leader declines needs one', async () => {
   expect((await declineRide(ben, await clubRide(ben))).needsLeader).toBe(true);
 });
 
+test('the organizer is told once that a leader has declined', async () => {
+  const ride = await clubRide(ana, { leaderId: ben.id });
+  await declineRide(ben, ride);
+  await declineRide(ben, ride);
+  expect(await textsPushedTo(server, ana, 'leaderLeft')).toEqual([
+    expect.stringContaining('Ben is no longer leading'),
+  ]);
+});
+
+test('a leader who confirms that they are going has not left', async () => {
+  await joinRide(ben, await clubRide(ana, { leaderId: ben.id }));
+  expect(await textsPushedTo(server, ana, 'leaderLeft')).toEqual([]);
+});
+
 test('naming a leader who tried the ride early does not finish it', async () => {
   const ride = await clubRide(ana, { startsAt: inDays(3) });
   for (const button of ['start', 'finish']) await press(ben, ride, button);

@@ -12,7 +12,7 @@ import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';
-import { announceRides } from '../news';
+import { announceRides, notifyFromRider } from '../news';
 import {
   givePlace,
   hasFreePlace,
@@ -64,6 +64,32 @@ async function answerGoing(
   }
 }
 
+/** The one of the event's pace groups that this rider leads. */
+function findLedRide(
+  { db }: Context,
+  { eventId }: RideRow,
+  userId: string
+): Promise<RideRow | undefined> {
+  return db
+    .selectFrom('rides')
+    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
+    .selectAll('rides')
+    .where(row =>
+      row.and({ eventId, userId, role: 'leader', state: 'planned' })
+    )
+    .executeTakeFirst();
+}
+
+async function notifyIfNoLongerLeading(
+  transaction: Context,
+  led: RideRow,
+  userId: string
+): Promise<void> {
+  if (!led.organizerId || (await findLedRide(transaction, led, userId))) return;
+  const news = { kind: 'leaderLeft' } as const;
+  await notifyFromRider(transaction, led, [led.organizerId], news, userId);
+}
+
 export async function answerRide(
   context: Context,
   userId: string,
@@ -72,6 +98,7 @@ export async function answerRide(
 ): Promise<Ride> {
   await inTransaction(context, async transaction => {
     const ride = await lockVisibleRide(transaction, userId, rideId);
+    const led = await findLedRide(transaction, ride, userId);
     if (rsvp === 'going') {
       await answerGoing(transaction, ride, userId);
     } else {
@@ -79,6 +106,7 @@ export async function answerRide(
       await notifyOfLeavingInSos(transaction, [rideId], userId);
       await writeAnswer(transaction, ride, userId, 'declined');
     }
+    if (led) await notifyIfNoLongerLeading(transaction, led, userId);
     await rebalanceEvent(transaction, ride.eventId);
   });
   await announceRides(context, [rideId]);
