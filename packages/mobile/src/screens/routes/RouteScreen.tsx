@@ -1,6 +1,6 @@
 // A saved route: its line, hills, stops and turns, and the way to ride it.
 
-import { prepareRoute, type Poi } from '@softpedal/shared';
+import { prepareRoute, type Poi, type Route } from '@softpedal/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +21,18 @@ import { stopPins } from '../../components/stops/stopPins';
 import StopsAlong from '../../components/stops/StopsAlong';
 import { RouteCursorProvider } from '../../context/RouteCursorContext';
 import { filterStops, type StopFilter } from '../../helpers/routes/stops';
+import { useMe } from '../../hooks/useMe';
 import { useLine } from '../../hooks/routes/useLine';
 import { useRouteByline } from '../../hooks/routes/useRouteByline';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRouteQuery } from '../../services/routes';
 import { useListStopsQuery } from '../../services/stops';
+
+/** Seeing a route on someone's ride is enough to ride it alone, not to share it. */
+function mayPlanOn(route: Route, userId: string): boolean {
+  const isShared = route.visibility === 'public' || route.group !== null;
+  return route.ownerId === userId || (isShared && !route.deleted);
+}
 
 export default function RouteScreen({
   navigation,
@@ -33,6 +40,7 @@ export default function RouteScreen({
 }: ScreenProps<'Route'>): ReactElement {
   const { routeId } = params;
   const { t } = useTranslation();
+  const me = useMe();
   const bylineOf = useRouteByline();
   const query = useGetRouteQuery(routeId);
   const stops = useListStopsQuery({ routeId });
@@ -76,14 +84,16 @@ export default function RouteScreen({
               <StartButton
                 route={route}
                 beside={
-                  <Button
-                    look="secondary"
-                    label={t('routes.page.planRide')}
-                    onPress={() =>
-                      navigation.navigate('RideEditor', { routeId })
-                    }
-                    style={styles.plan}
-                  />
+                  mayPlanOn(route, me.id) && (
+                    <Button
+                      look="secondary"
+                      label={t('routes.page.planRide')}
+                      onPress={() =>
+                        navigation.navigate('RideEditor', { routeId })
+                      }
+                      style={styles.plan}
+                    />
+                  )
                 }
               />
             }

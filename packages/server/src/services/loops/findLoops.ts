@@ -20,6 +20,7 @@ const LONGEST_REACH_M = 50_000;
 /** Where no loop is as short as was asked, ever longer ones are sought up to this. */
 const LONGEST_INSTEAD_M = 40_000;
 const LONGER_EACH_TRY = 1.6;
+const SHORTER_EACH_TRY = 0.75;
 const PLANNING_ROUNDS = 2;
 const BEARABLE_LETDOWN = 0.15;
 
@@ -62,6 +63,17 @@ function sketchNearest(start: Corner, links: Link[], wish: Wish): Sketch[] {
   return withCafe.length > 0 ? withCafe : plain;
 }
 
+/** The length to try when none was found, or null to give up. */
+function lengthInstead({ distanceM }: Wish, sketches: Sketch[]): number | null {
+  const longerM = distanceM * LONGER_EACH_TRY;
+  if (longerM <= LONGEST_INSTEAD_M) return longerM;
+  // A map's longest sketches repeat so much road that their plans are turned down.
+  const [best] = pickDifferent(sketches, 1);
+  const sketchedM = best?.tally.distanceM ?? 0;
+  const shorterM = Math.min(distanceM * SHORTER_EACH_TRY, sketchedM);
+  return shorterM > LONGEST_INSTEAD_M ? shorterM : null;
+}
+
 async function searchLoops(
   context: TaskContext,
   wish: Wish
@@ -75,10 +87,10 @@ async function searchLoops(
   const links = await linkCorners(context, start, corners, wish.start);
   const sketches = sketchNearest(start, links, wish);
   const found = await planBest(context, sketches, wish);
+  if (found.length > 0) return found;
 
-  const distanceM = wish.distanceM * LONGER_EACH_TRY;
-  const triesLonger = found.length === 0 && distanceM <= LONGEST_INSTEAD_M;
-  return triesLonger ? searchLoops(context, { ...wish, distanceM }) : found;
+  const distanceM = lengthInstead(wish, sketches);
+  return distanceM ? searchLoops(context, { ...wish, distanceM }) : [];
 }
 
 /** A task. The best loop comes first. */

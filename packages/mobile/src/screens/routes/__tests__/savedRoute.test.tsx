@@ -1,6 +1,7 @@
 import { asSinglePage } from '@softpedal/shared';
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
+import { TOM } from '../../../../dev/testing/records/rides';
 import {
   ROUTE_ID,
   sampleRoute,
@@ -87,4 +88,10 @@ test('a route shows its own stop when the list of stops cannot be had', async ()
   const steps = [{ manoeuvre: 'stop', stop, alongM: 500, distanceM: 0 }];
   await openRoute({ steps }, { 'GET /pois': new Refusal('server_error') });
   expect(await screen.findByText('Stop at The Old Forge')).toBeOnTheScreen();
+});
+
+test("no ride is offered on someone else's private route", async () => {
+  await openRoute({ ownerId: TOM.id, owner: TOM });
+  await screen.findByText('Start solo ride');
+  expect(screen.queryByText('Plan a ride')).toBeNull();
 });

@@ -124,6 +124,19 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
     );
   });
 
+  test(
+    'asked for a loop longer than the island allows, a long one is offered',
+    async () => {
+      const { body } = await rider.api.post('/routes/loops').send({
+        start: { lat: 50.7003, lng: -1.2945 },
+        distanceM: 200_000,
+        startsAt: '2027-01-09T09:00:00Z',
+      });
+      expect(body.items[0].distanceM).toBeGreaterThan(130_000);
+    },
+    SLOW_MS
+  );
+
   test('a gated drive that is private only to cars is ridden', async () => {
     const waypoints = [
       { lat: 50.656584, lng: -1.254626 },
