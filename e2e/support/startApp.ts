@@ -56,6 +56,8 @@ export default async function startApp(project) {
   return async () => {
     await pages.close();
     tools.stop();
+    // Stopping cuts short the work that closed pages had asked for.
+    server.context.log.level = 'silent';
     await server.stop();
     await database.drop();
     await rm(folder, { recursive: true });

@@ -9,5 +9,7 @@ export default defineConfig({
     maxWorkers: 3,
     // Loading the server's modules anew for each file would take longer than its tests.
     isolate: false,
+    // Many tests cause the errors that the server then logs.
+    silent: 'passed-only',
   },
 });

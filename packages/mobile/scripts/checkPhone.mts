@@ -94,6 +94,8 @@ function checkBundle(platform: Platform, bundle: string): void {
     'false',
     '--bundle-output',
     bundle,
+    '--assets-dest',
+    `${bundle}.assets`,
     '--sourcemap-output',
     map
   );

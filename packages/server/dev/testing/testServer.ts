@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll } from 'vitest';
 import type { Parts } from '../../src/context';
+import { createLog } from '../../src/helpers/log';
 import { createScratchDatabase } from '../databases';
 import { startStandInServer, type StandInServer } from '../standInServer';
 
@@ -22,7 +23,11 @@ export async function startTestServer(
       PORT: '0',
       ...environment,
     },
-    parts
+    // On the console, which Vitest shows with a test that fails.
+    {
+      log: createLog('error', { write: line => console.error(line) }),
+      ...parts,
+    }
   );
   afterAll(async () => {
     await server.stop();

@@ -11,7 +11,7 @@ import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
 import { prepareDataDir } from '../services/operating/dataDir';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 const { db, log, settings } = server.context;
 
 const startIn = DATA_DIR => prepareDataDir({ db, log, settings: { DATA_DIR } });

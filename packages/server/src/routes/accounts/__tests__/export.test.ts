@@ -14,7 +14,7 @@ import { removeLooseFiles } from '../../../services/media/files';
 
 const FRIEND_LNG = 8.54321;
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 const rider = await newRider(server);
 const friend = await newRider(server, 'Wombat');
 const group = await newGroup(friend, [rider]);

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { newEmail, visitor } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 
 const HOME = '192.0.2.1';
 const ELSEWHERE = '198.51.100.1';

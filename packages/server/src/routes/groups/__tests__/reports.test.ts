@@ -10,7 +10,7 @@ import { block } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { mailOverdueReports } from '../../../services/moderation/reportMail';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 const { group, channel, ana, ben, cat } = await newChatClub(server);
 const stranger = await newRider(server);
 const route = await savedRoute(ben);

@@ -13,7 +13,7 @@ import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { mailUntakenNotices } from '../../../services/notifications/noticeMail';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 
 const inHours = hours => new Date(Date.now() + hours * HOUR_MS).toISOString();
 

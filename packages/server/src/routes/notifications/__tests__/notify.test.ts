@@ -20,7 +20,7 @@ import { startTestServer } from '../../../../dev/testing/testServer';
 import { inTransaction } from '../../../db/database';
 import { notify } from '../../../services/notifications/notify';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 
 const rideId = randomUUID();
 const about = { rideId, rideTitle: 'Café loop', riderName: 'Ana' };

@@ -12,7 +12,7 @@ import { addContact, block, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
-const server = await startTestServer({}, { LOG_LEVEL: 'silent' });
+const server = await startTestServer();
 
 let maya, tom, sam, ride;
 beforeEach(async () => {
