@@ -3,6 +3,7 @@
 // pool that checks tokens, and a crash in them would end every live ride.
 
 import { fork } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { MINUTE_MS } from '@softpedal/shared';
 import { openCalls, type Call, type Calls } from './calls';
@@ -51,6 +52,9 @@ export function startChild(options: ChildOptions, log: Log): Child {
     // Valhalla prints positions to its standard output.
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  // When cores are short, live rides and an SOS go first.
+  if (child.pid)
+    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   log.info({ childPid: child.pid }, `The ${name} is starting`);
 
   const calls = openCalls(

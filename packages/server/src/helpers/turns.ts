@@ -34,8 +34,16 @@ export function createTurns(limits: TurnLimits): InTurn {
   let running = 0;
   // A newcomer starts level with the rider served last, so nobody waits for ever.
   let newcomerMs = 0;
+  let nextStart: NodeJS.Immediate | null = null;
+
+  // One start for each round of the event loop keeps the rounds short, and an
+  // SOS needs a round for each of its queries.
+  function startSoon(): void {
+    nextStart ??= setImmediate(startNext);
+  }
 
   function startNext(): void {
+    nextStart = null;
     if (running >= limits.atOnce) return;
     let next: RiderQueue | undefined;
     for (const queue of queues.values()) {
@@ -48,6 +56,7 @@ export function createTurns(limits: TurnLimits): InTurn {
     next.running += 1;
     newcomerMs = next.usedMs;
     next.waiting.shift()?.();
+    startSoon();
   }
 
   return async (riderId, work) => {
@@ -56,11 +65,12 @@ export function createTurns(limits: TurnLimits): InTurn {
       running: 0,
       usedMs: newcomerMs,
     };
-    if (queue.waiting.length >= limits.waitingPerRider) throw tooMuchAtOnce();
+    const most = limits.atOncePerRider + limits.waitingPerRider;
+    if (queue.running + queue.waiting.length >= most) throw tooMuchAtOnce();
     queues.set(riderId, queue);
     await new Promise<void>(start => {
       queue.waiting.push(start);
-      startNext();
+      startSoon();
     });
 
     const startedAt = performance.now();
@@ -71,7 +81,7 @@ export function createTurns(limits: TurnLimits): InTurn {
       queue.running -= 1;
       queue.usedMs += performance.now() - startedAt;
       if (queue.running + queue.waiting.length === 0) queues.delete(riderId);
-      startNext();
+      startSoon();
     }
   };
 }

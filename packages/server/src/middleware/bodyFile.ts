@@ -11,11 +11,14 @@ import type { Context } from '../context';
 import { ApiError } from '../helpers/errors';
 import { mediaFolder } from '../services/media/files';
 
+/** Each piece costs the main thread a write, and zlib's own are only 16 kB. */
+const IN_LARGE_PIECES = { chunkSize: 256 * 1024 };
+
 const DECODERS = new Map<string, () => Transform>([
   ['identity', () => new PassThrough()],
-  ['gzip', createUnzip],
-  ['deflate', createUnzip],
-  ['br', createBrotliDecompress],
+  ['gzip', () => createUnzip(IN_LARGE_PIECES)],
+  ['deflate', () => createUnzip(IN_LARGE_PIECES)],
+  ['br', () => createBrotliDecompress(IN_LARGE_PIECES)],
 ]);
 
 export interface BodyLimit {

@@ -5,7 +5,7 @@ import { LIMITS } from '@softpedal/shared';
 import { json, type Request, type RequestHandler } from 'express';
 import { takeTurn } from './takeTurn';
 
-const SMALL_BYTES = 64_000;
+const SMALL_BYTES = 16_000;
 
 const parseSmall = json({ limit: SMALL_BYTES });
 const parseLarge = json({ limit: LIMITS.jsonBytes });

@@ -48,6 +48,13 @@ export const takeTurn = takingTurns({
   turnMs: 2 * MINUTE_MS,
 });
 
+/** A long message costs the main thread at each step, so they go one by one. */
+export const takeMessageTurn = takingTurns({
+  atOncePerRider: 1,
+  waitingPerRider: 1000,
+  turnMs: SECOND_MS,
+});
+
 /** An SOS waits only for the same rider's earlier one, and is never refused. */
 export const takeSosTurn = takingTurns({
   atOncePerRider: 1,

@@ -16,18 +16,27 @@ export function countCharacters(text: string): number {
 
 export function fitsCharacters(text: string, limit: number): boolean {
   if (text.length > limit * CODE_UNITS_PER_CHARACTER) return false;
-  const characters = Array.from(splitGraphemes(text));
-  return (
-    characters.length <= limit &&
-    characters.every(character => character.length <= LONGEST_CHARACTER)
-  );
+  let rest = text;
+  for (let count = 0; count < limit && rest; count++) {
+    // A short piece, so that an endless character is not read to its end.
+    const [character = ''] = splitGraphemes(
+      rest.slice(0, 2 * LONGEST_CHARACTER)
+    );
+    if (character.length > LONGEST_CHARACTER) return false;
+    rest = rest.slice(character.length);
+  }
+  return rest === '';
 }
 
 /** Cuts between characters, never through one. */
 export function shorten(text: string, limit: number): string {
-  const characters = Array.from(splitGraphemes(text));
-  if (characters.length <= limit) return text;
-  return `${characters.slice(0, limit - 1).join('')}…`;
+  const characters: string[] = [];
+  for (const character of splitGraphemes(text)) {
+    if (characters.length === limit)
+      return `${characters.slice(0, -1).join('')}…`;
+    characters.push(character);
+  }
+  return text;
 }
 
 export function isOneEmoji(text: string): boolean {

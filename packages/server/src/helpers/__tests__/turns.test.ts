@@ -29,8 +29,18 @@ test('no more than the limit runs at once', async () => {
   for (const rider of ['ana', 'ben', 'cy']) {
     void inTurn(rider, () => never(started.push(rider)));
   }
-  await setImmediate();
+  for (let round = 0; round < 3; round++) await setImmediate();
   expect(started).toEqual(['ana', 'ben']);
+});
+
+test('a round of the event loop starts only one piece of work', async () => {
+  const inTurn = createTurns({ ...ONE_AT_A_TIME, atOnce: 2 });
+  const started = [];
+  for (const rider of ['ana', 'ben']) {
+    void inTurn(rider, () => never(started.push(rider)));
+  }
+  await setImmediate();
+  expect(started).toEqual(['ana']);
 });
 
 test('work beyond what may wait is told when to try again', async () => {

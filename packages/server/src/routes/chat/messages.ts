@@ -9,6 +9,7 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
+import { takeMessageTurn } from '../../middleware/takeTurn';
 import { throttle } from '../../middleware/throttle';
 import { deleteMessage } from '../../services/chat/deleting';
 import { catchUp, getMessage, listMessages } from '../../services/chat/history';
@@ -25,11 +26,17 @@ export function messageRoutes(context: Context): Router {
       const { cursor } = pageQuery.parse(query);
       response.json(await listMessages(context, userId, id, cursor));
     })
-    .post(throttle(), async ({ userId, params, body }, response) => {
-      const { id } = idParams.parse(params);
-      const draft = newMessage.parse(body);
-      response.status(201).json(await sendMessage(context, userId, id, draft));
-    });
+    .post(
+      throttle(),
+      takeMessageTurn,
+      async ({ userId, params, body }, response) => {
+        const { id } = idParams.parse(params);
+        const draft = newMessage.parse(body);
+        response
+          .status(201)
+          .json(await sendMessage(context, userId, id, draft));
+      }
+    );
 
   router.get(
     '/channels/:id/changes',

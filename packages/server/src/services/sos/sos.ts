@@ -38,11 +38,17 @@ function endOfQuiet({ quietUntil }: Alert, now: Date): Date | null {
 }
 
 /** Having seen an earlier SOS is not having seen this one. */
-async function startAfresh(context: Context, alert: Alert): Promise<void> {
+async function startAfresh(
+  context: Context,
+  alert: Alert,
+  raisedAt: Date
+): Promise<void> {
   await updateAlert(context, alert.id, {
+    raisedAt,
     alertedAt: context.clock.now(),
     quietUntil: alert.alertedAt && fromNow(context.clock, QUIET_MS),
   });
+  if (!alert.alertedAt) return;
   await forgetRecipients(context, alert.id);
   await resetLinks(context, alert.id);
 }
@@ -66,8 +72,8 @@ export async function raiseSos(
       return [];
     }
     const heldUntil = endOfQuiet(alert, now);
-    if (!heldUntil) await startAfresh(context, alert);
-    await updateAlert(context, alert.id, { raisedAt });
+    if (heldUntil) await updateAlert(context, alert.id, { raisedAt });
+    else await startAfresh(context, alert, raisedAt);
     await setActive(context, alert, true);
     await prepareLinks(context, alert.id, rider.userId);
     return notifyOfSos(context, rider, heldUntil);

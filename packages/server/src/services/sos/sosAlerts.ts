@@ -36,22 +36,19 @@ export async function lockAlert(
   { db }: Context,
   rider: RiderOnRide
 ): Promise<Alert> {
-  const { active } = await db
-    .selectFrom('attendees')
-    .select('sosActive as active')
-    .where(where => where.and(rider))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('ride'));
-  const alert = await db
-    .insertInto('sosAlerts')
-    .values(rider)
-    // Changes nothing, but makes an existing row come back too.
-    .onConflict(conflict =>
-      conflict.columns(['rideId', 'userId']).doUpdateSet(rider)
+  const { rows } = await sql<Alert>`
+    with rider as (
+      select ride_id, user_id, sos_active from attendees
+      where ride_id = ${rider.rideId} and user_id = ${rider.userId}
+      for no key update
     )
-    .returning(['id', 'raisedAt', 'clearedAt', 'alertedAt', 'quietUntil'])
-    .executeTakeFirstOrThrow();
-  return { ...rider, ...alert, active };
+    insert into sos_alerts (ride_id, user_id) select ride_id, user_id from rider
+    -- Changes nothing, but makes an existing row come back too.
+    on conflict (ride_id, user_id) do update set user_id = excluded.user_id
+    returning *, (select sos_active from rider) as active
+  `.execute(db);
+  if (!rows[0]) throw notFound('ride');
+  return rows[0];
 }
 
 export function openAlerts(
