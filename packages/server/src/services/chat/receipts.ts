@@ -14,6 +14,9 @@ import {
 } from './access';
 import { notHiddenFrom } from './messageView';
 
+// One absent member can hold the tick back for years, so it catches up in steps.
+const endOfStep = sql<number>`channels.delivered_seq + 500`;
+
 // A group waits for no member who joined later, or who may not see the message.
 const firstUndeliveredSeq = sql<number | null>`(
   select messages.seq from messages
@@ -28,26 +31,27 @@ const firstUndeliveredSeq = sql<number | null>`(
       and (channels.kind = 'direct' or ${notHiddenFrom(sql.ref('member.userId'))})
     limit 1
   ) awaited
-  where messages.channel_id = channels.id
-    and messages.seq > channels.delivered_seq and not messages.deleted
+  where messages.channel_id = channels.id and not messages.deleted
+    and messages.seq > channels.delivered_seq and messages.seq <= ${endOfStep}
   order by messages.seq limit 1
 )`;
 
 // With nobody to wait for, a message has not been delivered either.
 const lastReceivedSeq = sql<number | null>`(
   select messages.seq from messages
+  cross join lateral (
+    select from channel_marks mark
+    where mark.channel_id = channels.id and mark.delivered_seq >= messages.seq
+      and mark.user_id <> messages.sender_id
+      and ${notHiddenFrom(sql.ref('mark.userId'))}
+    limit 1
+  ) receiver
   where messages.channel_id = channels.id
     and messages.seq > channels.delivered_seq
-    and exists (
-      select from channel_marks mark
-      where mark.channel_id = channels.id and mark.delivered_seq >= messages.seq
-        and mark.user_id <> messages.sender_id
-        and ${notHiddenFrom(sql.ref('mark.userId'))}
-    )
   order by messages.seq desc limit 1
 )`;
 
-/** Moves the second tick as far as it can go, never back, and returns where. */
+/** Moves the second tick on, never back, and returns where. */
 export async function updateDeliveredMark(
   context: Context,
   channel: ChannelRow
@@ -57,7 +61,9 @@ export async function updateDeliveredMark(
     rows: [moved],
   } = await sql<{ deliveredSeq: number }>`
     with reached as materialized (
-      select least(${firstUndeliveredSeq} - 1, coalesce(${lastReceivedSeq}, 0)) as seq
+      select least(
+        ${firstUndeliveredSeq} - 1, coalesce(${lastReceivedSeq}, 0), ${endOfStep}
+      ) as seq
       from channels where id = ${channel.id}
     )
     update channels set delivered_seq = reached.seq from reached

@@ -19,7 +19,7 @@ import {
 } from './sosAlerts';
 import { prepareLinks, resetLinks } from './sosLinks';
 import { announceSos, notifyOfSos, tellNewContacts } from './sosNews';
-import { fellowRiderIds, forgetRecipients } from './sosRecipients';
+import { fellowIdsOf, forgetRecipients } from './sosRecipients';
 
 /**
  * From a rider's second SOS on a ride, each alarm is followed by this much quiet.
@@ -116,7 +116,9 @@ export async function withdrawEverySos(
   for (const { rideId } of await openAlerts(context, userId)) {
     const rider = { rideId, userId };
     await setActive(context, rider, false);
-    const fellowIds = await fellowRiderIds(context, rider);
+    const { fellowIds } = await context.db
+      .selectNoFrom(fellowIdsOf(rider).as('fellowIds'))
+      .executeTakeFirstOrThrow();
     await announceSos(context, fellowIds, { ...rider, active: false });
   }
 }

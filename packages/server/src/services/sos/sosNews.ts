@@ -1,13 +1,14 @@
 // Tells the ride and the emergency contacts that an SOS began or ended.
 
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { announceChange, sendFrame } from '../announce';
 import type { SosNotice } from '../notifications/notices';
 import { notifyContacts, notifyRidersOfSos } from '../notifications/notify';
 import { isOffRide, openAlerts, type RiderOnRide } from './sosAlerts';
-import { contactLinksOf, prepareLinks } from './sosLinks';
-import { addRecipients, fellowRiderIds, recipientIds } from './sosRecipients';
+import { prepareLinks } from './sosLinks';
+import { addRecipients, fellowIdsOf, recipientIds } from './sosRecipients';
 
 interface News extends RiderOnRide {
   alertId: string;
@@ -15,7 +16,14 @@ interface News extends RiderOnRide {
   offRide: boolean;
   riderName: string;
   rideTitle: string;
+  fellowIds: string[];
+  contactIds: string[];
 }
+
+const linkedContactIds = sql<string[]>`array(
+  select contact_id from sos_links
+  where alert_id = sos_alerts.id and contact_id is not null
+)`;
 
 function newsOf(
   { db }: Context,
@@ -38,6 +46,8 @@ function newsOf(
       isOffRide.as('offRide'),
       'displayName as riderName',
       'title as rideTitle',
+      fellowIdsOf({ rideId, userId }).as('fellowIds'),
+      linkedContactIds.as('contactIds'),
     ])
     .where('sosAlerts.rideId', '=', rideId)
     .where('sosAlerts.userId', '=', userId)
@@ -46,7 +56,7 @@ function newsOf(
 
 /** The end of an SOS also reaches those who were alerted and have left since. */
 async function ridersToTell(context: Context, news: News): Promise<string[]> {
-  const fellowIds = news.offRide ? [] : await fellowRiderIds(context, news);
+  const fellowIds = news.offRide ? [] : news.fellowIds;
   if (news.active) return fellowIds;
   const alertedIds = await recipientIds(context, news.alertId);
   return [...new Set([...fellowIds, ...alertedIds])];
@@ -70,10 +80,7 @@ export async function notifyOfSos(
   const riderIds = await ridersToTell(transaction, news);
   if (active) await addRecipients(transaction, alertId, riderIds);
   await notifyRidersOfSos(transaction, riderIds, noticeOf(news), heldUntil);
-
-  const links = await contactLinksOf(transaction, alertId);
-  const contactIds = links.map(link => link.contactId);
-  await notifyContacts(transaction, contactIds, noticeOf(news));
+  await notifyContacts(transaction, news.contactIds, noticeOf(news));
   return riderIds;
 }
 

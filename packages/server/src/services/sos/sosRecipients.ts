@@ -2,7 +2,7 @@
 // alert, and which alerts a rider is shown.
 
 import { DAY_MS, RECORDING_PHASES, type SosAlert } from '@softpedal/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { BaseContext } from '../../context';
 import { fromNow } from '../../helpers/clock';
 import { announceChange } from '../announce';
@@ -10,19 +10,16 @@ import { blockedEitherWay } from '../safety/blocks';
 import { isOffRide, type RiderOnRide } from './sosAlerts';
 
 /** Those who are going, unless there is a block between them and the rider. */
-export async function fellowRiderIds(
-  { db }: BaseContext,
-  { rideId, userId }: RiderOnRide
-): Promise<string[]> {
-  const others = await db
-    .selectFrom('attendees')
-    .select('userId')
-    .where('rideId', '=', rideId)
-    .where('userId', '!=', userId)
-    .where('rsvp', '=', 'going')
-    .where(blockedEitherWay(userId, sql.ref('userId')), '=', false)
-    .execute();
-  return others.map(other => other.userId);
+export function fellowIdsOf({
+  rideId,
+  userId,
+}: RiderOnRide): RawBuilder<string[]> {
+  return sql`array(
+    select fellow.user_id from attendees fellow
+    where fellow.ride_id = ${rideId} and fellow.user_id <> ${userId}
+      and fellow.rsvp = 'going'
+      and not ${blockedEitherWay(userId, sql.ref('fellow.userId'))}
+  )`;
 }
 
 export async function recipientIds(
