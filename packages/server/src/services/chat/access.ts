@@ -102,12 +102,13 @@ export async function channelMemberIds(
   { db }: BaseContext,
   channelId: string
 ): Promise<string[]> {
-  const { rows } = await sql<{ userId: string }>`
-    select member.user_id from channels
+  // As one value, since thousands of rows are slow to read.
+  const { rows } = await sql<{ ids: string[] | null }>`
+    select json_agg(member.user_id) as ids from channels
     cross join lateral ${channelMembers} member
     where channels.id = ${channelId}
   `.execute(db);
-  return rows.map(row => row.userId);
+  return rows[0]?.ids ?? [];
 }
 
 /** A change to a message locks its channel first, as a new message does. */

@@ -153,7 +153,7 @@ export async function listRides(
   const { rows } = await sql<{ id: string; listedAt: Date }>`
     with items as (
       select distinct on (item) coalesce(tracks.ride_id, event_id) as item,
-        coalesce(tracks.started_at, starts_at) as listed_at, rides.*
+        coalesce(tracks.started_at, starts_at) as listed_at, rides.id
       from rides
       left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
       left join tracks
@@ -164,8 +164,9 @@ export async function listRides(
         array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id
     )
     select id, listed_at
-    from (select * from items where ${isOnPage} ${byDate} offset 0) rides
-    where ${isHistory} or ${rideVisibleTo(userId)}
+    from (select * from items where ${isOnPage} ${byDate} offset 0) listed
+    where ${isHistory}
+      or (select ${rideVisibleTo(userId)} from rides where rides.id = listed.id)
     ${byDate} limit ${PAGE_LIMIT}
   `.execute(context.db);
 

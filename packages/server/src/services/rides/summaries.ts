@@ -50,14 +50,15 @@ function toSummary(
   paceGroups: PaceGroup[],
   userId: string
 ): RideSummary {
-  const { facts, everyWeeks } = row;
+  const { facts, everyWeeks, organizerId } = row;
   const showsMeeting = seesMeetingPoint(row, userId);
   return {
+    // V8 is slow to add fields to an object that begins with a spread.
+    organizerId,
     ...toPaceGroup(row),
     ...facts,
     leaderStarted:
-      facts.leaderStarted && managesRide({ ...row, ...facts }, userId),
-    organizerId: row.organizerId,
+      facts.leaderStarted && managesRide({ organizerId, ...facts }, userId),
     groupId: row.groupName === null ? null : row.groupId,
     groupName: row.groupName,
     title: row.shownTitle,

@@ -32,7 +32,7 @@ export interface SummaryRow extends RideRow {
 }
 
 function leadersSeenBy(userId: string): RawBuilder<RideLeader[]> {
-  return sql`array(
+  return sql`to_json(array(
     select json_build_object(
       'userId', users.id, 'displayName', display_name,
       'photoUrl', ${photoUrl}, 'role', role
@@ -41,7 +41,7 @@ function leadersSeenBy(userId: string): RawBuilder<RideLeader[]> {
     where ride_id = rides.id and role is not null
       and not ${blockedEitherWay(userId, sql.ref('users.id'))}
     order by role = 'backMarker', display_name
-  )`;
+  ))`;
 }
 
 /** These rides, and the other pace groups of their events. */

@@ -74,7 +74,7 @@ async function pageOfProfiles(
   if (after) conditions.push(sql`(${sortKey}, id) > (${sql.join(after)})`);
 
   const { rows } = await sql<RiderProfile & { sortKey: string }>`
-    select id, display_name, ${sortKey} as sort_key,
+    select id, display_name, sort_key,
       ${photoUrlFor(viewerId)} as photo_url,
       case when mine.seems_requested then 'requested'
         when mine.status in ('requested', 'accepted') then mine.status
@@ -83,14 +83,17 @@ async function pageOfProfiles(
       end as their_follow,
       theirs.scope,
       theirs.status is not distinct from 'blocked' as blocked
-    from users
+    from (
+      select id, ${sortKey} as sort_key from users
+      where ${sql.join(conditions, sql` and `)}
+      order by sort_key, id limit ${PAGE_LIMIT}
+    ) page
+    join users using (id)
     left join follows mine
       on mine.follower_id = ${viewerId} and mine.followee_id = users.id
     left join follows theirs
       on theirs.follower_id = users.id and theirs.followee_id = ${viewerId}
-    where ${sql.join(conditions, sql` and `)}
     order by sort_key, id
-    limit ${PAGE_LIMIT}
   `.execute(db);
 
   const { items, nextCursor } = toPage(rows, row => [row.sortKey, row.id]);
@@ -123,7 +126,7 @@ export async function searchRiders(
     or search_name = plain_name(${query.q})
   )`;
   const isFindable = sql`
-    id <> ${viewerId} and theirs.status is distinct from 'blocked'
+    id <> ${viewerId} and not ${hasBlocked(viewerId, sql.ref('users.id'))}
     and ${findsStrangers(query.q) ? sql`true` : isKnown}`;
   return pageOfProfiles(context, viewerId, isFindable, query);
 }

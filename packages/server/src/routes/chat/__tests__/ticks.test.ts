@@ -1,4 +1,5 @@
 import { tickCount } from '@softpedal/shared';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
   catchUpOn,
@@ -105,4 +106,19 @@ test('a receipt cannot cover a message that is yet to be sent', async () => {
   const direct = await openDirect(ana, ben);
   await confirmDelivery(ben, { channelId: direct.id, seq: 99 });
   expect(await ticksOn(await say(ana, direct), ana)).toBe(1);
+});
+
+test('after a long wait, the second tick catches up in steps', async () => {
+  const { ana, ben, cat, group, channel } = await newChatClub(server);
+  await sql`
+    insert into messages (id, channel_id, sender_id, type, body, sent_at)
+    select gen_random_uuid(), ${channel.id}, ${ana.id}, 'text', 'Coffee?', now()
+    from generate_series(1, 1200)
+  `.execute(server.context.db);
+  await confirmDelivery(ben, await say(ana, channel));
+  await leaveGroup(cat, group);
+  const reached = async () => (await catchUpOn(ana, channel)).deliveredSeq;
+  expect([await reached(), await reached(), await reached()]).toEqual([
+    500, 1000, 1201,
+  ]);
 });

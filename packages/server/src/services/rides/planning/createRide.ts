@@ -151,8 +151,11 @@ export async function createRide(
       .executeTakeFirst();
     return original ? [original.id] : planEvent(transaction, userId, request);
   });
-  await announcePlans(context, rideIds);
-  return getRide(context, userId, request.id);
+  const [ride] = await Promise.all([
+    getRide(context, userId, request.id),
+    announcePlans(context, rideIds),
+  ]);
+  return ride;
 }
 
 /** Keeps a solo ride that was ridden past the limit, once there is room. */
