@@ -139,9 +139,11 @@ export async function findStopsAlong(
     .map(row => ({ row, ...place(row) }))
     .filter(({ planned, offRouteM }) => planned || offRouteM <= STOP_REACH_M)
     .sort((a, b) => a.alongM - b.alongM)
-    .map(({ row, ...placement }) => ({
-      ...toPoi(row, arrivalAt(placement.alongM), outing.riderCount),
-      ...placement,
+    .map(({ row, alongM, offRouteM, planned }) => ({
+      alongM,
+      offRouteM,
+      planned,
+      ...toPoi(row, arrivalAt(alongM), outing.riderCount),
     }));
   return withRecommendations(stops, distances.at(-1));
 }

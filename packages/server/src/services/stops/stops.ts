@@ -60,7 +60,7 @@ export function selectListed(
 }
 
 function hoursOf(row: StopRow): StopHours {
-  return { ...row, notedHours: hoursIn(row.notes) };
+  return { notedHours: hoursIn(row.notes), ...row };
 }
 
 /** The stop as so many riders will find it. Notes outrank the map. */
@@ -72,11 +72,11 @@ export function toPoi(
   const { hours, stateCode, isCounter, onMap, savedCount, ...stop } = row;
   const seats = row.notes.find(note => note.seats)?.seats;
   return {
+    opening: openingOn(hoursOf(row), arrival),
     ...stop,
     phone: row.notes.find(note => note.phone)?.phone ?? row.phone,
     suitsGroup: seats ? seats >= riderCount : !isCounter,
     savedCount: savedCount ?? 0,
-    opening: openingOn(hoursOf(row), arrival),
   };
 }
 

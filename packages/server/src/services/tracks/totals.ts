@@ -25,11 +25,11 @@ const THUMBNAIL_DETAIL = 1 / 1000;
 const GPS_NOISE_M = 5;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
-async function totalsOf(
-  context: TaskContext,
-  samples: Sample[]
-): Promise<TrackTotals> {
-  const terrain = await heightsAt(context, samples);
+function totalsOf(
+  samples: Sample[],
+  heightByTime: Map<number, number | null | undefined>
+): TrackTotals {
+  const terrain = samples.map(({ t }) => heightByTime.get(t) ?? null);
   const { gainM, ...totals } = trackTotals(samples, terrain);
   // Heights are the phone's word, and nonsense must not overflow a column.
   return { ...totals, gainM: gainM && Math.min(gainM, LARGEST_INTEGER) };
@@ -61,9 +61,13 @@ export async function writeTrackTotals(
 
   const ridden = riddenSamples(await loadTrack(context, { rideId, userId }));
   const visible = visibleSamples(ridden, await listZones(context, userId));
-  const own = await totalsOf(context, ridden);
+  const heights = await heightsAt(context, ridden);
+  const heightByTime = new Map(
+    ridden.map(({ t }, index) => [t, heights[index]])
+  );
+  const own = totalsOf(ridden, heightByTime);
   const shown =
-    visible.length === ridden.length ? own : await totalsOf(context, visible);
+    visible.length === ridden.length ? own : totalsOf(visible, heightByTime);
 
   await db
     .updateTable('tracks')

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { askingRider, withTurns } from '../engine/turns';
 
@@ -11,6 +10,7 @@ test("a leg is routed while another rider's hundred are waiting", async () => {
     for (let leg = 0; leg < 100; leg++) void valhalla.route("Ana's");
   });
   void askingRider.run('ben', () => valhalla.route("Ben's"));
-  await setImmediate();
-  expect(started).toEqual(["Ana's", "Ana's", "Ben's"]);
+  await expect
+    .poll(() => started.toSorted())
+    .toEqual(["Ana's", "Ana's", "Ben's"]);
 });

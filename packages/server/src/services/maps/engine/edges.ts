@@ -26,10 +26,10 @@ export async function edgesUnder(
   const distances = distancesAlong(points.map(roundToPolyline));
   return edges
     .map(({ begin_shape_index, end_shape_index, end_node, ...edge }) => ({
-      ...edge,
       fromM: distances[begin_shape_index] ?? 0,
       toM: distances[end_shape_index] ?? 0,
       branches: end_node?.intersecting_edges ?? [],
+      ...edge,
     }))
     .filter(({ fromM, toM }) => toM > fromM);
 }
