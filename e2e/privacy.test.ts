@@ -78,8 +78,13 @@ test('a long press adds a fifth zone, and for a sixth says "Maximum five zones"'
   await phone.press('Save zone');
   await expect.poll(storedZones).toHaveLength(5);
 
-  await longPressMap(phone, 60);
-  await phone.sees('Maximum five zones');
+  // Until the sheet has slid away, it takes the press.
+  await expect
+    .poll(async () => {
+      await longPressMap(phone, 60);
+      return phone.text('Maximum five zones').count();
+    })
+    .toBeGreaterThan(0);
   await phone.screenshot('zones');
   expect(await phone.text('New zone').count()).toBe(0);
 });
