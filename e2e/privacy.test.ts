@@ -78,7 +78,7 @@ test('a long press adds a fifth zone, and for a sixth says "Maximum five zones"'
   await phone.press('Save zone');
   await expect.poll(storedZones).toHaveLength(5);
 
-  // Until the sheet has slid away, it takes the press.
+  // Until the phone has the server's answer, a press only moves the fifth.
   await expect
     .poll(async () => {
       await longPressMap(phone, 60);

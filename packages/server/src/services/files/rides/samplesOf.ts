@@ -1,18 +1,34 @@
 // Turns a file's recording into samples, as a phone would have sent them.
 
-import { kmhBetween, type Sample } from '@softpedal/shared';
+import { kmhBetween, SECOND_MS, type Sample } from '@softpedal/shared';
 import { withBelievableTimes } from '../../tracks/times';
 import { withoutFalseZeros } from '../cleanPiece';
-import { toSpeedKmh, type FileLine } from '../read/contents';
+import { toSpeedKmh, type FileLine, type Piece } from '../read/contents';
+
+/** Closer than a phone records. More would only cost time and space. */
+const SAMPLE_EVERY_MS = 3 * SECOND_MS;
 
 function roundTo(decimals: number, value: number): number {
   return Math.round(value * 10 ** decimals) / 10 ** decimals;
 }
 
-/** In order of time, one a second at most. Empty unless the lines were ridden. */
+/** Keeps both ends. */
+function spacedOut(piece: Piece): Piece {
+  let keptT = 0;
+  return piece.filter(({ t = 0 }, index) => {
+    const isDue = t > 0 && Math.abs(t - keptT) >= SAMPLE_EVERY_MS;
+    if (isDue) keptT = t;
+    return isDue || index === piece.length - 1;
+  });
+}
+
+/** In order of time. Empty unless the lines were ridden. */
 export function samplesOf(lines: FileLine[], now: Date): Sample[] {
   const samples: Sample[] = [];
-  const pieces = lines.flatMap(line => line.pieces).map(withoutFalseZeros);
+  const pieces = lines
+    .flatMap(line => line.pieces)
+    .map(withoutFalseZeros)
+    .map(spacedOut);
   for (const [segment, piece] of pieces.entries()) {
     let previous: Sample | undefined;
     for (const { t, lat, lng, ele, powerW, speedKmh } of piece) {
