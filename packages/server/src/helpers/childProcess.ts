@@ -2,8 +2,8 @@
 // and not a thread because sharp and Valhalla would otherwise fill the thread
 // pool that checks tokens, and a crash in them would end every live ride.
 
-import { fork } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { fork, type ChildProcess } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import { MINUTE_MS } from '@softpedal/shared';
 import { openCalls, type Call, type Calls } from './calls';
@@ -42,6 +42,13 @@ export interface Child {
   kill(): Promise<void>;
 }
 
+/** When cores are short, this process goes ahead of the child. */
+export function lowerPriority({ pid }: ChildProcess): void {
+  // Only root may raise a priority, and ours may be low already.
+  const { PRIORITY_BELOW_NORMAL } = constants.priority;
+  if (pid) setPriority(pid, Math.max(getPriority(), PRIORITY_BELOW_NORMAL));
+}
+
 export function startChild(options: ChildOptions, log: Log): Child {
   const { name, entry, environment, whenEnded, answer } = options;
   const child = fork(entry, {
@@ -52,9 +59,7 @@ export function startChild(options: ChildOptions, log: Log): Child {
     // Valhalla prints positions to its standard output.
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  // When cores are short, live rides and an SOS go first.
-  if (child.pid)
-    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  lowerPriority(child);
   log.info({ childPid: child.pid }, `The ${name} is starting`);
 
   const calls = openCalls(

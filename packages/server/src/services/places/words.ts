@@ -15,7 +15,7 @@ export function joinLabel(...parts: Part[]): string {
 export function toWords(...parts: Part[]): string[] {
   const plain = parts
     .join(' ')
-    .replace(/\P{ASCII}+/gu, anyAscii)
+    .replace(/[\u0080-\uffff]+/g, anyAscii)
     .toLowerCase()
     .replace(/['`]/g, '')
     .replaceAll('&', ' and ')

@@ -2,7 +2,8 @@
 // field numbers are those of https://wiki.openstreetmap.org/wiki/PBF_Format.
 
 import { open } from 'node:fs/promises';
-import { deflateSync, inflateSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { deflateSync, inflate } from 'node:zlib';
 import Pbf from 'pbf';
 
 const HEADER = { type: 1, blobSize: 3 };
@@ -64,10 +65,11 @@ export function unpackNumbers(bytes: Uint8Array): number[] {
   return numbers;
 }
 
+/** Not compressed, since the copy is read at once and then deleted. */
 export function encodeBlock({ type, content }: FileBlock): Buffer {
   const blob = message(pbf => {
     pbf.writeVarintField(BLOB.rawSize, content.length);
-    pbf.writeBytesField(BLOB.zlib, deflateSync(content, { level: 1 }));
+    pbf.writeBytesField(BLOB.zlib, deflateSync(content, { level: 0 }));
   });
   const header = message(pbf => {
     pbf.writeStringField(HEADER.type, type);
@@ -101,7 +103,9 @@ export async function* readBlocks(
       const blob = await read(blobSize);
       const content = Buffer.concat([
         ...fieldValues(blob, BLOB.raw),
-        ...fieldValues(blob, BLOB.zlib).map(packed => inflateSync(packed)),
+        ...(await Promise.all(
+          fieldValues(blob, BLOB.zlib).map(packed => promisify(inflate)(packed))
+        )),
       ]);
       yield { type, content, stored: Buffer.concat([length, header, blob]) };
     }

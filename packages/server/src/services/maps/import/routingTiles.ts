@@ -8,6 +8,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { ROAD_CHOICES, type RoadChoice } from '@softpedal/shared';
 import { create as createTar } from 'tar';
+import { lowerPriority } from '../../../helpers/childProcess';
 import { OperatorError } from '../../../helpers/errors';
 import { looseTilesIn, valhallaConfig, valhallaPaths } from '../valhallaConfig';
 import { retagExtract } from './retagExtract';
@@ -33,11 +34,13 @@ async function runTool(
   const config = JSON.stringify(valhallaConfig(folder, roads));
   toolsFolder ??= run(process.execPath, [COMMAND, 'print_bin_path']);
   const { stdout } = await toolsFolder;
-  await run(
+  const running = run(
     path.join(stdout.trim(), tool),
     ['--inline-config', config, path.resolve(extract)],
     { cwd: folder, maxBuffer: Infinity }
-  ).catch(({ stderr }: { stderr: string }) => {
+  );
+  lowerPriority(running.child);
+  await running.catch(({ stderr }: { stderr: string }) => {
     const cause = stderr.trim().split('\n').at(-1) || 'it gave no reason';
     throw new OperatorError(
       `Valhalla could not build roads from the extract: ${cause}`

@@ -56,7 +56,7 @@ function indexSettlements(
     if (!nearest) return null;
     const { id, name, at } = nearest;
     const distanceM = Math.hypot(at.eastM - eastM, at.northM - northM);
-    return { ...sort, id, name, radii: distanceM / sort.radiusM };
+    return { id, name, radii: distanceM / sort.radiusM, ...sort };
   };
 }
 
