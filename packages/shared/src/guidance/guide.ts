@@ -67,8 +67,23 @@ export const NEW_GUIDE: Guide = {
   isGoingHome: false,
 };
 
-function follow(followed: FollowedLine, fix: TimedPoint): FollowedLine {
+/** Fixes drift this far around a rider who stands. */
+const DRIFT_M = 80;
+
+/** Drift must not carry a rider past a turn, or onto another pass of the line. */
+function withoutDrift(
+  { match, progress }: FollowedLine,
+  { fix, rest }: Motion
+): TimedPoint {
+  if (!rest || !match || progress.strayFixes > 0) return fix;
+  return metresBetween(match.fix, fix) < DRIFT_M
+    ? { ...match.fix, t: fix.t }
+    : fix;
+}
+
+function follow(followed: FollowedLine, motion: Motion): FollowedLine {
   const { line, progress } = followed;
+  const fix = withoutDrift(followed, motion);
   const match = matchToRoute(line, followed.match, fix);
   if (!match) return followed;
   return { line, match, progress: updateRouteProgress(progress, match, fix.t) };
@@ -79,7 +94,7 @@ function startFollowing(
   motion: Motion | null
 ): FollowedLine {
   const followed = { line, match: null, progress: NO_ROUTE_PROGRESS };
-  return motion ? follow(followed, motion.fix) : followed;
+  return motion ? follow(followed, motion) : followed;
 }
 
 export function isOnLine(
@@ -140,11 +155,12 @@ export function updateGuide(
   now: number
 ): Guide {
   const motion = updateMotion(guide.motion, fix, now, fix.speedKmh);
-  const route = guide.route && follow(guide.route, fix);
+  const route = guide.route && follow(guide.route, motion);
   if (!guide.detour) return { ...guide, motion, route };
 
   const { destination, rejoinM } = guide.detour;
-  const followed = guide.detour.followed && follow(guide.detour.followed, fix);
+  const followed =
+    guide.detour.followed && follow(guide.detour.followed, motion);
   const detour = { ...guide.detour, followed };
   // At the finish of a loop, the route would begin again.
   if (hasReached(detour, fix) && destination.kind !== 'finish') {

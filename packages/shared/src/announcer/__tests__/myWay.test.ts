@@ -228,3 +228,11 @@ test.each([
   const kinds = ['turn', 'offRoute', 'sos'];
   expect(kinds.filter(kind => isSpoken({ kind }, voice))).toEqual(spoken);
 });
+
+test('a turn that my GPS drifted past while I stood is still called', () => {
+  const road = dogleg(500);
+  const rider = listenFrom(970, road);
+  for (const alongM of [1003, 1003, 970]) rider.fixAt(road.at(alongM), 0);
+  rider.rideTo(995, 12);
+  expect(rider.calls).toHaveLength(1);
+});
