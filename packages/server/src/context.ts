@@ -10,7 +10,7 @@ import type { LiveWriter } from './services/live/liveWriter';
 import type { Mailer } from './services/mail/mailer';
 import type * as Engine from './services/maps/engine/messages';
 import type { Maps } from './services/maps/maps';
-import type { NoticeQueue } from './services/notifications/noticeQueue';
+import type { NoticeQueue } from './services/notifications/delivery/noticeQueue';
 import type { PushGateway } from './services/notifications/pushGateway';
 import type { PurchaseVerifier } from './services/plans/purchaseVerifier';
 import type { Workers } from './workers/workers';

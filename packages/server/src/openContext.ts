@@ -8,7 +8,7 @@ import { openDatabase } from './db/database';
 import { createRateLimiter } from './db/rateLimiter';
 import { startLiveWriter } from './services/live/liveWriter';
 import { openMaps } from './services/maps/maps';
-import { startNoticeQueue } from './services/notifications/noticeQueue';
+import { startNoticeQueue } from './services/notifications/delivery/noticeQueue';
 import { openWorkers } from './workers/workers';
 
 /** The bus and ordinary notices take five at most. */

@@ -16,7 +16,7 @@ import {
   openRideChannel,
 } from '../../services/chat/conversations';
 import { pinMessage } from '../../services/chat/pinning';
-import { markDelivered, markRead } from '../../services/chat/receipts';
+import { markDelivered, markRead } from '../../services/chat/messages/receipts';
 import {
   getChannel,
   listThreads,

@@ -11,10 +11,14 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { takeMessageTurn } from '../../middleware/takeTurn';
 import { throttle } from '../../middleware/throttle';
-import { deleteMessage } from '../../services/chat/deleting';
-import { catchUp, getMessage, listMessages } from '../../services/chat/history';
-import { setReaction } from '../../services/chat/reactions';
-import { sendMessage } from '../../services/chat/sending';
+import { deleteMessage } from '../../services/chat/messages/deleting';
+import {
+  catchUp,
+  getMessage,
+  listMessages,
+} from '../../services/chat/messages/history';
+import { setReaction } from '../../services/chat/messages/reactions';
+import { sendMessage } from '../../services/chat/messages/sending';
 
 export function messageRoutes(context: Context): Router {
   const router = Router();

@@ -6,7 +6,10 @@ import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
 import InvitePage, { DeadInvitePage } from '../../pages/InvitePage';
 import { sendPage } from '../../pages/sendPage';
-import { previewInvite, resetInvite } from '../../services/groups/invites';
+import {
+  previewInvite,
+  resetInvite,
+} from '../../services/groups/membership/invites';
 
 export function openInviteRoutes(context: Context): Router {
   const router = Router();

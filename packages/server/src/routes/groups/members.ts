@@ -10,10 +10,16 @@ import {
 } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { joinByInvite, joinGroup } from '../../services/groups/joining';
-import { removeMember } from '../../services/groups/leaving';
-import { listMembers, updateMember } from '../../services/groups/members';
-import { handOverGroup } from '../../services/groups/succession';
+import {
+  joinByInvite,
+  joinGroup,
+} from '../../services/groups/membership/joining';
+import { removeMember } from '../../services/groups/membership/leaving';
+import {
+  listMembers,
+  updateMember,
+} from '../../services/groups/membership/members';
+import { handOverGroup } from '../../services/groups/membership/succession';
 
 const memberParams = idParams.extend({ memberId: idField });
 

@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import { translator } from '../../i18n';
 import { riderIn } from '../accounts/riders';
 import { rideTitleFor } from '../rides/titles';
-import { notHiddenFrom } from './messageView';
+import { notHiddenFrom } from './messages/messageView';
 
 type ThreadRow = Omit<Thread, 'activeAt'> & {
   activeAt: Date;

@@ -22,7 +22,7 @@ import {
   memberIdsOf,
 } from './announceToGroup';
 import { keepPastTarget } from './goals';
-import { issueInvite } from './invites';
+import { issueInvite } from './membership/invites';
 import { getGroup } from './readGroups';
 
 /** Locks the rider, so that two new groups at once are counted in turn. */

@@ -4,7 +4,7 @@ import type { ReportKind } from '@softpedal/shared';
 import type { OperatorContext } from '../../context';
 import { ApiError, OperatorError } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { removeMessage } from '../chat/deleting';
+import { removeMessage } from '../chat/messages/deleting';
 import { removePost } from '../groups/posts';
 import { removeMedia } from '../media/removal';
 import { removeGroup, removeRide, removeRoute } from './removals';

@@ -9,7 +9,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { BaseContext } from '../../context';
 import { channelVisibleTo } from '../chat/access';
-import { notHiddenFrom } from '../chat/messageView';
+import { notHiddenFrom } from '../chat/messages/messageView';
 import { rideVisibleTo } from '../rides/access';
 import { blockedEitherWay } from '../safety/blocks';
 import { markSosTaken } from '../sos/sosRecipients';

@@ -3,7 +3,7 @@
 import { OVER_STATES, rideLinkTokenIn } from '@softpedal/shared';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import { previewInvite } from '../groups/invites';
+import { previewInvite } from '../groups/membership/invites';
 import { findLinkedRide } from '../links/linkedRide';
 import { rideOver } from '../rides/access';
 

@@ -13,7 +13,7 @@ import { newRider } from '../../../../dev/testing/riders';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { leaveAllGroups } from '../../../services/groups/leaving';
+import { leaveAllGroups } from '../../../services/groups/membership/leaving';
 
 const server = await startTestServer();
 const ben = await newRider(server, 'Ben Okafor');

@@ -1,9 +1,9 @@
 // Sends a message, as each of them may see it, to the members of its channel.
 
 import { sql } from 'kysely';
-import type { BaseContext } from '../../context';
-import { sendFrame } from '../announce';
-import { channelMembers } from './access';
+import type { BaseContext } from '../../../context';
+import { sendFrame } from '../../announce';
+import { channelMembers } from '../access';
 import {
   blocksDigest,
   rideCardFor,

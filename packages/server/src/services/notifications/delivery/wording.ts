@@ -8,8 +8,8 @@ import {
   type PushPayload,
   type RideNotice,
 } from '@softpedal/shared';
-import type { Translate } from '../../i18n';
-import { isSosNotice, type SosNotice } from './notices';
+import type { Translate } from '../../../i18n';
+import { isSosNotice, type SosNotice } from '../notices';
 import { wordRideNews } from './rideWording';
 
 const PREVIEW_CHARACTERS = 140;

@@ -7,19 +7,19 @@ import {
   type Notice,
 } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { idTaken, notFound } from '../../helpers/errors';
-import { notify } from '../notifications/notify';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { idTaken, notFound } from '../../../helpers/errors';
+import { notify } from '../../notifications/notify';
 import {
   channelMemberIds,
   requireChannel,
   requireMessageIn,
   type ChannelRow,
-} from './access';
+} from '../access';
 import { prepareAttachment } from './attachments';
 import { broadcastMessage } from './broadcast';
-import { requireReachablePeer } from './conversations';
+import { requireReachablePeer } from '../conversations';
 import { getMessage } from './history';
 
 const LONGEST_WAIT_MS = 7 * DAY_MS;

@@ -8,10 +8,10 @@ import {
   type Page,
 } from '@softpedal/shared';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { notFound } from '../../helpers/errors';
-import { channelVisibleTo, requireChannel } from './access';
+import type { Context } from '../../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../../db/paging';
+import { notFound } from '../../../helpers/errors';
+import { channelVisibleTo, requireChannel } from '../access';
 import { blocksDigest, selectMessages, toMessage } from './messageView';
 import { updateDeliveredMark } from './receipts';
 

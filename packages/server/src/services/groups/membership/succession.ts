@@ -1,13 +1,13 @@
 // Hands a group on. It always keeps an admin, and its owner is one of them.
 
 import type { Group, GroupRole } from '@softpedal/shared';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { ApiError, notFound } from '../../helpers/errors';
-import { notify } from '../notifications/notify';
-import { lockGroup, requireMember, roleIn } from './access';
-import { announceToGroup } from './announceToGroup';
-import { getGroup } from './readGroups';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { ApiError, notFound } from '../../../helpers/errors';
+import { notify } from '../../notifications/notify';
+import { lockGroup, requireMember, roleIn } from '../access';
+import { announceToGroup } from '../announceToGroup';
+import { getGroup } from '../readGroups';
 
 interface Successor {
   userId: string;

@@ -11,14 +11,14 @@ import {
 } from '@softpedal/shared';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { wordsIn } from '../../db/search';
-import { notFound } from '../../helpers/errors';
-import { photoUrlFor } from '../accounts/riders';
-import { lockMember, requireMember } from './access';
-import { announceToGroup } from './announceToGroup';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { PAGE_LIMIT, readCursor, toPage } from '../../../db/paging';
+import { wordsIn } from '../../../db/search';
+import { notFound } from '../../../helpers/errors';
+import { photoUrlFor } from '../../accounts/riders';
+import { lockMember, requireMember } from '../access';
+import { announceToGroup } from '../announceToGroup';
 import { setRole, stepDown } from './succession';
 
 // Admins sort first. Only the start of a name counts, to keep cursors short.

@@ -3,15 +3,15 @@
 
 import type { DeliveryReceipts } from '@softpedal/shared';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
-import { announceChange, sendFrame } from '../announce';
+import type { Context } from '../../../context';
+import { announceChange, sendFrame } from '../../announce';
 import {
   channelMemberIds,
   channelMembers,
   channelVisibleTo,
   requireChannel,
   type ChannelRow,
-} from './access';
+} from '../access';
 import { notHiddenFrom } from './messageView';
 
 // One absent member can hold the tick back for years, so it catches up in steps.

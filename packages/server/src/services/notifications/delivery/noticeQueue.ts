@@ -4,15 +4,15 @@
 import { MINUTE_MS, SECOND_MS } from '@softpedal/shared';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
-import { backoffMs } from '../../helpers/backoff';
-import { fromNow } from '../../helpers/clock';
-import { coalesceRuns } from '../../helpers/coalesceRuns';
+import { backoffMs } from '../../../helpers/backoff';
+import { fromNow } from '../../../helpers/clock';
+import { coalesceRuns } from '../../../helpers/coalesceRuns';
 import {
   deliverNotice,
   type DeliveryContext,
   type QueuedNotice,
-} from './delivery';
-import { expiryOf } from './notices';
+} from './deliverNotice';
+import { expiryOf } from '../notices';
 
 /** Few enough to leave connections free for an SOS. */
 const BATCH_SIZE = 4;

@@ -2,12 +2,12 @@
 // phone learns of it and a late repeat cannot bring it back.
 
 import { sql } from 'kysely';
-import type { Context, BaseContext } from '../../context';
-import { inTransaction } from '../../db/database';
-import { ApiError, notFound } from '../../helpers/errors';
-import type { MediaStore } from '../media/files';
-import { releaseMedia } from '../media/removal';
-import { channelVisibleTo, lockChannelOf, moderates } from './access';
+import type { Context, BaseContext } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { ApiError, notFound } from '../../../helpers/errors';
+import type { MediaStore } from '../../media/files';
+import { releaseMedia } from '../../media/removal';
+import { channelVisibleTo, lockChannelOf, moderates } from '../access';
 import { broadcastMessage } from './broadcast';
 
 /** Whoever sent it: the operator's way to act on a report. */

@@ -1,7 +1,7 @@
 // Says what has happened to a ride, such as "Moved to Sun 10 Jan, 09:00: ice."
 
 import type { RideNotice } from '@softpedal/shared';
-import type { Translate } from '../../i18n';
+import type { Translate } from '../../../i18n';
 
 type ChangeNotice = Extract<RideNotice, { kind: 'rideChanged' }>;
 

@@ -1,16 +1,16 @@
 // Checks what a new message carries, and opens a ride to those it invites.
 
 import { isOpenToChannel, type NewMessage } from '@softpedal/shared';
-import type { Context } from '../../context';
-import { requireOwnMedia } from '../media/access';
+import type { Context } from '../../../context';
+import { requireOwnMedia } from '../../media/access';
 import {
   findRideAccess,
   findVisibleRide,
   isOver,
   rideOver,
-} from '../rides/access';
-import { addInvitees } from '../rides/attendance/invitations';
-import { channelMemberIds, type ChannelRow } from './access';
+} from '../../rides/access';
+import { addInvitees } from '../../rides/attendance/invitations';
+import { channelMemberIds, type ChannelRow } from '../access';
 
 /** A ride that the channel can see already needs no places held on it. */
 async function openRideTo(

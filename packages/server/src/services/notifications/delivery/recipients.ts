@@ -7,8 +7,8 @@ import {
   type Notice,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import type { BaseContext } from '../../context';
-import { blockedEitherWay } from '../safety/blocks';
+import type { BaseContext } from '../../../context';
+import { blockedEitherWay } from '../../safety/blocks';
 
 /** Null where there is no switch. */
 const SWITCHES: Record<Notice['kind'], keyof Alerts | null> = {

@@ -1,13 +1,13 @@
 // What leaving a group does to a rider's part in its rides.
 
 import { sql } from 'kysely';
-import type { Context } from '../../context';
-import { involves, isOver } from '../rides/access';
-import { notifyOfRemoval, takeOffRides } from '../rides/attendance/removal';
-import { updatePlaces } from '../rides/attendance/writer';
-import { lockRides } from '../rides/locks';
-import { handOver } from '../rides/planning/handOver';
-import { dropSeriesRoles, lockSeries } from '../rides/series/series';
+import type { Context } from '../../../context';
+import { involves, isOver } from '../../rides/access';
+import { notifyOfRemoval, takeOffRides } from '../../rides/attendance/removal';
+import { updatePlaces } from '../../rides/attendance/writer';
+import { lockRides } from '../../rides/locks';
+import { handOver } from '../../rides/planning/handOver';
+import { dropSeriesRoles, lockSeries } from '../../rides/series/series';
 
 /** Their private and solo rides only borrowed the group's bands. */
 async function takeOwnRidesAlong(

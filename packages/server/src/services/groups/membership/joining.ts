@@ -1,13 +1,13 @@
 // Joining a group, by invite or because it is public. Twice is harmless.
 
 import type { Group } from '@softpedal/shared';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { ApiError, notFound } from '../../helpers/errors';
-import { lockGroup } from './access';
-import { announceMembership } from './announceToGroup';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { ApiError, notFound } from '../../../helpers/errors';
+import { lockGroup } from '../access';
+import { announceMembership } from '../announceToGroup';
 import { previewInvite } from './invites';
-import { getGroup } from './readGroups';
+import { getGroup } from '../readGroups';
 
 async function addMembership(
   context: Context,

@@ -1,10 +1,10 @@
 // Reactions: each rider has at most one on a message.
 
 import type { Message } from '@softpedal/shared';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { notFound } from '../../helpers/errors';
-import { lockChannelOf } from './access';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { notFound } from '../../../helpers/errors';
+import { lockChannelOf } from '../access';
 import { broadcastMessage } from './broadcast';
 import { getMessage } from './history';
 

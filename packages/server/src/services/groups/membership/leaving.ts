@@ -1,13 +1,13 @@
 // Leaving a group, or being removed from it. Access ends at once.
 
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { announceRides } from '../rides/news';
-import { withdrawRoutes } from '../routes/sharing';
-import { lockGroup, lockMember, requireMember } from './access';
-import { announceMembership, memberIdsOf } from './announceToGroup';
-import { leaveGroupRides } from './groupRides';
-import { dissolveGroup } from './groups';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { announceRides } from '../../rides/news';
+import { withdrawRoutes } from '../../routes/sharing';
+import { lockGroup, lockMember, requireMember } from '../access';
+import { announceMembership, memberIdsOf } from '../announceToGroup';
+import { leaveGroupRides } from './leaveGroupRides';
+import { dissolveGroup } from '../groups';
 import { setRole, stepDown, successorOf } from './succession';
 
 async function endMembership(

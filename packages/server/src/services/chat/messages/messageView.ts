@@ -11,12 +11,12 @@ import {
   type RawBuilder,
   type SelectQueryBuilder,
 } from 'kysely';
-import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
-import { riderIn } from '../accounts/riders';
-import { rideVisibleTo } from '../rides/access';
-import { rideTitleFor } from '../rides/titles';
-import { blockedEitherWay } from '../safety/blocks';
+import type { Database } from '../../../db/database';
+import type { Tables } from '../../../db/tables';
+import { riderIn } from '../../accounts/riders';
+import { rideVisibleTo } from '../../rides/access';
+import { rideTitleFor } from '../../rides/titles';
+import { blockedEitherWay } from '../../safety/blocks';
 
 /** A rider's id, or a column that holds one. */
 type Viewer = string | Expression<unknown>;

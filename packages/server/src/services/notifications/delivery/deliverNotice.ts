@@ -3,13 +3,13 @@
 
 import type { PushPayload } from '@softpedal/shared';
 import type { Selectable } from 'kysely';
-import type { BaseContext } from '../../context';
-import type { Tables } from '../../db/tables';
-import { translator } from '../../i18n';
-import { sosLinkUrl } from '../sos/sosLinks';
-import type { PushGateway } from './pushGateway';
+import type { BaseContext } from '../../../context';
+import type { Tables } from '../../../db/tables';
+import { translator } from '../../../i18n';
+import { sosLinkUrl } from '../../sos/sosLinks';
+import type { PushGateway } from '../pushGateway';
 import { recipientsByLanguage } from './recipients';
-import { keepWaiting } from './waiting';
+import { keepWaiting } from '../waiting';
 import { withoutTitle, wordNotice } from './wording';
 
 export type QueuedNotice = Selectable<Tables['queuedNotices']>;

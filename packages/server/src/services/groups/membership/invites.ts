@@ -9,13 +9,13 @@ import {
   type Group,
   type InvitePreview,
 } from '@softpedal/shared';
-import type { Context } from '../../context';
-import { inTransaction } from '../../db/database';
-import { fromNow } from '../../helpers/clock';
-import { ApiError } from '../../helpers/errors';
-import { lockGroup, requireAdmin } from './access';
-import { announceToGroup } from './announceToGroup';
-import { getGroup, memberCount } from './readGroups';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/database';
+import { fromNow } from '../../../helpers/clock';
+import { ApiError } from '../../../helpers/errors';
+import { lockGroup, requireAdmin } from '../access';
+import { announceToGroup } from '../announceToGroup';
+import { getGroup, memberCount } from '../readGroups';
 
 function randomCode(): string {
   return Array.from(
