@@ -69,7 +69,10 @@ function layerRules(source, layers) {
         { regex: upwards + TYPES_FROM_ABOVE, allowTypeImports: true, message }
       );
     });
-  return [restrict('**', noDevImports), ...[1, 2, 3].flatMap(restrictAtDepth)];
+  return [
+    restrict('**', noDevImports),
+    ...[1, 2, 3, 4].flatMap(restrictAtDepth),
+  ];
 }
 
 const notOnPhones = { message: 'Hermes does not have this.' };

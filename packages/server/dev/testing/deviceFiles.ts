@@ -13,7 +13,7 @@ import {
   TIMESTAMP,
 } from '../../src/services/files/write/fitFields';
 import { element } from '../../src/services/files/write/text';
-import { toGpxFile } from '../../src/services/routes/gpxFile';
+import { toGpxFile } from '../../src/services/files/write/gpx';
 
 const ACTIVITY_FILE = 4;
 const TIMER_TYPES = { start: 0, stop: 1, stopAll: 4 };

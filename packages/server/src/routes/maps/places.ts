@@ -11,7 +11,7 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { takeTurn } from '../../middleware/takeTurn';
 import { labelAt } from '../../services/places/label';
-import { searchPlaces } from '../../services/places/search';
+import { searchPlaces } from '../../services/places/search/search';
 
 export function placeRoutes(context: Context): Router {
   const router = Router();

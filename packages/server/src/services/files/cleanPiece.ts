@@ -1,7 +1,7 @@
 // Mends what devices get wrong in a run of points: strays, hops and zero heights.
 
 import { HOP, isReachable, metresBetween } from '@softpedal/shared';
-import { JOIN_WITHIN_M } from '../maps/engine/gaps';
+import { JOIN_WITHIN_M } from '../maps/lines/gaps';
 import type { FilePoint, Piece } from './read/contents';
 
 /** A step that is this many times the usual one is a jump. */

@@ -6,10 +6,10 @@ import {
   metresBetween,
   type RouteNote,
 } from '@softpedal/shared';
-import { lengthOf, refuseIfTooLong } from '../maps/engine/course';
-import { JOIN_WITHIN_M } from '../maps/engine/gaps';
-import type { GivenLine } from '../maps/engine/givenLine';
-import { roundToPolyline, thin } from '../maps/engine/points';
+import { lengthOf, refuseIfTooLong } from '../maps/lines/length';
+import { JOIN_WITHIN_M } from '../maps/lines/gaps';
+import type { GivenLine } from '../maps/lines/givenLine';
+import { roundToPolyline, thin } from '../maps/lines/points';
 import { areWithin } from './orderPieces';
 import type { Piece } from './read/contents';
 

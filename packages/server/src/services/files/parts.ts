@@ -1,7 +1,7 @@
 // A file's separate routes. One track is always one route, however it jumps.
 
 import { notFound } from '../../helpers/errors';
-import { JOIN_WITHIN_M } from '../maps/engine/gaps';
+import { JOIN_WITHIN_M } from '../maps/lines/gaps';
 import { cleanPiece } from './cleanPiece';
 import { areWithin, orderPieces } from './orderPieces';
 import type { FileLine, FilePoint, Piece } from './read/contents';

@@ -11,9 +11,9 @@ import {
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
 import { ApiError } from '../../helpers/errors';
-import { lengthOf } from '../maps/engine/course';
-import type { GivenLine } from '../maps/engine/givenLine';
-import { thin } from '../maps/engine/points';
+import { lengthOf } from '../maps/lines/length';
+import type { GivenLine } from '../maps/lines/givenLine';
+import { thin } from '../maps/lines/points';
 import { thumbnailOf } from '../routes/thumbnail';
 import { lineFromPieces } from './lineFromPieces';
 import { joinParts, partAt, partsOf, type Part } from './parts';

@@ -4,7 +4,7 @@
 import { decodeLine, metresBetween, type LatLng } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { TaskContext } from '../../context';
-import { thin } from '../maps/engine/points';
+import { thin } from '../maps/lines/points';
 import { boundsAround, toBox } from '../places/bounds';
 import type { StopRow } from '../stops/stops';
 import { cafesAround, mayBeOpen } from './cafes';

@@ -9,7 +9,7 @@ import {
   type LatLng,
   type RoutePlan,
 } from '@softpedal/shared';
-import { readGivenLine } from '../maps/engine/givenLine';
+import { readGivenLine } from '../maps/lines/givenLine';
 import type { Tally } from './wish';
 
 const SQUARE_M = 80;

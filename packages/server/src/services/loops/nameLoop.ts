@@ -13,7 +13,7 @@ import {
   type RoutePlan,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
-import { thin } from '../maps/engine/points';
+import { thin } from '../maps/lines/points';
 import { boundsOf, centreOf } from '../places/bounds';
 import { liesAround } from '../places/spatial';
 

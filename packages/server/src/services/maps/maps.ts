@@ -8,11 +8,11 @@ import { startChild, type Child } from '../../helpers/childProcess';
 import { ApiError } from '../../helpers/errors';
 import type { Log } from '../../helpers/log';
 import { createTurns } from '../../helpers/turns';
-import type { GivenLine } from './engine/givenLine';
 import type { Input, Output, Task } from './engine/messages';
-import type { RoutingRequest } from './engine/planner';
-import type { RoutingPoint } from './engine/snap';
+import type { RoutingRequest } from './engine/planning/planner';
+import type { RoutingPoint } from './engine/planning/snap';
 import { upgradeRegion } from './import/upgradeRegion';
+import type { GivenLine } from './lines/givenLine';
 import { currentRegion, type StoredRegion } from './region';
 
 /** Each call waits for the turn of the rider that it names. */

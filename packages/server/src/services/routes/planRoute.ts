@@ -10,7 +10,7 @@ import {
 } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { RoutingPoint } from '../maps/engine/snap';
+import type { RoutingPoint } from '../maps/engine/planning/snap';
 import { stopsByIds } from '../stops/stops';
 
 type WithDatabase = Pick<Context, 'db'>;

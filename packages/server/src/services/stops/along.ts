@@ -18,7 +18,7 @@ import {
 import Flatbush from 'flatbush';
 import { sql } from 'kysely';
 import type { TaskContext } from '../../context';
-import { readGivenLine } from '../maps/engine/givenLine';
+import { readGivenLine } from '../maps/lines/givenLine';
 import { boundsAround, boundsOf, toBox } from '../places/bounds';
 import type { Outing } from './outing';
 import { withRecommendations } from './recommend';

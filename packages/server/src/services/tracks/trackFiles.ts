@@ -20,9 +20,9 @@ import {
   type GzippedFile,
 } from '../../helpers/gzipped';
 import { lineFromPieces } from '../files/lineFromPieces';
-import type { GivenLine } from '../maps/engine/givenLine';
+import type { GivenLine } from '../maps/lines/givenLine';
 import { heightsAt } from '../maps/terrain';
-import { toGpxFile } from '../routes/gpxFile';
+import { toGpxFile } from '../files/write/gpx';
 import { listZones } from '../safety/zones';
 import { loadTrack } from './loadTrack';
 import { loadSamples, type TrackKey } from './samples';

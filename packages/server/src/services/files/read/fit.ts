@@ -3,7 +3,7 @@
 import type { LatLng, Manoeuvre } from '@softpedal/shared';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { ApiError } from '../../../helpers/errors';
-import { isOnEarth } from '../../maps/engine/givenLine';
+import { isOnEarth } from '../../maps/lines/points';
 import {
   toHeight,
   toName,

@@ -1,6 +1,6 @@
 // Reads the tracks and routes of a GPX file, version 1.0 or 1.1.
 
-import { isOnEarth } from '../../maps/engine/givenLine';
+import { isOnEarth } from '../../maps/lines/points';
 import {
   toHeight,
   toPowerW,

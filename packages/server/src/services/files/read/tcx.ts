@@ -1,7 +1,7 @@
 // Reads the activities and courses of a TCX file.
 
 import type { Manoeuvre } from '@softpedal/shared';
-import { isOnEarth } from '../../maps/engine/givenLine';
+import { isOnEarth } from '../../maps/lines/points';
 import {
   toHeight,
   toPowerW,

@@ -11,8 +11,8 @@ import {
 import type { TaskContext } from '../../../context';
 import { toGzipped, type GzippedFile } from '../../../helpers/gzipped';
 import { translator } from '../../../i18n';
-import { gapsNoted, splitAtGaps } from '../../maps/engine/gaps';
-import { toGpxFile } from '../../routes/gpxFile';
+import { gapsNoted, splitAtGaps } from '../../maps/lines/gaps';
+import { toGpxFile } from './gpx';
 import type { FilePoint } from '../read/contents';
 import { cuesOf, type CourseStop } from './cues';
 import { toDeviceCourse } from './deviceCourse';

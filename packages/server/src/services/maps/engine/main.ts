@@ -3,11 +3,11 @@
 import { decodeLine } from '@softpedal/shared';
 import { serveParent } from '../../../helpers/childProcess';
 import { refuseWithoutMap, type StoredRegion } from '../region';
-import { describeLine } from './givenLine';
+import { describeLine } from './matching/describeLine';
 import type { Task, Tasks } from './messages';
-import { createPlanner } from './planner';
-import { askingRider, withTurns } from './turns';
-import { openValhalla } from './valhalla';
+import { createPlanner } from './planning/planner';
+import { openValhalla } from './valhalla/valhalla';
+import { askingRider, withTurns } from './valhalla/withTurns';
 import { findWays } from './ways';
 
 const region: StoredRegion | null = JSON.parse(process.env.REGION ?? 'null');

@@ -11,12 +11,12 @@ import {
   type WaysRequest,
   type WayTarget,
 } from '@softpedal/shared';
-import { lengthOf } from './course';
+import { lengthOf } from '../lines/length';
+import { roundToPolyline } from '../lines/points';
+import { edgesUnder } from './course/edges';
 import { cuesAlong } from './cues/cuesAlong';
 import { toSteps } from './cues/steps';
-import { edgesUnder } from './edges';
-import { roundToPolyline } from './points';
-import type { Valhalla } from './valhalla';
+import type { Valhalla } from './valhalla/valhalla';
 
 async function findWay(
   valhalla: Valhalla,

@@ -1,8 +1,8 @@
 // The cues along a run of edges: its start, turns, roundabouts and ferries.
 
 import type { Manoeuvre, Turn } from '@softpedal/shared';
-import type { RiddenEdge } from '../edges';
-import { isFerry } from '../stretches';
+import type { RiddenEdge } from '../course/edges';
+import { isFerry } from '../course/stretches';
 import { cueAtJunction, exitsAtEndOf, nameOf, turnBetween } from './junctions';
 
 /** The map draws one crossing as several junctions, up to this far apart. */

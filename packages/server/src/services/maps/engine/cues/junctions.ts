@@ -1,8 +1,8 @@
 // Whether a rider could go wrong at a junction, and what to tell them there.
 
 import { degreesTurned, type Manoeuvre } from '@softpedal/shared';
-import type { Branch, Way } from '../answers';
-import type { RiddenEdge } from '../edges';
+import type { RiddenEdge } from '../course/edges';
+import type { Branch, Way } from '../valhalla/answers';
 
 /** In degrees, where each sort of turn begins. */
 const SLIGHT = 25;

@@ -1,52 +1,19 @@
 // Makes a plan of a line that a rider brings. Its shape stays as it is.
 
 import {
-  decodeLine,
   distancesAlong,
   turnsOf,
   type LatLng,
-  type NewRoute,
   type RoutePlan,
   type Turn,
 } from '@softpedal/shared';
-import { invalidField } from '../../../helpers/errors';
-import {
-  lengthOf,
-  refuseIfTooLong,
-  toPlan,
-  type Course,
-  type Heights,
-} from './course';
-import type { Span } from './edges';
-import { gapsNoted, splitAtGaps } from './gaps';
+import { gapsNoted, splitAtGaps } from '../../lines/gaps';
+import { readGivenLine, type GivenLine } from '../../lines/givenLine';
+import type { Heights } from '../../lines/points';
+import { toPlan, type Course } from '../course/course';
+import type { Span } from '../course/edges';
+import type { Valhalla } from '../valhalla/valhalla';
 import { matchLine } from './matchLine';
-import type { Valhalla } from './valhalla';
-
-export interface GivenLine extends Pick<NewRoute, 'notes' | 'steps'> {
-  polyline: string;
-  /** Used only where we have no terrain. */
-  elevations?: Heights;
-}
-
-export function isOnEarth({ lat, lng }: LatLng): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-}
-
-export function readGivenLine({ polyline, elevations }: GivenLine): LatLng[] {
-  const points = decodeLine(polyline);
-  const lengthM = lengthOf(points);
-  if (lengthM === 0 || !points.every(isOnEarth)) {
-    throw invalidField('polyline', 'not a line of two or more places');
-  }
-  if (elevations && elevations.length !== points.length) {
-    throw invalidField(
-      'elevations',
-      'give one height for each point of the line'
-    );
-  }
-  refuseIfTooLong(lengthM);
-  return points;
-}
 
 /** Piece by piece, so that no road is guessed across a gap. */
 async function matchPieces(

@@ -1,6 +1,13 @@
-// Rounds a line's points, and spaces them closer or wider.
+// Checks and rounds a line's points, and spaces them closer or wider.
 
 import { metresBetween, pointBetween, type LatLng } from '@softpedal/shared';
+
+/** One for each point of a line, and null where it is unknown. */
+export type Heights = (number | null)[];
+
+export function isOnEarth({ lat, lng }: LatLng): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
 
 /** As a polyline holds it, so that our distances are the phone's too. */
 export function roundToPolyline({ lat, lng }: LatLng): LatLng {

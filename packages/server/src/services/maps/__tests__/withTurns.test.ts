@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { askingRider, withTurns } from '../engine/turns';
+import { askingRider, withTurns } from '../engine/valhalla/withTurns';
 
 test("a leg is routed while another rider's hundred are waiting", async () => {
   const started = [];

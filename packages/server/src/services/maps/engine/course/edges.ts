@@ -1,9 +1,9 @@
 // The edges that a line runs along, each with its place on that line.
 
 import { distancesAlong, type LatLng } from '@softpedal/shared';
-import type { Branch, Edge } from './answers';
-import { roundToPolyline } from './points';
-import type { Valhalla } from './valhalla';
+import { roundToPolyline } from '../../lines/points';
+import type { Branch, Edge } from '../valhalla/answers';
+import type { Valhalla } from '../valhalla/valhalla';
 
 export interface Span {
   fromM: number;

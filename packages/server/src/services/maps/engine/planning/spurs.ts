@@ -1,7 +1,7 @@
 // Spurs: where a route goes up a road to a waypoint, and comes back the same way.
 
 import { metresBetween, pointBetween, type LatLng } from '@softpedal/shared';
-import { lengthOf } from './course';
+import { lengthOf } from '../../lines/length';
 import type { RoutingPoint } from './snap';
 
 /** Rounding leaves two lines along one road this far apart. */

@@ -8,11 +8,11 @@ import {
   pointAlong,
   type LatLng,
 } from '@softpedal/shared';
-import { isInside } from '../region';
-import { courseOf, type Course } from './course';
-import { edgesUnder } from './edges';
-import { roundToPolyline, thin } from './points';
-import type { Valhalla } from './valhalla';
+import { roundToPolyline, thin } from '../../lines/points';
+import { isInside } from '../../region';
+import { courseOf, type Course } from '../course/course';
+import { edgesUnder } from '../course/edges';
+import type { Valhalla } from '../valhalla/valhalla';
 
 /** Short parts keep Valhalla quick, and a failed match costs only its own part. */
 const PART_M = 20_000;

@@ -2,8 +2,8 @@
 
 import editDistance from 'damerau-levenshtein';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
-import { toWords } from './words';
+import type { Database } from '../../../db/database';
+import { toWords } from '../words';
 
 const MAX_WORDS = 12;
 const ONE_TYPO_FROM_LETTERS = 4;

@@ -1,9 +1,9 @@
 // Decides which road a waypoint means.
 
 import type { LatLng, Turn } from '@softpedal/shared';
-import { WELL_CONNECTED } from '../valhallaConfig';
-import type { Candidate } from './answers';
-import { SNAP_WITHIN_M, type Valhalla } from './valhalla';
+import { WELL_CONNECTED } from '../../valhallaConfig';
+import type { Candidate } from '../valhalla/answers';
+import { SNAP_WITHIN_M, type Valhalla } from '../valhalla/valhalla';
 
 const SIDE_WAYS = new Set([
   'service_road',

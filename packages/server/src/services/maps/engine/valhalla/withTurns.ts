@@ -2,7 +2,7 @@
 // waits behind the hundred legs of somebody else's route.
 
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { createTurns } from '../../../helpers/turns';
+import { createTurns } from '../../../../helpers/turns';
 import type { Valhalla } from './valhalla';
 
 /** The rider whose task is running. */

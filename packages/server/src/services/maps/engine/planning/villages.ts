@@ -5,9 +5,9 @@ import {
   type LatLng,
   type RoadChoice,
 } from '@softpedal/shared';
-import { lengthOf } from './course';
+import { lengthOf } from '../../lines/length';
+import type { Valhalla } from '../valhalla/valhalla';
 import { cutSpur, NEEDLESS_VILLAGE_SPUR_M, type Leg } from './spurs';
-import type { Valhalla } from './valhalla';
 
 /** Riding on, round the village, may be this much longer than turning back. */
 const WAY_ROUND_M = 1500;

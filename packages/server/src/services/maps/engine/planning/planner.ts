@@ -6,14 +6,19 @@ import {
   type RoadChoice,
   type RoutePlan,
 } from '@softpedal/shared';
-import { ApiError } from '../../../helpers/errors';
-import { lengthOf, refuseIfTooLong, toPlan } from './course';
+import { ApiError } from '../../../../helpers/errors';
+import { lengthOf, refuseIfTooLong } from '../../lines/length';
+import { toPlan } from '../course/course';
+import type { Tasks } from '../messages';
+import {
+  SNAP_WITHIN_M,
+  type Departure,
+  type Valhalla,
+} from '../valhalla/valhalla';
 import { createJoiner } from './joinLegs';
 import { createMemory } from './memory';
-import type { Tasks } from './messages';
 import { snapToRoad, type RoutingPoint } from './snap';
 import { withoutSpurs } from './spurs';
-import { SNAP_WITHIN_M, type Departure, type Valhalla } from './valhalla';
 import { throughVillages } from './villages';
 
 const SAME_PLACE_M = 1;

@@ -8,8 +8,8 @@ import {
   type WayTarget,
 } from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';
-import { isInside, type StoredRegion } from '../region';
-import { valhallaConfig, WELL_CONNECTED } from '../valhallaConfig';
+import { isInside, type StoredRegion } from '../../region';
+import { valhallaConfig, WELL_CONNECTED } from '../../valhallaConfig';
 import {
   TRACE_FIELDS,
   type Candidate,

@@ -7,12 +7,14 @@ import {
   type LatLng,
   type Turn,
 } from '@softpedal/shared';
-import { courseOf, lengthOf, type Course, type Heights } from './course';
-import { edgesUnder, type RiddenEdge } from './edges';
-import { densify, roundToPolyline } from './points';
+import { lengthOf } from '../../lines/length';
+import type { Heights } from '../../lines/points';
+import { densify, roundToPolyline } from '../../lines/points';
+import { courseOf, type Course } from '../course/course';
+import { edgesUnder, type RiddenEdge } from '../course/edges';
+import type { Valhalla } from '../valhalla/valhalla';
 import { createMemory } from './memory';
 import { turnsBack, type Leg } from './spurs';
-import type { Valhalla } from './valhalla';
 
 /** A straight road has few points, and could pass over a hill between two. */
 const HEIGHT_EVERY_M = 50;

@@ -1,7 +1,7 @@
 // Writes a line as a GPX 1.1 file, the form that bike computers read.
 
 import type { LatLng } from '@softpedal/shared';
-import { element, fileNameOf } from '../files/write/text';
+import { element, fileNameOf } from './text';
 
 interface GpxTrackPoint extends LatLng {
   ele?: number;

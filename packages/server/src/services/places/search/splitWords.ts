@@ -1,6 +1,6 @@
 // Puts back the spaces that a search left out, as in "EastCowes".
 
-import type { Database } from '../../db/database';
+import type { Database } from '../../../db/database';
 
 const PIECE_LETTERS = { least: 2, most: 20 };
 

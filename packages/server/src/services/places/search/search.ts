@@ -7,14 +7,14 @@ import {
   type PlaceKind,
 } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import type { BaseContext } from '../../context';
-import type { Database } from '../../db/database';
+import type { BaseContext } from '../../../context';
+import type { Database } from '../../../db/database';
 import { coordinatesIn } from './coordinates';
-import { labelAt } from './label';
-import { metresFrom } from './spatial';
+import { labelAt } from '../label';
+import { metresFrom } from '../spatial';
 import { splitWords } from './splitWords';
 import { toTerms, type Term } from './terms';
-import { toWords } from './words';
+import { toWords } from '../words';
 
 const MAX_RESULTS = 10;
 const SAME_PLACE_M = 500;

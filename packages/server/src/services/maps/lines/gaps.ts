@@ -1,8 +1,8 @@
 // A gap is one straight of an imported line that nobody rides, as by train.
 
 import { indexAlong, type NewRoute } from '@softpedal/shared';
-import type { Span } from './edges';
-import type { Stretch } from './stretches';
+import type { Span } from '../engine/course/edges';
+import type { Stretch } from '../engine/course/stretches';
 
 /** Pieces of a line that lie this close are joined, with no gap. */
 export const JOIN_WITHIN_M = 500;
