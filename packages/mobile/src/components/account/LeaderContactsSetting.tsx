@@ -14,7 +14,7 @@ import { changeSettings } from '../../outbox/accountChanges';
 import { selectSettings } from '../../store/account';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';
-import FormField from '../controls/FormField';
+import FormField from '../forms/FormField';
 import Sheet from '../layout/Sheet';
 import { useSheetGuard } from '../layout/useSheetGuard';
 import Row from '../lists/Row';

@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { usePaywallWhenFull } from '../../hooks/account/usePaywallWhenFull';
 import { useConversation } from '../../hooks/chat/useConversation';
-import { usePaywallWhenFull } from '../../hooks/chat/usePaywallWhenFull';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOffline } from '../../store/connection';
 import { spacing } from '../../theme/tokens';
@@ -16,9 +16,9 @@ import FailureNotice from '../states/FailureNotice';
 import Loaded from '../states/Loaded';
 import Notice from '../states/Notice';
 import Composer from './composer/Composer';
+import ReplyBar from './composer/ReplyBar';
 import MessageList from './MessageList';
 import PinnedBar from './PinnedBar';
-import ReplyBar from './composer/ReplyBar';
 
 interface ConversationProps {
   thread: Thread;

@@ -19,7 +19,7 @@ import FigureTiles from '../basics/FigureTiles';
 import Button from '../controls/Button';
 import MapLayout from '../map/MapLayout';
 import RouteMap from '../routes/RouteMap';
-import RouteNotes from '../routes/RouteNotes';
+import RouteNotes from '../routes/details/RouteNotes';
 
 interface ImportPreviewProps {
   route: ImportedRoute;

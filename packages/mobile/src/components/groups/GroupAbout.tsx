@@ -4,7 +4,7 @@ import type { Group } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePaceLabel } from '../../hooks/rides/usePaceLabel';
+import { usePaceLabel } from '../../hooks/groups/usePaceLabel';
 import { spacing } from '../../theme/tokens';
 import Badge from '../basics/Badge';
 import GroupPortrait from './GroupPortrait';

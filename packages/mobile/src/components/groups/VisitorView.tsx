@@ -13,10 +13,10 @@ import SectionHeader from '../basics/SectionHeader';
 import Button from '../controls/Button';
 import Screen from '../layout/Screen';
 import PagedList from '../lists/PagedList';
-import RideRow from '../rides/RideRow';
+import ReportMenu from '../reports/ReportMenu';
+import RideRow from '../rides/lists/RideRow';
 import FailureNotice from '../states/FailureNotice';
 import GroupAbout from './GroupAbout';
-import ReportMenu from './ReportMenu';
 
 interface VisitorViewProps {
   group: Group;

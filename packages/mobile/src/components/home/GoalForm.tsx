@@ -11,7 +11,7 @@ import { fromKm, toKm } from '../../helpers/units';
 import { useMe } from '../../hooks/useMe';
 import { changeProfile } from '../../outbox/accountChanges';
 import Button from '../controls/Button';
-import FormField from '../controls/FormField';
+import FormField from '../forms/FormField';
 
 interface GoalFormProps {
   onDone(): void;

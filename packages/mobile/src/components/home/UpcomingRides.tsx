@@ -11,7 +11,7 @@ import { useRides } from '../../hooks/rides/useRides';
 import SectionHeader from '../basics/SectionHeader';
 import Button from '../controls/Button';
 import Row from '../lists/Row';
-import RideRow from '../rides/RideRow';
+import RideRow from '../rides/lists/RideRow';
 import Loaded from '../states/Loaded';
 
 const MAX_SHOWN = 5;

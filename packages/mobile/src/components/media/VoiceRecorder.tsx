@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import type { TemporaryFile } from '../../device/media';
-import { useVoiceRecording } from '../../hooks/chat/useVoiceRecording';
+import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { useFormat } from '../../hooks/useFormat';
 import { useOfferSettings } from '../../hooks/useOfferSettings';
 import { useToast } from '../../hooks/useToast';

@@ -12,8 +12,8 @@ import { paceGroupName } from '../../helpers/rides/paceGroups';
 import type { ScopeQuestions } from '../../helpers/rides/rideEdits';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';
-import FormField from '../controls/FormField';
 import Segmented from '../controls/Segmented';
+import FormField from '../forms/FormField';
 import Sheet from '../layout/Sheet';
 import { useSheetGuard } from '../layout/useSheetGuard';
 

@@ -6,11 +6,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMyGroups } from '../../hooks/rides/useMyGroups';
+import { useMyGroups } from '../../hooks/groups/useMyGroups';
 import { useDebounced } from '../../hooks/useDebounced';
 import type { RouteDescription } from '../../store/routeDraft';
 import Button from '../controls/Button';
-import FormField from '../controls/FormField';
+import FormField from '../forms/FormField';
 import ChoiceRow from '../lists/ChoiceRow';
 import VisibilityRows from '../lists/VisibilityRows';
 

@@ -9,16 +9,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import { useShareFile } from '../../hooks/files/useShareFile';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
-import { useShareFile } from '../../hooks/files/useShareFile';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useDeleteRouteMutation } from '../../services/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
-import ReportMenu from '../groups/ReportMenu';
+import ReportMenu from '../reports/ReportMenu';
 import DescribeRouteSheet from './DescribeRouteSheet';
 
 interface RouteMenuProps {

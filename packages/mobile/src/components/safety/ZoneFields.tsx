@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import type { ZoneDraft } from '../../hooks/safety/useZoneDraft';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../basics/AppText';
-import FormField from '../controls/FormField';
-import SliderField from '../controls/SliderField';
+import FormField from '../forms/FormField';
+import SliderField from '../forms/SliderField';
 
 const RADIUS_STEP_M = 50;
 

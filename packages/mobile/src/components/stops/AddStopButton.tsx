@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectUnsavedDraft } from '../../store/routeDraft';
 import Button from '../controls/Button';
 import MenuSheet from '../layout/MenuSheet';
-import RoutePickerSheet from '../routes/RoutePickerSheet';
+import RoutePickerSheet from '../routes/library/RoutePickerSheet';
 
 interface AddStopButtonProps {
   stop: Poi;

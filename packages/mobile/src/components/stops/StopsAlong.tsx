@@ -9,7 +9,7 @@ import { spacedStops } from '../../helpers/routes/spacedStops';
 import { filterStops, type StopFilter } from '../../helpers/routes/stops';
 import type { Query } from '../../services/query';
 import Button from '../controls/Button';
-import GrowingList from '../routes/GrowingList';
+import GrowingList from '../lists/GrowingList';
 import Loaded from '../states/Loaded';
 import Notice from '../states/Notice';
 import StopChips from './StopChips';

@@ -19,7 +19,7 @@ import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';
 import ShareToGroupSheet from '../groups/ShareToGroupSheet';
 import Button from '../controls/Button';
-import FormField from '../controls/FormField';
+import FormField from '../forms/FormField';
 import MapLayout from '../map/MapLayout';
 import UploadBadge from '../recording/UploadBadge';
 import UploadRow from '../recording/UploadRow';

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import ProfilePhoto from '../../components/account/ProfilePhoto';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
-import FormField from '../../components/controls/FormField';
+import FormField from '../../components/forms/FormField';
 import Screen from '../../components/layout/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

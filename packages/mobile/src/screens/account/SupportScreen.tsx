@@ -8,7 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
-import FormField from '../../components/controls/FormField';
+import FormField from '../../components/forms/FormField';
 import Screen from '../../components/layout/Screen';
 import SwitchRow from '../../components/lists/SwitchRow';
 import FailureNotice from '../../components/states/FailureNotice';

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../components/basics/Avatar';
-import SearchField from '../../components/controls/SearchField';
+import SearchField from '../../components/forms/SearchField';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import Row from '../../components/lists/Row';

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
-import RideRow from '../../components/rides/RideRow';
+import RideRow from '../../components/rides/lists/RideRow';
 import EmptyState from '../../components/states/EmptyState';
 import { threadTitle } from '../../helpers/chat';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';

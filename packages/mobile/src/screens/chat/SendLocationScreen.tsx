@@ -11,14 +11,14 @@ import Button from '../../components/controls/Button';
 import LocateButton from '../../components/map/LocateButton';
 import MapCanvas from '../../components/map/MapCanvas';
 import MapLayout from '../../components/map/MapLayout';
-import PlaceSearch from '../../components/routes/PlaceSearch';
+import PlaceSearch from '../../components/map/PlaceSearch';
 import type { MapCamera } from '../../device/map';
 import { streetCamera } from '../../device/mapCameras';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
-import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useHomeCamera } from '../../hooks/map/useHomeCamera';
-import { useLeave } from '../../hooks/useLeave';
 import { useMyPosition } from '../../hooks/map/useMyPosition';
+import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
+import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetPointLabelQuery } from '../../services/places';
 

@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/basics/AppText';
-import AdminOnly from '../../components/groups/admin/AdminOnly';
-import InviteCard from '../../components/groups/admin/InviteCard';
 import Button from '../../components/controls/Button';
+import AdminOnly from '../../components/groups/admin/AdminOnly';
+import InviteCodeCard from '../../components/groups/admin/InviteCodeCard';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import { useDevice } from '../../context/RuntimeContext';
@@ -81,7 +81,7 @@ function Invite({ group }: { group: Group }): ReactElement {
         </View>
       }
     >
-      <InviteCard name={name} code={inviteCode} url={url} />
+      <InviteCodeCard name={name} code={inviteCode} url={url} />
       <AppText color="quiet" centered>
         {t('groups.invite.validUntil', {
           day: format.day(until),

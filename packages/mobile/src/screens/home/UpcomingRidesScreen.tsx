@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Screen from '../../components/layout/Screen';
-import RideList from '../../components/rides/RideList';
+import RideList from '../../components/rides/lists/RideList';
 
 export default function UpcomingRidesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import Screen from '../../components/layout/Screen';
 import AttendeeList, {
   type RoleChange,
 } from '../../components/rides/attendees/AttendeeList';
-import LeaderPickerSheet from '../../components/rides/LeaderPickerSheet';
+import LeaderPickerSheet from '../../components/rides/attendees/LeaderPickerSheet';
 import { useRidePermissions } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/types';

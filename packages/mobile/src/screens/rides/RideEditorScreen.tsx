@@ -12,7 +12,7 @@ import {
   meetingOf,
   rideFormOf,
 } from '../../helpers/rides/rideForm';
-import { useMyGroups } from '../../hooks/rides/useMyGroups';
+import { useMyGroups } from '../../hooks/groups/useMyGroups';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides';

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
-import InviteeList from '../../components/rides/InviteeList';
+import InviteeList from '../../components/rides/attendees/InviteeList';
 import { countInvitees, NOBODY } from '../../helpers/rides/rides';
 import { useManagesRide } from '../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -17,11 +17,11 @@ import RoundButton from '../../components/controls/RoundButton';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import DraftNotice from '../../components/routes/DraftNotice';
-import FilterSheet from '../../components/routes/FilterSheet';
-import RouteRow from '../../components/routes/RouteRow';
+import FilterSheet from '../../components/routes/library/FilterSheet';
+import RouteRow from '../../components/routes/library/RouteRow';
 import ScopeSwitch, {
   type RouteScope,
-} from '../../components/routes/ScopeSwitch';
+} from '../../components/routes/library/ScopeSwitch';
 import EmptyState from '../../components/states/EmptyState';
 import Notice from '../../components/states/Notice';
 import { useImport } from '../../context/ImportContext';

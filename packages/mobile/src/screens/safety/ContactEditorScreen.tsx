@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import Button from '../../components/controls/Button';
-import FormField from '../../components/controls/FormField';
+import FormField from '../../components/forms/FormField';
 import Screen from '../../components/layout/Screen';
 import Row from '../../components/lists/Row';
 import SwitchRow from '../../components/lists/SwitchRow';

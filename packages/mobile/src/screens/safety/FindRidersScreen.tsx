@@ -5,7 +5,7 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import SearchField from '../../components/controls/SearchField';
+import SearchField from '../../components/forms/SearchField';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
 import RiderRow from '../../components/safety/RiderRow';

@@ -10,7 +10,7 @@ import PrivacyLink from '../../components/account/PrivacyLink';
 import AppText from '../../components/basics/AppText';
 import Logo from '../../components/basics/Logo';
 import Button from '../../components/controls/Button';
-import FormField from '../../components/controls/FormField';
+import FormField from '../../components/forms/FormField';
 import Screen from '../../components/layout/Screen';
 import PasskeySignIn from '../../components/signIn/PasskeySignIn';
 import WelcomePicture from '../../components/signIn/WelcomePicture';

@@ -9,7 +9,7 @@ import { useAppearance } from '../../../context/AppearanceContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { radius, spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
-import BareInput from '../../controls/BareInput';
+import BareInput from '../../forms/BareInput';
 
 interface MessageFieldProps {
   label: string;

@@ -11,22 +11,22 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../../context/RuntimeContext';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useDevice } from '../../../context/RuntimeContext';
 import { messageSummary, senderName } from '../../../helpers/chat';
 import { isUnsent, type ChatRow } from '../../../hooks/chat/chatRows';
-import { useDeleteMessage } from '../../../hooks/chat/useDeleteMessage';
-import { usePinMessage } from '../../../hooks/chat/usePinMessage';
-import { useReaction } from '../../../hooks/chat/useReaction';
+import { useDeleteMessage } from '../../../hooks/chat/message/useDeleteMessage';
+import { usePinMessage } from '../../../hooks/chat/message/usePinMessage';
+import { useReaction } from '../../../hooks/chat/message/useReaction';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
 import { draftEdited } from '../../../store/chat';
 import { radius, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
-import ReportContentSheet from '../../groups/ReportContentSheet';
 import Touchable from '../../controls/Touchable';
 import Sheet from '../../layout/Sheet';
 import Row from '../../lists/Row';
+import ReportContentSheet from '../../reports/ReportContentSheet';
 
 interface MessageSheetProps {
   thread: Thread;

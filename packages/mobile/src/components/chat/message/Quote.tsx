@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { messageSummary, senderName } from '../../../helpers/chat';
-import { useMessage } from '../../../hooks/chat/useMessage';
+import { useMessage } from '../../../hooks/chat/message/useMessage';
 import { spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Touchable from '../../controls/Touchable';

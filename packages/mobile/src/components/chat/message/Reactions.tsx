@@ -4,7 +4,7 @@ import type { Message } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReaction } from '../../../hooks/chat/useReaction';
+import { useReaction } from '../../../hooks/chat/message/useReaction';
 import { spacing, target } from '../../../theme/tokens';
 import Badge from '../../basics/Badge';
 import Touchable from '../../controls/Touchable';

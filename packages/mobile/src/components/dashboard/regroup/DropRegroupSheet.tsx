@@ -15,7 +15,7 @@ import { queueRegroupPoint } from '../../../outbox/regroupPoints';
 import { target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';
-import FormField from '../../controls/FormField';
+import FormField from '../../forms/FormField';
 import Sheet from '../../layout/Sheet';
 import Notice from '../../states/Notice';
 

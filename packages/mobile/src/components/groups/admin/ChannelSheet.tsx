@@ -13,7 +13,7 @@ import {
   useRenameChannelMutation,
 } from '../../../services/groupChannels';
 import Button from '../../controls/Button';
-import FormField from '../../controls/FormField';
+import FormField from '../../forms/FormField';
 import Sheet from '../../layout/Sheet';
 import { useSheetGuard } from '../../layout/useSheetGuard';
 import FailureNotice from '../../states/FailureNotice';

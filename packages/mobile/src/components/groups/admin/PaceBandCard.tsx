@@ -15,9 +15,9 @@ import {
 } from '../../../helpers/paceScale';
 import { useFormat } from '../../../hooks/useFormat';
 import { radius, spacing } from '../../../theme/tokens';
-import FormField from '../../controls/FormField';
 import RoundButton from '../../controls/RoundButton';
-import SliderField from '../../controls/SliderField';
+import FormField from '../../forms/FormField';
+import SliderField from '../../forms/SliderField';
 import Notice from '../../states/Notice';
 
 interface PaceBandCardProps {

@@ -10,7 +10,7 @@ import { fromKm, toKm } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useChangeGroupMutation } from '../../../services/groups';
 import Button from '../../controls/Button';
-import FormField from '../../controls/FormField';
+import FormField from '../../forms/FormField';
 import FailureNotice from '../../states/FailureNotice';
 
 interface TargetFormProps {

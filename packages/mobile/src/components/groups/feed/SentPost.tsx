@@ -15,7 +15,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useDeletePostMutation } from '../../../services/posts';
 import RoundButton from '../../controls/RoundButton';
 import MenuSheet from '../../layout/MenuSheet';
-import ReportContentSheet from '../ReportContentSheet';
+import ReportContentSheet from '../../reports/ReportContentSheet';
 import PostCard from './PostCard';
 import PostedRide from './PostedRide';
 

@@ -16,8 +16,8 @@ import SectionHeader from '../../basics/SectionHeader';
 import Button from '../../controls/Button';
 import Chips from '../../controls/Chips';
 import PagedList from '../../lists/PagedList';
-import NextRideCard from '../../rides/NextRideCard';
-import RideRow from '../../rides/RideRow';
+import NextRideCard from '../../rides/lists/NextRideCard';
+import RideRow from '../../rides/lists/RideRow';
 import EmptyState from '../../states/EmptyState';
 import type { TabProps } from './TabStrip';
 

@@ -9,7 +9,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { useChangeRideMutation } from '../../../services/rides';
 import { useLazyGetRouteQuery } from '../../../services/routes';
 import Row from '../../lists/Row';
-import RoutePickerSheet from '../../routes/RoutePickerSheet';
+import RoutePickerSheet from '../../routes/library/RoutePickerSheet';
 
 interface AddRouteRowProps {
   rideId: string;

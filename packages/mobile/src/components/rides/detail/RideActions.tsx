@@ -13,7 +13,7 @@ import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useMe } from '../../../hooks/useMe';
 import Button from '../../controls/Button';
 import StartButton from '../../recording/StartButton';
-import RsvpButtons from './RsvpButtons';
+import RsvpButtons from '../attendees/RsvpButtons';
 
 interface RideActionsProps {
   ride: Ride;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../helpers/facts';
 import { repeatOf } from '../../../helpers/rides/rides';
-import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
+import { usePaceLabel } from '../../../hooks/groups/usePaceLabel';
 import { useRideTime } from '../../../hooks/rides/useRideTime';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';

@@ -20,7 +20,7 @@ import {
   useCancelRideMutation,
   useDeleteRideMutation,
 } from '../../../services/rides';
-import ReportMenu from '../../groups/ReportMenu';
+import ReportMenu from '../../reports/ReportMenu';
 import RideScopeSheet from '../RideScopeSheet';
 
 interface RideMenuProps {

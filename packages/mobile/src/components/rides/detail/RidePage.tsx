@@ -27,21 +27,21 @@ import SendToComputerRow from '../../files/SendToComputerRow';
 import CalendarRow from '../../links/CalendarRow';
 import RideLinkButton from '../../links/RideLinkButton';
 import MapLayout from '../../map/MapLayout';
-import RouteFigures from '../../routes/RouteFigures';
+import RouteFigures from '../../routes/details/RouteFigures';
 import Notice from '../../states/Notice';
 import RideStopRow from '../../stops/RideStopRow';
+import AttendeeStrip from '../attendees/AttendeeStrip';
+import LeadersRow from '../attendees/LeadersRow';
+import PlaceNotice from '../attendees/PlaceNotice';
+import RunningLate from '../attendees/RunningLate';
+import EveryoneHome from '../everyoneHome/EveryoneHome';
 import AddRouteRow from './AddRouteRow';
-import AttendeeStrip from './AttendeeStrip';
-import EveryoneHome from './EveryoneHome';
-import LeadersRow from './LeadersRow';
 import MeetingRow from './MeetingRow';
-import PlaceNotice from './PlaceNotice';
 import RideActions from './RideActions';
 import RideHeading from './RideHeading';
 import RideLinks from './RideLinks';
 import RideMap from './RideMap';
 import RideMenu from './RideMenu';
-import RunningLate from './RunningLate';
 
 interface RidePageProps {
   ride: Ride;

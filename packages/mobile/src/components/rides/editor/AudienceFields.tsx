@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { GroupChoice, RideForm } from '../../../helpers/rides/rideForm';
 import Chips from '../../controls/Chips';
 import Segmented from '../../controls/Segmented';
-import FieldGroup from './FieldGroup';
+import FieldGroup from '../../forms/FieldGroup';
 
 interface AudienceFieldsProps {
   groups: GroupChoice[];

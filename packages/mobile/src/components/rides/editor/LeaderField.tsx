@@ -8,7 +8,7 @@ import type { RideForm } from '../../../helpers/rides/rideForm';
 import Avatar from '../../basics/Avatar';
 import IconDisc from '../../basics/IconDisc';
 import Row from '../../lists/Row';
-import LeaderPickerSheet from '../LeaderPickerSheet';
+import LeaderPickerSheet from '../attendees/LeaderPickerSheet';
 
 interface LeaderFieldProps {
   /** Of its pace group. */

@@ -6,10 +6,10 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RideForm } from '../../../helpers/rides/rideForm';
-import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
+import { usePaceLabel } from '../../../hooks/groups/usePaceLabel';
 import Chips from '../../controls/Chips';
-import FormField from '../../controls/FormField';
-import FieldGroup from './FieldGroup';
+import FieldGroup from '../../forms/FieldGroup';
+import FormField from '../../forms/FormField';
 import LeaderField from './LeaderField';
 
 interface PaceGroupFieldsProps {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { RideForm } from '../../../helpers/rides/rideForm';
 import { REPEATS, type Repeat } from '../../../helpers/rides/rides';
 import Segmented from '../../controls/Segmented';
-import FieldGroup from './FieldGroup';
+import FieldGroup from '../../forms/FieldGroup';
 
 interface RepeatFieldProps {
   /** A series can be ended, but its rhythm cannot change. */

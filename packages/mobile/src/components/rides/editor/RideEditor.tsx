@@ -16,11 +16,11 @@ import {
   type RideForm,
 } from '../../../helpers/rides/rideForm';
 import { countInvitees, NOBODY } from '../../../helpers/rides/rides';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useChosenRoute } from '../../../hooks/rides/useChosenRoute';
-import { useMyGroups } from '../../../hooks/rides/useMyGroups';
 import { useRouteTitle } from '../../../hooks/rides/useRouteTitle';
 import type { ScreenProps } from '../../../navigation/types';
-import FormField from '../../controls/FormField';
+import FormField from '../../forms/FormField';
 import Screen from '../../layout/Screen';
 import Row from '../../lists/Row';
 import FailureNotice from '../../states/FailureNotice';

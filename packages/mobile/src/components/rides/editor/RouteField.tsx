@@ -15,7 +15,7 @@ import { target } from '../../../theme/tokens';
 import LineThumbnail from '../../basics/LineThumbnail';
 import RoundButton from '../../controls/RoundButton';
 import Row, { type RowProps } from '../../lists/Row';
-import RoutePickerSheet from '../../routes/RoutePickerSheet';
+import RoutePickerSheet from '../../routes/library/RoutePickerSheet';
 import FailureNotice from '../../states/FailureNotice';
 
 interface RouteFieldProps {

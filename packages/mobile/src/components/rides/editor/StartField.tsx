@@ -5,8 +5,8 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RideForm } from '../../../helpers/rides/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
-import DateTimeFields from '../../controls/DateTimeFields';
-import FieldGroup from './FieldGroup';
+import DateTimeFields from '../../forms/DateTimeFields';
+import FieldGroup from '../../forms/FieldGroup';
 
 interface StartFieldProps {
   /** A saved ride's. The pickers always work in the phone's. */

@@ -4,7 +4,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../helpers/facts';
-import { usePaceLabel } from '../../../hooks/rides/usePaceLabel';
+import { usePaceLabel } from '../../../hooks/groups/usePaceLabel';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useChangeGroupMutation } from '../../../services/groups';
 import Row from '../../lists/Row';

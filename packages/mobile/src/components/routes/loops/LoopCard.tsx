@@ -15,7 +15,7 @@ import { radius, spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Icon from '../../basics/Icon';
 import Touchable from '../../controls/Touchable';
-import RoadMixBar from '../RoadMixBar';
+import RoadMixBar from '../details/RoadMixBar';
 
 interface LoopCardProps {
   loop: Loop;

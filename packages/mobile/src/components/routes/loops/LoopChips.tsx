@@ -10,7 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
 import ChipRow from '../../controls/ChipRow';
-import DateTimeFields from '../../controls/DateTimeFields';
+import DateTimeFields from '../../forms/DateTimeFields';
 import Sheet from '../../layout/Sheet';
 
 interface LoopChipsProps {

@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { stopName } from '../../../helpers/routes/stops';
 import { editedFields } from '../../../helpers/editedFields';
-import { useMyGroups } from '../../../hooks/rides/useMyGroups';
+import { stopName } from '../../../helpers/routes/stops';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -19,7 +19,7 @@ import {
   useSaveStopNoteMutation,
 } from '../../../services/stops';
 import Button from '../../controls/Button';
-import FormField from '../../controls/FormField';
+import FormField from '../../forms/FormField';
 import Screen from '../../layout/Screen';
 import Row from '../../lists/Row';
 import Notice from '../../states/Notice';

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinFacts } from '../../../helpers/facts';
-import { useMyGroups } from '../../../hooks/rides/useMyGroups';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useFormat } from '../../../hooks/useFormat';
 import MenuSheet from '../../layout/MenuSheet';
 import Row from '../../lists/Row';

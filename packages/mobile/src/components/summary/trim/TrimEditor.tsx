@@ -20,7 +20,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useEditTrackMutation } from '../../../services/tracks';
 import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';
-import SliderField from '../../controls/SliderField';
+import SliderField from '../../forms/SliderField';
 import SwitchRow from '../../lists/SwitchRow';
 import MapLayout from '../../map/MapLayout';
 import TrimMap from './TrimMap';
