@@ -171,7 +171,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
-    files: ['packages/mobile/src/services/*.ts'],
+    files: ['packages/mobile/src/services/**/*.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -11,7 +11,7 @@ import { chatApi } from '../packages/mobile/src/services/chat';
 import {
   conversationOpened,
   selectHistory,
-} from '../packages/mobile/src/store/conversations';
+} from '../packages/mobile/src/store/chat/conversations';
 import { selectUnsentEntries } from '../packages/mobile/src/store/outbox';
 import { channelsOf } from '../packages/server/dev/testing/chat';
 import { newGroup } from '../packages/server/dev/testing/groups';

@@ -13,7 +13,7 @@ import {
   createDisk,
   mountDisk,
 } from '../../packages/mobile/dev/testing/memoryDisk';
-import { openWebSocket } from '../../packages/mobile/src/device/phone/webSocket';
+import { openWebSocket } from '../../packages/mobile/src/device/phone/network/webSocket';
 import { enterAccount } from '../../packages/mobile/src/runtime/session';
 import { startRuntime } from '../../packages/mobile/src/runtime/startRuntime';
 import { server } from './accounts';

@@ -3,7 +3,7 @@
 
 import { unreadIn } from '../helpers/chat';
 import { selectThreads, useGetUnreadSummaryQuery } from '../services/chat';
-import { selectUnsentReadSeq } from '../store/chat';
+import { selectUnsentReadSeq } from '../store/chat/chat';
 import { selectIsOffline } from '../store/connection';
 import type { RootState } from '../store/reducer';
 import { useAppSelector } from './useStore';

@@ -8,7 +8,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useDevice } from '../context/RuntimeContext';
 import { useAppDispatch } from '../hooks/useStore';
-import { sosOpened } from '../store/sosAlerts';
+import { sosOpened } from '../store/safety/sosAlerts';
 import { destinationOf, type Destination } from './links';
 import type { StackParams } from './types';
 

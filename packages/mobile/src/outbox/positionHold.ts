@@ -5,7 +5,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { changesPrivacy } from '../commands';
 import { selectUnsentEntries } from '../store/outbox';
 import type { RootState } from '../store/reducer';
-import { selectZones } from '../store/safety';
+import { selectZones } from '../store/safety/safety';
 
 const selectPrivacyChanges = createSelector([selectUnsentEntries], unsent =>
   unsent.filter(({ command }) => changesPrivacy(command))

@@ -4,7 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { withItem, withoutItem } from '../helpers/lists';
-import { selectRide } from '../services/liveRides';
+import { selectRide } from '../services/rides/liveRides';
 import { selectUnsentEntries, type OutboxEntry } from '../store/outbox';
 import type { RootState } from '../store/reducer';
 import { withUnsent } from '../store/unsent';

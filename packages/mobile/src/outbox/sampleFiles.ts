@@ -3,7 +3,7 @@
 
 import { sample, type Sample } from '@softpedal/shared';
 import type { Files } from '../device/files';
-import type { StoredTrack } from '../store/recording';
+import type { StoredTrack } from '../store/riding/recording';
 
 type TrackFiles = Pick<StoredTrack, 'rideId' | 'openBatch'>;
 

@@ -1,9 +1,9 @@
 // My signal to the group goes through the outbox, and shows on this phone at once.
 
 import type { Signal } from '@softpedal/shared';
-import { selectRide } from '../services/liveRides';
+import { selectRide } from '../services/rides/liveRides';
 import { hasType, selectUnsentEntries } from '../store/outbox';
-import { selectRecording } from '../store/recording';
+import { selectRecording } from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
 import { refusalsOf } from '../store/unsent';
 import type { Client } from './client';

@@ -1,7 +1,7 @@
 // Queues "SOS" and "I'm OK".
 
-import { selectRecording } from '../store/recording';
-import { selectEverySos } from '../store/safety';
+import { selectRecording } from '../store/riding/recording';
+import { selectEverySos } from '../store/safety/safety';
 import type { Client } from './client';
 
 export function queueSos(

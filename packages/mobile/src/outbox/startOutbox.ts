@@ -18,8 +18,8 @@ import {
 } from '../store/outbox';
 import { awaitedBy, refusalsOf } from '../store/unsent';
 import { selectHoldsPositions } from './positionHold';
-import { createSender } from './sender';
-import { retryWhenStorageGrows } from './storageRetry';
+import { createSender } from './sending/sender';
+import { retryWhenStorageGrows } from './sending/storageRetry';
 
 export interface Outbox {
   /**

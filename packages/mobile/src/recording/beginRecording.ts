@@ -4,7 +4,7 @@ import type { RideSummary, Route } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import type { Client } from '../outbox/client';
 import { queuePress, queueSoloRide } from '../outbox/rideEvents';
-import { recordingStarted } from '../store/recording';
+import { recordingStarted } from '../store/riding/recording';
 
 export type RideToRecord = Pick<RideSummary, 'id' | 'title' | 'solo'>;
 export type SoloRoute = Pick<Route, 'id' | 'name'>;

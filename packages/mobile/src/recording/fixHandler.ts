@@ -6,10 +6,10 @@ import type { Client } from '../outbox/client';
 import { selectHoldsPositions } from '../outbox/positionHold';
 import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
-import { selectReadings } from '../store/readings';
-import { segmentStarted, selectRecording } from '../store/recording';
-import { selectIsInSos, selectZones } from '../store/safety';
-import { selectPowerW } from '../store/sensorReadings';
+import { selectReadings } from '../store/riding/readings';
+import { segmentStarted, selectRecording } from '../store/riding/recording';
+import { selectIsInSos, selectZones } from '../store/safety/safety';
+import { selectPowerW } from '../store/riding/sensorReadings';
 import type { GoodFix } from './goodFixes';
 import type { SampleLog } from './sampleLog';
 

@@ -9,10 +9,10 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import type { Core } from '../services/core';
-import { selectFix } from '../store/readings';
-import { selectRecording } from '../store/recording';
+import { selectFix } from '../store/riding/readings';
+import { selectRecording } from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
-import { selectMySos } from '../store/safety';
+import { selectMySos } from '../store/safety/safety';
 
 const SAME_PLACE_M = 100;
 const FIRST_REST_AFTER_MS = 5 * MINUTE_MS;

@@ -16,8 +16,8 @@ import { selectHoldsPositions } from '../outbox/positionHold';
 import { appendSample, batchFile } from '../outbox/sampleFiles';
 import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
-import { readingsChanged } from '../store/readings';
-import { batchClosed } from '../store/recording';
+import { readingsChanged } from '../store/riding/readings';
+import { batchClosed } from '../store/riding/recording';
 import { toastShown } from '../store/toast';
 
 export interface SampleLog {

@@ -21,15 +21,15 @@ import {
   recordingResumed,
   selectRecording,
   type Recording,
-} from '../store/recording';
-import { selectIsInSos } from '../store/safety';
+} from '../store/riding/recording';
+import { selectIsInSos } from '../store/safety/safety';
 import {
   beginRecording,
   type RideToRecord,
   type SoloRoute,
 } from './beginRecording';
-import { askToFinishWhenCarried } from './carriedReminder';
-import { closingNotice, signInNotice } from './reminders';
+import { askToFinishWhenCarried } from './reminders/carriedReminder';
+import { closingNotice, signInNotice } from './reminders/notifications';
 import { forgetOldTracks } from './storedTracks';
 import { startTracking, type Tracking } from './tracking';
 

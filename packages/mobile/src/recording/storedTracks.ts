@@ -12,7 +12,7 @@ import { rideIdOf } from '../commands';
 import { batchFiles, readBatches } from '../outbox/sampleFiles';
 import type { Core } from '../services/core';
 import { selectUnsentEntries } from '../store/outbox';
-import { trackForgotten, type StoredTrack } from '../store/recording';
+import { trackForgotten, type StoredTrack } from '../store/riding/recording';
 
 const TRACKS_KEPT = 10;
 

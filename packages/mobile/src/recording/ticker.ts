@@ -10,13 +10,13 @@ import {
 import type { Client } from '../outbox/client';
 import { queueRideChanges } from '../outbox/rideEvents';
 import { isFrame } from '../store/frames';
-import { readingsChanged, selectReadings } from '../store/readings';
-import { selectRecording, soloRidePlaced } from '../store/recording';
+import { readingsChanged, selectReadings } from '../store/riding/readings';
+import { selectRecording, soloRidePlaced } from '../store/riding/recording';
 import { createFixHandler } from './fixHandler';
 import { watchGoodFixes, type GoodFix } from './goodFixes';
-import { askToResumeIfMoved } from './resumeReminder';
+import { askToResumeIfMoved } from './reminders/resumeReminder';
 import type { SampleLog } from './sampleLog';
-import { watchForStops } from './stopWatcher';
+import { watchForStops } from './reminders/stopWatcher';
 
 const SPEED_LASTS_MS = 2 * SAMPLE_INTERVAL_MS;
 

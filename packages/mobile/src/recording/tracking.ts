@@ -4,8 +4,8 @@
 import { MINUTE_MS, type Sample } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
 import { connected } from '../store/connection';
-import { segmentStarted, type Recording } from '../store/recording';
-import { reminderId } from './reminders';
+import { segmentStarted, type Recording } from '../store/riding/recording';
+import { reminderId } from './reminders/notifications';
 import { openSampleLog } from './sampleLog';
 import { startTicker, type Ticker } from './ticker';
 import { watchTrackingPermission } from './trackingPermission';

@@ -2,9 +2,9 @@
 
 import type { Unsubscribe } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
-import { readingsChanged } from '../store/readings';
-import type { Recording } from '../store/recording';
-import { selectIsInSos } from '../store/safety';
+import { readingsChanged } from '../store/riding/readings';
+import type { Recording } from '../store/riding/recording';
+import { selectIsInSos } from '../store/safety/safety';
 
 /**
  * Reports whether the ride may be tracked, at first and on each change. Without

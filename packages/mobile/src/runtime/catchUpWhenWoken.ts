@@ -3,7 +3,7 @@
 
 import { SECOND_MS, type Page, type PushPayload } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
-import { GOING, ridesApi } from '../services/rides';
+import { GOING, ridesApi } from '../services/rides/rides';
 import { selectIsSignedIn } from '../store/account';
 import { notificationArrived } from '../store/frames';
 import { selectWaitingEntries } from '../store/unsent';

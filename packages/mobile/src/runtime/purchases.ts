@@ -5,7 +5,7 @@ import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { StoreAnswer } from '../device/billing';
 import { isRetryable, toFailure } from '../helpers/failure';
 import type { Core } from '../services/core';
-import { subscriptionApi } from '../services/subscription';
+import { subscriptionApi } from '../services/account/subscription';
 import {
   checkoutClosed,
   checkoutOpened,

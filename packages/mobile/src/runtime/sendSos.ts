@@ -13,8 +13,8 @@ import { queueAllClear, queueSos } from '../outbox/sosPresses';
 import type { Core } from '../services/core';
 import { selectUser } from '../store/account';
 import { selectIsOffline } from '../store/connection';
-import { selectFix } from '../store/readings';
-import { selectContacts, selectMySos } from '../store/safety';
+import { selectFix } from '../store/riding/readings';
+import { selectContacts, selectMySos } from '../store/safety/safety';
 import { waitUntil } from './waitUntil';
 
 /** How long the text message waits for its links, or for a first fix. */

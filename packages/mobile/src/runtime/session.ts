@@ -3,7 +3,7 @@
 import { SECOND_MS, type SignedIn } from '@softpedal/shared';
 import { api } from '../services/api';
 import type { Core } from '../services/core';
-import { meApi } from '../services/me';
+import { meApi } from '../services/account/me';
 import { signedIn } from '../store/account';
 import { accountDeleted, accountForgotten } from '../store/actions';
 import { selectIsOffline } from '../store/connection';

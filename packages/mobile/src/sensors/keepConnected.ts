@@ -4,7 +4,7 @@ import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Peripheral } from '../device/bluetooth';
 import { backoffMs } from '../helpers/backoff';
 import type { Core } from '../services/core';
-import type { PairedSensor } from '../store/sensors';
+import type { PairedSensor } from '../store/riding/sensors';
 import { readSensor } from './readSensor';
 
 /** Short, since a rider who switches the radar on is about to need it. */

@@ -7,10 +7,10 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import type { Core } from '../services/core';
-import { selectRecording } from '../store/recording';
+import { selectRecording } from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
-import { selectVehicleDistancesM } from '../store/sensorReadings';
-import { selectHasSensor } from '../store/sensors';
+import { selectVehicleDistancesM } from '../store/riding/sensorReadings';
+import { selectHasSensor } from '../store/riding/sensors';
 
 const NOTIFICATION_ID = 'radar-lost';
 /** Long enough for a dropped connection to mend itself. */

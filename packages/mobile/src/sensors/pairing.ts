@@ -8,12 +8,12 @@ import {
 import { v4 as uuid } from 'uuid';
 import type { Advert, Bluetooth } from '../device/bluetooth';
 import type { Client } from '../outbox/client';
-import { selectUnpairedSensors } from '../services/sensors';
+import { selectUnpairedSensors } from '../services/account/sensors';
 import {
   sensorForgotten,
   sensorSaved,
   type PairedSensor,
-} from '../store/sensors';
+} from '../store/riding/sensors';
 import { GARMIN_SERVICE, MEASUREMENTS } from './characteristics';
 import { disconnectSensor } from './keepConnected';
 

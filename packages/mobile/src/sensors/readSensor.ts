@@ -14,8 +14,8 @@ import {
   sensorDisconnected,
   sensorRead,
   type SensorReading,
-} from '../store/sensorReadings';
-import type { PairedSensor } from '../store/sensors';
+} from '../store/riding/sensorReadings';
+import type { PairedSensor } from '../store/riding/sensors';
 import { watchBattery } from './battery';
 import { createCadence } from './cadence';
 import { MEASUREMENTS } from './characteristics';

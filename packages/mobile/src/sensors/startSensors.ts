@@ -3,9 +3,9 @@
 
 import { HOUR_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Client } from '../outbox/client';
-import { selectRecording } from '../store/recording';
-import { sensorConnected } from '../store/sensorReadings';
-import { selectPairedSensors } from '../store/sensors';
+import { selectRecording } from '../store/riding/recording';
+import { sensorConnected } from '../store/riding/sensorReadings';
+import { selectPairedSensors } from '../store/riding/sensors';
 import { keepConnected } from './keepConnected';
 import { tellOfLostRadar } from './lostRadar';
 import { rememberSensor } from './pairing';

@@ -5,24 +5,27 @@ import type { Device } from '../device';
 import type { api } from '../services/api';
 import { accountSlice, type AccountState } from './account';
 import { accountForgotten } from './actions';
-import { chatSlice, type ChatState } from './chat';
+import { chatSlice, type ChatState } from './chat/chat';
 import { connectionSlice, type ConnectionState } from './connection';
-import { conversationsSlice, type ConversationsState } from './conversations';
+import {
+  conversationsSlice,
+  type ConversationsState,
+} from './chat/conversations';
 import { keepOnPhone } from './kept';
-import { liveSlice, type LiveRideState } from './live';
+import { liveSlice, type LiveRideState } from './riding/live';
 import { notificationsSlice, type NotificationsState } from './notifications';
 import { outboxSlice, type OutboxState } from './outbox';
-import { readingsSlice, type ReadingsState } from './readings';
-import { recordingSlice, type RecordingState } from './recording';
+import { readingsSlice, type ReadingsState } from './riding/readings';
+import { recordingSlice, type RecordingState } from './riding/recording';
 import { routeDraftSlice, type RouteDraftState } from './routeDraft';
-import { safetySlice, type SafetyState } from './safety';
+import { safetySlice, type SafetyState } from './safety/safety';
 import {
   sensorReadingsSlice,
   type SensorReadingsState,
-} from './sensorReadings';
-import { sensorsSlice, type SensorsState } from './sensors';
-import { sosAlertsSlice, type SosAlertsState } from './sosAlerts';
-import { soundSlice, type SoundState } from './sound';
+} from './riding/sensorReadings';
+import { sensorsSlice, type SensorsState } from './riding/sensors';
+import { sosAlertsSlice, type SosAlertsState } from './safety/sosAlerts';
+import { soundSlice, type SoundState } from './riding/sound';
 import { toastSlice, type ToastState } from './toast';
 import { upgradeAccount, upgradeSafety } from './version1/account';
 import { upgradeOutbox } from './version1/outbox';

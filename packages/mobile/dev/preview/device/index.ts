@@ -5,7 +5,7 @@ import { KEY_PREFIX } from 'redux-persist';
 import type { Device } from '../../../src/device';
 import type { Clock } from '../../../src/device/clock';
 import { createLog } from '../../../src/device/log';
-import { openWebSocket } from '../../../src/device/phone/webSocket';
+import { openWebSocket } from '../../../src/device/phone/network/webSocket';
 import { createStandIns } from '../../standIns';
 import { withAirplaneMode } from '../../standIns/network';
 import type { World } from '../../standIns/world';

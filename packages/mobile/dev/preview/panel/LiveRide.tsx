@@ -8,7 +8,7 @@ import {
   type Route,
 } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
-import { selectRecordedRideId } from '../../../src/store/recording';
+import { selectRecordedRideId } from '../../../src/store/riding/recording';
 import { devTools } from '../devTools';
 import type { PreviewPhone } from '../phone';
 import { rideOn } from './steering';

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import {
   useAddPasskeyMutation,
   useOfferPasskeyMutation,
-} from '../../services/passkeys';
+} from '../../services/account/passkeys';
 import Button from '../controls/Button';
 import Notice from '../states/Notice';
 

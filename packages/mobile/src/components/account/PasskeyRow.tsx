@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { useRemovePasskeyMutation } from '../../services/passkeys';
+import { useRemovePasskeyMutation } from '../../services/account/passkeys';
 import RoundButton from '../controls/RoundButton';
 import Row from '../lists/Row';
 

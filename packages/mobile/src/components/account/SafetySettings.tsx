@@ -12,7 +12,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { changeSettings } from '../../outbox/accountChanges';
 import { selectSettings } from '../../store/account';
-import { selectContacts, selectZones } from '../../store/safety';
+import { selectContacts, selectZones } from '../../store/safety/safety';
 import SectionHeader from '../basics/SectionHeader';
 import Row from '../lists/Row';
 import UnsentChanges from '../safety/UnsentChanges';

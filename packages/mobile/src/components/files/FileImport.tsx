@@ -6,7 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useImport, type OpenedFile } from '../../context/ImportContext';
 import { toFailure } from '../../helpers/failure';
-import { useImportRouteMutation } from '../../services/files';
+import { useImportRouteMutation } from '../../services/routes/files';
 import Button from '../controls/Button';
 import Screen from '../layout/Screen';
 import Row from '../lists/Row';

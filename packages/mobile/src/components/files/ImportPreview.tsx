@@ -12,7 +12,10 @@ import { useStartDraft } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
-import { useImportRideMutation, type FileUpload } from '../../services/files';
+import {
+  useImportRideMutation,
+  type FileUpload,
+} from '../../services/routes/files';
 import { draftFromFile } from '../../store/routeDraft';
 import AppText from '../basics/AppText';
 import FigureTiles from '../basics/FigureTiles';

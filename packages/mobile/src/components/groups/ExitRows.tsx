@@ -15,9 +15,9 @@ import { useAppSelector } from '../../hooks/useStore';
 import {
   useDeleteGroupMutation,
   useLeaveGroupMutation,
-} from '../../services/groups';
-import { useGetRideQuery } from '../../services/rides';
-import { selectMySos } from '../../store/safety';
+} from '../../services/groups/groups';
+import { useGetRideQuery } from '../../services/rides/rides';
+import { selectMySos } from '../../store/safety/safety';
 import Row from '../lists/Row';
 
 interface ExitRowsProps {

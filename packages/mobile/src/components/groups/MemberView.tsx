@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { itemsOf } from '../../services/query';
-import { useListRidesInfiniteQuery } from '../../services/rides';
+import { useListRidesInfiniteQuery } from '../../services/rides/rides';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Avatar from '../basics/Avatar';

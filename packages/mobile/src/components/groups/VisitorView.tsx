@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRides } from '../../hooks/rides/useRides';
-import { useJoinPublicGroupMutation } from '../../services/groups';
+import { useJoinPublicGroupMutation } from '../../services/groups/groups';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import SectionHeader from '../basics/SectionHeader';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useMe } from '../../hooks/useMe';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { radius } from '../../theme/tokens';
 import Avatar from '../basics/Avatar';
 import Touchable from '../controls/Touchable';

@@ -15,7 +15,7 @@ import {
   useMakeLinkMutation,
   useWithdrawLinkMutation,
   type LinkSubject,
-} from '../../services/shareLinks';
+} from '../../services/rides/shareLinks';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';
 import Sheet from '../layout/Sheet';

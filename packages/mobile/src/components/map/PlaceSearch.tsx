@@ -13,7 +13,7 @@ import {
 } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useSearchPlacesQuery } from '../../services/places';
+import { useSearchPlacesQuery } from '../../services/routes/places';
 import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import SearchField from '../forms/SearchField';

@@ -12,7 +12,7 @@ import { useDevice } from '../../context/RuntimeContext';
 import { useStartFlow } from '../../hooks/recording/useStartFlow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { SoloRoute } from '../../recording/beginRecording';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
 import Notice from '../states/Notice';

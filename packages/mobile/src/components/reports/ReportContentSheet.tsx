@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { useToast } from '../../hooks/useToast';
-import { useSendReportMutation } from '../../services/reports';
+import { useSendReportMutation } from '../../services/groups/reports';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';
 import FormField from '../forms/FormField';

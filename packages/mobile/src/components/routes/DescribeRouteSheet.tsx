@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
 import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useChangeRouteMutation } from '../../services/routes';
+import { useChangeRouteMutation } from '../../services/routes/routes';
 import {
   draftDescribed,
   selectDraft,

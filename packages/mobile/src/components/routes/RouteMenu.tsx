@@ -16,7 +16,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useDeleteRouteMutation } from '../../services/routes';
+import { useDeleteRouteMutation } from '../../services/routes/routes';
 import { draftClosed, draftFrom, selectDraft } from '../../store/routeDraft';
 import ReportMenu from '../reports/ReportMenu';
 import DescribeRouteSheet from './DescribeRouteSheet';

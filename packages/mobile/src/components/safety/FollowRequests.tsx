@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Avatar from '../basics/Avatar';

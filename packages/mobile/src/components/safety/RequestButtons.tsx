@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRemoveFollowerMutation } from '../../services/follows';
+import { useRemoveFollowerMutation } from '../../services/safety/follows';
 import { spacing, target } from '../../theme/tokens';
 import Button from '../controls/Button';
 import ScopeSheet from './ScopeSheet';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAllPages } from '../../hooks/useAllPages';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import SectionHeader from '../basics/SectionHeader';
 import RiderRow from './RiderRow';
 

@@ -13,7 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import {
   useAcceptFollowerMutation,
   useChangeScopeMutation,
-} from '../../services/follows';
+} from '../../services/safety/follows';
 import { selectSettings } from '../../store/account';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';

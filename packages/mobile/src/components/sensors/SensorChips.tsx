@@ -12,8 +12,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import {
   selectPowerW,
   selectVehicleDistancesM,
-} from '../../store/sensorReadings';
-import { selectHasSensor } from '../../store/sensors';
+} from '../../store/riding/sensorReadings';
+import { selectHasSensor } from '../../store/riding/sensors';
 import MapChip, { type MapChipProps } from '../map/MapChip';
 
 function radarSign(

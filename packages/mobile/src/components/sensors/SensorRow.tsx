@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { forgetSensor } from '../../sensors/pairing';
-import type { PairedSensor } from '../../store/sensors';
+import type { PairedSensor } from '../../store/riding/sensors';
 import RoundButton from '../controls/RoundButton';
 import Row, { type RowProps } from '../lists/Row';
 import { SENSOR_GLYPHS } from './sensorGlyphs';

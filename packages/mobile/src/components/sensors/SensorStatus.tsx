@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FACT_SEPARATOR, joinFacts } from '../../helpers/facts';
 import { useReadingText } from '../../hooks/sensors/useReadingText';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSensorReading } from '../../store/sensorReadings';
-import type { PairedSensor } from '../../store/sensors';
+import { selectSensorReading } from '../../store/riding/sensorReadings';
+import type { PairedSensor } from '../../store/riding/sensors';
 import AppText from '../basics/AppText';
 
 const LOW_BATTERY_PERCENT = 20;

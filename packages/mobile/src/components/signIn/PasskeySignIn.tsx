@@ -11,7 +11,7 @@ import { endSession } from '../../runtime/signOuts';
 import {
   useOfferPasskeySignInMutation,
   useSignInWithPasskeyMutation,
-} from '../../services/passkeys';
+} from '../../services/account/passkeys';
 import Button from '../controls/Button';
 import FailureNotice from '../states/FailureNotice';
 

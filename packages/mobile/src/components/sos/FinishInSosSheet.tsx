@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSosActions } from '../../hooks/safety/useSosActions';
-import type { MySos } from '../../store/safety';
+import type { MySos } from '../../store/safety/safety';
 import { target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Button from '../controls/Button';

@@ -6,7 +6,7 @@ import type { SosAlert } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useStore';
-import { sosOpened } from '../../store/sosAlerts';
+import { sosOpened } from '../../store/safety/sosAlerts';
 import SosBanner from './SosBanner';
 
 interface OthersSosProps {

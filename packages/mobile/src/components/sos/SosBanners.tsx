@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsSignedIn } from '../../store/account';
-import { selectSosAlerts } from '../../store/sosAlerts';
+import { selectSosAlerts } from '../../store/safety/sosAlerts';
 import OthersSos from './OthersSos';
 import SosPanel, { type SosPanelProps } from './SosPanel';
 

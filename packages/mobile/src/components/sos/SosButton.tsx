@@ -11,12 +11,12 @@ import { useHold } from '../../hooks/safety/useHold';
 import { useSosActions } from '../../hooks/safety/useSosActions';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
-import { selectMySos } from '../../store/safety';
+import { selectMySos } from '../../store/safety/safety';
 import { radius, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Icon from '../basics/Icon';
 import SosCountdown from './SosCountdown';
-import SosSheet from './SosSheet';
+import SosSheet from './sheet/SosSheet';
 
 const HOLD_MS = 2 * SECOND_MS;
 

@@ -6,15 +6,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSosActions } from '../../hooks/safety/useSosActions';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 import {
   selectIsClearingSos,
   selectMySos,
   type MySos,
-} from '../../store/safety';
+} from '../../store/safety/safety';
 import Notice from '../states/Notice';
 import SosBanner from './SosBanner';
-import SosSheet from './SosSheet';
+import SosSheet from './sheet/SosSheet';
 import { sosHeadline, sosReach } from './sosStatus';
 
 export interface SosPanelProps {

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useSetStopSavedMutation } from '../../services/stops';
+import { useSetStopSavedMutation } from '../../services/routes/stops';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
 

@@ -13,7 +13,7 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTrackUpload } from '../../outbox/uploads';
 import type { TrackContent } from '../../recording/storedTracks';
-import type { StoredTrack } from '../../store/recording';
+import type { StoredTrack } from '../../store/riding/recording';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Badge from '../basics/Badge';

@@ -9,7 +9,7 @@ import {
 } from '@softpedal/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetRouteQuery } from '../../services/routes';
+import { useGetRouteQuery } from '../../services/routes/routes';
 import MapCanvas from '../map/MapCanvas';
 import { plannedStopPins } from '../map/plannedStopPins';
 import { asLines, endPins, outlinesOf } from './trackDrawing';

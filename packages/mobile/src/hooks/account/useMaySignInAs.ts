@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { selectUser } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 import { useConfirm } from '../useConfirm';
 
 export function useMaySignInAs(): (email: string) => Promise<boolean> {

@@ -6,9 +6,9 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { leaveAccount, waitForUploads } from '../../runtime/session';
 import { selectUnsentReceipt } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
-import { selectIsClearingSos, selectMySos } from '../../store/safety';
+import { selectIsClearingSos, selectMySos } from '../../store/safety/safety';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 

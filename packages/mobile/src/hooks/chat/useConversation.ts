@@ -6,14 +6,14 @@ import { EMPTY_CHAT_HISTORY, type Thread } from '@softpedal/shared';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
 import type { Query } from '../../services/query';
-import { messagesRead } from '../../store/chat';
+import { messagesRead } from '../../store/chat/chat';
 import {
   conversationLeft,
   conversationOpened,
   selectCatchUpFailure,
   selectHistory,
   selectViewedChannelId,
-} from '../../store/conversations';
+} from '../../store/chat/conversations';
 import { selectUnsentEntries } from '../../store/outbox';
 import { useMe } from '../useMe';
 import { useAppDispatch, useAppSelector } from '../useStore';

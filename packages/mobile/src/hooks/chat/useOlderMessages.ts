@@ -2,7 +2,7 @@
 
 import { useCallback, useEffect } from 'react';
 import { useLazyGetOlderMessagesQuery } from '../../services/chat';
-import { selectHistory } from '../../store/conversations';
+import { selectHistory } from '../../store/chat/conversations';
 import { useAppSelector } from '../useStore';
 
 interface OlderMessages {

@@ -12,7 +12,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import type { TemporaryFile } from '../../device/media';
 import { queueMessage } from '../../outbox/chatEntries';
 import { queueMedia } from '../../outbox/queueMedia';
-import { draftEdited, selectReplyToId } from '../../store/chat';
+import { draftEdited, selectReplyToId } from '../../store/chat/chat';
 import { useAttempt } from '../useAttempt';
 
 type Content = { body?: string; preview?: UnsentPreview } & (

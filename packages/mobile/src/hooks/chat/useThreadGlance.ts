@@ -12,7 +12,7 @@ import {
   whenText,
 } from '../../helpers/chat';
 import { unsentMessages } from '../../outbox/chatEntries';
-import { selectDraft, selectUnsentReadSeq } from '../../store/chat';
+import { selectDraft, selectUnsentReadSeq } from '../../store/chat/chat';
 import { selectUnsentEntries } from '../../store/outbox';
 import { useFormat } from '../useFormat';
 import { useMe } from '../useMe';

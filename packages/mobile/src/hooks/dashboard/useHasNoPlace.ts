@@ -1,8 +1,8 @@
 // Whether I am recording a ride that was full, or that I have been taken off.
 
 import { toFailure } from '../../helpers/failure';
-import { useGetRideQuery } from '../../services/rides';
-import { selectRecording } from '../../store/recording';
+import { useGetRideQuery } from '../../services/rides/rides';
+import { selectRecording } from '../../store/riding/recording';
 import { useAppSelector } from '../useStore';
 
 export function useHasNoPlace(rideId: string): boolean {

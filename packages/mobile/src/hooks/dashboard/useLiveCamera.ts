@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 import type { MapCamera } from '../../device/map';
-import { selectPreparedRoute } from '../../services/liveRides';
-import { selectGuideView, selectLiveView } from '../../store/live';
+import { selectPreparedRoute } from '../../services/rides/liveRides';
+import { selectGuideView, selectLiveView } from '../../store/riding/live';
 import { useHomeCamera } from '../map/useHomeCamera';
 import { useAppSelector } from '../useStore';
 

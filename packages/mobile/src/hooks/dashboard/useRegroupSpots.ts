@@ -3,9 +3,9 @@
 import { pointAlong, type LatLng } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { METRES_PER_UNIT } from '../../helpers/units';
-import { selectPreparedRoute } from '../../services/liveRides';
-import { selectGuideView } from '../../store/live';
-import { selectFix } from '../../store/readings';
+import { selectPreparedRoute } from '../../services/rides/liveRides';
+import { selectGuideView } from '../../store/riding/live';
+import { selectFix } from '../../store/riding/readings';
 import { useFormat } from '../useFormat';
 import { useAppSelector } from '../useStore';
 

@@ -3,7 +3,7 @@
 import type { Attendee, Rider } from '@softpedal/shared';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { useMe } from '../useMe';
 import { useAppSelector } from '../useStore';
 

@@ -9,8 +9,8 @@ import {
   type Trail,
 } from '../../helpers/dashboard/trail';
 import { readBatches } from '../../outbox/sampleFiles';
-import { selectFix } from '../../store/readings';
-import { selectRecording } from '../../store/recording';
+import { selectFix } from '../../store/riding/readings';
+import { selectRecording } from '../../store/riding/recording';
 
 export function useTrail(rideId: string): LatLng[][] {
   const { device, store } = useRuntime();

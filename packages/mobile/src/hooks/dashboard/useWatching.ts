@@ -4,7 +4,7 @@
 import { mustStartToSee, onlyWatching } from '@softpedal/shared';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../context/RuntimeContext';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { useMe } from '../useMe';
 import { useAppSelector } from '../useStore';
 

@@ -1,7 +1,10 @@
 // Every group that the rider is in, as one list to choose from.
 
 import type { Group } from '@softpedal/shared';
-import { MY_GROUPS, useListGroupsInfiniteQuery } from '../../services/groups';
+import {
+  MY_GROUPS,
+  useListGroupsInfiniteQuery,
+} from '../../services/groups/groups';
 import type { Query } from '../../services/query';
 import { useAllPages } from '../useAllPages';
 

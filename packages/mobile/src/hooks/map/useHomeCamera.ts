@@ -4,7 +4,7 @@
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../device/map';
 import { townCamera } from '../../device/mapCameras';
-import { useGetRegionQuery } from '../../services/places';
+import { useGetRegionQuery } from '../../services/routes/places';
 import { useMyPosition } from './useMyPosition';
 
 export function useRegionCamera(): MapCamera | null {

@@ -8,8 +8,8 @@ import type { LocationPermission } from '../../device/location';
 import { isFarAhead } from '../../helpers/rides/rides';
 import type { SoloRoute } from '../../recording/beginRecording';
 import { shouldOfferZone } from '../../recording/zoneOffer';
-import { permissionsAsked } from '../../store/recording';
-import { selectZones } from '../../store/safety';
+import { permissionsAsked } from '../../store/riding/recording';
+import { selectZones } from '../../store/safety/safety';
 import { useAttempt } from '../useAttempt';
 
 /** In the order they are asked. */

@@ -5,9 +5,9 @@ import { useEffect, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import { readTrack, type TrackContent } from '../../recording/storedTracks';
 import type { Query } from '../../services/query';
-import { useGetTrackQuery, type TrackKey } from '../../services/tracks';
+import { useGetTrackQuery, type TrackKey } from '../../services/rides/tracks';
 import { selectHasUnsentSamples } from '../../store/outbox';
-import type { StoredTrack } from '../../store/recording';
+import type { StoredTrack } from '../../store/riding/recording';
 import { useAppSelector } from '../useStore';
 
 export function useTrack(

@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { forgetTrack } from '../../recording/storedTracks';
-import { useDeleteRideMutation } from '../../services/rides';
+import { useDeleteRideMutation } from '../../services/rides/rides';
 import {
   trackPath,
   useDeleteTrackMutation,
   useEditTrackMutation,
   usePlanFromTrackMutation,
-} from '../../services/tracks';
+} from '../../services/rides/tracks';
 import { selectHasUnsentSamples } from '../../store/outbox';
-import { selectFinishedTrack } from '../../store/recording';
+import { selectFinishedTrack } from '../../store/riding/recording';
 import { useOpenBuilder } from '../routes/useOpenBuilder';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';

@@ -3,9 +3,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng, Route } from '@softpedal/shared';
 import type { Meeting } from '../../helpers/rides/rideForm';
-import { useGetPointLabelQuery } from '../../services/places';
+import { useGetPointLabelQuery } from '../../services/routes/places';
 import type { Query } from '../../services/query';
-import { useGetRouteQuery } from '../../services/routes';
+import { useGetRouteQuery } from '../../services/routes/routes';
 import { useLine } from '../routes/useLine';
 
 interface ChosenRoute {

@@ -2,7 +2,7 @@
 
 import { decodeLine, type LatLng } from '@softpedal/shared';
 import type { RideForm } from '../../helpers/rides/rideForm';
-import { useLazyGetRouteQuery } from '../../services/routes';
+import { useLazyGetRouteQuery } from '../../services/routes/routes';
 import { useZoneWarning } from '../safety/useZoneWarning';
 
 export function useMayShowPlan(): (

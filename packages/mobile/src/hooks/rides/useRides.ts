@@ -9,8 +9,11 @@ import type { PagedQuery } from '../../services/query';
 import {
   useListRidesInfiniteQuery,
   type RideSearch,
-} from '../../services/rides';
-import { selectUnsentTracks, type StoredTrack } from '../../store/recording';
+} from '../../services/rides/rides';
+import {
+  selectUnsentTracks,
+  type StoredTrack,
+} from '../../store/riding/recording';
 import { useAppSelector } from '../useStore';
 
 /** A ride that was only tried out, long before its time, is still to come. */

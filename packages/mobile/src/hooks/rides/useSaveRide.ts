@@ -21,7 +21,7 @@ import {
   useChangeRideMutation,
   useCreateRideMutation,
   useInviteToRideMutation,
-} from '../../services/rides';
+} from '../../services/rides/rides';
 import { useFailureText } from '../useFailureText';
 import { useMe } from '../useMe';
 import { useToast } from '../useToast';

@@ -4,7 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { LatLng, RoutePlan } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
 import { openLoop } from '../../helpers/routes/waypoints';
-import { usePlanRouteQuery } from '../../services/routes';
+import { usePlanRouteQuery } from '../../services/routes/routes';
 import { selectDraft, selectImportedLine } from '../../store/routeDraft';
 import { useAppSelector } from '../useStore';
 import { useLine } from './useLine';

@@ -5,7 +5,7 @@ import { MOST_SEEN_LOOPS, type LatLng, type Loop } from '@softpedal/shared';
 import { useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
 import { usualLoop, type LoopOptions } from '../../helpers/routes/loops';
-import { useFindLoopsQuery } from '../../services/routes';
+import { useFindLoopsQuery } from '../../services/routes/routes';
 import { useFormat } from '../useFormat';
 import { useMyPosition } from '../map/useMyPosition';
 

@@ -1,7 +1,7 @@
 // Asks before a save would show others a line that runs through one of my zones.
 
 import type { LatLng, RouteVisibility } from '@softpedal/shared';
-import { useLazyGetRouteQuery } from '../../services/routes';
+import { useLazyGetRouteQuery } from '../../services/routes/routes';
 import { selectDraft } from '../../store/routeDraft';
 import { useZoneWarning } from '../safety/useZoneWarning';
 import { useAppSelector } from '../useStore';

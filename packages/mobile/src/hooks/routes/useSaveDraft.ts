@@ -8,11 +8,11 @@ import {
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { toFailure } from '../../helpers/failure';
-import { useChangeRideMutation } from '../../services/rides';
+import { useChangeRideMutation } from '../../services/rides/rides';
 import {
   useChangeRouteMutation,
   useCreateRouteMutation,
-} from '../../services/routes';
+} from '../../services/routes/routes';
 import {
   draftClosed,
   selectDraft,

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { selectEverySos } from '../../store/safety';
+import { selectEverySos } from '../../store/safety/safety';
 import { useConfirm } from '../useConfirm';
 
 export function useMayLeaveRide(): (rideId: string) => Promise<boolean> {

@@ -9,7 +9,7 @@ import {
   useRemoveFollowerMutation,
   useSetBlockedMutation,
   useUnfollowMutation,
-} from '../../services/follows';
+} from '../../services/safety/follows';
 import { useAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 

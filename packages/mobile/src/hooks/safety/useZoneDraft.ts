@@ -22,7 +22,7 @@ import { waitUntil } from '../../runtime/waitUntil';
 import type { Core } from '../../services/core';
 import { selectIsOffline } from '../../store/connection';
 import type { RootState } from '../../store/reducer';
-import { selectZones } from '../../store/safety';
+import { selectZones } from '../../store/safety/safety';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useToast } from '../useToast';
 

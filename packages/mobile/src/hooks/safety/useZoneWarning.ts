@@ -4,7 +4,7 @@ import { touchesZone, type LatLng } from '@softpedal/shared';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { selectZones } from '../../store/safety';
+import { selectZones } from '../../store/safety/safety';
 import { useConfirm } from '../useConfirm';
 
 /** Takes one point, or a line and any places beside it, and says whether to go on. */

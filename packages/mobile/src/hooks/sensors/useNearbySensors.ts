@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
 import type { Advert } from '../../device/bluetooth';
 import { scanForSensors } from '../../sensors/pairing';
-import { selectPairedSensors } from '../../store/sensors';
+import { selectPairedSensors } from '../../store/riding/sensors';
 import { useAppSelector } from '../useStore';
 
 /** A sensor advertises many times a second, and its name may come late. */

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { insertStop } from '../../helpers/routes/waypoints';
-import { routesApi, useLazyGetRouteQuery } from '../../services/routes';
+import { routesApi, useLazyGetRouteQuery } from '../../services/routes/routes';
 import {
   draftFrom,
   rideChosen,

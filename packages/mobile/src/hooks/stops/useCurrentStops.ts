@@ -5,7 +5,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { MINUTE_MS, type Poi, type StopListQuery } from '@softpedal/shared';
 import { useEffect } from 'react';
 import type { Query } from '../../services/query';
-import { useListStopsQuery } from '../../services/stops';
+import { useListStopsQuery } from '../../services/routes/stops';
 
 const FRESH_FOR_MS = 5 * MINUTE_MS;
 

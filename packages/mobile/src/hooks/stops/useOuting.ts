@@ -8,11 +8,11 @@ import {
   GOING,
   useGetRideQuery,
   useListRidesInfiniteQuery,
-} from '../../services/rides';
+} from '../../services/rides/rides';
 import {
   useGetRouteQuery,
   useListRoutesInfiniteQuery,
-} from '../../services/routes';
+} from '../../services/routes/routes';
 
 export interface OutingChoice {
   routeId?: string;

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Poi, RideSummary } from '@softpedal/shared';
 import { isOver } from '../../helpers/rides/rides';
-import { useListStopsQuery } from '../../services/stops';
+import { useListStopsQuery } from '../../services/routes/stops';
 
 export interface RideStops {
   stops: Poi[];

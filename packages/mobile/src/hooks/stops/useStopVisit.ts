@@ -3,7 +3,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { PoiDetail, StopListQuery } from '@softpedal/shared';
 import type { Query } from '../../services/query';
-import { useGetStopQuery, useListStopsQuery } from '../../services/stops';
+import {
+  useGetStopQuery,
+  useListStopsQuery,
+} from '../../services/routes/stops';
 
 /** With a ride or a route its `opening` is for the arrival, and else for now. */
 export function useStopVisit(

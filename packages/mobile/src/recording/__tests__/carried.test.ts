@@ -6,7 +6,7 @@ import {
   startClubRun,
 } from '../../../dev/testing/records/recording';
 import { queueSos } from '../../outbox/sosPresses';
-import { selectReadings } from '../../store/readings';
+import { selectReadings } from '../../store/riding/readings';
 
 async function rideAndDrive(phone) {
   await rideFor(phone, MINUTE_MS);

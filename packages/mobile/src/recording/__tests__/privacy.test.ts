@@ -16,7 +16,7 @@ import {
   uploadedBatches,
 } from '../../../dev/testing/records/recording';
 import { changeSettings } from '../../outbox/accountChanges';
-import { safetyFetched } from '../../store/safety';
+import { safetyFetched } from '../../store/safety/safety';
 
 /** The ride enters it after 37 s, and leaves it a minute later. */
 const ZONE = { id: 'home', name: 'Home', lat: 50.004, lng: 8, radiusM: 200 };

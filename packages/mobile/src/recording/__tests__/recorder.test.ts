@@ -17,7 +17,7 @@ import {
 } from '../../../dev/testing/records/recording';
 import { NOW, startSignedInPhone } from '../../../dev/testing/testPhone';
 import { leaveAccount } from '../../runtime/session';
-import { sensorConnected, sensorRead } from '../../store/sensorReadings';
+import { sensorConnected, sensorRead } from '../../store/riding/sensorReadings';
 
 const stateOf = ({ runtime }) => runtime.store.getState();
 const writesOf = ({ server }) =>

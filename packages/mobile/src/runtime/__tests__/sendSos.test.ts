@@ -14,7 +14,7 @@ import {
 } from '../../../dev/testing/records/safety';
 import { SERVER_URL, startSignedInPhone } from '../../../dev/testing/testPhone';
 import { selectUnsentEntries } from '../../store/outbox';
-import { selectIsClearingSos, selectMySos } from '../../store/safety';
+import { selectIsClearingSos, selectMySos } from '../../store/safety/safety';
 import { sendAllClear, sendSos, textContacts } from '../sendSos';
 
 const SAM = sampleContact();

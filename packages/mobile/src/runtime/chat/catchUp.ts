@@ -10,7 +10,7 @@ import {
   catchUpFailed,
   caughtUp,
   selectHistory,
-} from '../../store/conversations';
+} from '../../store/chat/conversations';
 import type { HistoryFiles } from './historyFiles';
 
 export function createCatchUp(

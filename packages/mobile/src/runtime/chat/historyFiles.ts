@@ -20,7 +20,7 @@ import {
   historyRestored,
   selectHistories,
   selectHistory,
-} from '../../store/conversations';
+} from '../../store/chat/conversations';
 
 const MESSAGES_KEPT = 200;
 

@@ -4,13 +4,13 @@
 import type { ChatHistory, Thread } from '@softpedal/shared';
 import { chatApi, selectThreads } from '../../services/chat';
 import type { Core } from '../../services/core';
-import { selectCopiedChannelIds } from '../../store/chat';
+import { selectCopiedChannelIds } from '../../store/chat/chat';
 import { connected } from '../../store/connection';
 import {
   catchUpFailed,
   conversationOpened,
   selectViewedChannelId,
-} from '../../store/conversations';
+} from '../../store/chat/conversations';
 import { recordsChanged } from '../../store/frames';
 import { createCatchUp } from './catchUp';
 import { keepHistoryFiles } from './historyFiles';

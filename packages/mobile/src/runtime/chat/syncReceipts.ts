@@ -12,7 +12,7 @@ import {
   readReported,
   selectUnsentReads,
   type Receipt,
-} from '../../store/chat';
+} from '../../store/chat/chat';
 import { connected } from '../../store/connection';
 import { messageArrived } from '../../store/frames';
 

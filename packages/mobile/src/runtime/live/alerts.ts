@@ -2,9 +2,9 @@
 
 import { NOTIFICATION_LINKS, type LiveGroup } from '@softpedal/shared';
 import type { Core } from '../../services/core';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { selectSettings } from '../../store/account';
-import { selectRecordedRideId } from '../../store/recording';
+import { selectRecordedRideId } from '../../store/riding/recording';
 
 function tellOfDrop(
   { device, i18n, selectFormat, store }: Core,

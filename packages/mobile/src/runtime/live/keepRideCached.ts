@@ -2,9 +2,9 @@
 
 import type { Unsubscribe } from '@softpedal/shared';
 import type { Core } from '../../services/core';
-import { selectRouteId } from '../../services/liveRides';
-import { ridesApi } from '../../services/rides';
-import { routesApi } from '../../services/routes';
+import { selectRouteId } from '../../services/rides/liveRides';
+import { ridesApi } from '../../services/rides/rides';
+import { routesApi } from '../../services/routes/routes';
 
 export function keepRideCached(
   { listen, store }: Core,

@@ -2,10 +2,10 @@
 
 import type { OwnLocation, RiderStatus } from '@softpedal/shared';
 import { selectMySignal } from '../../outbox/signals';
-import { selectReadings } from '../../store/readings';
-import { selectRecording } from '../../store/recording';
+import { selectReadings } from '../../store/riding/readings';
+import { selectRecording } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
-import { selectMySos } from '../../store/safety';
+import { selectMySos } from '../../store/safety/safety';
 
 function selectOwnStatus(state: RootState, rideId: string): RiderStatus {
   if (selectMySos(state)?.rideId === rideId) return 'sos';

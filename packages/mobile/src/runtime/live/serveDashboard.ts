@@ -4,9 +4,9 @@
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { selectMaySavePower } from '../../recording/restGps';
 import type { Core } from '../../services/core';
-import { selectShownRideId, viewChanged } from '../../store/live';
-import { selectRecordedRideId } from '../../store/recording';
-import type { RideGuide } from '../guidance/startGuide';
+import { selectShownRideId, viewChanged } from '../../store/riding/live';
+import { selectRecordedRideId } from '../../store/riding/recording';
+import type { RideGuide } from './startGuide';
 import type { LiveRides } from './startLiveRides';
 
 export function serveDashboard(

@@ -5,9 +5,9 @@ import type { LiveGroup, LiveView } from '@softpedal/shared';
 import type { Client } from '../../outbox/client';
 import { selectIsOffline } from '../../store/connection';
 import { ridersHeard } from '../../store/frames';
-import { selectShownRideId } from '../../store/live';
-import { selectFix } from '../../store/readings';
-import { selectRecordedRideId } from '../../store/recording';
+import { selectShownRideId } from '../../store/riding/live';
+import { selectFix } from '../../store/riding/readings';
+import { selectRecordedRideId } from '../../store/riding/recording';
 import { watchLiveRide, type WatchedRide } from './watchLiveRide';
 
 export interface LiveRides {

@@ -15,7 +15,7 @@ import {
 import type { Client } from '../../outbox/client';
 import { selectRegroupPoints } from '../../outbox/regroupPoints';
 import { queueSignal } from '../../outbox/signals';
-import { selectPreparedRoute } from '../../services/liveRides';
+import { selectPreparedRoute } from '../../services/rides/liveRides';
 import { selectIsOffline } from '../../store/connection';
 import { raiseAlerts } from './alerts';
 import { keepRideCached } from './keepRideCached';

@@ -2,7 +2,7 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { Core } from '../../services/core';
-import { ridesApi } from '../../services/rides';
+import { ridesApi } from '../../services/rides/rides';
 import {
   notificationPermissionAsked,
   selectNotifications,

@@ -10,14 +10,14 @@ import {
 import { isOver } from '../../helpers/rides/rides';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Core } from '../../services/core';
-import { GOING, ridesApi } from '../../services/rides';
+import { GOING, ridesApi } from '../../services/rides/rides';
 import { selectSettings } from '../../store/account';
 import {
   reminderScheduled,
   reminderWithdrawn,
   selectNotifications,
 } from '../../store/notifications';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
 
 const selectGoing = ridesApi.endpoints.listRides.select(GOING);

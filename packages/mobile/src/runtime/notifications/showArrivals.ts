@@ -14,7 +14,7 @@ import {
   conversationOpened,
   historyDropped,
   selectViewedChannelId,
-} from '../../store/conversations';
+} from '../../store/chat/conversations';
 import {
   messageArrived,
   notificationArrived,
@@ -24,7 +24,7 @@ import {
   notificationTaken,
   selectNotifications,
 } from '../../store/notifications';
-import { selectRecordedRideId } from '../../store/recording';
+import { selectRecordedRideId } from '../../store/riding/recording';
 
 const CHANNEL_OF: Record<PushPayload['kind'], NotificationChannel> = {
   sos: 'sos',

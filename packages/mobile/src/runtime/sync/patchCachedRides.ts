@@ -5,9 +5,13 @@ import type { Ride } from '@softpedal/shared';
 import { pointsAfter } from '../../outbox/regroupPoints';
 import { api } from '../../services/api';
 import type { Core } from '../../services/core';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { keepCopy } from '../../services/transport/offlineCopies';
-import { homeChecksTag, rideCopyName, ridesApi } from '../../services/rides';
+import {
+  homeChecksTag,
+  rideCopyName,
+  ridesApi,
+} from '../../services/rides/rides';
 import { liveStateChanged, regroupPointsChanged } from '../../store/frames';
 import { isDeliveryOf } from '../../store/outbox';
 

@@ -4,7 +4,7 @@
 import { bestLanguage } from '../../i18n';
 import { changeProfile } from '../../outbox/accountChanges';
 import type { Client } from '../../outbox/client';
-import { meApi } from '../../services/me';
+import { meApi } from '../../services/account/me';
 import {
   selectIsSignedIn,
   selectUser,

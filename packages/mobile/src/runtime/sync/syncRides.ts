@@ -3,9 +3,9 @@
 
 import type { RideSummary, RouteOutline } from '@softpedal/shared';
 import type { Core } from '../../services/core';
-import { GOING, ridesApi } from '../../services/rides';
-import { routesApi } from '../../services/routes';
-import { stopsApi } from '../../services/stops';
+import { GOING, ridesApi } from '../../services/rides/rides';
+import { routesApi } from '../../services/routes/routes';
+import { stopsApi } from '../../services/routes/stops';
 import { selectIsSignedIn } from '../../store/account';
 import { keepFetched } from './syncQueries';
 

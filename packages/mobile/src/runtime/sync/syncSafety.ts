@@ -2,13 +2,16 @@
 // riders' alerts, in step with the server.
 
 import { NOTIFICATION_LINKS } from '@softpedal/shared';
-import { contactsApi } from '../../services/contacts';
+import { contactsApi } from '../../services/safety/contacts';
 import type { Core } from '../../services/core';
-import { sosApi } from '../../services/sos';
-import { zonesApi } from '../../services/zones';
+import { sosApi } from '../../services/safety/sos';
+import { zonesApi } from '../../services/safety/zones';
 import { isDeliveryOf } from '../../store/outbox';
-import { safetyFetched, selectMySos } from '../../store/safety';
-import { selectSosAlerts, sosAlertsFetched } from '../../store/sosAlerts';
+import { safetyFetched, selectMySos } from '../../store/safety/safety';
+import {
+  selectSosAlerts,
+  sosAlertsFetched,
+} from '../../store/safety/sosAlerts';
 import { keepInStore } from './keepInStore';
 import { TEXT_WAIT_MS } from '../sendSos';
 

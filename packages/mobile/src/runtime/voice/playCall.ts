@@ -5,10 +5,10 @@ import type { SoundResult, Tone } from '../../device/sound';
 import { callText } from '../../helpers/dashboard/callText';
 import { shortName } from '../../helpers/names';
 import type { Core } from '../../services/core';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { selectUser } from '../../store/account';
-import { selectRecordedRideId } from '../../store/recording';
-import { selectSound } from '../../store/sound';
+import { selectRecordedRideId } from '../../store/riding/recording';
+import { selectSound } from '../../store/riding/sound';
 
 function toneOf({ kind }: Call): Tone | null {
   switch (kind) {

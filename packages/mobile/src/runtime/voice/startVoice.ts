@@ -13,15 +13,18 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import type { Core } from '../../services/core';
-import { selectRide } from '../../services/liveRides';
+import { selectRide } from '../../services/rides/liveRides';
 import { selectSettings } from '../../store/account';
 import { ridersHeard } from '../../store/frames';
-import { selectFix } from '../../store/readings';
-import { selectIsPaused, selectRecordedRideId } from '../../store/recording';
+import { selectFix } from '../../store/riding/readings';
+import {
+  selectIsPaused,
+  selectRecordedRideId,
+} from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
-import { selectOpenedSosRiderIds } from '../../store/sosAlerts';
-import { selectSound, soundChanged } from '../../store/sound';
-import type { RideGuide } from '../guidance/startGuide';
+import { selectOpenedSosRiderIds } from '../../store/safety/sosAlerts';
+import { selectSound, soundChanged } from '../../store/riding/sound';
+import type { RideGuide } from '../live/startGuide';
 import type { LiveRides } from '../live/startLiveRides';
 import { playCall } from './playCall';
 

@@ -16,7 +16,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { deleteAccount } from '../../runtime/session';
-import { selectMySos } from '../../store/safety';
+import { selectMySos } from '../../store/safety/safety';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

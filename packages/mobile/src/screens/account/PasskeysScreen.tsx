@@ -10,7 +10,7 @@ import AppText from '../../components/basics/AppText';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import Loaded from '../../components/states/Loaded';
-import { useListPasskeysQuery } from '../../services/passkeys';
+import { useListPasskeysQuery } from '../../services/account/passkeys';
 
 export default function PasskeysScreen(): ReactElement {
   const { t } = useTranslation();

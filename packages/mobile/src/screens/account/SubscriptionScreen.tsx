@@ -17,7 +17,7 @@ import { ALLOWANCES, planStatusOf } from '../../helpers/plans';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetSubscriptionQuery } from '../../services/subscription';
+import { useGetSubscriptionQuery } from '../../services/account/subscription';
 
 export default function SubscriptionScreen({
   navigation,

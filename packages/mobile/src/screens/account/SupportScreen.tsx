@@ -17,7 +17,7 @@ import { useDevice } from '../../context/RuntimeContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
-import { useWriteToSupportMutation } from '../../services/support';
+import { useWriteToSupportMutation } from '../../services/account/support';
 
 export default function SupportScreen(): ReactElement {
   const { t } = useTranslation();

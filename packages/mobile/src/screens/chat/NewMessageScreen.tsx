@@ -12,7 +12,7 @@ import Row from '../../components/lists/Row';
 import EmptyState from '../../components/states/EmptyState';
 import { useDebounced } from '../../hooks/useDebounced';
 import type { ScreenProps } from '../../navigation/types';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 
 export default function NewMessageScreen({
   navigation,

@@ -17,7 +17,7 @@ import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
-import { GOING, useListRidesInfiniteQuery } from '../../services/rides';
+import { GOING, useListRidesInfiniteQuery } from '../../services/rides/rides';
 
 function cardOf(ride: RideSummary): RideCard {
   const { id, title, startsAt, timeZone, state, myRsvp, route } = ride;

@@ -20,7 +20,7 @@ import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useZoneWarning } from '../../hooks/safety/useZoneWarning';
 import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetPointLabelQuery } from '../../services/places';
+import { useGetPointLabelQuery } from '../../services/routes/places';
 
 type Spot = LatLng & { label?: string };
 

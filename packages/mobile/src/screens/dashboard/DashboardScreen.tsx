@@ -12,10 +12,10 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery } from '../../services/rides';
-import { dashboardHidden, dashboardShown } from '../../store/live';
-import { selectRecording } from '../../store/recording';
-import { selectMySos } from '../../store/safety';
+import { useGetRideQuery } from '../../services/rides/rides';
+import { dashboardHidden, dashboardShown } from '../../store/riding/live';
+import { selectRecording } from '../../store/riding/recording';
+import { selectMySos } from '../../store/safety/safety';
 
 export default function DashboardScreen({
   route,

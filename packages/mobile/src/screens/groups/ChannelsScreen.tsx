@@ -21,7 +21,7 @@ import type { ScreenProps } from '../../navigation/types';
 import {
   useListGroupChannelsQuery,
   useReorderChannelsMutation,
-} from '../../services/groupChannels';
+} from '../../services/groups/groupChannels';
 
 export default function ChannelsScreen({
   route,

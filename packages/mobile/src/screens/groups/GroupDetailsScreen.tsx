@@ -11,7 +11,7 @@ import Screen from '../../components/layout/Screen';
 import ReportMenu from '../../components/reports/ReportMenu';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetGroupQuery } from '../../services/groups';
+import { useGetGroupQuery } from '../../services/groups/groups';
 
 export default function GroupDetailsScreen({
   route,

@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import {
   useChangeGroupMutation,
   useCreateGroupMutation,
-} from '../../services/groups';
+} from '../../services/groups/groups';
 
 interface GroupFormProps {
   group?: Group;

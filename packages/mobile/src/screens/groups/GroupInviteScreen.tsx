@@ -19,7 +19,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
-import { useResetInviteMutation } from '../../services/groups';
+import { useResetInviteMutation } from '../../services/groups/groups';
 import { spacing } from '../../theme/tokens';
 
 function Invite({ group }: { group: Group }): ReactElement {

@@ -5,7 +5,7 @@ import MemberView from '../../components/groups/MemberView';
 import VisitorView from '../../components/groups/VisitorView';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetGroupQuery } from '../../services/groups';
+import { useGetGroupQuery } from '../../services/groups/groups';
 
 export default function GroupScreen({
   route,

@@ -22,7 +22,7 @@ import {
   MY_GROUPS,
   useListGroupsInfiniteQuery,
   type GroupScope,
-} from '../../services/groups';
+} from '../../services/groups/groups';
 import { gutter, spacing } from '../../theme/tokens';
 
 const SCOPES: GroupScope[] = ['mine', 'discover'];

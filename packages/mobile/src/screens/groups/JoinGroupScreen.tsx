@@ -20,7 +20,7 @@ import {
   useGetGroupQuery,
   useJoinByInviteMutation,
   usePreviewInviteQuery,
-} from '../../services/groups';
+} from '../../services/groups/groups';
 
 export default function JoinGroupScreen({
   route: { params },

@@ -19,7 +19,7 @@ import { usePaceLabel } from '../../hooks/groups/usePaceLabel';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
-import { useChangeGroupMutation } from '../../services/groups';
+import { useChangeGroupMutation } from '../../services/groups/groups';
 
 interface BandsFormProps {
   group: Group;

@@ -18,7 +18,7 @@ import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
 import { useLeave } from '../../hooks/useLeave';
-import { usePreviewInviteQuery } from '../../services/groups';
+import { usePreviewInviteQuery } from '../../services/groups/groups';
 
 const typedInvite = z.object({
   text: z.string().refine(inviteCodeIn, 'inviteCode'),

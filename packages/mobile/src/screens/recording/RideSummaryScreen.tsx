@@ -14,8 +14,8 @@ import { useTrack } from '../../hooks/recording/useTrack';
 import { useMe } from '../../hooks/useMe';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery } from '../../services/rides';
-import { selectFinishedTrack } from '../../store/recording';
+import { useGetRideQuery } from '../../services/rides/rides';
+import { selectFinishedTrack } from '../../store/riding/recording';
 
 export default function RideSummaryScreen({
   route,

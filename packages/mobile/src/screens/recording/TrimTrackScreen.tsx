@@ -5,7 +5,7 @@ import LoadedScreen from '../../components/layout/LoadedScreen';
 import TrimEditor from '../../components/summary/trim/TrimEditor';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetTrackQuery } from '../../services/tracks';
+import { useGetTrackQuery } from '../../services/rides/tracks';
 
 export default function TrimTrackScreen({
   route,

@@ -21,7 +21,7 @@ import {
   selectUploads,
   type Upload,
 } from '../../outbox/uploads';
-import { selectRecording } from '../../store/recording';
+import { selectRecording } from '../../store/riding/recording';
 
 export default function UploadsScreen({
   navigation,

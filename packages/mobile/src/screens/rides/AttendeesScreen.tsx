@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import {
   useChangeAttendeeMutation,
   useGetRideQuery,
-} from '../../services/rides';
+} from '../../services/rides/rides';
 
 interface AttendeesProps {
   ride: Ride;

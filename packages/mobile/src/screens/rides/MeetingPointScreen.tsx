@@ -23,7 +23,7 @@ import { useHomeCamera } from '../../hooks/map/useHomeCamera';
 import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetPointLabelQuery } from '../../services/places';
+import { useGetPointLabelQuery } from '../../services/routes/places';
 
 /** One with no label is named by the server. */
 type Spot = LatLng & { label?: string };

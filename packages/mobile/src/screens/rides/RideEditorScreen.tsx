@@ -15,7 +15,7 @@ import {
 import { useMyGroups } from '../../hooks/groups/useMyGroups';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery } from '../../services/rides';
+import { useGetRideQuery } from '../../services/rides/rides';
 
 export default function RideEditorScreen(
   screen: ScreenProps<'RideEditor'>

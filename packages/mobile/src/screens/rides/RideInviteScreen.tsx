@@ -14,7 +14,10 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useLeave } from '../../hooks/useLeave';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery, useInviteToRideMutation } from '../../services/rides';
+import {
+  useGetRideQuery,
+  useInviteToRideMutation,
+} from '../../services/rides/rides';
 
 function countInvited(ride?: Ride): number {
   return ride?.attendees.filter(({ rsvp }) => rsvp === 'invited').length ?? 0;

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import {
   useAcceptRideLinkMutation,
   usePreviewRideLinkQuery,
-} from '../../services/shareLinks';
+} from '../../services/rides/shareLinks';
 
 interface InvitationProps {
   token: string;

@@ -11,7 +11,7 @@ import RidePage from '../../components/rides/detail/RidePage';
 import { previewOfSibling } from '../../helpers/rides/paceGroups';
 import { hasPlan, isOver } from '../../helpers/rides/rides';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery } from '../../services/rides';
+import { useGetRideQuery } from '../../services/rides/rides';
 
 export default function RideScreen({
   navigation,

@@ -14,7 +14,7 @@ import NearbyRides from '../../components/rides/lists/NearbyRides';
 import { RIDE_TABS, type RideTab } from '../../components/rides/lists/NoRides';
 import RideList from '../../components/rides/lists/RideList';
 import { useImport } from '../../context/ImportContext';
-import { INVITED } from '../../services/rides';
+import { INVITED } from '../../services/rides/rides';
 import { gutter, spacing } from '../../theme/tokens';
 
 export default function RidesScreen(): ReactElement {

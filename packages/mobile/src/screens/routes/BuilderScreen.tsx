@@ -31,7 +31,7 @@ import { useEditStops } from '../../hooks/routes/useEditStops';
 import { useEditWaypoints } from '../../hooks/routes/useEditWaypoints';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { useListStopsAlongQuery } from '../../services/stops';
+import { useListStopsAlongQuery } from '../../services/routes/stops';
 import { selectDraft } from '../../store/routeDraft';
 import { spacing } from '../../theme/tokens';
 

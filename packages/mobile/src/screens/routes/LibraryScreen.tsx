@@ -32,7 +32,7 @@ import {
 } from '../../helpers/routes/routeFilters';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useFormat } from '../../hooks/useFormat';
-import { useListRoutesInfiniteQuery } from '../../services/routes';
+import { useListRoutesInfiniteQuery } from '../../services/routes/routes';
 import { spacing } from '../../theme/tokens';
 
 const SORTS = ['newest', 'popularity', 'distance'] as const;

@@ -25,8 +25,8 @@ import { useLine } from '../../hooks/routes/useLine';
 import { useRouteByline } from '../../hooks/routes/useRouteByline';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRouteQuery } from '../../services/routes';
-import { useListStopsQuery } from '../../services/stops';
+import { useGetRouteQuery } from '../../services/routes/routes';
+import { useListStopsQuery } from '../../services/routes/stops';
 
 /** Seeing a route on someone's ride is enough to ride it alone, not to share it. */
 function mayPlanOn(route: Route, userId: string): boolean {

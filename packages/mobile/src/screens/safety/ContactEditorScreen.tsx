@@ -20,7 +20,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { selectContacts, selectMySos } from '../../store/safety';
+import { selectContacts, selectMySos } from '../../store/safety/safety';
 
 export default function ContactEditorScreen({
   route: { params },

@@ -18,8 +18,8 @@ import Notice from '../../components/states/Notice';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { contactsToAlert } from '../../runtime/sendSos';
-import { useListContactsQuery } from '../../services/contacts';
-import { selectContacts } from '../../store/safety';
+import { useListContactsQuery } from '../../services/safety/contacts';
+import { selectContacts } from '../../store/safety/safety';
 
 interface ContactListProps {
   contacts: NewContact[];

@@ -11,7 +11,7 @@ import PagedList from '../../components/lists/PagedList';
 import RiderRow from '../../components/safety/RiderRow';
 import EmptyState from '../../components/states/EmptyState';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { gutter, spacing } from '../../theme/tokens';
 
 export default function FindRidersScreen(): ReactElement {

@@ -21,7 +21,7 @@ import EmptyState from '../../components/states/EmptyState';
 import { useDevice } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
-import { useListRidersInfiniteQuery } from '../../services/follows';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { spacing, target } from '../../theme/tokens';
 
 const LISTS = ['followers', 'following', 'blocked'] as const;

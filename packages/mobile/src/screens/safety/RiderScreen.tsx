@@ -19,7 +19,7 @@ import Notice from '../../components/states/Notice';
 import { useRiderActions } from '../../hooks/safety/useRiderActions';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRiderQuery } from '../../services/follows';
+import { useGetRiderQuery } from '../../services/safety/follows';
 import ProfileScreen from './ProfileScreen';
 
 const CAPTIONS = {

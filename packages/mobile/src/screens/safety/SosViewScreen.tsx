@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import Screen from '../../components/layout/Screen';
-import EmergencyCallRow from '../../components/sos/EmergencyCallRow';
+import EmergencyCallRow from '../../components/sos/sheet/EmergencyCallRow';
 import SosMap from '../../components/sos/SosMap';
 import SosPlace from '../../components/sos/SosPlace';
 import EmptyState from '../../components/states/EmptyState';
@@ -18,7 +18,7 @@ import { useDevice } from '../../context/RuntimeContext';
 import { toFailure } from '../../helpers/failure';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
-import { useViewSosQuery } from '../../services/sos';
+import { useViewSosQuery } from '../../services/safety/sos';
 
 interface LiveViewProps {
   view: SosView;

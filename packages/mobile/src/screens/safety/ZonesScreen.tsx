@@ -17,8 +17,8 @@ import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
-import { useListZonesQuery } from '../../services/zones';
-import { selectZones } from '../../store/safety';
+import { useListZonesQuery } from '../../services/safety/zones';
+import { selectZones } from '../../store/safety/safety';
 import { spacing } from '../../theme/tokens';
 
 /** Room for a new zone's name and radius, on the smallest phone too. */

@@ -21,8 +21,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import {
   selectUnpairedSensors,
   useListSensorsQuery,
-} from '../../services/sensors';
-import { selectPairedSensors } from '../../store/sensors';
+} from '../../services/account/sensors';
+import { selectPairedSensors } from '../../store/riding/sensors';
 
 export default function SensorsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ import { enterAccount } from '../../runtime/session';
 import {
   useSendCodeMutation,
   useVerifyCodeMutation,
-} from '../../services/signIn';
+} from '../../services/account/signIn';
 
 const NOT_INVITED: FailureCode[] = [
   'invitation_needed',

@@ -21,7 +21,7 @@ import { useMaySignInAs } from '../../hooks/account/useMaySignInAs';
 import { useAppSelector } from '../../hooks/useStore';
 import { bestLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useSendCodeMutation } from '../../services/signIn';
+import { useSendCodeMutation } from '../../services/account/signIn';
 import { selectUser } from '../../store/account';
 import { spacing } from '../../theme/tokens';
 

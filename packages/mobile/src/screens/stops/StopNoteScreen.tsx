@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import LoadedScreen from '../../components/layout/LoadedScreen';
 import StopNoteEditor from '../../components/stops/notes/StopNoteEditor';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetStopQuery } from '../../services/stops';
+import { useGetStopQuery } from '../../services/routes/stops';
 
 export default function StopNoteScreen({
   route: { params },

@@ -24,8 +24,8 @@ import type { StopTarget } from '../../hooks/stops/useAddStop';
 import { useStopVisit } from '../../hooks/stops/useStopVisit';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetRideQuery } from '../../services/rides';
-import { useGetRouteQuery } from '../../services/routes';
+import { useGetRideQuery } from '../../services/rides/rides';
+import { useGetRouteQuery } from '../../services/routes/routes';
 
 export default function StopScreen({
   route: { params },

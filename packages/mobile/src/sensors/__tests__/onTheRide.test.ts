@@ -11,7 +11,7 @@ import { selectUnsentEntries } from '../../store/outbox';
 import {
   selectPowerW,
   selectVehicleDistancesM,
-} from '../../store/sensorReadings';
+} from '../../store/riding/sensorReadings';
 import { forgetSensor, pairSensor } from '../pairing';
 
 const read = (phone, select) => select(phone.runtime.store.getState());

@@ -3,7 +3,7 @@
 
 import type { OpenSos, User } from '@softpedal/shared';
 import { accountSlice, type AccountState } from '../account';
-import type { SafetyState } from '../safety';
+import type { SafetyState } from '../safety/safety';
 
 type UserV1 = Pick<
   User,

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSendMessage } from '../../../hooks/chat/useSendMessage';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { draftEdited, selectDraft } from '../../../store/chat';
+import { draftEdited, selectDraft } from '../../../store/chat/chat';
 import { spacing } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import VoiceRecorder from '../../media/VoiceRecorder';

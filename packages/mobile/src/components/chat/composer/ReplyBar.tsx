@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { draftEdited, selectReplyToId } from '../../../store/chat';
+import { draftEdited, selectReplyToId } from '../../../store/chat/chat';
 import { spacing } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import Quote from '../message/Quote';

@@ -12,7 +12,7 @@ import { useRideTime } from '../../../hooks/rides/useRideTime';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGetMessageQuery } from '../../../services/chat';
-import { useAnswerRideMutation } from '../../../services/rides';
+import { useAnswerRideMutation } from '../../../services/rides/rides';
 import { spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import IconDisc from '../../basics/IconDisc';

@@ -20,7 +20,7 @@ import { usePinMessage } from '../../../hooks/chat/message/usePinMessage';
 import { useReaction } from '../../../hooks/chat/message/useReaction';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
-import { draftEdited } from '../../../store/chat';
+import { draftEdited } from '../../../store/chat/chat';
 import { radius, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Touchable from '../../controls/Touchable';

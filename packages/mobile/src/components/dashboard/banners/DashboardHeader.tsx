@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectGuidance } from '../../../store/live';
+import { selectGuidance } from '../../../store/riding/live';
 import { spacing, target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import SensorChips from '../../sensors/SensorChips';

@@ -7,7 +7,7 @@ import { joinFacts } from '../../../helpers/facts';
 import { useDestinationName } from '../../../hooks/dashboard/useDestinationName';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectGuideView } from '../../../store/live';
+import { selectGuideView } from '../../../store/riding/live';
 import MapChip from '../../map/MapChip';
 
 interface NextPlaceChipProps {

@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectShouldFinish } from '../../../recording/carriedReminder';
-import { selectReadings } from '../../../store/readings';
-import { selectRecording } from '../../../store/recording';
+import { selectShouldFinish } from '../../../recording/reminders/carriedReminder';
+import { selectReadings } from '../../../store/riding/readings';
+import { selectRecording } from '../../../store/riding/recording';
 import type { RootState } from '../../../store/reducer';
-import { selectIsInSos } from '../../../store/safety';
+import { selectIsInSos } from '../../../store/safety/safety';
 import Notice from '../../states/Notice';
 
 const LOOKS = {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasVoice } from '../../../hooks/account/useHasVoice';
 import { useNotificationPermission } from '../../../hooks/account/useNotificationPermission';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectSound } from '../../../store/sound';
+import { selectSound } from '../../../store/riding/sound';
 import Notice from '../../states/Notice';
 
 export default function SoundNotice(): ReactElement {

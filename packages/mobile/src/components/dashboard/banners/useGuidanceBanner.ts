@@ -16,7 +16,7 @@ import { cueText } from '../../../helpers/routes/cues';
 import { useDestinationName } from '../../../hooks/dashboard/useDestinationName';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectGuideView } from '../../../store/live';
+import { selectGuideView } from '../../../store/riding/live';
 import type { Glyph } from '../../basics/Icon';
 import type { BannerProps } from './Banner';
 

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectIsPaused } from '../../../store/recording';
+import { selectIsPaused } from '../../../store/riding/recording';
 import { spacing } from '../../../theme/tokens';
 import SosButton from '../../sos/SosButton';
 import ActionTile from './ActionTile';

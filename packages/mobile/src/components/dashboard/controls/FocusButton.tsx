@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import type { MapFocus } from '../../../hooks/dashboard/useLiveCamera';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRouteId } from '../../../services/liveRides';
-import { selectLiveView } from '../../../store/live';
+import { selectRouteId } from '../../../services/rides/liveRides';
+import { selectLiveView } from '../../../store/riding/live';
 import { target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOver } from '../../../helpers/rides/rides';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRide } from '../../../services/liveRides';
+import { selectRide } from '../../../services/rides/liveRides';
 import { spacing } from '../../../theme/tokens';
 import StartButton from '../../recording/StartButton';
 

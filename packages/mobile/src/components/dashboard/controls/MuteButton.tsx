@@ -5,7 +5,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectSound, soundChanged } from '../../../store/sound';
+import { selectSound, soundChanged } from '../../../store/riding/sound';
 import { target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 

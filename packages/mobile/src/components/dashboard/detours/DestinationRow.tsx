@@ -19,7 +19,7 @@ import { useDestinationName } from '../../../hooks/dashboard/useDestinationName'
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOffline } from '../../../store/connection';
-import { selectFix } from '../../../store/readings';
+import { selectFix } from '../../../store/riding/readings';
 import Row from '../../lists/Row';
 
 /** The rider and the group move on while the sheet is open. */

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRiderCards } from '../../../store/live';
+import { selectRiderCards } from '../../../store/riding/live';
 import Row from '../../lists/Row';
 import RiderCardRow from '../group/RiderCardRow';
 

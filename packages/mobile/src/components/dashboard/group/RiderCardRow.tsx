@@ -12,7 +12,7 @@ import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import type { RiderOnRide } from '../../../hooks/dashboard/useRiders';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectRiderCards } from '../../../store/live';
+import { selectRiderCards } from '../../../store/riding/live';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';
 import Row from '../../lists/Row';

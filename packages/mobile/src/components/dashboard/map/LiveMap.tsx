@@ -5,7 +5,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { uncoverPins } from '../../../helpers/uncoverPins';
+import { uncoverPins } from '../../../helpers/dashboard/uncoverPins';
 import {
   RIDING_ZOOM,
   useLiveCamera,
@@ -15,8 +15,11 @@ import { useDestinationName } from '../../../hooks/dashboard/useDestinationName'
 import { useTrail } from '../../../hooks/dashboard/useTrail';
 import { useMyPosition } from '../../../hooks/map/useMyPosition';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
-import { selectGuideView } from '../../../store/live';
+import {
+  selectPreparedRoute,
+  selectRide,
+} from '../../../services/rides/liveRides';
+import { selectGuideView } from '../../../store/riding/live';
 import MapCanvas, { type Line } from '../../map/MapCanvas';
 import { routeLines } from '../../routes/routeLines';
 import { PIN_SIZE } from '../../map/PinDisc';

@@ -7,8 +7,11 @@ import { meetingPointOf } from '../../../helpers/rides/rides';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectRegroupPoints } from '../../../outbox/regroupPoints';
-import { selectPreparedRoute, selectRide } from '../../../services/liveRides';
-import { selectLiveView } from '../../../store/live';
+import {
+  selectPreparedRoute,
+  selectRide,
+} from '../../../services/rides/liveRides';
+import { selectLiveView } from '../../../store/riding/live';
 import type { Pin } from '../../map/MapCanvas';
 import { plannedStopPins } from '../../map/plannedStopPins';
 

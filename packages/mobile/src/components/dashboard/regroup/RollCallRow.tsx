@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useLiveWording } from '../../../hooks/dashboard/useLiveWording';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectLiveView } from '../../../store/live';
+import { selectLiveView } from '../../../store/riding/live';
 import IconDisc from '../../basics/IconDisc';
 import Row from '../../lists/Row';
 

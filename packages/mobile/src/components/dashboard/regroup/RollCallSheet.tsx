@@ -16,8 +16,8 @@ import {
   queueRegroupRemoval,
   selectRegroupPoints,
 } from '../../../outbox/regroupPoints';
-import { selectRide } from '../../../services/liveRides';
-import { selectLiveView } from '../../../store/live';
+import { selectRide } from '../../../services/rides/liveRides';
+import { selectLiveView } from '../../../store/riding/live';
 import Sheet from '../../layout/Sheet';
 import Row from '../../lists/Row';
 

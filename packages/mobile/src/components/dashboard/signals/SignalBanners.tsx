@@ -12,7 +12,7 @@ import { useMySignal } from '../../../hooks/dashboard/useMySignal';
 import { useRiders } from '../../../hooks/dashboard/useRiders';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectLiveView, selectRiderCards } from '../../../store/live';
+import { selectLiveView, selectRiderCards } from '../../../store/riding/live';
 import { spacing, target } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import Touchable from '../../controls/Touchable';

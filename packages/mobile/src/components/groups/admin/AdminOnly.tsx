@@ -4,7 +4,7 @@ import type { Group } from '@softpedal/shared';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetGroupQuery } from '../../../services/groups';
+import { useGetGroupQuery } from '../../../services/groups/groups';
 import LoadedScreen from '../../layout/LoadedScreen';
 import Screen from '../../layout/Screen';
 import EmptyState from '../../states/EmptyState';

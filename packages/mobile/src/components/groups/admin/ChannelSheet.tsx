@@ -11,7 +11,7 @@ import {
   useCreateChannelMutation,
   useDeleteChannelMutation,
   useRenameChannelMutation,
-} from '../../../services/groupChannels';
+} from '../../../services/groups/groupChannels';
 import Button from '../../controls/Button';
 import FormField from '../../forms/FormField';
 import Sheet from '../../layout/Sheet';

@@ -15,8 +15,8 @@ import {
   useChangeRoleMutation,
   useHandOverGroupMutation,
   useRemoveMemberMutation,
-} from '../../../services/groups';
-import { selectSosAlerts } from '../../../store/sosAlerts';
+} from '../../../services/groups/groups';
+import { selectSosAlerts } from '../../../store/safety/sosAlerts';
 import MenuSheet from '../../layout/MenuSheet';
 
 interface MemberMenuProps {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { fromKm, toKm } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
-import { useChangeGroupMutation } from '../../../services/groups';
+import { useChangeGroupMutation } from '../../../services/groups/groups';
 import Button from '../../controls/Button';
 import FormField from '../../forms/FormField';
 import FailureNotice from '../../states/FailureNotice';

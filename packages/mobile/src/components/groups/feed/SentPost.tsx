@@ -12,7 +12,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
-import { useDeletePostMutation } from '../../../services/posts';
+import { useDeletePostMutation } from '../../../services/groups/posts';
 import RoundButton from '../../controls/RoundButton';
 import MenuSheet from '../../layout/MenuSheet';
 import ReportContentSheet from '../../reports/ReportContentSheet';

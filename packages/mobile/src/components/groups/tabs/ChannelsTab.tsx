@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useListGroupChannelsQuery } from '../../../services/groupChannels';
+import { useListGroupChannelsQuery } from '../../../services/groups/groupChannels';
 import { gutter, spacing } from '../../../theme/tokens';
 import ThreadRow from '../../chat/ThreadRow';
 import Button from '../../controls/Button';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useStore';
 import { waitingPosts } from '../../../outbox/posts';
-import { useListPostsInfiniteQuery } from '../../../services/posts';
+import { useListPostsInfiniteQuery } from '../../../services/groups/posts';
 import { selectUnsentEntries } from '../../../store/outbox';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';

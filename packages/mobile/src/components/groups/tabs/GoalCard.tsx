@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { contributionM, goalFigures } from '../../../helpers/goals';
 import { METRES_PER_UNIT } from '../../../helpers/units';
 import { useFormat } from '../../../hooks/useFormat';
-import type { GoalPage } from '../../../services/groups';
+import type { GoalPage } from '../../../services/groups/groups';
 import AppText from '../../basics/AppText';
 import HeadlineCard from '../../basics/HeadlineCard';
 import ProgressBar from '../../basics/ProgressBar';

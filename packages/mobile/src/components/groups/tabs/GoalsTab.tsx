@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { contributionM } from '../../../helpers/goals';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
-import { useGetGroupGoalInfiniteQuery } from '../../../services/groups';
+import { useGetGroupGoalInfiniteQuery } from '../../../services/groups/groups';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';

@@ -10,7 +10,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { FACT_SEPARATOR } from '../../../helpers/facts';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useFormat } from '../../../hooks/useFormat';
-import { useListMembersInfiniteQuery } from '../../../services/groups';
+import { useListMembersInfiniteQuery } from '../../../services/groups/groups';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';

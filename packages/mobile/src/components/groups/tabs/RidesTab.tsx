@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { isCalledOff } from '../../../helpers/rides/paceGroups';
 import { useRides } from '../../../hooks/rides/useRides';
 import { itemsOf } from '../../../services/query';
-import type { RideSearch } from '../../../services/rides';
+import type { RideSearch } from '../../../services/rides/rides';
 import { gutter, spacing } from '../../../theme/tokens';
 import SectionHeader from '../../basics/SectionHeader';
 import Button from '../../controls/Button';

@@ -15,7 +15,7 @@ import { useMe } from '../../../hooks/useMe';
 import {
   useChangeAttendeeMutation,
   useRemoveAttendeeMutation,
-} from '../../../services/rides';
+} from '../../../services/rides/rides';
 import MenuButton from '../../layout/MenuButton';
 
 interface AttendeeMenuProps {

@@ -9,7 +9,7 @@ import { useMayEndRole } from '../../../hooks/rides/useMayEndRole';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';
-import { useChangeAttendeeMutation } from '../../../services/rides';
+import { useChangeAttendeeMutation } from '../../../services/rides/rides';
 import Button from '../../controls/Button';
 import BadgedRow from '../../lists/BadgedRow';
 import { placesBadge } from '../rideBadges';

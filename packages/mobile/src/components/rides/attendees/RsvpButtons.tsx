@@ -11,7 +11,7 @@ import { expectedRsvp } from '../../../helpers/rides/rides';
 import { useMayEndRole } from '../../../hooks/rides/useMayEndRole';
 import { useMayLeaveRide } from '../../../hooks/safety/useMayLeaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useAnswerRideMutation } from '../../../services/rides';
+import { useAnswerRideMutation } from '../../../services/rides/rides';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 

@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZoneWarning } from '../../../hooks/safety/useZoneWarning';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useChangeRideMutation } from '../../../services/rides';
-import { useLazyGetRouteQuery } from '../../../services/routes';
+import { useChangeRideMutation } from '../../../services/rides/rides';
+import { useLazyGetRouteQuery } from '../../../services/routes/routes';
 import Row from '../../lists/Row';
 import RoutePickerSheet from '../../routes/library/RoutePickerSheet';
 

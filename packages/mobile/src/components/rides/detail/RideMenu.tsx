@@ -19,7 +19,7 @@ import { useMe } from '../../../hooks/useMe';
 import {
   useCancelRideMutation,
   useDeleteRideMutation,
-} from '../../../services/rides';
+} from '../../../services/rides/rides';
 import ReportMenu from '../../reports/ReportMenu';
 import RideScopeSheet from '../RideScopeSheet';
 

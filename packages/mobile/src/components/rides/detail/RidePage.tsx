@@ -19,8 +19,11 @@ import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useRideStops } from '../../../hooks/stops/useRideStops';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useGetRouteQuery } from '../../../services/routes';
-import { selectRecording, selectUnsentTracks } from '../../../store/recording';
+import { useGetRouteQuery } from '../../../services/routes/routes';
+import {
+  selectRecording,
+  selectUnsentTracks,
+} from '../../../store/riding/recording';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import SendToComputerRow from '../../files/SendToComputerRow';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { RideForm } from '../../../helpers/rides/rideForm';
 import { useFormat } from '../../../hooks/useFormat';
-import { useGetRouteQuery } from '../../../services/routes';
+import { useGetRouteQuery } from '../../../services/routes/routes';
 import { target } from '../../../theme/tokens';
 import LineThumbnail from '../../basics/LineThumbnail';
 import RoundButton from '../../controls/RoundButton';

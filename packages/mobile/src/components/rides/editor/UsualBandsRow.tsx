@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../helpers/facts';
 import { usePaceLabel } from '../../../hooks/groups/usePaceLabel';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useChangeGroupMutation } from '../../../services/groups';
+import { useChangeGroupMutation } from '../../../services/groups/groups';
 import Row from '../../lists/Row';
 
 interface UsualBandsRowProps {

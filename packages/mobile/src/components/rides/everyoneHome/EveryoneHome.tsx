@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../../context/RuntimeContext';
 import { joinFacts } from '../../../helpers/facts';
-import { useListHomeChecksQuery } from '../../../services/rides';
+import { useListHomeChecksQuery } from '../../../services/rides/rides';
 import SectionHeader from '../../basics/SectionHeader';
 import Button from '../../controls/Button';
 import FailureNotice from '../../states/FailureNotice';

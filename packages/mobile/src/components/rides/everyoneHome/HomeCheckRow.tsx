@@ -16,7 +16,7 @@ import { FACT_SEPARATOR } from '../../../helpers/facts';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useCall } from '../../../hooks/useCall';
 import { useFormat } from '../../../hooks/useFormat';
-import { useTickOffMutation } from '../../../services/rides';
+import { useTickOffMutation } from '../../../services/rides/rides';
 import { tones } from '../../../theme/tones';
 import AppText from '../../basics/AppText';
 import Avatar from '../../basics/Avatar';

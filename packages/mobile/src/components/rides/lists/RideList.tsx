@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useRides } from '../../../hooks/rides/useRides';
-import type { RideSearch } from '../../../services/rides';
+import type { RideSearch } from '../../../services/rides/rides';
 import PagedList from '../../lists/PagedList';
 import NoRides, { type RideTab } from './NoRides';
 import RideRow from './RideRow';

@@ -9,7 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectTrackUpload } from '../../../outbox/uploads';
-import type { StoredTrack } from '../../../store/recording';
+import type { StoredTrack } from '../../../store/riding/recording';
 import Row from '../../lists/Row';
 import UploadBadge from '../../recording/UploadBadge';
 import RidePicture from './RidePicture';

@@ -6,7 +6,7 @@ import RouteGlyph from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useListRoutesInfiniteQuery } from '../../../services/routes';
+import { useListRoutesInfiniteQuery } from '../../../services/routes/routes';
 import Icon from '../../basics/Icon';
 import Button from '../../controls/Button';
 import Sheet from '../../layout/Sheet';

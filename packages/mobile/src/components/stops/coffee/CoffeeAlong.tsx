@@ -11,7 +11,7 @@ import { useHomeCamera } from '../../../hooks/map/useHomeCamera';
 import { useLine } from '../../../hooks/routes/useLine';
 import { useCurrentStops } from '../../../hooks/stops/useCurrentStops';
 import type { Outing, OutingChoice } from '../../../hooks/stops/useOuting';
-import { useGetRouteQuery } from '../../../services/routes';
+import { useGetRouteQuery } from '../../../services/routes/routes';
 import MapLayout from '../../map/MapLayout';
 import RouteMap from '../../routes/RouteMap';
 import EmptyState from '../../states/EmptyState';

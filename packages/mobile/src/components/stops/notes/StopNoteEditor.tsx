@@ -17,7 +17,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import {
   useDeleteStopNoteMutation,
   useSaveStopNoteMutation,
-} from '../../../services/stops';
+} from '../../../services/routes/stops';
 import Button from '../../controls/Button';
 import FormField from '../../forms/FormField';
 import Screen from '../../layout/Screen';

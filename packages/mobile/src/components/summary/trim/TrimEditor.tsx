@@ -17,7 +17,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useEditTrackMutation } from '../../../services/tracks';
+import { useEditTrackMutation } from '../../../services/rides/tracks';
 import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';
 import SliderField from '../../forms/SliderField';

@@ -1,8 +1,8 @@
 import { mockDisk, runOn } from './nativeMocks';
 import { keepLocalCopy } from '@react-native-documents/picker';
 import { AppRegistry, Linking } from 'react-native';
-import { createDocuments } from '../documents';
-import { watchIncoming } from '../incoming';
+import { createDocuments } from '../files/documents';
+import { watchIncoming } from '../links/incoming';
 
 const LINK = 'softpedal://rides/1';
 const ANDROID_FILE = 'content://mail/7#4%3ACaf%C3%A9%2010%3A30.fit';

@@ -7,7 +7,7 @@ import {
 } from './nativeMocks';
 import Geolocation from '@react-native-community/geolocation';
 import { checkLocationAccuracy } from 'react-native-permissions';
-import { createLocation } from '../location';
+import { createLocation } from '../location/location';
 
 function watched() {
   const location = createLocation();

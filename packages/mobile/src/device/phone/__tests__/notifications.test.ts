@@ -5,7 +5,7 @@ import notifee, {
   EventType,
 } from '@notifee/react-native';
 import { createNotifications } from '../notifications';
-import { createRideService } from '../rideService';
+import { createRideService } from '../location/rideService';
 
 const reminder = {
   id: 'one',

@@ -2,8 +2,8 @@ import { mockDisk, mockValues } from './nativeMocks';
 import { downloadFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { getGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
-import { files } from '../files';
-import { sharing } from '../sharing';
+import { files } from '../files/files';
+import { sharing } from '../files/sharing';
 import { createStorage, keychain } from '../storage';
 
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };

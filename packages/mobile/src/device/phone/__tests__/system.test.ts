@@ -3,7 +3,7 @@ import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Alert, AppState, Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { Passkey } from 'react-native-passkey';
-import { createLinks } from '../links';
+import { createLinks } from '../links/links';
 import { createMailbox } from '../mailbox';
 import { passkeys } from '../passkeys';
 import { dialogs, display, locale } from '../system';

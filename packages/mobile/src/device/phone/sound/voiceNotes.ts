@@ -4,7 +4,7 @@ import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { LIMITS, SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 import type { Audio, PlaybackListener, VoiceRecording } from '../../media';
-import { removePath } from '../files';
+import { removePath } from '../files/files';
 import { mayUse } from '../permissions';
 import { playFile } from './playFile';
 import type { Clip, Speaker } from './speaker';

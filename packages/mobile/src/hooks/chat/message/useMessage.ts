@@ -3,7 +3,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Message } from '@softpedal/shared';
 import { useGetMessageQuery } from '../../../services/chat';
-import { selectHistory } from '../../../store/conversations';
+import { selectHistory } from '../../../store/chat/conversations';
 import { useAppSelector } from '../../useStore';
 
 /** Null until it arrives, and for good if its sender is blocked. */

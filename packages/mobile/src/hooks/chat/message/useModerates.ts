@@ -2,8 +2,8 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Thread } from '@softpedal/shared';
-import { useGetGroupQuery } from '../../../services/groups';
-import { useGetRideQuery } from '../../../services/rides';
+import { useGetGroupQuery } from '../../../services/groups/groups';
+import { useGetRideQuery } from '../../../services/rides/rides';
 import { useManagesRide } from '../../rides/useRidePermissions';
 
 export function useModerates({ groupId, rideId }: Thread): boolean {

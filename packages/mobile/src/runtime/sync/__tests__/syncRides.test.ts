@@ -3,9 +3,9 @@ import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
 import { ROUTE_ID, sampleRoute } from '../../../../dev/testing/records/routes';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import { chatApi } from '../../../services/chat';
-import { selectRide } from '../../../services/liveRides';
-import { ridesApi } from '../../../services/rides';
-import { routesApi } from '../../../services/routes';
+import { selectRide } from '../../../services/rides/liveRides';
+import { ridesApi } from '../../../services/rides/rides';
+import { routesApi } from '../../../services/routes/routes';
 
 const changeTo = (...ids) => ({ type: 'changed', topics: ['rides'], ids });
 

@@ -8,7 +8,7 @@ import {
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import { selectHoldsPositions } from '../../../outbox/positionHold';
 import { api } from '../../../services/api';
-import { selectContacts, selectZones } from '../../../store/safety';
+import { selectContacts, selectZones } from '../../../store/safety/safety';
 
 const HOME = sampleZone();
 const SAM = sampleContact();

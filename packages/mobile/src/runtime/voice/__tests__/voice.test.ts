@@ -10,8 +10,8 @@ import {
 import { RIDE_ID, TOM } from '../../../../dev/testing/records/rides';
 import { changeProfile, changeSettings } from '../../../outbox/accountChanges';
 import { selectSettings } from '../../../store/account';
-import { sosAlertsFetched, sosOpened } from '../../../store/sosAlerts';
-import { soundChanged } from '../../../store/sound';
+import { sosAlertsFetched, sosOpened } from '../../../store/safety/sosAlerts';
+import { soundChanged } from '../../../store/riding/sound';
 
 const ROAD = encodeLine([onRoad(5000), onRoad(20_000)]);
 const SIDE_ROAD = encodeLine([onRoad(5000), onRoad(5000, 3000)]);

@@ -11,7 +11,7 @@ import { press, showApp } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import SensorChips from '../../../components/sensors/SensorChips';
 import { selectEntries } from '../../../store/outbox';
-import { selectRecording } from '../../../store/recording';
+import { selectRecording } from '../../../store/riding/recording';
 
 async function showDashboard(world = {}) {
   const phone = await phoneOnRide({}, world);

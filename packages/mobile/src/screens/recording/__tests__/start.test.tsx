@@ -9,7 +9,7 @@ import {
 import { sampleRoute } from '../../../../dev/testing/records/routes';
 import { press, showApp } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
-import { selectRecording } from '../../../store/recording';
+import { selectRecording } from '../../../store/riding/recording';
 
 const MEETING_POINT = { lat: 50, lng: 8 };
 const HOME = { lat: 50.02, lng: 8 };

@@ -24,9 +24,9 @@ import { press, showApp } from '../../../../dev/testing/showApp';
 import { AS_MEMBER, showGroup } from '../../../../dev/testing/showGroup';
 import { MAYA } from '../../../../dev/testing/testPhone';
 import { sendSos } from '../../../runtime/sendSos';
-import { selectRecording } from '../../../store/recording';
-import { selectMySos } from '../../../store/safety';
-import { selectOpenedSosRiderIds } from '../../../store/sosAlerts';
+import { selectRecording } from '../../../store/riding/recording';
+import { selectMySos } from '../../../store/safety/safety';
+import { selectOpenedSosRiderIds } from '../../../store/safety/sosAlerts';
 
 const DASHBOARD = `softpedal://rides/${CLUB_RUN.id}/live`;
 const RIDE_PAGE = `softpedal://rides/${RIDE_ID}`;

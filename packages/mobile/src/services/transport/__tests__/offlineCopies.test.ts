@@ -1,6 +1,6 @@
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import { COPY_AFTER_MS } from '../baseQuery';
-import { routesApi } from '../../routes';
+import { routesApi } from '../../routes/routes';
 
 const { getRoute } = routesApi.endpoints;
 const SLOW_MS = 3 * COPY_AFTER_MS;

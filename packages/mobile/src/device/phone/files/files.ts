@@ -1,0 +1,102 @@
+// The app's files, in a folder of its own under Documents.
+
+import * as fs from '@dr.pogodin/react-native-fs';
+import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { Download, Files } from '../../files';
+
+const ROOT = `${fs.DocumentDirectoryPath}/softpedal`;
+/** Android lets other apps read our files only from the cache. */
+export const SHARED_COPIES = `${fs.CachesDirectoryPath}/shared`;
+
+export const pathOf = (name: string): string => `${ROOT}/${name}`;
+const uriOf = (name: string): string => `file://${pathOf(name)}`;
+
+// The library runs calls side by side, and an append is not atomic.
+const inTurn = createSerialQueue();
+
+async function ensureFolderFor(name: string): Promise<string> {
+  const path = pathOf(name);
+  // Tracks show where a rider lives, so they stay out of cloud backups.
+  await fs.mkdir(path.slice(0, path.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+  return path;
+}
+
+export async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
+}
+
+/** The system keeps files of its own there, which it will not let go. */
+async function emptyFolder(path: string): Promise<void> {
+  const items = await fs.readDir(path);
+  await Promise.allSettled(items.map(item => fs.unlink(item.path)));
+}
+
+function downloadTo(
+  toFile: string,
+  { url, headers }: Download
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    fs.downloadFile({
+      fromUrl: url,
+      headers,
+      toFile,
+      cacheable: false,
+      // When iOS could resume a cut download, the library's promise never settles.
+      resumable: () => reject(new Error('The download was cut off.')),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
+function ifPresent<Result>(
+  name: string,
+  use: (path: string) => Promise<Result>
+): Promise<Result | null> {
+  return inTurn(async () =>
+    (await fs.exists(pathOf(name))) ? use(pathOf(name)) : null
+  );
+}
+
+function moveIn(from: string, name: string): Promise<void> {
+  return inTurn(async () => {
+    const path = await ensureFolderFor(name);
+    // iOS refuses to move onto a file that exists.
+    await removePath(path);
+    await fs.moveFile(from, path);
+  });
+}
+
+export const files: Files = {
+  append: (name, text) =>
+    inTurn(async () => fs.appendFile(await ensureFolderFor(name), text)),
+  write: (name, text) =>
+    inTurn(async () => fs.writeFile(await ensureFolderFor(name), text)),
+  read: name => ifPresent(name, path => fs.readFile(path)),
+  sizeBytes: name => ifPresent(name, async path => (await fs.stat(path)).size),
+  async writtenBefore(folder, atMs) {
+    const items = (await ifPresent(folder, fs.readDir)) ?? [];
+    return items
+      .filter(({ mtime }) => mtime && mtime.getTime() < atMs)
+      .map(({ name }) => `${folder}/${name}`);
+  },
+  keep: (temporaryUri, name) => moveIn(decodeURIComponent(temporaryUri), name),
+  async download(source, name) {
+    // Android writes as it goes, and a cut connection would leave half a file.
+    const toFile = await ensureFolderFor(`${name}.part`);
+    const status = await downloadTo(toFile, source);
+    if (status === 200) await moveIn(toFile, name);
+    return status;
+  },
+  uri: async name => uriOf(name),
+  async attach(form, name, mimeType) {
+    form.append('file', { uri: uriOf(name), name: 'upload', type: mimeType });
+  },
+  remove: name => inTurn(() => removePath(pathOf(name))),
+  removeAll: () =>
+    inTurn(async () => {
+      await removePath(ROOT);
+      await emptyFolder(fs.CachesDirectoryPath);
+      await emptyFolder(fs.TemporaryDirectoryPath);
+    }),
+};
