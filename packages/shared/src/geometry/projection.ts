@@ -8,12 +8,16 @@ export interface Projection {
   offM: number;
 }
 
-/** Both offsets are measured from the start of the stretch. */
-export function projectOnto(end: Offset, point: Offset): Projection {
+/** Both offsets are measured from the start of the stretch, here and below. */
+export function shareAlong(end: Offset, point: Offset): number {
   const squaredM = end.eastM * end.eastM + end.northM * end.northM;
-  const reach =
-    (point.eastM * end.eastM + point.northM * end.northM) / (squaredM || 1);
-  const share = Math.min(1, Math.max(0, reach));
+  const reach = point.eastM * end.eastM + point.northM * end.northM;
+  if (reach <= 0) return 0;
+  return reach < squaredM ? reach / squaredM : 1;
+}
+
+export function projectOnto(end: Offset, point: Offset): Projection {
+  const share = shareAlong(end, point);
   const offM = Math.hypot(
     point.eastM - share * end.eastM,
     point.northM - share * end.northM

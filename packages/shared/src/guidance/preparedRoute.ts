@@ -9,7 +9,7 @@ import {
   type Offset,
 } from '../geometry/distance';
 import { decodeLine, distancesAlong } from '../geometry/lines';
-import { projectOnto } from '../geometry/projection';
+import { projectOnto, shareAlong } from '../geometry/projection';
 import type { RouteNote, RoutePlan, RouteStep } from '../routes/contracts';
 
 const ON_ROUTE_M = 50;
@@ -128,15 +128,15 @@ export function passesNear(route: PreparedRoute, point: LatLng): Pass[] {
   const passes: Pass[] = [];
   let wasClosingIn = true;
   pieces.forEach((piece, place) => {
-    const { share, offM } = projectOnto(
-      piece,
-      offsetBetween(piece.start, point)
-    );
+    const offset = offsetBetween(piece.start, point);
+    const share = shareAlong(piece, offset);
     const endsRun = pieces[place + 1]?.index !== piece.index + 1;
     // A pass is where the line stops closing in on the point.
     const isClosest = (share > 0 || wasClosingIn) && (share < 1 || endsRun);
     wasClosingIn = share === 1 || endsRun;
-    if (!isClosest || offM > ON_ROUTE_M) return;
+    if (!isClosest) return;
+    const { offM } = projectOnto(piece, offset);
+    if (offM > ON_ROUTE_M) return;
 
     const pass = { alongM: piece.alongM + share * piece.lengthM, offM };
     const previous = passes.at(-1);

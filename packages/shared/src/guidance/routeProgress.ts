@@ -67,10 +67,12 @@ export function updateRouteProgress(
   }
   const since = progress.offRouteSince;
   const isBackOn = since !== null && offM <= BACK_ON_WITHIN_M;
+  const { furthestM, turnedBack } = hasSkipped
+    ? { furthestM: alongM, turnedBack: null }
+    : directionAfter(progress, alongM, t);
   return {
-    ...(hasSkipped
-      ? { furthestM: alongM, turnedBack: null }
-      : directionAfter(progress, alongM, t)),
+    furthestM,
+    turnedBack,
     lastM: alongM,
     strayFixes: 0,
     offRouteSince: isBackOn ? null : since,

@@ -1,6 +1,7 @@
 // A rider with a position, brought forward to the present.
 
-import { metresBetween, type LatLng } from '../geometry/distance';
+import { METRES_PER_DEGREE, metresBetween, type LatLng } from '../geometry/distance';
+import { indexAlong } from '../geometry/lines';
 import {
   hasLostGps,
   metresSinceFix,
@@ -36,14 +37,41 @@ export function locateRiders(
     if (!motion) continue;
     const sinceFixM =
       latest.status === 'riding' ? metresSinceFix(motion, now) : 0;
-    const point = pointBeyondFix(motion, sinceFixM);
-    located.push({ ...rider, userId: latest.userId, motion, point, sinceFixM });
+    // Spelled out, since adding fields to a spread object is several times as slow.
+    located.push({
+      userId: latest.userId,
+      latest,
+      heardAt: rider.heardAt,
+      statusSince: rider.statusSince,
+      signalSince: rider.signalSince,
+      filter: rider.filter,
+      motion,
+      match: rider.match,
+      progress: rider.progress,
+      point: pointBeyondFix(motion, sinceFixM),
+      sinceFixM,
+    });
   }
   return located;
 }
 
 export function areBeside(one: LocatedRider, other: LocatedRider): boolean {
   return one !== other && metresBetween(one.point, other.point) <= BESIDE_M;
+}
+
+/** For asking about many riders. It measures only to those about as far north. */
+export function besideAnyOf(
+  others: LocatedRider[]
+): (rider: LocatedRider) => boolean {
+  const northwards = [...others].sort((a, b) => a.point.lat - b.point.lat);
+  const lats = northwards.map(({ point }) => point.lat);
+  const reach = BESIDE_M / METRES_PER_DEGREE;
+  return rider => {
+    const { lat } = rider.point;
+    return northwards
+      .slice(indexAlong(lats, lat - reach), indexAlong(lats, lat + reach) + 1)
+      .some(other => areBeside(rider, other));
+  };
 }
 
 export function isOffRoute(

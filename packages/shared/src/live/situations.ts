@@ -14,7 +14,7 @@ import {
   type Bunch,
 } from './bunches';
 import {
-  areBeside,
+  besideAnyOf,
   isMoving,
   isOffRoute,
   isPositionCurrent,
@@ -127,12 +127,12 @@ function sightingsFrom(
   const stayed = (keepsToRoute ? onRoute : inMain).filter(
     ({ userId }) => before.byRider.get(userId)?.company !== 'apart'
   );
-  const core = stayed.length > 0 ? stayed : inMain;
+  const isBesideCore = besideAnyOf(stayed.length > 0 ? stayed : inMain);
   const isGroupMoving =
     inMain.length > 1 && inMain.filter(isMoving).length >= inMain.length / 2;
 
   return (rider, bunch) => {
-    const isBeside = core.some(other => areBeside(rider, other));
+    const isBeside = isBesideCore(rider);
     const isBehind = !!bunch && gapBetween(main, bunch) < 0;
     const isAstray = keepsToRoute && isOffRoute(route, rider);
     let trouble: Situation['trouble'] = isAstray ? 'offRoute' : null;

@@ -58,18 +58,29 @@ function nearestReachable<Fix extends TimedPoint>(
     .sort((a, b) => metresBetween(a, fix) - metresBetween(b, fix))[0];
 }
 
+function confirm<Fix extends TimedPoint>(
+  earlier: Fix[],
+  fix: Fix
+): FilterStep<Fix> {
+  const filter = { lastConfirmed: fix, runs: [] };
+  return { filter, movesMarker: true, confirmed: [...earlier, fix] };
+}
+
 function placeFix<Fix extends TimedPoint>(
   { lastConfirmed, runs }: FixFilter<Fix>,
   fix: Fix
 ): FilterStep<Fix> {
+  // Nearly every fix follows on from a good one, with no other to choose from.
+  if (runs.length === 0 && lastConfirmed && isReachable(lastConfirmed, fix))
+    return confirm([], fix);
+
   const ends = [lastConfirmed, ...runs.map(run => run.at(-1))];
   const neighbour = nearestReachable(ends, fix);
-  const joined = runs.find(run => run.at(-1) === neighbour);
-  const grown = [...(joined ?? []), fix];
-  if (neighbour === lastConfirmed || grown.length >= FIXES_TO_CONFIRM) {
-    const filter = { lastConfirmed: fix, runs: [] };
-    return { filter, movesMarker: true, confirmed: grown };
-  }
+  const joined = runs.find(run => run.at(-1) === neighbour) ?? [];
+  const grown = [...joined, fix];
+  if (neighbour === lastConfirmed || grown.length >= FIXES_TO_CONFIRM)
+    return confirm(joined, fix);
+
   const others = runs.filter(run => run !== joined).slice(0, MAX_RUNS - 1);
   const ranked = [...others, grown].sort((a, b) => b.length - a.length);
   const filter = { lastConfirmed, runs: ranked };

@@ -84,12 +84,14 @@ export function riderMarkers(riders: RiderView[], markerM = 0): RiderMarker[] {
   const withinM = Math.max(CLUSTER_M, markerM);
   const origin = riders.find(({ point }) => point)?.point;
   if (!origin) return [];
+  const allDots = riders.flatMap(rider => {
+    const { userId, isMe, point } = rider;
+    if (isMe || !point) return [];
+    const { eastM, northM } = offsetBetween(origin, point);
+    return { eastM, northM, userId, kind: markerKindOf(rider) };
+  });
   return KINDS.flatMap(kind => {
-    const dots = riders
-      .filter(rider => !rider.isMe && markerKindOf(rider) === kind)
-      .flatMap(({ userId, point }) =>
-        point ? { ...offsetBetween(origin, point), userId } : []
-      );
+    const dots = allDots.filter(dot => dot.kind === kind);
     const standsAlone = kind === 'sos' || kind === 'help';
     const clusters = standsAlone
       ? dots.map(dot => [dot])
