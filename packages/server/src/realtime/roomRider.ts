@@ -3,6 +3,7 @@
 import {
   HOUR_MS,
   isClosedPhase,
+  isDatedAhead,
   isInsideZone,
   LIMITS,
   type LiveRider,
@@ -107,6 +108,7 @@ export class RoomRider {
 }
 
 /** A fix from a wrong clock would make its track seem too long. */
-function isTimely({ t }: Sample, now: number): boolean {
-  return t <= now + HOUR_MS && t > now - (LIMITS.trackHours / 2) * HOUR_MS;
+function isTimely(sample: Sample, now: number): boolean {
+  const earliest = now - (LIMITS.trackHours / 2) * HOUR_MS;
+  return sample.t > earliest && !isDatedAhead(sample, now);
 }

@@ -5,6 +5,7 @@ import { SECOND_MS } from '../common/time';
 import type { Bunch } from '../live/bunches';
 import type { LiveGroup } from '../live/liveGroup';
 import { areBeside, isMoving, type LocatedRider } from '../live/locatedRider';
+import { expectedIdsOf } from '../live/trackedRider';
 import { isExcused } from '../rides/signals';
 import type { Occasion } from './calls';
 import { callAbout } from './groupCalls';
@@ -125,10 +126,7 @@ function reunionOccasions(
   now: number
 ): Occasion[] {
   if (missingIds.length === 0) return [];
-  const expectedIds = [...riders.values()]
-    .map(({ latest }) => latest)
-    .filter(({ status, signal }) => status !== 'finished' && !isExcused(signal))
-    .map(({ userId }) => userId);
+  const expectedIds = expectedIdsOf(riders.values());
   const companyOf = (userId: string): string | undefined =>
     situations.byRider.get(userId)?.company;
   const awaitedIds = expectedIds.filter(id => missingIds.includes(id));

@@ -2,9 +2,9 @@
 // or once if turns come fast.
 
 import { MINUTE_MS } from '../common/time';
+import { secondsAt } from '../geometry/speed';
 import type { TurnCue } from '../guidance/guidance';
 import type { Motion } from '../guidance/motion';
-import { secondsAt } from '../guidance/outlook';
 import type { PreparedRoute } from '../guidance/preparedRoute';
 import { stopAt } from '../guidance/routeProgress';
 import type { RouteStep } from '../routes/contracts';

@@ -4,5 +4,7 @@ export * from './frames';
 export * from './limits';
 export * from './links';
 export * from './lists';
+export * from './rounding';
+export * from './splitWhere';
 export * from './time';
 export * from './translation';

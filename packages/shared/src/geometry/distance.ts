@@ -30,7 +30,7 @@ function wrapDegrees(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 
-function metresPerDegreeEast(lat: number): number {
+export function metresPerDegreeEast(lat: number): number {
   return METRES_PER_DEGREE * Math.cos(lat * RADIANS);
 }
 

@@ -2,3 +2,4 @@ export * from './bearing';
 export * from './climb';
 export * from './distance';
 export * from './lines';
+export * from './speed';

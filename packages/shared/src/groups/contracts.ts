@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Rider } from '../accounts/users';
 import { idField, nameField, textField, timeZoneField } from '../common/fields';
 import { LIMITS } from '../common/limits';
-import { pageQuery } from '../common/lists';
+import { searchQuery } from '../common/lists';
 import { paceBandsField, type PaceBand } from './paceBands';
 
 export const GROUP_ROLES = ['admin', 'member'] as const;
@@ -30,10 +30,6 @@ export const newGroup = groupChanges
   .required({ name: true, visibility: true })
   .extend({ id: idField });
 export type NewGroup = z.infer<typeof newGroup>;
-
-const searchQuery = pageQuery.extend({
-  q: textField(LIMITS.nameCharacters).default(''),
-});
 
 /** Discover is the public groups that the rider is not in. */
 export const groupListQuery = searchQuery.extend({

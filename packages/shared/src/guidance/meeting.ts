@@ -2,9 +2,10 @@
 
 import { metresBetween, type LatLng } from '../geometry/distance';
 import { pointAlong } from '../geometry/lines';
+import { secondsAt } from '../geometry/speed';
 import { turnsOf } from '../routes/contracts';
 import { MAX_WAY_TARGETS } from './contracts';
-import { secondsAt, stopsAhead } from './outlook';
+import { stopsAhead } from './outlook';
 import type { PreparedRoute } from './preparedRoute';
 import { spotAt, type RouteSpot, type WayToSpot } from './wayBack';
 

@@ -3,6 +3,7 @@
 import { HOUR_MS, SECOND_MS } from '../common/time';
 import { bearingBetween } from '../geometry/bearing';
 import { metresBetween, pointBetween, type LatLng } from '../geometry/distance';
+import { secondsAt } from '../geometry/speed';
 import { averageKmh } from '../routes/estimate';
 import { SAMPLE_INTERVAL_MS } from '../tracks/contracts';
 import { kmhBetween, type TimedPoint } from '../tracks/fixes';
@@ -167,5 +168,5 @@ export function pointBeyondFix(
 
 export function secondsToRide(motion: Motion, metres: number): number {
   const kmh = motion.paceKmh ?? (motion.speedKmh || averageKmh());
-  return Math.round((metres / 1000 / kmh) * (HOUR_MS / SECOND_MS));
+  return Math.round(secondsAt(kmh, metres));
 }

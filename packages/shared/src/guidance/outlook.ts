@@ -1,5 +1,6 @@
 // What is left of a ride: the distance, the next stop, and when it will end.
 
+import { kmhOver, secondsAt } from '../geometry/speed';
 import { averageKmh, STOP_SECONDS, type SpeedRange } from '../routes/estimate';
 import type { RouteStep } from '../routes/contracts';
 import { isOnLine, type Guide } from './guide';
@@ -26,11 +27,7 @@ export function paceSoFarKmh(
   if (distanceM < ENOUGH_FOR_PACE_M || movingSeconds === 0) {
     return averageKmh(band);
   }
-  return (distanceM / movingSeconds) * 3.6;
-}
-
-export function secondsAt(kmh: number, metres: number): number {
-  return (metres / kmh) * 3.6;
+  return kmhOver(distanceM, movingSeconds);
 }
 
 export function stopsAhead(route: PreparedRoute, alongM: number): RouteStep[] {

@@ -3,6 +3,7 @@
 
 import {
   METRES_PER_DEGREE,
+  metresPerDegreeEast,
   offsetBetween,
   pointBetween,
   type LatLng,
@@ -104,9 +105,11 @@ export function prepareRoute({
   const cells = new Map<number, Piece[]>();
   for (const piece of cutIntoPieces(points, distances)) {
     const { lat, lng } = piece.start;
-    const degreeEast = offsetBetween(piece.start, { lat, lng: lng + 1 });
     // Columns narrow to nothing at the poles.
-    const degreeEastM = Math.max(degreeEast.eastM, METRES_PER_DEGREE / 20);
+    const degreeEastM = Math.max(
+      metresPerDegreeEast(lat),
+      METRES_PER_DEGREE / 20
+    );
     const columns = cellsSpanned(lng, piece.eastM, degreeEastM);
     for (const row of cellsSpanned(lat, piece.northM, METRES_PER_DEGREE)) {
       for (const column of columns) {

@@ -1,6 +1,10 @@
 // A rider with a position, brought forward to the present.
 
-import { METRES_PER_DEGREE, metresBetween, type LatLng } from '../geometry/distance';
+import {
+  METRES_PER_DEGREE,
+  metresBetween,
+  type LatLng,
+} from '../geometry/distance';
 import { indexAlong } from '../geometry/lines';
 import {
   hasLostGps,

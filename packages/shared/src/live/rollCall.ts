@@ -6,9 +6,10 @@ import { bearingBetween, degreesTurned } from '../geometry/bearing';
 import { metresBetween, type LatLng } from '../geometry/distance';
 import { restedMs, secondsToRide } from '../guidance/motion';
 import { passesNear } from '../guidance/preparedRoute';
+import { asksToWait } from '../rides/signals';
 import type { LiveGroup } from './liveGroup';
 import { isPositionCurrent, type LocatedRider } from './locatedRider';
-import { asksToWait, isExcused } from '../rides/signals';
+import { expectedIdsOf } from './trackedRider';
 
 const HERE_WITHIN_M = 75;
 /** A group that overshoots a point by less than this is still gathering at it. */
@@ -29,7 +30,7 @@ export interface RollCall {
   point: RegroupSpot;
   /** Its place on the route, if it and the group are on one. */
   alongM: number | null;
-  /** Everyone who has not finished, and is neither late nor going home. */
+  /** How many are expected. */
   total: number;
   here: string[];
   /** The soonest first. */
@@ -108,10 +109,7 @@ function callRoll(
   now: number
 ): RollCall {
   const alongM = placeOnRoute(field, point);
-  const expectedIds = [...field.riders.values()]
-    .map(({ latest }) => latest)
-    .filter(({ status, signal }) => status !== 'finished' && !isExcused(signal))
-    .map(({ userId }) => userId);
+  const expectedIds = expectedIdsOf(field.riders.values());
   const due: RollCall['due'] = [];
   const roll: Record<'here' | 'passed' | 'elsewhere' | 'unseen', string[]> = {
     here: [],

@@ -2,8 +2,8 @@
 // route or split off. It also notices when they are back.
 
 import { SECOND_MS } from '../common/time';
+import { secondsAt } from '../geometry/speed';
 import { restedMs } from '../guidance/motion';
-import { secondsAt } from '../guidance/outlook';
 import type { PreparedRoute } from '../guidance/preparedRoute';
 import { averageKmh } from '../routes/estimate';
 import {

@@ -61,7 +61,7 @@ function updateStanding(
 }
 
 /** We know why the rider is behind, or cannot know that they are. */
-function isAccountedFor(
+function isGapExplained(
   rider: LocatedRider,
   waitedFor: LocatedRider[],
   route: PreparedRoute | null
@@ -118,7 +118,7 @@ export function updateStandings(
       byRider.set(userId, { ...known, placeM });
     } else if (
       isBehind &&
-      isAccountedFor(rider, waitedFor, areOnRoute ? route : null)
+      isGapExplained(rider, waitedFor, areOnRoute ? route : null)
     ) {
       byRider.set(userId, { ...NOT_SEEN, placeM });
     } else {

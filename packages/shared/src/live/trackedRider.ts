@@ -10,6 +10,7 @@ import {
   type RouteProgress,
 } from '../guidance/routeProgress';
 import type { LiveRider } from '../rides/frames';
+import { isExcused } from '../rides/signals';
 import { filterFix, NEW_FIX_FILTER, type FixFilter } from '../tracks/fixes';
 
 const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
@@ -93,4 +94,12 @@ export function isSilent({ heardAt }: TrackedRider, now: number): boolean {
 /** The phone still reports, but its fixes stopped while it was moving. */
 export function hasNoGps({ latest, motion, heardAt }: TrackedRider): boolean {
   return !!motion && latest.status !== 'paused' && hasLostGps(motion, heardAt);
+}
+
+/** Everyone who has not finished, and is neither late nor going home. */
+export function expectedIdsOf(riders: Iterable<TrackedRider>): string[] {
+  return [...riders]
+    .map(({ latest }) => latest)
+    .filter(({ status, signal }) => status !== 'finished' && !isExcused(signal))
+    .map(({ userId }) => userId);
 }

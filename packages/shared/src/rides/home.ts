@@ -25,13 +25,13 @@ export interface HomeCheck extends Omit<Rider, 'id'>, HomeTickRequest {
   emergencyContact: { name: string; phone: string } | null;
 }
 
-type Whereabouts = Pick<HomeCheck, 'status' | 'tick' | 'sos'>;
+type HomeFacts = Pick<HomeCheck, 'status' | 'tick' | 'sos'>;
 
 /** A rider who never pressed Start may have come without the app. */
-export function isAccountedFor({ status, tick, sos }: Whereabouts): boolean {
+export function isAccountedFor({ status, tick, sos }: HomeFacts): boolean {
   return !sos && (status === 'finished' || tick !== null);
 }
 
-export function isEveryoneHome(checks: Whereabouts[]): boolean {
+export function isEveryoneHome(checks: HomeFacts[]): boolean {
   return checks.length > 0 && checks.every(isAccountedFor);
 }

@@ -2,9 +2,8 @@
 
 import { z } from 'zod';
 import type { Rider } from '../accounts/users';
-import { idField, textField } from '../common/fields';
-import { LIMITS } from '../common/limits';
-import { pageQuery } from '../common/lists';
+import { idField } from '../common/fields';
+import { searchQuery } from '../common/lists';
 import type { Scope } from './sharing';
 
 export type FollowStatus = 'requested' | 'accepted';
@@ -39,10 +38,7 @@ export function findsStrangers(typed: string): boolean {
     .some(letters => letters.length >= STRANGER_SEARCH_LETTERS);
 }
 
-/** Every list of riders can be narrowed by name. */
-export const riderListQuery = pageQuery.extend({
-  q: textField(LIMITS.nameCharacters).default(''),
-});
+export const riderListQuery = searchQuery;
 export type RiderListQuery = z.infer<typeof riderListQuery>;
 
 export const riderParams = z.object({ userId: idField });

@@ -1,8 +1,9 @@
 // Notices, one fix at a time, that a rider is being carried by a car, a train
 // or a ferry.
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/time';
+import { MINUTE_MS, SECOND_MS } from '../common/time';
 import { metresBetween } from '../geometry/distance';
+import { kmhOver } from '../geometry/speed';
 import type { CarriedStretch, Sample } from './contracts';
 import { RIDDEN_OFF_M, SLOWEST_MOVING_KMH } from './fixCluster';
 import { kmhBetween } from './fixes';
@@ -14,7 +15,7 @@ const FAST_WITHOUT_HEIGHTS_KMH = 80;
 const FAST_FOR_MS = 3 * MINUTE_MS;
 const DESCENT_GRADIENT = 0.03;
 const STOP = { radiusM: 30, lastsMs: MINUTE_MS, withinMs: 10 * MINUTE_MS };
-export const HOP = { overM: 1000, afterMs: 10 * MINUTE_MS };
+const HOP = { overM: 1000, afterMs: 10 * MINUTE_MS };
 /** Over a shorter time, a fix's noise passes for speed. */
 const SHORTEST_STEP_MS = 4 * SECOND_MS;
 
@@ -68,8 +69,13 @@ function withJourney<Fix extends Sample>(
   return [...journeys.slice(0, -1), { ...journey, kind, from: latest.from }];
 }
 
+/** A long way with no fix, as on a train or a ferry. */
+export function isHop(stepM: number, stepMs: number): boolean {
+  return stepM > HOP.overM && stepMs >= HOP.afterMs;
+}
+
 function isTooFastForABike(from: Sample, to: Sample, metres: number): boolean {
-  const kmh = metres / 1000 / ((to.t - from.t) / HOUR_MS);
+  const kmh = kmhOver(metres, (to.t - from.t) / SECOND_MS);
   if (from.ele === undefined || to.ele === undefined)
     return kmh > FAST_WITHOUT_HEIGHTS_KMH;
   return kmh > FAST_KMH && (from.ele - to.ele) / metres < DESCENT_GRADIENT;
@@ -125,7 +131,7 @@ function afterStep<Fix extends Sample>(
   const stepMs = fix.t - last.t;
   if (!isSameSegment(last, fix) && stepMs >= STOP.lastsMs)
     return { ...setDown(watch), lastStop: fix, fastSteps: [] };
-  if (stepM > HOP.overM && stepMs >= HOP.afterMs) {
+  if (isHop(stepM, stepMs)) {
     const hop = { kind: 'hop', from: last, to: fix } as const;
     return { journeys: withJourney(watch, hop), fastSteps: [] };
   }

@@ -16,6 +16,7 @@ export const UPLOAD_EVERY_MS = {
 };
 /** A recording that is not heard from for this long is closed. */
 export const GONE_SILENT_AFTER_MS = 12 * HOUR_MS;
+export const MAX_SEGMENT = 30_000;
 
 /** Many JSON writers send null for what a sensor did not measure. */
 function reading(
@@ -38,7 +39,7 @@ export const sample = z.object({
   ele: reading(-100_000, 100_000),
   accuracyM: reading(0, 1e8),
   /** Rises at each resume. Nothing is counted or drawn between segments. */
-  segment: z.int().min(0).max(30_000).optional(),
+  segment: z.int().min(0).max(MAX_SEGMENT).optional(),
   /** The phone took its rider to be in a vehicle, so it is no live position. */
   carried: z.boolean().optional(),
 });

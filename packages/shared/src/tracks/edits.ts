@@ -18,6 +18,7 @@ import type {
 } from './contracts';
 import { RIDDEN_OFF_M } from './fixCluster';
 import { kmhBetween } from './fixes';
+import { asSeparateSegments } from './samples';
 
 const PARKED_AFTER_MS = 20 * SECOND_MS;
 const TOWN_DRIVING_KMH = 35;
@@ -67,7 +68,7 @@ function goesSomewhere(piece: Sample[]): boolean {
   );
 }
 
-/** Each piece gets segments of its own, so no line and no total joins two. */
+/** Nothing is counted or drawn across a stretch that is left out. */
 export function riddenSamples({
   samples,
   carried,
@@ -82,10 +83,5 @@ export function riddenSamples({
         indexAlong(times, carried[index]?.fromT ?? Infinity) + 1
       )
   );
-  return pieces.filter(goesSomewhere).flatMap((piece, index) =>
-    piece.map(sample => ({
-      ...sample,
-      segment: (sample.segment ?? 0) + index,
-    }))
-  );
+  return asSeparateSegments(pieces.filter(goesSomewhere));
 }

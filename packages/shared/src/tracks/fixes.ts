@@ -1,8 +1,9 @@
 // Tells good position fixes from bad ones, one fix at a time. A fix is compared
 // with its neighbours, so later fixes can show that the first ones were wrong.
 
-import { HOUR_MS, MINUTE_MS } from '../common/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/time';
 import { metresBetween, type LatLng } from '../geometry/distance';
+import { kmhOver } from '../geometry/speed';
 
 const WORST_ACCURACY_M = 50;
 const FASTEST_KMH = 150;
@@ -35,11 +36,16 @@ export const NEW_FIX_FILTER: FixFilter<never> = {
 };
 
 export function kmhBetween(from: TimedPoint, to: TimedPoint): number {
-  return metresBetween(from, to) / 1000 / ((to.t - from.t) / HOUR_MS);
+  return kmhOver(metresBetween(from, to), (to.t - from.t) / SECOND_MS);
 }
 
 export function isReachable(from: TimedPoint, to: TimedPoint): boolean {
   return to.t > from.t && kmhBetween(from, to) <= FASTEST_KMH;
+}
+
+/** Such a fix had a wrong clock, and counts for nothing. */
+export function isDatedAhead({ t }: TimedPoint, now: number): boolean {
+  return t > now + HOUR_MS;
 }
 
 /** The best guess at a track that is still too short to be confirmed. */
@@ -99,7 +105,7 @@ export function filterFix<Fix extends TimedPoint>(
 ): FilterStep<Fix> {
   const ignored = { filter, movesMarker: false, confirmed: [] };
   if ((fix.accuracyM ?? 0) > WORST_ACCURACY_M) return ignored;
-  if (fix.t > now + HOUR_MS) return ignored;
+  if (isDatedAhead(fix, now)) return ignored;
   const marker = filter.lastConfirmed ?? unconfirmedFixes(filter).at(-1);
   if (!marker || fix.t > marker.t) return placeFix(filter, fix);
   // One fix from a clock that ran ahead must not freeze the marker until then.

@@ -1,16 +1,15 @@
-export { HOP, isCarried, watchCarried, type CarriedWatch } from './carried';
+export { isCarried, isHop, watchCarried, type CarriedWatch } from './carried';
 export * from './contracts';
 export * from './edits';
 export {
   filterFix,
+  isDatedAhead,
   isReachable,
   kmhBetween,
   NEW_FIX_FILTER,
   type FixFilter,
   type TimedPoint,
 } from './fixes';
-export type { TotalsSoFar } from './odometer';
-export * from './runningTotals';
 export {
   cleanSamples,
   thinSamples,
@@ -19,4 +18,6 @@ export {
 } from './samples';
 export * from './slots';
 export * from './stillness';
-export * from './totals';
+export type { TotalsSoFar } from './totals/odometer';
+export * from './totals/runningTotals';
+export * from './totals/trackTotals';

@@ -1,5 +1,6 @@
 // From samples as they arrived to the track that its owner, or others, see.
 
+import { splitWhere } from '../common/splitWhere';
 import { SECOND_MS } from '../common/time';
 import { isInsideZone, type Circle } from '../safety/zones';
 import type { Sample } from './contracts';
@@ -9,7 +10,7 @@ import {
   unconfirmedFixes,
   type FixFilter,
 } from './fixes';
-import { isRepeat, isUnbroken, wasFrozen } from './steps';
+import { isRepeat, isUnbroken, segmentOf, wasFrozen } from './steps';
 
 /** Ties are broken by content, so that the order of arrival never matters. */
 function byTime(a: Sample, b: Sample): number {
@@ -58,35 +59,32 @@ export function cleanSamples(samples: Sample[], now: number): Sample[] {
   return withoutFrozenFixes(good.concat(unconfirmedFixes(filter)));
 }
 
-/**
- * What others get of a clean track. Each hidden stretch starts a new segment,
- * so that no line and no total crosses it.
- */
-export function visibleSamples(samples: Sample[], zones: Circle[]): Sample[] {
-  const visible: Sample[] = [];
-  let gaps = 0;
-  let isAfterGap = false;
-  for (const sample of samples) {
-    if (sample.hidden || isInsideZone(sample, zones)) {
-      isAfterGap = visible.length > 0;
-      continue;
+/** Each piece begins a higher segment, so that no line and no total joins two. */
+export function asSeparateSegments(pieces: Sample[][]): Sample[] {
+  const samples: Sample[] = [];
+  for (const piece of pieces) {
+    const [before, first] = [samples.at(-1), piece[0]];
+    const rise = before && first ? segmentOf(before) + 1 - segmentOf(first) : 0;
+    for (const sample of piece) {
+      samples.push(
+        rise > 0 ? { ...sample, segment: segmentOf(sample) + rise } : sample
+      );
     }
-    if (isAfterGap) gaps += 1;
-    isAfterGap = false;
-    const segment = (sample.segment ?? 0) + gaps;
-    visible.push(gaps === 0 ? sample : { ...sample, segment });
   }
-  return visible;
+  return samples;
+}
+
+/** What others get of a clean track. Nothing crosses a hidden stretch. */
+export function visibleSamples(samples: Sample[], zones: Circle[]): Sample[] {
+  const pieces: Sample[][] = [[]];
+  for (const sample of samples) {
+    if (sample.hidden || isInsideZone(sample, zones)) pieces.push([]);
+    else pieces.at(-1)?.push(sample);
+  }
+  return asSeparateSegments(pieces);
 }
 
 /** A clean track as the separate lines to draw. A line may be a single point. */
 export function trackLines<Point extends Sample>(samples: Point[]): Point[][] {
-  const lines: Point[][] = [];
-  for (const sample of samples) {
-    const line = lines.at(-1) ?? [];
-    const previous = line.at(-1);
-    if (previous && isUnbroken(previous, sample)) line.push(sample);
-    else lines.push([sample]);
-  }
-  return lines;
+  return splitWhere(samples, (from, to) => !isUnbroken(from, to));
 }

@@ -3,8 +3,12 @@
 import type { Sample } from './contracts';
 import { isReachable } from './fixes';
 
+export function segmentOf({ segment = 0 }: Sample): number {
+  return segment;
+}
+
 export function isSameSegment(from: Sample, to: Sample): boolean {
-  return (from.segment ?? 0) === (to.segment ?? 0);
+  return segmentOf(from) === segmentOf(to);
 }
 
 /** False across a pause, a hidden stretch or a jump that nobody could ride. */

@@ -43,7 +43,7 @@ export function startStillnessWatch(now: number): StillnessWatch {
   };
 }
 
-function stopAt(
+function stopAsOf(
   { cluster, stop, startedAt }: StillnessWatch,
   now: number
 ): StillnessWatch['stop'] {
@@ -66,7 +66,7 @@ export function watchFix(
     filter,
     cluster: addFixToCluster(watch.cluster, fix),
   };
-  const stop = stopAt(watch, fix.t);
+  const stop = stopAsOf(watch, fix.t);
   const staysStopped =
     stop &&
     watch.cluster &&
@@ -82,7 +82,7 @@ export function stoppedSince(
   watch: StillnessWatch,
   now: number
 ): number | null {
-  if (watch.cluster) return stopAt(watch, now)?.since ?? null;
+  if (watch.cluster) return stopAsOf(watch, now)?.since ?? null;
   return now - watch.startedAt >= STOPPED_AFTER_MS ? watch.startedAt : null;
 }
 
@@ -96,7 +96,7 @@ export function takeReminder(
   const due = now - since >= FINISH_REMINDER_AFTER_MS ? 'finish' : 'pause';
   if (due === watch.reminded) return { watch, reminder: null };
   return {
-    watch: { ...watch, stop: stopAt(watch, now), reminded: due },
+    watch: { ...watch, stop: stopAsOf(watch, now), reminded: due },
     reminder: due,
   };
 }

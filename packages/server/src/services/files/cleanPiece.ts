@@ -1,6 +1,11 @@
 // Mends what devices get wrong in a run of points: strays, hops and zero heights.
 
-import { HOP, isReachable, metresBetween } from '@softpedal/shared';
+import {
+  isHop,
+  isReachable,
+  metresBetween,
+  splitWhere,
+} from '@softpedal/shared';
 import { JOIN_WITHIN_M } from '../maps/lines/gaps';
 import type { FilePoint, Piece } from './read/contents';
 
@@ -13,20 +18,6 @@ const BYPASS_SHARE = 0.2;
 const LONGEST_STRAIGHT_M = 10_000;
 const STEEPEST_SHORE = 0.1;
 const HEIGHT_NOISE_M = 3;
-
-function splitWhere(
-  points: Piece,
-  isBreak: (from: FilePoint, to: FilePoint) => boolean
-): Piece[] {
-  const runs: Piece[] = [];
-  for (const point of points) {
-    const run = runs.at(-1);
-    const previous = run?.at(-1);
-    if (run && previous && !isBreak(previous, point)) run.push(point);
-    else runs.push([point]);
-  }
-  return runs;
-}
 
 function shortestJumpM(points: Piece): number {
   const steps = Float64Array.from(points, (point, index) =>
@@ -65,11 +56,10 @@ function withoutStrays(points: Piece, jumpM: number): Piece {
   return kept.flat();
 }
 
-function isHop(from: FilePoint, to: FilePoint, jumpM: number): boolean {
+function isGap(from: FilePoint, to: FilePoint, jumpM: number): boolean {
   const stepM = metresBetween(from, to);
   const silenceMs = from.t && to.t ? to.t - from.t : 0;
-  if (stepM > HOP.overM && silenceMs >= HOP.afterMs) return true;
-  return stepM > Math.max(jumpM, LONGEST_STRAIGHT_M);
+  return isHop(stepM, silenceMs) || stepM > Math.max(jumpM, LONGEST_STRAIGHT_M);
 }
 
 function isCliff(from?: FilePoint, to?: FilePoint): boolean {
@@ -98,7 +88,7 @@ export function withoutFalseZeros(points: Piece): Piece {
 export function cleanPiece(points: Piece): Piece[] {
   const jumpM = shortestJumpM(points);
   const clean = withoutFalseZeros(withoutStrays(points, jumpM));
-  return splitWhere(clean, (from, to) => isHop(from, to, jumpM)).filter(
+  return splitWhere(clean, (from, to) => isGap(from, to, jumpM)).filter(
     piece => piece.length > 1
   );
 }

@@ -4,24 +4,19 @@ import {
   encodeLine,
   LIMITS,
   metresBetween,
+  splitWhere,
   type RouteNote,
 } from '@softpedal/shared';
 import { lengthOf, refuseIfTooLong } from '../maps/lines/length';
-import { JOIN_WITHIN_M } from '../maps/lines/gaps';
 import type { GivenLine } from '../maps/lines/givenLine';
 import { roundToPolyline, thin } from '../maps/lines/points';
-import { areWithin } from './orderPieces';
+import { followsOn } from './parts';
 import type { Piece } from './read/contents';
 
 function joinClosePieces(pieces: Piece[]): Piece[] {
-  const joined: Piece[][] = [];
-  for (const piece of pieces) {
-    const run = joined.at(-1);
-    const end = run?.at(-1)?.at(-1);
-    if (run && areWithin(JOIN_WITHIN_M, end, piece[0])) run.push(piece);
-    else joined.push([piece]);
-  }
-  return joined.map(run => run.flat());
+  return splitWhere(pieces, (before, after) => !followsOn(before, after)).map(
+    run => run.flat()
+  );
 }
 
 function gapsBetween(pieces: Piece[]): RouteNote[] {

@@ -1,5 +1,6 @@
 // A file's separate routes. One track is always one route, however it jumps.
 
+import { splitWhere } from '@softpedal/shared';
 import { notFound } from '../../helpers/errors';
 import { JOIN_WITHIN_M } from '../maps/lines/gaps';
 import { cleanPiece } from './cleanPiece';
@@ -31,22 +32,15 @@ function isLoop({ pieces }: Part): boolean {
   return leavesStart && isNearStart(pieces.at(-1)?.at(-1));
 }
 
-function followsOn(before?: Piece, after?: Piece): boolean {
+export function followsOn(before?: Piece, after?: Piece): boolean {
   return areWithin(JOIN_WITHIN_M, before?.at(-1), after?.[0]);
 }
 
 /** Lines that follow on are one route, but a long and a short loop are two. */
 function joinInFileOrder(parts: Part[]): Part[] {
-  const runs: Part[][] = [];
-  for (const part of parts) {
-    const run = runs.at(-1);
-    const last = run?.at(-1);
-    const continues =
-      last && followsOn(last.pieces.at(-1), part.pieces[0]) && !isLoop(last);
-    if (run && continues) run.push(part);
-    else runs.push([part]);
-  }
-  return runs.map(joinParts);
+  const isNewRoute = (before: Part, after: Part): boolean =>
+    !followsOn(before.pieces.at(-1), after.pieces[0]) || isLoop(before);
+  return splitWhere(parts, isNewRoute).map(joinParts);
 }
 
 export function partsOf(lines: FileLine[]): Part[] {

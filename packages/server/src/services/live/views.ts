@@ -4,6 +4,7 @@
 import {
   isClosedPhase,
   isInsideZone,
+  roundTo,
   type Circle,
   type LiveRider,
   type RiderStatus,
@@ -12,11 +13,6 @@ import {
 } from '@softpedal/shared';
 import { isInVehicle, type Marker } from './markers';
 import type { RosterRider } from './roster';
-
-function roundTo(value: number, places: number): number {
-  const scale = 10 ** places;
-  return Math.round(value * scale) / scale;
-}
 
 /** The fix to about a metre, or null if that must stay hidden. */
 export function showableFix(

@@ -3,6 +3,7 @@
 import {
   DAY_MS,
   HOUR_MS,
+  isDatedAhead,
   LIMITS,
   thinSamples,
   type Sample,
@@ -14,7 +15,7 @@ export const STRAY_MS = 30 * DAY_MS;
 
 export function withBelievableTimes(samples: Sample[], now: Date): Sample[] {
   const sorted = thinSamples(samples).filter(
-    ({ t }) => t <= now.getTime() + HOUR_MS
+    sample => !isDatedAhead(sample, now.getTime())
   );
   const middle = sorted[Math.floor(sorted.length / 2)]?.t ?? 0;
   return sorted.filter(({ t }) => Math.abs(t - middle) < STRAY_MS);

@@ -75,6 +75,11 @@ test('a pause after a hidden stretch still breaks the line', () => {
   expect(trackLines(visibleSamples(samples, []))).toHaveLength(3);
 });
 
+test('a hidden stretch breaks the line though a new Start numbers segments afresh', () => {
+  const samples = [p(0, { segment: 1 }), p(1, { hidden: true }), p(2)];
+  expect(trackLines(visibleSamples(samples, []))).toHaveLength(2);
+});
+
 test('no line that others see holds or crosses a hidden sample', () => {
   fc.assert(
     fc.property(

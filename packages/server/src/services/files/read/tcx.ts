@@ -1,6 +1,6 @@
 // Reads the activities and courses of a TCX file.
 
-import type { Manoeuvre } from '@softpedal/shared';
+import { KMH_IN_A_METRE_A_SECOND, type Manoeuvre } from '@softpedal/shared';
 import { isOnEarth } from '../../maps/lines/points';
 import {
   toHeight,
@@ -18,7 +18,6 @@ import {
   type XmlReader,
 } from './xml';
 
-const KMH_IN_A_METRE_A_SECOND = 3.6;
 /** Not "Straight", which planners also write for any exit of a roundabout. */
 const TURNS = new Map<string | undefined, Manoeuvre>([
   ['Left', 'left'],

@@ -1,14 +1,18 @@
 // The times that a rider's tracks hold already. A file adds only the rest, so
 // nothing counts twice and nothing that was recorded is ever replaced.
 
-import { MINUTE_MS, SECOND_MS, type Sample } from '@softpedal/shared';
+import {
+  MAX_SEGMENT,
+  MINUTE_MS,
+  SECOND_MS,
+  type Sample,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { TaskContext } from '../../../context';
 import type { TimeSpan } from './importedTimes';
 
 /** A longer silence is a hole, which a file may fill. */
 const HOLE_MS = MINUTE_MS;
-const LAST_SEGMENT = 30_000;
 
 /** Samples of one track with no hole between them. */
 export interface RecordedSpan extends TimeSpan {
@@ -60,7 +64,7 @@ export function samplesOutside(
       const startsAnew =
         outside.length > 0 && sample.segment !== previous?.segment;
       if (startsAnew) segment += 1;
-      outside.push({ ...sample, segment: segment % LAST_SEGMENT });
+      outside.push({ ...sample, segment: segment % MAX_SEGMENT });
     }
     previous = isRecorded ? undefined : sample;
   }

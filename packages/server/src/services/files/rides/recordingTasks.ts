@@ -60,7 +60,7 @@ export async function readRecording(
   };
 }
 
-/** Two more, since a hidden stretch adds one to the segments that follow it. */
+/** Two more, since the phone's next Resume takes one. */
 async function unusedSegment(
   { db }: TaskContext,
   key: TrackKey

@@ -1,16 +1,12 @@
 // Turns a file's recording into samples, as a phone would have sent them.
 
-import { kmhBetween, SECOND_MS, type Sample } from '@softpedal/shared';
+import { kmhBetween, roundTo, SECOND_MS, type Sample } from '@softpedal/shared';
 import { withBelievableTimes } from '../../tracks/times';
 import { withoutFalseZeros } from '../cleanPiece';
 import { toSpeedKmh, type FileLine, type Piece } from '../read/contents';
 
 /** Closer than a phone records. More would only cost time and space. */
 const SAMPLE_EVERY_MS = 3 * SECOND_MS;
-
-function roundTo(decimals: number, value: number): number {
-  return Math.round(value * 10 ** decimals) / 10 ** decimals;
-}
 
 /** Keeps both ends. */
 function spacedOut(piece: Piece): Piece {
@@ -37,10 +33,10 @@ export function samplesOf(lines: FileLine[], now: Date): Sample[] {
       const kmh = speedKmh ?? toSpeedKmh(sinceLastKmh) ?? 0;
       previous = {
         t,
-        lat: roundTo(7, lat),
-        lng: roundTo(7, lng),
-        ele: ele && roundTo(1, ele),
-        speedKmh: roundTo(1, kmh),
+        lat: roundTo(lat, 7),
+        lng: roundTo(lng, 7),
+        ele: ele && roundTo(ele, 1),
+        speedKmh: roundTo(kmh, 1),
         powerW,
         segment,
         hidden: false,

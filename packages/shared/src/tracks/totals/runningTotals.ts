@@ -1,20 +1,20 @@
 // A track's totals while it is recorded.
 
-import { isCarried, watchCarried, type CarriedWatch } from './carried';
-import type { Sample } from './contracts';
+import { isCarried, watchCarried, type CarriedWatch } from '../carried';
+import type { Sample } from '../contracts';
 import {
   filterFix,
   NEW_FIX_FILTER,
   unconfirmedFixes,
   type FixFilter,
-} from './fixes';
+} from '../fixes';
 import {
   advanceOdometer,
   readOdometer,
   type Odometer,
   type TotalsSoFar,
 } from './odometer';
-import { isRepeat, wasFrozen } from './steps';
+import { isRepeat, wasFrozen } from '../steps';
 
 interface Count {
   odometer: Odometer;

@@ -1,8 +1,8 @@
 // The figures of a whole track, from its clean samples.
 
-import type { Sample, TrackFigures, TrackTotals } from './contracts';
-import { SLOWEST_MOVING_KMH } from './fixCluster';
-import { kmhBetween } from './fixes';
+import type { Sample, TrackFigures, TrackTotals } from '../contracts';
+import { SLOWEST_MOVING_KMH } from '../fixCluster';
+import { kmhBetween } from '../fixes';
 import {
   climbOf,
   evenHeights,
@@ -11,7 +11,7 @@ import {
   type HeightRun,
 } from './heights';
 import { advanceOdometer, readOdometer, type Odometer } from './odometer';
-import { trackLines } from './samples';
+import { trackLines } from '../samples';
 
 /** One entry for each sample, null where the terrain is not known. */
 type TerrainHeights = (number | null)[];

@@ -1,7 +1,8 @@
 // A track's heights: from the terrain where we have it, else the phone's.
 
-import { totalClimb } from '../geometry/climb';
-import { indexAlong } from '../geometry/lines';
+import { roundTo } from '../../common/rounding';
+import { totalClimb } from '../../geometry/climb';
+import { indexAlong } from '../../geometry/lines';
 
 const SMOOTHING_REACH = 3;
 const PROFILE_INTERVALS = 200;
@@ -60,6 +61,6 @@ export function evenHeights(runs: HeightRun[], lengthM: number): number[] {
   const heights = runs.flatMap(run => run.heights);
   return Array.from({ length: PROFILE_INTERVALS + 1 }, (_, step) => {
     const index = indexAlong(distances, (lengthM * step) / PROFILE_INTERVALS);
-    return Math.round((heights[index] ?? 0) * 10) / 10;
+    return roundTo(heights[index] ?? 0, 1);
   });
 }

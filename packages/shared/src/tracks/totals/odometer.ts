@@ -1,17 +1,17 @@
 // Counts distance and moving time over clean samples. It measures in legs that
 // are longer than a fix wanders, so that standing still adds nothing.
 
-import { SECOND_MS } from '../common/time';
-import { metresBetween } from '../geometry/distance';
-import type { Sample, TrackTotals } from './contracts';
-import { kmhBetween } from './fixes';
-import { isUnbroken } from './steps';
+import { SECOND_MS } from '../../common/time';
+import { metresBetween } from '../../geometry/distance';
+import type { Sample, TrackTotals } from '../contracts';
+import { kmhBetween } from '../fixes';
+import { isUnbroken } from '../steps';
 import {
   isLingering,
   SLOWEST_MOVING_KMH,
   addFixToCluster,
   type FixCluster,
-} from './fixCluster';
+} from '../fixCluster';
 
 const SHORTEST_LEG_M = 12;
 /** Slow riding heads somewhere; noise gains far less than it wanders. */
