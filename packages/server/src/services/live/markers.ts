@@ -12,7 +12,11 @@ import {
 } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { pickedSamples } from '../tracks/samples';
+import {
+  pickedColumns,
+  samplesIn,
+  type SampleColumns,
+} from '../tracks/samples';
 
 /** Enough of the newest fixes to tell good from bad, and a car from a bike. */
 export const FIXES_FOR_MARKER = 40;
@@ -68,21 +72,22 @@ export async function loadMarkers(
     .selectFrom('attendees')
     .select(['userId', 'heardAt', 'stopped'])
     .select(
-      sql<Sample[]>`(
-        select ${pickedSamples} from (
+      sql<SampleColumns>`(
+        select ${pickedColumns} from (
           select * from samples
           where ride_id = attendees.ride_id and user_id = attendees.user_id
             and t >= coalesce(extract(epoch from restarted_at) * 1000, 0)::bigint
           order by t desc limit ${FIXES_FOR_MARKER}
         ) picked
-      )`.as('newest')
+      )`.as('columns')
     )
     .where('rideId', '=', rideId)
     .where('userId', 'in', userIds)
     .execute();
 
   const now = context.clock.now().getTime();
-  for (const { userId, heardAt, stopped, newest } of riders) {
+  for (const { userId, heardAt, stopped, columns } of riders) {
+    const newest = samplesIn(columns);
     const marker = { ...newMarker(), stopped };
     for (const sample of newest) updateMarker(marker, sample, now);
     if (heardAt) {

@@ -58,17 +58,44 @@ export async function storeSamples(
   `.execute(db);
 }
 
-/** Gathers the rows of a query named `picked` into a list, oldest first. */
-export const pickedSamples = sql<Sample[]>`coalesce(
-  json_strip_nulls(json_agg(json_build_object(
-    't', picked.t, 'lat', picked.lat, 'lng', picked.lng,
-    'speedKmh', picked.speed_kmh, 'hidden', picked.hidden,
-    'powerW', picked.power_w, 'ele', picked.ele,
-    'accuracyM', picked.accuracy_m, 'segment', picked.segment,
-    'carried', picked.carried
-  ) order by picked.t)),
-  '[]'
+/** A list for each field, all in one order. With no rows, each is null. */
+export type SampleColumns = {
+  [Field in keyof Sample]-?: (Sample[Field] | null)[] | null;
+};
+
+/**
+ * Gathers the rows of a query named `picked`. Column by column costs a third of
+ * an object for each row, and half of plain rows.
+ */
+export const pickedColumns = sql<SampleColumns>`json_build_object(
+  't', json_agg(picked.t),
+  'lat', json_agg(picked.lat),
+  'lng', json_agg(picked.lng),
+  'speedKmh', json_agg(picked.speed_kmh),
+  'hidden', json_agg(picked.hidden),
+  'powerW', json_agg(picked.power_w),
+  'ele', json_agg(picked.ele),
+  'accuracyM', json_agg(picked.accuracy_m),
+  'segment', json_agg(picked.segment),
+  'carried', json_agg(picked.carried)
 )`;
+
+/** Oldest first. */
+export function samplesIn(columns: SampleColumns): Sample[] {
+  const samples = (columns.t ?? []).map((t, row) => ({
+    t: Number(t),
+    lat: Number(columns.lat?.[row]),
+    lng: Number(columns.lng?.[row]),
+    speedKmh: Number(columns.speedKmh?.[row]),
+    hidden: Boolean(columns.hidden?.[row]),
+    powerW: columns.powerW?.[row] ?? undefined,
+    ele: columns.ele?.[row] ?? undefined,
+    accuracyM: columns.accuracyM?.[row] ?? undefined,
+    segment: columns.segment?.[row] ?? undefined,
+    carried: columns.carried?.[row] ?? undefined,
+  }));
+  return samples.sort((a, b) => a.t - b.t);
+}
 
 /** As they were recorded, bad fixes included. */
 export async function loadSamples(
@@ -83,9 +110,9 @@ export async function loadSamples(
     .where('recorded', '=', true)
     .orderBy('t')
     .limit(MAX_SAMPLES);
-  const { samples } = await db
+  const { columns } = await db
     .selectFrom(picked.as('picked'))
-    .select(pickedSamples.as('samples'))
+    .select(pickedColumns.as('columns'))
     .executeTakeFirstOrThrow();
-  return samples;
+  return samplesIn(columns);
 }
