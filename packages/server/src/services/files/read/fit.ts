@@ -1,8 +1,7 @@
 // Reads the activity or the course in a FIT file.
 
 import type { LatLng, Manoeuvre } from '@softpedal/shared';
-import FitParser, { type ParsedFit } from 'fit-file-parser';
-import { ApiError } from '../../../helpers/errors';
+import type { ParsedFit } from 'fit-file-parser';
 import { isOnEarth } from '../../maps/lines/points';
 import {
   toHeight,
@@ -14,6 +13,7 @@ import {
   type FilePoint,
   type Piece,
 } from './contents';
+import { decodeFit } from './decodeFit';
 
 type FitRecord = NonNullable<ParsedFit['records']>[number];
 
@@ -34,13 +34,6 @@ const TURNS = new Map<unknown, Manoeuvre>([
   ['right_fork', 'keepRight'],
   ['u_turn', 'uTurn'],
 ]);
-
-// Without `force` it checks the file's checksums.
-const parser = new FitParser({ force: false, speedUnit: 'km/h' });
-
-export function isFit(file: Buffer): boolean {
-  return file.toString('latin1', 8, 12) === '.FIT';
-}
 
 function timeOf({ timestamp }: { timestamp?: unknown }): number {
   return timestamp instanceof Date ? timestamp.getTime() : 0;
@@ -119,16 +112,10 @@ function readCourse(fit: ParsedFit): FileLine {
   };
 }
 
-/** Several FIT files may be chained in one. */
 export async function parseFit(
   file: Buffer<ArrayBuffer>
 ): Promise<FileContents> {
-  const chain = await parser.parseFilesAsync(file).catch((error: Error) => {
-    throw new ApiError(
-      'gpx_broken',
-      `This FIT file is damaged: ${error.message}.`
-    );
-  });
+  const chain = await decodeFit(file);
   const lines = chain.map(fit =>
     fit.file_ids?.[0]?.type === 'course' ? readCourse(fit) : readActivity(fit)
   );

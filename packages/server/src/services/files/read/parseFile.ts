@@ -2,7 +2,8 @@
 
 import { ApiError } from '../../../helpers/errors';
 import type { FileContents, FileLine } from './contents';
-import { isFit, parseFit } from './fit';
+import { isFit } from './decodeFit';
+import { parseFit } from './fit';
 import { gpxReader } from './gpx';
 import { tcxReader } from './tcx';
 import { parseXml } from './xml';
