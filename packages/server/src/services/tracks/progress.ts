@@ -1,24 +1,26 @@
 // How far a rider who is out has come along their ride's route, and at what pace.
 
 import {
-  cleanSamples,
   isRecordingPhase,
   matchToRoute,
   metresBetween,
   outlookAt,
   paceSoFarKmh,
   prepareRoute,
+  riddenSamples,
   STOP_REACH_M,
   trackTotals,
+  UNTRIMMED,
   visibleSamples,
   type Outlook,
   type RouteMatch,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
 import { listZones } from '../safety/zones';
-import { loadSamples, type TrackKey } from './samples';
+import { loadTrack } from './loadTrack';
+import type { TrackKey } from './samples';
 
-export interface RouteProgress {
+interface ProgressOnRoute {
   outlook: Outlook;
   speedKmh: number;
 }
@@ -30,7 +32,7 @@ export interface RouteProgress {
 export async function progressOnRoute(
   context: TaskContext,
   track: TrackKey
-): Promise<RouteProgress | null> {
+): Promise<ProgressOnRoute | null> {
   const plan = await context.db
     .selectFrom('rides')
     .innerJoin('routes', 'routes.id', 'routeId')
@@ -42,21 +44,18 @@ export async function progressOnRoute(
   if (!plan || !isRecordingPhase(plan.phase)) return null;
 
   const route = prepareRoute(plan);
-  const samples = visibleSamples(
-    cleanSamples(
-      await loadSamples(context, track),
-      context.clock.now().getTime()
-    ),
-    await listZones(context, track.userId)
-  );
+  const edited = await loadTrack(context, track, UNTRIMMED);
+  const zones = await listZones(context, track.userId);
+  const samples = visibleSamples(edited.samples, zones);
   let match: RouteMatch | null = null;
   for (const sample of samples) match = matchToRoute(route, match, sample);
   const last = samples.at(-1);
   if (!match || !last || metresBetween(match.fix, last) > STOP_REACH_M)
     return null;
 
+  const ridden = visibleSamples(riddenSamples(edited), zones);
   return {
     outlook: outlookAt(route, match.hasArrived ? route.lengthM : match.alongM),
-    speedKmh: paceSoFarKmh(trackTotals(samples), plan.paceBand),
+    speedKmh: paceSoFarKmh(trackTotals(ridden), plan.paceBand),
   };
 }
