@@ -21,7 +21,10 @@ function isShownNear(zones: Circle[]): RawBuilder<boolean> {
   return sql`(not hidden and (${sql.join([sql`false`, ...boxes], sql` or `)}))`;
 }
 
-/** A task. Gives the rides on which a zone may hold samples that are not hidden. */
+/**
+ * A task. Gives the rides on which a zone may hold samples that are not hidden.
+ * Posted ones come first, since a feed shows their stored thumbnails.
+ */
 export async function findExposedTracks(
   context: TaskContext,
   userId: string
@@ -38,6 +41,15 @@ export async function findExposedTracks(
           .where('samples.userId', '=', userId)
           .where(isShownNear(zones))
       )
+    )
+    .orderBy(
+      ({ exists, selectFrom }) =>
+        exists(
+          selectFrom('posts')
+            .whereRef('posts.rideId', '=', 'attendees.rideId')
+            .where('authorId', '=', userId)
+        ),
+      'desc'
     )
     .execute();
   return tracks.map(track => track.rideId);

@@ -14,7 +14,6 @@ import {
 import { addZone, follow } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { rehideTracks } from '../../../services/tracks/rehide';
 
 const server = await startTestServer();
 
@@ -219,7 +218,6 @@ test('a new zone covers an old track, also once it is removed', async () => {
   await upload(line);
   await shareWithOrganizer();
   const zone = await addZone(rider, line[0], 190);
-  await rehideTracks(server.context, rider.id);
   await rider.api.delete(`/zones/${zone.id}`).expect(204);
   expect((await trackSeenBy(organizer)).samples).toEqual(line.slice(6));
   expect((await storedTotals()).visibleDistanceM).toBe(200);
