@@ -89,7 +89,7 @@ export class RoomRider {
       heardAt - this.stored.heardAt < CONTACT_LAG_MS;
     if (isImplied) return;
     this.stored = { heardAt, stopped };
-    writer.addContact({ rideId, userId, heardAt, stopped });
+    writer.setLastHeard({ rideId, userId, heardAt, stopped });
   }
 
   /** Worked out once for each scope in a tick, however many viewers have it. */

@@ -104,8 +104,10 @@ export function attachSockets(context: Context, http: Server): Sockets {
       server.handleUpgrade(request, stream, head, socket =>
         welcome(new Connection(socket, userId, sessionId))
       );
-    } catch (error) {
-      refuse(stream, error instanceof ApiError ? 401 : 503);
+    } catch (err) {
+      if (err instanceof ApiError) return refuse(stream, 401);
+      context.log.warn({ err }, 'A socket could not be opened');
+      refuse(stream, 503);
     }
   });
 

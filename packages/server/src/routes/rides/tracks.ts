@@ -66,9 +66,8 @@ export function trackRoutes(context: Context): Router {
   router.get(
     '/rides/:id/tracks/:riderId/gpx',
     takeTurn,
-    async (request, response) => {
-      const { id, riderId } = riderParams.parse(request.params);
-      const file = await trackAsGpx(context, request.userId, id, riderId);
+    async ({ userId, params }, response) => {
+      const file = await trackAsGpx(context, userId, keyIn(params));
       sendGzipped(response.attachment(file.fileName), file);
     }
   );

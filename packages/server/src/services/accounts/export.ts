@@ -87,7 +87,7 @@ async function trackFiles(
     {
       name: `tracks/${rideId}.gpx`,
       read: () =>
-        trackAsGpx(context, userId, rideId, userId).then(streamUnzipped),
+        trackAsGpx(context, userId, { rideId, userId }).then(streamUnzipped),
     },
   ]);
 }

@@ -22,23 +22,23 @@ export interface LastHeard extends TrackKey {
 
 export interface LiveWriter {
   addSample(entry: SampleEntry): void;
-  addContact(contact: LastHeard): void;
+  setLastHeard(entry: LastHeard): void;
   /** Stores what waits, for a reader that must not miss it. */
   flush(): Promise<void>;
   close(): Promise<void>;
 }
 
-async function storeContacts(
+async function storeLastHeard(
   { db }: BaseContext,
-  contacts: LastHeard[]
+  lastHeard: LastHeard[]
 ): Promise<void> {
-  if (contacts.length === 0) return;
+  if (lastHeard.length === 0) return;
   // Skipping locked rows rules out a deadlock. The next contact makes up for it.
   await sql`
     update attendees
     set heard_at = greatest(heard_at, to_timestamp(given."heardAt" / 1000.0)),
       stopped = given.stopped and phase = 'out'
-    from json_to_recordset(${JSON.stringify(contacts)})
+    from json_to_recordset(${JSON.stringify(lastHeard)})
       as given ("rideId" uuid, "userId" uuid, "heardAt" bigint, stopped boolean),
     lateral (
       select ride_id, user_id from attendees
@@ -51,15 +51,15 @@ async function storeContacts(
 
 export function startLiveWriter(core: BaseContext): LiveWriter {
   let samples: SampleEntry[] = [];
-  const contacts = new Map<string, LastHeard>();
+  const lastHeard = new Map<string, LastHeard>();
 
   const flush = coalesceRuns(async () => {
     const dueSamples = samples.splice(0);
-    const dueContacts = [...contacts.values()];
-    contacts.clear();
+    const dueHeard = [...lastHeard.values()];
+    lastHeard.clear();
     try {
       await storeSamples(core, dueSamples);
-      await storeContacts(core, dueContacts);
+      await storeLastHeard(core, dueHeard);
     } catch (err) {
       core.log.warn({ err }, 'Live samples could not be stored');
       if (isConnectionFailure(err) || isMissingReference(err)) {
@@ -73,8 +73,8 @@ export function startLiveWriter(core: BaseContext): LiveWriter {
     addSample(entry) {
       if (samples.length < MAX_WAITING) samples.push(entry);
     },
-    addContact(contact) {
-      contacts.set(contact.rideId + contact.userId, contact);
+    setLastHeard(entry) {
+      lastHeard.set(entry.rideId + entry.userId, entry);
     },
     flush,
     close() {

@@ -35,7 +35,7 @@ function totalsOf(
   return { ...totals, gainM: gainM && Math.min(gainM, LARGEST_INTEGER) };
 }
 
-function thumbnailOf(samples: Sample[], distanceM: number): string[] {
+function thumbnailLines(samples: Sample[], distanceM: number): string[] {
   const detailM = Math.max(GPS_NOISE_M, distanceM * THUMBNAIL_DETAIL);
   return trackLines(samples)
     .filter(line => distancesAlong(line).some(alongM => alongM > detailM))
@@ -77,7 +77,7 @@ export async function writeTrackTotals(
       visibleDistanceM: shown.distanceM,
       visibleMovingSeconds: shown.movingSeconds,
       visibleGainM: shown.gainM,
-      visibleLines: JSON.stringify(thumbnailOf(visible, shown.distanceM)),
+      visibleLines: JSON.stringify(thumbnailLines(visible, shown.distanceM)),
     })
     .where('rideId', '=', rideId)
     .where('userId', '=', userId)

@@ -28,7 +28,7 @@ import { loadTrack } from './loadTrack';
 import { loadSamples, type TrackKey } from './samples';
 
 /** A track, and how much of it one viewer has been found to see. */
-export interface TrackView extends TrackKey {
+interface TrackView extends TrackKey {
   scope: Scope;
 }
 

@@ -95,17 +95,15 @@ export async function trackAsJson(
 export async function trackAsGpx(
   context: Context,
   viewerId: string,
-  rideId: string,
-  userId: string
+  key: TrackKey
 ): Promise<GzippedFile> {
-  const scope = await requireScope(context, viewerId, { rideId, userId });
+  const scope = await requireScope(context, viewerId, key);
   const { title: name } = await context.db
     .selectFrom('rides')
     .select('title')
-    .where('id', '=', rideId)
+    .where('id', '=', key.rideId)
     .executeTakeFirstOrThrow(() => notFound('ride'));
-  const view = { rideId, userId, scope, name };
-  return context.workers.run('viewAsGpx', view, viewerId);
+  return context.workers.run('viewAsGpx', { ...key, scope, name }, viewerId);
 }
 
 /** Nothing is saved. Others may come to see a route, so zones are left out. */
