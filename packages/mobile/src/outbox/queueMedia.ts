@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import type { MediaToUpload } from '../commands/media';
 import type { TemporaryFile } from '../device/media';
 import { mediaFileName } from '../services/mediaFiles';
+import { selectMyId } from '../store/account';
 import type { Client } from './client';
 
 /** Gives the media's id, which is also its entry's id. */
@@ -13,7 +14,7 @@ export async function queueMedia(
   { uri, mimeType }: TemporaryFile,
   media: Pick<MediaToUpload, 'kind' | 'rideId' | 'groupId'>
 ): Promise<string> {
-  const ownerId = store.getState().account.user?.id;
+  const ownerId = selectMyId(store.getState());
   if (!ownerId) throw new Error('Nobody is signed in.');
   const mediaId = uuid();
   const file = {

@@ -5,6 +5,7 @@ import type { NewRegroupPoint, RegroupPoint } from '@softpedal/shared';
 import { v4 as uuid } from 'uuid';
 import { withItem, withoutItem } from '../helpers/lists';
 import { selectRide } from '../services/rides/liveRides';
+import { selectMyId } from '../store/account';
 import { selectUnsentEntries, type OutboxEntry } from '../store/outbox';
 import type { RootState } from '../store/reducer';
 import { withUnsent } from '../store/unsent';
@@ -44,7 +45,7 @@ export const selectRegroupPoints = createSelector(
   [
     selectRide,
     selectUnsentEntries,
-    (state: RootState) => state.account.user?.id,
+    selectMyId,
     (_state: RootState, rideId: string) => rideId,
   ],
   (ride, unsent, creatorId, rideId): RegroupPoint[] => {

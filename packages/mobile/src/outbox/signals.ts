@@ -2,8 +2,9 @@
 
 import type { Signal } from '@softpedal/shared';
 import { selectRide } from '../services/rides/liveRides';
+import { selectMyId } from '../store/account';
 import { hasType, selectUnsentEntries } from '../store/outbox';
-import { selectRecording } from '../store/riding/recording';
+import { selectRecordingOf } from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
 import { refusalsOf } from '../store/unsent';
 import type { Client } from './client';
@@ -14,8 +15,7 @@ export function queueSignal(
   rideId: string,
   signal: Signal | null
 ): Promise<void> {
-  const recording = selectRecording(store.getState());
-  const waitsFor = recording?.rideId === rideId ? recording.startEntryIds : [];
+  const waitsFor = selectRecordingOf(store.getState(), rideId)?.startEntryIds;
   const at = new Date(device.clock.now()).toISOString();
   return outbox.add({ type: 'setSignal', rideId, signal, at }, { waitsFor });
 }
@@ -31,7 +31,7 @@ export function selectSignalStatus(
   rideId: string
 ): SignalStatus | null {
   const stored = selectRide(state, rideId)?.attendees.find(
-    ({ userId }) => userId === state.account.user?.id
+    ({ userId }) => userId === selectMyId(state)
   )?.signal;
   const unsent = selectUnsentEntries(state);
   const press = unsent

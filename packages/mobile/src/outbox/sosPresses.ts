@@ -1,6 +1,6 @@
 // Queues "SOS" and "I'm OK".
 
-import { selectRecording } from '../store/riding/recording';
+import { selectRecordingOf } from '../store/riding/recording';
 import { selectEverySos } from '../store/safety/safety';
 import type { Client } from './client';
 
@@ -8,12 +8,9 @@ export function queueSos(
   { device, outbox, store }: Client,
   rideId: string
 ): Promise<void> {
-  const recording = selectRecording(store.getState());
+  const waitsFor = selectRecordingOf(store.getState(), rideId)?.startEntryIds;
   const at = new Date(device.clock.now()).toISOString();
-  return outbox.add(
-    { type: 'raiseSos', rideId, at },
-    { waitsFor: recording?.rideId === rideId ? recording.startEntryIds : [] }
-  );
+  return outbox.add({ type: 'raiseSos', rideId, at }, { waitsFor });
 }
 
 /** A rider who is OK is so on every ride. */

@@ -7,7 +7,11 @@ import { selectHoldsPositions } from '../outbox/positionHold';
 import { selectIsOffline } from '../store/connection';
 import { selectHasWaitingSamples } from '../store/outbox';
 import { selectReadings } from '../store/riding/readings';
-import { segmentStarted, selectRecording } from '../store/riding/recording';
+import {
+  segmentStarted,
+  selectIsPaused,
+  selectRecording,
+} from '../store/riding/recording';
 import { selectIsInSos, selectZones } from '../store/safety/safety';
 import { selectPowerW } from '../store/riding/sensorReadings';
 import type { GoodFix } from './goodFixes';
@@ -71,7 +75,7 @@ export function createFixHandler(
 
   return fix => {
     const state = store.getState();
-    const isPaused = selectRecording(state)?.phase === 'paused';
+    const isPaused = selectIsPaused(state);
     const isInSos = selectIsInSos(state, rideId);
     const isWanted = !isPaused || isInSos;
     const sample = fix && isWanted ? take(fix, isPaused, isInSos) : undefined;

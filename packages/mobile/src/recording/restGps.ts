@@ -10,7 +10,7 @@ import {
 } from '@softpedal/shared';
 import type { Core } from '../services/core';
 import { selectFix } from '../store/riding/readings';
-import { selectRecording } from '../store/riding/recording';
+import { selectIsPaused } from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
 import { selectMySos } from '../store/safety/safety';
 
@@ -22,7 +22,7 @@ const LONGEST_REST_MS = 5 * MINUTE_MS;
 const REST_PER_STAY = SECOND_MS / MINUTE_MS;
 
 export function selectMaySavePower(state: RootState): boolean {
-  return selectRecording(state)?.phase === 'paused' && !selectMySos(state);
+  return selectIsPaused(state) && !selectMySos(state);
 }
 
 export function restGpsWhilePaused({ device, store, watch }: Core): void {

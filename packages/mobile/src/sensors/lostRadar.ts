@@ -7,7 +7,10 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import type { Core } from '../services/core';
-import { selectRecording } from '../store/riding/recording';
+import {
+  selectRecordedRideId,
+  selectRecording,
+} from '../store/riding/recording';
 import type { RootState } from '../store/reducer';
 import { selectVehicleDistancesM } from '../store/riding/sensorReadings';
 import { selectHasSensor } from '../store/riding/sensors';
@@ -51,7 +54,7 @@ export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
         .cancel(NOTIFICATION_ID)
         .catch(device.log.errorIn('withdraw a notification'));
     stopWaiting?.();
-    const rideId = selectRecording(store.getState())?.rideId;
+    const rideId = selectRecordedRideId(store.getState());
     if (duty === 'watching') watchedRideId = rideId;
     const wasLost = duty === 'silent' && watchedRideId === rideId;
     stopWaiting = wasLost ? clock.after(TELL_AFTER_MS, tell) : null;

@@ -2,6 +2,7 @@
 // screen needed, and while the rider is looking at them.
 
 import { HOUR_MS, type Unsubscribe } from '@softpedal/shared';
+import { countHolds } from '../device/holds';
 import type { Client } from '../outbox/client';
 import { selectRecording } from '../store/riding/recording';
 import { sensorConnected } from '../store/riding/sensorReadings';
@@ -35,12 +36,12 @@ function keepAccountInformed(client: Client): void {
 export function startSensors(client: Client): Sensors {
   const { device, store, watch } = client;
   const connections = new Map<string, Unsubscribe>();
-  let holds = 0;
+  let isHeld = false;
   let isVisible = false;
 
   function connectWhatIsWanted(): void {
     const state = store.getState();
-    const areNeeded = selectRecording(state) || (holds > 0 && isVisible);
+    const areNeeded = selectRecording(state) || (isHeld && isVisible);
     const wanted = areNeeded ? selectPairedSensors(state) : [];
     for (const [id, stop] of connections) {
       if (wanted.some(sensor => sensor.id === id)) continue;
@@ -53,11 +54,6 @@ export function startSensors(client: Client): Sensors {
     }
   }
 
-  function changeHolds(step: 1 | -1): void {
-    holds += step;
-    connectWhatIsWanted();
-  }
-
   watch(selectPairedSensors, connectWhatIsWanted);
   watch(state => selectRecording(state) !== null, connectWhatIsWanted);
   device.display.watchVisible(visible => {
@@ -68,9 +64,9 @@ export function startSensors(client: Client): Sensors {
   tellOfLostRadar(client);
 
   return {
-    hold() {
-      changeHolds(1);
-      return () => changeHolds(-1);
-    },
+    hold: countHolds(held => {
+      isHeld = held;
+      connectWhatIsWanted();
+    }),
   };
 }

@@ -108,6 +108,10 @@ export function selectIsSignedIn(state: RootState): boolean {
   return state.account.isSignedIn;
 }
 
+export function selectMyId(state: RootState): string | undefined {
+  return state.account.user?.id;
+}
+
 export function selectUnsentReceipt(state: RootState): string | null {
   return state.account.unsentReceipt;
 }

@@ -10,15 +10,18 @@ import {
 } from '../../helpers/dashboard/trail';
 import { readBatches } from '../../outbox/sampleFiles';
 import { selectFix } from '../../store/riding/readings';
-import { selectRecording } from '../../store/riding/recording';
+import {
+  selectRecording,
+  selectRecordingOf,
+} from '../../store/riding/recording';
 
 export function useTrail(rideId: string): LatLng[][] {
   const { device, store } = useRuntime();
   const [lines, setLines] = useState(NO_TRAIL.lines);
 
   useEffect(() => {
-    const recorded = selectRecording(store.getState());
-    if (recorded?.rideId !== rideId) return;
+    const recorded = selectRecordingOf(store.getState(), rideId);
+    if (!recorded) return;
     let trail: Trail | null = null;
     let isVisible = false;
 

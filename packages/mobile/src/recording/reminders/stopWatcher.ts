@@ -15,7 +15,7 @@ import {
 } from '@softpedal/shared';
 import type { Client } from '../../outbox/client';
 import { readingsChanged, selectHasGps } from '../../store/riding/readings';
-import { selectRecording } from '../../store/riding/recording';
+import { selectIsPaused } from '../../store/riding/recording';
 import { reminderFor, reminderId, reminderWithoutGps } from './notifications';
 
 const REMINDERS: StopReminder[] = ['pause', 'finish'];
@@ -47,7 +47,7 @@ export function watchForStops(
   let { watch } = takeReminder(replayed, clock.now());
   let backupsFrom: number | null = null;
   let isStopped = false;
-  let isPaused = selectRecording(store.getState())?.phase === 'paused';
+  let isPaused = selectIsPaused(store.getState());
 
   const logError = log.errorIn('remind of a stop');
   const applies = (reminder: StopReminder): boolean =>

@@ -15,6 +15,7 @@ import {
   keepCopy,
   readCopy,
 } from '../../services/transport/offlineCopies';
+import { selectMyId } from '../../store/account';
 import {
   historyDropped,
   historyRestored,
@@ -55,7 +56,7 @@ function mediaFilesOf({ messages }: ChatHistory): string[] {
 export function keepHistoryFiles({ device, store, watch }: Core): HistoryFiles {
   const inTurn = createSerialQueue();
   const onDisk = new WeakSet<ChatHistory>([EMPTY_CHAT_HISTORY]);
-  const userId = (): string | undefined => store.getState().account.user?.id;
+  const userId = (): string | undefined => selectMyId(store.getState());
 
   async function saveChanged(): Promise<void> {
     for (const channelId of Object.keys(selectHistories(store.getState()))) {

@@ -7,6 +7,7 @@ import { isRetryable, toFailure } from '../../helpers/failure';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import { chatApi, selectThreads } from '../../services/chat';
 import type { Core } from '../../services/core';
+import { selectMyId } from '../../store/account';
 import {
   messagesRead,
   readReported,
@@ -30,7 +31,7 @@ function reportDeliveries({ device, http, listen, store }: Core): void {
   listen({
     actionCreator: messageArrived,
     effect({ payload: { channelId, senderId, seq } }) {
-      if (senderId !== store.getState().account.user?.id)
+      if (senderId !== selectMyId(store.getState()))
         void sendReceipts({ channelId, seq });
     },
   });

@@ -3,13 +3,16 @@
 import type { OwnLocation, RiderStatus } from '@softpedal/shared';
 import { selectMySignal } from '../../outbox/signals';
 import { selectReadings } from '../../store/riding/readings';
-import { selectRecording } from '../../store/riding/recording';
+import {
+  selectIsPaused,
+  selectRecordingOf,
+} from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
-import { selectMySos } from '../../store/safety/safety';
+import { selectIsInSos } from '../../store/safety/safety';
 
 function selectOwnStatus(state: RootState, rideId: string): RiderStatus {
-  if (selectMySos(state)?.rideId === rideId) return 'sos';
-  if (selectRecording(state)?.phase === 'paused') return 'paused';
+  if (selectIsInSos(state, rideId)) return 'sos';
+  if (selectIsPaused(state)) return 'paused';
   return selectReadings(state).stopped ? 'stopped' : 'riding';
 }
 
@@ -18,7 +21,7 @@ export function selectOwnLocation(
   state: RootState,
   rideId: string
 ): OwnLocation {
-  if (selectRecording(state)?.rideId !== rideId) {
+  if (!selectRecordingOf(state, rideId)) {
     return { status: 'finished', fix: null };
   }
   const { fix, speedKmh } = selectReadings(state);

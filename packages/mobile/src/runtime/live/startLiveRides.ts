@@ -3,6 +3,7 @@
 
 import type { LiveGroup, LiveView } from '@softpedal/shared';
 import type { Client } from '../../outbox/client';
+import { selectMyId } from '../../store/account';
 import { selectIsOffline } from '../../store/connection';
 import { ridersHeard } from '../../store/frames';
 import { selectShownRideId } from '../../store/riding/live';
@@ -21,7 +22,7 @@ export function startLiveRides(client: Client): LiveRides {
 
   function followWantedRides(): void {
     const state = store.getState();
-    const myId = state.account.user?.id;
+    const myId = selectMyId(state);
     const wanted = [selectRecordedRideId(state), selectShownRideId(state)];
     for (const [rideId, ride] of followed) {
       if (wanted.includes(rideId)) continue;

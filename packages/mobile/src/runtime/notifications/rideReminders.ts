@@ -17,7 +17,7 @@ import {
   reminderWithdrawn,
   selectNotifications,
 } from '../../store/notifications';
-import { selectRecording } from '../../store/riding/recording';
+import { selectRecordedRideId } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
 
 const selectGoing = ridesApi.endpoints.listRides.select(GOING);
@@ -33,7 +33,7 @@ function ridesToRemindOf(state: RootState): RideSummary[] | null {
   return pages
     .flatMap(page => page.items)
     .filter(ride => ride.myRsvp === 'going' && !ride.solo && !isOver(ride))
-    .filter(ride => ride.id !== selectRecording(state)?.rideId);
+    .filter(ride => ride.id !== selectRecordedRideId(state));
 }
 
 export function scheduleRideReminders(core: Core): void {
@@ -78,7 +78,7 @@ export function scheduleRideReminders(core: Core): void {
   const revise = (): Promise<void> => inTurn(matchRides);
   watch(state => selectGoing(state).data, revise);
   watch(state => selectSettings(state).alerts.rideReminders, revise);
-  watch(state => selectRecording(state)?.rideId, revise);
+  watch(selectRecordedRideId, revise);
   watch(selectFormat, revise);
   // Permission comes from the app's own question, or from the system's settings.
   watch(state => selectNotifications(state).hasAskedPermission, revise);

@@ -12,6 +12,7 @@ import {
   rideCopyName,
   ridesApi,
 } from '../../services/rides/rides';
+import { selectMyId } from '../../store/account';
 import { liveStateChanged, regroupPointsChanged } from '../../store/frames';
 import { isDeliveryOf } from '../../store/outbox';
 
@@ -54,7 +55,7 @@ export function patchCachedRides({ device, listen, store }: Core): void {
     matcher: isPointDelivery,
     async effect({ payload: { entry } }) {
       const { rideId } = entry.command;
-      const creatorId = store.getState().account.user?.id;
+      const creatorId = selectMyId(store.getState());
       if (!creatorId) return;
       const maker = { rideId, creatorId };
       await patchAndKeep(rideId, ride => {
@@ -65,7 +66,7 @@ export function patchCachedRides({ device, listen, store }: Core): void {
   listen({
     matcher: isSignalDelivery,
     async effect({ payload: { entry } }) {
-      const myId = store.getState().account.user?.id;
+      const myId = selectMyId(store.getState());
       await patchAndKeep(entry.command.rideId, ({ attendees }) => {
         const me = attendees.find(({ userId }) => userId === myId);
         if (me) me.signal = entry.command.signal;

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetRideQuery } from '../../services/rides/rides';
 import { dashboardHidden, dashboardShown } from '../../store/riding/live';
-import { selectRecording } from '../../store/riding/recording';
+import { selectRecordedRideId } from '../../store/riding/recording';
 import { selectMySos } from '../../store/safety/safety';
 
 export default function DashboardScreen({
@@ -29,7 +29,7 @@ export default function DashboardScreen({
   const leave = useLeave();
   const ride = useGetRideQuery(rideId);
   const isRecording = useAppSelector(
-    state => selectRecording(state)?.rideId === rideId
+    state => selectRecordedRideId(state) === rideId
   );
   const [isFinishing, setIsFinishing] = useState(false);
   const sos = useAppSelector(selectMySos);

@@ -12,6 +12,7 @@ import Screen from '../../components/layout/Screen';
 import UploadRow from '../../components/recording/UploadRow';
 import EmptyState from '../../components/states/EmptyState';
 import Notice from '../../components/states/Notice';
+import { joinFacts } from '../../helpers/facts';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,7 +43,10 @@ export default function UploadsScreen({
         key={upload.key}
         kind={upload.kind}
         upload={upload}
-        detail={`${track?.title ?? format.day(queuedAt)} · ${format.time(queuedAt)}`}
+        detail={joinFacts([
+          track?.title ?? format.day(queuedAt),
+          format.time(queuedAt),
+        ])}
         onPress={
           track &&
           (() => navigation.navigate('RideSummary', { rideId: track.rideId }))

@@ -8,7 +8,7 @@ import {
   type Ride,
   type Route,
 } from '@softpedal/shared';
-import { selectRecording } from '../../store/riding/recording';
+import { selectRecordingOf } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
 import { ridesApi } from './rides';
 import { routesApi } from '../routes/routes';
@@ -22,9 +22,8 @@ export function selectRide(state: RootState, rideId: string): Ride | undefined {
 }
 
 export function selectRouteId(state: RootState, rideId: string): string | null {
-  const recording = selectRecording(state);
-  const soloRouteId = recording?.rideId === rideId && recording.soloRouteId;
-  return selectRide(state, rideId)?.routeId || soloRouteId || null;
+  const soloRouteId = selectRecordingOf(state, rideId)?.soloRouteId;
+  return selectRide(state, rideId)?.routeId ?? soloRouteId ?? null;
 }
 
 function selectRoute(state: RootState, rideId: string): Route | undefined {

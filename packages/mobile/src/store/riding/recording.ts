@@ -157,6 +157,15 @@ export function selectRecording(state: RootState): Recording | null {
   return state.recording.current;
 }
 
+/** Null unless this is the ride being recorded. */
+export function selectRecordingOf(
+  state: RootState,
+  rideId: string
+): Recording | null {
+  const recording = selectRecording(state);
+  return recording?.rideId === rideId ? recording : null;
+}
+
 export function selectRecordedRideId(state: RootState): string | undefined {
   return selectRecording(state)?.rideId;
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectHoldsPositions } from '../../../outbox/positionHold';
 import { selectFix } from '../../../store/riding/readings';
-import { selectRecording } from '../../../store/riding/recording';
+import { selectRecordingOf } from '../../../store/riding/recording';
 import type { RootState } from '../../../store/reducer';
 import { selectZones } from '../../../store/safety/safety';
 import Notice from '../../states/Notice';
@@ -16,7 +16,7 @@ type Cause = 'notRiding' | 'noFix' | 'inZone' | 'held';
 
 function selectCause(state: RootState, rideId: string): Cause | null {
   const fix = selectFix(state);
-  if (selectRecording(state)?.rideId !== rideId) return 'notRiding';
+  if (!selectRecordingOf(state, rideId)) return 'notRiding';
   if (!fix) return 'noFix';
   if (isInsideZone(fix, selectZones(state) ?? [])) return 'inZone';
   return selectHoldsPositions(state) ? 'held' : null;
