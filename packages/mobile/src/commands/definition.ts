@@ -31,6 +31,9 @@ export interface CommandRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   body?: object;
+  headers?: Record<string, string>;
+  /** In milliseconds, for a call that takes longer than most. */
+  timeout?: number;
   /** Sends `body` and this file together as a multipart form. */
   file?: KeptFile;
   /** Sends the samples in this file as the body. */
@@ -61,6 +64,8 @@ export interface CommandDefinition<Payload, Answer = unknown> {
   replacesUnsent?: boolean;
   /** It goes first, and is tried again every few seconds. */
   isUrgent?: boolean;
+  /** It is tried again after a refusal, and sent though what it waits for was refused. */
+  neverGivesUp?: boolean;
   /** Never set. It carries the type of the server's answer. */
   answer?: Answer;
 }

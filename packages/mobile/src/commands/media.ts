@@ -2,6 +2,7 @@
 
 import {
   mediaPath,
+  MINUTE_MS,
   newPost,
   type MediaKind,
   type NewPost,
@@ -24,6 +25,7 @@ export const mediaCommands = {
       url: '/media',
       body: { id, ownerId, kind, rideId, groupId },
       file,
+      timeout: 5 * MINUTE_MS,
     }),
     // A message or a post keeps its own order, by waiting for its media.
     queue: ({ rideId, mediaId }) => `media:${rideId ?? mediaId}`,

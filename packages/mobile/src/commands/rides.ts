@@ -1,12 +1,13 @@
 // The commands that make up a recorded ride.
 
-import type {
-  NewRegroupPoint,
-  NewRide,
-  RideChanges,
-  RidePress,
-  Sample,
-  SignalRequest,
+import {
+  MINUTE_MS,
+  type NewRegroupPoint,
+  type NewRide,
+  type RideChanges,
+  type RidePress,
+  type Sample,
+  type SignalRequest,
 } from '@softpedal/shared';
 import { defineCommand } from './definition';
 
@@ -72,6 +73,9 @@ export const rideCommands = {
       method: 'POST',
       url: `/rides/${rideId}/samples`,
       ...('file' in batch ? { samplesFile: batch.file } : { body: batch }),
+      // Or the server answers each batch with the whole track.
+      headers: { Prefer: 'return=minimal' },
+      timeout: MINUTE_MS,
     }),
     shownAs: () => 'track',
   }),

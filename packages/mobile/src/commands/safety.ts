@@ -33,7 +33,6 @@ const CONTACT_CHANGE = {
 } satisfies Partial<CommandDefinition<object>>;
 
 export const safetyCommands = {
-  /** It is never given up, even when the server refuses it. */
   raiseSos: defineCommand<SosPress, Sos>({
     ...SOS_PRESS,
     request: ({ rideId, at }) => ({
@@ -43,6 +42,7 @@ export const safetyCommands = {
     }),
     shownAs: () => 'sos',
     waitsFor: ({ rideId }) => [rideId],
+    neverGivesUp: true,
   }),
 
   clearSos: defineCommand<SosPress, Sos>({

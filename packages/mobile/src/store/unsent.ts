@@ -2,6 +2,7 @@
 // show at once. A refused change is left out, since it will not come about.
 
 import { createSelector } from '@reduxjs/toolkit';
+import { definitionOf } from '../commands';
 import { selectUnsentEntries, type OutboxEntry } from './outbox';
 import type { RootState } from './reducer';
 
@@ -21,8 +22,7 @@ export function refusalsOf(
   unsent: OutboxEntry[]
 ): OutboxEntry[] {
   if (entry.state === 'failed') return [entry];
-  // An SOS is sent even if its ride's creation or Start was refused.
-  if (entry.command.type === 'raiseSos') return [];
+  if (definitionOf(entry.command).neverGivesUp) return [];
   return awaitedBy(entry, unsent).flatMap(awaited =>
     refusalsOf(awaited, unsent)
   );

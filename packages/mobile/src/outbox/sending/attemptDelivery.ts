@@ -31,11 +31,12 @@ function handleFailure(
 ): Outcome {
   device.log.error(`send ${command.type}`, error);
   const failure = toFailure(error);
-  if (definitionOf(command).needlessAfter?.includes(failure.code)) {
+  const { needlessAfter, neverGivesUp } = definitionOf(command);
+  if (needlessAfter?.includes(failure.code)) {
     store.dispatch(entryDiscarded(id));
     return 'settled';
   }
-  if (isRetryable(failure) || command.type === 'raiseSos') {
+  if (isRetryable(failure) || neverGivesUp) {
     store.dispatch(entryMoved({ id, state: 'queued', failure }));
     return 'tryAgain';
   }
