@@ -10,15 +10,10 @@ export interface Revolutions {
 export interface PowerPacket {
   /** Below zero when the rider pedals backwards. */
   powerW: number;
-  balance?: { percent: number; pedal: 'left' | 'unknown' };
-  torque?: { accumulatedNm: number; source: 'crank' | 'wheel' };
-  wheel?: Revolutions;
   crank?: Revolutions;
 }
 
 const HEADER_BYTES = 4;
-const BALANCE_IS_LEFT = 1 << 1;
-const TORQUE_IS_CRANK = 1 << 3;
 
 /** In the order in which they follow the header. */
 const OPTIONAL_FIELDS = [
@@ -45,18 +40,6 @@ export function decodePower(bytes: Uint8Array): PowerPacket | null {
   let at = HEADER_BYTES;
   for (const field of OPTIONAL_FIELDS.filter(({ flag }) => flags & flag)) {
     if (at + field.bytes > bytes.length) return null;
-    if (field.name === 'balance')
-      packet.balance = {
-        percent: view.getUint8(at) / 2,
-        pedal: flags & BALANCE_IS_LEFT ? 'left' : 'unknown',
-      };
-    if (field.name === 'torque')
-      packet.torque = {
-        accumulatedNm: u16(at) / 32,
-        source: flags & TORQUE_IS_CRANK ? 'crank' : 'wheel',
-      };
-    if (field.name === 'wheel')
-      packet.wheel = { count: view.getUint32(at, true), lastAt: u16(at + 4) };
     if (field.name === 'crank')
       packet.crank = { count: u16(at), lastAt: u16(at + 2) };
     at += field.bytes;

@@ -4,8 +4,6 @@
 export interface Vehicle {
   id: number;
   distanceM: number;
-  /** Approximate, and null on radars that do not measure it. */
-  speedKmh: number | null;
 }
 
 const VEHICLE_BYTES = 3;
@@ -32,7 +30,7 @@ export function decodeRadar(bytes: Uint8Array): Vehicle[] | null {
       speed === 0 &&
       (id === 0 || (id === STATUS_ID && at === 0));
     if (!isFiller && distanceM !== NO_DISTANCE)
-      vehicles.push({ id, distanceM, speedKmh: speed > 1 ? speed : null });
+      vehicles.push({ id, distanceM });
   }
   return vehicles;
 }

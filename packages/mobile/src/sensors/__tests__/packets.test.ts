@@ -10,11 +10,7 @@ import { createTraffic } from '../traffic';
 
 const bytes = hex =>
   Uint8Array.from(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
-const vehicle = (id, distanceM, speedKmh = null) => ({
-  id,
-  distanceM,
-  speedKmh,
-});
+const vehicle = (id, distanceM) => ({ id, distanceM });
 
 const BEFORE_WRAP = '23 00 FA 00 68 FF FF 00 FE';
 const AFTER_WRAP = '23 00 04 01 66 02 00 00 06';
@@ -27,38 +23,22 @@ describe('a power packet', () => {
     [
       'wheel and crank (captured)',
       '30 00 D2 04 FF FF FF FF 03 3F FF 07 E7 0F',
-      {
-        powerW: 1234,
-        wheel: { count: 4_294_967_295, lastAt: 16_131 },
-        crank: { count: 2047, lastAt: 4071 },
-      },
+      { powerW: 1234, crank: { count: 2047, lastAt: 4071 } },
     ],
     [
       'torque and crank (captured)',
       '2C 00 00 00 9F 00 0C 00 E5 42',
-      {
-        powerW: 0,
-        torque: { accumulatedNm: 159 / 32, source: 'crank' },
-        crank: { count: 12, lastAt: 17_125 },
-      },
+      { powerW: 0, crank: { count: 12, lastAt: 17_125 } },
     ],
     [
       'counters about to wrap',
       BEFORE_WRAP,
-      {
-        powerW: 250,
-        balance: { percent: 52, pedal: 'left' },
-        crank: { count: 65_535, lastAt: 65_024 },
-      },
+      { powerW: 250, crank: { count: 65_535, lastAt: 65_024 } },
     ],
     [
       'counters that have wrapped',
       AFTER_WRAP,
-      {
-        powerW: 260,
-        balance: { percent: 51, pedal: 'left' },
-        crank: { count: 2, lastAt: 1536 },
-      },
+      { powerW: 260, crank: { count: 2, lastAt: 1536 } },
     ],
     ['watts below zero', '00 00 FB FF', { powerW: -5 }],
   ])('decodes with %s', (_, hex, packet) => {
@@ -125,19 +105,19 @@ describe('a radar packet', () => {
     [
       'three vehicles (captured)',
       '12 83 03 1F 8F 1C 2D 97 3D 47',
-      [vehicle(131, 3, 31), vehicle(143, 28, 45), vehicle(151, 61, 71)],
+      [vehicle(131, 3), vehicle(143, 28), vehicle(151, 61)],
     ],
     [
       'far vehicles (captured)',
       '82 A5 76 58 AE 89 44',
-      [vehicle(165, 118, 88), vehicle(174, 137, 68)],
+      [vehicle(165, 118), vehicle(174, 137)],
     ],
     [
       'the first part of a frame',
       FIRST_SIX,
-      [1, 2, 3, 4, 5, 6].map(n => vehicle(128 + n, 10 * n, 40)),
+      [1, 2, 3, 4, 5, 6].map(n => vehicle(128 + n, 10 * n)),
     ],
-    ['the last part of a frame', SEVENTH, [vehicle(135, 70, 40)]],
+    ['the last part of a frame', SEVENTH, [vehicle(135, 70)]],
     [
       'fillers around a vehicle',
       '12 FD 00 00 05 D2 01 00 00 00 81 FF 28',

@@ -20,10 +20,6 @@ type UserV1 = Pick<
   | 'createdAt'
 >;
 
-function upgradeUser(old: UserV1): User {
-  return old;
-}
-
 type AccountV1 = Pick<
   AccountState,
   'isSignedIn' | 'settings' | 'isCheckingOut' | 'unsentReceipt'
@@ -36,7 +32,6 @@ export function upgradeAccount(old: AccountV1): AccountState {
   return {
     ...initial,
     ...old,
-    user: old.user && upgradeUser(old.user),
     settings: { ...initial.settings, ...old.settings, alerts },
   };
 }

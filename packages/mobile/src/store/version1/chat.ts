@@ -15,10 +15,6 @@ export type RideCardV1 = Pick<
   | 'thumbnail'
 >;
 
-export function upgradeRideCard(old: RideCardV1): RideCard {
-  return old;
-}
-
 type MessageV1 = Pick<
   Message,
   | 'id'
@@ -41,8 +37,7 @@ type MessageV1 = Pick<
 > & { ride: RideCardV1 | null };
 
 function upgradeMessage(old: MessageV1): Message {
-  const ride = old.ride && upgradeRideCard(old.ride);
-  return { ...old, ride, replyToId: null };
+  return { ...old, replyToId: null };
 }
 
 type ChatHistoryV1 = Pick<

@@ -18,7 +18,7 @@ import type { Command } from '../../commands';
 import type { KeptFile } from '../../commands/definition';
 import type { MediaToUpload } from '../../commands/media';
 import type { OutboxEntry, OutboxState } from '../outbox';
-import { upgradeRideCard, type RideCardV1 } from './chat';
+import type { RideCardV1 } from './chat';
 
 /** A DELETE has no body. Its record's id ends the URL. */
 type CallV1 = { method: string; url: string } & (
@@ -82,8 +82,7 @@ function commandOf(call: CallV1): Command {
     case 'sosCleared':
       return { type: 'clearSos', rideId: id, ...call.body };
     case 'message': {
-      const { durationMs = null, ride } = call.preview ?? {};
-      const preview = { durationMs, ride: ride ? upgradeRideCard(ride) : null };
+      const preview = { durationMs: null, ride: null, ...call.preview };
       return {
         type: 'sendMessage',
         channelId: id,

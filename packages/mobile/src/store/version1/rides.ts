@@ -1,7 +1,7 @@
 // Upgrades rides that storage version 1 kept, by filling in the newer fields.
 
 import type { Attendee, Ride, RideSummary } from '@softpedal/shared';
-import { upgradeRouteOutline, type RouteOutlineV1 } from './routes';
+import type { RouteOutlineV1 } from './routes';
 
 type AttendeeV1 = Pick<
   Attendee,
@@ -45,7 +45,6 @@ type RideSummaryV1 = Pick<
 export function upgradeRideSummary(old: RideSummaryV1): RideSummary {
   return {
     ...old,
-    route: old.route && upgradeRouteOutline(old.route),
     notes: '',
     reason: '',
     eventId: old.id,

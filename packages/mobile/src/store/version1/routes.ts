@@ -16,10 +16,6 @@ export type RouteOutlineV1 = Pick<
   'id' | 'name' | 'thumbnail' | 'distanceM' | 'gainM' | 'estSeconds'
 >;
 
-export function upgradeRouteOutline(old: RouteOutlineV1): RouteOutline {
-  return old;
-}
-
 type RouteSummaryV1 = Pick<
   RouteSummary,
   'ownerId' | 'owner' | 'visibility' | 'riderCount' | 'createdAt'
@@ -27,7 +23,7 @@ type RouteSummaryV1 = Pick<
   RouteOutlineV1;
 
 export function upgradeRouteSummary(old: RouteSummaryV1): RouteSummary {
-  return { ...old, ...upgradeRouteOutline(old), group: null };
+  return { ...old, group: null };
 }
 
 type RoutePlanV1 = Pick<
@@ -41,17 +37,12 @@ type RoutePlanV1 = Pick<
   | 'notes'
 >;
 
-function upgradeRoutePlan(old: RoutePlanV1): RoutePlan {
-  return old;
-}
-
 type RouteV1 = RouteSummaryV1 & RoutePlanV1 & Pick<Route, 'waypoints'>;
 
 export function upgradeRoute(old: RouteV1): Route {
   return {
     ...old,
     ...upgradeRouteSummary(old),
-    ...upgradeRoutePlan(old),
     roads: 'direct',
     deleted: false,
     // Not known, and this way a zone on it is asked about.
@@ -65,11 +56,7 @@ type RouteDraftV1 = Pick<
 > & { imported: RoutePlanV1 | null };
 
 export function upgradeRouteDraft(old: RouteDraftV1): RouteDraftState {
-  return {
-    ...old,
-    roads: 'direct',
-    imported: old.imported && upgradeRoutePlan(old.imported),
-  };
+  return { ...old, roads: 'direct' };
 }
 
 type PoiV1 = Pick<
