@@ -8,7 +8,7 @@ import { Pressable, StyleSheet, Text } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { radius, spacing, target, themes, typeScale } from '../../theme/tokens';
 import type { DateTimeInputProps } from '../system';
-import { isAndroid } from './permissions';
+import { isAndroid } from './platform';
 
 export default function DateTimeInput({
   mode,

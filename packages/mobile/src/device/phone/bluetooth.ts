@@ -10,7 +10,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import type { Bluetooth } from '../bluetooth';
-import { isAndroid } from './permissions';
+import { isAndroid } from './platform';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 const ANDROID_PERMISSIONS = [

@@ -20,7 +20,7 @@ import type {
 } from '../notifications';
 import { toneFileName } from '../sound';
 import { createMailbox } from './mailbox';
-import { isAndroid } from './permissions';
+import { isAndroid } from './platform';
 
 // Android fixes a channel's sound for good, so another sound needs another id.
 const CHANNELS: Record<NotificationChannel, Omit<AndroidChannel, 'name'>> = {

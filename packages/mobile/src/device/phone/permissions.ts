@@ -1,7 +1,7 @@
 // Run-time permissions that both platforms have under different names.
 
-import { Platform } from 'react-native';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { isAndroid } from './platform';
 
 const NAMES = {
   camera: { ios: PERMISSIONS.IOS.CAMERA, android: PERMISSIONS.ANDROID.CAMERA },
@@ -10,8 +10,6 @@ const NAMES = {
     android: PERMISSIONS.ANDROID.RECORD_AUDIO,
   },
 };
-
-export const isAndroid = (): boolean => Platform.OS === 'android';
 
 export async function mayUse(hardware: keyof typeof NAMES): Promise<boolean> {
   const { android, ios } = NAMES[hardware];

@@ -4,7 +4,7 @@ import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import * as SecureStore from 'react-native-keychain';
 import { createMMKV } from 'react-native-mmkv';
 import type { Keychain, Storage } from '../storage';
-import { isAndroid } from './permissions';
+import { isAndroid } from './platform';
 
 export const mmkv = createMMKV();
 

@@ -5,7 +5,7 @@ import BackgroundFetch, {
 } from 'react-native-background-fetch';
 import type { Log } from '../log';
 import type { Waking } from '../waking';
-import { isAndroid } from './permissions';
+import { isAndroid } from './platform';
 import { display } from './system';
 
 const CONFIG: BackgroundFetchConfig = {

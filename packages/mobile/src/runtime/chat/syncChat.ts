@@ -11,7 +11,7 @@ import {
 import { messageArrived } from '../../store/frames';
 import { syncHistories } from './syncHistories';
 import { syncReceipts } from './syncReceipts';
-import { keepFetched } from '../sync/syncQueries';
+import { keepFetched } from '../sync/keepFetched';
 
 /** A burst of messages costs one fetch of the lists. */
 const LIST_DELAY_MS = SECOND_MS;

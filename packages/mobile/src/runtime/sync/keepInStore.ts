@@ -11,7 +11,7 @@ import { isRetryable, toFailure } from '../../helpers/failure';
 import type { Core } from '../../services/core';
 import { selectIsOffline } from '../../store/connection';
 import type { RootState } from '../../store/reducer';
-import { keepFetched, type StartQuery } from './syncQueries';
+import { keepFetched, type StartQuery } from './keepFetched';
 
 const RETRY_MS = 10 * SECOND_MS;
 

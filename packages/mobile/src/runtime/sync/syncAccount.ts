@@ -11,9 +11,7 @@ import {
   settingsFetched,
   userFetched,
 } from '../../store/account';
-import { removeExport } from '../exportData';
 import { keepInStore } from './keepInStore';
-import { syncPurchases } from '../purchases';
 
 /**
  * Only when the app is opened, and not when the account changes: two phones in
@@ -56,6 +54,4 @@ export function syncAccount(client: Client): void {
   );
 
   followPhoneTimeZone(client);
-  syncPurchases(client);
-  removeExport(client).catch(device.log.errorIn('remove the export'));
 }

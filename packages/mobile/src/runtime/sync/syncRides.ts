@@ -7,7 +7,7 @@ import { GOING, ridesApi } from '../../services/rides/rides';
 import { routesApi } from '../../services/routes/routes';
 import { stopsApi } from '../../services/routes/stops';
 import { selectIsSignedIn } from '../../store/account';
-import { keepFetched } from './syncQueries';
+import { keepFetched } from './keepFetched';
 
 /** Each of these calls leaves an offline copy behind. */
 const ONCE = { subscribe: false, forceRefetch: true };

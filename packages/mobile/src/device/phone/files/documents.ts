@@ -12,7 +12,7 @@ import { toByteArray } from 'base64-js';
 import type { Documents, PickedDocument } from '../../media';
 import { removePath } from './files';
 import type { Mailbox } from '../mailbox';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 
 /** `sizeBytes` is what the other app claims, or zero. */
 interface OutsideFile {

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { AppRegistry, Linking } from 'react-native';
 import type { Log } from '../../log';
 import { createMailbox, type Mailbox } from '../mailbox';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 
 interface Incoming {
   links: Mailbox<string>;

@@ -4,7 +4,7 @@ import { dialledNumber } from '@softpedal/shared';
 import { Linking } from 'react-native';
 import type { Links } from '../../system';
 import type { Mailbox } from '../mailbox';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 
 export const createLinks = (incoming: Mailbox<string>): Links => ({
   onLink: incoming.listen,

@@ -12,7 +12,7 @@ import {
   requestAlways,
   requestWhileInUse,
 } from './locationPermission';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 
 const FRESH_FOR_MS = MINUTE_MS;
 const WAIT_MS = 10 * SECOND_MS;

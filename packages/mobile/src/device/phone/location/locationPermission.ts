@@ -10,7 +10,7 @@ import {
   type Permission,
 } from 'react-native-permissions';
 import type { LocationPermission } from '../../location';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 import { mmkv } from '../storage';
 
 const { ANDROID, IOS } = PERMISSIONS;

@@ -7,7 +7,7 @@ import { APP_SCHEME } from '@softpedal/shared';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { RideService, RideServiceNotice } from '../../location';
 import { toNotifee } from '../notifications';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 
 const {
   FOREGROUND_SERVICE_TYPE_LOCATION,

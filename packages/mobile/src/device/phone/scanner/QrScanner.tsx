@@ -13,7 +13,8 @@ import {
   type CameraDevice,
 } from 'react-native-vision-camera';
 import type { QrScannerProps } from '../../media';
-import { isAndroid, mayUse } from '../permissions';
+import { mayUse } from '../permissions';
+import { isAndroid } from '../platform';
 import AppleReader from './AppleReader';
 
 // Loaded on demand: its library is not linked on iOS, and throws on import there.

@@ -3,7 +3,7 @@
 import { MainBundlePath } from '@dr.pogodin/react-native-fs';
 import { SECOND_MS } from '@softpedal/shared';
 import { toneFileName, type Sound, type Tone } from '../../sound';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 import { playFile } from './playFile';
 import type { Speaker } from './speaker';
 import { findAccent, say } from './speech';

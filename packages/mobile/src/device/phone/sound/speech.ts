@@ -3,7 +3,7 @@
 import Speech, { type EventProps } from '@mhpdev/react-native-speech';
 import type { Language } from '@softpedal/shared';
 import type { SoundResult } from '../../sound';
-import { isAndroid } from '../permissions';
+import { isAndroid } from '../platform';
 import { locale } from '../system';
 import { whenAborted } from './whenAborted';
 
