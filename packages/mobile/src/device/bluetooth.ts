@@ -23,6 +23,7 @@ export interface Peripheral {
     characteristic: Characteristic,
     onPacket: (packet: Uint8Array) => void
   ): void;
+  /** Resolves also when the sensor has gone already. */
   disconnect(): Promise<void>;
 }
 

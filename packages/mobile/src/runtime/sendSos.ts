@@ -21,16 +21,14 @@ import { waitUntil } from './waitUntil';
 export const TEXT_WAIT_MS = 5 * SECOND_MS;
 
 async function latestFix({ device, store }: Core): Promise<Fix | null> {
-  return (
-    selectFix(store.getState()) ??
-    new Promise(resolve => {
-      device.location
-        .current()
-        .then(resolve)
-        .catch(device.log.errorIn('find the position'));
-      device.clock.after(TEXT_WAIT_MS, () => resolve(null));
-    })
-  );
+  const recorded = selectFix(store.getState());
+  if (recorded) return recorded;
+  return Promise.race([
+    device.location.current().catch(device.log.errorIn('find the position')),
+    new Promise<null>(resolve =>
+      device.clock.after(TEXT_WAIT_MS, () => resolve(null))
+    ),
+  ]);
 }
 
 /** Ends early once the SOS has arrived or been cleared, or with no signal. */
@@ -83,7 +81,10 @@ export async function textContacts(
 
 export async function sendSos(client: Client, rideId: string): Promise<void> {
   // A full disk must not stop the text message.
-  await Promise.allSettled([queueSos(client, rideId), waitForLinks(client)]);
+  await Promise.all([
+    queueSos(client, rideId).catch(client.device.log.errorIn('save an SOS')),
+    waitForLinks(client),
+  ]);
   const state = client.store.getState();
   const contacts = contactsToAlert(selectContacts(state));
   if (selectMySos(state) && contacts.length > 0)

@@ -1,8 +1,8 @@
 // Follows a connected sensor's battery.
 
 import { MINUTE_MS, type Unsubscribe } from '@softpedal/shared';
+import type { Device } from '../device';
 import type { Peripheral } from '../device/bluetooth';
-import type { Clock } from '../device/clock';
 import { BATTERY_LEVEL } from './characteristics';
 
 const READ_EVERY_MS = 5 * MINUTE_MS;
@@ -14,14 +14,14 @@ export function decodeBattery([percent]: Uint8Array): number | null {
 /** It asks, because many sensors never announce a change. */
 export function watchBattery(
   peripheral: Peripheral,
-  clock: Clock,
+  { clock, log }: Device,
   onLevel: (percent: number | null) => void
 ): Unsubscribe {
   function read(): void {
     if (peripheral.services.includes(BATTERY_LEVEL.service))
       void peripheral
         .read(BATTERY_LEVEL)
-        .then(decodeBattery, () => null)
+        .then(decodeBattery, log.errorIn('read a battery'))
         .then(onLevel);
   }
 

@@ -10,11 +10,6 @@ import { readSensor } from './readSensor';
 /** Short, since a rider who switches the radar on is about to need it. */
 const LONGEST_WAIT_MS = 10 * SECOND_MS;
 
-/** A sensor that has already gone cannot be told, and need not be. */
-export function disconnectSensor(peripheral: Peripheral): Promise<void> {
-  return peripheral.disconnect().catch(() => undefined);
-}
-
 export function keepConnected(core: Core, sensor: PairedSensor): Unsubscribe {
   const { bluetooth, clock } = core.device;
   let isWanted = true;
@@ -30,17 +25,18 @@ export function keepConnected(core: Core, sensor: PairedSensor): Unsubscribe {
 
   function take(peripheral: Peripheral): void {
     if (!isWanted) {
-      void disconnectSensor(peripheral);
+      void peripheral.disconnect();
       return;
     }
     failures = 0;
     const stopReading = readSensor(core, sensor, peripheral, tryLater);
     endPhase = () => {
       stopReading();
-      void disconnectSensor(peripheral);
+      void peripheral.disconnect();
     };
   }
 
+  /** A sensor that is off or out of range is no fault, so nothing is logged. */
   function connect(): void {
     bluetooth.connect(sensor.deviceId, tryLater).then(take, tryLater);
   }

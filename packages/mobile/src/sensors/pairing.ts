@@ -15,7 +15,6 @@ import {
   type PairedSensor,
 } from '../store/riding/sensors';
 import { GARMIN_SERVICE, MEASUREMENTS } from './characteristics';
-import { disconnectSensor } from './keepConnected';
 
 export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported';
 
@@ -61,7 +60,7 @@ export async function pairSensor(
     .connect(deviceId, () => undefined)
     .catch(client.device.log.errorIn('pair a sensor'));
   if (!peripheral) return 'unreachable';
-  await disconnectSensor(peripheral);
+  await peripheral.disconnect();
   const kind = kindOf(peripheral.services);
   if (!kind) return 'unsupported';
 

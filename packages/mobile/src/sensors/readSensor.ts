@@ -92,7 +92,7 @@ export function readSensor(
     stopTimer = clock.after(STALE_AFTER_MS, fallSilent);
     report(reading);
   });
-  const stopBattery = watchBattery(peripheral, clock, batteryPercent =>
+  const stopBattery = watchBattery(peripheral, device, batteryPercent =>
     report({ batteryPercent })
   );
 

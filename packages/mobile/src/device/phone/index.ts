@@ -2,7 +2,7 @@
 
 import type { Device } from '..';
 import { createLog } from '../log';
-import { bluetooth } from './bluetooth';
+import { createBluetooth } from './bluetooth';
 import { clock } from './clock';
 import DateTimeInput from './DateTimeInput';
 import { createDocuments } from './files/documents';
@@ -31,7 +31,6 @@ export function createPhone(serverUrl: string): Device {
   const incoming = watchIncoming(log);
   const speaker = createSpeaker(log.errorIn('play a sound'));
   return {
-    bluetooth,
     clock,
     dialogs,
     display,
@@ -45,6 +44,7 @@ export function createPhone(serverUrl: string): Device {
     audio: createVoiceNotes(speaker),
     billing: noStore,
     push: noPushVendor,
+    bluetooth: createBluetooth(log),
     documents: createDocuments(incoming.files),
     links: createLinks(incoming.links),
     location: createLocation(),

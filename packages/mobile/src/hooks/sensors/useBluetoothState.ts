@@ -9,11 +9,14 @@ const CHECK_EVERY_MS = 2 * SECOND_MS;
 
 /** Null until the phone has answered. */
 export function useBluetoothState(): BluetoothState | null {
-  const { bluetooth, clock } = useDevice();
+  const { bluetooth, clock, log } = useDevice();
   const [state, setState] = useState<BluetoothState | null>(null);
   const check = useCallback(() => {
-    bluetooth.prepare().then(setState, () => setState('off'));
-  }, [bluetooth]);
+    bluetooth.prepare().then(setState, error => {
+      log.error('prepare Bluetooth', error);
+      setState('off');
+    });
+  }, [bluetooth, log]);
 
   useEffect(check, [check]);
   // Never after a refusal, when each check would be another prompt.

@@ -1,6 +1,15 @@
 import { runOn } from './nativeMocks';
-import { BleManager } from 'react-native-ble-plx';
-import { bluetooth } from '../bluetooth';
+import { BleErrorCode, BleManager } from 'react-native-ble-plx';
+import { createBluetooth } from '../bluetooth';
+
+const logged = [];
+const bluetooth = createBluetooth({
+  error: task => logged.push(task),
+  errorIn: task => () => logged.push(task),
+});
+beforeEach(() => {
+  logged.length = 0;
+});
 
 const POWER = { service: '1818', uuid: '2a63' };
 const subscription = { remove: jest.fn() };
@@ -13,6 +22,8 @@ const sensor = {
 };
 BleManager.mockImplementation(() => ({
   connectToDevice: async () => sensor,
+  startDeviceScan: async (_services, _options, onFound) =>
+    onFound({ errorCode: BleErrorCode.ScanStartFailed }, null),
   onStateChange(onState) {
     setImmediate(() => ['Unknown', 'PoweredOn'].forEach(onState));
     return subscription;
@@ -51,4 +62,21 @@ test('a sensor whose services cannot be read is let go', async () => {
   );
   await expect(bluetooth.connect('id', jest.fn())).rejects.toThrow('Gone');
   expect(sensor.cancelConnection).toHaveBeenCalled();
+});
+
+test('a scan that fails is logged', () => {
+  bluetooth.scan([POWER.service], jest.fn());
+  expect(logged).toEqual(['scan for sensors']);
+});
+
+test.each([
+  ['CharacteristicNotifyChangeFailed', ['listen to a sensor']],
+  ['OperationCancelled', []],
+  ['DeviceDisconnected', []],
+])('a subscription that ends with %s logs %j', async (name, tasks) => {
+  const peripheral = await bluetooth.connect('id', jest.fn());
+  peripheral.subscribe(POWER, jest.fn());
+  const [, , onChange] = sensor.monitorCharacteristicForService.mock.lastCall;
+  onChange({ errorCode: BleErrorCode[name] }, null);
+  expect(logged).toEqual(tasks);
 });
