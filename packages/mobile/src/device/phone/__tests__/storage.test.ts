@@ -42,7 +42,7 @@ test('a whole download becomes the file', async () => {
 
 test('a download that is cut off leaves no half file', async () => {
   await download(() => Promise.reject(new Error('Cut off')));
-  expect(await files.read('photo')).toBeNull();
+  expect([...mockDisk.keys()]).toEqual([]);
 });
 
 test('a download that iOS offers to resume ends as a failure', async () => {

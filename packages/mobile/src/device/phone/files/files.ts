@@ -84,9 +84,13 @@ export const files: Files = {
   async download(source, name) {
     // Android writes as it goes, and a cut connection would leave half a file.
     const toFile = await ensureFolderFor(`${name}.part`);
-    const status = await downloadTo(toFile, source);
-    if (status === 200) await moveIn(toFile, name);
-    return status;
+    try {
+      const status = await downloadTo(toFile, source);
+      if (status === 200) await moveIn(toFile, name);
+      return status;
+    } finally {
+      await removePath(toFile);
+    }
   },
   uri: async name => uriOf(name),
   async attach(form, name, mimeType) {
