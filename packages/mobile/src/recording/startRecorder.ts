@@ -13,7 +13,6 @@ import { createSerialQueue } from '../helpers/serialQueue';
 import type { Client } from '../outbox/client';
 import { queuePress } from '../outbox/rideEvents';
 import { readBatches } from '../outbox/sampleFiles';
-import { selectIsSignedIn } from '../store/account';
 import { accountForgotten } from '../store/actions';
 import {
   recordingFinished,
@@ -29,7 +28,8 @@ import {
   type SoloRoute,
 } from './beginRecording';
 import { askToFinishWhenCarried } from './reminders/carriedReminder';
-import { closingNotice, signInNotice } from './reminders/notifications';
+import { closingNotice } from './reminders/notifications';
+import { askToSignInWhenExpired } from './reminders/signInReminder';
 import { forgetOldTracks } from './storedTracks';
 import { startTracking, type Tracking } from './tracking';
 
@@ -125,17 +125,13 @@ export function startRecorder(client: Client): Recorder {
   checkRecording();
   clock.every(MINUTE_MS, checkRecording);
   askToFinishWhenCarried(client);
+  askToSignInWhenExpired(client);
   client.listen({
     actionCreator: accountForgotten,
     effect() {
       tracking?.end();
       tracking = null;
     },
-  });
-  client.watch(selectIsSignedIn, async isSignedIn => {
-    const recording = current();
-    if (recording && !isSignedIn)
-      await device.notifications.show(signInNotice(client.i18n, recording));
   });
 
   return {

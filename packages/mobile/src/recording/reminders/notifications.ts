@@ -8,6 +8,8 @@ import type { Recording } from '../../store/riding/recording';
 
 type Reminder = StopReminder | 'resume' | 'carried';
 
+export const SIGN_IN_NOTICE_ID = 'sign-in-expired';
+
 export function reminderId(reminder: Reminder): string {
   return `reminder-${reminder}`;
 }
@@ -56,7 +58,7 @@ export function signInNotice(
   { rideId, title }: Recording
 ): LocalNotification {
   return {
-    id: 'sign-in-expired',
+    id: SIGN_IN_NOTICE_ID,
     channel: 'ride',
     title,
     body: wording.t('errors.unauthorized'),
