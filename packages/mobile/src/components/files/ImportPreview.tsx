@@ -23,6 +23,7 @@ import Button from '../controls/Button';
 import MapLayout from '../map/MapLayout';
 import RouteMap from '../routes/RouteMap';
 import RouteNotes from '../routes/details/RouteNotes';
+import RideImportHint from './RideImportHint';
 
 interface ImportPreviewProps {
   route: ImportedRoute;
@@ -123,11 +124,7 @@ export default function ImportPreview({
         ]}
       />
       <RouteNotes notes={notes.filter(({ kind }) => kind === 'gap')} />
-      {riddenAt && (
-        <AppText variant="small" color="quiet">
-          {t('files.rideHint')}
-        </AppText>
-      )}
+      {riddenAt && <RideImportHint />}
     </MapLayout>
   );
 }

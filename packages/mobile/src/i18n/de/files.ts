@@ -7,6 +7,8 @@ export const files: German['files'] = {
   ridden: 'Gefahren: {{date}}, {{time}}',
   rideHint:
     'Als Fahrt zählt sie einmal, in der Woche, in der du gefahren bist, auch wenn dein Handy sie aufgezeichnet hat. Strecken mit Auto oder Zug zählen nicht.',
+  planFull:
+    'Dein Tarif hat keinen Platz für eine weitere Fahrt. Eine neue bleibt „Nicht gespeichert“ und zählt nicht für deine Ziele.',
   addAsRide: 'Als Fahrt hinzufügen',
   added: 'Fahrt hinzugefügt',
   duplicate: 'Diese Fahrt hattest du schon. Sie zählt einmal.',

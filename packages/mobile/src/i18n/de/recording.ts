@@ -132,7 +132,7 @@ export const recording: German['recording'] = {
     hiddenPart: 'Der graue Teil liegt in einer Schutzzone. Nur du siehst ihn.',
     notSaved: 'Nicht gespeichert',
     pastLimit:
-      'Dein Tarif war beim Start dieser Fahrt ausgeschöpft. Solange sie nicht gespeichert ist, zählt sie nicht für deine Ziele.',
+      'Dein Tarif hatte keinen Platz für diese Fahrt. Solange sie nicht gespeichert ist, zählt sie nicht für deine Ziele.',
     saved: 'Fahrt gespeichert',
     savedLocally: 'Auf diesem Handy gespeichert, noch nicht hochgeladen',
     share: 'Mit Gruppe teilen',

@@ -5,6 +5,8 @@ export const files = {
   ridden: 'Ridden {{date}}, {{time}}',
   rideHint:
     'As a ride it counts once, in the week you rode it, even if your phone recorded it too. Stretches by car or train are left out.',
+  planFull:
+    'Your plan has no room for another ride. A new one stays “Not saved”, and does not count towards your goals.',
   addAsRide: 'Add as a ride',
   added: 'Ride added',
   duplicate: 'You already had this ride. It counts once.',

@@ -134,7 +134,7 @@ export const recording = {
     hiddenPart: 'The grey part is in a security zone. Only you see it.',
     notSaved: 'Not saved',
     pastLimit:
-      'Your plan was full when this ride began. Until it is saved, it does not count towards your goals.',
+      'Your plan had no room for this ride. Until it is saved, it does not count towards your goals.',
     saved: 'Ride saved',
     savedLocally: 'Saved on this phone, and not uploaded yet',
     share: 'Share to group',

@@ -7,6 +7,8 @@ export const files: Spanish['files'] = {
   ridden: 'Realizada: {{date}}, {{time}}',
   rideHint:
     'Como salida cuenta una vez, en la semana en que la hiciste, aunque también la grabara tu móvil. Los tramos en coche o tren no cuentan.',
+  planFull:
+    'Tu plan no admite más salidas. Una nueva queda como «Sin guardar» y no cuenta para tus objetivos.',
   addAsRide: 'Añadir como salida',
   added: 'Salida añadida',
   duplicate: 'Ya tenías esta salida. Cuenta una vez.',

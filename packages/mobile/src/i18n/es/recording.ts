@@ -141,7 +141,7 @@ export const recording: Spanish['recording'] = {
     hiddenPart: 'El tramo gris está en una zona protegida. Solo lo ves tú.',
     notSaved: 'Sin guardar',
     pastLimit:
-      'Tu plan estaba lleno al empezar esta salida. Hasta que se guarde, no cuenta para tus objetivos.',
+      'Tu plan no tenía sitio para esta salida. Hasta que se guarde, no cuenta para tus objetivos.',
     saved: 'Salida guardada',
     savedLocally: 'Guardada en este teléfono, aún sin subir',
     share: 'Compartir en grupo',

@@ -7,6 +7,8 @@ export const files: French['files'] = {
   ridden: 'Effectuée\u00a0: {{date}}, {{time}}',
   rideHint:
     'Comme sortie, elle compte une fois, dans la semaine où vous l’avez faite, même si votre téléphone l’a aussi enregistrée. Les trajets en voiture ou en train sont exclus.',
+  planFull:
+    'Votre forfait ne permet pas d’autre sortie. Une nouvelle sortie reste «\u00a0Non enregistrée\u00a0» et ne compte pas pour vos objectifs.',
   addAsRide: 'Ajouter comme sortie',
   added: 'Sortie ajoutée',
   duplicate: 'Vous aviez déjà cette sortie. Elle compte une fois.',

@@ -144,7 +144,7 @@ export const recording: French['recording'] = {
       'La partie grise est dans une zone protégée. Personne d’autre ne la voit.',
     notSaved: 'Non enregistrée',
     pastLimit:
-      'Votre forfait était plein au départ de cette sortie. Tant qu’elle n’est pas enregistrée, elle ne compte pas pour vos objectifs.',
+      'Votre forfait n’avait plus de place pour cette sortie. Tant qu’elle n’est pas enregistrée, elle ne compte pas pour vos objectifs.',
     saved: 'Sortie enregistrée',
     savedLocally: 'Enregistrée sur ce téléphone, pas encore envoyée',
     share: 'Partager au groupe',

@@ -7,6 +7,8 @@ export const files: Dutch['files'] = {
   ridden: 'Gereden: {{date}}, {{time}}',
   rideHint:
     'Als rit telt hij één keer, in de week waarin je hem reed, ook als je telefoon hem opnam. Stukken met auto of trein tellen niet mee.',
+  planFull:
+    'Je abonnement heeft geen ruimte voor nog een rit. Een nieuwe blijft ‘Niet opgeslagen’ en telt niet mee voor je doelen.',
   addAsRide: 'Toevoegen als rit',
   added: 'Rit toegevoegd',
   duplicate: 'Deze rit had je al. Hij telt één keer.',

@@ -133,7 +133,7 @@ export const recording: Dutch['recording'] = {
     hiddenPart: 'Het grijze deel ligt in een privézone. Alleen jij ziet het.',
     notSaved: 'Niet opgeslagen',
     pastLimit:
-      'Je abonnement was vol bij de start van deze rit. Zolang die niet is opgeslagen, telt hij niet mee voor je doelen.',
+      'Je abonnement had geen ruimte voor deze rit. Zolang die niet is opgeslagen, telt hij niet mee voor je doelen.',
     saved: 'Rit opgeslagen',
     savedLocally: 'Opgeslagen op deze telefoon, nog niet geüpload',
     share: 'Delen met groep',

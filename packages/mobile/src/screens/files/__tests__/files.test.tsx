@@ -1,6 +1,7 @@
 import { LIMITS } from '@softpedal/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
+import { PLUS } from '../../../../dev/testing/records/account';
 import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
 import {
   HILL,
@@ -78,6 +79,30 @@ test('a recording that the rider had already is said to count once', async () =>
   server.on('POST /rides/import', { ...sampleRide(), isDuplicate: true });
   await press('Add as a ride');
   expect(await screen.findByText(/already had this ride/)).toBeOnTheScreen();
+});
+
+describe('a recording on the free plan', () => {
+  async function openWithRides(rides) {
+    const phone = await startPlanningPhone();
+    const usage = { ...PLUS.usage, rides };
+    phone.server.on('GET /me/subscription', { ...PLUS, tier: 'free', usage });
+    phone.server.on('POST /routes/import', RECORDING);
+    phone.world.openFile(FILE);
+    await showApp(phone);
+  }
+
+  test('is promised to count as the 100th ride', async () => {
+    await openWithRides(99);
+    expect(await screen.findByText(/^As a ride it counts/)).toBeOnTheScreen();
+  });
+
+  test('is said not to count as the 101st', async () => {
+    await openWithRides(100);
+    expect(
+      await screen.findByText(/does not count towards your goals/)
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/^As a ride it counts/)).toBeNull();
+  });
 });
 
 test('a file that launched the app is opened once the app is up', async () => {
