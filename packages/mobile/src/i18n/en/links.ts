@@ -14,6 +14,8 @@ export const links = {
       'It stops working for everyone. Guests who came in by it stay on the ride.',
   },
   followMe: {
+    offer: 'Let someone follow me',
+    detail: 'A live link that ends when you finish',
     title: 'Follow-me link',
     intro:
       'Anyone with the link sees your name, where you are outside your security zones and, on a route, when you should be back. They need no account. It ends when you finish.',

@@ -16,6 +16,8 @@ export const links: Spanish['links'] = {
       'Dejará de funcionar para todos. Quienes entraron con él siguen en la salida.',
   },
   followMe: {
+    offer: 'Dejar que alguien me siga',
+    detail: 'Un enlace en directo hasta que termines',
     title: 'Enlace de seguimiento',
     intro:
       'Quien tenga el enlace ve tu nombre, dónde estás fuera de tus zonas protegidas y, con una ruta, cuándo deberías volver. No necesita cuenta. Termina cuando acabas la salida.',

@@ -16,6 +16,8 @@ export const links: French['links'] = {
       'Il ne fonctionnera plus pour personne. Les invités venus par ce lien restent dans la sortie.',
   },
   followMe: {
+    offer: 'Laisser quelqu’un me suivre',
+    detail: 'Un lien en direct, jusqu’à la fin de votre sortie',
     title: 'Lien de suivi',
     intro:
       'Quiconque a le lien voit votre nom, votre position hors de vos zones protégées et, sur un parcours, votre heure de retour prévue. Aucun compte n’est nécessaire. Il prend fin quand vous terminez.',

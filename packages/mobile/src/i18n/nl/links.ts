@@ -16,6 +16,8 @@ export const links: Dutch['links'] = {
       'Hij werkt dan voor niemand meer. Gasten die ermee binnenkwamen, blijven op de rit.',
   },
   followMe: {
+    offer: 'Iemand laten meekijken',
+    detail: 'Een live link die stopt als je de rit beëindigt',
     title: 'Volglink',
     intro:
       'Wie de link heeft, ziet je naam, waar je bent buiten je privézones en, op een route, wanneer je ongeveer terug bent. Een account is niet nodig. Hij stopt als je de rit beëindigt.',

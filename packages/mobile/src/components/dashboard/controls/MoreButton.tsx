@@ -5,9 +5,9 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -91,8 +91,8 @@ export default function MoreButton({
             onPress: () => navigation.navigate('Ride', { rideId }),
           },
           isRiding && {
-            glyph: Share,
-            label: t('links.followMe.title'),
+            glyph: Link,
+            label: t('links.followMe.offer'),
             onPress: () => setIsSharing(true),
           },
           isRiding && {

@@ -1,10 +1,12 @@
-// Opens the sheet of signals and of "Take me to". A solo ride has only the latter.
+// Opens the sheet of signals, "Take me to" and the follow-me link. A solo ride
+// has no signals.
 
 import Hand from 'lucide-react-native/icons/hand';
+import Link from 'lucide-react-native/icons/link';
 import Milestone from 'lucide-react-native/icons/milestone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useIsShort } from '../../../hooks/dashboard/useIsShort';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -15,6 +17,8 @@ import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';
 import RoundButton from '../../controls/RoundButton';
 import Sheet from '../../layout/Sheet';
+import FollowMeSheet from '../../links/FollowMeSheet';
+import Row from '../../lists/Row';
 import TakeMeTo from '../detours/TakeMeTo';
 import SignalTiles from './SignalTiles';
 
@@ -30,14 +34,14 @@ export default function SignalButton({
   const isShort = useIsShort();
   const isSolo = useAppSelector(state => selectRecording(state)?.solo);
   const routeId = useAppSelector(state => selectRouteId(state, rideId));
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'choices' | 'followMe' | null>(null);
   if (isSolo && !routeId) return null;
 
-  const close = (): void => setIsOpen(false);
+  const close = (): void => setSheet(null);
   const opener = {
     glyph: isSolo ? Milestone : Hand,
     label: t(isSolo ? 'detours.title' : 'signals.button'),
-    onPress: () => setIsOpen(true),
+    onPress: () => setSheet('choices'),
   };
   return (
     <>
@@ -50,7 +54,7 @@ export default function SignalButton({
           style={[styles.pill, { backgroundColor: colors.card }]}
         />
       )}
-      {isOpen && (
+      {sheet === 'choices' && (
         <Sheet
           title={t(isSolo ? 'detours.title' : 'signals.title')}
           onClose={close}
@@ -63,8 +67,20 @@ export default function SignalButton({
               </AppText>
             </>
           )}
-          <TakeMeTo rideId={rideId} onChosen={close} />
+          <View>
+            <TakeMeTo rideId={rideId} onChosen={close} />
+            <Row
+              chevron
+              glyph={Link}
+              title={t('links.followMe.offer')}
+              detail={t('links.followMe.detail')}
+              onPress={() => setSheet('followMe')}
+            />
+          </View>
         </Sheet>
+      )}
+      {sheet === 'followMe' && (
+        <FollowMeSheet rideId={rideId} onClose={close} />
       )}
     </>
   );

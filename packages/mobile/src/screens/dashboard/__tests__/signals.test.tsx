@@ -16,7 +16,7 @@ import {
   TOM,
 } from '../../../../dev/testing/records/rides';
 import { press, showApp } from '../../../../dev/testing/showApp';
-import { MAYA } from '../../../../dev/testing/testPhone';
+import { MAYA, SERVER_URL } from '../../../../dev/testing/testPhone';
 import { queueSignal } from '../../../outbox/signals';
 
 const LONG_AGO = '2020-01-01T09:00:00.000Z';
@@ -106,6 +106,18 @@ describe('a signal', () => {
     await act(async () => fireEvent(late, 'valueChange', true));
     expect(sentSignals(phone)).toEqual(['late']);
   });
+});
+
+test('the sheet of signals also shares a follow-me link', async () => {
+  const { server, world } = await showGroup();
+  const url = `${SERVER_URL}/follow/token`;
+  server.on(`POST /rides/${RIDE_ID}/follow-link`, { url });
+  await press('Signal');
+  await press(/^Let someone follow me/);
+  await press('Share link');
+  expect(world.get().handovers).toEqual([
+    { to: 'share', text: expect.stringContaining(url) },
+  ]);
 });
 
 describe('a rider with no place', () => {

@@ -79,7 +79,7 @@ test('a rider shares a follow-me link from the dashboard', async () => {
   phone.server.on(/\/follow-link$/, { url });
   await showApp(phone, LIVE_LINK);
   await press('More');
-  await press('Follow-me link');
+  await press('Let someone follow me');
   await press('Share link');
   expect(phone.world.get().handovers).toEqual([
     { to: 'share', text: expect.stringContaining(url) },
