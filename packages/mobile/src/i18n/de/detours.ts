@@ -8,6 +8,7 @@ export const detours: German['detours'] = {
     stop: 'Der nächste Stopp',
     finish: 'Das Ziel',
   },
+  nowhere: 'Diese Fahrt hat keine Route, und niemand sonst ist auf der Karte.',
   aRider: 'Jemand aus der Gruppe',
   planning: 'Weg wird gesucht…',
   unknown: 'Ihre oder deine Position ist unbekannt.',

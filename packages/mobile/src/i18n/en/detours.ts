@@ -6,6 +6,7 @@ export const detours = {
     stop: 'The next stop',
     finish: 'The finish',
   },
+  nowhere: 'This ride has no route, and no other rider is on the map.',
   aRider: 'A rider',
   planning: 'Finding the way…',
   unknown: 'Their position or yours is not known.',

@@ -8,6 +8,7 @@ export const detours: Spanish['detours'] = {
     stop: 'La próxima parada',
     finish: 'La meta',
   },
+  nowhere: 'Esta salida no tiene ruta y no hay nadie más en el mapa.',
   aRider: 'Un ciclista',
   planning: 'Buscando el camino…',
   unknown: 'No se conoce su posición o la tuya.',

@@ -8,6 +8,8 @@ export const detours: French['detours'] = {
     stop: 'Le prochain arrêt',
     finish: 'L’arrivée',
   },
+  nowhere:
+    'Cette sortie n’a pas de parcours, et personne d’autre n’est sur la carte.',
   aRider: 'Un cycliste',
   planning: 'Recherche du chemin…',
   unknown: 'Leur position ou la vôtre est inconnue.',

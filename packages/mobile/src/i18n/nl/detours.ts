@@ -8,6 +8,7 @@ export const detours: Dutch['detours'] = {
     stop: 'De volgende stop',
     finish: 'De finish',
   },
+  nowhere: 'Deze rit heeft geen route en er staat niemand anders op de kaart.',
   aRider: 'Een fietser',
   planning: 'Weg zoeken…',
   unknown: 'Hun positie of de jouwe is onbekend.',

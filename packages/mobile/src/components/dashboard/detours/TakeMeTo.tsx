@@ -9,7 +9,10 @@ import { useRuntime } from '../../../context/RuntimeContext';
 import { useDestinationName } from '../../../hooks/dashboard/useDestinationName';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
-import { selectPreparedRoute } from '../../../services/rides/liveRides';
+import {
+  selectPreparedRoute,
+  selectRouteId,
+} from '../../../services/rides/liveRides';
 import { selectGuideView, selectLiveView } from '../../../store/riding/live';
 import type { RootState } from '../../../store/reducer';
 import AppText from '../../basics/AppText';
@@ -22,6 +25,12 @@ interface TakeMeToProps {
   onChosen(): void;
 }
 
+function selectSeesOthers(state: RootState, rideId: string): boolean {
+  return selectLiveView(state, rideId).riders.some(
+    ({ isMe, point }) => point && !isMe
+  );
+}
+
 function selectDestinations(state: RootState, rideId: string): Destination[] {
   const { riders, strip } = selectLiveView(state, rideId);
   const { guidance, outlook, detour } = selectGuideView(state, rideId);
@@ -30,7 +39,7 @@ function selectDestinations(state: RootState, rideId: string): Destination[] {
     together.length > 1 &&
     riders.some(({ isMe, userId }) => isMe && together.includes(userId));
   const destinations: Destination[] = [];
-  if (!amInGroup && riders.some(({ isMe, point }) => point && !isMe)) {
+  if (!amInGroup && selectSeesOthers(state, rideId)) {
     destinations.push({ kind: 'group' });
   }
   if (!selectPreparedRoute(state, rideId)) return destinations;
@@ -53,10 +62,13 @@ export default function TakeMeTo({
   const current = useAppSelector(
     state => selectGuideView(state, rideId).detour?.destination
   );
+  const routeId = useAppSelector(state => selectRouteId(state, rideId));
+  const seesOthers = useAppSelector(state => selectSeesOthers(state, rideId));
   // Fixed as the sheet opens, so that no row moves under the thumb.
   const [destinations] = useState(() =>
     selectDestinations(store.getState(), rideId)
   );
+  const knowsRoute = destinations.some(({ kind }) => kind === 'finish');
 
   function take(plan: DetourPlan | null): void {
     if (plan) guide.takeDetour(plan);
@@ -79,8 +91,11 @@ export default function TakeMeTo({
           onPress={end}
         />
       )}
-      {destinations.length === 0 && (
-        <AppText color="quiet">{t('dashboard.nobodyElse')}</AppText>
+      {routeId !== null && !knowsRoute && (
+        <AppText color="quiet">{t('dashboard.turns.notDownloaded')}</AppText>
+      )}
+      {routeId === null && !seesOthers && (
+        <AppText color="quiet">{t('detours.nowhere')}</AppText>
       )}
       {destinations.map(destination => (
         <DestinationRow

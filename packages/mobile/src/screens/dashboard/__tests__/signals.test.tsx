@@ -147,6 +147,27 @@ describe('a rider with no place', () => {
 });
 
 describe('Take me to', () => {
+  test('says when the route is not on the phone', async () => {
+    await showGroup([], { routeId: 'not-downloaded' });
+    await press('Signal');
+    expect(
+      screen.getByText(/^The route is not on this phone/)
+    ).toBeOnTheScreen();
+  });
+
+  test('says when there is neither a route nor a rider', async () => {
+    await showGroup([], { routeId: null });
+    await press('Signal');
+    expect(screen.getByText(/no other rider is on the map/)).toBeOnTheScreen();
+  });
+
+  test('does not miss the riders who are beside me', async () => {
+    await showGroup([[TOM, 5005]], { routeId: null });
+    await press('Signal');
+    expect(screen.getByText('A rider')).toBeOnTheScreen();
+    expect(screen.queryByText(/other rider/i)).toBeNull();
+  });
+
   test('the group says when it cannot be caught, and offers the finish', async () => {
     await showGroup([[TOM, 9000, { speedKmh: 25 }]]);
     await press('Signal');
