@@ -74,6 +74,21 @@ test('a refused photo shows why, and Retry gets it done', async () => {
   expect(screen.queryByText('Failed')).toBeNull();
 });
 
+test('deleting a ride deletes its photo that was never uploaded', async () => {
+  const { disk, id, server } = await openSummary();
+  const photos = () =>
+    [...disk.files.keys()].filter(name => name.startsWith('media/'));
+  server.on('POST /media', new Refusal('tier_limit'));
+  server.on(`DELETE /rides/${id}`, {});
+  await press('Add photo');
+  await press('Choose from library');
+  expect(photos()).toHaveLength(1);
+
+  await press('More');
+  await press('Delete ride');
+  expect(photos()).toEqual([]);
+});
+
 test('the track is exported as a GPX file with its name', async () => {
   const { world } = await openSummary();
   await press('More');
