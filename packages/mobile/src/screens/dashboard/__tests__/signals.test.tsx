@@ -18,23 +18,16 @@ import {
 import { press, showApp } from '../../../../dev/testing/showApp';
 import { MAYA, SERVER_URL } from '../../../../dev/testing/testPhone';
 import { queueSignal } from '../../../outbox/signals';
+import { showRiders } from './showRiders';
 
 const LONG_AGO = '2020-01-01T09:00:00.000Z';
 
 const sentSignals = ({ server }) =>
   server.callsTo(`PUT /rides/${RIDE_ID}/signal`).map(({ body }) => body.signal);
 
-async function showGroup(sightings = [], ride = {}) {
-  const phone = await phoneOnRide(ride);
-  await phone.clock.skip(3000);
-  sendRiders(phone, ...sightings);
-  await showApp(phone, LIVE_LINK);
-  return phone;
-}
-
 describe('a signal', () => {
   test('is sent in two taps, and taken back in one', async () => {
-    const phone = await showGroup();
+    const phone = await showRiders();
     await press('Signal');
     await press('Mechanical');
     expect(screen.getByText(/shows to everyone/)).toBeOnTheScreen();
@@ -43,7 +36,7 @@ describe('a signal', () => {
   });
 
   test('says so while it has not been sent', async () => {
-    const { world } = await showGroup();
+    const { world } = await showRiders();
     await act(async () => world.set({ airplaneMode: true }));
     await press('Signal');
     await press('Wait for me');
@@ -51,7 +44,7 @@ describe('a signal', () => {
   });
 
   test('says so when it is refused', async () => {
-    const { server } = await showGroup();
+    const { server } = await showRiders();
     server.on(`PUT /rides/${RIDE_ID}/signal`, new Refusal('forbidden'));
     await press('Signal');
     await press('Wait for me');
@@ -60,7 +53,7 @@ describe('a signal', () => {
 
   test('that is taken back with no signal stays until that has arrived', async () => {
     const attendees = [{ ...sampleAttendee(MAYA), signal: 'mechanical' }];
-    const { world } = await showGroup([], { attendees });
+    const { world } = await showRiders([], { attendees });
     await act(async () => world.set({ airplaneMode: true }));
     await press('Take it back');
     expect(screen.getByText(/^Not taken back yet/)).toBeOnTheScreen();
@@ -80,7 +73,7 @@ describe('a signal', () => {
   });
 
   test('of another rider has a banner, in place of "may need help"', async () => {
-    await showGroup([
+    await showRiders([
       [TOM, 3600, { signal: 'mechanical' }],
       [ANA, 3610],
     ]);
@@ -90,7 +83,7 @@ describe('a signal', () => {
   });
 
   test('of another rider counts a crowd that waits with them', async () => {
-    await showGroup([
+    await showRiders([
       [TOM, 3600, { signal: 'mechanical' }],
       [ANA, 3610],
       [{ id: 'ben' }, 3610],
@@ -109,7 +102,7 @@ describe('a signal', () => {
 });
 
 test('the sheet of signals also shares a follow-me link', async () => {
-  const { server, world } = await showGroup();
+  const { server, world } = await showRiders();
   const url = `${SERVER_URL}/follow/token`;
   server.on(`POST /rides/${RIDE_ID}/follow-link`, { url });
   await press('Signal');
@@ -139,70 +132,10 @@ describe('a rider with no place', () => {
   });
 
   test('reads on the dashboard that nobody sees them', async () => {
-    await showGroup([], { myRsvp: 'waitlisted' });
+    await showRiders([], { myRsvp: 'waitlisted' });
     expect(
       screen.getByText(/^You have no place on this ride/)
     ).toBeOnTheScreen();
-  });
-});
-
-describe('Take me to', () => {
-  test('says when the route is not on the phone', async () => {
-    await showGroup([], { routeId: 'not-downloaded' });
-    await press('Signal');
-    expect(
-      screen.getByText(/^The route is not on this phone/)
-    ).toBeOnTheScreen();
-  });
-
-  test('says when there is neither a route nor a rider', async () => {
-    await showGroup([], { routeId: null });
-    await press('Signal');
-    expect(screen.getByText(/no other rider is on the map/)).toBeOnTheScreen();
-  });
-
-  test('does not miss the riders who are beside me', async () => {
-    await showGroup([[TOM, 5005]], { routeId: null });
-    await press('Signal');
-    expect(screen.getByText('A rider')).toBeOnTheScreen();
-    expect(screen.queryByText(/other rider/i)).toBeNull();
-  });
-
-  test('the group says when it cannot be caught, and offers the finish', async () => {
-    await showGroup([[TOM, 9000, { speedKmh: 25 }]]);
-    await press('Signal');
-    expect(
-      await screen.findByText(/^No way to catch them before: The finish · 15.0/)
-    ).toBeOnTheScreen();
-  });
-
-  test('the finish keeps its distance true while I ride on', async () => {
-    const { clock, world } = await showGroup();
-    await press('Signal');
-    await screen.findByText(/^15.0.km by the short way/);
-    const polyline = encodeLine([onRoad(5000), onRoad(5100)]);
-    await act(async () => {
-      world.set({ journey: { polyline, alongM: 0, speedKmh: 36 } });
-      await clock.skip(16_000);
-    });
-    expect(
-      await screen.findByText(/^14.9.km by the short way/)
-    ).toBeOnTheScreen();
-  });
-
-  test('a rider draws the way, until the directions are ended', async () => {
-    const { clock } = await showGroup([[TOM, 4400]]);
-    const lineIds = () =>
-      screen.getByLabelText('Map').props.lines.map(({ id }) => id);
-    await press('Signal');
-    await press('A rider');
-    await press(/Tom Baker/);
-    await act(() => clock.skip(1000));
-    expect(lineIds()).toContain('detour');
-    await press('Signal');
-    await press(/^End these directions/);
-    await act(() => clock.skip(1000));
-    expect(lineIds()).not.toContain('detour');
   });
 });
 
@@ -214,17 +147,17 @@ describe('the dashboard', () => {
   ];
 
   test('names the back marker on their card', async () => {
-    await showGroup([[TOM, 4800]], { attendees });
+    await showRiders([[TOM, 4800]], { attendees });
     expect(screen.getByText('Back marker')).toBeOnTheScreen();
   });
 
   test('lists who is only watching', async () => {
-    await showGroup([], { attendees });
+    await showRiders([], { attendees });
     expect(screen.getByText(/can watch: Ana Kovac$/)).toBeOnTheScreen();
   });
 
   test('does not tell a rider with no place that others can watch', async () => {
-    await showGroup([], { attendees, myRsvp: 'waitlisted' });
+    await showRiders([], { attendees, myRsvp: 'waitlisted' });
     expect(screen.queryByText(/can watch/)).toBeNull();
   });
 
@@ -235,7 +168,7 @@ describe('the dashboard', () => {
   });
 
   test('counts the unread messages of the ride’s chat', async () => {
-    const { clock, server } = await showGroup();
+    const { clock, server } = await showRiders();
     const thread = {
       ...sampleChannel(),
       rideId: RIDE_ID,
