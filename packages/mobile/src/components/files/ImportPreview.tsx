@@ -11,6 +11,7 @@ import { useLine } from '../../hooks/routes/useLine';
 import { useStartDraft } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToast } from '../../hooks/useToast';
 import {
   useImportRideMutation,
@@ -44,6 +45,7 @@ export default function ImportPreview({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const attempt = useAttempt();
   const toast = useToast();
   const startDraft = useStartDraft();
@@ -79,7 +81,7 @@ export default function ImportPreview({
 
   return (
     <MapLayout
-      sheetShare={0.55}
+      sheetShare={isNarrow ? 0.72 : 0.55}
       map={
         <RouteMap
           camera={camera}

@@ -99,7 +99,7 @@ export default function OwnSummary({
         }
       >
         {isPastLimit && (
-          <View style={styles.row}>
+          <View style={isNarrow ? styles.stack : styles.row}>
             <Badge tone="warning" label={t('recording.summary.notSaved')} />
             <AppText variant="small" color="quiet" style={styles.stretchy}>
               {t('recording.summary.pastLimit')}
@@ -163,6 +163,7 @@ export default function OwnSummary({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  stack: { alignItems: 'flex-start', gap: spacing.xs },
   named: { gap: spacing.s },
   // Rows bring their own space, and there may be none.
   rows: { marginVertical: -spacing.m / 2 },

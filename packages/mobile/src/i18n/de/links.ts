@@ -16,8 +16,8 @@ export const links: German['links'] = {
       'Er funktioniert dann für niemanden mehr. Gäste, die darüber kamen, bleiben dabei.',
   },
   followMe: {
-    offer: 'Jemandem zeigen, wo ich bin',
-    detail: 'Ein Live-Link, der mit deiner Fahrt endet',
+    offer: 'Live-Standort teilen',
+    detail: 'Ein Link, der mit deiner Fahrt endet',
     title: 'Live-Link',
     intro:
       'Wer den Link hat, sieht deinen Namen, deinen Standort außerhalb deiner Schutzzonen und auf einer Route, wann du etwa zurück bist. Ein Konto ist nicht nötig. Er endet, wenn du die Fahrt beendest.',
