@@ -1,7 +1,7 @@
 // The cache of what the server says. Each resource adds its endpoints to it.
 
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { TOPICS, type Page, type Topic } from '@softpedal/shared';
+import { MINUTE_MS, TOPICS, type Page, type Topic } from '@softpedal/shared';
 import { baseQuery } from './transport/baseQuery';
 
 export const api = createApi({
@@ -33,3 +33,6 @@ export const BY_CURSOR = {
   initialPageParam: null,
   getNextPageParam: (page: Page<unknown>): Cursor => page.nextCursor,
 };
+
+/** The longest routes and the largest files take more than an ordinary call. */
+export const SLOW = { timeout: 3 * MINUTE_MS };

@@ -12,7 +12,7 @@ import {
   whenText,
 } from '../../helpers/chat';
 import { unsentMessages } from '../../outbox/chatEntries';
-import { selectDraft, selectUnsentReadSeq } from '../../store/chat/chat';
+import { selectDraftText, selectUnsentReadSeq } from '../../store/chat/chat';
 import { selectUnsentEntries } from '../../store/outbox';
 import { useFormat } from '../useFormat';
 import { useMe } from '../useMe';
@@ -33,7 +33,7 @@ export function useThreadGlance(thread: Thread): ThreadGlance {
   const me = useMe();
   const today = startOfDay(useDevice().clock.now());
   const { id } = thread;
-  const draft = useAppSelector(state => selectDraft(state, id)).trim();
+  const draft = useAppSelector(state => selectDraftText(state, id)).trim();
   const readSeq = useAppSelector(state => selectUnsentReadSeq(state, id));
   const unsent = unsentMessages(useAppSelector(selectUnsentEntries), id, me);
 

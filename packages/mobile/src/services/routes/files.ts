@@ -6,8 +6,7 @@ import type {
   ImportQuery,
 } from '@softpedal/shared';
 import type { AxiosRequestConfig } from 'axios';
-import { api } from '../api';
-import { SLOW } from './routes';
+import { api, SLOW } from '../api';
 
 export interface FileUpload extends ImportQuery {
   bytes: Uint8Array;

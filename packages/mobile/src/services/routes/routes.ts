@@ -1,24 +1,20 @@
 // Routes: the library, planning a line, and finding loops.
 
-import {
-  MINUTE_MS,
-  type Loop,
-  type LoopRequest,
-  type NewRoute,
-  type Page,
-  type PlanRequest,
-  type Route,
-  type RouteChanges,
-  type RouteListQuery,
-  type RoutePlan,
-  type RouteSummary,
+import type {
+  Loop,
+  LoopRequest,
+  NewRoute,
+  Page,
+  PlanRequest,
+  Route,
+  RouteChanges,
+  RouteListQuery,
+  RoutePlan,
+  RouteSummary,
 } from '@softpedal/shared';
-import { api, BY_CURSOR, type Cursor } from '../api';
+import { api, BY_CURSOR, SLOW, type Cursor } from '../api';
 
 export type RouteSearch = Partial<Omit<RouteListQuery, 'cursor'>>;
-
-/** The longest routes and the largest files take more than an ordinary call. */
-export const SLOW = { timeout: 3 * MINUTE_MS };
 
 export const routesApi = api.injectEndpoints({
   endpoints: build => ({

@@ -67,7 +67,7 @@ export const chatSlice = createSlice({
         );
       }),
   selectors: {
-    selectDraft: (state, channelId: string) =>
+    selectDraftText: (state, channelId: string) =>
       draftIn(state, channelId)?.text ?? '',
     selectReplyToId: (state, channelId: string) =>
       draftIn(state, channelId)?.replyToId,
@@ -82,7 +82,7 @@ export const { draftEdited, messagesRead, readReported } = chatSlice.actions;
 
 export const {
   selectCopiedChannelIds,
-  selectDraft,
+  selectDraftText,
   selectReplyToId,
   selectUnsentReads,
   selectUnsentReadSeq,

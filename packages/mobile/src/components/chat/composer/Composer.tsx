@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSendMessage } from '../../../hooks/chat/useSendMessage';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { draftEdited, selectDraft } from '../../../store/chat/chat';
+import { draftEdited, selectDraftText } from '../../../store/chat/chat';
 import { spacing } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import VoiceRecorder from '../../media/VoiceRecorder';
@@ -25,7 +25,7 @@ export default function Composer({ thread }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const send = useSendMessage(thread);
-  const draft = useAppSelector(state => selectDraft(state, channelId));
+  const draft = useAppSelector(state => selectDraftText(state, channelId));
   const [isRecording, setIsRecording] = useState(false);
   useLeaveGuard(isRecording);
 
