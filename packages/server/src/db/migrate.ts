@@ -31,6 +31,7 @@ import * as deletions from './migrations/024-deletions';
 import * as trackEdits from './migrations/025-track-edits';
 import * as files from './migrations/026-files';
 import * as groupStops from './migrations/027-group-stops';
+import * as settlements from './migrations/028-settlements';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -60,6 +61,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '025-track-edits': trackEdits,
   '026-files': files,
   '027-group-stops': groupStops,
+  '028-settlements': settlements,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -15,7 +15,7 @@ import {
 import type { TaskContext } from '../../context';
 import { thin } from '../maps/lines/points';
 import { boundsOf, centreOf } from '../places/bounds';
-import { liesAround } from '../places/spatial';
+import { settlementsAround } from '../places/settlements';
 
 const PASSES_WITHIN_M = 800;
 const FAR_SPOTS = 12;
@@ -26,7 +26,7 @@ interface Landmark extends LatLng {
 
 /** Farthest from the start first, with towns and villages before lesser places. */
 async function placesPassed(
-  { db }: TaskContext,
+  context: TaskContext,
   start: LatLng,
   line: LatLng[]
 ): Promise<Landmark[]> {
@@ -35,14 +35,7 @@ async function placesPassed(
   const farSpots = thin(line, PASSES_WITHIN_M * 1.5)
     .sort(byDistance)
     .slice(0, FAR_SPOTS);
-  const places = await db
-    .selectFrom('places')
-    .select(['label', 'kind', 'lat', 'lng'])
-    .where('kind', 'in', ['town', 'village', 'district'])
-    .where(({ or }) =>
-      or(farSpots.map(spot => liesAround(spot, PASSES_WITHIN_M)))
-    )
-    .execute();
+  const places = await settlementsAround(context, farSpots, PASSES_WITHIN_M);
   const isLesser = ({ kind }: Place): number => Number(kind === 'district');
   return places
     .filter(place => nearestSpot(line, place).offLineM <= PASSES_WITHIN_M)
@@ -55,8 +48,9 @@ async function placesPassed(
 }
 
 function directionOf(start: LatLng, towards: LatLng): CompassPoint {
-  const turns = bearingBetween(start, towards) / 360;
-  return COMPASS_POINTS[Math.round(turns * COMPASS_POINTS.length)] ?? 'north';
+  const count = COMPASS_POINTS.length;
+  const nearest = Math.round((bearingBetween(start, towards) / 360) * count);
+  return COMPASS_POINTS[nearest % count] ?? 'north';
 }
 
 /** Where the map names no place, the longest road stands in. */

@@ -3,34 +3,20 @@
 import {
   DEFAULT_ROADS,
   metresBetween,
-  type LatLng,
   type PlanRequest,
   type RoutePlan,
   type Waypoint,
 } from '@softpedal/shared';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { RoutingPoint } from '../maps/engine/planning/snap';
+import { settlementsAround } from '../places/settlements';
 import { stopsByIds } from '../stops/stops';
 
-type WithDatabase = Pick<Context, 'db'>;
-
-/** Only a place that was picked by name lies exactly on one of these. */
-function settlementsAt(
-  { db }: WithDatabase,
-  points: LatLng[]
-): Promise<LatLng[]> {
-  const spots = points.map(({ lat, lng }) => `(${lng},${lat})`);
-  return db
-    .selectFrom(['places', sql`unnest(${spots}::point[])`.as('spot')])
-    .select(['lat', 'lng'])
-    .where(sql<boolean>`point(lng, lat) ~= spot`)
-    .where('kind', 'in', ['town', 'village', 'district'])
-    .execute();
-}
+/** Only a waypoint that was picked by name lies this near a settlement's point. */
+const PICKED_WITHIN_M = 1;
 
 export async function toRoutingPoints(
-  context: WithDatabase,
+  context: Pick<Context, 'db'>,
   waypoints: Waypoint[]
 ): Promise<RoutingPoint[]> {
   const [stops, settlements] = await Promise.all([
@@ -38,7 +24,7 @@ export async function toRoutingPoints(
       context,
       waypoints.flatMap(({ poiId }) => poiId ?? [])
     ),
-    settlementsAt(context, waypoints),
+    settlementsAround(context, waypoints, PICKED_WITHIN_M),
   ]);
   return waypoints.map(({ lat, lng, poiId }) => {
     if (poiId) {
@@ -46,7 +32,7 @@ export async function toRoutingPoints(
       return { lat, lng, stop: { poiId, name } };
     }
     const isSettlement = settlements.some(
-      place => metresBetween(place, { lat, lng }) < 1
+      place => metresBetween(place, { lat, lng }) < PICKED_WITHIN_M
     );
     return { lat, lng, isSettlement };
   });

@@ -1,8 +1,7 @@
 // A gap is one straight of an imported line that nobody rides, as by train.
 
 import { indexAlong, type NewRoute } from '@softpedal/shared';
-import type { Span } from '../engine/course/edges';
-import type { Stretch } from '../engine/course/stretches';
+import type { Span } from './spans';
 
 /** Pieces of a line that lie this close are joined, with no gap. */
 export const JOIN_WITHIN_M = 500;
@@ -15,7 +14,7 @@ function indexBefore(gap: Span, distances: number[]): number {
 export function gapsNoted(
   distances: number[],
   notes: NewRoute['notes'] = []
-): Stretch[] {
+): Span[] {
   const indexes = notes
     .filter(({ kind }) => kind === 'gap')
     .map(note => indexAlong(distances, note.alongM + note.distanceM / 2));
@@ -23,7 +22,7 @@ export function gapsNoted(
     .sort((a, b) => a - b)
     .flatMap(index => {
       const [fromM = 0, toM = fromM] = distances.slice(index, index + 2);
-      return toM - fromM > JOIN_WITHIN_M ? { kind: 'gap', fromM, toM } : [];
+      return toM - fromM > JOIN_WITHIN_M ? { fromM, toM } : [];
     });
 }
 

@@ -16,14 +16,15 @@ export function roundToPolyline({ lat, lng }: LatLng): LatLng {
 
 /** Adds points until none is over `gapM` from the next, and drops repeats. */
 export function densify(points: LatLng[], gapM: number): LatLng[] {
-  return points.flatMap((from, index) => {
-    const to = points[index + 1];
-    if (!to) return [from];
+  const dense: LatLng[] = [];
+  points.forEach((to, index) => {
+    const from = points[index - 1] ?? to;
     const count = Math.ceil(metresBetween(from, to) / gapM);
-    return Array.from({ length: count }, (_, step) =>
-      roundToPolyline(pointBetween(from, to, step / count))
-    );
+    for (let step = 0; step < count; step++) {
+      dense.push(roundToPolyline(pointBetween(from, to, step / count)));
+    }
   });
+  return [...dense, ...points.slice(-1)];
 }
 
 /** Keeps both ends, and between them points at least `gapM` apart. */

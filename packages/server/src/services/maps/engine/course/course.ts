@@ -11,30 +11,29 @@ import {
 } from '@softpedal/shared';
 import { metresRidden, splitAtGaps } from '../../lines/gaps';
 import type { Heights } from '../../lines/points';
-import { cuesAlong } from '../cues/cuesAlong';
 import { toSteps } from '../cues/steps';
-import type { RiddenEdge } from './edges';
 import { profileOf } from './profile';
 import {
   mergeStretches,
-  stretchesOf,
   toNotes,
   toRoadStretches,
   type Stretch,
 } from './stretches';
 
-export interface Course {
-  points: LatLng[];
+/** What the roads under a line tell of it. */
+export interface RoadFacts {
   cues: Turn[];
   stretches: Stretch[];
 }
 
-export function courseOf(points: LatLng[], edges: RiddenEdge[]): Course {
-  return { points, cues: cuesAlong(edges), stretches: stretchesOf(edges) };
+export interface Course extends RoadFacts {
+  points: LatLng[];
+  heights: Heights;
 }
 
-export function toPlan(course: Course, heights: Heights): RoutePlan {
-  const distances = distancesAlong(course.points);
+export function toPlan(course: Course): RoutePlan {
+  const { points, heights } = course;
+  const distances = distancesAlong(points);
   const stretches = mergeStretches(course.stretches);
   const elevations = profileOf(heights, distances, stretches);
   const gaps = stretches.filter(({ kind }) => kind === 'gap');
@@ -48,7 +47,7 @@ export function toPlan(course: Course, heights: Heights): RoutePlan {
     return { ...step, distanceM: metresRidden(span, gaps) };
   });
   return {
-    polyline: encodeLine(course.points),
+    polyline: encodeLine(points),
     elevations,
     distanceM,
     gainM,

@@ -2,18 +2,12 @@
 
 import { distancesAlong, type LatLng } from '@softpedal/shared';
 import { roundToPolyline } from '../../lines/points';
+import type { Span } from '../../lines/spans';
 import type { Branch, Edge } from '../valhalla/answers';
 import type { Valhalla } from '../valhalla/valhalla';
 
-export interface Span {
-  fromM: number;
-  toM: number;
-}
-
-export interface RiddenEdge
-  extends
-    Span,
-    Omit<Edge, 'begin_shape_index' | 'end_shape_index' | 'end_node'> {
+export interface RiddenEdge extends Span {
+  road: Edge;
   /** The other ways out of the junction at its end. */
   branches: Branch[];
 }
@@ -25,11 +19,11 @@ export async function edgesUnder(
   const { points, edges } = await valhalla.trace(line);
   const distances = distancesAlong(points.map(roundToPolyline));
   return edges
-    .map(({ begin_shape_index, end_shape_index, end_node, ...edge }) => ({
-      fromM: distances[begin_shape_index] ?? 0,
-      toM: distances[end_shape_index] ?? 0,
-      branches: end_node?.intersecting_edges ?? [],
-      ...edge,
+    .map(road => ({
+      road,
+      fromM: distances[road.begin_shape_index] ?? 0,
+      toM: distances[road.end_shape_index] ?? 0,
+      branches: road.end_node?.intersecting_edges ?? [],
     }))
     .filter(({ fromM, toM }) => toM > fromM);
 }

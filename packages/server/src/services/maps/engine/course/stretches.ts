@@ -6,7 +6,9 @@ import type {
   RouteNote,
   RouteSpan,
 } from '@softpedal/shared';
-import type { RiddenEdge, Span } from './edges';
+import type { Span } from '../../lines/spans';
+import type { Edge } from '../valhalla/answers';
+import type { RiddenEdge } from './edges';
 
 /** Less than any edge is long, so that stretches never overlap. */
 const TOUCHING_M = 0.5;
@@ -39,11 +41,11 @@ const ROAD_KIND: Partial<Record<StretchKind, RoadKind>> = {
   walked: 'rough',
 };
 
-export function isFerry({ use }: RiddenEdge): boolean {
+export function isFerry({ use }: Edge): boolean {
   return use === 'ferry' || use === 'rail-ferry';
 }
 
-function kindOf(edge: RiddenEdge): StretchKind {
+function kindOf(edge: Edge): StretchKind {
   if (isFerry(edge)) return 'ferry';
   if (edge.use === 'steps') return 'steps';
   if (edge.unpaved) return 'unpaved';
@@ -73,12 +75,13 @@ export function mergeStretches<Kind>(
 }
 
 export function stretchesOf(edges: RiddenEdge[]): Stretch[] {
-  const stretches = edges.flatMap(edge => {
-    const { fromM, toM, tunnel, bridge } = edge;
-    const kinds = [kindOf(edge)];
-    if (tunnel || bridge || isFerry(edge)) kinds.push('level');
-    return kinds.map(kind => ({ kind, fromM, toM }));
-  });
+  const stretches: Stretch[] = [];
+  for (const { road, fromM, toM } of edges) {
+    stretches.push({ kind: kindOf(road), fromM, toM });
+    if (road.tunnel || road.bridge || isFerry(road)) {
+      stretches.push({ kind: 'level', fromM, toM });
+    }
+  }
   return mergeStretches(stretches);
 }
 

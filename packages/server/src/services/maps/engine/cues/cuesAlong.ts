@@ -3,7 +3,8 @@
 import type { Manoeuvre, Turn } from '@softpedal/shared';
 import type { RiddenEdge } from '../course/edges';
 import { isFerry } from '../course/stretches';
-import { cueAtJunction, exitsAtEndOf, nameOf, turnBetween } from './junctions';
+import type { Edge } from '../valhalla/answers';
+import { cueAtEndOf, exitsAtEndOf, nameOf, turnBetween } from './junctions';
 
 /** The map draws one crossing as several junctions, up to this far apart. */
 const ONE_JUNCTION_M = 15;
@@ -14,15 +15,15 @@ const LINK_M = 40;
 interface Passage {
   manoeuvre: Manoeuvre;
   alongM: number;
-  into: RiddenEdge;
+  into: Edge;
   outIndex: number;
   exit?: number;
 }
 
-function manoeuvreBetween(into: RiddenEdge, out: RiddenEdge): Manoeuvre | null {
-  if (isFerry(out)) return isFerry(into) ? null : 'ferry';
-  if (isFerry(into)) return 'straight';
-  return out.roundabout ? 'roundabout' : cueAtJunction(into, out);
+function manoeuvreAfter(edge: RiddenEdge, out: Edge): Manoeuvre | null {
+  if (isFerry(out)) return isFerry(edge.road) ? null : 'ferry';
+  if (isFerry(edge.road)) return 'straight';
+  return out.roundabout ? 'roundabout' : cueAtEndOf(edge, out);
 }
 
 function isPlainTurn({ manoeuvre, into }: Passage): boolean {
@@ -39,28 +40,31 @@ function isOneJunction(first: Passage, second: Passage): boolean {
 function passagesAlong(edges: RiddenEdge[]): Passage[] {
   const passages: Passage[] = [];
   let exitsPassed = 0;
-  edges.forEach((out, outIndex) => {
-    const into = edges[outIndex - 1] ?? out;
-    const here = { alongM: out.fromM, into, outIndex };
+  edges.forEach((edge, outIndex) => {
+    const before = edges[outIndex - 1] ?? edge;
+    const into = before.road;
+    const out = edge.road;
+    const here = { alongM: edge.fromM, into, outIndex };
     const last = passages.at(-1);
     if (!last) {
       passages.push({ ...here, manoeuvre: 'start' });
       if (out.roundabout) passages.push({ ...here, manoeuvre: 'roundabout' });
     } else if (into.roundabout && out.roundabout) {
-      exitsPassed += exitsAtEndOf(into);
+      exitsPassed += exitsAtEndOf(before);
     } else if (into.roundabout) {
-      Object.assign(last, { outIndex, exit: exitsPassed + 1 });
+      last.outIndex = outIndex;
+      last.exit = exitsPassed + 1;
       exitsPassed = 0;
     } else {
-      const manoeuvre = manoeuvreBetween(into, out);
+      const manoeuvre = manoeuvreAfter(before, out);
       if (!manoeuvre) return;
       const passage = { ...here, manoeuvre };
-      if (!isOneJunction(last, passage)) passages.push(passage);
-      else
-        Object.assign(last, {
-          outIndex,
-          manoeuvre: turnBetween(last.into, out),
-        });
+      if (isOneJunction(last, passage)) {
+        last.outIndex = outIndex;
+        last.manoeuvre = turnBetween(last.into, out);
+      } else {
+        passages.push(passage);
+      }
     }
   });
   return passages;
@@ -68,8 +72,10 @@ function passagesAlong(edges: RiddenEdge[]): Passage[] {
 
 function roadNameOf(edges: RiddenEdge[]): string | null {
   const startM = edges[0]?.fromM ?? 0;
-  const named = edges.find(edge => edge.names && edge.fromM - startM < LINK_M);
-  return named ? nameOf(named) : null;
+  const named = edges.find(
+    ({ road, fromM }) => road.names && fromM - startM < LINK_M
+  );
+  return named ? nameOf(named.road) : null;
 }
 
 export function cuesAlong(edges: RiddenEdge[]): Turn[] {

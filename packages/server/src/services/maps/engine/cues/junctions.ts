@@ -2,7 +2,7 @@
 
 import { degreesTurned, type Manoeuvre } from '@softpedal/shared';
 import type { RiddenEdge } from '../course/edges';
-import type { Branch, Way } from '../valhalla/answers';
+import type { Branch, Edge, RoadSort } from '../valhalla/answers';
 
 /** In degrees, where each sort of turn begins. */
 const SLIGHT = 25;
@@ -15,9 +15,21 @@ const LOOKS_ALIKE = 32;
 const FORK = 70;
 
 const RANK = { yard: 0, path: 1, street: 2, throughRoad: 3 };
-const THROUGH_CLASSES = /^(trunk|primary|secondary|tertiary)$/;
-const STREET_USES = /^(road|ramp|turn_channel|culdesac|\w+_street)$/;
-const YARD_USES = /^(driveway|parking_aisle|drive_through|alley|steps)$/;
+const THROUGH_CLASSES = new Set(['trunk', 'primary', 'secondary', 'tertiary']);
+const STREET_USES = new Set([
+  'road',
+  'ramp',
+  'turn_channel',
+  'culdesac',
+  'living_street',
+]);
+const YARD_USES = new Set([
+  'driveway',
+  'parking_aisle',
+  'drive_through',
+  'alley',
+  'steps',
+]);
 
 /** A branch as the rider sees it on the way in. */
 interface Option {
@@ -27,29 +39,29 @@ interface Option {
   hasSameName: boolean;
 }
 
-function rankOf({ use, road_class }: Way): number {
-  if (YARD_USES.test(use)) return RANK.yard;
-  if (!STREET_USES.test(use)) return RANK.path;
-  return THROUGH_CLASSES.test(road_class) ? RANK.throughRoad : RANK.street;
+function rankOf({ use, road_class }: RoadSort): number {
+  if (YARD_USES.has(use)) return RANK.yard;
+  if (!STREET_USES.has(use)) return RANK.path;
+  return THROUGH_CLASSES.has(road_class) ? RANK.throughRoad : RANK.street;
 }
 
-function leadsAway(passage: Branch['cyclability']): boolean {
-  return passage === 'forward' || passage === 'both';
+function leadsAway(direction: Branch['cyclability']): boolean {
+  return direction === 'forward' || direction === 'both';
 }
 
 /** Of a roundabout. Signs count the roads that leave it, and not the paths. */
-export function exitsAtEndOf(edge: RiddenEdge): number {
-  const vehicle = rankOf(edge) >= RANK.street ? 'driveability' : 'cyclability';
-  return edge.branches.filter(
+export function exitsAtEndOf({ road, branches }: RiddenEdge): number {
+  const vehicle = rankOf(road) >= RANK.street ? 'driveability' : 'cyclability';
+  return branches.filter(
     branch => leadsAway(branch[vehicle]) && rankOf(branch) > RANK.yard
   ).length;
 }
 
-function degreesBetween(into: RiddenEdge, out: RiddenEdge | Branch): number {
+function degreesBetween(into: Edge, out: Edge | Branch): number {
   return degreesTurned(into.end_heading, out.begin_heading);
 }
 
-export function turnBetween(into: RiddenEdge, out: RiddenEdge): Manoeuvre {
+export function turnBetween(into: Edge, out: Edge): Manoeuvre {
   const degrees = degreesBetween(into, out);
   const size = Math.abs(degrees);
   if (size > BACK) return 'uTurn';
@@ -60,31 +72,30 @@ export function turnBetween(into: RiddenEdge, out: RiddenEdge): Manoeuvre {
 }
 
 /** A street counts even if it is no entry, since a rider may not see the sign. */
-function optionsAtEndOf(into: RiddenEdge): Option[] {
-  return into.branches
+function optionsAtEndOf({ road, branches }: RiddenEdge): Option[] {
+  return branches
     .map(branch => ({
-      degrees: degreesBetween(into, branch),
+      degrees: degreesBetween(road, branch),
       rank: rankOf(branch),
       isOpen: leadsAway(branch.cyclability),
-      hasSameName: Boolean(into.names) && branch.from_edge_name_consistency,
+      hasSameName: Boolean(road.names) && branch.from_edge_name_consistency,
     }))
     .filter(({ isOpen, rank }) => isOpen || rank >= RANK.street);
 }
 
 /** A road's name, rather than its number. */
-export function nameOf({ names = [] }: RiddenEdge): string | null {
+export function nameOf({ names = [] }: Edge): string | null {
   return names.find(name => !/\d/.test(name)) ?? names[0] ?? null;
 }
 
-function isSameRoad(into: RiddenEdge, out: RiddenEdge): boolean {
+function isSameRoad(into: Edge, out: Edge): boolean {
   if (rankOf(into) !== rankOf(out)) return false;
   if (!into.names && !out.names) return into.use === out.use;
   return into.names?.some(name => out.names?.includes(name)) ?? false;
 }
 
 /** A bend in the road needs no cue, unless another way lies more ahead. */
-function isTurnInDoubt(into: RiddenEdge, out: RiddenEdge): boolean {
-  const options = optionsAtEndOf(into);
+function isTurnInDoubt(into: Edge, out: Edge, options: Option[]): boolean {
   if (!isSameRoad(into, out)) return options.length > 0;
   const leastRank = Math.min(rankOf(out), RANK.street);
   // A road's number runs on round street corners, where no rider can see it.
@@ -98,9 +109,9 @@ function isTurnInDoubt(into: RiddenEdge, out: RiddenEdge): boolean {
 }
 
 /** Where the route goes more or less ahead. */
-function cueAhead(into: RiddenEdge, out: RiddenEdge): Manoeuvre | null {
+function cueAhead(into: Edge, out: Edge, options: Option[]): Manoeuvre | null {
   const ours = degreesBetween(into, out);
-  const rivals = optionsAtEndOf(into).filter(
+  const rivals = options.filter(
     ({ isOpen, rank }) => isOpen && rank >= rankOf(out)
   );
   const prong = rivals.find(
@@ -120,13 +131,12 @@ function cueAhead(into: RiddenEdge, out: RiddenEdge): Manoeuvre | null {
 }
 
 /** Null where the way on is plain. */
-export function cueAtJunction(
-  into: RiddenEdge,
-  out: RiddenEdge
-): Manoeuvre | null {
+export function cueAtEndOf(edge: RiddenEdge, out: Edge): Manoeuvre | null {
+  const into = edge.road;
+  const options = optionsAtEndOf(edge);
   const size = Math.abs(degreesBetween(into, out));
-  if (size <= TURN) return cueAhead(into, out);
-  return size > BACK || isTurnInDoubt(into, out)
+  if (size <= TURN) return cueAhead(into, out, options);
+  return size > BACK || isTurnInDoubt(into, out, options)
     ? turnBetween(into, out)
     : null;
 }

@@ -10,8 +10,8 @@ import {
 import { gapsNoted, splitAtGaps } from '../../lines/gaps';
 import { readGivenLine, type GivenLine } from '../../lines/givenLine';
 import type { Heights } from '../../lines/points';
-import { toPlan, type Course } from '../course/course';
-import type { Span } from '../course/edges';
+import { shiftSpan, type Span } from '../../lines/spans';
+import { toPlan, type RoadFacts } from '../course/course';
 import type { Valhalla } from '../valhalla/valhalla';
 import { matchLine } from './matchLine';
 
@@ -20,16 +20,16 @@ async function matchPieces(
   valhalla: Valhalla,
   pieces: LatLng[][],
   gaps: Span[]
-): Promise<Omit<Course, 'points'>> {
-  const found: Omit<Course, 'points'> = { cues: [], stretches: [] };
+): Promise<RoadFacts> {
+  const found: RoadFacts = { cues: [], stretches: [] };
   for (const [index, piece] of pieces.entries()) {
     const startM = gaps[index - 1]?.toM ?? 0;
     const { cues, stretches } = await matchLine(valhalla, piece);
     for (const cue of cues) {
       found.cues.push({ ...cue, alongM: startM + cue.alongM });
     }
-    for (const { kind, fromM, toM } of stretches) {
-      found.stretches.push({ kind, fromM: startM + fromM, toM: startM + toM });
+    for (const stretch of stretches) {
+      found.stretches.push(shiftSpan(stretch, startM));
     }
   }
   return found;
@@ -63,13 +63,14 @@ export async function describeLine(
     ? await matchPieces(valhalla, splitAtGaps(points, distances, gaps), gaps)
     : { cues: [], stretches: [] };
   const terrain = await valhalla?.heightsAt(points);
-  const heights = givenHeights(line);
-  return toPlan(
-    {
-      points,
-      cues: cues.length > 0 ? cues : givenTurns(line),
-      stretches: [...stretches, ...gaps],
-    },
-    points.map((_, index) => terrain?.[index] ?? heights[index] ?? null)
-  );
+  const given = givenHeights(line);
+  return toPlan({
+    points,
+    heights: points.map((_, index) => terrain?.[index] ?? given[index] ?? null),
+    cues: cues.length > 0 ? cues : givenTurns(line),
+    stretches: [
+      ...stretches,
+      ...gaps.map(gap => ({ ...gap, kind: 'gap' as const })),
+    ],
+  });
 }

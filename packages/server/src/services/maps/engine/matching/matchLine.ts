@@ -10,8 +10,10 @@ import {
 } from '@softpedal/shared';
 import { roundToPolyline, thin } from '../../lines/points';
 import { isInside } from '../../region';
-import { courseOf, type Course } from '../course/course';
+import type { RoadFacts } from '../course/course';
 import { edgesUnder } from '../course/edges';
+import { stretchesOf } from '../course/stretches';
+import { cuesAlong } from '../cues/cuesAlong';
 import type { Valhalla } from '../valhalla/valhalla';
 
 /** Short parts keep Valhalla quick, and a failed match costs only its own part. */
@@ -56,7 +58,7 @@ function findPass(
 
 /** For each cue and stretch end: from metres along the road to metres along the line. */
 function alignToLine(
-  road: Course,
+  road: RoadFacts & { points: LatLng[] },
   line: Line,
   startM: number,
   toM: number
@@ -85,15 +87,19 @@ async function matchPart(
   valhalla: Valhalla,
   line: Line,
   marks: Mark[]
-): Promise<Omit<Course, 'points'>> {
-  const found: Omit<Course, 'points'> = { cues: [], stretches: [] };
+): Promise<RoadFacts> {
+  const found: RoadFacts = { cues: [], stretches: [] };
   const [first] = marks;
   const last = marks.at(-1);
   if (!first || !last || first === last) return found;
 
   for (const matched of await valhalla.match(marks)) {
     const edges = await edgesUnder(valhalla, matched);
-    const road = courseOf(matched.map(roundToPolyline), edges);
+    const road = {
+      points: matched.map(roundToPolyline),
+      cues: cuesAlong(edges),
+      stretches: stretchesOf(edges),
+    };
     const startM = found.stretches.at(-1)?.toM ?? first.alongM;
     const onLine = alignToLine(road, line, startM, last.alongM);
     for (const cue of road.cues) {
@@ -113,7 +119,7 @@ async function matchPart(
 export async function matchLine(
   valhalla: Valhalla,
   points: LatLng[]
-): Promise<Course> {
+): Promise<RoadFacts> {
   const line = { points, distances: distancesAlong(points) };
   const marks = thin(
     points.map((point, index) => ({
@@ -123,7 +129,7 @@ export async function matchLine(
     POINT_EVERY_M
   );
   const markDistances = marks.map(mark => mark.alongM);
-  const course: Course = { points, cues: [], stretches: [] };
+  const found: RoadFacts = { cues: [], stretches: [] };
 
   for (let fromM = 0; fromM < (markDistances.at(-1) ?? 0); fromM += PART_M) {
     const toM = fromM + PART_M;
@@ -134,10 +140,10 @@ export async function matchLine(
       )
       .filter(isInside(valhalla.region));
     const { cues, stretches } = await matchPart(valhalla, line, part);
-    course.cues.push(
+    found.cues.push(
       ...cues.filter(cue => cue.alongM >= fromM && cue.alongM < toM)
     );
-    course.stretches.push(
+    found.stretches.push(
       ...stretches
         .filter(stretch => stretch.fromM < toM && stretch.toM > fromM)
         .map(stretch => ({
@@ -147,5 +153,5 @@ export async function matchLine(
         }))
     );
   }
-  return course;
+  return found;
 }

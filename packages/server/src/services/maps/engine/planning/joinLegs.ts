@@ -8,10 +8,12 @@ import {
   type Turn,
 } from '@softpedal/shared';
 import { lengthOf } from '../../lines/length';
-import type { Heights } from '../../lines/points';
-import { densify, roundToPolyline } from '../../lines/points';
-import { courseOf, type Course } from '../course/course';
+import { densify, roundToPolyline, type Heights } from '../../lines/points';
+import { shiftSpan } from '../../lines/spans';
+import type { Course } from '../course/course';
 import { edgesUnder, type RiddenEdge } from '../course/edges';
+import { stretchesOf, type Stretch } from '../course/stretches';
+import { cuesAlong } from '../cues/cuesAlong';
 import type { Valhalla } from '../valhalla/valhalla';
 import { createMemory } from './memory';
 import { turnsBack, type Leg } from './spurs';
@@ -26,10 +28,11 @@ interface SurveyedLeg {
   points: LatLng[];
   heights: Heights;
   edges: RiddenEdge[];
+  stretches: Stretch[];
   lengthM: number;
 }
 
-type JoinedLegs = Course & { heights: Heights; lengthM: number };
+type JoinedLegs = Course & { lengthM: number };
 
 function firstMetresOf([start, ...rest]: LatLng[]): LatLng[] {
   if (!start) return [];
@@ -56,7 +59,31 @@ async function surveyLeg(
   const last = edges.at(-1);
   if (last && last.toM > endM + AT_WAYPOINT_M) last.branches = [];
   if (last) last.toM = lengthM;
-  return { points, heights, edges, lengthM };
+  return { points, heights, edges, stretches: stretchesOf(edges), lengthM };
+}
+
+function join(legs: Leg[], surveyed: SurveyedLeg[]): JoinedLegs {
+  const points: LatLng[] = [];
+  const heights: Heights = [];
+  const edges: RiddenEdge[] = [];
+  const stretches: Stretch[] = [];
+  const stops: Turn[] = [];
+  let alongM = 0;
+  surveyed.forEach((leg, index) => {
+    // A leg starts on the point where the one before it ended.
+    points.pop();
+    heights.pop();
+    for (const point of leg.points) points.push(point);
+    for (const height of leg.heights) heights.push(height);
+    for (const edge of leg.edges) edges.push(shiftSpan(edge, alongM));
+    for (const part of leg.stretches) stretches.push(shiftSpan(part, alongM));
+    alongM += leg.lengthM;
+    const stop = legs[index]?.to.stop;
+    if (stop) stops.push({ manoeuvre: 'stop', roadName: null, stop, alongM });
+  });
+  // At one place, the stop comes before the turn that leads on from it.
+  const cues = [...stops, ...cuesAlong(edges)];
+  return { points, heights, cues, stretches, lengthM: alongM };
 }
 
 export function createJoiner(
@@ -76,36 +103,6 @@ export function createJoiner(
     const surveyed = await Promise.all(
       legs.map(({ points }, index) => survey(points, legs.slice(index + 1)))
     );
-    const points: LatLng[] = [];
-    const heights: Heights = [];
-    const edges: RiddenEdge[] = [];
-    const stops: Turn[] = [];
-    let alongM = 0;
-    surveyed.forEach((leg, index) => {
-      // A leg starts on the point where the one before it ended.
-      points.pop();
-      heights.pop();
-      for (const point of leg.points) points.push(point);
-      for (const height of leg.heights) heights.push(height);
-      for (const edge of leg.edges) {
-        edges.push({
-          ...edge,
-          fromM: alongM + edge.fromM,
-          toM: alongM + edge.toM,
-        });
-      }
-      alongM += leg.lengthM;
-      const stop = legs[index]?.to.stop;
-      if (stop) stops.push({ manoeuvre: 'stop', roadName: null, stop, alongM });
-    });
-    const { cues, stretches } = courseOf(points, edges);
-    // At one place, the stop comes before the turn that leads on from it.
-    return {
-      points,
-      heights,
-      stretches,
-      cues: [...stops, ...cues],
-      lengthM: alongM,
-    };
+    return join(legs, surveyed);
   };
 }

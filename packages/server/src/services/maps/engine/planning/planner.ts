@@ -104,7 +104,7 @@ export function createPlanner(
       throw noRoute(1, 'The waypoints are all at the same place on the road.');
     }
     refuseIfTooLong(whole.lengthM);
-    return toPlan(whole, whole.heights);
+    return toPlan(whole);
   }
 
   return {

@@ -1,25 +1,25 @@
 // The parts of Valhalla's answers that we read.
 
 /** What sort of road or path something is. */
-export interface Way {
+export interface RoadSort {
   use: string;
   road_class: string;
 }
 
 /** Which way along an edge one may travel. Absent for neither. */
-type Passage = 'forward' | 'backward' | 'both';
+type Direction = 'forward' | 'backward' | 'both';
 
 /** A way out of a junction that the route does not take. */
-export interface Branch extends Way {
+export interface Branch extends RoadSort {
   begin_heading: number;
-  cyclability?: Passage;
-  driveability?: Passage;
+  cyclability?: Direction;
+  driveability?: Direction;
   /** It shares a name with the edge that leads in, or neither has one. */
   from_edge_name_consistency: boolean;
 }
 
 /** A piece of a way, from one junction to the next. */
-export interface Edge extends Way {
+export interface Edge extends RoadSort {
   begin_shape_index: number;
   end_shape_index: number;
   begin_heading: number;
