@@ -53,6 +53,6 @@ export interface Loop extends RoutePlan, LoopName {
   waypoints: Waypoint[];
   /** Null if none was asked for, or none that may be open lies on the way. */
   stop: Poi | null;
-  /** False if the roads allow only a loop of another length. */
+  /** False, for every loop of an answer, if only another length was found. */
   fitsLength: boolean;
 }

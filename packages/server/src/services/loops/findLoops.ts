@@ -24,6 +24,25 @@ const SHORTER_EACH_TRY = 0.75;
 const PLANNING_ROUNDS = 2;
 const BEARABLE_LETDOWN = 0.15;
 
+/**
+ * Those of the wished length or, if the best has another, of that one. A map's
+ * longest loops are much alike, so a pick that is unlike them would be far shorter.
+ */
+function ofOneLength<Choice extends Sketch>(
+  sketches: Choice[],
+  wish: Wish
+): Choice[] {
+  const [best] = pickDifferent(sketches, 1);
+  const aim = best && !fitsLength(best.tally, wish) ? best.tally : wish;
+  return sketches.filter(({ tally }) => fitsLength(tally, aim));
+}
+
+/** A loop of another length is offered only where none fits. */
+function worthOffering(planned: PlannedLoop[], wish: Wish): PlannedLoop[] {
+  const fitting = planned.filter(({ tally }) => fitsLength(tally, wish));
+  return fitting.length > 0 ? fitting : ofOneLength(planned, wish);
+}
+
 /** A sketch takes each way back to be the way there, so its plan may let it down. */
 async function planBest(
   context: TaskContext,
@@ -33,11 +52,11 @@ async function planBest(
   const seen = wish.unlike.map(polyline =>
     footprintOf({ polyline }, wish.start)
   );
-  const unseen = withoutSeen(sketches, seen);
+  const unseen = withoutSeen(ofOneLength(sketches, wish), seen);
   const tried: Sketch[] = [];
   const planned: PlannedLoop[] = [];
   for (let round = 0; round < PLANNING_ROUNDS; round++) {
-    const good = withoutSeen(planned, seen).filter(
+    const good = withoutSeen(worthOffering(planned, wish), seen).filter(
       ({ letdown }) => letdown <= BEARABLE_LETDOWN
     );
     const next = pickDifferent(unseen, LOOP_COUNT - good.length, tried);
@@ -45,7 +64,10 @@ async function planBest(
     tried.push(...next);
     planned.push(...(await planSketches(context, next, wish)));
   }
-  return pickDifferent(withoutSeen(planned, seen), LOOP_COUNT);
+  return pickDifferent(
+    withoutSeen(worthOffering(planned, wish), seen),
+    LOOP_COUNT
+  );
 }
 
 /** Failing the wish itself: loops of the nearest length, or else with no café. */

@@ -34,12 +34,12 @@ function flawOf(share: number, bearable: number): number {
   return 2 * share + 10 * Math.max(0, share - bearable);
 }
 
-function lengthError({ distanceM }: Tally, wish: Wish): number {
-  return Math.abs(distanceM / wish.distanceM - 1);
+function lengthError({ distanceM }: Tally, aim: Wish | Tally): number {
+  return Math.abs(distanceM / aim.distanceM - 1);
 }
 
-export function fitsLength(tally: Tally, wish: Wish): boolean {
-  return lengthError(tally, wish) <= LENGTH_FITS_WITHIN;
+export function fitsLength(tally: Tally, aim: Wish | Tally): boolean {
+  return lengthError(tally, aim) <= LENGTH_FITS_WITHIN;
 }
 
 export function goesRound({ repeatedM, distanceM }: Tally): boolean {

@@ -138,6 +138,11 @@ test.each([
   }
 );
 
+test('a far shorter loop is not offered beside one that fits', async () => {
+  const loops = await find({ distanceM: 62_000 });
+  expect(new Set(loops.map(loop => loop.fitsLength))).toEqual(new Set([true]));
+});
+
 test('a start off the map is refused, and the area named', async () => {
   const { body } = await ask({ start: { lat: -41, lng: 174 } }).expect(422);
   expect(body.error.details.area).toBe('Isle of Merrow');

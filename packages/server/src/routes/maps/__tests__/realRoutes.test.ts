@@ -27,6 +27,15 @@ async function importFile(name) {
   return (await importRoute(rider, file)).body;
 }
 
+async function loopLengths(distanceM) {
+  const { body } = await rider.api.post('/routes/loops').send({
+    start: { lat: 50.7003, lng: -1.2945 },
+    distanceM,
+    startsAt: '2027-01-09T09:00:00Z',
+  });
+  return body.items.map(loop => loop.distanceM);
+}
+
 describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
   beforeAll(
     () =>
@@ -125,14 +134,19 @@ describe.skipIf(!REAL_DATA_DIR)('with REAL_DATA_DIR', () => {
   });
 
   test(
+    'asked for 120 km, no loop is far shorter',
+    async () => {
+      const [first, ...others] = await loopLengths(120_000);
+      expect(Math.min(first, ...others)).toBeGreaterThan(108_000);
+    },
+    SLOW_MS
+  );
+
+  test(
     'asked for a loop longer than the island allows, a long one is offered',
     async () => {
-      const { body } = await rider.api.post('/routes/loops').send({
-        start: { lat: 50.7003, lng: -1.2945 },
-        distanceM: 200_000,
-        startsAt: '2027-01-09T09:00:00Z',
-      });
-      expect(body.items[0].distanceM).toBeGreaterThan(130_000);
+      const [bestM] = await loopLengths(200_000);
+      expect(bestM).toBeGreaterThan(130_000);
     },
     SLOW_MS
   );
