@@ -14,7 +14,7 @@ const ROWS_PER_LOG_LINE = 25_000;
 /** So many blocks of the file are worked out while PostgreSQL stores one. */
 const BLOCKS_AHEAD = 8;
 
-type LogProgress = (text: string) => void;
+export type LogProgress = (text: string) => void;
 
 async function* readRows(survey: Survey): AsyncGenerator<FeatureRows> {
   const placeRows = new PlaceRows(survey);
@@ -58,7 +58,7 @@ async function insertFeatures(
     places += rows.places.length;
     if (streets + places >= reported + ROWS_PER_LOG_LINE) reportCounts();
   }
-  reportCounts();
+  if (streets + places > reported) reportCounts();
 }
 
 /** Hand it a transaction: until that commits, riders search the old region. */

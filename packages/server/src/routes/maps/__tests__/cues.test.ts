@@ -60,6 +60,12 @@ const { rider, plan, pointsIn } = await importCases(server, {
     ['0,30 0,400', road('North')],
     ['-30 -400', road('West')],
   ],
+  miniRoundabout: [
+    ['-400 0 400 800', road('High Street')],
+    ['0 0,300', { name: 'Side Street' }],
+    ['400 400,300', { name: 'Plain Street' }],
+    ['0', { highway: 'mini_roundabout' }],
+  ],
   farVillage: [
     ['0 1000 2000 3000', road('Low Road')],
     ['1000 1000,900', road('Hill Lane')],
@@ -144,6 +150,22 @@ test.each([
   expect(await cuesIn('roundabout', `0,-400 ${spot} 0,400`)).toEqual([
     'At the roundabout take exit 2 onto North',
   ]);
+});
+
+describe('straight on at a mini-roundabout', () => {
+  const CUES = ['Go straight on to stay on High Street'];
+
+  test.each([
+    ['a waypoint lies on it', '-400 0 800'],
+    ['no waypoint is near', '-400 800'],
+  ])('is cued when %s', async (_, spots) => {
+    expect(await cuesIn('miniRoundabout', spots)).toEqual(CUES);
+  });
+
+  test('is cued on a line that a rider brings', async () => {
+    const { polyline } = await plan('miniRoundabout', '-400 800');
+    expect(cuesOf(await savedRoute(rider, { polyline }))).toEqual(CUES);
+  });
 });
 
 async function pickedByName(q) {

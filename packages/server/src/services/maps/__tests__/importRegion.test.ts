@@ -109,17 +109,18 @@ describe('with a region in use', () => {
     );
   });
 
-  test('a region of release 1.0 gains its Quiet network at the next start', async () => {
-    await importTinyMap(server, roadVia());
+  test('a region of release 1.0 gains what it lacks at the next start', async () => {
+    const before = await server.context.maps.plan(END_TO_END);
     const { folder } = await currentRegion(server.context);
     await rm(path.join(folder, 'quiet.tar'));
+    await rm(path.join(folder, 'mini-roundabouts.json'));
     await rename(
       path.join(folder, 'direct.tar'),
       path.join(folder, 'tiles.tar')
     );
     const maps = await openMaps(server.context);
     onTestFinished(maps.close);
-    expect((await maps.plan(END_TO_END)).distanceM).toBeCloseTo(1000, -1);
+    expect(await maps.plan(END_TO_END)).toEqual(before);
   });
 
   test('the files of the replaced region are removed', async () => {

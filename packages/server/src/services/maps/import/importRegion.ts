@@ -8,14 +8,17 @@ import { sql } from 'kysely';
 import { inLongTransaction, type DatabaseHolder } from '../../../db/database';
 import { OperatorError } from '../../../helpers/errors';
 import { surveyExtract, type Survey } from '../../places/extract/survey';
-import { dropStopsOffMap, loadFeatures } from '../../places/loadFeatures';
+import {
+  dropStopsOffMap,
+  loadFeatures,
+  type LogProgress,
+} from '../../places/loadFeatures';
+import { storeMiniRoundabouts } from '../miniRoundabouts';
 import { extractIn, regionFolder, toRegion } from '../region';
 import { valhallaPaths } from '../valhallaConfig';
 import { buildRoutingTiles } from './routingTiles';
 import { findSources, type Sources } from './sources';
 import { installTile, tileNameAt } from './terrain';
-
-type LogProgress = (progress: string) => void;
 
 /** Open sea and a ferry's far end need none. */
 async function installTerrain(
@@ -81,6 +84,7 @@ export async function importRegion(
     await mkdir(folder, { recursive: true });
     await installTerrain(sources, survey, folder, logProgress);
     await copyFile(sources.extract, extractIn(folder));
+    await storeMiniRoundabouts(folder, survey.miniRoundabouts);
     unusedId = await switchRegion(store, id, survey, logProgress);
     return toRegion(survey);
   } finally {

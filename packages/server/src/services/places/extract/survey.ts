@@ -1,5 +1,5 @@
 // A first pass over an extract, for what the rest of an import needs: the
-// region's extent, its name and its towns.
+// region's extent, its name, its towns and its mini-roundabouts.
 
 import path from 'node:path';
 import type { Bounds, LatLng } from '@softpedal/shared';
@@ -18,6 +18,7 @@ export interface Survey {
   bounds: Bounds;
   /** A point in each square degree that has a road. */
   roadSquares: LatLng[];
+  miniRoundabouts: LatLng[];
   findTown: TownFinder;
 }
 
@@ -65,6 +66,7 @@ export async function surveyExtract(pbfPath: string): Promise<Survey> {
   // Only roads count, since ferry lines reach far beyond an extract.
   let bounds: Bounds | null = null;
   const roadSquares = new Map<number, LatLng>();
+  const miniRoundabouts: LatLng[] = [];
   for await (const features of readFeatures(pbfPath)) {
     for (const feature of features) {
       const { type, tags, points } = feature;
@@ -72,6 +74,7 @@ export async function surveyExtract(pbfPath: string): Promise<Survey> {
         bounds = boundsOf(bounds ? [...points, ...cornersOf(bounds)] : points);
         for (const point of points) roadSquares.set(squareOf(point), point);
       }
+      if (tags.highway === 'mini_roundabout') miniRoundabouts.push(...points);
       if (tags.name && (tags.place || tags.boundary === 'administrative')) {
         areas.push(feature);
       }
@@ -90,6 +93,7 @@ export async function surveyExtract(pbfPath: string): Promise<Survey> {
     name: namesake?.tags.name ?? path.basename(pbfPath, '.osm.pbf'),
     bounds,
     roadSquares: [...roadSquares.values()],
+    miniRoundabouts,
     findTown: createTownFinder(areas, centreOf(bounds)),
   };
 }

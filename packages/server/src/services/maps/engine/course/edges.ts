@@ -10,6 +10,7 @@ export interface RiddenEdge extends Span {
   road: Edge;
   /** The other ways out of the junction at its end. */
   branches: Branch[];
+  endsAtMiniRoundabout: boolean;
 }
 
 export async function edgesUnder(
@@ -19,11 +20,15 @@ export async function edgesUnder(
   const { points, edges } = await valhalla.trace(line);
   const distances = distancesAlong(points.map(roundToPolyline));
   return edges
-    .map(road => ({
-      road,
-      fromM: distances[road.begin_shape_index] ?? 0,
-      toM: distances[road.end_shape_index] ?? 0,
-      branches: road.end_node?.intersecting_edges ?? [],
-    }))
+    .map(road => {
+      const end = points[road.end_shape_index];
+      return {
+        road,
+        fromM: distances[road.begin_shape_index] ?? 0,
+        toM: distances[road.end_shape_index] ?? 0,
+        branches: road.end_node?.intersecting_edges ?? [],
+        endsAtMiniRoundabout: end ? valhalla.isMiniRoundabout(end) : false,
+      };
+    })
     .filter(({ fromM, toM }) => toM > fromM);
 }

@@ -135,8 +135,9 @@ export function cueAtEndOf(edge: RiddenEdge, out: Edge): Manoeuvre | null {
   const into = edge.road;
   const options = optionsAtEndOf(edge);
   const size = Math.abs(degreesBetween(into, out));
-  if (size <= TURN) return cueAhead(into, out, options);
-  return size > BACK || isTurnInDoubt(into, out, options)
-    ? turnBetween(into, out)
-    : null;
+  const turn = turnBetween(into, out);
+  // At a mini-roundabout no road runs through, so every way out needs a cue.
+  const ifPlain = edge.endsAtMiniRoundabout && options.length > 0 ? turn : null;
+  if (size <= TURN) return cueAhead(into, out, options) ?? ifPlain;
+  return size > BACK || isTurnInDoubt(into, out, options) ? turn : ifPlain;
 }

@@ -8,6 +8,8 @@ import {
   type WayTarget,
 } from '@softpedal/shared';
 import { Actor } from '@valhallajs/valhallajs';
+import type { Heights } from '../../lines/points';
+import { loadMiniRoundabouts } from '../../miniRoundabouts';
 import { isInside, type StoredRegion } from '../../region';
 import { valhallaConfig, WELL_CONNECTED } from '../../valhallaConfig';
 import {
@@ -40,6 +42,7 @@ interface RoadSearch {
 
 export interface Valhalla {
   region: StoredRegion;
+  isMiniRoundabout(point: LatLng): boolean;
   /** The nearest road, the nearest well-connected one, and all in the radius. */
   roadsNear(point: LatLng, search?: RoadSearch): Promise<Candidate[]>;
   route(
@@ -51,7 +54,7 @@ export interface Valhalla {
   match(points: LatLng[]): Promise<LatLng[][]>;
   /** The edges under a line from `route` or `match`, and the points they index. */
   trace(points: LatLng[]): Promise<{ points: LatLng[]; edges: Trace['edges'] }>;
-  heightsAt(points: LatLng[]): Promise<(number | null)[]>;
+  heightsAt(points: LatLng[]): Promise<Heights>;
   nearBridgeOrTunnel(points: LatLng[]): Promise<boolean[]>;
 }
 
@@ -99,6 +102,7 @@ export function openValhalla(region: StoredRegion): Valhalla {
 
   return {
     region,
+    isMiniRoundabout: loadMiniRoundabouts(region.folder),
 
     async roadsNear(point, search) {
       const location = {

@@ -15,14 +15,22 @@ export function withTurns(valhalla: Valhalla): Valhalla {
     atOncePerRider: 2,
     waitingPerRider: Infinity,
   });
-  return new Proxy(valhalla, {
-    get(target, name) {
-      const member: unknown = Reflect.get(target, name);
-      if (typeof member !== 'function') return member;
-      return (...inputs: unknown[]) =>
-        inTurn(askingRider.getStore() ?? '', () =>
-          member.apply(target, inputs)
-        );
-    },
-  });
+
+  function queued<Inputs extends unknown[], Answer>(
+    call: (...inputs: Inputs) => Promise<Answer>
+  ): (...inputs: Inputs) => Promise<Answer> {
+    return (...inputs) =>
+      inTurn(askingRider.getStore() ?? '', () => call(...inputs));
+  }
+
+  return {
+    region: valhalla.region,
+    isMiniRoundabout: valhalla.isMiniRoundabout,
+    roadsNear: queued(valhalla.roadsNear),
+    route: queued(valhalla.route),
+    match: queued(valhalla.match),
+    trace: queued(valhalla.trace),
+    heightsAt: queued(valhalla.heightsAt),
+    nearBridgeOrTunnel: queued(valhalla.nearBridgeOrTunnel),
+  };
 }
