@@ -49,6 +49,7 @@ const { rider, plan, pointsIn } = await importCases(server, {
     4000
   ),
   bricks: shortOrRound(1000, { surface: 'bricks' }, 2000),
+  precinct: [['0 500', { highway: 'pedestrian', bicycle: 'yes' }]],
   noBicycles: shortOrRound(500, { bicycle: 'private' }, 2000),
   privateRoad: shortOrRound(500, { access: 'private' }, 2000),
   gate: [
@@ -116,6 +117,10 @@ test('a street of bricks is not cobbled', async () => {
     distanceM: about(1200),
     notes: [],
   });
+});
+
+test('a pedestrian street is not called unpaved', async () => {
+  expect((await plan('precinct', '100 400')).notes).toEqual([]);
 });
 
 describe.each(['quiet', 'direct'])('on %s roads', roads => {

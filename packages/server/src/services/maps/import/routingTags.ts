@@ -44,8 +44,15 @@ function withCobblesApart(tags: Tags): Tags {
   return isSmoothEnough ? { ...tags, surface: 'paved' } : tags;
 }
 
+/** Valhalla takes a pedestrian street for unpaved, unless told its surface. */
+function withPavedStreet(tags: Tags): Tags {
+  const isUntold = tags.highway === 'pedestrian' && !tags.surface;
+  return isUntold ? { ...tags, surface: 'paved' } : tags;
+}
+
 function forDirect(tags: Tags): Tags {
-  return withCobblesApart(withOpenDrive(withBicycleAccess(tags)));
+  const opened = withOpenDrive(withBicycleAccess(tags));
+  return withPavedStreet(withCobblesApart(opened));
 }
 
 function isRough({ highway = '', surface, bicycle }: Tags): boolean {
