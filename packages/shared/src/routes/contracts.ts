@@ -10,23 +10,8 @@ import {
   textField,
 } from '../common/fields';
 import { LIMITS } from '../common/limits';
-import { countPoints } from '../geometry/lines';
 import { pageQuery } from '../common/lists';
-import type { LatLng } from '../geometry/distance';
-
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
-
-/** The area that the server has roads, stops and terrain for. */
-export interface Region {
-  name: string;
-  bounds: Bounds;
-  centre: LatLng;
-}
+import { countPoints } from '../geometry/lines';
 
 export const waypoint = z.object({
   lat: latField,
@@ -138,9 +123,17 @@ export interface RoutePlan extends RouteFigures {
 const ROUTE_VISIBILITIES = ['public', 'group', 'private'] as const;
 export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
+export const polylineField = z
+  .string()
+  .regex(/^[?-~]+$/)
+  .refine(
+    polyline => countPoints(polyline) <= LIMITS.linePoints,
+    `a line has at most ${LIMITS.linePoints} points`
+  );
+
 const heightField = z.number().min(-500).max(9000);
 
-const metresField = z.number().min(0).max(LIMITS.routeM);
+export const metresField = z.number().min(0).max(LIMITS.routeM);
 
 const givenTurn = z.object({
   manoeuvre: z.enum(MANOEUVRES),
@@ -162,14 +155,7 @@ export const newRoute = z.object({
     .refine(waypoints => waypoints.length !== 1, 'required')
     .optional(),
   roads: planRequest.shape.roads,
-  polyline: z
-    .string()
-    .regex(/^[?-~]+$/)
-    .refine(
-      polyline => countPoints(polyline) <= LIMITS.linePoints,
-      `a line has at most ${LIMITS.linePoints} points`
-    )
-    .optional(),
+  polyline: polylineField.optional(),
   elevations: z.array(heightField).optional(),
   /** Only gaps are taken from these. */
   notes: z
@@ -193,13 +179,20 @@ export type NewRoute = z.infer<typeof newRoute>;
 export const routeChanges = newRoute.omit({ id: true }).partial();
 export type RouteChanges = z.infer<typeof routeChanges>;
 
+const metresFilter = z.coerce
+  .number()
+  .int()
+  .min(0)
+  .max(LIMITS.routeM)
+  .optional();
+
 export const routeListQuery = pageQuery.extend({
   scope: z.enum(['mine', 'groups', 'community']).default('mine'),
   sort: z.enum(['newest', 'distance', 'popularity']).default('newest'),
-  minDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
-  maxDistanceM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
-  minGainM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
-  maxGainM: z.coerce.number().int().min(0).max(LIMITS.routeM).optional(),
+  minDistanceM: metresFilter,
+  maxDistanceM: metresFilter,
+  minGainM: metresFilter,
+  maxGainM: metresFilter,
 });
 export type RouteListQuery = z.infer<typeof routeListQuery>;
 

@@ -2,7 +2,12 @@
 
 import { z } from 'zod';
 import { LIMITS } from '../common/limits';
-import { newRoute, waypoint, type RoutePlan, type Waypoint } from './contracts';
+import {
+  polylineField,
+  waypoint,
+  type RoutePlan,
+  type Waypoint,
+} from './contracts';
 import { stopOptions, type Poi } from './stops';
 
 export const HILLS = ['flat', 'rolling', 'hilly'] as const;
@@ -20,10 +25,7 @@ export const loopRequest = stopOptions
     /** Another seed gives other loops, and the same seed the same ones. */
     seed: z.int().default(0),
     /** The lines of loops that the rider has seen, and wants others than. */
-    unlike: z
-      .array(newRoute.shape.polyline.unwrap())
-      .max(MOST_SEEN_LOOPS)
-      .default([]),
+    unlike: z.array(polylineField).max(MOST_SEEN_LOOPS).default([]),
   });
 export type LoopRequest = z.infer<typeof loopRequest>;
 

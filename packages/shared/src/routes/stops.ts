@@ -1,19 +1,12 @@
-// Stops (cafés, water and the like) and places found by search.
+// Stops: cafés, water and the like.
 
 import { z } from 'zod';
-import {
-  dateTimeField,
-  idField,
-  latField,
-  lngField,
-  textField,
-} from '../common/fields';
+import { dateTimeField, idField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import type { LatLng } from '../geometry/distance';
-import { newRoute } from './contracts';
+import { metresField, newRoute, polylineField } from './contracts';
+import { pointQuery, queryNumber } from './places';
 import type { StopNote } from './stopNotes';
-
-export * from './stopOnLine';
 
 export const POI_CATEGORIES = [
   'cafe',
@@ -24,20 +17,7 @@ export const POI_CATEGORIES = [
 ] as const;
 export type PoiCategory = (typeof POI_CATEGORIES)[number];
 
-/** Room for a pasted link to a map. */
-export const SEARCH_CHARACTERS = 600;
-
-const queryNumber = z.string().trim().min(1).transform(Number);
 const speedField = z.number().min(1).max(100);
-
-export const pointQuery = z.object({
-  lat: queryNumber.pipe(latField),
-  lng: queryNumber.pipe(lngField),
-});
-
-export function optionalPoint({ lat, lng }: Partial<LatLng>): LatLng | null {
-  return lat === undefined || lng === undefined ? null : { lat, lng };
-}
 
 /**
  * A ride gives the start and the speed, and each can also be given by itself.
@@ -66,13 +46,11 @@ export type StopListQuery = z.infer<typeof stopListQuery>;
 
 /** A line from the builder. Without heights, arrivals count no climb. */
 export const stopsAlongRequest = stopOptions.extend({
-  polyline: newRoute.shape.polyline.unwrap(),
+  polyline: polylineField,
   elevations: newRoute.shape.elevations,
   /** From its plan's steps. */
   plannedStops: z
-    .array(
-      z.object({ poiId: idField, alongM: z.number().min(0).max(LIMITS.routeM) })
-    )
+    .array(z.object({ poiId: idField, alongM: metresField }))
     .max(LIMITS.waypoints)
     .optional(),
 });
@@ -142,35 +120,3 @@ export interface PoiDetail extends Poi {
   /** Seven days from that of `opening.at`, or null when hours are unknown. */
   week: DayHours[] | null;
 }
-
-export const placeQuery = z.object({
-  q: textField(SEARCH_CHARACTERS),
-  ...pointQuery.partial().shape,
-});
-export type PlaceQuery = z.infer<typeof placeQuery>;
-
-export type PlaceKind =
-  | 'town'
-  | 'village'
-  | 'district'
-  | 'postcode'
-  | 'street'
-  | 'station'
-  | 'stop'
-  | 'landmark'
-  | 'address';
-
-export interface Place extends LatLng {
-  label: string;
-  kind: PlaceKind | 'coordinates';
-  /** Present for a stop. */
-  poiId?: string;
-}
-
-export interface PointLabel {
-  /** Null when no address or named street is near. */
-  label: string | null;
-}
-
-export type RoadClass =
-  'major' | 'minor' | 'street' | 'service' | 'cycleway' | 'path';

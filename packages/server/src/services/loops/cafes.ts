@@ -11,6 +11,8 @@ import type { Tally, Wish } from './wish';
 
 /** Shares of the way, between which the stop comes. */
 const HALFWAY = { from: 0.4, to: 0.7 };
+/** Before there is a loop, a café's hours are tried at these shares of the way. */
+const LIKELY_SHARES = [0.45, 0.65];
 
 type Ridden = Pick<Tally, 'distanceM' | 'gainM'>;
 
@@ -41,7 +43,7 @@ export function stopAt(
 }
 
 export function mayBeOpen(cafe: StopRow, wish: Wish): boolean {
-  return [0.45, 0.65].some(share => {
+  return LIKELY_SHARES.some(share => {
     const ridden = { distanceM: share * wish.distanceM, gainM: 0 };
     return stopAt(cafe, ridden, wish.distanceM, wish) !== null;
   });

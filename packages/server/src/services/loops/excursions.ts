@@ -2,14 +2,14 @@
 // had been, which its sketch did not show.
 
 import { metresBetween, type Waypoint } from '@softpedal/shared';
-import type { Step } from './footprint';
+import type { Footstep } from './footprint';
 
 const AT_WAYPOINT_M = 40;
 /** Nearer than this, the two legs have simply met at their waypoint. */
 const EXCURSION_M = 150;
 
 /** The first step at each waypoint in turn, or the nearest if it is off the road. */
-function stepIndexesOf(waypoints: Waypoint[], steps: Step[]): number[] {
+function stepIndexesOf(waypoints: Waypoint[], steps: Footstep[]): number[] {
   let index = 0;
   return waypoints.map(waypoint => {
     const offM = steps
@@ -24,7 +24,7 @@ function stepIndexesOf(waypoints: Waypoint[], steps: Step[]): number[] {
 /** Moves each waypoint but the stop back to where its two legs part. */
 export function withoutExcursions(
   waypoints: Waypoint[],
-  steps: Step[]
+  steps: Footstep[]
 ): Waypoint[] {
   const ends = [0, ...stepIndexesOf(waypoints, steps), steps.length];
   return waypoints.map((waypoint, index) => {

@@ -18,14 +18,14 @@ const SQUARES_A_ROW = 20_000;
 /** A line that is back in a square after this long has been away from it. */
 const AWAY_M = 300;
 
-export interface Step {
+export interface Footstep {
   point: LatLng;
   alongM: number;
   square: number;
 }
 
 export interface Footprint {
-  steps: Step[];
+  steps: Footstep[];
   /** Where on the line each square is first entered. */
   squares: Map<number, number>;
   tally: Tally;
@@ -40,7 +40,7 @@ export function footprintOf(
   const points = readGivenLine({ polyline });
   const distances = distancesAlong(points);
   const distanceM = distances.at(-1) ?? 0;
-  const steps: Step[] = [];
+  const steps: Footstep[] = [];
   const squares = new Map<number, number>();
   let repeatedM = 0;
   for (let alongM = 0; alongM < distanceM + STEP_M; alongM += STEP_M) {

@@ -8,7 +8,7 @@ import {
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
 import type { Corner } from './corners';
-import { footprintOf, type Footprint, type Step } from './footprint';
+import { footprintOf, type Footprint, type Footstep } from './footprint';
 
 /** More than other corners get, since every loop needs two good ones. */
 const LINKS_FROM_START = 6;
@@ -19,7 +19,7 @@ export interface Link {
   /** The same for both directions. */
   footprint: Footprint;
   /** In the order in which they are ridden. */
-  steps: Step[];
+  steps: Footstep[];
   /** Where on the link each square is left for the last time. */
   exits: Map<number, number>;
 }
@@ -57,7 +57,7 @@ function toLink(
   from: Corner,
   to: Corner,
   footprint: Footprint,
-  steps: Step[]
+  steps: Footstep[]
 ): Link {
   const exits = new Map(steps.map(({ square, alongM }) => [square, alongM]));
   return { from, to, footprint, steps, exits };

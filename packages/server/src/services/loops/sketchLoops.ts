@@ -41,7 +41,10 @@ export interface Sketch {
   score: number;
 }
 
-type ScoredTour = Tour & { score: number };
+interface ScoredTour {
+  tour: Tour;
+  score: number;
+}
 
 export function shapeScore(
   start: Corner,
@@ -59,7 +62,7 @@ function bestOfEach(
   const counts = new Map<unknown, number>();
   return tours
     .sort((a, b) => a.score - b.score)
-    .filter(tour => {
+    .filter(({ tour }) => {
       const group = groupOf(tour);
       const better = counts.get(group) ?? 0;
       counts.set(group, better + 1);
@@ -86,15 +89,15 @@ function bestToEachCorner(tours: Tour[], start: Corner, wish: Wish): Tour[] {
     const score =
       roadsScore(tally, wish) +
       shapeScore(start, [...waypoints, last.to], leastM);
-    return [{ ...tour, score }];
+    return [{ tour, score }];
   });
   // A stop costs a little, so tours that have made it compete among themselves.
   return [true, false].flatMap(hasStopped =>
     bestOfEach(
-      scored.filter(({ stop }) => Boolean(stop) === hasStopped),
+      scored.filter(({ tour }) => Boolean(tour.stop) === hasStopped),
       ({ last }) => last.to,
       TOURS_A_CORNER
-    )
+    ).map(({ tour }) => tour)
   );
 }
 
@@ -103,7 +106,7 @@ function toSketches(tours: Tour[], start: Corner, wish: Wish): Sketch[] {
   const scored = tours
     .filter(({ tally, stop }) => goesRound(tally) && (stop || !wish.withStop))
     .map(tour => ({
-      ...tour,
+      tour,
       score:
         loopScore(tour.tally, wish) +
         shapeScore(start, tour.waypoints, tour.tally.distanceM),
@@ -111,7 +114,8 @@ function toSketches(tours: Tour[], start: Corner, wish: Wish): Sketch[] {
   const halfwayOf = ({ stop, links }: Tour): unknown =>
     stop?.cafe ?? links[Math.floor(links.length / 2)]?.from;
   return bestOfEach(scored, halfwayOf, SKETCHES_A_CAFE).flatMap(
-    ({ links, waypoints, tally, stop, score }): Sketch[] => {
+    ({ tour, score }): Sketch[] => {
+      const { links, waypoints, tally, stop } = tour;
       const footprints = links.map(link => link.footprint);
       const sketch = { waypoints, footprints, tally, score };
       if (!stop) return [sketch];

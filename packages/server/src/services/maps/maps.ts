@@ -13,12 +13,13 @@ import type { RoutingRequest } from './engine/planning/planner';
 import type { RoutingPoint } from './engine/planning/snap';
 import { upgradeRegion } from './import/upgradeRegion';
 import type { GivenLine } from './lines/givenLine';
+import type { Heights } from './lines/points';
 import { currentRegion, type StoredRegion } from './region';
 
 /** Each call waits for the turn of the rider that it names. */
 export interface Maps {
   /** The terrain's height at each point, or null where we have none. */
-  heightsAlong(polyline: string, riderId: string): Promise<(number | null)[]>;
+  heightsAlong(polyline: string, riderId: string): Promise<Heights>;
   /** For each point, whether a road beside it runs over or under the terrain. */
   nearBridgeOrTunnel(points: LatLng[], riderId: string): Promise<boolean[]>;
   /** Each waypoint, moved onto the road that it means. */

@@ -8,6 +8,7 @@ import {
   type LatLng,
 } from '@softpedal/shared';
 import type { TaskContext } from '../../context';
+import type { Heights } from './lines/points';
 import { currentRegion, isInside } from './region';
 
 /** Small enough that the engine is soon free for somebody's route. */
@@ -65,7 +66,7 @@ async function partsToLevel(
 async function roadHeights(
   context: TaskContext,
   points: LatLng[]
-): Promise<(number | null)[]> {
+): Promise<Heights> {
   const heights = await askInParts(points, HEIGHTS_A_CALL, part =>
     context.askMaps('heightsAlong', encodeLine(part))
   );
@@ -90,7 +91,7 @@ async function roadHeights(
 export async function heightsAt(
   context: TaskContext,
   points: LatLng[]
-): Promise<(number | null)[]> {
+): Promise<Heights> {
   const region = await currentRegion(context);
   if (!region || !points.some(isInside(region))) return points.map(() => null);
   try {

@@ -9,8 +9,6 @@ import { joinLabel } from './words';
 const ADDRESS_REACH_M = 40;
 const STREET_REACH_M = 300;
 
-type WithDatabase = Pick<BaseContext, 'db'>;
-
 function nearestWithin(
   reachM: number,
   candidates: { label: string; distanceM: number }[]
@@ -20,7 +18,7 @@ function nearestWithin(
 }
 
 async function addressAt(
-  { db }: WithDatabase,
+  { db }: Pick<BaseContext, 'db'>,
   point: LatLng
 ): Promise<string | null> {
   const places = await db
@@ -38,7 +36,7 @@ async function addressAt(
 }
 
 async function streetAt(
-  context: WithDatabase,
+  context: Pick<BaseContext, 'db'>,
   point: LatLng
 ): Promise<string | null> {
   const roads = await roadsAround(context, point, STREET_REACH_M);
@@ -55,7 +53,7 @@ async function streetAt(
 
 /** The nearest address, else the nearest named street, else null. */
 export async function labelAt(
-  context: WithDatabase,
+  context: Pick<BaseContext, 'db'>,
   point: LatLng
 ): Promise<string | null> {
   return (await addressAt(context, point)) ?? streetAt(context, point);

@@ -139,11 +139,9 @@ export async function findStopsAlong(
     .map(row => ({ row, ...place(row) }))
     .filter(({ planned, offRouteM }) => planned || offRouteM <= STOP_REACH_M)
     .sort((a, b) => a.alongM - b.alongM)
-    .map(({ row, alongM, offRouteM, planned }) => ({
-      alongM,
-      offRouteM,
-      planned,
-      ...toPoi(row, arrivalAt(alongM), outing.riderCount),
-    }));
+    .map(({ row, ...placement }) => {
+      const stop = toPoi(row, arrivalAt(placement.alongM), outing.riderCount);
+      return Object.assign(stop, placement);
+    });
   return withRecommendations(stops, distances.at(-1));
 }

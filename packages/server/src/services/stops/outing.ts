@@ -24,7 +24,7 @@ export interface Outing {
   underwayRideId: string | null;
 }
 
-interface Way {
+interface Journey {
   distanceM: number;
   gainM: number;
   /** The planned stops on the way there. */
@@ -34,7 +34,7 @@ interface Way {
 /** A band's speed may already allow for hills, so the climb may cost no time. */
 export function arrivalAfter(
   { startsAt, speedKmh }: Pick<Outing, 'startsAt' | 'speedKmh'>,
-  { distanceM, gainM, stopCount = 0 }: Way
+  { distanceM, gainM, stopCount = 0 }: Journey
 ): ArrivalWindow {
   const rested = addSeconds(startsAt, stopCount * STOP_SECONDS);
   const leastSeconds = estimateSeconds({ distanceM, gainM: 0 }, speedKmh);

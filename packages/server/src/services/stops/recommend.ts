@@ -94,8 +94,8 @@ export function withRecommendations(stops: Poi[], routeM = 0): Poi[] {
   const recommendations = new Map(
     best.map(({ stop, reasons }, index) => [stop, { rank: index + 1, reasons }])
   );
-  return stops.map(stop => ({
-    ...stop,
-    recommendation: recommendations.get(stop),
-  }));
+  return stops.map(stop => {
+    const recommendation = recommendations.get(stop);
+    return recommendation ? { ...stop, recommendation } : stop;
+  });
 }

@@ -59,8 +59,8 @@ export function selectListed(
   return category ? stops.where('category', '=', category) : stops;
 }
 
-function hoursOf(row: StopRow): StopHours {
-  return { notedHours: hoursIn(row.notes), ...row };
+function hoursOf({ lat, lng, hours, stateCode, notes }: StopRow): StopHours {
+  return { lat, lng, hours, stateCode, notedHours: hoursIn(notes) };
 }
 
 /** The stop as so many riders will find it. Notes outrank the map. */
@@ -69,14 +69,21 @@ export function toPoi(
   arrival: ArrivalWindow,
   riderCount = 1
 ): Poi {
-  const { hours, stateCode, isCounter, onMap, savedCount, ...stop } = row;
   const seats = row.notes.find(note => note.seats)?.seats;
   return {
-    opening: openingOn(hoursOf(row), arrival),
-    ...stop,
+    id: row.id,
+    sourceId: row.sourceId,
+    name: row.name,
+    category: row.category,
+    lat: row.lat,
+    lng: row.lng,
+    address: row.address,
     phone: row.notes.find(note => note.phone)?.phone ?? row.phone,
-    suitsGroup: seats ? seats >= riderCount : !isCounter,
-    savedCount: savedCount ?? 0,
+    savedBy: row.savedBy,
+    savedCount: row.savedCount ?? 0,
+    notes: row.notes,
+    suitsGroup: seats ? seats >= riderCount : !row.isCounter,
+    opening: openingOn(hoursOf(row), arrival),
   };
 }
 
@@ -88,8 +95,7 @@ export async function getStop(
 ): Promise<PoiDetail> {
   const row = await selectStops(context.db, userId)
     .where('id', '=', id)
-    .executeTakeFirst();
-  if (!row) throw notFound('stop');
+    .executeTakeFirstOrThrow(() => notFound('stop'));
   const at = query.at ? new Date(query.at) : context.clock.now();
   return { ...toPoi(row, exactlyAt(at)), week: weekFrom(hoursOf(row), at) };
 }

@@ -71,7 +71,7 @@ function siteEntries({ tags, points }: Feature, survey: Survey): Entry[] {
       whereabouts,
     });
   }
-  // A number with no street is no address.
+  // With no street, the line is the number alone, and that is no address.
   if (houseNumber && houseNumber !== line) {
     const label = joinLabel(line, town);
     entries.push({

@@ -32,7 +32,7 @@ type Sort = (typeof SORTS)[number];
 
 type NearestFinder = (
   from: Offset
-) => (Sort & { id: number; name: string; radii: number }) | null;
+) => { id: number; name: string; sort: Sort; radii: number } | null;
 
 function indexSettlements(
   sort: Sort,
@@ -56,7 +56,7 @@ function indexSettlements(
     if (!nearest) return null;
     const { id, name, at } = nearest;
     const distanceM = Math.hypot(at.eastM - eastM, at.northM - northM);
-    return { id, name, radii: distanceM / sort.radiusM, ...sort };
+    return { id, name, sort, radii: distanceM / sort.radiusM };
   };
 }
 
@@ -69,12 +69,14 @@ export function createTownFinder(areas: Feature[], origin: LatLng): TownFinder {
       .map(findNearest => findNearest(from))
       .filter(settlement => settlement !== null)
       .sort((a, b) => a.radii - b.radii);
-    const town = found.find(({ isTown }) => isTown) ?? found[0];
+    const town = found.find(({ sort }) => sort.isTown) ?? found[0];
     return {
       town: town?.name,
       townId: town?.id,
       village:
-        town?.place === 'village' && town.radii <= 1 ? town.name : undefined,
+        town?.sort.place === 'village' && town.radii <= 1
+          ? town.name
+          : undefined,
       nearby: found
         .filter(({ radii }) => radii <= NEARBY_RADII)
         .map(({ name }) => name),

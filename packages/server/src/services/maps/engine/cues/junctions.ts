@@ -22,6 +22,7 @@ const STREET_USES = new Set([
   'turn_channel',
   'culdesac',
   'living_street',
+  'cycle_street',
 ]);
 const YARD_USES = new Set([
   'driveway',

@@ -122,8 +122,9 @@ export async function matchLine(
 ): Promise<RoadFacts> {
   const line = { points, distances: distancesAlong(points) };
   const marks = thin(
-    points.map((point, index) => ({
-      ...point,
+    points.map(({ lat, lng }, index) => ({
+      lat,
+      lng,
       alongM: line.distances[index] ?? 0,
     })),
     POINT_EVERY_M

@@ -23,8 +23,8 @@ async function linesThrough(
   roads: RoadChoice,
   route: Valhalla['route']
 ): Promise<Lines | null> {
-  if (goesThrough(arriving, leaving)) return null;
   const { spurM } = cutSpur(arriving, leaving);
+  if (spurM < NEEDLESS_VILLAGE_SPUR_M) return null;
   const [from, before, village, to] = [
     arriving[0],
     arriving.at(-2),
