@@ -6,6 +6,7 @@ export * from './places';
 export * from './plannedStops';
 export * from './region';
 export * from './roadMix';
+export * from './spans';
 export * from './stopNotes';
 export * from './stopOnLine';
 export * from './stops';

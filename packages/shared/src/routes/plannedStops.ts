@@ -3,6 +3,7 @@
 import type { LatLng } from '../geometry/distance';
 import { decodeLine, distancesAlong } from '../geometry/lines';
 import type { RoutePlan, RouteStep } from './contracts';
+import { metresRidden } from './spans';
 import { nearestSpot, totalAt } from './stopOnLine';
 
 /** A stop this near a line lies along it. */
@@ -20,12 +21,21 @@ export function plannedStopsOf(steps: RouteStep[]): PlannedStop[] {
 }
 
 function withSteps(plan: RoutePlan, steps: RouteStep[]): RoutePlan {
+  const gaps = plan.notes
+    .filter(({ kind }) => kind === 'gap')
+    .map(({ alongM, distanceM }) => ({
+      fromM: alongM,
+      toM: alongM + distanceM,
+    }));
   return {
     ...plan,
-    steps: steps.map((step, index) => ({
-      ...step,
-      distanceM: (steps[index + 1] ?? step).alongM - step.alongM,
-    })),
+    steps: steps.map((step, index) => {
+      const span = {
+        fromM: step.alongM,
+        toM: (steps[index + 1] ?? step).alongM,
+      };
+      return { ...step, distanceM: metresRidden(span, gaps) };
+    }),
   };
 }
 

@@ -1,7 +1,6 @@
 // A gap is one straight of an imported line that nobody rides, as by train.
 
-import { indexAlong, type NewRoute } from '@softpedal/shared';
-import type { Span } from './spans';
+import { indexAlong, type NewRoute, type Span } from '@softpedal/shared';
 
 /** Pieces of a line that lie this close are joined, with no gap. */
 export const JOIN_WITHIN_M = 500;
@@ -34,12 +33,4 @@ export function splitAtGaps<Value>(
 ): Value[][] {
   const starts = [0, ...gaps.map(gap => indexBefore(gap, distances) + 1)];
   return starts.map((start, index) => values.slice(start, starts[index + 1]));
-}
-
-export function metresRidden({ fromM, toM }: Span, gaps: Span[]): number {
-  let riddenM = toM - fromM;
-  for (const gap of gaps) {
-    riddenM -= Math.max(0, Math.min(toM, gap.toM) - Math.max(fromM, gap.fromM));
-  }
-  return Math.round(riddenM);
 }

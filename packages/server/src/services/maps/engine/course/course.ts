@@ -4,12 +4,13 @@ import {
   distancesAlong,
   encodeLine,
   estimateSeconds,
+  metresRidden,
   totalClimb,
   type LatLng,
   type RoutePlan,
   type Turn,
 } from '@softpedal/shared';
-import { metresRidden, splitAtGaps } from '../../lines/gaps';
+import { splitAtGaps } from '../../lines/gaps';
 import type { Heights } from '../../lines/points';
 import { toSteps } from '../cues/steps';
 import { profileOf } from './profile';

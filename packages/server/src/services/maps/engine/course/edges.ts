@@ -1,8 +1,7 @@
 // The edges that a line runs along, each with its place on that line.
 
-import { distancesAlong, type LatLng } from '@softpedal/shared';
+import { distancesAlong, type LatLng, type Span } from '@softpedal/shared';
 import { roundToPolyline } from '../../lines/points';
-import type { Span } from '../../lines/spans';
 import type { Branch, Edge } from '../valhalla/answers';
 import type { Valhalla } from '../valhalla/valhalla';
 

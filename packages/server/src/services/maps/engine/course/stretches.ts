@@ -5,8 +5,8 @@ import type {
   RoadStretch,
   RouteNote,
   RouteSpan,
+  Span,
 } from '@softpedal/shared';
-import type { Span } from '../../lines/spans';
 import type { Edge } from '../valhalla/answers';
 import type { RiddenEdge } from './edges';
 

@@ -2,15 +2,16 @@
 
 import {
   distancesAlong,
+  shiftSpan,
   turnsOf,
   type LatLng,
   type RoutePlan,
+  type Span,
   type Turn,
 } from '@softpedal/shared';
 import { gapsNoted, splitAtGaps } from '../../lines/gaps';
 import { readGivenLine, type GivenLine } from '../../lines/givenLine';
 import type { Heights } from '../../lines/points';
-import { shiftSpan, type Span } from '../../lines/spans';
 import { toPlan, type RoadFacts } from '../course/course';
 import type { Valhalla } from '../valhalla/valhalla';
 import { matchLine } from './matchLine';

@@ -4,12 +4,12 @@
 import {
   encodeLine,
   metresBetween,
+  shiftSpan,
   type LatLng,
   type Turn,
 } from '@softpedal/shared';
 import { lengthOf } from '../../lines/length';
 import { densify, roundToPolyline, type Heights } from '../../lines/points';
-import { shiftSpan } from '../../lines/spans';
 import type { Course } from '../course/course';
 import { edgesUnder, type RiddenEdge } from '../course/edges';
 import { stretchesOf, type Stretch } from '../course/stretches';
