@@ -40,15 +40,18 @@ async function importAltered(
   report = () => undefined
 ) {
   const folder = await mkdtemp(path.join(tmpdir(), 'softpedal-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await writeMapFiles(folder, tinyMap(draw));
-  await alter(name => path.join(folder, name));
-  return importRegion(server.context, folder, report);
+  try {
+    await writeMapFiles(folder, tinyMap(draw));
+    await alter(name => path.join(folder, name));
+    return await importRegion(server.context, folder, report);
+  } finally {
+    await rm(folder, { recursive: true });
+  }
 }
 
-describe('with a region in use', () => {
-  beforeAll(() => importTinyMap(server, roadVia()));
+beforeAll(() => importTinyMap(server, roadVia()));
 
+describe('with a region in use', () => {
   const stateOfRegion = async () => ({
     region: await currentRegion(server.context),
     files: await readdir(DATA_DIR, { recursive: true }),
@@ -122,42 +125,44 @@ describe('with a region in use', () => {
     onTestFinished(maps.close);
     expect(await maps.plan(END_TO_END)).toEqual(before);
   });
+});
+
+describe('once a map with a long ferry and a gzipped fine tile has replaced it', () => {
+  let region;
+  beforeAll(async () => {
+    const withVoid = ([east]) => (east > 300 && east < 600 ? null : 321);
+    const gzipFineTile = async file => {
+      const tile = encodeHgt(at(0, 0), withVoid, FINE_SIDE);
+      await rm(file(TILE));
+      await writeFile(file('n50e008.hgt.gz'), gzipSync(tile));
+    };
+    region = await importAltered(gzipFineTile, map => {
+      roadVia()(map);
+      map.way(
+        [
+          [1000, 0],
+          [150_000, 0],
+        ],
+        { route: 'ferry' }
+      );
+    });
+  });
+
+  test('the tile gives heights, also across its void', async () => {
+    const { elevations } = await server.context.maps.plan(END_TO_END);
+    expect(new Set(elevations)).toEqual(new Set([321]));
+  });
+
+  test('no tile was demanded for the far end of the ferry', () => {
+    expect(region.bounds.east).toBeCloseTo(ENDS[1].lng, 4);
+  });
 
   test('the files of the replaced region are removed', async () => {
-    await importTinyMap(server, roadVia());
     expect(await readdir(path.join(DATA_DIR, 'regions'))).toHaveLength(1);
   });
 });
 
-test('a gzipped tile of the fine grid, with a void, gives heights', async () => {
-  const terrain = ([east]) => (east > 300 && east < 600 ? null : 321);
-  await importAltered(async file => {
-    await rm(file(TILE));
-    await writeFile(
-      file('n50e008.hgt.gz'),
-      gzipSync(encodeHgt(at(0, 0), terrain, FINE_SIDE))
-    );
-  });
-  const { elevations } = await server.context.maps.plan(END_TO_END);
-  expect(new Set(elevations)).toEqual(new Set([321]));
-});
-
-test('no tile is demanded for the far end of a ferry', async () => {
-  const { bounds } = await importTinyMap(server, map => {
-    roadVia()(map);
-    map.way(
-      [
-        [1000, 0],
-        [150_000, 0],
-      ],
-      { route: 'ferry' }
-    );
-  });
-  expect(bounds.east).toBeCloseTo(ENDS[1].lng, 4);
-});
-
 test('a region whose files are gone counts as none', async () => {
-  await importTinyMap(server, roadVia());
   await rm(path.join(DATA_DIR, 'regions'), { recursive: true });
   expect(await currentRegion(server.context)).toBeNull();
 });
