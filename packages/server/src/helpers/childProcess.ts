@@ -13,9 +13,7 @@ import type { Log } from './log';
 const STUCK_AFTER_MS = 2 * MINUTE_MS;
 /** Without these, V8 and glibc keep hundreds of megabytes that a task has freed. */
 const MALLOC_OPTIONS = { MALLOC_MMAP_THRESHOLD_: '1000000' };
-const NODE_OPTIONS = [
-  '--import',
-  'tsx',
+const HEAP_OPTIONS = [
   '--max-old-space-size=320',
   '--max-semi-space-size=8',
   '--heap-growing-percent=50',
@@ -26,6 +24,8 @@ export interface ChildOptions {
   name: string;
   /** A module that calls `serveParent`. */
   entry: string;
+  /** Libraries of many files, which load three times as fast before tsx as through it. */
+  preload?: string[];
   environment: Record<string, string>;
   /** What its callers are told if it ends before it has answered them. */
   whenEnded: ApiError;
@@ -50,11 +50,12 @@ export function lowerPriority({ pid }: ChildProcess): void {
 }
 
 export function startChild(options: ChildOptions, log: Log): Child {
-  const { name, entry, environment, whenEnded, answer } = options;
+  const { name, entry, preload = [], environment, whenEnded, answer } = options;
+  const imports = [...preload, 'tsx'].map(library => `--import=${library}`);
   const child = fork(entry, {
     cwd: path.dirname(entry),
     env: { ...process.env, ...MALLOC_OPTIONS, ...environment },
-    execArgv: NODE_OPTIONS,
+    execArgv: [...imports, ...HEAP_OPTIONS],
     serialization: 'advanced',
     // Valhalla prints positions to its standard output.
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -51,6 +51,7 @@ export function openWorkers(
       {
         name: 'worker',
         entry: path.join(import.meta.dirname, 'main.ts'),
+        preload: ['kysely', 'zod'],
         environment: { DATABASE_URL, DATA_DIR, LOG_LEVEL },
         whenEnded: unavailable(),
         answer: ({ task, input, riderId }) =>

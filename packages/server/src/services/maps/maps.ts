@@ -43,6 +43,7 @@ export function startEngine(region: StoredRegion | null, log: Log): Child {
     {
       name: 'map engine',
       entry: path.join(import.meta.dirname, 'engine/main.ts'),
+      preload: ['zod'],
       environment: { REGION: JSON.stringify(region) },
       whenEnded: new ApiError(
         'routing_unavailable',

@@ -2,7 +2,7 @@
 
 import { TZDate } from '@date-fns/tz';
 import type { PlanChanges, Ride, RideChanges } from '@softpedal/shared';
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
