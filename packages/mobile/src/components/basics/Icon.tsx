@@ -2,7 +2,7 @@
 // `lucide-react-native/icons/NAME`: the index pulls in thousands of files.
 
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import type { ColorName } from '../../theme/tokens';
@@ -15,7 +15,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export default function Icon({
+function Icon({
   glyph: Drawing,
   size = 20,
   color = 'text',
@@ -27,3 +27,6 @@ export default function Icon({
     </View>
   );
 }
+
+// Each is some twenty elements, and most screens have dozens.
+export default memo(Icon);
