@@ -55,7 +55,10 @@ test('a missing database password is said in plain words', async () => {
   ).listen(0, '127.0.0.1');
   await once(postgres, 'listening');
   vi.stubEnv('PGPASSWORD', undefined);
-  onTestFinished(() => void postgres.close());
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    postgres.close();
+  });
 
   const url = `postgres://club@127.0.0.1:${postgres.address().port}/rides`;
   await expect(openDatabase(url, log)).rejects.toThrow(
