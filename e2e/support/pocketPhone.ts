@@ -39,12 +39,6 @@ async function launch(worldState, disk) {
       httpAdapter: axios.getAdapter('fetch'),
       openSocket: openWebSocket,
     }),
-    locale: {
-      languageTags: () => ['en-GB'],
-      timeZone: () => 'Europe/London',
-      usesMetric: () => true,
-      uses24HourClock: () => true,
-    },
   });
 
   function kill() {

@@ -18,6 +18,7 @@ type CommonStandIns = Pick<
   | 'clock'
   | 'display'
   | 'links'
+  | 'locale'
   | 'location'
   | 'notifications'
   | 'push'
@@ -55,6 +56,12 @@ export function createStandIns(world: World, clock: Clock): CommonStandIns {
       call: phone => handOver('call', phone),
       composeText: (phones, body) =>
         handOver('text', `${phones.join(', ')}: ${body}`),
+    },
+    locale: {
+      languageTags: () => ['en-GB'],
+      timeZone: () => 'UTC',
+      usesMetric: () => true,
+      uses24HourClock: () => true,
     },
     rideService: {
       start: async () => world.set({ rideServiceRuns: true }),

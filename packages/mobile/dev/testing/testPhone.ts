@@ -90,12 +90,6 @@ function createDevice(
       httpAdapter: server.httpAdapter,
       openSocket: server.sockets.open,
     }),
-    locale: {
-      languageTags: () => ['en-GB'],
-      timeZone: () => 'UTC',
-      usesMetric: () => true,
-      uses24HourClock: () => true,
-    },
     dialogs: { confirm: jest.fn(async () => true) },
     documents: { pick: jest.fn(async () => null), onReceive: world.onFile },
     photos: {

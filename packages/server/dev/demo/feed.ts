@@ -1,23 +1,12 @@
 // The demo club's feed: a ride that some of them have ridden, and their photos.
 
-import { randomUUID } from 'node:crypto';
-import type { NewPost, Ride, Route } from '@softpedal/shared';
-import type { TestRider } from '../testing/riders';
+import type { Ride, Route } from '@softpedal/shared';
+import { newPost } from '../testing/groups';
 import { joinRide } from '../testing/rides';
 import { CLUB_ID } from './club';
 import { takePhoto } from './photos';
 import type { DemoRiders } from './riders';
 import { rideWholeRoute } from './rides';
-
-async function post(
-  { api }: TestRider,
-  fields: Partial<NewPost>
-): Promise<void> {
-  await api
-    .post(`/groups/${CLUB_ID}/posts`)
-    .send({ id: randomUUID(), ...fields })
-    .expect(201);
-}
 
 export async function rideAndShare(
   ride: Ride,
@@ -36,7 +25,11 @@ export async function rideAndShare(
   for (const { by, light, caption } of photos) {
     const id = await takePhoto(by, light, { rideId: ride.id });
     await by.api.patch(`/media/${id}`).send({ inAlbum: true }).expect(200);
-    await post(by, { mediaIds: [id], caption });
+    await newPost(by, { id: CLUB_ID }, { mediaIds: [id], caption });
   }
-  await post(ewan, { rideId: ride.id, caption: 'Tailwind all the way home.' });
+  await newPost(
+    ewan,
+    { id: CLUB_ID },
+    { rideId: ride.id, caption: 'Tailwind all the way home.' }
+  );
 }

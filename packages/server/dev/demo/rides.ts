@@ -3,7 +3,6 @@
 import {
   decodeLine,
   distancesAlong,
-  LIMITS,
   pointAlong,
   SAMPLE_INTERVAL_MS,
   SECOND_MS,
@@ -59,12 +58,6 @@ export async function rideWholeRoute(
   );
 
   await press(rider, ride, 'start', new Date(timeOf(0)));
-  for (let from = 0; from < samples.length; from += LIMITS.samplesPerCall) {
-    await uploadSamples(
-      rider,
-      ride,
-      samples.slice(from, from + LIMITS.samplesPerCall)
-    );
-  }
+  await uploadSamples(rider, ride, samples);
   await press(rider, ride, 'finish', new Date(timeOf(samples.length)));
 }

@@ -4,6 +4,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Group, Media, Ride, Route } from '@softpedal/shared';
 import { newAuthenticator } from './authenticator';
+import { channelsOf, say } from './chat';
+import { newPost } from './groups';
 import { newPhoto } from './media';
 import type { TestRider } from './riders';
 import { lineSamples, newRide, press, uploadSamples } from './rides';
@@ -41,20 +43,15 @@ async function setUpAccount(
 }
 
 async function shareWithClub(
-  { api }: TestRider,
+  rider: TestRider,
   group: Group,
   photo: Media,
   text: string
 ): Promise<void> {
-  await api
-    .post(`/groups/${group.id}/posts`)
-    .send({ id: randomUUID(), caption: text, mediaIds: [photo.id] })
-    .expect(201);
-  const channels = await api.get(`/groups/${group.id}/channels`);
-  await api
-    .post(`/channels/${channels.body.items[0].id}/messages`)
-    .send({ id: randomUUID(), type: 'photo', body: text, mediaId: photo.id })
-    .expect(201);
+  await newPost(rider, group, { caption: text, mediaIds: [photo.id] });
+  for (const channel of await channelsOf(rider, group)) {
+    await say(rider, channel, { type: 'photo', body: text, mediaId: photo.id });
+  }
 }
 
 export async function fillAccount(

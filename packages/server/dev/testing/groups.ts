@@ -69,7 +69,7 @@ export async function removeMember(
 
 export async function newPost(
   author: TestRider,
-  group: Group,
+  group: Pick<Group, 'id'>,
   fields: Partial<NewPost> = { caption: 'What a morning' }
 ): Promise<Post> {
   const { body } = await author.api

@@ -56,13 +56,6 @@ export function longestTrack(): Sample[] {
   }));
 }
 
-export function inBatches(samples: Sample[]): Sample[][] {
-  const size = LIMITS.samplesPerCall;
-  return Array.from({ length: Math.ceil(samples.length / size) }, (_, index) =>
-    samples.slice(index * size, (index + 1) * size)
-  );
-}
-
 /** A second of sound, and then 15 MB of chunks that hold nothing. */
 export function wavOfEmptyChunks(): Buffer {
   const chunks = Buffer.alloc(14_800_000, 'JUNK\0\0\0\0');

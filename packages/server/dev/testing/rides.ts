@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DAY_MS,
   HOUR_MS,
+  LIMITS,
   MINUTE_MS,
   SAMPLE_INTERVAL_MS,
   type AttendeeChanges,
@@ -152,13 +153,22 @@ export function lineSamples(
   }));
 }
 
+export function inBatches<Item>(samples: Item[]): Item[][] {
+  const size = LIMITS.samplesPerCall;
+  return Array.from({ length: Math.ceil(samples.length / size) }, (_, index) =>
+    samples.slice(index * size, (index + 1) * size)
+  );
+}
+
 export async function uploadSamples(
   rider: TestRider,
   ride: RideId,
   samples: Partial<Sample>[]
 ): Promise<void> {
   const path = `/rides/${ride.id}/samples`;
-  await rider.api.post(path).send({ samples }).expect(200);
+  for (const batch of inBatches(samples)) {
+    await rider.api.post(path).send({ samples: batch }).expect(200);
+  }
 }
 
 /** Takes this many rides off the rider's allowance. */

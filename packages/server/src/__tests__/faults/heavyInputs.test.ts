@@ -6,7 +6,6 @@ import { LIMITS, SAMPLE_INTERVAL_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import {
   alternatingLine,
-  inBatches,
   interlacedPng,
   longestTrack,
   nestedGpx,
@@ -18,7 +17,7 @@ import {
 import { picture, upload } from '../../../dev/testing/media';
 import { aacBytes } from '../../../dev/testing/mpeg4';
 import { newRider } from '../../../dev/testing/riders';
-import { press, rideUnderway } from '../../../dev/testing/rides';
+import { inBatches, press, rideUnderway } from '../../../dev/testing/rides';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { loadSamples } from '../../services/tracks/samples';
 
