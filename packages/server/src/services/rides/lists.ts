@@ -1,5 +1,4 @@
-// The lists of rides, by date. An event is listed once, as the pace group that
-// the rider has most to do with.
+// The lists of rides, by date.
 
 import {
   HOUR_MS,
@@ -25,6 +24,7 @@ import { loadSummaries } from './summaries';
 
 type Condition = RawBuilder<boolean>;
 type RideIds = RawBuilder<string>;
+type Items = RawBuilder<{ id: string; listedAt: Date }>;
 
 const NEARBY_DEGREES = NEARBY_RIDES_M / METRES_PER_DEGREE;
 const CLOSEST_FIRST: Rsvp[] = ['going', 'waitlisted', 'invited', 'declined'];
@@ -72,21 +72,23 @@ function isUpcoming(clock: Clock): Condition {
   )`;
 }
 
-/** A recording is under Past whatever has become of its ride. */
+function joinedOrOrganized(userId: string): RideIds {
+  return sql`${answered(userId, 'going', 'waitlisted')}
+    union select id from rides where organizer_id = ${userId}`;
+}
+
+/** A ride that the rider has recorded is left to `recordings` once it is past or cancelled. */
 function isMine(
   clock: Clock,
   userId: string,
   when: RideListQuery['when']
 ): Condition {
-  const joined = answered(userId, 'going', 'waitlisted');
-  const organized: RideIds = sql`select id from rides where organizer_id = ${userId}`;
-  const ridden: RideIds = sql`select ride_id from tracks where user_id = ${userId}`;
-  const isAhead = sql`${isUpcoming(clock)}
-    and not (state = 'cancelled' and rides.id in (${ridden}))`;
+  const own = joinedOrOrganized(userId);
+  const ridden = sql`select ride_id from tracks where user_id = ${userId}`;
   return when === 'upcoming'
-    ? sql`${isAmong(joined, organized)} and ${isAhead}`
-    : sql`${isAmong(joined, organized, ridden)}
-      and not (${isAhead} and rides.id in (${joined} union ${organized}))`;
+    ? sql`${isAmong(own)} and ${isUpcoming(clock)}
+        and not (state = 'cancelled' and rides.id in (${ridden}))`
+    : sql`${isAmong(sql`${own} except ${ridden}`)} and not ${isUpcoming(clock)}`;
 }
 
 function isNearby(clock: Clock, { lat, lng, when }: RideListQuery): Condition {
@@ -133,42 +135,65 @@ function isListed(
   }
 }
 
+/** Each event once, as the pace group that the rider has most to do with. */
+function events(clock: Clock, userId: string, query: RideListQuery): Items {
+  return sql`select distinct on (event_id) rides.id, starts_at as listed_at
+    from rides
+    left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
+    where ${isListed(clock, userId, query)}
+    order by event_id, mine.barred is true,
+      state = 'cancelled' and mine.rsvp is distinct from 'going',
+      array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id`;
+}
+
+/** Each is dated when it was ridden, and listed even if the rider has lost its ride. */
+function recordings(clock: Clock, userId: string): Items {
+  return sql`select rides.id, started_at as listed_at
+    from tracks join rides on rides.id = ride_id
+    where user_id = ${userId} and not (
+      ${isUpcoming(clock)} and state <> 'cancelled'
+      and rides.id in (${joinedOrOrganized(userId)})
+    )`;
+}
+
+/** `isShown` is a condition on the row `item`. */
+function pageOf(
+  items: Items,
+  { when, cursor }: RideListQuery,
+  isShown: Condition = sql`true`
+): Items {
+  const [order, comesAfter] =
+    when === 'upcoming' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
+  const last = readCursor(cursor, dateAndId);
+  const isOnPage = last
+    ? sql`(listed_at, id) ${comesAfter} (${sql.join(last)})`
+    : sql`true`;
+  const byDate = sql`order by listed_at ${order}, id ${order}`;
+  // `offset 0` has PostgreSQL check `isShown` only until the page is full.
+  return sql`select * from (
+      select * from (${items}) items where ${isOnPage} ${byDate} offset 0
+    ) item
+    where ${isShown} ${byDate} limit ${PAGE_LIMIT}`;
+}
+
+function listedPage(clock: Clock, userId: string, query: RideListQuery): Items {
+  const isVisible: Condition = sql`(
+    select ${rideVisibleTo(userId)} from rides where rides.id = item.id
+  )`;
+  const planned = pageOf(events(clock, userId, query), query, isVisible);
+  if (query.scope !== 'mine' || query.when !== 'past') return planned;
+
+  const ridden = pageOf(recordings(clock, userId), query);
+  return pageOf(sql`(${planned}) union all (${ridden})`, query);
+}
+
 export async function listRides(
   context: Context,
   userId: string,
   query: RideListQuery
 ): Promise<Page<RideSummary>> {
-  const [order, comesAfter] =
-    query.when === 'upcoming' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
-  const after = readCursor(query.cursor, dateAndId);
-  const isOnPage = after
-    ? sql`(listed_at, id) ${comesAfter} (${sql.join(after)})`
-    : sql`true`;
-  // There each recording is an item of its own, dated when it was ridden, and
-  // listed even if the rider has lost its ride.
-  const isHistory = query.scope === 'mine' && query.when === 'past';
-  const byDate = sql`order by listed_at ${order}, id ${order}`;
-
-  // `offset 0` has PostgreSQL check who may see a ride only until the page is full.
-  const { rows } = await sql<{ id: string; listedAt: Date }>`
-    with items as (
-      select distinct on (item) coalesce(tracks.ride_id, event_id) as item,
-        coalesce(tracks.started_at, starts_at) as listed_at, rides.id
-      from rides
-      left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
-      left join tracks
-        on ${isHistory} and tracks.ride_id = rides.id and tracks.user_id = ${userId}
-      where ${isListed(context.clock, userId, query)}
-      order by item, mine.barred is true,
-        state = 'cancelled' and mine.rsvp is distinct from 'going',
-        array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id
-    )
-    select id, listed_at
-    from (select * from items where ${isOnPage} ${byDate} offset 0) listed
-    where ${isHistory}
-      or (select ${rideVisibleTo(userId)} from rides where rides.id = listed.id)
-    ${byDate} limit ${PAGE_LIMIT}
-  `.execute(context.db);
+  const { db, clock } = context;
+  const { rows } = await listedPage(clock, userId, query).execute(db);
 
   const { items, nextCursor } = toPage(rows, row => [row.listedAt, row.id]);
   const rideIds = items.map(row => row.id);
