@@ -11,6 +11,9 @@ import type { Tables } from './tables';
 
 // Our counts, sizes and epoch times all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// pg reads an array letter by letter, which is slow for a large group's ids.
+const UUID_ARRAY: number = 2951;
+pg.types.setTypeParser(UUID_ARRAY, text => text.match(/[\da-f-]{36}/g) ?? []);
 // As psql does, when the address names no user.
 pg.defaults.user ??= userInfo().username;
 

@@ -4,6 +4,7 @@
 import { INTERESTED_RSVPS } from '@softpedal/shared';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { BaseContext, Context } from '../../context';
+import { selectValue } from '../../db/selectValue';
 import type { Tables } from '../../db/tables';
 import { notFound } from '../../helpers/errors';
 import { roleIn } from '../groups/access';
@@ -98,17 +99,19 @@ export async function requireMessageIn(
     .executeTakeFirstOrThrow(() => notFound('message'));
 }
 
-export async function channelMemberIds(
+export function idsInChannel(channelId: string): RawBuilder<string[]> {
+  return sql`array(
+    select member.user_id from channels
+    cross join lateral ${channelMembers} member
+    where channels.id = ${channelId}
+  )`;
+}
+
+export function channelMemberIds(
   { db }: BaseContext,
   channelId: string
 ): Promise<string[]> {
-  // As one value, since thousands of rows are slow to read.
-  const { rows } = await sql<{ ids: string[] | null }>`
-    select json_agg(member.user_id) as ids from channels
-    cross join lateral ${channelMembers} member
-    where channels.id = ${channelId}
-  `.execute(db);
-  return rows[0]?.ids ?? [];
+  return selectValue(db, idsInChannel(channelId));
 }
 
 /** A change to a message locks its channel first, as a new message does. */

@@ -3,6 +3,7 @@
 
 import type { Channel } from '@softpedal/shared';
 import type { Context } from '../../context';
+import { selectValue } from '../../db/selectValue';
 import { ApiError } from '../../helpers/errors';
 import { findVisibleRide } from '../rides/access';
 import { hasBlocked } from '../safety/blocks';
@@ -19,10 +20,7 @@ async function refuseIfBlocking(
   userId: string,
   otherId: string
 ): Promise<void> {
-  const { blocked } = await db
-    .selectNoFrom(hasBlocked(userId, otherId).as('blocked'))
-    .executeTakeFirstOrThrow();
-  if (blocked) throw cannotMessage();
+  if (await selectValue(db, hasBlocked(userId, otherId))) throw cannotMessage();
 }
 
 /** A direct conversation takes no more once the other account is deleted. */

@@ -1,10 +1,24 @@
 // Who may read a group, and who may run it.
 
 import type { GroupRole, GroupVisibility } from '@softpedal/shared';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { selectValue } from '../../db/selectValue';
 import { ApiError, notFound } from '../../helpers/errors';
 
 type WithDb = Pick<Context, 'db'>;
+
+export function memberIdsOf(
+  { db }: WithDb,
+  groupId: string
+): Promise<string[]> {
+  return selectValue(
+    db,
+    sql<
+      string[]
+    >`array(select user_id from memberships where group_id = ${groupId})`
+  );
+}
 
 export async function roleIn(
   { db }: WithDb,

@@ -7,18 +7,7 @@ import {
   announceChangeTo,
   announcePrivacyChange,
 } from '../announce';
-
-export async function memberIdsOf(
-  { db }: Pick<BaseContext, 'db'>,
-  groupId: string
-): Promise<string[]> {
-  const members = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('groupId', '=', groupId)
-    .execute();
-  return members.map(member => member.userId);
-}
+import { memberIdsOf } from './access';
 
 export async function announceToGroup(
   context: Pick<BaseContext, 'db' | 'bus'>,

@@ -15,12 +15,8 @@ import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
 import { lockRiders } from '../safety/lockRiders';
 import { withdrawRoutes } from '../routes/sharing';
-import { lockGroup, requireAdmin } from './access';
-import {
-  announceMembership,
-  announceToGroup,
-  memberIdsOf,
-} from './announceToGroup';
+import { lockGroup, memberIdsOf, requireAdmin } from './access';
+import { announceMembership, announceToGroup } from './announceToGroup';
 import { keepPastTarget } from './goals';
 import { issueInvite } from './membership/invites';
 import { getGroup } from './readGroups';

@@ -2,6 +2,7 @@
 // it, so that the change and its notice are stored together or not at all.
 
 import type { Notice } from '@softpedal/shared';
+import type { Expression } from 'kysely';
 import type { BaseContext } from '../../context';
 import type { Audience } from '../../db/tables/notifications';
 import {
@@ -13,14 +14,17 @@ import {
 
 type NoticeContext = Pick<BaseContext, 'db' | 'clock'>;
 
+/** Ids, or a subquery that gives them, so that thousands need not leave the database. */
+type Recipients = string[] | Expression<string[]>;
+
 async function enqueue(
   { db, clock }: NoticeContext,
   audience: Audience,
-  recipientIds: string[],
+  recipientIds: Recipients,
   notice: Notice,
   notBefore: Date | null = null
 ): Promise<void> {
-  if (recipientIds.length === 0) return;
+  if (Array.isArray(recipientIds) && recipientIds.length === 0) return;
   await db
     .insertInto('queuedNotices')
     .values({
@@ -42,7 +46,7 @@ async function enqueue(
  */
 export function notify(
   context: NoticeContext,
-  userIds: string[],
+  userIds: Recipients,
   notice: Notice
 ): Promise<void> {
   return enqueue(context, 'riders', userIds, notice);

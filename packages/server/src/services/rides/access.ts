@@ -7,11 +7,11 @@ import {
   type RideFacts,
   type RidePermissions,
 } from '@softpedal/shared';
-import { sql, type Expression, type RawBuilder, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import { ApiError, notFound } from '../../helpers/errors';
-import { blockedEitherWay } from '../safety/blocks';
+import { blockedEitherWay, type RiderId } from '../safety/blocks';
 
 export type RideRow = Selectable<Tables['rides']>;
 
@@ -20,9 +20,6 @@ export type CallerFacts = Omit<RideFacts, keyof RideRow>;
 
 /** A ride, and how one rider stands to it. */
 export type RideAccess = RideRow & CallerFacts & { may: RidePermissions };
-
-/** A rider's id, or a column that holds one. */
-type RiderId = string | Expression<unknown>;
 
 /** A private or solo ride may borrow a group's bands, and is not the group's. */
 export function isGroupRide(

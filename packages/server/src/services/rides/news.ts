@@ -98,19 +98,17 @@ export async function announcePlans(
   rideIds: string[],
   otherIds: string[] = []
 ): Promise<void> {
-  const { rows } = await sql<{ ids: string[] | null }>`
-    select json_agg(user_id) as ids from (
-      select user_id from memberships where group_id in (
-        select group_id from rides
-        where id = any(${rideIds}) and visibility <> 'private'
-      )
-      union
-      select member.user_id from channels cross join lateral ${channelMembers} member
-      where channels.id in (
-        select channel_id from messages where messages.ride_id = any(${rideIds})
-      )
-    ) onlookers
-  `.execute(context.db);
-  const onlookerIds = rows[0]?.ids ?? [];
+  const onlookers = sql<string[]>`array(
+    select user_id from memberships where group_id in (
+      select group_id from rides
+      where id = any(${rideIds}) and visibility <> 'private'
+    )
+    union
+    select member.user_id from channels cross join lateral ${channelMembers} member
+    where channels.id in (
+      select channel_id from messages where messages.ride_id = any(${rideIds})
+    )
+  )`;
+  const onlookerIds = await selectValue(context.db, onlookers);
   await announceRides(context, rideIds, [...onlookerIds, ...otherIds]);
 }

@@ -4,9 +4,11 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 
 /** A rider's id, or a column such as `sql.ref('posts.authorId')`. */
-type RiderId = string | Expression<unknown>;
+export type RiderId = string | Expression<unknown>;
 
-function idsBlockedEitherWay(userId: RiderId): RawBuilder<{ id: string }> {
+export function idsBlockedEitherWay(
+  userId: RiderId
+): RawBuilder<{ id: string }> {
   return sql`select followee_id as id from follows
     where follower_id = ${userId} and status = 'blocked'
     union all

@@ -6,6 +6,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
+import { selectValue } from '../../db/selectValue';
 import { fromNow } from '../../helpers/clock';
 import { clampPressTime } from '../rides/pressTime';
 import {
@@ -116,9 +117,7 @@ export async function withdrawEverySos(
   for (const { rideId } of await openAlerts(context, userId)) {
     const rider = { rideId, userId };
     await setActive(context, rider, false);
-    const { fellowIds } = await context.db
-      .selectNoFrom(fellowIdsOf(rider).as('fellowIds'))
-      .executeTakeFirstOrThrow();
+    const fellowIds = await selectValue(context.db, fellowIdsOf(rider));
     await announceSos(context, fellowIds, { ...rider, active: false });
   }
 }

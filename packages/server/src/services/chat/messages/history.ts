@@ -7,12 +7,14 @@ import {
   type Message,
   type Page,
 } from '@softpedal/shared';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../../db/paging';
+import { selectValue } from '../../../db/selectValue';
 import { notFound } from '../../../helpers/errors';
 import { channelVisibleTo, requireChannel } from '../access';
-import { blocksDigest, selectMessages, toMessage } from './messageView';
+import { selectMessages, toMessage } from './messageView';
 import { updateDeliveredMark } from './receipts';
 
 /** A phone that has missed more than this starts again from the newest page. */
@@ -47,6 +49,17 @@ export async function listMessages(
   return toPage(rows.map(toMessage), message => message.seq);
 }
 
+/** Differs whenever the blocks between this rider and others differ. */
+function blocksDigest(userId: string): RawBuilder<string> {
+  return sql<string>`(
+    select coalesce(md5(string_agg(
+      concat(follower_id, followee_id), '' order by follower_id, followee_id
+    )), 'none')
+    from follows
+    where status = 'blocked' and (follower_id = ${userId} or followee_id = ${userId})
+  )`;
+}
+
 /** Null when there are too many. */
 async function changesSince(
   { db }: Context,
@@ -72,18 +85,16 @@ export async function catchUp(
   // The checkpoint is read before the messages, so a change that lands between
   // the two is sent twice rather than never.
   const channel = await requireChannel(context, userId, channelId);
-  const current = await context.db
-    .selectNoFrom(blocksDigest(userId).as('blocks'))
-    .executeTakeFirstOrThrow();
+  const currentBlocks = await selectValue(context.db, blocksDigest(userId));
 
-  const canResume = revision <= channel.revision && blocks === current.blocks;
+  const canResume = revision <= channel.revision && blocks === currentBlocks;
   const changes = canResume
     ? await changesSince(context, userId, channelId, revision)
     : null;
   return {
     ...(changes ?? (await listMessages(context, userId, channelId))),
     startsOver: !changes,
-    checkpoint: { revision: channel.revision, blocks: current.blocks },
+    checkpoint: { revision: channel.revision, blocks: currentBlocks },
     // The member whom everyone was waiting for may have left since.
     deliveredSeq: await updateDeliveredMark(context, channel),
   };

@@ -5,44 +5,25 @@ import {
   type Message,
   type RideCard,
 } from '@softpedal/shared';
-import {
-  sql,
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-} from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { Tables } from '../../../db/tables';
 import { riderIn } from '../../accounts/riders';
 import { rideVisibleTo } from '../../rides/access';
 import { rideTitleFor } from '../../rides/titles';
-import { blockedEitherWay } from '../../safety/blocks';
-
-/** A rider's id, or a column that holds one. */
-type Viewer = string | Expression<unknown>;
+import { blockedEitherWay, type RiderId } from '../../safety/blocks';
 
 export type MessageRow = Omit<Message, 'rideId' | 'sentAt'> & {
   sentAt: Date;
   writtenAt: Date | null;
 };
 
-/** Differs whenever the blocks between this rider and others differ. */
-export function blocksDigest(viewer: Viewer): RawBuilder<string> {
-  return sql<string>`(
-    select coalesce(md5(string_agg(
-      concat(follower_id, followee_id), '' order by follower_id, followee_id
-    )), 'none')
-    from follows
-    where status = 'blocked' and (follower_id = ${viewer} or followee_id = ${viewer})
-  )`;
-}
-
 /** A condition for a query that has the `messages` table. */
-export function notHiddenFrom(viewer: Viewer): RawBuilder<boolean> {
+export function notHiddenFrom(viewer: RiderId): RawBuilder<boolean> {
   return sql<boolean>`not ${blockedEitherWay(viewer, sql.ref('messages.senderId'))}`;
 }
 
-export function rideCardFor(viewer: Viewer): RawBuilder<RideCard | null> {
+export function rideCardFor(viewer: RiderId): RawBuilder<RideCard | null> {
   return sql<RideCard | null>`case when messages.ride_id is not null then (
     select jsonb_build_object(
       'id', rides.id, 'title', ${rideTitleFor(viewer)}, 'startsAt', rides.starts_at,
@@ -56,7 +37,7 @@ export function rideCardFor(viewer: Viewer): RawBuilder<RideCard | null> {
   ) end`;
 }
 
-function reactionsFor(viewer: Viewer): RawBuilder<Message['reactions']> {
+function reactionsFor(viewer: RiderId): RawBuilder<Message['reactions']> {
   return sql`(
     select coalesce(jsonb_object_agg(reactions.user_id, reactions.emoji), '{}')
     from reactions
@@ -65,7 +46,7 @@ function reactionsFor(viewer: Viewer): RawBuilder<Message['reactions']> {
   )`;
 }
 
-function deliveredToFor(viewer: Viewer): RawBuilder<string[]> {
+function deliveredToFor(viewer: RiderId): RawBuilder<string[]> {
   return sql`array(
     select mark.user_id from channel_marks mark
     where messages.sender_id = ${viewer} and mark.user_id <> ${viewer}
@@ -79,7 +60,7 @@ function deliveredToFor(viewer: Viewer): RawBuilder<string[]> {
 /** The caller checks that the viewer is in the channel. */
 export function selectMessages(
   db: Database,
-  viewer: Viewer
+  viewer: RiderId
 ): SelectQueryBuilder<Tables, 'messages', MessageRow> {
   return db
     .selectFrom('messages')

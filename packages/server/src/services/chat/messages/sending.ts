@@ -6,13 +6,13 @@ import {
   type NewMessage,
   type Notice,
 } from '@softpedal/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { idTaken, notFound } from '../../../helpers/errors';
 import { notify } from '../../notifications/notify';
 import {
-  channelMemberIds,
+  idsInChannel,
   requireChannel,
   requireMessageIn,
   type ChannelRow,
@@ -70,6 +70,13 @@ async function noticeOf(
   return { kind: 'message', message, riderId: userId, ...names };
 }
 
+function otherMemberIds(
+  channelId: string,
+  userId: string
+): RawBuilder<string[]> {
+  return sql`array_remove(${idsInChannel(channelId)}, ${userId})`;
+}
+
 /** False when it was stored before, even by a request that is still running. */
 async function storeOnce(
   context: Context,
@@ -85,10 +92,7 @@ async function storeOnce(
     await requireMessageIn(context, channel.id, draft.replyToId);
   await prepareAttachment(context, userId, channel, draft);
   // Read first, since the channel is locked from the insert to the commit.
-  const [memberIds, notice] = await Promise.all([
-    channelMemberIds(context, channel.id),
-    noticeOf(context, userId, channel.id, draft),
-  ]);
+  const notice = await noticeOf(context, userId, channel.id, draft);
 
   const isStored = await inTransaction(context, async transaction => {
     const inserted = await transaction.db
@@ -104,8 +108,7 @@ async function storeOnce(
       .returning('id')
       .executeTakeFirst();
     if (!inserted) return false;
-    const otherIds = memberIds.filter(memberId => memberId !== userId);
-    await notify(transaction, otherIds, notice);
+    await notify(transaction, otherMemberIds(channel.id, userId), notice);
     return true;
   });
   return isStored || storeOnce(context, userId, channel, draft);

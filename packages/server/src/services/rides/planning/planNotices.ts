@@ -3,7 +3,7 @@
 
 import type { PlanNews, RideNews } from '@softpedal/shared';
 import type { Context } from '../../../context';
-import { memberIdsOf } from '../../groups/announceToGroup';
+import { memberIdsOf } from '../../groups/access';
 import { isGroupRide, isOver, type RideRow } from '../access';
 import { attendeeIds, interestedIds } from '../attendees';
 import { notifyOfRide } from '../news';
