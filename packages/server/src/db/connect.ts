@@ -13,7 +13,12 @@ import type { Tables } from './tables';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // pg reads an array letter by letter, which is slow for a large group's ids.
 const UUID_ARRAY: number = 2951;
-pg.types.setTypeParser(UUID_ARRAY, text => text.match(/[\da-f-]{36}/g) ?? []);
+pg.types.setTypeParser(UUID_ARRAY, text =>
+  text
+    .slice(1, -1)
+    .split(',')
+    .filter(id => id !== '' && id !== 'NULL')
+);
 // As psql does, when the address names no user.
 pg.defaults.user ??= userInfo().username;
 

@@ -77,7 +77,7 @@ function joinedOrOrganized(userId: string): RideIds {
     union select id from rides where organizer_id = ${userId}`;
 }
 
-/** A ride that the rider has recorded is left to `recordings` once it is past or cancelled. */
+/** Once a recorded ride is past or cancelled, it is left to `pageOfRecordings`. */
 function isMine(
   clock: Clock,
   userId: string,
@@ -146,17 +146,7 @@ function events(clock: Clock, userId: string, query: RideListQuery): Items {
       array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id`;
 }
 
-/** Each is dated when it was ridden, and listed even if the rider has lost its ride. */
-function recordings(clock: Clock, userId: string): Items {
-  return sql`select rides.id, started_at as listed_at
-    from tracks join rides on rides.id = ride_id
-    where user_id = ${userId} and not (
-      ${isUpcoming(clock)} and state <> 'cancelled'
-      and rides.id in (${joinedOrOrganized(userId)})
-    )`;
-}
-
-/** `isShown` is a condition on the row `item`. */
+/** `isShown` is a condition on the `rides` table. */
 function pageOf(
   items: Items,
   { when, cursor }: RideListQuery,
@@ -173,17 +163,32 @@ function pageOf(
   return sql`select * from (
       select * from (${items}) items where ${isOnPage} ${byDate} offset 0
     ) item
-    where ${isShown} ${byDate} limit ${PAGE_LIMIT}`;
+    where (select ${isShown} from rides where rides.id = item.id)
+    ${byDate} limit ${PAGE_LIMIT}`;
+}
+
+/** Each is dated when it was ridden, and listed even if the rider has lost its ride. */
+function pageOfRecordings(
+  clock: Clock,
+  userId: string,
+  query: RideListQuery
+): Items {
+  const recordings: Items = sql`select ride_id as id, started_at as listed_at
+    from tracks where user_id = ${userId}`;
+  const isStillAhead = sql`${isUpcoming(clock)} and state <> 'cancelled'
+    and rides.id in (${joinedOrOrganized(userId)})`;
+  return pageOf(recordings, query, sql`not (${isStillAhead})`);
 }
 
 function listedPage(clock: Clock, userId: string, query: RideListQuery): Items {
-  const isVisible: Condition = sql`(
-    select ${rideVisibleTo(userId)} from rides where rides.id = item.id
-  )`;
-  const planned = pageOf(events(clock, userId, query), query, isVisible);
+  const planned = pageOf(
+    events(clock, userId, query),
+    query,
+    rideVisibleTo(userId)
+  );
   if (query.scope !== 'mine' || query.when !== 'past') return planned;
 
-  const ridden = pageOf(recordings(clock, userId), query);
+  const ridden = pageOfRecordings(clock, userId, query);
   return pageOf(sql`(${planned}) union all (${ridden})`, query);
 }
 
