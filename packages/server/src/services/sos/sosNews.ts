@@ -1,8 +1,9 @@
 // Tells the ride and the emergency contacts that an SOS began or ended.
 
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
+import type { Tables } from '../../db/tables';
 import { announceChange, sendFrame } from '../announce';
 import type { SosNotice } from '../notifications/notices';
 import { notifyContacts, notifyRidersOfSos } from '../notifications/notify';
@@ -16,27 +17,28 @@ interface News extends RiderOnRide {
   offRide: boolean;
   riderName: string;
   rideTitle: string;
-  fellowIds: string[];
-  contactIds: string[];
 }
+
+type NewsTables = 'sosAlerts' | 'rides' | 'users' | 'attendees';
 
 const linkedContactIds = sql<string[]>`array(
   select contact_id from sos_links
   where alert_id = sos_alerts.id and contact_id is not null
 )`;
 
-function newsOf(
+/** One row for each ride on which the rider has pressed SOS. */
+function selectNews(
   { db }: Context,
-  { rideId, userId }: RiderOnRide
-): Promise<News | undefined> {
+  userId: string
+): SelectQueryBuilder<Tables, NewsTables, News> {
   return db
     .selectFrom('sosAlerts')
     .innerJoin('rides', 'rides.id', 'sosAlerts.rideId')
     .innerJoin('users', 'users.id', 'sosAlerts.userId')
     .innerJoin('attendees', join =>
       join
-        .on('attendees.rideId', '=', rideId)
-        .on('attendees.userId', '=', userId)
+        .onRef('attendees.rideId', '=', 'rides.id')
+        .onRef('attendees.userId', '=', 'users.id')
     )
     .select([
       'sosAlerts.id as alertId',
@@ -46,16 +48,15 @@ function newsOf(
       isOffRide.as('offRide'),
       'displayName as riderName',
       'title as rideTitle',
-      fellowIdsOf({ rideId, userId }).as('fellowIds'),
-      linkedContactIds.as('contactIds'),
     ])
-    .where('sosAlerts.rideId', '=', rideId)
-    .where('sosAlerts.userId', '=', userId)
-    .executeTakeFirst();
+    .where('sosAlerts.userId', '=', userId);
 }
 
 /** The end of an SOS also reaches those who were alerted and have left since. */
-async function ridersToTell(context: Context, news: News): Promise<string[]> {
+async function ridersToTell(
+  context: Context,
+  news: News & { fellowIds: string[] }
+): Promise<string[]> {
   const fellowIds = news.offRide ? [] : news.fellowIds;
   if (news.active) return fellowIds;
   const alertedIds = await recipientIds(context, news.alertId);
@@ -74,7 +75,14 @@ export async function notifyOfSos(
   rider: RiderOnRide,
   heldUntil: Date | null
 ): Promise<string[]> {
-  const news = await newsOf(transaction, rider);
+  // One query, since an SOS waits a round of the event loop for each.
+  const news = await selectNews(transaction, rider.userId)
+    .select([
+      fellowIdsOf(rider).as('fellowIds'),
+      linkedContactIds.as('contactIds'),
+    ])
+    .where('rides.id', '=', rider.rideId)
+    .executeTakeFirst();
   if (!news) return [];
   const { alertId, active } = news;
   const riderIds = await ridersToTell(transaction, news);
@@ -90,10 +98,13 @@ export async function notifyOfLeavingInSos(
   rideIds: string[],
   userId: string
 ): Promise<void> {
-  for (const { id, rideId } of await openAlerts(transaction, userId)) {
-    const news = await newsOf(transaction, { rideId, userId });
-    if (!news || news.offRide || !rideIds.includes(rideId)) continue;
-    await notifyRidersOfSos(transaction, await recipientIds(transaction, id), {
+  const open = await selectNews(transaction, userId)
+    .where('sosActive', '=', true)
+    .execute();
+  for (const news of open) {
+    if (news.offRide || !rideIds.includes(news.rideId)) continue;
+    const alertedIds = await recipientIds(transaction, news.alertId);
+    await notifyRidersOfSos(transaction, alertedIds, {
       ...noticeOf(news),
       kind: 'sosOffRide',
     });
@@ -118,10 +129,13 @@ export async function tellNewContacts(
   context: Context,
   userId: string
 ): Promise<void> {
-  for (const { id, rideId } of await openAlerts(context, userId)) {
+  for (const { id } of await openAlerts(context, userId)) {
     await inTransaction(context, async transaction => {
       const newIds = await prepareLinks(transaction, id, userId);
-      const news = await newsOf(transaction, { rideId, userId });
+      if (newIds.length === 0) return;
+      const news = await selectNews(transaction, userId)
+        .where('sosAlerts.id', '=', id)
+        .executeTakeFirst();
       if (news) await notifyContacts(transaction, newIds, noticeOf(news));
     });
   }
