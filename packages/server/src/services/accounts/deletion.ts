@@ -9,12 +9,12 @@ import { eraseMessagesOf } from '../chat/messages/deleting';
 import { peerIdOf } from '../chat/threadView';
 import { leaveAllGroups } from '../groups/membership/leaving';
 import { removeLooseFiles } from '../media/files';
-import { lockAccount } from '../plans/quota';
 import { announcePlans } from '../rides/news';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
 import { withdrawEverySos } from '../sos/sos';
 import { noteDeletion } from './deletedAccounts';
 import { deleteUnjoinedRides, leaveRides } from './leaveRides';
+import { lockAccount } from './locks';
 
 interface Erased {
   sessionIds: string[];

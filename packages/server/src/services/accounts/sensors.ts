@@ -11,7 +11,7 @@ import { inTransaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { ApiError, idTaken, notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
-import { lockAccount } from '../plans/quota';
+import { lockAccount } from './locks';
 
 function toSensor(row: Selectable<Tables['sensors']>): Sensor {
   return { ...row, lastSeen: row.lastSeen.toISOString() };

@@ -11,9 +11,9 @@ import type { Context } from '../../context';
 import { inLongTransaction, inTransaction } from '../../db/database';
 import { ApiError, idTaken } from '../../helpers/errors';
 import { translator } from '../../i18n';
+import { lockAccount } from '../accounts/locks';
 import { getUser } from '../accounts/users';
 import { announceChange } from '../announce';
-import { lockRiders } from '../safety/lockRiders';
 import { withdrawRoutes } from '../routes/sharing';
 import { lockGroup, memberIdsOf, requireAdmin } from './access';
 import { announceMembership, announceToGroup } from './announceToGroup';
@@ -26,7 +26,7 @@ async function requireGroupLimit(
   context: Context,
   userId: string
 ): Promise<void> {
-  await lockRiders(context, userId);
+  await lockAccount(context, userId);
   const owned = await context.db
     .selectFrom('groups')
     .select('id')

@@ -1,9 +1,10 @@
 // What a rider has used of their tier, and whether more fits.
 
-import { TIER_LIMITS, type Tier } from '@softpedal/shared';
+import { TIER_LIMITS } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
-import { ApiError, notFound } from '../../helpers/errors';
+import { ApiError } from '../../helpers/errors';
+import { lockAccount } from '../accounts/locks';
 
 export type Allowance = keyof typeof TIER_LIMITS.free;
 
@@ -36,22 +37,6 @@ export async function usageOf(
   };
   const { used } = await queries[allowance].executeTakeFirstOrThrow();
   return used;
-}
-
-/**
- * Locks the rider's row until the transaction ends, so that racing saves are
- * counted one after the other.
- */
-export function lockAccount(
-  { db }: Pick<Context, 'db'>,
-  userId: string
-): Promise<{ tier: Tier }> {
-  return db
-    .selectFrom('users')
-    .select('tier')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('rider'));
 }
 
 /** Call in the transaction that saves: it locks the account. */

@@ -7,9 +7,10 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { ApiError } from '../../helpers/errors';
+import { lockAccount } from '../accounts/locks';
 import { announceChange } from '../announce';
 import type { VerifiedPurchase } from './purchaseVerifier';
-import { lockAccount, usageOf } from './quota';
+import { usageOf } from './quota';
 
 /** Time for a rider to mend a payment that failed. */
 const PAST_DUE_GRACE_MS = 7 * DAY_MS;

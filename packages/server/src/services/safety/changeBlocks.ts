@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { invalidField } from '../../helpers/errors';
+import { lockAccounts } from '../accounts/locks';
 import { announceChange } from '../announce';
 import { separateRiders } from '../rides/attendance/removal';
 import { announceRides } from '../rides/news';
 import { announceFollows, endOwnFollow } from './follows';
-import { lockRiders } from './lockRiders';
 
 async function announceBlock(
   context: Context,
@@ -29,7 +29,7 @@ export async function block(
     throw invalidField('userId', 'that is you');
   }
   const rideIds = await inTransaction(context, async context => {
-    await lockRiders(context, userId, otherId);
+    await lockAccounts(context, [userId, otherId]);
     await context.db
       .insertInto('follows')
       .values({ followerId: otherId, followeeId: userId, status: 'blocked' })

@@ -7,9 +7,9 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { RateLimit } from '../../db/rateLimiter';
 import { ApiError, invalidField, notFound } from '../../helpers/errors';
+import { lockAccounts } from '../accounts/locks';
 import { announceChange, announcePrivacyChange } from '../announce';
 import { notify } from '../notifications/notify';
-import { lockRiders } from './lockRiders';
 import { getProfile } from './profiles';
 
 export type Pair = Pick<Follow, 'followerId' | 'followeeId'>;
@@ -27,7 +27,7 @@ export async function announceFollows(
 /** Whether the followee has a new request to answer. */
 function storeRequest(context: Context, pair: Pair): Promise<boolean> {
   return inTransaction(context, async context => {
-    await lockRiders(context, pair.followerId, pair.followeeId);
+    await lockAccounts(context, [pair.followerId, pair.followeeId]);
     const them = await getProfile(context, pair.followerId, pair.followeeId);
     if (them.blocked) {
       throw new ApiError('unblock_first', 'You have blocked this rider.');

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { ApiError, idTaken, notFound } from '../../helpers/errors';
-import { lockRiders } from './lockRiders';
+import { lockAccount } from '../accounts/locks';
 
 export interface LimitedList {
   table: 'zones' | 'contacts';
@@ -35,7 +35,7 @@ export function addToList(
 ): Promise<void> {
   return inTransaction(context, async context => {
     const { db } = context;
-    await lockRiders(context, record.userId);
+    await lockAccount(context, record.userId);
     await db
       .insertInto(list.table)
       .values(record)

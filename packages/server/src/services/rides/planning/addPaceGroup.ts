@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 import type { NewPaceGroup, Ride } from '@softpedal/shared';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
-import { fitsRide, lockAccount, tierLimit } from '../../plans/quota';
+import { lockAccount } from '../../accounts/locks';
+import { fitsRide, tierLimit } from '../../plans/quota';
 import {
   closedToRiders,
   findRideAccess,

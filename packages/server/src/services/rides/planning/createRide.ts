@@ -7,14 +7,10 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import type { Tables } from '../../../db/tables';
 import { ApiError, idTaken, invalidField } from '../../../helpers/errors';
+import { lockAccount } from '../../accounts/locks';
 import { getUser } from '../../accounts/users';
 import { announceChange } from '../../announce';
-import {
-  fitsAllowance,
-  fitsRide,
-  lockAccount,
-  tierLimit,
-} from '../../plans/quota';
+import { fitsAllowance, fitsRide, tierLimit } from '../../plans/quota';
 import { findRideAccess, requireManager, type RideRow } from '../access';
 import { rebalanceEvent } from '../attendance/places';
 import { appoint } from '../attendance/roles';

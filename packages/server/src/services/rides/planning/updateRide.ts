@@ -7,7 +7,7 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { localDate } from '../../../helpers/weeks';
-import { lockAccount } from '../../plans/quota';
+import { lockAccount } from '../../accounts/locks';
 import {
   findRideAccess,
   findVisibleRide,
