@@ -1,24 +1,14 @@
 // A rider's own conversations: the list, one of them, and muting.
 
-import {
-  dateTimeField,
-  idField,
-  type Channel,
-  type Page,
-  type Thread,
-  type UnreadSummary,
-} from '@softpedal/shared';
+import type { Channel, Page, Thread, UnreadSummary } from '@softpedal/shared';
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { dateAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notFound } from '../../helpers/errors';
 import { announceChange } from '../announce';
 import { blockedEitherWay } from '../safety/blocks';
 import { channelIdsOf, channelMemberIds, requireChannel } from './access';
 import { describeThreads, peerIdOf, unreadCountOf } from './threadView';
-
-const threadKey = z.tuple([dateTimeField, idField]);
 
 /** A direct or ride conversation is listed from its first message on. */
 function isListedFor(userId: string): RawBuilder<boolean> {
@@ -40,12 +30,9 @@ export async function listThreads(
     .orderBy('id', 'desc')
     .limit(PAGE_LIMIT);
 
-  const key = readCursor(cursor, threadKey);
-  if (key) {
-    const [activeAt, id] = key;
-    latest = latest.where(
-      sql<boolean>`(active_at, id) < (${new Date(activeAt)}, ${id})`
-    );
+  const last = readCursor(cursor, dateAndId);
+  if (last) {
+    latest = latest.where(sql<boolean>`(active_at, id) < (${sql.join(last)})`);
   }
   const threads = await describeThreads(
     context,

@@ -9,8 +9,10 @@ import {
 } from '../announce';
 import { memberIdsOf } from './access';
 
+type Announcer = Pick<BaseContext, 'db' | 'bus'>;
+
 export async function announceToGroup(
-  context: Pick<BaseContext, 'db' | 'bus'>,
+  context: Announcer,
   groupId: string,
   ...topics: Topic[]
 ): Promise<void> {
@@ -19,7 +21,7 @@ export async function announceToGroup(
 
 /** A rider's track counts towards the weekly goal of each of their groups. */
 export async function announceGoals(
-  context: Pick<BaseContext, 'db' | 'bus'>,
+  context: Announcer,
   userId: string
 ): Promise<void> {
   const memberships = await context.db
@@ -35,7 +37,7 @@ export async function announceGoals(
 
 /** What these riders may see, and who may see them, changed with it. */
 export async function announceMembership(
-  context: Pick<BaseContext, 'db' | 'bus'>,
+  context: Announcer,
   groupId: string,
   userIds: string[]
 ): Promise<void> {

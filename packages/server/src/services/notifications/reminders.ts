@@ -1,7 +1,7 @@
 // Ride reminders. What is due is read from the rides themselves, so a reminder
 // moves with its ride and one missed during a restart goes out after it.
 
-import { RIDE_REMINDER_LEAD_MS } from '@softpedal/shared';
+import { OVER_STATES, RIDE_REMINDER_LEAD_MS } from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
@@ -28,7 +28,7 @@ async function claimDueReminders({
       from rides join attendees on attendees.ride_id = rides.id
       where rides.starts_at > ${clock.now()}
         and rides.starts_at <= ${fromNow(clock, RIDE_REMINDER_LEAD_MS)}
-        and rides.state not in ('cancelled', 'finished') and not rides.solo
+        and rides.state <> all(${OVER_STATES}) and not rides.solo
         and attendees.rsvp = 'going' and attendees.phase = 'waiting'
       order by rides.id, attendees.user_id
       on conflict do nothing

@@ -28,6 +28,20 @@ export function findAttendee(
     .executeTakeFirst();
 }
 
+/** A rider is going on one of an event's pace groups at most. */
+export function findPlaceInEvent(
+  { db }: Context,
+  { eventId }: RideRow,
+  userId: string
+): Promise<AttendeeRow | undefined> {
+  return db
+    .selectFrom('attendees')
+    .innerJoin('rides', 'rides.id', 'attendees.rideId')
+    .selectAll('attendees')
+    .where(row => row.and({ eventId, userId, rsvp: 'going' }))
+    .executeTakeFirst();
+}
+
 /** With `about`, it leaves out those who must hear nothing of that rider. */
 export async function attendeeIds(
   { db }: Context,

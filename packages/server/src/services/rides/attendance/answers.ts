@@ -10,6 +10,7 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
+import { findPlaceInEvent } from '../attendees';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';
 import { announceRides, notifyFromRider } from '../news';
@@ -23,23 +24,16 @@ import { updatePlaces, writeAnswer } from './writer';
 
 /** Moving them would take them, and any SOS, from the group they are with. */
 export async function refuseIfOutWithOthers(
-  { db }: Context,
+  context: Context,
   ride: RideRow,
   userId: string
 ): Promise<void> {
-  const elsewhere = await db
-    .selectFrom('rides')
-    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
-    .select(['phase', 'sosActive'])
-    .where('eventId', '=', ride.eventId)
-    .where('rides.id', '!=', ride.id)
-    .where('userId', '=', userId)
-    .where('rsvp', '=', 'going')
-    .executeTakeFirst();
-  if (elsewhere?.sosActive) {
+  const place = await findPlaceInEvent(context, ride, userId);
+  if (!place || place.rideId === ride.id) return;
+  if (place.sosActive) {
     throw new ApiError('ride_in_sos', 'In SOS with another pace group.');
   }
-  if (elsewhere && isRecordingPhase(elsewhere.phase)) {
+  if (isRecordingPhase(place.phase)) {
     throw new ApiError('ride_started', 'Still out with another pace group.');
   }
 }

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
 import { notFound } from '../../../helpers/errors';
+import { memberIdsOf, requireMember } from '../../groups/access';
 import { blockedEitherWay } from '../../safety/blocks';
 import { friendIds } from '../../safety/profiles';
 import {
@@ -116,19 +117,16 @@ export async function requireAcquaintances(
 }
 
 async function membersOfOwnGroups(
-  { db }: Context,
+  context: Context,
   userId: string,
   groupIds: string[]
 ): Promise<string[]> {
-  if (groupIds.length === 0) return [];
-  const members = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('groupId', 'in', groupIds)
-    .execute();
-  const own = members.filter(member => member.userId === userId);
-  if (own.length < new Set(groupIds).size) throw notFound('group');
-  return members.map(member => member.userId);
+  const memberIds: string[][] = [];
+  for (const groupId of new Set(groupIds)) {
+    await requireMember(context, userId, groupId);
+    memberIds.push(await memberIdsOf(context, groupId));
+  }
+  return memberIds.flat();
 }
 
 export async function inviteToRide(

@@ -1,6 +1,11 @@
 // A ride's places and its waiting list. Call all of these with the ride locked.
 
-import { INTERESTED_RSVPS, LIMITS, UNDERWAY_STATES } from '@softpedal/shared';
+import {
+  INTERESTED_RSVPS,
+  LIMITS,
+  OVER_STATES,
+  UNDERWAY_STATES,
+} from '@softpedal/shared';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { ApiError } from '../../../helpers/errors';
@@ -13,7 +18,7 @@ import { writeAnswer } from './writer';
 
 /** A condition for a query that has the `rides` table. */
 const offersPlace = sql<boolean>`(
-  rides.state not in ('finished', 'cancelled')
+  rides.state <> all(${OVER_STATES})
   and (rides.max_riders is null or rides.max_riders > (
     select count(*) from attendees where ride_id = rides.id and rsvp = 'going'
   ))

@@ -14,6 +14,7 @@ import { fitsAllowance, fitsRide, tierLimit } from '../../plans/quota';
 import { findRideAccess, requireManager, type RideRow } from '../access';
 import { rebalanceEvent } from '../attendance/places';
 import { appoint } from '../attendance/roles';
+import { findPlaceInEvent } from '../attendees';
 import { getRide } from '../detail';
 import { lockEvent, lockVisibleRide } from '../locks';
 import { announcePlans } from '../news';
@@ -53,13 +54,7 @@ export async function appointFirstLeader(
   leaderId: string | null | undefined
 ): Promise<void> {
   if (leaderId === null) return;
-  const placeElsewhere = await transaction.db
-    .selectFrom('rides')
-    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
-    .select('rides.id')
-    .where(row => row.and({ eventId: ride.eventId, userId, rsvp: 'going' }))
-    .executeTakeFirst();
-  if (!leaderId && placeElsewhere) return;
+  if (!leaderId && (await findPlaceInEvent(transaction, ride, userId))) return;
   const riderId = leaderId ?? userId;
   await appoint(transaction, ride, userId, { riderId, role: 'leader' });
   await rebalanceEvent(transaction, ride.eventId);

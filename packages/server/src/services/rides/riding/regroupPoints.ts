@@ -45,11 +45,7 @@ export async function sendRegroupPoints(
   const { rows } = await sql<{ userIds: string[]; blockedIds: string[] }>`
     select array_agg(user_id) as user_ids, array(
       select maker from unnest(${makerIds}::uuid[]) maker
-      where exists (
-        select from follows
-        where status = 'blocked'
-          and (follower_id, followee_id) in ((maker, user_id), (user_id, maker))
-      )
+      where ${blockedEitherWay(sql.ref('attendees.userId'), sql.ref('maker'))}
     ) as blocked_ids
     from attendees where ride_id = ${rideId} and rsvp = 'going'
     group by blocked_ids

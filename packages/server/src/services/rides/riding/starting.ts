@@ -15,6 +15,7 @@ import { stopWaiting, updatePlaces, writeAnswer } from '../attendance/writer';
 import {
   attendeeIds,
   findAttendee,
+  findPlaceInEvent,
   leaderAndOrganizerIds,
   type AttendeeRow,
 } from '../attendees';
@@ -38,20 +39,14 @@ async function askForPlace(
 
 /** A phone uploads each ride's presses apart, so a Start can be overtaken. */
 async function hasChangedGroupSince(
-  { db }: Context,
-  { eventId }: RideRow,
+  context: Context,
+  ride: RideRow,
   userId: string,
   pressedAt: Date
 ): Promise<boolean> {
-  const laterPress = await db
-    .selectFrom('rides')
-    .innerJoin('attendees', 'attendees.rideId', 'rides.id')
-    .select('rides.id')
-    .where(row => row.and({ eventId, userId, rsvp: 'going' }))
-    .where('phase', '!=', 'waiting')
-    .where('phaseAt', '>', pressedAt)
-    .executeTakeFirst();
-  return laterPress !== undefined;
+  const place = await findPlaceInEvent(context, ride, userId);
+  if (!place?.phaseAt || place.phase === 'waiting') return false;
+  return place.phaseAt > pressedAt;
 }
 
 /**
