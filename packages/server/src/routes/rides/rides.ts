@@ -14,8 +14,9 @@ import { getRide } from '../../services/rides/detail';
 import { listRides } from '../../services/rides/lists';
 import { addPaceGroup } from '../../services/rides/planning/addPaceGroup';
 import { cancelRide } from '../../services/rides/planning/cancelRide';
-import { createRide, saveRide } from '../../services/rides/planning/createRide';
+import { createRide } from '../../services/rides/planning/createRide';
 import { deleteRide } from '../../services/rides/planning/deleteRide';
+import { saveSoloRide } from '../../services/rides/planning/saveSoloRide';
 import { updateRide } from '../../services/rides/planning/updateRide';
 
 export function rideRoutes(context: Context): Router {
@@ -59,7 +60,9 @@ export function rideRoutes(context: Context): Router {
   });
 
   router.post('/rides/:id/save', async ({ userId, params }, response) => {
-    response.json(await saveRide(context, userId, idParams.parse(params).id));
+    response.json(
+      await saveSoloRide(context, userId, idParams.parse(params).id)
+    );
   });
 
   return router;

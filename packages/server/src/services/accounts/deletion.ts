@@ -9,7 +9,7 @@ import { eraseMessagesOf } from '../chat/messages/deleting';
 import { peerIdOf } from '../chat/threadView';
 import { leaveAllGroups } from '../groups/membership/leaving';
 import { removeLooseFiles } from '../media/files';
-import { announcePlans } from '../rides/news';
+import { announcePlans } from '../rides/announceRides';
 import { releaseRoutesOf } from '../routes/purgeRoutes';
 import { withdrawEverySos } from '../sos/sos';
 import { noteDeletion } from './deletedAccounts';

@@ -7,8 +7,8 @@ import { announceChange } from '../announce';
 import { lockGroup, memberIdsOf } from '../groups/access';
 import { announceMembership } from '../groups/announceToGroup';
 import { dissolveGroup } from '../groups/groups';
+import { announcePlans } from '../rides/announceRides';
 import { lockRides } from '../rides/locks';
-import { announcePlans } from '../rides/news';
 import { markDeleted } from '../rides/planning/deleteRide';
 import { lockSeries, updateSeries } from '../rides/series/series';
 

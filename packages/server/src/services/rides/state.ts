@@ -6,9 +6,9 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/database';
 import { fromNow } from '../../helpers/clock';
 import type { RideRow } from './access';
+import { announcePlans } from './announceRides';
 import type { AttendeeRow } from './attendees';
 import { lockRide } from './locks';
-import { announcePlans } from './news';
 
 /** Their Start and Finish speak for the whole ride. */
 export function leads(

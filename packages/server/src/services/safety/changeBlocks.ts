@@ -6,8 +6,8 @@ import { inTransaction } from '../../db/database';
 import { invalidField } from '../../helpers/errors';
 import { lockAccounts } from '../accounts/locks';
 import { announceChange } from '../announce';
+import { announceRides } from '../rides/announceRides';
 import { separateRiders } from '../rides/attendance/removal';
-import { announceRides } from '../rides/news';
 import { announceFollows, endOwnFollow } from './follows';
 
 async function announceBlock(

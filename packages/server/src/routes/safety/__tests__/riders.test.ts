@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newChatClub } from '../../../../dev/testing/chat';
 import { newGroup } from '../../../../dev/testing/groups';
-import { newRider } from '../../../../dev/testing/riders';
+import { newRider, visitor } from '../../../../dev/testing/riders';
 import { askToFollow, block, follow } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -99,4 +99,11 @@ test('fellow members are listed once each, without those I block', async () => {
   await block(ana, cat);
   const { body } = await ana.api.get('/fellow-members').expect(200);
   expect(body.items).toMatchObject([{ id: ben.id }]);
+});
+
+test('a profile link offers the app and does not name the rider', async () => {
+  const { id } = await newRider(server, 'Maya');
+  const { text } = await visitor(server).get(`/r/${id}`).expect(200);
+  expect(text).toContain(`softpedal://r/${id}`);
+  expect(text).not.toContain('Maya');
 });

@@ -2,7 +2,7 @@
 
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/database';
-import { announceRides } from '../../rides/news';
+import { announceRides } from '../../rides/announceRides';
 import { withdrawRoutes } from '../../routes/sharing';
 import { lockGroup, lockMember, memberIdsOf, requireMember } from '../access';
 import { announceMembership } from '../announceToGroup';

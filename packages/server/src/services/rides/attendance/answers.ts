@@ -10,10 +10,11 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
+import { announceRides } from '../announceRides';
 import { findPlaceInEvent } from '../attendees';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';
-import { announceRides, notifyFromRider } from '../news';
+import { notifyFromRider } from '../news';
 import {
   givePlace,
   hasFreePlace,

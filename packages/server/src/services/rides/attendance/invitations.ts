@@ -15,9 +15,10 @@ import {
   leadersOnly,
   type RideRow,
 } from '../access';
+import { announceRides } from '../announceRides';
 import { getRide } from '../detail';
 import { lockRide, lockVisibleRide } from '../locks';
-import { announceRides, notifyFromRider } from '../news';
+import { notifyFromRider } from '../news';
 import { requireRiderLimit } from './places';
 import { writeInvitations, type Invitation } from './writer';
 

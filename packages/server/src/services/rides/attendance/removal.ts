@@ -7,9 +7,10 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { isOver, requireManager, rideOpenTo, type RideRow } from '../access';
+import { announceRides } from '../announceRides';
 import { findAttendee } from '../attendees';
 import { lockRides, lockVisibleRide } from '../locks';
-import { announceRides, notifyOfRide } from '../news';
+import { notifyOfRide } from '../news';
 import {
   deleteRegroupPoints,
   sendRegroupPoints,

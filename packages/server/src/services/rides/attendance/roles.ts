@@ -12,9 +12,10 @@ import {
   type RideAccess,
   type RideRow,
 } from '../access';
+import { announceRides } from '../announceRides';
 import { findAttendee } from '../attendees';
 import { getRide } from '../detail';
-import { announceRides, notifyFromRider, notifyOfRide } from '../news';
+import { notifyFromRider, notifyOfRide } from '../news';
 import { lockDates } from '../planning/scope';
 import { resetRecordings } from '../riding/recordings';
 import { requireSeriesManager, writeSeriesRole } from '../series/series';

@@ -12,10 +12,10 @@ import {
   isOver,
   type RideRow,
 } from '../access';
+import { announcePlans } from '../announceRides';
 import { rebalanceEvent } from '../attendance/places';
 import { giveRole } from '../attendance/roles';
 import { getRide } from '../detail';
-import { announcePlans } from '../news';
 import { insertSeries } from '../series/repeating';
 import { seriesRoles, type SeriesRow } from '../series/series';
 import { appointFirstLeader, insertRide } from './createRide';

@@ -9,15 +9,14 @@ import type { Tables } from '../../../db/tables';
 import { ApiError, idTaken, invalidField } from '../../../helpers/errors';
 import { lockAccount } from '../../accounts/locks';
 import { getUser } from '../../accounts/users';
-import { announceChange } from '../../announce';
-import { fitsAllowance, fitsRide, tierLimit } from '../../plans/quota';
-import { findRideAccess, requireManager, type RideRow } from '../access';
+import { fitsRide, tierLimit } from '../../plans/quota';
+import { findRideAccess, type RideRow } from '../access';
+import { announcePlans } from '../announceRides';
 import { rebalanceEvent } from '../attendance/places';
 import { appoint } from '../attendance/roles';
 import { findPlaceInEvent } from '../attendees';
 import { getRide } from '../detail';
-import { lockEvent, lockVisibleRide } from '../locks';
-import { announcePlans } from '../news';
+import { lockEvent } from '../locks';
 import { setRepeat } from '../series/repeating';
 import { checkPlan, hasSameAudience } from './plan';
 import { notifyGroupOfRide } from './planNotices';
@@ -147,26 +146,4 @@ export async function createRide(
     announcePlans(context, rideIds),
   ]);
   return ride;
-}
-
-/** Keeps a solo ride that was ridden past the limit, once there is room. */
-export async function saveRide(
-  context: Context,
-  userId: string,
-  rideId: string
-): Promise<Ride> {
-  await inTransaction(context, async transaction => {
-    const fitsPlan = await fitsAllowance(transaction, userId, 'rides');
-    const ride = await lockVisibleRide(transaction, userId, rideId);
-    if (ride.saved) return;
-    requireManager(ride);
-    if (!fitsPlan) throw tierLimit('rides');
-    await transaction.db
-      .updateTable('rides')
-      .set({ saved: true })
-      .where('id', '=', rideId)
-      .execute();
-  });
-  await announceChange(context, [userId], 'rides', 'tracks');
-  return getRide(context, userId, rideId);
 }

@@ -9,10 +9,10 @@ import { ApiError } from '../../../helpers/errors';
 import { announceChange } from '../../announce';
 import { releaseRideMedia } from '../../media/removal';
 import { isOver, requireManager, type RideRow } from '../access';
+import { announcePlans } from '../announceRides';
 import { clearAnswers, updatePlaces } from '../attendance/writer';
 import { interestedIds } from '../attendees';
 import { lockVisibleRide } from '../locks';
-import { announcePlans } from '../news';
 import { updateRideState } from '../state';
 import { markCancelled } from './cancelRide';
 

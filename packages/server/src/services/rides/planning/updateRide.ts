@@ -15,9 +15,9 @@ import {
   isOver,
   type RideRow,
 } from '../access';
+import { announcePlans } from '../announceRides';
 import { getRide } from '../detail';
 import { lockRide } from '../locks';
-import { announcePlans } from '../news';
 import { setRepeat } from '../series/repeating';
 import { startOfOccurrence, updateSeries } from '../series/series';
 import { changeRide, type Edit } from './changeRide';

@@ -6,9 +6,10 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { announceChange } from '../../announce';
 import type { RideRow } from '../access';
+import { announceRides } from '../announceRides';
 import { findAttendee, type AttendeeRow } from '../attendees';
 import { lockVisibleRide } from '../locks';
-import { announceRides, notifyFromRider } from '../news';
+import { notifyFromRider } from '../news';
 
 /** Those who have started hear it from their own phone. */
 async function tellLeadersOfLateness(

@@ -10,10 +10,11 @@ import { lockAccount } from '../../accounts/locks';
 import { fitsRide } from '../../plans/quota';
 import { mayPlanOnRoute } from '../../routes/access';
 import type { RideRow } from '../access';
+import { announcePlans } from '../announceRides';
 import { rebalanceEvent } from '../attendance/places';
 import { giveRole } from '../attendance/roles';
 import { lockEvent } from '../locks';
-import { announcePlans, notifyOfRide } from '../news';
+import { notifyOfRide } from '../news';
 import { hasSameAudience, planOf } from '../planning/plan';
 import {
   lockSeries,

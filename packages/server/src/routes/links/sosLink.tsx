@@ -1,18 +1,16 @@
-// The links that riders send to people who may have no account: an SOS and a
-// profile.
+// What an emergency contact's SOS link opens, in a browser or in the app.
 
-import { ERROR_STATUS, idParams, LINKS } from '@softpedal/shared';
+import { ERROR_STATUS, LINKS } from '@softpedal/shared';
 import { Router } from 'express';
 import type { Context } from '../../context';
 import { ApiError } from '../../helpers/errors';
 import { MAP_REACH_M } from '../../pages/parts/roadLayout';
-import ProfilePage from '../../pages/ProfilePage';
 import { sendPage } from '../../pages/sendPage';
 import SosPage, { DeadSosPage } from '../../pages/SosPage';
 import { roadsAround } from '../../services/places/roads';
 import { viewSos } from '../../services/sos/sosView';
 
-export function linkRoutes(context: Context): Router {
+export function sosPageRoutes(context: Context): Router {
   const router = Router();
 
   router.get(LINKS.sos.path, async ({ params: { token }, query }, response) => {
@@ -39,11 +37,6 @@ export function linkRoutes(context: Context): Router {
   router.get('/sos/:token/live', async ({ params }, response) => {
     response.set('Cache-Control', 'no-store');
     response.json(await viewSos(context, params.token, { byPerson: true }));
-  });
-
-  router.get(LINKS.rider.path, ({ params }, response) => {
-    const { id } = idParams.parse(params);
-    sendPage(context, response, <ProfilePage riderId={id} />);
   });
 
   return router;
