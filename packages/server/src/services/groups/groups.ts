@@ -108,19 +108,31 @@ export async function updateGroup(
   return getGroup(context, userId, groupId);
 }
 
-/** Its rides live on, private to the riders who are on them. */
+/**
+ * Call under `lockGroup`. Its rides live on, private to the riders who are on
+ * them. Gives its former members.
+ */
 export async function dissolveGroup(
   { db }: Context,
   groupId: string
-): Promise<void> {
+): Promise<string[]> {
+  const memberIds = await memberIdsOf({ db }, groupId);
   await db
     .updateTable('rides')
     .set({ visibility: 'private' })
     .where('groupId', '=', groupId)
     .where('visibility', '=', 'group')
     .execute();
+  // The group's own series go with it. A private one only borrowed its bands.
+  await db
+    .updateTable('series')
+    .set({ groupId: null })
+    .where('groupId', '=', groupId)
+    .where('visibility', '=', 'private')
+    .execute();
   await withdrawRoutes({ db }, { groupId });
   await db.deleteFrom('groups').where('id', '=', groupId).execute();
+  return memberIds;
 }
 
 export async function deleteGroup(
@@ -134,9 +146,7 @@ export async function deleteGroup(
     if (ownerId !== userId) {
       throw new ApiError('forbidden', 'Only its owner can delete a group.');
     }
-    const memberIds = await memberIdsOf(context, groupId);
-    await dissolveGroup(context, groupId);
-    return memberIds;
+    return dissolveGroup(context, groupId);
   });
   await announceMembership(context, groupId, formerMemberIds);
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context, OperatorContext } from '../../context';
 import { inLongTransaction, inTransaction } from '../../db/database';
 import { announceChange } from '../announce';
-import { lockGroup, memberIdsOf } from '../groups/access';
+import { lockGroup } from '../groups/access';
 import { announceMembership } from '../groups/announceToGroup';
 import { dissolveGroup } from '../groups/groups';
 import { announcePlans } from '../rides/announceRides';
@@ -39,10 +39,9 @@ export async function removeGroup(
   context: Context,
   groupId: string
 ): Promise<void> {
-  const memberIds = await memberIdsOf(context, groupId);
-  await inLongTransaction(context, async transaction => {
+  const memberIds = await inLongTransaction(context, async transaction => {
     await lockGroup(transaction, groupId);
-    await dissolveGroup(transaction, groupId);
+    return dissolveGroup(transaction, groupId);
   });
   await announceMembership(context, groupId, memberIds);
 }

@@ -255,6 +255,13 @@ test('the leader of one date cannot change the following ones', async () => {
     .expect(403);
 });
 
+test('a private series outlives the group whose bands it borrowed', async () => {
+  await saturdays({ visibility: 'private' });
+  await ana.api.delete(`/groups/${group.id}`).expect(204);
+  await skipWeeks(1);
+  expect(await ridesListedFor(ana)).toHaveLength(4);
+});
+
 test('a lone ride can be made to repeat', async () => {
   await changeRide(ana, await saturdays({ repeat: null }), {
     repeat: { everyWeeks: 1 },

@@ -84,7 +84,10 @@ async function handOn(
 ): Promise<void> {
   await lockGroup(context, groupId);
   const successor = await successorOf(context, userId, groupId);
-  if (!successor) return dissolveGroup(context, groupId);
+  if (!successor) {
+    await dissolveGroup(context, groupId);
+    return;
+  }
   await setRole(context, successor.userId, groupId, 'admin');
   await endMembership(context, userId, groupId);
 }
