@@ -12,6 +12,7 @@ export const liveStateChanged =
   createAction<Frame<'liveState'>>('frame/liveState');
 export const regroupPointsChanged =
   createAction<Frame<'regroup'>>('frame/regroup');
+export const placesChanged = createAction<Frame<'places'>>('frame/places');
 export const sosChanged = createAction<Frame<'sos'>>('frame/sos');
 /** A new message, or one that has just been deleted. */
 export const messageArrived = createAction<Message>('frame/message');
@@ -37,6 +38,8 @@ export function actionOf(frame: ServerFrame): Action | null {
       return liveStateChanged(frame);
     case 'regroup':
       return regroupPointsChanged(frame);
+    case 'places':
+      return placesChanged(frame);
     case 'sos':
       return sosChanged(frame);
     case 'message':

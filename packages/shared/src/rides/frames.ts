@@ -4,7 +4,12 @@ import { z } from 'zod';
 import { idField } from '../common/fields';
 import type { Signal } from './signals';
 import { sample } from '../tracks/contracts';
-import type { LiveState, RegroupPoint, RiderPhase } from './contracts';
+import type {
+  LiveState,
+  PaceGroup,
+  RegroupPoint,
+  RiderPhase,
+} from './contracts';
 
 /** From the phone. With no sample it is a heartbeat. */
 export const locationUpdate = z.object({
@@ -43,6 +48,8 @@ export interface LiveRider {
   signal?: Signal;
 }
 
+export type RideCounts = Pick<PaceGroup, 'id' | 'goingCount' | 'waitingCount'>;
+
 export type RideFrame =
   | { type: 'location'; rideId: string; riders: LiveRider[] }
   | {
@@ -52,4 +59,6 @@ export type RideFrame =
       liveState: LiveState;
       phase: RiderPhase;
     }
-  | { type: 'regroup'; rideId: string; points: RegroupPoint[] };
+  | { type: 'regroup'; rideId: string; points: RegroupPoint[] }
+  /** For a group's members who are not on the event: each pace group's counts. */
+  | { type: 'places'; rides: RideCounts[] };

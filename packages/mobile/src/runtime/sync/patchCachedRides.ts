@@ -1,23 +1,39 @@
-// Writes regroup points and riders' states into a cached ride. They change too
-// often for everyone on the ride to fetch it again each time.
+// Writes regroup points, riders' states and places into cached rides. They change
+// too often for everyone who sees the ride to fetch it again each time.
 
-import type { Ride } from '@softpedal/shared';
+import type { Page, Ride, RideCounts, RideSummary } from '@softpedal/shared';
 import { pointsAfter } from '../../outbox/regroupPoints';
 import { api } from '../../services/api';
 import type { Core } from '../../services/core';
 import { selectRide } from '../../services/rides/liveRides';
 import { keepCopy } from '../../services/transport/offlineCopies';
 import {
+  attendeesTag,
   homeChecksTag,
   rideCopyName,
   ridesApi,
 } from '../../services/rides/rides';
 import { selectMyId } from '../../store/account';
-import { liveStateChanged, regroupPointsChanged } from '../../store/frames';
+import {
+  liveStateChanged,
+  placesChanged,
+  regroupPointsChanged,
+} from '../../store/frames';
 import { isDeliveryOf } from '../../store/outbox';
 
 const isPointDelivery = isDeliveryOf('addRegroupPoint', 'removeRegroupPoint');
 const isSignalDelivery = isDeliveryOf('setSignal');
+
+function writeCounts(pages: Page<RideSummary>[], counts: RideCounts[]): void {
+  for (const ride of pages.flatMap(page => page.items)) {
+    for (const group of [ride, ...ride.paceGroups]) {
+      Object.assign(
+        group,
+        counts.find(({ id }) => id === group.id)
+      );
+    }
+  }
+}
 
 export function patchCachedRides({ device, listen, store }: Core): void {
   function patch(rideId: string, change: (ride: Ride) => void): void {
@@ -50,6 +66,24 @@ export function patchCachedRides({ device, listen, store }: Core): void {
       patchAndKeep(payload.rideId, ride => {
         ride.regroupPoints = payload.points;
       }),
+  });
+  listen({
+    actionCreator: placesChanged,
+    effect({ payload: { rides } }) {
+      const { selectCachedArgsForQuery, updateQueryData } = ridesApi.util;
+      const searches = selectCachedArgsForQuery(store.getState(), 'listRides');
+      for (const search of searches) {
+        store.dispatch(
+          updateQueryData('listRides', search, ({ pages }) =>
+            writeCounts(pages, rides)
+          )
+        );
+      }
+      // A ride's own page also names who is going.
+      store.dispatch(
+        api.util.invalidateTags(rides.map(({ id }) => attendeesTag(id)))
+      );
+    },
   });
   listen({
     matcher: isPointDelivery,

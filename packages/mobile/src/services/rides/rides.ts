@@ -35,6 +35,11 @@ export const homeChecksTag = (id: string): Tag => ({
   id: `${id}/home`,
 });
 
+export const attendeesTag = (id: string): Tag => ({
+  type: 'rides',
+  id: `${id}/attendees`,
+});
+
 /** Leaves the position out, so that the last nearby list is the one kept. */
 function copyName({ scope, when, groupId }: RideSearch): string {
   return `rides-${groupId ?? scope}-${when}`;
@@ -53,7 +58,10 @@ export const ridesApi = api.injectEndpoints({
     }),
     getRide: build.query<Ride, string>({
       query: id => ({ url: `/rides/${id}`, offlineCopy: rideCopyName(id) }),
-      providesTags: (_ride, _error, id) => tagsOf('rides', [id]),
+      providesTags: (_ride, _error, id) => [
+        { type: 'rides', id },
+        attendeesTag(id),
+      ],
     }),
     listHomeChecks: build.query<Page<HomeCheck>, string>({
       query: id => ({ url: `/rides/${id}/home` }),

@@ -30,12 +30,15 @@ export function isGroupRide(
 
 // The pieces of SQL below are for a query that has the `rides` table.
 
+export const belongsToGroup = sql<boolean>`(
+  rides.visibility <> 'private' and not rides.solo and rides.deleted_at is null
+)`;
+
 function groupRoleOf(userId: RiderId): RawBuilder<GroupRole | null> {
   return sql`(
     select own.role from memberships own
     where own.group_id = rides.group_id and own.user_id = ${userId}
-      and rides.visibility <> 'private' and not rides.solo
-      and rides.deleted_at is null
+      and ${belongsToGroup}
   )`;
 }
 

@@ -4,7 +4,7 @@ import { ROUTE_ID, sampleRoute } from '../../../../dev/testing/records/routes';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
 import { chatApi } from '../../../services/chat';
 import { selectRide } from '../../../services/rides/liveRides';
-import { ridesApi } from '../../../services/rides/rides';
+import { GOING, ridesApi } from '../../../services/rides/rides';
 import { routesApi } from '../../../services/routes/routes';
 
 const changeTo = (...ids) => ({ type: 'changed', topics: ['rides'], ids });
@@ -110,6 +110,15 @@ describe('what is open', () => {
     expect(phone.server.calls.map(({ params }) => params.groupId)).toContain(
       'ours'
     );
+  });
+
+  test('takes new counts into a list, and fetches only the page', async () => {
+    const phone = await phoneShowing(ride);
+    const counts = { id: RIDE_ID, goingCount: 7, waitingCount: 2 };
+    const calls = await callsAfter(phone, { type: 'places', rides: [counts] });
+    const { data } = listRides.select(GOING)(phone.runtime.store.getState());
+    expect(data.pages[0].items).toMatchObject([counts]);
+    expect(calls).toEqual([`GET /rides/${RIDE_ID}`]);
   });
 
   test('does not wait for a slow call about something else', async () => {

@@ -10,7 +10,7 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { closedToRiders, type RideAccess, type RideRow } from '../access';
-import { announceRides } from '../announceRides';
+import { announceAnswer, announcePlans } from '../announceRides';
 import { findPlaceInEvent } from '../attendees';
 import { getRide } from '../detail';
 import { lockVisibleRide } from '../locks';
@@ -91,7 +91,7 @@ export async function answerRide(
   rideId: string,
   { rsvp }: RsvpRequest
 ): Promise<Ride> {
-  await inTransaction(context, async transaction => {
+  const wasLeading = await inTransaction(context, async transaction => {
     const ride = await lockVisibleRide(transaction, userId, rideId);
     const led = await findLedRide(transaction, ride, userId);
     if (rsvp === 'going') {
@@ -103,7 +103,10 @@ export async function answerRide(
     }
     if (led) await notifyIfNoLongerLeading(transaction, led, userId);
     await rebalanceEvent(transaction, ride.eventId);
+    return led !== undefined;
   });
-  await announceRides(context, [rideId]);
+  // The group's cards name the leader too.
+  if (wasLeading) await announcePlans(context, [rideId]);
+  else await announceAnswer(context, rideId);
   return getRide(context, userId, rideId);
 }

@@ -7,7 +7,7 @@ import { inTransaction } from '../../../db/database';
 import { ApiError } from '../../../helpers/errors';
 import { notifyOfLeavingInSos } from '../../sos/sosNews';
 import { isOver, requireManager, rideOpenTo, type RideRow } from '../access';
-import { announceRides } from '../announceRides';
+import { announcePlans } from '../announceRides';
 import { findAttendee } from '../attendees';
 import { lockRides, lockVisibleRide } from '../locks';
 import { notifyOfRide } from '../news';
@@ -67,7 +67,7 @@ export async function removeAttendee(
     await takeOffRides(transaction, [ride], riderId);
     await writeBar(transaction, rideId, riderId);
   });
-  await announceRides(context, [rideId], [riderId]);
+  await announcePlans(context, [rideId], [riderId]);
   await sendRegroupPoints(context, rideId);
 }
 

@@ -12,7 +12,7 @@ import {
   type RideAccess,
   type RideRow,
 } from '../access';
-import { announceRides } from '../announceRides';
+import { announcePlans } from '../announceRides';
 import { findAttendee } from '../attendees';
 import { getRide } from '../detail';
 import { notifyFromRider, notifyOfRide } from '../news';
@@ -153,6 +153,6 @@ export async function changeAttendee(
     }
     return [ride, ...laterRides].map(({ id }) => id);
   });
-  await announceRides(context, rideIds);
+  await announcePlans(context, rideIds);
   return getRide(context, userId, rideId);
 }

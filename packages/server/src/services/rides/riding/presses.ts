@@ -13,7 +13,7 @@ import { notFound } from '../../../helpers/errors';
 import { announceChange, sendFrame } from '../../announce';
 import { storeTrackTotals } from '../../tracks/totals';
 import type { RideRow } from '../access';
-import { announcePlans, announceRides } from '../announceRides';
+import { announceAnswer, announcePlans } from '../announceRides';
 import { attendeeIds, findAttendee, type AttendeeRow } from '../attendees';
 import { lockRide } from '../locks';
 import { updateRideState } from '../state';
@@ -58,7 +58,7 @@ export async function completePhase(
   if (changesState) {
     await announcePlans(context, [rideId]);
   } else if (changesAnswer) {
-    await announceRides(context, [rideId]);
+    await announceAnswer(context, rideId);
   } else {
     // The others need only the frame below, and not to fetch the ride again.
     await context.bus.publish({ kind: 'rideChanged', rideId });
