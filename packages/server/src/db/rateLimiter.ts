@@ -12,8 +12,8 @@ export interface RateLimit {
 }
 
 export interface RateLimiter {
-  /** Counts one try, and throws a 429 with the retry time past the limit. */
-  spend(limit: RateLimit, who: string): Promise<void>;
+  /** Counts one try and gives the count. Past the limit it throws a 429. */
+  spend(limit: RateLimit, who: string): Promise<number>;
   /** Takes back one try that failed through no fault of theirs. */
   refund(limit: RateLimit, who: string): Promise<void>;
   reset(limit: RateLimit, who: string): Promise<void>;
@@ -45,9 +45,10 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
 
   return {
     async spend(limit, who) {
-      await counter(limit)
+      const { consumedPoints } = await counter(limit)
         .consume(keyedHash(secret, who))
         .catch(refuseAsLimited);
+      return consumedPoints;
     },
     async refund(limit, who) {
       await counter(limit).reward(keyedHash(secret, who));

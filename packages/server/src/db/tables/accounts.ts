@@ -40,7 +40,7 @@ export interface AccountTables {
   };
   signInCodes: {
     email: string;
-    /** Of the IP address that asked for it. */
+    /** Of the network that asked for it. */
     networkHash: string;
     codeHash: string;
     expiresAt: Date;

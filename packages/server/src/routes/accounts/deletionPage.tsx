@@ -21,6 +21,7 @@ import {
 } from '../../services/signIn/signInCodes';
 import { findUserId } from '../../services/accounts/users';
 import { openAlerts } from '../../services/sos/sosAlerts';
+import { networkOf } from './network';
 
 type Problem = DeletionStep['problem'];
 
@@ -53,7 +54,7 @@ async function takeEmail(
       email,
       language: pageLanguage(request),
     });
-    await sendCode(context, asked, request.ip ?? '', 'deletion');
+    await sendCode(context, asked, networkOf(request), 'deletion');
     return { stage: 'askCode', email };
   } catch (error) {
     return { stage: 'askEmail', email, problem: problemIn(error, 'email') };
@@ -62,17 +63,17 @@ async function takeEmail(
 
 async function takeCode(
   context: Context,
-  { ip = '' }: Request,
+  network: string,
   { email, code, endsSos }: z.infer<typeof typedForm>
 ): Promise<DeletionStep> {
   try {
     const guess = verifyRequest.parse({ email, code });
-    await checkCode(context, guess, ip);
+    await checkCode(context, guess, network);
     const userId = await findUserId(context, guess.email);
     const alerts = userId ? await openAlerts(context, userId) : [];
     if (alerts.length > 0 && !endsSos)
       return { stage: 'askAboutSos', email, code };
-    await redeemCode(context, guess.email, ip);
+    await redeemCode(context, guess.email, network);
     if (userId) await deleteAccount(context, userId);
     return { stage: 'deleted', email };
   } catch (error) {
@@ -91,7 +92,7 @@ export function deletionPageRoutes(context: Context): Router {
   router.post(path, urlencoded(), async (request, response) => {
     const form = typedForm.parse(request.body);
     const step = form.code
-      ? await takeCode(context, request, form)
+      ? await takeCode(context, networkOf(request), form)
       : await takeEmail(context, request, form.email);
     sendPage(context, response, <DeletionPage {...step} />);
   });

@@ -18,6 +18,7 @@ import {
   offerPasskeySignIn,
   signInWithPasskey,
 } from '../../services/signIn/passkeySignIn';
+import { networkOf } from './network';
 
 export function passkeySignInRoutes(context: Context): Router {
   const router = Router();
@@ -27,7 +28,7 @@ export function passkeySignInRoutes(context: Context): Router {
     response.json(
       credential
         ? await signInWithPasskey(context, credential)
-        : await offerPasskeySignIn(context, request.ip ?? '')
+        : await offerPasskeySignIn(context, networkOf(request))
     );
   });
 

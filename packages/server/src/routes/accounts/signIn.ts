@@ -11,17 +11,20 @@ import type { Context } from '../../context';
 import { signInWithCode } from '../../services/signIn/codeSignIn';
 import { endSession, refreshSession } from '../../services/signIn/sessions';
 import { sendCode } from '../../services/signIn/signInCodes';
+import { networkOf } from './network';
 
 export function signInRoutes(context: Context): Router {
   const router = Router();
 
-  router.post('/auth/code', async ({ body, ip = '' }, response) => {
-    await sendCode(context, codeRequest.parse(body), ip);
+  router.post('/auth/code', async (request, response) => {
+    const asked = codeRequest.parse(request.body);
+    await sendCode(context, asked, networkOf(request));
     response.json({});
   });
 
-  router.post('/auth/verify', async ({ body, ip = '' }, response) => {
-    response.json(await signInWithCode(context, verifyRequest.parse(body), ip));
+  router.post('/auth/verify', async (request, response) => {
+    const guess = verifyRequest.parse(request.body);
+    response.json(await signInWithCode(context, guess, networkOf(request)));
   });
 
   router.post('/auth/refresh', async (request, response) => {

@@ -14,48 +14,61 @@ const FROM_ONE_NETWORK: RateLimit = {
   perSeconds: QUARTER_HOUR_S,
 };
 
-/** Narrowest first, so that one network can use only half of a mailbox's codes. */
-function mailboxLimits(
-  email: string,
-  ipAddress: string
-): [RateLimit, string][] {
-  const asker = `${email} ${ipAddress}`;
-  return [
-    [{ name: 'code', tries: 10, perSeconds: QUARTER_HOUR_S }, asker],
-    [{ name: 'codesToday', tries: 20, perSeconds: DAY_S }, asker],
-    [{ name: 'mailbox', tries: 40, perSeconds: DAY_S }, email],
-  ];
-}
+// These two count one network's codes to one mailbox.
+const ASKER_LATELY: RateLimit = {
+  name: 'code',
+  tries: 10,
+  perSeconds: QUARTER_HOUR_S,
+};
+const ASKER_TODAY: RateLimit = {
+  name: 'codesToday',
+  tries: 20,
+  perSeconds: DAY_S,
+};
 
+const MAILBOX: RateLimit = { name: 'mailbox', tries: 40, perSeconds: DAY_S };
+// The other half is kept for each network's first code of the day, so that it
+// takes twenty networks to leave the mailbox's owner none.
+const MAILBOX_REPEATS: RateLimit = {
+  name: 'repeats',
+  tries: 20,
+  perSeconds: DAY_S,
+};
+
+const askerOf = (email: string, network: string): string =>
+  `${email} ${network}`;
+
+/** Gives a function that takes the count back, for a code that could not be mailed. */
 export async function countCode(
   { rateLimiter }: Context,
   email: string,
-  ipAddress: string
-): Promise<void> {
-  await rateLimiter.spend(FROM_ONE_NETWORK, ipAddress);
-  for (const [limit, who] of mailboxLimits(email, ipAddress)) {
-    await rateLimiter.spend(limit, who);
-  }
-}
+  network: string
+): Promise<() => Promise<void>> {
+  const asker = askerOf(email, network);
+  // The mailbox comes last, so that a refused call uses none of its codes.
+  await rateLimiter.spend(FROM_ONE_NETWORK, network);
+  await rateLimiter.spend(ASKER_LATELY, asker);
+  const isRepeat = (await rateLimiter.spend(ASKER_TODAY, asker)) > 1;
+  if (isRepeat) await rateLimiter.spend(MAILBOX_REPEATS, email);
+  await rateLimiter.spend(MAILBOX, email);
 
-/** For a code that could not be mailed. */
-export async function uncountCode(
-  { rateLimiter }: Context,
-  email: string,
-  ipAddress: string
-): Promise<void> {
-  for (const [limit, who] of mailboxLimits(email, ipAddress)) {
-    await rateLimiter.refund(limit, who);
-  }
+  return async () => {
+    await rateLimiter.refund(ASKER_LATELY, asker);
+    await rateLimiter.refund(ASKER_TODAY, asker);
+    if (isRepeat) await rateLimiter.refund(MAILBOX_REPEATS, email);
+    await rateLimiter.refund(MAILBOX, email);
+  };
 }
 
 /** For when the mailbox's owner has shown that it is theirs. */
 export async function resetCodeCount(
   { rateLimiter }: Context,
   email: string,
-  ipAddress: string
+  network: string
 ): Promise<void> {
-  for (const [limit, who] of mailboxLimits(email, ipAddress)) {
-    await rateLimiter.reset(limit, who);
-  }
+  const asker = askerOf(email, network);
+  await rateLimiter.reset(ASKER_LATELY, asker);
+  await rateLimiter.reset(ASKER_TODAY, asker);
+  await rateLimiter.reset(MAILBOX_REPEATS, email);
+  await rateLimiter.reset(MAILBOX, email);
 }

@@ -10,14 +10,14 @@ import { findOrCreateUser, findUserId } from '../accounts/users';
 export async function signInWithCode(
   context: Context,
   { code, invitation = '', ...account }: VerifyRequest,
-  ipAddress: string
+  network: string
 ): Promise<SignedIn> {
   const { email } = account;
   // First, so that only its owner learns whether an address has an account.
-  await checkCode(context, { email, code }, ipAddress);
+  await checkCode(context, { email, code }, network);
   if (!(await findUserId(context, email))) {
     await admitNewcomer(context, email, invitation);
   }
-  await redeemCode(context, email, ipAddress);
+  await redeemCode(context, email, network);
   return startSession(context, await findOrCreateUser(context, account));
 }

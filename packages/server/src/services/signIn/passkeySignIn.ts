@@ -30,9 +30,9 @@ function wrongPasskey(): ApiError {
 
 export async function offerPasskeySignIn(
   context: Context,
-  ipAddress: string
+  network: string
 ): Promise<PublicKeyCredentialRequestOptionsJSON> {
-  await context.rateLimiter.spend(SIGN_INS_FROM_ONE_NETWORK, ipAddress);
+  await context.rateLimiter.spend(SIGN_INS_FROM_ONE_NETWORK, network);
   const options = await generateAuthenticationOptions({
     rpID: relyingPartyId(context.settings),
     timeout: CHALLENGE_LIFETIME_MS,

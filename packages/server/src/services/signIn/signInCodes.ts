@@ -15,7 +15,7 @@ import { ApiError } from '../../helpers/errors';
 import { keyedHash } from '../../helpers/secrets';
 import { translator } from '../../i18n';
 import { sendMail } from '../mail/mailer';
-import { countCode, resetCodeCount, uncountCode } from './codeLimits';
+import { countCode, resetCodeCount } from './codeLimits';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const GUESSES: RateLimit = { name: 'guess', tries: 5, perSeconds: 900 };
@@ -26,8 +26,8 @@ function hashCode({ settings }: Context, { email, code }: Guess): string {
   return keyedHash(settings.TOKEN_SECRET, 'sign-in code', email, code);
 }
 
-function hashNetwork({ settings }: Context, ipAddress: string): string {
-  return keyedHash(settings.TOKEN_SECRET, 'network', ipAddress);
+function hashNetwork({ settings }: Context, network: string): string {
+  return keyedHash(settings.TOKEN_SECRET, 'network', network);
 }
 
 function wrongCode(): ApiError {
@@ -37,10 +37,10 @@ function wrongCode(): ApiError {
 export async function sendCode(
   context: Context,
   { email, language = 'en' }: CodeRequest,
-  ipAddress: string,
+  network: string,
   purpose: 'signIn' | 'deletion' = 'signIn'
 ): Promise<void> {
-  await countCode(context, email, ipAddress);
+  const uncount = await countCode(context, email, network);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const t = translator(language);
 
@@ -54,7 +54,7 @@ export async function sendCode(
       ),
     });
   } catch (error) {
-    await uncountCode(context, email, ipAddress);
+    await uncount();
     throw error;
   }
 
@@ -64,7 +64,7 @@ export async function sendCode(
   };
   await context.db
     .insertInto('signInCodes')
-    .values({ email, networkHash: hashNetwork(context, ipAddress), ...stored })
+    .values({ email, networkHash: hashNetwork(context, network), ...stored })
     .onConflict(conflict =>
       conflict.columns(['email', 'networkHash']).doUpdateSet(stored)
     )
@@ -78,9 +78,9 @@ export async function sendCode(
 export async function checkCode(
   context: Context,
   guess: Guess,
-  ipAddress: string
+  network: string
 ): Promise<void> {
-  const isOwn = sql<boolean>`network_hash = ${hashNetwork(context, ipAddress)}`;
+  const isOwn = sql<boolean>`network_hash = ${hashNetwork(context, network)}`;
   const pending = await context.db
     .selectFrom('signInCodes')
     .select(['codeHash', isOwn.as('isOwn')])
@@ -101,12 +101,12 @@ export async function checkCode(
 export async function redeemCode(
   context: Context,
   email: string,
-  ipAddress: string
+  network: string
 ): Promise<void> {
   await context.db
     .deleteFrom('signInCodes')
     .where('email', '=', email)
     .returning('email')
     .executeTakeFirstOrThrow(() => wrongCode());
-  await resetCodeCount(context, email, ipAddress);
+  await resetCodeCount(context, email, network);
 }

@@ -33,8 +33,8 @@ function replaceMailer() {
   return send;
 }
 
-async function askOften(email, network) {
-  for (let asked = 0; asked < 11; asked++)
+async function askOften(email, network, times = 11) {
+  for (let asked = 0; asked < times; asked++)
     await post('/auth/code', { email }, network);
 }
 
@@ -119,6 +119,22 @@ test("a stranger who keeps asking does not use up the rider's codes", async () =
   await post('/auth/code', { email }).expect(200);
 });
 
+test('nor do strangers who keep asking from nineteen networks', async () => {
+  const email = newEmail();
+  replaceMailer();
+  for (let host = 0; host < 19; host++)
+    await askOften(email, `203.0.113.${host}`, 3);
+  await post('/auth/code', { email }).expect(200);
+});
+
+test("one home's IPv6 addresses are one network", async () => {
+  const email = newEmail();
+  const send = replaceMailer();
+  await askOften(email, '2001:db8:0:1::1');
+  await askOften(email, '2001:db8:0:2::2');
+  expect(send).toHaveBeenCalledTimes(10);
+});
+
 test('a code works after the phone has changed networks', async () => {
   await verify(await askForCode(), ELSEWHERE).expect(200);
 });
@@ -133,7 +149,9 @@ test('however many networks ask, a mailbox gets forty codes a day', async () => 
   const email = newEmail();
   const send = replaceMailer();
   await Promise.all(
-    [1, 2, 3, 4, 5].map(host => askOften(email, `203.0.113.${host}`))
+    Array.from({ length: 30 }, (_, host) =>
+      askOften(email, `203.0.113.${host}`, 2)
+    )
   );
   expect(send).toHaveBeenCalledTimes(40);
 });
