@@ -32,10 +32,10 @@ async function changeAsAdmin(
   groupId: string,
   change: (context: Context, channels: ChannelRow[]) => Promise<unknown>
 ): Promise<void> {
-  await inTransaction(context, async inner => {
-    await lockGroup(inner, groupId);
-    await requireAdmin(inner, userId, groupId);
-    await change(inner, await channelsOf(inner, groupId));
+  await inTransaction(context, async transaction => {
+    await lockGroup(transaction, groupId);
+    await requireAdmin(transaction, userId, groupId);
+    await change(transaction, await channelsOf(transaction, groupId));
   });
   await announceToGroup(context, groupId, 'threads');
 }

@@ -48,8 +48,8 @@ export async function createGroup(
   const groupId = group.id;
   const { language } = await getUser(context, userId);
   const t = translator(language);
-  await inTransaction(context, async context => {
-    const { db, clock } = context;
+  await inTransaction(context, async transaction => {
+    const { db, clock } = transaction;
     const created = await db
       .insertInto('groups')
       .values({
@@ -65,11 +65,11 @@ export async function createGroup(
       .returning('id')
       .executeTakeFirst();
     if (!created) {
-      const { ownerId } = await lockGroup(context, groupId);
+      const { ownerId } = await lockGroup(transaction, groupId);
       if (ownerId === userId) return;
       throw idTaken('group');
     }
-    await requireGroupLimit(context, userId);
+    await requireGroupLimit(transaction, userId);
 
     await db
       .insertInto('memberships')
@@ -79,7 +79,7 @@ export async function createGroup(
       .insertInto('channels')
       .values({ kind: 'group', name: t('names.firstChannel'), groupId })
       .execute();
-    await issueInvite(context, groupId);
+    await issueInvite(transaction, groupId);
   });
   await announceChange(context, [userId], 'groups', 'threads');
   return getGroup(context, userId, groupId);
@@ -91,11 +91,11 @@ export async function updateGroup(
   groupId: string,
   { paceBands, ...changes }: GroupChanges
 ): Promise<Group> {
-  await inTransaction(context, async context => {
-    await lockGroup(context, groupId);
-    await requireAdmin(context, userId, groupId);
-    if (changes.weeklyGoalKm) await keepPastTarget(context, groupId);
-    await context.db
+  await inTransaction(context, async transaction => {
+    await lockGroup(transaction, groupId);
+    await requireAdmin(transaction, userId, groupId);
+    if (changes.weeklyGoalKm) await keepPastTarget(transaction, groupId);
+    await transaction.db
       .updateTable('groups')
       .set({
         ...changes,
@@ -140,13 +140,16 @@ export async function deleteGroup(
   userId: string,
   groupId: string
 ): Promise<void> {
-  const formerMemberIds = await inLongTransaction(context, async context => {
-    const { ownerId } = await lockGroup(context, groupId);
-    await requireAdmin(context, userId, groupId);
-    if (ownerId !== userId) {
-      throw new ApiError('forbidden', 'Only its owner can delete a group.');
+  const formerMemberIds = await inLongTransaction(
+    context,
+    async transaction => {
+      const { ownerId } = await lockGroup(transaction, groupId);
+      await requireAdmin(transaction, userId, groupId);
+      if (ownerId !== userId) {
+        throw new ApiError('forbidden', 'Only its owner can delete a group.');
+      }
+      return dissolveGroup(transaction, groupId);
     }
-    return dissolveGroup(context, groupId);
-  });
+  );
   await announceMembership(context, groupId, formerMemberIds);
 }

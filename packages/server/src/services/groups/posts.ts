@@ -42,8 +42,8 @@ export async function createPost(
   await requireMember(context, userId, groupId);
   if (post.rideId) await requireTrack(context, { rideId: post.rideId, userId });
 
-  await inTransaction(context, async context => {
-    const { db, clock } = context;
+  await inTransaction(context, async transaction => {
+    const { db, clock } = transaction;
     const created = await db
       .insertInto('posts')
       .values({ ...post, groupId, authorId: userId, createdAt: clock.now() })
@@ -51,7 +51,9 @@ export async function createPost(
       .returning('id')
       .executeTakeFirst();
     if (created) {
-      return attachOwnPhotos(context, userId, post.id, [...new Set(mediaIds)]);
+      return attachOwnPhotos(transaction, userId, post.id, [
+        ...new Set(mediaIds),
+      ]);
     }
     await db
       .selectFrom('posts')

@@ -28,9 +28,9 @@ export async function block(
   if (userId === otherId) {
     throw invalidField('userId', 'that is you');
   }
-  const rideIds = await inTransaction(context, async context => {
-    await lockAccounts(context, [userId, otherId]);
-    await context.db
+  const rideIds = await inTransaction(context, async transaction => {
+    await lockAccounts(transaction, [userId, otherId]);
+    await transaction.db
       .insertInto('follows')
       .values({ followerId: otherId, followeeId: userId, status: 'blocked' })
       .onConflict(conflict =>
@@ -40,8 +40,11 @@ export async function block(
         })
       )
       .execute();
-    await endOwnFollow(context, { followerId: userId, followeeId: otherId });
-    return separateRiders(context, userId, otherId);
+    await endOwnFollow(transaction, {
+      followerId: userId,
+      followeeId: otherId,
+    });
+    return separateRiders(transaction, userId, otherId);
   });
   await announceRides(context, rideIds, [otherId]);
   await announceBlock(context, userId, otherId);

@@ -26,16 +26,20 @@ export async function announceFollows(
 
 /** Whether the followee has a new request to answer. */
 function storeRequest(context: Context, pair: Pair): Promise<boolean> {
-  return inTransaction(context, async context => {
-    await lockAccounts(context, [pair.followerId, pair.followeeId]);
-    const them = await getProfile(context, pair.followerId, pair.followeeId);
+  return inTransaction(context, async transaction => {
+    await lockAccounts(transaction, [pair.followerId, pair.followeeId]);
+    const them = await getProfile(
+      transaction,
+      pair.followerId,
+      pair.followeeId
+    );
     if (them.blocked) {
       throw new ApiError('unblock_first', 'You have blocked this rider.');
     }
     if (them.myFollow) return false;
 
     const isBlocked = sql<boolean>`follows.status = 'blocked'`;
-    const { status } = await context.db
+    const { status } = await transaction.db
       .insertInto('follows')
       .values({ ...pair, status: 'requested' })
       .onConflict(conflict =>
@@ -49,11 +53,11 @@ function storeRequest(context: Context, pair: Pair): Promise<boolean> {
     if (status !== 'requested') return false;
 
     const follower = await getProfile(
-      context,
+      transaction,
       pair.followeeId,
       pair.followerId
     );
-    await notify(context, [pair.followeeId], {
+    await notify(transaction, [pair.followeeId], {
       kind: 'followRequest',
       riderId: pair.followerId,
       riderName: follower.displayName,

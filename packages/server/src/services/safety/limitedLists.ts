@@ -33,15 +33,15 @@ export function addToList(
   list: LimitedList,
   record: Insertable<Tables[LimitedList['table']]>
 ): Promise<void> {
-  return inTransaction(context, async context => {
-    const { db } = context;
-    await lockAccount(context, record.userId);
+  return inTransaction(context, async transaction => {
+    const { db } = transaction;
+    await lockAccount(transaction, record.userId);
     await db
       .insertInto(list.table)
       .values(record)
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    if ((await ownerOf(context, list, record.id)) !== record.userId) {
+    if ((await ownerOf(transaction, list, record.id)) !== record.userId) {
       throw idTaken('record');
     }
     const { count } = await db

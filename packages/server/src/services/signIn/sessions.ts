@@ -24,11 +24,14 @@ export async function startSession(
   context: Context,
   userId: string
 ): Promise<SignedIn> {
-  const session = await inTransaction(context, async context => {
-    await refuseIfSuspended(context, userId);
-    return context.db
+  const session = await inTransaction(context, async transaction => {
+    await refuseIfSuspended(transaction, userId);
+    return transaction.db
       .insertInto('sessions')
-      .values({ userId, expiresAt: fromNow(context.clock, IDLE_LIFETIME_MS) })
+      .values({
+        userId,
+        expiresAt: fromNow(transaction.clock, IDLE_LIFETIME_MS),
+      })
       .returning(SESSION_FIELDS)
       .executeTakeFirstOrThrow();
   });

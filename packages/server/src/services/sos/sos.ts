@@ -61,23 +61,23 @@ export async function raiseSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = clampPressTime(context.clock, at);
-  const toldIds = await inTransaction(context, async context => {
-    const alert = await lockAlert(context, rider);
+  const toldIds = await inTransaction(context, async transaction => {
+    const alert = await lockAlert(transaction, rider);
     if (!alert.active && pressedAt && wasCleared(alert, pressedAt)) return [];
 
     const raisedAt = pressedAt ?? now;
     if (alert.active) {
-      await updateAlert(context, alert.id, {
+      await updateAlert(transaction, alert.id, {
         raisedAt: max([raisedAt, alert.raisedAt ?? raisedAt]),
       });
       return [];
     }
     const heldUntil = endOfQuiet(alert, now);
-    if (heldUntil) await updateAlert(context, alert.id, { raisedAt });
-    else await startAfresh(context, alert, raisedAt);
-    await setActive(context, alert, true);
-    await prepareLinks(context, alert.id, rider.userId);
-    return notifyOfSos(context, rider, heldUntil);
+    if (heldUntil) await updateAlert(transaction, alert.id, { raisedAt });
+    else await startAfresh(transaction, alert, raisedAt);
+    await setActive(transaction, alert, true);
+    await prepareLinks(transaction, alert.id, rider.userId);
+    return notifyOfSos(transaction, rider, heldUntil);
   });
   await announceSos(context, toldIds, { ...rider, active: true });
   // After the commit, so that this and a contact being saved cannot miss each other.
@@ -92,18 +92,18 @@ export async function clearSos(
 ): Promise<Sos> {
   const now = context.clock.now();
   const pressedAt = clampPressTime(context.clock, at);
-  const toldIds = await inTransaction(context, async context => {
-    const alert = await lockAlert(context, rider);
+  const toldIds = await inTransaction(context, async transaction => {
+    const alert = await lockAlert(transaction, rider);
     if (pressedAt && alert.raisedAt && pressedAt < alert.raisedAt) return [];
 
     // Never in the future, where it would swallow the next SOS.
     const clearedAt = min([pressedAt ?? now, now]);
-    await updateAlert(context, alert.id, {
+    await updateAlert(transaction, alert.id, {
       clearedAt: max([clearedAt, alert.clearedAt ?? clearedAt]),
     });
     if (!alert.active) return [];
-    await setActive(context, alert, false);
-    return notifyOfSos(context, rider, endOfQuiet(alert, now));
+    await setActive(transaction, alert, false);
+    return notifyOfSos(transaction, rider, endOfQuiet(alert, now));
   });
   await announceSos(context, toldIds, { ...rider, active: false });
   return getSos(context, rider);

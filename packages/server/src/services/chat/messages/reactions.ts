@@ -15,18 +15,18 @@ export async function setReaction(
   messageId: string,
   emoji: string | null
 ): Promise<Message> {
-  await inTransaction(context, async inner => {
-    await lockChannelOf(inner, messageId);
-    const { deleted } = await getMessage(inner, userId, messageId);
+  await inTransaction(context, async transaction => {
+    await lockChannelOf(transaction, messageId);
+    const { deleted } = await getMessage(transaction, userId, messageId);
     if (deleted) throw notFound('message');
 
-    await inner.db
+    await transaction.db
       .deleteFrom('reactions')
       .where('messageId', '=', messageId)
       .where('userId', '=', userId)
       .execute();
     if (!emoji) return;
-    await inner.db
+    await transaction.db
       .insertInto('reactions')
       .values({ messageId, userId, emoji })
       .execute();

@@ -44,10 +44,10 @@ export async function resetInvite(
   userId: string,
   groupId: string
 ): Promise<Group> {
-  await inTransaction(context, async context => {
-    await lockGroup(context, groupId);
-    await requireAdmin(context, userId, groupId);
-    await issueInvite(context, groupId);
+  await inTransaction(context, async transaction => {
+    await lockGroup(transaction, groupId);
+    await requireAdmin(transaction, userId, groupId);
+    await issueInvite(transaction, groupId);
   });
   await announceToGroup(context, groupId, 'groups');
   return getGroup(context, userId, groupId);

@@ -48,8 +48,8 @@ export async function joinGroup(
   groupId: string,
   inviteCode: string | null = null
 ): Promise<Group> {
-  await inTransaction(context, context =>
-    addMembership(context, userId, groupId, inviteCode)
+  await inTransaction(context, transaction =>
+    addMembership(transaction, userId, groupId, inviteCode)
   );
   await announceMembership(context, groupId, [userId]);
   return getGroup(context, userId, groupId);

@@ -64,14 +64,14 @@ export async function removeMember(
   memberId: string
 ): Promise<void> {
   const wasRemoved = memberId !== userId;
-  const rideIds = await inTransaction(context, async context => {
+  const rideIds = await inTransaction(context, async transaction => {
     if (wasRemoved) {
-      await lockMember(context, userId, groupId, memberId);
+      await lockMember(transaction, userId, groupId, memberId);
     } else {
-      await lockGroup(context, groupId);
-      await requireMember(context, userId, groupId);
+      await lockGroup(transaction, groupId);
+      await requireMember(transaction, userId, groupId);
     }
-    return leaveGroup(context, memberId, groupId, { wasRemoved });
+    return leaveGroup(transaction, memberId, groupId, { wasRemoved });
   });
   await announceRides(context, rideIds);
   await announceMembership(context, groupId, [memberId]);
@@ -100,8 +100,8 @@ export function leaveAllGroups(
   context: Context,
   userId: string
 ): Promise<string[]> {
-  return inTransaction(context, async context => {
-    const memberships = await context.db
+  return inTransaction(context, async transaction => {
+    const memberships = await transaction.db
       .selectFrom('memberships')
       .select('groupId')
       .where('userId', '=', userId)
@@ -109,8 +109,8 @@ export function leaveAllGroups(
       .execute();
     const leftBehind: string[][] = [];
     for (const { groupId } of memberships) {
-      await handOn(context, userId, groupId);
-      leftBehind.push(await memberIdsOf(context, groupId));
+      await handOn(transaction, userId, groupId);
+      leftBehind.push(await memberIdsOf(transaction, groupId));
     }
     return [...new Set(leftBehind.flat())];
   });

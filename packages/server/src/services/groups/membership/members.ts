@@ -71,10 +71,10 @@ export async function updateMember(
   memberId: string,
   { role }: MemberChanges
 ): Promise<Member> {
-  await inTransaction(context, async context => {
-    await lockMember(context, userId, groupId, memberId);
-    if (role === 'member') await stepDown(context, memberId, groupId);
-    await setRole(context, memberId, groupId, role);
+  await inTransaction(context, async transaction => {
+    await lockMember(transaction, userId, groupId, memberId);
+    if (role === 'member') await stepDown(transaction, memberId, groupId);
+    await setRole(transaction, memberId, groupId, role);
   });
   await announceToGroup(context, groupId, 'groups');
   const [member] = await findMembers(context, userId, groupId, [
