@@ -32,6 +32,7 @@ import * as trackEdits from './migrations/025-track-edits';
 import * as files from './migrations/026-files';
 import * as groupStops from './migrations/027-group-stops';
 import * as settlements from './migrations/028-settlements';
+import * as openRides from './migrations/029-open-rides';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -62,6 +63,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '026-files': files,
   '027-group-stops': groupStops,
   '028-settlements': settlements,
+  '029-open-rides': openRides,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -66,10 +66,9 @@ function unansweredInGroups(userId: string): RideIds {
 
 /** A ride that nobody has started stays upcoming a while, for latecomers. */
 function isUpcoming(clock: Clock): Condition {
-  return sql`(
-    state = any(${UNDERWAY_STATES})
-    or (state <> 'finished' and starts_at > ${fromNow(clock, -RIDE_OVERDUE_MS)})
-  )`;
+  return sql`(state <> 'finished' and (
+    state = any(${UNDERWAY_STATES}) or starts_at > ${fromNow(clock, -RIDE_OVERDUE_MS)}
+  ))`;
 }
 
 function joinedOrOrganized(userId: string): RideIds {
