@@ -42,12 +42,11 @@ export async function announceRides(
   await announceChangeTo(context, [...userIds], 'rides', [...ids]);
 }
 
-/** Also to those who see the rides in their group, or on a card in a chat. */
-export async function announcePlans(
-  context: Context,
-  rideIds: string[],
-  otherIds: string[] = []
-): Promise<void> {
+/** Those who see the rides in their group, or on a card in a chat. */
+export function onlookersOf(
+  { db }: Context,
+  rideIds: string[]
+): Promise<string[]> {
   const onlookers = sql<string[]>`array(
     select user_id from memberships where group_id in (
       select group_id from rides
@@ -59,7 +58,16 @@ export async function announcePlans(
       select channel_id from messages where messages.ride_id = any(${rideIds})
     )
   )`;
-  const onlookerIds = await selectValue(context.db, onlookers);
+  return selectValue(db, onlookers);
+}
+
+/** As `announceRides`, and to the onlookers too. */
+export async function announcePlans(
+  context: Context,
+  rideIds: string[],
+  otherIds: string[] = []
+): Promise<void> {
+  const onlookerIds = await onlookersOf(context, rideIds);
   await announceRides(context, rideIds, [...onlookerIds, ...otherIds]);
 }
 

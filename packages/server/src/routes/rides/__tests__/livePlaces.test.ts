@@ -1,7 +1,9 @@
 import { OWN_LISTS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { newChatClub } from '../../../../dev/testing/chat';
+import { promote } from '../../../../dev/testing/groups';
 import {
+  changeRide,
   declineRide,
   inviteToRide,
   joinRide,
@@ -64,4 +66,19 @@ test('a member whom the organizer has blocked hears nothing', async () => {
   const ride = await clubRide();
   await ana.api.put(`/blocks/${cat.id}`).expect(204);
   expect(await framesToCat(() => joinRide(ben, ride))).toEqual([]);
+});
+
+test('a member is told when a ride is taken from the group', async () => {
+  const ride = await clubRide();
+  const makePrivate = () => changeRide(ana, ride, { visibility: 'private' });
+  expect(await framesToCat(makePrivate)).toMatchObject([
+    { type: 'changed', ids: [ride.id, OWN_LISTS] },
+  ]);
+});
+
+test('a new admin fetches the rides that they now manage', async () => {
+  expect(await framesToCat(() => promote(ana, group, cat))).toContainEqual({
+    type: 'changed',
+    topics: ['rides'],
+  });
 });

@@ -17,6 +17,7 @@ import { PAGE_LIMIT, readCursor, toPage } from '../../../db/paging';
 import { wordsIn } from '../../../db/search';
 import { notFound } from '../../../helpers/errors';
 import { photoUrlFor } from '../../accounts/riders';
+import { announceChange } from '../../announce';
 import { lockMember, requireMember } from '../access';
 import { announceToGroup } from '../announceToGroup';
 import { setRole, stepDown } from './succession';
@@ -77,6 +78,8 @@ export async function updateMember(
     await setRole(transaction, memberId, groupId, role);
   });
   await announceToGroup(context, groupId, 'groups');
+  // An admin also manages the group's rides.
+  await announceChange(context, [memberId], 'rides');
   const [member] = await findMembers(context, userId, groupId, [
     sql`user_id = ${memberId}`,
   ]);

@@ -15,7 +15,7 @@ import {
   isOver,
   type RideRow,
 } from '../access';
-import { announcePlans } from '../announceRides';
+import { announcePlans, onlookersOf } from '../announceRides';
 import { getRide } from '../detail';
 import { lockRide } from '../locks';
 import { setRepeat } from '../series/repeating';
@@ -141,9 +141,11 @@ export async function updateRide(
   rideId: string,
   changes: RideChanges
 ): Promise<Ride> {
+  // An edit may take the ride away from them.
+  const formerOnlookerIds = await onlookersOf(context, [rideId]);
   const rideIds = await inTransaction(context, transaction =>
     applyChanges(transaction, userId, rideId, changes)
   );
-  await announcePlans(context, rideIds);
+  await announcePlans(context, rideIds, formerOnlookerIds);
   return getRide(context, userId, rideId);
 }
