@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
-import { allPushes, textsPushedTo } from '../../../../dev/testing/notices';
-import { newRider } from '../../../../dev/testing/riders';
+import { allPushes, textsPushedTo } from '../../../../../dev/testing/notices';
+import { newRider } from '../../../../../dev/testing/riders';
 import {
   changeRide,
   inDays,
@@ -10,11 +10,11 @@ import {
   press,
   rideSeenBy,
   rideUnderway,
-} from '../../../../dev/testing/rides';
-import { raiseSos } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
-import { closeSilentRecordings } from '../../../services/rides/riding/silence';
-import { finishOverdueRides } from '../../../services/rides/state';
+} from '../../../../../dev/testing/rides';
+import { raiseSos } from '../../../../../dev/testing/safety';
+import { startTestServer } from '../../../../../dev/testing/testServer';
+import { closeSilentRecordings } from '../../../../services/rides/riding/silence';
+import { finishOverdueRides } from '../../../../services/rides/state';
 
 const server = await startTestServer();
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { newRider } from '../../../../dev/testing/riders';
-import { rideUnderway } from '../../../../dev/testing/rides';
-import { block } from '../../../../dev/testing/safety';
-import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { newRider } from '../../../../../dev/testing/riders';
+import { rideUnderway } from '../../../../../dev/testing/rides';
+import { block } from '../../../../../dev/testing/safety';
+import { connect } from '../../../../../dev/testing/sockets';
+import { startTestServer } from '../../../../../dev/testing/testServer';
 
 const server = await startTestServer();
 

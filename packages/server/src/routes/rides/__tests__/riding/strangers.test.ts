@@ -1,8 +1,8 @@
 import { MINUTE_MS, mustStartToSee, onlyWatching } from '@softpedal/shared';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { newGroup } from '../../../../dev/testing/groups';
-import { kindsPushedTo, pushesTo } from '../../../../dev/testing/notices';
-import { newRider } from '../../../../dev/testing/riders';
+import { newGroup } from '../../../../../dev/testing/groups';
+import { kindsPushedTo, pushesTo } from '../../../../../dev/testing/notices';
+import { newRider } from '../../../../../dev/testing/riders';
 import {
   changeRide,
   inDays,
@@ -14,12 +14,12 @@ import {
   removeFromRide,
   rideSeenBy,
   uploadSamples,
-} from '../../../../dev/testing/rides';
-import { block, follow, raiseSos } from '../../../../dev/testing/safety';
-import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
-import { sendRideReminders } from '../../../services/notifications/reminders';
-import { admitGuest } from '../../../services/rides/attendance/invitations';
+} from '../../../../../dev/testing/rides';
+import { block, follow, raiseSos } from '../../../../../dev/testing/safety';
+import { connect } from '../../../../../dev/testing/sockets';
+import { startTestServer } from '../../../../../dev/testing/testServer';
+import { sendRideReminders } from '../../../../services/notifications/reminders';
+import { admitGuest } from '../../../../services/rides/attendance/invitations';
 
 const server = await startTestServer();
 

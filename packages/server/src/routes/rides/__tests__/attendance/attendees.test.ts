@@ -1,9 +1,9 @@
 import { LIMITS } from '@softpedal/shared';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { newGroup } from '../../../../dev/testing/groups';
-import { pushesTo, waitingFor } from '../../../../dev/testing/notices';
-import { newRider } from '../../../../dev/testing/riders';
+import { newGroup } from '../../../../../dev/testing/groups';
+import { pushesTo, waitingFor } from '../../../../../dev/testing/notices';
+import { newRider } from '../../../../../dev/testing/riders';
 import {
   declineRide,
   joinRide,
@@ -12,9 +12,9 @@ import {
   rideSeenBy,
   ridesListedFor,
   rideUnderway,
-} from '../../../../dev/testing/rides';
-import { block, follow } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+} from '../../../../../dev/testing/rides';
+import { block, follow } from '../../../../../dev/testing/safety';
+import { startTestServer } from '../../../../../dev/testing/testServer';
 
 const server = await startTestServer();
 
