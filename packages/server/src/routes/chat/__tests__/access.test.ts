@@ -206,3 +206,18 @@ test("a blocked rider's message brings no frame and no notification", async () =
   await say(ben, channel);
   expect(await chatFramesOn(socket, ana)).toEqual([]);
 });
+
+test("a blocked rider's reaction is left out of the blocker's frame alone", async () => {
+  const { ana, ben, cat, channel } = await newChatClub(server);
+  const message = await say(cat, channel);
+  await block(ana, ben);
+  const sockets = [await connect(server, ana), await connect(server, ben)];
+  await react(ben, message);
+  const frames = await Promise.all(
+    sockets.map(each => each.waitFor('reaction'))
+  );
+  expect(frames.map(frame => Object.keys(frame.message.reactions))).toEqual([
+    [],
+    [ben.id],
+  ]);
+});

@@ -1,4 +1,4 @@
-import { encodeLine } from '@softpedal/shared';
+import { encodeLine, PAGE_SIZE } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import {
   leaveGroup,
@@ -18,6 +18,7 @@ import {
   rideSeenBy,
   ridesListedFor,
   uploadSamples,
+  useUpRides,
 } from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -125,4 +126,24 @@ test('a recording shows nothing more of a ride that I have lost', async () => {
     attendees: [],
   });
   expect(seen.startsAt).not.toBe(startsAt);
+});
+
+test('pages of Past hold my recording, then the older rides that I did not record', async () => {
+  const rider = await newRider(server);
+  await useUpRides(server, rider, PAGE_SIZE);
+  const ridden = await riddenRide(rider);
+  const pageAt = async (cursor?) =>
+    (await rider.api.get('/rides').query({ when: 'past', cursor })).body;
+  const first = await pageAt();
+  const second = await pageAt(first.nextCursor);
+  const ids = [...first.items, ...second.items].map(({ id }) => id);
+  expect(ids[0]).toBe(ridden.id);
+  expect(ids).toHaveLength(PAGE_SIZE + 1);
+  expect(new Set(ids).size).toBe(ids.length);
+});
+
+test('a ride that I have tried early is coming, and not past', async () => {
+  const { member } = await riddenClubRide();
+  expect(await ridesListedFor(member)).toHaveLength(1);
+  expect(await ridesListedFor(member, { when: 'past' })).toEqual([]);
 });
