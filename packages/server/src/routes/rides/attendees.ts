@@ -17,7 +17,7 @@ import { removeAttendee } from '../../services/rides/attendance/removal';
 import { changeAttendee } from '../../services/rides/attendance/roles';
 import { tickOff, whoIsHome } from '../../services/rides/riding/everyoneHome';
 
-export const riderParams = idParams.extend({ riderId: idField });
+export const attendeeParams = idParams.extend({ riderId: idField });
 
 export function attendeeRoutes(context: Context): Router {
   const router = Router();
@@ -35,14 +35,14 @@ export function attendeeRoutes(context: Context): Router {
   });
 
   router.patch('/rides/:id/attendees/:riderId', async (request, response) => {
-    const { id: rideId, riderId } = riderParams.parse(request.params);
+    const { id: rideId, riderId } = attendeeParams.parse(request.params);
     const changes = attendeeChanges.parse(request.body);
     const who = { rideId, riderId };
     response.json(await changeAttendee(context, request.userId, who, changes));
   });
 
   router.delete('/rides/:id/attendees/:riderId', async (request, response) => {
-    const { id, riderId } = riderParams.parse(request.params);
+    const { id, riderId } = attendeeParams.parse(request.params);
     await removeAttendee(context, request.userId, id, riderId);
     response.sendStatus(204);
   });
@@ -53,7 +53,7 @@ export function attendeeRoutes(context: Context): Router {
   });
 
   router.put('/rides/:id/home/:riderId', async (request, response) => {
-    const { id: rideId, riderId } = riderParams.parse(request.params);
+    const { id: rideId, riderId } = attendeeParams.parse(request.params);
     const tick = homeTickRequest.parse(request.body);
     await tickOff(context, request.userId, { rideId, riderId }, tick);
     response.sendStatus(204);

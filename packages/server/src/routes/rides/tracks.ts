@@ -19,12 +19,12 @@ import {
   trackAsRoute,
 } from '../../services/tracks/tracks';
 import { uploadSamples } from '../../services/tracks/uploads';
-import { riderParams } from './attendees';
+import { attendeeParams } from './attendees';
 
 const compiledBatch = z.compile(sampleBatch);
 
 function keyIn(params: unknown): TrackKey {
-  const { id, riderId } = riderParams.parse(params);
+  const { id, riderId } = attendeeParams.parse(params);
   return { rideId: id, userId: riderId };
 }
 

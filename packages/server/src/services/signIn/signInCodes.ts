@@ -90,6 +90,7 @@ export async function checkCode(
     .orderBy('expiresAt', 'desc')
     .executeTakeFirst();
 
+  // One count for each code, and for whether this network asked for it.
   const guesser = JSON.stringify([guess.email, pending]);
   // Counted before the check, so that guesses sent at once cannot outrun it.
   await context.rateLimiter.spend(GUESSES, guesser);
