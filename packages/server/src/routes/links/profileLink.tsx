@@ -5,7 +5,6 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import ProfilePage from '../../pages/ProfilePage';
 import { sendPage } from '../../pages/sendPage';
-import SosPage, { DeadSosPage } from '../../pages/SosPage';
 
 export function profilePageRoutes(context: Context): Router {
   return Router().get(LINKS.rider.path, ({ params }, response) => {

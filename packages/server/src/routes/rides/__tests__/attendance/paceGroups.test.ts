@@ -26,9 +26,9 @@ import { startTestServer } from '../../../../../dev/testing/testServer';
 const server = await startTestServer();
 
 // Ana is the group's owner.
-let ana, ben, cat, group;
+let ana, ben, group;
 beforeEach(async () => {
-  ({ ana, ben, cat, group } = await newChatClub(server));
+  ({ ana, ben, group } = await newChatClub(server));
 });
 
 const clubRide = (organizer, fields = {}) =>
