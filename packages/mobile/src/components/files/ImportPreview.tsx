@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as uuid } from 'uuid';
+import { useRideAllowance } from '../../hooks/files/useRideAllowance';
 import { useLine } from '../../hooks/routes/useLine';
 import { useStartDraft } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,7 +25,7 @@ import Button from '../controls/Button';
 import MapLayout from '../map/MapLayout';
 import RouteMap from '../routes/RouteMap';
 import RouteNotes from '../routes/details/RouteNotes';
-import RideImportHint from './RideImportHint';
+import Notice from '../states/Notice';
 
 interface ImportPreviewProps {
   route: ImportedRoute;
@@ -46,6 +47,7 @@ export default function ImportPreview({
   const navigation = useNavigation();
   const format = useFormat();
   const isNarrow = useIsNarrow();
+  const allowance = useRideAllowance();
   const attempt = useAttempt();
   const toast = useToast();
   const startDraft = useStartDraft();
@@ -53,6 +55,7 @@ export default function ImportPreview({
   const line = useLine(route.polyline);
   const camera = useMemo(() => ({ fit: line }), [line]);
   const { riddenAt, notes, name = nameInFileName(fileName) } = route;
+  const warnsOfLimit = Boolean(riddenAt) && allowance === 'full';
   const ridden =
     riddenAt &&
     t('files.ridden', {
@@ -81,7 +84,7 @@ export default function ImportPreview({
 
   return (
     <MapLayout
-      sheetShare={isNarrow ? 0.72 : 0.55}
+      sheetShare={isNarrow && warnsOfLimit ? 0.72 : 0.55}
       map={
         <RouteMap
           camera={camera}
@@ -126,7 +129,12 @@ export default function ImportPreview({
         ]}
       />
       <RouteNotes notes={notes.filter(({ kind }) => kind === 'gap')} />
-      {riddenAt && <RideImportHint />}
+      {warnsOfLimit && <Notice tone="warning" message={t('files.planFull')} />}
+      {riddenAt && allowance === 'hasRoom' && (
+        <AppText variant="small" color="quiet">
+          {t('files.rideHint')}
+        </AppText>
+      )}
     </MapLayout>
   );
 }
