@@ -1,18 +1,11 @@
-// The words for a conversation, its last message and the day of a message.
+// The words for a conversation and its last message.
 
-import {
-  DAY_MS,
-  shorten,
-  type MessagePreview,
-  type Thread,
-} from '@softpedal/shared';
+import { shorten, type MessagePreview, type Thread } from '@softpedal/shared';
 import type { TFunction } from 'i18next';
 import { joinFacts } from './facts';
-import type { Format } from './format';
 import { firstName } from './names';
 
 const PREVIEW_CHARACTERS = 120;
-const NEEDS_YEAR_DAYS = 180;
 
 export function threadTitle({ kind, name }: Thread): string {
   return kind === 'group' ? `# ${name}` : name;
@@ -54,39 +47,4 @@ export function previewText(
   if (!sender || kind === 'direct') return text;
   const name = firstName(sender.displayName);
   return t('chat.threads.fromRider', { name, text });
-}
-
-/** By the phone's calendar. */
-export function startOfDay(moment: string | number): number {
-  return new Date(moment).setHours(0, 0, 0, 0);
-}
-
-/** Rounding covers the days on which the clocks change. */
-function daysAgo(moment: string, today: number): number {
-  return Math.round((today - startOfDay(moment)) / DAY_MS);
-}
-
-/** "Today", "Yesterday" or "Sat 9 Jan". */
-export function dayText(
-  t: TFunction,
-  format: Format,
-  moment: string,
-  today: number
-): string {
-  const days = daysAgo(moment, today);
-  if (days <= 0) return t('chat.today');
-  if (days === 1) return t('chat.yesterday');
-  return days > NEEDS_YEAR_DAYS ? format.date(moment) : format.day(moment);
-}
-
-/** The time if it was today, and otherwise the day. */
-export function whenText(
-  t: TFunction,
-  format: Format,
-  moment: string,
-  today: number
-): string {
-  return daysAgo(moment, today) <= 0
-    ? format.time(moment)
-    : dayText(t, format, moment, today);
 }

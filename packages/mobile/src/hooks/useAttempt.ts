@@ -1,6 +1,6 @@
 // Runs something that the rider asked for, so that no failure passes unseen.
 
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useDevice } from '../context/RuntimeContext';
 import { toFailure } from '../helpers/failure';
 import { useOpenPaywall } from './account/useOpenPaywall';
@@ -8,7 +8,9 @@ import { useFailureText } from './useFailureText';
 import { useToast } from './useToast';
 
 /** Says whether it worked. A full plan opens the Paywall; the rest is a toast. */
-export function useAttempt(): (work: Promise<unknown>) => Promise<boolean> {
+type Attempt = (work: Promise<unknown>) => Promise<boolean>;
+
+export function useAttempt(): Attempt {
   const { log } = useDevice();
   const openPaywall = useOpenPaywall();
   const toast = useToast();
@@ -28,4 +30,16 @@ export function useAttempt(): (work: Promise<unknown>) => Promise<boolean> {
     },
     [failureText, log, openPaywall, toast]
   );
+}
+
+/** The same, for a control that shows that it is busy meanwhile. */
+export function useBusyAttempt(): [attempt: Attempt, isBusy: boolean] {
+  const attempt = useAttempt();
+  const [isBusy, setIsBusy] = useState(false);
+
+  const attemptWhileBusy: Attempt = work => {
+    setIsBusy(true);
+    return attempt(work).finally(() => setIsBusy(false));
+  };
+  return [attemptWhileBusy, isBusy];
 }

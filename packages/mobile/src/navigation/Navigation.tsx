@@ -10,8 +10,8 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { SHEET_HOST } from '../components/layout/Sheet';
 import Toast from '../components/states/Toast';
-import { useRuntime } from '../context/RuntimeContext';
 import { useAppearance } from '../context/AppearanceContext';
+import { useRuntime } from '../context/RuntimeContext';
 import { useAppSelector } from '../hooks/useStore';
 import CodeScreen from '../screens/signIn/CodeScreen';
 import EmailScreen from '../screens/signIn/EmailScreen';
@@ -19,8 +19,8 @@ import ProfileSetupScreen from '../screens/signIn/ProfileSetupScreen';
 import { selectIsSignedIn, selectUser } from '../store/account';
 import { accountScreens } from './areas/account';
 import { chatScreens } from './areas/chat';
-import { groupScreens } from './areas/groups';
 import { dashboardScreens } from './areas/dashboard';
+import { groupScreens } from './areas/groups';
 import { recordingScreens } from './areas/recording';
 import { rideScreens } from './areas/rides';
 import { routeScreens } from './areas/routes';
@@ -39,6 +39,7 @@ export default function Navigation(): ReactElement | null {
   const hasProfile = useAppSelector(state =>
     Boolean(selectUser(state)?.displayName)
   );
+  const hasAccount = isSignedIn && hasProfile;
   const container = useNavigationContainerRef<StackParams>();
   const [isRestored, setIsRestored] = useState(false);
   const [isMounted, setIsMounted] = useState(false);
@@ -46,10 +47,7 @@ export default function Navigation(): ReactElement | null {
   useEffect(() => {
     void ready.then(() => setIsRestored(true));
   }, [ready]);
-  const waiting = useLinks(
-    isMounted ? container : null,
-    isSignedIn && hasProfile
-  );
+  const waiting = useLinks(isMounted ? container : null, hasAccount);
 
   const theme = useMemo(
     () => ({
@@ -76,7 +74,7 @@ export default function Navigation(): ReactElement | null {
       onReady={() => setIsMounted(true)}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <ImportProvider isReady={isMounted && isSignedIn && hasProfile}>
+      <ImportProvider isReady={isMounted && hasAccount}>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -98,7 +96,7 @@ export default function Navigation(): ReactElement | null {
           {isSignedIn && !hasProfile && (
             <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
           )}
-          {isSignedIn && hasProfile && (
+          {hasAccount && (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
               {accountScreens}

@@ -1,10 +1,10 @@
 // The button that makes a passkey on this phone and adds it to the account.
 
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useBusyAttempt } from '../../hooks/useAttempt';
 import { useToast } from '../../hooks/useToast';
 import {
   useAddPasskeyMutation,
@@ -18,11 +18,10 @@ const PHONE_NAME = Platform.select({ ios: 'iPhone', android: 'Android' });
 export default function AddPasskey(): ReactElement {
   const { t } = useTranslation();
   const { log, passkeys } = useDevice();
-  const attempt = useAttempt();
+  const [attempt, isBusy] = useBusyAttempt();
   const toast = useToast();
   const [offerPasskey] = useOfferPasskeyMutation();
   const [addPasskey] = useAddPasskeyMutation();
-  const [isBusy, setIsBusy] = useState(false);
 
   async function register(): Promise<void> {
     const options = await offerPasskey().unwrap();
@@ -36,15 +35,13 @@ export default function AddPasskey(): ReactElement {
     toast(t('account.passkeys.added'));
   }
 
-  async function add(): Promise<void> {
-    setIsBusy(true);
-    await attempt(register());
-    setIsBusy(false);
-  }
-
   if (!passkeys.isSupported())
     return <Notice message={t('account.passkeys.unsupported')} />;
   return (
-    <Button label={t('account.passkeys.add')} busy={isBusy} onPress={add} />
+    <Button
+      label={t('account.passkeys.add')}
+      busy={isBusy}
+      onPress={() => attempt(register())}
+    />
   );
 }

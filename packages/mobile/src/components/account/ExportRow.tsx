@@ -1,12 +1,12 @@
 // The row that downloads a copy of the account and opens the share sheet.
 
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useBusyAttempt } from '../../hooks/useAttempt';
 import { exportData } from '../../runtime/exportData';
 import Row from '../lists/Row';
 
@@ -14,14 +14,10 @@ export default function ExportRow(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const runtime = useRuntime();
-  const attempt = useAttempt();
-  const [isBusy, setIsBusy] = useState(false);
+  const [attempt, isBusy] = useBusyAttempt();
 
   async function download(): Promise<void> {
-    if (isBusy) return;
-    setIsBusy(true);
-    await attempt(exportData(runtime));
-    setIsBusy(false);
+    if (!isBusy) await attempt(exportData(runtime));
   }
 
   return (

@@ -10,9 +10,9 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/RuntimeContext';
-import { startOfDay } from '../../helpers/chat';
+import { startOfDay } from '../../helpers/days';
 import { indexOfSeq, type ChatRow } from '../../hooks/chat/chatRows';
 import { useOlderMessages } from '../../hooks/chat/useOlderMessages';
 import { useScrollToMessage } from '../../hooks/chat/useScrollToMessage';
@@ -63,10 +63,6 @@ export default function MessageList({
     dropTarget
   );
 
-  const showOptions = useCallback((messageId: string) => {
-    Keyboard.dismiss();
-    setChosenId(messageId);
-  }, []);
   const showLatest = useCallback(() => {
     dropTarget();
     list.current?.scrollToOffset({ offset: 0 });
@@ -90,7 +86,7 @@ export default function MessageList({
             {...item}
             today={today}
             namesSender={thread.kind !== 'direct'}
-            onOptions={showOptions}
+            onOptions={setChosenId}
             onGoTo={onGoTo}
             onViewPhoto={setPhotoId}
           />

@@ -1,4 +1,4 @@
-// A labelled part of the ride editor, with its error or its hint beneath it.
+// A labelled part of a form, with its error or its hint beneath it.
 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -8,11 +8,12 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme/tokens';
-import AppText from '../basics/AppText';
 import BareInput from './BareInput';
+import FieldGroup from './FieldGroup';
+import { validationText } from './validationText';
 
 interface FormFieldProps<
   Values extends FieldValues,
@@ -37,17 +38,13 @@ export default function FormField<Values extends FieldValues, Parsed>({
     field,
     fieldState: { error },
   } = useController({ control, name });
-  const note = error
-    ? t(`validation.${error.message}`, {
-        defaultValue: t('validation.invalid'),
-      })
-    : hint;
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" color="quiet">
-        {label}
-      </AppText>
+    <FieldGroup
+      label={label}
+      hint={!error && hint}
+      error={error && validationText(t, error)}
+    >
       <BareInput
         aria-label={label}
         value={field.value}
@@ -63,21 +60,11 @@ export default function FormField<Values extends FieldValues, Parsed>({
         ]}
         {...inputProps}
       />
-      {note !== undefined && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="small"
-          color={error ? 'danger' : 'quiet'}
-        >
-          {note}
-        </AppText>
-      )}
-    </View>
+    </FieldGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   input: {
     minHeight: 52,
     paddingHorizontal: spacing.l,

@@ -1,4 +1,4 @@
-// A round "More" button that opens a menu sheet.
+// A round button that opens a menu sheet. By default it is "More".
 
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ComponentProps, type ReactElement } from 'react';
@@ -7,7 +7,7 @@ import RoundButton from '../controls/RoundButton';
 import MenuSheet from './MenuSheet';
 
 type MenuButtonProps = Omit<ComponentProps<typeof MenuSheet>, 'onClose'> &
-  Partial<Pick<ComponentProps<typeof RoundButton>, 'label' | 'look' | 'size'>>;
+  Partial<Omit<ComponentProps<typeof RoundButton>, 'onPress'>>;
 
 export default function MenuButton({
   title,
@@ -20,8 +20,8 @@ export default function MenuButton({
     <>
       <RoundButton
         label={t('common.more')}
-        {...button}
         glyph={Ellipsis}
+        {...button}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -14,6 +14,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROAD_COLORS } from '../../helpers/routes/roadKinds';
+import { isWithinNote } from '../../helpers/routes/routes';
 import type { Line, Pin } from '../map/MapCanvas';
 import { routeLines } from './routeLines';
 
@@ -25,13 +26,6 @@ const SIGHT_SHARE = 0.01;
 interface RouteDrawing {
   lines: Line[];
   arrows: Pin[];
-}
-
-function isInGap(placeM: number, notes: RouteNote[] = []): boolean {
-  return notes.some(
-    ({ kind, alongM, distanceM }) =>
-      kind === 'gap' && placeM > alongM && placeM < alongM + distanceM
-  );
 }
 
 export function useRouteDrawing(
@@ -80,7 +74,7 @@ export function useRouteDrawing(
         ...others.map(toLine),
       ],
       arrows: ARROW_SHARES.filter(
-        share => !isInGap(share * lengthM, notes)
+        share => !isWithinNote(notes ?? [], 'gap', share * lengthM)
       ).map(toArrow),
     };
   }, [line, notes, stretches, t]);

@@ -21,12 +21,12 @@ export interface ProfileColumn extends CanvasPoint {
 }
 
 export interface Ribbon {
-  posts: ProfileColumn[];
+  columns: ProfileColumn[];
   /** The disc that the ribbon stands on. */
   ground: { cx: number; cy: number; rx: number; ry: number };
 }
 
-const LOWEST_POST = 4;
+const LOWEST_COLUMN = 4;
 const HEADROOM = 6;
 /** How much the ground is foreshortened. */
 const TILT = 0.42;
@@ -39,7 +39,7 @@ export function sideOn(
   return samples.map(({ rise, gradient }, index) => ({
     x: (width * index) / (samples.length - 1),
     y: height,
-    top: height - LOWEST_POST - rise * (height - LOWEST_POST - HEADROOM),
+    top: height - LOWEST_COLUMN - rise * (height - LOWEST_COLUMN - HEADROOM),
     effort: effortOf(gradient),
   }));
 }
@@ -73,25 +73,26 @@ export function asRibbon(
     y: ground.cy - (ry * (eastM * sin + northM * cos)) / radiusM,
   });
 
-  const posts = samples.map(sample => {
+  const columns = samples.map(sample => {
     const { x, y } = onGround(...fromMiddle(sample));
-    const top = y - LOWEST_POST - sample.rise * (RIBBON_HEIGHT - LOWEST_POST);
+    const top =
+      y - LOWEST_COLUMN - sample.rise * (RIBBON_HEIGHT - LOWEST_COLUMN);
     return { x, y, top, effort: effortOf(sample.gradient) };
   });
-  return { posts, ground };
+  return { columns, ground };
 }
 
 const at = (x: number, y: number): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
-/** The walls between the posts of one effort, and the line along their tops. */
+/** The walls between the columns of one effort, and the line along their tops. */
 export function wallPaths(
-  posts: ProfileColumn[],
+  columns: ProfileColumn[],
   effort: Effort
 ): { wall: string; crest: string } {
   let wall = '';
   let crest = '';
-  posts.forEach((to, index) => {
-    const from = posts[index - 1];
+  columns.forEach((to, index) => {
+    const from = columns[index - 1];
     if (!from || to.effort !== effort) return;
     // Walls drawn in opposite directions would cancel where they overlap.
     const [left, right] = from.x < to.x ? [from, to] : [to, from];
@@ -102,6 +103,6 @@ export function wallPaths(
   return { wall, crest };
 }
 
-export function footPath(posts: ProfileColumn[]): string {
-  return `M${posts.map(({ x, y }) => at(x, y)).join('L')}`;
+export function footPath(columns: ProfileColumn[]): string {
+  return `M${columns.map(({ x, y }) => at(x, y)).join('L')}`;
 }

@@ -12,6 +12,7 @@ import {
   type RoutePlan,
   type Waypoint,
 } from '@softpedal/shared';
+import { isWithinNote } from './routes';
 
 const TRACED_LEG_M = 2000;
 /** Leaves room under the limit for the rider's own waypoints. */
@@ -99,13 +100,8 @@ export function traceWaypoints({
   const distances = distancesAlong(line);
   const lengthM = distances.at(-1) ?? 0;
   const legs = Math.min(Math.ceil(lengthM / TRACED_LEG_M) + 2, MAX_TRACED_LEGS);
-  const isAfloat = (atM: number): boolean =>
-    notes.some(
-      ({ kind, alongM, distanceM }) =>
-        kind === 'ferry' && atM > alongM && atM < alongM + distanceM
-    );
   const marks = Array.from({ length: legs }, (_, leg) => (lengthM * leg) / legs)
-    .filter(atM => !isAfloat(atM))
+    .filter(atM => !isWithinNote(notes, 'ferry', atM))
     .map(alongM => ({ alongM }));
   const onTheWay = [...marks, ...plannedStopsOf(steps)]
     .sort((a, b) => a.alongM - b.alongM)

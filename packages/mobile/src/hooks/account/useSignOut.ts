@@ -1,6 +1,5 @@
 // Signs out, after saying what that would end or lose.
 
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { leaveAccount, waitForUploads } from '../../runtime/session';
@@ -9,7 +8,7 @@ import { selectUnsentEntries } from '../../store/outbox';
 import { selectRecording } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
 import { selectIsClearingSos, selectMySos } from '../../store/safety/safety';
-import { useAttempt } from '../useAttempt';
+import { useBusyAttempt } from '../useAttempt';
 import { useConfirm } from '../useConfirm';
 
 type SignOutRisk =
@@ -27,12 +26,11 @@ function signOutRisksOf(state: RootState): SignOutRisk[] {
   return risks;
 }
 
-export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
+export function useSignOut(): { signOut(): void; isBusy: boolean } {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const attempt = useAttempt();
+  const [attempt, isBusy] = useBusyAttempt();
   const confirm = useConfirm();
-  const [isBusy, setIsBusy] = useState(false);
 
   function accepts(risk: SignOutRisk): Promise<boolean> {
     return confirm({
@@ -62,12 +60,5 @@ export function useSignOut(): { signOut(): Promise<void>; isBusy: boolean } {
     await leaveAccount(runtime);
   }
 
-  return {
-    isBusy,
-    async signOut() {
-      setIsBusy(true);
-      await attempt(askAndLeave());
-      setIsBusy(false);
-    },
-  };
+  return { isBusy, signOut: () => attempt(askAndLeave()) };
 }

@@ -9,7 +9,7 @@ import {
   type Message,
   type Rider,
 } from '@softpedal/shared';
-import { startOfDay } from '../../helpers/chat';
+import { startOfDay } from '../../helpers/days';
 import type { Failure } from '../../helpers/failure';
 import { unsentMessages, withUnsentReaction } from '../../outbox/chatEntries';
 import { hasType, type OutboxEntry } from '../../store/outbox';

@@ -4,13 +4,8 @@
 import type { Thread } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
-import {
-  oneLine,
-  previewText,
-  startOfDay,
-  unreadIn,
-  whenText,
-} from '../../helpers/chat';
+import { oneLine, previewText, unreadIn } from '../../helpers/chat';
+import { startOfDay, whenText } from '../../helpers/days';
 import { unsentMessages } from '../../outbox/chatEntries';
 import { selectDraftText, selectUnsentReadSeq } from '../../store/chat/chat';
 import { selectUnsentEntries } from '../../store/outbox';

@@ -15,11 +15,7 @@ interface Acquaintances {
 export function useAcquaintances(search: string): Acquaintances[] {
   const q = useDebounced(search.trim()) || undefined;
   const friends = useListRidersInfiniteQuery({ list: 'friends', q });
-  // Nothing marks this list as stale when someone joins a group.
-  const members = useListRidersInfiniteQuery(
-    { list: 'fellowMembers', q },
-    { refetchOnMountOrArgChange: true }
-  );
+  const members = useListRidersInfiniteQuery({ list: 'fellowMembers', q });
   const friendIds = new Set(itemsOf(friends).map(({ id }) => id));
   return [
     { kind: 'friends', query: friends, riders: itemsOf(friends) },

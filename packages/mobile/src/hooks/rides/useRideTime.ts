@@ -1,20 +1,16 @@
 // Words when a ride starts, by the clock of the place where it is ridden.
 
-import { DAY_MS, type RideSummary } from '@softpedal/shared';
+import { type RideSummary } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
+import { dateText } from '../../helpers/days';
 import { useFormat } from '../useFormat';
-
-const NEEDS_YEAR_MS = 180 * DAY_MS;
 
 /** "Sat 9 Jan", or "9 Jan 2025" when that is far off. */
 export function useRideDay(): (atMs: number, timeZone?: string) => string {
   const { clock } = useDevice();
   const format = useFormat();
-  return (atMs, timeZone) => {
-    const isFarOff = Math.abs(atMs - clock.now()) > NEEDS_YEAR_MS;
-    return (isFarOff ? format.date : format.day)(atMs, timeZone);
-  };
+  return (atMs, timeZone) => dateText(format, atMs, clock.now(), timeZone);
 }
 
 /** "Sat 9 Jan, 09:00" */

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
 import { usualLoop, type LoopOptions } from '../../helpers/routes/loops';
 import { useFindLoopsQuery } from '../../services/routes/routes';
-import { useFormat } from '../useFormat';
 import { useMyPosition } from '../map/useMyPosition';
+import { useFormat } from '../useFormat';
 
 export interface LoopSearch {
   /** Null until the phone or the rider says where. */
@@ -24,7 +24,8 @@ export interface LoopSearch {
   retry(): void;
 }
 
-const FIRST_TRY = { seed: 0, unlike: [] as string[] };
+/** Each press of Others asks again, for loops unlike those seen so far. */
+const FIRST_ROUND = { seed: 0, unlike: [] as string[] };
 
 export function useLoopSearch(): LoopSearch {
   const { clock } = useDevice();
@@ -32,13 +33,13 @@ export function useLoopSearch(): LoopSearch {
   const { position } = useMyPosition();
   const [start, setStart] = useState<LatLng | null>(null);
   const [options, setOptions] = useState(() => usualLoop(clock.now(), units));
-  const [attempt, setAttempt] = useState(FIRST_TRY);
+  const [round, setRound] = useState(FIRST_ROUND);
   const [pressed, choose] = useState<Loop>();
   // Only the first fix counts, or a later one would take the loops away.
   if (position && !start) setStart(position);
 
   const query = useFindLoopsQuery(
-    start ? { start, ...options, ...attempt } : skipToken,
+    start ? { start, ...options, ...round } : skipToken,
     { refetchOnMountOrArgChange: false }
   );
   const loops = query.currentData?.items;
@@ -53,19 +54,19 @@ export function useLoopSearch(): LoopSearch {
     retry: query.refetch,
     startAt({ lat, lng }) {
       setStart({ lat, lng });
-      setAttempt(FIRST_TRY);
+      setRound(FIRST_ROUND);
     },
     change(changes) {
       setOptions({ ...options, ...changes });
-      setAttempt(FIRST_TRY);
+      setRound(FIRST_ROUND);
     },
     findOthers() {
       const seen = [
-        ...attempt.unlike,
+        ...round.unlike,
         ...(loops ?? []).map(loop => loop.polyline),
       ];
-      setAttempt({
-        seed: attempt.seed + 1,
+      setRound({
+        seed: round.seed + 1,
         unlike: seen.slice(-MOST_SEEN_LOOPS),
       });
     },

@@ -3,7 +3,6 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { decodeLine, type LatLng, type Poi } from '@softpedal/shared';
-import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { insertStop } from '../../helpers/routes/waypoints';
@@ -16,7 +15,7 @@ import {
 } from '../../store/routeDraft';
 import { useEditStops } from '../routes/useEditStops';
 import { useStartDraft } from '../routes/useOpenBuilder';
-import { useAttempt } from '../useAttempt';
+import { useBusyAttempt } from '../useAttempt';
 import { useMe } from '../useMe';
 
 /** With `rideId`, that ride takes the route once it is saved. */
@@ -24,19 +23,18 @@ export type StopTarget = 'draft' | 'new' | { routeId: string; rideId?: string };
 
 interface AddStop {
   isAdding: boolean;
-  addTo(target: StopTarget): Promise<void>;
+  addTo(target: StopTarget): void;
 }
 
 export function useAddStop(stop: Poi): AddStop {
   const navigation = useNavigation();
   const { store } = useRuntime();
   const me = useMe();
-  const attempt = useAttempt();
+  const [attempt, isAdding] = useBusyAttempt();
   const editStops = useEditStops();
   const startDraft = useStartDraft();
   const [getRoute] = useLazyGetRouteQuery();
   const [planRoute] = routesApi.useLazyPlanRouteQuery();
-  const [isAdding, setIsAdding] = useState(false);
 
   async function bringToBuilder(target: StopTarget): Promise<boolean> {
     if (target === 'draft') return true;
@@ -66,12 +64,5 @@ export function useAddStop(stop: Poi): AddStop {
       navigation.navigate('RouteBuilder', undefined, { pop: true });
   }
 
-  return {
-    isAdding,
-    async addTo(target) {
-      setIsAdding(true);
-      await attempt(add(target));
-      setIsAdding(false);
-    },
-  };
+  return { isAdding, addTo: target => attempt(add(target)) };
 }

@@ -185,8 +185,6 @@ export const rides: German['rides'] = {
     fellowMembers: 'Aus deinen Gruppen',
     search: 'Nach Namen suchen',
     noMatch: 'Niemand unter Freunden und Mitgliedern heißt so',
-    members_one: '{{count}} Mitglied',
-    members_other: '{{count}} Mitglieder',
     noFriends: 'Noch keine Freunde',
     noFriendsMessage: 'Hier erscheint, wem du folgst und wer dir folgt.',
     findRiders: 'Leute finden',

@@ -74,7 +74,6 @@ export const safety: German['safety'] = {
     unblockTitle: '{{name}} nicht mehr blockieren?',
     unblockMessage:
       'Die Person kann dich auf gemeinsamen Fahrten wieder sehen.',
-    report: 'Melden',
   },
   restricted: {
     title: 'Frühere Follower, die weniger sehen',

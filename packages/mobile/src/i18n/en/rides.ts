@@ -183,8 +183,6 @@ export const rides = {
     fellowMembers: 'Fellow members',
     search: 'Search by name',
     noMatch: 'No friend or fellow member has that name',
-    members_one: '{{count}} member',
-    members_other: '{{count}} members',
     noFriends: 'No friends yet',
     noFriendsMessage: 'Riders you follow, or who follow you, show up here.',
     findRiders: 'Find riders',

@@ -69,7 +69,6 @@ export const safety = {
     unblock: 'Unblock',
     unblockTitle: 'Unblock {{name}}?',
     unblockMessage: 'They may see you again on rides that you both join.',
-    report: 'Report',
   },
   restricted: {
     title: 'Former followers who see less',

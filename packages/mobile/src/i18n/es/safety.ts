@@ -73,7 +73,6 @@ export const safety: Spanish['safety'] = {
     unblockTitle: '¿Desbloquear a {{name}}?',
     unblockMessage:
       'Podrá volver a verte en las salidas en las que coincidáis.',
-    report: 'Denunciar',
   },
   restricted: {
     title: 'Antiguos seguidores que ven menos',

@@ -197,9 +197,6 @@ export const rides: French['rides'] = {
     fellowMembers: 'Membres de vos groupes',
     search: 'Rechercher par nom',
     noMatch: 'Aucun ami ni membre ne porte ce nom',
-    members_one: '{{count}} membre',
-    members_many: '{{count}} de membres',
-    members_other: '{{count}} membres',
     noFriends: 'Pas encore d’amis',
     noFriendsMessage:
       'Les cyclistes que vous suivez, ou qui vous suivent, apparaissent ici.',

@@ -73,7 +73,6 @@ export const safety: French['safety'] = {
     unblockTitle: 'Débloquer {{name}}\u00a0?',
     unblockMessage:
       'Cette personne pourra de nouveau vous voir lors de vos sorties communes.',
-    report: 'Signaler',
   },
   restricted: {
     title: 'Anciens abonnés qui en voient moins',

@@ -181,8 +181,6 @@ export const rides: Dutch['rides'] = {
     fellowMembers: 'Medeleden',
     search: 'Zoeken op naam',
     noMatch: 'Geen vriend of medelid heet zo',
-    members_one: '{{count}} lid',
-    members_other: '{{count}} leden',
     noFriends: 'Nog geen vrienden',
     noFriendsMessage:
       'Fietsers die je volgt of die jou volgen, komen hier te staan.',

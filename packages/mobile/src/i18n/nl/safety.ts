@@ -72,7 +72,6 @@ export const safety: Dutch['safety'] = {
     unblockTitle: '{{name}} deblokkeren?',
     unblockMessage:
       'Deze fietser kan je weer zien op ritten waar jullie allebei aan meedoen.',
-    report: 'Melden',
   },
   restricted: {
     title: 'Oud-volgers die minder zien',

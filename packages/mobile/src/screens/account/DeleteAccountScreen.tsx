@@ -1,7 +1,7 @@
 // Says what deleting the account removes and what stays, then deletes it.
 
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ExportRow from '../../components/account/ExportRow';
@@ -11,7 +11,7 @@ import Button from '../../components/controls/Button';
 import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useBusyAttempt } from '../../hooks/useAttempt';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -22,10 +22,9 @@ export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { email, tier } = useMe();
-  const attempt = useAttempt();
+  const [attempt, isBusy] = useBusyAttempt();
   const confirm = useConfirm();
   const toast = useToast();
-  const [isBusy, setIsBusy] = useState(false);
 
   async function askAndDelete(): Promise<void> {
     const isSure = await confirm(
@@ -41,11 +40,8 @@ export default function DeleteAccountScreen(): ReactElement {
             confirmLabel: t('common.delete'),
           }
     );
-    if (!isSure) return;
-    setIsBusy(true);
-    if (await attempt(deleteAccount(runtime)))
+    if (isSure && (await attempt(deleteAccount(runtime))))
       toast(t('account.deletion.done'));
-    setIsBusy(false);
   }
 
   return (

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import Button from '../../components/controls/Button';
-import Chip from '../../components/controls/Chip';
 import ChipRow from '../../components/controls/ChipRow';
+import RadioChips from '../../components/controls/RadioChips';
 import RoundButton from '../../components/controls/RoundButton';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
@@ -79,16 +79,14 @@ export default function LibraryScreen(): ReactElement {
           onPress={() => setIsFiltering(true)}
         />
         <View role="radiogroup" style={styles.row}>
-          {SORTS.map(value => (
-            <Chip
-              key={value}
-              role="radio"
-              aria-checked={value === sort}
-              isDark={value === sort}
-              label={t(`routes.sorts.${value}`)}
-              onPress={() => setSort(value)}
-            />
-          ))}
+          <RadioChips<typeof sort>
+            options={SORTS.map(value => ({
+              value,
+              label: t(`routes.sorts.${value}`),
+            }))}
+            value={sort}
+            onChange={setSort}
+          />
         </View>
       </ChipRow>
       {filtered !== '' && (

@@ -2,17 +2,13 @@
 
 import type { RiderProfile } from '@softpedal/shared';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import RoundButton from '../../components/controls/RoundButton';
 import InCommon from '../../components/groups/InCommon';
 import LoadedScreen from '../../components/layout/LoadedScreen';
-import MenuSheet from '../../components/layout/MenuSheet';
 import Screen from '../../components/layout/Screen';
-import ReportContentSheet from '../../components/reports/ReportContentSheet';
+import ReportMenu from '../../components/reports/ReportMenu';
 import RiderHeading from '../../components/safety/RiderHeading';
 import RiderRelationship from '../../components/safety/RiderRelationship';
 import Notice from '../../components/states/Notice';
@@ -30,16 +26,26 @@ const CAPTIONS = {
 function OtherRider({ rider }: { rider: RiderProfile }): ReactElement {
   const { t } = useTranslation();
   const actions = useRiderActions(rider);
-  const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
-  const closeSheet = (): void => setSheet(null);
 
   return (
     <Screen
       actions={
-        <RoundButton
-          glyph={Ellipsis}
-          label={t('common.more')}
-          onPress={() => setSheet('menu')}
+        <ReportMenu
+          title={rider.displayName}
+          target={{ kind: 'rider', targetId: rider.id }}
+          items={[
+            rider.theirFollow === 'accepted' && {
+              glyph: UserMinus,
+              label: t('safety.rider.remove'),
+              onPress: actions.remove,
+            },
+            !rider.blocked && {
+              glyph: Ban,
+              label: t('safety.rider.block'),
+              destructive: true,
+              onPress: actions.block,
+            },
+          ]}
         />
       }
     >
@@ -61,36 +67,6 @@ function OtherRider({ rider }: { rider: RiderProfile }): ReactElement {
           <RiderRelationship rider={rider} actions={actions} />
           <InCommon userId={rider.id} />
         </>
-      )}
-      {sheet === 'menu' && (
-        <MenuSheet
-          title={rider.displayName}
-          onClose={closeSheet}
-          items={[
-            rider.theirFollow === 'accepted' && {
-              glyph: UserMinus,
-              label: t('safety.rider.remove'),
-              onPress: actions.remove,
-            },
-            {
-              glyph: Flag,
-              label: t('safety.rider.report'),
-              onPress: () => setSheet('report'),
-            },
-            !rider.blocked && {
-              glyph: Ban,
-              label: t('safety.rider.block'),
-              destructive: true,
-              onPress: actions.block,
-            },
-          ]}
-        />
-      )}
-      {sheet === 'report' && (
-        <ReportContentSheet
-          target={{ kind: 'rider', targetId: rider.id }}
-          onClose={closeSheet}
-        />
       )}
     </Screen>
   );

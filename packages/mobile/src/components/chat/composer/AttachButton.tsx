@@ -9,12 +9,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { TemporaryFile } from '../../../device/media';
 import { useSendMessage } from '../../../hooks/chat/useSendMessage';
 import { usePhotos } from '../../../hooks/media/usePhoto';
-import RoundButton from '../../controls/RoundButton';
-import MenuSheet, { type MenuItem } from '../../layout/MenuSheet';
+import MenuButton from '../../layout/MenuButton';
+import type { MenuItem } from '../../layout/MenuSheet';
 import SendPhotoSheet from './SendPhotoSheet';
 
 interface AttachButtonProps {
@@ -30,7 +29,6 @@ export default function AttachButton({
   const navigation = useNavigation();
   const getPhotos = usePhotos(MAX_PHOTOS_AT_ONCE);
   const send = useSendMessage(thread);
-  const [isOpen, setIsOpen] = useState(false);
   const [photos, setPhotos] = useState<TemporaryFile[]>([]);
 
   const items: MenuItem[] = [
@@ -56,11 +54,6 @@ export default function AttachButton({
     },
   ];
 
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   async function sendPhotos(caption: string): Promise<void> {
     setPhotos([]);
     for (const file of photos) {
@@ -71,18 +64,12 @@ export default function AttachButton({
 
   return (
     <>
-      <RoundButton
+      <MenuButton
         glyph={Plus}
         label={t('chat.composer.attach')}
-        onPress={open}
+        title={t('chat.composer.attach')}
+        items={items}
       />
-      {isOpen && (
-        <MenuSheet
-          title={t('chat.composer.attach')}
-          items={items}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
       {photos.length > 0 && (
         <SendPhotoSheet
           uris={photos.map(photo => photo.uri)}

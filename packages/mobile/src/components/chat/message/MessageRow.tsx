@@ -3,17 +3,18 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayText, senderName } from '../../../helpers/chat';
+import { senderName } from '../../../helpers/chat';
+import { dayText } from '../../../helpers/days';
 import type { ChatRow } from '../../../hooks/chat/chatRows';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import Badge from '../../basics/Badge';
+import RefusalNotice from '../RefusalNotice';
 import Bubble from './Bubble';
 import MessageStatus from './MessageStatus';
 import Quote from './Quote';
 import Reactions from './Reactions';
-import RefusalNotice from '../RefusalNotice';
 
 interface MessageRowProps extends ChatRow {
   today: number;

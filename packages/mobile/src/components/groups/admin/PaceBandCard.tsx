@@ -18,6 +18,7 @@ import { radius, spacing } from '../../../theme/tokens';
 import RoundButton from '../../controls/RoundButton';
 import FormField from '../../forms/FormField';
 import SliderField from '../../forms/SliderField';
+import { validationText } from '../../forms/validationText';
 import Notice from '../../states/Notice';
 
 interface PaceBandCardProps {
@@ -89,9 +90,7 @@ export default function PaceBandCard({
         <Notice
           tone="danger"
           glyph={CircleAlert}
-          message={t(`validation.${speedError.message}`, {
-            defaultValue: t('validation.invalid'),
-          })}
+          message={validationText(t, speedError)}
         />
       )}
     </View>

@@ -37,11 +37,7 @@ export default function RefusedPhoto({
         style={styles.button}
       />
       {isOpen && (
-        <PhotoViewer
-          mediaIds={[mediaId]}
-          startId={mediaId}
-          onClose={() => setIsOpen(false)}
-        />
+        <PhotoViewer mediaIds={[mediaId]} onClose={() => setIsOpen(false)} />
       )}
     </View>
   );

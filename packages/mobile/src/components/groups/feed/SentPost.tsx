@@ -1,21 +1,17 @@
 // A post in the feed, with its menu: report it, or take it down.
 
 import type { Post } from '@softpedal/shared';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
-import { dayText, startOfDay } from '../../../helpers/chat';
+import { dayText, startOfDay } from '../../../helpers/days';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useDeletePostMutation } from '../../../services/groups/posts';
-import RoundButton from '../../controls/RoundButton';
-import MenuSheet from '../../layout/MenuSheet';
-import ReportContentSheet from '../../reports/ReportContentSheet';
+import ReportMenu from '../../reports/ReportMenu';
 import PostCard from './PostCard';
 import PostedRide from './PostedRide';
 
@@ -32,7 +28,6 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
   const today = startOfDay(useDevice().clock.now());
   const isMine = useMe().id === post.authorId;
   const [deletePost] = useDeletePostMutation();
-  const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
   const { id, author, createdAt } = post;
 
   async function remove(): Promise<void> {
@@ -53,25 +48,12 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
         time: format.time(createdAt),
       })}
       control={
-        <RoundButton
+        <ReportMenu
           look="bare"
-          glyph={Ellipsis}
           label={t('groups.feed.options')}
-          onPress={() => setSheet('menu')}
-        />
-      }
-    >
-      <PostedRide post={post} />
-      {sheet === 'menu' && (
-        <MenuSheet
           title={t('groups.feed.by', { name: author.displayName })}
-          onClose={() => setSheet(null)}
+          target={!isMine && { kind: 'post', targetId: id }}
           items={[
-            !isMine && {
-              glyph: Flag,
-              label: t('groups.report.titles.post'),
-              onPress: () => setSheet('report'),
-            },
             (isMine || isAdmin) && {
               glyph: Trash2,
               label: t('groups.feed.delete'),
@@ -80,13 +62,9 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
             },
           ]}
         />
-      )}
-      {sheet === 'report' && (
-        <ReportContentSheet
-          target={{ kind: 'post', targetId: id }}
-          onClose={() => setSheet(null)}
-        />
-      )}
+      }
+    >
+      <PostedRide post={post} />
     </PostCard>
   );
 }

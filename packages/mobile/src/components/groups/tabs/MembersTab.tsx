@@ -6,7 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FACT_SEPARATOR } from '../../../helpers/facts';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useFormat } from '../../../hooks/useFormat';
@@ -57,10 +57,7 @@ export default function MembersTab({ group }: TabProps): ReactElement {
               look="bare"
               glyph={Ellipsis}
               label={t('groups.members.manage', { name })}
-              onPress={() => {
-                Keyboard.dismiss();
-                setManaged(member);
-              }}
+              onPress={() => setManaged(member)}
             />
           )
         }

@@ -96,7 +96,7 @@ export default function InviteeList({
                   role="checkbox"
                   leading={<Avatar id={id} displayName={name} />}
                   title={name}
-                  detail={t('rides.invite.members', { count })}
+                  detail={t('groups.memberCount', { count })}
                   chosen={chosen.groupIds.includes(id)}
                   onPress={() => toggle('groupIds', id)}
                 />

@@ -7,8 +7,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { RideForm } from '../../../helpers/rides/rideForm';
+import { figuresText } from '../../../helpers/routes/routes';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGetRouteQuery } from '../../../services/routes/routes';
 import { target } from '../../../theme/tokens';
@@ -54,10 +54,9 @@ export default function RouteField({
     return {
       leading: <LineThumbnail lines={route.thumbnail} size={target.thumb} />,
       title: route.name,
-      detail: t('routes.figures', {
-        distance: format.distance(route.distanceM),
-        climb: format.height(route.gainM),
-        time: format.duration(estimateSeconds(route, averageKmh(pace))),
+      detail: figuresText(t, format, {
+        ...route,
+        estSeconds: estimateSeconds(route, averageKmh(pace)),
       }),
     };
   }
@@ -76,10 +75,7 @@ export default function RouteField({
             />
           )
         }
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPicking(true);
-        }}
+        onPress={() => setIsPicking(true)}
       />
       <FailureNotice error={query.error} onRetry={query.refetch} />
       {isPicking && (

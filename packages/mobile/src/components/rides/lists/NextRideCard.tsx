@@ -34,6 +34,7 @@ export default function NextRideCard({
   const navigation = useNavigation();
   const when = useRideTime(ride);
   const { paceGroups } = ride;
+  // With no route of its own, it shows that of another pace group.
   const mapped = {
     ...ride,
     ...[ride, ...paceGroups].find(group => group.route),

@@ -33,7 +33,7 @@ export default function PaceGroupRow({
     <BadgedRow
       leading={<LeaderFace group={group} />}
       title={name}
-      aside={pace && paceLabel({ ...pace, name: '' }).trim()}
+      aside={pace && paceLabel(pace)}
       detail={joinFacts([
         route
           ? format.wholeDistance(route.distanceM)

@@ -34,13 +34,13 @@ export default function ElevationRibbon({
 
   function draw(width: number): ReactElement {
     const canvas = { width, height: HEIGHT };
-    const { posts, ground } = asRibbon(profile, canvas, radians);
-    const [start] = posts;
+    const { columns, ground } = asRibbon(profile, canvas, radians);
+    const [start] = columns;
     return (
       <Svg {...canvas}>
         <Ellipse {...ground} fill={colors.tile} />
-        <Path d={footPath(posts)} fill="none" stroke={colors.quiet} />
-        <Walls posts={posts} />
+        <Path d={footPath(columns)} fill="none" stroke={colors.quiet} />
+        <Walls columns={columns} />
         <Circle cx={start?.x} cy={start?.top} r={4} fill={colors.text} />
         <AxisLabel x={0} y={8} anchor="start">
           {t('routes.elevation.turnHint')}

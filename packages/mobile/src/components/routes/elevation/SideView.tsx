@@ -26,17 +26,17 @@ export default function SideView({
 }: SideViewProps): ReactElement {
   const { colors } = useAppearance();
   const format = useFormat();
-  const posts = useMemo(
+  const columns = useMemo(
     () => sideOn(profile, { width, height: height - AXIS_HEIGHT }),
     [height, profile, width]
   );
-  const cursor = cursorIndex === null ? undefined : posts[cursorIndex];
+  const cursor = cursorIndex === null ? undefined : columns[cursorIndex];
   const length = profile.lengthM / METRES_PER_UNIT[format.units];
   const axisY = height - AXIS_HEIGHT / 2;
 
   return (
     <Svg width={width} height={height}>
-      <Walls posts={posts} />
+      <Walls columns={columns} />
       <AxisLabel x={0} y={axisY} anchor="start">
         {format.number(0)}
       </AxisLabel>

@@ -17,13 +17,13 @@ export const EFFORT_LOOKS = {
 } as const;
 
 interface WallsProps {
-  posts: ProfileColumn[];
+  columns: ProfileColumn[];
 }
 
-export default memo(function Walls({ posts }: WallsProps): ReactElement[] {
+export default memo(function Walls({ columns }: WallsProps): ReactElement[] {
   const { colors } = useAppearance();
   return EFFORTS.map(effort => {
-    const { wall, crest } = wallPaths(posts, effort);
+    const { wall, crest } = wallPaths(columns, effort);
     const { color, opacity } = EFFORT_LOOKS[effort];
     return (
       <G key={effort}>

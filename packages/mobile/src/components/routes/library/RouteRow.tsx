@@ -3,6 +3,7 @@
 import type { RouteSummary } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { figuresText } from '../../../helpers/routes/routes';
 import { useRouteByline } from '../../../hooks/routes/useRouteByline';
 import { useFormat } from '../../../hooks/useFormat';
 import LineThumbnail from '../../basics/LineThumbnail';
@@ -19,16 +20,11 @@ export default function RouteRow({
   const { t } = useTranslation();
   const format = useFormat();
   const bylineOf = useRouteByline();
-  const figures = t('routes.figures', {
-    distance: format.distance(route.distanceM),
-    climb: format.height(route.gainM),
-    time: format.duration(route.estSeconds),
-  });
   return (
     <Row
       {...row}
       title={route.name}
-      detail={`${figures}\n${bylineOf(route)}`}
+      detail={`${figuresText(t, format, route)}\n${bylineOf(route)}`}
       leading={<LineThumbnail lines={route.thumbnail} size={64} />}
     />
   );

@@ -10,6 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
 import ChipRow from '../../controls/ChipRow';
+import RadioChips from '../../controls/RadioChips';
 import DateTimeFields from '../../forms/DateTimeFields';
 import Sheet from '../../layout/Sheet';
 
@@ -28,24 +29,9 @@ export default function LoopChips({
   const { distanceM, hills, startsAt, withStop } = options;
   const close = (): void => setAsking(undefined);
 
-  function choice<Name extends keyof LoopOptions>(
-    name: Name,
-    value: LoopOptions[Name],
-    label: string
-  ): ReactElement {
-    return (
-      <Chip
-        key={label}
-        role="radio"
-        aria-checked={value === options[name]}
-        isDark={value === options[name]}
-        label={label}
-        onPress={() => {
-          onChange({ [name]: value });
-          close();
-        }}
-      />
-    );
+  function choose(changes: Partial<LoopOptions>): void {
+    onChange(changes);
+    close();
   }
 
   return (
@@ -73,16 +59,26 @@ export default function LoopChips({
         <Sheet title={t(`loops.ask.${asking}`)} onClose={close}>
           {asking === 'length' && (
             <View role="radiogroup" style={styles.chips}>
-              {loopLengthsM(format.units).map(lengthM =>
-                choice('distanceM', lengthM, format.wholeDistance(lengthM))
-              )}
+              <RadioChips
+                options={loopLengthsM(format.units).map(value => ({
+                  value,
+                  label: format.wholeDistance(value),
+                }))}
+                value={distanceM}
+                onChange={value => choose({ distanceM: value })}
+              />
             </View>
           )}
           {asking === 'hills' && (
             <View role="radiogroup" style={styles.chips}>
-              {HILLS.map(value =>
-                choice('hills', value, t(`loops.hills.${value}`))
-              )}
+              <RadioChips
+                options={HILLS.map(value => ({
+                  value,
+                  label: t(`loops.hills.${value}`),
+                }))}
+                value={hills}
+                onChange={value => choose({ hills: value })}
+              />
             </View>
           )}
           {asking === 'start' && (

@@ -3,7 +3,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Poi } from '@softpedal/shared';
-import Coffee from 'lucide-react-native/icons/coffee';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterStops, type StopFilter } from '../../../helpers/routes/stops';
@@ -14,9 +13,6 @@ import type { Outing, OutingChoice } from '../../../hooks/stops/useOuting';
 import { useGetRouteQuery } from '../../../services/routes/routes';
 import MapLayout from '../../map/MapLayout';
 import RouteMap from '../../routes/RouteMap';
-import EmptyState from '../../states/EmptyState';
-import FailureNotice from '../../states/FailureNotice';
-import Loaded from '../../states/Loaded';
 import { stopPins } from '../stopPins';
 import CoffeePrompt from './CoffeePrompt';
 import OutingChooser from './OutingChooser';
@@ -55,20 +51,15 @@ export default function CoffeeAlong({
     navigation.navigate('Stop', { poiId: id, routeId, rideId });
   }
 
-  const empty =
-    routeId || isLoading ? (
-      <Loaded query={query}>
-        {() => <EmptyState glyph={Coffee} title={t('stops.empty.along')} />}
-      </Loaded>
-    ) : (
-      <CoffeePrompt
-        message={t('stops.empty.noRoute')}
-        action={{
-          label: t('loops.title'),
-          onPress: () => navigation.navigate('FindLoop'),
-        }}
-      />
-    );
+  const prompt = !routeId && !isLoading && (
+    <CoffeePrompt
+      message={t('stops.empty.noRoute')}
+      action={{
+        label: t('loops.title'),
+        onPress: () => navigation.navigate('FindLoop'),
+      }}
+    />
+  );
 
   return (
     <MapLayout
@@ -86,8 +77,10 @@ export default function CoffeeAlong({
       }
     >
       <StopList
+        query={query}
         stops={stops}
-        empty={empty}
+        emptyTitle={t('stops.empty.along')}
+        prompt={prompt}
         onOpen={open}
         header={
           <>
@@ -97,9 +90,6 @@ export default function CoffeeAlong({
               onChoose={onChoose}
             />
             {Boolean(routeId) && filterChips}
-            {query.currentData && (
-              <FailureNotice error={query.error} onRetry={query.refetch} />
-            )}
           </>
         }
       />

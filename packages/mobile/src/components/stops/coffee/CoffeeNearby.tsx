@@ -2,7 +2,6 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { LatLng, Poi, StopListQuery } from '@softpedal/shared';
-import Coffee from 'lucide-react-native/icons/coffee';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StopFilter } from '../../../helpers/routes/stops';
@@ -11,9 +10,6 @@ import { useMyPosition } from '../../../hooks/map/useMyPosition';
 import { useCurrentStops } from '../../../hooks/stops/useCurrentStops';
 import MapCanvas from '../../map/MapCanvas';
 import MapLayout from '../../map/MapLayout';
-import EmptyState from '../../states/EmptyState';
-import FailureNotice from '../../states/FailureNotice';
-import Loaded from '../../states/Loaded';
 import { stopPins } from '../stopPins';
 import type { CoffeeViewProps } from './CoffeeAlong';
 import CoffeePrompt from './CoffeePrompt';
@@ -68,18 +64,12 @@ export default function CoffeeNearby({
     });
   }
 
-  const nothing = t(`stops.empty.${filter === 'saved' ? 'saved' : 'near'}`);
-  const empty =
-    search || isLocating ? (
-      <Loaded query={query}>
-        {() => <EmptyState glyph={Coffee} title={nothing} />}
-      </Loaded>
-    ) : (
-      <CoffeePrompt
-        message={t('stops.empty.noPosition')}
-        action={{ label: t('stops.locate'), onPress: locate }}
-      />
-    );
+  const prompt = !search && !isLocating && (
+    <CoffeePrompt
+      message={t('stops.empty.noPosition')}
+      action={{ label: t('stops.locate'), onPress: locate }}
+    />
+  );
 
   return (
     <MapLayout
@@ -89,16 +79,11 @@ export default function CoffeeNearby({
       map={<MapCanvas camera={onNearest ?? home} pins={pins} />}
     >
       <StopList
+        query={query}
         stops={stops ?? []}
-        header={
-          <>
-            {filterChips}
-            {stops && (
-              <FailureNotice error={query.error} onRetry={query.refetch} />
-            )}
-          </>
-        }
-        empty={empty}
+        header={filterChips}
+        emptyTitle={t(`stops.empty.${filter === 'saved' ? 'saved' : 'near'}`)}
+        prompt={prompt}
         onOpen={open}
       />
     </MapLayout>

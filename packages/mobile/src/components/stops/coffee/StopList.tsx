@@ -2,18 +2,26 @@
 
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Poi } from '@softpedal/shared';
+import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Query } from '../../../services/query';
 import { gutter, spacing } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import SectionHeader from '../../basics/SectionHeader';
+import EmptyState from '../../states/EmptyState';
+import FailureNotice from '../../states/FailureNotice';
+import Loaded from '../../states/Loaded';
 import StopRow from '../StopRow';
 
 interface StopListProps {
+  query: Query<unknown>;
   stops: Poi[];
   header: ReactNode;
-  empty: ReactElement;
+  emptyTitle: string;
+  /** Shown in place of the list, while there is nothing to search by. */
+  prompt: ReactElement | false;
   onOpen(stop: Poi): void;
 }
 
@@ -23,9 +31,11 @@ const SHORT_LIST = 5;
 const rankOf = (stop: Poi): number => stop.recommendation?.rank ?? 0;
 
 export default function StopList({
+  query,
   stops,
   header,
-  empty,
+  emptyTitle,
+  prompt,
   onOpen,
 }: StopListProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +56,9 @@ export default function StopList({
       ListHeaderComponent={
         <View>
           {header}
+          {query.currentData !== undefined && (
+            <FailureNotice error={query.error} onRetry={query.refetch} />
+          )}
           {planned.length + best.length > 0 && stops.length > SHORT_LIST && (
             <>
               {planned.length > 0 && (
@@ -63,7 +76,13 @@ export default function StopList({
           )}
         </View>
       }
-      ListEmptyComponent={empty}
+      ListEmptyComponent={
+        prompt || (
+          <Loaded query={query}>
+            {() => <EmptyState glyph={Coffee} title={emptyTitle} />}
+          </Loaded>
+        )
+      }
       ListFooterComponent={
         <AppText variant="tiny" color="quiet" centered style={styles.credit}>
           {t('common.mapCredit')}

@@ -38,15 +38,15 @@ test('a few metres of rise stay low on the chart', () => {
 });
 
 test('a route of no length can still be drawn', () => {
-  const { posts } = asRibbon(northwards([5, 5], 0), CANVAS, 0);
-  expect(wallPaths(posts, 'easy').wall).toMatch(/^[MLZ\d. ]+$/);
+  const { columns } = asRibbon(northwards([5, 5], 0), CANVAS, 0);
+  expect(wallPaths(columns, 'easy').wall).toMatch(/^[MLZ\d. ]+$/);
 });
 
 test.each([0, 1, 2, 3, 4, 5])(
   'turned by %i radians, the ribbon stays on its canvas',
   radians => {
-    const { posts } = asRibbon(northwards([900, 0, 900]), CANVAS, radians);
-    const outside = posts.filter(
+    const { columns } = asRibbon(northwards([900, 0, 900]), CANVAS, radians);
+    const outside = columns.filter(
       ({ x, y, top }) =>
         x < 0 || x > CANVAS.width || top < 0 || y > CANVAS.height
     );
@@ -55,8 +55,8 @@ test.each([0, 1, 2, 3, 4, 5])(
 );
 
 test('a quarter turn lays a northward route out to the left', () => {
-  const { posts } = asRibbon(northwards([0, 0]), CANVAS, Math.PI / 2);
-  expect(posts[0].x - posts.at(-1).x).toBeGreaterThan(CANVAS.width / 2);
+  const { columns } = asRibbon(northwards([0, 0]), CANVAS, Math.PI / 2);
+  expect(columns[0].x - columns.at(-1).x).toBeGreaterThan(CANVAS.width / 2);
 });
 
 test.each([

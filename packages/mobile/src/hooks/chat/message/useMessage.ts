@@ -12,8 +12,6 @@ export function useMessage(channelId: string, id: string): Message | null {
     state => selectHistory(state, channelId)?.messages[id]
   );
   // The answer joins the history, which then keeps it up to date.
-  useGetMessageQuery(held ? skipToken : id, {
-    refetchOnMountOrArgChange: true,
-  });
+  useGetMessageQuery(held ? skipToken : id);
   return held ?? null;
 }
