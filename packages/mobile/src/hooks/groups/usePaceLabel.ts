@@ -1,11 +1,13 @@
 // Words a pace band in the rider's units.
 
-import type { Pace } from '@softpedal/shared';
+import type { PaceBand } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
 
 /** "Steady 22–26 km/h", or with no name the speeds alone. */
-export function usePaceLabel(): (band: Pace & { name?: string }) => string {
+export function usePaceLabel(): (
+  band: Omit<PaceBand, 'name'> & { name?: string }
+) => string {
   const { t } = useTranslation();
   const format = useFormat();
   return ({ name = '', minKmh, maxKmh }) =>

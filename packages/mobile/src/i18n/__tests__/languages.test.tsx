@@ -7,7 +7,6 @@ import {
 } from '../../../../shared/dev/wordingOutline';
 import { press, showApp } from '../../../dev/testing/showApp';
 import { startPhone, startSignedInPhone } from '../../../dev/testing/testPhone';
-import { cueText } from '../../helpers/routes/cues';
 import { en } from '../en';
 
 async function showAppOnPhoneIn(...languageTags) {
@@ -65,18 +64,4 @@ test.each([
   [1_000_000, '1000000 de membres'],
 ])('French counts %i as "%s"', (count, text) => {
   expect(createI18n('fr').t('groups.memberCount', { count })).toBe(text);
-});
-
-test("a turn cue is worded in the rider's language", () => {
-  const step = { manoeuvre: 'roundabout', exit: 2, roadName: 'Dijkweg' };
-  expect(cueText(createI18n('nl').t, step)).toBe(
-    'Op de rotonde 2e afslag naar Dijkweg'
-  );
-});
-
-test('a turn that keeps to the same road is not called a turn onto it', () => {
-  const step = { manoeuvre: 'keepLeft', roadName: 'Mill Lane', staysOn: true };
-  expect(cueText(createI18n('en').t, step)).toBe(
-    'Keep left to stay on Mill Lane'
-  );
 });

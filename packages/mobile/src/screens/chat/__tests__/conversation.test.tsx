@@ -1,28 +1,16 @@
-import { LIMITS, MINUTE_MS, SECOND_MS, asSinglePage } from '@softpedal/shared';
+import { asSinglePage, LIMITS, MINUTE_MS, SECOND_MS } from '@softpedal/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
 import {
-  CHANNEL_ID,
   CHANNEL_PATH,
   chatServer,
   sampleChannel,
   sampleMessage,
 } from '../../../../dev/testing/records/chat';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
-import { sampleRide } from '../../../../dev/testing/records/rides';
-import { openTab, press, showApp, type } from '../../../../dev/testing/showApp';
+import { press, showApp, type } from '../../../../dev/testing/showApp';
 import { startSignedInPhone } from '../../../../dev/testing/testPhone';
-
-const LINK = `softpedal://chat/${CHANNEL_ID}`;
-const SEND = `POST ${CHANNEL_PATH}/messages`;
-const QUESTION = sampleMessage(1, { body: 'Usual loop?' });
-
-async function openConversation(server = chatServer([QUESTION])) {
-  const phone = await startSignedInPhone({ server });
-  await showApp(phone, LINK);
-  await screen.findByLabelText('Message');
-  return phone;
-}
+import { LINK, openConversation, QUESTION, SEND } from './openConversation';
 
 async function send(text: string) {
   await type('Message', text);
@@ -66,53 +54,6 @@ test('the limit counts an emoji as one character', async () => {
   await type('Message', `${longest}!`);
   expect(screen.getByText('Too long: 2,001 of 2,000 characters')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-});
-
-test('a recording stops by itself short of two minutes, ready to send', async () => {
-  const { clock } = await openConversation();
-  await press('Record a voice message');
-
-  await act(() => clock.skip(3 * MINUTE_MS));
-
-  expect(screen.getByText('1:58')).toBeVisible();
-  expect(screen.getByLabelText('Send voice message')).toBeEnabled();
-});
-
-test('a voice message shows its length while it waits', async () => {
-  const { clock, world } = await openConversation();
-  await act(async () => world.set({ airplaneMode: true }));
-  await press('Record a voice message');
-  await act(() => clock.skip(14 * SECOND_MS));
-
-  await press('Send voice message');
-
-  await screen.findByLabelText('Play voice message');
-  expect(screen.getByText('0:14')).toBeVisible();
-});
-
-test('an invite shows its ride while it waits', async () => {
-  const server = chatServer([QUESTION]);
-  server.on('GET /rides', asSinglePage([sampleRide({ title: 'Hill reps' })]));
-  const { world } = await openConversation(server);
-  await act(async () => world.set({ airplaneMode: true }));
-
-  await press('Attach');
-  await press('Ride invite');
-  await press(/Hill reps/);
-
-  await screen.findByLabelText('Waiting to send');
-  expect(screen.getByText('Hill reps')).toBeVisible();
-});
-
-test('a cancelled recording sends nothing', async () => {
-  const { clock, runtime } = await openConversation();
-  await press('Record a voice message');
-  await act(() => clock.skip(5 * SECOND_MS));
-
-  await press('Cancel recording');
-
-  expect(screen.getByLabelText('Message')).toBeVisible();
-  expect(runtime.store.getState().outbox.entries).toEqual([]);
 });
 
 test('reaching the top fetches the page before', async () => {
@@ -177,37 +118,6 @@ test('what was read with no signal is reported when it returns', async () => {
   ]);
 });
 
-test('a location inside my zone is not sent when I think better of it', async () => {
-  const server = chatServer([QUESTION]);
-  const home = { id: CHANNEL_ID, name: 'Home', lat: 50, lng: 8, radiusM: 500 };
-  server.on('GET /zones', asSinglePage([home]));
-  const { runtime } = await openConversation(server);
-  const confirm = jest.mocked(runtime.device.dialogs.confirm);
-  confirm.mockResolvedValue(false);
-
-  await press('Attach');
-  await press('Location');
-  await press('Send location');
-
-  expect(confirm.mock.lastCall?.[0].message).toContain('Home');
-  expect(server.callsTo(SEND)).toEqual([]);
-});
-
-test('a photo that finds the plan full opens the Paywall', async () => {
-  const server = chatServer([QUESTION]);
-  server.on(
-    'POST /media',
-    new Refusal('tier_limit', { allowance: 'storageBytes' })
-  );
-  await openConversation(server);
-
-  await press('Attach');
-  await press('Take a photo');
-  await press('Send photo');
-
-  expect(await screen.findAllByText(/Softpedal Plus/)).not.toHaveLength(0);
-});
-
 test('a message that is deleted while it waits is never sent', async () => {
   const { clock, server, world } = await openConversation();
   await act(async () => world.set({ airplaneMode: true }));
@@ -219,27 +129,6 @@ test('a message that is deleted while it waits is never sent', async () => {
   await act(() => clock.skip(SECOND_MS));
 
   expect(server.callsTo(SEND)).toEqual([]);
-});
-
-describe("a photo's caption", () => {
-  async function typeCaptionAndClose(discards: boolean) {
-    const { runtime } = await openConversation();
-    jest.mocked(runtime.device.dialogs.confirm).mockResolvedValue(discards);
-    await press('Attach');
-    await press('Take a photo');
-    await type('Caption', 'Top of the down');
-    await press('Close');
-  }
-
-  test('stays when I decide not to discard it', async () => {
-    await typeCaptionAndClose(false);
-    expect(screen.getByDisplayValue('Top of the down')).toBeOnTheScreen();
-  });
-
-  test('goes with its sheet when I discard it', async () => {
-    await typeCaptionAndClose(true);
-    expect(screen.queryByDisplayValue('Top of the down')).toBeNull();
-  });
 });
 
 test('a conversation with a deleted account has nowhere to type', async () => {
@@ -289,44 +178,4 @@ test("a reply quotes a message that is older than the phone's copy", async () =>
   server.on(`GET /messages/${QUESTION.id}`, QUESTION);
   await openConversation(server);
   expect(await screen.findByText('Reply to Tom Baker')).toBeVisible();
-});
-
-test('photos that are picked together go as one message each', async () => {
-  const { runtime, server } = await openConversation();
-  const { photos } = runtime.device;
-  const photo = await photos.pick();
-  photos.pickSeveral.mockResolvedValue(
-    ['a', 'b', 'c'].map(uri => ({ ...photo, uri }))
-  );
-  server.on('POST /media', {});
-
-  await press('Attach');
-  await press('Choose photos');
-  await press('Send 3 photos');
-
-  expect(server.callsTo(SEND)).toHaveLength(3);
-});
-
-test('a private ride is not sent to a channel unless I agree to invite them all', async () => {
-  const server = chatServer([QUESTION]);
-  const ride = sampleRide({ title: 'Hill reps', visibility: 'private' });
-  server.on('GET /rides', asSinglePage([ride]));
-  const { runtime } = await openConversation(server);
-  jest.mocked(runtime.device.dialogs.confirm).mockResolvedValue(false);
-
-  await press('Attach');
-  await press('Ride invite');
-  await press(/Hill reps/);
-
-  expect(server.callsTo(SEND)).toEqual([]);
-});
-
-test('two letters that find nobody do not say that no rider has the name', async () => {
-  const phone = await startSignedInPhone({ server: chatServer([QUESTION]) });
-  phone.server.on('GET /riders', asSinglePage([]));
-  await showApp(phone);
-  await openTab('Chat');
-  await press('New message');
-  await type('Search riders by name', 'to');
-  expect(await screen.findByText('Keep typing')).toBeOnTheScreen();
 });

@@ -79,3 +79,12 @@ test('a first direct message that waits puts its conversation in the list', asyn
     screen.getByRole('button', { name: /Tom Baker.*You: Hello/ })
   ).toBeVisible();
 });
+
+test('two letters that find nobody do not say that no rider has the name', async () => {
+  const phone = await startWithOneUnread();
+  phone.server.on('GET /riders', asSinglePage([]));
+  await openThreads(phone);
+  await press('New message');
+  await type('Search riders by name', 'to');
+  expect(await screen.findByText('Keep typing')).toBeOnTheScreen();
+});
