@@ -8,6 +8,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOffline } from '../../store/connection';
 import { gutter, spacing, target } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import GoBack from '../layout/GoBack';
@@ -45,14 +47,15 @@ export default function MapLayout({
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const look = useSheetLook();
+  const isOffline = useAppSelector(selectIsOffline);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [noticeHeight, setNoticeHeight] = useState(0);
+  const [bannersHeight, setBannersHeight] = useState(0);
 
   const covered = Math.round(useWindowDimensions().height * sheetShare);
   const headerBottom = top + target.thumb + spacing.l;
   const padding = useMemo(
-    () => ({ top: headerBottom + noticeHeight, bottom: covered, left, right }),
-    [covered, headerBottom, left, noticeHeight, right]
+    () => ({ top: headerBottom + bannersHeight, bottom: covered, left, right }),
+    [covered, headerBottom, left, bannersHeight, right]
   );
   const snapPoints = useMemo(
     () => [Math.max(covered - footerHeight, target.thumb), '100%'],
@@ -68,7 +71,7 @@ export default function MapLayout({
       </View>
       <BottomSheet
         {...look}
-        topInset={headerBottom + noticeHeight}
+        topInset={headerBottom + bannersHeight}
         bottomInset={footerHeight}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
@@ -96,8 +99,12 @@ export default function MapLayout({
           { paddingBottom: bottom, backgroundColor: colors.ground },
         ]}
       >
-        {Boolean(footer) && (
-          <View style={[styles.footer, sides]}>{footer}</View>
+        {(Boolean(footer) || isOffline) && (
+          <View style={[styles.footer, sides]}>
+            {/* Not over the map, which must hold still as the signal comes and goes. */}
+            <OfflineNotice />
+            {footer}
+          </View>
         )}
       </View>
       <View style={[styles.top, sides, { top: top + spacing.s }]}>
@@ -107,12 +114,11 @@ export default function MapLayout({
         </View>
         <View
           onLayout={({ nativeEvent }) =>
-            setNoticeHeight(nativeEvent.layout.height)
+            setBannersHeight(nativeEvent.layout.height)
           }
-          style={styles.notices}
+          style={styles.banners}
         >
           <SosBanners />
-          <OfflineNotice />
         </View>
       </View>
     </View>
@@ -135,7 +141,7 @@ const styles = StyleSheet.create({
     gap: spacing.s,
     pointerEvents: 'box-none',
   },
-  notices: { gap: spacing.s },
+  banners: { gap: spacing.s },
   buttons: { position: 'absolute', right: spacing.l, gap: spacing.s },
   content: {
     gap: spacing.m,
