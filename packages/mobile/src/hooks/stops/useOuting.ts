@@ -4,6 +4,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RideSummary } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
+import { isOver } from '../../helpers/rides/rides';
 import {
   GOING,
   useGetRideQuery,
@@ -24,7 +25,7 @@ export interface Outing {
   routeId?: string;
   rideId?: string;
   ride?: RideSummary;
-  /** My upcoming rides that have a route. */
+  /** My upcoming rides that have a route, and are not cancelled. */
   rides: RideSummary[];
   isLoading: boolean;
 }
@@ -41,7 +42,9 @@ export function useOuting(chosen: OutingChoice): Outing {
     sort: 'newest',
   });
   const rides =
-    myRides.data?.pages[0]?.items.filter(ride => ride.routeId) ?? [];
+    myRides.data?.pages[0]?.items.filter(
+      ride => ride.routeId && !isOver(ride)
+    ) ?? [];
   const newestRoute = myRoutes.data?.pages[0]?.items[0];
 
   const isGone =

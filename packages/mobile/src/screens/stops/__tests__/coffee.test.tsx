@@ -1,7 +1,7 @@
 import { asSinglePage } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
-import { RIDE_ID } from '../../../../dev/testing/records/rides';
+import { RIDE_ID, sampleRide } from '../../../../dev/testing/records/rides';
 import {
   HILL,
   ROUTE_ID,
@@ -129,4 +129,14 @@ test('a route that was deleted is let go of', async () => {
   await press('Delete route');
   await openTab('Coffee');
   expect(await screen.findByText(/^Choose a route to see/)).toBeOnTheScreen();
+});
+
+test('a cancelled ride is not taken for my next one', async () => {
+  const phone = await startPlanningPhone();
+  const ride = sampleRide({ routeId: ROUTE_ID, state: 'cancelled' });
+  phone.server.on('GET /rides', asSinglePage([ride]));
+  await showApp(phone);
+  await openTab('Coffee');
+  await screen.findByText('The Old Forge');
+  expect(lastSearch(phone)).toEqual({ routeId: ROUTE_ID });
 });
