@@ -6,18 +6,19 @@ import { useConfirm } from '../useConfirm';
 import { useMe } from '../useMe';
 
 /** Declining ends a role on this ride, and going ends one on another pace group. */
-export function useMayEndRole(
-  ride: RideSummary
-): (rsvp: RsvpRequest['rsvp']) => Promise<boolean> {
+export function useMayEndRole(): (
+  ride: RideSummary,
+  rsvp: RsvpRequest['rsvp']
+) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const me = useMe();
-  const hasRoleElsewhere = ride.paceGroups.some(
-    ({ id, leaders }) =>
-      id !== ride.id && leaders.some(({ userId }) => userId === me.id)
-  );
 
-  return async rsvp => {
+  return async (ride, rsvp) => {
+    const hasRoleElsewhere = ride.paceGroups.some(
+      ({ id, leaders }) =>
+        id !== ride.id && leaders.some(({ userId }) => userId === me.id)
+    );
     const endsRole = rsvp === 'going' ? hasRoleElsewhere : ride.myRole !== null;
     if (!endsRole) return true;
     return confirm({

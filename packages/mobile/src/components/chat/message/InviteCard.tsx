@@ -8,11 +8,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../helpers/facts';
+import { useAnswerRide } from '../../../hooks/rides/useAnswerRide';
 import { useRideTime } from '../../../hooks/rides/useRideTime';
-import { useAttempt } from '../../../hooks/useAttempt';
+import { useBusyAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGetMessageQuery } from '../../../services/chat';
-import { useAnswerRideMutation } from '../../../services/rides/rides';
+import { ridesApi } from '../../../services/rides/rides';
 import { spacing, target } from '../../../theme/tokens';
 import AppText from '../../basics/AppText';
 import IconDisc from '../../basics/IconDisc';
@@ -46,18 +47,23 @@ export default function InviteCard({
   onLongPress,
 }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const [attempt, isBusy] = useBusyAttempt();
   const format = useFormat();
   const navigation = useNavigation();
   const when = useRideTime(ride);
-  const [answerRide, { isLoading }] = useAnswerRideMutation();
+  const answerRide = useAnswerRide();
+  const [getRide] = ridesApi.useLazyGetRideQuery();
+  // Keeps the card in step with its ride.
   useGetMessageQuery(messageId ?? skipToken);
 
   const { id, distanceM, thumbnail } = ride;
   const outcome = outcomeOf(ride);
   const facts = [when, distanceM !== null && format.distance(distanceM)];
-  const answer = (rsvp: RsvpRequest['rsvp']): Promise<boolean> =>
-    attempt(answerRide({ id, rsvp }).unwrap());
+
+  async function answer(rsvp: RsvpRequest['rsvp']): Promise<void> {
+    // The card does not say which roles I hold.
+    await answerRide(await getRide(id).unwrap(), rsvp);
+  }
 
   return (
     <View style={styles.card}>
@@ -88,8 +94,8 @@ export default function InviteCard({
       {(!outcome || outcome === 'declined') && (
         <Button
           label={t('chat.invite.accept')}
-          disabled={isLoading}
-          onPress={() => answer('going')}
+          disabled={isBusy}
+          onPress={() => attempt(answer('going'))}
           style={styles.accept}
         />
       )}
@@ -97,8 +103,8 @@ export default function InviteCard({
         <Button
           look="text"
           label={t('chat.invite.decline')}
-          disabled={isLoading}
-          onPress={() => answer('declined')}
+          disabled={isBusy}
+          onPress={() => attempt(answer('declined'))}
           style={styles.decline}
         />
       )}

@@ -27,14 +27,14 @@ export default function LeadersRow({
   const attempt = useAttempt();
   const me = useMe();
   const may = useRidePermissions(ride);
-  const mayEndRole = useMayEndRole(ride);
+  const mayEndRole = useMayEndRole();
   const [changeAttendee, { isLoading }] = useChangeAttendeeMutation();
   const { front, back } = leadersText(t, ride);
   const places = may.volunteer ? null : placesBadge(t, ride);
   if (!front && !ride.needsLeader) return null;
 
   async function volunteer(): Promise<void> {
-    if (!(await mayEndRole('going'))) return;
+    if (!(await mayEndRole(ride, 'going'))) return;
     await attempt(
       changeAttendee({ id: ride.id, userId: me.id, role: 'leader' }).unwrap()
     );

@@ -1,6 +1,6 @@
 // The rider's answer to a ride. The one that they have given is tinted.
 
-import type { Ride, RsvpRequest } from '@softpedal/shared';
+import type { Ride } from '@softpedal/shared';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
@@ -8,10 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { expectedRsvp } from '../../../helpers/rides/rides';
-import { useMayEndRole } from '../../../hooks/rides/useMayEndRole';
-import { useMayLeaveRide } from '../../../hooks/safety/useMayLeaveRide';
+import { useAnswerRide } from '../../../hooks/rides/useAnswerRide';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useAnswerRideMutation } from '../../../services/rides/rides';
 import { spacing } from '../../../theme/tokens';
 import Button from '../../controls/Button';
 
@@ -33,18 +31,10 @@ export default function RsvpButtons({
 }: RsvpButtonsProps): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const mayLeaveRide = useMayLeaveRide();
-  const mayEndRole = useMayEndRole(ride);
-  const [answerRide] = useAnswerRideMutation();
+  const answerRide = useAnswerRide();
   const yes = expectedRsvp(ride, 'going') === 'going' ? 'going' : 'waitlisted';
   const saidYes = ride.myRsvp === yes && !ride.askedAgain;
   const saidNo = ride.myRsvp === 'declined';
-
-  async function answer(rsvp: RsvpRequest['rsvp']): Promise<void> {
-    if (rsvp === 'declined' && !(await mayLeaveRide(ride.id))) return;
-    if (!(await mayEndRole(rsvp))) return;
-    await attempt(answerRide({ id: ride.id, rsvp }).unwrap());
-  }
 
   return (
     <View role="radiogroup" style={styles.row}>
@@ -53,7 +43,7 @@ export default function RsvpButtons({
         {...(saidNo && GIVEN.declined)}
         checked={saidNo}
         label={t('rides.standings.declined')}
-        onPress={() => answer('declined')}
+        onPress={() => attempt(answerRide(ride, 'declined'))}
         style={styles.no}
       />
       <Button
@@ -63,7 +53,7 @@ export default function RsvpButtons({
         label={t(
           saidYes ? `rides.standings.${yes}` : `attendance.answers.${yes}`
         )}
-        onPress={() => answer('going')}
+        onPress={() => attempt(answerRide(ride, 'going'))}
         style={styles.yes}
       />
     </View>

@@ -1,9 +1,17 @@
 import { asSinglePage, MINUTE_MS, SECOND_MS } from '@softpedal/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../../dev/testing/fakeServer';
-import { CHANNEL_ID, chatServer } from '../../../../dev/testing/records/chat';
-import { sampleRide } from '../../../../dev/testing/records/rides';
+import {
+  CHANNEL_ID,
+  chatServer,
+  sampleMessage,
+} from '../../../../dev/testing/records/chat';
+import {
+  sampleAttendee,
+  sampleRide,
+} from '../../../../dev/testing/records/rides';
 import { press, type } from '../../../../dev/testing/showApp';
+import { MAYA } from '../../../../dev/testing/testPhone';
 import { openConversation, QUESTION, SEND } from './openConversation';
 
 test('a recording stops by itself short of two minutes, ready to send', async () => {
@@ -133,4 +141,33 @@ test('a private ride is not sent to a channel unless I agree to invite them all'
   await press(/Hill reps/);
 
   expect(server.callsTo(SEND)).toEqual([]);
+});
+
+describe("I'm going, on an invite to a pace group", () => {
+  async function accept(leadersOfOther) {
+    const other = sampleRide({ id: 'other', leaders: leadersOfOther });
+    const ride = sampleRide({ myRsvp: 'invited', paceGroups: [other] });
+    const invite = sampleMessage(1, {
+      type: 'rideInvite',
+      ride: { ...ride, distanceM: null },
+    });
+    const server = chatServer([invite]);
+    server.on(new RegExp(` /rides/${ride.id}(/rsvp)?$`), ride);
+    const { clock, runtime } = await openConversation(server);
+    jest.mocked(runtime.device.dialogs.confirm).mockResolvedValue(false);
+
+    await press("I'm going");
+    await act(() => clock.skip(0));
+    return server.callsTo(`PUT /rides/${ride.id}/rsvp`);
+  }
+
+  test('answers the ride', async () => {
+    expect(await accept([])).toMatchObject([{ body: { rsvp: 'going' } }]);
+  });
+
+  test('does not end my lead of another unless I agree', async () => {
+    expect(await accept([sampleAttendee(MAYA, { role: 'leader' })])).toEqual(
+      []
+    );
+  });
 });
