@@ -21,7 +21,11 @@ export default function GoalForm({ onDone }: GoalFormProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const { units, weeklyGoalKm } = useMe();
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(
       z.object({
         weeklyGoalKm: typedNumberField
@@ -34,7 +38,8 @@ export default function GoalForm({ onDone }: GoalFormProps): ReactElement {
     },
   });
   const save = handleSubmit(async changes => {
-    await changeProfile(outbox, changes);
+    // 120 km shows as 74.6 miles, which would come back as 120.1.
+    if (isDirty) await changeProfile(outbox, changes);
     onDone();
   });
 

@@ -11,6 +11,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import type { RouteDescription } from '../../store/routeDraft';
 import Button from '../controls/Button';
 import FormField from '../forms/FormField';
+import { useSheetGuard } from '../layout/useSheetGuard';
 import ChoiceRow from '../lists/ChoiceRow';
 import VisibilityRows from '../lists/VisibilityRows';
 
@@ -39,6 +40,8 @@ export default function RouteForm({
       resolver: zodResolver(descriptionForm),
       defaultValues: initial,
     });
+  useSheetGuard(!onChange && formState.isDirty);
+
   const name = useDebounced(watch('name'));
   const [visibility, groupId] = watch(['visibility', 'groupId']);
 

@@ -5,6 +5,7 @@ import {
   type NewRoute,
   type RoutePlan,
 } from '@softpedal/shared';
+import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
 import { toFailure } from '../../helpers/failure';
@@ -35,6 +36,7 @@ export function useSaveDraft(): (
   const [createRoute] = useCreateRouteMutation();
   const [changeRoute] = useChangeRouteMutation();
   const [changeRide] = useChangeRideMutation();
+  const [spareId] = useState(() => uuid());
 
   async function create(route: NewRoute, plan: RoutePlan): Promise<string> {
     const saved = await createRoute(route).unwrap();
@@ -49,14 +51,14 @@ export function useSaveDraft(): (
     return route.id;
   }
 
-  async function change(route: NewRoute): Promise<string> {
+  async function change(route: NewRoute, plan: RoutePlan): Promise<string> {
     try {
       await changeRoute(route).unwrap();
       return route.id;
     } catch (error) {
       if (toFailure(error).code !== 'not_found') throw error;
       // The route was deleted meanwhile, and the rider's work must not go with it.
-      return (await createRoute({ ...route, id: uuid() }).unwrap()).id;
+      return create({ ...route, id: spareId }, plan);
     }
   }
 
@@ -67,9 +69,8 @@ export function useSaveDraft(): (
         ? { waypoints }
         : { polyline, elevations, notes, steps, stopIds: stopIdsOf(plan) };
     const route = { id, roads, ...description, ...shape };
-    const savedId = await (id === sourceId
-      ? change(route)
-      : create(route, plan));
+    const save = id === sourceId ? change : create;
+    const savedId = await save(route, plan);
     if (rideId) await changeRide({ id: rideId, routeId: savedId }).unwrap();
     // What the rider did during a slow save is still unsaved.
     const now = selectDraft(store.getState());

@@ -85,3 +85,13 @@ test('a goal in miles with a decimal comma is saved in kilometres', async () => 
     ])
   );
 });
+
+test('a goal saved untouched in miles stays the same', async () => {
+  const phone = await startSignedInPhone({ user: { ...MAYA, units: 'mi' } });
+  await showApp(phone);
+  await press(/This week/);
+  await press('Set weekly goal');
+  await press('Save');
+  await act(() => phone.clock.skip(0));
+  expect(phone.server.callsTo('PATCH /me')).toEqual([]);
+});

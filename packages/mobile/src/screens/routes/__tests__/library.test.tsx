@@ -84,6 +84,18 @@ test('an edit of a route that was deleted meanwhile is saved as a new one', asyn
   expect(server.callsTo('POST /routes')).toHaveLength(1);
 });
 
+test('saving a deleted route twice makes one new route', async () => {
+  const { server } = await openLibrary();
+  server.on(`PATCH /routes/${ROUTE_ID}`, new Refusal('not_found'));
+  server.on('POST /routes', new Refusal('unavailable'));
+  await chooseFromMenu('Edit route');
+  await press('Save route');
+  await press('Save');
+  await press('Save');
+  const [first, second] = server.callsTo('POST /routes');
+  expect(second.body.id).toBe(first.body.id);
+});
+
 test("a copy of someone else's route is saved as a new one", async () => {
   const { server } = await openLibrary();
   server.on(

@@ -95,3 +95,12 @@ test("no ride is offered on someone else's private route", async () => {
   await screen.findByText('Start solo ride');
   expect(screen.queryByText('Plan a ride')).toBeNull();
 });
+
+test('a new name is not dropped unless I agree', async () => {
+  await openRoute();
+  await press('More');
+  await press('Name and sharing');
+  await type('Name', 'Holiday loop');
+  await press('Close');
+  expect(screen.getByDisplayValue('Holiday loop')).toBeOnTheScreen();
+});
