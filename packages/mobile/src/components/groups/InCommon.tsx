@@ -11,7 +11,7 @@ import { useListPostedRidesInfiniteQuery } from '../../services/groups/posts';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import SectionHeader from '../basics/SectionHeader';
-import Button from '../controls/Button';
+import NextPageButton from '../lists/NextPageButton';
 import EmptyState from '../states/EmptyState';
 import Loaded from '../states/Loaded';
 import PostedRide from './feed/PostedRide';
@@ -45,14 +45,7 @@ function PostedRides({ userId }: InCommonProps): ReactElement {
           {t('tracks.rider.noRides')}
         </AppText>
       )}
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={t('tracks.rider.earlier')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} label={t('tracks.rider.earlier')} />
     </View>
   );
 }

@@ -7,8 +7,8 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useMediaUri } from '../../hooks/media/useMediaUri';
-import { useAppSelector } from '../../hooks/useStore';
 import { useZoom, type ZoomState } from '../../hooks/media/useZoom';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOffline } from '../../store/connection';
 import AppText from '../basics/AppText';
 import Spinner from '../states/Spinner';
@@ -28,7 +28,9 @@ export default function PhotoPage({
   const isOffline = useAppSelector(selectIsOffline);
   // The small one is already here, so it shows while the large one downloads.
   const thumbnail = useMediaUri(mediaPath(mediaId), 'thumbnail');
-  const uri = useMediaUri(mediaPath(mediaId), 'photo') ?? thumbnail;
+  const photo = useMediaUri(mediaPath(mediaId), 'photo');
+  const uri = photo ?? thumbnail;
+  const isLoading = photo === undefined && !isOffline;
   const zoom = useZoom(uri, zoomState);
 
   return (
@@ -45,10 +47,10 @@ export default function PhotoPage({
             />
           </Animated.View>
         )}
-        {!uri && !isOffline && <Spinner />}
-        {!uri && isOffline && (
+        {!uri && isLoading && <Spinner />}
+        {!uri && !isLoading && (
           <AppText color="onFillQuiet" centered>
-            {t('media.photoNeedsSignal')}
+            {t(isOffline ? 'media.photoNeedsSignal' : 'media.photoFailed')}
           </AppText>
         )}
       </View>

@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useListRidersInfiniteQuery } from '../../services/safety/follows';
+import { itemsOf } from '../../services/query';
 import { radius, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Avatar from '../basics/Avatar';
 import SectionHeader from '../basics/SectionHeader';
-import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
+import NextPageButton from '../lists/NextPageButton';
 import RequestButtons from './RequestButtons';
 
 export default function FollowRequests(): ReactElement | null {
@@ -19,7 +20,7 @@ export default function FollowRequests(): ReactElement | null {
   const { colors } = useAppearance();
   const navigation = useNavigation();
   const query = useListRidersInfiniteQuery({ list: 'requests' });
-  const riders = query.data?.pages.flatMap(page => page.items) ?? [];
+  const riders = itemsOf(query);
   if (riders.length === 0) return null;
 
   return (
@@ -42,14 +43,7 @@ export default function FollowRequests(): ReactElement | null {
           <RequestButtons rider={rider} />
         </View>
       ))}
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={t('safety.profile.moreRequests')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} label={t('safety.profile.moreRequests')} />
     </View>
   );
 }

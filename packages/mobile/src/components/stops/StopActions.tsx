@@ -7,8 +7,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useCall } from '../../hooks/useCall';
 import { useSetStopSavedMutation } from '../../services/routes/stops';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';
@@ -21,7 +21,7 @@ export default function StopActions({
   stop: { id, phone, savedBy },
 }: StopActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { links } = useDevice();
+  const call = useCall();
   const attempt = useAttempt();
   const [setSaved, { isLoading }] = useSetStopSavedMutation();
   return (
@@ -39,7 +39,7 @@ export default function StopActions({
           look="secondary"
           glyph={Phone}
           label={t('stops.page.call')}
-          onPress={() => attempt(links.call(phone))}
+          onPress={() => call(phone)}
           style={styles.button}
         />
       )}

@@ -12,12 +12,15 @@ export interface StorePlans {
 }
 
 export function useStorePlans(): StorePlans {
-  const { billing } = useDevice();
+  const { billing, log } = useDevice();
   const [plans, setPlans] = useState<Plans>('loading');
   const reload = useCallback(() => {
     setPlans('loading');
-    billing.getPlans().then(setPlans, () => setPlans('unreachable'));
-  }, [billing]);
+    billing.getPlans().then(setPlans, error => {
+      log.error('ask the store for its plans', error);
+      setPlans('unreachable');
+    });
+  }, [billing, log]);
 
   useEffect(reload, [reload]);
   return { plans, reload };

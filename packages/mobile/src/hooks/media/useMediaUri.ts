@@ -6,11 +6,14 @@ import { mediaUri, type MediaVariant } from '../../services/mediaFiles';
 import { selectIsOffline } from '../../store/connection';
 import { useAppSelector } from '../useStore';
 
-/** Null until the file is here. It tries again when the signal returns. */
+/**
+ * Undefined while the file is on its way, and null if it could not be had. It
+ * tries again when the signal returns.
+ */
 export function useMediaUri(
   path: string | null,
   variant: MediaVariant
-): string | null {
+): string | null | undefined {
   const { http, device } = useRuntime();
   const isOffline = useAppSelector(selectIsOffline);
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
@@ -18,6 +21,7 @@ export function useMediaUri(
   useEffect(() => {
     if (!path) return;
     let isWanted = true;
+    setFound(earlier => (earlier?.uri ? earlier : undefined));
     void mediaUri({ http, files: device.files }, path, variant)
       .catch(device.log.errorIn('download media'))
       .then(uri => isWanted && setFound({ path, uri }));
@@ -26,5 +30,5 @@ export function useMediaUri(
     };
   }, [device, http, isOffline, path, variant]);
 
-  return found?.path === path ? found.uri : null;
+  return found?.path === path ? found.uri : undefined;
 }

@@ -25,7 +25,7 @@ const TAPPED_SCALE = 2.5;
 const MAX_SCALE = 5;
 
 export function useZoom(
-  uri: string | null,
+  uri: string | null | undefined,
   { isZoomed, onZoomChange }: ZoomState
 ): Zoom {
   const { width, height } = useWindowDimensions();

@@ -11,6 +11,7 @@ import SectionHeader from '../../components/basics/SectionHeader';
 import Screen from '../../components/layout/Screen';
 import Row from '../../components/lists/Row';
 import { useDevice } from '../../context/RuntimeContext';
+import { useAttempt } from '../../hooks/useAttempt';
 
 const RULES = ['respect', 'privacy', 'reporting', 'road'] as const;
 const MAP_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
@@ -18,6 +19,7 @@ const MAP_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 export default function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const { links } = useDevice();
+  const attempt = useAttempt();
   return (
     <Screen title={t('account.about.title')}>
       <Row
@@ -42,7 +44,7 @@ export default function AboutScreen(): ReactElement {
           title={t('common.mapCredit')}
           detail={t('account.about.licence')}
           trailing={<Icon glyph={ExternalLink} color="quiet" size={18} />}
-          onPress={() => links.openWebPage(MAP_LICENCE_URL)}
+          onPress={() => attempt(links.openWebPage(MAP_LICENCE_URL))}
         />
       </View>
       <PrivacyLink />

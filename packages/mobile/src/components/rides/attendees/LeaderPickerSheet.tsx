@@ -9,9 +9,9 @@ import { View } from 'react-native';
 import { useAcquaintances } from '../../../hooks/rides/useAcquaintances';
 import { useMe } from '../../../hooks/useMe';
 import Avatar from '../../basics/Avatar';
-import Button from '../../controls/Button';
 import SearchField from '../../forms/SearchField';
 import Sheet from '../../layout/Sheet';
+import NextPageButton from '../../lists/NextPageButton';
 import Row from '../../lists/Row';
 import EmptyState from '../../states/EmptyState';
 import FailureNotice from '../../states/FailureNotice';
@@ -91,13 +91,8 @@ function Candidates({
           )}
         />
       )}
-      {growing && (
-        <Button
-          look="text"
-          label={t('routes.showMore')}
-          busy={growing.isFetchingNextPage}
-          onPress={growing.fetchNextPage}
-        />
+      {growing && !failed && (
+        <NextPageButton query={growing} label={t('routes.showMore')} />
       )}
     </>
   );

@@ -6,10 +6,11 @@ import RouteGlyph from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { itemsOf } from '../../../services/query';
 import { useListRoutesInfiniteQuery } from '../../../services/routes/routes';
 import Icon from '../../basics/Icon';
-import Button from '../../controls/Button';
 import Sheet from '../../layout/Sheet';
+import NextPageButton from '../../lists/NextPageButton';
 import EmptyState from '../../states/EmptyState';
 import Loaded from '../../states/Loaded';
 import RouteRow from './RouteRow';
@@ -29,7 +30,7 @@ export default function RoutePickerSheet({
   const { t } = useTranslation();
   const [scope, setScope] = useState<RouteScope>('mine');
   const query = useListRoutesInfiniteQuery({ scope, sort: 'newest' });
-  const routes = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const routes = itemsOf(query);
 
   return (
     <Sheet title={t('routes.choose')} onClose={onClose}>
@@ -61,14 +62,7 @@ export default function RoutePickerSheet({
           />
         ))}
       </View>
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={t('routes.showMore')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} label={t('routes.showMore')} />
     </Sheet>
   );
 }

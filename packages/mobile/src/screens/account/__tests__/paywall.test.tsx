@@ -78,6 +78,18 @@ test('with nothing on sale the Paywall says that purchases are unavailable', asy
   ).toBeOnTheScreen();
 });
 
+test('a store that gives no prices is logged', async () => {
+  const getPlans = () => Promise.reject(new Error('Down'));
+  const { runtime } = await openSubscription({
+    device: { billing: { getPlans } },
+  });
+  await press('Get Plus');
+  await screen.findByText(/store cannot be reached/);
+  expect(await runtime.device.log.read()).toContain(
+    'ask the store for its plans'
+  );
+});
+
 test('a photo can be deleted to free space', async () => {
   const { server } = await openSubscription();
   const photo = {

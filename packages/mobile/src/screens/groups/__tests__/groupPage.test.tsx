@@ -88,6 +88,16 @@ test('the viewer opens on the photo that was pressed', async () => {
   expect(await screen.findByText('Photo 2 of 3')).toBeOnTheScreen();
 });
 
+test('the viewer says when a photo cannot be downloaded', async () => {
+  const posts = [samplePost({ mediaIds: ['a'] })];
+  const { disk, runtime } = await showGroup({}, { posts });
+  await screen.findByText('What a morning');
+  runtime.device.files.download = async () => 404;
+  disk.files.clear();
+  await press('Photo 1 of 1');
+  expect(await screen.findByText(/could not be opened/)).toBeOnTheScreen();
+});
+
 test("a shared ride opens its author's track", async () => {
   const track = { distanceM: 400, movingSeconds: 60, gainM: 0, lines: [] };
   const post = samplePost({

@@ -198,3 +198,15 @@ test('an edit sends only the field that was edited', async () => {
   const changes = await saved(phone.server, /^PATCH \/rides/);
   expect(changes).toEqual({ title: 'Café run' });
 });
+
+test('the route picker says why it cannot show more', async () => {
+  await planRide({
+    'GET /routes': ({ params }) =>
+      params.cursor
+        ? new Refusal('server_error')
+        : { items: [route], nextCursor: 'more' },
+  });
+  await press(/Add a route/);
+  await press('Show more');
+  expect(await screen.findByText(/server had a problem/)).toBeOnTheScreen();
+});

@@ -37,7 +37,7 @@ test('Call dials the stop', async () => {
   await press(/The Old Forge/);
   await press('Call');
   expect(world.get().handovers).toEqual([
-    { to: 'call', text: '+44 1632 960001' },
+    { to: 'call', text: '+441632960001' },
   ]);
 });
 
