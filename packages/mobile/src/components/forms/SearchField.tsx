@@ -1,5 +1,6 @@
 // A rounded search box, grey on a page or floating over a map.
 
+import { LIMITS } from '@softpedal/shared';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
@@ -31,6 +32,7 @@ export default function SearchField({
       <BareInput
         aria-label={label}
         placeholder={label}
+        maxLength={LIMITS.nameCharacters}
         autoCorrect={false}
         enterKeyHint="search"
         clearButtonMode="while-editing"

@@ -1,6 +1,6 @@
 // Picks the rider for a direct conversation: a friend, or anyone by name.
 
-import { findsStrangers, LIMITS } from '@softpedal/shared';
+import { findsStrangers } from '@softpedal/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,6 @@ export default function NewMessageScreen({
         header={
           <SearchField
             label={t('chat.people.search')}
-            maxLength={LIMITS.nameCharacters}
             value={text}
             onChangeText={setText}
           />

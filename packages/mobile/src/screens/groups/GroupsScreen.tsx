@@ -1,7 +1,6 @@
 // The Groups tab: the rider's own groups, and public ones to discover.
 
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS } from '@softpedal/shared';
 import Compass from 'lucide-react-native/icons/compass';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -66,7 +65,6 @@ export default function GroupsScreen(): ReactElement {
         {!isMine && (
           <SearchField
             label={t('groups.list.search')}
-            maxLength={LIMITS.nameCharacters}
             value={typed}
             onChangeText={setTyped}
           />

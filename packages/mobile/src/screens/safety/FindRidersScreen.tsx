@@ -1,6 +1,6 @@
 // Finds other riders by name.
 
-import { findsStrangers, LIMITS } from '@softpedal/shared';
+import { findsStrangers } from '@softpedal/shared';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,6 @@ export default function FindRidersScreen(): ReactElement {
           label={t('safety.find.search')}
           value={typed}
           onChangeText={setTyped}
-          maxLength={LIMITS.nameCharacters}
           autoCapitalize="words"
           autoFocus
         />

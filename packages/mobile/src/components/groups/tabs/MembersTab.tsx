@@ -1,7 +1,7 @@
 // Who is in a group, with search, and for admins a menu on each rider.
 
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS, type Member } from '@softpedal/shared';
+import { type Member } from '@softpedal/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -75,7 +75,6 @@ export default function MembersTab({ group }: TabProps): ReactElement {
           <View style={styles.search}>
             <SearchField
               label={t('groups.members.search')}
-              maxLength={LIMITS.nameCharacters}
               value={typed}
               onChangeText={setTyped}
             />

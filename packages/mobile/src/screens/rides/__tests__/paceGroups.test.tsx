@@ -1,4 +1,4 @@
-import { asSinglePage } from '@softpedal/shared';
+import { asSinglePage, LIMITS } from '@softpedal/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleGroup } from '../../../../dev/testing/records/groups';
 import {
@@ -221,4 +221,13 @@ test('a fellow member who is no friend can be invited', async () => {
   expect(await sentTo(phone, `POST ${PATH}/invitations`)).toMatchObject({
     userIds: [TOM.id],
   });
+});
+
+test('the search for invitees takes no more than the server does', async () => {
+  await openSteady();
+  await press('Invite');
+  expect(await screen.findByLabelText('Search by name')).toHaveProp(
+    'maxLength',
+    LIMITS.nameCharacters
+  );
 });
