@@ -1,34 +1,22 @@
 // Chooses where a ride meets, on the map or by search, for the ride editor.
 
 import { skipToken } from '@reduxjs/toolkit/query';
-import {
-  MEET_LABEL_CHARACTERS,
-  metresBetween,
-  type LatLng,
-} from '@softpedal/shared';
+import { MEET_LABEL_CHARACTERS, metresBetween } from '@softpedal/shared';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
 import AppText from '../../components/basics/AppText';
 import Button from '../../components/controls/Button';
 import FormField from '../../components/forms/FormField';
-import LocateButton from '../../components/map/LocateButton';
-import MapCanvas from '../../components/map/MapCanvas';
-import MapLayout from '../../components/map/MapLayout';
-import PlaceSearch from '../../components/map/PlaceSearch';
+import PlacePicker, {
+  type PickedPlace,
+} from '../../components/map/PlacePicker';
 import { meetingPin } from '../../components/rides/meetingPin';
-import { streetCamera } from '../../device/mapCameras';
-import { useHomeCamera } from '../../hooks/map/useHomeCamera';
 import { useMyPosition } from '../../hooks/map/useMyPosition';
 import { useChosenRoute } from '../../hooks/rides/useChosenRoute';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetPointLabelQuery } from '../../services/routes/places';
 
-/** One with no label is named by the server. */
-type Spot = LatLng & { label?: string };
-
-const SHEET_HEIGHT = 240;
 /** A pin that moves no further is still at the same place, and keeps its name. */
 const NUDGE_M = 100;
 
@@ -37,12 +25,9 @@ export default function MeetingPointScreen({
   route: { params },
 }: ScreenProps<'MeetingPoint'>): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { position } = useMyPosition();
-  const homeCamera = useHomeCamera();
   const { points } = useChosenRoute(params.routeId);
-  const [spot, setSpot] = useState<Spot | null>(params.meeting);
-  const [camera, setCamera] = useState(spot && streetCamera(spot));
+  const [spot, setSpot] = useState<PickedPlace | null>(params.meeting);
   const naming = useGetPointLabelQuery(
     spot && spot.label === undefined ? spot : skipToken
   );
@@ -52,17 +37,12 @@ export default function MeetingPointScreen({
     resetOptions: { keepDirtyValues: true },
   });
 
-  function moveTo(next: Spot): void {
+  function moveTo(next: PickedPlace): void {
     const isNudge =
       spot && next.label === undefined && metresBetween(spot, next) <= NUDGE_M;
     if (isNudge) return setSpot({ ...next, label: spot.label });
     resetField('label');
     setSpot(next);
-  }
-
-  function goTo(next: Spot): void {
-    moveTo(next);
-    setCamera(streetCamera(next));
   }
 
   const confirm = handleSubmit(({ label }) => {
@@ -72,21 +52,12 @@ export default function MeetingPointScreen({
   });
 
   return (
-    <MapLayout
-      sheetShare={SHEET_HEIGHT / height}
-      map={
-        <MapCanvas
-          camera={camera ?? homeCamera}
-          lines={points.length > 0 ? [{ id: 'route', points }] : []}
-          pins={spot ? [{ ...meetingPin(t, spot), onDragEnd: moveTo }] : []}
-          onPress={point => {
-            Keyboard.dismiss();
-            moveTo(point);
-          }}
-        />
-      }
-      header={<PlaceSearch near={position} onPick={goTo} />}
-      buttons={<LocateButton onFound={goTo} />}
+    <PlacePicker
+      opensOn={params.meeting}
+      near={position}
+      pin={spot && { ...meetingPin(t, spot), onDragEnd: moveTo }}
+      lines={points.length > 0 ? [{ id: 'route', points }] : []}
+      onPick={moveTo}
       footer={
         <Button
           label={t('rides.meeting.confirm')}
@@ -113,6 +84,6 @@ export default function MeetingPointScreen({
           <AppText color="quiet">{t('rides.meeting.tapOrSearch')}</AppText>
         </>
       )}
-    </MapLayout>
+    </PlacePicker>
   );
 }

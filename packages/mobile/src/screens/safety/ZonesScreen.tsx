@@ -12,8 +12,8 @@ import MapLayout from '../../components/map/MapLayout';
 import ZoneFields from '../../components/safety/ZoneFields';
 import ZoneList from '../../components/safety/ZoneList';
 import ZoneMap from '../../components/safety/ZoneMap';
-import { useZoneDraft } from '../../hooks/safety/useZoneDraft';
 import { useMyPosition } from '../../hooks/map/useMyPosition';
+import { useZoneDraft } from '../../hooks/safety/useZoneDraft';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +22,7 @@ import { selectZones } from '../../store/safety/safety';
 import { spacing } from '../../theme/tokens';
 
 /** Room for a new zone's name and radius, on the smallest phone too. */
-const FORM_HEIGHT = 350;
+const FORM_HEIGHT = 360;
 
 interface ZonesProps {
   zones: NewZone[];
