@@ -1,8 +1,8 @@
 // The riders whom I can invite or ask to lead: friends, and then fellow members.
 
 import type { Rider } from '@softpedal/shared';
-import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { itemsOf, type PagedQuery } from '../../services/query';
+import { useListRidersInfiniteQuery } from '../../services/safety/follows';
 import { useDebounced } from '../useDebounced';
 
 interface Acquaintances {

@@ -11,6 +11,8 @@ import FieldGroup from '../../forms/FieldGroup';
 
 interface AudienceFieldsProps {
   groups: GroupChoice[];
+  /** False while my groups have not loaded. */
+  areGroupsKnown: boolean;
 }
 
 /** No group has this id. */
@@ -18,6 +20,7 @@ const NONE = '';
 
 export default function AudienceFields({
   groups,
+  areGroupsKnown,
 }: AudienceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<RideForm>();
@@ -47,7 +50,12 @@ export default function AudienceFields({
       <FieldGroup
         label={t('rides.editor.visibility')}
         hint={t(`rides.visibilities.${visibility.value}.hint`)}
-        error={needsGroup && groups.length === 0 && t('rides.editor.noGroups')}
+        error={
+          needsGroup &&
+          areGroupsKnown &&
+          groups.length === 0 &&
+          t('rides.editor.noGroups')
+        }
       >
         <Segmented
           options={RIDE_VISIBILITIES.map(value => ({

@@ -124,7 +124,10 @@ export default function RideEditor({
             />
           )}
         </View>
-        <AudienceFields groups={groups} />
+        <AudienceFields
+          groups={groups}
+          areGroupsKnown={myGroups.currentData !== undefined}
+        />
         <FailureNotice error={myGroups.error} onRetry={myGroups.refetch} />
         {group?.myRole === 'admin' && bands.length === 0 && (
           <UsualBandsRow groupId={group.id} />

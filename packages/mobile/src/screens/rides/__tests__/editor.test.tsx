@@ -210,3 +210,12 @@ test('the route picker says why it cannot show more', async () => {
   await press('Show more');
   expect(await screen.findByText(/server had a problem/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['has none', asSinglePage([]), 1],
+  ['could not load them', new Refusal('server_error'), 0],
+])('"not in a group yet", for a rider who %s', async (_, groups, count) => {
+  await planRide({ 'GET /groups': groups });
+  await press('Group', 'radio');
+  expect(screen.queryAllByText(/not in a group yet/)).toHaveLength(count);
+});
