@@ -28,7 +28,10 @@ async function asAdministrator(
   }
 }
 
-export function createDatabaseIfMissing(url: string): Promise<void> {
+export function createDatabaseIfMissing(
+  url: string,
+  template = 'template0'
+): Promise<void> {
   return asAdministrator(url, async (client, name) => {
     const found = await client.query(
       'select from pg_database where datname = $1',
@@ -36,24 +39,26 @@ export function createDatabaseIfMissing(url: string): Promise<void> {
     );
     if (found.rowCount) return;
     await client.query(
-      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`
     );
   });
 }
 
 export interface ScratchDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const url = withName(
-    readStorageSettings().DATABASE_URL,
-    `softpedal_scratch_${randomBytes(6).toString('hex')}`
-  );
-  await createDatabaseIfMissing(url);
+/** It is empty, or a copy of the database that `template` names. */
+export async function createScratchDatabase(
+  template?: string
+): Promise<ScratchDatabase> {
+  const name = `softpedal_scratch_${randomBytes(6).toString('hex')}`;
+  const url = withName(readStorageSettings().DATABASE_URL, name);
+  await createDatabaseIfMissing(url, template);
   const drop = (): Promise<void> =>
-    asAdministrator(url, async (client, name) => {
+    asAdministrator(url, async client => {
       // Not `with (force)`, which an ordinary role may not use on autovacuum.
       await client.query(
         'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
@@ -61,5 +66,5 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
       );
       await client.query(`drop database ${pg.escapeIdentifier(name)}`);
     });
-  return { url, drop };
+  return { name, url, drop };
 }

@@ -8,6 +8,7 @@ import { createLog } from '../src/helpers/log';
 import { createSmtpMailer } from '../src/services/mail/mailer';
 import { createSocketPush } from '../src/services/notifications/socketPush';
 import { startServer, type RunningServer } from '../src/startServer';
+import { startWorkerProcess } from '../src/workers/workerProcess';
 import { recordPushes, type RecordedPush } from './fakePush';
 import { createFakeStore } from './fakeStore';
 import { startMailCatcher, type MailCatcher } from './mailCatcher';
@@ -43,6 +44,7 @@ export async function startStandInServer(
     log: createLog(settings.LOG_LEVEL),
     mailer: createSmtpMailer(settings),
     purchases: createFakeStore(clock),
+    startWorker: startWorkerProcess,
     createPush: core => recordPushes(createSocketPush(core), pushes),
     ...parts,
   });

@@ -13,7 +13,7 @@ import type { Maps } from './services/maps/maps';
 import type { NoticeQueue } from './services/notifications/delivery/noticeQueue';
 import type { PushGateway } from './services/notifications/pushGateway';
 import type { PurchaseVerifier } from './services/plans/purchaseVerifier';
-import type { Workers } from './workers/workers';
+import type { StartWorker, Workers } from './workers/workers';
 
 export interface Parts {
   settings: Settings;
@@ -21,6 +21,7 @@ export interface Parts {
   clock: Clock;
   mailer: Mailer;
   purchases: PurchaseVerifier;
+  startWorker: StartWorker;
   createPush(core: BaseContext): PushGateway;
 }
 

@@ -7,6 +7,7 @@ import { createLog } from './helpers/log';
 import { createSmtpMailer } from './services/mail/mailer';
 import { createSocketPush } from './services/notifications/socketPush';
 import { noStore } from './services/plans/purchaseVerifier';
+import { startWorkerProcess } from './workers/workerProcess';
 
 export function releaseParts(): Parts {
   const settings = readSettings();
@@ -16,6 +17,7 @@ export function releaseParts(): Parts {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
     purchases: noStore,
+    startWorker: startWorkerProcess,
     createPush: createSocketPush,
   };
 }

@@ -3,18 +3,19 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll } from 'vitest';
+import { afterAll, inject } from 'vitest';
 import type { Parts } from '../../src/context';
 import { createLog } from '../../src/helpers/log';
 import { createScratchDatabase } from '../databases';
 import { startStandInServer, type StandInServer } from '../standInServer';
+import { startInProcessWorker } from './inProcessWorker';
 
 /** Await it at the top of a test file. It cleans up after the last test. */
 export async function startTestServer(
   parts: Partial<Parts> = {},
   environment: Record<string, string> = {}
 ): Promise<StandInServer> {
-  const database = await createScratchDatabase();
+  const database = await createScratchDatabase(inject('templateDatabase'));
   const dataDir = await mkdtemp(path.join(tmpdir(), 'softpedal-'));
   const server = await startStandInServer(
     {
@@ -23,9 +24,10 @@ export async function startTestServer(
       PORT: '0',
       ...environment,
     },
-    // On the console, which Vitest shows with a test that fails.
     {
+      // On the console, which Vitest shows with a test that fails.
       log: createLog('error', { write: line => console.error(line) }),
+      startWorker: startInProcessWorker,
       ...parts,
     }
   );

@@ -3,12 +3,11 @@
 
 import { MINUTE_MS } from '@softpedal/shared';
 import { readStorageSettings } from '../config/settings';
-import type { TaskContext } from '../context';
 import { connectDatabase } from '../db/connect';
+import type { Calls } from '../helpers/calls';
 import { serveParent } from '../helpers/childProcess';
 import { createLog } from '../helpers/log';
-import type { Output } from '../services/maps/engine/messages';
-import { TASKS, type Task, type TaskName } from './tasks';
+import { runTask } from './runTask';
 
 const settings = readStorageSettings();
 const log = createLog(settings.LOG_LEVEL, process.stderr);
@@ -17,15 +16,6 @@ const { db } = connectDatabase(settings.DATABASE_URL, log, {
   queryMs: MINUTE_MS,
 });
 
-const callServer = serveParent(async call => {
-  const context: TaskContext = {
-    settings,
-    log,
-    db,
-    clock: { now: () => new Date(call.now) },
-    askMaps: async (task, input) =>
-      (await callServer({ ...call, task, input })) as Output<typeof task>,
-  };
-  const task: Task = await TASKS[call.task as TaskName]();
-  return task(context, call.input as never);
-});
+const callServer: Calls['make'] = serveParent(call =>
+  runTask({ settings, log, db }, call, callServer)
+);

@@ -1,9 +1,9 @@
 // Runs heavy work in a few child processes, which riders take turns on. One
 // rider never has more than one of them, and each starts at its first use.
 
-import path from 'node:path';
 import type { BaseContext } from '../context';
-import { startChild, type Child } from '../helpers/childProcess';
+import type { Calls } from '../helpers/calls';
+import type { Child } from '../helpers/childProcess';
 import { ApiError } from '../helpers/errors';
 import { createTurns } from '../helpers/turns';
 import type { Task as MapTask } from '../services/maps/engine/messages';
@@ -11,6 +11,12 @@ import type { Maps } from '../services/maps/maps';
 import type { TaskInput, TaskName, TaskOutput } from './tasks';
 
 const WORKER_COUNT = 2;
+
+/** `answer` takes the calls that the worker makes on the server. */
+export type StartWorker = (
+  context: BaseContext,
+  answer: Calls['make']
+) => Child;
 
 export interface Workers {
   /**
@@ -25,11 +31,11 @@ export interface Workers {
   close(): Promise<void>;
 }
 
-export function openWorkers(
-  { settings, clock, log }: BaseContext,
-  maps: Maps
-): Workers {
-  const { DATABASE_URL, DATA_DIR, LOG_LEVEL } = settings;
+export function cutShort(): ApiError {
+  return new ApiError('unavailable', 'The work was cut short. Try again.');
+}
+
+export function openWorkers(context: BaseContext, maps: Maps): Workers {
   const inTurn = createTurns({
     atOnce: WORKER_COUNT,
     atOncePerRider: 1,
@@ -39,25 +45,13 @@ export function openWorkers(
   let workers: Child[] = [];
   let isClosed = false;
 
-  const unavailable = (): ApiError =>
-    new ApiError('unavailable', 'The work was cut short. Try again.');
-
   function idleWorker(): Child {
-    if (isClosed) throw unavailable();
+    if (isClosed) throw cutShort();
     workers = workers.filter(worker => worker.isRunning());
     const idle = workers.find(worker => !busy.has(worker));
     if (idle) return idle;
-    const started = startChild(
-      {
-        name: 'worker',
-        entry: path.join(import.meta.dirname, 'main.ts'),
-        preload: ['kysely', 'zod'],
-        environment: { DATABASE_URL, DATA_DIR, LOG_LEVEL },
-        whenEnded: unavailable(),
-        answer: ({ task, input, riderId }) =>
-          maps[task as MapTask](input as never, riderId),
-      },
-      log
+    const started = context.startWorker(context, ({ task, input, riderId }) =>
+      maps[task as MapTask](input as never, riderId)
     );
     workers.push(started);
     return started;
@@ -67,7 +61,7 @@ export function openWorkers(
     run: (task, input, riderId) =>
       inTurn(riderId, async () => {
         const worker = idleWorker();
-        const now = clock.now().getTime();
+        const now = context.clock.now().getTime();
         busy.add(worker);
         const output = await worker
           .call({ task, input, riderId, now })

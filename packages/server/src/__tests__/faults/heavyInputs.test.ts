@@ -20,8 +20,9 @@ import { newRider } from '../../../dev/testing/riders';
 import { inBatches, press, rideUnderway } from '../../../dev/testing/rides';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { loadSamples } from '../../services/tracks/samples';
+import { startWorkerProcess } from '../../workers/workerProcess';
 
-const server = await startTestServer();
+const server = await startTestServer({ startWorker: startWorkerProcess });
 
 let rider;
 beforeEach(async () => {

@@ -11,9 +11,12 @@ import { connect } from '../../../dev/testing/sockets';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { declaredRoutes } from '../declaredRoutes';
 import { goodFields, goodPath } from './goodCalls';
+import { startWorkerProcess } from '../../workers/workerProcess';
 
 const server = await startTestServer({
   mailer: { send: async () => undefined },
+  // Every route is called here, so its task also runs in a real worker.
+  startWorker: startWorkerProcess,
 });
 await importTinyMap(server, map => {
   map.way(

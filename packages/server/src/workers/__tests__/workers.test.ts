@@ -8,8 +8,9 @@ import { press, rideUnderway } from '../../../dev/testing/rides';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { createLog } from '../../helpers/log';
 import { openWorkers } from '../workers';
+import { startWorkerProcess } from '../workerProcess';
 
-const server = await startTestServer();
+const server = await startTestServer({ startWorker: startWorkerProcess });
 const ANA = randomUUID();
 
 /** Workers that list each process they start. */
