@@ -24,7 +24,7 @@ import { loadSummaries } from './summaries';
 
 type Condition = RawBuilder<boolean>;
 type RideIds = RawBuilder<string>;
-type Items = RawBuilder<{ id: string; listedAt: Date }>;
+type Item = { id: string; listedAt: Date };
 
 const NEARBY_DEGREES = NEARBY_RIDES_M / METRES_PER_DEGREE;
 const CLOSEST_FIRST: Rsvp[] = ['going', 'waitlisted', 'invited', 'declined'];
@@ -76,7 +76,7 @@ function joinedOrOrganized(userId: string): RideIds {
     union select id from rides where organizer_id = ${userId}`;
 }
 
-/** Once a recorded ride is past or cancelled, it is left to `pageOfRecordings`. */
+/** Once a recorded ride is past or cancelled, it is left to `pastRecordings`. */
 function isMine(
   clock: Clock,
   userId: string,
@@ -135,7 +135,11 @@ function isListed(
 }
 
 /** Each event once, as the pace group that the rider has most to do with. */
-function events(clock: Clock, userId: string, query: RideListQuery): Items {
+function events(
+  clock: Clock,
+  userId: string,
+  query: RideListQuery
+): RawBuilder<Item> {
   return sql`select distinct on (event_id) rides.id, starts_at as listed_at
     from rides
     left join attendees mine on mine.ride_id = rides.id and mine.user_id = ${userId}
@@ -145,50 +149,12 @@ function events(clock: Clock, userId: string, query: RideListQuery): Items {
       array_position(${CLOSEST_FIRST}::text[], mine.rsvp), starts_at, rides.id`;
 }
 
-/** `isShown` is a condition on the `rides` table. */
-function pageOf(
-  items: Items,
-  { when, cursor }: RideListQuery,
-  isShown: Condition = sql`true`
-): Items {
-  const [order, comesAfter] =
-    when === 'upcoming' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
-  const last = readCursor(cursor, dateAndId);
-  const isOnPage = last
-    ? sql`(listed_at, id) ${comesAfter} (${sql.join(last)})`
-    : sql`true`;
-  const byDate = sql`order by listed_at ${order}, id ${order}`;
-  // `offset 0` has PostgreSQL check `isShown` only until the page is full.
-  return sql`select * from (
-      select * from (${items}) items where ${isOnPage} ${byDate} offset 0
-    ) item
-    where (select ${isShown} from rides where rides.id = item.id)
-    ${byDate} limit ${PAGE_LIMIT}`;
-}
-
-/** Each is dated when it was ridden, and listed even if the rider has lost its ride. */
-function pageOfRecordings(
-  clock: Clock,
-  userId: string,
-  query: RideListQuery
-): Items {
-  const recordings: Items = sql`select ride_id as id, started_at as listed_at
-    from tracks where user_id = ${userId}`;
-  const isStillAhead = sql`${isUpcoming(clock)} and state <> 'cancelled'
-    and rides.id in (${joinedOrOrganized(userId)})`;
-  return pageOf(recordings, query, sql`not (${isStillAhead})`);
-}
-
-function listedPage(clock: Clock, userId: string, query: RideListQuery): Items {
-  const planned = pageOf(
-    events(clock, userId, query),
-    query,
-    rideVisibleTo(userId)
-  );
-  if (query.scope !== 'mine' || query.when !== 'past') return planned;
-
-  const ridden = pageOfRecordings(clock, userId, query);
-  return pageOf(sql`(${planned}) union all (${ridden})`, query);
+/** Each is an item of its own, dated when it was ridden. */
+function pastRecordings(clock: Clock, userId: string): RawBuilder<Item> {
+  return sql`select ride_id as id, started_at as listed_at from tracks
+    where user_id = ${userId} and ride_id not in (
+      select id from rides where ${isMine(clock, userId, 'upcoming')}
+    )`;
 }
 
 export async function listRides(
@@ -197,7 +163,31 @@ export async function listRides(
   query: RideListQuery
 ): Promise<Page<RideSummary>> {
   const { db, clock } = context;
-  const { rows } = await listedPage(clock, userId, query).execute(db);
+  const [order, comesAfter] =
+    query.when === 'upcoming' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
+  const after = readCursor(query.cursor, dateAndId);
+  const isOnPage = after
+    ? sql`(listed_at, id) ${comesAfter} (${sql.join(after)})`
+    : sql`true`;
+  const byDate = sql`order by listed_at ${order}, id ${order}`;
+
+  // A recording is listed even if the rider has lost its ride.
+  const isHistory = query.scope === 'mine' && query.when === 'past';
+  const planned = events(clock, userId, query);
+  const listed = isHistory
+    ? sql`(${planned}) union all (${pastRecordings(clock, userId)})`
+    : planned;
+
+  // `materialized` keeps PostgreSQL from walking everyone's tracks by date, and
+  // `offset 0` has it check who may see a ride only until the page is full.
+  const { rows } = await sql<Item>`
+    with items as materialized (${listed})
+    select id, listed_at
+    from (select * from items where ${isOnPage} ${byDate} offset 0) item
+    where ${isHistory}
+      or (select ${rideVisibleTo(userId)} from rides where rides.id = item.id)
+    ${byDate} limit ${PAGE_LIMIT}
+  `.execute(db);
 
   const { items, nextCursor } = toPage(rows, row => [row.listedAt, row.id]);
   const rideIds = items.map(row => row.id);
