@@ -121,10 +121,9 @@ export async function searchRiders(
   query: RiderListQuery
 ): Promise<Page<RiderProfile>> {
   if (!query.q) return asSinglePage([]);
-  const isKnown = sql`id in (
-    ${friendIds(viewerId)}
-    union all ${fellowMemberIds(viewerId)}
-    union all select id from users where search_name = plain_name(${query.q})
+  const isKnown = sql`(
+    id in (${friendIds(viewerId)} union ${fellowMemberIds(viewerId)})
+    or search_name = plain_name(${query.q})
   )`;
   const isFindable = sql`
     id <> ${viewerId} and not ${hasBlocked(viewerId, sql.ref('users.id'))}
