@@ -19,8 +19,8 @@ export const TASKS = {
     (await import('../services/stops/along')).findStopsAlong,
   addStopsToLine: async () =>
     (await import('../services/routes/lineStops')).addStopsToLine,
-  hideTrackInZones: async () =>
-    (await import('../services/tracks/rehide')).hideTrackInZones,
+  hideTracksInZones: async () =>
+    (await import('../services/tracks/rehide')).hideTracksInZones,
   ownTrackAsJson: async () =>
     (await import('../services/tracks/trackFiles')).ownTrackAsJson,
   readRecording: async () =>

@@ -160,12 +160,16 @@ export function watchCarried<Fix extends Sample>(
   const { last, arrival, alongM } = watch;
   if (fix.t - last.t < SHORTEST_STEP_MS) return watch;
   const stepM = metresBetween(last, fix);
+  const changed = afterStep(watch, fix, stepM);
+  // Spelled out, since spreading a spread object is several times as slow.
   return {
-    ...watch,
-    ...afterStep(watch, fix, stepM),
     last: fix,
     alongM: alongM + stepM,
     arrival: metresBetween(arrival, fix) > STOP.radiusM ? fix : arrival,
+    lastStop: changed.lastStop ?? watch.lastStop,
+    fastSteps: changed.fastSteps ?? watch.fastSteps,
+    journeys: changed.journeys ?? watch.journeys,
+    phase: changed.phase ?? watch.phase,
   };
 }
 

@@ -8,6 +8,16 @@ import { listZones } from '../safety/zones';
 import type { TrackKey } from './samples';
 import { writeTrackTotals } from './totals';
 
+/**
+ * With several tracks in hand, the worker, PostgreSQL and the map engine run side
+ * by side. Together they are less work than one long track, which goes alone.
+ */
+const AT_ONCE = { tracks: 8, samples: 30_000 };
+
+interface ExposedTrack extends TrackKey {
+  sampleCount: number;
+}
+
 /** A condition for a query that has `samples`. */
 function isShownNear(zones: Circle[]): RawBuilder<boolean> {
   const boxes = zones.map(zone => {
@@ -22,26 +32,22 @@ function isShownNear(zones: Circle[]): RawBuilder<boolean> {
 }
 
 /**
- * A task. Gives the rides on which a zone may hold samples that are not hidden.
+ * A task. Gives the tracks of which a zone may hold samples that are not hidden.
  * Posted ones come first, since a feed shows their stored thumbnails.
  */
 export async function findExposedTracks(
   context: TaskContext,
   userId: string
-): Promise<string[]> {
+): Promise<ExposedTrack[]> {
   const zones = await listZones(context, userId);
-  const tracks = await context.db
+  const isOfTrack = sql<boolean>`ride_id = attendees.ride_id and user_id = ${userId}`;
+  const samples = context.db.selectFrom('samples').where(isOfTrack);
+  const count = samples.select(({ fn }) => fn.countAll<number>().as('count'));
+  return context.db
     .selectFrom('attendees')
-    .select('rideId')
+    .select(['rideId', 'userId', count.$asScalar().as('sampleCount')])
     .where('userId', '=', userId)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('samples')
-          .whereRef('samples.rideId', '=', 'attendees.rideId')
-          .where('samples.userId', '=', userId)
-          .where(isShownNear(zones))
-      )
-    )
+    .where(({ exists }) => exists(samples.where(isShownNear(zones))))
     .orderBy(
       ({ exists, selectFrom }) =>
         exists(
@@ -52,11 +58,10 @@ export async function findExposedTracks(
       'desc'
     )
     .execute();
-  return tracks.map(track => track.rideId);
 }
 
-/** A task. What it hides stays hidden when the zone is removed. */
-export async function hideTrackInZones(
+/** What it hides stays hidden when the zone is removed. */
+async function hideInZones(
   context: TaskContext,
   { rideId, userId }: TrackKey
 ): Promise<void> {
@@ -88,12 +93,34 @@ export async function hideTrackInZones(
     .execute();
 }
 
+/** A task. */
+export async function hideTracksInZones(
+  context: TaskContext,
+  tracks: TrackKey[]
+): Promise<void> {
+  await Promise.all(tracks.map(track => hideInZones(context, track)));
+}
+
+export function inBatches(tracks: ExposedTrack[]): ExposedTrack[][] {
+  const fits = (batch: ExposedTrack[]): boolean =>
+    batch.length <= AT_ONCE.tracks &&
+    batch.reduce((sum, track) => sum + track.sampleCount, 0) <= AT_ONCE.samples;
+  const batches: ExposedTrack[][] = [];
+  for (const track of tracks) {
+    const batch = batches.at(-1);
+    if (batch && fits([...batch, track])) batch.push(track);
+    else batches.push([track]);
+  }
+  return batches;
+}
+
 export async function rehideTracks(
   { liveWriter, workers }: Context,
   userId: string
 ): Promise<void> {
   await liveWriter.flush();
-  for (const rideId of await workers.run('findExposedTracks', userId, userId)) {
-    await workers.run('hideTrackInZones', { rideId, userId }, userId);
+  const tracks = await workers.run('findExposedTracks', userId, userId);
+  for (const batch of inBatches(tracks)) {
+    await workers.run('hideTracksInZones', batch, userId);
   }
 }

@@ -8,8 +8,9 @@ import {
   rideUnderway,
   uploadSamples,
 } from '../../../../dev/testing/rides';
+import { addZone } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { findExposedTracks } from '../rehide';
+import { findExposedTracks, inBatches } from '../rehide';
 
 const server = await startTestServer();
 const HOME = { name: 'Home', lat: 50, lng: 8, radiusM: 200 };
@@ -31,6 +32,27 @@ test('a new zone covers a posted track first', async () => {
     .values({ ...HOME, id: randomUUID(), userId: rider.id })
     .execute();
 
-  const [firstId] = await findExposedTracks(server.context, rider.id);
-  expect(firstId).toBe(posted.id);
+  const [first] = await findExposedTracks(server.context, rider.id);
+  expect(first).toMatchObject({ rideId: posted.id, sampleCount: 13 });
+});
+
+test('a new zone covers each of several tracks', async () => {
+  const rider = await newRider(server);
+  for (let count = 0; count < 3; count++) await finishedRide(rider);
+  await addZone(rider, HOME, 190);
+
+  const tracks = await server.context.db
+    .selectFrom('tracks')
+    .select('visibleDistanceM')
+    .where('userId', '=', rider.id)
+    .execute();
+  expect(tracks.map(track => track.visibleDistanceM)).toEqual([200, 200, 200]);
+});
+
+test.each([
+  ['short tracks go eight at a time', Array(9).fill(10), [8, 1]],
+  ['a long track goes alone', [10, 100_000, 10], [1, 1, 1]],
+])('%s', (_, sampleCounts, sizes) => {
+  const tracks = sampleCounts.map(sampleCount => ({ sampleCount }));
+  expect(inBatches(tracks).map(batch => batch.length)).toEqual(sizes);
 });
