@@ -5,6 +5,9 @@ export interface LatLng {
   lng: number;
 }
 
+// With no JIT, as on a phone, `Math` would be looked up at every call.
+const { asin, cos, min, round, sin, sqrt } = Math;
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
 
@@ -12,11 +15,11 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** The great-circle distance. */
 export function metresBetween(from: LatLng, to: LatLng): number {
-  const sinLat = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
-  const sinLng = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
-  const cosines = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS);
+  const sinLat = sin(((to.lat - from.lat) * RADIANS) / 2);
+  const sinLng = sin(((to.lng - from.lng) * RADIANS) / 2);
+  const cosines = cos(from.lat * RADIANS) * cos(to.lat * RADIANS);
   const haversine = sinLat * sinLat + cosines * sinLng * sinLng;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  return 2 * EARTH_RADIUS_M * asin(min(1, sqrt(haversine)));
 }
 
 /** Metres east and north of an origin. Accurate over some tens of km. */
@@ -27,11 +30,11 @@ export interface Offset {
 
 /** Brings a longitude, or a difference of two, back across the date line. */
 function wrapDegrees(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
+  return degrees - 360 * round(degrees / 360);
 }
 
 export function metresPerDegreeEast(lat: number): number {
-  return METRES_PER_DEGREE * Math.cos(lat * RADIANS);
+  return METRES_PER_DEGREE * cos(lat * RADIANS);
 }
 
 export function offsetBetween(origin: LatLng, point: LatLng): Offset {

@@ -53,13 +53,14 @@ export function riderCards({ riders, strip }: LiveView): RiderCard[] {
 
   return riders
     .filter(({ isMe }) => !isMe)
+    .map(rider => ({ rider, urgency: urgencyOf(rider), bunch: bunchOf(rider) }))
     .sort(
       (a, b) =>
-        urgencyOf(b) - urgencyOf(a) ||
-        bunchOf(b) - bunchOf(a) ||
-        (a.userId < b.userId ? -1 : 1)
+        b.urgency - a.urgency ||
+        b.bunch - a.bunch ||
+        (a.rider.userId < b.rider.userId ? -1 : 1)
     )
-    .map(rider => ({
+    .map(({ rider }) => ({
       userId: rider.userId,
       status: rider.status,
       signal: rider.signal,
