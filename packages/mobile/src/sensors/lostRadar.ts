@@ -1,11 +1,7 @@
 // Tells a rider whose radar stops mid-ride. With the phone in a pocket,
 // silence would otherwise pass for a clear road.
 
-import {
-  NOTIFICATION_LINKS,
-  SECOND_MS,
-  type Unsubscribe,
-} from '@softpedal/shared';
+import { appLink, SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Core } from '../services/core';
 import {
   selectRecordedRideId,
@@ -43,7 +39,7 @@ export function tellOfLostRadar({ device, i18n, store, watch }: Core): void {
         channel: 'ride',
         title: i18n.t('sensors.radar.lost'),
         body: i18n.t('sensors.radar.lostWarning'),
-        link: NOTIFICATION_LINKS.liveRide(recording.rideId),
+        link: appLink('liveRide', recording.rideId),
       })
       .catch(device.log.errorIn('tell of a lost radar'));
   }

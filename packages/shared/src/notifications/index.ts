@@ -1,3 +1,2 @@
 export * from './contracts';
-export * from './links';
 export * from './reminders';

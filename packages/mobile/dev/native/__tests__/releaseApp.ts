@@ -3,7 +3,7 @@
 
 import { readFileSync } from 'node:fs';
 import { Script } from 'node:vm';
-import { encodeLine, NOTIFICATION_LINKS, SECOND_MS } from '@softpedal/shared';
+import { encodeLine, appLink, SECOND_MS } from '@softpedal/shared';
 import { createI18n } from '../../../src/i18n';
 import { onRoad, serveRide } from '../../testing/records/liveRide';
 import version1 from '../../testing/records/phoneVersion1.json';
@@ -107,7 +107,7 @@ export async function putInPocket({ clock, world }) {
 /** Maya rides north from km 5 at 12 km/h, which lasts her over an hour. */
 export async function startRide(app) {
   serveRide(app.server, STARTING_NOW);
-  await followLink(app, NOTIFICATION_LINKS.ride(RIDE_ID));
+  await followLink(app, appLink('ride', RIDE_ID));
   await app.screen.press(t('recording.start'));
   const polyline = encodeLine([onRoad(5000), onRoad(20_000)]);
   app.world.set({ journey: { polyline, alongM: 0, speedKmh: 12 } });

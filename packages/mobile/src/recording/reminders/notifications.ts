@@ -1,7 +1,7 @@
 // The recorder's notifications. They use the ride channel, which can be heard
 // from a pocket: the recording channel is silent.
 
-import { NOTIFICATION_LINKS, type StopReminder } from '@softpedal/shared';
+import { appLink, type StopReminder } from '@softpedal/shared';
 import type { i18n } from 'i18next';
 import type { LocalNotification } from '../../device/notifications';
 import type { Recording } from '../../store/riding/recording';
@@ -24,7 +24,7 @@ export function reminderFor(
     channel: 'ride',
     title: wording.t(`recording.reminders.${reminder}.title`),
     body: wording.t(`recording.reminders.${reminder}.body`),
-    link: NOTIFICATION_LINKS.liveRide(rideId),
+    link: appLink('liveRide', rideId),
   };
 }
 
@@ -48,7 +48,7 @@ export function closingNotice(
     channel: 'ride',
     title: wording.t('recording.closed.title'),
     body: wording.t('recording.closed.body'),
-    link: `${NOTIFICATION_LINKS.ride(rideId)}/summary`,
+    link: appLink('rideSummary', rideId),
   };
 }
 
@@ -62,6 +62,6 @@ export function signInNotice(
     channel: 'ride',
     title,
     body: wording.t('errors.unauthorized'),
-    link: NOTIFICATION_LINKS.liveRide(rideId),
+    link: appLink('liveRide', rideId),
   };
 }

@@ -1,6 +1,6 @@
 // The notification for a rider who has come off the back.
 
-import { NOTIFICATION_LINKS, type LiveGroup } from '@softpedal/shared';
+import { appLink, type LiveGroup } from '@softpedal/shared';
 import type { Core } from '../../services/core';
 import { selectRide } from '../../services/rides/liveRides';
 import { selectSettings } from '../../store/account';
@@ -30,7 +30,7 @@ function tellOfDrop(
           standings.medianM - standing.placeM
         ),
       }),
-      link: NOTIFICATION_LINKS.liveRide(rideId),
+      link: appLink('liveRide', rideId),
     })
     .catch(device.log.errorIn('tell of a dropped rider'));
 }

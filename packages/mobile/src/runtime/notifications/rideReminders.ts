@@ -2,7 +2,7 @@
 // only that reaches a closed app.
 
 import {
-  NOTIFICATION_LINKS,
+  appLink,
   RIDE_REMINDER_LEAD_MS,
   rideReminderId,
   type RideSummary,
@@ -55,7 +55,7 @@ export function scheduleRideReminders(core: Core): void {
         channel: 'ride',
         title: ride.title,
         body: i18n.t('notifications.rideReminder', { time }),
-        link: NOTIFICATION_LINKS.ride(ride.id),
+        link: appLink('ride', ride.id),
       },
       atMs
     );

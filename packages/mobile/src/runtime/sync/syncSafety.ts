@@ -1,7 +1,7 @@
 // Keeps the phone's copy of the rider's zones, contacts and SOS, and of other
 // riders' alerts, in step with the server.
 
-import { NOTIFICATION_LINKS } from '@softpedal/shared';
+import { appLink } from '@softpedal/shared';
 import { contactsApi } from '../../services/safety/contacts';
 import type { Core } from '../../services/core';
 import { sosApi } from '../../services/safety/sos';
@@ -36,7 +36,7 @@ function tellOfLateArrival({ device, i18n, listen, watch }: Core): void {
           answer.links.length > 0
             ? i18n.t('safety.sos.linksReady')
             : i18n.t('safety.sos.seeReach'),
-        link: NOTIFICATION_LINKS.liveRide(entry.command.rideId),
+        link: appLink('liveRide', entry.command.rideId),
       });
     },
   });

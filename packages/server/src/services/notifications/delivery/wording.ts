@@ -1,7 +1,7 @@
 // Puts a notice into a rider's language, with the screen that a tap opens.
 
 import {
-  NOTIFICATION_LINKS,
+  appLink,
   rideReminderId,
   shorten,
   type Notice,
@@ -42,7 +42,7 @@ function wordMessage(notice: MessageNotice, t: Translate): Wording {
     channelId: message.channelId,
     title: channelTitle ?? riderName,
     body: channelTitle ? `${riderName}: ${text}` : text,
-    link: NOTIFICATION_LINKS.chat(message.channelId),
+    link: appLink('chat', message.channelId),
   };
 }
 
@@ -52,7 +52,7 @@ function wordRideNotice(notice: RideNotice, t: Translate): Wording {
     rideId,
     title: notice.rideTitle,
     body: wordRideNews(notice, nameIn(notice, t), t),
-    link: NOTIFICATION_LINKS.ride(rideId),
+    link: appLink('ride', rideId),
   };
   if (kind === 'rideReminder') {
     const id = rideReminderId(rideId, startsAt);
@@ -71,7 +71,7 @@ function wordSos(notice: SosNotice, t: Translate): Wording {
     rideId,
     title: t(`notifications.${kind}.title`, { riderName: nameIn(notice, t) }),
     body: t(`notifications.${kind}.body`, { rideTitle }),
-    link: NOTIFICATION_LINKS.liveRide(rideId),
+    link: appLink('liveRide', rideId),
   };
 }
 
@@ -89,13 +89,13 @@ export function wordNotice(notice: Notice, t: Translate): Wording {
     return {
       title: notice.groupName,
       body: t('notifications.groupHandedOver'),
-      link: NOTIFICATION_LINKS.group(notice.groupId),
+      link: appLink('group', notice.groupId),
     };
   }
   if (notice.kind !== 'followRequest') return wordRideNotice(notice, t);
   return {
     title: nameIn(notice, t),
     body: t('notifications.followRequest'),
-    link: NOTIFICATION_LINKS.profile(),
+    link: appLink('profile'),
   };
 }
