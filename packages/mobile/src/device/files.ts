@@ -18,8 +18,11 @@ export interface Files {
   writtenBefore(folder: string, atMs: number): Promise<string[]>;
   /** Moves a temporary file from the camera or microphone in. */
   keep(temporaryUri: string, name: string): Promise<void>;
-  /** Gives the HTTP status. The file exists only after a whole 200 answer. */
-  download(source: Download, name: string): Promise<number>;
+  /**
+   * Gives the HTTP status, or null with no whole answer. The file exists only
+   * after a 200. It rejects when the file cannot be written.
+   */
+  download(source: Download, name: string): Promise<number | null>;
   /** An address that an image or the audio player can open. */
   uri(name: string): Promise<string>;
   /** Adds the file to a multipart form as the part `file`. */

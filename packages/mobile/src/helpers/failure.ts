@@ -2,7 +2,8 @@
 
 import type { ErrorCode, ErrorDetails } from '@softpedal/shared';
 
-export type FailureCode = ErrorCode | 'unreachable' | 'unexpected';
+export type FailureCode =
+  ErrorCode | 'unreachable' | 'not_written' | 'unexpected';
 
 export interface Failure {
   code: FailureCode;

@@ -21,7 +21,8 @@ export const files: Files = {
     await set(name, await response.blob());
   },
   async download({ url, headers }, name) {
-    const response = await fetch(url, { headers });
+    const response = await fetch(url, { headers }).catch(() => null);
+    if (!response) return null;
     if (response.ok) await set(name, await response.blob());
     return response.status;
   },

@@ -2,6 +2,8 @@ import type { German } from '../languages';
 
 export const errors: German['errors'] = {
   unreachable: 'Keine Verbindung',
+  not_written:
+    'Dein Handy konnte die Datei nicht speichern. Vielleicht ist es voll.',
   unexpected: 'Etwas ist schiefgegangen. Versuch es noch einmal.',
   invalid_input:
     'Eine Angabe ist ungültig. Prüfe sie und versuch es noch einmal.',

@@ -1,5 +1,6 @@
 export const errors = {
   unreachable: "Can't connect",
+  not_written: 'Your phone could not save the file. It may be full.',
   unexpected: 'Something went wrong. Try again.',
   invalid_input: 'Something here is not valid. Check it and try again.',
   unauthorized: 'Sign in again to continue.',

@@ -2,6 +2,8 @@ import type { Spanish } from '../languages';
 
 export const errors: Spanish['errors'] = {
   unreachable: 'No hay conexión',
+  not_written:
+    'Tu móvil no ha podido guardar el archivo. Puede que esté lleno.',
   unexpected: 'Algo ha fallado. Inténtalo de nuevo.',
   invalid_input: 'Hay algún dato no válido. Revísalo e inténtalo de nuevo.',
   unauthorized: 'Vuelve a iniciar sesión para continuar.',

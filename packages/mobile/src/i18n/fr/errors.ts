@@ -2,6 +2,8 @@ import type { French } from '../languages';
 
 export const errors: French['errors'] = {
   unreachable: 'Connexion impossible',
+  not_written:
+    'Votre téléphone n’a pas pu enregistrer le fichier. Il est peut-être plein.',
   unexpected: 'Une erreur s’est produite. Réessayez.',
   invalid_input: 'Une information n’est pas valide. Vérifiez-la et réessayez.',
   unauthorized: 'Reconnectez-vous pour continuer.',

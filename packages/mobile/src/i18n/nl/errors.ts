@@ -2,6 +2,8 @@ import type { Dutch } from '../languages';
 
 export const errors: Dutch['errors'] = {
   unreachable: 'Geen verbinding',
+  not_written:
+    'Je telefoon kon het bestand niet opslaan. Misschien is hij vol.',
   unexpected: 'Er ging iets mis. Probeer het opnieuw.',
   invalid_input: 'Hier klopt iets niet. Controleer het en probeer het opnieuw.',
   unauthorized: 'Log opnieuw in om verder te gaan.',

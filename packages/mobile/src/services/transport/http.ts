@@ -13,6 +13,7 @@ import { toFailure, type Failure } from '../../helpers/failure';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 const UNREACHABLE: Failure = { code: 'unreachable', status: null };
+const NOT_WRITTEN: Failure = { code: 'not_written', status: null };
 const UNAVAILABLE: Failure = { code: 'unavailable', status: 503 };
 const UNAUTHORIZED: Failure = { code: 'unauthorized', status: 401 };
 
@@ -135,7 +136,11 @@ export function createHttp(
       withToken(async headers => {
         const status = await files
           .download({ url: network.serverUrl + path, headers }, fileName)
-          .catch(() => Promise.reject(UNREACHABLE));
+          .catch(error => {
+            log.error('write a download', error);
+            throw NOT_WRITTEN;
+          });
+        if (status === null) throw UNREACHABLE;
         if (status === 200) return;
         if (status === 401) throw UNAUTHORIZED;
         throw {

@@ -13,12 +13,10 @@ function download(outcome) {
     mockDisk.set(options.toFile, 'bytes');
     return { promise: outcome(options) };
   });
-  return files
-    .download(
-      { url: 'https://softpedal.example/media/1', headers: {} },
-      'photo'
-    )
-    .catch(() => null);
+  return files.download(
+    { url: 'https://softpedal.example/media/1', headers: {} },
+    'photo'
+  );
 }
 
 async function storeTokens() {
@@ -45,10 +43,28 @@ test('a download that is cut off leaves no half file', async () => {
   expect([...mockDisk.keys()]).toEqual([]);
 });
 
-test('a download that iOS offers to resume ends as a failure', async () => {
+test('a download that iOS offers to resume has no answer', async () => {
   expect(
     await download(({ resumable }) => new Promise(() => resumable()))
   ).toBeNull();
+});
+
+test.each([
+  ['RNFS', 'Unable to resolve host "softpedal.example"'],
+  ['NSURLErrorDomain:-1009', 'The Internet connection appears to be offline.'],
+])(
+  'a download that fails with %s, "%s", has no answer',
+  async (code, message) => {
+    expect(await download(() => Promise.reject({ code, message }))).toBeNull();
+  }
+);
+
+test.each([
+  ['RNFS', 'write failed: ENOSPC (No space left on device)'],
+  ['NSPOSIXErrorDomain:28', 'Auf dem Gerät ist kein Speicherplatz verfügbar'],
+])('a download that fails with %s, "%s", rejects', async (code, message) => {
+  const error = { code, message };
+  await expect(download(() => Promise.reject(error))).rejects.toBe(error);
 });
 
 test.each([

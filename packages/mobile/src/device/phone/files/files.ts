@@ -33,10 +33,19 @@ async function emptyFolder(path: string): Promise<void> {
   await Promise.allSettled(items.map(item => fs.unlink(item.path)));
 }
 
+// Android's library says ENOENT for any file that it cannot create. On iOS, 28
+// is ENOSPC, and -3000 to -3005 are a download's file errors.
+const WRITE_FAILURE =
+  /ENOSPC|ENOENT|NSCocoaErrorDomain|NSPOSIXErrorDomain:28|NSURLErrorDomain:-300[0-5]/;
+
+function isWriteFailure({ code, message }: Error & { code?: string }): boolean {
+  return WRITE_FAILURE.test(`${code} ${message}`);
+}
+
 function downloadTo(
   toFile: string,
   { url, headers }: Download
-): Promise<number> {
+): Promise<number | null> {
   return new Promise((resolve, reject) => {
     fs.downloadFile({
       fromUrl: url,
@@ -44,8 +53,11 @@ function downloadTo(
       toFile,
       cacheable: false,
       // When iOS could resume a cut download, the library's promise never settles.
-      resumable: () => reject(new Error('The download was cut off.')),
-    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+      resumable: () => resolve(null),
+    }).promise.then(
+      ({ statusCode }) => resolve(statusCode),
+      error => (isWriteFailure(error) ? reject(error) : resolve(null))
+    );
   });
 }
 

@@ -53,3 +53,18 @@ test('renewed tokens that cannot be saved still serve the call', async () => {
     .mockRejectedValue(new Error('ENOSPC'));
   expect(await call()).toEqual({ name: 'Here' });
 });
+
+test.each([
+  ['with no answer', 'unreachable', async () => null],
+  [
+    'onto a full disk',
+    'not_written',
+    () => Promise.reject(new Error('ENOSPC')),
+  ],
+])('a download %s fails as %s', async (_, code, download) => {
+  const { runtime } = await startSignedInPhone();
+  runtime.device.files.download = download;
+  await expect(
+    runtime.http.download('/media/1', 'media/1.jpg')
+  ).rejects.toMatchObject({ code });
+});
