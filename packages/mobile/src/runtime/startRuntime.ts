@@ -12,6 +12,7 @@ import { catchUpWhenWoken } from './catchUpWhenWoken';
 import { syncChat } from './chat/syncChat';
 import { createCore } from './createCore';
 import { removeExport } from './exportData';
+import { forgetDeletedMedia } from './forgetDeletedMedia';
 import { serveDashboard } from './live/serveDashboard';
 import { startGuide, type RideGuide } from './live/startGuide';
 import { startLiveRides } from './live/startLiveRides';
@@ -62,6 +63,7 @@ export function startRuntime(device: Device): Runtime {
   syncChat(runtime);
   syncNotifications(runtime);
   forgetDeletedAccount(runtime);
+  forgetDeletedMedia(runtime);
   retrySignOuts(runtime);
   pruneFiles(runtime).catch(device.log.errorIn('prune files'));
   removeExport(runtime).catch(device.log.errorIn('remove the export'));

@@ -9,6 +9,8 @@ import {
 } from '@softpedal/shared';
 import { api, BY_CURSOR, tagsOf, type Cursor } from './api';
 
+export const mediaCopyName = (rideId = 'all'): string => `media-${rideId}`;
+
 export const mediaApi = api.injectEndpoints({
   endpoints: build => ({
     listMedia: build.infiniteQuery<Page<Media>, { rideId?: string }, Cursor>({
@@ -16,7 +18,7 @@ export const mediaApi = api.injectEndpoints({
       query: ({ queryArg: { rideId }, pageParam }) => ({
         url: '/media',
         params: { rideId, cursor: pageParam },
-        offlineCopy: pageParam ? undefined : `media-${rideId ?? 'all'}`,
+        offlineCopy: pageParam ? undefined : mediaCopyName(rideId),
       }),
       providesTags: ['media'],
     }),

@@ -2,6 +2,7 @@
 // they are taken, and other riders' once they have been downloaded.
 
 import type { MediaKind } from '@softpedal/shared';
+import type { Files } from '../device/files';
 import type { ApiParts } from './transport/baseQuery';
 
 export type MediaVariant = MediaKind | 'thumbnail';
@@ -14,6 +15,17 @@ const downloads = new Map<string, Promise<void>>();
 /** `path` is the media's path on the server, such as `/media/ID`. */
 export function mediaFileName(path: string, variant: MediaVariant): string {
   return path.slice(1) + ENDINGS[variant];
+}
+
+export async function removeMediaFiles(
+  files: Files,
+  paths: string[]
+): Promise<void> {
+  const variants = Object.keys(ENDINGS) as MediaVariant[];
+  const names = paths.flatMap(path =>
+    variants.map(variant => mediaFileName(path, variant))
+  );
+  await Promise.all(names.map(name => files.remove(name)));
 }
 
 export async function mediaUri(

@@ -5,7 +5,6 @@ import { UNTRIMMED, type TrackEdits } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../context/RuntimeContext';
-import { discardRideMedia } from '../../outbox/queueMedia';
 import { forgetTrack } from '../../recording/storedTracks';
 import { useDeleteRideMutation } from '../../services/rides/rides';
 import {
@@ -72,11 +71,6 @@ export function useTrackActions({
     await openBuilder({ id: uuid(), name: title, imported, isChanged: true });
   }
 
-  async function deleteWithMedia(): Promise<void> {
-    await deleteRide(rideId).unwrap();
-    discardRideMedia(runtime, rideId);
-  }
-
   async function remove(
     what: 'ride' | 'track',
     send: () => Promise<unknown>
@@ -100,6 +94,6 @@ export function useTrackActions({
     makeRoute: onceUploaded(() => attempt(makeRoute())),
     exportGpx: onceUploaded(() => shareFile(trackPath(key), title, 'gpx')),
     deleteTrack: () => remove('track', () => deleteTrack(key).unwrap()),
-    deleteRide: () => remove('ride', deleteWithMedia),
+    deleteRide: () => remove('ride', () => deleteRide(rideId).unwrap()),
   };
 }

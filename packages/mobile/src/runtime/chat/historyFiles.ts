@@ -9,7 +9,7 @@ import {
 } from '@softpedal/shared';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Core } from '../../services/core';
-import { mediaFileName } from '../../services/mediaFiles';
+import { removeMediaFiles } from '../../services/mediaFiles';
 import {
   forgetCopy,
   keepCopy,
@@ -44,12 +44,9 @@ function shortened(history: ChatHistory): ChatHistory {
   );
 }
 
-function mediaFilesOf({ messages }: ChatHistory): string[] {
-  const variants = ['photo', 'thumbnail', 'voice'] as const;
+function mediaPathsOf({ messages }: ChatHistory): string[] {
   return Object.values(messages).flatMap(({ mediaId }) =>
-    mediaId
-      ? variants.map(variant => mediaFileName(mediaPath(mediaId), variant))
-      : []
+    mediaId ? mediaPath(mediaId) : []
   );
 }
 
@@ -83,9 +80,7 @@ export function keepHistoryFiles({ device, store, watch }: Core): HistoryFiles {
     const history = await restore(channelId);
     store.dispatch(historyDropped(channelId));
     await forgetCopy(device, copyName(channelId));
-    await Promise.all(
-      mediaFilesOf(history).map(name => device.files.remove(name))
-    );
+    await removeMediaFiles(device.files, mediaPathsOf(history));
   }
 
   watch(selectHistories, () => inTurn(saveChanged));

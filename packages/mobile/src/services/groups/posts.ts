@@ -3,11 +3,7 @@
 import type { Page, Post } from '@softpedal/shared';
 import { api, BY_CURSOR, tagsOf, type Cursor } from '../api';
 
-export const {
-  useDeletePostMutation,
-  useListPostedRidesInfiniteQuery,
-  useListPostsInfiniteQuery,
-} = api.injectEndpoints({
+export const postsApi = api.injectEndpoints({
   endpoints: build => ({
     listPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
@@ -30,9 +26,15 @@ export const {
       }),
       providesTags: ['posts', 'follows', 'tracks'],
     }),
-    deletePost: build.mutation<void, string>({
-      query: id => ({ method: 'DELETE', url: `/posts/${id}` }),
+    deletePost: build.mutation<void, Post>({
+      query: ({ id }) => ({ method: 'DELETE', url: `/posts/${id}` }),
       invalidatesTags: ['posts'],
     }),
   }),
 });
+
+export const {
+  useDeletePostMutation,
+  useListPostedRidesInfiniteQuery,
+  useListPostsInfiniteQuery,
+} = postsApi;

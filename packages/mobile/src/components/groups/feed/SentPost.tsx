@@ -36,7 +36,7 @@ function SentPost({ post, isAdmin }: SentPostProps): ReactElement {
       message: t('groups.feed.deleteWarning'),
       confirmLabel: t('common.delete'),
     });
-    if (isSure) await attempt(deletePost(id).unwrap());
+    if (isSure) await attempt(deletePost(post).unwrap());
   }
 
   return (
