@@ -42,7 +42,7 @@ export const account: German['account'] = {
   sharing: {
     title: 'Live-Freigabe',
     intro:
-      'Solange du kein SOS und keinen Link sendest, sieht dich nur, wer auf derselben Fahrt ist. In einer Schutzzone sieht dich niemand.',
+      'Solange du kein SOS und keinen Live-Link sendest, sieht dich nur, wer auf derselben Fahrt ist. In einer Schutzzone sieht dich niemand.',
     everyone: {
       name: 'Alle auf der Fahrt',
       meaning:
@@ -267,7 +267,7 @@ export const account: German['account'] = {
       confirm: 'Trotzdem abmelden',
     },
     unsentOk: {
-      title: 'Deine Entwarnung ist noch nicht raus',
+      title: 'Dein „Alles OK“ ist noch nicht raus',
       message:
         'Wenn du dich jetzt abmeldest, bleibt dein SOS für alle Alarmierten aktiv.',
       confirm: 'Trotzdem abmelden',

@@ -27,12 +27,12 @@ export const recording: German['recording'] = {
     location: {
       title: 'Genauer Standort',
       reason:
-        'Zeichnet deinen Track auf. Dich sieht nur, wer auf derselben Fahrt ist, und nie in deinen Schutzzonen.',
+        'Zeichnet deinen Track auf. Dich sieht nur, wer auf derselben Fahrt ist oder deinen Link hat, und nie in deinen Schutzzonen.',
     },
     background: {
       title: 'Standort immer erlauben',
       reason:
-        'Zeichnet auch bei ausgeschaltetem Display weiter auf und teilt deine Position. Das endet mit der Fahrt.',
+        'Zeichnet im Hintergrund weiter auf und teilt deine Position, auch bei ausgeschaltetem Display. Das endet mit der Fahrt.',
     },
     notifications: {
       title: 'Mitteilungen',

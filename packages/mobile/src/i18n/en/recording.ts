@@ -26,7 +26,7 @@ export const recording = {
     location: {
       title: 'Precise location',
       reason:
-        'Records your track. Only riders on the same ride can see you, and never inside your security zones.',
+        'Records your track. Only riders on the same ride and people with your link can see you, and never inside your security zones.',
     },
     background: {
       title: 'Location all the time',

@@ -45,7 +45,7 @@ export const account: Spanish['account'] = {
   sharing: {
     title: 'Compartir en directo',
     intro:
-      'Salvo que envíes un SOS o un enlace, solo te ven los ciclistas de la misma salida. En una zona protegida no te ve nadie.',
+      'Salvo que envíes un SOS o un enlace de seguimiento, solo te ven los ciclistas de la misma salida. En una zona protegida no te ve nadie.',
     everyone: {
       name: 'Todos los de la salida',
       meaning:

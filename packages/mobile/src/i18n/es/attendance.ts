@@ -55,7 +55,7 @@ export const attendance: Spanish['attendance'] = {
     on: 'Visibles durante una salida',
     off: 'No visibles',
     intro:
-      'Quien organiza o guía una salida y los administradores del grupo ven tu número y un contacto de emergencia mientras está en marcha, y hasta 6 horas después del inicio si no se sabe de ti.',
+      'Quien organiza o guía una salida y los admins del grupo ven tu número y un contacto de emergencia mientras está en marcha, y hasta 6 horas después del inicio si no se sabe de ti.',
     share: 'Mostrarlos a los guías',
     phone: 'Mi número de teléfono',
   },

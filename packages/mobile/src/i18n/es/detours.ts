@@ -6,7 +6,7 @@ export const detours: Spanish['detours'] = {
     route: 'La ruta',
     group: 'El grupo',
     stop: 'La próxima parada',
-    finish: 'La meta',
+    finish: 'El final',
   },
   nowhere: 'Esta salida no tiene ruta y no hay nadie más en el mapa.',
   aRider: 'Un ciclista',

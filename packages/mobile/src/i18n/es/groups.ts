@@ -60,7 +60,7 @@ export const groups: Spanish['groups'] = {
   },
   leave: {
     ownerWarning:
-      'Dejarás de ver sus publicaciones, canales y salidas. El grupo pasará al admin más antiguo, salvo que antes lo cedas en Miembros.',
+      'Dejarás de ver su muro, sus canales y sus salidas de grupo. El grupo pasará al admin más antiguo, salvo que antes lo cedas en Miembros.',
     title: 'Salir del grupo',
     question: '¿Salir de {{name}}?',
     warning: 'Dejarás de ver su muro, sus canales y sus salidas de grupo.',

@@ -45,5 +45,5 @@ export const home: Spanish['home'] = {
   weekTotals_one: '{{count}} salida · {{time}} · {{climb}}',
   weekTotals_many: '{{count}} de salidas · {{time}} · {{climb}}',
   weekTotals_other: '{{count}} salidas · {{time}} · {{climb}}',
-  shareOfBestWeek: 'Proporción de tu mejor semana',
+  shareOfBestWeek: 'Proporción de tu semana más larga',
 };

@@ -31,7 +31,7 @@ export const loops: Spanish['loops'] = {
   offMap:
     'No hay ninguna vía de nuestro mapa cerca. Cubre {{area}}: tócalo o busca un lugar.',
   noneTitle: 'No hay circular desde aquí',
-  noneMessage: 'Estas carreteras no forman un circuito. Prueba otra salida.',
+  noneMessage: 'Estas carreteras no forman un circuito. Prueba otro inicio.',
   nearest:
     'Estas carreteras no dan para una circular de {{distance}}. Estas son las más parecidas.',
 };

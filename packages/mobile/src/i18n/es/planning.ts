@@ -25,7 +25,7 @@ export const planning: Spanish['planning'] = {
     remove: 'Quitar {{name}}',
   },
   usualBands: {
-    add: 'Añadir los ritmos habituales',
+    add: 'Añadir niveles habituales',
     social: 'Tranquilo',
     steady: 'Medio',
     fast: 'Rápido',

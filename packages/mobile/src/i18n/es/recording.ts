@@ -31,7 +31,7 @@ export const recording: Spanish['recording'] = {
     location: {
       title: 'Ubicación exacta',
       reason:
-        'Graba tu track. Solo te ven los ciclistas de la misma salida, y nunca en tus zonas protegidas.',
+        'Graba tu track. Solo te ven los ciclistas de la misma salida y quien tenga tu enlace, y nunca en tus zonas protegidas.',
     },
     background: {
       title: 'Ubicación siempre permitida',
@@ -143,7 +143,7 @@ export const recording: Spanish['recording'] = {
     pastLimit:
       'Tu plan no tenía sitio para esta salida. Hasta que se guarde, no cuenta para tus objetivos.',
     saved: 'Salida guardada',
-    savedLocally: 'Guardada en este teléfono, aún sin subir',
+    savedLocally: 'Guardada en este móvil, aún sin enviar',
     share: 'Compartir en grupo',
     exportGpx: 'Exportar GPX',
     needsUpload: 'Podrás hacerlo cuando se haya enviado el track.',

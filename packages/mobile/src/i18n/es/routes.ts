@@ -191,7 +191,7 @@ export const routes: Spanish['routes'] = {
     roundaboutExit: 'En la rotonda, {{exit}}.ª salida',
     ferry: 'Toma el ferri',
     stop: 'Parada prevista',
-    arrive: 'Llegada al destino',
+    arrive: 'Llegada al final',
   },
   cuesOnto: {
     start: 'Sal por {{road}}',
@@ -209,6 +209,6 @@ export const routes: Spanish['routes'] = {
     roundaboutExit: 'En la rotonda, {{exit}}.ª salida por {{road}}',
     ferry: 'Toma el ferri: {{road}}',
     stop: 'Parada en {{name}}',
-    arrive: 'Llegada al destino en {{road}}',
+    arrive: 'Llegada al final en {{road}}',
   },
 };

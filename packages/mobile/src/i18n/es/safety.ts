@@ -3,7 +3,7 @@ import type { Spanish } from '../languages';
 export const safety: Spanish['safety'] = {
   refused: 'No se ha guardado un cambio: {{reason}}',
   heldUp:
-    'Un cambio solo está en este móvil por ahora. Hasta que se suba, los demás ven lo mismo que antes.',
+    'Un cambio solo está en este móvil por ahora. Hasta que se envíe, los demás ven lo mismo que antes.',
   dismiss: 'Cerrar',
   profile: {
     title: 'Perfil',
@@ -63,7 +63,7 @@ export const safety: Spanish['safety'] = {
     remove: 'Quitar de seguidores',
     removeTitle: '¿Quitar a {{name}} de tus seguidores?',
     removeMessage:
-      'Si coincidís en una salida, se aplicará tu ajuste general. Lo que le ocultaste sigue oculto.',
+      'Si coincidís en una salida, se aplicará tu ajuste de «Compartir en directo». Lo que le ocultaste sigue oculto.',
     block: 'Bloquear',
     blockTitle: '¿Bloquear a {{name}}?',
     blockMessage:
@@ -120,7 +120,7 @@ export const safety: Spanish['safety'] = {
     save: 'Guardar zona',
     saved: 'Ahora nadie te ve dentro de «{{name}}».',
     waiting:
-      '«{{name}}» se ha guardado en este móvil. Hasta que se suba, otros aún podrían ver dónde estabas.',
+      '«{{name}}» se ha guardado en este móvil. Hasta que se envíe, otros aún podrían ver dónde estabas.',
     deleteName: 'Eliminar {{name}}',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage:

@@ -46,7 +46,7 @@ export const account: French['account'] = {
   sharing: {
     title: 'Partage en direct',
     intro:
-      'Sauf si vous envoyez un SOS ou un lien, seuls les cyclistes de la même sortie vous voient. Dans une zone protégée, personne ne vous voit.',
+      'Sauf si vous envoyez un SOS ou un lien de suivi, seuls les cyclistes de la même sortie vous voient. Dans une zone protégée, personne ne vous voit.',
     everyone: {
       name: 'Tous les participants',
       meaning:
@@ -274,7 +274,7 @@ export const account: French['account'] = {
       confirm: 'Se déconnecter quand même',
     },
     unsentOk: {
-      title: 'La fin de votre SOS n’est pas partie',
+      title: 'Votre «\u00a0Tout va bien\u00a0» n’est pas parti',
       message:
         'Si vous vous déconnectez maintenant, votre SOS reste actif pour les personnes alertées.',
       confirm: 'Se déconnecter quand même',
@@ -304,7 +304,7 @@ export const account: French['account'] = {
     removed:
       'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours non publics, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
     keptTitle: 'Ce qui reste',
-    kept: 'Les parcours que vous avez publiés et les sorties que d’autres ont rejointes restent à leur disposition, sans votre nom. Vos notes sur les arrêts aussi.',
+    kept: 'Les parcours que vous avez publiés et les sorties que d’autres ont rejointes restent à leur disposition, sans votre nom. Vos notes sur les haltes aussi.',
     subscription:
       'Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
     action: 'Supprimer définitivement',

@@ -2,7 +2,7 @@ import type { French } from '../languages';
 
 export const attendance: French['attendance'] = {
   answers: {
-    going: 'Je participe',
+    going: 'Je viens',
     waitlisted: 'Attendre une place',
   },
   full: 'Complet',

@@ -5,7 +5,7 @@ export const detours: French['detours'] = {
   places: {
     route: 'Le parcours',
     group: 'Le groupe',
-    stop: 'Le prochain arrêt',
+    stop: 'La halte suivante',
     finish: 'L’arrivée',
   },
   nowhere:

@@ -35,7 +35,7 @@ export const errors: French['errors'] = {
   too_many_channels: 'Supprimez un salon avant d’en ajouter un autre.',
   removed_from_group:
     'Votre accès à ce groupe a été retiré. Demandez une nouvelle invitation à un admin.',
-  group_owner: 'Seule la personne responsable du groupe peut le faire.',
+  group_owner: 'Seule la personne propriétaire du groupe peut le faire.',
   invite_unknown:
     'Cette invitation est mal saisie ou a été renouvelée. Vérifiez-la ou demandez-en une nouvelle.',
   invite_expired: 'Cette invitation a expiré. Demandez-en une nouvelle.',

@@ -21,7 +21,7 @@ export const files: French['files'] = {
   send: {
     title: 'Envoyer au compteur GPS',
     detail: 'Garmin, Wahoo, Karoo et autres',
-    hint: 'Choisissez ensuite l’app de votre compteur. Elle lui transmet le parcours à la prochaine synchronisation.',
+    hint: 'Choisissez ensuite l’appli de votre compteur. Elle lui transmet le parcours à la prochaine synchronisation.',
     fit: {
       title: 'Parcours FIT',
       detail: 'Avec virages et haltes. Idéal pour la plupart des appareils',
@@ -32,7 +32,7 @@ export const files: French['files'] = {
     },
     gpx: {
       title: 'Trace GPX',
-      detail: 'Tracé et haltes seulement, pour toute app',
+      detail: 'Tracé et haltes seulement, pour toute appli',
     },
   },
 };

@@ -61,7 +61,7 @@ export const groups: French['groups'] = {
   },
   leave: {
     ownerWarning:
-      'Vous ne verrez plus son fil, ses canaux ni ses sorties. Le groupe reviendra à l’admin le plus ancien, sauf si vous le cédez d’abord dans Membres.',
+      'Vous ne verrez plus son fil, ses salons ni ses sorties de groupe. Le groupe reviendra à l’admin le plus ancien, sauf si vous le cédez d’abord dans Membres.',
     title: 'Quitter le groupe',
     question: 'Quitter {{name}}\u00a0?',
     warning:
@@ -72,7 +72,7 @@ export const groups: French['groups'] = {
     title: 'Supprimer le groupe',
     question: 'Supprimer {{name}}\u00a0?',
     warning:
-      'Son fil, ses salons et ses notes sur les arrêts seront supprimés pour tous les membres. C’est irréversible.',
+      'Son fil, ses salons et ses notes sur les haltes seront supprimés pour tous les membres. C’est irréversible.',
     confirm: 'Supprimer',
   },
   invite: {
@@ -124,7 +124,7 @@ export const groups: French['groups'] = {
     search: 'Rechercher un membre',
     noMatch: 'Aucun membre ne porte ce nom.',
     joined: 'Membre depuis le {{date}}',
-    owner: 'Responsable',
+    owner: 'Propriétaire',
     admin: 'Admin',
     manage: 'Gérer {{name}}',
     promote: 'Nommer admin',

@@ -32,7 +32,7 @@ export const recording: French['recording'] = {
     location: {
       title: 'Position exacte',
       reason:
-        'Enregistre votre trace. Seuls les cyclistes de la même sortie vous voient, et jamais dans vos zones protégées.',
+        'Enregistre votre trace. Seuls les cyclistes de la même sortie et ceux qui ont votre lien vous voient, et jamais dans vos zones protégées.',
     },
     background: {
       title: 'Position toujours autorisée',

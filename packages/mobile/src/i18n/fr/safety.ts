@@ -198,7 +198,7 @@ export const safety: French['safety'] = {
     linksOpened_many: '{{count}} de contacts ont ouvert votre lien.',
     linksOpened_other: '{{count}} contacts ont ouvert votre lien.',
     linksReady:
-      'Ouvrez Softpedal pour envoyer le lien de suivi à vos contacts par SMS.',
+      'Ouvrez Softpedal pour envoyer le lien en direct à vos contacts par SMS.',
     reachOut: 'Touchez pour appeler ou écrire.',
     noContacts:
       'Vous n’avez aucun contact d’urgence\u00a0: personne ne reçoit de lien.',

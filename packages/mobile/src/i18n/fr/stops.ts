@@ -60,7 +60,7 @@ export const stops: French['stops'] = {
     along: 'Aucune halte de ce type sur ce parcours.',
     near: 'Aucune halte de ce type près de vous.',
     saved:
-      'Enregistrez une halte depuis sa page pour l’utiliser dans tous vos parcours.',
+      'Mettez une halte en favori depuis sa page pour l’utiliser dans tous vos parcours.',
     noRoute: 'Choisissez un parcours pour voir ses haltes.',
     noPosition:
       'Softpedal a besoin de votre position pour trouver des haltes près de vous.',

@@ -81,7 +81,7 @@ export const voice: French['voice'] = {
     offRoute: 'Hors parcours',
     backOnRoute: 'De retour sur le parcours',
     wrongWay: 'Vous prenez le parcours à l’envers',
-    turnRound: 'Faites demi-tour dès que possible',
+    turnRound: 'Faites demi-tour dès que c’est sans danger',
     noGps: 'Pas de GPS',
     reached: 'Vous y êtes',
     together: 'Le groupe est de nouveau réuni',

@@ -41,7 +41,7 @@ export const account: Dutch['account'] = {
   sharing: {
     title: 'Live delen',
     intro:
-      'Tenzij je een SOS of een link stuurt, zien alleen fietsers op dezelfde rit je. In een privézone ziet niemand je.',
+      'Tenzij je een SOS of een volglink stuurt, zien alleen fietsers op dezelfde rit je. In een privézone ziet niemand je.',
     everyone: {
       name: 'Iedereen op de rit',
       meaning:
@@ -262,7 +262,7 @@ export const account: Dutch['account'] = {
       confirm: 'Toch uitloggen',
     },
     unsentOk: {
-      title: 'Het einde van je SOS is nog niet verstuurd',
+      title: 'Je ‘Alles oké’ is nog niet verstuurd',
       message:
         'Als je nu uitlogt, blijft je SOS aan voor iedereen die gealarmeerd is.',
       confirm: 'Toch uitloggen',

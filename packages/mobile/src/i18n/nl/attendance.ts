@@ -42,7 +42,7 @@ export const attendance: Dutch['attendance'] = {
   early: {
     title: 'Deze rit is pas op {{when}}',
     leader:
-      'Als je nu start, krijgen de anderen bericht, en als je stopt kan de rit voor iedereen eindigen.',
+      'Als je nu start, krijgen de anderen bericht, en met ‘Einde’ kun je de rit voor iedereen beëindigen.',
     rider:
       'Wil je nu fietsen, neem dan een solorit op. Je antwoord op deze rit blijft staan.',
     routeSolo: 'Route solo rijden',
@@ -53,7 +53,7 @@ export const attendance: Dutch['attendance'] = {
     on: 'Zichtbaar tijdens een rit',
     off: 'Niet zichtbaar',
     intro:
-      'De organisator, leiders en groepsbeheerders zien je nummer en één noodcontact zolang de rit bezig is, en tot 6 uur na de start als je niet bent afgemeld.',
+      'De organisator, leiders en groepsbeheerders zien je nummer en één noodcontact zolang de rit bezig is, en tot 6 uur na de start als niet bekend is of je terug bent.',
     share: 'Aan leiders tonen',
     phone: 'Mijn telefoonnummer',
   },

@@ -31,7 +31,7 @@ export const dashboard: Dutch['dashboard'] = {
     dropRegroup: 'Wacht hier',
     nextTurn: 'Afslag',
     takePhoto: 'Foto maken',
-    home: 'Naar het beginscherm',
+    home: 'Naar Home',
     voiceNote: 'Spraakmemo opnemen',
     chat: 'Ritchat',
     chatUnread: 'Ritchat: {{unread}} ongelezen',
@@ -66,7 +66,7 @@ export const dashboard: Dutch['dashboard'] = {
     movingWhilePaused: 'Je fietst, maar je rit staat nog op pauze.',
     noFix: 'Wachten op gps…',
     carried:
-      'In een auto of trein? Zolang ziet niemand je. Beëindig je rit als je klaar bent.',
+      'In een auto of trein? Intussen ziet niemand je. Beëindig je rit als je klaar bent.',
     locationRefused: 'Locatie staat uit, dus er wordt niets opgenomen.',
     screenOnOnly: 'Er wordt alleen opgenomen met het scherm aan.',
     storageFull:

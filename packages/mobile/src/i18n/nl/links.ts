@@ -9,7 +9,7 @@ export const links: Dutch['links'] = {
   ride: {
     title: 'Link naar de rit',
     intro:
-      'Wie de link heeft, ziet de tijd, het verzamelpunt, de notities en de vorm van de route, maar geen fietsers. Na het inloggen kun je voor deze rit antwoorden, en voor geen andere.',
+      'Wie de link heeft, ziet de tijd, het verzamelpunt, de opmerkingen en de vorm van de route, maar geen fietsers. Na het inloggen kun je voor deze rit antwoorden, en voor geen andere.',
     send: 'Link delen',
     message: '{{title}}, {{when}}: {{url}}',
     withdrawn:
@@ -29,7 +29,7 @@ export const links: Dutch['links'] = {
     title: 'Agenda',
     detail: 'Je ritten, altijd bijgewerkt',
     intro:
-      'Je agenda volgt verplaatsingen en afgelastingen, soms pas na uren. Houd de link voor jezelf: hij toont wanneer en waar je fietst.',
+      'Je agenda volgt verplaatsingen en afgelastingen, soms pas na uren. Hou de link voor jezelf: hij toont wanneer en waar je fietst.',
     send: 'Aan agenda toevoegen',
     noApp:
       'Geen app heeft de link geopend. Kopieer hem en voeg hem via URL toe op de website van je agenda.',

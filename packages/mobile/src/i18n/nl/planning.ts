@@ -25,7 +25,7 @@ export const planning: Dutch['planning'] = {
     remove: '{{name}} verwijderen',
   },
   usualBands: {
-    add: 'Gangbare tempo’s toevoegen',
+    add: 'Gangbare klassen toevoegen',
     social: 'Rustig',
     steady: 'Vlot',
     fast: 'Snel',

@@ -27,7 +27,7 @@ export const recording: Dutch['recording'] = {
     location: {
       title: 'Exacte locatie',
       reason:
-        'Neemt je track op. Alleen fietsers op dezelfde rit zien je, en nooit in je privézones.',
+        'Neemt je track op. Alleen fietsers op dezelfde rit en mensen met je link zien je, en nooit in je privézones.',
     },
     background: {
       title: 'Locatie altijd toestaan',

@@ -181,7 +181,7 @@ export const safety: Dutch['safety'] = {
     earlier: 'Je eerdere SOS staat nog aan',
     earlierHint: 'Het is niet naar deze rit gestuurd.',
     noRiderYet:
-      'Niemand op de rit heeft het al gezien. Misschien is hun app gesloten.',
+      'Nog niemand op de rit heeft het gezien. Misschien is hun app gesloten.',
     unreached_one: '{{count}} ander heeft het nog niet ontvangen.',
     unreached_other: '{{count}} anderen hebben het nog niet ontvangen.',
     arrived: 'Je SOS staat nu aan',
@@ -229,11 +229,11 @@ export const safety: Dutch['safety'] = {
     endsSharedLink:
       'Je SOS staat aan. Als je dit contact verwijdert, uitzet of het nummer wijzigt, vervalt de link die je iedereen stuurde. Sms de anderen opnieuw.',
     finish: {
-      sent: 'Als je stopt, ziet wie komt helpen niet meer waar je bent.',
+      sent: 'Als je de rit beëindigt, ziet wie komt helpen niet meer waar je bent.',
       unsent:
-        'Het is nog niet verstuurd en zou na het stoppen zonder je positie aankomen.',
-      ok: 'Alles oké: SOS en rit stoppen',
-      keepOn: 'Rit stoppen, SOS blijft aan',
+        'Het is nog niet verstuurd en zou na het beëindigen zonder je positie aankomen.',
+      ok: 'Alles oké: einde SOS en rit',
+      keepOn: 'Einde rit, SOS blijft aan',
       stay: 'Positie blijven delen',
     },
     other: {

@@ -27,7 +27,7 @@ export const voice: Dutch['voice'] = {
     muted: 'Gedempt. Alleen een SOS en de radar klinken.',
     noVoice:
       'Deze telefoon heeft geen Nederlandse stem, dus je hoort alleen tonen.',
-    failed: 'De laatste melding kon niet worden afgespeeld.',
+    failed: 'De laatste aankondiging kon niet worden afgespeeld.',
     notificationsOff: 'Meldingen staan uit, dus je ziet geen herinneringen.',
   },
   distance: {
