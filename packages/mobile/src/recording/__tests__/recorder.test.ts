@@ -80,6 +80,8 @@ describe('riding', () => {
     await rideFor(phone, MINUTE_MS);
     append.mockRestore();
     expect(await finishedTrack(phone)).toHaveLength(13);
+    const written = phone.disk.files.get(`rides/${CLUB_RUN.id}.0.jsonl`);
+    expect(written.match(/^.+$/gm)).toHaveLength(13);
   });
 
   test('a ride finished on a disk that is still full is uploaded whole', async () => {

@@ -132,6 +132,7 @@ test('tries at a sensor out of range grow further apart', async () => {
   await live(phone, { radar: 'outOfRange' }, 30_000);
   const connect = jest.spyOn(phone.runtime.device.bluetooth, 'connect');
   await phone.clock.skip(30_000);
+  expect(connect).toHaveBeenCalled();
   expect(connect.mock.calls.length).toBeLessThanOrEqual(6);
 });
 

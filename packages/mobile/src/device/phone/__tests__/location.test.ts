@@ -65,7 +65,7 @@ test('a one-time grant on Android can be asked for again when it ends', async ()
   expect(await createLocation().permission()).toBe('undecided');
 });
 
-test('the watch reports a rider who stands still', () => {
+test('the watch asks for fixes even when the rider stands still', () => {
   watched();
   expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
     enableHighAccuracy: true,

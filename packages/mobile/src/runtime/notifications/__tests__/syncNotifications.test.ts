@@ -81,9 +81,13 @@ test('permission is asked for once, with the first message sent', async () => {
 });
 
 describe('a notification', () => {
-  test('is shown and acknowledged', async () => {
+  test('is shown', async () => {
     await notify(phone, NEWS);
     expect(phone.world.get().shown).toMatchObject([{ link: NEWS.link }]);
+  });
+
+  test('is acknowledged', async () => {
+    await notify(phone, NEWS);
     expect(phone.server.callsTo('POST /notifications/taken')).toMatchObject([
       { body: { ids: [NEWS.id] } },
     ]);

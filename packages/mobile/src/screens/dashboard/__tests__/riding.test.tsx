@@ -50,6 +50,7 @@ test('with no signal it does not claim that nobody else has started', async () =
   const { world } = await showDashboard();
   await act(async () => world.set({ airplaneMode: true }));
   expect(screen.getByText(/once you have a signal/)).toBeOnTheScreen();
+  expect(screen.queryByText(/once they start/)).toBeNull();
 });
 
 test('off the route, the way back takes the place of the turn', async () => {

@@ -16,6 +16,7 @@ import {
   waypointsOn,
 } from '../../../../dev/testing/routeBuilder';
 import { openTab, press, showApp } from '../../../../dev/testing/showApp';
+import RideSummaryScreen from '../../recording/RideSummaryScreen';
 
 const COURSE = {
   ...planThrough([SQUARE, MILL, HILL]),
@@ -71,6 +72,8 @@ test('a recording added as a ride leads to its summary', async () => {
   const { server } = await openFile(RECORDING);
   server.on('POST /rides/import', sampleRide());
   await press('Add as a ride');
+  const { route } = screen.UNSAFE_getByType(RideSummaryScreen).props;
+  expect(route.params.rideId).toBe(RIDE_ID);
   expect(server.callsTo(`GET /rides/${RIDE_ID}`)).not.toEqual([]);
 });
 

@@ -42,7 +42,9 @@ test('a paired sensor shows its battery', async () => {
 
 test("pairing on a new phone updates the account's sensor and adds no second", async () => {
   const { server } = await pairRadar({ onAccount: [FROM_OLD_PHONE] });
-  expect(server.callsTo(`PUT /sensors/${FROM_OLD_PHONE.id}`)).toHaveLength(1);
+  expect(
+    server.calls.filter(({ route }) => route.startsWith('PUT /sensors'))
+  ).toMatchObject([{ route: `PUT /sensors/${FROM_OLD_PHONE.id}` }]);
 });
 
 test('a forgotten sensor leaves the list', async () => {

@@ -34,7 +34,7 @@ test('a refresh whose answer is lost leaves the rider signed in', async () => {
     phone.world.set({ airplaneMode: true });
     return RENEWED;
   });
-  await phone.call();
+  expect(await phone.call()).toMatchObject({ code: 'unreachable' });
   expect(phone.isSignedIn()).toBe(true);
 });
 
