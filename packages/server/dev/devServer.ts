@@ -1,6 +1,7 @@
 // The server's dev entry: a database, a region and a demo club, made if missing.
 
 import { mkdir } from 'node:fs/promises';
+import { JOBS } from '../src/jobs/schedule';
 import { readStorageSettings } from '../src/config/settings';
 import { currentRegion } from '../src/services/maps/region';
 import { createDatabaseIfMissing } from './databases';
@@ -22,7 +23,7 @@ export async function startDevServer(
   const { DATABASE_URL, DATA_DIR } = readStorageSettings();
   await createDatabaseIfMissing(DATABASE_URL);
   await mkdir(DATA_DIR, { recursive: true });
-  const server = await startStandInServer(environment);
+  const server = await startStandInServer(environment, {}, JOBS);
   server.mail.onMail(({ to, subject }) =>
     console.log(`Mail to ${to}: ${subject}`)
   );

@@ -5,6 +5,7 @@ import { readSettings } from '../src/config/settings';
 import type { Parts } from '../src/context';
 import type { Clock } from '../src/helpers/clock';
 import { createLog } from '../src/helpers/log';
+import type { Job } from '../src/jobs/schedule';
 import { createSmtpMailer } from '../src/services/mail/mailer';
 import { createSocketPush } from '../src/services/notifications/socketPush';
 import { startServer, type RunningServer } from '../src/startServer';
@@ -20,9 +21,14 @@ export interface StandInServer extends RunningServer {
   skipTime(ms: number): void;
 }
 
+/**
+ * No timed job runs unless it is handed in: on a slow machine, reminders would
+ * go out in the middle of a test. A test runs the job that it is about.
+ */
 export async function startStandInServer(
   environment: Record<string, string | undefined>,
-  parts: Partial<Parts> = {}
+  parts: Partial<Parts> = {},
+  schedule: Job[] = []
 ): Promise<StandInServer> {
   const mail = await startMailCatcher();
   const settings = readSettings({
@@ -38,7 +44,7 @@ export async function startStandInServer(
   let skippedMs = 0;
   const clock: Clock = { now: () => new Date(Date.now() + skippedMs) };
 
-  const server = await startServer({
+  const standIns: Parts = {
     settings,
     clock,
     log: createLog(settings.LOG_LEVEL),
@@ -46,8 +52,8 @@ export async function startStandInServer(
     purchases: createFakeStore(clock),
     startWorker: startWorkerProcess,
     createPush: core => recordPushes(createSocketPush(core), pushes),
-    ...parts,
-  });
+  };
+  const server = await startServer({ ...standIns, ...parts }, schedule);
 
   return {
     ...server,

@@ -7,6 +7,7 @@ import { SECOND_MS } from '@softpedal/shared';
 import { buildExpressApp } from './app';
 import type { Context, Parts } from './context';
 import { OperatorError } from './helpers/errors';
+import { JOBS, type Job } from './jobs/schedule';
 import { startJobs } from './jobs/startJobs';
 import { closeContext, openContext } from './openContext';
 import { attachSockets } from './realtime/sockets';
@@ -23,12 +24,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(parts: Parts): Promise<RunningServer> {
+export async function startServer(
+  parts: Parts,
+  schedule: Job[] = JOBS
+): Promise<RunningServer> {
   const { settings } = parts;
   const context = await openContext(parts);
   await prepareDataDir(context);
 
-  const jobs = startJobs(context);
+  const jobs = startJobs(context, schedule);
   const http = createServer(buildExpressApp(context));
   http.keepAliveTimeout = KEEP_ALIVE_MS;
   const sockets = attachSockets(context, http);

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { backoffMs } from '../helpers/backoff';
 import { fromNow } from '../helpers/clock';
-import { JOBS, type Job } from './schedule';
+import type { Job } from './schedule';
 
 export const JOB_CHECK_MS = 30 * SECOND_MS;
 /** Renewed at each check, so it runs out only when its instance has died. */
@@ -67,7 +67,7 @@ async function runIfDue(context: Context, job: Job): Promise<void> {
   }
 }
 
-export function startJobs(context: Context, jobs: Job[] = JOBS): Jobs {
+export function startJobs(context: Context, jobs: Job[]): Jobs {
   const running = new Map<Job, Promise<void>>();
 
   function startOrRenew(job: Job): Promise<void> {

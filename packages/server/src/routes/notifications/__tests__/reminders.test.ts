@@ -8,7 +8,6 @@ import { sendRideReminders } from '../../../services/notifications/reminders';
 
 const server = await startTestServer();
 
-// Far enough ahead that the server's own job never finds these rides due.
 const START = '2099-01-10T18:00:00.000Z';
 
 const minutesAfterStart = minutes =>
