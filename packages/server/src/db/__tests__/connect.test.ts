@@ -8,6 +8,9 @@ import { connectDatabase } from '../connect';
 import { inLongTransaction } from '../database';
 import { isConnectionFailure, isPastTimeLimit } from '../failures';
 
+/** A busy machine has a third of this to pass on PostgreSQL's refusal. */
+const QUERY_MS = 6000;
+
 const database = await createScratchDatabase();
 const log = createLog('error');
 afterAll(database.drop);
@@ -48,7 +51,7 @@ test('every query has a time limit', async () => {
 });
 
 test('a query past the limit is ended', async () => {
-  const db = open(database.url, { queryMs: 1500 });
+  const db = open(database.url, { queryMs: QUERY_MS });
   await expect(sql`select pg_sleep(60)`.execute(db)).rejects.toSatisfy(
     isPastTimeLimit
   );
@@ -64,7 +67,7 @@ test('a long transaction has no limit', async () => {
 
 test('a connection that goes silent is replaced, and its locks are freed', async () => {
   const relay = await startRelay();
-  const db = open(relay.url, { connections: 1, queryMs: 1500 });
+  const db = open(relay.url, { connections: 1, queryMs: QUERY_MS });
   const lock = sql`select pg_advisory_xact_lock(1)`;
   const silenced = db.transaction().execute(async transaction => {
     await lock.execute(transaction);

@@ -31,6 +31,8 @@ const { db } = server.context;
 const deleteAccount = ({ api }) => api.delete('/me').expect(204);
 
 async function tablesHolding(text) {
+  // A queued notice lists its recipients until it is delivered.
+  await server.context.noticeQueue.flush();
   const holding = [];
   for (const { schema, name } of await db.introspection.getTables()) {
     const { rows } = await sql`

@@ -61,6 +61,7 @@ async function errorOf(rider, [method, pattern, body]) {
 
 /** Frames keep their order, so whatever came before the marker has arrived. */
 async function chatFramesOn(socket, rider) {
+  await server.context.noticeQueue.flush();
   await announceChange(server.context, [rider.id], 'sensors');
   await socket.waitFor('changed', frame => frame.topics.includes('sensors'));
   return socket.frames.filter(frame => frame.type !== 'changed');

@@ -51,9 +51,9 @@ test("each rider's kilometres add up towards the target", async () => {
 });
 
 test('metres are added before they are rounded', async () => {
-  await ride(ana, 1.6);
-  await ride(ben, 1.6);
-  expect((await goal()).totalKm).toBe(3.2);
+  await ride(ana, 1.67);
+  await ride(ben, 1.67);
+  expect((await goal()).totalKm).toBe(3.3);
 });
 
 test('a new target leaves last week its own', async () => {

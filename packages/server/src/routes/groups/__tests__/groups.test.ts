@@ -166,7 +166,11 @@ describe('Discover', () => {
 
 test('of 21 groups founded at once by one rider, one is refused', async () => {
   const founder = await newRider(server);
-  const tries = Array.from({ length: 21 }, () => newGroup(founder));
-  const outcomes = await Promise.allSettled(tries);
-  expect(outcomes.filter(each => each.status === 'rejected')).toHaveLength(1);
+  const found = () =>
+    founder.api
+      .post('/groups')
+      .send({ id: randomUUID(), name: 'Wheelers', visibility: 'private' });
+  const answers = await Promise.all(Array.from({ length: 21 }, found));
+  const refusals = answers.flatMap(({ body }) => body.error?.code ?? []);
+  expect(refusals).toEqual(['too_many_groups']);
 });

@@ -168,9 +168,12 @@ describe('the link that contacts share', () => {
   });
 });
 
-test('a new number ends a link, and new spacing does not', async () => {
+test('new spacing in a number keeps its link', async () => {
   await maya.api.patch(`/contacts/${sam.id}`).send({ phone: '07700-900-123' });
   await open().expect(200);
+});
+
+test('a new number ends its link', async () => {
   await maya.api.patch(`/contacts/${sam.id}`).send({ phone: '07700 900999' });
   await open().expect(404);
 });

@@ -86,6 +86,7 @@ test('a place off the waiting list is mailed', async () => {
 test('a place that has been lost again is not mailed', async () => {
   await planRide({ maxRiders: 1 });
   await change({ maxRiders: 2 });
+  await server.context.noticeQueue.flush();
   await declineRide(ben, ride);
   expect(await mailAfter(10)).toEqual([]);
 });

@@ -205,6 +205,8 @@ test('a channel is silent only while it is muted', async () => {
   const { ana, ben, channel } = await newChatClub(server);
   await mute(ben, channel);
   await say(ana, channel, 'Unheard');
+  // A mute is applied when the notice is delivered.
+  await server.context.noticeQueue.flush();
   await mute(ben, channel, false);
   await say(ana, channel, 'Heard');
   expect(await pushesTo(server, ben)).toMatchObject([{ body: 'Ana: Heard' }]);

@@ -100,7 +100,6 @@ test('word that a ride is off outlives the ride', async () => {
   const ride = await newRide(ana);
   await joinRide(ben, ride);
   await ana.api.delete(`/rides/${ride.id}`).expect(204);
-  await untilWaiting(ben);
   expect(await waitingFor(server, ben)).toMatchObject([
     { kind: 'rideCancelled' },
   ]);
