@@ -97,6 +97,10 @@ export async function newVoiceNote(
   return (await sent.expect(201)).body;
 }
 
+export async function usedBytes(rider: TestRider): Promise<number> {
+  return (await rider.api.get('/me').expect(200)).body.storageUsedBytes;
+}
+
 /** Every file that the server has on its disk. */
 export async function storedFiles(server: StandInServer): Promise<string[]> {
   const entries = await readdir(server.context.settings.DATA_DIR, {

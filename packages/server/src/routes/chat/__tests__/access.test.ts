@@ -115,7 +115,7 @@ test('declining a ride ends access to its conversation', async () => {
   const ride = await newRide(club.ana);
   await joinRide(club.ben, ride);
   const channel = await openRideChat(club.ben, ride);
-  await club.ben.api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'declined' });
+  await declineRide(club.ben, ride);
   await postMessage(club.ben, channel).expect(404);
 });
 

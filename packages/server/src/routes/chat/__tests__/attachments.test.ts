@@ -10,7 +10,11 @@ import {
   threadsOf,
 } from '../../../../dev/testing/chat';
 import { joinGroup } from '../../../../dev/testing/groups';
-import { newPhoto, newVoiceNote } from '../../../../dev/testing/media';
+import {
+  newPhoto,
+  newVoiceNote,
+  usedBytes,
+} from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide } from '../../../../dev/testing/rides';
 import { connect } from '../../../../dev/testing/sockets';
@@ -51,7 +55,7 @@ test('deleting a photo message frees its space', async () => {
   const { ana, channel } = await newChatClub(server);
   const message = await say(ana, channel, showing(await newPhoto(ana)));
   await ana.api.delete(`/messages/${message.id}`);
-  expect((await ana.api.get('/me')).body.storageUsedBytes).toBe(0);
+  expect(await usedBytes(ana)).toBe(0);
 });
 
 test('a photo that is shown elsewhere outlives its message', async () => {

@@ -23,9 +23,10 @@ import {
   lineSamples,
   newRide,
   press,
+  removeFromRide,
   uploadSamples,
 } from '../../../../dev/testing/rides';
-import { connect, type TestSocket } from '../../../../dev/testing/sockets';
+import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -44,13 +45,6 @@ beforeEach(async () => {
   ({ group, channel, ana, ben, cat } = await newChatClub(server));
   ride = await clubRide(ana);
 });
-
-/** A socket keeps its order, so whatever was sent earlier precedes the pong. */
-async function frameTypesOf(phone: TestSocket) {
-  phone.send({ type: 'ping' });
-  await phone.waitFor('pong');
-  return phone.frames.map(frame => frame.type);
-}
 
 test('every address that a removed member kept stops answering', async () => {
   const [posted, sent] = [await newPhoto(ana), await newPhoto(ana)];
@@ -85,8 +79,8 @@ test("a removed member's open socket gets no more messages", async () => {
   await say(ana, channel);
   await cats.waitFor('message');
 
-  const types = await frameTypesOf(bens);
-  expect(types).not.toContain('message');
+  await bens.roundTrip();
+  expect(bens.frames.map(frame => frame.type)).not.toContain('message');
   expect(await kindsPushedTo(server, ben)).not.toContain('message');
 });
 
@@ -106,7 +100,7 @@ test("a removed member's open socket gets no more positions", async () => {
   await removeBen();
   anas.send({ type: 'location', rideId: ride.id, sample: after });
   await cats.waitFor('location', shows(after!.t));
-  await frameTypesOf(bens);
+  await bens.roundTrip();
   expect(JSON.stringify(bens.frames)).not.toContain(String(after!.lat));
 });
 
@@ -175,7 +169,7 @@ test('a rider who comes back keeps a track sent while they were away', async () 
 
 test("leaving and coming back does not undo an organizer's removal", async () => {
   await joinRide(ben, ride);
-  await ana.api.delete(`/rides/${ride.id}/attendees/${ben.id}`).expect(204);
+  await removeFromRide(ana, ride, ben);
   await leaveGroup(ben, group);
   await joinGroup(ben, group);
   await ben.api.get(`/rides/${ride.id}`).expect(404);

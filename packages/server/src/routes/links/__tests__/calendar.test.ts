@@ -2,7 +2,12 @@ import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { makeLink } from '../../../../dev/testing/links';
 import { newRider, visitor } from '../../../../dev/testing/riders';
-import { joinRide, newRide, press } from '../../../../dev/testing/rides';
+import {
+  declineRide,
+  joinRide,
+  newRide,
+  press,
+} from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
@@ -64,8 +69,7 @@ test('a cancelled ride is marked so', async () => {
 });
 
 test('a ride that I decline leaves the feed', async () => {
-  const { id } = await goingOn();
-  await rider.api.put(`/rides/${id}/rsvp`).send({ rsvp: 'declined' });
+  await declineRide(rider, await goingOn());
   expect(await events()).toEqual([]);
 });
 

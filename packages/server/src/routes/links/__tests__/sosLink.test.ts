@@ -1,8 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { newRider, visitor } from '../../../../dev/testing/riders';
 import {
   press,
+  removeFromRide,
   rideUnderway,
   uploadSamples,
 } from '../../../../dev/testing/rides';
@@ -16,6 +17,7 @@ import {
 } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { skipTimeForTest } from '../../../../dev/testing/time';
 
 const server = await startTestServer();
 const HERE = { lat: 50.12345, lng: 8.54321 };
@@ -37,11 +39,6 @@ const clear = () => clearSos(maya, ride.id);
 const openedAt = async () =>
   (await maya.api.get(`/rides/${ride.id}/sos`)).body.links[0].openedAt;
 
-function skipTime(ms) {
-  server.skipTime(ms);
-  onTestFinished(() => server.skipTime(-ms));
-}
-
 test('the link shows that rider alone, whatever their default', async () => {
   await shareWith(maya, 'none');
   expect(await view()).toEqual({
@@ -54,10 +51,7 @@ test('the link shows that rider alone, whatever their default', async () => {
 
 test.each([
   ['paused', () => press(maya, ride, 'pause')],
-  [
-    'been removed',
-    () => tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`).expect(204),
-  ],
+  ['been removed', () => removeFromRide(tom, ride, maya)],
 ])('the link follows a rider who has %s', async (_, change) => {
   await change();
   const sample = { ...FURTHER, t: Date.now() };
@@ -69,7 +63,7 @@ test.each([
 });
 
 test('the page says when its position is old', async () => {
-  skipTime(3 * HOUR_MS);
+  skipTimeForTest(server, 3 * HOUR_MS);
   const { text } = await open();
   expect(text).toContain('50.12345, 8.54321');
   expect(text).toContain('Last known position, from 3 hours ago');
@@ -113,16 +107,16 @@ test('a second SOS wakes the same link, as not yet opened', async () => {
 test('the link expires 24 hours after the ride', async () => {
   await press(maya, ride, 'finish');
   await press(tom, ride, 'finish');
-  skipTime(24 * HOUR_MS - 5 * MINUTE_MS);
+  skipTimeForTest(server, 24 * HOUR_MS - 5 * MINUTE_MS);
   await open().expect(200);
-  skipTime(6 * MINUTE_MS);
+  skipTimeForTest(server, 6 * MINUTE_MS);
   await open().expect(410, /has expired/);
   await open('/live').expect(410);
 });
 
 test('the link lasts while anyone is still out', async () => {
   await press(maya, ride, 'finish');
-  skipTime(30 * HOUR_MS);
+  skipTimeForTest(server, 30 * HOUR_MS);
   await open().expect(200);
 });
 

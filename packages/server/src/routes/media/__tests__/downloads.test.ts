@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { leaveGroup, newGroup } from '../../../../dev/testing/groups';
+import { channelsOf, say } from '../../../../dev/testing/chat';
+import { leaveGroup, newGroup, newPost } from '../../../../dev/testing/groups';
 import {
   newPhoto,
   newVoiceNote,
@@ -32,18 +32,12 @@ const useAsProfilePhoto = () =>
   owner.api.patch('/me').send({ photoId: photo.id }).expect(200);
 
 function postInFeed() {
-  return owner.api
-    .post(`/groups/${group.id}/posts`)
-    .send({ id: randomUUID(), mediaIds: [photo.id] })
-    .expect(201);
+  return newPost(owner, group, { mediaIds: [photo.id] });
 }
 
 async function sendInChat() {
-  const { body } = await owner.api.get(`/groups/${group.id}/channels`);
-  await owner.api
-    .post(`/channels/${body.items[0].id}/messages`)
-    .send({ id: randomUUID(), type: 'photo', body: '', mediaId: photo.id })
-    .expect(201);
+  const [channel] = await channelsOf(owner, group);
+  await say(owner, channel, { type: 'photo', mediaId: photo.id });
 }
 
 test("a photo is its owner's alone until it is shared", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR_MS } from '@softpedal/shared';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import {
   beginUpload,
   newPhoto,
@@ -12,6 +12,7 @@ import {
 } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { skipTimeForTest } from '../../../../dev/testing/time';
 import { mediaFolder, writeLooseFiles } from '../../../services/media/files';
 import {
   sweepIncomingFiles,
@@ -50,8 +51,7 @@ async function leaveFilesAsACrashWould() {
 }
 
 async function sweepAfter(ms) {
-  server.skipTime(ms);
-  onTestFinished(() => server.skipTime(-ms));
+  skipTimeForTest(server, ms);
   await sweepLooseFiles(context);
   await sweepIncomingFiles(context);
 }

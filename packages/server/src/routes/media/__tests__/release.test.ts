@@ -1,14 +1,12 @@
 import { expect, test } from 'vitest';
 import { channelsOf, postMessage } from '../../../../dev/testing/chat';
 import { newGroup, newPost, riddenRide } from '../../../../dev/testing/groups';
-import { newPhoto } from '../../../../dev/testing/media';
+import { newPhoto, usedBytes } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
 const server = await startTestServer();
 
-const usedBytes = async ({ api }) =>
-  (await api.get('/me')).body.storageUsedBytes;
 const wear = ({ api }, photo) =>
   api.patch('/me').send({ photoId: photo.id }).expect(200);
 

@@ -5,6 +5,7 @@ import {
   newPhoto,
   storedFiles,
   upload,
+  usedBytes,
   wavBytes,
 } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
@@ -15,8 +16,6 @@ const note = wavBytes(1);
 
 const sendNote = (rider, fields = {}) =>
   upload(rider, note, { kind: 'voice', ...fields });
-const usedBytes = async rider =>
-  (await rider.api.get('/me')).body.storageUsedBytes;
 
 async function riderWithRoomForOneNote() {
   const rider = await newRider(server);

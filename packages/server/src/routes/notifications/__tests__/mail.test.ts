@@ -8,6 +8,7 @@ import {
   joinRide,
   newRide,
   press,
+  removeFromRide,
 } from '../../../../dev/testing/rides';
 import { raiseSos } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -110,10 +111,7 @@ test('a message and an SOS are never mailed', async () => {
 
 test.each([
   ['whose phone took the notice', () => takeNotifications(server, ben)],
-  [
-    'who has since been removed',
-    () => ana.api.delete(`/rides/${ride.id}/attendees/${ben.id}`).expect(204),
-  ],
+  ['who has since been removed', () => removeFromRide(ana, ride, ben)],
 ])('nothing is mailed to a rider %s', async (_, act) => {
   await cancel();
   await server.context.noticeQueue.flush();

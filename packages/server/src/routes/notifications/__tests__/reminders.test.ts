@@ -1,8 +1,14 @@
 import { MINUTE_MS, rideReminderId } from '@softpedal/shared';
 import { expect, test } from 'vitest';
-import { pushesTo } from '../../../../dev/testing/notices';
+import { pushesTo, waitingFor } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
-import { joinRide, newRide, press } from '../../../../dev/testing/rides';
+import {
+  changeRide,
+  declineRide,
+  joinRide,
+  newRide,
+  press,
+} from '../../../../dev/testing/rides';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { sendRideReminders } from '../../../services/notifications/reminders';
 
@@ -68,10 +74,7 @@ test('runs at the same time, and later ones, remind once', async () => {
 
 test('the reminder moves with the ride', async () => {
   const { organizer, rider, ride } = await plannedRide();
-  await organizer.api
-    .patch(`/rides/${ride.id}`)
-    .send({ startsAt: minutesAfterStart(120) })
-    .expect(200);
+  await changeRide(organizer, ride, { startsAt: minutesAfterStart(120) });
   await runJobAt(-60);
   expect(await remindersTo(rider)).toEqual([]);
   await runJobAt(60);
@@ -87,11 +90,7 @@ test.each([
     'the ride is deleted',
     ({ organizer, ride }) => organizer.api.delete(`/rides/${ride.id}`),
   ],
-  [
-    'the rider has declined',
-    ({ rider, ride }) =>
-      rider.api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'declined' }),
-  ],
+  ['the rider has declined', ({ rider, ride }) => declineRide(rider, ride)],
   [
     'the rider wants none',
     ({ rider }) =>
@@ -109,11 +108,9 @@ test.each([
 test('a waiting reminder is withdrawn when its ride is cancelled', async () => {
   const { organizer, rider, ride } = await plannedRide();
   const waitingKinds = async () =>
-    (await rider.api.get('/notifications')).body.items.map(item => item.kind);
+    (await waitingFor(server, rider)).map(item => item.kind);
   await runJobAt(-60);
-  await expect
-    .poll(waitingKinds, { timeout: 15_000 })
-    .toEqual(['rideReminder']);
+  expect(await waitingKinds()).toEqual(['rideReminder']);
   await press(organizer, ride, 'cancel');
   expect(await waitingKinds()).not.toContain('rideReminder');
 });

@@ -44,7 +44,7 @@ test("my group's ride is for me before I have answered", async () => {
 
 test('a ride that I declined is no longer for me', async () => {
   const { member, ride } = await clubRide();
-  await member.api.put(`/rides/${ride.id}/rsvp`).send({ rsvp: 'declined' });
+  await declineRide(member, ride);
   expect(await ridesListedFor(member, { scope: 'forMe' })).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ import {
   newRide,
   removeFromRide,
 } from '../../../../dev/testing/rides';
+import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
 
@@ -64,7 +65,7 @@ test('a member who was removed from the ride hears nothing', async () => {
 
 test('a member whom the organizer has blocked hears nothing', async () => {
   const ride = await clubRide();
-  await ana.api.put(`/blocks/${cat.id}`).expect(204);
+  await block(ana, cat);
   expect(await framesToCat(() => joinRide(ben, ride))).toEqual([]);
 });
 

@@ -115,19 +115,15 @@ test('a route counts each of its riders once', async () => {
 
 test('a change of time notifies the attendees', async () => {
   const { organizer, guest, ride } = await rideWithGuest();
-  await organizer.api
-    .patch(`/rides/${ride.id}`)
-    .send({ startsAt: new Date(Date.now() + DAY_MS) })
-    .expect(200);
+  await changeRide(organizer, ride, {
+    startsAt: new Date(Date.now() + DAY_MS),
+  });
   expect(await kindsPushedTo(server, guest)).toContain('rideChanged');
 });
 
 test('a change of title notifies nobody', async () => {
   const { organizer, guest, ride } = await rideWithGuest();
-  await organizer.api
-    .patch(`/rides/${ride.id}`)
-    .send({ title: 'Café run' })
-    .expect(200);
+  await changeRide(organizer, ride, { title: 'Café run' });
   expect(await kindsPushedTo(server, guest)).not.toContain('rideChanged');
 });
 
@@ -145,11 +141,7 @@ test('cancelling twice notifies the attendees once', async () => {
   const { organizer, guest, ride } = await rideWithGuest();
   await press(organizer, ride, 'cancel');
   await press(organizer, ride, 'cancel');
-  expect(
-    (await kindsPushedTo(server, guest)).filter(
-      kind => kind === 'rideCancelled'
-    )
-  ).toHaveLength(1);
+  expect(await textsPushedTo(server, guest, 'rideCancelled')).toHaveLength(1);
 });
 
 test('a deleted ride is gone for those who had not started', async () => {

@@ -8,6 +8,7 @@ import {
   block,
   follow,
   FULL_SCOPE,
+  unblock,
   unfollow,
 } from '../../../../dev/testing/safety';
 import { startTestServer } from '../../../../dev/testing/testServer';
@@ -74,7 +75,7 @@ test('declining ends the request for both', async () => {
 
 test('a request that was taken back cannot be accepted', async () => {
   await askToFollow(tom, maya);
-  await tom.api.delete(`/follows/${maya.id}`).expect(204);
+  await unfollow(tom, maya);
   await accept(maya, tom).expect(404);
 });
 
@@ -157,10 +158,10 @@ describe('a block', () => {
   test('cannot be undone by the blocked rider', async () => {
     await block(maya, tom);
     await askToFollow(tom, maya);
-    await tom.api.delete(`/follows/${maya.id}`).expect(204);
+    await unfollow(tom, maya);
     await tom.api.delete(`/followers/${maya.id}`).expect(204);
     await block(tom, maya);
-    await tom.api.delete(`/blocks/${maya.id}`).expect(204);
+    await unblock(tom, maya);
     expect(await listed(maya, '/blocks')).toEqual(['Tom']);
   });
 
@@ -173,7 +174,7 @@ describe('a block', () => {
   test('must be lifted before following the blocked rider', async () => {
     await block(maya, tom);
     await maya.api.post('/follows').send({ followeeId: tom.id }).expect(409);
-    await maya.api.delete(`/blocks/${tom.id}`).expect(204);
+    await unblock(maya, tom);
     await askToFollow(maya, tom);
   });
 });

@@ -3,9 +3,11 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { pushesTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import {
+  declineRide,
   joinRide,
   newRide,
   press,
+  removeFromRide,
   rideUnderway,
 } from '../../../../dev/testing/rides';
 import { addContact, block, raiseSos } from '../../../../dev/testing/safety';
@@ -125,10 +127,7 @@ test('a rider who left after the alert is told too', async () => {
   const ida = await newRider(server);
   await joinRide(ida, ride);
   await raise();
-  await ida.api
-    .put(`/rides/${ride.id}/rsvp`)
-    .send({ rsvp: 'declined' })
-    .expect(200);
+  await declineRide(ida, ride);
   await clear();
   expect(await toldTo(ida)).toEqual(['sos', 'sosCleared']);
 });
@@ -140,7 +139,7 @@ test('a blocked attendee is not alerted', async () => {
 });
 
 test('a removed rider still reaches their contacts, but not the ride', async () => {
-  await tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`).expect(204);
+  await removeFromRide(tom, ride, maya);
   await raise();
   expect([await toldTo(sam), await toldTo(tom)]).toEqual([['sos'], []]);
 });

@@ -6,10 +6,17 @@ import {
   waitingFor,
 } from '../../../../dev/testing/notices';
 import { newRider, signIn } from '../../../../dev/testing/riders';
-import { joinRide, press, rideUnderway } from '../../../../dev/testing/rides';
+import {
+  declineRide,
+  joinRide,
+  press,
+  removeFromRide,
+  rideUnderway,
+} from '../../../../dev/testing/rides';
 import { block, clearSos, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { skipTimeForTest } from '../../../../dev/testing/time';
 import { liveSnapshot } from '../../../services/live/snapshot';
 
 const server = await startTestServer();
@@ -28,8 +35,7 @@ const alertsFor = async ({ api }) =>
 const aboutSos = kinds => kinds.filter(kind => kind.startsWith('sos'));
 const toldTo = async rider => aboutSos(await kindsPushedTo(server, rider));
 
-const removeMaya = () =>
-  tom.api.delete(`/rides/${ride.id}/attendees/${maya.id}`).expect(204);
+const removeMaya = () => removeFromRide(tom, ride, maya);
 
 async function repeat(times) {
   for (let turn = 0; turn < times; turn++) {
@@ -98,7 +104,7 @@ describe('an open SOS is listed', () => {
   test('for a day, if its rider finishes and never clears it', async () => {
     await press(maya, ride, 'finish');
     expect(await alertsFor(tom)).toHaveLength(1);
-    server.skipTime(DAY_MS);
+    skipTimeForTest(server, DAY_MS);
     expect(await alertsFor(await signIn(server, tom.email))).toEqual([]);
   });
 });
@@ -144,10 +150,7 @@ describe('when a rider in SOS is removed', () => {
 });
 
 test('those alerted are told when a rider in SOS declines the ride', async () => {
-  await maya.api
-    .put(`/rides/${ride.id}/rsvp`)
-    .send({ rsvp: 'declined' })
-    .expect(200);
+  await declineRide(maya, ride);
   expect(await toldTo(tom)).toEqual(['sos', 'sosOffRide']);
 });
 
@@ -163,19 +166,19 @@ describe('quick repeats', () => {
   });
 
   test('alarm again after half a minute if the SOS is still on', async () => {
-    server.skipTime(30 * SECOND_MS);
+    skipTimeForTest(server, 30 * SECOND_MS);
     expect((await toldTo(tom)).slice(3)).toEqual(['sos']);
   });
 
   test('end in one "is OK" if it is not', async () => {
     await clearSos(maya, ride.id);
-    server.skipTime(30 * SECOND_MS);
+    skipTimeForTest(server, 30 * SECOND_MS);
     expect((await toldTo(tom)).slice(3)).toEqual(['sosCleared']);
   });
 
   test('alarm nobody again once their rider is removed', async () => {
     await removeMaya();
-    server.skipTime(30 * SECOND_MS);
+    skipTimeForTest(server, 30 * SECOND_MS);
     expect((await toldTo(tom)).slice(3)).toEqual(['sosOffRide']);
   });
 

@@ -5,6 +5,7 @@ import { newGroup } from '../../../../../dev/testing/groups';
 import { pushesTo, waitingFor } from '../../../../../dev/testing/notices';
 import { newRider } from '../../../../../dev/testing/riders';
 import {
+  changeRide,
   declineRide,
   joinRide,
   newRide,
@@ -37,12 +38,9 @@ test('a private ride is closed to those not invited', async () => {
   await guest.api.post(`/rides/${ride.id}/start`).expect(404);
 });
 
-async function declineBeforeItCloses({ id }) {
-  await guest.api.put(`/rides/${id}/rsvp`).send({ rsvp: 'declined' });
-  await organizer.api
-    .patch(`/rides/${id}`)
-    .send({ visibility: 'private' })
-    .expect(200);
+async function declineBeforeItCloses(ride) {
+  await declineRide(guest, ride);
+  await changeRide(organizer, ride, { visibility: 'private' });
 }
 
 test('a ride made private closes to a stranger who had declined it', async () => {
@@ -85,9 +83,7 @@ test("strangers and other people's groups cannot be invited", async () => {
 test('a removed rider cannot join again, even a public ride', async () => {
   const ride = await newRide(organizer);
   await joinRide(guest, ride);
-  await organizer.api
-    .delete(`/rides/${ride.id}/attendees/${guest.id}`)
-    .expect(204);
+  await removeFromRide(organizer, ride, guest);
   await guest.api.post(`/rides/${ride.id}/start`).expect(204);
   await guest.api.get(`/rides/${ride.id}`).expect(404);
 });

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
-import { allPushes, textsPushedTo } from '../../../../../dev/testing/notices';
+import { textsPushedTo } from '../../../../../dev/testing/notices';
 import { newRider } from '../../../../../dev/testing/riders';
 import {
   changeRide,
@@ -130,10 +130,7 @@ test('the crew hears once that a ride is starting', async () => {
   const ride = await newRide(ada);
   await joinRide(cal, ride);
   await Promise.all([press(ada, ride, 'start'), press(ben, ride, 'start')]);
-  const pushes = (await allPushes(server)).filter(
-    ({ userId, kind }) => userId === cal.id && kind === 'crewStarting'
-  );
-  expect(pushes).toHaveLength(1);
+  expect(await textsPushedTo(server, cal, 'crewStarting')).toHaveLength(1);
 });
 
 test('a recording silent for twelve hours is closed', async () => {

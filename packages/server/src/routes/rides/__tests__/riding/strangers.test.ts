@@ -1,5 +1,5 @@
 import { MINUTE_MS, mustStartToSee, onlyWatching } from '@softpedal/shared';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { newGroup } from '../../../../../dev/testing/groups';
 import { kindsPushedTo, pushesTo } from '../../../../../dev/testing/notices';
 import { newRider } from '../../../../../dev/testing/riders';
@@ -18,6 +18,7 @@ import {
 import { block, follow, raiseSos } from '../../../../../dev/testing/safety';
 import { connect } from '../../../../../dev/testing/sockets';
 import { startTestServer } from '../../../../../dev/testing/testServer';
+import { skipTimeForTest } from '../../../../../dev/testing/time';
 import { sendRideReminders } from '../../../../services/notifications/reminders';
 import { admitGuest } from '../../../../services/rides/attendance/invitations';
 
@@ -54,8 +55,7 @@ describe('a stranger who is going and stays behind', () => {
     await rideThatLeft(28);
     const watching = await connect(server, ben);
     await watching.waitForRider(ada, ({ lat }) => lat !== undefined);
-    server.skipTime(2 * MINUTE_MS);
-    onTestFinished(() => server.skipTime(-2 * MINUTE_MS));
+    skipTimeForTest(server, 2 * MINUTE_MS);
     const view = await watching.waitForRider(ada, ({ lat }) => !lat);
     expect(view.status).toBe('notSharing');
   });
