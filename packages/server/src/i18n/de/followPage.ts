@@ -12,9 +12,9 @@ export const followPage: German['followPage'] = {
   toGo: 'Noch {{distance}} bis zum Ende der Route',
   nearlyBack: 'Am Ende der Route oder kurz davor',
   noPosition: {
-    waiting: 'Nach dem Start erscheint hier der Standort.',
-    out: 'Gerade wird kein Standort geteilt. Diese Seite aktualisiert sich von selbst.',
-    finished: 'Dieser Link zeigt keinen Standort mehr.',
+    waiting: 'Nach dem Start erscheint hier die Position.',
+    out: 'Gerade wird keine Position geteilt. Diese Seite aktualisiert sich von selbst.',
+    finished: 'Dieser Link zeigt keine Position mehr.',
     goneSilent:
       'Das Handy hat zwölf Stunden nichts gesendet, deshalb wurde die Aufzeichnung beendet. Vielleicht ist der Akku leer.',
   },

@@ -28,7 +28,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   phone: {
     title: 'Auf deinem Handy',
-    text: 'Die App behält Kopien für unterwegs, alles, was noch hochzuladen ist, und ein kurzes Fehlerprotokoll, das nur gesendet wird, wenn du es an eine Support-Nachricht anhängst. Es nennt, was wann fehlschlug, ohne Standorte oder Nachrichten. Eine Support-Nachricht geht per E-Mail an den Betreiber, mit deiner Adresse, Kontokennung, deinem Tarif und deiner Sprache.',
+    text: 'Die App behält Kopien für die Nutzung ohne Netz, alles, was noch hochzuladen ist, und ein kurzes Fehlerprotokoll, das nur gesendet wird, wenn du es an eine Support-Nachricht anhängst. Es nennt, was wann fehlschlug, ohne Standorte oder Nachrichten. Eine Support-Nachricht geht per E-Mail an den Betreiber, mit deiner Adresse, Kontokennung, deinem Tarif und deiner Sprache.',
   },
   kept: {
     title: 'Wie lange es bleibt',
@@ -36,7 +36,7 @@ export const privacyPage: German['privacyPage'] = {
   },
   choices: {
     title: 'Deine Möglichkeiten',
-    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Danach bleiben veröffentlichte Routen, Notizen zu Stopps, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten. Ebenso eine codierte Kennung des Kontos, durch die deine Handys von der Löschung erfahren.',
+    text: 'In den Einstellungen der App kannst du deine Angaben und das Teilen ändern, deine Daten exportieren und dein Konto löschen. Nach dem Löschen bleiben veröffentlichte Routen, Notizen zu Stopps, Fahrten, bei denen andere dabei sind, und deine Meldungen ohne deinen Namen erhalten. Ebenso eine codierte Kennung des Kontos, durch die deine Handys von der Löschung erfahren.',
   },
   contact: 'Bei Fragen zu deinen Daten schreib an',
 };

@@ -12,9 +12,9 @@ export const followPage: Spanish['followPage'] = {
   toGo: '{{distance}} hasta el final de la ruta',
   nearlyBack: 'En el final de la ruta o muy cerca',
   noPosition: {
-    waiting: 'Su ubicación aparecerá aquí cuando empiece.',
-    out: 'Ahora no se comparte ninguna ubicación. Esta página se actualiza sola.',
-    finished: 'Este enlace ya no muestra ninguna ubicación.',
+    waiting: 'Su posición aparecerá aquí cuando empiece.',
+    out: 'Ahora no se comparte ninguna posición. Esta página se actualiza sola.',
+    finished: 'Este enlace ya no muestra ninguna posición.',
     goneSilent:
       'Su móvil lleva doce horas sin enviar nada, así que se ha cerrado la grabación. Puede que no tenga batería.',
   },

@@ -36,7 +36,7 @@ export const privacyPage: Spanish['privacyPage'] = {
   },
   choices: {
     title: 'Tus opciones',
-    text: 'En los Ajustes de la app puedes cambiar tus datos y lo que compartes, exportar tus datos y eliminar tu cuenta. Después, las rutas que publicaste, las notas sobre paradas, las salidas a las que se apuntaron otros y tus denuncias se conservan sin tu nombre. También un identificador codificado de la cuenta, por el que tus móviles saben que ya no existe.',
+    text: 'En los Ajustes de la app puedes cambiar tus datos y lo que compartes, exportar tus datos y eliminar tu cuenta. Tras eliminarla, las rutas que publicaste, las notas sobre paradas, las salidas a las que se apuntaron otros y tus denuncias se conservan sin tu nombre. También un identificador codificado de la cuenta, por el que tus móviles saben que ya no existe.',
   },
   contact: 'Si tienes preguntas sobre tus datos, escribe a',
 };

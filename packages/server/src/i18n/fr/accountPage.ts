@@ -8,7 +8,7 @@ export const accountPage: French['accountPage'] = {
   removed:
     'Votre profil, votre adresse e-mail, vos clés d’accès, réglages, traces, sorties en solo, parcours non publics, zones protégées, contacts d’urgence, messages, publications, photos et notes vocales.',
   keptTitle: 'Ce qui reste',
-  kept: 'Les parcours que vous avez publiés, et les sorties que d’autres ont rejointes avec leur parcours, restent à leur disposition sans votre nom. Vos notes sur les arrêts aussi. Une sortie que vous avez annoncée et que personne n’a rejointe est annulée, puis effacée après 90 jours. Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
+  kept: 'Les parcours que vous avez publiés, et les sorties que d’autres ont rejointes avec leur parcours, restent à leur disposition sans votre nom. Vos notes sur les haltes aussi. Une sortie que vous avez annoncée et que personne n’a rejointe est annulée, puis effacée après 90 jours. Un abonnement Plus continue jusqu’à sa résiliation dans votre boutique d’applications.',
   noAppTitle: 'Vous n’avez plus l’application\u00a0?',
   email: 'L’adresse e-mail avec laquelle vous vous connectez',
   sendCode: 'M’envoyer un code',

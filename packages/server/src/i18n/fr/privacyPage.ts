@@ -8,7 +8,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   stored: {
     title: 'Ce qui est enregistré',
-    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, connexions et leurs jetons de notification, clés d’accès, capteurs associés, votre formule avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, arrêts enregistrés, notes sur les arrêts, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées. Ce que vous coupez d’une trace et les trajets en voiture ou en train restent jusqu’à la suppression de la trace. D’un fichier importé, seuls la sortie ou le parcours sont gardés.\n\nLes autres\u00a0: vos groupes, abonnements, blocages, messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
+    text: 'Votre compte\u00a0: adresse e-mail, nom, photo, langue, fuseau horaire, réglages, objectifs, connexions et leurs jetons de notification, clés d’accès, capteurs associés, votre forfait avec son reçu, et votre numéro si vous l’ajoutez.\n\nVotre pratique\u00a0: les sorties et vos réponses, parcours, haltes enregistrées, notes sur les haltes, alertes SOS, et traces avec position, heure, vitesse, altitude et puissance. Vos zones protégées et les positions qui s’y trouvent sont aussi enregistrées. Ce que vous coupez d’une trace et les trajets en voiture ou en train restent jusqu’à la suppression de la trace. D’un fichier importé, seuls la sortie ou le parcours sont gardés.\n\nLes autres\u00a0: vos groupes, les personnes que vous suivez ou bloquez, vos messages, publications, photos, notes vocales et signalements, et les noms et numéros de vos contacts d’urgence. Les photos perdent leurs métadonnées.',
   },
   positions: {
     title: 'Qui voit où vous êtes',
@@ -16,7 +16,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   shared: {
     title: 'Ce que voient les autres',
-    text: 'Les cyclistes peuvent trouver votre nom et votre photo et vous écrire, mais ne voient jamais votre adresse e-mail. Les sorties, parcours, messages et publications sont vus par ceux que vous choisissez. Vous pouvez bloquer ou signaler n’importe qui. Une photo partagée aux participants d’une sortie est visible de tous ceux qui l’ont faite.',
+    text: 'Les cyclistes peuvent trouver votre nom et votre photo et vous écrire, mais ne voient jamais votre adresse e-mail. Les sorties, parcours, messages et publications sont vus par ceux que vous choisissez. Vous pouvez bloquer ou signaler n’importe qui. Une photo partagée avec les participants d’une sortie est visible de tous ceux qui l’ont faite.',
   },
   links: {
     title: 'Les liens sans compte',
@@ -28,7 +28,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   phone: {
     title: 'Sur votre téléphone',
-    text: 'L’application garde des copies pour l’usage hors ligne, ce qui reste à envoyer, et un court journal d’erreurs, transmis seulement si vous le joignez à un message à l’assistance. Il dit ce qui a échoué et quand, sans positions ni messages. Un message à l’assistance parvient à l’exploitant par e-mail, avec votre adresse, numéro de compte, formule et langue.',
+    text: 'L’application garde des copies pour l’usage hors ligne, ce qui reste à envoyer, et un court journal d’erreurs, transmis seulement si vous le joignez à un message à l’assistance. Il dit ce qui a échoué et quand, sans positions ni messages. Un message à l’assistance parvient à l’exploitant par e-mail, avec votre adresse, numéro de compte, forfait et langue.',
   },
   kept: {
     title: 'Durée de conservation',
@@ -36,7 +36,7 @@ export const privacyPage: French['privacyPage'] = {
   },
   choices: {
     title: 'Vos choix',
-    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Ensuite, vos parcours publiés, vos notes sur les arrêts, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom. Reste aussi un identifiant codé du compte, par lequel vos téléphones apprennent sa suppression.',
+    text: 'Dans les Réglages de l’application, vous pouvez modifier vos informations et votre partage, exporter vos données et supprimer votre compte. Après sa suppression, vos parcours publiés, vos notes sur les haltes, les sorties que d’autres ont rejointes et vos signalements restent, sans votre nom. Reste aussi un identifiant codé du compte, par lequel vos téléphones apprennent sa suppression.',
   },
   contact: 'Pour toute question sur vos données, écrivez à',
 };

@@ -5,7 +5,7 @@ export const rideNotices: French['rideNotices'] = {
   moved: 'Déplacée au {{when}}',
   backOn: 'Reprogrammée le {{when}}',
   meetsAt: 'Le rendez-vous est désormais à {{place}}',
-  newMeetingPoint: 'Le point de rendez-vous a changé',
+  newMeetingPoint: 'Le lieu de rendez-vous a changé',
   newRoute: 'Le parcours a changé',
   changedFollowing: 'Les dates suivantes changent aussi.',
   stillComing: 'Venez-vous toujours\u00a0?',
@@ -18,10 +18,10 @@ export const rideNotices: French['rideNotices'] = {
       'Nouvelle sortie du groupe, toutes les deux semaines à partir du {{when}}.',
   },
   roleGiven: {
-    leader: '{{riderName}} vous confie la conduite du groupe le {{when}}.',
+    leader: '{{riderName}} vous confie le rôle de responsable le {{when}}.',
     backMarker: '{{riderName}} vous confie le rôle de serre-file le {{when}}.',
   },
-  leaderLeft: '{{riderName}} ne conduira plus le groupe le {{when}}.',
+  leaderLeft: '{{riderName}} n’est plus responsable de la sortie du {{when}}.',
   placeGiven: 'Vous avez une place pour le {{when}}.',
   placeRequested:
     '{{riderName}} a pris le départ, mais la sortie est complète. Lui donner une place\u00a0?',
@@ -33,7 +33,7 @@ export const rideNotices: French['rideNotices'] = {
   rideHandedOver:
     'La personne qui organisait est partie\u00a0: la sortie du {{when}} vous revient.',
   seriesWaiting:
-    'La limite de sorties de votre offre est atteinte, aucune date n’est donc ajoutée. Supprimez d’anciennes sorties ou passez à Plus.',
+    'La limite de sorties de votre forfait est atteinte, aucune date n’est donc ajoutée. Supprimez d’anciennes sorties ou passez à Plus.',
   rideReminder: 'Départ à {{startsAt, datetime}}.',
   rideInvitation: '{{riderName}} vous invite à cette sortie.',
   crewStarting: '{{riderName}} a pris le départ.',

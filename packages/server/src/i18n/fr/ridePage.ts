@@ -3,7 +3,7 @@ import type { French } from '../languages';
 export const ridePage: French['ridePage'] = {
   route: '{{distance}} · {{climb}} de dénivelé',
   paceGroups: '{{groups}} groupes d’allure',
-  meetAt: 'Point de rendez-vous',
+  meetAt: 'Lieu de rendez-vous',
   places_one: 'Encore {{count, number}} place',
   places_many: 'Encore {{count, number}} de places',
   places_other: 'Encore {{count, number}} places',

@@ -12,9 +12,9 @@ export const followPage: Dutch['followPage'] = {
   toGo: 'Nog {{distance}} tot het einde van de route',
   nearlyBack: 'Aan het einde van de route, of bijna',
   noPosition: {
-    waiting: 'Na de start verschijnt hier de locatie.',
-    out: 'Er wordt nu geen locatie gedeeld. Deze pagina ververst zichzelf.',
-    finished: 'Deze link toont geen locatie meer.',
+    waiting: 'Na de start verschijnt hier de positie.',
+    out: 'Er wordt nu geen positie gedeeld. Deze pagina ververst zichzelf.',
+    finished: 'Deze link toont geen positie meer.',
     goneSilent:
       'De telefoon heeft twaalf uur niets verstuurd, dus de opname is afgesloten. Misschien is de accu leeg.',
   },

@@ -12,7 +12,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   positions: {
     title: 'Wie ziet waar je bent',
-    text: 'Je locatie wordt alleen vastgelegd op een rit die je hebt gestart, en tijdens een SOS. Wie meefietst, ziet die zoals je instellingen toestaan. Een nieuw account deelt met iedereen op de rit, en iedereen met een account kan meedoen aan een openbare rit. In je privézones ziet geen andere fietser je locatie.\n\nEen track is alleen van jou tot je hem met een groep deelt. Je groepen zien je weekafstand, en je kunt de leiding van een rit je telefoonnummer en noodcontact laten zien. Zoeken in de buurt stuurt je locatie naar de server, die haar niet bewaart.',
+    text: 'Je locatie wordt alleen vastgelegd op een rit die je hebt gestart, en tijdens een SOS. Wie meefietst, ziet die zoals je instellingen toestaan. Een nieuw account deelt met iedereen op de rit, en iedereen met een account kan meedoen aan een openbare rit. In je privézones ziet geen andere fietser je locatie.\n\nEen track is alleen van jou tot je hem met een groep deelt. Je groepen zien je weekafstand, en je kunt de leiders van een rit je telefoonnummer en noodcontact laten zien. Zoeken in de buurt stuurt je locatie naar de server, die haar niet bewaart.',
   },
   shared: {
     title: 'Wat anderen zien',
@@ -36,7 +36,7 @@ export const privacyPage: Dutch['privacyPage'] = {
   },
   choices: {
     title: 'Jouw keuzes',
-    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Daarna blijven gepubliceerde routes, notities over stops, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam. Ook blijft een gecodeerd nummer van het account, waardoor je telefoons weten dat het weg is.',
+    text: 'In de Instellingen van de app kun je je gegevens en het delen wijzigen, je gegevens exporteren en je account verwijderen. Na het verwijderen blijven gepubliceerde routes, notities over stops, ritten waar anderen aan meedoen en je misbruikmeldingen bestaan zonder je naam. Ook blijft een gecodeerd nummer van het account, waardoor je telefoons weten dat het weg is.',
   },
   contact: 'Vragen over je gegevens? Mail naar',
 };
