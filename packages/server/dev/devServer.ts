@@ -1,8 +1,8 @@
 // The server's dev entry: a database, a region and a demo club, made if missing.
 
 import { mkdir } from 'node:fs/promises';
-import { JOBS } from '../src/jobs/schedule';
 import { readStorageSettings } from '../src/config/settings';
+import { JOBS } from '../src/jobs/schedule';
 import { currentRegion } from '../src/services/maps/region';
 import { createDatabaseIfMissing } from './databases';
 import { seedDemo } from './demo/seedDemo';

@@ -5,6 +5,7 @@ import {
   outlineRequiredOf,
 } from '../../../../shared/dev/wordingOutline';
 import { newGroup } from '../../../dev/testing/groups';
+import { pushesTo } from '../../../dev/testing/notices';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
 import { askToFollow } from '../../../dev/testing/safety';
 import { startTestServer } from '../../../dev/testing/testServer';
@@ -50,9 +51,8 @@ test('a code is mailed in the language of the phone that asked', async () => {
 test("a notification comes in its reader's language, not its sender's", async () => {
   const reader = await germanRider();
   await askToFollow(await newRider(server), reader);
-  await expect
-    .poll(() => server.pushes.find(push => push.userId === reader.id)?.body)
-    .toMatch(/^Möchte dir folgen/);
+  const [push] = await pushesTo(server, reader);
+  expect(push.body).toMatch(/^Möchte dir folgen/);
 });
 
 test("a public page comes in the browser's language", async () => {

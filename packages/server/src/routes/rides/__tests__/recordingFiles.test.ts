@@ -23,9 +23,10 @@ import { startTestServer } from '../../../../dev/testing/testServer';
 import { time, TIMESTAMP } from '../../../services/files/write/fitFields';
 
 const { REAL_DATA_DIR } = process.env;
-const server = await startTestServer();
+const WEDNESDAY = new Date('2026-06-17T09:00:00Z');
+const server = await startTestServer({ clock: { now: () => WEDNESDAY } });
 
-const START = Math.floor((Date.now() - 7 * DAY_MS) / 1000) * 1000;
+const START = WEDNESDAY.getTime() - 7 * DAY_MS;
 /** 2,002 m in five minutes. */
 const RIDE = lineSamples(61, START).map(sample => ({ ...sample, powerW: 180 }));
 const FIT = fitRecording(RIDE);
