@@ -82,6 +82,7 @@ export interface Candidate {
 }
 
 export interface NearbyEdge {
+  edge_info: { way_id: number };
   edge: Pick<Edge, 'bridge' | 'tunnel'> & {
     geo_attributes: { length: number };
   };

@@ -12,13 +12,8 @@ import type { Heights } from '../../lines/points';
 import { loadMiniRoundabouts } from '../../miniRoundabouts';
 import { isInside, type StoredRegion } from '../../region';
 import { valhallaConfig, WELL_CONNECTED } from '../../valhallaConfig';
-import {
-  TRACE_FIELDS,
-  type Candidate,
-  type NearbyEdge,
-  type Trace,
-  type Trip,
-} from './answers';
+import { TRACE_FIELDS, type Candidate, type Trace, type Trip } from './answers';
+import { createBridgeFinder, TERRAIN_GRID_M } from './bridges';
 import { costingFor } from './costing';
 
 export const SNAP_WITHIN_M = 500;
@@ -26,8 +21,6 @@ export const SNAP_WITHIN_M = 500;
 /** Between points further apart, no road is guessed. */
 const MATCH_GAP_M = 2000;
 const PRECISION = 6;
-/** How far a fix may be from its road, and the shortest dip that terrain can show. */
-const TERRAIN_GRID_M = 30;
 
 export interface Departure extends LatLng {
   /** The direction to set off in, if only one will do. */
@@ -100,6 +93,23 @@ export function openValhalla(region: StoredRegion): Valhalla {
   const costing = costingFor('direct');
   const isOnMap = isInside(region);
 
+  async function edgesNear<Edge>(
+    points: LatLng[],
+    { verbose }: { verbose: boolean }
+  ): Promise<Edge[][]> {
+    const locations = points.map(({ lat, lng }) => ({
+      lat,
+      lon: lng,
+      radius: TERRAIN_GRID_M,
+      search_cutoff: TERRAIN_GRID_M,
+      minimum_reachability: 0,
+    }));
+    const found = await orNull<{ edges: Edge[] | null }[]>(
+      direct.locate({ ...costing, locations, verbose })
+    );
+    return (found ?? []).map(({ edges }) => edges ?? []);
+  }
+
   return {
     region,
     isMiniRoundabout: loadMiniRoundabouts(region.folder),
@@ -165,24 +175,6 @@ export function openValhalla(region: StoredRegion): Valhalla {
       );
     },
 
-    async nearBridgeOrTunnel(points) {
-      const locations = points.map(({ lat, lng }) => ({
-        lat,
-        lon: lng,
-        radius: TERRAIN_GRID_M,
-        search_cutoff: TERRAIN_GRID_M,
-        minimum_reachability: 0,
-      }));
-      const found = await orNull<{ edges: NearbyEdge[] | null }[]>(
-        direct.locate({ ...costing, locations, verbose: true })
-      );
-      return points.map((_, index) =>
-        (found?.[index]?.edges ?? []).some(
-          ({ edge }) =>
-            (edge.bridge || edge.tunnel) &&
-            edge.geo_attributes.length >= TERRAIN_GRID_M
-        )
-      );
-    },
+    nearBridgeOrTunnel: createBridgeFinder(edgesNear),
   };
 }
