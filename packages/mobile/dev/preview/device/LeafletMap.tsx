@@ -28,6 +28,7 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
   const heading = camera && 'center' in camera ? camera.heading : undefined;
   const isTurned = heading !== undefined;
   const container = useRef<HTMLDivElement>(null);
+  const isMovedByHand = useRef(false);
   const [map, setMap] = useState<L.Map | null>(null);
   const [width, setWidth] = useState(0);
 
@@ -50,9 +51,11 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
   });
   // A turned map would slide the wrong way, so a drag frees it at once.
   const grab = useEffectEvent((held: L.Map) => isTurned && pan(held));
-  const follow = useEffectEvent(
-    () => map && camera && moveTo(map, camera, padding)
-  );
+  const follow = useEffectEvent(() => {
+    if (!map || !camera || width === 0) return;
+    moveTo(map, camera, padding);
+    isMovedByHand.current = false;
+  });
 
   useEffect(() => {
     const element = container.current;
@@ -72,6 +75,7 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
     created.on('contextmenu', event => longPress(event));
     created.on('zoomend', () => zoom(created));
     created.on('dragstart', () => grab(created));
+    created.on('dragstart zoomstart', () => (isMovedByHand.current = true));
     created.on('dragend', () => created.once('moveend', () => pan(created)));
     // A screen under another one has no size, and keeps its view.
     const observer = new ResizeObserver(() => {
@@ -87,7 +91,11 @@ export default function LeafletMap(props: MapViewProps): ReactElement {
     };
   }, []);
 
-  useEffect(() => void (width > 0 && follow()), [camera, map, width]);
+  useEffect(() => follow(), [camera, map, width]);
+  // A banner or a taller sheet would cover what was fitted before it came.
+  useEffect(() => {
+    if (!isMovedByHand.current) follow();
+  }, [padding.bottom, padding.top]);
   useLayer(
     map,
     useMemo(() => new BaseMap(scheme), [scheme])

@@ -45,6 +45,10 @@ export function placeOnTurnedMap(
   );
 }
 
+function hasSpace(map: L.Map, { top, bottom }: MapPadding): boolean {
+  return map.getSize().y - top - bottom > 2 * FIT_MARGIN;
+}
+
 export function moveTo(
   map: L.Map,
   camera: MapCamera,
@@ -57,7 +61,7 @@ export function moveTo(
     map.setView(map.unproject(centre, camera.zoom), camera.zoom, {
       animate: false,
     });
-  } else if (camera.fit.length > 0) {
+  } else if (camera.fit.length > 0 && hasSpace(map, padding)) {
     map.fitBounds(L.latLngBounds(camera.fit), {
       animate: false,
       maxZoom: 16,

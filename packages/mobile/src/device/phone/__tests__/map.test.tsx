@@ -100,6 +100,35 @@ test('a line is not fitted into a map that is wholly covered', () => {
   expect(native.fitToCoordinates).not.toHaveBeenCalled();
 });
 
+describe('when a banner comes down over a fitted line', () => {
+  const underBanner = { padding: { ...NO_PADDING, top: 80 } };
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function showFittedLine() {
+    const shown = showMap({ camera: { fit: [HERE, { lat: 51, lng: 8 }] } });
+    shown.layOut();
+    shown.native.fitToCoordinates.mockClear();
+    return shown;
+  }
+
+  test('the line is fitted again', () => {
+    const { change, native } = showFittedLine();
+    change(underBanner);
+    act(() => jest.runOnlyPendingTimers());
+    expect(native.fitToCoordinates).toHaveBeenCalledTimes(1);
+  });
+
+  test('a map that the rider has moved stays where it is', () => {
+    const { change, fire, native } = showFittedLine();
+    fire('regionChangeStart', coordinate, { isGesture: true });
+    fire('regionChangeComplete', coordinate, { isGesture: true });
+    change(underBanner);
+    act(() => jest.runOnlyPendingTimers());
+    expect(native.fitToCoordinates).not.toHaveBeenCalled();
+  });
+});
+
 describe('a map that has been moved to its camera', () => {
   function showCentredMap() {
     const shown = showMap({ camera: { center: HERE, zoom: 12 } });

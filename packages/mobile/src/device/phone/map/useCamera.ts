@@ -11,6 +11,8 @@ const MARGIN = 28;
 const SMALLEST_FIT_M = 200;
 const STREET_ZOOM = 16;
 const NORTH = 0;
+// Android runs a frame's commands before its props, so a fit waits for new padding.
+const PADDING_DELAY_MS = 100;
 
 interface Size {
   width: number;
@@ -63,12 +65,22 @@ export function useCamera(
   const hasSpace =
     Math.min(width - left - right, height - top - bottom) > 2 * MARGIN + 1;
 
+  // A banner or a taller sheet would cover what was fitted before it came.
+  const [coveredHeight, setCoveredHeight] = useState(top + bottom);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setCoveredHeight(top + bottom),
+      PADDING_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [bottom, top]);
+
   useEffect(() => {
     if (camera !== overruled.current) overruled.current = null;
     if (!map.current || !camera || timesBuilt === 0 || width === 0) return;
     if (!isHeld.current && !overruled.current)
       moveTo(map.current, camera, hasSpace);
-  }, [camera, hasSpace, map, timesBuilt, width]);
+  }, [camera, coveredHeight, hasSpace, map, timesBuilt, width]);
 
   return {
     onSize,
