@@ -4,6 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { metresBetween, type LatLng } from '@softpedal/shared';
 import { useCallback, useState } from 'react';
 import { useDevice } from '../../context/RuntimeContext';
+import type { Fix, Location } from '../../device/location';
 
 interface MyPosition {
   /** Null without permission or a fix. */
@@ -16,12 +17,23 @@ interface MyPosition {
 /** A fix wavers by this much, which must not reload a list or move a map. */
 const SAME_PLACE_M = 30;
 
+const awaitedFixes = new WeakMap<Location, Promise<Fix | null>>();
+
+/** Several parts of a screen ask as it opens, and one fix answers them all. */
+function sharedFix(location: Location): Promise<Fix | null> {
+  const fix =
+    awaitedFixes.get(location) ??
+    location.current().finally(() => awaitedFixes.delete(location));
+  awaitedFixes.set(location, fix);
+  return fix;
+}
+
 export function useMyPosition(): MyPosition {
   const { display, links, location } = useDevice();
   const [position, setPosition] = useState<LatLng | null>();
 
   const read = useCallback(async () => {
-    const fix = await location.current();
+    const fix = await sharedFix(location);
     const found = fix && { lat: fix.lat, lng: fix.lng };
     setPosition(known =>
       known && found && metresBetween(known, found) < SAME_PLACE_M

@@ -39,6 +39,15 @@ async function saveAs(name, visibility = /Private/) {
   await press('Save');
 }
 
+test('the builder asks for the position once as it opens', async () => {
+  const phone = await startPlanningPhone();
+  await showApp(phone);
+  await openTab('Routes');
+  const current = jest.spyOn(phone.runtime.device.location, 'current');
+  await press('Build a route');
+  expect(current).toHaveBeenCalledTimes(1);
+});
+
 test('a slow answer never overwrites a newer one', async () => {
   const { server } = await openBuilder();
   let answerLate;
