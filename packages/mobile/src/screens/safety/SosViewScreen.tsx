@@ -48,17 +48,18 @@ function LiveView({ view, isOutOfDate }: LiveViewProps): ReactElement {
           })}
         </AppText>
       </View>
+      {view.status === 'located' ? (
+        <SosPlace position={view.position} />
+      ) : (
+        <AppText>{t(`safety.view.noPosition.${view.status}`)}</AppText>
+      )}
+      {/* Above the place, it would push that out of a small phone's sheet. */}
       {isOutOfDate && (
         <Notice
           tone="warning"
           glyph={CloudOff}
           message={t('safety.view.outOfDate')}
         />
-      )}
-      {view.status === 'located' ? (
-        <SosPlace position={view.position} />
-      ) : (
-        <AppText>{t(`safety.view.noPosition.${view.status}`)}</AppText>
       )}
       {!isOk && <EmergencyCallRow />}
     </>

@@ -45,6 +45,15 @@ test('with no signal the position stays, and goes on ageing', async () => {
   ).toBeOnTheScreen();
 });
 
+test('with no signal the address comes before the warning', async () => {
+  const { clock, world } = await openLinkSignedOut();
+  world.set({ airplaneMode: true });
+  await act(() => clock.skip(SOS_REFRESH_MS));
+  await screen.findByText(/may be out of date/);
+  const [first] = screen.getAllByText(/Near Mill Lane|may be out of date/);
+  expect(first).toHaveTextContent('Near Mill Lane');
+});
+
 test('a link that expires while open shows the rider no more', async () => {
   const { clock, server } = await openLinkSignedOut();
   server.on(LIVE, new Refusal('link_expired'));
