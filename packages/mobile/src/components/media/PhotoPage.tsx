@@ -10,6 +10,7 @@ import { useMediaUri } from '../../hooks/media/useMediaUri';
 import { useZoom, type ZoomState } from '../../hooks/media/useZoom';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOffline } from '../../store/connection';
+import { gutter } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import Spinner from '../states/Spinner';
 
@@ -49,7 +50,7 @@ export default function PhotoPage({
         )}
         {!uri && isLoading && <Spinner />}
         {!uri && !isLoading && (
-          <AppText color="onFillQuiet" centered>
+          <AppText color="onFillQuiet" centered style={styles.note}>
             {t(isOffline ? 'media.photoNeedsSignal' : 'media.photoFailed')}
           </AppText>
         )}
@@ -59,5 +60,6 @@ export default function PhotoPage({
 }
 
 const styles = StyleSheet.create({
+  note: { paddingHorizontal: gutter },
   page: { justifyContent: 'center', overflow: 'hidden' },
 });
