@@ -84,7 +84,7 @@ export default function ImportPreview({
 
   return (
     <MapLayout
-      sheetShare={isNarrow && warnsOfLimit ? 0.72 : 0.55}
+      sheetShare={isNarrow && warnsOfLimit ? 0.6 : 0.55}
       map={
         <RouteMap
           camera={camera}
@@ -119,6 +119,7 @@ export default function ImportPreview({
           {subtitle}
         </AppText>
       </View>
+      {warnsOfLimit && <Notice tone="warning" message={t('files.planFull')} />}
       <FigureTiles
         figures={[
           {
@@ -129,7 +130,6 @@ export default function ImportPreview({
         ]}
       />
       <RouteNotes notes={notes.filter(({ kind }) => kind === 'gap')} />
-      {warnsOfLimit && <Notice tone="warning" message={t('files.planFull')} />}
       {riddenAt && allowance === 'hasRoom' && (
         <AppText variant="small" color="quiet">
           {t('files.rideHint')}
