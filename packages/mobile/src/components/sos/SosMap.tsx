@@ -13,8 +13,10 @@ import Button from '../controls/Button';
 import MapCanvas from '../map/MapCanvas';
 import MapLayout from '../map/MapLayout';
 
-/** Room for the address and coordinates, on the smallest phone too. */
-const DETAILS_HEIGHT = 320;
+/** Room for the address and the row under it, on the smallest phone too. */
+const DETAILS_HEIGHT = 356;
+/** A usual phone shows the emergency number even under the offline notices. */
+const SHEET_SHARE = 0.63;
 
 interface SosMapProps {
   name: string;
@@ -37,7 +39,7 @@ export default function SosMap({
   const camera = useMemo(() => streetCamera({ lat, lng }), [lat, lng]);
   return (
     <MapLayout
-      sheetShare={Math.max(0.5, DETAILS_HEIGHT / height)}
+      sheetShare={Math.max(SHEET_SHARE, DETAILS_HEIGHT / height)}
       map={
         <MapCanvas
           camera={camera}
