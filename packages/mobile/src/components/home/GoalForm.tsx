@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRuntime } from '../../context/RuntimeContext';
 import { fromKm, toKm } from '../../helpers/units';
+import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { changeProfile } from '../../outbox/accountChanges';
 import Button from '../controls/Button';
@@ -20,6 +21,7 @@ interface GoalFormProps {
 export default function GoalForm({ onDone }: GoalFormProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
+  const { locale } = useFormat();
   const { units, weeklyGoalKm } = useMe();
   const {
     control,
@@ -34,7 +36,10 @@ export default function GoalForm({ onDone }: GoalFormProps): ReactElement {
       })
     ),
     defaultValues: {
-      weeklyGoalKm: String(Number(fromKm(weeklyGoalKm, units).toFixed(1))),
+      weeklyGoalKm: fromKm(weeklyGoalKm, units).toLocaleString(locale, {
+        maximumFractionDigits: 1,
+        useGrouping: false,
+      }),
     },
   });
   const save = handleSubmit(async changes => {

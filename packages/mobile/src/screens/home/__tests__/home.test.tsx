@@ -95,3 +95,11 @@ test('a goal saved untouched in miles stays the same', async () => {
   await act(() => phone.clock.skip(0));
   expect(phone.server.callsTo('PATCH /me')).toEqual([]);
 });
+
+test('a goal opens with a decimal comma in German', async () => {
+  const user = { ...MAYA, units: 'mi', language: 'de', weeklyGoalKm: 120 };
+  await showApp(await startSignedInPhone({ user }));
+  await press(/Diese Woche/);
+  await press('Wochenziel festlegen');
+  expect(screen.getByDisplayValue('74,6')).toBeOnTheScreen();
+});
