@@ -33,6 +33,5 @@ export const loops: German['loops'] = {
   noneTitle: 'Von hier gibt es keine Runde',
   noneMessage:
     'Die Straßen hier führen nicht im Kreis. Versuche einen anderen Start.',
-  nearest:
-    'Die Straßen hier ergeben keine Runde von {{distance}}. Diese kommen am nächsten.',
+  nearest: 'Keine Runde von {{distance}} gefunden. Das hier kommt am nächsten.',
 };

@@ -30,5 +30,5 @@ export const loops = {
     'No road of our map is near there. It covers {{area}}: tap it, or search for a place.',
   noneTitle: 'No loop from here',
   noneMessage: 'The roads here do not join up into one. Try another start.',
-  nearest: 'The roads here allow no loop of {{distance}}. These come nearest.',
+  nearest: 'We found no loop of {{distance}}. Here is what comes nearest.',
 };

@@ -33,5 +33,5 @@ export const loops: Spanish['loops'] = {
   noneTitle: 'No hay circular desde aquí',
   noneMessage: 'Estas carreteras no forman un circuito. Prueba otro inicio.',
   nearest:
-    'Estas carreteras no dan para una circular de {{distance}}. Estas son las más parecidas.',
+    'No se encontró una circular de {{distance}}. Esto es lo más parecido.',
 };

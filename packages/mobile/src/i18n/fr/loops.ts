@@ -33,6 +33,5 @@ export const loops: French['loops'] = {
   noneTitle: 'Aucune boucle depuis ici',
   noneMessage:
     'Les routes d’ici ne forment pas de boucle. Essayez un autre départ.',
-  nearest:
-    'Les routes d’ici ne permettent pas de boucle de {{distance}}. Voici les plus proches.',
+  nearest: 'Aucune boucle de {{distance}} trouvée. Voici ce qui s’en approche.',
 };

@@ -33,5 +33,5 @@ export const loops: Dutch['loops'] = {
   noneTitle: 'Geen rondje vanaf hier',
   noneMessage: 'De wegen hier lopen niet rond. Probeer een andere start.',
   nearest:
-    'De wegen hier geven geen rondje van {{distance}}. Deze komen het dichtst in de buurt.',
+    'Geen rondje van {{distance}} gevonden. Dit komt het dichtst in de buurt.',
 };
