@@ -3,7 +3,7 @@ import type { French } from '../languages';
 export const names: French['names'] = {
   firstChannel: 'général',
   formerRider: 'Ancien membre',
-  ride: 'Sortie en groupe',
+  ride: 'Sortie de groupe',
   importedRide: 'Sortie importée',
   stops: {
     cafe: 'Café',
