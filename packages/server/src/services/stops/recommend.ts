@@ -11,8 +11,8 @@ import {
 const MAX_RECOMMENDED = 3;
 const SHORT_DETOUR_M = 150;
 const MIDDLE = { from: 1 / 3, to: 2 / 3 };
-/** Nobody takes a break before this share of the route. */
-const WARM_UP = 0.05;
+/** Nobody takes a break right after the start, or right before the finish. */
+const BREAKS = { from: 0.05, to: 0.95 };
 const SHORTEST_BREAK_MS = 20 * MINUTE_MS;
 
 const REASON_POINTS: Record<StopReason, number> = {
@@ -72,7 +72,10 @@ function reasonsFor(stop: Poi, routeM: number): StopReason[] {
 export function withRecommendations(stops: Poi[], routeM = 0): Poi[] {
   const best = stops
     .filter(allowsBreak)
-    .filter(({ alongM = 0 }) => alongM >= routeM * WARM_UP)
+    .filter(
+      ({ alongM = 0 }) =>
+        alongM >= routeM * BREAKS.from && alongM <= routeM * BREAKS.to
+    )
     .map(stop => {
       const reasons = reasonsFor(stop, routeM);
       const points = reasons.reduce(

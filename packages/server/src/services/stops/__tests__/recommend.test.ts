@@ -18,3 +18,11 @@ test('a café at the start is not recommended for a break', () => {
   );
   expect(stops.map(stop => stop.recommendation?.rank)).toEqual([undefined, 1]);
 });
+
+test('a café at the finish is not recommended for a break', () => {
+  const stops = withRecommendations(
+    [openCafeAt(8000), openCafeAt(39_900)],
+    40_000
+  );
+  expect(stops.map(stop => stop.recommendation?.rank)).toEqual([1, undefined]);
+});
