@@ -32,6 +32,6 @@ export const loops: German['loops'] = {
     'Dort liegt keine Straße unserer Karte. Sie umfasst {{area}}: Tippe darauf oder suche einen Ort.',
   noneTitle: 'Von hier gibt es keine Runde',
   noneMessage:
-    'Die Straßen hier führen nicht im Kreis. Versuche einen anderen Start.',
+    'Wir haben keinen Rundweg gefunden. Versuche einen anderen Start.',
   nearest: 'Keine Runde von {{distance}} gefunden. Das hier kommt am nächsten.',
 };

@@ -29,6 +29,6 @@ export const loops = {
   offMap:
     'No road of our map is near there. It covers {{area}}: tap it, or search for a place.',
   noneTitle: 'No loop from here',
-  noneMessage: 'The roads here do not join up into one. Try another start.',
+  noneMessage: 'We found no way round. Try another start.',
   nearest: 'We found no loop of {{distance}}. Here is what comes nearest.',
 };

@@ -31,7 +31,7 @@ export const loops: Spanish['loops'] = {
   offMap:
     'No hay ninguna vía de nuestro mapa cerca. Cubre {{area}}: tócalo o busca un lugar.',
   noneTitle: 'No hay circular desde aquí',
-  noneMessage: 'Estas carreteras no forman un circuito. Prueba otro inicio.',
+  noneMessage: 'No se encontró ningún circuito. Prueba otro inicio.',
   nearest:
     'No se encontró una circular de {{distance}}. Esto es lo más parecido.',
 };

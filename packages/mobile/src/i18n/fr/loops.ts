@@ -31,7 +31,6 @@ export const loops: French['loops'] = {
   offMap:
     'Aucune route de notre carte ne passe par là. Elle couvre {{area}}\u00a0: touchez-la ou cherchez un lieu.',
   noneTitle: 'Aucune boucle depuis ici',
-  noneMessage:
-    'Les routes d’ici ne forment pas de boucle. Essayez un autre départ.',
+  noneMessage: 'Aucun circuit trouvé. Essayez un autre départ.',
   nearest: 'Aucune boucle de {{distance}} trouvée. Voici ce qui s’en approche.',
 };

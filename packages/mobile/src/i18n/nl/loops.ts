@@ -31,7 +31,7 @@ export const loops: Dutch['loops'] = {
   offMap:
     'Daar ligt geen weg van onze kaart. Die beslaat {{area}}: tik erop of zoek een plek.',
   noneTitle: 'Geen rondje vanaf hier',
-  noneMessage: 'De wegen hier lopen niet rond. Probeer een andere start.',
+  noneMessage: 'We vonden geen weg rond. Probeer een andere start.',
   nearest:
     'Geen rondje van {{distance}} gevonden. Dit komt het dichtst in de buurt.',
 };
