@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src,dev}/**/__tests__/**/*.test.ts'],
-    globalSetup: './dev/testing/templateDatabase.ts',
+    globalSetup: './dev/testing/servers/templateDatabase.ts',
     testTimeout: 60_000,
     hookTimeout: 180_000,
     // Each file runs a server, and PostgreSQL allows 100 connections by default.

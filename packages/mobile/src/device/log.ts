@@ -3,7 +3,7 @@
 
 import { LOG_CHARACTERS, MINUTE_MS } from '@softpedal/shared';
 import { isFailure, toFailure } from '../helpers/failure';
-import { createSerialQueue } from '../helpers/serialQueue';
+import { createSerialQueue } from '../helpers/async/serialQueue';
 import type { Clock } from './clock';
 import type { Files } from './files';
 

@@ -16,7 +16,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/basics/AppText';
 import Icon, { type Glyph } from '../components/basics/Icon';
-import { useUnreadCount } from '../hooks/useUnreadCount';
+import { useUnreadCount } from '../hooks/chat/useUnreadCount';
 import ThreadsScreen from '../screens/chat/ThreadsScreen';
 import GroupsScreen from '../screens/groups/GroupsScreen';
 import HomeScreen from '../screens/home/HomeScreen';

@@ -10,7 +10,7 @@ import {
   UPLOAD_EVERY_MS,
   type Sample,
 } from '@softpedal/shared';
-import { createSerialQueue } from '../helpers/serialQueue';
+import { createSerialQueue } from '../helpers/async/serialQueue';
 import type { Client } from '../outbox/client';
 import { selectHoldsPositions } from '../outbox/positionHold';
 import { appendSample, batchFile } from '../outbox/sampleFiles';

@@ -9,7 +9,7 @@ import {
   type RidePress,
   type Sample,
 } from '@softpedal/shared';
-import { createSerialQueue } from '../helpers/serialQueue';
+import { createSerialQueue } from '../helpers/async/serialQueue';
 import type { Client } from '../outbox/client';
 import { queuePress } from '../outbox/rideEvents';
 import { readBatches } from '../outbox/sampleFiles';

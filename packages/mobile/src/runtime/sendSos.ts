@@ -7,7 +7,7 @@ import {
   type Sos,
 } from '@softpedal/shared';
 import type { Fix } from '../device/location';
-import { sosText } from '../helpers/sosText';
+import { sosText } from '../helpers/safety/sosText';
 import type { Client } from '../outbox/client';
 import { queueAllClear, queueSos } from '../outbox/sosPresses';
 import type { Core } from '../services/core';

@@ -2,7 +2,7 @@
 
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import type { Peripheral } from '../device/bluetooth';
-import { backoffMs } from '../helpers/backoff';
+import { backoffMs } from '../helpers/async/backoff';
 import type { Core } from '../services/core';
 import type { PairedSensor } from '../store/riding/sensors';
 import { readSensor } from './readSensor';

@@ -3,7 +3,7 @@
 
 import { randomUUID } from 'node:crypto';
 import type { Group, Media, Ride, Route } from '@softpedal/shared';
-import { newAuthenticator } from './authenticator';
+import { newAuthenticator } from './inputs/authenticator';
 import { channelsOf, say } from './chat';
 import { newPost } from './groups';
 import { newPhoto } from './media';

@@ -1,7 +1,7 @@
 import { metresBetween } from '@softpedal/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { playRide } from './playRide';
 import { randomClub } from './randomClub';
 

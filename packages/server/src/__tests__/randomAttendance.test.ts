@@ -9,7 +9,7 @@ import { newGroup } from '../../dev/testing/groups';
 import { untilQueueIsEmpty } from '../../dev/testing/notices';
 import { newRider, through } from '../../dev/testing/riders';
 import { inDays, newRide, rideSeenBy } from '../../dev/testing/rides';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { startStandInServer } from '../../dev/standInServer';
 
 const first = await startTestServer();

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createScratchDatabase } from '../../dev/databases';
 import { startMailCatcher } from '../../dev/mailCatcher';
-import { runRelease, startRelease } from '../../dev/testing/release';
+import { runRelease, startRelease } from '../../dev/testing/servers/release';
 import { newEmail, visitor } from '../../dev/testing/riders';
 
 const database = await createScratchDatabase();

@@ -10,7 +10,7 @@ import {
   uploadSamples,
 } from '../../dev/testing/rides';
 import { addZone, block, follow, unfollow } from '../../dev/testing/safety';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { readSharedTrack } from '../../dev/testing/watching';
 
 const server = await startTestServer();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { visitor } from '../../dev/testing/riders';
 import { connect } from '../../dev/testing/sockets';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { buildExpressApp } from '../app';
 import { declaredRoutes, routesOf } from './declaredRoutes';
 

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { newVoiceNote } from '../../dev/testing/media';
 import { newRider } from '../../dev/testing/riders';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
 import { prepareDataDir } from '../services/operating/dataDir';

@@ -13,7 +13,7 @@ import {
   unfollow,
 } from '../../dev/testing/safety';
 import { connect } from '../../dev/testing/sockets';
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../dev/testing/servers/testServer';
 import { broadcastFix } from '../../dev/testing/watching';
 
 const server = await startTestServer();

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useRemovePasskeyMutation } from '../../services/account/passkeys';
 import RoundButton from '../controls/RoundButton';

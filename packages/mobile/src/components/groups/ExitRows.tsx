@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMayLeaveRide } from '../../hooks/safety/useMayLeaveRide';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useAppSelector } from '../../hooks/useStore';
 import {

@@ -22,7 +22,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useMayDiscard } from '../../hooks/useMayDiscard';
+import { useMayDiscard } from '../../hooks/dialogs/useMayDiscard';
 import { gutter, spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';
 import RoundButton from '../controls/RoundButton';

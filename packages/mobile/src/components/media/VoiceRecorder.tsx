@@ -13,7 +13,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import type { TemporaryFile } from '../../device/media';
 import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { useFormat } from '../../hooks/useFormat';
-import { useOfferSettings } from '../../hooks/useOfferSettings';
+import { useOfferSettings } from '../../hooks/dialogs/useOfferSettings';
 import { useToast } from '../../hooks/useToast';
 import { radius, spacing, target } from '../../theme/tokens';
 import { tones } from '../../theme/tones';

@@ -20,7 +20,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UploadKind } from '../../commands/definition';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useOpenPaywall } from '../../hooks/account/useOpenPaywall';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useFailureText } from '../../hooks/useFailureText';
 import { discardableIds, type Upload } from '../../outbox/uploads';
 import { spacing } from '../../theme/tokens';

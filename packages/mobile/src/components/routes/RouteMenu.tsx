@@ -12,7 +12,7 @@ import { v4 as uuid } from 'uuid';
 import { useShareFile } from '../../hooks/files/useShareFile';
 import { useOpenBuilder } from '../../hooks/routes/useOpenBuilder';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useMe } from '../../hooks/useMe';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

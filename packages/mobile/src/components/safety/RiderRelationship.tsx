@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { firstName } from '../../helpers/names';
-import { scopeName } from '../../helpers/scopes';
+import { scopeName } from '../../helpers/safety/scopes';
 import type { RiderActions } from '../../hooks/safety/useRiderActions';
 import { spacing } from '../../theme/tokens';
 import Button from '../controls/Button';

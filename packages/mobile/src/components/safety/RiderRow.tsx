@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { RiderProfile } from '@softpedal/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scopeName } from '../../helpers/scopes';
+import { scopeName } from '../../helpers/safety/scopes';
 import Avatar from '../basics/Avatar';
 import Badge from '../basics/Badge';
 import Row from '../lists/Row';

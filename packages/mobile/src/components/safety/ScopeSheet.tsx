@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { firstName } from '../../helpers/names';
-import { SCOPE_PARTS, USUAL_SCOPE } from '../../helpers/scopes';
+import { SCOPE_PARTS, USUAL_SCOPE } from '../../helpers/safety/scopes';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   useAcceptFollowerMutation,

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import AppText from '../basics/AppText';

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { forgetSensor } from '../../sensors/pairing';
 import type { PairedSensor } from '../../store/riding/sensors';
 import RoundButton from '../controls/RoundButton';

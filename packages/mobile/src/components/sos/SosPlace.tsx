@@ -6,7 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
-import { coordinatesText } from '../../helpers/sosText';
+import { coordinatesText } from '../../helpers/safety/sosText';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import RoundButton from '../controls/RoundButton';

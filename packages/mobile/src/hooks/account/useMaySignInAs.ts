@@ -6,7 +6,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { selectUser } from '../../store/account';
 import { selectUnsentEntries } from '../../store/outbox';
 import { selectRecording } from '../../store/riding/recording';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 export function useMaySignInAs(): (email: string) => Promise<boolean> {
   const { t } = useTranslation();

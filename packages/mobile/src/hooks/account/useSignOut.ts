@@ -9,7 +9,7 @@ import type { RootState } from '../../store/reducer';
 import { selectRecording } from '../../store/riding/recording';
 import { selectIsClearingSos, selectMySos } from '../../store/safety/safety';
 import { useBusyAttempt } from '../useAttempt';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 type SignOutRisk =
   'sos' | 'unsentSos' | 'unsentOk' | 'riding' | 'unsent' | 'receipt' | 'plain';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/RuntimeContext';
 import type { NoPhoto, PhotoSource, TemporaryFile } from '../../device/media';
-import { useOfferSettings } from '../useOfferSettings';
+import { useOfferSettings } from '../dialogs/useOfferSettings';
 import { useToast } from '../useToast';
 
 /** Null when there is no photo. */

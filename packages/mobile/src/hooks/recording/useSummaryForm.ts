@@ -13,7 +13,7 @@ import { selectIsOffline } from '../../store/connection';
 import { trackRenamed } from '../../store/riding/recording';
 import type { RootState } from '../../store/reducer';
 import { useAttempt } from '../useAttempt';
-import { useLeaveGuard } from '../useLeaveGuard';
+import { useLeaveGuard } from '../dialogs/useLeaveGuard';
 import { useToast } from '../useToast';
 
 const summaryForm = newRide.pick({ title: true });

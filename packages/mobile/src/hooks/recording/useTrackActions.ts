@@ -17,7 +17,7 @@ import { selectHasUnsentSamples } from '../../store/outbox';
 import { selectFinishedTrack } from '../../store/riding/recording';
 import { useOpenBuilder } from '../routes/useOpenBuilder';
 import { useAttempt } from '../useAttempt';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 import { useMe } from '../useMe';
 import { useShareFile } from '../files/useShareFile';
 import { useToast } from '../useToast';

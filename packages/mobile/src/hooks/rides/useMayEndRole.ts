@@ -2,7 +2,7 @@
 
 import type { RideSummary, RsvpRequest } from '@softpedal/shared';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 import { useMe } from '../useMe';
 
 /** Declining ends a role on this ride, and going ends one on another pace group. */

@@ -9,7 +9,7 @@ import {
   selectImportedLine,
   waypointsChanged,
 } from '../../store/routeDraft';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 import { useToast } from '../useToast';
 
 export type WaypointEdit = (before: Waypoint[]) => Waypoint[];

@@ -10,7 +10,7 @@ import {
   selectUnsavedDraft,
   type DraftStart,
 } from '../../store/routeDraft';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 /** Gives false if the rider would rather keep their work. */
 export function useDiscardDraft(): () => Promise<boolean> {

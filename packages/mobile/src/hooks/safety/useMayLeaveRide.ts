@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { selectEverySos } from '../../store/safety/safety';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 export function useMayLeaveRide(): (rideId: string) => Promise<boolean> {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import {
   useUnfollowMutation,
 } from '../../services/safety/follows';
 import { useAttempt } from '../useAttempt';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 type AskedFirst = 'unfollow' | 'remove' | 'lift' | 'block' | 'unblock';
 

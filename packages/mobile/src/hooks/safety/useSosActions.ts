@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { sendAllClear, sendSos, textContacts } from '../../runtime/sendSos';
 import { useCall } from '../useCall';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 import { useToast } from '../useToast';
 
 interface SosActions {

@@ -23,7 +23,7 @@ import type { Core } from '../../services/core';
 import { selectIsOffline } from '../../store/connection';
 import type { RootState } from '../../store/reducer';
 import { selectZones } from '../../store/safety/safety';
-import { useLeaveGuard } from '../useLeaveGuard';
+import { useLeaveGuard } from '../dialogs/useLeaveGuard';
 import { useToast } from '../useToast';
 
 const zoneForm = newZone.pick({ name: true });

@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { selectZones } from '../../store/safety/safety';
-import { useConfirm } from '../useConfirm';
+import { useConfirm } from '../dialogs/useConfirm';
 
 /** Takes one point, or a line and any places beside it, and says whether to go on. */
 export function useZoneWarning(): (

@@ -3,7 +3,7 @@
 
 import { SECOND_MS, type Unsubscribe } from '@softpedal/shared';
 import { queueOf } from '../../commands';
-import { backoffMs } from '../../helpers/backoff';
+import { backoffMs } from '../../helpers/async/backoff';
 import type { Core } from '../../services/core';
 import { selectIsSignedIn } from '../../store/account';
 import { hasType, type OutboxEntry } from '../../store/outbox';

@@ -3,7 +3,10 @@
 
 import type { CatchUp } from '@softpedal/shared';
 import { toFailure } from '../../helpers/failure';
-import { createSerialQueue, type SerialQueue } from '../../helpers/serialQueue';
+import {
+  createSerialQueue,
+  type SerialQueue,
+} from '../../helpers/async/serialQueue';
 import type { Core } from '../../services/core';
 import { selectIsSignedIn } from '../../store/account';
 import {

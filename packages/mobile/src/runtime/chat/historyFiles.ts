@@ -7,7 +7,7 @@ import {
   withMessages,
   type ChatHistory,
 } from '@softpedal/shared';
-import { createSerialQueue } from '../../helpers/serialQueue';
+import { createSerialQueue } from '../../helpers/async/serialQueue';
 import type { Core } from '../../services/core';
 import { removeMediaFiles } from '../../services/mediaFiles';
 import {

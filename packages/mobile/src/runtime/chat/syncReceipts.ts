@@ -2,9 +2,9 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_RECEIPTS } from '@softpedal/shared';
-import { createBatchSender } from '../../helpers/batchSender';
+import { createBatchSender } from '../../helpers/async/batchSender';
 import { isRetryable, toFailure } from '../../helpers/failure';
-import { createSerialQueue } from '../../helpers/serialQueue';
+import { createSerialQueue } from '../../helpers/async/serialQueue';
 import { chatApi, selectThreads } from '../../services/chat';
 import type { Core } from '../../services/core';
 import { selectMyId } from '../../store/account';

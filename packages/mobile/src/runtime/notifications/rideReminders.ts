@@ -8,7 +8,7 @@ import {
   type RideSummary,
 } from '@softpedal/shared';
 import { isOver } from '../../helpers/rides/rides';
-import { createSerialQueue } from '../../helpers/serialQueue';
+import { createSerialQueue } from '../../helpers/async/serialQueue';
 import type { Core } from '../../services/core';
 import { GOING, ridesApi } from '../../services/rides/rides';
 import { selectSettings } from '../../store/account';

@@ -8,7 +8,7 @@ import {
   type PushPayload,
 } from '@softpedal/shared';
 import type { NotificationChannel } from '../../device/notifications';
-import { createBatchSender } from '../../helpers/batchSender';
+import { createBatchSender } from '../../helpers/async/batchSender';
 import type { Core } from '../../services/core';
 import {
   conversationOpened,

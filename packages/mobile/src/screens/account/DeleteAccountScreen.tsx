@@ -12,7 +12,7 @@ import Screen from '../../components/layout/Screen';
 import Notice from '../../components/states/Notice';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useBusyAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { deleteAccount } from '../../runtime/session';

@@ -12,7 +12,7 @@ import Button from '../../components/controls/Button';
 import FormField from '../../components/forms/FormField';
 import Screen from '../../components/layout/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/dialogs/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { changeProfile } from '../../outbox/accountChanges';
 

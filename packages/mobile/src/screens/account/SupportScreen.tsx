@@ -14,7 +14,7 @@ import SwitchRow from '../../components/lists/SwitchRow';
 import FailureNotice from '../../components/states/FailureNotice';
 import Notice from '../../components/states/Notice';
 import { useDevice } from '../../context/RuntimeContext';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/dialogs/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { useWriteToSupportMutation } from '../../services/account/support';

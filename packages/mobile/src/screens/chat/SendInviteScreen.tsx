@@ -14,7 +14,7 @@ import RideRow from '../../components/rides/lists/RideRow';
 import EmptyState from '../../components/states/EmptyState';
 import { threadTitle } from '../../helpers/chat';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import { GOING, useListRidesInfiniteQuery } from '../../services/rides/rides';

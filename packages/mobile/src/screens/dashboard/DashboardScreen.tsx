@@ -8,7 +8,7 @@ import LoadedScreen from '../../components/layout/LoadedScreen';
 import FinishInSosSheet from '../../components/sos/FinishInSosSheet';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useLeave } from '../../hooks/useLeave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';

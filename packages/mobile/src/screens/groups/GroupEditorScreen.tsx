@@ -13,7 +13,7 @@ import Screen from '../../components/layout/Screen';
 import VisibilityRows from '../../components/lists/VisibilityRows';
 import { editedFields } from '../../helpers/editedFields';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/dialogs/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
 import {
   useChangeGroupMutation,

@@ -15,7 +15,7 @@ import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import { useDevice } from '../../context/RuntimeContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirm } from '../../hooks/dialogs/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';

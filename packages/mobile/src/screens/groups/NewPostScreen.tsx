@@ -11,7 +11,7 @@ import Screen from '../../components/layout/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { TemporaryFile } from '../../device/media';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/dialogs/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { captionForm, queuePost } from '../../outbox/posts';
 import { queueMedia } from '../../outbox/queueMedia';

@@ -17,7 +17,7 @@ import Notice from '../../components/states/Notice';
 import { paceScale } from '../../helpers/paceScale';
 import { usePaceLabel } from '../../hooks/groups/usePaceLabel';
 import { useFormat } from '../../hooks/useFormat';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/dialogs/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { useChangeGroupMutation } from '../../services/groups/groups';
 

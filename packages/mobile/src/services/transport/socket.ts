@@ -7,7 +7,7 @@ import {
   type Unsubscribe,
 } from '@softpedal/shared';
 import type { Socket } from '../../device/network';
-import { backoffMs } from '../../helpers/backoff';
+import { backoffMs } from '../../helpers/async/backoff';
 import { selectIsSignedIn } from '../../store/account';
 import { connected, disconnected } from '../../store/connection';
 import { actionOf } from '../../store/frames';

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { importSampleRegion } from '../../sampleRegion';
 import { signIn } from '../../testing/riders';
 import { ridesListedFor } from '../../testing/rides';
-import { startTestServer } from '../../testing/testServer';
+import { startTestServer } from '../../testing/servers/testServer';
 import { CLUB_ID } from '../club';
 import { planOuting, sendClubOut } from '../outing';
 import { demoEmail } from '../riders';

@@ -2,7 +2,7 @@ import { metresBetween, POI_CATEGORIES } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { importSampleRegion, samplePlace } from '..';
 import { newRider } from '../../testing/riders';
-import { startTestServer } from '../../testing/testServer';
+import { startTestServer } from '../../testing/servers/testServer';
 
 const server = await startTestServer();
 const { db, maps } = server.context;

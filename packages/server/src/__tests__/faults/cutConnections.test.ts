@@ -8,7 +8,7 @@ import {
   uploadSamples,
 } from '../../../dev/testing/rides';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const { bus, settings } = server.context;

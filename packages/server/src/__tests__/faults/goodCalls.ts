@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { encodeLine } from '@softpedal/shared';
 import { channelsOf, say } from '../../../dev/testing/chat';
 import { newGroup, newPost } from '../../../dev/testing/groups';
-import { at } from '../../../dev/testing/maps';
+import { at } from '../../../dev/testing/maps/tinyMaps';
 import { newVoiceNote } from '../../../dev/testing/media';
 import { newEmail } from '../../../dev/testing/riders';
 import {

@@ -13,12 +13,12 @@ import {
   SPOT,
   wavOfEmptyChunks,
   zigzagSamples,
-} from '../../../dev/testing/heavyInputs';
+} from '../../../dev/testing/inputs/heavyInputs';
 import { picture, upload } from '../../../dev/testing/media';
-import { aacBytes } from '../../../dev/testing/mpeg4';
+import { aacBytes } from '../../../dev/testing/inputs/mpeg4';
 import { newRider } from '../../../dev/testing/riders';
 import { inBatches, press, rideUnderway } from '../../../dev/testing/rides';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { loadSamples } from '../../services/tracks/samples';
 import { startWorkerProcess } from '../../workers/workerProcess';
 

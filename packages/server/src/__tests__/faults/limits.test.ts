@@ -4,7 +4,7 @@ import { LIMITS } from '@softpedal/shared';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
 import { lineSamples, rideUnderway } from '../../../dev/testing/rides';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 
 const server = await startTestServer({
   mailer: { send: async () => undefined },

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, importTinyMap } from '../../../dev/testing/maps';
+import { at, importTinyMap } from '../../../dev/testing/maps/tinyMaps';
 import { picture, upload, wavBytes } from '../../../dev/testing/media';
-import { aacBytes } from '../../../dev/testing/mpeg4';
+import { aacBytes } from '../../../dev/testing/inputs/mpeg4';
 import { newRider } from '../../../dev/testing/riders';
 import { lineSamples, press, rideUnderway } from '../../../dev/testing/rides';
 import { gpxOf, gpxTrack, importRoute } from '../../../dev/testing/routes';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { declaredRoutes } from '../declaredRoutes';
 import { goodFields, goodPath } from './goodCalls';
 import { startWorkerProcess } from '../../workers/workerProcess';

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { messagesIn, openRideChat, say } from '../../../dev/testing/chat';
 import { beginUpload, newPhoto, storedFiles } from '../../../dev/testing/media';
 import { untilQueueIsEmpty, waitingFor } from '../../../dev/testing/notices';
-import { startRelease } from '../../../dev/testing/release';
+import { startRelease } from '../../../dev/testing/servers/release';
 import { newRider, through } from '../../../dev/testing/riders';
 import {
   joinRide,
@@ -18,7 +18,7 @@ import {
 } from '../../../dev/testing/rides';
 import { raiseSos } from '../../../dev/testing/safety';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 
 const survivor = await startTestServer();
 const { DATABASE_URL, DATA_DIR, SMTP_URL, TOKEN_SECRET } =

@@ -22,7 +22,7 @@ import {
   shareWith,
 } from '../../../dev/testing/safety';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { sendRideReminders } from '../../services/notifications/reminders';
 
 const first = await startTestServer();

@@ -8,7 +8,7 @@ import { newGroup } from '../../../dev/testing/groups';
 import { pushesTo } from '../../../dev/testing/notices';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
 import { askToFollow } from '../../../dev/testing/safety';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { resources } from '..';
 import { en } from '../en';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { sendRideReminders } from '../../services/notifications/reminders';
 import { JOBS } from '../schedule';
 import { JOB_CHECK_MS, startJobs } from '../startJobs';

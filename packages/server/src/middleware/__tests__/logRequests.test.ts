@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { notFound } from '../../helpers/errors';
 import { createLog } from '../../helpers/log';
 

@@ -3,7 +3,7 @@ import { linkPrefixes, themes } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newGroup } from '../../../dev/testing/groups';
 import { newRider, visitor } from '../../../dev/testing/riders';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 
 const APP_STORE_URL = 'https://apps.example.org/softpedal';
 const server = await startTestServer({}, { APP_STORE_URL });

@@ -6,7 +6,7 @@ import { newRider } from '../../../dev/testing/riders';
 import { lineSamples, rideUnderway } from '../../../dev/testing/rides';
 import { addZone, shareWith } from '../../../dev/testing/safety';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { sendFrame } from '../../services/announce';
 
 const first = await startTestServer();

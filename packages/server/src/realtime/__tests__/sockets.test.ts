@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { newRider, signIn } from '../../../dev/testing/riders';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { endSession } from '../../services/signIn/sessions';
 import { sendFrame } from '../../services/announce';
 

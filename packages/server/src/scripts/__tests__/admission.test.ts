@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { newGroup } from '../../../dev/testing/groups';
-import { operatorOf } from '../../../dev/testing/operator';
+import { operatorOf } from '../../../dev/testing/servers/operator';
 import { newEmail, newRider, visitor } from '../../../dev/testing/riders';
 import { newRide } from '../../../dev/testing/rides';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 
 const server = await startTestServer({}, { SIGN_UP: 'invite-only' });
 const operator = operatorOf(server);

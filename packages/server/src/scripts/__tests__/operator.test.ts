@@ -8,11 +8,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { newChatClub, say, type ChatClub } from '../../../dev/testing/chat';
 import { newPost } from '../../../dev/testing/groups';
 import { newPhoto } from '../../../dev/testing/media';
-import { operatorOf } from '../../../dev/testing/operator';
+import { operatorOf } from '../../../dev/testing/servers/operator';
 import { newRide } from '../../../dev/testing/rides';
 import { savedRoute } from '../../../dev/testing/routes';
 import { connect } from '../../../dev/testing/sockets';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { removeLooseFiles } from '../../services/media/files';
 
 const server = await startTestServer();

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { beginUpload } from '../../../dev/testing/media';
 import { newRider } from '../../../dev/testing/riders';
 import { press, rideUnderway } from '../../../dev/testing/rides';
-import { startTestServer } from '../../../dev/testing/testServer';
+import { startTestServer } from '../../../dev/testing/servers/testServer';
 import { createLog } from '../../helpers/log';
 import { openWorkers } from '../workers';
 import { startWorkerProcess } from '../workerProcess';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAllowanceText } from '../../../hooks/account/useAllowanceText';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useDeleteMediaMutation } from '../../../services/media';
 import { spacing, target } from '../../../theme/tokens';

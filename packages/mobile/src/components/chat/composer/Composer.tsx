@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSendMessage } from '../../../hooks/chat/useSendMessage';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/dialogs/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { draftEdited, selectDraftText } from '../../../store/chat/chat';
 import { spacing } from '../../../theme/tokens';

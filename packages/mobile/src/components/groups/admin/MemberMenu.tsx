@@ -8,7 +8,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useMe } from '../../../hooks/useMe';
 import { useAppSelector } from '../../../hooks/useStore';
 import {

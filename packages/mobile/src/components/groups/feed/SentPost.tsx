@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/RuntimeContext';
 import { dayText, startOfDay } from '../../../helpers/days';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useDeletePostMutation } from '../../../services/groups/posts';

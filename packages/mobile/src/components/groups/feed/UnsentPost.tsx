@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useOpenPaywall } from '../../../hooks/account/useOpenPaywall';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useFailureText } from '../../../hooks/useFailureText';
 import { useMe } from '../../../hooks/useMe';
 import type { WaitingPost } from '../../../outbox/posts';

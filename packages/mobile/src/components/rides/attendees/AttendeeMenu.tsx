@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useMe } from '../../../hooks/useMe';
 import {
   useChangeAttendeeMutation,

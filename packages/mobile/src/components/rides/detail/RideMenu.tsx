@@ -14,7 +14,7 @@ import { managesEvent } from '../../../helpers/rides/paceGroups';
 import { isOver, isUnderWay } from '../../../helpers/rides/rides';
 import { useRidePermissions } from '../../../hooks/rides/useRidePermissions';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { useMe } from '../../../hooks/useMe';
 import {
   useCancelRideMutation,

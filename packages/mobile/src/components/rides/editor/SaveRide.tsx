@@ -15,7 +15,7 @@ import { countInvitees } from '../../../helpers/rides/rides';
 import { useMayShowPlan } from '../../../hooks/rides/useMayShowPlan';
 import { useSaveRide } from '../../../hooks/rides/useSaveRide';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/dialogs/useLeaveGuard';
 import { useMe } from '../../../hooks/useMe';
 import { useToast } from '../../../hooks/useToast';
 import Button from '../../controls/Button';

@@ -12,8 +12,8 @@ import { editedFields } from '../../../helpers/editedFields';
 import { stopName } from '../../../helpers/routes/stops';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
+import { useLeaveGuard } from '../../../hooks/dialogs/useLeaveGuard';
 import {
   useDeleteStopNoteMutation,
   useSaveStopNoteMutation,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../context/RuntimeContext';
 import type { RideMedium } from '../../../hooks/recording/useRideMedia';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/dialogs/useConfirm';
 import { uploadStateOf } from '../../../outbox/uploads';
 import { useDeleteMediaMutation } from '../../../services/media';
 import RoundButton from '../../controls/RoundButton';

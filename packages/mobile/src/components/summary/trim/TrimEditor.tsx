@@ -16,7 +16,7 @@ import { useCarriedParts } from '../../../hooks/recording/useCarriedParts';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/dialogs/useLeaveGuard';
 import { useEditTrackMutation } from '../../../services/rides/tracks';
 import AppText from '../../basics/AppText';
 import Button from '../../controls/Button';

@@ -1,7 +1,7 @@
 // The app's files, in a folder of its own under Documents.
 
 import * as fs from '@dr.pogodin/react-native-fs';
-import { createSerialQueue } from '../../../helpers/serialQueue';
+import { createSerialQueue } from '../../../helpers/async/serialQueue';
 import type { Download, Files } from '../../files';
 
 const ROOT = `${fs.DocumentDirectoryPath}/softpedal`;

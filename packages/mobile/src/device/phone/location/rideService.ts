@@ -4,7 +4,7 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { check, PERMISSIONS, RESULTS } from 'react-native-permissions';
 import { APP_SCHEME } from '@softpedal/shared';
-import { createSerialQueue } from '../../../helpers/serialQueue';
+import { createSerialQueue } from '../../../helpers/async/serialQueue';
 import type { RideService, RideServiceNotice } from '../../location';
 import { toNotifee } from '../notifications';
 import { isAndroid } from '../platform';

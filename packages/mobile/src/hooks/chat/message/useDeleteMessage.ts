@@ -6,7 +6,7 @@ import { useRuntime } from '../../../context/RuntimeContext';
 import { useDeleteMessageMutation } from '../../../services/chat';
 import { selectUnsentEntries } from '../../../store/outbox';
 import { useAttempt } from '../../useAttempt';
-import { useConfirm } from '../../useConfirm';
+import { useConfirm } from '../../dialogs/useConfirm';
 import { useMe } from '../../useMe';
 import { isUnsent, type ChatRow } from '../chatRows';
 import { useModerates } from './useModerates';

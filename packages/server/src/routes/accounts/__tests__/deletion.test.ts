@@ -23,7 +23,7 @@ import {
 import { savedRoute } from '../../../../dev/testing/routes';
 import { follow, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const { db } = server.context;

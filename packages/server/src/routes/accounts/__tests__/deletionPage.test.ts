@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { newRider, visitor } from '../../../../dev/testing/riders';
 import { rideUnderway } from '../../../../dev/testing/rides';
 import { raiseSos } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { removeExpired } from '../../../services/signIn/expiry';
 
 const server = await startTestServer();

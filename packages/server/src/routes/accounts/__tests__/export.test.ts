@@ -9,7 +9,7 @@ import {
   rideUnderway,
   uploadSamples,
 } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { removeLooseFiles } from '../../../services/media/files';
 
 const FRIEND_LNG = 8.54321;

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { newPhoto, newVoiceNote } from '../../../../dev/testing/media';
 import { newRider, signIn, visitor } from '../../../../dev/testing/riders';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 let rider;

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
-import { newAuthenticator } from '../../../../dev/testing/authenticator';
+import { newAuthenticator } from '../../../../dev/testing/inputs/authenticator';
 import { newRider, visitor } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const DOMAIN = 'rides.example.org';
 const ORIGIN = `https://${DOMAIN}`;

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const WEDNESDAY = new Date('2027-01-13T09:00:00Z');
 const server = await startTestServer({ clock: { now: () => WEDNESDAY } });

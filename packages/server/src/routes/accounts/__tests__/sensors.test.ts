@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SENSORS } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { newRider, signIn } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const RADAR = { kind: 'radar', deviceId: 'C4:0A:11:52:9E:07', name: 'RTL515' };

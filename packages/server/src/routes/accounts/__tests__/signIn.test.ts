@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@softpedal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { newEmail, visitor } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -4,7 +4,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { newPhoto, upload, wavBytes } from '../../../../dev/testing/media';
 import { newRider, signIn } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { fromNow } from '../../../helpers/clock';
 import {
   grantPlus,

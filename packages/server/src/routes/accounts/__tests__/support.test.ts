@@ -1,7 +1,7 @@
 import { DAY_MS } from '@softpedal/shared';
 import { expect, test } from 'vitest';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { fromNow } from '../../../helpers/clock';
 import { supportAddress } from '../../../services/accounts/support';
 import { grantPlus } from '../../../services/plans/subscriptions';

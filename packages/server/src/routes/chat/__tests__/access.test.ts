@@ -19,7 +19,7 @@ import { newRider } from '../../../../dev/testing/riders';
 import { declineRide, joinRide, newRide } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { announceChange } from '../../../services/announce';
 
 const server = await startTestServer();

@@ -18,7 +18,7 @@ import {
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide } from '../../../../dev/testing/rides';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

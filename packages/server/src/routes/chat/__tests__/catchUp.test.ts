@@ -10,7 +10,7 @@ import {
 } from '../../../../dev/testing/chat';
 import { newPhoto } from '../../../../dev/testing/media';
 import { block } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

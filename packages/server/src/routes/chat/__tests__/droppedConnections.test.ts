@@ -16,7 +16,7 @@ import {
   say,
 } from '../../../../dev/testing/chat';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

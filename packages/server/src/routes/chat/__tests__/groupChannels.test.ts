@@ -8,7 +8,7 @@ import {
   say,
 } from '../../../../dev/testing/chat';
 import { newGroup } from '../../../../dev/testing/groups';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

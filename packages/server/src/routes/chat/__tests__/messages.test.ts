@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/testing/chat';
 import { connect } from '../../../../dev/testing/sockets';
 import { pushesTo } from '../../../../dev/testing/notices';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -13,7 +13,7 @@ import {
 import { joinGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -15,7 +15,7 @@ import { joinGroup, leaveGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -10,7 +10,7 @@ import { newRider, type TestRider } from '../../../../dev/testing/riders';
 import { lineSamples } from '../../../../dev/testing/rides';
 import { addZone, block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const WEDNESDAY = new Date('2027-01-13T00:00:00Z');
 const LAST_WEEK = '2027-01-05T00:00:00Z';

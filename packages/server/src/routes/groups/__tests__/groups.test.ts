@@ -3,7 +3,7 @@ import { PAGE_SIZE, type Group } from '@softpedal/shared';
 import { describe, expect, test } from 'vitest';
 import { newGroup, promote } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const admin = await newRider(server);

@@ -10,7 +10,7 @@ import {
   visitor,
   type TestRider,
 } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer(
   {},

@@ -12,7 +12,7 @@ import { kindsPushedTo } from '../../../../dev/testing/notices';
 import { newRider } from '../../../../dev/testing/riders';
 import { block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { leaveAllGroups } from '../../../services/groups/membership/leaving';
 
 const server = await startTestServer();

@@ -16,7 +16,7 @@ import { newPhoto, newVoiceNote } from '../../../../dev/testing/media';
 import { newRider, type TestRider } from '../../../../dev/testing/riders';
 import { lineSamples } from '../../../../dev/testing/rides';
 import { addZone, block, follow } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const admin = await newRider(server);

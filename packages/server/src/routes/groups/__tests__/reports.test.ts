@@ -7,7 +7,7 @@ import { newRider, type TestRider } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { block } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { mailOverdueReports } from '../../../services/moderation/reportMail';
 
 const server = await startTestServer();

@@ -8,7 +8,7 @@ import {
   newRide,
   press,
 } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const SATURDAY = '2100-07-03T08:00:00.000Z';

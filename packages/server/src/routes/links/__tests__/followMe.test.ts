@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
 import { addZone, raiseSos } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const LAST_FIX = { lat: 50.0036, lng: 8 };

@@ -13,7 +13,7 @@ import {
   press,
 } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const PLAY_STORE_URL = 'https://play.example.org/softpedal';
 const server = await startTestServer({}, { PLAY_STORE_URL });

@@ -16,7 +16,7 @@ import {
   shareWith,
 } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { skipTimeForTest } from '../../../../dev/testing/time';
 
 const server = await startTestServer();

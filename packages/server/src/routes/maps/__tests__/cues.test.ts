@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { importCases } from '../../../../dev/testing/planningCases';
+import { importCases } from '../../../../dev/testing/maps/planningCases';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const LANE = { highway: 'unclassified' };
 const CYCLEWAY = { highway: 'cycleway' };

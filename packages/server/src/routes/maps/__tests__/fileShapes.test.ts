@@ -6,7 +6,7 @@ import {
   fitRecording,
   gpxRecording,
   tcxRecording,
-} from '../../../../dev/testing/deviceFiles';
+} from '../../../../dev/testing/inputs/deviceFiles';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   exportRoute,
@@ -15,7 +15,7 @@ import {
   importRoute,
   savedRoute,
 } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const rider = await newRider(server);

@@ -18,7 +18,7 @@ import {
   importRoute,
   savedRoute,
 } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const rider = await newRider(server);

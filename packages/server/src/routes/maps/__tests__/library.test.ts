@@ -5,7 +5,7 @@ import { newRider } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
 import { routeRequest, savedRoute } from '../../../../dev/testing/routes';
 import { block } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

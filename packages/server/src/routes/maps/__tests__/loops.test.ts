@@ -4,7 +4,7 @@ import { cityCrossing, importSampleCity } from '../../../../dev/sampleCity';
 import { importSampleRegion, samplePlace } from '../../../../dev/sampleRegion';
 import { newGroup } from '../../../../dev/testing/groups';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const rider = await newRider(server);

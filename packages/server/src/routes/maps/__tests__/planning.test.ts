@@ -5,10 +5,10 @@ import {
   metresBetween,
 } from '@softpedal/shared';
 import { describe, expect, test } from 'vitest';
-import { at, importTinyMap } from '../../../../dev/testing/maps';
-import { parseSpots } from '../../../../dev/testing/planningCases';
+import { at, importTinyMap } from '../../../../dev/testing/maps/tinyMaps';
+import { parseSpots } from '../../../../dev/testing/maps/planningCases';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 // Each case has roads of its own, this far north of the origin.
 const STEPS = 0;

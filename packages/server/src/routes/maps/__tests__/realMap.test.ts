@@ -12,7 +12,7 @@ import {
   importRoute,
   savedRoute,
 } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { importRegion } from '../../../services/maps/import/importRegion';
 import { labelAt } from '../../../services/places/label';
 

@@ -1,8 +1,8 @@
 import { roadMixOf } from '@softpedal/shared';
 import { describe, expect, test } from 'vitest';
-import { importCases } from '../../../../dev/testing/planningCases';
+import { importCases } from '../../../../dev/testing/maps/planningCases';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const LANE = { highway: 'unclassified' };
 

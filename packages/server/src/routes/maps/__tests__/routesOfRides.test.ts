@@ -9,7 +9,7 @@ import {
   rideSeenBy,
 } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const NEW_LINE = encodeLine([

@@ -14,7 +14,7 @@ import {
   rideUnderway,
 } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const stranger = await newRider(server);

@@ -11,7 +11,7 @@ import {
   wavBytes,
 } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { skipTimeForTest } from '../../../../dev/testing/time';
 import { mediaFolder, writeLooseFiles } from '../../../services/media/files';
 import {

@@ -2,9 +2,9 @@ import { LIMITS } from '@softpedal/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { picture, upload, wavBytes } from '../../../../dev/testing/media';
-import { aacBytes } from '../../../../dev/testing/mpeg4';
+import { aacBytes } from '../../../../dev/testing/inputs/mpeg4';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const rider = await newRider(server);

@@ -3,7 +3,7 @@ import { channelsOf, postMessage } from '../../../../dev/testing/chat';
 import { newGroup, newPost, riddenRide } from '../../../../dev/testing/groups';
 import { newPhoto, usedBytes } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -9,7 +9,7 @@ import {
   wavBytes,
 } from '../../../../dev/testing/media';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const note = wavBytes(1);

@@ -11,7 +11,7 @@ import {
   removeFromRide,
 } from '../../../../dev/testing/rides';
 import { raiseSos } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { mailUntakenNotices } from '../../../services/notifications/noticeMail';
 
 const server = await startTestServer();

@@ -16,7 +16,7 @@ import {
 import { newRider } from '../../../../dev/testing/riders';
 import { newRide } from '../../../../dev/testing/rides';
 import { block } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { inTransaction } from '../../../db/database';
 import { notify } from '../../../services/notifications/notify';
 

@@ -9,7 +9,7 @@ import {
   newRide,
   press,
 } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { sendRideReminders } from '../../../services/notifications/reminders';
 
 const server = await startTestServer();

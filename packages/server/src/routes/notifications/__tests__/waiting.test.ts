@@ -8,7 +8,7 @@ import { newRider, signIn } from '../../../../dev/testing/riders';
 import { joinRide, newRide, press } from '../../../../dev/testing/rides';
 import { askToFollow, block } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { notify } from '../../../services/notifications/notify';
 import { dropExpiredNotifications } from '../../../services/notifications/waiting';
 

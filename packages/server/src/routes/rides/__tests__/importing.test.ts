@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import {
   fitRecording,
   gpxRecording,
-} from '../../../../dev/testing/deviceFiles';
+} from '../../../../dev/testing/inputs/deviceFiles';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   declineRide,
@@ -16,7 +16,7 @@ import {
 } from '../../../../dev/testing/rides';
 import { importRide } from '../../../../dev/testing/routes';
 import { addZone } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

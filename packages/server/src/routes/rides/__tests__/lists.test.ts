@@ -10,7 +10,7 @@ import {
   press,
   rideUnderway,
 } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -20,7 +20,7 @@ import {
   uploadSamples,
   useUpRides,
 } from '../../../../dev/testing/rides';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

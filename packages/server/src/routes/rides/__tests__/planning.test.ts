@@ -15,7 +15,7 @@ import {
   useUpRides,
 } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -10,7 +10,7 @@ import {
   fitTimer,
   gpxRecording,
   tcxRecording,
-} from '../../../../dev/testing/deviceFiles';
+} from '../../../../dev/testing/inputs/deviceFiles';
 import { newRider } from '../../../../dev/testing/riders';
 import { lineSamples } from '../../../../dev/testing/rides';
 import {
@@ -19,7 +19,7 @@ import {
   importRide,
   importRoute,
 } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { time, TIMESTAMP } from '../../../services/files/write/fitFields';
 
 const { REAL_DATA_DIR } = process.env;

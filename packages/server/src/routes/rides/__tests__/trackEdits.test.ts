@@ -10,7 +10,7 @@ import {
   uploadSamples,
 } from '../../../../dev/testing/rides';
 import { addZone, raiseSos } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const NOON = new Date('2027-01-06T12:00:00Z');
 const server = await startTestServer({ clock: { now: () => NOON } });

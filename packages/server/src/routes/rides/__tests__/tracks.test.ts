@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@softpedal/shared';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { newGroup } from '../../../../dev/testing/groups';
-import { at, importTinyMap } from '../../../../dev/testing/maps';
+import { at, importTinyMap } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider } from '../../../../dev/testing/riders';
 import {
   lineSamples,
@@ -13,7 +13,7 @@ import {
 } from '../../../../dev/testing/rides';
 import { addZone, follow } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -11,7 +11,7 @@ import {
   unblock,
   unfollow,
 } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const NO_LOCATION = { ...FULL_SCOPE, location: false };

@@ -5,7 +5,7 @@ import { newChatClub } from '../../../../dev/testing/chat';
 import { newGroup } from '../../../../dev/testing/groups';
 import { newRider, visitor } from '../../../../dev/testing/riders';
 import { askToFollow, block, follow } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const seeker = await newRider(server, 'Seeker');

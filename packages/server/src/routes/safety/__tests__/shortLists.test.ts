@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { newRider, signIn } from '../../../../dev/testing/riders';
 import { addContact, addZone } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const ZONE = { name: 'Home', lat: 50, lng: 8, radiusM: 300 };

@@ -12,7 +12,7 @@ import {
 } from '../../../../dev/testing/rides';
 import { addContact, block, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

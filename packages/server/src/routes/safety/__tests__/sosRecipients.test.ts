@@ -15,7 +15,7 @@ import {
 } from '../../../../dev/testing/rides';
 import { block, clearSos, raiseSos } from '../../../../dev/testing/safety';
 import { connect } from '../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { skipTimeForTest } from '../../../../dev/testing/time';
 import { liveSnapshot } from '../../../services/live/snapshot';
 

@@ -15,8 +15,12 @@ import {
   writeMapFiles,
 } from '../../../../dev/sampleRegion/mapFiles';
 import { startStandInServer } from '../../../../dev/standInServer';
-import { at, importTinyMap, tinyMap } from '../../../../dev/testing/maps';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import {
+  at,
+  importTinyMap,
+  tinyMap,
+} from '../../../../dev/testing/maps/tinyMaps';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { importRegion } from '../import/importRegion';
 import { FINE_SIDE } from '../import/terrain';
 import { openMaps } from '../maps';

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
-import { at, importTinyMap } from '../../../../dev/testing/maps';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { at, importTinyMap } from '../../../../dev/testing/maps/tinyMaps';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { createLog } from '../../../helpers/log';
 import { openMaps } from '../maps';
 import { heightsAt } from '../terrain';

@@ -5,10 +5,10 @@ import { encodePbf } from '../../../../dev/sampleRegion/encodePbf';
 import {
   loadExtractBytes,
   loadTinyFeatures,
-} from '../../../../dev/testing/features';
-import { at, tinyMap } from '../../../../dev/testing/maps';
+} from '../../../../dev/testing/maps/features';
+import { at, tinyMap } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider, type TestRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { inTransaction } from '../../../db/database';
 
 const server = await startTestServer();

@@ -1,9 +1,9 @@
 import type { Place } from '@softpedal/shared';
 import { expect, test } from 'vitest';
-import { loadTinyFeatures } from '../../../../dev/testing/features';
-import { at } from '../../../../dev/testing/maps';
+import { loadTinyFeatures } from '../../../../dev/testing/maps/features';
+import { at } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { roadsAround } from '../roads';
 
 const server = await startTestServer();

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { encodeLine, type Poi } from '@softpedal/shared';
 import { expect, test } from 'vitest';
-import { loadTinyFeatures } from '../../../../dev/testing/features';
+import { loadTinyFeatures } from '../../../../dev/testing/maps/features';
 import { newGroup } from '../../../../dev/testing/groups';
-import { at } from '../../../../dev/testing/maps';
+import { at } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider } from '../../../../dev/testing/riders';
 import { newRide, press, uploadSamples } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { arrivalAfter } from '../outing';
 
 const server = await startTestServer();

@@ -1,12 +1,12 @@
 import { encodeLine } from '@softpedal/shared';
 import { beforeEach, expect, test } from 'vitest';
-import { loadTinyFeatures } from '../../../../dev/testing/features';
+import { loadTinyFeatures } from '../../../../dev/testing/maps/features';
 import { leaveGroup, newGroup } from '../../../../dev/testing/groups';
-import { at } from '../../../../dev/testing/maps';
+import { at } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider } from '../../../../dev/testing/riders';
 import { joinRide, newRide } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 const SATURDAY = '2027-01-09T10:00:00Z';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { loadTinyFeatures } from '../../../../dev/testing/features';
-import { at } from '../../../../dev/testing/maps';
+import { loadTinyFeatures } from '../../../../dev/testing/maps/features';
+import { at } from '../../../../dev/testing/maps/tinyMaps';
 import { newRider, type TestRider } from '../../../../dev/testing/riders';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { stopsByIds } from '../stops';
 
 const server = await startTestServer();

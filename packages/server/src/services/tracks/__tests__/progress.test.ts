@@ -4,7 +4,7 @@ import { travel } from '../../../../../shared/dev/travel';
 import { newRider } from '../../../../dev/testing/riders';
 import { newRide, press, uploadSamples } from '../../../../dev/testing/rides';
 import { savedRoute } from '../../../../dev/testing/routes';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { progressOnRoute } from '../progress';
 
 const server = await startTestServer();

@@ -9,7 +9,7 @@ import {
   uploadSamples,
 } from '../../../../dev/testing/rides';
 import { addZone } from '../../../../dev/testing/safety';
-import { startTestServer } from '../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../dev/testing/servers/testServer';
 import { findExposedTracks, inBatches } from '../rehide';
 
 const server = await startTestServer();

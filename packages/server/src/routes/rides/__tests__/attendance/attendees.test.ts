@@ -15,7 +15,7 @@ import {
   rideUnderway,
 } from '../../../../../dev/testing/rides';
 import { block, follow } from '../../../../../dev/testing/safety';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -16,7 +16,7 @@ import {
   useUpRides,
 } from '../../../../../dev/testing/rides';
 import { block } from '../../../../../dev/testing/safety';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -21,7 +21,7 @@ import {
   useUpRides,
 } from '../../../../../dev/testing/rides';
 import { raiseSos } from '../../../../../dev/testing/safety';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -13,7 +13,7 @@ import {
   rideSeenBy,
   uploadSamples,
 } from '../../../../../dev/testing/rides';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

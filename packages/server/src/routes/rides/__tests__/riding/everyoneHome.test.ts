@@ -10,7 +10,7 @@ import {
   rideUnderway,
 } from '../../../../../dev/testing/rides';
 import { addContact } from '../../../../../dev/testing/safety';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

@@ -4,7 +4,7 @@ import { newRider } from '../../../../../dev/testing/riders';
 import { rideUnderway } from '../../../../../dev/testing/rides';
 import { block } from '../../../../../dev/testing/safety';
 import { connect } from '../../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 
 const server = await startTestServer();
 

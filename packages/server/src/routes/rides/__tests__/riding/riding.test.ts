@@ -12,7 +12,7 @@ import {
   rideUnderway,
 } from '../../../../../dev/testing/rides';
 import { raiseSos } from '../../../../../dev/testing/safety';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 import { closeSilentRecordings } from '../../../../services/rides/riding/silence';
 import { finishOverdueRides } from '../../../../services/rides/state';
 

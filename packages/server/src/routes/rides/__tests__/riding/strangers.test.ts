@@ -17,7 +17,7 @@ import {
 } from '../../../../../dev/testing/rides';
 import { block, follow, raiseSos } from '../../../../../dev/testing/safety';
 import { connect } from '../../../../../dev/testing/sockets';
-import { startTestServer } from '../../../../../dev/testing/testServer';
+import { startTestServer } from '../../../../../dev/testing/servers/testServer';
 import { skipTimeForTest } from '../../../../../dev/testing/time';
 import { sendRideReminders } from '../../../../services/notifications/reminders';
 import { admitGuest } from '../../../../services/rides/attendance/invitations';

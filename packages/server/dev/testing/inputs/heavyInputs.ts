@@ -11,7 +11,7 @@ import {
   type LatLng,
   type Sample,
 } from '@softpedal/shared';
-import { wavBytes } from './media';
+import { wavBytes } from '../media';
 
 export const SPOT: LatLng = { lat: 50.7, lng: -1.29 };
 

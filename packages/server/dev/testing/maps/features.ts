@@ -2,19 +2,19 @@
 
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { BaseContext } from '../../src/context';
-import { inLongTransaction } from '../../src/db/database';
+import type { BaseContext } from '../../../src/context';
+import { inLongTransaction } from '../../../src/db/database';
 import {
   surveyExtract,
   type Survey,
-} from '../../src/services/places/extract/survey';
+} from '../../../src/services/places/extract/survey';
 import {
   dropStopsOffMap,
   loadFeatures,
-} from '../../src/services/places/loadFeatures';
-import type { Drawing } from '../sampleRegion/drawing';
-import { encodePbf } from '../sampleRegion/encodePbf';
-import { tinyMap } from './maps';
+} from '../../../src/services/places/loadFeatures';
+import type { Drawing } from '../../sampleRegion/drawing';
+import { encodePbf } from '../../sampleRegion/encodePbf';
+import { tinyMap } from './tinyMaps';
 
 type Loading = Promise<Survey>;
 

@@ -1,7 +1,7 @@
 // The operator's commands, run on a test's server.
 
-import { readCommand } from '../../src/scripts/commands';
-import type { StandInServer } from '../standInServer';
+import { readCommand } from '../../../src/scripts/commands';
+import type { StandInServer } from '../../standInServer';
 
 export function operatorOf({
   context,

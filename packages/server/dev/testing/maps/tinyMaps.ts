@@ -1,13 +1,17 @@
 // Tiny maps for tests, drawn in metres and passed through the real import.
 
 import type { LatLng, Region } from '@softpedal/shared';
-import { newDrawing, positionOf, type Drawing } from '../sampleRegion/drawing';
+import {
+  newDrawing,
+  positionOf,
+  type Drawing,
+} from '../../sampleRegion/drawing';
 import {
   importDrawnMap,
   type DrawnMap,
   type Terrain,
-} from '../sampleRegion/mapFiles';
-import type { StandInServer } from '../standInServer';
+} from '../../sampleRegion/mapFiles';
+import type { StandInServer } from '../../standInServer';
 
 const ORIGIN = { lat: 50.5, lng: 8.5 };
 

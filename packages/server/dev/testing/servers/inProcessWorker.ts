@@ -2,8 +2,8 @@
 // its own would take longer than most files' tests.
 
 import { deserialize, serialize } from 'node:v8';
-import { runTask } from '../../src/workers/runTask';
-import type { StartWorker } from '../../src/workers/workers';
+import { runTask } from '../../../src/workers/runTask';
+import type { StartWorker } from '../../../src/workers/workers';
 
 /** As it would arrive in another process. */
 function copyOf<Value>(value: Value): Value {

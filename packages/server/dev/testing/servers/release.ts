@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { vi } from 'vitest';
 
-const ENTRY = path.join(import.meta.dirname, '../../src/server.ts');
+const ENTRY = path.join(import.meta.dirname, '../../../src/server.ts');
 
 type Environment = Record<string, string>;
 

@@ -2,7 +2,7 @@
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useLeave, type Leave } from './useLeave';
+import { useLeave, type Leave } from '../useLeave';
 import { useMayDiscard } from './useMayDiscard';
 
 /** Call the function it gives after a save, to leave with no question. */

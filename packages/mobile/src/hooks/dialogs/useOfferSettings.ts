@@ -1,7 +1,7 @@
 // Says that a permission was refused, and offers the phone's Settings.
 
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../context/RuntimeContext';
+import { useDevice } from '../../context/RuntimeContext';
 import { useConfirm } from './useConfirm';
 
 export function useOfferSettings(): (title: string) => Promise<void> {

@@ -11,9 +11,9 @@ import {
   metres,
   time,
   TIMESTAMP,
-} from '../../src/services/files/write/fitFields';
-import { element } from '../../src/services/files/write/text';
-import { toGpxFile } from '../../src/services/files/write/gpx';
+} from '../../../src/services/files/write/fitFields';
+import { element } from '../../../src/services/files/write/text';
+import { toGpxFile } from '../../../src/services/files/write/gpx';
 
 const ACTIVITY_FILE = 4;
 const TIMER_TYPES = { start: 0, stop: 1, stopAll: 4 };

@@ -2,9 +2,9 @@
 // file takes a copy.
 
 import type { TestProject } from 'vitest/node';
-import { openDatabase } from '../../src/db/database';
-import { createLog } from '../../src/helpers/log';
-import { createScratchDatabase } from '../databases';
+import { openDatabase } from '../../../src/db/database';
+import { createLog } from '../../../src/helpers/log';
+import { createScratchDatabase } from '../../databases';
 
 declare module 'vitest' {
   interface ProvidedContext {

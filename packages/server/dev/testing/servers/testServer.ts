@@ -4,10 +4,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, inject } from 'vitest';
-import type { Parts } from '../../src/context';
-import { createLog } from '../../src/helpers/log';
-import { createScratchDatabase } from '../databases';
-import { startStandInServer, type StandInServer } from '../standInServer';
+import type { Parts } from '../../../src/context';
+import { createLog } from '../../../src/helpers/log';
+import { createScratchDatabase } from '../../databases';
+import { startStandInServer, type StandInServer } from '../../standInServer';
 import { startInProcessWorker } from './inProcessWorker';
 
 /** Await it at the top of a test file. It cleans up after the last test. */

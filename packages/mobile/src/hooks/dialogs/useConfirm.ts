@@ -2,8 +2,8 @@
 
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../context/RuntimeContext';
-import type { Question } from '../device/system';
+import { useDevice } from '../../context/RuntimeContext';
+import type { Question } from '../../device/system';
 
 export function useConfirm(): (
   question: Omit<Question, 'cancelLabel'> & { cancelLabel?: string }

@@ -2,10 +2,10 @@
 // Spots are written `east,north` in metres, as in '0 500,200 1000'.
 
 import type { LatLng, RoadChoice, RoutePlan } from '@softpedal/shared';
-import type { Spot, Tags } from '../sampleRegion/drawing';
-import type { StandInServer } from '../standInServer';
-import { at, importTinyMap } from './maps';
-import { newRider, type TestRider } from './riders';
+import type { Spot, Tags } from '../../sampleRegion/drawing';
+import type { StandInServer } from '../../standInServer';
+import { at, importTinyMap } from './tinyMaps';
+import { newRider, type TestRider } from '../riders';
 
 const CASES_APART_M = 2500;
 const FIRST_CASE_M = -50_000;
