@@ -102,6 +102,8 @@ export function previewConfig({
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     },
     optimizeDeps: {
+      // Both pages, or the panel's libraries are found late and all are bundled again.
+      entries: ['*.html'],
       rolldownOptions: {
         resolve: { extensions },
         moduleTypes,
