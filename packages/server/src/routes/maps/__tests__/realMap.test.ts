@@ -19,8 +19,9 @@ import { labelAt } from '../../../services/places/label';
 const { REAL_DATA_DIR } = process.env;
 const SLOW_MS = 600_000;
 
-const server = await startTestServer();
-const rider = await newRider(server);
+// When every test is skipped no hook runs, so nothing would drop its database.
+const server = REAL_DATA_DIR && (await startTestServer());
+const rider = server && (await newRider(server));
 
 const errorOf = (value, expected) => Math.abs(value / expected - 1);
 
