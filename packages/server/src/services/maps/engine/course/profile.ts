@@ -1,6 +1,6 @@
 // The height of the road at each point of a line.
 
-import { indexAlong } from '@softpedal/shared';
+import { indexAlong, roundTo } from '@softpedal/shared';
 import type { Heights } from '../../lines/points';
 import type { Stretch } from './stretches';
 
@@ -44,7 +44,5 @@ export function profileOf(
   stretches: Stretch[]
 ): number[] {
   const onGround = onlyOnGround(heights, distances, stretches);
-  return fillUnknown(onGround, distances).map(
-    height => Math.round(height * 10) / 10
-  );
+  return fillUnknown(onGround, distances).map(height => roundTo(height, 1));
 }
